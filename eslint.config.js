@@ -1,0 +1,84 @@
+import js from "@eslint/js";
+import reactNative from "@react-native/eslint-config/flat";
+import imports, { createNodeResolver } from "eslint-plugin-import-x";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+
+const APP_FILES = [
+  "index.js",
+  "src/**/*.js",
+  "__tests__/**/*.js",
+  "dev/app/**/*.js",
+];
+
+const forbidImports = (files, ...patterns) => ({
+  files,
+  ignores: ["**/test/**"],
+  rules: { "no-restricted-imports": ["error", { patterns }] },
+});
+
+const NO_DEV = { regex: "/dev/", message: "The product never imports dev/." };
+const NO_APP = { regex: "\\.\\./src/", message: "Only the app imports src/." };
+const NO_SERVER = {
+  regex: "@tare/server|\\.\\./server/",
+  message: "Share code with the server through @tare/rules.",
+};
+const ONLY_RULES = {
+  regex:
+    "^(?!@tare/rules$|\\.)|\\.\\./(database|features|gateways|http|realtime|sequencer)/",
+  message: "The engine imports only @tare/rules.",
+};
+
+const AREAS = [
+  "account",
+  "admin",
+  "auth",
+  "markets",
+  "positions",
+  "staking",
+  "trade",
+  "wallet",
+];
+
+const featureZones = (root) =>
+  AREAS.map((area) => ({
+    target: `${root}/${area}`,
+    from: root,
+    except: [`./${area}`, ...AREAS.map((other) => `./${other}/index.js`)],
+    message: "A feature reaches another only through its index file.",
+  }));
+
+export default defineConfig([
+  globalIgnores(["android", "ios", ".cache", ".sandbox", "screenshots"]),
+  js.configs.recommended,
+  { files: APP_FILES, extends: [reactNative] },
+  { ignores: APP_FILES, languageOptions: { globals: globals.node } },
+  {
+    files: ["dev/**", "e2e/**", "bench/app/**"],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    plugins: { "import-x": imports },
+    settings: { "import-x/resolver-next": [createNodeResolver()] },
+    rules: {
+      eqeqeq: "error",
+      "no-nested-ternary": "error",
+      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "prefer-const": "error",
+      "import-x/no-cycle": ["error", { ignoreExternal: true }],
+      "import-x/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            ...featureZones("src/features"),
+            ...featureZones("server/features"),
+          ],
+        },
+      ],
+    },
+  },
+  forbidImports(["src/**"], NO_DEV, NO_SERVER),
+  forbidImports(["rules/**"], NO_DEV, NO_SERVER, NO_APP),
+  forbidImports(["server/**"], NO_DEV, NO_APP),
+  forbidImports(["server/engine/**"], NO_DEV, ONLY_RULES),
+]);
