@@ -1,1 +1,3 @@
-export {};
+export { readAddress } from "./address.js";
+export { readMemo } from "./memo.js";
+export { readPaymentRequest } from "./paymentRequest.js";
