@@ -1,1 +1,6 @@
-export {};
+// Each `…Problem` function takes normalised input and gives null or `{ code, reason }`.
+
+export * from "./credentials.js";
+export * from "./identity.js";
+export * from "./names.js";
+export * from "./notifications.js";
