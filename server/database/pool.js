@@ -1,0 +1,103 @@
+import { SECOND_MS } from "@tare/rules";
+import pg from "pg";
+
+const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
+
+// SQLSTATE classes for lost connections, exhausted resources and shutdowns, then Node's network errors.
+const OUTAGE_CODE =
+  /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN)/;
+// pg gives its own connection errors no code.
+const OUTAGE_MESSAGE =
+  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+
+/** Whether the database was out of reach, so that trying again can help. */
+export const isOutage = (error) =>
+  OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
+
+const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(INT8, Number);
+types.setTypeParser(NUMERIC, (text) =>
+  text.includes(".") ? text.replace(/\.?0+$/, "") : text,
+);
+types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(DATE, String);
+
+const camelCase = (name) =>
+  name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+function queriesOn(connection) {
+  async function rows(text, values) {
+    const result = await connection.query({ text, values, rowMode: "array" });
+    const names = result.fields.map((field) => camelCase(field.name));
+
+    return result.rows.map((cells) => {
+      const row = {};
+      names.forEach((name, index) => (row[name] = cells[index]));
+      return row;
+    });
+  }
+
+  return {
+    query: (statement, values) => connection.query(statement, values),
+    rows,
+    row: async (text, values) => (await rows(text, values))[0],
+  };
+}
+
+/**
+ * `rows` and `row` give camelCase keys; `query` is pg's own. The pool may hold a single connection,
+ * so a transaction waits for nothing but its own statements.
+ */
+export function openDatabase(settings, log) {
+  const pool = new pg.Pool({
+    connectionString: settings.DATABASE_URL,
+    max: settings.DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  });
+
+  // Unheard, a dropped connection would end the process. One in use also fails its next query.
+  pool.on("error", (err) => log.warn({ err }, "Idle database connection lost"));
+  pool.on("connect", (client) => client.on("error", () => {}));
+
+  async function transaction(work) {
+    const client = await pool.connect();
+    const followUps = [];
+    let result;
+
+    try {
+      await client.query("BEGIN");
+      result = await work({
+        ...queriesOn(client),
+        afterCommit: (action) => followUps.push(action),
+      });
+
+      const { command } = await client.query("COMMIT");
+      if (command !== "COMMIT")
+        throw new Error(
+          "The transaction was rolled back after a swallowed error",
+        );
+      client.release();
+    } catch (error) {
+      await client
+        .query("ROLLBACK")
+        .then(() => client.release(), client.release);
+      throw error;
+    }
+
+    for (const action of followUps) await action();
+    return result;
+  }
+
+  return {
+    ...queriesOn(pool),
+    afterCommit: (action) => action(),
+    transaction,
+    pool,
+    close: () => pool.end(),
+  };
+}

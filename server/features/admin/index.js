@@ -1,0 +1,3 @@
+export { createOperators } from "./operators.js";
+
+export const adminFeature = () => ({ routes: [] });

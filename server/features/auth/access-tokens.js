@@ -1,0 +1,82 @@
+import { MINUTE_MS, Refusal, SECOND_MS } from "@tare/rules";
+import { createSigner, createVerifier } from "fast-jwt";
+
+const LIFETIME_MS = 15 * MINUTE_MS;
+// Covers a token issued while its session was ending, and clocks that differ between machines.
+const REMEMBER_ENDED_MS = LIFETIME_MS + MINUTE_MS;
+const CACHED_TOKENS = 20_000;
+const ENDED_TOPIC = "credentials-ended";
+
+export const sessionOver = () =>
+  new Refusal("unauthorized", "Your session has ended. Sign in again.");
+
+/**
+ * A token carries its caller, so checking one needs no SQL: `{ userId, sessionId, rooted }` for a session,
+ * `{ userId, keyId, subaccountId, scopes }` for an API key. Each process remembers the sessions and keys
+ * that have ended for as long as their tokens could live.
+ */
+export function createAccessTokens({ settings, clock, db, bus }) {
+  const key = settings.TOKEN_SECRET;
+  const sign = createSigner({ key, algorithm: "HS256" });
+  // Expiry is judged below, by our clock.
+  const readClaims = createVerifier({
+    key,
+    algorithms: ["HS256"],
+    cache: CACHED_TOKENS,
+    ignoreExpiration: true,
+  });
+
+  const endedAtMs = new Map();
+  const remember = (ids) => ids.forEach((id) => endedAtMs.set(id, clock.now()));
+  bus.subscribe(ENDED_TOPIC, remember);
+
+  return {
+    issue(caller) {
+      const iat = Math.floor(clock.now() / SECOND_MS);
+      return sign({
+        sub: caller.userId,
+        iat,
+        exp: iat + LIFETIME_MS / SECOND_MS,
+        caller,
+      });
+    },
+
+    verify(token) {
+      let claims;
+      try {
+        claims = readClaims(token);
+      } catch {
+        throw sessionOver();
+      }
+
+      const { caller, exp } = claims;
+      if (
+        clock.now() >= exp * SECOND_MS ||
+        endedAtMs.has(caller.sessionId ?? caller.keyId)
+      )
+        throw sessionOver();
+      return caller;
+    },
+
+    /** Stops the tokens of these session or key ids, in every process. */
+    announceEnded: (ids) => bus.publish(ENDED_TOPIC, ids),
+
+    onEnded: (listener) => bus.subscribe(ENDED_TOPIC, listener),
+
+    /** Runs at start, and then regularly in case an announcement was lost. */
+    async loadEnded() {
+      const sinceMs = clock.now() - REMEMBER_ENDED_MS;
+      const ended = await db.rows(
+        `SELECT id FROM sessions WHERE ended_at > $1
+         UNION ALL
+         SELECT id FROM api_keys WHERE ended_at > $1`,
+        [new Date(sinceMs)],
+      );
+
+      remember(ended.map(({ id }) => id).filter((id) => !endedAtMs.has(id)));
+      for (const [id, timeMs] of endedAtMs) {
+        if (timeMs < sinceMs) endedAtMs.delete(id);
+      }
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export { createAccessTokens } from "./access-tokens.js";
+
+export const authFeature = () => ({ routes: [] });

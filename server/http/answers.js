@@ -1,0 +1,34 @@
+import { pipeline } from "node:stream/promises";
+import { stringify } from "csv-stringify";
+import { isDecimal } from "@tare/rules";
+
+const PRIVATE = {
+  "Cache-Control": "no-store",
+  "X-Content-Type-Options": "nosniff",
+};
+const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
+
+// Written without `response.json`, whose content negotiation is a measurable part of an order's cost.
+export function sendJson(response, answer = {}) {
+  const json = JSON.stringify(answer);
+  response.writeHead(200, {
+    "Content-Type": "application/json; charset=utf-8",
+    "Content-Length": Buffer.byteLength(json),
+    ...PRIVATE,
+  });
+  response.end(json);
+}
+
+// csv-stringify's own `escape_formulas` would also turn negative amounts into text.
+const defuseFormula = (cell) =>
+  FORMULA_START.test(cell) && !isDecimal(cell) ? `'${cell}` : cell;
+
+/** Streams `rows`, an async iterable of objects, at the pace of the reader. */
+export async function sendCsv(response, { filename, columns, rows }) {
+  response.attachment(filename).set(PRIVATE);
+  await pipeline(
+    rows,
+    stringify({ header: true, columns, cast: { string: defuseFormula } }),
+    response,
+  );
+}

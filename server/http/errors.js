@@ -1,0 +1,60 @@
+import { Refusal, SECOND_MS } from "@tare/rules";
+import { isOutage } from "../database/pool.js";
+
+const STATUS_BY_CODE = new Map([
+  ["invalid_request", 400],
+  ["unauthorized", 401],
+  ["invalid_credentials", 401],
+  ["forbidden", 403],
+  ["not_found", 404],
+  ["idempotency_conflict", 409],
+  ["too_large", 413],
+  ["sign_in_locked", 423],
+  ["two_factor_locked", 423],
+  ["rate_limited", 429],
+  ["too_many_mails", 429],
+  ["internal_error", 500],
+  ["unavailable", 503],
+]);
+const REFUSED_BY_RULE = 422;
+
+/** A refusal that ends by itself, at `retryAtMs`. */
+export class TimedRefusal extends Refusal {
+  constructor(code, reason, retryAtMs) {
+    super(code, reason);
+    this.retryAtMs = retryAtMs;
+  }
+}
+
+export const notFound = (thing) =>
+  new Refusal("not_found", `No such ${thing}.`);
+
+/** What a caller is told about any error. The details of a fault go to the log alone. */
+export function toRefusal(error, log) {
+  if (error instanceof Refusal) return error;
+
+  log.error({ err: error }, "Request failed");
+  return isOutage(error)
+    ? new Refusal(
+        "unavailable",
+        "The exchange is briefly unavailable. Try again.",
+      )
+    : new Refusal("internal_error", "Something went wrong on our side.");
+}
+
+export function sendRefusal(
+  response,
+  { code, reason, field, retryAtMs },
+  nowMs,
+) {
+  const body = { code, reason, field };
+
+  if (retryAtMs) {
+    body.retryAt = new Date(retryAtMs).toISOString();
+    response.set(
+      "Retry-After",
+      Math.max(1, Math.ceil((retryAtMs - nowMs) / SECOND_MS)),
+    );
+  }
+  response.status(STATUS_BY_CODE.get(code) ?? REFUSED_BY_RULE).json(body);
+}

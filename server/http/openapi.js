@@ -1,0 +1,87 @@
+import { OpenApiGeneratorV31 } from "@asteasolutions/zod-to-openapi";
+import { z } from "zod";
+import { idempotencyKeySchema } from "./route.js";
+import { output } from "./schemas.js";
+
+const ACCESS = {
+  public: { security: [], description: "Needs no token." },
+  session: {
+    security: [{ accessToken: [] }],
+    description: "Needs a signed-in session; API keys are refused.",
+  },
+  read: {
+    security: [{ accessToken: ["read"] }],
+    description: "Needs a session, or an API key with the read scope.",
+  },
+  trade: {
+    security: [{ accessToken: ["trade"] }],
+    description: "Needs a session, or an API key with the trade scope.",
+  },
+  operator: {
+    security: [{ operatorToken: [] }],
+    description: "Needs an operator's token. The call is logged.",
+  },
+};
+
+const SECURITY_SCHEMES = ["accessToken", "operatorToken"].map((name) => ({
+  type: "component",
+  componentType: "securitySchemes",
+  name,
+  component: { type: "http", scheme: "bearer" },
+}));
+
+const json = (schema) => ({ "application/json": { schema } });
+
+const describeRoute = (route) => ({
+  method: route.method.toLowerCase(),
+  path: route.path,
+  summary: route.summary,
+  tags: [route.path.split("/")[1]],
+  ...ACCESS[route.access],
+  "x-access": route.access,
+  request: {
+    params: route.params,
+    query: route.query,
+    headers:
+      route.idempotent && z.object({ "Idempotency-Key": idempotencyKeySchema }),
+    body: route.body && { content: json(route.body) },
+  },
+  responses: {
+    200: {
+      description: "Done",
+      content: route.csv
+        ? { "text/csv": { schema: z.string() } }
+        : json(route.response),
+    },
+    default: { description: "Refused or failed", content: json(output.error) },
+  },
+});
+
+/** The route that describes `routes`, and itself. */
+export function openApiRoute(routes) {
+  let document;
+
+  function generate() {
+    const paths = [...routes, self].map((route) => ({
+      type: "route",
+      route: describeRoute(route),
+    }));
+    return new OpenApiGeneratorV31([
+      ...SECURITY_SCHEMES,
+      ...paths,
+    ]).generateDocument({
+      openapi: "3.1.0",
+      info: { title: "Tare", version: "1" },
+    });
+  }
+
+  const self = {
+    method: "GET",
+    path: "/openapi.json",
+    summary: "Describe this API",
+    access: "public",
+    response: z.looseObject({ openapi: z.string() }),
+    handler: () => (document ??= generate()),
+  };
+  return self;
+}

@@ -1,0 +1,83 @@
+import { z } from "zod";
+import { bearerToken, holdKeyToSubaccount, requireAccess } from "./access.js";
+import { sendCsv, sendJson } from "./answers.js";
+import { createBodyReader } from "./body.js";
+import { notFound } from "./errors.js";
+import { parseInput } from "./parse-input.js";
+
+export const idempotencyKeySchema = z
+  .string()
+  .regex(
+    /^[ -~]{1,128}$/,
+    "The Idempotency-Key header needs 1 to 128 printable ASCII characters.",
+  )
+  .optional();
+
+function parsePath(schema, params) {
+  const { data, error } = schema.safeParse(params);
+  if (error) throw notFound("resource");
+  return data;
+}
+
+/**
+ * Turns a route's declaration into one Express handler.
+ *
+ * - `method`, `path` (`/orders/{id}`) and `summary`
+ * - `access`: "public", "session", a key's scope ("read", "trade") or "operator"
+ * - `params`, `query`, `body` and `response`: zod objects; or `csv: true` in place of `response`
+ * - `idempotent`: reads the Idempotency-Key header
+ * - `rateLimit` and `maxBodyBytes`: in place of the usual limits
+ * - `handler({ caller, params, query, body, idempotencyKey, address })`: gives the answer
+ */
+export function serveRoute(route, { tokens, operators, rateLimits }) {
+  const readBody = createBodyReader(route.maxBodyBytes);
+  const send = route.csv ? sendCsv : sendJson;
+  const isForOperators = route.access === "operator";
+
+  async function admit(request) {
+    if (route.access === "public") {
+      await rateLimits.spend(route.rateLimit ?? "address", request.ip);
+      return undefined;
+    }
+
+    let caller;
+    try {
+      const token = bearerToken(request);
+      if (isForOperators) return await operators.identify(token);
+      caller = tokens.verify(token);
+    } catch (error) {
+      await rateLimits.spend("address", request.ip);
+      throw error;
+    }
+
+    await rateLimits.spend(route.rateLimit ?? "user", caller.userId);
+    requireAccess(caller, route.access);
+    return caller;
+  }
+
+  return async (request, response) => {
+    const caller = await admit(request);
+    const call = {
+      caller,
+      params: route.params && parsePath(route.params, request.params),
+      query: route.query && parseInput(route.query, request.query),
+      body:
+        route.body && parseInput(route.body, await readBody(request, response)),
+      idempotencyKey:
+        route.idempotent &&
+        parseInput(idempotencyKeySchema, request.headers["idempotency-key"]),
+      address: caller ? undefined : request.ip,
+    };
+
+    if (caller?.keyId) {
+      holdKeyToSubaccount(caller, call);
+      // To a session a missing filter may mean every subaccount; to a key it means its own.
+      if (call.query) call.query.subaccountId = caller.subaccountId;
+    }
+
+    const answer = isForOperators
+      ? await operators.record(caller, request, () => route.handler(call))
+      : await route.handler(call);
+    return send(response, answer);
+  };
+}

@@ -1,0 +1,48 @@
+/** Recurring work: `{ name, everyMs, run }`. A job never overlaps itself, and a failure is logged and tried again at its next turn. */
+export function createJobRunner(log) {
+  const jobs = new Map();
+  let isRunning = false;
+
+  async function attempt(job) {
+    job.waiting = null;
+    try {
+      if (isRunning) await job.run();
+    } catch (err) {
+      log.error({ err, job: job.name }, "Job failed");
+    }
+  }
+
+  /** Resolves after a run that began after this call. Callers that arrive during one run share the next. */
+  function runNow(name) {
+    const job = jobs.get(name);
+    job.waiting ??= job.latest.then(() => attempt(job));
+    job.latest = job.waiting;
+    return job.latest;
+  }
+
+  return {
+    runNow,
+
+    add(job) {
+      jobs.set(job.name, { ...job, latest: Promise.resolve(), waiting: null });
+    },
+
+    start() {
+      isRunning = true;
+      for (const job of jobs.values()) {
+        job.timer = setInterval(runNow, job.everyMs, job.name);
+        runNow(job.name);
+      }
+    },
+
+    async runAll() {
+      for (const name of jobs.keys()) await runNow(name);
+    },
+
+    async stop() {
+      isRunning = false;
+      for (const job of jobs.values()) clearInterval(job.timer);
+      await Promise.all([...jobs.values()].map((job) => job.latest));
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { HOUR_MS } from "@tare/rules";
+
+const ALERT_QUIET_MS = HOUR_MS;
+const URGENT_TOPICS = ["security", "risk"];
+
+export function createNotices({ settings, clock, log, db, bus, mail }) {
+  const alertedAtMs = new Map();
+
+  /** Mails a user, if their settings allow mail on `topic`. The topic "security" always goes. */
+  async function notifyUser({ userId, topic, subject, text }, tx = db) {
+    const user = await tx.row(
+      "SELECT email, notifications FROM users WHERE id = $1",
+      [userId],
+    );
+    if (topic !== "security" && !user.notifications[topic].mail) return;
+
+    await mail.queue(
+      { to: user.email, subject, text, bulk: !URGENT_TOPICS.includes(topic) },
+      tx,
+    );
+  }
+
+  /**
+   * A lasting condition may be reported at every check: one `subject` is logged and mailed once an hour.
+   * It never rejects, so that an alert cannot break the work that raised it.
+   */
+  async function alertOperator({ kind, subject, text }) {
+    for (const [earlier, timeMs] of alertedAtMs) {
+      if (clock.now() - timeMs >= ALERT_QUIET_MS) alertedAtMs.delete(earlier);
+    }
+    if (alertedAtMs.has(subject)) return;
+
+    alertedAtMs.set(subject, clock.now());
+    log.warn({ alert: kind }, subject);
+    try {
+      await mail.queue({
+        to: settings.OPERATOR_EMAIL,
+        subject: `Tare alert: ${subject}`,
+        text,
+      });
+      await bus.publish("operator-alerted", { kind });
+    } catch (err) {
+      alertedAtMs.delete(subject);
+      log.error({ err, alert: kind }, "Alert not sent");
+    }
+  }
+
+  return { notifyUser, alertOperator };
+}

@@ -1,0 +1,81 @@
+import { z } from "zod";
+
+const url = (protocol, example) =>
+  z.url({ protocol, error: `must be an address such as ${example}` });
+
+const wholeNumber = (min, max) =>
+  z.coerce
+    .number(`must be a whole number from ${min} to ${max}`)
+    .int()
+    .min(min)
+    .max(max);
+
+const oneOf = (...values) =>
+  z.enum(values, `must be one of ${values.join(", ")}`);
+
+const secret = z
+  .string()
+  .min(32, "needs 32 characters or more; make one with `openssl rand -hex 32`");
+
+const origins = z
+  .string()
+  .transform((text) => text.split(",").map((origin) => origin.trim()))
+  .pipe(
+    z.array(
+      url(/^https?$/, "https://app.example.com").transform(
+        (text) => new URL(text).origin,
+      ),
+    ),
+  );
+
+const SETTINGS = z.object({
+  HOST: z.string().default("127.0.0.1"),
+  PORT: wholeNumber(0, 65_535).default(8080),
+  PROXY_HOPS: wholeNumber(0, 10).default(0),
+  CORS_ORIGINS: origins.default([]),
+  RATE_LIMITS: oneOf("on", "off").default("on"),
+  LOG_LEVEL: oneOf("debug", "info", "warn", "error", "silent").default("info"),
+
+  DATABASE_URL: url(/^postgres(ql)?$/, "postgres://user:password@host/tare"),
+  DATABASE_POOL_SIZE: wholeNumber(1, 500).default(10),
+
+  TOKEN_SECRET: secret,
+  ENCRYPTION_KEY: secret,
+
+  SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.com"),
+  MAIL_FROM: z.email("must be an email address"),
+  OPERATOR_EMAIL: z.email("must be an email address"),
+});
+
+export class SettingsError extends Error {}
+
+function read(schema, environment) {
+  // An empty line in an env file means "not set".
+  const given = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ""),
+  );
+
+  const { data, error } = schema.safeParse(given);
+  if (!error) return data;
+
+  const problems = error.issues.map(
+    ({ path: [name], message }) =>
+      `  ${name} ${given[name] === undefined ? "is not set" : message}`,
+  );
+  throw new SettingsError(
+    ["These settings are missing or wrong:", ...new Set(problems)].join("\n"),
+  );
+}
+
+export const readSettings = (environment) => read(SETTINGS, environment);
+
+/** For the commands that touch nothing but the database. */
+export const readDatabaseSettings = (environment) =>
+  read(
+    SETTINGS.pick({
+      DATABASE_URL: true,
+      DATABASE_POOL_SIZE: true,
+      LOG_LEVEL: true,
+    }),
+    environment,
+  );

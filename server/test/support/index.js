@@ -1,0 +1,12 @@
+export { createTestClock } from "./clock.js";
+export { createTestDatabase } from "./database.js";
+export { OPERATOR_EMAIL, startExchange, testEnvironment } from "./exchange.js";
+export {
+  IDENTITY,
+  mailedCode,
+  newEmail,
+  PASSWORD,
+  PHOTO,
+  TWO_FACTOR_STEP_MS,
+} from "./users.js";
+export { waitFor } from "./wait.js";

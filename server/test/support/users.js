@@ -1,0 +1,120 @@
+import { randomUUID } from "node:crypto";
+import { SECOND_MS } from "@tare/rules";
+import { TOTP } from "otpauth";
+
+export const PASSWORD = "correct horse 42";
+export const TWO_FACTOR_STEP_MS = 30 * SECOND_MS;
+
+/** A one-pixel PNG. */
+export const PHOTO =
+  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==";
+
+export const IDENTITY = {
+  legalName: "Test Customer",
+  dateOfBirth: "1990-05-17",
+  documentType: "passport",
+  photos: { front: PHOTO, selfie: PHOTO },
+};
+
+export const newEmail = () => `${randomUUID()}@example.com`;
+
+/** The code in the newest mail to that address. */
+export async function mailedCode(exchange, email) {
+  const [newest] = await exchange.mailTo(email);
+  return newest.text.match(/\b\d{6}\b/)[0];
+}
+
+async function turnOnTwoFactor({ clock }, user) {
+  const { secret } = await user.post("/auth/2fa/setup");
+  const currentCode = () =>
+    new TOTP({ secret }).generate({ timestamp: clock.now() });
+
+  // The previous step's code is still good, and leaves the current one unspent.
+  const code = new TOTP({ secret }).generate({
+    timestamp: clock.now() - TWO_FACTOR_STEP_MS,
+  });
+  const { recoveryCodes } = await user.post("/auth/2fa/verify", { code });
+
+  function nextCode() {
+    clock.advance(TWO_FACTOR_STEP_MS);
+    return currentCode();
+  }
+  return { twoFactorSecret: secret, recoveryCodes, currentCode, nextCode };
+}
+
+/** Signs up through the API. The result is an API client whose token outlasts any move of the clock. */
+export async function createUser(
+  exchange,
+  { email = newEmail(), referralCode, device, kyc, twoFactor } = {},
+) {
+  const credentials = { email, password: PASSWORD };
+  await exchange.api.post("/auth/signup", {
+    ...credentials,
+    country: "PT",
+    referralCode,
+  });
+
+  const code = await mailedCode(exchange, email);
+  const { user: profile, ...session } = await exchange.api.post(
+    "/auth/verify-email",
+    { ...credentials, code, device },
+  );
+
+  const caller = exchange.context.tokens.verify(session.accessToken);
+  const freshToken = () => exchange.context.tokens.issue(caller);
+  const main = await exchange.context.db.row(
+    "SELECT id::text FROM subaccounts WHERE user_id = $1",
+    [profile.id],
+  );
+
+  const user = {
+    ...exchange.client(freshToken),
+    ...credentials,
+    ...session,
+    id: profile.id,
+    referralCode: profile.referralCode,
+    subaccountId: main.id,
+    freshToken,
+  };
+
+  if (twoFactor) Object.assign(user, await turnOnTwoFactor(exchange, user));
+  if (kyc) {
+    await user.post("/kyc", IDENTITY);
+    await exchange.operator.post(`/admin/kyc/${user.id}/approve`);
+  }
+  return user;
+}
+
+/** An API key of a user with 2FA, as an API client. The operator grants the provider scopes. */
+export async function createApiKey(
+  exchange,
+  user,
+  { scopes = ["read", "trade"], grant, subaccountId = user.subaccountId } = {},
+) {
+  const request = {
+    subaccountId,
+    name: "Bot",
+    scopes,
+    twoFactorCode: user.recoveryCodes.pop(),
+  };
+  const { id, secret } = await user.post("/api-keys", request);
+  if (grant)
+    await exchange.operator.post(`/admin/api-keys/${id}/scopes`, {
+      scopes: grant,
+    });
+
+  const { accessToken } = await exchange.api.post("/auth/token", {
+    keyId: id,
+    secret,
+  });
+  const caller = exchange.context.tokens.verify(accessToken);
+  const freshToken = () => exchange.context.tokens.issue(caller);
+
+  return {
+    ...exchange.client(freshToken),
+    id,
+    secret,
+    accessToken,
+    freshToken,
+  };
+}
