@@ -5,3 +5,4 @@ export * from "./input/amount.js";
 export * from "./refusal.js";
 export * from "./tiers.js";
 export * from "./time.js";
+export * from "./trading/index.js";

@@ -1,0 +1,132 @@
+import { formatUnits, max, min, multiplyDown } from "../decimal.js";
+import { Refusal } from "../refusal.js";
+import { feeFor, holdFor, loanHoldFor } from "./holds.js";
+import {
+  closableSize,
+  isLiquidatableAt,
+  marginFor,
+  reduction,
+  sideOpenedBy,
+} from "./positions.js";
+
+/**
+ * Every figure of one fill, for one of its two orders.
+ *
+ * `order` is `{ mode, side, leverage, limitPrice, remaining, heldQuantity, hold, position, tier }` before the
+ * fill. The answer has the order's new `hold` and `loanHold`, and the parts of a position that the fill `closed`
+ * and `opened`. A fill never takes more than the hold that it frees: rounding gives way.
+ */
+export function workOutFill(order, price, quantity, feeRate) {
+  const stillHeld = min(order.remaining - quantity, order.heldQuantity);
+  const holdPrice = max(order.limitPrice, price);
+
+  const fill = {
+    price,
+    quantity,
+    notional: multiplyDown(quantity, price),
+    hold: holdFor(order, stillHeld, holdPrice, order.tier),
+    loanHold: loanHoldFor(order, stillHeld, holdPrice),
+    fee: 0n,
+    rebate: 0n,
+    closed: null,
+    opened: null,
+  };
+
+  if (order.mode === "spot") chargeSpotFill(fill, order, feeRate);
+  else chargePositionFill(fill, order, feeRate);
+
+  return fill;
+}
+
+function chargeSpotFill(fill, order, feeRate) {
+  const fee = feeFor(fill.notional, feeRate);
+
+  fill.fee =
+    order.side === "buy"
+      ? min(fee, order.hold - fill.hold - fill.notional)
+      : fee;
+  fill.rebate = multiplyDown(fill.notional, order.tier.rebateRate);
+}
+
+function chargePositionFill(fill, order, feeRate) {
+  const { position } = order;
+  const closing = min(fill.quantity, closableSize(position, order.side));
+  const closingNotional = multiplyDown(closing, fill.price);
+
+  if (closing > 0n) {
+    const part = reduction(position, closing, closingNotional);
+    const fee = min(feeFor(closingNotional, feeRate), max(0n, part.returned));
+
+    fill.closed = { ...part, fee };
+    fill.fee += fee;
+  }
+
+  if (closing < fill.quantity) {
+    const freed = order.hold - fill.hold;
+    const cost = fill.notional - closingNotional;
+    const margin = min(marginFor(cost, order.leverage), freed);
+    const fee = min(feeFor(cost, feeRate), freed - margin);
+
+    fill.opened = { quantity: fill.quantity - closing, cost, margin, fee };
+    fill.fee += fee;
+  }
+}
+
+/** The position that an order is left with after a fill, or null. */
+export function positionAfter(order, { closed, opened }) {
+  let {
+    side,
+    size = 0n,
+    cost = 0n,
+    margin = 0n,
+    leverage,
+  } = order.position ?? {};
+
+  if (closed) {
+    size -= closed.quantity;
+    cost -= closed.cost;
+    margin -= closed.margin;
+  }
+
+  if (opened) {
+    side = sideOpenedBy(order.side);
+    size += opened.quantity;
+    cost += opened.cost;
+    margin += opened.margin;
+    leverage = order.leverage;
+  }
+
+  return size > 0n ? { side, size, cost, margin, leverage } : null;
+}
+
+/** Why a user's order may not have this fill, or null if it may. */
+export function refusalOfFill(order, fill, { instrument, markPrice }) {
+  if (fill.closed && fill.closed.returned < 0n) {
+    return new Refusal(
+      "beyond_bankruptcy",
+      "At this price the position would lose more than its margin.",
+      "price",
+    );
+  }
+  if (!fill.opened) return null;
+
+  const position = positionAfter(order, fill);
+  const { maxPositionSize, base, tickSize } = instrument;
+
+  if (maxPositionSize !== null && position.size > maxPositionSize) {
+    return new Refusal(
+      "position_too_large",
+      `A position in this market can be ${formatUnits(maxPositionSize)} ${base} at most.`,
+      "quantity",
+    );
+  }
+  if (markPrice !== null && isLiquidatableAt(position, markPrice, tickSize)) {
+    return new Refusal(
+      "would_liquidate",
+      "At this price the position would be liquidated at once.",
+      "price",
+    );
+  }
+
+  return null;
+}

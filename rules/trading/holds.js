@@ -1,0 +1,29 @@
+import { multiplyDown, multiplyUp } from "../decimal.js";
+import { marginFor } from "./positions.js";
+
+export const feeFor = (notional, feeRate) => multiplyUp(notional, feeRate);
+
+export const holdsBaseAsset = ({ mode, side }) =>
+  mode === "spot" && side === "sell";
+
+export const holdAsset = (order, instrument) =>
+  holdsBaseAsset(order) ? instrument.base : instrument.quote;
+
+/** The funds that an order locks so that it can pay for `quantity` at `price` as a taker. */
+export function holdFor(order, quantity, price, tier) {
+  if (holdsBaseAsset(order) || quantity === 0n) return quantity;
+
+  const notional = multiplyDown(quantity, price);
+  return (
+    marginFor(notional, order.leverage) + feeFor(notional, tier.takerFeeRate)
+  );
+}
+
+/** The loan that a margin order reserves in the lending account. */
+export function loanHoldFor(order, quantity, price) {
+  if (order.mode !== "margin") return 0n;
+  if (order.side === "sell") return quantity;
+
+  const notional = multiplyDown(quantity, price);
+  return notional - marginFor(notional, order.leverage);
+}

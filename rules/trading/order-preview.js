@@ -1,0 +1,138 @@
+// What the order form shows. `account` is `{ tier, position, available }`, `available` being the balance of
+// the order's `holdAsset`. The market also has `bids` and `asks`: `[price, size]` levels, best first.
+
+import { max, min, ratioDown, roundDownTo } from "../decimal.js";
+import { attempt, shortfall } from "../refusal.js";
+import { positionAfter, refusalOfFill, workOutFill } from "./fills.js";
+import { holdAsset, holdFor, holdsBaseAsset } from "./holds.js";
+import { isImmediate, isReduceOnly, planOrder } from "./order-plan.js";
+import { priceOrder } from "./order-pricing.js";
+import { checkOrderFields } from "./order-terms.js";
+import { closableSize, liquidationPrice } from "./positions.js";
+import { isBeyond } from "./prices.js";
+
+/**
+ * What an order would do if it were sent now and all that it leaves in the book filled later.
+ *
+ * `refusal` is the engine's answer if it would refuse, else null. The figures are there unless the order itself
+ * is unsound, so a form can show the cost of one that the user cannot afford.
+ */
+export function previewOrder(request, market, { tier, position, available }) {
+  const { result: plan, refusal } = attempt(() =>
+    planOrder(request, market, tier, position),
+  );
+  if (refusal) return { refusal };
+
+  const { instrument } = market;
+  const { price, limitPrice, reduceOnly, hold, trigger } = plan;
+  const outcome = playOut(plan, market);
+
+  return {
+    refusal: shortfall(
+      hold,
+      available,
+      holdAsset(plan, instrument),
+      "quantity",
+    ),
+    quantity: plan.remaining,
+    price,
+    limitPrice,
+    reduceOnly,
+    hold,
+    ...trigger,
+    ...outcome,
+    averagePrice:
+      outcome.filledQty > 0n
+        ? ratioDown(outcome.notional, outcome.filledQty)
+        : null,
+    liquidationPrice:
+      outcome.position &&
+      liquidationPrice(outcome.position, instrument.tickSize),
+  };
+}
+
+/** The liquidity that an order would meet, as `[price, size, feeRate]`. */
+function expectedLiquidity(plan, market) {
+  const { side, limitPrice, remaining, tier, trigger } = plan;
+  if (trigger)
+    return [[plan.price ?? trigger.triggerPrice, remaining, tier.takerFeeRate]];
+
+  const taken = (side === "buy" ? market.asks : market.bids)
+    .filter(([price]) => !isBeyond(price, limitPrice, side))
+    .map(([price, size]) => [price, size, tier.takerFeeRate]);
+
+  return isImmediate(plan)
+    ? taken
+    : [...taken, [limitPrice, remaining, tier.makerFeeRate]];
+}
+
+function playOut(plan, market) {
+  const order = { ...plan };
+  const totals = {
+    filledQty: 0n,
+    notional: 0n,
+    fee: 0n,
+    rebate: 0n,
+    margin: 0n,
+    realizedPnl: 0n,
+  };
+
+  for (const [price, size, feeRate] of expectedLiquidity(plan, market)) {
+    const fill = workOutFill(order, price, min(size, order.remaining), feeRate);
+    if (!plan.trigger && refusalOfFill(order, fill, market)) break;
+
+    totals.filledQty += fill.quantity;
+    totals.notional += fill.notional;
+    totals.fee += fill.fee;
+    totals.rebate += fill.rebate;
+    totals.margin += fill.opened?.margin ?? 0n;
+    totals.realizedPnl += fill.closed?.pnl ?? 0n;
+
+    order.position = positionAfter(order, fill);
+    order.remaining -= fill.quantity;
+    order.hold = fill.hold;
+    if (order.remaining === 0n) break;
+  }
+
+  return { ...totals, position: order.position };
+}
+
+/** The quantity at 100% on the slider: the most that the account can pay for. Zero while there is no price. */
+export function maxQuantity(request, market, { tier, position, available }) {
+  const { lotSize, maxPositionSize } = market.instrument;
+  const closable = closableSize(position, request.side);
+
+  if (isReduceOnly(request, position)) return closable;
+  if (holdsBaseAsset(request)) return roundDownTo(available, lotSize);
+
+  const { result: pricing, refusal } = attempt(() => {
+    checkOrderFields(request);
+    return priceOrder(request, market);
+  });
+  if (refusal) return 0n;
+
+  const terms = { ...request, leverage: request.leverage ?? 1 };
+  const isAffordable = (lots) =>
+    holdFor(terms, lots * lotSize, pricing.holdPrice, tier) <= available;
+  const affordable =
+    largestWhere(isAffordable) * lotSize +
+    (isImmediate(request) ? closable : 0n);
+  if (request.mode === "spot" || maxPositionSize === null) return affordable;
+
+  const alreadyOpen = (position?.size ?? 0n) - closable;
+  const room = roundDownTo(max(0n, maxPositionSize - alreadyOpen), lotSize);
+
+  return min(affordable, closable + room);
+}
+
+function largestWhere(isSmallEnough) {
+  let step = 1n;
+  while (isSmallEnough(step)) step *= 2n;
+
+  let found = 0n;
+  for (; step > 0n; step /= 2n) {
+    if (isSmallEnough(found + step)) found += step;
+  }
+
+  return found;
+}

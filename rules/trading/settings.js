@@ -1,0 +1,83 @@
+import { parseUnits } from "../decimal.js";
+
+const setting = (initial, least, most, meaning) => ({
+  initial: parseUnits(initial),
+  least: parseUnits(least),
+  most: parseUnits(most),
+  meaning,
+});
+
+/** The numbers that an operator may change. Rates are fractions. */
+export const RULE_SETTINGS = {
+  perpBandRate: setting(
+    "0.03",
+    "0.001",
+    "0.5",
+    "How far beyond the mark a perpetual may trade",
+  ),
+  spotBandRate: setting(
+    "0.05",
+    "0.001",
+    "0.5",
+    "How far beyond the index spot and margin may trade",
+  ),
+  marketSlippageRate: setting(
+    "0.01",
+    "0",
+    "0.5",
+    "How far beyond the best price a market order goes",
+  ),
+  hourlyInterestRate: setting(
+    "0.00001",
+    "0",
+    "0.001",
+    "Interest on margin loans, each hour",
+  ),
+  indexMinSources: setting(
+    "2",
+    "1",
+    "100",
+    "Providers that must agree on an index price",
+  ),
+  indexToleranceRate: setting(
+    "0.01",
+    "0.0001",
+    "0.5",
+    "How near the median a provider must be to agree",
+  ),
+  fundingCapRate: setting(
+    "0.00375",
+    "0",
+    "0.03",
+    "The largest funding rate for one period",
+  ),
+  impactNotional: setting(
+    "4000",
+    "1",
+    "100000000",
+    "The USDT size at which the funding premium is measured",
+  ),
+  stakingApr: setting("0.05", "0", "1", "Yearly reward on staked TARE"),
+  userRebateReview: setting(
+    "2000",
+    "0",
+    "1000000000000",
+    "TARE of rebates in a day above which a user's wait for review",
+  ),
+  dailyRebateReview: setting(
+    "200000",
+    "0",
+    "1000000000000",
+    "TARE of all rebates in a day above which the largest wait for review",
+  ),
+  withdrawalReviewUsd: setting(
+    "50000",
+    "0",
+    "1000000000000",
+    "USD above which a withdrawal waits for review",
+  ),
+};
+
+export const DEFAULT_SETTINGS = Object.fromEntries(
+  Object.entries(RULE_SETTINGS).map(([name, { initial }]) => [name, initial]),
+);
