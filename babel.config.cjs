@@ -1,4 +1,10 @@
 module.exports = {
   presets: ["module:@react-native/babel-preset"],
-  plugins: ["react-native-worklets/plugin"],
+  plugins: [
+    [
+      "transform-inline-environment-variables",
+      { include: ["TARE_API_URL", "BUGSNAG_API_KEY"] },
+    ],
+    "react-native-worklets/plugin",
+  ],
 };

@@ -1,0 +1,2 @@
+export const screens = [];
+export const signedInScreens = [];

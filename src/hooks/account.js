@@ -1,0 +1,49 @@
+import { useDispatch, useSelector } from "react-redux";
+
+import { api, queryKeys } from "../services";
+import { selectionChanged } from "../store";
+import { useRead } from "./useRead";
+
+const OPEN = { state: "open", limit: 200 };
+
+export const useMe = () => useRead(queryKeys.me(), () => api.get("/me"));
+
+export const useStake = () =>
+  useRead(queryKeys.stake(), () => api.get("/stake"));
+
+export const useSubaccounts = () =>
+  useRead(queryKeys.subaccounts(), () => api.getAll("/subaccounts"));
+
+/** Main stands in when none is chosen, or the chosen one has been deleted. */
+export function useActiveSubaccount() {
+  const dispatch = useDispatch();
+  const chosenId = useSelector((state) => state.selection.subaccountId);
+  const { data: subaccounts = [] } = useSubaccounts();
+
+  const subaccount =
+    subaccounts.find(({ id }) => id === chosenId) ??
+    subaccounts.find(({ isMain }) => isMain);
+
+  return {
+    subaccount,
+    subaccountId: subaccount?.id,
+    activate: (subaccountId) => dispatch(selectionChanged({ subaccountId })),
+  };
+}
+
+const useSubaccountList = (keyOf, path, query) =>
+  useRead(keyOf(query.subaccountId), () => api.getAll(path, query), {
+    enabled: Boolean(query.subaccountId),
+  });
+
+export const useBalances = (subaccountId) =>
+  useSubaccountList(queryKeys.balances, "/balances", { subaccountId });
+
+export const useOpenOrders = (subaccountId) =>
+  useSubaccountList(queryKeys.openOrders, "/orders", { subaccountId, ...OPEN });
+
+export const useOpenPositions = (subaccountId) =>
+  useSubaccountList(queryKeys.openPositions, "/positions", {
+    subaccountId,
+    ...OPEN,
+  });

@@ -1,0 +1,61 @@
+import { useCallback } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import {
+  draftChanged,
+  draftCleared,
+  preferencesChanged,
+  selectIsOnline,
+  selectionChanged,
+} from "../store";
+
+export const useIsOnline = () => useSelector(selectIsOnline);
+
+export const useArePricesStale = () =>
+  useSelector((state) => state.connection.arePricesStale);
+
+export const useIsRooted = () => useSelector((state) => state.device.rooted);
+
+/** Like `useState`, for a setting that this phone remembers. */
+export function usePreference(name) {
+  const dispatch = useDispatch();
+  const value = useSelector((state) => state.preferences[name]);
+
+  const setValue = useCallback(
+    (next) => dispatch(preferencesChanged({ [name]: next })),
+    [dispatch, name],
+  );
+  return [value, setValue];
+}
+
+/** The instrument and mode of the Trade tab. */
+export function useSelectedMarket() {
+  const dispatch = useDispatch();
+  const symbol = useSelector((state) => state.selection.symbol);
+  const mode = useSelector((state) => state.selection.mode);
+
+  const selectMarket = useCallback(
+    (market) => dispatch(selectionChanged(market)),
+    [dispatch],
+  );
+  return { symbol, mode, selectMarket };
+}
+
+/**
+ * Form state that outlives its screen and an expired session: `[values, change, clear]`.
+ * Passwords and codes do not belong in it.
+ */
+export function useDraft(name, initialValues) {
+  const dispatch = useDispatch();
+  const typed = useSelector((state) => state.drafts[name]);
+
+  const change = useCallback(
+    (changes) => dispatch(draftChanged({ name, changes })),
+    [dispatch, name],
+  );
+  const clear = useCallback(
+    () => dispatch(draftCleared(name)),
+    [dispatch, name],
+  );
+  return [{ ...initialValues, ...typed }, change, clear];
+}

@@ -1,0 +1,27 @@
+import { MINUTE_MS } from "@tare/rules";
+import { useCallback } from "react";
+
+import { api, queryKeys } from "../services";
+import { useRead } from "./useRead";
+
+const SELDOM_CHANGES = { staleTime: 10 * MINUTE_MS };
+
+export const useSettings = () =>
+  useRead(queryKeys.settings(), () => api.get("/settings"), SELDOM_CHANGES);
+
+export const useAssets = () =>
+  useRead(queryKeys.assets(), () => api.getAll("/assets"), SELDOM_CHANGES);
+
+export const useInstruments = (options) =>
+  useRead(queryKeys.instruments(), () => api.getAll("/instruments"), {
+    ...SELDOM_CHANGES,
+    ...options,
+  });
+
+export function useInstrument(symbol) {
+  const select = useCallback(
+    (instruments) => instruments.find((item) => item.symbol === symbol) ?? null,
+    [symbol],
+  );
+  return useInstruments({ select });
+}

@@ -1,0 +1,60 @@
+import { useCallback, useEffect, useId, useSyncExternalStore } from "react";
+
+import { queryClient } from "../services";
+import {
+  forgetWrite,
+  retryWrite,
+  startWrite,
+  writes,
+} from "../services/writes";
+import { useIsOnline } from "./clientState";
+
+/**
+ * One confirmed action, with one idempotency key until its outcome is known.
+ *
+ * `send(variables, options)` makes the request and hands `options` on to `api`.
+ * With a `name`, a write that is still being checked is found again when its screen reopens.
+ */
+export function useWrite(send, options = {}) {
+  const ownName = useId();
+  const { name = ownName, invalidates = [], onSuccess } = options;
+
+  const isOnline = useIsOnline();
+  const write = useSyncExternalStore(
+    useCallback((repaint) => writes.listen(name, repaint), [name]),
+    () => writes.get(name),
+  );
+
+  const clearError = useCallback(() => {
+    if (writes.get(name)?.status === "refused") forgetWrite(name);
+  }, [name]);
+  useEffect(() => clearError, [clearError]);
+
+  function finish(result, variables) {
+    for (const queryKey of invalidates) {
+      queryClient.invalidateQueries({ queryKey });
+    }
+    onSuccess?.(result, variables);
+  }
+
+  async function submit(variables) {
+    if (!isOnline) return;
+    await startWrite({ name, send, variables, onSuccess: finish });
+  }
+
+  const isSending = write?.status === "sending";
+  const isChecking = write?.status === "checking";
+
+  return {
+    submit,
+    retry: () => retryWrite(name, finish),
+    dismiss: () => forgetWrite(name),
+    clearError,
+    canSubmit: isOnline && !isSending && !isChecking,
+    isOnline,
+    isSending,
+    isChecking,
+    error: write?.error,
+    variables: write?.variables,
+  };
+}

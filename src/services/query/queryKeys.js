@@ -1,0 +1,33 @@
+const family =
+  (name) =>
+  (...parts) => [name, ...parts];
+
+/**
+ * The data that is kept for offline use, most needed first; nothing secret belongs here.
+ * With its last parts left out, a key stands for all that begin that way.
+ */
+export const queryKeys = {
+  me: family("me"),
+  instruments: family("instruments"),
+  assets: family("assets"),
+  settings: family("settings"),
+  favourites: family("favourites"),
+  subaccounts: family("subaccounts"),
+  stake: family("stake"),
+  portfolio: family("portfolio"),
+  balances: family("balances"), // subaccountId
+  openPositions: family("openPositions"), // subaccountId
+  openOrders: family("openOrders"), // subaccountId
+  closedPositions: family("closedPositions"), // subaccountId
+  closedOrders: family("closedOrders"), // subaccountId
+  fills: family("fills"), // subaccountId
+  ledger: family("ledger"), // subaccountId
+  deposits: family("deposits"),
+  withdrawals: family("withdrawals"),
+  transfers: family("transfers"),
+  rewards: family("rewards"),
+  referral: family("referral"),
+  candles: family("candles"), // symbol, range
+  trades: family("trades"), // symbol
+  order: family("order"), // orderId
+};

@@ -1,0 +1,37 @@
+import { sessionExpired, signedIn, signedOut, store } from "../../store";
+import { readSecret, writeSecret } from "../device/keychain";
+import { queryClient } from "../query/queryClient";
+import { queryKeys } from "../query/queryKeys";
+import { eraseCache } from "../query/storedCache";
+import { forgetWrites } from "../writes";
+import { setTokens } from "./tokens";
+
+const deviceTokenName = (email) => `device.${email}`;
+
+/** The proof that this phone has signed in to that account before. It outlives sign-out. */
+export const readDeviceToken = (email) => readSecret(deviceTokenName(email));
+
+/** Takes the answer of `/auth/login` or `/auth/verify-email`. */
+export async function beginSession(grant, { isNewAccount = false } = {}) {
+  const { user, accessToken, refreshToken, deviceToken } = grant;
+  const { id: userId, email } = user;
+
+  await writeSecret(deviceTokenName(email), deviceToken);
+  await setTokens({ userId, email, accessToken, refreshToken });
+
+  if (store.getState().session.userId !== userId) forgetWrites();
+  queryClient.removeQueries();
+  queryClient.setQueryData(queryKeys.me(), user);
+  store.dispatch(signedIn({ userId, email, isNewAccount }));
+}
+
+async function leave(action) {
+  store.dispatch(action);
+  await Promise.all([setTokens(undefined), eraseCache()]);
+}
+
+/** The server ended the session. The user's place and forms wait for their return. */
+export const expireSession = () => leave(sessionExpired());
+
+/** The user ended the session. Nothing of theirs is kept. */
+export const endSession = () => leave(signedOut());

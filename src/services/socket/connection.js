@@ -1,0 +1,108 @@
+import { SECOND_MS } from "@tare/rules";
+import { io } from "socket.io-client";
+
+import { connectionChanged, store } from "../../store";
+import { TIMEOUT_MS } from "../api/http";
+import { API_URL } from "../config";
+import { renewedAccessToken, validAccessToken } from "../session/accessToken";
+
+const MAX_BACKOFF_MS = 30 * SECOND_MS;
+
+const channels = new Map();
+
+let socket = null;
+let retryTimer = null;
+let failures = 0;
+
+function join(name) {
+  socket.emit("subscribe", name, () => channels.get(name)?.onJoin?.());
+}
+
+export function disconnect() {
+  clearTimeout(retryTimer);
+  socket?.off().offAny().disconnect();
+  socket = null;
+
+  store.dispatch(connectionChanged({ isLive: false }));
+}
+
+/** Gives up on the socket, if there is one, and tries again after 1, 2, 4 … 30 s. */
+export function reconnectLater() {
+  if (!socket) return;
+  disconnect();
+
+  const delayMs = Math.min(2 ** failures * SECOND_MS, MAX_BACKOFF_MS);
+  failures += 1;
+  retryTimer = setTimeout(open, delayMs);
+}
+
+function open() {
+  let token;
+
+  const attempt = io(API_URL, {
+    transports: ["websocket"],
+    forceNew: true,
+    timeout: TIMEOUT_MS,
+    // socket.io would not come back after the server closes or refuses a socket.
+    reconnection: false,
+    auth(sendAuth) {
+      validAccessToken().then((accessToken) => {
+        token = accessToken;
+        sendAuth({ token });
+      }, onDrop);
+    },
+  });
+
+  function onDrop() {
+    if (socket === attempt) reconnectLater();
+  }
+
+  attempt.on("connect", () => {
+    failures = 0;
+    for (const name of channels.keys()) join(name);
+    store.dispatch(connectionChanged({ isLive: true }));
+  });
+
+  attempt.on("connect_error", () => {
+    const wasTokenRefused = token && !attempt.active;
+    if (wasTokenRefused) renewedAccessToken(token).then(onDrop, onDrop);
+    else onDrop();
+  });
+
+  attempt.on("disconnect", onDrop);
+  attempt.onAny((name, message) => channels.get(name)?.onMessage(message));
+  socket = attempt;
+}
+
+/** Opens a new socket at once. */
+export function connect() {
+  disconnect();
+  failures = 0;
+  open();
+}
+
+/**
+ * Holds a channel open, across reconnects, until every subscriber has left.
+ * Its messages go to one `{ onMessage, onJoin }`, the first subscriber's, so each is applied once.
+ */
+export function subscribe(name, reader) {
+  const channel = channels.get(name) ?? { ...reader, subscribers: 0 };
+  channels.set(name, channel);
+
+  channel.subscribers += 1;
+  if (channel.subscribers === 1 && socket?.connected) join(name);
+
+  return () => {
+    channel.subscribers -= 1;
+    if (channel.subscribers > 0) return;
+
+    channels.delete(name);
+    if (socket?.connected) socket.emit("unsubscribe", name);
+  };
+}
+
+/** Asks for a channel's first message again. */
+export function resubscribe(name) {
+  socket.emit("unsubscribe", name);
+  join(name);
+}

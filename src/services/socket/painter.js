@@ -1,0 +1,18 @@
+import { throttle } from "../throttle";
+
+const PAINT_INTERVAL_MS = 250;
+
+/** Returns a function that takes the symbols that changed, and paints each at most four times a second. */
+export function createPainter(paint) {
+  const changed = new Set();
+
+  const paintChanged = throttle(() => {
+    changed.forEach((symbol) => paint(symbol));
+    changed.clear();
+  }, PAINT_INTERVAL_MS);
+
+  return (symbols) => {
+    symbols.forEach((symbol) => changed.add(symbol));
+    paintChanged();
+  };
+}

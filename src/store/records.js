@@ -1,0 +1,52 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+/** A slice of plain fields whose one action sets some of them. */
+const createRecord = (name, initialState) =>
+  createSlice({
+    name,
+    initialState,
+    reducers: {
+      changed(state, { payload }) {
+        Object.assign(state, payload);
+      },
+    },
+  });
+
+export const preferences = createRecord("preferences", {
+  theme: "system",
+  hideBalances: false,
+  hideZeroBalances: false,
+  onboardingSeen: false,
+  // Whose password the keychain holds. Reading the entry itself would ask for biometrics.
+  savedPasswordEmail: null,
+});
+
+export const selection = createRecord("selection", {
+  subaccountId: null,
+  symbol: "SPOT_BTC_USDT",
+  mode: "spot",
+});
+
+export const connection = createRecord("connection", {
+  isForeground: true,
+  hasNetwork: true,
+  isReachable: true,
+  isLive: false,
+  arePricesStale: false,
+});
+
+export const device = createRecord("device", {
+  name: "",
+  os: "",
+  rooted: false,
+});
+
+export const preferencesChanged = preferences.actions.changed;
+export const selectionChanged = selection.actions.changed;
+export const connectionChanged = connection.actions.changed;
+export const deviceDescribed = device.actions.changed;
+
+export function selectIsOnline(state) {
+  const { hasNetwork, isReachable, isLive } = state.connection;
+  return hasNetwork && (isReachable || isLive);
+}
