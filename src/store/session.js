@@ -1,8 +1,9 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-// An "expired" session still names its user, so that their forms can wait for them.
-const SIGNED_OUT = {
-  status: "signedOut",
+// The status is "none" at launch, then "signedIn", "signedOut" or "expired".
+// An expired session still names its user, so that their forms can wait for them.
+const NO_SESSION = {
+  status: "none",
   userId: null,
   email: null,
   isNewAccount: false,
@@ -10,10 +11,10 @@ const SIGNED_OUT = {
 
 export const session = createSlice({
   name: "session",
-  initialState: SIGNED_OUT,
+  initialState: NO_SESSION,
   reducers: {
     signedIn: (state, { payload }) => ({ ...payload, status: "signedIn" }),
-    signedOut: () => SIGNED_OUT,
+    signedOut: () => ({ ...NO_SESSION, status: "signedOut" }),
     sessionExpired(state) {
       state.status = "expired";
     },

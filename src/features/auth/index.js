@@ -1,2 +1,28 @@
-export const screens = [];
-export const signedInScreens = [];
+import { ROUTES } from "../../navigation";
+import EmailCodeScreen from "./screens/EmailCodeScreen";
+import ForgotPasswordScreen from "./screens/ForgotPasswordScreen";
+import OnboardingScreen from "./screens/OnboardingScreen";
+import ResetPasswordScreen from "./screens/ResetPasswordScreen";
+import SignInCodeScreen from "./screens/SignInCodeScreen";
+import SignInScreen from "./screens/SignInScreen";
+import SignUpScreen from "./screens/SignUpScreen";
+import WelcomeScreen from "./screens/WelcomeScreen";
+
+export { NewPasswordField } from "./components/NewPasswordField";
+export { SavedPasswordRow } from "./components/SavedPasswordRow";
+export { TwoFactorField } from "./components/TwoFactorField";
+export { useSignOut } from "./hooks/useSignOut";
+
+export const screens = [
+  { name: ROUTES.ONBOARDING, component: OnboardingScreen },
+  { name: ROUTES.SIGN_UP, component: SignUpScreen },
+  { name: ROUTES.EMAIL_CODE, component: EmailCodeScreen },
+  { name: ROUTES.SIGN_IN, component: SignInScreen },
+  { name: ROUTES.SIGN_IN_CODE, component: SignInCodeScreen },
+  { name: ROUTES.FORGOT_PASSWORD, component: ForgotPasswordScreen },
+  { name: ROUTES.RESET_PASSWORD, component: ResetPasswordScreen },
+];
+
+export const signedInScreens = [
+  { name: ROUTES.WELCOME, component: WelcomeScreen, hidesTabBar: true },
+];

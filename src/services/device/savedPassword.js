@@ -10,6 +10,8 @@ const promptFor = (action) => ({
   cancel: i18next.t("common:cancel"),
 });
 
+const owner = () => store.getState().preferences.savedPasswordEmail;
+
 const rememberOwner = (savedPasswordEmail) =>
   store.dispatch(preferencesChanged({ savedPasswordEmail }));
 
@@ -30,18 +32,28 @@ export async function savePassword({ email, password }) {
   return Boolean(saved);
 }
 
-/** Resolves with null when biometrics are cancelled, fail or are gone. */
-export async function unlockPassword() {
-  const entry = await Keychain.getGenericPassword({
-    service: SERVICE,
-    accessControl: Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
-    authenticationPrompt: promptFor("unlock"),
-  }).catch(() => false);
+/** Removes the saved password if it belongs to `email`. */
+export async function forgetPassword(email) {
+  if (owner() !== email) return;
 
-  return entry ? { email: entry.username, password: entry.password } : null;
-}
-
-export async function forgetPassword() {
   rememberOwner(null);
   await Keychain.resetGenericPassword({ service: SERVICE });
+}
+
+/** Resolves with null when biometrics are cancelled, fail or are gone. */
+export async function unlockPassword() {
+  try {
+    const entry = await Keychain.getGenericPassword({
+      service: SERVICE,
+      accessControl: Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
+      authenticationPrompt: promptFor("unlock"),
+    });
+    if (entry) return { email: entry.username, password: entry.password };
+  } catch (error) {
+    if (error.code !== Keychain.ERROR_CODE.AUTH_INVALIDATED) return null;
+  }
+
+  // The system destroys the entry when the enrolled biometrics change.
+  await forgetPassword(owner());
+  return null;
 }

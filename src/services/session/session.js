@@ -1,10 +1,11 @@
 import { sessionExpired, signedIn, signedOut, store } from "../../store";
+import { send } from "../api/http";
 import { readSecret, writeSecret } from "../device/keychain";
 import { queryClient } from "../query/queryClient";
 import { queryKeys } from "../query/queryKeys";
 import { eraseCache } from "../query/storedCache";
 import { forgetWrites } from "../writes";
-import { setTokens } from "./tokens";
+import { getTokens, setTokens } from "./tokens";
 
 const deviceTokenName = (email) => `device.${email}`;
 
@@ -34,4 +35,11 @@ async function leave(action) {
 export const expireSession = () => leave(sessionExpired());
 
 /** The user ended the session. Nothing of theirs is kept. */
-export const endSession = () => leave(signedOut());
+export async function endSession() {
+  const accessToken = getTokens()?.accessToken;
+  await leave(signedOut());
+
+  // Leaving never waits for the network. With its tokens erased, a session that
+  // the server did not hear about is of no use to anyone, and expires by itself.
+  send("POST", "/auth/logout", { accessToken }).catch(() => {});
+}

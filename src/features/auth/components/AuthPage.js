@@ -1,0 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton, Page, Text } from "../../../shared/components";
+import { LogoRow } from "./LogoRow";
+
+export const AuthPage = ({ title, lead, children }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  // Asked once: later it would be true of any screen that lies on top of this one.
+  const [canClose] = useState(navigation.canGoBack);
+
+  const header = (
+    <LogoRow>
+      {canClose && (
+        <IconButton
+          icon="x"
+          label={t("close")}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+    </LogoRow>
+  );
+
+  return (
+    <Page scroll gutter="form" background="pageAlt" header={header}>
+      <View style={styles.heading}>
+        <Text role="heading" variant="display" weight="bold">
+          {title}
+        </Text>
+        <Text color="muted">{lead}</Text>
+      </View>
+      <View style={styles.form}>{children}</View>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: { gap: 6, marginTop: 16, marginBottom: 24 },
+  form: { gap: 16, paddingBottom: 24 },
+});

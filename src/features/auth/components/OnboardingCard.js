@@ -1,0 +1,87 @@
+import { TIERS, TOKEN } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+
+import { formatAmount, formatRate } from "../../../helpers/formatNumber";
+import { Drawing, Text } from "../../../shared/components";
+import { gutter, HAIRLINE, radius, useTheme } from "../../../theme";
+
+const PINSTRIPES = Array.from({ length: 24 }, (_, index) => index);
+
+const FIGURES = {
+  stake: formatAmount(TIERS[1].minStake, { asset: TOKEN }),
+  maker: formatRate(TIERS[0].makerFeeRate),
+  taker: formatRate(TIERS[0].takerFeeRate),
+  withdrawals: TIERS.at(-1).freeWithdrawals,
+};
+
+const Pinstripes = () => {
+  const { colors } = useTheme();
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.pinstripes]}>
+      {PINSTRIPES.map((index) => (
+        <View
+          key={index}
+          style={[styles.pinstripe, { backgroundColor: colors.text }]}
+        />
+      ))}
+    </View>
+  );
+};
+
+export const OnboardingCard = ({ topic, isCurrent }) => {
+  const { t } = useTranslation("auth");
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+
+  return (
+    <View
+      aria-hidden={!isCurrent}
+      style={[
+        styles.card,
+        { backgroundColor: colors.surface, borderColor: colors.hairline },
+      ]}
+    >
+      <Pinstripes />
+      <ScrollView
+        contentContainerStyle={styles.content}
+        alwaysBounceVertical={false}
+      >
+        <Text variant="label" weight="semibold" color="goldText">
+          {t(`onboarding.${topic}.topic`)}
+        </Text>
+        <Text role="heading" variant="display" weight="bold">
+          {t(`onboarding.${topic}.title`, FIGURES)}
+        </Text>
+        <View style={styles.art}>
+          <Drawing name={topic} width={Math.min(290, height * 0.4 - 60)} />
+        </View>
+        <Text color="muted">{t(`onboarding.${topic}.text`, FIGURES)}</Text>
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    marginHorizontal: gutter.form,
+    borderRadius: radius.panel,
+    borderWidth: HAIRLINE,
+    overflow: "hidden",
+  },
+  content: { flexGrow: 1, gap: 6, padding: 22 },
+  art: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  pinstripes: {
+    flexDirection: "row",
+    justifyContent: "space-evenly",
+    opacity: 0.03,
+  },
+  pinstripe: { width: 1 },
+});

@@ -1,0 +1,43 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+
+import { useSavedPassword } from "../../../hooks";
+import { MenuRow, showToast, Switch } from "../../../shared/components";
+import { SavePasswordSheet } from "../sheets/SavePasswordSheet";
+
+export const SavedPasswordRow = () => {
+  const { t } = useTranslation("auth");
+  const email = useSelector((state) => state.session.email);
+  const saved = useSavedPassword();
+  const [isAsking, setIsAsking] = useState(false);
+
+  async function toggle(isWanted) {
+    if (!isWanted) {
+      await saved.forget(email);
+      showToast(t("saved.removed"));
+    } else if (saved.biometry) {
+      setIsAsking(true);
+    } else {
+      showToast(t("saved.needsBiometrics"));
+    }
+  }
+
+  return (
+    <>
+      <MenuRow
+        label={t("saved.label")}
+        right={
+          <Switch
+            label={t("saved.label")}
+            value={saved.email === email}
+            onChange={toggle}
+          />
+        }
+      />
+      {isAsking && (
+        <SavePasswordSheet email={email} onClose={() => setIsAsking(false)} />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CodeField, TextField, TextLink } from "../../../shared/components";
+
+/** Takes the authenticator's code or, from someone who has lost it, a recovery code. */
+export const TwoFactorField = ({ onComplete, ...field }) => {
+  const { t } = useTranslation("auth");
+  const [usesRecovery, setUsesRecovery] = useState(false);
+
+  function switchKind() {
+    field.onChangeText("");
+    setUsesRecovery(!usesRecovery);
+  }
+
+  return (
+    <View>
+      {usesRecovery ? (
+        <TextField
+          autoFocus
+          label={t("twoFactor.recoveryLabel")}
+          hint={t("twoFactor.recoveryHint")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          {...field}
+        />
+      ) : (
+        <CodeField
+          autoFocus
+          label={t("twoFactor.label")}
+          onComplete={onComplete}
+          {...field}
+        />
+      )}
+      <View style={styles.switch}>
+        <TextLink
+          label={t(usesRecovery ? "twoFactor.useApp" : "twoFactor.useRecovery")}
+          onPress={switchKind}
+        />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  switch: { alignItems: "flex-start" },
+});

@@ -1,0 +1,27 @@
+import {
+  codeProblem,
+  emailProblem,
+  normalizeCode,
+  normalizeEmail,
+  passwordProblem,
+  twoFactorCodeProblem,
+} from "@tare/rules";
+import i18next from "i18next";
+
+// How `useAuthForm` reads and checks each kind of field.
+
+const required = (textKey) => (value) =>
+  value === "" ? { reason: i18next.t(textKey) } : null;
+
+export const EMAIL = { read: normalizeEmail, problemOf: emailProblem };
+export const PASSWORD = { problemOf: required("auth:password.missing") };
+export const NEW_PASSWORD = { problemOf: passwordProblem };
+export const COUNTRY = { problemOf: required("auth:country.missing") };
+export const MAILED_CODE = { read: normalizeCode, problemOf: codeProblem };
+export const TWO_FACTOR_CODE = {
+  read: normalizeCode,
+  problemOf: twoFactorCodeProblem,
+};
+export const OPTIONAL_CODE = {
+  read: (text) => normalizeCode(text) || undefined,
+};

@@ -1,0 +1,23 @@
+import { logIn } from "../api";
+import { TWO_FACTOR_CODE } from "../fields";
+import { completeAttempt, heldAttempt } from "../signInAttempt";
+import { useAuthForm } from "./useAuthForm";
+import { useLock } from "./useLock";
+
+export function useSignInCode(email) {
+  const lock = useLock(email);
+
+  const form = useAuthForm({
+    fields: { twoFactorCode: TWO_FACTOR_CODE },
+    async send({ twoFactorCode }) {
+      try {
+        await completeAttempt(await logIn({ ...heldAttempt(), twoFactorCode }));
+      } catch (error) {
+        if (error.status !== 423) throw error;
+        await lock.start(email, error.retryAt);
+      }
+    },
+  });
+
+  return { form, lockSecondsLeft: lock.secondsLeft };
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+
+import { resendEmailCode, verifyEmail } from "../api";
+import { AuthPage } from "../components/AuthPage";
+import { MailedCodeField } from "../components/MailedCodeField";
+import { OtherWay } from "../components/OtherWay";
+import { SubmitButton } from "../components/SubmitButton";
+import { MAILED_CODE } from "../fields";
+import { useAuthForm } from "../hooks/useAuthForm";
+import { completeAttempt, heldAttempt } from "../signInAttempt";
+
+async function confirm({ code }) {
+  const grant = await verifyEmail({ ...heldAttempt(), code });
+  await completeAttempt(grant, { isNewAccount: true });
+}
+
+const EmailCodeScreen = ({ navigation, route }) => {
+  const { t } = useTranslation("auth");
+  const { email } = route.params;
+  const form = useAuthForm({ fields: { code: MAILED_CODE }, send: confirm });
+
+  return (
+    <AuthPage
+      title={t("emailCode.title")}
+      lead={t("emailCode.lead", { email })}
+    >
+      <MailedCodeField
+        mailCode={() => resendEmailCode(email)}
+        onComplete={(code) => form.submitWith({ code })}
+        {...form.field("code")}
+      />
+      <SubmitButton form={form} label={t("emailCode.submit")} />
+      <OtherWay
+        question={t("emailCode.wrongAddress")}
+        label={t("emailCode.change")}
+        onPress={() => navigation.goBack()}
+      />
+    </AuthPage>
+  );
+};
+
+export default EmailCodeScreen;

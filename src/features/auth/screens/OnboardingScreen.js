@@ -1,0 +1,100 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+import { Carousel, Pagination } from "react-native-reanimated-carousel";
+
+import { usePreference } from "../../../hooks";
+import { ROUTES } from "../../../navigation";
+import { Button, Page, TextLink } from "../../../shared/components";
+import { gutter, useTheme } from "../../../theme";
+import { LogoRow } from "../components/LogoRow";
+import { OnboardingCard } from "../components/OnboardingCard";
+
+const TOPICS = ["fees", "staking", "security"];
+
+// Vertical drags are left to a card that large text has made scroll.
+const takeSidewaysDrags = (pan) => pan.activeOffsetX([-10, 10]);
+
+const OnboardingScreen = ({ navigation }) => {
+  const { t } = useTranslation("auth");
+  const { colors } = useTheme();
+  const [, setOnboardingSeen] = usePreference("onboardingSeen");
+
+  const carousel = useRef(null);
+  const progress = useSharedValue(0);
+  const [currentIndex, setCurrentIndex] = useState(0);
+
+  function leaveFor(route) {
+    setOnboardingSeen(true);
+    navigation.navigate(route);
+  }
+
+  return (
+    <Page
+      background="pageAlt"
+      header={
+        <LogoRow>
+          <TextLink
+            label={t("signIn.action")}
+            onPress={() => leaveFor(ROUTES.SIGN_IN)}
+          />
+        </LogoRow>
+      }
+      footer={
+        <Button
+          size="large"
+          label={t("signUp.action")}
+          onPress={() => leaveFor(ROUTES.SIGN_UP)}
+        />
+      }
+    >
+      <Carousel
+        ref={carousel}
+        data={TOPICS}
+        loop={false}
+        progress={progress}
+        style={styles.cards}
+        onConfigurePanGesture={takeSidewaysDrags}
+        onSnapToItem={setCurrentIndex}
+        renderItem={({ item, index }) => (
+          <OnboardingCard topic={item} isCurrent={index === currentIndex} />
+        )}
+      />
+      <View style={styles.pager}>
+        <Pagination
+          count={TOPICS.length}
+          progress={progress}
+          containerStyle={styles.dots}
+          dotStyle={{ ...styles.dot, backgroundColor: colors.outline }}
+          activeDotStyle={{
+            ...styles.activeDot,
+            backgroundColor: colors.primary,
+          }}
+        />
+        {currentIndex < TOPICS.length - 1 && (
+          <TextLink
+            label={t("onboarding.next")}
+            onPress={() => carousel.current.next()}
+          />
+        )}
+      </View>
+    </Page>
+  );
+};
+
+const styles = StyleSheet.create({
+  cards: { flex: 1, marginTop: 6 },
+  pager: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    minHeight: 52,
+    paddingHorizontal: gutter.form + 4,
+  },
+  dots: { gap: 4 },
+  dot: { width: 6, height: 6, borderRadius: 3 },
+  activeDot: { width: 15 },
+});
+
+export default OnboardingScreen;

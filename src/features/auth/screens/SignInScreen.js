@@ -1,0 +1,104 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ROUTES } from "../../../navigation";
+import {
+  Button,
+  Checkbox,
+  Notice,
+  TextField,
+  TextLink,
+} from "../../../shared/components";
+import { AuthPage } from "../components/AuthPage";
+import { EmailField } from "../components/EmailField";
+import { OtherWay } from "../components/OtherWay";
+import { SubmitButton } from "../components/SubmitButton";
+import { useSignIn } from "../hooks/useSignIn";
+
+const SignInScreen = ({ navigation, route }) => {
+  const { t } = useTranslation("auth");
+  const passwordInput = useRef(null);
+
+  const resetEmail = route.params?.resetEmail;
+  const { form, biometrics, ...signIn } = useSignIn(resetEmail);
+  const emailField = form.field("email");
+
+  return (
+    <AuthPage title={t("signIn.title")} lead={t("signIn.lead")}>
+      {signIn.hasExpired && <Notice message={t("signIn.expired")} />}
+      {resetEmail && <Notice tone="success" message={t("reset.done")} />}
+      {biometrics.problem && (
+        <Notice tone="warning" message={biometrics.problem} />
+      )}
+
+      <EmailField
+        enterKeyHint="next"
+        onSubmitEditing={() => passwordInput.current.focus()}
+        {...emailField}
+      />
+      <View>
+        <TextField
+          password
+          ref={passwordInput}
+          label={t("password.label")}
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={form.submit}
+          {...form.field("password")}
+        />
+        <View style={styles.options}>
+          {signIn.canSavePassword && (
+            <Checkbox
+              label={t("saved.save")}
+              checked={signIn.savesPassword}
+              onChange={signIn.setSaveChoice}
+            />
+          )}
+          <TextLink
+            label={t("signIn.forgot")}
+            onPress={() =>
+              navigation.navigate(ROUTES.FORGOT_PASSWORD, {
+                email: emailField.value,
+              })
+            }
+          />
+        </View>
+      </View>
+
+      <SubmitButton
+        form={form}
+        label={t("signIn.action")}
+        lockSecondsLeft={signIn.lockSecondsLeft}
+      />
+      {biometrics.biometry && (
+        <Button
+          variant="secondary"
+          icon="unlock"
+          label={t("signIn.unlock", {
+            biometry: t(`biometry.${biometrics.biometry}`),
+          })}
+          busy={biometrics.isBusy}
+          onPress={biometrics.start}
+        />
+      )}
+      <OtherWay
+        question={t("signIn.newHere")}
+        label={t("signUp.action")}
+        onPress={() => navigation.navigate(ROUTES.SIGN_UP)}
+      />
+    </AuthPage>
+  );
+};
+
+const styles = StyleSheet.create({
+  options: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    marginTop: 4,
+  },
+});
+
+export default SignInScreen;

@@ -1,0 +1,61 @@
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ROUTES } from "../../../navigation";
+import { signUp } from "../api";
+import { AuthPage } from "../components/AuthPage";
+import { CountryField } from "../components/CountryField";
+import { EmailField } from "../components/EmailField";
+import { NewPasswordField } from "../components/NewPasswordField";
+import { OtherWay } from "../components/OtherWay";
+import { ReferralField } from "../components/ReferralField";
+import { SubmitButton } from "../components/SubmitButton";
+import { COUNTRY, EMAIL, NEW_PASSWORD, OPTIONAL_CODE } from "../fields";
+import { useAuthForm } from "../hooks/useAuthForm";
+import { holdAttempt } from "../signInAttempt";
+
+const FIELDS = {
+  email: EMAIL,
+  password: NEW_PASSWORD,
+  country: COUNTRY,
+  referralCode: OPTIONAL_CODE,
+};
+
+const SignUpScreen = ({ navigation }) => {
+  const { t } = useTranslation("auth");
+  const passwordInput = useRef(null);
+
+  const form = useAuthForm({
+    fields: FIELDS,
+    async send(account) {
+      await signUp(account);
+      holdAttempt(account);
+      navigation.navigate(ROUTES.EMAIL_CODE, { email: account.email });
+    },
+  });
+
+  return (
+    <AuthPage title={t("signUp.title")} lead={t("signUp.lead")}>
+      <EmailField
+        enterKeyHint="next"
+        onSubmitEditing={() => passwordInput.current.focus()}
+        {...form.field("email")}
+      />
+      <NewPasswordField
+        ref={passwordInput}
+        label={t("password.label")}
+        {...form.field("password")}
+      />
+      <CountryField {...form.field("country")} />
+      <ReferralField {...form.field("referralCode")} />
+      <SubmitButton form={form} label={t("signUp.submit")} />
+      <OtherWay
+        question={t("signUp.haveAccount")}
+        label={t("signIn.action")}
+        onPress={() => navigation.popTo(ROUTES.SIGN_IN)}
+      />
+    </AuthPage>
+  );
+};
+
+export default SignUpScreen;

@@ -1,0 +1,27 @@
+import { countries } from "countries-list";
+import { useTranslation } from "react-i18next";
+
+import { OptionSheet } from "../../../shared/components";
+
+const { compare } = new Intl.Collator("en");
+
+const OPTIONS = Object.entries(countries)
+  .map(([code, { name, native }]) => ({
+    value: code,
+    label: name,
+    description: native === name ? undefined : native,
+  }))
+  .sort((a, b) => compare(a.label, b.label));
+
+export const CountrySheet = (props) => {
+  const { t } = useTranslation("auth");
+
+  return (
+    <OptionSheet
+      searchable
+      title={t("country.label")}
+      options={OPTIONS}
+      {...props}
+    />
+  );
+};
