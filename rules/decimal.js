@@ -34,6 +34,7 @@ export function formatUnits(units) {
 export const min = (a, b) => (a < b ? a : b);
 export const max = (a, b) => (a > b ? a : b);
 export const abs = (value) => (value < 0n ? -value : value);
+export const compare = (a, b) => Number(a > b) - Number(a < b);
 export const clamp = (value, low, high) => min(max(value, low), high);
 
 // "Down" is towards minus infinity and "up" towards plus infinity, for negative values too.

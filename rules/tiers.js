@@ -1,5 +1,5 @@
 import { parseUnits } from "./decimal.js";
-import { DAY_MS } from "./time.js";
+import { DAY_MS, utcDay } from "./time.js";
 
 export const TOKEN = "TARE";
 export const UNSTAKE_COOLDOWN_MS = 5 * DAY_MS;
@@ -23,3 +23,14 @@ export const TIERS = [
 
 export const tierFor = (staked) =>
   TIERS.findLast((tier) => staked >= tier.minStake);
+
+/** `freeWithdrawalsUsed` counts those of `freeWithdrawalDay`, the last UTC day on which one was made. */
+export function freeWithdrawalsLeft(
+  { staked, freeWithdrawalDay, freeWithdrawalsUsed },
+  nowMs,
+) {
+  const usedToday =
+    freeWithdrawalDay === utcDay(nowMs) ? freeWithdrawalsUsed : 0;
+
+  return Math.max(0, tierFor(staked).freeWithdrawals - usedToday);
+}

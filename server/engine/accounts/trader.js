@@ -1,0 +1,53 @@
+import { tierFor } from "@tare/rules";
+import { Account } from "./account.js";
+
+/** What the engine knows of a user. */
+export class Trader {
+  /** Main comes first. */
+  subaccounts = [];
+
+  /** Those in cooldown, oldest first. */
+  unstakes = [];
+
+  closedAt = null;
+  changed = false;
+
+  constructor({
+    userId,
+    stakeAccountId,
+    staked = 0n,
+    frozen = false,
+    freeWithdrawalDay = null,
+    freeWithdrawalsUsed = 0,
+  }) {
+    this.userId = userId;
+    this.stakeAccount = new Account(stakeAccountId);
+    this.staked = staked;
+    this.tier = tierFor(staked);
+    this.frozen = frozen;
+    this.freeWithdrawalDay = freeWithdrawalDay;
+    this.freeWithdrawalsUsed = freeWithdrawalsUsed;
+  }
+
+  get main() {
+    return this.subaccounts[0];
+  }
+
+  get table() {
+    return "traders";
+  }
+
+  toRecord() {
+    return {
+      userId: this.userId,
+      stakeAccountId: this.stakeAccount.id,
+      staked: this.staked,
+      unstaking: this.unstakes.reduce((sum, { amount }) => sum + amount, 0n),
+      unstakeAvailableAt: this.unstakes[0]?.availableAt ?? null,
+      frozen: this.frozen,
+      freeWithdrawalDay: this.freeWithdrawalDay,
+      freeWithdrawalsUsed: this.freeWithdrawalsUsed,
+      closedAt: this.closedAt,
+    };
+  }
+}

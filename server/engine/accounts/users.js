@@ -1,0 +1,60 @@
+import { Refusal } from "@tare/rules";
+import { findTrader, requireNotFrozen } from "../lookup.js";
+import { cancelBecause } from "../orders/lifecycle.js";
+import {
+  createSubaccount,
+  removeSubaccount,
+  requireEmpty,
+} from "./subaccounts.js";
+import { Trader } from "./trader.js";
+
+/** Gives the user's main subaccount, making it the first time. */
+export function openAccount(state, { userId }) {
+  if (state.traders.has(userId))
+    return findTrader(state, userId).main.toRecord();
+
+  const trader = new Trader({ userId, stakeAccountId: state.newId() });
+  state.traders.set(userId, trader);
+  state.changes.touch(trader);
+
+  return createSubaccount(state, { userId, name: "Main" });
+}
+
+export function closeAccount(state, { userId }) {
+  const trader = state.traders.get(userId);
+  if (!trader) return null;
+
+  requireNotFrozen(trader);
+  trader.subaccounts.forEach(requireEmpty);
+  if (trader.staked > 0n || trader.unstakes.length > 0) {
+    throw new Refusal(
+      "stake_not_empty",
+      "You still have TARE staked or in cooldown.",
+    );
+  }
+
+  for (const subaccount of trader.subaccounts)
+    removeSubaccount(state, subaccount);
+  state.traders.delete(userId);
+  trader.closedAt = state.now;
+  state.changes.touch(trader);
+
+  return null;
+}
+
+/** A frozen user keeps only the ways to lower risk: cancelling, closing, stops on positions and adding margin. */
+export function freezeUser(state, { userId, frozen }) {
+  const trader = findTrader(state, userId);
+  trader.frozen = frozen;
+  state.changes.touch(trader);
+
+  const orders = trader.subaccounts.flatMap((subaccount) =>
+    subaccount.openOrdersAndQuotes(),
+  );
+  for (const order of orders) {
+    if (frozen && !order.reduceOnly)
+      cancelBecause(state, order, "account_frozen");
+  }
+
+  return trader.toRecord();
+}

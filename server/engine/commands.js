@@ -1,0 +1,74 @@
+import {
+  createSubaccount,
+  deleteSubaccount,
+  renameSubaccount,
+} from "./accounts/subaccounts.js";
+import { closeAccount, freezeUser, openAccount } from "./accounts/users.js";
+import { readMarkets, saveInstrument, saveSetting } from "./markets/listing.js";
+import { publishIndex, tick } from "./markets/price-updates.js";
+import {
+  batchOrders,
+  cancelAllOrders,
+  cancelOrder,
+  placeOrder,
+} from "./orders/placement.js";
+import { endQuotes, replaceQuotes } from "./orders/quotes.js";
+import { closePosition } from "./positions/closing.js";
+import { changeMargin } from "./positions/margin.js";
+import { attachStop, editStop } from "./stops/editing.js";
+import { recordDeposit, resolveDeposit } from "./wallet/deposits.js";
+import { payRewards } from "./wallet/rewards.js";
+import { stake, unstake } from "./wallet/staking.js";
+import { moveHouseFunds, transfer } from "./wallet/transfers.js";
+import {
+  rejectWithdrawal,
+  releaseWithdrawal,
+  requestWithdrawal,
+  sendWithdrawal,
+  settleWithdrawal,
+} from "./wallet/withdrawals.js";
+
+/** Each handler takes the state and the command, checks before it changes anything, and gives plain records. */
+export const HANDLERS = {
+  openAccount,
+  closeAccount,
+  freezeUser,
+  createSubaccount,
+  renameSubaccount,
+  deleteSubaccount,
+
+  placeOrder,
+  cancelOrder,
+  cancelAllOrders,
+  batchOrders,
+  editStop,
+
+  closePosition,
+  changeMargin,
+  attachStop,
+
+  replaceQuotes,
+  endQuotes,
+  publishIndex,
+
+  transfer,
+  recordDeposit,
+  resolveDeposit,
+  requestWithdrawal,
+  releaseWithdrawal,
+  rejectWithdrawal,
+  sendWithdrawal,
+  settleWithdrawal,
+
+  stake,
+  unstake,
+  payRewards,
+
+  saveInstrument,
+  saveSetting,
+  moveHouseFunds,
+
+  tick,
+  readMarkets,
+  moveCursor: () => null,
+};

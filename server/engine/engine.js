@@ -1,0 +1,57 @@
+import { Refusal } from "@tare/rules";
+import { HANDLERS } from "./commands.js";
+import { restoreState } from "./restore.js";
+import { fireDueStops } from "./stops/firing.js";
+import { advanceClock } from "./timed-work.js";
+
+/**
+ * Owns every balance, order and position. It runs one command at a time and has no clock, randomness or I/O, so
+ * the same snapshot and commands always give the same records.
+ */
+export class Engine {
+  constructor(snapshot) {
+    this.state = restoreState(snapshot);
+  }
+
+  /**
+   * Gives the command's result or throws a Refusal. After any other error the engine must be rebuilt.
+   *
+   * A command made from rows that its sender read carries `cursor: { name, from, to }`. It applies only if that
+   * cursor is still at `from`, and moves it in the same step, so it cannot apply twice.
+   */
+  apply(command, nowMs) {
+    const { state } = this;
+    const { cursor } = command;
+
+    if (nowMs > state.now) advanceClock(state, nowMs);
+    if (cursor && (state.cursors.get(cursor.name) ?? null) !== cursor.from) {
+      throw new Refusal(
+        "cursor_moved",
+        "That was changed in the meantime. Please try again.",
+      );
+    }
+
+    const result = HANDLERS[command.type](state, command);
+
+    if (cursor) state.setCursor(cursor.name, cursor.to);
+    if (state.dueStops.length > 0) fireDueStops(state);
+
+    return result;
+  }
+
+  /** What has changed since the last call: `records` to store, and `levels` and `prices` only to announce. */
+  takeChanges() {
+    const { changes, markets, nextId } = this.state;
+    const levels = [];
+    const prices = [];
+
+    for (const market of markets.values()) {
+      if (market.book.hasChanges)
+        levels.push(market.describeLevels(market.book.takeChanges()));
+      if (market.pricesChanged) prices.push(market.describePrices());
+      market.pricesChanged = false;
+    }
+
+    return { nextId, records: changes.take(), levels, prices };
+  }
+}

@@ -1,0 +1,2 @@
+export { HOUSE_ACCOUNT_IDS, OPERATOR_ACCOUNTS } from "./accounts/house.js";
+export { Engine } from "./engine.js";

@@ -1,0 +1,58 @@
+// Finds what a command names. Someone else's things are "not found", so that ids reveal nothing.
+
+import { Refusal } from "@tare/rules";
+
+const notFound = (what, field) =>
+  new Refusal("not_found", `That ${what} was not found.`, field);
+
+export function findTrader(state, userId) {
+  const trader = state.traders.get(userId);
+  if (!trader) throw notFound("account");
+
+  return trader;
+}
+
+export function findMarket(state, symbol) {
+  const market = state.markets.get(symbol);
+  if (!market) throw notFound("market", "symbol");
+
+  return market;
+}
+
+/** A command that came with an API key has the key's `keySubaccountId`. */
+function checkOwner(subaccount, { userId, keySubaccountId }, what) {
+  if (!subaccount || subaccount.customerId !== userId) throw notFound(what);
+
+  if (keySubaccountId && keySubaccountId !== subaccount.id) {
+    throw new Refusal("forbidden", "This API key is for another subaccount.");
+  }
+}
+
+export function findSubaccount(state, command, subaccountId) {
+  const subaccount = state.subaccounts.get(subaccountId);
+  checkOwner(subaccount, command, "subaccount");
+
+  return subaccount;
+}
+
+export function findOpenOrder(state, command, orderId) {
+  const order = state.orders.get(orderId);
+  checkOwner(order?.subaccount, command, "order");
+
+  return order;
+}
+
+export function findOpenPosition(state, command) {
+  const position = state.positions.get(command.positionId);
+  checkOwner(position?.subaccount, command, "position");
+
+  return position;
+}
+
+export function requireNotFrozen({ frozen }) {
+  if (frozen)
+    throw new Refusal(
+      "account_frozen",
+      "This account is frozen. Please contact support.",
+    );
+}

@@ -1,0 +1,130 @@
+// What happens to an order apart from trading: its holds, its listing, its size and its end.
+
+import { holdFor, loanHoldFor, min } from "@tare/rules";
+import { lock, lockForQuote } from "../accounts/ledger.js";
+
+const CANCEL_REASONS = {
+  account_frozen: "The account was frozen.",
+  fee_not_covered:
+    "After your tier dropped, your balance could not cover this order's fee.",
+  liquidation: "The position was liquidated.",
+  no_liquidity: "The rest could not be filled within the price limit.",
+  nothing_to_reduce: "Other orders already close the whole position.",
+  position_closed: "The position was closed.",
+  self_trade: "It would have traded with another of your orders.",
+  taken_over: "The insurance fund took over the rest of the position.",
+};
+
+export function touchOrder(state, order) {
+  order.updatedAt = state.now;
+
+  if (!order.isQuote) state.changes.touch(order);
+}
+
+/** The lending account's balance of what a margin order on this side borrows. */
+export const lendableBalance = (state, { base, quote }, isBuy) =>
+  state.house.lending.balanceOf(isBuy ? quote : base);
+
+export function setHolds(state, order, { hold, loanHold }) {
+  if (hold !== order.hold) {
+    if (order.isQuote) lockForQuote(order.heldBalance, hold - order.hold);
+    else lock(state, order.heldBalance, hold - order.hold);
+    order.hold = hold;
+  }
+
+  if (loanHold !== order.loanHold) {
+    lock(
+      state,
+      lendableBalance(state, order.market.instrument, order.isBuy),
+      loanHold - order.loanHold,
+    );
+    order.loanHold = loanHold;
+  }
+}
+
+export const NO_HOLDS = { hold: 0n, loanHold: 0n };
+
+/** What an order must hold while it rests, at its owner's present tier. */
+export function restingHolds(order) {
+  const quantity = min(order.remaining, order.heldQuantity);
+
+  return {
+    hold: holdFor(order, quantity, order.limitPrice, order.tier),
+    loanHold: loanHoldFor(order, quantity, order.limitPrice),
+  };
+}
+
+/** For an order that outlives the command that placed it. */
+export function listOrder(state, order) {
+  if (order.reduceOnly) order.position.exits.add(order);
+  if (order.isListed || order.isQuote) return;
+
+  order.isListed = true;
+  state.orders.add(order);
+  order.subaccount.orders.add(order);
+}
+
+function unlistOrder(state, order) {
+  order.isListed = false;
+  state.orders.delete(order);
+  order.subaccount.orders.delete(order);
+
+  if (order.reduceOnly) order.position.exits.delete(order);
+  if (order.trigger !== null) {
+    order.market.stopsFor(order.mode).delete(order);
+    order.market.retryingStops.delete(order);
+  }
+}
+
+/** Only a stop that is not in the book may grow. */
+export function resizeOrder(state, order, remaining) {
+  if (remaining === order.remaining) return;
+
+  const { market } = order;
+  market.book.reduce(order, order.remainingLots - market.toLots(remaining));
+  order.remaining = remaining;
+  touchOrder(state, order);
+}
+
+/** `endReason` is `{ code, reason }`, or null for a fill or the user's own cancel. */
+export function endOrder(state, order, status, endReason = null) {
+  order.market.book.remove(order);
+  setHolds(state, order, NO_HOLDS);
+  if (order.isListed) unlistOrder(state, order);
+
+  order.status = status;
+  order.isOpen = false;
+  order.endReason = endReason;
+  touchOrder(state, order);
+}
+
+export function cancelBecause(state, order, code) {
+  endOrder(state, order, "cancelled", { code, reason: CANCEL_REASONS[code] });
+}
+
+/** Tells the owner what became of an order while they were not looking. */
+export function notifyOfOrder(state, order, kind) {
+  if (order.isQuote) return;
+
+  const {
+    id,
+    userId,
+    subaccountId,
+    symbol,
+    side,
+    type,
+    status,
+    reasonCode,
+    reason,
+  } = order.toRecord();
+  state.notify(userId, kind, {
+    orderId: id,
+    subaccountId,
+    symbol,
+    side,
+    type,
+    status,
+    reasonCode,
+    reason,
+  });
+}

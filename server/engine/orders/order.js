@@ -1,0 +1,130 @@
+import { holdAsset, isStopType } from "@tare/rules";
+import { BookEntry } from "../book/book.js";
+
+/**
+ * An order, from its plan to its end. It is also the `order` that the rules work fills out for.
+ *
+ * `origin` is `user`, `close`, `quote`, `liquidation` or `deleverage`.
+ */
+export class Order extends BookEntry {
+  constructor(id, subaccount, market, plan, nowMs) {
+    super(
+      id,
+      plan.side === "buy",
+      market.toTicks(plan.limitPrice),
+      market.toLots(plan.remaining),
+    );
+
+    this.subaccount = subaccount;
+    this.market = market;
+    this.mode = plan.mode;
+    this.side = plan.side;
+    this.type = plan.type;
+    this.timeInForce = plan.timeInForce;
+    this.leverage = plan.leverage;
+    this.reduceOnly = plan.reduceOnly;
+    this.price = plan.price;
+    this.limitPrice = plan.limitPrice;
+    this.trigger = plan.trigger;
+
+    this.remaining = plan.remaining;
+    this.filledQty = 0n;
+    this.filledNotional = 0n;
+    this.fee = 0n;
+
+    this.heldBalance = subaccount.balanceOf(holdAsset(plan, market.instrument));
+    this.heldQuantity = plan.heldQuantity;
+    this.hold = 0n;
+    this.loanHold = 0n;
+
+    this.status = "new";
+    this.isOpen = true;
+    this.endReason = null;
+    this.origin = "user";
+    this.clientOrderId = null;
+
+    /** The position that it was made to close. */
+    this.attachedTo = null;
+
+    /** Whether it can be found by its id. */
+    this.isListed = false;
+
+    /** A level of a provider's ladder: in the book, but never stored. */
+    this.isQuote = false;
+
+    /** Its place in the queue. A stop gets a new one when it fires. */
+    this.priority = id;
+
+    this.createdAt = nowMs;
+    this.updatedAt = nowMs;
+    this.triggeredAt = null;
+    this.changed = false;
+  }
+
+  get tier() {
+    return this.subaccount.trader.tier;
+  }
+
+  get position() {
+    return (
+      this.attachedTo ?? positionIn(this.subaccount, this.market, this.mode)
+    );
+  }
+
+  get isPositionStop() {
+    return this.attachedTo !== null && isStopType(this.type);
+  }
+
+  get isWaitingStop() {
+    return this.trigger !== null && this.triggeredAt === null;
+  }
+
+  get isResting() {
+    return this.level !== null;
+  }
+
+  get table() {
+    return "orders";
+  }
+
+  toRecord() {
+    const { subaccount, trigger, endReason } = this;
+
+    return {
+      id: this.id,
+      subaccountId: subaccount.id,
+      userId: subaccount.customerId,
+      symbol: this.market.symbol,
+      mode: this.mode,
+      side: this.side,
+      type: this.type,
+      timeInForce: this.timeInForce,
+      leverage: this.leverage,
+      reduceOnly: this.reduceOnly,
+      price: this.price,
+      triggerPrice: trigger && trigger.triggerPrice,
+      triggerDirection: trigger && trigger.triggerDirection,
+      trailDelta: trigger && trigger.trailDelta,
+      peakPrice: trigger && trigger.peakPrice,
+      quantity: this.filledQty + this.remaining,
+      filledQty: this.filledQty,
+      filledNotional: this.filledNotional,
+      fee: this.fee,
+      hold: this.hold,
+      loanHold: this.loanHold,
+      status: this.status,
+      reasonCode: endReason && endReason.code,
+      reason: endReason && endReason.reason,
+      origin: this.origin,
+      clientOrderId: this.clientOrderId,
+      positionId: this.attachedTo && this.attachedTo.id,
+      priority: this.priority,
+      createdAt: this.createdAt,
+      updatedAt: this.updatedAt,
+      triggeredAt: this.triggeredAt,
+    };
+  }
+}
+
+export const positionIn = (subaccount, market, mode) =>
+  mode === "spot" ? null : (subaccount.positions.get(market) ?? null);

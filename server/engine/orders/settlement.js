@@ -1,0 +1,123 @@
+// Books a fill that the rules have worked out: the order, the position, the ledger and the fill record.
+
+import { move } from "../accounts/ledger.js";
+import { growPosition, reducePosition } from "../positions/settlement.js";
+import { endOrder, setHolds, touchOrder } from "./lifecycle.js";
+import { Order } from "./order.js";
+
+export function settleTrade(state, maker, makerFill, taker, takerFill) {
+  const { market } = taker;
+  const makerSide = bookFill(state, maker, makerFill, "maker");
+  const takerSide = bookFill(state, taker, takerFill, "taker");
+
+  if (!market.isPerp) {
+    if (taker.isBuy) exchange(state, market, takerFill, takerSide, makerSide);
+    else exchange(state, market, takerFill, makerSide, takerSide);
+  }
+
+  // Last, because a seller pays it from the proceeds.
+  chargeFee(state, maker, makerFill, makerSide.orderId);
+  chargeFee(state, taker, takerFill, takerSide.orderId);
+
+  market.lastPrice = takerFill.price;
+  market.pricesChanged = true;
+  state.changes.touch(market);
+  market.stopsOnLastPrice.observe(state, market.lastPrice);
+}
+
+/**
+ * Books one order's side of a trade. Gives the id under which the order is stored, and the account that pays and
+ * receives for it: the subaccount, or the position. `liquidity` is `maker`, `taker` or `deleverage`.
+ */
+export function bookFill(state, order, fill, liquidity) {
+  const stored = order.isQuote ? filledCopyOfQuote(state, order, fill) : order;
+  setHolds(state, order, fill);
+  countFill(state, order, fill);
+
+  let account = order.position ?? order.subaccount;
+  const realizedPnl = fill.closed
+    ? reducePosition(state, order, fill.closed)
+    : 0n;
+  if (fill.opened) account = growPosition(state, order, fill.opened);
+
+  state.changes.records.fills.push({
+    id: state.newId(),
+    orderId: stored.id,
+    subaccountId: order.subaccount.id,
+    userId: order.subaccount.customerId,
+    symbol: order.market.symbol,
+    mode: order.mode,
+    side: order.side,
+    liquidity,
+    price: fill.price,
+    qty: fill.quantity,
+    fee: fill.fee,
+    feeAsset: order.market.instrument.quote,
+    rebate: fill.rebate,
+    realizedPnl,
+    ts: state.now,
+  });
+
+  return { account, orderId: stored.id };
+}
+
+function countFill(state, order, fill) {
+  const { market } = order;
+
+  market.book.reduce(order, market.toLots(fill.quantity));
+  order.remaining -= fill.quantity;
+  order.filledQty += fill.quantity;
+  order.filledNotional += fill.notional;
+  order.fee += fill.fee;
+  order.status = "partially_filled";
+
+  if (order.remaining === 0n) endOrder(state, order, "filled");
+  else touchOrder(state, order);
+}
+
+/** A quote is not stored, so each of its fills is stored with a filled order of its own. */
+function filledCopyOfQuote(state, quote, fill) {
+  const order = new Order(
+    state.newId(),
+    quote.subaccount,
+    quote.market,
+    quote,
+    state.now,
+  );
+
+  order.origin = "quote";
+  order.remaining = fill.quantity;
+  countFill(state, order, fill);
+
+  return order;
+}
+
+function exchange(state, { instrument }, fill, buyer, seller) {
+  move(state, {
+    from: seller.account,
+    to: buyer.account,
+    asset: instrument.base,
+    amount: fill.quantity,
+    cause: "trade",
+    referenceId: seller.orderId,
+  });
+  move(state, {
+    from: buyer.account,
+    to: seller.account,
+    asset: instrument.quote,
+    amount: fill.notional,
+    cause: "trade",
+    referenceId: buyer.orderId,
+  });
+}
+
+function chargeFee(state, order, fill, orderId) {
+  move(state, {
+    from: order.subaccount,
+    to: state.house.fees,
+    asset: order.market.instrument.quote,
+    amount: fill.fee,
+    cause: "trading_fee",
+    referenceId: orderId,
+  });
+}

@@ -1,0 +1,72 @@
+import { closingSide, planOrder } from "@tare/rules";
+import { findOpenPosition } from "../lookup.js";
+import { executeOrder } from "../orders/matching.js";
+import { Order } from "../orders/order.js";
+
+/** Plans an order that closes the whole position, unless `terms` has a quantity. It needs no funds. */
+export function planClose(position, terms) {
+  const request = {
+    ...terms,
+    mode: position.mode,
+    side: closingSide(position),
+    quantity: terms.quantity ?? position.size,
+    reduceOnly: true,
+    usesWholeBand: true,
+  };
+
+  return planOrder(
+    request,
+    position.market,
+    position.subaccount.trader.tier,
+    position,
+  );
+}
+
+export function closingOrder(state, position, plan, origin) {
+  const order = new Order(
+    state.newId(),
+    position.subaccount,
+    position.market,
+    plan,
+    state.now,
+  );
+
+  order.attachedTo = position;
+  order.leverage = position.leverage;
+  order.origin = origin;
+
+  return order;
+}
+
+/** An order that the exchange itself makes to close a position. No rule can refuse it. */
+export function forcedOrder(state, position, origin, limitPrice, quantity) {
+  const plan = {
+    mode: position.mode,
+    side: closingSide(position),
+    type: "market",
+    timeInForce: "ioc",
+    leverage: position.leverage,
+    reduceOnly: true,
+    price: null,
+    limitPrice,
+    trigger: null,
+    remaining: quantity,
+    heldQuantity: 0n,
+  };
+
+  return closingOrder(state, position, plan, origin);
+}
+
+export function closePosition(state, command) {
+  const position = findOpenPosition(state, command);
+  const plan = planClose(position, {
+    type: "market",
+    quantity: command.quantity,
+  });
+
+  const order = closingOrder(state, position, plan, "close");
+  order.clientOrderId = command.clientOrderId ?? null;
+  executeOrder(state, order, plan);
+
+  return order.toRecord();
+}

@@ -1,0 +1,59 @@
+import {
+  COLLATERAL,
+  Refusal,
+  formatUnits,
+  loanFor,
+  removableMargin,
+  staleIndexRefusal,
+} from "@tare/rules";
+import { requireFunds } from "../accounts/ledger.js";
+import { findOpenPosition, requireNotFrozen } from "../lookup.js";
+import { requireLoan } from "../orders/placement.js";
+import { payIn, positionChanged } from "./settlement.js";
+
+/** A negative amount removes margin. */
+export function changeMargin(state, command) {
+  const { amount } = command;
+  const position = findOpenPosition(state, command);
+
+  if (amount === 0n)
+    throw new Refusal("invalid_amount", "The amount cannot be zero.", "amount");
+  if (amount > 0n) requireFunds(position.subaccount, COLLATERAL, amount);
+  else checkRemoval(state, position, -amount);
+
+  position.margin += amount;
+  position.warned = false;
+  payIn(
+    state,
+    position,
+    position.subaccount,
+    amount,
+    amount > 0n ? "margin_added" : "margin_removed",
+  );
+  positionChanged(state, position);
+
+  return position.toRecord();
+}
+
+function checkRemoval(state, position, amount) {
+  const { market, mode, side, size, cost, margin } = position;
+  requireNotFrozen(position.subaccount.trader);
+  if (!market.indexFresh) throw staleIndexRefusal();
+
+  const removable = removableMargin(position, market.markPrice);
+  if (amount > removable) {
+    throw new Refusal(
+      "insufficient_margin",
+      `You can remove ${formatUnits(removable)} ${COLLATERAL} at most from this position.`,
+      "amount",
+    );
+  }
+
+  if (mode === "margin") {
+    const loan = loanFor({ side, size, cost, margin: margin - amount });
+    requireLoan(
+      state.house.lending.balanceOf(COLLATERAL),
+      loan - position.loan,
+    );
+  }
+}

@@ -1,0 +1,129 @@
+import { liquidationLevel, priceAfterLosing } from "@tare/rules";
+import { Account } from "../accounts/account.js";
+
+const EMPTY = {
+  size: 0n,
+  cost: 0n,
+  entryPrice: 0n,
+  margin: 0n,
+  leverage: 1,
+  liquidationPrice: null,
+  loan: 0n,
+  closedSize: 0n,
+  closedNotional: 0n,
+  realizedPnl: 0n,
+  feesPaid: 0n,
+  fundingPaid: 0n,
+  interestPaid: 0n,
+  warned: false,
+  status: "open",
+  closingSequence: null,
+  createdAt: 0,
+  updatedAt: 0,
+};
+
+const FIGURES = Object.keys(EMPTY);
+
+/**
+ * An isolated position, and its own ledger account. That account holds a perp's margin, a margin long's coins,
+ * or a margin short's proceeds and margin.
+ */
+export class Position extends Account {
+  /** Its open reduce-only orders and stops. */
+  exits = new Set();
+  changed = false;
+
+  constructor(subaccount, market, record) {
+    super(record.id);
+    this.subaccount = subaccount;
+    this.market = market;
+    this.mode = market.isPerp ? "perp" : "margin";
+    this.side = record.side;
+
+    for (const name of FIGURES) this[name] = record[name] ?? EMPTY[name];
+  }
+
+  get isTakenOver() {
+    return this.subaccount.customerId === null;
+  }
+
+  get table() {
+    return "positions";
+  }
+
+  toRecord() {
+    const record = {
+      id: this.id,
+      subaccountId: this.subaccount.id,
+      userId: this.subaccount.customerId,
+      symbol: this.market.symbol,
+      mode: this.mode,
+      side: this.side,
+      ...EMPTY,
+    };
+    for (const name of FIGURES) record[name] = this[name];
+
+    return record;
+  }
+}
+
+export function addPosition(state, subaccount, market, record) {
+  const position = new Position(subaccount, market, record);
+
+  state.positions.set(position.id, position);
+  market.positions.add(position);
+  if (position.isTakenOver) market.takeovers.set(position.side, position);
+  else subaccount.positions.set(market, position);
+
+  return position;
+}
+
+export const openPosition = (state, subaccount, market, side) =>
+  addPosition(state, subaccount, market, {
+    id: state.newId(),
+    side,
+    createdAt: state.now,
+  });
+
+export function removePosition(state, position) {
+  const { market } = position;
+
+  state.positions.delete(position.id);
+  market.positions.delete(position);
+  market.liquidations.delete(position);
+  market.marginWarnings.delete(position);
+  if (position.isTakenOver) market.takeovers.delete(position.side);
+  else position.subaccount.positions.delete(market);
+}
+
+/** Sets the marks at which the owner is warned and the position is liquidated. */
+export function watchPosition(position) {
+  if (position.isTakenOver || position.size === 0n) return;
+
+  const { liquidations, marginWarnings, instrument } = position.market;
+  const direction = position.side === "long" ? "falling" : "rising";
+  const level = liquidationLevel(position, instrument.tickSize);
+
+  position.liquidationPrice = level > 0n ? level : null;
+  liquidations.set(position, direction, level);
+
+  if (position.warned) return;
+  marginWarnings.set(
+    position,
+    direction,
+    priceAfterLosing(position, position.margin / 2n, instrument.tickSize),
+  );
+}
+
+export function notifyOfPosition(state, position, kind, details) {
+  const { subaccount, market, mode, side } = position;
+  const about = {
+    positionId: position.id,
+    subaccountId: subaccount.id,
+    symbol: market.symbol,
+    mode,
+    side,
+  };
+
+  state.notify(subaccount.customerId, kind, { ...about, ...details });
+}

@@ -1,0 +1,159 @@
+// Moves the money for each change of a position.
+
+import {
+  COLLATERAL,
+  entryPrice,
+  loanFor,
+  max,
+  min,
+  sideOpenedBy,
+} from "@tare/rules";
+import { move } from "../accounts/ledger.js";
+import { adoptOppositeOrders, fitExits } from "./exits.js";
+import { openPosition, removePosition, watchPosition } from "./position.js";
+
+/** Pays USDT into the position's account, or out of it if `amount` is negative. */
+export function payIn(state, position, from, amount, cause) {
+  move(state, {
+    from,
+    to: position,
+    asset: COLLATERAL,
+    amount,
+    cause,
+    referenceId: position.id,
+  });
+}
+
+export const insuranceCover = (state) =>
+  max(0n, state.house.insurance.balanceOf(COLLATERAL).available);
+
+export function addToPosition(position, { quantity, cost, margin }, leverage) {
+  position.size += quantity;
+  position.cost += cost;
+  position.margin += margin;
+  position.entryPrice = entryPrice(position);
+  position.leverage = leverage;
+}
+
+export function growPosition(state, order, opened) {
+  const { subaccount, market } = order;
+  const position =
+    order.position ??
+    openPosition(state, subaccount, market, sideOpenedBy(order.side));
+  if (position.size === 0n && position.mode === "margin")
+    adoptOppositeOrders(state, position);
+
+  addToPosition(position, opened, order.leverage);
+  position.feesPaid += opened.fee;
+  position.warned = false;
+  payIn(state, position, subaccount, opened.margin, "margin_posted");
+
+  fitExits(state, position);
+  positionChanged(state, position);
+
+  return position;
+}
+
+/** Gives the owner's profit or loss on the part closed, fees aside. It is never worse than that part's margin. */
+export function reducePosition(state, order, closed) {
+  const { position } = order;
+  const isLiquidation = order.origin === "liquidation";
+
+  position.size -= closed.quantity;
+  position.cost -= closed.cost;
+  position.margin -= closed.margin;
+  position.closedSize += closed.quantity;
+  position.closedNotional += closed.notional;
+  position.feesPaid += closed.fee;
+
+  if (position.mode === "perp")
+    payIn(state, position, state.house.clearing, closed.pnl, "realized_pnl");
+
+  const ownersShare = isLiquidation ? 0n : max(0n, closed.returned);
+  payIn(state, position, position.subaccount, -ownersShare, "position_closed");
+  settleWithInsurance(state, position, closed.returned - ownersShare);
+
+  const realizedPnl = ownersShare - closed.margin;
+  position.realizedPnl += realizedPnl;
+
+  fitExits(state, position);
+  positionChanged(state, position);
+  if (position.size === 0n)
+    endPosition(state, position, isLiquidation ? "liquidated" : "closed");
+
+  return realizedPnl;
+}
+
+/**
+ * Insurance takes a surplus and pays a shortfall. For a perp it pays even below zero, since the other side must
+ * be paid. What it cannot pay of a margin position's stays in the position, as a debt.
+ */
+function settleWithInsurance(state, position, surplus) {
+  const owed = -surplus;
+  const paid =
+    position.mode === "perp" ? owed : min(owed, insuranceCover(state));
+
+  payIn(state, position, state.house.insurance, paid, "liquidation");
+  position.margin -= owed - paid;
+}
+
+/** Follows every change of size or margin. */
+export function positionChanged(state, position) {
+  if (position.mode === "margin") setLoan(state, position, loanFor(position));
+
+  watchPosition(position);
+  position.updatedAt = state.now;
+  state.changes.touch(position);
+}
+
+export function endPosition(state, position, status) {
+  if (position.loan > 0n) writeOffLoan(state, position);
+
+  position.size = 0n;
+  position.cost = 0n;
+  position.margin = 0n;
+  position.status = status;
+  position.closingSequence = state.newId();
+
+  removePosition(state, position);
+  positionChanged(state, position);
+}
+
+const loanAsset = ({ side, market }) =>
+  side === "long" ? COLLATERAL : market.instrument.base;
+
+function lend(state, position, amount, cause) {
+  const asset = loanAsset(position);
+
+  move(state, {
+    from: state.house.lending,
+    to: position,
+    asset,
+    amount,
+    cause,
+    referenceId: position.id,
+  });
+}
+
+function setLoan(state, position, loan) {
+  lend(
+    state,
+    position,
+    loan - position.loan,
+    loan > position.loan ? "loan" : "loan_repayment",
+  );
+  position.loan = loan;
+}
+
+/** The lending account gives the position what it lacks and is repaid with it, so the ledger shows the loss. */
+function writeOffLoan(state, position) {
+  const { loan, market } = position;
+
+  lend(state, position, loan, "loan_write_off");
+  setLoan(state, position, 0n);
+  state.alertOperator("loan_written_off", {
+    symbol: market.symbol,
+    asset: loanAsset(position),
+    amount: loan,
+  });
+}

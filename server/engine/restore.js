@@ -1,0 +1,138 @@
+// Rebuilds live state from stored records. Each list comes oldest first.
+
+import { isStopType } from "@tare/rules";
+import { addSubaccount } from "./accounts/subaccounts.js";
+import { Trader } from "./accounts/trader.js";
+import { addMarket } from "./markets/listing.js";
+import { listOrder } from "./orders/lifecycle.js";
+import { Order } from "./orders/order.js";
+import { addPosition, watchPosition } from "./positions/position.js";
+import { State } from "./state.js";
+import { startCooldown } from "./wallet/staking.js";
+
+export function restoreState(snapshot) {
+  const state = new State(snapshot.nextId);
+
+  for (const { name, value } of snapshot.settings) state.settings[name] = value;
+  for (const { name, value } of snapshot.cursors)
+    state.cursors.set(name, value);
+  for (const withdrawal of snapshot.withdrawals)
+    state.withdrawals.set(withdrawal.id, withdrawal);
+
+  restoreMarkets(state, snapshot);
+  restoreAccounts(state, snapshot);
+  restoreOrders(state, snapshot);
+
+  return state;
+}
+
+function restoreMarkets(state, { instruments, marketPrices }) {
+  for (const instrument of instruments) addMarket(state, instrument);
+
+  for (const { symbol, indexPrice, ...prices } of marketPrices) {
+    const market = Object.assign(state.markets.get(symbol), prices);
+    market.index.price ??= indexPrice;
+  }
+}
+
+function restoreAccounts(state, snapshot) {
+  const accounts = Object.values(state.house);
+
+  for (const record of snapshot.traders) {
+    const trader = new Trader(record);
+    state.traders.set(trader.userId, trader);
+    accounts.push(trader.stakeAccount);
+  }
+
+  for (const unstaked of snapshot.stakeChanges) startCooldown(state, unstaked);
+
+  for (const record of snapshot.subaccounts) {
+    accounts.push(
+      addSubaccount(state, state.traders.get(record.userId), record),
+    );
+  }
+
+  for (const record of snapshot.positions) {
+    const owner =
+      state.subaccounts.get(record.subaccountId) ?? state.house.insurance;
+    const position = addPosition(
+      state,
+      owner,
+      state.markets.get(record.symbol),
+      record,
+    );
+    watchPosition(position);
+    accounts.push(position);
+  }
+
+  const accountsById = new Map(
+    accounts.map((account) => [account.id, account]),
+  );
+  for (const { accountId, asset, available, locked } of snapshot.balances) {
+    Object.assign(accountsById.get(accountId).balanceOf(asset), {
+      available,
+      locked,
+    });
+  }
+}
+
+function restoreOrders(state, snapshot) {
+  const resting = [];
+
+  for (const record of snapshot.orders) {
+    const order = orderFrom(state, record);
+    listOrder(state, order);
+
+    if (order.isWaitingStop) order.market.stopsFor(order.mode).set(order);
+    else if (order.isPositionStop) order.market.retryingStops.add(order);
+    else resting.push(order);
+  }
+
+  resting.sort((a, b) => a.priority - b.priority);
+  for (const order of resting) order.market.book.add(order);
+}
+
+function orderFrom(state, record) {
+  const { mode, side, type, timeInForce, leverage, reduceOnly, price } = record;
+  const { triggerPrice, triggerDirection, trailDelta, peakPrice } = record;
+  const remaining = record.quantity - record.filledQty;
+
+  const plan = {
+    mode,
+    side,
+    type,
+    timeInForce,
+    leverage,
+    reduceOnly,
+    price,
+    limitPrice: price ?? triggerPrice,
+    trigger: isStopType(type)
+      ? { triggerPrice, triggerDirection, trailDelta, peakPrice }
+      : null,
+    remaining,
+    heldQuantity: reduceOnly ? 0n : remaining,
+  };
+
+  const subaccount = state.subaccounts.get(record.subaccountId);
+  const order = new Order(
+    record.id,
+    subaccount,
+    state.markets.get(record.symbol),
+    plan,
+    record.createdAt,
+  );
+
+  order.filledQty = record.filledQty;
+  order.filledNotional = record.filledNotional;
+  order.fee = record.fee;
+  order.hold = record.hold;
+  order.loanHold = record.loanHold;
+  order.status = record.status;
+  order.clientOrderId = record.clientOrderId;
+  order.attachedTo = state.positions.get(record.positionId) ?? null;
+  order.priority = record.priority;
+  order.updatedAt = record.updatedAt;
+  order.triggeredAt = record.triggeredAt;
+
+  return order;
+}

@@ -1,0 +1,60 @@
+import { DEFAULT_SETTINGS } from "@tare/rules";
+import { createHouseAccounts } from "./accounts/house.js";
+import { OrderTable } from "./book/order-table.js";
+import { Changes } from "./changes.js";
+
+/** Everything that is live in the exchange. History is only in the database. */
+export class State {
+  now = 0;
+  changes = new Changes();
+  settings = { ...DEFAULT_SETTINGS };
+  cursors = new Map();
+
+  markets = new Map();
+  indexes = new Map();
+
+  house = createHouseAccounts();
+  traders = new Map();
+  subaccounts = new Map();
+
+  orders = new OrderTable();
+  dueStops = [];
+  ladders = new Set();
+  nextQuoteExpiryAt = Infinity;
+
+  positions = new Map();
+  withdrawals = new Map();
+
+  /** In the order of their release. */
+  unstakes = new Set();
+
+  /** One counter numbers everything, so an id also tells when its record was made. */
+  constructor(nextId) {
+    this.nextId = nextId;
+  }
+
+  newId() {
+    return this.nextId++;
+  }
+
+  setCursor(name, value) {
+    this.cursors.set(name, value);
+    this.changes.put("cursors", name, { name, value });
+  }
+
+  notify(userId, kind, details) {
+    const notice = {
+      id: this.newId(),
+      userId,
+      kind,
+      details,
+      createdAt: this.now,
+    };
+
+    this.changes.records.notices.push(notice);
+  }
+
+  alertOperator(kind, details) {
+    this.notify(null, kind, details);
+  }
+}

@@ -1,0 +1,50 @@
+import { Refusal, checkOrderFields, planTrigger, stopRole } from "@tare/rules";
+import { findOpenOrder, findOpenPosition } from "../lookup.js";
+import { armStop, requireRoomForOrder } from "../orders/placement.js";
+import { closingOrder, planClose } from "../positions/closing.js";
+
+/** A position has one stop of each role, so attaching a second changes the first. */
+export function attachStop(state, command) {
+  const position = findOpenPosition(state, command);
+  const { type, triggerPrice, trailDelta } = command.stop;
+  const plan = planClose(position, { type, triggerPrice, trailDelta });
+
+  const roleOf = (stop) =>
+    stopRole({ type: stop.type, side: stop.side, ...stop.trigger });
+  const existing = [...position.exits].find(
+    (exit) =>
+      exit.isPositionStop &&
+      exit.isWaitingStop &&
+      roleOf(exit) === roleOf(plan),
+  );
+  if (existing) return retrigger(state, existing, command.stop);
+
+  requireRoomForOrder(position.subaccount);
+  const stop = closingOrder(state, position, plan, "user");
+  stop.clientOrderId = command.clientOrderId ?? null;
+  armStop(state, stop);
+
+  return stop.toRecord();
+}
+
+export function editStop(state, command) {
+  const stop = findOpenOrder(state, command, command.orderId);
+  if (!stop.isWaitingStop)
+    throw new Refusal(
+      "not_editable",
+      "Only a stop that has not fired can be changed.",
+    );
+
+  return retrigger(state, stop, command);
+}
+
+function retrigger(state, stop, { triggerPrice, trailDelta }) {
+  const { type, mode, side, trigger } = stop;
+  const edited = { ...trigger, type, mode, side, triggerPrice, trailDelta };
+  checkOrderFields(edited);
+
+  stop.trigger = planTrigger(edited, stop.market);
+  armStop(state, stop);
+
+  return stop.toRecord();
+}

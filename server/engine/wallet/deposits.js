@@ -1,0 +1,55 @@
+// Deposits are not kept in memory. The caller reads a deposit's row together with a cursor, and the cursor on the
+// command proves that the row is still as it was read.
+
+import { Refusal } from "@tare/rules";
+import { move } from "../accounts/ledger.js";
+import { payableAccount } from "./transfers.js";
+
+/**
+ * Stores what custody reports of a deposit that is new or `pending`, and credits it once it is confirmed. With no
+ * account to go to, it is `held` in suspense.
+ */
+export function recordDeposit(state, { deposit, isConfirmed }) {
+  const { custody, suspense } = state.house;
+  const account =
+    payableAccount(state, deposit.accountId) ??
+    state.traders.get(deposit.userId)?.main;
+
+  if (!isConfirmed) return store(state, deposit, account, "pending");
+
+  const record = store(state, deposit, account, account ? "completed" : "held");
+  credit(state, record, custody, account ?? suspense);
+
+  return record;
+}
+
+/** Credits a `held` deposit to the account that the operator found it belongs to. */
+export function resolveDeposit(state, { deposit, accountId }) {
+  const account = payableAccount(state, accountId);
+  if (!account)
+    throw new Refusal("not_found", "That account was not found.", "accountId");
+
+  const record = store(state, deposit, account, "completed");
+  credit(state, record, state.house.suspense, account);
+
+  return record;
+}
+
+function store(state, deposit, account, status) {
+  const record = {
+    ...deposit,
+    id: deposit.id ?? state.newId(),
+    accountId: account?.id ?? null,
+    userId: account?.customerId ?? null,
+    status,
+    createdAt: deposit.createdAt ?? state.now,
+    updatedAt: state.now,
+  };
+  state.changes.put("deposits", record.id, record);
+
+  return record;
+}
+
+function credit(state, { id, asset, amount }, from, to) {
+  move(state, { from, to, asset, amount, cause: "deposit", referenceId: id });
+}

@@ -1,0 +1,47 @@
+import { move } from "../accounts/ledger.js";
+
+const LEDGER_CAUSES = {
+  staking: "staking_reward",
+  trade_rebate: "trade_rebate",
+  referral_rebate: "referral_rebate",
+};
+
+/**
+ * Pays reward entries in the order given, and gives the ids of those that the rewards account cannot cover. The
+ * caller reads them together with a cursor, and the cursor on the command proves that none is paid yet.
+ */
+export function payRewards(state, { rewards }) {
+  const from = state.house.rewards;
+  const waiting = [];
+
+  for (const reward of rewards) {
+    const { id, userId, kind, asset, amount } = reward;
+    const to = state.traders.get(userId)?.main;
+
+    if (!to) {
+      state.changes.records.rewards.push({
+        ...reward,
+        status: "refused",
+        paidAt: null,
+      });
+    } else if (amount > from.balanceOf(asset).available) {
+      waiting.push(id);
+    } else {
+      move(state, {
+        from,
+        to,
+        asset,
+        amount,
+        cause: LEDGER_CAUSES[kind],
+        referenceId: id,
+      });
+      state.changes.records.rewards.push({
+        ...reward,
+        status: "paid",
+        paidAt: state.now,
+      });
+    }
+  }
+
+  return { waiting };
+}

@@ -1,0 +1,142 @@
+import {
+  MAX_UNSTAKES,
+  Refusal,
+  TOKEN,
+  UNSTAKE_COOLDOWN_MS,
+  formatUnits,
+  tierFor,
+} from "@tare/rules";
+import { move, requirePositive, requireSpendable } from "../accounts/ledger.js";
+import { findSubaccount, findTrader, requireNotFrozen } from "../lookup.js";
+import {
+  cancelBecause,
+  notifyOfOrder,
+  restingHolds,
+  setHolds,
+  touchOrder,
+} from "../orders/lifecycle.js";
+
+export function stake(state, command) {
+  const { amount, subaccountId } = command;
+  const trader = findTrader(state, command.userId);
+  const from = findSubaccount(state, command, subaccountId ?? trader.main.id);
+  requireNotFrozen(trader);
+  requireSpendable(from, TOKEN, amount);
+
+  const { id } = changeStake(state, trader, {
+    kind: "stake",
+    amount,
+    availableAt: null,
+  });
+  move(state, {
+    from,
+    to: trader.stakeAccount,
+    asset: TOKEN,
+    amount,
+    cause: "stake",
+    referenceId: id,
+  });
+
+  return trader.toRecord();
+}
+
+export function unstake(state, { userId, amount }) {
+  const trader = findTrader(state, userId);
+  requireNotFrozen(trader);
+  requirePositive(amount);
+
+  if (amount > trader.staked) {
+    throw new Refusal(
+      "insufficient_funds",
+      `You have only ${formatUnits(trader.staked)} ${TOKEN} staked.`,
+      "amount",
+    );
+  }
+  if (trader.unstakes.length >= MAX_UNSTAKES) {
+    throw new Refusal(
+      "unstake_limit",
+      `You can have ${MAX_UNSTAKES} unstakes in cooldown at most.`,
+    );
+  }
+
+  const availableAt = state.now + UNSTAKE_COOLDOWN_MS;
+  startCooldown(
+    state,
+    changeStake(state, trader, { kind: "unstake", amount, availableAt }),
+  );
+
+  return trader.toRecord();
+}
+
+export function startCooldown(state, unstaked) {
+  findTrader(state, unstaked.userId).unstakes.push(unstaked);
+  state.unstakes.add(unstaked);
+}
+
+export function releaseDueUnstakes(state) {
+  for (const unstaked of state.unstakes) {
+    if (unstaked.availableAt > state.now) return;
+
+    const { id, userId, amount } = unstaked;
+    const trader = findTrader(state, userId);
+    move(state, {
+      from: trader.stakeAccount,
+      to: trader.main,
+      asset: TOKEN,
+      amount,
+      cause: "unstake",
+      referenceId: id,
+    });
+
+    state.unstakes.delete(unstaked);
+    trader.unstakes.shift();
+    state.changes.touch(trader);
+    state.changes.put("stakeChanges", id, {
+      ...unstaked,
+      releasedAt: state.now,
+    });
+  }
+}
+
+function changeStake(state, trader, { kind, amount, availableAt }) {
+  const feeRateBefore = trader.tier.takerFeeRate;
+
+  trader.staked += kind === "stake" ? amount : -amount;
+  trader.tier = tierFor(trader.staked);
+  state.changes.touch(trader);
+  if (trader.tier.takerFeeRate !== feeRateBefore) refitHolds(state, trader);
+
+  const change = {
+    id: state.newId(),
+    userId: trader.userId,
+    kind,
+    amount,
+    stakedAfter: trader.staked,
+    createdAt: state.now,
+    availableAt,
+    releasedAt: null,
+  };
+  state.changes.put("stakeChanges", change.id, change);
+
+  return change;
+}
+
+/** Resting orders hold their fee, so they follow the tier. The oldest are covered first. */
+function refitHolds(state, trader) {
+  const orders = trader.subaccounts.flatMap((subaccount) =>
+    subaccount.openOrdersAndQuotes(),
+  );
+
+  for (const order of orders.filter(({ isResting }) => isResting)) {
+    const holds = restingHolds(order);
+    if (holds.hold === order.hold) continue;
+
+    if (holds.hold - order.hold <= order.heldBalance.available) {
+      setHolds(state, order, holds);
+      touchOrder(state, order);
+    } else {
+      cancelBecause(state, order, "fee_not_covered");
+      notifyOfOrder(state, order, "order_cancelled");
+    }
+  }
+}
