@@ -1,0 +1,57 @@
+import { mkdir, readFile, stat } from "node:fs/promises";
+import { join, relative, resolve } from "node:path";
+import { inScratchFolder, reactNative, ROOT, run } from "./tools.js";
+
+export const RELEASE_API_URL = "https://api.tare.example";
+
+const HERMESC_FOLDER = { darwin: "osx-bin", linux: "linux64-bin" }[
+  process.platform
+];
+const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_FOLDER}/hermesc`;
+
+// Metro caches under TMPDIR. In a shared cache, these bundles' server address could reach other builds.
+const CACHE_FOLDER = join(ROOT, "node_modules/.cache/release-bundles");
+
+/**
+ * Bundles the app for `android` or `ios` and compiles it to Hermes bytecode, as a release build does.
+ * `sources` are the bundled files, relative to the project's root.
+ */
+export const buildReleaseBundle = (platform) =>
+  inScratchFolder(async (folder) => {
+    const bundleFile = join(folder, "index.js");
+    const mapFile = join(folder, "index.map");
+    const bytecodeFile = join(folder, "index.hbc");
+
+    await mkdir(CACHE_FOLDER, { recursive: true });
+    await reactNative(
+      [
+        "bundle",
+        `--platform=${platform}`,
+        "--entry-file=index.js",
+        "--dev=false",
+        "--minify=false",
+        `--bundle-output=${bundleFile}`,
+        `--sourcemap-output=${mapFile}`,
+      ],
+      {
+        TARE_API_URL: RELEASE_API_URL,
+        BUGSNAG_API_KEY: "",
+        TMPDIR: CACHE_FOLDER,
+      },
+    );
+    await run(HERMESC, [
+      "-O",
+      "-w",
+      "-emit-binary",
+      `-out=${bytecodeFile}`,
+      bundleFile,
+    ]);
+
+    const { sources } = JSON.parse(await readFile(mapFile, "utf8"));
+
+    return {
+      code: await readFile(bundleFile, "utf8"),
+      sources: sources.map((file) => relative(ROOT, resolve(ROOT, file))),
+      bytecodeBytes: (await stat(bytecodeFile)).size,
+    };
+  });
