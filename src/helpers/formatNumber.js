@@ -1,0 +1,95 @@
+import { abs, DECIMALS, formatUnits, ONE, parseUnits } from "@tare/rules";
+
+// Each formatter takes a decimal string or BigInt units, and shows a dash for a value that is not known.
+
+const UNKNOWN = "–";
+
+const COMPACT_STEPS = [
+  { suffix: "", size: 1n },
+  { suffix: "K", size: 1_000n },
+  { suffix: "M", size: 1_000_000n },
+  { suffix: "B", size: 1_000_000_000n },
+  { suffix: "T", size: 1_000_000_000_000n },
+];
+
+const isUnknown = (value) => value === null || value === undefined;
+
+const toUnits = (value) =>
+  typeof value === "bigint" ? value : parseUnits(value);
+
+const formatter = (format) => (value, option) =>
+  isUnknown(value) ? UNKNOWN : format(toUnits(value), option);
+
+const decimalsOf = (step) =>
+  formatUnits(toUnits(step)).split(".")[1]?.length ?? 0;
+
+/** Rounds half away from zero. */
+function round(units, decimals) {
+  const step = BigInt("1".padEnd(DECIMALS - decimals + 1, "0"));
+  const magnitude = ((abs(units) + step / 2n) / step) * step;
+
+  return units < 0n ? -magnitude : magnitude;
+}
+
+function write(units, { decimals = 0, signed = false, symbol = "" } = {}) {
+  const [whole, fraction = ""] = formatUnits(abs(units)).split(".");
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ",");
+  const padded = fraction.padEnd(decimals, "0");
+  const digits = padded ? `${grouped}.${padded}` : grouped;
+
+  if (units < 0n) return `-${symbol}${digits}`;
+  return signed && units > 0n ? `+${symbol}${digits}` : `${symbol}${digits}`;
+}
+
+const fixed = (units, decimals, options) =>
+  write(round(units, decimals), { ...options, decimals });
+
+const atStep = formatter((units, step) => fixed(units, decimalsOf(step)));
+
+/** `64,210.50` at a tick of 0.01. */
+export const formatPrice = (value, instrument) =>
+  atStep(value, instrument.tickSize);
+
+/** `0.120` at a lot of 0.001. */
+export const formatQuantity = (value, instrument) =>
+  atStep(value, instrument.lotSize);
+
+/** Every digit and no trailing zeros: `1,800`, or `+0.00000012 BTC` with `{ asset, signed }`. */
+export const formatAmount = formatter((units, { asset, signed } = {}) => {
+  const amount = write(units, { signed });
+  return asset ? `${amount} ${asset}` : amount;
+});
+
+/** `1,234.50`, for estimates and PnL. Takes `{ decimals, signed }`. */
+export const formatRounded = formatter((units, { decimals = 2, signed } = {}) =>
+  fixed(units, decimals, { signed }),
+);
+
+/** `$12,480.55`. Takes `{ signed }`. */
+export const formatUsd = formatter((units, { signed } = {}) =>
+  fixed(units, 2, { signed, symbol: "$" }),
+);
+
+/** A value that is already a percent: 1.25 is `+1.25%`. */
+export const formatSignedPercent = formatter(
+  (units) => `${fixed(units, 2, { signed: true })}%`,
+);
+
+/** A fraction as a percent with every digit: 0.0005 is `0.05%`. */
+export const formatRate = formatter((units) => `${write(units * 100n)}%`);
+
+/** `1.25M` */
+export const formatCompact = formatter((units) => {
+  const fits = ({ size }) => abs(round(units / size, 2)) < 1000n * ONE;
+  const { size, suffix } = COMPACT_STEPS.find(fits) ?? COMPACT_STEPS.at(-1);
+
+  return `${fixed(units / size, 2)}${suffix}`;
+});
+
+/** The theme's text colour for a gain, a loss or neither. */
+export function directionColor(value) {
+  const units = toUnits(value ?? 0n);
+
+  if (units === 0n) return "muted";
+  return units > 0n ? "upText" : "downText";
+}
