@@ -1,0 +1,27 @@
+import { StyleSheet } from "react-native";
+import { Text } from "../basics/Text";
+import { Touchable } from "../basics/Touchable";
+
+export const TextLink = ({
+  label,
+  color = "text",
+  underline,
+  disabled,
+  ...props
+}) => (
+  <Touchable label={label} disabled={disabled} {...props}>
+    <Text
+      variant="label"
+      weight="semibold"
+      color={disabled ? "muted" : color}
+      align="center"
+      style={underline && styles.underline}
+    >
+      {label}
+    </Text>
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  underline: { textDecorationLine: "underline" },
+});

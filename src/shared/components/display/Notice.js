@@ -1,0 +1,72 @@
+import { StyleSheet, View } from "react-native";
+import { gutter, radius, useTheme } from "../../../theme";
+import { Icon } from "../basics/Icon";
+import { Row } from "../basics/Row";
+import { Text } from "../basics/Text";
+import { TextLink } from "../controls/TextLink";
+import { TONES } from "./tones";
+
+const ICONS = {
+  info: "info",
+  gold: "gift",
+  success: "check-circle",
+  warning: "alert-triangle",
+  error: "alert-circle",
+};
+
+/** A message in a tinted box, or across the whole screen as a `banner`. Draws nothing without a message. */
+export const Notice = ({
+  title,
+  message,
+  tone = "info",
+  icon = ICONS[tone],
+  action,
+  banner,
+  style,
+}) => {
+  const { colors } = useTheme();
+  const { fill, ink } = TONES[tone];
+  const isUrgent = tone === "error" || banner;
+
+  if (!message) return null;
+
+  return (
+    <Row
+      style={[
+        banner ? styles.banner : styles.box,
+        { backgroundColor: colors[fill] },
+        style,
+      ]}
+    >
+      <View
+        accessible
+        role={isUrgent ? "alert" : "note"}
+        aria-live="polite"
+        style={styles.message}
+      >
+        <Icon name={icon} size={16} color={ink} style={styles.icon} />
+
+        <View style={styles.words}>
+          {title && (
+            <Text variant="label" weight="semibold" color={ink}>
+              {title}
+            </Text>
+          )}
+          <Text variant="label" color={ink}>
+            {message}
+          </Text>
+        </View>
+      </View>
+
+      {action && <TextLink underline color={ink} {...action} />}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: { paddingHorizontal: 12, borderRadius: radius.field },
+  banner: { paddingHorizontal: gutter.list },
+  message: { flex: 1, flexDirection: "row", gap: 8, paddingVertical: 10 },
+  icon: { marginTop: 1 },
+  words: { flex: 1, gap: 2 },
+});

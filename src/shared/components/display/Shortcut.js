@@ -1,0 +1,23 @@
+import { StyleSheet } from "react-native";
+import { Text } from "../basics/Text";
+import { Touchable } from "../basics/Touchable";
+import { IconDisc } from "./IconDisc";
+
+/** An icon disc over a caption. Shortcuts in one row share its width. */
+export const Shortcut = ({ icon, label, onPress }) => (
+  <Touchable label={label} onPress={onPress} style={styles.shortcut}>
+    <IconDisc icon={icon} size={46} />
+    <Text
+      variant="caption"
+      weight="medium"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {label}
+    </Text>
+  </Touchable>
+);
+
+const styles = StyleSheet.create({
+  shortcut: { flex: 1, alignItems: "center", gap: 6 },
+});

@@ -1,0 +1,62 @@
+import { readAmount } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { HAIRLINE, useTheme } from "../../../theme";
+import { Row } from "../basics/Row";
+import { Text } from "../basics/Text";
+import { TextLink } from "../controls/TextLink";
+import { TextField } from "./TextField";
+
+/** Why typed text is not an amount, in words. Nothing for a good amount or an empty field. */
+export function useAmountProblem(text) {
+  const { t } = useTranslation();
+  const { problem, readings: [small, large] = [] } = readAmount(text);
+
+  if (!problem || problem === "empty") return undefined;
+  return t(`amount.problems.${problem}`, { small, large });
+}
+
+/** `value` is the text as typed, such as `0,`. The form reads it with `readAmount`. */
+export const AmountField = ({ value, unit, onMax, error, ...props }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const problem = useAmountProblem(value);
+
+  const right = (
+    <Row gap={0}>
+      <Text weight="semibold" style={styles.unit}>
+        {unit}
+      </Text>
+
+      {onMax && (
+        <>
+          <View style={[styles.rule, { backgroundColor: colors.outline }]} />
+          <TextLink
+            label={t("amount.max")}
+            color="goldText"
+            onPress={onMax}
+            style={styles.max}
+          />
+        </>
+      )}
+    </Row>
+  );
+
+  return (
+    <TextField
+      value={value}
+      error={problem ?? error}
+      right={right}
+      inputMode="decimal"
+      autoComplete="off"
+      placeholder="0"
+      {...props}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  unit: { marginRight: 10 },
+  rule: { width: HAIRLINE, height: 14 },
+  max: { paddingHorizontal: 10 },
+});

@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Row } from "../basics/Row";
+import { Text } from "../basics/Text";
+import { BareInput } from "./BareInput";
+import { FieldFrame, useFieldBox } from "./FieldFrame";
+
+const CODE_LENGTH = 6;
+
+const DigitBox = ({ digit, isFocused, error }) => {
+  const box = useFieldBox({ isFocused, error });
+
+  return (
+    <View style={[box, styles.digit]}>
+      <Text variant="hero" weight="semibold">
+        {digit}
+      </Text>
+    </View>
+  );
+};
+
+/** One unseen input lies over the six boxes, so paste, autofill and screen readers meet a single field. */
+export const CodeField = ({
+  label,
+  value,
+  onChangeText,
+  onComplete,
+  error,
+  hint,
+  style,
+  ...inputProps
+}) => {
+  const [isFocused, setIsFocused] = useState(false);
+  const nextIndex = Math.min(value.length, CODE_LENGTH - 1);
+
+  const change = (text) => {
+    const code = text.replace(/\D/g, "").slice(0, CODE_LENGTH);
+    if (code === value) return;
+
+    onChangeText(code);
+    if (code.length === CODE_LENGTH) onComplete?.(code);
+  };
+
+  return (
+    <FieldFrame label={label} error={error} hint={hint} style={style}>
+      <View>
+        <Row aria-hidden spread>
+          {Array.from({ length: CODE_LENGTH }, (_, index) => (
+            <DigitBox
+              key={index}
+              digit={value[index]}
+              isFocused={isFocused && index === nextIndex}
+              error={error}
+            />
+          ))}
+        </Row>
+
+        <BareInput
+          label={label}
+          value={value}
+          onChangeText={change}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          caretHidden
+          style={[StyleSheet.absoluteFill, styles.unseen]}
+          {...inputProps}
+        />
+      </View>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  digit: { flex: 1, maxWidth: 52, justifyContent: "center", borderWidth: 1.5 },
+  // iOS sends no touches to a view that is fully transparent.
+  unseen: { opacity: 0.02, color: "transparent" },
+});

@@ -1,0 +1,55 @@
+export { Icon } from "./basics/Icon";
+export { Row } from "./basics/Row";
+export { Text } from "./basics/Text";
+export { Touchable } from "./basics/Touchable";
+
+export { Button } from "./controls/Button";
+export { Checkbox } from "./controls/Checkbox";
+export { Chips } from "./controls/Chips";
+export { CopyButton } from "./controls/CopyButton";
+export { IconButton } from "./controls/IconButton";
+export { Slider } from "./controls/Slider";
+export { Switch } from "./controls/Switch";
+export { TextLink } from "./controls/TextLink";
+export { TextTabs } from "./controls/TextTabs";
+
+export { Avatar } from "./display/Avatar";
+export { ChangeTag } from "./display/ChangeTag";
+export { CoinIcon } from "./display/CoinIcon";
+export { IconDisc } from "./display/IconDisc";
+export { Logo } from "./display/Logo";
+export { MenuRow } from "./display/MenuRow";
+export { Notice } from "./display/Notice";
+export { QrCode } from "./display/QrCode";
+export { Shortcut } from "./display/Shortcut";
+export { StatTile } from "./display/StatTile";
+export { Tag } from "./display/Tag";
+export { ValueRow } from "./display/ValueRow";
+
+export { Drawing } from "./drawings/Drawing";
+
+export { AmountField, useAmountProblem } from "./fields/AmountField";
+export { BareInput } from "./fields/BareInput";
+export { CodeField } from "./fields/CodeField";
+export { SearchField } from "./fields/SearchField";
+export { SelectField } from "./fields/SelectField";
+export { TextField } from "./fields/TextField";
+
+export { Card } from "./layout/Card";
+export { Divider } from "./layout/Divider";
+export { Header } from "./layout/Header";
+export { AboveTabBarContext, Page } from "./layout/Page";
+export { TabPages } from "./layout/TabPages";
+
+export { Dialog } from "./overlays/Dialog";
+export { OptionSheet } from "./overlays/OptionSheet";
+export { Sheet } from "./overlays/Sheet";
+export { showToast } from "./overlays/showToast";
+
+export { EmptyState } from "./states/EmptyState";
+export { ErrorState } from "./states/ErrorState";
+export { NoMatches } from "./states/NoMatches";
+export { QueryList } from "./states/QueryList";
+export { QueryView } from "./states/QueryView";
+export { Skeleton } from "./states/Skeleton";
+export { SkeletonRows } from "./states/SkeletonRows";

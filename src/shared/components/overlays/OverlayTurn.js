@@ -1,0 +1,88 @@
+import {
+  cloneElement,
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
+import { Keyboard } from "react-native";
+import { MOTION_MS } from "../../../theme";
+
+// iOS drops a modal that is presented while its sibling is still up, or in the frame in which that one goes.
+const HANDOVER_MS = 50;
+
+function createQueue() {
+  const starters = [];
+
+  return {
+    /** Calls `start` once all who came earlier have left, and returns the way to leave. */
+    join(start) {
+      starters.push(start);
+      if (starters.length === 1) start();
+
+      return () => {
+        const place = starters.indexOf(start);
+        starters.splice(place, 1);
+        if (place === 0) starters[0]?.();
+      };
+    },
+  };
+}
+
+const QueueContext = createContext(createQueue());
+
+/** True from the start of this overlay's turn to the end of its closing animation. */
+function useTurn(visible) {
+  const queue = useContext(QueueContext);
+  const [hasTurn, setHasTurn] = useState(false);
+  const isInQueue = visible || hasTurn;
+
+  // A layout effect is also undone when its tab is frozen, so a hidden tab cannot hold up the queue.
+  useLayoutEffect(() => {
+    if (!isInQueue) return undefined;
+
+    let timer;
+    const leave = queue.join(() => {
+      Keyboard.dismiss();
+      timer = setTimeout(() => setHasTurn(true), HANDOVER_MS);
+    });
+
+    return () => {
+      clearTimeout(timer);
+      leave();
+    };
+  }, [isInQueue, queue]);
+
+  useEffect(() => {
+    if (visible || !hasTurn) return undefined;
+
+    const timer = setTimeout(() => setHasTurn(false), MOTION_MS);
+    return () => clearTimeout(timer);
+  }, [visible, hasTurn]);
+
+  return hasTurn;
+}
+
+/**
+ * Mounts a sheet or dialog when its siblings have closed; one nested inside another opens on top of it. While
+ * it closes it keeps its last content, so its owner may clear the data at once.
+ */
+export const OverlayTurn = ({ visible, children }) => {
+  const hasTurn = useTurn(visible);
+  const [innerQueue] = useState(createQueue);
+  const lastShown = useRef(children);
+
+  useLayoutEffect(() => {
+    if (visible) lastShown.current = children;
+  });
+
+  if (!hasTurn) return null;
+
+  return (
+    <QueueContext value={innerQueue}>
+      {cloneElement(visible ? children : lastShown.current, { visible })}
+    </QueueContext>
+  );
+};
