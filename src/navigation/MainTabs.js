@@ -1,0 +1,93 @@
+import { Ionicons } from "@react-native-vector-icons/ionicons/static";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { screens as accountScreens } from "../features/account";
+import { signedInScreens as authScreens } from "../features/auth";
+import { screens as marketsScreens } from "../features/markets";
+import { screens as positionsScreens } from "../features/positions";
+import { screens as stakingScreens } from "../features/staking";
+import { screens as tradeScreens } from "../features/trade";
+import { screens as walletScreens } from "../features/wallet";
+import { HAIRLINE, textStyles, useTheme } from "../theme";
+import { TABS, tabWithRoot } from "./routes";
+import { ScreenStack } from "./ScreenStack";
+
+const BAR_HEIGHT = 54;
+
+const SCREENS = [
+  ...accountScreens,
+  ...authScreens,
+  ...marketsScreens,
+  ...positionsScreens,
+  ...stakingScreens,
+  ...tradeScreens,
+  ...walletScreens,
+];
+
+// Every stack holds every inner screen, so Deposit opens over Trade as well as over Wallet.
+const INNER_SCREENS = SCREENS.filter(({ name }) => !tabWithRoot(name));
+
+const TAB_SCREENS = TABS.map(({ name, root, icon }) => {
+  const screens = [
+    SCREENS.find((screen) => screen.name === root),
+    ...INNER_SCREENS,
+  ];
+
+  return {
+    name,
+    TabStack: () => (
+      <ScreenStack isInTab screens={screens} initialRouteName={root} />
+    ),
+    tabBarIcon: ({ color }) => (
+      <Ionicons aria-hidden name={icon} size={22} color={color} />
+    ),
+  };
+});
+
+function hidesTabBar(tabRoute) {
+  const focusedName = getFocusedRouteNameFromRoute(tabRoute);
+  return SCREENS.find(({ name }) => name === focusedName)?.hidesTabBar;
+}
+
+const Tab = createBottomTabNavigator();
+
+export const MainTabs = () => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  const screenOptions = ({ route }) => ({
+    headerShown: false,
+    freezeOnBlur: true,
+    tabBarHideOnKeyboard: true,
+    tabBarActiveTintColor: colors.text,
+    tabBarInactiveTintColor: colors.muted,
+    tabBarAllowFontScaling: false,
+    tabBarLabelPosition: "below-icon",
+    tabBarLabelStyle: textStyles.micro,
+    tabBarStyle: hidesTabBar(route)
+      ? styles.hidden
+      : [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
+  });
+
+  return (
+    <Tab.Navigator backBehavior="history" screenOptions={screenOptions}>
+      {TAB_SCREENS.map(({ name, TabStack, tabBarIcon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={TabStack}
+          options={{ title: t(`tabs.${name}`), tabBarIcon }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: HAIRLINE, elevation: 0 },
+  hidden: { display: "none" },
+});

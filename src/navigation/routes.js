@@ -1,0 +1,55 @@
+export const ROUTES = {
+  ONBOARDING: "Onboarding",
+  SIGN_UP: "SignUp",
+  EMAIL_CODE: "EmailCode",
+  SIGN_IN: "SignIn",
+  SIGN_IN_CODE: "SignInCode",
+  FORGOT_PASSWORD: "ForgotPassword",
+  RESET_PASSWORD: "ResetPassword",
+  WELCOME: "Welcome",
+
+  MARKETS: "Markets",
+  MARKET_DETAIL: "MarketDetail",
+
+  TRADE: "Trade",
+  OPEN_ORDERS: "OpenOrders",
+
+  POSITIONS: "Positions",
+  ORDER_DETAIL: "OrderDetail",
+  CLOSED_POSITIONS: "ClosedPositions",
+  LIQUIDATION_RECEIPT: "LiquidationReceipt",
+
+  WALLET: "Wallet",
+  DEPOSIT: "Deposit",
+  WITHDRAW: "Withdraw",
+  SCAN_ADDRESS: "ScanAddress",
+  WITHDRAWAL_DETAIL: "WithdrawalDetail",
+  TRANSFER: "Transfer",
+  WALLET_HISTORY: "WalletHistory",
+  STATEMENT: "Statement",
+
+  STAKING: "Staking",
+
+  ACCOUNT: "Account",
+  IDENTITY: "Identity",
+  TWO_FACTOR: "TwoFactor",
+  CHANGE_PASSWORD: "ChangePassword",
+  DEVICES: "Devices",
+  API_KEYS: "ApiKeys",
+  NOTIFICATIONS: "Notifications",
+  SUBACCOUNTS: "Subaccounts",
+  REFERRAL: "Referral",
+  CLOSE_ACCOUNT: "CloseAccount",
+};
+
+/** The bottom tabs in order, each with the first screen of its stack and its Ionicons glyph. */
+export const TABS = [
+  { name: "markets", root: ROUTES.MARKETS, icon: "stats-chart" },
+  { name: "trade", root: ROUTES.TRADE, icon: "swap-horizontal" },
+  { name: "positions", root: ROUTES.POSITIONS, icon: "layers" },
+  { name: "wallet", root: ROUTES.WALLET, icon: "wallet" },
+  { name: "account", root: ROUTES.ACCOUNT, icon: "person-circle" },
+];
+
+export const tabWithRoot = (routeName) =>
+  TABS.find((tab) => tab.root === routeName);
