@@ -1,0 +1,25 @@
+import { configure } from "@testing-library/react-native";
+import { resetPhone } from "../../dev/app/phone";
+import "../../src/locales";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest"),
+);
+jest.mock("@react-native-clipboard/clipboard", () =>
+  require("@react-native-clipboard/clipboard/jest/clipboard-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-bootsplash", () => ({ hide: jest.fn(async () => {}) }));
+
+// Modules are compiled on first use, which a busy machine can stretch past the default second.
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(() => {
+  resetPhone();
+});

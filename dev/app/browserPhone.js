@@ -1,0 +1,48 @@
+import { phone } from "./phone";
+
+const FLASH_MS = 3500;
+
+const element = (tag, properties) =>
+  Object.assign(document.createElement(tag), properties);
+
+/** `choices` maps outcomes to labels. Escape picks the last one. */
+function ask(question, choices) {
+  const dialog = element("dialog", { ariaLabel: question });
+  const form = element("form", { method: "dialog" });
+
+  for (const [value, textContent] of Object.entries(choices)) {
+    form.append(element("button", { value, textContent }));
+  }
+  dialog.append(element("p", { textContent: question }), form);
+  document.body.append(dialog);
+  dialog.showModal();
+
+  return new Promise((resolve) => {
+    dialog.addEventListener("close", () => {
+      dialog.remove();
+      resolve(dialog.returnValue || Object.keys(choices).at(-1));
+    });
+  });
+}
+
+function flash(textContent) {
+  const toast = element("output", { textContent });
+
+  document.querySelector("body > output")?.remove();
+  document.body.append(toast);
+  setTimeout(() => toast.remove(), FLASH_MS);
+}
+
+// A test may have put its own settings in `window.phone` before the page loaded.
+window.phone = Object.assign(
+  phone,
+  {
+    biometrics: "ask",
+    camera: "ask",
+    photos: "ask",
+    keychain: localStorage,
+    ask,
+    flash,
+  },
+  window.phone,
+);

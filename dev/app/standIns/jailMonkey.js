@@ -1,0 +1,6 @@
+import { phone } from "../phone";
+
+export default {
+  isJailBroken: () => phone.rooted,
+  hookDetected: () => false,
+};

@@ -1,0 +1,46 @@
+import { copyFile, mkdir, readdir, writeFile } from "node:fs/promises";
+import path from "node:path";
+import Metro from "metro";
+import config from "./metro.config.cjs";
+
+const FONT_FOLDERS = [
+  "assets/fonts",
+  "node_modules/@react-native-vector-icons/feather/fonts",
+  "node_modules/@react-native-vector-icons/ionicons/fonts",
+].map((folder) => path.join(config.projectRoot, folder));
+
+/** Copies the fonts that the phones link, and returns their CSS. */
+async function copyFonts(outDir) {
+  const faces = [];
+
+  for (const folder of FONT_FOLDERS) {
+    for (const file of await readdir(folder)) {
+      const { name, ext } = path.parse(file);
+      if (ext !== ".ttf") continue;
+
+      await copyFile(path.join(folder, file), path.join(outDir, file));
+      faces.push(`@font-face { font-family: "${name}"; src: url("${file}"); }`);
+    }
+  }
+
+  return faces.join("\n");
+}
+
+/** Builds the app as static files in `outDir`. Builds into different folders can run at once. */
+export async function buildBrowserApp({ outDir, dev = false }) {
+  await mkdir(outDir, { recursive: true });
+
+  await Metro.runBuild(config, {
+    entry: "dev/app/index.js",
+    bundleOut: path.join(outDir, "bundle.js"),
+    platform: "web",
+    dev,
+    minify: false,
+  });
+
+  await writeFile(path.join(outDir, "fonts.css"), await copyFonts(outDir));
+  await copyFile(
+    new URL("index.html", import.meta.url),
+    path.join(outDir, "index.html"),
+  );
+}

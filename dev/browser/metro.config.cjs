@@ -1,0 +1,51 @@
+const path = require("node:path");
+const { mergeConfig } = require("@react-native/metro-config");
+const appConfig = require("../../metro.config.cjs");
+const standIns = require("./standIns.cjs");
+
+const inProject = (file) => path.join(appConfig.projectRoot, file);
+
+const PACKAGE_SWAPS = new Map(
+  Object.entries({
+    ...standIns,
+    "react-native": "react-native-web",
+    "react-native-safe-area-context": inProject("dev/app/standIns/safeArea.js"),
+    "@react-native/assets-registry/registry":
+      "react-native-web/dist/modules/AssetRegistry",
+  }),
+);
+
+const APP_SETTINGS = inProject("src/services/config.js");
+const BROWSER_SETTINGS = inProject("dev/app/config.js");
+
+// A replacement may build on its original, so its own import of it is left alone.
+function resolveRequest(context, name, platform) {
+  const importer = context.originModulePath;
+  const swap = PACKAGE_SWAPS.get(name);
+
+  const resolved = context.resolveRequest(
+    { ...context, preferNativePlatform: false },
+    swap && swap !== importer ? swap : name,
+    platform,
+  );
+
+  return resolved.filePath === APP_SETTINGS
+    ? { ...resolved, filePath: BROWSER_SETTINGS }
+    : resolved;
+}
+
+module.exports = mergeConfig(appConfig, {
+  watchFolders: [appConfig.projectRoot],
+  reporter: { update() {} },
+  resolver: {
+    platforms: ["web"],
+    resolverMainFields: ["browser", "module", "main"],
+    unstable_conditionNames: ["browser"],
+    useWatchman: false,
+    resolveRequest,
+  },
+  serializer: {
+    getModulesRunBeforeMainModule: () => [],
+    getPolyfills: () => [],
+  },
+});

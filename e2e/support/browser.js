@@ -1,0 +1,68 @@
+import { chromium } from "playwright-core";
+import which from "which";
+import { serveBrowserApp } from "../../dev/browser/serve.js";
+
+const BROWSER_PROGRAMS = [
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
+];
+
+function launchChromium() {
+  const executablePath = BROWSER_PROGRAMS.map((program) =>
+    which.sync(program, { nothrow: true }),
+  ).find(Boolean);
+  if (!executablePath) throw new Error("Install Chromium or Google Chrome.");
+
+  return chromium.launch({
+    executablePath,
+    args: ["--disable-background-networking"],
+  });
+}
+
+/**
+ * Opens the app built in `appDir` on a fresh phone-sized page that talks to `apiUrl`. `phone` presets the
+ * fields of dev/app/phone.js. `close` stops everything, and fails if the page threw.
+ */
+export async function openApp({
+  appDir,
+  apiUrl,
+  colorScheme = "light",
+  viewport = { width: 390, height: 844 },
+  phone = {},
+}) {
+  const browser = await launchChromium();
+  const pageErrors = [];
+  let site;
+
+  async function close() {
+    await browser.close();
+    await site?.close();
+
+    if (pageErrors.length > 0) {
+      throw new AggregateError(pageErrors, `The page threw ${pageErrors[0]}`);
+    }
+  }
+
+  try {
+    site = await serveBrowserApp({ appDir, apiUrl });
+
+    const page = await browser.newPage({
+      colorScheme,
+      viewport,
+      deviceScaleFactor: 2,
+      timezoneId: "UTC",
+      permissions: ["clipboard-read", "clipboard-write"],
+    });
+    page.on("pageerror", (error) => pageErrors.push(error));
+
+    await page.addInitScript((preset) => (window.phone = preset), phone);
+    await page.goto(site.url);
+
+    return { page, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

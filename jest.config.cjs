@@ -1,0 +1,38 @@
+const standIns = require("./dev/browser/standIns.cjs");
+
+// These ship only as ES modules, JSX or TypeScript under React Native's export conditions.
+const UNCOMPILED_PACKAGES = [
+  "@?react-native",
+  "@react-navigation",
+  "@codler",
+  "@shopify",
+  "@noble",
+  "@scure",
+  "@reduxjs",
+  "immer",
+  "react-error-boundary",
+  "react-redux",
+  "standard-navigation",
+];
+
+module.exports = {
+  preset: "@react-native/jest-preset",
+  resolver: "react-native-reanimated/jest/resolver",
+  roots: ["<rootDir>/__tests__", "<rootDir>/src"],
+  testMatch: ["**/*.test.js"],
+  testTimeout: 60_000,
+  setupFiles: [
+    "react-native-gesture-handler/jestSetup",
+    "@shopify/flash-list/jestSetup",
+  ],
+  setupFilesAfterEnv: ["<rootDir>/__tests__/support/setup.js"],
+  moduleNameMapper: {
+    "\\.svg$": "<rootDir>/__tests__/support/SvgFile.js",
+    ...Object.fromEntries(
+      Object.entries(standIns).map(([name, file]) => [`^${name}$`, file]),
+    ),
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
+  ],
+};

@@ -1,0 +1,20 @@
+const { getDefaultConfig, mergeConfig } = require("@react-native/metro-config");
+
+const defaults = getDefaultConfig(__dirname);
+const { assetExts, sourceExts } = defaults.resolver;
+
+module.exports = mergeConfig(defaults, {
+  // Babel writes these settings into the code, which Metro's cache would not notice.
+  cacheVersion: JSON.stringify([
+    process.env.TARE_API_URL,
+    process.env.BUGSNAG_API_KEY,
+  ]),
+  transformer: {
+    babelTransformerPath:
+      require.resolve("react-native-svg-transformer/react-native"),
+  },
+  resolver: {
+    assetExts: assetExts.filter((extension) => extension !== "svg"),
+    sourceExts: [...sourceExts, "svg"],
+  },
+});
