@@ -13,18 +13,18 @@ import { z } from "zod";
 const MAX_UNITS = 10n ** 12n * ONE;
 const ID = /^[1-9]\d{0,14}$/;
 
-const text = (maxLength) =>
-  z
-    .string()
-    .max(maxLength)
-    .refine(
-      (value) => value.isWellFormed() && !value.includes("\0"),
-      "contains a character that cannot be stored",
-    );
+const storable = z
+  .string()
+  .refine(
+    (value) => value.isWellFormed() && !value.includes("\0"),
+    "contains a character that cannot be stored",
+  );
+
+const text = (maxLength) => storable.max(maxLength);
 
 /** A string that one of the shared `…Problem` rules accepts, after `normalize`. */
 const ruled = (findProblem, normalize = String) =>
-  z.string().transform((typed, context) => {
+  storable.transform((typed, context) => {
     const value = normalize(typed);
     const problem = findProblem(value);
     if (problem) context.addIssue(problem.reason);

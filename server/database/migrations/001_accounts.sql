@@ -80,13 +80,12 @@ CREATE TABLE recovery_codes (
   PRIMARY KEY (user_id, code_digest)
 );
 
--- The primary key is what lets a code work only once.
 CREATE TABLE spent_two_factor_codes (
   user_id uuid NOT NULL REFERENCES users,
-  code_id text NOT NULL,
+  code_digest bytea NOT NULL,
   request_digest bytea, -- of the idempotent request that may repeat the code
-  expires_at timestamptz, -- null for a recovery code
-  PRIMARY KEY (user_id, code_id)
+  expires_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, code_digest)
 );
 
 CREATE TABLE api_keys (

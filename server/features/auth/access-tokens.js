@@ -27,7 +27,15 @@ export function createAccessTokens({ settings, clock, db, bus }) {
   });
 
   const endedAtMs = new Map();
-  const remember = (ids) => ids.forEach((id) => endedAtMs.set(id, clock.now()));
+  const listeners = [];
+
+  function remember(ids) {
+    const news = ids.filter((id) => !endedAtMs.has(id));
+    if (news.length === 0) return;
+
+    for (const id of news) endedAtMs.set(id, clock.now());
+    for (const listener of listeners) listener(news);
+  }
   bus.subscribe(ENDED_TOPIC, remember);
 
   return {
@@ -61,7 +69,7 @@ export function createAccessTokens({ settings, clock, db, bus }) {
     /** Stops the tokens of these session or key ids, in every process. */
     announceEnded: (ids) => bus.publish(ENDED_TOPIC, ids),
 
-    onEnded: (listener) => bus.subscribe(ENDED_TOPIC, listener),
+    onEnded: (listener) => listeners.push(listener),
 
     /** Runs at start, and then regularly in case an announcement was lost. */
     async loadEnded() {
@@ -73,7 +81,7 @@ export function createAccessTokens({ settings, clock, db, bus }) {
         [new Date(sinceMs)],
       );
 
-      remember(ended.map(({ id }) => id).filter((id) => !endedAtMs.has(id)));
+      remember(ended.map(({ id }) => id));
       for (const [id, timeMs] of endedAtMs) {
         if (timeMs < sinceMs) endedAtMs.delete(id);
       }

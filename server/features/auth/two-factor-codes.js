@@ -1,0 +1,149 @@
+import {
+  codeProblem,
+  MINUTE_MS,
+  RECOVERY_CODE_LENGTH,
+  Refusal,
+} from "@tare/rules";
+import { TOTP } from "otpauth";
+import { randomCode } from "../../secrets.js";
+import { limitGuesses } from "./attempts.js";
+
+const RECOVERY_CODE_COUNT = 10;
+// Longer than any code stays valid. It is also how long a retry may repeat one.
+const REMEMBER_SPENT_MS = 10 * MINUTE_MS;
+
+const REFUSAL_REASONS = {
+  wrong: "That 2FA code is wrong.",
+  spent: "That 2FA code has been used. Wait for the next one.",
+};
+
+export const twoFactorCounter = (userId) => ({
+  kind: "two_factor",
+  subject: userId,
+});
+
+export const twoFactorNotSetUp = () =>
+  new Refusal("two_factor_required", "Set up two-factor authentication first.");
+
+const digestOf = (vault, userId, code) => vault.digest(`${userId}:${code}`);
+
+export const loadTwoFactor = (db, userId) =>
+  db.row(
+    "SELECT two_factor_enabled AS is_on, two_factor_secret AS sealed_secret FROM users WHERE id = $1",
+    [userId],
+  );
+
+/** Gives the codes as they are shown, in two groups. */
+export async function issueRecoveryCodes({ vault }, tx, userId) {
+  const codes = Array.from({ length: RECOVERY_CODE_COUNT }, () =>
+    randomCode(RECOVERY_CODE_LENGTH),
+  );
+  await tx.query(
+    "INSERT INTO recovery_codes (user_id, code_digest) SELECT $1, unnest($2::bytea[])",
+    [userId, codes.map((code) => digestOf(vault, userId, code))],
+  );
+
+  const half = RECOVERY_CODE_LENGTH / 2;
+  return codes.map((code) => `${code.slice(0, half)}-${code.slice(half)}`);
+}
+
+async function takeRecoveryCode(tx, userId, codeDigest) {
+  const { rowCount } = await tx.query(
+    "DELETE FROM recovery_codes WHERE user_id = $1 AND code_digest = $2",
+    [userId, codeDigest],
+  );
+  return rowCount > 0;
+}
+
+/** -1, 0 or 1 for the authenticator's previous, current or next code; otherwise null. */
+function stepOffsetOf({ clock, vault }, { userId, sealedSecret, code }) {
+  if (codeProblem(code)) return null;
+
+  const secret = vault.decrypt(sealedSecret, userId).toString();
+  return new TOTP({ secret }).validate({
+    token: code,
+    timestamp: clock.now(),
+    window: 1,
+  });
+}
+
+async function judgeCode(context, tx, use) {
+  const { userId, code, requestDigest, servesWholeStep } = use;
+  const nowMs = context.clock.now();
+  const codeDigest = digestOf(context.vault, userId, code);
+  const stepOffset = stepOffsetOf(context, use);
+
+  const earlierUse = await tx.row(
+    `SELECT request_digest = $3 AS is_same_request FROM spent_two_factor_codes
+     WHERE user_id = $1 AND code_digest = $2 AND expires_at > $4`,
+    [userId, codeDigest, requestDigest, new Date(nowMs)],
+  );
+  if (earlierUse) {
+    const stillServes =
+      servesWholeStep && stepOffset !== null && stepOffset >= 0;
+    return earlierUse.isSameRequest || stillServes ? "repeated" : "spent";
+  }
+
+  const isRight =
+    stepOffset !== null || (await takeRecoveryCode(tx, userId, codeDigest));
+  if (!isRight) return "wrong";
+
+  await tx.query(
+    `INSERT INTO spent_two_factor_codes (user_id, code_digest, request_digest, expires_at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (user_id, code_digest) DO UPDATE SET request_digest = $3, expires_at = $4`,
+    [userId, codeDigest, requestDigest, new Date(nowMs + REMEMBER_SPENT_MS)],
+  );
+  return "right";
+}
+
+/** One user's codes are judged one at a time, which is what makes a code work only once. */
+export async function spendCode(context, use, field = "twoFactorCode") {
+  if (!use.code)
+    throw new Refusal(
+      "two_factor_required",
+      "Enter the code from your authenticator app.",
+      field,
+    );
+
+  const verdict = await limitGuesses(
+    context,
+    twoFactorCounter(use.userId),
+    (tx) => judgeCode(context, tx, use),
+  );
+  if (verdict in REFUSAL_REASONS)
+    throw new Refusal("two_factor_invalid", REFUSAL_REASONS[verdict], field);
+}
+
+async function requireCode(context, use) {
+  const { isOn, sealedSecret } = await loadTwoFactor(context.db, use.userId);
+  if (!isOn) throw twoFactorNotSetUp();
+  await spendCode(context, { ...use, sealedSecret });
+}
+
+/** For actions that need 2FA to be on. The same `idempotencyKey` and `request` may repeat their code. */
+export function spendTwoFactorCode(
+  context,
+  { userId, code, idempotencyKey, request },
+) {
+  const described = JSON.stringify([idempotencyKey, request], (_, value) =>
+    typeof value === "bigint" ? String(value) : value,
+  );
+  const requestDigest = idempotencyKey && context.vault.digest(described);
+  return requireCode(context, { userId, code, requestDigest });
+}
+
+/** For actions that users without 2FA may take too. */
+export async function spendTwoFactorCodeIfOn(context, { userId, code }) {
+  const { isOn, sealedSecret } = await loadTwoFactor(context.db, userId);
+  if (isOn) await spendCode(context, { userId, code, sealedSecret });
+}
+
+/** A session on a rooted device confirms every trade, with a code that serves until its time step ends. */
+export async function confirmRootedTrade(context, caller, code) {
+  if (caller.rooted)
+    await requireCode(context, {
+      userId: caller.userId,
+      code,
+      servesWholeStep: true,
+    });
+}

@@ -1,0 +1,125 @@
+import { Refusal } from "@tare/rules";
+import { TOTP } from "otpauth";
+import { z } from "zod";
+import { input, output } from "../../http/index.js";
+import { clearGuesses } from "./attempts.js";
+import { distrustDevices, trustSessionDevice } from "./devices.js";
+import { sendSecurityMail } from "./mails.js";
+import { confirmOwner } from "./passwords.js";
+import { safeguardAccount } from "./safeguards.js";
+import { fields } from "./schemas.js";
+import {
+  issueRecoveryCodes,
+  loadTwoFactor,
+  spendCode,
+  twoFactorCounter,
+} from "./two-factor-codes.js";
+
+const alreadyOn = () =>
+  new Refusal(
+    "two_factor_already_on",
+    "Two-factor authentication is already on.",
+  );
+
+const setUpAgain = () =>
+  new Refusal(
+    "two_factor_not_started",
+    "Start setting up two-factor authentication again.",
+  );
+
+async function beginSetUp({ db, vault }, userId) {
+  const authenticator = new TOTP({ issuer: "Tare" });
+  const secret = authenticator.secret.base32;
+
+  const user = await db.row(
+    "UPDATE users SET two_factor_secret = $2 WHERE id = $1 AND NOT two_factor_enabled RETURNING email",
+    [userId, vault.encrypt(secret, userId)],
+  );
+  if (!user) throw alreadyOn();
+
+  authenticator.label = user.email;
+  return { secret, uri: authenticator.toString() };
+}
+
+async function finishSetUp(context, { userId, sessionId }, code) {
+  const { isOn, sealedSecret } = await loadTwoFactor(context.db, userId);
+  if (isOn) throw alreadyOn();
+  if (!sealedSecret) throw setUpAgain();
+
+  await spendCode(context, { userId, sealedSecret, code }, "code");
+
+  return context.db.transaction(async (tx) => {
+    const { rowCount } = await tx.query(
+      "UPDATE users SET two_factor_enabled = true WHERE id = $1 AND two_factor_secret = $2 AND NOT two_factor_enabled",
+      [userId, sealedSecret],
+    );
+    if (rowCount === 0) throw setUpAgain();
+
+    await distrustDevices(tx, { userId });
+    await trustSessionDevice(context, tx, sessionId);
+    await sendSecurityMail(context, tx, {
+      userId,
+      subject: "Two-factor authentication is on",
+      text: "Withdrawals, and signing in on a new device, now need a code from your authenticator app.",
+    });
+    return { recoveryCodes: await issueRecoveryCodes(context, tx, userId) };
+  });
+}
+
+/** `sessionId`, if given, is the session that stays signed in. */
+export const turnOffTwoFactor = (context, { userId, sessionId }) =>
+  context.db.transaction(async (tx) => {
+    const { rowCount } = await tx.query(
+      "UPDATE users SET two_factor_enabled = false, two_factor_secret = NULL WHERE id = $1 AND two_factor_enabled",
+      [userId],
+    );
+    if (rowCount === 0)
+      throw new Refusal(
+        "two_factor_already_off",
+        "Two-factor authentication is already off.",
+      );
+
+    await clearGuesses(tx, twoFactorCounter(userId));
+    await tx.query("DELETE FROM recovery_codes WHERE user_id = $1", [userId]);
+    await safeguardAccount(context, tx, {
+      userId,
+      exceptSessionId: sessionId,
+      change: "Two-factor authentication was turned off",
+    });
+  });
+
+export const twoFactorRoutes = (context) => [
+  {
+    method: "POST",
+    path: "/auth/2fa/setup",
+    summary: "Get a new secret for an authenticator app",
+    access: "session",
+    response: z.object({ secret: z.string(), uri: z.string() }),
+    handler: ({ caller }) => beginSetUp(context, caller.userId),
+  },
+  {
+    method: "POST",
+    path: "/auth/2fa/verify",
+    summary: "Turn 2FA on with a first code, and get the recovery codes",
+    access: "session",
+    body: z.object({ code: fields.code }),
+    response: z.object({ recoveryCodes: z.array(z.string()) }),
+    handler: ({ caller, body }) => finishSetUp(context, caller, body.code),
+  },
+  {
+    method: "POST",
+    path: "/auth/2fa/disable",
+    summary: "Turn 2FA off",
+    access: "session",
+    rateLimit: "heavy",
+    body: z.object({
+      password: fields.password,
+      twoFactorCode: input.optionalCode,
+    }),
+    response: output.nothing,
+    async handler({ caller, body }) {
+      await confirmOwner(context, { ...body, userId: caller.userId });
+      await turnOffTwoFactor(context, caller);
+    },
+  },
+];

@@ -1,0 +1,75 @@
+import { randomUUID } from "node:crypto";
+import { DEFAULT_NOTIFICATIONS, Refusal } from "@tare/rules";
+import { randomCode } from "../../secrets.js";
+
+const REFERRAL_CODE_LENGTH = 8;
+
+/** The User of the API. An account exists only once its email is verified. */
+export const loadUser = ({ db, clock }, userId) =>
+  db.row(
+    `SELECT id, email, true AS email_verified, country, kyc_status, two_factor_enabled,
+            referral_code, referred_by, onboarding_done, notifications, created_at,
+            CASE WHEN withdrawals_held_until > $2 THEN withdrawals_held_until END AS withdrawals_held_until,
+            (SELECT rejection_reason FROM kyc_submissions
+             WHERE user_id = users.id ORDER BY id DESC LIMIT 1) AS kyc_rejection_reason
+     FROM users WHERE id = $1`,
+    [userId, new Date(clock.now())],
+  );
+
+export const findLogin = (db, email) =>
+  db.row(
+    "SELECT id, password_hash, two_factor_enabled FROM users WHERE email = $1 AND closed_at IS NULL",
+    [email],
+  );
+
+export async function findReferrerId(db, referralCode) {
+  if (!referralCode) return null;
+
+  const referrer = await db.row(
+    "SELECT id FROM users WHERE referral_code = $1 AND closed_at IS NULL",
+    [referralCode],
+  );
+  if (!referrer) {
+    throw new Refusal(
+      "referral_code_unknown",
+      "No account has this referral code. Check it, or leave it empty.",
+      "referralCode",
+    );
+  }
+  return referrer.id;
+}
+
+/** Safe to repeat. Gives the new user's login, or nothing if the address belongs to another account. */
+export async function insertUser(
+  { db, clock },
+  { email, passwordHash, country, referredBy },
+) {
+  await db.query(
+    `INSERT INTO users (id, email, password_hash, country, referred_by, referral_code, notifications, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+     ON CONFLICT DO NOTHING`,
+    [
+      randomUUID(),
+      email,
+      passwordHash,
+      country,
+      referredBy,
+      randomCode(REFERRAL_CODE_LENGTH),
+      DEFAULT_NOTIFICATIONS,
+      new Date(clock.now()),
+    ],
+  );
+
+  const login = await findLogin(db, email);
+  return login?.passwordHash === passwordHash ? login : undefined;
+}
+
+/** The user and their main subaccount are stored apart, so a sign-in finishes what a failed sign-up left. */
+export async function ensureMainSubaccount(context, userId) {
+  const { rowCount } = await context.db.query(
+    "SELECT FROM subaccounts WHERE user_id = $1 LIMIT 1",
+    [userId],
+  );
+  if (rowCount === 0)
+    await context.engine.submit({ type: "openAccount", userId });
+}
