@@ -1,0 +1,20 @@
+import { z } from "zod";
+import { output } from "../../http/index.js";
+
+export function statusRoutes({ clock }) {
+  const tellTime = {
+    method: "GET",
+    access: "public",
+    response: z.object({ now: output.time }),
+    handler: () => ({ now: new Date(clock.now()).toISOString() }),
+  };
+
+  return [
+    { ...tellTime, path: "/time", summary: "Show the exchange's time" },
+    {
+      ...tellTime,
+      path: "/health",
+      summary: "Check that the server can be reached",
+    },
+  ];
+}
