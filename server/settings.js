@@ -47,8 +47,6 @@ const SETTINGS = z.object({
   OPERATOR_EMAIL: z.email("must be an email address"),
 });
 
-export class SettingsError extends Error {}
-
 function read(schema, environment) {
   // An empty line in an env file means "not set".
   const given = Object.fromEntries(
@@ -62,7 +60,7 @@ function read(schema, environment) {
     ({ path: [name], message }) =>
       `  ${name} ${given[name] === undefined ? "is not set" : message}`,
   );
-  throw new SettingsError(
+  throw new Error(
     ["These settings are missing or wrong:", ...new Set(problems)].join("\n"),
   );
 }
@@ -76,6 +74,16 @@ export const readDatabaseSettings = (environment) =>
       DATABASE_URL: true,
       DATABASE_POOL_SIZE: true,
       LOG_LEVEL: true,
+    }),
+    environment,
+  );
+
+/** For `tare admin`, which talks to a running exchange. */
+export const readAdminSettings = (environment) =>
+  read(
+    z.object({
+      TARE_URL: url(/^https?$/, "https://api.example.com"),
+      TARE_OPERATOR_TOKEN: z.string().trim(),
     }),
     environment,
   );

@@ -1,0 +1,23 @@
+#!/usr/bin/env node
+
+import { Command } from "commander";
+import { addAdminCommands } from "./cli/admin/index.js";
+import { addMigrateCommand } from "./cli/database.js";
+import { addOperatorCommands } from "./cli/operators.js";
+import { addServeCommand } from "./cli/serve.js";
+
+const program = new Command("tare")
+  .description("Run and operate a Tare exchange")
+  .configureHelp({ showGlobalOptions: true });
+
+addServeCommand(program);
+addMigrateCommand(program);
+addOperatorCommands(program);
+addAdminCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // Failing to reach any of a host's addresses gives an error with a code and no message.
+  program.error(error.message || error.code);
+}

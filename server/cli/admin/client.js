@@ -1,0 +1,58 @@
+import { Refusal, SECOND_MS } from "@tare/rules";
+import { readAdminSettings } from "../../settings.js";
+import { print } from "../print.js";
+
+const TIMEOUT_MS = 30 * SECOND_MS;
+
+/** A template tag that escapes each value as one segment of a path. */
+export const path = (parts, ...values) =>
+  String.raw({ raw: parts }, ...values.map(encodeURIComponent));
+
+function createAdminApi({ TARE_URL, TARE_OPERATOR_TOKEN }) {
+  async function send(method, route, body) {
+    const response = await fetch(`${TARE_URL.replace(/\/$/, "")}${route}`, {
+      method,
+      body: JSON.stringify(body),
+      headers: {
+        Authorization: `Bearer ${TARE_OPERATOR_TOKEN}`,
+        "Content-Type": "application/json",
+      },
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+    return { isDone: response.ok, answer: await response.json() };
+  }
+
+  const request = (method) => async (route, body) => {
+    const { isDone, answer } = await send(method, route, body).catch(
+      (error) => {
+        throw new Error(
+          `No answer from the exchange at ${TARE_URL}: ${error.cause?.code ?? error.message}`,
+        );
+      },
+    );
+
+    if (!isDone) throw new Refusal(answer.code, answer.reason);
+    return answer;
+  };
+
+  return {
+    get: (route, query) =>
+      request("GET")(query ? `${route}?${new URLSearchParams(query)}` : route),
+    post: request("POST"),
+    put: request("PUT"),
+    patch: request("PATCH"),
+    delete: request("DELETE"),
+  };
+}
+
+/** Makes a command's action of `call(api, ...arguments, options)`, and prints what that gives. */
+export const callExchange = (call) =>
+  async function (...given) {
+    const api = createAdminApi(readAdminSettings(process.env));
+    print(await call(api, ...given), this);
+  };
+
+export const withPaging = (command) =>
+  command
+    .option("--limit <count>", "rows to show, at most 200")
+    .option("--cursor <cursor>", "where the last page ended");

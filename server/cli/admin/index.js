@@ -1,0 +1,24 @@
+import { addKeyCommands } from "./keys.js";
+import { addKycCommands } from "./kyc.js";
+import { addLogCommand } from "./log.js";
+import { addUserCommands } from "./users.js";
+
+const SETTINGS_HELP = `
+Environment:
+  TARE_URL             the address of the running exchange
+  TARE_OPERATOR_TOKEN  your token, from \`tare operators add\``;
+
+export function addAdminCommands(program) {
+  const admin = program
+    .command("admin")
+    .description(
+      "operate a running exchange; every action is logged with who did it",
+    )
+    .option("--json", "print JSON instead of tables")
+    .addHelpText("after", SETTINGS_HELP);
+
+  addUserCommands(admin);
+  addKycCommands(admin);
+  addKeyCommands(admin);
+  addLogCommand(admin);
+}

@@ -1,0 +1,55 @@
+import { mkdir, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { callExchange, path, withPaging } from "./client.js";
+
+async function showSubmission(api, user, { photos: folder }) {
+  const { photos, ...submission } = await api.get(path`/admin/kyc/${user}`);
+  if (!folder)
+    return { ...submission, photos: photos.map((photo) => photo.kind) };
+
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const files = [];
+  for (const { kind, type, base64 } of photos) {
+    const file = join(
+      folder,
+      `${submission.id}-${kind}.${type.replace("image/", "")}`,
+    );
+    await writeFile(file, base64, { encoding: "base64", mode: 0o600 });
+    files.push(file);
+  }
+  return { ...submission, photos: files };
+}
+
+export function addKycCommands(admin) {
+  const kyc = admin
+    .command("kyc")
+    .description("review identity submissions, by user id or email");
+
+  withPaging(kyc.command("list"))
+    .description("list submissions, oldest first")
+    .option("--status <status>", "pending, approved or rejected", "pending")
+    .action(callExchange((api, options) => api.get("/admin/kyc", options)));
+
+  kyc
+    .command("show <user>")
+    .description("show a user's latest submission")
+    .option("--photos <folder>", "save its photos there, readable by you alone")
+    .action(callExchange(showSubmission));
+
+  kyc
+    .command("approve <user>")
+    .description("approve a user's identity")
+    .action(
+      callExchange((api, user) => api.post(path`/admin/kyc/${user}/approve`)),
+    );
+
+  kyc
+    .command("reject <user>")
+    .description("reject a user's identity; they can try again")
+    .requiredOption("--reason <text>", "what the user will read")
+    .action(
+      callExchange((api, user, options) =>
+        api.post(path`/admin/kyc/${user}/reject`, options),
+      ),
+    );
+}

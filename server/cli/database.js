@@ -1,0 +1,30 @@
+import { migrate } from "../database/migrate.js";
+import { openDatabase } from "../database/pool.js";
+import { createLog } from "../log.js";
+import { readDatabaseSettings } from "../settings.js";
+
+export async function withDatabase(work) {
+  const settings = readDatabaseSettings(process.env);
+  const log = createLog(settings);
+  const db = openDatabase(settings, log);
+
+  try {
+    return await work({ db, log, clock: Date });
+  } finally {
+    await db.close();
+  }
+}
+
+export function addMigrateCommand(program) {
+  program
+    .command("migrate")
+    .description("bring the tables at DATABASE_URL up to date")
+    .action(async () => {
+      const applied = await withDatabase(({ db, log }) => migrate(db, log));
+      console.log(
+        applied.length > 0
+          ? `Applied ${applied.join(", ")}.`
+          : "The database is up to date.",
+      );
+    });
+}

@@ -1,0 +1,54 @@
+import Table from "cli-table3";
+
+const PLAIN = { head: [], border: [], compact: true };
+
+const isRecord = (value) => typeof value === "object" && value !== null;
+const isRecordList = (value) => Array.isArray(value) && value.some(isRecord);
+
+// Customers write some of these values, and a terminal would obey their control characters.
+function toCell(value) {
+  if (Array.isArray(value)) return value.map(toCell).join(", ");
+
+  const text = isRecord(value) ? JSON.stringify(value) : String(value ?? "");
+  return text.replace(/\p{Cc}/gu, " ");
+}
+
+function drawTable(rows, head) {
+  const table = new Table({ head, style: PLAIN });
+  table.push(...rows.map((row) => row.map(toCell)));
+  return table.toString();
+}
+
+function formatList(items) {
+  if (items.length === 0) return "Nothing to show.";
+
+  const columns = Object.keys(items[0]);
+  return drawTable(
+    items.map((item) => columns.map((column) => item[column])),
+    columns,
+  );
+}
+
+function formatRecord(record) {
+  const entries = Object.entries(record);
+  if (entries.length === 0) return "Done.";
+
+  const fields = entries.filter(([, value]) => !isRecordList(value));
+  const lists = entries.filter(([, value]) => isRecordList(value));
+  return [
+    drawTable(fields, []),
+    ...lists.map(([name, items]) => `${name}\n${formatList(items)}`),
+  ].join("\n\n");
+}
+
+function formatPage({ items, next }) {
+  const table = formatList(items);
+  return next ? `${table}\nThere is more: add --cursor ${next}` : table;
+}
+
+/** Prints a record or a `{ items, next }` list as a table, or as JSON if `command` was given `--json`. */
+export function print(answer, command) {
+  if (command.optsWithGlobals().json)
+    console.log(JSON.stringify(answer, null, 2));
+  else console.log(answer.items ? formatPage(answer) : formatRecord(answer));
+}

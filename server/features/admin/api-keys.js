@@ -1,0 +1,40 @@
+import { z } from "zod";
+import { input, notFound, output } from "../../http/index.js";
+import {
+  ApiKey,
+  deleteApiKey,
+  grantScopes,
+  PROVIDER_SCOPES,
+} from "../account/index.js";
+
+async function revokeKey(context, keyId) {
+  const key = await context.db.row(
+    "SELECT user_id FROM api_keys WHERE id = $1",
+    [keyId],
+  );
+  if (!key) throw notFound("API key");
+  await deleteApiKey(context, { userId: key.userId, keyId });
+}
+
+export const apiKeyRoutes = (context) => [
+  {
+    method: "POST",
+    path: "/admin/api-keys/{id}/scopes",
+    summary: "Grant a key the scopes of a liquidity provider",
+    access: "operator",
+    params: z.object({ id: input.uuid }),
+    body: z.object({ scopes: z.array(z.enum(PROVIDER_SCOPES)).min(1) }),
+    response: ApiKey,
+    handler: ({ params, body }) =>
+      grantScopes(context.db, params.id, body.scopes),
+  },
+  {
+    method: "DELETE",
+    path: "/admin/api-keys/{id}",
+    summary: "End a key, and with it its tokens and sockets",
+    access: "operator",
+    params: z.object({ id: input.uuid }),
+    response: output.nothing,
+    handler: ({ params }) => revokeKey(context, params.id),
+  },
+];

@@ -1,0 +1,144 @@
+import { Refusal } from "@tare/rules";
+import { z } from "zod";
+import { input, notFound, output, paging, toPage } from "../../http/index.js";
+import { openSubmission } from "../account/index.js";
+import { findUserId, UserPath } from "./users.js";
+
+const Status = z.enum(["pending", "approved", "rejected"]);
+
+const Submission = z
+  .object({
+    id: output.id,
+    userId: output.uuid,
+    email: z.string(),
+    country: z.string(),
+    documentType: z.string(),
+    status: Status,
+    rejectionReason: z.string().nullable(),
+    submittedAt: output.time,
+    reviewedBy: z.string().nullable(),
+    reviewedAt: output.time.nullable(),
+  })
+  .meta({ id: "KycSubmission" });
+
+const OpenedSubmission = Submission.extend({
+  legalName: z.string(),
+  dateOfBirth: output.day,
+  photos: z.array(
+    z.object({ kind: z.string(), type: z.string(), base64: z.string() }),
+  ),
+});
+
+const SELECT_SUBMISSIONS = `
+  SELECT kyc.id::text, user_id, email, country, document_type, status,
+         rejection_reason, submitted_at, reviewed_by, reviewed_at
+  FROM kyc_submissions kyc JOIN users ON users.id = user_id`;
+
+const VERDICT_MAILS = {
+  approved: () => ({
+    subject: "Your identity is verified",
+    text: "We have verified your identity. With two-factor authentication on, you can now withdraw.",
+  }),
+  rejected: (reason) => ({
+    subject: "We could not verify your identity",
+    text: `${reason}\n\nYou can try again in the app, under Account.`,
+  }),
+};
+
+async function listSubmissions(db, { status, limit, cursor = 0 }) {
+  const rows = await db.rows(
+    `${SELECT_SUBMISSIONS} WHERE status = $1 AND kyc.id > $2 ORDER BY kyc.id LIMIT $3`,
+    [status, cursor, limit + 1],
+  );
+  return toPage(rows, limit);
+}
+
+async function latestSubmission(db, user) {
+  const userId = await findUserId(db, user);
+  const submission = await db.row(
+    `${SELECT_SUBMISSIONS} WHERE user_id = $1 ORDER BY kyc.id DESC LIMIT 1`,
+    [userId],
+  );
+
+  if (!submission) throw notFound("identity submission");
+  return submission;
+}
+
+async function review(
+  { db, clock, notifyUser },
+  user,
+  { operator, status, reason },
+) {
+  const { id, userId } = await latestSubmission(db, user);
+
+  await db.transaction(async (tx) => {
+    const { rowCount } = await tx.query(
+      `UPDATE kyc_submissions SET status = $2, rejection_reason = $3, reviewed_by = $4, reviewed_at = $5
+       WHERE id = $1 AND status = 'pending'`,
+      [id, status, reason, operator, new Date(clock.now())],
+    );
+    if (rowCount === 0)
+      throw new Refusal(
+        "kyc_already_reviewed",
+        "This submission has already been reviewed.",
+      );
+
+    await tx.query("UPDATE users SET kyc_status = $2 WHERE id = $1", [
+      userId,
+      status,
+    ]);
+    await notifyUser(
+      { userId, topic: "security", ...VERDICT_MAILS[status](reason) },
+      tx,
+    );
+  });
+  return latestSubmission(db, userId);
+}
+
+export const kycRoutes = (context) => [
+  {
+    method: "GET",
+    path: "/admin/kyc",
+    summary: "List identity submissions, oldest first",
+    access: "operator",
+    query: z.object({ status: Status.default("pending"), ...paging() }),
+    response: output.list(Submission),
+    handler: ({ query }) => listSubmissions(context.db, query),
+  },
+  {
+    method: "GET",
+    path: "/admin/kyc/{user}",
+    summary: "Show a user's latest identity submission, with its photos",
+    access: "operator",
+    params: UserPath,
+    response: OpenedSubmission,
+    async handler({ params }) {
+      const submission = await latestSubmission(context.db, params.user);
+      return {
+        ...submission,
+        ...(await openSubmission(context, submission.id)),
+      };
+    },
+  },
+  {
+    method: "POST",
+    path: "/admin/kyc/{user}/approve",
+    summary: "Approve a user's identity",
+    access: "operator",
+    params: UserPath,
+    response: Submission,
+    handler: ({ caller, params }) =>
+      review(context, params.user, { ...caller, status: "approved" }),
+  },
+  {
+    method: "POST",
+    path: "/admin/kyc/{user}/reject",
+    summary: "Reject a user's identity, with a reason that they will read",
+    access: "operator",
+    params: UserPath,
+    body: z.object({ reason: input.text(500).trim().min(1) }),
+    response: Submission,
+    handler: ({ caller, params, body }) =>
+      review(context, params.user, { ...caller, ...body, status: "rejected" }),
+  },
+];
