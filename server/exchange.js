@@ -9,14 +9,16 @@ import { createRateLimits } from "./http/rate-limits.js";
 import { createHttpServer, drain, listen } from "./http/server.js";
 import { createJobRunner } from "./jobs.js";
 import { createLog } from "./log.js";
+import { createMarketView } from "./market-data/view.js";
 import { createNotices } from "./notices.js";
 import { createVault } from "./secrets.js";
+import { createSequencer, sequencerJobs } from "./sequencer/index.js";
 
 // Each takes the context and gives `{ routes, jobs? }`. Routes are matched in this order.
 const FEATURES = [authFeature, accountFeature, adminFeature];
 
-function createContext(settings, clock) {
-  const log = createLog(settings);
+function createContext({ settings, clock, logDestination }) {
+  const log = createLog(settings, logDestination);
   const context = {
     settings,
     clock,
@@ -31,22 +33,27 @@ function createContext(settings, clock) {
   context.rateLimits = createRateLimits(context);
   context.tokens = createAccessTokens(context);
   context.operators = createOperators(context);
-  return Object.assign(context, createNotices(context));
+  Object.assign(context, createNotices(context));
+  context.engine = createSequencer(context);
+  context.markets = createMarketView(context);
+  return context;
 }
 
 /** `clock.now()` gives milliseconds and is the exchange's only source of time. */
-export function createExchange({ settings, clock }) {
-  const context = createContext(settings, clock);
-  const { db, jobs, log, mail, tokens } = context;
+export function createExchange({ settings, clock, logDestination }) {
+  const context = createContext({ settings, clock, logDestination });
+  const { db, engine, jobs, log, mail, markets, tokens } = context;
 
   const features = FEATURES.map((createFeature) => createFeature(context));
   const routes = features.flatMap((feature) => feature.routes);
   const server = createHttpServer(routes, context);
 
   // Mail goes last, so that a round of due work also sends what that work queued.
-  [...features.flatMap((feature) => feature.jobs ?? []), mail.job].forEach(
-    jobs.add,
-  );
+  [
+    ...sequencerJobs(context),
+    ...features.flatMap((feature) => feature.jobs ?? []),
+    mail.job,
+  ].forEach(jobs.add);
 
   const exchange = {
     context,
@@ -57,6 +64,8 @@ export function createExchange({ settings, clock }) {
     async start() {
       await migrate(db, log);
       await tokens.loadEnded();
+      await engine.start();
+      await markets.load();
       exchange.url = await listen(server, settings.HOST, settings.PORT);
       jobs.start();
       log.info({ url: exchange.url }, "Exchange started");
@@ -65,6 +74,8 @@ export function createExchange({ settings, clock }) {
     async stop() {
       await drain(server);
       await jobs.stop();
+      await engine.stop();
+      mail.close();
       await db.close();
       log.info("Exchange stopped");
     },

@@ -1,0 +1,1 @@
+export { requireOwnSubaccount } from "./ownership.js";

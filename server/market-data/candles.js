@@ -1,0 +1,63 @@
+// A candle is `{ symbol, minutes, time, open, high, low, close, volume, quoteVolume }`.
+
+import { MINUTE_MS, max, min, multiplyDown, periodStart } from "@tare/rules";
+
+export const CANDLE_RANGES = {
+  "1H": { minutes: 1, count: 60 },
+  "1D": { minutes: 15, count: 96 },
+  "1W": { minutes: 120, count: 84 },
+  "1M": { minutes: 480, count: 90 },
+};
+
+export const isPublicTrade = (fill) => fill.liquidity === "taker";
+
+export function extendCandle(candle, part) {
+  candle.high = max(candle.high, part.high);
+  candle.low = min(candle.low, part.low);
+  candle.close = part.close;
+  candle.volume += part.volume;
+  candle.quoteVolume += part.quoteVolume;
+}
+
+function gather(parts, minutes) {
+  const candles = [];
+  const latestBySymbol = new Map();
+
+  for (const part of parts) {
+    const time = periodStart(part.time, minutes * MINUTE_MS);
+    const candle = latestBySymbol.get(part.symbol);
+
+    if (candle?.time === time) {
+      extendCandle(candle, part);
+    } else {
+      candles.push({ ...part, minutes, time });
+      latestBySymbol.set(part.symbol, candles.at(-1));
+    }
+  }
+
+  return candles;
+}
+
+/** Candles of every stored length, from short ones that come oldest first. */
+export function rollUpCandles(parts) {
+  const byMinute = gather(parts, 1);
+
+  return Object.values(CANDLE_RANGES).flatMap(({ minutes }) =>
+    gather(byMinute, minutes),
+  );
+}
+
+const candleOfTrade = ({ symbol, ts, price, qty }) => ({
+  symbol,
+  minutes: 0,
+  time: ts,
+  open: price,
+  high: price,
+  low: price,
+  close: price,
+  volume: qty,
+  quoteVolume: multiplyDown(price, qty),
+});
+
+export const candlesOfFills = (fills) =>
+  rollUpCandles(fills.filter(isPublicTrade).map(candleOfTrade));

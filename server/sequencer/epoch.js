@@ -1,0 +1,96 @@
+import { attempt } from "@tare/rules";
+import { Engine } from "../engine/index.js";
+import { candlesOfFills } from "../market-data/candles.js";
+import { createMarketFeed } from "../market-data/feed.js";
+import { dayStartsAt } from "../market-data/rolling-day.js";
+import { toKeyRecord } from "./idempotency.js";
+import { loadLiveRecords, selectRecords } from "./loading.js";
+import { TABLES } from "./tables.js";
+
+const NO_RECORDS = Object.fromEntries(
+  Object.keys(TABLES).map((name) => [name, []]),
+);
+
+const selectDayOfCandles = (db, instruments, nowMs) =>
+  selectRecords(
+    db,
+    "candles",
+    "WHERE symbol = ANY($1) AND minutes = 1 AND time >= $2 ORDER BY time",
+    [instruments.map(({ symbol }) => symbol), new Date(dayStartsAt(nowMs))],
+  );
+
+/** One life of the engine, from its loading to the first doubt. `announce` gets its events, numbered from 1. */
+export async function loadEpoch(lease, clock, announce) {
+  const { epoch } = lease;
+  const engine = new Engine({
+    nextId: lease.firstId,
+    ...(await loadLiveRecords(lease)),
+  });
+  let sequence = 0;
+
+  function emit(markets, records = NO_RECORDS) {
+    sequence += 1;
+    announce({ epoch, sequence, records, markets });
+  }
+
+  const feed = createMarketFeed(emit);
+
+  /** A market may be listed with imported candles. */
+  async function addToFeed(instruments) {
+    const unknown = instruments.filter(({ symbol }) => !feed.has(symbol));
+    if (unknown.length === 0) return;
+
+    feed.addMarkets(
+      unknown,
+      await selectDayOfCandles(lease, unknown, clock.now()),
+    );
+  }
+
+  async function storeChanges(idempotencyKeys) {
+    const { nextId, records, levels, prices } = engine.takeChanges();
+    const { settings, instruments, fills } = records;
+    const candles = candlesOfFills(fills);
+
+    if (instruments.length > 0) await addToFeed(instruments);
+    await lease.write({ ...records, candles, idempotencyKeys }, nextId);
+
+    return { records, settings, instruments, prices, levels, candles };
+  }
+
+  /** Gives each task its `result` or `refusal`. If this throws, the epoch must end. */
+  async function commit(tasks) {
+    const nowMs = clock.now();
+    const idempotencyKeys = [];
+
+    for (const task of tasks) {
+      const { result, refusal } = attempt(() =>
+        engine.apply(task.command, nowMs),
+      );
+
+      task.result = result;
+      task.refusal = refusal;
+      if (task.claim && !refusal)
+        idempotencyKeys.push(toKeyRecord(task, nowMs));
+    }
+
+    const changes = await storeChanges(idempotencyKeys);
+    emit(feed.absorb(changes, nowMs), changes.records);
+  }
+
+  // This first command also does the timed work that fell due while no engine ran.
+  const markets = engine.apply({ type: "readMarkets" }, clock.now());
+  await addToFeed(markets.instruments);
+  const { records, candles } = await storeChanges([]);
+
+  return {
+    commit,
+    open: () =>
+      emit(feed.absorb({ ...markets, candles }, clock.now()), records),
+    readFeed: () => ({ epoch, sequence, markets: feed.snapshot() }),
+
+    end() {
+      feed.stop();
+      return lease.release();
+    },
+  };
+}

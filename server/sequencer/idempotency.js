@@ -1,0 +1,123 @@
+// A command's `idempotency` is `{ key, request? }`. A retry must repeat `request`, or else the whole command.
+
+import { hash } from "node:crypto";
+import { DAY_MS, Refusal } from "@tare/rules";
+import { createBatcher } from "./batcher.js";
+import { resultForm } from "./stored-results.js";
+
+const UUID_DIGITS = 32;
+
+const digest = (text) => hash("sha256", text).slice(0, UUID_DIGITS);
+
+/** Unambiguous like JSON, which has no BigInt and is slow with a replacer. */
+function spell(value) {
+  if (typeof value === "string") return `${value.length}"${value}`;
+  if (typeof value !== "object" || value === null) return `${value}`;
+
+  let text = "{";
+  for (const name in value) {
+    if (value[name] !== undefined) text += `${name}:${spell(value[name])},`;
+  }
+  return `${text}}`;
+}
+
+export const fingerprintOf = (command, request = command) =>
+  digest(command.type + spell(request));
+
+const claimOf = (command, { key, request }) => ({
+  id: digest(`${command.userId}:${key}`),
+  fingerprint: fingerprintOf(command, request),
+});
+
+// Not prepared: a plan made while the table was empty would go on scanning all of it.
+async function selectKeys(db, ids) {
+  const { rows } = await db.query(
+    "SELECT id, fingerprint, result FROM idempotency_keys WHERE id = ANY($1)",
+    [`{${ids}}`],
+  );
+  const toDigest = (uuid) => uuid.replaceAll("-", "");
+
+  return new Map(
+    rows.map(({ id, fingerprint, result }) => [
+      toDigest(id),
+      { fingerprint: toDigest(fingerprint), result },
+    ]),
+  );
+}
+
+function replay(db, command, claim, stored) {
+  if (stored.fingerprint !== claim.fingerprint) {
+    throw new Refusal(
+      "idempotency_conflict",
+      "That idempotency key was already used for another request.",
+    );
+  }
+
+  return resultForm(command.type).unpack(stored.result, db);
+}
+
+/** The result that is stored under the key, or undefined. It never applies the command. */
+export async function recallResult({ db }, command, idempotency) {
+  if (!idempotency.key) return undefined;
+
+  const claim = claimOf(command, idempotency);
+  const stored = (await selectKeys(db, [claim.id])).get(claim.id);
+
+  return stored && replay(db, command, claim, stored);
+}
+
+export const toKeyRecord = ({ command, claim, result }, nowMs) => ({
+  id: claim.id,
+  fingerprint: claim.fingerprint,
+  createdAt: nowMs,
+  result: resultForm(command.type).pack(result),
+});
+
+/** Gives a function that passes a command on to `enqueue(command, claim)` unless its key has been used. */
+export function createKeyGate(db, enqueue) {
+  const answersUnderWay = new Map();
+
+  const lookUp = createBatcher(async (lookups) => {
+    const stored = await selectKeys(
+      db,
+      lookups.map(({ id }) => id),
+    );
+
+    for (const lookup of lookups) lookup.result = stored.get(lookup.id);
+  });
+
+  async function answer(command, claim) {
+    try {
+      const stored = await lookUp({ id: claim.id });
+
+      return await (stored
+        ? replay(db, command, claim, stored)
+        : enqueue(command, claim));
+    } finally {
+      answersUnderWay.delete(claim.id);
+    }
+  }
+
+  function answerInTurn(command, claim) {
+    const earlier = answersUnderWay.get(claim.id);
+    if (earlier) {
+      const tryAgain = () => answerInTurn(command, claim);
+      return earlier.fingerprint === claim.fingerprint
+        ? earlier.promise
+        : earlier.promise.then(tryAgain, tryAgain);
+    }
+
+    const promise = answer(command, claim);
+    answersUnderWay.set(claim.id, { fingerprint: claim.fingerprint, promise });
+    return promise;
+  }
+
+  return (command, idempotency) =>
+    answerInTurn(command, claimOf(command, idempotency));
+}
+
+export async function pruneKeys({ db, clock }) {
+  await db.query("DELETE FROM idempotency_keys WHERE created_at < $1", [
+    new Date(clock.now() - DAY_MS),
+  ]);
+}

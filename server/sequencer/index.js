@@ -1,0 +1,25 @@
+import { HOUR_MS, SECOND_MS } from "@tare/rules";
+import { pruneKeys } from "./idempotency.js";
+
+export { recallResult } from "./idempotency.js";
+export { selectRecords } from "./loading.js";
+export { createSequencer } from "./sequencer.js";
+export { storeRecords } from "./writing.js";
+
+export function sequencerJobs(context) {
+  const { engine } = context;
+  const whileActive = (work) => () => engine.isActive() && work();
+
+  return [
+    {
+      name: "tick",
+      everyMs: SECOND_MS,
+      run: whileActive(() => engine.submit({ type: "tick" })),
+    },
+    {
+      name: "prune-idempotency-keys",
+      everyMs: HOUR_MS,
+      run: whileActive(() => pruneKeys(context)),
+    },
+  ];
+}

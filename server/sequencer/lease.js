@@ -1,0 +1,94 @@
+// The right to write: an advisory lock, the connection that holds it, and the epoch raised under it.
+
+import { SECOND_MS } from "@tare/rules";
+import { isOutage } from "../database/pool.js";
+import { batchStatement, isFencedOut } from "./writing.js";
+
+/** "tare" in ASCII. */
+const ENGINE_LOCK = 0x74617265;
+
+/** How long each end waits for the other. PostgreSQL then frees the lock of a frozen or unreachable engine. */
+const SILENCE_LIMIT_MS = 20 * SECOND_MS;
+const HEARTBEAT_MS = SECOND_MS / 2;
+
+/** Whether a write failed for a reason that has nothing to do with its commands. */
+export const isLeaseLost = (error) =>
+  isOutage(error) ||
+  isFencedOut(error) ||
+  error.message === "Query read timeout";
+
+async function reserveConnection(pool) {
+  const client = await pool.connect();
+
+  return {
+    query: (statement, values) => client.query(statement, values),
+    limitSilence: () =>
+      client.query(`SET idle_session_timeout = ${SILENCE_LIMIT_MS}`),
+    close: () => client.end().finally(() => client.release(true)),
+  };
+}
+
+/** A pool of one has none to spare. It may replace its connection at any time, so nothing is prepared on it. */
+const shareConnection = (pool) => ({
+  query: (statement, values) =>
+    pool.query(
+      statement.name ? { ...statement, name: undefined } : statement,
+      values,
+    ),
+  limitSilence() {},
+  close() {},
+});
+
+// Raising the epoch waits for a batch that is still committing, so what is loaded afterwards is final.
+async function lockAndRaiseEpoch(connection) {
+  const lock = await connection.query(
+    "SELECT pg_try_advisory_lock($1) AS held",
+    [ENGINE_LOCK],
+  );
+  if (!lock.rows[0].held) return null;
+
+  await connection.limitSilence();
+  const { rows } = await connection.query(
+    `UPDATE engine_state SET epoch = epoch + 1
+     RETURNING epoch, sequence, next_id AS "nextId"`,
+  );
+  return rows[0];
+}
+
+/** Gives null while another process has the lease. */
+export async function takeLease({ db, settings }) {
+  const connection =
+    settings.DATABASE_POOL_SIZE > 1
+      ? await reserveConnection(db.pool)
+      : shareConnection(db.pool);
+  let fence = null;
+
+  try {
+    fence = await lockAndRaiseEpoch(connection);
+    return fence && createLease(connection, fence);
+  } finally {
+    if (!fence) connection.close();
+  }
+}
+
+function createLease({ query, close }, { epoch, sequence, nextId: firstId }) {
+  let heardAtMs = performance.now();
+
+  async function send(statement) {
+    await query({ ...statement, query_timeout: SILENCE_LIMIT_MS });
+    heardAtMs = performance.now();
+  }
+
+  async function write(records, nextId) {
+    const statement = batchStatement(records, { epoch, sequence, nextId });
+
+    if (statement) {
+      await send(statement);
+      sequence += 1;
+    } else if (performance.now() - heardAtMs > HEARTBEAT_MS) {
+      await send({ text: "SELECT 1" });
+    }
+  }
+
+  return { epoch, firstId, query, write, release: close };
+}
