@@ -14,7 +14,7 @@ for (const [platform, unlinkedPackages] of Object.entries(UNLINKED_PACKAGES)) {
     let bundle;
 
     before(async () => {
-      bundle = await buildReleaseBundle(platform);
+      bundle = await buildReleaseBundle(platform, { optimize: false });
     });
 
     test("holds the app and its rules, and compiles to Hermes bytecode", () => {

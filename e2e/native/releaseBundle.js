@@ -14,9 +14,10 @@ const CACHE_FOLDER = join(ROOT, "node_modules/.cache/release-bundles");
 
 /**
  * Bundles the app for `android` or `ios` and compiles it to Hermes bytecode, as a release build does.
- * `sources` are the bundled files, relative to the project's root.
+ * `sources` are the bundled files, relative to the project's root. Without `optimize` the compiler is
+ * several times quicker, and the bytecode is larger than a release's.
  */
-export const buildReleaseBundle = (platform) =>
+export const buildReleaseBundle = (platform, { optimize = true } = {}) =>
   inScratchFolder(async (folder) => {
     const bundleFile = join(folder, "index.js");
     const mapFile = join(folder, "index.map");
@@ -40,7 +41,7 @@ export const buildReleaseBundle = (platform) =>
       },
     );
     await run(HERMESC, [
-      "-O",
+      optimize ? "-O" : "-O0",
       "-w",
       "-emit-binary",
       `-out=${bytecodeFile}`,
