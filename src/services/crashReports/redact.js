@@ -18,6 +18,8 @@ const SECRET_SHAPES = [
   /[\w.+-]{1,64}(?:@|%40)[\w-]+(?:\.[\w-]+)+/g,
   // An address on any network, an opaque token or a 2FA secret. The shortest is XRP's.
   /[\w-]{25,}/g,
+  // A recovery code.
+  /\b[A-Z\d]{5}-?[A-Z\d]{5}\b/g,
   // A mailed or 2FA code.
   /\b\d{3} ?\d{3}\b/g,
 ];

@@ -46,7 +46,7 @@ export function describe(message) {
       .filter(hasStatus("completed", "failed"))
       .map((item) => noticeOf("funds", `withdrawal_${item.status}`, item)),
     ...deposits
-      .filter(hasStatus("credited"))
+      .filter(hasStatus("completed"))
       .map((deposit) => noticeOf("funds", "deposit", deposit)),
     ...rewards
       .filter(hasStatus("paid"))

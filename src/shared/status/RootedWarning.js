@@ -20,7 +20,7 @@ export const RootedWarning = () => {
       footer={<Button label={t("rooted.confirm")} onPress={close} />}
     >
       <View style={styles.body}>
-        <Drawing name="security" width={160} />
+        <Drawing name="error" width={160} />
         <Text color="muted">{t("rooted.message")}</Text>
       </View>
     </Sheet>

@@ -18,6 +18,7 @@ export const AuthPage = ({ title, lead, children }) => {
       {canClose && (
         <IconButton
           icon="x"
+          style={styles.close}
           label={t("close")}
           onPress={() => navigation.goBack()}
         />
@@ -39,6 +40,8 @@ export const AuthPage = ({ title, lead, children }) => {
 };
 
 const styles = StyleSheet.create({
+  // Lines the glyph up with the gutter, and lets its touch target overhang.
+  close: { marginRight: -12 },
   heading: { gap: 6, marginTop: 16, marginBottom: 24 },
   form: { gap: 16, paddingBottom: 24 },
 });

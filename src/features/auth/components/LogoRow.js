@@ -1,20 +1,17 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { Logo } from "../../../shared/components";
+import { Logo, Row } from "../../../shared/components";
 import { gutter } from "../../../theme";
 
 export const LogoRow = ({ children }) => (
-  <View style={styles.row}>
+  <Row spread style={styles.row}>
     <Logo size={44} />
     {children}
-  </View>
+  </Row>
 );
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
     paddingHorizontal: gutter.form,
     paddingVertical: 10,
   },

@@ -1,10 +1,11 @@
 import Clipboard from "@react-native-clipboard/clipboard";
 import { codeProblem, normalizeCode } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import {
   CodeField,
+  Row,
   showToast,
   Text,
   TextLink,
@@ -30,7 +31,7 @@ export const MailedCodeField = ({ mailCode, ...field }) => {
   return (
     <View>
       <CodeField autoFocus label={t("code.label")} {...field} />
-      <View style={styles.actions}>
+      <Row spread>
         {secondsLeft > 0 ? (
           <Text variant="label" color="muted">
             {t("code.resendIn", { time: formatCountdown(secondsLeft) })}
@@ -39,15 +40,7 @@ export const MailedCodeField = ({ mailCode, ...field }) => {
           <TextLink label={t("code.resend")} onPress={resend} />
         )}
         <TextLink label={t("code.paste")} onPress={paste} />
-      </View>
+      </Row>
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  actions: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-  },
-});

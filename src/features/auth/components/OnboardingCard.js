@@ -11,6 +11,7 @@ import { formatAmount, formatRate } from "../../../helpers/formatNumber";
 import { Drawing, Text } from "../../../shared/components";
 import { gutter, HAIRLINE, radius, useTheme } from "../../../theme";
 
+const SHORT_PHONE_HEIGHT = 700;
 const PINSTRIPES = Array.from({ length: 24 }, (_, index) => index);
 
 const FIGURES = {
@@ -38,7 +39,7 @@ const Pinstripes = () => {
 export const OnboardingCard = ({ topic, isCurrent }) => {
   const { t } = useTranslation("auth");
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const isShortPhone = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
 
   return (
     <View
@@ -56,11 +57,15 @@ export const OnboardingCard = ({ topic, isCurrent }) => {
         <Text variant="label" weight="semibold" color="goldText">
           {t(`onboarding.${topic}.topic`)}
         </Text>
-        <Text role="heading" variant="display" weight="bold">
+        <Text
+          role="heading"
+          variant={isShortPhone ? "hero" : "display"}
+          weight="bold"
+        >
           {t(`onboarding.${topic}.title`, FIGURES)}
         </Text>
         <View style={styles.art}>
-          <Drawing name={topic} width={Math.min(290, height * 0.4 - 60)} />
+          <Drawing name={topic} width={isShortPhone ? 170 : 300} />
         </View>
         <Text color="muted">{t(`onboarding.${topic}.text`, FIGURES)}</Text>
       </ScrollView>

@@ -1,21 +1,15 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { Text, TextLink } from "../../../shared/components";
+import { Row, Text, TextLink } from "../../../shared/components";
 
 /** The centred line under a form that leads somewhere else. */
 export const OtherWay = ({ question, label, onPress }) => (
-  <View style={styles.line}>
+  <Row gap={6} style={styles.line}>
     <Text color="muted">{question}</Text>
     <TextLink underline label={label} onPress={onPress} />
-  </View>
+  </Row>
 );
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "center",
-    columnGap: 6,
-  },
+  line: { flexWrap: "wrap", justifyContent: "center" },
 });

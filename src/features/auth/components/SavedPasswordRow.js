@@ -31,6 +31,7 @@ export const SavedPasswordRow = () => {
           <Switch
             label={t("saved.label")}
             value={saved.email === email}
+            disabled={saved.biometry === undefined}
             onChange={toggle}
           />
         }

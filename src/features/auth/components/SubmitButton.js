@@ -9,23 +9,18 @@ export const SubmitButton = ({ form, label, lockSecondsLeft = 0 }) => {
   const { t } = useTranslation("auth");
   const isOnline = useIsOnline();
   const isLocked = lockSecondsLeft > 0;
+  const countdown = t("tryAgainIn", { time: formatCountdown(lockSecondsLeft) });
 
   return (
     <>
-      {!isOnline && (
+      {isOnline ? (
+        <Notice tone="error" message={form.error?.message} />
+      ) : (
         <Notice tone="warning" message={t("status:write.offline")} />
       )}
-      {isOnline && form.error && (
-        <Notice tone="error" message={form.error.message} />
-      )}
-      {isLocked && (
-        <Notice
-          tone="warning"
-          message={t("locked", { time: formatCountdown(lockSecondsLeft) })}
-        />
-      )}
+      {isLocked && <Notice tone="error" icon="lock" message={t("locked")} />}
       <Button
-        label={label}
+        label={isLocked ? countdown : label}
         busy={form.isSending}
         disabled={isLocked || !isOnline}
         onPress={form.submit}

@@ -1,8 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
-import { CodeField, TextField, TextLink } from "../../../shared/components";
+import {
+  CodeField,
+  Row,
+  TextField,
+  TextLink,
+} from "../../../shared/components";
 
 /** Takes the authenticator's code or, from someone who has lost it, a recovery code. */
 export const TwoFactorField = ({ onComplete, ...field }) => {
@@ -33,16 +38,12 @@ export const TwoFactorField = ({ onComplete, ...field }) => {
           {...field}
         />
       )}
-      <View style={styles.switch}>
+      <Row>
         <TextLink
           label={t(usesRecovery ? "twoFactor.useApp" : "twoFactor.useRecovery")}
           onPress={switchKind}
         />
-      </View>
+      </Row>
     </View>
   );
 };
-
-const styles = StyleSheet.create({
-  switch: { alignItems: "flex-start" },
-});

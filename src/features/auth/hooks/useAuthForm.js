@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 function readFields(fields, texts) {
   const values = {};
@@ -24,6 +24,9 @@ export function useAuthForm({ fields, initialTexts = {}, send }) {
   const [problems, setProblems] = useState({});
   const { mutate, reset, isPending, error } = useMutation({ mutationFn: send });
 
+  const inputs = useRef({});
+  const focus = (name) => inputs.current[name]?.focus();
+
   const isRefusalOfField = error?.field in fields;
 
   function change(name, text) {
@@ -38,7 +41,11 @@ export function useAuthForm({ fields, initialTexts = {}, send }) {
 
     const form = readFields(fields, { ...texts, ...latestTexts });
     setProblems(form.problems);
-    if (Object.keys(form.problems).length === 0) mutate(form.values);
+
+    // Focus also scrolls a field into view, which on a small phone it may not be.
+    const [firstWrong] = Object.keys(form.problems);
+    if (firstWrong) focus(firstWrong);
+    else mutate(form.values);
   }
 
   return {
@@ -46,7 +53,11 @@ export function useAuthForm({ fields, initialTexts = {}, send }) {
       value: texts[name] ?? "",
       error: error?.field === name ? error.reason : problems[name],
       onChangeText: (text) => change(name, text),
+      ref(input) {
+        inputs.current[name] = input;
+      },
     }),
+    focus,
     submit: () => submitWith({}),
     submitWith,
     isSending: isPending,

@@ -1,12 +1,12 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { Carousel, Pagination } from "react-native-reanimated-carousel";
 
 import { usePreference } from "../../../hooks";
 import { ROUTES } from "../../../navigation";
-import { Button, Page, TextLink } from "../../../shared/components";
+import { Button, Page, Row, TextLink } from "../../../shared/components";
 import { gutter, useTheme } from "../../../theme";
 import { LogoRow } from "../components/LogoRow";
 import { OnboardingCard } from "../components/OnboardingCard";
@@ -61,7 +61,7 @@ const OnboardingScreen = ({ navigation }) => {
           <OnboardingCard topic={item} isCurrent={index === currentIndex} />
         )}
       />
-      <View style={styles.pager}>
+      <Row spread style={styles.pager}>
         <Pagination
           count={TOPICS.length}
           progress={progress}
@@ -78,20 +78,14 @@ const OnboardingScreen = ({ navigation }) => {
             onPress={() => carousel.current.next()}
           />
         )}
-      </View>
+      </Row>
     </Page>
   );
 };
 
 const styles = StyleSheet.create({
   cards: { flex: 1, marginTop: 6 },
-  pager: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-    minHeight: 52,
-    paddingHorizontal: gutter.form + 4,
-  },
+  pager: { minHeight: 52, paddingHorizontal: gutter.form + 4 },
   dots: { gap: 4 },
   dot: { width: 6, height: 6, borderRadius: 3 },
   activeDot: { width: 15 },

@@ -25,7 +25,7 @@ const ResetPasswordScreen = ({ route }) => {
         {...form.field("newPassword")}
       />
       {needsTwoFactor && <TwoFactorField {...form.field("twoFactorCode")} />}
-      <Notice message={t("reset.effects")} />
+      <Notice tone="warning" message={t("reset.effects")} />
       <SubmitButton form={form} label={t("reset.submit")} />
     </AuthPage>
   );

@@ -1,4 +1,3 @@
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,6 +6,7 @@ import {
   Button,
   Checkbox,
   Notice,
+  Row,
   TextField,
   TextLink,
 } from "../../../shared/components";
@@ -18,36 +18,35 @@ import { useSignIn } from "../hooks/useSignIn";
 
 const SignInScreen = ({ navigation, route }) => {
   const { t } = useTranslation("auth");
-  const passwordInput = useRef(null);
 
   const resetEmail = route.params?.resetEmail;
   const { form, biometrics, ...signIn } = useSignIn(resetEmail);
   const emailField = form.field("email");
 
   return (
-    <AuthPage title={t("signIn.title")} lead={t("signIn.lead")}>
-      {signIn.hasExpired && <Notice message={t("signIn.expired")} />}
+    <AuthPage
+      title={t("signIn.title")}
+      lead={t(signIn.hasExpired ? "signIn.expired" : "signIn.lead")}
+    >
       {resetEmail && <Notice tone="success" message={t("reset.done")} />}
-      {biometrics.problem && (
-        <Notice tone="warning" message={biometrics.problem} />
-      )}
+      <Notice tone="warning" message={biometrics.problem} />
 
       <EmailField
         enterKeyHint="next"
-        onSubmitEditing={() => passwordInput.current.focus()}
+        onSubmitEditing={() => form.focus("password")}
         {...emailField}
       />
       <View>
         <TextField
           password
-          ref={passwordInput}
+
           label={t("password.label")}
           autoComplete="current-password"
           enterKeyHint="go"
           onSubmitEditing={form.submit}
           {...form.field("password")}
         />
-        <View style={styles.options}>
+        <Row spread gap={0} style={styles.options}>
           {signIn.canSavePassword && (
             <Checkbox
               label={t("saved.save")}
@@ -63,7 +62,7 @@ const SignInScreen = ({ navigation, route }) => {
               })
             }
           />
-        </View>
+        </Row>
       </View>
 
       <SubmitButton
@@ -92,13 +91,7 @@ const SignInScreen = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  options: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    marginTop: 4,
-  },
+  options: { flexWrap: "wrap", marginTop: 4 },
 });
 
 export default SignInScreen;

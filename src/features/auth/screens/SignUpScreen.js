@@ -1,4 +1,3 @@
-import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../../navigation";
@@ -23,7 +22,6 @@ const FIELDS = {
 
 const SignUpScreen = ({ navigation }) => {
   const { t } = useTranslation("auth");
-  const passwordInput = useRef(null);
 
   const form = useAuthForm({
     fields: FIELDS,
@@ -38,11 +36,10 @@ const SignUpScreen = ({ navigation }) => {
     <AuthPage title={t("signUp.title")} lead={t("signUp.lead")}>
       <EmailField
         enterKeyHint="next"
-        onSubmitEditing={() => passwordInput.current.focus()}
+        onSubmitEditing={() => form.focus("password")}
         {...form.field("email")}
       />
       <NewPasswordField
-        ref={passwordInput}
         label={t("password.label")}
         {...form.field("password")}
       />

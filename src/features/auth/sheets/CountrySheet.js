@@ -1,15 +1,19 @@
-import { countries } from "countries-list";
+import { countries, getEmojiFlag } from "countries-list";
 import { useTranslation } from "react-i18next";
 
-import { OptionSheet } from "../../../shared/components";
+import { OptionSheet, Text } from "../../../shared/components";
 
 const { compare } = new Intl.Collator("en");
 
 const OPTIONS = Object.entries(countries)
-  .map(([code, { name, native }]) => ({
+  .map(([code, { name }]) => ({
     value: code,
     label: name,
-    description: native === name ? undefined : native,
+    left: (
+      <Text aria-hidden variant="hero">
+        {getEmojiFlag(code)}
+      </Text>
+    ),
   }))
   .sort((a, b) => compare(a.label, b.label));
 

@@ -1,0 +1,26 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+
+import { PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
+import App from "../../src/App";
+
+export const press = async (text) =>
+  fireEvent.press(await screen.findByText(text));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const findHome = () => screen.findByText("Open the form");
+
+export async function openSignIn() {
+  render(<App />);
+  await press("Sign in");
+}
+
+export async function submitSignIn({
+  email = USERS[0].email,
+  password = PASSWORD,
+} = {}) {
+  await type("Email", email);
+  await type("Password", password);
+  await press("Sign in");
+}

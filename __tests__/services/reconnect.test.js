@@ -1,0 +1,136 @@
+import { io } from "socket.io-client";
+
+import { api } from "../../src/services";
+import { startServices } from "../../src/services/lifecycle";
+import { NO_PUSH_SERVICE } from "../../src/services/notices/PushService";
+import { getTokens } from "../../src/services/session/tokens";
+import { store } from "../../src/store";
+import {
+  setAppState,
+  setNetwork,
+  signIn,
+  withFakeServer,
+} from "../support/fakeServer";
+import { until, withFakeTime } from "../support/fakeTime";
+
+jest.mock("socket.io-client", () => ({
+  io: jest.fn(jest.requireActual("socket.io-client").io),
+}));
+
+const server = withFakeServer();
+
+const connection = () => store.getState().connection;
+const newestSocket = () => io.mock.results.at(-1).value;
+const nextEvent = (name) =>
+  new Promise((resolve) => newestSocket().once(name, resolve));
+
+const whileConnected = (test) =>
+  withFakeTime(async () => {
+    await signIn();
+    const stopServices = startServices(NO_PUSH_SERVICE);
+
+    try {
+      await nextEvent("ticker");
+      await test();
+    } finally {
+      stopServices();
+    }
+  });
+
+function secondsToNextAttempt() {
+  const startMs = Date.now();
+  const attempts = io.mock.calls.length;
+
+  while (io.mock.calls.length === attempts && jest.getTimerCount() > 0) {
+    jest.advanceTimersToNextTimer();
+  }
+  return (Date.now() - startMs) / 1000;
+}
+
+async function dropSocket() {
+  server.closeSockets();
+  await until(() => !connection().isLive);
+}
+
+test(
+  "a dropped socket is tried again after 1, 2, 4 … 30 s, and after a success from 1 s",
+  whileConnected(async () => {
+    await dropSocket();
+
+    const waits = [];
+    while (waits.length < 8) {
+      waits.push(secondsToNextAttempt());
+      await nextEvent("connect_error");
+    }
+    expect(waits).toEqual([1, 2, 4, 8, 16, 30, 30, 30]);
+
+    server.openSockets();
+    secondsToNextAttempt();
+    await nextEvent("ticker");
+
+    await dropSocket();
+    expect(secondsToNextAttempt()).toBe(1);
+  }),
+);
+
+test(
+  "the socket closes in the background and opens at once in the foreground",
+  whileConnected(async () => {
+    const socket = newestSocket();
+    setAppState("background");
+    jest.advanceTimersByTime(120_000);
+
+    expect(socket.connected).toBe(false);
+    expect(newestSocket()).toBe(socket);
+
+    setAppState("active");
+    await nextEvent("ticker");
+    expect(server.callsTo("subscribe ticker")).toHaveLength(2);
+  }),
+);
+
+test(
+  "prices are stale 30 s after the last tick, and fresh with the next",
+  whileConnected(async () => {
+    server.closeSockets();
+    setNetwork(false);
+
+    jest.advanceTimersByTime(29_999);
+    expect(connection().arePricesStale).toBe(false);
+    jest.advanceTimersByTime(1);
+    expect(connection().arePricesStale).toBe(true);
+
+    server.openSockets();
+    setNetwork(true);
+    await nextEvent("ticker");
+    expect(connection().arePricesStale).toBe(false);
+  }),
+);
+
+test(
+  "a refresh gives the socket the new token",
+  whileConnected(async () => {
+    const oldToken = getTokens().accessToken;
+    server.revokeAccessTokens();
+
+    await api.get("/me");
+    await until(() => connection().isLive);
+
+    const tokens = server.callsTo("connect").map((call) => call.accessToken);
+    expect(tokens).toEqual([oldToken, getTokens().accessToken]);
+  }),
+);
+
+test(
+  "a session ended elsewhere is noticed through the socket alone",
+  whileConnected(async () => {
+    server.endSessions();
+    await dropSocket();
+    server.openSockets();
+
+    secondsToNextAttempt();
+    await until(() => !getTokens());
+
+    expect(store.getState().session.status).toBe("expired");
+  }),
+);

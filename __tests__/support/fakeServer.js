@@ -1,0 +1,64 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
+import { notifyManager } from "@tanstack/react-query";
+import { act, cleanup, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import { PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
+import { startFakeServer } from "../../dev/fake-server/index";
+import { api, beginSession, queryClient } from "../../src/services";
+import * as config from "../../src/services/config";
+import { setTokens } from "../../src/services/session/tokens";
+import {
+  connectionChanged,
+  preferencesChanged,
+  signedOut,
+  store,
+} from "../../src/store";
+
+const FIRST_STATE = store.getState();
+
+notifyManager.setNotifyFunction(act);
+
+/** Gives each test of the file a fresh fake server, and an app that has never run. */
+export function withFakeServer() {
+  const server = {};
+
+  beforeEach(async () => {
+    Object.assign(server, await startFakeServer());
+    jest.replaceProperty(config, "API_URL", server.url);
+  });
+
+  afterEach(async () => {
+    cleanup();
+    await setTokens(undefined);
+
+    store.dispatch(signedOut());
+    store.dispatch(preferencesChanged(FIRST_STATE.preferences));
+    store.dispatch(connectionChanged(FIRST_STATE.connection));
+    queryClient.clear();
+
+    await Promise.all([AsyncStorage.clear(), server.stop()]);
+  });
+
+  return server;
+}
+
+/** Signs in without the screens. */
+export async function signIn({ email } = USERS[0]) {
+  const grant = await api.post("/auth/login", { email, password: PASSWORD });
+  await act(() => beginSession(grant));
+}
+
+export const waitForCalls = (server, route, count) =>
+  waitFor(() => expect(server.callsTo(route)).toHaveLength(count));
+
+export function setNetwork(isConnected) {
+  const [listener] = NetInfo.addEventListener.mock.lastCall;
+  act(() => listener({ isConnected, isInternetReachable: isConnected }));
+}
+
+export function setAppState(appState) {
+  const [, listener] = AppState.addEventListener.mock.lastCall;
+  act(() => listener(appState));
+}

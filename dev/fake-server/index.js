@@ -1,0 +1,82 @@
+import { once } from "node:events";
+import express from "express";
+import { createAccounts } from "./accounts.js";
+import { createFaults, HttpRefusal } from "./faults.js";
+import { FIXED_ANSWERS } from "./fixtures/index.js";
+import { createOrderRoutes } from "./orders.js";
+import { createSockets } from "./sockets.js";
+
+const PUBLIC_PATH =
+  /^\/(time|health|settings|assets|instruments|tickers|book|trades|candles|auth\/(?!2fa|logout|password\/ch))/;
+
+const fixedRoutes = Object.fromEntries(
+  Object.entries(FIXED_ANSWERS).map(([route, answer]) => [route, () => answer]),
+);
+
+function sendRefusal(error, request, response, next) {
+  if (error instanceof HttpRefusal)
+    response.status(error.status).json(error.body);
+  else next(error);
+}
+
+/** The exchange's API as the app sees it, from fixtures, with switches to make it misbehave. */
+export async function startFakeServer({ port = 0 } = {}) {
+  const calls = [];
+  let clockOffsetMs = 0;
+  const now = () => Date.now() + clockOffsetMs;
+
+  const accounts = createAccounts(now);
+  const faults = createFaults();
+  const app = express().use(express.json({ limit: "20mb" }));
+
+  const routes = {
+    ...fixedRoutes,
+    ...accounts.routes,
+    ...createOrderRoutes(),
+    "GET /time": () => ({ now: new Date(now()).toISOString() }),
+  };
+
+  for (const [route, answerTo] of Object.entries(routes)) {
+    const [method, path] = route.split(" ");
+
+    app[method.toLowerCase()](path, async (request, response) => {
+      const { params, query, body } = request;
+      const accessToken = request.get("Authorization")?.replace("Bearer ", "");
+      const idempotencyKey = request.get("Idempotency-Key");
+
+      const call = { route, params, query, body, accessToken, idempotencyKey };
+      calls.push(call);
+
+      const user = PUBLIC_PATH.test(path) ? null : accounts.userOf(accessToken);
+      const answer = () => answerTo({ ...call, user }) ?? {};
+      response.json(await faults.faultOf(route)(answer, request));
+    });
+  }
+
+  const httpServer = app.use(sendRefusal).listen(port, "127.0.0.1");
+  const sockets = createSockets(httpServer, {
+    userOf: accounts.userOf,
+    log: (call) => calls.push(call),
+  });
+  await once(httpServer, "listening");
+
+  return {
+    url: `http://127.0.0.1:${httpServer.address().port}`,
+    ...accounts.switches,
+    ...faults.switches,
+    ...sockets.switches,
+
+    moveClock(byMs) {
+      clockOffsetMs += byMs;
+    },
+
+    /** What has arrived for "POST /orders", "subscribe ticker", "connect" and so on, oldest first. */
+    callsTo: (route) => calls.filter((call) => call.route === route),
+
+    async stop() {
+      const closed = sockets.close();
+      httpServer.closeAllConnections();
+      await closed;
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import { Server } from "socket.io";
+import { BOOK, TICK_SCRIPT, TICKERS } from "./fixtures/markets.js";
+
+function firstMessageOf(channel) {
+  if (channel === "ticker") return { items: TICKERS };
+  if (channel.startsWith("book:")) return { type: "snapshot", ...BOOK };
+  return null;
+}
+
+/** `log` is given each subscription and its end, as in `subscribe ticker`. */
+export function createSockets(httpServer, { userOf, log }) {
+  let isOpen = true;
+  let sendsSnapshots = true;
+  let ticksPlayed = 0;
+
+  const io = new Server(httpServer, {
+    transports: ["websocket"],
+    serveClient: false,
+    allowRequest: (request, decide) => decide(null, isOpen),
+  });
+
+  io.use((socket, next) => {
+    const { token } = socket.handshake.auth;
+    try {
+      if (token) userOf(token);
+      next();
+    } catch (refusal) {
+      next(refusal);
+    }
+  });
+
+  io.on("connection", (socket) => {
+    log({ route: "connect", accessToken: socket.handshake.auth.token });
+
+    socket.on("subscribe", (channel, acknowledge) => {
+      log({ route: `subscribe ${channel}` });
+      socket.join(channel);
+      acknowledge?.({ ok: true });
+
+      const message = firstMessageOf(channel);
+      if (message && sendsSnapshots) socket.emit(channel, message);
+    });
+
+    socket.on("unsubscribe", (channel, acknowledge) => {
+      log({ route: `unsubscribe ${channel}` });
+      socket.leave(channel);
+      acknowledge?.({ ok: true });
+    });
+  });
+
+  function emit(channel, message) {
+    io.to(channel).emit(channel, message);
+  }
+
+  const switches = {
+    emit,
+
+    /** Plays the next tick of the script, which repeats. */
+    tick() {
+      emit("ticker", { items: TICK_SCRIPT[ticksPlayed % TICK_SCRIPT.length] });
+      ticksPlayed += 1;
+    },
+
+    /** New subscribers get no first message, other than one sent with `emit`. */
+    withholdSnapshots() {
+      sendsSnapshots = false;
+    },
+
+    /** Drops every socket, and refuses new ones until `openSockets`. */
+    closeSockets() {
+      isOpen = false;
+      io.disconnectSockets(true);
+    },
+
+    openSockets() {
+      isOpen = true;
+    },
+  };
+
+  return { switches, close: () => io.close() };
+}
