@@ -18,6 +18,12 @@ export const isReduceOnly = ({ mode, side, reduceOnly }, position) =>
   reduceOnly === true ||
   (mode === "margin" && closableSize(position, side) > 0n);
 
+const isRiskChecked = ({ mode, isQuote }) => mode !== "spot" && !isQuote;
+
+/** Whether a stale index keeps the order from opening a position. */
+export const awaitsIndex = (request, market) =>
+  isRiskChecked(request) && !market.indexFresh;
+
 export const staleIndexRefusal = () =>
   new Refusal(
     "index_stale",
@@ -32,17 +38,17 @@ export const staleIndexRefusal = () =>
  */
 export function planOrder(request, market, tier, position) {
   const { instrument } = market;
+  const isExit = isReduceOnly(request, position);
   checkOrderFields(request);
-  checkOrderFitsInstrument(request, instrument);
+  checkOrderFitsInstrument(request, instrument, isExit ? position : null);
 
-  const reduceOnly = isReduceOnly(request, position);
   const closable = closableSize(position, request.side);
-  const quantity = orderQuantity(request, instrument, reduceOnly, closable);
+  const quantity = orderQuantity(request, instrument, isExit, closable);
   const opening = quantity - min(quantity, closable);
 
-  const isRiskChecked = request.mode !== "spot" && !request.isQuote;
-  if (isRiskChecked && opening > 0n && !market.indexFresh)
-    throw staleIndexRefusal();
+  // Several orders that each only close a position could together open one.
+  const reduceOnly = isExit || awaitsIndex(request, market);
+  if (reduceOnly && opening > 0n) throw staleIndexRefusal();
 
   const { price, limitPrice, expectedPrice, holdPrice, trigger } = priceOrder(
     request,
@@ -75,7 +81,8 @@ export function planOrder(request, market, tier, position) {
   plan.hold = holdFor(plan, heldQuantity, holdPrice, tier);
   plan.loanHold = loanHoldFor(plan, heldQuantity, holdPrice);
 
-  if (isRiskChecked && trigger === null) checkRisk(plan, expectedPrice, market);
+  if (isRiskChecked(request) && trigger === null)
+    checkRisk(plan, expectedPrice, market);
 
   return plan;
 }

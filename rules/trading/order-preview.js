@@ -5,7 +5,12 @@ import { max, min, ratioDown, roundDownTo } from "../decimal.js";
 import { attempt, shortfall } from "../refusal.js";
 import { positionAfter, refusalOfFill, workOutFill } from "./fills.js";
 import { holdAsset, holdFor, holdsBaseAsset } from "./holds.js";
-import { isImmediate, isReduceOnly, planOrder } from "./order-plan.js";
+import {
+  awaitsIndex,
+  isImmediate,
+  isReduceOnly,
+  planOrder,
+} from "./order-plan.js";
 import { priceOrder } from "./order-pricing.js";
 import { checkOrderFields } from "./order-terms.js";
 import { closableSize, liquidationPrice } from "./positions.js";
@@ -102,7 +107,8 @@ export function maxQuantity(request, market, { tier, position, available }) {
   const { lotSize, maxPositionSize } = market.instrument;
   const closable = closableSize(position, request.side);
 
-  if (isReduceOnly(request, position)) return closable;
+  if (isReduceOnly(request, position) || awaitsIndex(request, market))
+    return closable;
   if (holdsBaseAsset(request)) return roundDownTo(available, lotSize);
 
   const { result: pricing, refusal } = attempt(() => {

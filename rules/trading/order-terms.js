@@ -55,21 +55,36 @@ export function modesOf(instrument) {
   return instrument.maxLeverage > 1 ? ["spot", "margin"] : ["spot"];
 }
 
-export function checkOrderFitsInstrument({ mode, leverage = 1 }, instrument) {
+function checkLeverage(leverage, most) {
+  if (!Number.isInteger(leverage) || leverage < 1) {
+    throw new Refusal(
+      "invalid_request",
+      "Leverage must be a whole number, 1 or more.",
+      "leverage",
+    );
+  }
+  if (leverage > most) {
+    throw new Refusal(
+      "leverage_too_high",
+      `Leverage can be ${most}x at most here.`,
+      "leverage",
+    );
+  }
+}
+
+/** `reduced` is the position that the order can only reduce, or null. That stays possible when its mode is withdrawn. */
+export function checkOrderFitsInstrument(
+  { mode, leverage },
+  instrument,
+  reduced,
+) {
   if (instrument.status === "halted") {
     throw new Refusal("market_halted", "Trading in this market is paused.");
   }
 
-  const mostLeverage = maxLeverage(mode, instrument);
-  if (leverage > mostLeverage) {
-    throw new Refusal(
-      "leverage_too_high",
-      `Leverage can be ${mostLeverage}x at most here.`,
-      "leverage",
-    );
-  }
+  checkLeverage(leverage ?? 1, maxLeverage(mode, instrument));
 
-  if (!modesOf(instrument).includes(mode)) {
+  if (mode !== reduced?.mode && !modesOf(instrument).includes(mode)) {
     throw new Refusal(
       "invalid_mode",
       `This market does not trade in ${mode} mode.`,

@@ -72,6 +72,17 @@ export function isLiquidatableAt(position, price, tickSize) {
   return position.side === "long" ? price <= level : price >= level;
 }
 
+/**
+ * The price at which half the margin is gone. Funding and interest wear a margin down, so it counts as no less
+ * than the least that the position could have been opened with.
+ */
+export function warningLevel(position, tickSize) {
+  const { mode, cost, margin } = position;
+  const posted = max(margin, marginFor(cost, MODE_LEVERAGE[mode]));
+
+  return priceAfterLosing(position, margin - posted / 2n, tickSize);
+}
+
 export function removableMargin(position, markPrice) {
   const loss = min(0n, unrealizedPnl(position, markPrice));
   const required = marginFor(position.cost, position.leverage);

@@ -21,6 +21,7 @@ import { payRewards } from "./wallet/rewards.js";
 import { stake, unstake } from "./wallet/staking.js";
 import { moveHouseFunds, transfer } from "./wallet/transfers.js";
 import {
+  checkWithdrawal,
   rejectWithdrawal,
   releaseWithdrawal,
   requestWithdrawal,
@@ -54,6 +55,7 @@ export const HANDLERS = {
   transfer,
   recordDeposit,
   resolveDeposit,
+  checkWithdrawal,
   requestWithdrawal,
   releaseWithdrawal,
   rejectWithdrawal,

@@ -58,12 +58,8 @@ export function lockForQuote(balance, amount) {
 }
 
 export function requireFunds(account, asset, amount, field) {
-  const refusal = shortfall(
-    amount,
-    account.balanceOf(asset).available,
-    asset,
-    field,
-  );
+  const available = account.balances.get(asset)?.available ?? 0n;
+  const refusal = shortfall(amount, available, asset, field);
 
   if (refusal) throw refusal;
 }

@@ -32,7 +32,6 @@ function positionOf(ranks, rank) {
  */
 export class BookSide {
   best = null;
-  lots = 0;
 
   #rankSign;
   #chunks = [{ ranks: [], levels: [] }];
@@ -42,6 +41,14 @@ export class BookSide {
 
   constructor(isBuy) {
     this.#rankSign = isBuy ? 1 : -1;
+  }
+
+  lotsAt(priceTicks) {
+    const rank = priceTicks * this.#rankSign;
+    const { ranks, levels } = this.#chunks[positionOf(this.#ceilings, rank)];
+    const at = positionOf(ranks, rank);
+
+    return at < ranks.length && ranks[at] === rank ? levels[at].lots : 0;
   }
 
   /** Finds the level, or makes it. */

@@ -75,7 +75,6 @@ export class Book {
   }
 
   #count({ isBuy, level }, lots) {
-    this.sideOf(isBuy).lots += lots;
     level.lots += lots;
     if (level.changed) return;
 

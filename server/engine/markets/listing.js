@@ -4,6 +4,7 @@ import {
   RULE_SETTINGS,
   Refusal,
   TOKEN,
+  compare,
   formatUnits,
   maxLeverage,
 } from "@tare/rules";
@@ -12,14 +13,18 @@ import { Market } from "./market.js";
 import { PriceIndex } from "./price-index.js";
 import { updateMark } from "./price-updates.js";
 
+const bySymbol = (a, b) => compare(a.symbol, b.symbol);
+
+/** Markets take turns at the insurance account, so their order must not depend on how they were loaded. */
 export function addMarket(state, instrument) {
   const index =
     state.indexes.get(instrument.base) ?? new PriceIndex(instrument.base);
   const market = new Market(state, instrument, index);
+  const markets = [...state.markets.values(), market].sort(bySymbol);
 
-  index.markets.push(market);
+  state.markets = new Map(markets.map((each) => [each.symbol, each]));
   state.indexes.set(index.asset, index);
-  state.markets.set(market.symbol, market);
+  index.markets = markets.filter((each) => each.index === index);
 
   return market;
 }
@@ -86,14 +91,10 @@ function checkChange(market, { tickSize, lotSize }) {
   if (tickSize === instrument.tickSize && lotSize === instrument.lotSize)
     return;
 
-  const inUse =
-    book.bids.lots +
-    book.asks.lots +
-    positions.size +
-    stopsOnMark.size +
-    stopsOnLastPrice.size;
+  const isBookIdle = !book.bids.best && !book.asks.best && !book.hasChanges;
   demand(
-    inUse === 0 && !book.hasChanges,
+    isBookIdle &&
+      positions.size + stopsOnMark.size + stopsOnLastPrice.size === 0,
     "Tick and lot can change only while the market has no orders and no positions.",
     "tickSize",
   );

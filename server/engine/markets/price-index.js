@@ -3,8 +3,10 @@ import { ONE, SECOND_MS, abs, compare, multiplyDown } from "@tare/rules";
 const SOURCE_LIFE_MS = 10 * SECOND_MS;
 const STALE_AFTER_MS = 30 * SECOND_MS;
 
-function median(prices) {
-  const sorted = prices.toSorted(compare);
+const lowestFirst = (a, b) =>
+  compare(a.price, b.price) || a.publishedAt - b.publishedAt;
+
+function median(sorted) {
   const lower = sorted[(sorted.length - 1) >> 1];
   const upper = sorted[sorted.length >> 1];
 
@@ -16,7 +18,7 @@ export class PriceIndex {
   markets = [];
   price = null;
 
-  /** The `{ price, publishedAt }` reports behind `price`. */
+  /** The `{ price, publishedAt }` reports behind `price`, lowest first. */
   sources = [];
 
   /** Null until providers agree for the first time after a start. */
@@ -37,9 +39,9 @@ export class PriceIndex {
   publish(providerId, price, nowMs, settings) {
     this.#reports.set(providerId, { price, publishedAt: nowMs });
 
-    const recent = [...this.#reports.values()].filter(
-      ({ publishedAt }) => nowMs - publishedAt <= SOURCE_LIFE_MS,
-    );
+    const recent = [...this.#reports.values()]
+      .filter(({ publishedAt }) => nowMs - publishedAt <= SOURCE_LIFE_MS)
+      .sort(lowestFirst);
     const middle = median(recent.map((report) => report.price));
     const tolerance = multiplyDown(middle, settings.indexToleranceRate);
     const agreeing = recent.filter(

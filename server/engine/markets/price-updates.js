@@ -8,6 +8,7 @@ import {
   parseUnits,
   periodStart,
 } from "@tare/rules";
+import { requireNotFrozen } from "../lookup.js";
 import {
   liquidateDuePositions,
   warnOfLosses,
@@ -18,6 +19,9 @@ const MAX_MARK_OFFSET_RATE = parseUnits("0.005");
 
 /** A provider's outside prices, by asset. A provider is a user, however many keys it has. */
 export function publishIndex(state, { userId, prices }) {
+  const provider = state.traders.get(userId);
+  if (provider) requireNotFrozen(provider);
+
   const reports = Object.entries(prices).filter(([asset]) => asset !== TOKEN);
 
   for (const [asset, price] of reports) {
@@ -116,7 +120,9 @@ function sampleBook(state, market) {
 
   market.sampledAt = minute;
   state.changes.touch(market);
-  if (isPerp) samplePremium(market);
+
+  // A halted book stands still while the index moves, which is no premium.
+  if (isPerp && market.instrument.status !== "halted") samplePremium(market);
 }
 
 function samplePremium(market) {

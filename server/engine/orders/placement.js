@@ -33,6 +33,7 @@ export function planFundedOrder(state, subaccount, market, request) {
       lendableBalance(state, instrument, plan.side === "buy"),
       plan.loanHold,
     );
+  requireCountable(market, plan);
 
   return plan;
 }
@@ -46,11 +47,16 @@ export function requireLoan({ available, asset }, amount) {
   );
 }
 
-/** The book counts in Numbers, which are exact only so far. */
-export function requireCountable({ market, isBuy, priceTicks, remainingLots }) {
-  const sideLots = market.book.sideOf(isBuy).lots + remainingLots;
+/** The book counts what rests in it in Numbers, which are exact only so far. */
+export function requireCountable(market, plan) {
+  if (plan.timeInForce === "ioc") return;
 
-  if (Math.max(priceTicks, sideLots) > Number.MAX_SAFE_INTEGER) {
+  const priceTicks = market.toTicks(plan.limitPrice);
+  const levelLots =
+    market.book.sideOf(plan.side === "buy").lotsAt(priceTicks) +
+    market.toLots(plan.remaining);
+
+  if (Math.max(priceTicks, levelLots) > Number.MAX_SAFE_INTEGER) {
     throw new Refusal(
       "order_too_large",
       "That price or quantity is too large for this market.",
@@ -83,7 +89,6 @@ function place(state, command, request) {
     requireRoomForOrder(subaccount);
 
   const order = new Order(state.newId(), subaccount, market, plan, state.now);
-  requireCountable(order);
   order.clientOrderId = request.clientOrderId ?? null;
 
   if (plan.trigger === null) executeOrder(state, order, plan);

@@ -142,7 +142,7 @@ function planLevels(state, { subaccount, market }, requests, newRequests) {
     const { asset } = level.heldBalance;
 
     level.isQuote = true;
-    requireCountable(level);
+    requireCountable(market, plan);
     needed.set(asset, (needed.get(asset) ?? 0n) + plan.hold);
 
     return { level, plan };

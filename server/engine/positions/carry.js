@@ -1,6 +1,13 @@
 // What it costs to keep a position: interest on margin loans, and funding between perps.
 
-import { COLLATERAL, ONE, divideUp, fundingPayment } from "@tare/rules";
+import {
+  COLLATERAL,
+  ONE,
+  divideUp,
+  fundingPayment,
+  min,
+  multiplyUp,
+} from "@tare/rules";
 import { move } from "../accounts/ledger.js";
 import { payIn, positionChanged } from "./settlement.js";
 
@@ -8,15 +15,23 @@ export function chargeInterest(state, market) {
   for (const position of market.positions) {
     if (position.isTakenOver || position.loan === 0n) continue;
 
-    const loanPrice = position.side === "long" ? ONE : market.markPrice;
-    const interest = divideUp(
-      position.loan * loanPrice * state.settings.hourlyInterestRate,
-      ONE * ONE,
+    const interest = hourlyInterest(
+      position,
+      state.settings.hourlyInterestRate,
     );
-
     position.interestPaid += interest;
     charge(state, position, state.house.lending, interest, "interest");
   }
+}
+
+/** A long borrows its interest. A short can pay only from the USDT that it holds. */
+function hourlyInterest({ side, loan, cost, margin, market }, rate) {
+  if (side === "long") return multiplyUp(loan, rate);
+
+  return min(
+    divideUp(loan * market.markPrice * rate, ONE * ONE),
+    cost + margin,
+  );
 }
 
 /** Payments pass through the clearing account, and leave it as it was. */

@@ -9,6 +9,7 @@ import {
 import { requireFunds } from "../accounts/ledger.js";
 import { findOpenPosition, requireNotFrozen } from "../lookup.js";
 import { requireLoan } from "../orders/placement.js";
+import { renewWarning } from "./position.js";
 import { payIn, positionChanged } from "./settlement.js";
 
 /** A negative amount removes margin. */
@@ -22,7 +23,7 @@ export function changeMargin(state, command) {
   else checkRemoval(state, position, -amount);
 
   position.margin += amount;
-  position.warned = false;
+  renewWarning(position);
   payIn(
     state,
     position,

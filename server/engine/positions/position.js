@@ -1,4 +1,4 @@
-import { liquidationLevel, priceAfterLosing } from "@tare/rules";
+import { isTriggeredAt, liquidationLevel, warningLevel } from "@tare/rules";
 import { Account } from "../accounts/account.js";
 
 const EMPTY = {
@@ -96,12 +96,14 @@ export function removePosition(state, position) {
   else position.subaccount.positions.delete(market);
 }
 
+const lossDirection = ({ side }) => (side === "long" ? "falling" : "rising");
+
 /** Sets the marks at which the owner is warned and the position is liquidated. */
 export function watchPosition(position) {
   if (position.isTakenOver || position.size === 0n) return;
 
   const { liquidations, marginWarnings, instrument } = position.market;
-  const direction = position.side === "long" ? "falling" : "rising";
+  const direction = lossDirection(position);
   const level = liquidationLevel(position, instrument.tickSize);
 
   position.liquidationPrice = level > 0n ? level : null;
@@ -111,7 +113,18 @@ export function watchPosition(position) {
   marginWarnings.set(
     position,
     direction,
-    priceAfterLosing(position, position.margin / 2n, instrument.tickSize),
+    warningLevel(position, instrument.tickSize),
+  );
+}
+
+/** An owner is warned again only after taking the position out of danger, not after every small change to it. */
+export function renewWarning(position) {
+  const { markPrice, instrument } = position.market;
+
+  position.warned &&= isTriggeredAt(
+    markPrice,
+    warningLevel(position, instrument.tickSize),
+    lossDirection(position),
   );
 }
 

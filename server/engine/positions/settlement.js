@@ -10,7 +10,12 @@ import {
 } from "@tare/rules";
 import { move } from "../accounts/ledger.js";
 import { adoptOppositeOrders, fitExits } from "./exits.js";
-import { openPosition, removePosition, watchPosition } from "./position.js";
+import {
+  openPosition,
+  removePosition,
+  renewWarning,
+  watchPosition,
+} from "./position.js";
 
 /** Pays USDT into the position's account, or out of it if `amount` is negative. */
 export function payIn(state, position, from, amount, cause) {
@@ -45,7 +50,7 @@ export function growPosition(state, order, opened) {
 
   addToPosition(position, opened, order.leverage);
   position.feesPaid += opened.fee;
-  position.warned = false;
+  renewWarning(position);
   payIn(state, position, subaccount, opened.margin, "margin_posted");
 
   fitExits(state, position);
@@ -58,6 +63,7 @@ export function growPosition(state, order, opened) {
 export function reducePosition(state, order, closed) {
   const { position } = order;
   const isLiquidation = order.origin === "liquidation";
+  const marginBefore = position.margin;
 
   position.size -= closed.quantity;
   position.cost -= closed.cost;
@@ -73,7 +79,7 @@ export function reducePosition(state, order, closed) {
   payIn(state, position, position.subaccount, -ownersShare, "position_closed");
   settleWithInsurance(state, position, closed.returned - ownersShare);
 
-  const realizedPnl = ownersShare - closed.margin;
+  const realizedPnl = ownersShare - (marginBefore - position.margin);
   position.realizedPnl += realizedPnl;
 
   fitExits(state, position);

@@ -28,12 +28,12 @@ export function takeOver(state, position) {
     market.takeovers.get(side) ??
     openPosition(state, state.house.insurance, market, side);
 
-  for (const { asset, available } of position.balances.values()) {
+  for (const asset of [market.instrument.base, COLLATERAL]) {
     move(state, {
       from: position,
       to: takeover,
       asset,
-      amount: available,
+      amount: position.balanceOf(asset).available,
       cause: "takeover",
       referenceId: position.id,
     });

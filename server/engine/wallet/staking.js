@@ -121,7 +121,7 @@ function changeStake(state, trader, { kind, amount, availableAt }) {
   return change;
 }
 
-/** Resting orders hold their fee, so they follow the tier. The oldest are covered first. */
+/** Resting orders hold their fee, so they follow the tier. */
 function refitHolds(state, trader) {
   const orders = trader.subaccounts.flatMap((subaccount) =>
     subaccount.openOrdersAndQuotes(),

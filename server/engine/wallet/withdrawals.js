@@ -21,18 +21,9 @@ const NEXT_STATUSES = {
   processing: ["completed", "failed"],
 };
 
-/** Holds the amount and the fee until custody reports how the withdrawal ended. */
-export function requestWithdrawal(state, command) {
-  const {
-    userId,
-    subaccountId,
-    asset,
-    network,
-    address,
-    memo = null,
-    amount,
-    networkFee,
-  } = command;
+/** Refuses as `requestWithdrawal` would, or gives the fee. It changes nothing, so it needs no 2FA code. */
+export function checkWithdrawal(state, command) {
+  const { subaccountId, asset, amount, networkFee } = command;
   const subaccount = findSubaccount(state, command, subaccountId);
   const { trader } = subaccount;
   requireNotFrozen(trader);
@@ -49,8 +40,25 @@ export function requestWithdrawal(state, command) {
   }
   requireFunds(subaccount, asset, amount + fee);
 
+  return { free, fee };
+}
+
+/** Holds the amount and the fee until custody reports how the withdrawal ended. */
+export function requestWithdrawal(state, command) {
+  const {
+    userId,
+    subaccountId,
+    asset,
+    network,
+    address,
+    memo = null,
+    amount,
+  } = command;
+  const { free, fee } = checkWithdrawal(state, command);
+  const subaccount = state.subaccounts.get(subaccountId);
+
   lock(state, subaccount.balanceOf(asset), amount + fee);
-  if (free) countFreeWithdrawal(state, trader);
+  if (free) countFreeWithdrawal(state, subaccount.trader);
 
   return store(state, {
     id: state.newId(),
