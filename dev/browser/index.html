@@ -19,6 +19,8 @@
         display: flex;
       }
       * {
+        /* As on a phone, a long word wraps instead of widening its box. */
+        min-width: 0;
         scrollbar-width: none;
       }
       input,

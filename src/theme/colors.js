@@ -71,7 +71,8 @@ export const darkColors = {
   page: "#121214",
   pageAlt: "#121214",
   surface: "#1C1C1E",
-  card: "#1C1C1E",
+  // See-through, so that a card also stands out on a sheet.
+  card: "#FFFFFF0B",
   soft: "#2A2A2E",
   field: "#2A2A2E",
   hairline: "#2C2C2E",

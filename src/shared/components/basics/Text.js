@@ -1,8 +1,9 @@
 import { Text as NativeText, StyleSheet } from "react-native";
 import { fonts, MAX_FONT_SCALE, textStyles, useTheme } from "../../../theme";
 
-// Inter's tabular figures also widen spaces and hyphens, so text without a digit goes without them.
-const hasDigit = (children) => /\d/.test(String(children));
+// Inter's tabular figures also widen hyphens, which would pull apart a word such as "TRC-20".
+const wantsTabularFigures = (text) =>
+  /\d/.test(text) && !/[a-z]-|-[a-z]/i.test(text);
 
 /** `variant` names a text style of the theme, and `color` one of its colours. */
 export const Text = ({
@@ -23,7 +24,7 @@ export const Text = ({
         styles[variant],
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fonts[weight] },
-        hasDigit(children) && styles.tabular,
+        wantsTabularFigures(String(children)) && styles.tabular,
         style,
       ]}
       {...props}

@@ -22,9 +22,9 @@ export const Fees = () => (
   <>
     <Plinth />
     <Upright x={104} y={88}>
-      <Solid x={52} y={-4} depth={5} d={SMALL_RING} />
-      <Solid x={66} y={16} depth={5} d="M13-30h9l-35 60h-9z" />
-      <Solid x={82} y={34} depth={5} d={SMALL_RING} />
+      <Solid x={50} y={-4} depth={5} d={SMALL_RING} />
+      <Solid x={68} y={16} depth={5} d="M13-30h9l-35 60h-9z" />
+      <Solid x={86} y={35} depth={5} d={SMALL_RING} />
       <Solid gold depth={12} d={ZERO} />
     </Upright>
     <CoinStack x={138} y={153} count={1} radius={14} />

@@ -47,7 +47,7 @@ export const EmptyWallet = () => (
   <>
     <Upright x={124} y={104}>
       <Solid x={-9} y={-8} depth={3} d={roundedBox(108, 72, 10)} />
-      <TareCoin x={-2} y={-47} radius={25} />
+      <TareCoin x={-2} y={-52} radius={25} />
       <Solid depth={4} y={4} d={roundedBox(108, 68, 10)}>
         <Mark d={roundedBox(96, 56, 6)} strokeDasharray="3 4" strokeWidth={1} />
       </Solid>
