@@ -21,9 +21,21 @@ function launchChromium() {
   });
 }
 
+/** What a phone holds once its user has signed in. */
+function signedInStorage(origin, { userId, email, accessToken, refreshToken }) {
+  const password = JSON.stringify({ userId, email, accessToken, refreshToken });
+  const localStorage = Object.entries({
+    "tare.preferences": { onboardingSeen: true },
+    "keychain:tare.session": { username: "session", password },
+  }).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
 /**
  * Opens the app built in `appDir` on a fresh phone-sized page that talks to `apiUrl`. `phone` presets the
- * fields of dev/app/phone.js. `close` stops everything, and fails if the page threw.
+ * fields of dev/app/phone.js, and a `session` starts the app signed in. `close` stops everything, and fails
+ * if the page threw.
  */
 export async function openApp({
   appDir,
@@ -31,6 +43,7 @@ export async function openApp({
   colorScheme = "light",
   viewport = { width: 390, height: 844 },
   phone = {},
+  session,
 }) {
   const browser = await launchChromium();
   const pageErrors = [];
@@ -53,6 +66,7 @@ export async function openApp({
       viewport,
       deviceScaleFactor: 2,
       timezoneId: "UTC",
+      storageState: session && signedInStorage(site.url, session),
       permissions: ["clipboard-read", "clipboard-write"],
     });
     page.on("pageerror", (error) => pageErrors.push(error));
