@@ -12,7 +12,7 @@ import {
   usePagedList,
 } from "../../src/hooks";
 import { queryClient, queryKeys } from "../../src/services";
-import { signIn, waitForCalls, withFakeServer } from "../support/fakeServer";
+import { signIn, withFakeServer } from "../support/fakeServer";
 import { renderHookWithServices } from "../support/services";
 
 const server = withFakeServer();

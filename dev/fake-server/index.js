@@ -70,7 +70,7 @@ export async function startFakeServer({ port = 0 } = {}) {
       clockOffsetMs += byMs;
     },
 
-    /** What has arrived for "POST /orders", "subscribe ticker", "connect" and so on, oldest first. */
+    /** What has arrived for "POST /orders", "subscribe ticker" and so on, oldest first. */
     callsTo: (route) => calls.filter((call) => call.route === route),
 
     async stop() {

@@ -30,7 +30,9 @@ export function createSockets(httpServer, { userOf, log }) {
   });
 
   io.on("connection", (socket) => {
-    log({ route: "connect", accessToken: socket.handshake.auth.token });
+    socket.on("authenticate", (accessToken) =>
+      log({ route: "authenticate", accessToken }),
+    );
 
     socket.on("subscribe", (channel, acknowledge) => {
       log({ route: `subscribe ${channel}` });

@@ -5,8 +5,14 @@ import { AppState } from "react-native";
 import { connectionChanged, selectIsOnline, store, watch } from "../store";
 import { syncServerTime } from "./api/serverTime";
 import { API_URL } from "./config";
-import { getTokens, onTokensChange } from "./session/tokens";
-import { connect, disconnect, reconnectLater } from "./socket/connection";
+import { keepTokenValid } from "./session/accessToken";
+import { onNewTokens } from "./session/tokens";
+import {
+  authenticate,
+  connect,
+  disconnect,
+  reconnectLater,
+} from "./socket/connection";
 import { stopAll } from "./stopAll";
 
 const connection = () => store.getState().connection;
@@ -66,9 +72,11 @@ export function stayConnected() {
     watchConnection("arePricesStale", (arePricesStale) => {
       if (arePricesStale && connection().isLive) reconnectLater();
     }),
-    onTokensChange(() => {
-      if (getTokens() && connection().isLive) connect();
+    onNewTokens(({ accessToken }) => {
+      authenticate(accessToken);
+      syncServerTime();
     }),
+    keepTokenValid(),
     disconnect,
   );
 }

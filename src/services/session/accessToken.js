@@ -63,3 +63,12 @@ export async function validAccessToken() {
     ? accessToken
     : renewedAccessToken(accessToken);
 }
+
+/** Renews the token in time even while no request is made. Returns the function that stops it. */
+export function keepTokenValid() {
+  // A renewal that fails is tried again by the next check or request.
+  const check = () => validAccessToken().catch(() => {});
+
+  const timer = setInterval(check, RENEW_EARLY_MS / 2);
+  return () => clearInterval(timer);
+}

@@ -27,8 +27,11 @@ export async function beginSession(grant, { isNewAccount = false } = {}) {
 }
 
 async function leave(action) {
+  // The tokens go first: without them, nothing that the action stops can save the cache again.
+  const erasingTokens = setTokens(undefined);
   store.dispatch(action);
-  await Promise.all([setTokens(undefined), eraseCache()]);
+
+  await Promise.all([erasingTokens, eraseCache()]);
 }
 
 /** The server ended the session. The user's place and forms wait for their return. */
@@ -37,6 +40,7 @@ export const expireSession = () => leave(sessionExpired());
 /** The user ended the session. Nothing of theirs is kept. */
 export async function endSession() {
   const accessToken = getTokens()?.accessToken;
+  forgetWrites();
   await leave(signedOut());
 
   // Leaving never waits for the network. With its tokens erased, a session that

@@ -15,12 +15,12 @@ export async function restoreTokens() {
 
 export async function setTokens(next) {
   tokens = next;
-  listeners.forEach((listener) => listener());
+  if (next) listeners.forEach((listener) => listener(next));
 
   await (next ? writeSecret(SECRET_NAME, next) : eraseSecret(SECRET_NAME));
 }
 
-export function onTokensChange(listener) {
+export function onNewTokens(listener) {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }

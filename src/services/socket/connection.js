@@ -7,6 +7,7 @@ import { API_URL } from "../config";
 import { renewedAccessToken, validAccessToken } from "../session/accessToken";
 
 const MAX_BACKOFF_MS = 30 * SECOND_MS;
+const PASSING_REFUSALS = ["unavailable", "rate_limited"];
 
 const channels = new Map();
 
@@ -15,7 +16,10 @@ let retryTimer = null;
 let failures = 0;
 
 function join(name) {
-  socket.emit("subscribe", name, () => channels.get(name)?.onJoin?.());
+  socket.emit("subscribe", name, ({ ok, code }) => {
+    if (ok) channels.get(name)?.onJoin?.();
+    else if (PASSING_REFUSALS.includes(code)) reconnectLater();
+  });
 }
 
 export function disconnect() {
@@ -79,6 +83,11 @@ export function connect() {
   disconnect();
   failures = 0;
   open();
+}
+
+/** Without its new token, the server would drop the socket when the old one expires. */
+export function authenticate(accessToken) {
+  if (socket?.connected) socket.emit("authenticate", accessToken);
 }
 
 /**

@@ -1,5 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -9,9 +12,8 @@ import { LogoRow } from "./LogoRow";
 export const AuthPage = ({ title, lead, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-
-  // Asked once: later it would be true of any screen that lies on top of this one.
-  const [canClose] = useState(navigation.canGoBack);
+  const { key } = useRoute();
+  const canClose = useNavigationState(({ routes }) => routes[0].key !== key);
 
   const header = (
     <LogoRow>
