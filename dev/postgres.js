@@ -4,6 +4,7 @@ import fs from "node:fs";
 import net from "node:net";
 import path from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
+import { tieToThisProcess } from "./tie.js";
 
 // Debian, Homebrew and Postgres.app keep each version's programs off the PATH.
 const VERSION_FOLDERS = [
@@ -49,7 +50,12 @@ function spawnOn(directory, program, options) {
     );
 
   const file = path.join(programs, program);
-  const common = { cwd: "/", env: { ...process.env, LC_ALL: "C" } };
+  // Detached, so that Ctrl-C reaches only our process, which then stops things in order.
+  const common = {
+    cwd: "/",
+    env: { ...process.env, LC_ALL: "C" },
+    detached: true,
+  };
   const stdio = ["ignore", "ignore", "pipe"];
   if (process.getuid() !== 0)
     return spawn(file, ["-D", directory, ...options], { ...common, stdio });
@@ -89,6 +95,11 @@ const finishedOrReady = (child) =>
     );
   });
 
+const run = (directory, program, options) =>
+  finishedOrReady(
+    tieToThisProcess(spawnOn(directory, program, options), "QUIT"),
+  );
+
 async function launch(directory, settings) {
   const options = Object.entries(settings).flatMap(([name, value]) => [
     "-c",
@@ -98,7 +109,7 @@ async function launch(directory, settings) {
   // After a kill, the old server's workers hold the cluster for a moment longer.
   for (let tries = 1; ; tries += 1) {
     try {
-      return await finishedOrReady(spawnOn(directory, "postgres", options));
+      return await run(directory, "postgres", options);
     } catch (error) {
       const isStillHeld = /already exists|still in use/.test(error.message);
       if (!isStillHeld || tries === START_TRIES) throw error;
@@ -118,7 +129,7 @@ export async function startPostgres({ directory, port, durable = true }) {
       "--encoding=UTF8",
       "--no-sync",
     ];
-    await finishedOrReady(spawnOn(directory, "initdb", options));
+    await run(directory, "initdb", options);
   }
 
   port ??= await freePort();
