@@ -4,16 +4,19 @@ import { SMTPServer } from "smtp-server";
 
 const KEPT_MESSAGES = 5000;
 
-/** An SMTP server on loopback that keeps what it is sent and passes nothing on. */
-export async function startMailCatcher({ port = 0 } = {}) {
-  const messages = [];
-
+/** An SMTP server on loopback that keeps what it is sent in `messages` and passes nothing on. */
+export async function startMailCatcher({
+  port = 0,
+  messages = [],
+  onMessage,
+} = {}) {
   async function keep(stream, { envelope }) {
     const { subject, text } = await simpleParser(stream);
     messages.unshift(
       ...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })),
     );
     messages.splice(KEPT_MESSAGES);
+    onMessage?.(messages[0]);
   }
 
   const smtp = new SMTPServer({

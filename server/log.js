@@ -6,10 +6,13 @@ function describeError(error) {
   return { type, message, code, stack };
 }
 
-export const createLog = (settings) =>
-  pino({
-    level: settings.LOG_LEVEL,
-    timestamp: pino.stdTimeFunctions.isoTime,
-    formatters: { level: (level) => ({ level }) },
-    serializers: { err: describeError },
-  });
+export const createLog = (settings, destination) =>
+  pino(
+    {
+      level: settings.LOG_LEVEL,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      formatters: { level: (level) => ({ level }) },
+      serializers: { err: describeError },
+    },
+    destination,
+  );

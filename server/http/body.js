@@ -13,26 +13,32 @@ function isDeeperThan(depth, value) {
   );
 }
 
-export function createBodyReader(maxBytes = DEFAULT_MAX_BYTES) {
+function createReader(createParser, maxBytes = DEFAULT_MAX_BYTES) {
   // Every body is JSON and no cookie carries authority, so the Content-Type header decides nothing.
-  const parseJson = promisify(
-    express.json({ limit: maxBytes, inflate: false, type: () => true }),
+  const parse = promisify(
+    createParser({ limit: maxBytes, inflate: false, type: () => true }),
   );
 
+  function refuse(error) {
+    throw error.type === "entity.too.large"
+      ? new Refusal(
+          "too_large",
+          `The request is larger than ${Math.floor(maxBytes / 1024)} KB.`,
+        )
+      : new Refusal(
+          "invalid_request",
+          "The request body must be a JSON object, in UTF-8 and not compressed.",
+        );
+  }
+
+  return (request, response) => parse(request, response).catch(refuse);
+}
+
+export function createJsonReader(maxBytes) {
+  const read = createReader(express.json, maxBytes);
+
   return async (request, response) => {
-    try {
-      await parseJson(request, response);
-    } catch (error) {
-      throw error.type === "entity.too.large"
-        ? new Refusal(
-            "too_large",
-            `The request is larger than ${Math.floor(maxBytes / 1024)} KB.`,
-          )
-        : new Refusal(
-            "invalid_request",
-            "The request body must be a JSON object, in UTF-8 and not compressed.",
-          );
-    }
+    await read(request, response);
 
     if (isDeeperThan(MAX_DEPTH, request.body)) {
       throw new Refusal(
@@ -42,4 +48,12 @@ export function createBodyReader(maxBytes = DEFAULT_MAX_BYTES) {
     }
     return request.body ?? {};
   };
+}
+
+const readBytes = createReader(express.raw);
+
+/** What a signature covers: the headers and the exact bytes. */
+export async function readSignedParts(request, response) {
+  await readBytes(request, response);
+  return { headers: request.headers, rawBody: request.body ?? Buffer.alloc(0) };
 }

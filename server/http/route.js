@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { bearerToken, holdKeyToSubaccount, requireAccess } from "./access.js";
 import { sendCsv, sendJson } from "./answers.js";
-import { createBodyReader } from "./body.js";
+import { createJsonReader, readSignedParts } from "./body.js";
 import { notFound } from "./errors.js";
 import { parseInput } from "./parse-input.js";
 
@@ -26,11 +26,12 @@ function parsePath(schema, params) {
  * - `access`: "public", "session", a key's scope ("read", "trade") or "operator"
  * - `params`, `query`, `body` and `response`: zod objects; or `csv: true` in place of `response`
  * - `idempotent`: reads the Idempotency-Key header
+ * - `signed`: in place of `body`, gives the handler `headers` and `rawBody`
  * - `rateLimit` and `maxBodyBytes`: in place of the usual limits
  * - `handler({ caller, params, query, body, idempotencyKey, address })`: gives the answer
  */
 export function serveRoute(route, { tokens, operators, rateLimits }) {
-  const readBody = createBodyReader(route.maxBodyBytes);
+  const readBody = createJsonReader(route.maxBodyBytes);
   const send = route.csv ? sendCsv : sendJson;
   const isForOperators = route.access === "operator";
 
@@ -68,6 +69,10 @@ export function serveRoute(route, { tokens, operators, rateLimits }) {
         parseInput(idempotencyKeySchema, request.headers["idempotency-key"]),
       address: caller ? undefined : request.ip,
     };
+
+    if (route.signed) {
+      Object.assign(call, await readSignedParts(request, response));
+    }
 
     if (caller?.keyId) {
       holdKeyToSubaccount(caller, call);

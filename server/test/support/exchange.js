@@ -1,3 +1,4 @@
+import { startCustodian } from "../../../dev/custodian/index.js";
 import { startMailCatcher } from "../../../dev/mail-catcher.js";
 import { createExchange } from "../../exchange.js";
 import { randomToken } from "../../secrets.js";
@@ -10,7 +11,7 @@ import { waitFor } from "./wait.js";
 
 export const OPERATOR_EMAIL = "operator@example.com";
 
-/** Every setting that has no default, but for the addresses of the database and the mail server. */
+/** Every setting that has no default, but for those of the database, the mail server and the custodian. */
 export const testEnvironment = () => ({
   PORT: "0",
   LOG_LEVEL: process.env.LOG_LEVEL ?? "error",
@@ -23,14 +24,16 @@ export const testEnvironment = () => ({
 
 /** The real server on a fresh database, with a real SMTP catcher and a clock that the test moves. */
 export async function startExchange({ now, env } = {}) {
-  const [database, mailCatcher] = await Promise.all([
+  const [database, mailCatcher, custodian] = await Promise.all([
     createTestDatabase(),
     startMailCatcher(),
+    startCustodian(),
   ]);
   const environment = {
     ...testEnvironment(),
     DATABASE_URL: database.url,
     SMTP_URL: mailCatcher.url,
+    ...custodian.environment,
     ...env,
   };
   const clock = createTestClock(now);
@@ -39,6 +42,7 @@ export async function startExchange({ now, env } = {}) {
   async function boot() {
     server = createExchange({ settings: readSettings(environment), clock });
     await server.start();
+    custodian.sendWebhooksTo(server.url);
 
     const { url, routes, context, runDueWork } = server;
     Object.assign(exchange, {
@@ -54,6 +58,7 @@ export async function startExchange({ now, env } = {}) {
     clock,
     environment,
     mailCatcher,
+    custodian,
     client: (token) => createApiClient(exchange, token),
     createUser: (options) => createUser(exchange, options),
     createApiKey: (user, options) => createApiKey(exchange, user, options),
@@ -76,7 +81,11 @@ export async function startExchange({ now, env } = {}) {
 
     async stop() {
       await server?.stop();
-      await Promise.all([exchange.mailCatcher.stop(), database.drop()]);
+      await Promise.all([
+        exchange.mailCatcher.stop(),
+        custodian.stop(),
+        database.drop(),
+      ]);
     },
   };
 

@@ -10,3 +10,5 @@ export {
   TWO_FACTOR_STEP_MS,
 } from "./users.js";
 export { waitFor } from "./wait.js";
+export { CLI_PATH, runAdmin, runTare } from "./cli.js";
+export { inParallel, outcomeOf } from "./outcomes.js";
