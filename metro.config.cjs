@@ -3,6 +3,10 @@ const { getDefaultConfig, mergeConfig } = require("@react-native/metro-config");
 const defaults = getDefaultConfig(__dirname);
 const { assetExts, sourceExts } = defaults.resolver;
 
+// The sandbox's database and built bundles change often, and are no source.
+const escapedRoot = __dirname.replace(/\W/g, "\\$&");
+const LOCAL_STATE = new RegExp(`^${escapedRoot}[/\\\\]\\.(sandbox|cache)\\b`);
+
 module.exports = mergeConfig(defaults, {
   // Babel writes these settings into the code, which Metro's cache would not notice.
   cacheVersion: JSON.stringify([
@@ -14,6 +18,7 @@ module.exports = mergeConfig(defaults, {
       require.resolve("react-native-svg-transformer/react-native"),
   },
   resolver: {
+    blockList: [defaults.resolver.blockList, LOCAL_STATE].flat(),
     assetExts: assetExts.filter((extension) => extension !== "svg"),
     sourceExts: [...sourceExts, "svg"],
   },

@@ -1,13 +1,22 @@
 import { copyFile, mkdir, readdir, writeFile } from "node:fs/promises";
+import { createRequire } from "node:module";
 import path from "node:path";
 import Metro from "metro";
 import config from "./metro.config.cjs";
 
+const require = createRequire(import.meta.url);
+
+const iconFontFolder = (iconSet) =>
+  path.join(
+    require.resolve(`@react-native-vector-icons/${iconSet}/package.json`),
+    "../fonts",
+  );
+
 const FONT_FOLDERS = [
-  "assets/fonts",
-  "node_modules/@react-native-vector-icons/feather/fonts",
-  "node_modules/@react-native-vector-icons/ionicons/fonts",
-].map((folder) => path.join(config.projectRoot, folder));
+  path.join(config.projectRoot, "assets/fonts"),
+  iconFontFolder("feather"),
+  iconFontFolder("ionicons"),
+];
 
 /** Copies the fonts that the phones link, and returns their CSS. */
 async function copyFonts(outDir) {

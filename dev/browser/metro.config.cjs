@@ -15,6 +15,12 @@ const PACKAGE_SWAPS = new Map(
   }),
 );
 
+// When Tare is installed as a package, its libraries lie beside it and not inside it.
+const LIBRARIES = path.join(
+  require.resolve("react-native/package.json"),
+  "../..",
+);
+
 const APP_SETTINGS = inProject("src/services/config.js");
 const BROWSER_SETTINGS = inProject("dev/app/config.js");
 
@@ -35,7 +41,7 @@ function resolveRequest(context, name, platform) {
 }
 
 module.exports = mergeConfig(appConfig, {
-  watchFolders: [appConfig.projectRoot],
+  watchFolders: [appConfig.projectRoot, LIBRARIES],
   reporter: { update() {} },
   resolver: {
     platforms: ["web"],
