@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: 50 },
   large: { minHeight: 54 },
-  small: { minHeight: 36, paddingHorizontal: 12, borderRadius: radius.chip },
+  small: { minHeight: 36, paddingHorizontal: 10, borderRadius: radius.chip },
   content: { flexShrink: 1 },
   // The label stays in place under the spinner, so the button keeps its width.
   hidden: { opacity: 0 },
