@@ -12,6 +12,8 @@ export function createMail({ settings, clock, log, db, jobs }) {
   const from = { name: "Tare", address: settings.MAIL_FROM };
   const transport = nodemailer.createTransport({
     url: settings.SMTP_URL,
+    pool: true,
+    maxRequeues: 0,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
@@ -65,9 +67,18 @@ export function createMail({ settings, clock, log, db, jobs }) {
     return db.query("DELETE FROM mail_outbox WHERE id = $1", [mail.id]);
   }
 
+  // One person's mails keep their order, since only the newest code works.
+  async function deliverInOrder(batch, recipient) {
+    const mails = batch.filter((mail) => mail.recipient === recipient);
+    for (const mail of mails.sort((a, b) => a.id - b.id)) await deliver(mail);
+  }
+
   async function deliverDue() {
     const batch = await claimDue();
-    await Promise.all(batch.map(deliver));
+    const recipients = [...new Set(batch.map((mail) => mail.recipient))];
+    await Promise.all(
+      recipients.map((recipient) => deliverInOrder(batch, recipient)),
+    );
 
     // A backlog is sent as further runs, so that stopping never waits for more than one batch.
     if (batch.length === BATCH_SIZE) jobs.runNow(JOB_NAME);
@@ -78,5 +89,6 @@ export function createMail({ settings, clock, log, db, jobs }) {
     backlog: async () =>
       (await db.row("SELECT count(*) FROM mail_outbox")).count,
     job: { name: JOB_NAME, everyMs: 2 * SECOND_MS, run: deliverDue },
+    close: () => transport.close(),
   };
 }
