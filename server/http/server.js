@@ -14,8 +14,28 @@ const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
 const DRAIN_SWEEP_MS = 20;
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
+function answerError({ clock, log }, error, request, response) {
+  const { method, route, ip } = request;
+
+  if (response.headersSent || response.destroyed) {
+    log.warn({ err: error, method, route: route?.path }, "Answer cut short");
+    response.destroy();
+    return;
+  }
+
+  const refusal = toRefusal(error, log);
+  // A flood of requests must not become a flood of log lines.
+  if (refusal.code !== "rate_limited") {
+    log.info(
+      { code: refusal.code, method, route: route?.path, ip },
+      "Request refused",
+    );
+  }
+  sendRefusal(response, refusal, clock.now());
+}
+
 function createApp(routes, context) {
-  const { settings, clock, log } = context;
+  const { settings, rateLimits } = context;
   const app = express()
     .disable("etag")
     .disable("x-powered-by")
@@ -31,37 +51,32 @@ function createApp(routes, context) {
     );
   }
 
+  // A route answers its own refusals, since Express would carry each past every later route.
   for (const route of [...routes, openApiRoute(routes)]) {
+    const serve = serveRoute(route, context);
     app[route.method.toLowerCase()](
       route.path.replace(/\{(\w+)\}/g, ":$1"),
-      serveRoute(route, context),
+      (request, response) =>
+        serve(request, response).catch((error) =>
+          answerError(context, error, request, response),
+        ),
     );
   }
 
-  app.use((request, response, next) => next(notFound("route")));
+  app.use(async (request) => {
+    await rateLimits.spend("address", request.ip);
+    throw notFound("route");
+  });
 
   // eslint-disable-next-line no-unused-vars -- Express knows an error handler by its four parameters.
   app.use((error, request, response, next) => {
-    const requestLog = log.child({
-      method: request.method,
-      route: request.route?.path,
-      address: request.ip,
-    });
-
-    if (response.headersSent || response.destroyed) {
-      requestLog.warn({ err: error }, "Answer cut short");
-      response.destroy();
-      return;
-    }
-
-    // The router throws a URIError for a path that cannot be decoded.
-    const refusal =
-      error instanceof URIError
-        ? notFound("resource")
-        : toRefusal(error, requestLog);
-    if (refusal.code !== "rate_limited")
-      requestLog.info({ code: refusal.code }, "Request refused");
-    sendRefusal(response, refusal, clock.now());
+    const isUndecodablePath = error instanceof URIError;
+    answerError(
+      context,
+      isUndecodablePath ? notFound("resource") : error,
+      request,
+      response,
+    );
   });
 
   return app;
