@@ -29,6 +29,15 @@ function formatList(items) {
   );
 }
 
+/** A field that holds a record becomes a row for each of its parts. */
+function toFieldRows([name, value]) {
+  if (!isRecord(value) || Array.isArray(value)) return [[name, value]];
+  return Object.entries(value).map(([part, inner]) => [
+    `${name}.${part}`,
+    inner,
+  ]);
+}
+
 function formatRecord(record) {
   const entries = Object.entries(record);
   if (entries.length === 0) return "Done.";
@@ -36,7 +45,7 @@ function formatRecord(record) {
   const fields = entries.filter(([, value]) => !isRecordList(value));
   const lists = entries.filter(([, value]) => isRecordList(value));
   return [
-    drawTable(fields, []),
+    drawTable(fields.flatMap(toFieldRows), []),
     ...lists.map(([name, items]) => `${name}\n${formatList(items)}`),
   ].join("\n\n");
 }
