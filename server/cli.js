@@ -2,6 +2,7 @@
 
 import { Command } from "commander";
 import { addAdminCommands } from "./cli/admin/index.js";
+import { addAuditCommand } from "./cli/audit.js";
 import { addMigrateCommand } from "./cli/database.js";
 import { addOperatorCommands } from "./cli/operators.js";
 import { addServeCommand } from "./cli/serve.js";
@@ -12,6 +13,7 @@ const program = new Command("tare")
 
 addServeCommand(program);
 addMigrateCommand(program);
+addAuditCommand(program);
 addOperatorCommands(program);
 addAdminCommands(program);
 

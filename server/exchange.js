@@ -4,6 +4,9 @@ import { openDatabase } from "./database/pool.js";
 import { accountFeature } from "./features/account/index.js";
 import { adminFeature, createOperators } from "./features/admin/index.js";
 import { authFeature, createAccessTokens } from "./features/auth/index.js";
+import { marketsFeature } from "./features/markets/index.js";
+import { positionsFeature } from "./features/positions/index.js";
+import { tradeFeature } from "./features/trade/index.js";
 import { createMail } from "./gateways/mail.js";
 import { createRateLimits } from "./http/rate-limits.js";
 import { createHttpServer, drain, listen } from "./http/server.js";
@@ -11,11 +14,19 @@ import { createJobRunner } from "./jobs.js";
 import { createLog } from "./log.js";
 import { createMarketView } from "./market-data/view.js";
 import { createNotices } from "./notices.js";
+import { serveRealtime } from "./realtime/index.js";
 import { createVault } from "./secrets.js";
 import { createSequencer, sequencerJobs } from "./sequencer/index.js";
 
-// Each takes the context and gives `{ routes, jobs? }`. Routes are matched in this order.
-const FEATURES = [authFeature, accountFeature, adminFeature];
+// Each takes the context and gives `{ routes, jobs?, channels? }`. Routes are matched in this order.
+const FEATURES = [
+  tradeFeature,
+  marketsFeature,
+  positionsFeature,
+  authFeature,
+  accountFeature,
+  adminFeature,
+];
 
 function createContext({ settings, clock, logDestination }) {
   const log = createLog(settings, logDestination);
@@ -47,6 +58,7 @@ export function createExchange({ settings, clock, logDestination }) {
   const features = FEATURES.map((createFeature) => createFeature(context));
   const routes = features.flatMap((feature) => feature.routes);
   const server = createHttpServer(routes, context);
+  const realtime = serveRealtime(server, context, features);
 
   // Mail goes last, so that a round of due work also sends what that work queued.
   [
@@ -72,7 +84,7 @@ export function createExchange({ settings, clock, logDestination }) {
     },
 
     async stop() {
-      await drain(server);
+      await Promise.all([drain(server), realtime.stop()]);
       await jobs.stop();
       await engine.stop();
       mail.close();

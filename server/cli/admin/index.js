@@ -1,6 +1,8 @@
+import { addInstrumentCommands } from "./instruments.js";
 import { addKeyCommands } from "./keys.js";
 import { addKycCommands } from "./kyc.js";
 import { addLogCommand } from "./log.js";
+import { addSettingCommands } from "./rule-settings.js";
 import { addUserCommands } from "./users.js";
 
 const SETTINGS_HELP = `
@@ -17,6 +19,8 @@ export function addAdminCommands(program) {
     .option("--json", "print JSON instead of tables")
     .addHelpText("after", SETTINGS_HELP);
 
+  addInstrumentCommands(admin);
+  addSettingCommands(admin);
   addUserCommands(admin);
   addKycCommands(admin);
   addKeyCommands(admin);

@@ -1,1 +1,39 @@
-export { requireOwnSubaccount } from "./ownership.js";
+import { batchRoute } from "./batches.js";
+import { cancelRoutes } from "./cancelling.js";
+import { historyRoutes } from "./history.js";
+import { placeRoutes } from "./placing.js";
+import { presentFill, presentOrder } from "./present.js";
+
+export { ifNotLive, submitTrade, submitUnconfirmed } from "./commands.js";
+export { loadOwn, requireOwnSubaccount } from "./ownership.js";
+export { formatAveragePrice, presentFill, presentOrder } from "./present.js";
+export {
+  Fill,
+  Order,
+  idParams,
+  rootedFields,
+  stateQuery,
+  triggerFields,
+} from "./schemas.js";
+
+const subaccountOf = (record) => record.subaccountId;
+
+export const tradeFeature = (context) => ({
+  routes: [
+    ...placeRoutes(context),
+    ...cancelRoutes(context),
+    batchRoute(context),
+    ...historyRoutes(context),
+  ],
+  channels: {
+    orders: {
+      orders: { table: "orders", present: presentOrder, subaccountOf },
+      fills: {
+        table: "fills",
+        present: presentFill,
+        subaccountOf,
+        always: true,
+      },
+    },
+  },
+});

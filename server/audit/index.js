@@ -1,0 +1,25 @@
+import { LEDGER_CHECKS } from "./ledger-checks.js";
+import { POSITION_CHECKS } from "./position-checks.js";
+
+/** Each check's `sql` selects what is wrong, and `describe(row)` says it. */
+const CHECKS = [...LEDGER_CHECKS, ...POSITION_CHECKS];
+const MAX_PROBLEMS_PER_CHECK = 100;
+
+/** Checks the tables against each other. They are read in one snapshot, so trading may go on meanwhile. */
+export const audit = (db) =>
+  db.transaction(async (tx) => {
+    await tx.query(
+      "SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY",
+    );
+
+    const problems = [];
+    for (const { sql, values, describe } of CHECKS) {
+      const rows = await tx.rows(
+        `${sql} LIMIT ${MAX_PROBLEMS_PER_CHECK}`,
+        values,
+      );
+      problems.push(...rows.map(describe));
+    }
+
+    return { ok: problems.length === 0, problems };
+  });

@@ -1,0 +1,23 @@
+import { audit } from "../audit/index.js";
+import { withDatabase } from "./database.js";
+import { print } from "./print.js";
+
+export function addAuditCommand(program) {
+  program
+    .command("audit")
+    .description(
+      "check the ledger, holds and positions at DATABASE_URL; exits with 1 on any problem",
+    )
+    .option("--json", "print JSON instead of sentences")
+    .action(async ({ json }, command) => {
+      const report = await withDatabase(({ db }) => audit(db));
+
+      if (json) print(report, command);
+      else
+        console.log(
+          report.ok ? "No problems found." : report.problems.join("\n"),
+        );
+
+      if (!report.ok) process.exitCode = 1;
+    });
+}

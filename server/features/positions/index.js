@@ -1,0 +1,23 @@
+import { manageRoutes } from "./managing.js";
+import { noticeJob } from "./notice-outbox.js";
+import { positionPresenter, presentNotice } from "./present.js";
+import { readRoutes } from "./reading.js";
+
+export const positionsFeature = (context) => ({
+  routes: [...readRoutes(context), ...manageRoutes(context)],
+  jobs: [noticeJob(context)],
+  channels: {
+    account: {
+      positions: {
+        table: "positions",
+        present: positionPresenter(context),
+        subaccountOf: (position) => position.subaccountId,
+      },
+      notices: {
+        table: "notices",
+        present: presentNotice,
+        subaccountOf: (notice) => notice.details.subaccountId,
+      },
+    },
+  },
+});

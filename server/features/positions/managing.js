@@ -1,0 +1,97 @@
+import { Refusal } from "@tare/rules";
+import { z } from "zod";
+import { input } from "../../http/index.js";
+import {
+  Order,
+  idParams,
+  ifNotLive,
+  loadOwn,
+  presentOrder,
+  rootedFields,
+  submitTrade,
+  submitUnconfirmed,
+  triggerFields,
+} from "../trade/index.js";
+import { positionPresenter } from "./present.js";
+import { Position } from "./schemas.js";
+
+const ON_POSITION = {
+  method: "POST",
+  access: "trade",
+  idempotent: true,
+  params: idParams,
+};
+
+export function manageRoutes(context) {
+  function act(submit, call, type, fields) {
+    const positionId = call.params.id;
+
+    async function refuseEnded() {
+      const { status } = await loadOwn(
+        context,
+        call.caller,
+        "position",
+        positionId,
+      );
+      throw new Refusal(
+        "position_not_open",
+        `That position is already ${status}.`,
+      );
+    }
+
+    return submit(context, call, type, { positionId, ...fields }).catch(
+      ifNotLive(refuseEnded),
+    );
+  }
+
+  return [
+    {
+      ...ON_POSITION,
+      path: "/positions/{id}/close",
+      summary: "Close a position at market, or part of it",
+      body: z.strictObject({
+        quantity: input.positiveDecimal.nullish(),
+        ...rootedFields,
+      }),
+      response: Order,
+      handler(call) {
+        const fields = {
+          quantity: call.body.quantity,
+          clientOrderId: call.idempotencyKey,
+        };
+
+        return act(submitTrade, call, "closePosition", fields).then(
+          presentOrder,
+        );
+      },
+    },
+    {
+      ...ON_POSITION,
+      path: "/positions/{id}/margin",
+      summary: "Add margin or, with a negative amount, remove it",
+      body: z.object({ amount: input.signedDecimal }),
+      response: Position,
+      handler: (call) =>
+        act(submitUnconfirmed, call, "changeMargin", call.body).then(
+          positionPresenter(context),
+        ),
+    },
+    {
+      ...ON_POSITION,
+      path: "/positions/{id}/stops",
+      summary: "Set a position's stop-loss, take-profit or trailing stop",
+      body: z.strictObject({
+        type: z.enum(["stop", "trailing_stop"]),
+        ...triggerFields,
+        ...rootedFields,
+      }),
+      response: Order,
+      handler(call) {
+        const { twoFactorCode, ...stop } = call.body;
+        const fields = { stop, clientOrderId: call.idempotencyKey };
+
+        return act(submitTrade, call, "attachStop", fields).then(presentOrder);
+      },
+    },
+  ];
+}

@@ -1,0 +1,83 @@
+import { output, toList, toPage } from "../../http/index.js";
+import { selectRecords } from "../../sequencer/index.js";
+import {
+  idParams,
+  loadOwn,
+  requireOwnSubaccount,
+  stateQuery,
+} from "../trade/index.js";
+import { positionPresenter } from "./present.js";
+import { loadReceipt } from "./receipt.js";
+import { Liquidation, Position } from "./schemas.js";
+
+async function listOpen(db, { subaccountId }) {
+  const positions = await selectRecords(
+    db,
+    "positions",
+    "WHERE subaccount_id = $1 AND closing_sequence IS NULL ORDER BY id DESC",
+    [subaccountId],
+  );
+
+  return toList(positions);
+}
+
+async function listClosed(
+  db,
+  { subaccountId, limit, cursor = Number.MAX_SAFE_INTEGER },
+) {
+  const positions = await selectRecords(
+    db,
+    "positions",
+    `WHERE subaccount_id = $1 AND closing_sequence < $2
+     ORDER BY closing_sequence DESC LIMIT $3`,
+    [subaccountId, cursor, limit + 1],
+  );
+
+  return toPage(positions, limit, (position) => position.closingSequence);
+}
+
+export function readRoutes(context) {
+  const present = positionPresenter(context);
+
+  return [
+    {
+      method: "GET",
+      path: "/positions",
+      summary:
+        "List a subaccount's open positions, or its closed and liquidated ones",
+      access: "read",
+      query: stateQuery,
+      response: output.list(Position),
+      async handler({ caller, query }) {
+        await requireOwnSubaccount(context, caller, query.subaccountId);
+
+        const list = query.state === "open" ? listOpen : listClosed;
+        const { items, next } = await list(context.db, query);
+        return { items: items.map(present), next };
+      },
+    },
+    {
+      method: "GET",
+      path: "/positions/{id}",
+      summary: "Show a position",
+      access: "read",
+      params: idParams,
+      response: Position,
+      handler: async ({ caller, params }) =>
+        present(await loadOwn(context, caller, "position", params.id)),
+    },
+    {
+      method: "GET",
+      path: "/positions/{id}/liquidation",
+      summary: "Show why a position was liquidated and where its margin went",
+      access: "read",
+      params: idParams,
+      response: Liquidation,
+      async handler({ caller, params }) {
+        const { id } = await loadOwn(context, caller, "position", params.id);
+
+        return loadReceipt(context.db, id);
+      },
+    },
+  ];
+}

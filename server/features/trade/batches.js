@@ -1,0 +1,76 @@
+import { Refusal } from "@tare/rules";
+import { z } from "zod";
+import { input, output } from "../../http/index.js";
+import { loadCancelled } from "./cancelling.js";
+import { submitTrade, submitUnconfirmed } from "./commands.js";
+import { presentOrder } from "./present.js";
+import { NewOrder, Order, rootedFields } from "./schemas.js";
+
+const MAX_BATCH_ITEMS = 20;
+
+const listOf = (item) => z.array(item).max(MAX_BATCH_ITEMS).default([]);
+
+const Batch = z
+  .strictObject({
+    cancel: listOf(input.id),
+    place: listOf(NewOrder),
+    ...rootedFields,
+  })
+  .refine(
+    ({ cancel, place }) => cancel.length + place.length <= MAX_BATCH_ITEMS,
+    `A batch can place and cancel ${MAX_BATCH_ITEMS} orders at most.`,
+  );
+
+const Outcomes = z.array(
+  z.union([z.object({ order: Order }), z.object({ error: output.error })]),
+);
+
+const presentOutcome = (outcome) =>
+  outcome.order ? { order: presentOrder(outcome.order) } : outcome;
+
+async function outcomeOfEnded(context, caller, orderId) {
+  try {
+    return { order: await loadCancelled(context, caller, orderId) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+
+    return { error: { code: error.code, reason: error.reason } };
+  }
+}
+
+async function runBatch(context, call) {
+  const { caller, body, idempotencyKey } = call;
+  const place = body.place.map((order) => ({
+    ...order,
+    clientOrderId: idempotencyKey,
+  }));
+  const submit = place.length > 0 ? submitTrade : submitUnconfirmed;
+
+  const outcomes = await submit(context, call, "batchOrders", {
+    cancel: body.cancel,
+    place,
+  });
+  const cancelled = await Promise.all(
+    outcomes.cancel.map((outcome, at) =>
+      outcome.error?.code === "not_found"
+        ? outcomeOfEnded(context, caller, body.cancel[at])
+        : outcome,
+    ),
+  );
+
+  return {
+    cancel: cancelled.map(presentOutcome),
+    place: outcomes.place.map(presentOutcome),
+  };
+}
+
+export const batchRoute = (context) => ({
+  method: "POST",
+  path: "/orders/batch",
+  summary: "Cancel and then place several orders, with an outcome for each",
+  access: "trade",
+  idempotent: true,
+  body: Batch,
+  response: z.object({ cancel: Outcomes, place: Outcomes }),
+  handler: (call) => runBatch(context, call),
+});

@@ -1,0 +1,59 @@
+import { Refusal } from "@tare/rules";
+import { z } from "zod";
+import { input, output, toList } from "../../http/index.js";
+import { symbolInput } from "../markets/index.js";
+import { ifNotLive, submitUnconfirmed } from "./commands.js";
+import { loadOwn } from "./ownership.js";
+import { presentOrder } from "./present.js";
+import { Order, idParams } from "./schemas.js";
+
+export const orderEnded = ({ status }) =>
+  new Refusal("order_not_open", `That order is already ${status}.`);
+
+/** The engine forgets an order that has ended. Cancelling twice succeeds all the same. */
+export async function loadCancelled(context, caller, orderId) {
+  const order = await loadOwn(context, caller, "order", orderId);
+  if (order.status !== "cancelled") throw orderEnded(order);
+
+  return order;
+}
+
+export const cancelRoutes = (context) => [
+  {
+    method: "DELETE",
+    path: "/orders/{id}",
+    summary: "Cancel an order",
+    access: "trade",
+    params: idParams,
+    response: Order,
+    handler: (call) =>
+      submitUnconfirmed(context, call, "cancelOrder", {
+        orderId: call.params.id,
+      })
+        .catch(
+          ifNotLive(() => loadCancelled(context, call.caller, call.params.id)),
+        )
+        .then(presentOrder),
+  },
+  {
+    method: "DELETE",
+    path: "/orders",
+    summary: "Cancel all of a subaccount's orders, or those in one market",
+    access: "trade",
+    query: z.strictObject({
+      subaccountId: input.id,
+      symbol: symbolInput.optional(),
+    }),
+    response: output.list(Order),
+    async handler(call) {
+      const orders = await submitUnconfirmed(
+        context,
+        call,
+        "cancelAllOrders",
+        call.query,
+      );
+
+      return toList(orders.map(presentOrder));
+    },
+  },
+];

@@ -1,0 +1,102 @@
+import { Refusal } from "@tare/rules";
+import { z } from "zod";
+import { input, output, paging, toList, toPage } from "../../http/index.js";
+import { selectRecords } from "../../sequencer/index.js";
+import { loadOwn, requireOwnSubaccount } from "./ownership.js";
+import { presentFill, presentOrder } from "./present.js";
+import { Fill, Order, idParams, stateQuery } from "./schemas.js";
+
+async function listOpenOrders(db, { subaccountId }) {
+  const orders = await selectRecords(
+    db,
+    "orders",
+    "WHERE subaccount_id = $1 AND is_open ORDER BY id DESC",
+    [subaccountId],
+  );
+
+  return toList(orders.map(presentOrder));
+}
+
+// With `subaccount_id = $1` the planner may walk the primary key instead, past every newer order of other users.
+async function listClosedOrders(
+  db,
+  { subaccountId, limit, cursor = Number.MAX_SAFE_INTEGER },
+) {
+  const orders = await selectRecords(
+    db,
+    "orders",
+    `WHERE NOT is_open AND subaccount_id >= $1 AND (subaccount_id, id) < ($1, $2)
+     ORDER BY subaccount_id DESC, id DESC LIMIT $3`,
+    [subaccountId, cursor, limit + 1],
+  );
+
+  return toPage(orders.map(presentOrder), limit);
+}
+
+async function listFills(context, { caller, query }) {
+  const {
+    subaccountId,
+    orderId,
+    limit,
+    cursor = Number.MAX_SAFE_INTEGER,
+  } = query;
+
+  if (!subaccountId && !orderId)
+    throw new Refusal(
+      "invalid_request",
+      "subaccountId or orderId is required.",
+      "subaccountId",
+    );
+  if (subaccountId) await requireOwnSubaccount(context, caller, subaccountId);
+  if (orderId) await loadOwn(context, caller, "order", orderId);
+
+  const fills = await selectRecords(
+    context.db,
+    "fills",
+    `WHERE ${orderId ? "order_id" : "subaccount_id"} = $1 AND id < $2
+     ORDER BY id DESC LIMIT $3`,
+    [orderId ?? subaccountId, cursor, limit + 1],
+  );
+
+  return toPage(fills.map(presentFill), limit);
+}
+
+export const historyRoutes = (context) => [
+  {
+    method: "GET",
+    path: "/orders",
+    summary: "List a subaccount's open or closed orders, newest first",
+    access: "read",
+    query: stateQuery,
+    response: output.list(Order),
+    async handler({ caller, query }) {
+      await requireOwnSubaccount(context, caller, query.subaccountId);
+
+      const list = query.state === "open" ? listOpenOrders : listClosedOrders;
+      return list(context.db, query);
+    },
+  },
+  {
+    method: "GET",
+    path: "/orders/{id}",
+    summary: "Show an order",
+    access: "read",
+    params: idParams,
+    response: Order,
+    handler: async ({ caller, params }) =>
+      presentOrder(await loadOwn(context, caller, "order", params.id)),
+  },
+  {
+    method: "GET",
+    path: "/fills",
+    summary: "List the fills of a subaccount or of one order, newest first",
+    access: "read",
+    query: z.object({
+      subaccountId: input.id.optional(),
+      orderId: input.id.optional(),
+      ...paging(),
+    }),
+    response: output.list(Fill),
+    handler: (call) => listFills(context, call),
+  },
+];

@@ -1,0 +1,64 @@
+import { z } from "zod";
+import { orderEnded } from "./cancelling.js";
+import { ifNotLive, submitTrade } from "./commands.js";
+import { loadOwn } from "./ownership.js";
+import { presentOrder } from "./present.js";
+import {
+  NewOrder,
+  Order,
+  idParams,
+  rootedFields,
+  triggerFields,
+} from "./schemas.js";
+
+async function placeOrder(context, call) {
+  const order = {
+    ...call.body,
+    twoFactorCode: undefined,
+    clientOrderId: call.idempotencyKey,
+  };
+
+  return presentOrder(
+    await submitTrade(context, call, "placeOrder", { order }),
+  );
+}
+
+function editStop(context, call) {
+  const { triggerPrice, trailDelta } = call.body;
+  const orderId = call.params.id;
+
+  async function refuseEnded() {
+    throw orderEnded(await loadOwn(context, call.caller, "order", orderId));
+  }
+
+  return submitTrade(context, call, "editStop", {
+    orderId,
+    triggerPrice,
+    trailDelta,
+  })
+    .catch(ifNotLive(refuseEnded))
+    .then(presentOrder);
+}
+
+export const placeRoutes = (context) => [
+  {
+    method: "POST",
+    path: "/orders",
+    summary: "Place an order, and show it after matching",
+    access: "trade",
+    idempotent: true,
+    body: NewOrder.extend(rootedFields),
+    response: Order,
+    handler: (call) => placeOrder(context, call),
+  },
+  {
+    method: "PATCH",
+    path: "/orders/{id}",
+    summary: "Change a waiting stop's trigger or trail",
+    access: "trade",
+    params: idParams,
+    body: z.strictObject({ ...triggerFields, ...rootedFields }),
+    response: Order,
+    handler: (call) => editStop(context, call),
+  },
+];

@@ -1,0 +1,103 @@
+import { SECOND_MS } from "@tare/rules";
+import { Server } from "socket.io";
+import { toRefusal } from "../http/index.js";
+import { Audiences } from "./audiences.js";
+import { parser } from "./broadcast.js";
+import { createMarketChannels } from "./market-channels.js";
+import { isProvider, providerHandlers } from "./providers.js";
+import { serveRequests } from "./requests.js";
+import { subscriptionHandlers } from "./subscriptions.js";
+import { createUserChannels } from "./user-channels.js";
+
+export const MAX_MESSAGE_BYTES = 32 * 1024;
+const MAX_UNSENT_BYTES = 1024 * 1024;
+const HANDSHAKE_TIMEOUT_MS = 10 * SECOND_MS;
+
+// A polite close would wait for the very reader that has stopped.
+const cutOff = (connection) => connection.request.socket.destroy();
+
+function cutOffIfSlow(connection) {
+  let unsentBytes = 0;
+
+  connection.on("drain", () => (unsentBytes = 0));
+  connection.on("packetCreate", ({ data }) => {
+    if (unsentBytes > MAX_UNSENT_BYTES) cutOff(connection);
+    unsentBytes += data?.length ?? 0;
+  });
+}
+
+/** Serves socket.io on the HTTP server's port. */
+export function serveRealtime(httpServer, context, features) {
+  const { log, markets, rateLimits, tokens } = context;
+  const io = new Server(httpServer, {
+    transports: ["websocket"],
+    serveClient: false,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    connectTimeout: HANDSHAKE_TIMEOUT_MS,
+    parser,
+  });
+
+  const byCredential = new Audiences();
+  const userChannels = createUserChannels(context, features);
+  const marketChannels = createMarketChannels(context, io);
+
+  const join = (channel, socket) =>
+    userChannels.get(channel)?.(socket) ?? marketChannels.join(channel, socket);
+
+  async function admit({ data, handshake, request }) {
+    data.address = request.ip;
+    await rateLimits.spend("address", data.address);
+
+    if (handshake.auth.token) data.caller = tokens.verify(handshake.auth.token);
+  }
+
+  io.engine.on("connection", cutOffIfSlow);
+
+  io.use((socket, next) =>
+    admit(socket).then(next, (error) => {
+      const { code, reason } = toRefusal(error, log);
+      next(Object.assign(new Error(reason), { data: { code, reason } }));
+    }),
+  );
+
+  io.on("connection", (socket) => {
+    const { caller } = socket.data;
+    const handlers = {
+      ...subscriptionHandlers(socket, join),
+      ...providerHandlers(context, socket),
+    };
+
+    serveRequests(
+      context,
+      socket,
+      handlers,
+      isProvider(caller) ? "providerMessages" : "socketMessages",
+    );
+    if (caller)
+      socket.on(
+        "disconnect",
+        byCredential.join(caller.sessionId ?? caller.keyId, socket),
+      );
+  });
+
+  tokens.onEnded((ids) => {
+    for (const { socket } of ids.flatMap((id) => byCredential.of(id)))
+      socket.disconnect(true);
+  });
+
+  const connections = () => Object.values(io.engine.clients);
+
+  // Messages may have been lost. Closed this way, socket.io clients reconnect by themselves and start afresh.
+  markets.onReload(() =>
+    connections().forEach((connection) => connection.close()),
+  );
+
+  return {
+    stop() {
+      for (const connection of connections()) {
+        connection.close(true);
+        cutOff(connection);
+      }
+    },
+  };
+}

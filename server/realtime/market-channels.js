@@ -1,0 +1,88 @@
+import { presentBook, presentTrade } from "../features/markets/index.js";
+import { notFound } from "../http/index.js";
+import { isPublicTrade } from "../market-data/candles.js";
+import { PUBLISHED_DEPTH } from "../market-data/depth.js";
+import { Audiences } from "./audiences.js";
+import { createBroadcaster } from "./broadcast.js";
+import { createTickerNews } from "./ticker-news.js";
+
+/** Tickers and trades are gathered for this long. Book deltas come merged from the feed. */
+const GATHER_MS = 200;
+
+const OF_ONE_MARKET = /^(book|trades):(\w+)$/;
+
+/** The public channels: `ticker`, `book:{symbol}` and `trades:{symbol}`. */
+export function createMarketChannels(context, io) {
+  const { engine, markets } = context;
+  const audiences = new Audiences();
+  const broadcast = createBroadcaster(io);
+  const tickerNews = createTickerNews(context);
+  const tradesByChannel = new Map();
+  let timer = null;
+
+  const publish = (channel, message) =>
+    broadcast(audiences.of(channel), channel, message);
+
+  function publishGathered() {
+    timer = null;
+
+    const tickers = tickerNews.take();
+    if (tickers) publish("ticker", tickers);
+
+    for (const [channel, trades] of tradesByChannel)
+      publish(channel, { items: trades.reverse().map(presentTrade) });
+    tradesByChannel.clear();
+  }
+
+  // The engine's tick brings an update every second. Without an engine the ticker falls silent, as it should.
+  markets.onUpdate((update, epoch) => {
+    if (audiences.isEmpty) return;
+    if (audiences.has("ticker")) tickerNews.note(update);
+
+    for (const delta of update.books) {
+      const channel = `book:${delta.symbol}`;
+      if (audiences.has(channel))
+        publish(channel, {
+          type: "delta",
+          ...presentBook({ epoch, ...delta }),
+        });
+    }
+
+    timer ??= setTimeout(publishGathered, GATHER_MS).unref();
+  });
+
+  engine.onCommit(({ records }) => {
+    if (audiences.isEmpty) return;
+
+    for (const trade of records.fills.filter(isPublicTrade)) {
+      const channel = `trades:${trade.symbol}`;
+      if (!audiences.has(channel)) continue;
+
+      if (!tradesByChannel.has(channel)) tradesByChannel.set(channel, []);
+      tradesByChannel.get(channel).push(trade);
+    }
+  });
+
+  function firstMessage(channel) {
+    if (channel === "ticker") return tickerNews.snapshot();
+
+    const [, kind, symbol] = OF_ONE_MARKET.exec(channel) ?? [];
+    if (!markets.prices(symbol)) throw notFound("channel");
+
+    return (
+      kind === "book" && {
+        type: "snapshot",
+        ...presentBook(markets.book(symbol, PUBLISHED_DEPTH)),
+      }
+    );
+  }
+
+  return {
+    join(channel, socket) {
+      const message = firstMessage(channel);
+      if (message) socket.emit(channel, message);
+
+      return audiences.join(channel, socket);
+    },
+  };
+}

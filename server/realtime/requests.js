@@ -1,0 +1,44 @@
+import { Refusal } from "@tare/rules";
+import { notFound, requireAccess, toRefusal } from "../http/index.js";
+
+export function callerWith({ data: { caller } }, access) {
+  if (!caller)
+    throw new Refusal(
+      "unauthorized",
+      "This needs an access token in auth.token.",
+    );
+
+  requireAccess(caller, access);
+  return caller;
+}
+
+/** Runs `handlers[event](message)` and acknowledges with `{ ok, ...answer }` or `{ ok, code, reason, field }`. */
+export function serveRequests(
+  { log, rateLimits },
+  socket,
+  handlers,
+  rateLimit,
+) {
+  async function answer(event, message) {
+    await rateLimits.spend(
+      rateLimit,
+      socket.data.caller?.userId ?? socket.data.address,
+    );
+    if (!Object.hasOwn(handlers, event)) throw notFound("event");
+
+    // Nothing would clean up after a socket that left during that wait.
+    return socket.connected && handlers[event](message);
+  }
+
+  socket.onAny(async (event, ...given) => {
+    const acknowledge =
+      typeof given.at(-1) === "function" ? given.pop() : () => {};
+
+    try {
+      acknowledge({ ok: true, ...(await answer(event, given[0])) });
+    } catch (error) {
+      const { code, reason, field } = toRefusal(error, log);
+      acknowledge({ ok: false, code, reason, field });
+    }
+  });
+}

@@ -1,0 +1,50 @@
+import { isDeepStrictEqual } from "node:util";
+import { SECOND_MS } from "@tare/rules";
+import {
+  allTickers,
+  presentFigures,
+  stampTickers,
+} from "../features/markets/index.js";
+
+/** Clients are promised a message every 5 s, by which they tell a quiet market from a dead link. */
+const MAX_SILENCE_MS = 4 * SECOND_MS;
+
+/** Works out the messages of the `ticker` channel. */
+export function createTickerNews(context) {
+  const touchedSymbols = new Set();
+  const sentBySymbol = new Map();
+  let sentAtMs = performance.now();
+
+  return {
+    note({ prices, days }) {
+      for (const { symbol } of prices) touchedSymbols.add(symbol);
+      for (const { symbol } of days) touchedSymbols.add(symbol);
+    },
+
+    snapshot() {
+      // The newcomer may see a value that is taken back before the next message.
+      sentBySymbol.clear();
+
+      return { items: allTickers(context) };
+    },
+
+    /** The message that is due, or null. */
+    take() {
+      const changed = [...touchedSymbols]
+        .map((symbol) => presentFigures(context.markets.find(symbol)))
+        .filter(
+          (figures) =>
+            !isDeepStrictEqual(figures, sentBySymbol.get(figures.symbol)),
+        );
+
+      touchedSymbols.clear();
+      if (changed.length === 0 && performance.now() - sentAtMs < MAX_SILENCE_MS)
+        return null;
+
+      for (const figures of changed) sentBySymbol.set(figures.symbol, figures);
+      sentAtMs = performance.now();
+
+      return { items: stampTickers(changed, context.clock) };
+    },
+  };
+}

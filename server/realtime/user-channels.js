@@ -1,0 +1,79 @@
+import { Audiences } from "./audiences.js";
+import { callerWith } from "./requests.js";
+
+function addTo(map, key, value) {
+  if (map.has(key)) map.get(key).push(value);
+  else map.set(key, [value]);
+}
+
+/** Null if the caller may see none of it. */
+function messageFor(caller, parts, changes) {
+  const visible = changes.filter(
+    ({ part, record }) =>
+      !caller.keyId || part.subaccountOf?.(record) === caller.subaccountId,
+  );
+  if (visible.length === 0) return null;
+
+  const message = {};
+  for (const { part, record } of visible) {
+    if (part.single) message[part.name] = part.present(record);
+    else (message[part.name] ??= []).push(part.present(record));
+  }
+  for (const { name, always } of parts) {
+    if (always) message[name] ??= [];
+  }
+
+  return message;
+}
+
+function createUserChannel(engine, channel, parts) {
+  const audiences = new Audiences();
+
+  engine.onCommit(({ records }) => {
+    if (audiences.isEmpty) return;
+
+    const changesByUser = new Map();
+    for (const part of parts) {
+      for (const record of records[part.table]) {
+        if (audiences.has(record.userId))
+          addTo(changesByUser, record.userId, { part, record });
+      }
+    }
+
+    for (const [userId, changes] of changesByUser) {
+      for (const { socket } of audiences.of(userId)) {
+        const message = messageFor(socket.data.caller, parts, changes);
+        if (message) socket.emit(channel, message);
+      }
+    }
+  });
+
+  return (socket) => audiences.join(callerWith(socket, "read").userId, socket);
+}
+
+/**
+ * Gives, by channel, the function that subscribes a socket to its own user's records. Each feature declares its
+ * parts of the messages as `channels: { [channel]: { [name]: part } }`:
+ *
+ * - `table` and `present(record)`: which records the part lists, and in what shape
+ * - `subaccountOf(record)`: whose API key may see the record; without it, no key may
+ * - `single`: the latest record instead of a list
+ * - `always`: an empty list instead of nothing
+ */
+export function createUserChannels({ engine }, features) {
+  const partsByChannel = new Map();
+
+  for (const [channel, parts] of features.flatMap((feature) =>
+    Object.entries(feature.channels ?? {}),
+  )) {
+    for (const [name, part] of Object.entries(parts))
+      addTo(partsByChannel, channel, { ...part, name });
+  }
+
+  return new Map(
+    [...partsByChannel].map(([channel, parts]) => [
+      channel,
+      createUserChannel(engine, channel, parts),
+    ]),
+  );
+}
