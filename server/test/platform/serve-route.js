@@ -1,0 +1,64 @@
+import { z } from "zod";
+import { createRateLimits } from "../../http/rate-limits.js";
+import { createHttpServer, drain, listen } from "../../http/server.js";
+import { createLog } from "../../log.js";
+import { createTestClock } from "../support/index.js";
+
+const CALLERS = {
+  ana: { userId: "ana", sessionId: "phone" },
+  bo: { userId: "bo", sessionId: "tablet" },
+  readKey: { userId: "ana", keyId: "key", subaccountId: 7, scopes: ["read"] },
+};
+
+/** Serves one route on the real HTTP front. A token here is the name of one of the callers above. */
+export async function serve(t, declaration, changedSettings) {
+  const route = {
+    method: "POST",
+    path: "/it",
+    access: "public",
+    response: z.object({}),
+    handler() {},
+    ...declaration,
+  };
+  const settings = {
+    CORS_ORIGINS: [],
+    PROXY_HOPS: 0,
+    LOG_LEVEL: "silent",
+    ...changedSettings,
+  };
+  const context = {
+    settings,
+    clock: createTestClock(),
+    log: createLog(settings),
+    tokens: { verify: (name) => CALLERS[name] },
+  };
+
+  const server = createHttpServer([route], {
+    ...context,
+    rateLimits: createRateLimits(context),
+  });
+  const url = await listen(server, "127.0.0.1", 0);
+  t.after(() => drain(server));
+
+  async function send({
+    path = "/it",
+    method = route.method,
+    as,
+    json,
+    body = JSON.stringify(json),
+    headers,
+  } = {}) {
+    const response = await fetch(url + path, {
+      method,
+      body,
+      headers: { ...(as && { Authorization: `Bearer ${as}` }), ...headers },
+    });
+    const isJson = response.headers.get("Content-Type")?.includes("json");
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: await (isJson ? response.json() : response.text()),
+    };
+  }
+  return { send, server };
+}
