@@ -9,10 +9,13 @@ const BROWSER_PROGRAMS = [
   "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
 ];
 
-function launchChromium() {
-  const executablePath = BROWSER_PROGRAMS.map((program) =>
+export const findChromium = () =>
+  BROWSER_PROGRAMS.map((program) =>
     which.sync(program, { nothrow: true }),
   ).find(Boolean);
+
+function launchChromium() {
+  const executablePath = findChromium();
   if (!executablePath) throw new Error("Install Chromium or Google Chrome.");
 
   return chromium.launch({
