@@ -12,7 +12,7 @@ import { waitFor } from "./wait.js";
 export const OPERATOR_EMAIL = "operator@example.com";
 
 /** Every setting that has no default, but for those of the database, the mail server and the custodian. */
-export const testEnvironment = () => ({
+const testEnvironment = () => ({
   PORT: "0",
   LOG_LEVEL: process.env.LOG_LEVEL ?? "error",
   RATE_LIMITS: "off",

@@ -1,6 +1,6 @@
 export { createTestClock } from "./clock.js";
 export { createTestDatabase } from "./database.js";
-export { OPERATOR_EMAIL, startExchange, testEnvironment } from "./exchange.js";
+export { OPERATOR_EMAIL, startExchange } from "./exchange.js";
 export {
   IDENTITY,
   mailedCode,
