@@ -1,4 +1,21 @@
 import { ROUTES } from "../../navigation";
-import { Page } from "../../shared/components";
+import MarketDetailScreen from "./screens/MarketDetailScreen";
+import MarketsScreen from "./screens/MarketsScreen";
 
-export const screens = [{ name: ROUTES.MARKETS, component: Page }];
+export { SIDE_COLORS } from "./book/Level";
+export { NarrowBook } from "./book/NarrowBook";
+export { Dropdown } from "./components/Dropdown";
+export { HaltedNotice } from "./components/HaltedNotice";
+export { LiveChange } from "./components/LiveChange";
+export { MarketPicker } from "./components/MarketPicker";
+export { PerpStats } from "./components/PerpStats";
+export { marketName } from "./marketName";
+
+export const screens = [
+  { name: ROUTES.MARKETS, component: MarketsScreen },
+  {
+    name: ROUTES.MARKET_DETAIL,
+    component: MarketDetailScreen,
+    hidesTabBar: true,
+  },
+];

@@ -1,0 +1,62 @@
+import { max, parseUnits } from "@tare/rules";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+
+import { formatPrice } from "../../../helpers/formatNumber";
+import { priceLabelWidth } from "./AxisLabels";
+import { CandlePlot } from "./CandlePlot";
+import { Crosshair } from "./Crosshair";
+import { layOut } from "./geometry";
+import { useCrosshair } from "./useCrosshair";
+import { useLiveCandles } from "./useLiveCandles";
+
+function layOutBesideAxis(candles, instrument, width, height) {
+  const highest = candles.map(({ high }) => parseUnits(high)).reduce(max);
+  const axisWidth = priceLabelWidth(formatPrice(highest, instrument));
+
+  return layOut({
+    candles,
+    tickSize: instrument.tickSize,
+    width: width - axisWidth,
+    height,
+  });
+}
+
+export const LiveChart = ({ instrument, range, history, width, height }) => {
+  const { t } = useTranslation("markets");
+  const candles = useLiveCandles(instrument.symbol, history);
+  const layout = useMemo(
+    () => layOutBesideAxis(candles, instrument, width, height),
+    [candles, instrument, width, height],
+  );
+  const { gesture, index } = useCrosshair(candles, layout);
+
+  const summary = t("chart.summary", {
+    range: t(`chart.ranges.${range}`),
+    open: formatPrice(candles[0].open, instrument),
+    close: formatPrice(candles.at(-1).close, instrument),
+  });
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View accessible role="img" aria-label={summary} style={{ height }}>
+        <CandlePlot
+          candles={candles}
+          layout={layout}
+          instrument={instrument}
+          range={range}
+        />
+        {index >= 0 && (
+          <Crosshair
+            candle={candles[index]}
+            x={layout.xOf(index)}
+            layout={layout}
+            instrument={instrument}
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+};

@@ -1,0 +1,36 @@
+import { useState } from "react";
+import {
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from "react-native-gesture-handler";
+
+const HOLD_MS = 250;
+
+/**
+ * A sideways drag or a hold moves the crosshair, and a tap sets or clears it. It keeps to its candle as new
+ * ones arrive; `index` is -1 while there is none.
+ */
+export function useCrosshair(candles, layout) {
+  const [time, setTime] = useState(null);
+  const index = candles.findIndex((candle) => candle.time === time);
+
+  const moveTo = ({ x }) => setTime(candles[layout.indexAt(x)].time);
+  const toggle = (touch) => (index < 0 ? moveTo(touch) : setTime(null));
+
+  const following = { runOnJS: true, onActivate: moveTo, onUpdate: moveTo };
+  const toggling = { runOnJS: true, onActivate: toggle };
+
+  const gesture = useCompetingGestures(
+    // A vertical move belongs to the page that scrolls behind the chart.
+    usePanGesture({
+      ...following,
+      activeOffsetX: [-8, 8],
+      failOffsetY: [-8, 8],
+    }),
+    usePanGesture({ ...following, activateAfterLongPress: HOLD_MS }),
+    useTapGesture({ ...toggling, maxDuration: HOLD_MS }),
+  );
+
+  return { gesture, index };
+}

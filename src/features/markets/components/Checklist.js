@@ -1,0 +1,122 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useIsOnline } from "../../../hooks";
+import { openScreen } from "../../../navigation";
+import {
+  Card,
+  Icon,
+  IconButton,
+  IconDisc,
+  Row,
+  Tag,
+  Text,
+  Touchable,
+} from "../../../shared/components";
+import { gutter, radius, useTheme } from "../../../theme";
+
+const ICONS = { identity: "user-check", deposit: "download", trade: "repeat" };
+const TAG_TONES = { pending: "warning", rejected: "error" };
+
+const Progress = ({ doneCount, steps }) => {
+  const { colors } = useTheme();
+
+  return (
+    <Row aria-hidden gap={4} style={styles.progress}>
+      {steps.map(({ name }, index) => (
+        <View
+          key={name}
+          style={[
+            styles.segment,
+            { backgroundColor: index < doneCount ? colors.gold : colors.field },
+          ]}
+        />
+      ))}
+    </Row>
+  );
+};
+
+const Step = ({ name, route, status }) => {
+  const { t } = useTranslation("markets");
+  const isDone = status === "done";
+  const title = t(`checklist.${name}.title`);
+  const statusName = t(`checklist.status.${status}`);
+
+  return (
+    <Touchable
+      label={`${title}, ${statusName}`}
+      onPress={() => openScreen(route)}
+      style={styles.step}
+    >
+      <Row gap={12}>
+        {isDone ? (
+          <IconDisc icon="check" size={32} fill="gold" color="onGold" />
+        ) : (
+          <IconDisc icon={ICONS[name]} size={32} />
+        )}
+
+        <View style={styles.fill}>
+          <Text weight="semibold" color={isDone ? "muted" : "text"}>
+            {title}
+          </Text>
+          {status === "todo" && (
+            <Text variant="caption" color="muted">
+              {t(`checklist.${name}.hint`)}
+            </Text>
+          )}
+        </View>
+
+        {status in TAG_TONES && (
+          <Tag label={statusName} tone={TAG_TONES[status]} />
+        )}
+        {!isDone && <Icon name="chevron-right" size={16} color="muted" />}
+      </Row>
+    </Touchable>
+  );
+};
+
+export const Checklist = ({ steps, doneCount, dismiss }) => {
+  const { t } = useTranslation("markets");
+  const isOnline = useIsOnline();
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <Text role="heading" variant="subtitle">
+          {t("checklist.title")}
+        </Text>
+        <Text variant="caption" color="muted" style={styles.fill}>
+          {t("checklist.progress", { done: doneCount, total: steps.length })}
+        </Text>
+        <IconButton
+          icon="x"
+          label={t("checklist.dismiss")}
+          size={18}
+          color="muted"
+          disabled={!isOnline}
+          onPress={dismiss}
+          style={styles.dismiss}
+        />
+      </Row>
+
+      <Progress steps={steps} doneCount={doneCount} />
+      {steps.map((step) => (
+        <Step key={step.name} {...step} />
+      ))}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: gutter.list,
+    marginVertical: 8,
+    paddingTop: 2,
+    paddingBottom: 6,
+  },
+  fill: { flex: 1 },
+  dismiss: { marginRight: -14 },
+  progress: { marginBottom: 8 },
+  segment: { flex: 1, height: 3, borderRadius: radius.pill },
+  step: { paddingVertical: 6 },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet } from "react-native";
+
+import { Icon, Row, Text, Touchable } from "../../../shared/components";
+import { radius, TOUCH_TARGET, useTheme } from "../../../theme";
+
+const FILLS = { field: "field", chip: "soft" };
+
+/** The trading screens' dense selector, as a `field`, a `chip` or `bare` words. Its owner opens the sheet. */
+export const Dropdown = ({
+  label,
+  value,
+  icon,
+  variant = "field",
+  style,
+  onPress,
+}) => {
+  const { colors } = useTheme();
+
+  return (
+    <Touchable label={`${label}, ${value}`} onPress={onPress} style={style}>
+      <Row
+        gap={4}
+        style={[styles[variant], { backgroundColor: colors[FILLS[variant]] }]}
+      >
+        {icon && <Icon name={icon} size={13} color="muted" />}
+        <Text
+          variant={variant === "chip" ? "caption" : "label"}
+          weight="semibold"
+          numberOfLines={1}
+          style={styles.value}
+        >
+          {value}
+        </Text>
+        <Icon name="chevron-down" size={14} color="muted" />
+      </Row>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: {
+    minHeight: TOUCH_TARGET,
+    paddingLeft: 10,
+    paddingRight: 6,
+    borderRadius: radius.chip,
+  },
+  chip: {
+    minHeight: 28,
+    paddingLeft: 10,
+    paddingRight: 6,
+    borderRadius: radius.chip,
+  },
+  value: { flexGrow: 1, flexShrink: 1 },
+});

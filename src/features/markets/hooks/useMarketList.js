@@ -1,0 +1,72 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+
+import { matchesSearch } from "../../../helpers/matchesSearch";
+import { useAllTickers, useAssets, useInstruments } from "../../../hooks";
+import { marketName } from "../marketName";
+import { sortMarkets } from "../sortMarkets";
+import { useFavourites } from "./useFavourites";
+
+export const MOST_TRADED_FIRST = { column: "volume", isDescending: true };
+
+function useAssetNames() {
+  const { data: assets } = useAssets();
+
+  return useMemo(
+    () => new Map(assets?.map(({ asset, name }) => [asset, name])),
+    [assets],
+  );
+}
+
+export function useMarketList(initialFilter) {
+  const [search, setSearch] = useState("");
+  const [filter, setFilter] = useState(initialFilter);
+  const [sort, setSort] = useState(MOST_TRADED_FIRST);
+
+  const instruments = useInstruments();
+  const favourites = useFavourites();
+  const assetNames = useAssetNames();
+  const tickers = useAllTickers();
+
+  const matches = useMemo(() => {
+    const isInFilter = ({ symbol, type }) =>
+      filter === "favourites"
+        ? favourites.data?.includes(symbol)
+        : type === filter;
+    const isFound = ({ symbol, base }) =>
+      matchesSearch(search, marketName(symbol), assetNames.get(base));
+
+    const filtered = instruments.data?.filter(isInFilter) ?? [];
+    return search === "" ? filtered : filtered.filter(isFound);
+  }, [instruments.data, favourites.data, assetNames, filter, search]);
+
+  const markets = useMemo(
+    () => sortMarkets(matches, tickers, sort),
+    [matches, tickers, sort],
+  );
+
+  const scrollerRef = useRef(null);
+  useEffect(() => {
+    scrollerRef.current.scrollToTop();
+  }, [filter, search, sort]);
+
+  function sortBy(column) {
+    const isDescending =
+      column === sort.column ? !sort.isDescending : column !== "name";
+    setSort({ column, isDescending });
+  }
+
+  return {
+    query:
+      filter === "favourites" && instruments.data ? favourites : instruments,
+    refresh: () => Promise.all([instruments.refetch(), favourites.refetch()]),
+    scrollerRef,
+    markets,
+    assetNames,
+    search,
+    setSearch,
+    filter,
+    setFilter,
+    sort,
+    sortBy,
+  };
+}

@@ -1,0 +1,131 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useInstrument, useSelectedMarket } from "../../../hooks";
+import { openScreen, ROUTES } from "../../../navigation";
+import {
+  Button,
+  EmptyState,
+  Header,
+  Page,
+  QueryView,
+  TextTabs,
+} from "../../../shared/components";
+import { ConnectionBanner } from "../../../shared/status";
+import { gutter } from "../../../theme";
+import { WideBook } from "../book/WideBook";
+import { ChartSkeleton } from "../chart/ChartSkeleton";
+import { PriceChart } from "../chart/PriceChart";
+import { DayStats } from "../components/DayStats";
+import { FavouriteStar } from "../components/FavouriteStar";
+import { HaltedNotice } from "../components/HaltedNotice";
+import { MarketPicker } from "../components/MarketPicker";
+import { PerpStats } from "../components/PerpStats";
+import { RecentTrades } from "../components/RecentTrades";
+import { marketName } from "../marketName";
+
+const PANELS = { book: WideBook, trades: RecentTrades };
+
+const Activity = ({ instrument }) => {
+  const { t } = useTranslation("markets");
+  const [panel, setPanel] = useState("book");
+  const Panel = PANELS[panel];
+
+  return (
+    <>
+      <TextTabs
+        small
+        divider
+        options={Object.keys(PANELS).map((value) => ({
+          value,
+          label: t(`${value}.title`),
+        }))}
+        value={panel}
+        onChange={setPanel}
+        inset={gutter.list}
+      />
+      <View style={styles.panel}>
+        <Panel instrument={instrument} />
+      </View>
+    </>
+  );
+};
+
+const MarketBody = ({ instrument }) => (
+  <>
+    <View style={styles.stats}>
+      <HaltedNotice instrument={instrument} />
+      <DayStats instrument={instrument} />
+      {instrument.type === "perp" && <PerpStats instrument={instrument} />}
+    </View>
+
+    <PriceChart instrument={instrument} />
+    <Activity instrument={instrument} />
+  </>
+);
+
+const MarketDetailScreen = ({ navigation, route }) => {
+  const { t } = useTranslation("markets");
+  const { symbol } = route.params;
+  const { selectMarket } = useSelectedMarket();
+  const query = useInstrument(symbol);
+  const instrument = query.data;
+
+  function trade() {
+    selectMarket({ symbol });
+    openScreen(ROUTES.TRADE);
+  }
+
+  const header = (
+    <>
+      <Header
+        title={marketName(symbol)}
+        right={instrument && <FavouriteStar symbol={symbol} size={20} />}
+      >
+        {instrument && (
+          <MarketPicker
+            instrument={instrument}
+            onSelect={(chosen) => navigation.setParams({ symbol: chosen })}
+          />
+        )}
+      </Header>
+      <ConnectionBanner />
+    </>
+  );
+
+  return (
+    <Page
+      scroll
+      header={header}
+      footer={
+        instrument && (
+          <Button size="large" label={t("detail.trade")} onPress={trade} />
+        )
+      }
+    >
+      <QueryView
+        query={query}
+        skeleton={<ChartSkeleton height={320} />}
+        isEmpty={(found) => found === null}
+        empty={
+          <EmptyState
+            drawing="search"
+            title={t("detail.unlistedTitle")}
+            hint={t("detail.unlistedHint")}
+          />
+        }
+      >
+        {() => <MarketBody key={symbol} instrument={instrument} />}
+      </QueryView>
+    </Page>
+  );
+};
+
+export default MarketDetailScreen;
+
+const styles = StyleSheet.create({
+  stats: { gap: 10, paddingHorizontal: gutter.list, paddingBottom: 6 },
+  // As high as a full book, so that the page does not jump when the tab changes.
+  panel: { minHeight: 480, paddingHorizontal: gutter.list },
+});

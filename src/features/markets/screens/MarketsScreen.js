@@ -1,0 +1,23 @@
+import { openScreen, ROUTES } from "../../../navigation";
+import { Page } from "../../../shared/components";
+import { ConnectionBanner } from "../../../shared/status";
+import { Checklist } from "../components/Checklist";
+import { MarketBrowser } from "../components/MarketBrowser";
+import { useChecklist } from "../hooks/useChecklist";
+
+const openMarket = (symbol) => openScreen(ROUTES.MARKET_DETAIL, { symbol });
+
+const MarketsScreen = () => {
+  const checklist = useChecklist();
+
+  return (
+    <Page header={<ConnectionBanner />}>
+      <MarketBrowser
+        intro={checklist && <Checklist {...checklist} />}
+        onSelect={openMarket}
+      />
+    </Page>
+  );
+};
+
+export default MarketsScreen;
