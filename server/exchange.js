@@ -7,6 +7,9 @@ import { authFeature, createAccessTokens } from "./features/auth/index.js";
 import { marketsFeature } from "./features/markets/index.js";
 import { positionsFeature } from "./features/positions/index.js";
 import { tradeFeature } from "./features/trade/index.js";
+import { stakingFeature } from "./features/staking/index.js";
+import { walletFeature } from "./features/wallet/index.js";
+import { createCustody } from "./gateways/custody.js";
 import { createMail } from "./gateways/mail.js";
 import { createRateLimits } from "./http/rate-limits.js";
 import { createHttpServer, drain, listen } from "./http/server.js";
@@ -25,6 +28,8 @@ const FEATURES = [
   positionsFeature,
   authFeature,
   accountFeature,
+  walletFeature,
+  stakingFeature,
   adminFeature,
 ];
 
@@ -38,6 +43,7 @@ function createContext({ settings, clock, logDestination }) {
     bus: createLocalBus(),
     jobs: createJobRunner(log),
     vault: createVault(settings.ENCRYPTION_KEY),
+    custody: createCustody(settings),
   };
 
   context.mail = createMail(context);

@@ -17,6 +17,17 @@ const secret = z
   .string()
   .min(32, "needs 32 characters or more; make one with `openssl rand -hex 32`");
 
+const webhookSecret = z
+  .string()
+  .transform((text) => text.replace(/^whsec_/, ""))
+  .pipe(
+    z
+      .base64(
+        "needs 24 bytes or more in base64; make one with `openssl rand -base64 32`",
+      )
+      .min(32),
+  );
+
 const origins = z
   .string()
   .transform((text) => text.split(",").map((origin) => origin.trim()))
@@ -45,6 +56,12 @@ const SETTINGS = z.object({
   SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.com"),
   MAIL_FROM: z.email("must be an email address"),
   OPERATOR_EMAIL: z.email("must be an email address"),
+
+  CUSTODY_URL: url(/^https?$/, "https://bridge.example.com"),
+  CUSTODY_TOKEN: z
+    .string()
+    .regex(/^[!-~]+$/, "must be printable ASCII with no spaces"),
+  CUSTODY_WEBHOOK_SECRET: webhookSecret,
 });
 
 function read(schema, environment) {

@@ -11,3 +11,5 @@ import { xrp } from "./xrp.js";
  * - `readMemo(text)`, where transfers carry one: `{ memo }`.
  */
 export const FORMATS = { bitcoin, ethereum, tron, solana, xrp };
+
+export const NETWORKS = Object.keys(FORMATS);

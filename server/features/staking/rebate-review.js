@@ -1,0 +1,59 @@
+import { z } from "zod";
+import { input, notFound, output } from "../../http/index.js";
+import { queueRoute } from "../wallet/index.js";
+import { CREDITS_JOB } from "./daily-credits.js";
+import { presentReward, RewardEntry } from "./rewards.js";
+
+const RebateUnderReview = RewardEntry.pick({
+  id: true,
+  date: true,
+  asset: true,
+  amount: true,
+}).extend({
+  email: z.string(),
+  spotVolumeUsd: output.decimal,
+});
+
+export function rebateReviewRoutes(context) {
+  const { db, jobs } = context;
+
+  const decide = (status) => ({
+    method: "POST",
+    access: "operator",
+    params: z.object({ id: input.id }),
+    response: RewardEntry,
+    async handler({ params: { id } }) {
+      const { rowCount } = await db.query(
+        "UPDATE rewards SET status = $2 WHERE id = $1 AND status = 'under_review'",
+        [id, status],
+      );
+      if (rowCount === 0) throw notFound("rebate under review");
+
+      if (status === "due") await jobs.runNow(CREDITS_JOB);
+      return presentReward(
+        await db.row("SELECT * FROM rewards WHERE id = $1", [id]),
+      );
+    },
+  });
+
+  return [
+    queueRoute(context, {
+      path: "/admin/rebates",
+      summary: "List the rebates under review",
+      schema: RebateUnderReview,
+      select: `SELECT rewards.*, email, spot_notional AS spot_volume_usd
+               FROM rewards JOIN fill_totals USING (user_id, date) JOIN users ON users.id = user_id
+               WHERE status = 'under_review'`,
+    }),
+    {
+      path: "/admin/rebates/{id}/pay",
+      summary: "Pay a rebate under review",
+      ...decide("due"),
+    },
+    {
+      path: "/admin/rebates/{id}/refuse",
+      summary: "Refuse a rebate under review as wash trading",
+      ...decide("refused"),
+    },
+  ];
+}

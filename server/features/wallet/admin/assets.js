@@ -1,0 +1,152 @@
+import {
+  formatUnits,
+  NETWORKS,
+  readAddress,
+  readMemo,
+  Refusal,
+} from "@tare/rules";
+import { z } from "zod";
+import { input } from "../../../http/index.js";
+import { findAsset, findNetwork } from "../assets.js";
+import { Asset, assetCode, networkName } from "../schemas.js";
+
+const AssetPath = z.object({ asset: assetCode });
+const assetName = input.text(40).trim().min(1);
+
+const Terms = z.strictObject({
+  withdrawalFee: input.decimal.transform(formatUnits),
+  minWithdrawal: input.decimal.transform(formatUnits),
+  decimals: z.int().min(0).max(36),
+  confirmations: z.int().min(1).max(100_000),
+  contract: input.text(256).nullish(),
+});
+
+function requireNew({ rowCount }, what, field) {
+  if (rowCount === 0)
+    throw new Refusal("already_listed", `${what} is already listed.`, field);
+}
+
+function checkContract(network, contract) {
+  if (!contract) return;
+
+  const { problem, reason } = readAddress(contract, { network });
+  if (problem && problem !== "token_contract")
+    throw new Refusal("invalid_address", reason, "contract");
+}
+
+function termValues({
+  asset,
+  network,
+  withdrawalFee,
+  minWithdrawal,
+  decimals,
+  confirmations,
+  contract,
+}) {
+  checkContract(network, contract);
+
+  return [
+    asset,
+    network,
+    withdrawalFee,
+    minWithdrawal,
+    decimals,
+    confirmations,
+    contract?.trim() || null,
+  ];
+}
+
+async function addAsset(db, { asset, name }) {
+  const result = await db.query(
+    "INSERT INTO assets (asset, name) VALUES ($1, $2) ON CONFLICT DO NOTHING",
+    [asset, name],
+  );
+  requireNew(result, asset, "asset");
+}
+
+const changeAsset = (db, { asset, name, withdrawalsPaused }) =>
+  db.query(
+    `UPDATE assets SET name = coalesce($2, name), withdrawals_paused = coalesce($3, withdrawals_paused)
+     WHERE asset = $1`,
+    [asset, name, withdrawalsPaused],
+  );
+
+async function addNetwork(db, terms) {
+  const { asset, network } = terms;
+  const needsMemo = readMemo(undefined, { network }).problem === "tag_required";
+  await findAsset(db, asset);
+
+  const result = await db.query(
+    `INSERT INTO asset_networks
+       (asset, network, withdrawal_fee, min_withdrawal, decimals, confirmations, contract, needs_memo)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT DO NOTHING`,
+    [...termValues(terms), needsMemo],
+  );
+  requireNew(result, `${asset} on ${network}`, "network");
+}
+
+async function changeNetwork(db, changes) {
+  const terms = await findNetwork(db, changes);
+
+  await db.query(
+    `UPDATE asset_networks
+     SET withdrawal_fee = $3, min_withdrawal = $4, decimals = $5, confirmations = $6, contract = $7
+     WHERE asset = $1 AND network = $2`,
+    termValues({ ...terms, ...changes }),
+  );
+}
+
+export function assetAdminRoutes({ db }) {
+  const onAsset = (act) => ({
+    access: "operator",
+    response: Asset,
+    async handler({ params, body }) {
+      const request = { ...params, ...body };
+      await act?.(db, request);
+      return findAsset(db, request.asset);
+    },
+  });
+
+  return [
+    {
+      method: "POST",
+      path: "/admin/assets",
+      summary: "List a new asset",
+      body: z.strictObject({ asset: assetCode, name: assetName }),
+      ...onAsset(addAsset),
+    },
+    {
+      method: "GET",
+      path: "/admin/assets/{asset}",
+      summary: "Show an asset and its networks",
+      params: AssetPath,
+      ...onAsset(),
+    },
+    {
+      method: "PATCH",
+      path: "/admin/assets/{asset}",
+      summary: "Rename an asset, or pause or resume its withdrawals",
+      params: AssetPath,
+      body: z
+        .strictObject({ name: assetName, withdrawalsPaused: z.boolean() })
+        .partial(),
+      ...onAsset(changeAsset),
+    },
+    {
+      method: "POST",
+      path: "/admin/assets/{asset}/networks",
+      summary: "Offer an asset on a network",
+      params: AssetPath,
+      body: Terms.extend({ network: networkName.pipe(z.enum(NETWORKS)) }),
+      ...onAsset(addNetwork),
+    },
+    {
+      method: "PATCH",
+      path: "/admin/assets/{asset}/networks/{network}",
+      summary: "Change an asset's terms on a network",
+      params: AssetPath.extend({ network: networkName }),
+      body: Terms.partial(),
+      ...onAsset(changeNetwork),
+    },
+  ];
+}

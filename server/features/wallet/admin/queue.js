@@ -1,0 +1,20 @@
+import { z } from "zod";
+import { output, paging, toPage } from "../../../http/index.js";
+import { presenterOf } from "../present.js";
+
+/** Lists what waits for an operator, oldest first. `select` gives the fields of `schema`, an `id` among them. */
+export const queueRoute = ({ db }, { path, summary, schema, select }) => ({
+  method: "GET",
+  path,
+  summary,
+  access: "operator",
+  query: z.object(paging()),
+  response: output.list(schema),
+  async handler({ query: { cursor = 0, limit } }) {
+    const rows = await db.rows(
+      `SELECT * FROM (${select}) AS waiting WHERE id > $1 ORDER BY id LIMIT $2`,
+      [cursor, limit + 1],
+    );
+    return toPage(rows.map(presenterOf(schema)), limit);
+  },
+});

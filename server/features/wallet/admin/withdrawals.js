@@ -1,0 +1,60 @@
+import { z } from "zod";
+import { input } from "../../../http/index.js";
+import { announceWithdrawal } from "../custody/withdrawal-events.js";
+import { presentWithdrawal } from "../present.js";
+import { Withdrawal } from "../schemas.js";
+import { queueRoute } from "./queue.js";
+
+const params = z.object({ id: input.id });
+
+const UnfinishedWithdrawal = Withdrawal.omit({
+  subaccountId: true,
+  fee: true,
+  free: true,
+  txHash: true,
+  reason: true,
+  updatedAt: true,
+}).extend({ email: z.string() });
+
+export const withdrawalAdminRoutes = (context) => [
+  queueRoute(context, {
+    path: "/admin/withdrawals",
+    summary: "List the withdrawals that are pending or processing",
+    schema: UnfinishedWithdrawal,
+    select: `SELECT withdrawals.*, email FROM withdrawals JOIN users ON users.id = user_id
+             WHERE status IN ('pending', 'processing')`,
+  }),
+  {
+    method: "POST",
+    path: "/admin/withdrawals/{id}/release",
+    summary: "Let a withdrawal under review go to the custodian",
+    access: "operator",
+    params,
+    response: Withdrawal,
+    async handler({ params: { id } }) {
+      const released = await context.engine.submit({
+        type: "releaseWithdrawal",
+        withdrawalId: id,
+      });
+      return presentWithdrawal(released);
+    },
+  },
+  {
+    method: "POST",
+    path: "/admin/withdrawals/{id}/reject",
+    summary: "Fail a pending withdrawal and return its funds",
+    access: "operator",
+    params,
+    body: z.object({ reason: input.text(500).trim().min(1) }),
+    response: Withdrawal,
+    async handler({ params: { id }, body: { reason } }) {
+      const rejected = await context.engine.submit({
+        type: "rejectWithdrawal",
+        withdrawalId: id,
+        reason,
+      });
+      await announceWithdrawal(context, rejected);
+      return presentWithdrawal(rejected);
+    },
+  },
+];

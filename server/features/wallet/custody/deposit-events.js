@@ -1,0 +1,84 @@
+import { formatUnits, NETWORKS, readAddress } from "@tare/rules";
+
+const HEXADECIMAL = /^(0x)?[\da-f]+$/i;
+
+const heldBecause = (reason) => ({ accountId: null, userId: null, reason });
+
+/** Hexadecimal and Bech32 mean the same in either letter case, and one output must never count as two. */
+function canonical({ network, address, txHash }) {
+  const known =
+    NETWORKS.includes(network) && readAddress(address, { network }).address;
+
+  return {
+    address: known || address,
+    txHash: HEXADECIMAL.test(txHash) ? txHash.toLowerCase() : txHash,
+  };
+}
+
+/** An address that was given out with no memo has one owner, whatever memo a sender adds. */
+async function findOwner(db, { asset, network, address, memo }) {
+  const { accountId, userId, closedAt, isListed, isOurAddress } = await db.row(
+    `SELECT given.account_id, subaccounts.user_id, traders.closed_at,
+       EXISTS (SELECT FROM asset_networks WHERE asset = $1 AND network = $2) AS is_listed,
+       EXISTS (SELECT FROM deposit_addresses WHERE network = $2 AND address = $3) AS is_our_address
+     FROM (SELECT) AS always_one_row
+     LEFT JOIN deposit_addresses AS given ON network = $2 AND address = $3 AND coalesce(memo, '') IN ('', $4)
+     LEFT JOIN subaccounts ON subaccounts.id = given.account_id
+     LEFT JOIN traders USING (user_id)
+     ORDER BY memo NULLS LAST LIMIT 1`,
+    [asset, network, address, memo],
+  );
+
+  if (!isOurAddress) return heldBecause("unknown_address");
+  if (!accountId) return heldBecause(memo ? "unknown_memo" : "missing_memo");
+  if (!isListed) return heldBecause("unknown_asset");
+  if (closedAt) return heldBecause("account_closed");
+
+  return { accountId, userId, reason: null };
+}
+
+export async function announceDeposit(
+  context,
+  { userId, status, asset, network, amount, txHash },
+) {
+  if (status === "held") {
+    await context.alertOperator({
+      kind: "deposit_held",
+      subject: "A deposit waits in suspense",
+      text: "No account could be credited with it. See it, and any others, with: tare admin deposits list",
+    });
+  } else if (status === "completed" && userId) {
+    await context.notifyUser({
+      userId,
+      topic: "funds",
+      subject: `Your deposit of ${formatUnits(amount)} ${asset} has arrived`,
+      text: `${formatUnits(amount)} ${asset} is now in your wallet.\n\nNetwork: ${network}\nTransaction: ${txHash}`,
+    });
+  }
+}
+
+export async function readDepositEvent(context, { status, ...data }) {
+  const { db } = context;
+  const reported = { ...data, ...canonical(data) };
+  if (reported.amount === 0n) return null;
+
+  const known = await db.row(
+    "SELECT id, status, created_at FROM deposits WHERE network = $1 AND tx_hash = $2 AND output_index = $3",
+    [reported.network, reported.txHash, reported.outputIndex],
+  );
+  if (known && known.status !== "pending") return null;
+
+  const deposit = {
+    ...reported,
+    ...(await findOwner(db, reported)),
+    ...(known && { id: known.id, createdAt: Date.parse(known.createdAt) }),
+  };
+  return {
+    command: {
+      type: "recordDeposit",
+      deposit,
+      isConfirmed: status === "confirmed",
+    },
+    announce: (record) => announceDeposit(context, record),
+  };
+}

@@ -1,0 +1,89 @@
+import { Refusal } from "@tare/rules";
+import { CustodyEvent, EventId } from "../../../gateways/custody.js";
+import { parseInput } from "../../../http/index.js";
+import { readCursor, yieldToOtherProcess } from "../cursors.js";
+import { readDepositEvent } from "./deposit-events.js";
+import { readWithdrawalEvent } from "./withdrawal-events.js";
+
+const FEED_CURSOR = "custody_events";
+
+const MAX_KEPT_CHARACTERS = 10_000;
+const NO_EFFECT = { command: { type: "moveCursor" } };
+
+// Each gives `{ command, announce(result) }`, or null for an event that changes nothing, or throws a Refusal.
+const READERS = {
+  "deposit.updated": readDepositEvent,
+  "withdrawal.updated": readWithdrawalEvent,
+};
+
+/** The count keeps every position different, even if the custodian repeats an event's id. */
+const parsePosition = (stored) =>
+  JSON.parse(stored) ?? { count: 0, eventId: null };
+
+export const lastAppliedEventId = async (db) =>
+  parsePosition(await readCursor(db, FEED_CURSOR)).eventId;
+
+async function setAside({ db, clock, alertOperator }, event, problem) {
+  await db.query(
+    "INSERT INTO unusable_custody_events (content, problem, created_at) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING",
+    [
+      JSON.stringify(event).slice(0, MAX_KEPT_CHARACTERS),
+      problem,
+      new Date(clock.now()),
+    ],
+  );
+  await alertOperator({
+    kind: "custody_event_unusable",
+    subject: "A custody event could not be applied",
+    text: `${problem}\n\nThe feed has moved on. See it, and any others, with: tare admin custody events`,
+  });
+}
+
+async function effectOf(context, event) {
+  try {
+    const { type, data } = parseInput(CustodyEvent, event);
+    return (await READERS[type](context, data)) ?? NO_EFFECT;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+
+    await setAside(context, event, error.reason);
+    return NO_EFFECT;
+  }
+}
+
+/** Each event's effect is committed together with the feed's position, and so happens exactly once. */
+async function applyEvents(context, lastEventId) {
+  let stored = await readCursor(context.db, FEED_CURSOR);
+  let position = parsePosition(stored);
+
+  async function advance(eventId, { command, announce }) {
+    position = { count: position.count + 1, eventId };
+    const cursor = {
+      name: FEED_CURSOR,
+      from: stored,
+      to: JSON.stringify(position),
+    };
+
+    const result = await context.engine.submit({ ...command, cursor });
+    stored = cursor.to;
+    await announce?.(result);
+  }
+
+  while (position.eventId !== lastEventId) {
+    const after = position.eventId;
+    const { events, next } = await context.custody.getEvents(after);
+
+    for (const event of events) {
+      const eventId = EventId.safeParse(event?.id).data ?? position.eventId;
+      await advance(eventId, await effectOf(context, event));
+      if (eventId === lastEventId) return;
+    }
+
+    if (!next || next === after) return;
+    if (next !== position.eventId) await advance(next, NO_EFFECT);
+  }
+}
+
+/** Applies the custodian's new events in order: all of them, or those up to `lastEventId`. */
+export const followFeed = (context, lastEventId) =>
+  applyEvents(context, lastEventId).catch(yieldToOtherProcess);

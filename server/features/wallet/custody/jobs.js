@@ -1,0 +1,59 @@
+import { MINUTE_MS, SECOND_MS } from "@tare/rules";
+import { followFeed } from "./feed.js";
+import { reconcile } from "./reconciliation.js";
+import {
+  reportWaitingWithdrawals,
+  SENDING_JOB,
+  sendWithdrawals,
+} from "./sending.js";
+import { NUDGE_TOPIC } from "./webhook.js";
+
+const FEED_JOB = "custody-events";
+const REPORT_JOB = "waiting-withdrawals";
+
+async function reconcileOrAlert(context) {
+  try {
+    await reconcile(context);
+  } catch (error) {
+    await context.alertOperator({
+      kind: "custody_unchecked",
+      subject: "Custody could not be reconciled",
+      text: `${error.message}\n\nIt is tried again every minute. While the bridge is out of reach, deposits and withdrawals wait.`,
+    });
+    throw error;
+  }
+}
+
+/** The timers alone are enough; the nudges only spare users the wait for them. */
+export function custodyJobs(context) {
+  const { bus, engine, jobs } = context;
+
+  bus.subscribe(NUDGE_TOPIC, () => jobs.runNow(FEED_JOB));
+  engine.onCommit(({ records }) => {
+    for (const { status, underReview } of records.withdrawals) {
+      if (status === "pending")
+        jobs.runNow(underReview ? REPORT_JOB : SENDING_JOB);
+    }
+  });
+
+  // Reconciliation needs the feed to stand still at one event, so the two take turns.
+  let lastTurn = Promise.resolve();
+  const inTurn = (work) => () => {
+    const start = () => work(context);
+    lastTurn = lastTurn.then(start, start);
+    return lastTurn;
+  };
+
+  const job = (name, everyMs, work) => ({
+    name,
+    everyMs,
+    run: () => engine.isActive() && work(context),
+  });
+
+  return [
+    job(SENDING_JOB, 2 * SECOND_MS, sendWithdrawals),
+    job(FEED_JOB, 5 * SECOND_MS, inTurn(followFeed)),
+    job("custody-reconciliation", MINUTE_MS, inTurn(reconcileOrAlert)),
+    job(REPORT_JOB, MINUTE_MS, reportWaitingWithdrawals),
+  ];
+}

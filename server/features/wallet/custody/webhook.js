@@ -1,0 +1,36 @@
+import { Refusal } from "@tare/rules";
+import { Webhook } from "standardwebhooks";
+import { output } from "../../../http/index.js";
+
+export const NUDGE_TOPIC = "custody-nudged";
+
+export function webhookRoutes({ settings, bus }) {
+  const webhook = new Webhook(settings.CUSTODY_WEBHOOK_SECRET);
+
+  function requireSignature(rawBody, headers) {
+    try {
+      webhook.verify(rawBody, headers, { jsonParse: false });
+    } catch (error) {
+      throw new Refusal(
+        "unauthorized",
+        `The webhook was not accepted: ${error.message}.`,
+      );
+    }
+  }
+
+  return [
+    {
+      method: "POST",
+      path: "/webhooks/custody",
+      summary:
+        "Have the custodian's events read now; signed as a Standard Webhook",
+      access: "public",
+      signed: true,
+      response: output.nothing,
+      async handler({ rawBody, headers }) {
+        requireSignature(rawBody, headers);
+        await bus.publish(NUDGE_TOPIC, {});
+      },
+    },
+  ];
+}

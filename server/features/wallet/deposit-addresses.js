@@ -1,0 +1,53 @@
+import { readAddress, readMemo, Refusal } from "@tare/rules";
+import { findNetwork } from "./assets.js";
+
+/** Users send money to what this gives, so even the custodian's word is checked. */
+async function askCustodian(custody, { accountId, asset, network }) {
+  const given = await custody.putAddress(`${accountId}-${asset}-${network}`, {
+    asset,
+    network,
+  });
+  const { address, memo, reason } = {
+    ...readMemo(given.memo, { network }),
+    ...readAddress(given.address, { network }),
+  };
+  if (reason)
+    throw new Error(`The custodian gave a bad ${network} address: ${reason}`);
+
+  return { address, memo };
+}
+
+/** An account's address for an asset and network, made at the first asking. */
+export async function depositAddressOf({ db, custody, log }, wanted) {
+  const { accountId, asset, network } = wanted;
+  const findStored = () =>
+    db.row(
+      `SELECT asset, network, address, memo FROM deposit_addresses
+       WHERE account_id = $1 AND asset = $2 AND network = $3`,
+      [accountId, asset, network],
+    );
+
+  function giveUp(err) {
+    log.error({ err }, "No deposit address");
+    throw new Refusal(
+      "unavailable",
+      "A deposit address cannot be made right now. Try again shortly.",
+    );
+  }
+
+  const stored = await findStored();
+  if (stored) return stored;
+
+  await findNetwork(db, wanted);
+  const { address, memo } = await askCustodian(custody, wanted).catch(giveUp);
+  await db.query(
+    `INSERT INTO deposit_addresses (account_id, asset, network, address, memo) VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT DO NOTHING`,
+    [accountId, asset, network, address, memo],
+  );
+
+  return (
+    (await findStored()) ??
+    giveUp(new Error("The custodian gave an address that is already in use"))
+  );
+}

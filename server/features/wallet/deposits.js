@@ -1,0 +1,43 @@
+import { z } from "zod";
+import { input, output } from "../../http/index.js";
+import { depositAddressOf } from "./deposit-addresses.js";
+import { historyItemRoute, historyRoute } from "./history.js";
+import { presentDeposit } from "./present.js";
+import { assetCode, Deposit, destination, networkName } from "./schemas.js";
+import { findLiveSubaccounts } from "./subaccounts.js";
+
+const DEPOSITS = {
+  table: "deposits",
+  noun: "deposit",
+  subaccountColumns: "account_id",
+  schema: Deposit,
+  present: presentDeposit,
+};
+
+export const depositRoutes = (context) => [
+  {
+    method: "POST",
+    path: "/deposit-addresses",
+    summary: "Get a subaccount's deposit address, the same each time",
+    access: "read",
+    body: z.object({
+      subaccountId: input.id,
+      asset: assetCode,
+      network: networkName,
+    }),
+    response: z
+      .object({ subaccountId: output.id, ...destination })
+      .meta({ id: "DepositAddress" }),
+    async handler({ caller, body: { subaccountId, asset, network } }) {
+      await findLiveSubaccounts(context.db, caller.userId, subaccountId);
+      const address = await depositAddressOf(context, {
+        accountId: subaccountId,
+        asset,
+        network,
+      });
+      return { subaccountId: String(subaccountId), ...address };
+    },
+  },
+  historyRoute(context, DEPOSITS),
+  historyItemRoute(context, DEPOSITS),
+];

@@ -1,0 +1,65 @@
+import { z } from "zod";
+import {
+  input,
+  notFound,
+  output,
+  paging,
+  requireKeyCovers,
+  toPage,
+} from "../../http/index.js";
+import { requireOwnSubaccount } from "../trade/index.js";
+import { assetCode } from "./schemas.js";
+
+// A history is `{ table, noun, subaccountColumns, schema, present }`. Its table gives its path.
+
+export const historyRoute = (
+  context,
+  { table, subaccountColumns, schema, present },
+) => ({
+  method: "GET",
+  path: `/${table}`,
+  summary: `List your ${table}, newest first`,
+  access: "read",
+  query: z.object({
+    subaccountId: input.id.optional(),
+    asset: assetCode.optional(),
+    ...paging(),
+  }),
+  response: output.list(schema),
+
+  async handler({ caller, query: { subaccountId, asset, cursor, limit } }) {
+    if (subaccountId) await requireOwnSubaccount(context, caller, subaccountId);
+
+    const rows = await context.db.rows(
+      `SELECT * FROM ${table}
+       WHERE user_id = $1
+         AND ($2::bigint IS NULL OR $2 IN (${subaccountColumns}))
+         AND ($3::text IS NULL OR asset = $3)
+         AND ($4::bigint IS NULL OR id < $4)
+       ORDER BY id DESC LIMIT $5`,
+      [caller.userId, subaccountId, asset, cursor, limit + 1],
+    );
+    return toPage(rows.map(present), limit);
+  },
+});
+
+export const historyItemRoute = ({ db }, { table, noun, schema, present }) => ({
+  method: "GET",
+  path: `/${table}/{id}`,
+  summary: `Show a ${noun}`,
+  access: "read",
+  params: z.object({ id: input.id }),
+  response: schema,
+
+  async handler({ caller, params }) {
+    const row = await db.row(
+      `SELECT * FROM ${table} WHERE id = $1 AND user_id = $2`,
+      [params.id, caller.userId],
+    );
+    if (!row) throw notFound(noun);
+
+    const item = present(row);
+    requireKeyCovers(caller, Number(item.subaccountId));
+    return item;
+  },
+});

@@ -1,0 +1,188 @@
+import {
+  COLLATERAL,
+  compare,
+  multiplyDown,
+  parseUnits,
+  TOKEN,
+  unrealizedPnl,
+} from "@tare/rules";
+import { z } from "zod";
+import { output } from "../../http/index.js";
+import { presenterOf } from "./present.js";
+import { usdPriceOf } from "./prices.js";
+import { findLiveSubaccounts } from "./subaccounts.js";
+
+const { decimal } = output;
+
+const AssetShare = z.object({
+  asset: z.string(),
+  available: decimal,
+  locked: decimal,
+  inPositions: decimal,
+  staked: decimal,
+  total: decimal,
+  priceUsd: decimal.nullable(),
+  valueUsd: decimal.nullable(),
+});
+
+const SubaccountShare = z.object({
+  subaccountId: output.id,
+  name: z.string(),
+  isMain: z.boolean(),
+  balancesUsd: decimal,
+  marginUsd: decimal,
+  unrealizedPnlUsd: decimal,
+  totalUsd: decimal,
+});
+
+const StakingShare = z.object({
+  staked: decimal,
+  unstaking: decimal,
+  valueUsd: decimal.nullable(),
+});
+
+const Portfolio = z
+  .object({
+    totalUsd: decimal,
+    unpricedAssets: z.array(z.string()),
+    assets: z.array(AssetShare),
+    subaccounts: z.array(SubaccountShare),
+    staking: StakingShare,
+  })
+  .meta({ id: "Portfolio" });
+
+// One statement sees one moment, so money that moves into a position or a stake is counted once.
+const HOLDINGS = `
+  SELECT part.kind, account_id AS subaccount_id, asset, part.amount, NULL::json AS position
+  FROM balances, LATERAL (VALUES ('available', available), ('locked', locked)) AS part (kind, amount)
+  WHERE account_id IN (SELECT id FROM subaccounts WHERE user_id = $1) AND part.amount <> 0
+  UNION ALL
+  SELECT 'margin', subaccount_id, $2, margin,
+    json_build_object('symbol', symbol, 'side', side, 'size', size::text, 'cost', cost::text)
+  FROM positions
+  WHERE subaccount_id IN (SELECT id FROM subaccounts WHERE user_id = $1) AND closing_sequence IS NULL
+  UNION ALL
+  SELECT part.kind, NULL, $3, part.amount, NULL
+  FROM traders, LATERAL (VALUES ('staked', staked), ('unstaking', unstaking)) AS part (kind, amount)
+  WHERE user_id = $1 AND part.amount <> 0`;
+
+function pnlOf(context, { symbol, side, size, cost }) {
+  const { markPrice } = context.markets.prices(symbol);
+
+  return markPrice
+    ? unrealizedPnl(
+        { side, size: parseUnits(size), cost: parseUnits(cost) },
+        markPrice,
+      )
+    : 0n;
+}
+
+/** All that a user owns, as `{ kind, subaccountId, asset, amount, valueUsd }`. */
+async function loadHoldings(context, userId) {
+  const rows = await context.db.rows(HOLDINGS, [userId, COLLATERAL, TOKEN]);
+  const amounts = rows.map((row) => ({
+    ...row,
+    amount: parseUnits(row.amount),
+  }));
+  const gains = rows
+    .filter(({ position }) => position)
+    .map((row) => ({
+      ...row,
+      kind: "pnl",
+      amount: pnlOf(context, row.position),
+    }));
+
+  return [...amounts, ...gains].map((holding) => {
+    const priceUsd = usdPriceOf(context, holding.asset);
+    return {
+      ...holding,
+      priceUsd,
+      valueUsd: multiplyDown(holding.amount, priceUsd ?? 0n),
+    };
+  });
+}
+
+const ofKind = (holdings, ...kinds) =>
+  holdings.filter(({ kind }) => kinds.includes(kind));
+const amountOf = (holdings) =>
+  holdings.reduce((sum, { amount }) => sum + amount, 0n);
+const valueOf = (holdings) =>
+  holdings.reduce((sum, { valueUsd }) => sum + valueUsd, 0n);
+const valueIfPriced = (holdings) =>
+  holdings.every(({ priceUsd }) => priceUsd) ? valueOf(holdings) : null;
+
+function shareOfAsset(holdings, asset) {
+  const own = holdings.filter((holding) => holding.asset === asset);
+
+  return {
+    asset,
+    available: amountOf(ofKind(own, "available")),
+    locked: amountOf(ofKind(own, "locked")),
+    inPositions: amountOf(ofKind(own, "margin", "pnl")),
+    staked: amountOf(ofKind(own, "staked", "unstaking")),
+    total: amountOf(own),
+    priceUsd: own[0].priceUsd,
+    valueUsd: valueIfPriced(own),
+  };
+}
+
+function shareOfSubaccount(holdings, { id, name, isMain }) {
+  const own = holdings.filter(({ subaccountId }) => subaccountId === id);
+
+  return {
+    subaccountId: id,
+    name,
+    isMain,
+    balancesUsd: valueOf(ofKind(own, "available", "locked")),
+    marginUsd: valueOf(ofKind(own, "margin")),
+    unrealizedPnlUsd: valueOf(ofKind(own, "pnl")),
+    totalUsd: valueOf(own),
+  };
+}
+
+const largestFirst = (a, b) =>
+  compare(b.valueUsd ?? 0n, a.valueUsd ?? 0n) || compare(a.asset, b.asset);
+
+function describePortfolio(holdings, subaccounts) {
+  const assets = [...new Set(holdings.map(({ asset }) => asset))]
+    .map((asset) => shareOfAsset(holdings, asset))
+    .sort(largestFirst);
+
+  return presenterOf(Portfolio)({
+    totalUsd: valueOf(holdings),
+    unpricedAssets: assets
+      .filter(({ priceUsd }) => !priceUsd)
+      .map(({ asset }) => asset),
+    assets: assets.map(presenterOf(AssetShare)),
+    subaccounts: subaccounts
+      .map((subaccount) => shareOfSubaccount(holdings, subaccount))
+      .map(presenterOf(SubaccountShare)),
+    staking: presenterOf(StakingShare)({
+      staked: amountOf(ofKind(holdings, "staked")),
+      unstaking: amountOf(ofKind(holdings, "unstaking")),
+      valueUsd: valueIfPriced(ofKind(holdings, "staked", "unstaking")),
+    }),
+  });
+}
+
+export const portfolioRoutes = (context) => [
+  {
+    method: "GET",
+    path: "/portfolio",
+    summary: "Show what you own in USD, by asset and by subaccount",
+    access: "read",
+    response: Portfolio,
+    async handler({ caller }) {
+      const holdings = await loadHoldings(context, caller.userId);
+      const subaccounts = await findLiveSubaccounts(
+        context.db,
+        caller.userId,
+        caller.subaccountId,
+      );
+      const isVisible = ({ subaccountId }) =>
+        !caller.keyId || subaccountId === caller.subaccountId;
+
+      return describePortfolio(holdings.filter(isVisible), subaccounts);
+    },
+  },
+];

@@ -1,0 +1,108 @@
+import { DECIMALS, parseUnits, SECOND_MS } from "@tare/rules";
+import { z } from "zod";
+import { input } from "../http/index.js";
+
+const TIMEOUT_MS = 10 * SECOND_MS;
+const EXCESS_DECIMALS = new RegExp(`(?<=\\.\\d{${DECIMALS}})\\d+$`);
+
+const text = input.text(256).min(1);
+const optionalText = (maxLength) =>
+  input
+    .text(maxLength)
+    .nullish()
+    .transform((value) => value || null);
+const count = z.int32().min(0);
+
+/** Chains count in more decimals than the ledger. The rest stays with the custodian. */
+const amount = z
+  .string()
+  .regex(
+    /^\d{1,20}(\.\d{1,40})?$/,
+    "must be a decimal string with no sign and no exponent",
+  )
+  .transform((value) => parseUnits(value.replace(EXCESS_DECIMALS, "")));
+
+// The sender writes a memo and the custodian a reason. Neither may keep coins from being booked.
+const freeText = optionalText(500).catch(null);
+
+export const EventId = text;
+
+export const CustodyEvent = z.discriminatedUnion("type", [
+  z.object({
+    id: EventId,
+    type: z.literal("deposit.updated"),
+    data: z.object({
+      asset: text,
+      network: text,
+      address: text,
+      memo: freeText,
+      txHash: text,
+      outputIndex: count,
+      amount,
+      confirmations: count,
+      status: z.enum(["pending", "confirmed"]),
+    }),
+  }),
+  z.object({
+    id: EventId,
+    type: z.literal("withdrawal.updated"),
+    data: z.object({
+      id: input.id,
+      status: z.enum(["processing", "completed", "failed"]),
+      txHash: optionalText(256),
+      reason: freeText,
+    }),
+  }),
+]);
+
+const Address = z.object({ address: text, memo: optionalText(256) });
+const Acceptance = z.object({ status: z.string() });
+const EventPage = z.object({
+  events: z.array(z.unknown()),
+  next: optionalText(256),
+});
+const Balances = z.object({
+  balances: z.record(text, amount),
+  cursor: optionalText(256),
+});
+
+/** The custodian's bridge, as docs/custody.md describes it. A call that throws may still have taken effect. */
+export function createCustody({ CUSTODY_URL, CUSTODY_TOKEN }) {
+  const baseUrl = CUSTODY_URL.replace(/\/$/, "");
+
+  async function call(method, path, answerSchema, body) {
+    const response = await fetch(`${baseUrl}${path}`, {
+      method,
+      body: JSON.stringify(body),
+      headers: {
+        Authorization: `Bearer ${CUSTODY_TOKEN}`,
+        "Content-Type": "application/json",
+      },
+      redirect: "error",
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+    const answer = await response.text();
+
+    if (!response.ok)
+      throw new Error(
+        `The custodian answered ${response.status} to ${method} ${path}`,
+      );
+    return answerSchema.parse(JSON.parse(answer));
+  }
+
+  return {
+    putAddress: (id, request) =>
+      call("PUT", `/v1/addresses/${id}`, Address, request),
+    putWithdrawal: (id, request) =>
+      call("PUT", `/v1/withdrawals/${id}`, Acceptance, request),
+    getBalances: () => call("GET", "/v1/balances", Balances),
+
+    /** The events come unchecked, so that a malformed one cannot spoil its page. */
+    getEvents: (after) =>
+      call(
+        "GET",
+        `/v1/events?after=${encodeURIComponent(after ?? "")}`,
+        EventPage,
+      ),
+  };
+}

@@ -1,0 +1,103 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { listSolMarkets, place } from "../support/trading.js";
+import { createHolder, deposit, openExchange, times } from "./support.js";
+
+const exchange = await openExchange();
+
+const linesOf = (csv) => csv.trimEnd().split("\n");
+const cellsOf = (csv, count) =>
+  linesOf(csv).map((line) => line.split(",").slice(0, count).join());
+
+async function createUserWithTransfers(count, name = "Second") {
+  const user = await createHolder(exchange, { USDT: "100" });
+  const { id } = await user.post("/subaccounts", { name });
+  const transfer = {
+    type: "transfer",
+    userId: user.id,
+    fromSubaccountId: Number(user.subaccountId),
+    toSubaccountId: Number(id),
+    asset: "USDT",
+    amount: 1n,
+  };
+
+  await Promise.all(
+    times(count, () => exchange.context.engine.submit(transfer)),
+  );
+  return user;
+}
+
+test("pages of any size give every entry once, also when they split a transfer", async () => {
+  const ana = await createUserWithTransfers(4);
+  const { items: whole } = await ana.get("/ledger");
+  assert.equal(whole.length, 9);
+
+  for (const limit of [1, 2, 3]) {
+    let page = await ana.get(`/ledger?limit=${limit}`);
+    const entries = [...page.items];
+
+    while (page.next) {
+      page = await ana.get(`/ledger?limit=${limit}&cursor=${page.next}`);
+      entries.push(...page.items);
+    }
+    assert.deepEqual(entries, whole);
+  }
+});
+
+test("an export keeps amounts as numbers and names as text", async () => {
+  const ana = await createUserWithTransfers(1, "=SUM(A1)");
+
+  assert.deepEqual(cellsOf(await ana.get("/ledger/export"), 5), [
+    "time,subaccount,asset,amount,cause",
+    "2027-01-06T12:00:00.000Z,'=SUM(A1),USDT,0.00000001,transfer",
+    "2027-01-06T12:00:00.000Z,Main,USDT,-0.00000001,transfer",
+    "2027-01-06T12:00:00.000Z,Main,USDT,100,deposit",
+  ]);
+});
+
+test("an export longer than its queries has every entry once", async () => {
+  const ana = await createUserWithTransfers(1100);
+  const [, ...lines] = linesOf(await ana.get("/ledger/export"));
+
+  assert.deepEqual([lines.length, new Set(lines).size], [2201, 2201]);
+});
+
+test("fills are exported with their fees", async () => {
+  await listSolMarkets(exchange);
+  const ana = await createHolder(exchange, { USDT: "200" });
+  await place(await createHolder(exchange, { SOL: "1" }), "sell", "1", "100");
+  await place(ana, "buy", "1", "100");
+
+  assert.deepEqual(cellsOf(await ana.get("/fills/export"), 10), [
+    "time,subaccount,symbol,mode,side,liquidity,price,qty,fee,feeAsset",
+    "2027-01-06T12:00:00.000Z,Main,SPOT_SOL_USDT,spot,buy,taker,100,1,0.05,USDT",
+  ]);
+});
+
+test("an export between two days includes both, whole", async () => {
+  const ana = await exchange.createUser();
+  const moments = [
+    "2027-01-06T23:59:59.999Z",
+    "2027-01-07T00:00:00.000Z",
+    "2027-01-08T23:59:59.999Z",
+    "2027-01-09T00:00:00.000Z",
+  ];
+  for (const moment of moments) {
+    exchange.clock.moveTo(moment);
+    await deposit(exchange, ana, { USDT: "1" });
+  }
+
+  assert.deepEqual(
+    cellsOf(await ana.get("/ledger/export?from=2027-01-07&to=2027-01-08"), 1),
+    ["time", moments[2], moments[1]],
+  );
+  assert.deepEqual(
+    cellsOf(await ana.get("/ledger/export?from=2028-01-01"), 1),
+    ["time"],
+  );
+  assert.equal(
+    (await ana.refused.get("/ledger/export?from=2027-01-08&to=2027-01-07"))
+      .field,
+    "to",
+  );
+});
