@@ -1,9 +1,15 @@
 import { addInstrumentCommands } from "./instruments.js";
+import { addAssetCommands } from "./assets.js";
+import { addCustodyCommands } from "./custody.js";
+import { addDepositCommands } from "./deposits.js";
+import { addHouseCommands } from "./house.js";
 import { addKeyCommands } from "./keys.js";
 import { addKycCommands } from "./kyc.js";
 import { addLogCommand } from "./log.js";
 import { addSettingCommands } from "./rule-settings.js";
+import { addRebateCommands } from "./rebates.js";
 import { addUserCommands } from "./users.js";
+import { addWithdrawalCommands } from "./withdrawals.js";
 
 const SETTINGS_HELP = `
 Environment:
@@ -24,5 +30,11 @@ export function addAdminCommands(program) {
   addUserCommands(admin);
   addKycCommands(admin);
   addKeyCommands(admin);
+  addAssetCommands(admin);
+  addHouseCommands(admin);
+  addDepositCommands(admin);
+  addWithdrawalCommands(admin);
+  addCustodyCommands(admin);
+  addRebateCommands(admin);
   addLogCommand(admin);
 }
