@@ -1,8 +1,8 @@
 import { SECOND_MS } from "@tare/rules";
 import { Server } from "socket.io";
 import { toRefusal } from "../http/index.js";
-import { Audiences } from "./audiences.js";
 import { parser } from "./broadcast.js";
+import { createCredentialWatch } from "./credentials.js";
 import { createMarketChannels } from "./market-channels.js";
 import { isProvider, providerHandlers } from "./providers.js";
 import { serveRequests } from "./requests.js";
@@ -37,7 +37,7 @@ export function serveRealtime(httpServer, context, features) {
     parser,
   });
 
-  const byCredential = new Audiences();
+  const watchCredential = createCredentialWatch(context);
   const userChannels = createUserChannels(context, features);
   const marketChannels = createMarketChannels(context, io);
 
@@ -61,28 +61,15 @@ export function serveRealtime(httpServer, context, features) {
   );
 
   io.on("connection", (socket) => {
-    const { caller } = socket.data;
-    const handlers = {
+    const rateLimit = isProvider(socket.data.caller)
+      ? "providerMessages"
+      : "socketMessages";
+
+    serveRequests(context, socket, rateLimit, {
       ...subscriptionHandlers(socket, join),
       ...providerHandlers(context, socket),
-    };
-
-    serveRequests(
-      context,
-      socket,
-      handlers,
-      isProvider(caller) ? "providerMessages" : "socketMessages",
-    );
-    if (caller)
-      socket.on(
-        "disconnect",
-        byCredential.join(caller.sessionId ?? caller.keyId, socket),
-      );
-  });
-
-  tokens.onEnded((ids) => {
-    for (const { socket } of ids.flatMap((id) => byCredential.of(id)))
-      socket.disconnect(true);
+      authenticate: watchCredential(socket),
+    });
   });
 
   const connections = () => Object.values(io.engine.clients);

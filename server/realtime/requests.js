@@ -16,8 +16,8 @@ export function callerWith({ data: { caller } }, access) {
 export function serveRequests(
   { log, rateLimits },
   socket,
-  handlers,
   rateLimit,
+  handlers,
 ) {
   async function answer(event, message) {
     await rateLimits.spend(

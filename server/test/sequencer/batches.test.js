@@ -1,0 +1,145 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { ONE } from "@tare/rules";
+import { MAX_WAITING_COMMANDS } from "../../sequencer/sequencer.js";
+import { TABLES } from "../../sequencer/tables.js";
+import { waitFor } from "../support/index.js";
+import { SPOT, place, startTrading } from "../support/trading.js";
+
+const batchesStored = async ({ db }) =>
+  (await db.row("SELECT sequence FROM engine_state")).sequence;
+
+const createSubaccount = ({ context }, user, name) =>
+  context.engine.submit({ type: "createSubaccount", userId: user.id, name });
+
+/** Without jobs, nothing but the test sends commands. */
+async function startIdle(t) {
+  const scene = await startTrading(t);
+  await scene.exchange.context.jobs.stop();
+
+  return { ...scene, engine: scene.exchange.context.engine };
+}
+
+test("commands that arrive together are stored in one batch", async (t) => {
+  const { exchange, ana } = await startIdle(t);
+  const names = ["NULL", 'a,"b"', "{c}\\", " ünï 😀"];
+  const before = await batchesStored(exchange);
+
+  await Promise.all(names.map((name) => createSubaccount(exchange, ana, name)));
+
+  const stored = await exchange.db.rows(
+    "SELECT name FROM subaccounts WHERE NOT is_main ORDER BY id",
+  );
+  assert.deepEqual(
+    stored.map(({ name }) => name),
+    names,
+  );
+  assert.equal(await batchesStored(exchange), before + 1);
+});
+
+test("nothing is written when only quotes move", async (t) => {
+  const { exchange, engine, ana } = await startIdle(t);
+  const before = await batchesStored(exchange);
+
+  await engine.submit({
+    type: "replaceQuotes",
+    userId: ana.id,
+    subaccountId: Number(ana.subaccountId),
+    symbol: SPOT,
+    ttlMs: 1000,
+    bids: [[99n * ONE, ONE]],
+    asks: [],
+  });
+
+  assert.deepEqual((await exchange.api.get(`/book/${SPOT}`)).bids, [
+    ["99", "1"],
+  ]);
+  assert.equal(await batchesStored(exchange), before);
+});
+
+test("answers, refusals and events wait for the commit", async (t) => {
+  const { exchange, engine, ana } = await startIdle(t);
+  const told = [];
+  let answers;
+  engine.onCommit(() => told.push("event"));
+
+  await exchange.db.transaction(async (tx) => {
+    await tx.query("SELECT FROM engine_state FOR UPDATE");
+    answers = ["Bots", "Bots"].map((name) =>
+      createSubaccount(exchange, ana, name).then(
+        () => told.push("answer"),
+        ({ code }) => told.push(code),
+      ),
+    );
+
+    await waitFor(() =>
+      tx.row(
+        "SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))",
+      ),
+    );
+    assert.deepEqual(told, []);
+  });
+
+  await Promise.all(answers);
+  assert.deepEqual(told, ["event", "answer", "name_taken"]);
+});
+
+test("events are plain data, numbered without gaps", async (t) => {
+  const { exchange, engine, ana, ben } = await startIdle(t);
+  const events = [];
+  engine.onCommit((event) => events.push(event));
+
+  await place(ana, "sell", "2", "100", { mode: "perp" });
+  await place(ben, "buy", "1", "100", { mode: "perp" });
+  const feed = await exchange.context.engine.submit({ type: "readFeed" });
+
+  assert.deepEqual(structuredClone([events, feed]), [events, feed]);
+  assert.equal(feed.sequence, events[0].sequence + events.length - 1);
+});
+
+test("a full queue refuses before anything is applied", async (t) => {
+  const { exchange, engine, ana } = await startIdle(t);
+  const queued = Array.from({ length: MAX_WAITING_COMMANDS }, () =>
+    engine.submit({ type: "tick" }),
+  );
+
+  await assert.rejects(createSubaccount(exchange, ana, "Bots"), {
+    code: "unavailable",
+  });
+  await Promise.all(queued);
+
+  assert.equal((await createSubaccount(exchange, ana, "Bots")).name, "Bots");
+});
+
+test("stopping commits what was accepted and accepts no more", async (t) => {
+  const { exchange, engine, ana } = await startIdle(t);
+
+  const accepted = createSubaccount(exchange, ana, "Early");
+  const stopped = engine.stop();
+  await assert.rejects(createSubaccount(exchange, ana, "Late"), {
+    code: "unavailable",
+  });
+  await stopped;
+
+  assert.deepEqual(
+    await exchange.db.rows("SELECT id FROM subaccounts WHERE NOT is_main"),
+    [{ id: (await accepted).id }],
+  );
+});
+
+test("each table's description names all of its columns", async (t) => {
+  const { exchange } = await startIdle(t);
+
+  for (const table of Object.values(TABLES).filter(
+    ({ updateOnly }) => !updateOnly,
+  )) {
+    const columns = await exchange.db.rows(
+      `SELECT column_name AS sql_name FROM information_schema.columns
+       WHERE table_schema = 'public' AND table_name = $1 AND is_generated = 'NEVER'`,
+      [table.sqlName],
+    );
+    const namesOf = (list) => list.map(({ sqlName }) => sqlName).sort();
+
+    assert.deepEqual(namesOf(table.columns), namesOf(columns));
+  }
+});
