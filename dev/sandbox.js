@@ -1,0 +1,32 @@
+#!/usr/bin/env node
+import { readOptions, USAGE } from "./sandbox/options.js";
+import { createShutdown } from "./sandbox/shutdown.js";
+import { startSandbox } from "./sandbox/start.js";
+
+const shutdown = createShutdown();
+
+async function exit(code) {
+  await shutdown.run();
+  process.exit(code);
+}
+
+async function main() {
+  const options = readOptions(process.argv.slice(2));
+  if (options.help) return console.log(USAGE);
+
+  const { api, control } = await startSandbox(options, shutdown);
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"])
+    process.on(signal, () => exit(0));
+
+  // Programs read this line, so everything meant for people goes to stderr.
+  console.log(JSON.stringify({ api, control }));
+  if (options.withApp)
+    console.error(
+      `\nTare is running. Open the preview at ${control}\nCtrl-C stops it.\n`,
+    );
+}
+
+main().catch((error) => {
+  console.error(`The sandbox did not start. ${error.message}`);
+  return exit(1);
+});

@@ -1,0 +1,61 @@
+import { openExchange } from "../exchange.js";
+import { openMarket } from "../market/index.js";
+import { createShutdown } from "../shutdown.js";
+import { drawHistory } from "./history.js";
+import { addTraders, openForBusiness } from "./house.js";
+import { playStory } from "./logins.js";
+
+async function addLife(sandbox, endMs, shutdown) {
+  const { clock, memory } = sandbox;
+  const { db } = sandbox.exchange.context;
+  const { prices } = memory.saved;
+  const hasOwnCandles = await db.row("SELECT symbol FROM candles LIMIT 1");
+
+  await addTraders(sandbox);
+  const market = shutdown.add(await openMarket(sandbox, true));
+  const history = drawHistory(market.prices, endMs);
+
+  async function goTo(msBeforeEnd) {
+    await market.moveClock(endMs - msBeforeEnd);
+    await market.setPrices(history.pricesAt(clock.now()));
+  }
+
+  await playStory({ ...sandbox, market }, goTo);
+  if (!hasOwnCandles) await history.replaceCandles(db);
+
+  // Only prices that a person has set are remembered.
+  memory.save({ prices });
+}
+
+/**
+ * Fills in what the folder still lacks. It runs a server of its own, so that the one which users reach answers only
+ * when all is in place, and starts from the seeded candles.
+ */
+export async function seed(services, { isLively, startMs }) {
+  const { clock, memory } = services;
+  const isNew = memory.saved.isHalfMade;
+  const needsLife = isLively && !memory.saved.traders;
+  if (!isNew && !needsLife) return;
+
+  const shutdown = createShutdown();
+  try {
+    const sandbox = await openExchange(
+      services,
+      { PORT: 0, RATE_LIMITS: "off" },
+      shutdown,
+    );
+
+    if (isNew) await openForBusiness(sandbox);
+    if (needsLife)
+      await addLife(
+        sandbox,
+        isNew ? (startMs ?? Date.now()) : clock.now(),
+        shutdown,
+      );
+  } finally {
+    await shutdown.run();
+  }
+
+  if (isNew) clock.advanceTo(startMs ?? Date.now());
+  memory.save({ isHalfMade: false, seededAtMs: clock.now() });
+}

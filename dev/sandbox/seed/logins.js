@@ -1,0 +1,126 @@
+import { DAY_MS, HOUR_MS } from "@tare/rules";
+import { catchUpWithCustody } from "../custody.js";
+import { twoFactorCode } from "../users.js";
+import { createActor } from "./actor.js";
+
+export const STORY_MS = 4 * DAY_MS;
+
+const OUTSIDE_TRON_ADDRESS = "TUoHaVjx7n5xz8LwPRDckgFrDWhMhuSuJM";
+
+const LOGINS = {
+  newcomer: {
+    email: "newcomer@example.com",
+    shows: "No funds yet, and the checklist",
+  },
+  trader: {
+    email: "trader@example.com",
+    shows: "Positions, open orders and history",
+  },
+  staker: {
+    email: "staker@example.com",
+    shows: "Tier 2, rewards and invitees; has 2FA",
+  },
+};
+
+async function createCast(sandbox) {
+  const staker = await createActor(sandbox, {
+    email: LOGINS.staker.email,
+    balances: { USDT: "30000", TARE: "15000" },
+    kyc: true,
+    twoFactor: true,
+  });
+  const { referralCode } = staker;
+  const trader = await createActor(sandbox, {
+    email: LOGINS.trader.email,
+    balances: { USDT: "40000", BTC: "0.12", TARE: "2000" },
+    kyc: true,
+    referralCode,
+  });
+
+  return { staker, trader, referralCode };
+}
+
+async function positionPath(trader, symbol) {
+  const { items } = await trader.get(
+    `/positions?state=open&subaccountId=${trader.subaccountId}`,
+  );
+  return `/positions/${items.find((position) => position.symbol === symbol).id}`;
+}
+
+async function withdraw(sandbox, staker) {
+  await staker.post("/withdrawals", {
+    subaccountId: staker.subaccountId,
+    asset: "USDT",
+    network: "tron",
+    address: OUTSIDE_TRON_ADDRESS,
+    amount: "750",
+    twoFactorCode: twoFactorCode(staker.twoFactorSecret, sandbox.clock.now()),
+  });
+  await catchUpWithCustody(sandbox);
+}
+
+async function setAsideSavings(trader) {
+  const savings = await trader.post("/subaccounts", { name: "Long term" });
+
+  await trader.post("/transfers", {
+    fromSubaccountId: trader.subaccountId,
+    toSubaccountId: savings.id,
+    asset: "USDT",
+    amount: "6000",
+  });
+  await trader.order("buy", "spot", "PAXG", 2500, { subaccountId: savings.id });
+}
+
+async function leaveOrders(trader) {
+  await trader.order("buy", "spot", "BTC", 1500, { priceFactor: 0.96 });
+  await trader.order("sell", "spot", "ETH", 1200, { priceFactor: 1.06 });
+  await trader.post(`${await positionPath(trader, "PERP_BTC_USDT")}/stops`, {
+    type: "trailing_stop",
+    trailDelta: "4",
+  });
+}
+
+/** Gives the test logins a past, through the public API. `goTo(ms)` moves clock and prices to that long before today. */
+export async function playStory(sandbox, goTo) {
+  await goTo(STORY_MS);
+  const { staker, trader, referralCode } = await createCast(sandbox);
+  await staker.post("/stake", { amount: "12500" });
+  await staker.order("buy", "spot", "BTC", 9000);
+  await trader.order("buy", "spot", "ETH", 5200);
+  await trader.order("buy", "perp", "SOL", 4000, { leverage: 3 });
+
+  await goTo(2 * DAY_MS + 5 * HOUR_MS);
+  await staker.order("buy", "spot", "ETH", 7000);
+  await withdraw(sandbox, staker);
+  await trader.post(`${await positionPath(trader, "PERP_SOL_USDT")}/close`);
+  await setAsideSavings(trader);
+
+  await goTo(DAY_MS + HOUR_MS);
+  await staker.order("buy", "spot", "SOL", 4000);
+  await staker.post("/unstake", { amount: "500" });
+  await trader.order("buy", "spot", "LINK", 900);
+
+  await goTo(3 * HOUR_MS);
+  await trader.order("buy", "perp", "BTC", 16_000, { leverage: 10 });
+  await trader.order("sell", "perp", "ETH", 6000, { leverage: 5 });
+  await trader.order("buy", "margin", "SOL", 3000, { leverage: 3 });
+
+  await goTo(0);
+  await leaveOrders(trader);
+  const newcomer = await createActor(sandbox, {
+    email: LOGINS.newcomer.email,
+    referralCode,
+  });
+
+  for (const veteran of [staker, trader])
+    await veteran.patch("/me", { onboardingDone: true });
+  for (const actor of [staker, trader, newcomer])
+    await actor.post("/auth/logout");
+  sandbox.memory.save({
+    logins: [
+      LOGINS.newcomer,
+      LOGINS.trader,
+      { ...LOGINS.staker, twoFactorSecret: staker.twoFactorSecret },
+    ],
+  });
+}
