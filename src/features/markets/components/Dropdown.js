@@ -1,6 +1,13 @@
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { Icon, Row, Text, Touchable } from "../../../shared/components";
+import {
+  Icon,
+  OptionSheet,
+  Row,
+  Text,
+  Touchable,
+} from "../../../shared/components";
 import { radius, TOUCH_TARGET, useTheme } from "../../../theme";
 
 const FILLS = { field: "field", chip: "soft" };
@@ -34,6 +41,40 @@ export const Dropdown = ({
         <Icon name="chevron-down" size={14} color="muted" />
       </Row>
     </Touchable>
+  );
+};
+
+/** A dropdown with its own sheet of `options`. It shows the chosen one's `shortLabel`, if that has one. */
+export const OptionDropdown = ({
+  label,
+  options,
+  value,
+  onChange,
+  footer,
+  ...dropdownProps
+}) => {
+  const [isOpen, setIsOpen] = useState(false);
+  const close = () => setIsOpen(false);
+  const chosen = options.find((option) => option.value === value);
+
+  return (
+    <>
+      <Dropdown
+        label={label}
+        value={chosen.shortLabel ?? chosen.label}
+        onPress={() => setIsOpen(true)}
+        {...dropdownProps}
+      />
+      <OptionSheet
+        visible={isOpen}
+        title={label}
+        options={options}
+        value={value}
+        footer={footer?.(close)}
+        onSelect={onChange}
+        onClose={close}
+      />
+    </>
   );
 };
 

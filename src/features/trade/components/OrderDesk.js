@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useTicker } from "../../../hooks";
+import { Notice, Skeleton } from "../../../shared/components";
+import { WriteStatus } from "../../../shared/status";
+import { TOUCH_TARGET } from "../../../theme";
+import { HaltedNotice, NarrowBook, PerpStats } from "../../markets";
+import { OrderForm } from "../form/OrderForm";
+import { useOrderForm } from "../hooks/useOrderForm";
+import { ConfirmOrderSheet } from "../sheets/ConfirmOrderSheet";
+import { PositionStrip } from "./PositionStrip";
+
+const Columns = ({ book, form }) => (
+  <View style={styles.columns}>
+    <View style={styles.book}>{book}</View>
+    <View style={styles.form}>{form}</View>
+  </View>
+);
+
+const StaleIndexNotice = ({ symbol }) => {
+  const { t } = useTranslation("trade");
+  const isStale = useTicker(symbol, (ticker) => !ticker.indexFresh);
+
+  return (
+    isStale && <Notice tone="warning" icon="clock" message={t("staleIndex")} />
+  );
+};
+
+/** One market's book and order form, with what stands in the way of trading there. */
+export const OrderDesk = ({ instrument, mode }) => {
+  const { t } = useTranslation("trade");
+  const form = useOrderForm({ instrument, mode });
+  const { account, submission } = form;
+
+  return (
+    <>
+      <HaltedNotice instrument={instrument} />
+      {mode !== "spot" && <StaleIndexNotice symbol={instrument.symbol} />}
+      <Notice
+        tone="error"
+        message={account.error?.reason}
+        action={{ label: t("common:retry"), onPress: account.retry }}
+      />
+      {submission.write.isChecking && !submission.request && (
+        <WriteStatus write={submission.write} />
+      )}
+      {mode === "perp" && <PerpStats instrument={instrument} />}
+
+      <Columns
+        book={<NarrowBook instrument={instrument} onPick={form.pickLevel} />}
+        form={<OrderForm form={form} />}
+      />
+      {account.position && (
+        <PositionStrip position={account.position} instrument={instrument} />
+      )}
+
+      <ConfirmOrderSheet form={form} />
+    </>
+  );
+};
+
+const blocks = (count, height) =>
+  Array.from({ length: count }, (_, index) => (
+    <Skeleton key={index} height={height} style={styles.block} />
+  ));
+
+export const OrderDeskSkeleton = () => (
+  <Columns book={blocks(16, 18)} form={blocks(8, TOUCH_TARGET)} />
+);
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", gap: 12 },
+  book: { flex: 38 },
+  form: { flex: 62 },
+  block: { marginTop: 8 },
+});

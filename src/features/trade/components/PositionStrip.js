@@ -1,0 +1,63 @@
+import { parseUnits, unrealizedPnl } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  directionColor,
+  formatAmount,
+  formatPrice,
+} from "../../../helpers/formatNumber";
+import { useTicker } from "../../../hooks";
+import { openScreen, ROUTES } from "../../../navigation";
+import { Card, Icon, Text } from "../../../shared/components";
+import { formatQuote } from "../form/estimates";
+import { toRulesPosition } from "../rulesInput";
+
+const LivePnl = ({ position, instrument }) => {
+  const markPrice = useTicker(position.symbol, (ticker) => ticker.markPrice);
+  const pnl = markPrice
+    ? unrealizedPnl(toRulesPosition(position), parseUnits(markPrice))
+    : position.unrealizedPnl;
+
+  return (
+    <Text variant="label" weight="semibold" color={directionColor(pnl)}>
+      {formatQuote(pnl, instrument, { signed: true })}
+    </Text>
+  );
+};
+
+/** The position that the form's orders would add to or reduce. */
+export const PositionStrip = ({ position, instrument }) => {
+  const { t } = useTranslation("trade");
+
+  return (
+    <Card
+      variant="filled"
+      gap={6}
+      onPress={() => openScreen(ROUTES.POSITIONS)}
+      style={styles.strip}
+    >
+      <View style={styles.words}>
+        <Text weight="semibold">
+          {t(`position.${position.side}`, {
+            size: formatAmount(position.size, { asset: instrument.base }),
+          })}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t("position.prices", {
+            entry: formatPrice(position.entryPrice, instrument),
+            liquidation: formatPrice(position.liquidationPrice, instrument),
+          })}
+        </Text>
+      </View>
+
+      <LivePnl position={position} instrument={instrument} />
+      <Icon name="chevron-right" size={16} color="muted" />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: "row", alignItems: "center", padding: 12 },
+  words: { flex: 1 },
+});

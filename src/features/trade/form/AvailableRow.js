@@ -1,0 +1,87 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { formatAmount } from "../../../helpers/formatNumber";
+import { openScreen, ROUTES } from "../../../navigation";
+import {
+  Icon,
+  MenuRow,
+  Row,
+  Sheet,
+  Text,
+  Touchable,
+} from "../../../shared/components";
+import { formatQuote } from "./estimates";
+import { toCents } from "./sizing";
+
+const WAYS_TO_FUND = { deposit: ROUTES.DEPOSIT, transfer: ROUTES.TRANSFER };
+
+function formatAvailable({ account, funds: { asset, available }, instrument }) {
+  if (!account.isLoaded) return formatAmount(null);
+
+  return asset === instrument.quote
+    ? formatQuote(toCents(available), instrument)
+    : formatAmount(available, { asset });
+}
+
+/** The balance that the order would spend. A tap offers the ways to add to it. */
+export const AvailableRow = ({ form }) => {
+  const { t } = useTranslation("trade");
+  const [isOpen, setIsOpen] = useState(false);
+  const { asset } = form.funds;
+  const amount = formatAvailable(form);
+
+  function leaveFor(route) {
+    setIsOpen(false);
+    openScreen(route, { asset });
+  }
+
+  return (
+    <>
+      <Touchable
+        label={t("funds.open", { amount })}
+        onPress={() => setIsOpen(true)}
+        style={styles.row}
+      >
+        <Row spread gap={0} style={styles.words}>
+          <Text variant="caption" color="muted">
+            {t("funds.available")}
+          </Text>
+          <Text variant="caption" weight="semibold">
+            {amount}
+          </Text>
+        </Row>
+        <Icon name="plus-circle" size={15} color="goldText" />
+      </Touchable>
+
+      <Sheet
+        visible={isOpen}
+        title={t("funds.title", { asset })}
+        onClose={() => setIsOpen(false)}
+      >
+        {Object.entries(WAYS_TO_FUND).map(([way, route]) => (
+          <MenuRow
+            key={way}
+            label={t(`funds.${way}.name`)}
+            description={t(`funds.${way}.explanation`)}
+            onPress={() => leaveFor(route)}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The estimates below take no taps, so they may sit inside this row's target.
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    marginTop: -8,
+    marginBottom: -19,
+    zIndex: 1,
+  },
+  words: { flex: 1, flexWrap: "wrap", columnGap: 4 },
+});

@@ -1,0 +1,105 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent } from "react";
+
+import { useDraft, useTicker } from "../../../hooks";
+import { BLANK_DRAFT, NO_SIZE, requestOf, termsOf } from "../form/draft";
+import { affordablePart, sizeOf, startingPrice, stepped } from "../form/sizing";
+import { useOrderSubmission } from "./useOrderSubmission";
+import { usePeekMarket } from "./useRulesMarket";
+import { useTradingAccount } from "./useTradingAccount";
+
+/** What else it says when the user sets a field. */
+const IMPLIED_BY = {
+  price: { isPriceOwn: true },
+  quantity: { sizedBy: "quantity" },
+  total: { sizedBy: "total" },
+  percent: { sizedBy: "percent" },
+};
+
+/** The order form's state. It looks at the market only when the user acts, so no tick or delta renders it. */
+export function useOrderForm(desk) {
+  const { instrument, mode } = desk;
+  const [draft, changeDraft] = useDraft(
+    `order:${instrument.symbol}:${mode}`,
+    BLANK_DRAFT,
+  );
+  const account = useTradingAccount(instrument, mode);
+  const peekMarket = usePeekMarket(instrument);
+  const submission = useOrderSubmission({
+    onPlaced: () => changeDraft(NO_SIZE),
+  });
+  const funds = account.fundsFor(draft.side);
+
+  function update(changes) {
+    const edited = { ...draft, ...changes };
+    const size = sizeOf(
+      edited,
+      termsOf(edited, desk),
+      peekMarket(),
+      account.fundsFor(edited.side),
+    );
+
+    changeDraft({ ...changes, ...size });
+    return { ...edited, ...size };
+  }
+
+  function edit(changes) {
+    const implied = Object.keys(changes).map((field) => IMPLIED_BY[field]);
+
+    submission.write.clearError();
+    return update(Object.assign({}, changes, ...implied));
+  }
+
+  function step(field, isUp) {
+    edit({
+      [field]: stepped(
+        { field, text: draft[field], isUp },
+        termsOf(draft, desk),
+        peekMarket(),
+      ),
+    });
+  }
+
+  function pickLevel({ price, size }) {
+    const priced =
+      draft.type === "stop"
+        ? { triggerPrice: price }
+        : { type: "limit", price };
+    if (draft.quantity !== "") return edit(priced);
+
+    const terms = termsOf({ ...draft, ...priced }, desk);
+    return edit({
+      ...priced,
+      quantity: affordablePart(size, terms, peekMarket(), funds),
+    });
+  }
+
+  function review() {
+    const current = edit({});
+    submission.review(requestOf(current, desk));
+  }
+
+  // Until the user sets a price, the form starts from the market's each time that it comes into view.
+  const isFocused = useIsFocused();
+  const hasPrice = useTicker(instrument.symbol, ({ last }) => last !== null);
+  const refresh = useEffectEvent(() =>
+    update(draft.isPriceOwn ? {} : { price: startingPrice(peekMarket()) }),
+  );
+
+  useEffect(() => {
+    if (isFocused && hasPrice) refresh();
+  }, [isFocused, hasPrice, account.isLoaded, account.subaccount?.id]);
+
+  return {
+    ...desk,
+    draft,
+    request: requestOf(draft, desk),
+    account,
+    funds,
+    submission,
+    edit,
+    step,
+    pickLevel,
+    review,
+  };
+}

@@ -1,0 +1,36 @@
+import {
+  peekBook,
+  peekTicker,
+  useBook,
+  useSettings,
+  useTicker,
+} from "../../../hooks";
+import { toRulesMarket } from "../rulesInput";
+
+/**
+ * The rules' `market`, live. Its caller repaints with every tick and book delta, so it suits a small cell or
+ * an open sheet. With no instrument it gives null and follows nothing.
+ */
+export function useLiveMarket(instrument) {
+  const { data: settings } = useSettings();
+  const ticker = useTicker(instrument?.symbol);
+  const book = useBook(instrument?.symbol);
+
+  return instrument
+    ? toRulesMarket({ instrument, settings, ticker, book })
+    : null;
+}
+
+/** A function that gives the rules' `market` as it is now, for a caller that must not repaint with it. */
+export function usePeekMarket(instrument) {
+  const { data: settings } = useSettings();
+  const { symbol } = instrument;
+
+  return () =>
+    toRulesMarket({
+      instrument,
+      settings,
+      ticker: peekTicker(symbol),
+      book: peekBook(symbol),
+    });
+}

@@ -1,0 +1,57 @@
+import { attempt, formatUnits, planTrigger, stopReference } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+
+import { useDraft, useWrite } from "../../../hooks";
+import { queryKeys } from "../../../services";
+import { showToast } from "../../../shared/components";
+import { editStop } from "../api";
+import { positiveUnits } from "../form/draft";
+import { useLiveMarket } from "./useRulesMarket";
+import { useTradeCode } from "./useTradeCode";
+
+export function useStopEdit({ order, instrument, visible, onClose }) {
+  const { t } = useTranslation("trade");
+  const { id, type, mode, side, triggerDirection } = order;
+  const field = type === "trailing_stop" ? "trailDelta" : "triggerPrice";
+  const [{ text }, changeDraft, clearDraft] = useDraft(`editStop:${id}`, {
+    text: order[field],
+  });
+
+  function close() {
+    onClose();
+    clearDraft();
+  }
+
+  const write = useWrite(editStop, {
+    name: `editStop:${id}`,
+    invalidates: [queryKeys.openOrders()],
+    onSuccess() {
+      close();
+      showToast(t("editStop.done"));
+    },
+  });
+  const code = useTradeCode(write, visible);
+  const market = useLiveMarket(visible ? instrument : null);
+
+  const units = positiveUnits(text);
+  const edited = { type, mode, side, triggerDirection, [field]: units };
+  const { refusal } =
+    market && units ? attempt(() => planTrigger(edited, market)) : {};
+
+  return {
+    field,
+    text,
+    write,
+    code,
+    close,
+    watchedPrice: market && stopReference(market, mode),
+    error: (write.error?.field === field ? write.error : refusal)?.reason,
+    canSave: write.canSubmit && code.isReady && Boolean(units) && !refusal,
+    save: () => write.submit({ id, [field]: formatUnits(units), ...code.body }),
+
+    changeText(typed) {
+      changeDraft({ text: typed });
+      write.clearError();
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { modesOf } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+
+import { useInstruments, useSelectedMarket } from "../../../hooks";
+import { showToast } from "../../../shared/components";
+import { marketName } from "../../markets";
+
+const MODES = ["spot", "margin", "perp"];
+
+const tradesIn = (mode) => (instrument) => modesOf(instrument).includes(mode);
+
+/** The Trade tab's instrument and mode, which always fit each other. */
+export function useTradeMarket() {
+  const { t } = useTranslation("trade");
+  const { symbol, mode: chosenMode, selectMarket } = useSelectedMarket();
+  const query = useInstruments();
+
+  const instruments = query.data ?? [];
+  const instrument =
+    instruments.find((listed) => listed.symbol === symbol) ?? instruments[0];
+  const ownModes = instrument ? modesOf(instrument) : MODES;
+
+  function changeMode(mode) {
+    const candidates = instruments.filter(tradesIn(mode));
+    const next =
+      candidates.find(({ base }) => base === instrument.base) ?? candidates[0];
+
+    if (next.base !== instrument.base) {
+      showToast(
+        t("otherMarket", {
+          mode: t(`modes.${mode}`),
+          base: instrument.base,
+          market: marketName(next.symbol),
+        }),
+      );
+    }
+    selectMarket({ symbol: next.symbol, mode });
+  }
+
+  return {
+    query,
+    instrument,
+    mode: ownModes.includes(chosenMode) ? chosenMode : ownModes[0],
+    modes: MODES.filter((mode) => instruments.some(tradesIn(mode))),
+    changeMode,
+    changeSymbol: (chosen) => selectMarket({ symbol: chosen }),
+  };
+}

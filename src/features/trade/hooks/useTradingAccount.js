@@ -1,0 +1,52 @@
+import { holdAsset, parseUnits, TIERS } from "@tare/rules";
+
+import {
+  useActiveSubaccount,
+  useBalances,
+  useOpenPositions,
+  useStake,
+  useSubaccounts,
+} from "../../../hooks";
+import { toRulesPosition } from "../rulesInput";
+
+/** What the active subaccount brings to an order in this market and mode. */
+export function useTradingAccount(instrument, mode) {
+  const subaccounts = useSubaccounts();
+  const { subaccount, subaccountId } = useActiveSubaccount();
+  const stake = useStake();
+  const balances = useBalances(subaccountId);
+  const positions = useOpenPositions(subaccountId);
+
+  const missing = [subaccounts, stake, balances, positions].filter(
+    ({ data }) => data === undefined,
+  );
+  const failed = missing.filter(({ isError }) => isError);
+
+  const tier = stake.data && TIERS[stake.data.tier];
+  const position = positions.data?.find(
+    (open) => open.symbol === instrument.symbol && open.mode === mode,
+  );
+
+  /** The rules' `account` for an order on this side, with the `asset` that the order would spend. */
+  function fundsFor(side) {
+    const asset = holdAsset({ mode, side }, instrument);
+    const balance = balances.data?.find((row) => row.asset === asset);
+
+    return {
+      asset,
+      available: parseUnits(balance?.available ?? "0"),
+      tier: tier ?? TIERS[0],
+      position: position ? toRulesPosition(position) : null,
+    };
+  }
+
+  return {
+    subaccount,
+    tier,
+    position,
+    fundsFor,
+    isLoaded: missing.length === 0,
+    error: failed[0]?.error,
+    retry: () => failed.forEach((query) => query.refetch()),
+  };
+}

@@ -1,0 +1,50 @@
+// The API speaks in decimal strings. These give the same things as @tare/rules takes them, in units.
+
+import { DEFAULT_SETTINGS, isGiven, parseUnits } from "@tare/rules";
+
+const INSTRUMENT_AMOUNTS = [
+  "tickSize",
+  "lotSize",
+  "minNotional",
+  "maxPositionSize",
+  "listingPrice",
+];
+const POSITION_AMOUNTS = ["size", "cost", "margin"];
+
+const toUnits = (text) => (isGiven(text) ? parseUnits(text) : null);
+
+const inUnits = (record, fields) => ({
+  ...record,
+  ...Object.fromEntries(fields.map((field) => [field, toUnits(record[field])])),
+});
+
+const levelsInUnits = (levels = []) =>
+  levels.map((level) => level.map(toUnits));
+
+export const toRulesPosition = (position) =>
+  inUnits(position, POSITION_AMOUNTS);
+
+export function toRulesMarket({
+  instrument,
+  settings = {},
+  ticker = {},
+  book = {},
+}) {
+  const bids = levelsInUnits(book.bids);
+  const asks = levelsInUnits(book.asks);
+
+  return {
+    instrument: inUnits(instrument, INSTRUMENT_AMOUNTS),
+    settings: {
+      ...DEFAULT_SETTINGS,
+      ...inUnits(settings, Object.keys(settings)),
+    },
+    bids,
+    asks,
+    bestBid: bids[0]?.[0] ?? null,
+    bestAsk: asks[0]?.[0] ?? null,
+    lastPrice: toUnits(ticker.last),
+    markPrice: toUnits(ticker.markPrice),
+    indexFresh: Boolean(ticker.indexFresh),
+  };
+}

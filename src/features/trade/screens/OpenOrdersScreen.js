@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useActiveSubaccount, useOpenOrders } from "../../../hooks";
+import {
+  Divider,
+  Header,
+  Page,
+  QueryList,
+  Row,
+} from "../../../shared/components";
+import { ConnectionBanner } from "../../../shared/status";
+import { gutter } from "../../../theme";
+import { SubaccountPicker } from "../components/SubaccountPicker";
+import { CancelAllButton } from "../orders/CancelButtons";
+import { NoOpenOrders } from "../orders/NoOpenOrders";
+import { OpenOrderRow } from "../orders/OpenOrderRow";
+
+const renderOrder = ({ item }) => <OpenOrderRow order={item} />;
+
+const OpenOrdersScreen = () => {
+  const { t } = useTranslation("trade");
+  const { subaccount, subaccountId } = useActiveSubaccount();
+  const query = useOpenOrders(subaccountId);
+
+  return (
+    <Page header={<Header title={t("orders.title")} />}>
+      <ConnectionBanner />
+      <Row spread style={styles.tools}>
+        <SubaccountPicker />
+        {query.data?.length > 0 && <CancelAllButton subaccount={subaccount} />}
+      </Row>
+      <Divider />
+
+      <QueryList
+        query={query}
+        renderItem={renderOrder}
+        empty={<NoOpenOrders />}
+      />
+    </Page>
+  );
+};
+
+export default OpenOrdersScreen;
+
+const styles = StyleSheet.create({
+  tools: { minHeight: 48, paddingHorizontal: gutter.list },
+});

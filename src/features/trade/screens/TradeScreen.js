@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+
+import { EmptyState, Page, QueryView } from "../../../shared/components";
+import { ConnectionBanner } from "../../../shared/status";
+import { OrderDesk, OrderDeskSkeleton } from "../components/OrderDesk";
+import { TradeHeader } from "../components/TradeHeader";
+import { useTradeMarket } from "../hooks/useTradeMarket";
+import { LatestOrders } from "../orders/LatestOrders";
+
+const TradeScreen = () => {
+  const { t } = useTranslation("trade");
+  const { query, ...market } = useTradeMarket();
+  const { instrument, mode } = market;
+
+  const header = (
+    <>
+      <ConnectionBanner />
+      {instrument && <TradeHeader {...market} />}
+    </>
+  );
+
+  return (
+    <Page scroll gutter="trade" gap={4} header={header}>
+      <QueryView
+        query={query}
+        skeleton={<OrderDeskSkeleton />}
+        isEmpty={() => !instrument}
+        empty={
+          <EmptyState title={t("noMarkets.title")} hint={t("noMarkets.hint")} />
+        }
+      >
+        {() => (
+          <>
+            <OrderDesk
+              key={`${instrument.symbol}:${mode}`}
+              instrument={instrument}
+              mode={mode}
+            />
+            <LatestOrders />
+          </>
+        )}
+      </QueryView>
+    </Page>
+  );
+};
+
+export default TradeScreen;

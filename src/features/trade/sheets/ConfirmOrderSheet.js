@@ -1,0 +1,91 @@
+import { maxQuantity, min, parseUnits, previewOrder } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+
+import { Button, Notice, Sheet } from "../../../shared/components";
+import { WriteStatus } from "../../../shared/status";
+import { TradeCodeStep } from "../components/TradeCodeStep";
+import { bodyOf } from "../form/draft";
+import { isSound } from "../form/estimates";
+import { useLiveMarket } from "../hooks/useRulesMarket";
+import { CODE_FIELD, useTradeCode } from "../hooks/useTradeCode";
+import { orderNotes } from "./orderNotes";
+import { OrderReview } from "./OrderReview";
+
+function quantityToShow(
+  { draft, funds, submission: { request, write } },
+  market,
+) {
+  if (write.isSending || write.isChecking)
+    return parseUnits(write.variables.quantity);
+  if (draft.sizedBy !== "percent") return request.quantity;
+
+  // Without this, an order for 100% would be refused whenever the price moved against it while the sheet was open.
+  return min(request.quantity, maxQuantity(request, market, funds));
+}
+
+export const ConfirmOrderSheet = ({ form }) => {
+  const { t } = useTranslation("trade");
+  const { instrument, account, funds } = form;
+  const { request, write, close } = form.submission;
+
+  const isOpen = request !== null;
+  const code = useTradeCode(write, isOpen);
+  const market = useLiveMarket(isOpen ? instrument : null);
+  const preview =
+    market &&
+    previewOrder(
+      { ...request, quantity: quantityToShow(form, market) },
+      market,
+      funds,
+    );
+
+  function confirm() {
+    write.submit({
+      subaccountId: account.subaccount.id,
+      symbol: instrument.symbol,
+      ...bodyOf(request, preview),
+      ...code.body,
+    });
+  }
+
+  const footer = (
+    <>
+      {write.canSubmit && (
+        <Notice tone="error" message={preview?.refusal?.reason} />
+      )}
+      <WriteStatus write={write} ownFields={[CODE_FIELD]} />
+      {!write.isChecking && (
+        <>
+          <TradeCodeStep code={code} onLeave={close} />
+          <Button
+            variant={form.draft.side}
+            label={t("confirm.submit")}
+            busy={write.isSending}
+            disabled={!write.canSubmit || !code.isReady || !isSound(preview)}
+            onPress={confirm}
+          />
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      visible={isOpen}
+      title={t("confirm.title")}
+      gap={10}
+      footer={footer}
+      onClose={close}
+    >
+      <OrderReview
+        request={request}
+        preview={preview}
+        instrument={instrument}
+        subaccount={account.subaccount}
+      />
+      {isSound(preview) && (
+        <Notice message={orderNotes(request, preview, instrument).join("\n")} />
+      )}
+    </Sheet>
+  );
+};

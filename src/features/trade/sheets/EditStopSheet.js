@@ -1,0 +1,75 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { formatPrice } from "../../../helpers/formatNumber";
+import {
+  AmountField,
+  Button,
+  Sheet,
+  ValueRow,
+} from "../../../shared/components";
+import { WriteStatus } from "../../../shared/status";
+import { marketName } from "../../markets";
+import { TradeCodeStep } from "../components/TradeCodeStep";
+import { useStopEdit } from "../hooks/useStopEdit";
+import { CODE_FIELD } from "../hooks/useTradeCode";
+import { priceTerms } from "../orderWords";
+
+/** Changes a waiting stop's trigger, or a trailing stop's trail. */
+export const EditStopSheet = (props) => {
+  const { t } = useTranslation("trade");
+  const { order, instrument, visible } = props;
+  const { field, write, code, close, ...edit } = useStopEdit(props);
+  const isTrailing = field === "trailDelta";
+
+  const footer = (
+    <>
+      <WriteStatus write={write} ownFields={[field, CODE_FIELD]} />
+      <Button
+        label={t("editStop.save")}
+        busy={write.isSending}
+        disabled={!edit.canSave}
+        onPress={edit.save}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      visible={visible}
+      title={t(`editStop.title.${order.type}`)}
+      gap={12}
+      footer={footer}
+      onClose={close}
+    >
+      <View>
+        <ValueRow
+          label={t("editStop.market")}
+          value={marketName(order.symbol)}
+        />
+        <ValueRow
+          label={t(`editStop.watched.${order.mode}`)}
+          value={formatPrice(edit.watchedPrice, instrument)}
+        />
+        {priceTerms(order, instrument).map(({ name, value }) => (
+          <ValueRow key={name} label={t(`terms.${name}`)} value={value} />
+        ))}
+      </View>
+
+      <AmountField
+        label={t(`editStop.${field}`)}
+        unit={isTrailing ? "%" : instrument.quote}
+        value={edit.text}
+        error={edit.error}
+        hint={
+          isTrailing &&
+          t(`trailHint.${order.side}`, {
+            watched: t(`watchedPrice.${order.mode}`),
+          })
+        }
+        onChangeText={edit.changeText}
+      />
+      <TradeCodeStep code={code} onLeave={close} />
+    </Sheet>
+  );
+};

@@ -1,0 +1,87 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  directionColor,
+  formatAmount,
+  formatPrice,
+} from "../../../helpers/formatNumber";
+import {
+  Card,
+  CoinIcon,
+  Row,
+  Text,
+  ValueRow,
+} from "../../../shared/components";
+import { marketName } from "../../markets";
+import { EstimateRows } from "../form/EstimateRows";
+import { formatQuote, isSound } from "../form/estimates";
+import { OrderTags } from "../orders/OrderTags";
+import { priceTerms } from "../orderWords";
+
+const PositionAfter = ({ preview: { position, realizedPnl }, instrument }) => {
+  const { t } = useTranslation("trade");
+  const size = formatAmount(position?.size, { asset: instrument.base });
+
+  return (
+    <>
+      <ValueRow
+        label={t("confirm.positionAfter")}
+        value={t(`position.${position?.side ?? "none"}`, { size })}
+      />
+      {realizedPnl !== 0n && (
+        <ValueRow
+          label={t("confirm.realizedPnl")}
+          value={formatQuote(realizedPnl, instrument, { signed: true })}
+          color={directionColor(realizedPnl)}
+        />
+      )}
+    </>
+  );
+};
+
+export const OrderReview = ({ request, preview, instrument, subaccount }) => {
+  const { t } = useTranslation("trade");
+  const order = { ...request, ...preview };
+
+  return (
+    <>
+      <Row gap={12}>
+        <CoinIcon asset={instrument.base} size={40} />
+        <View style={styles.names}>
+          <Text variant="subtitle">{marketName(instrument.symbol)}</Text>
+          <OrderTags order={order} />
+        </View>
+      </Row>
+
+      <View>
+        <ValueRow
+          label={t("terms.quantity")}
+          value={formatAmount(order.quantity, { asset: instrument.base })}
+        />
+        {priceTerms(order, instrument).map(({ name, value }) => (
+          <ValueRow key={name} label={t(`terms.${name}`)} value={value} />
+        ))}
+        {order.type === "market" && (
+          <ValueRow
+            label={t(`confirm.priceLimit.${order.side}`)}
+            value={formatPrice(order.limitPrice, instrument)}
+          />
+        )}
+        <ValueRow label={t("subaccount.title")} value={subaccount.name} />
+      </View>
+
+      <Card variant="filled" style={styles.estimates}>
+        <EstimateRows order={order} preview={preview} instrument={instrument} />
+        {order.mode !== "spot" && isSound(preview) && (
+          <PositionAfter preview={preview} instrument={instrument} />
+        )}
+      </Card>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  names: { flex: 1, gap: 2 },
+  estimates: { paddingHorizontal: 12, paddingVertical: 6 },
+});
