@@ -16,7 +16,11 @@ import { endQuotes, replaceQuotes } from "./orders/quotes.js";
 import { closePosition } from "./positions/closing.js";
 import { changeMargin } from "./positions/margin.js";
 import { attachStop, editStop } from "./stops/editing.js";
-import { recordDeposit, resolveDeposit } from "./wallet/deposits.js";
+import {
+  dropDeposit,
+  recordDeposit,
+  resolveDeposit,
+} from "./wallet/deposits.js";
 import { payRewards } from "./wallet/rewards.js";
 import { stake, unstake } from "./wallet/staking.js";
 import { moveHouseFunds, transfer } from "./wallet/transfers.js";
@@ -54,6 +58,7 @@ export const HANDLERS = {
 
   transfer,
   recordDeposit,
+  dropDeposit,
   resolveDeposit,
   checkWithdrawal,
   requestWithdrawal,

@@ -8,6 +8,7 @@ import {
   formatUnits,
   maxLeverage,
 } from "@tare/rules";
+import { findMarket } from "../lookup.js";
 import { endLaddersWhere } from "../orders/quotes.js";
 import { Market } from "./market.js";
 import { PriceIndex } from "./price-index.js";
@@ -31,7 +32,8 @@ export function addMarket(state, instrument) {
 
 /** Lists an instrument, or changes the given fields of a listed one. Halting is a change of `status`. */
 export function saveInstrument(state, command) {
-  const listed = state.markets.get(command.instrument.symbol);
+  const { symbol, type } = command.instrument;
+  const listed = type ? state.markets.get(symbol) : findMarket(state, symbol);
   const instrument = {
     status: "trading",
     maxPositionSize: null,
@@ -44,7 +46,7 @@ export function saveInstrument(state, command) {
 
   const market = listed ?? addMarket(state, instrument);
   market.instrument = instrument;
-  state.changes.put("instruments", market.symbol, instrument);
+  state.changes.put("instruments", symbol, instrument);
 
   if (instrument.status === "halted")
     endLaddersWhere(state, (ladder) => ladder.market === market);

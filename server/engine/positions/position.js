@@ -1,46 +1,43 @@
 import { isTriggeredAt, liquidationLevel, warningLevel } from "@tare/rules";
 import { Account } from "../accounts/account.js";
 
-const EMPTY = {
-  size: 0n,
-  cost: 0n,
-  entryPrice: 0n,
-  margin: 0n,
-  leverage: 1,
-  liquidationPrice: null,
-  loan: 0n,
-  closedSize: 0n,
-  closedNotional: 0n,
-  realizedPnl: 0n,
-  feesPaid: 0n,
-  fundingPaid: 0n,
-  interestPaid: 0n,
-  warned: false,
-  status: "open",
-  closingSequence: null,
-  createdAt: 0,
-  updatedAt: 0,
-};
-
-const FIGURES = Object.keys(EMPTY);
-
 /**
  * An isolated position, and its own ledger account. That account holds a perp's margin, a margin long's coins,
  * or a margin short's proceeds and margin.
  */
 export class Position extends Account {
+  size = 0n;
+  cost = 0n;
+  entryPrice = 0n;
+  margin = 0n;
+  leverage = 1;
+  liquidationPrice = null;
+  loan = 0n;
+  closedSize = 0n;
+  closedNotional = 0n;
+  realizedPnl = 0n;
+  feesPaid = 0n;
+  fundingPaid = 0n;
+  interestPaid = 0n;
+  warned = false;
+  status = "open";
+  closingSequence = null;
+  createdAt = 0;
+  updatedAt = 0;
+
   /** Its open reduce-only orders and stops. */
   exits = new Set();
   changed = false;
 
   constructor(subaccount, market, record) {
-    super(record.id);
+    const { id, side, subaccountId, userId, symbol, mode, ...figures } = record;
+
+    super(id);
     this.subaccount = subaccount;
     this.market = market;
     this.mode = market.isPerp ? "perp" : "margin";
-    this.side = record.side;
-
-    for (const name of FIGURES) this[name] = record[name] ?? EMPTY[name];
+    this.side = side;
+    Object.assign(this, figures);
   }
 
   get isTakenOver() {
@@ -52,18 +49,32 @@ export class Position extends Account {
   }
 
   toRecord() {
-    const record = {
+    return {
       id: this.id,
       subaccountId: this.subaccount.id,
       userId: this.subaccount.customerId,
       symbol: this.market.symbol,
       mode: this.mode,
       side: this.side,
-      ...EMPTY,
+      size: this.size,
+      cost: this.cost,
+      entryPrice: this.entryPrice,
+      margin: this.margin,
+      leverage: this.leverage,
+      liquidationPrice: this.liquidationPrice,
+      loan: this.loan,
+      closedSize: this.closedSize,
+      closedNotional: this.closedNotional,
+      realizedPnl: this.realizedPnl,
+      feesPaid: this.feesPaid,
+      fundingPaid: this.fundingPaid,
+      interestPaid: this.interestPaid,
+      warned: this.warned,
+      status: this.status,
+      closingSequence: this.closingSequence,
+      createdAt: this.createdAt,
+      updatedAt: this.updatedAt,
     };
-    for (const name of FIGURES) record[name] = this[name];
-
-    return record;
   }
 }
 

@@ -12,10 +12,7 @@ export function attachStop(state, command) {
   const roleOf = (stop) =>
     stopRole({ type: stop.type, side: stop.side, ...stop.trigger });
   const existing = [...position.exits].find(
-    (exit) =>
-      exit.isPositionStop &&
-      exit.isWaitingStop &&
-      roleOf(exit) === roleOf(plan),
+    (exit) => exit.isPositionStop && roleOf(exit) === roleOf(plan),
   );
   if (existing) return retrigger(state, existing, command.stop);
 
@@ -27,18 +24,16 @@ export function attachStop(state, command) {
   return stop.toRecord();
 }
 
-export function editStop(state, command) {
-  const stop = findOpenOrder(state, command, command.orderId);
+export const editStop = (state, command) =>
+  retrigger(state, findOpenOrder(state, command, command.orderId), command);
+
+function retrigger(state, stop, { triggerPrice, trailDelta }) {
   if (!stop.isWaitingStop)
     throw new Refusal(
       "not_editable",
       "Only a stop that has not fired can be changed.",
     );
 
-  return retrigger(state, stop, command);
-}
-
-function retrigger(state, stop, { triggerPrice, trailDelta }) {
   const { type, mode, side, trigger } = stop;
   const edited = { ...trigger, type, mode, side, triggerPrice, trailDelta };
   checkOrderFields(edited);

@@ -6,14 +6,12 @@ import { move } from "../accounts/ledger.js";
 import { payableAccount } from "./transfers.js";
 
 /**
- * Stores what custody reports of a deposit that is new or `pending`, and credits it once it is confirmed. With no
+ * Stores what custody reports of a deposit that is not credited yet, and credits it once it is confirmed. With no
  * account to go to, it is `held` in suspense.
  */
 export function recordDeposit(state, { deposit, isConfirmed }) {
   const { custody, suspense } = state.house;
-  const account =
-    payableAccount(state, deposit.accountId) ??
-    state.traders.get(deposit.userId)?.main;
+  const account = recipientOf(state, deposit);
 
   if (!isConfirmed) return store(state, deposit, account, "pending");
 
@@ -22,6 +20,10 @@ export function recordDeposit(state, { deposit, isConfirmed }) {
 
   return record;
 }
+
+/** Ends a `pending` deposit whose transaction has left the chain. */
+export const dropDeposit = (state, { deposit }) =>
+  store(state, deposit, recipientOf(state, deposit), "failed");
 
 /** Credits a `held` deposit to the account that the operator found it belongs to. */
 export function resolveDeposit(state, { deposit, accountId }) {
@@ -34,6 +36,9 @@ export function resolveDeposit(state, { deposit, accountId }) {
 
   return record;
 }
+
+const recipientOf = (state, { accountId, userId }) =>
+  payableAccount(state, accountId) ?? state.traders.get(userId)?.main;
 
 function store(state, deposit, account, status) {
   const record = {
