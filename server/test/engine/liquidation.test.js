@@ -1,0 +1,220 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { PERP_SOL, assertFields, columns, openVenue } from "./support/index.js";
+
+/** Ana is long 1 at 100 with a margin of 5, and has 994.95 besides. The dealer is short. */
+function withLong(options) {
+  const scene = openVenue(options);
+  scene.ana.perp(20).buyFromDealer("1", "100");
+
+  return scene;
+}
+
+const closingFills = (customer) =>
+  columns(customer.rows("fills").slice(1), "liquidity", "price", "qty", "fee");
+
+function assertLostOnlyMargin(ana) {
+  assertFields(ana.position, {
+    status: "liquidated",
+    size: "0",
+    margin: "0",
+    realizedPnl: "-5",
+  });
+  assert.deepEqual([ana.available(), ana.locked()], ["994.95", "0"]);
+}
+
+test("a position is closed in the book when the mark touches its price, and insurance gets the surplus", () => {
+  const { venue, ana, ben } = withLong();
+  ben.perp(1).buy("1", { price: "95.4" });
+
+  venue.setIndex("95.50000001");
+  assert.equal(ana.position.status, "open");
+
+  venue.setIndex("95.5");
+  assertLostOnlyMargin(ana);
+  assert.deepEqual(closingFills(ana), [["taker", "95.4", "1", "0"]]);
+  assert.equal(venue.house("insurance"), "1000.4");
+});
+
+test("a short is liquidated by a rising mark", () => {
+  const { venue, ana, ben } = openVenue();
+  ana.perp(20).sellToDealer("1", "100");
+  ben.perp(1).sell("1", { price: "106" });
+
+  venue.setIndex("104.5");
+
+  assertLostOnlyMargin(ana);
+  assert.equal(venue.house("insurance"), "999");
+});
+
+test("after a 10% drop insurance pays the shortfall, and the receipt says where the margin went", () => {
+  const { venue, ana, ben } = withLong();
+  ben.perp(1).buy("1", { price: "89.9" });
+
+  venue.setIndex("90");
+
+  const [receipt] = venue.rows("liquidations");
+  assertLostOnlyMargin(ana);
+  assertFields(receipt, {
+    markPrice: "90",
+    liquidationPrice: "95.5",
+    margin: "5",
+    tradingLoss: "10.1",
+    toInsurance: "-5.1",
+  });
+  assert.deepEqual(columns(receipt.indexSources, "price").flat(), [
+    "90",
+    "90",
+    "100",
+  ]);
+  assert.deepEqual(
+    columns(ana.notices("liquidation"), "positionId", "margin"),
+    [[receipt.positionId, "5"]],
+  );
+  assert.equal(venue.house("insurance"), "994.9");
+});
+
+test("a liquidation cancels the position's orders and no others", () => {
+  const { venue, ana } = withLong();
+  const orders = [
+    ana.perp(20).buy("1", { price: "80" }),
+    ana.attach({ triggerPrice: "120" }),
+    ana.spot.sell("1", { price: "120" }),
+  ];
+
+  venue.setIndex("90");
+
+  assert.deepEqual(
+    orders.map((order) => venue.latest(order).reasonCode),
+    ["liquidation", "liquidation", null],
+  );
+  assertLostOnlyMargin(ana);
+});
+
+test("with an empty book a perp is closed at its bankruptcy price against the other side", () => {
+  const { venue, dealer, ana } = withLong();
+
+  venue.setIndex("90");
+
+  assertLostOnlyMargin(ana);
+  assert.deepEqual(closingFills(dealer), [["deleverage", "95", "1", "0"]]);
+  assertFields(dealer.position, { status: "closed", realizedPnl: "5" });
+  assert.deepEqual(
+    [venue.house("insurance"), venue.house("clearing")],
+    ["1000", "0"],
+  );
+  assert.equal(venue.prices(PERP_SOL).lastPrice, "100");
+});
+
+const REACHES = [
+  ["the price band", "1000", "87.3", "87.29", "996.15"],
+  ["what insurance can cover", "2", "93", "92.99", "1"],
+  ["the bankruptcy price when insurance is empty", "0", "95", "94.99", "0"],
+];
+
+for (const [limit, insurance, inside, outside, insuranceAfter] of REACHES) {
+  test(`a liquidation goes no further into the book than ${limit}`, () => {
+    const { venue, ana, ben } = withLong({ insurance });
+    for (const price of [inside, outside]) ben.perp(1).buy("0.5", { price });
+
+    venue.setIndex("90");
+
+    assert.deepEqual(closingFills(ana), [
+      ["taker", inside, "0.5", "0"],
+      ["deleverage", "95", "0.5", "0"],
+    ]);
+    assert.equal(venue.house("insurance"), insuranceAfter);
+    assertLostOnlyMargin(ana);
+  });
+}
+
+test("deleveraging takes the highest profit ratio × effective leverage first", () => {
+  const { venue, ana } = openVenue();
+  const shorts = [2, 20, 10].map((leverage) => {
+    const customer = venue.customer();
+    customer.perp(leverage).sell("1", { price: "100" });
+    return customer;
+  });
+  ana.perp(20).buy("1.5");
+  venue.dealer.perp(1).buy("1.5");
+
+  venue.setIndex("90");
+
+  assert.deepEqual(
+    shorts.map(({ position }) => position.size),
+    ["1", "0", "0.5"],
+  );
+  assert.deepEqual(columns(shorts[2].notices("deleverage"), "size", "price"), [
+    ["0.5", "95"],
+  ]);
+});
+
+test("deleveraging takes no more than a counterparty's margin; insurance bears the gap, even below zero", () => {
+  // Two opposite positions can both be bankrupt only if they were opened before there was a mark.
+  const { venue, dealer, ana, ben } = openVenue({
+    index: null,
+    insurance: "0",
+  });
+  const perp = { symbol: PERP_SOL.symbol };
+  dealer.quote({ ...perp, bids: [["80", "1"]], asks: [["100", "1"]] });
+  ana.quote({ ...perp, leverage: 20, bids: [["100", "1"]] });
+  ben.quote({ ...perp, leverage: 20, asks: [["80", "1"]] });
+
+  venue.setIndex("90");
+
+  assertLostOnlyMargin(ana);
+  assertFields(ben.position, { size: "0", realizedPnl: "-4" });
+  assert.deepEqual(
+    [venue.house("insurance"), venue.house("clearing")],
+    ["-11", "0"],
+  );
+  assert.deepEqual(columns(venue.notices("insurance_loss"), "amount"), [
+    ["11"],
+  ]);
+});
+
+test("all due liquidations finish before any stop fires", () => {
+  const { venue, dealer, ana, ben } = withLong();
+  ben.perp(2).buyFromDealer("1", "100");
+  ben.attach({ triggerPrice: "99" });
+  for (const price of ["95.4", "95.3"]) dealer.perp(1).buy("1", { price });
+
+  venue.setIndex("95.5");
+
+  assert.deepEqual(
+    [ana.position.closedNotional, ben.position.closedNotional],
+    ["95.4", "95.3"],
+  );
+});
+
+test("the owner is warned once when half the margin is gone, and again only after a real top-up", () => {
+  const { venue, ana } = withLong();
+
+  for (const price of ["97.51", "97.5", "100", "97"]) venue.setIndex(price);
+  ana.changeMargin("0.5");
+  venue.setIndex("96.9");
+  ana.changeMargin("4.5");
+  for (const price of ["95.01", "95"]) venue.setIndex(price);
+
+  assert.deepEqual(
+    columns(ana.notices("margin_warning"), "markPrice", "liquidationPrice"),
+    [
+      ["97.5", "95.5"],
+      ["95", "90.5"],
+    ],
+  );
+});
+
+test("the owner is also warned when it is interest that has taken half the margin", () => {
+  const { venue, ana } = openVenue();
+  venue.send("saveSetting", { name: "hourlyInterestRate", value: "0.001" });
+  ana.margin(5).sellToDealer("1", "100");
+
+  venue.waitUntil("2027-01-10T13:00");
+  venue.setIndex("100");
+
+  assert.equal(ana.position.margin, "10");
+  assert.deepEqual(columns(ana.notices("margin_warning"), "markPrice"), [
+    ["100"],
+  ]);
+});

@@ -1,0 +1,148 @@
+import assert from "node:assert/strict";
+import { attempt } from "@tare/rules";
+import { Engine, HOUSE_ACCOUNT_IDS } from "../../../engine/index.js";
+import { Customer } from "./customer.js";
+import { toDecimals, toUnits } from "./decimals.js";
+import { PERP_SOL, SPOT_SOL, SPOT_TARE } from "./instruments.js";
+import { Tables } from "./tables.js";
+
+/** An engine with SOL and TARE listed, seen only through its commands and records. */
+export class Venue {
+  nowMs = Date.parse("2027-01-06T09:30:00Z");
+
+  #tables = new Tables();
+  #engine = new Engine(this.#tables.snapshot());
+  #batches = [];
+  #userCount = 0;
+
+  constructor({
+    index = "100",
+    insurance = "1000",
+    lending = { USDT: "10000", SOL: "100" },
+  } = {}) {
+    for (const instrument of [SPOT_SOL, PERP_SOL, SPOT_TARE])
+      this.send("saveInstrument", { instrument });
+    if (index !== null) this.setIndex(index);
+
+    this.deposit(HOUSE_ACCOUNT_IDS.insurance, { USDT: insurance });
+    this.deposit(HOUSE_ACCOUNT_IDS.lending, lending);
+    this.dealer = this.customer({ USDT: "10000000", SOL: "100000" });
+  }
+
+  send(type, { cursor, ...fields } = {}) {
+    const command = { type, cursor, ...toUnits(fields) };
+    const { result, refusal } = attempt(() =>
+      this.#engine.apply(command, this.nowMs),
+    );
+
+    const changes = this.#engine.takeChanges();
+    this.#tables.store(changes);
+    this.#batches.push(changes.records);
+    if (refusal) throw refusal;
+
+    return toDecimals(result);
+  }
+
+  /** Asserts that the action is refused with this code and stores nothing. Gives the refusal. */
+  refuses(code, action) {
+    const before = this.#tables.snapshot();
+    const { refusal } = attempt(action);
+
+    assert.equal(refusal?.code, code);
+    assert.deepEqual(this.#tables.snapshot(), before);
+
+    return refusal;
+  }
+
+  customer(balances = { USDT: "1000" }) {
+    this.#userCount += 1;
+    const userId = `user-${this.#userCount}`;
+    const { id } = this.send("openAccount", { userId });
+    this.deposit(id, balances);
+
+    return new Customer(this, userId, id);
+  }
+
+  deposit(accountId, balances) {
+    for (const [asset, amount] of Object.entries(balances)) {
+      this.send("recordDeposit", {
+        deposit: { accountId, asset, amount },
+        isConfirmed: true,
+      });
+    }
+  }
+
+  publish(userId, price) {
+    this.send("publishIndex", { userId, prices: { SOL: price } });
+  }
+
+  setIndex(price) {
+    for (const provider of ["north", "south", "west"])
+      this.publish(provider, price);
+  }
+
+  wait(ms) {
+    this.nowMs += ms;
+    this.send("tick");
+  }
+
+  waitUntil(utcTime) {
+    this.wait(Date.parse(`${utcTime}Z`) - this.nowMs);
+  }
+
+  letIndexGoStale() {
+    this.wait(30_001);
+  }
+
+  restart() {
+    this.#engine = new Engine(this.#tables.snapshot());
+    this.send("tick");
+  }
+
+  /** A table's rows, oldest first, each in its latest state. */
+  rows(table) {
+    const written = this.#batches.flatMap((records) => records[table]);
+    const byId = new Map(
+      written.map((row) => [row.id ?? row.positionId ?? row.userId, row]),
+    );
+
+    return toDecimals([...byId.values()]);
+  }
+
+  latest(order) {
+    return this.rows("orders").find(({ id }) => id === order.id);
+  }
+
+  balance(accountId, asset) {
+    const { available, locked } = this.#tables.balance(accountId, asset);
+
+    return toDecimals({ available, locked });
+  }
+
+  house(name, asset = "USDT") {
+    return this.balance(HOUSE_ACCOUNT_IDS[name], asset).available;
+  }
+
+  /** The details of what the operator, or else the user named, has been told. */
+  notices(kind, userId = null) {
+    return this.rows("notices")
+      .filter((notice) => notice.kind === kind && notice.userId === userId)
+      .map(({ details }) => details);
+  }
+
+  book(instrument = SPOT_SOL) {
+    const { bids, asks } = this.#marketPart("levels", instrument);
+
+    return { bids, asks };
+  }
+
+  prices(instrument = SPOT_SOL) {
+    return this.#marketPart("prices", instrument);
+  }
+
+  #marketPart(part, instrument) {
+    return this.send("readMarkets")[part].find(
+      ({ symbol }) => symbol === instrument.symbol,
+    );
+  }
+}

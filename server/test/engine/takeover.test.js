@@ -1,0 +1,107 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { HOUR_MS } from "@tare/rules";
+import { assertFields, columns, openVenue } from "./support/index.js";
+
+const takeoversOf = (venue) =>
+  venue.rows("positions").filter(({ userId }) => userId === null);
+const writeOffs = (venue) =>
+  columns(venue.notices("loan_written_off"), "amount", "asset");
+
+test("a liquidated margin long is sold in the book and its loan repaid", () => {
+  const { venue, dealer, ana } = openVenue();
+  ana.margin(5).buyFromDealer("1", "100");
+  dealer.spot.buy("1", { price: "80.3" });
+
+  venue.setIndex("80.5");
+
+  assertFields(ana.position, {
+    status: "liquidated",
+    loan: "0",
+    realizedPnl: "-20",
+  });
+  assert.deepEqual(
+    [ana.available(), venue.house("lending"), venue.house("insurance")],
+    ["979.95", "10000", "1000.3"],
+  );
+  assert.deepEqual(takeoversOf(venue), []);
+});
+
+test("what the book cannot take passes to insurance, with its loan", () => {
+  const { venue, dealer, ana } = openVenue();
+  ana.margin(5).buyFromDealer("4", "100");
+  dealer.spot.buy("1", { price: "79" });
+
+  venue.setIndex("80");
+
+  assertFields(ana.position, {
+    status: "liquidated",
+    loan: "0",
+    realizedPnl: "-80",
+  });
+  assertFields(venue.rows("liquidations")[0], {
+    margin: "80",
+    tradingLoss: "21",
+    toInsurance: "-1",
+    takenOverSize: "3",
+    takenOverMargin: "60",
+  });
+  assert.deepEqual(columns(takeoversOf(venue), "size", "margin", "loan"), [
+    ["3", "60", "240"],
+  ]);
+});
+
+test("takeovers are pooled, pay no interest, survive a restart and are offered at each index update", () => {
+  const { venue, dealer, ana, ben } = openVenue();
+  ana.margin(5).sellToDealer("1", "100");
+  ben.margin(5).sellToDealer("1", "100");
+  venue.setIndex("125");
+
+  venue.wait(3 * HOUR_MS);
+  venue.restart();
+  dealer.spot.sell("2", { price: "126" });
+  assert.deepEqual(
+    columns(takeoversOf(venue), "status", "size", "interestPaid"),
+    [["open", "2", "0"]],
+  );
+
+  venue.setIndex("125");
+  assert.deepEqual(columns(takeoversOf(venue), "status"), [["liquidated"]]);
+  assert.deepEqual(
+    [venue.house("insurance"), venue.house("lending", "SOL")],
+    ["988", "100"],
+  );
+  assert.deepEqual(writeOffs(venue), []);
+});
+
+test("the lending account writes off the USDT that insurance cannot repay of a long", () => {
+  const { venue, dealer, ana } = openVenue({ insurance: "3" });
+  ana.margin(5).buyFromDealer("1", "100");
+  dealer.spot.buy("1", { price: "70" });
+
+  venue.setIndex("70");
+
+  assert.deepEqual(
+    [ana.available(), venue.house("insurance"), venue.house("lending")],
+    ["979.95", "0", "9993"],
+  );
+  assert.deepEqual(writeOffs(venue), [["7", "USDT"]]);
+});
+
+test("the lending account writes off the coins that insurance cannot buy back for a short", () => {
+  const { venue, dealer, ana } = openVenue({ insurance: "0" });
+  ana.margin(5).sellToDealer("1", "100");
+  dealer.spot.sell("1", { price: "140" });
+
+  venue.setIndex("140");
+
+  assert.deepEqual(
+    [venue.house("lending", "SOL"), venue.house("lending")],
+    ["99.857", "10000.02"],
+  );
+  assert.deepEqual(
+    [ana.available(), venue.house("insurance")],
+    ["979.95", "0"],
+  );
+  assert.deepEqual(writeOffs(venue), [["0.143", "SOL"]]);
+});
