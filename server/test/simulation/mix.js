@@ -1,0 +1,53 @@
+import * as surroundings from "./actions/surroundings.js";
+import * as trading from "./actions/trading.js";
+import * as wallet from "./actions/wallet.js";
+
+const USUAL_WEIGHTS = [
+  [trading.placeOddOrder, 15],
+  [trading.cancelOrder, 50],
+  [trading.cancelAllOrders, 10],
+  [trading.batchOrders, 15],
+  [trading.editStop, 10],
+  [trading.closePosition, 25],
+  [trading.changeMargin, 20],
+  [trading.attachStop, 25],
+  [trading.replaceQuotes, 50],
+  [trading.endQuotes, 4],
+  [wallet.deposit, 15],
+  [wallet.transfer, 12],
+  [wallet.requestWithdrawal, 6],
+  [wallet.advanceWithdrawal, 25],
+  [wallet.stake, 5],
+  [wallet.unstake, 8],
+  [wallet.payRewards, 4],
+  [wallet.createSubaccount, 2],
+  [wallet.deleteSubaccount, 4],
+  [wallet.moveHouseFunds, 3],
+  [surroundings.gap, 8],
+  [surroundings.tick, 25],
+  [surroundings.pause, 1],
+  [surroundings.nearBoundary, 2],
+  [surroundings.changeInstrument, 3],
+  [surroundings.changeSetting, 1],
+  [surroundings.freezeUser, 3],
+  [surroundings.repeatRequest, 25],
+  [surroundings.restart, 1],
+  [surroundings.startTwin, 1],
+];
+
+/**
+ * A list to draw actions from. Each run leaves some out and favours others, since a fault often hides behind an
+ * action that happens to repair it. Orders and prices are always there.
+ */
+export function pickMix(random) {
+  const weights = [
+    [trading.placeOrder, 500],
+    [surroundings.drift, 120],
+    ...USUAL_WEIGHTS.map(([action, weight]) => [
+      action,
+      weight * random.pick([0, 1, 1, 1, 3]),
+    ]),
+  ];
+
+  return weights.flatMap(([action, weight]) => Array(weight).fill(action));
+}

@@ -1,0 +1,124 @@
+import { DAY_MS, DEFAULT_SETTINGS, roundDownTo } from "@tare/rules";
+import { HOUSE_ACCOUNT_IDS, OPERATOR_ACCOUNTS } from "../../engine/index.js";
+import { publishEverywhere } from "./actions/surroundings.js";
+import { fund, withdrawalRequest } from "./actions/wallet.js";
+import { ensure } from "./checks/violation.js";
+import { ASSETS, INSTRUMENTS, QUOTERS, worth } from "./world.js";
+
+const LAST_RESORT = "last-resort";
+const MAY_KEEP_FUNDS = ["custody", ...OPERATOR_ACCOUNTS].map(
+  (name) => HOUSE_ACCOUNT_IDS[name],
+);
+
+const rowsOf = ({ tables }, table) => [...tables[table].values()];
+
+/** Everyone leaves, by the commands that users have. Whatever was stuck or double-counted shows here. */
+export function windDown(run) {
+  liftRestrictions(run);
+  cancelEverything(run);
+  closeEverything(run);
+  withdrawEverything(run);
+
+  for (const { userId } of rowsOf(run, "traders"))
+    run.demand({ type: "closeAccount", userId });
+
+  const leftovers = [
+    ...[
+      "orders",
+      "positions",
+      "withdrawals",
+      "stakeChanges",
+      "subaccounts",
+    ].flatMap((table) => rowsOf(run, table)),
+    ...run.tables
+      .allBalances()
+      .filter(
+        ({ accountId, locked }) =>
+          locked !== 0n || !MAY_KEEP_FUNDS.includes(accountId),
+      ),
+  ];
+  ensure(
+    leftovers.length === 0,
+    "holds, loans and clearing reach zero",
+    leftovers,
+  );
+}
+
+function liftRestrictions(run) {
+  for (const { name } of rowsOf(run, "settings")) {
+    run.demand({ type: "saveSetting", name, value: DEFAULT_SETTINGS[name] });
+  }
+  for (const { userId, frozen } of rowsOf(run, "traders")) {
+    if (frozen) run.demand({ type: "freezeUser", userId, frozen: false });
+  }
+  for (const { symbol } of INSTRUMENTS) {
+    run.demand({
+      type: "saveInstrument",
+      instrument: { symbol, status: "trading", maxPositionSize: null },
+    });
+  }
+}
+
+function cancelEverything(run) {
+  for (const connectionId of QUOTERS)
+    run.demand({ type: "endQuotes", connectionId });
+  for (const { id, userId } of rowsOf(run, "subaccounts")) {
+    run.demand({ type: "cancelAllOrders", userId, subaccountId: id });
+  }
+}
+
+/** One rich provider takes the other side of everything. Longs equal shorts, so it ends with no position itself. */
+function closeEverything(run) {
+  const provider = { userId: LAST_RESORT, connectionId: LAST_RESORT };
+  const { id: subaccountId } = run.demand({ type: "openAccount", ...provider });
+  for (const asset of ASSETS) fund(run, subaccountId, asset, worth(1e9, asset));
+  publishEverywhere(run);
+
+  for (const { symbol, base, tickSize } of INSTRUMENTS) {
+    const bid = roundDownTo(run.outsidePrices[base], tickSize);
+    const size = worth(1e7, base);
+
+    run.demand({
+      type: "replaceQuotes",
+      ...provider,
+      subaccountId,
+      symbol,
+      ttlMs: 1000,
+      bids: [[bid, size]],
+      asks: [[bid + tickSize, size]],
+    });
+  }
+
+  for (const { id, userId } of rowsOf(run, "positions")) {
+    if (userId !== null)
+      run.demand({ type: "closePosition", userId, positionId: id });
+  }
+
+  // Insurance offers what it has taken over.
+  publishEverywhere(run);
+}
+
+function withdrawEverything(run) {
+  for (const { userId, staked } of rowsOf(run, "traders")) {
+    if (staked > 0n) run.demand({ type: "unstake", userId, amount: staked });
+  }
+  run.nowMs += 5 * DAY_MS;
+  run.demand({ type: "tick" });
+
+  for (const { accountId, asset, available } of run.tables.allBalances()) {
+    const subaccount = run.tables.subaccounts.get(accountId);
+
+    if (subaccount && available > 0n)
+      run.demand(withdrawalRequest(subaccount, asset, available, 0n));
+  }
+
+  for (const { id: withdrawalId, status, underReview } of rowsOf(
+    run,
+    "withdrawals",
+  )) {
+    if (underReview) run.demand({ type: "releaseWithdrawal", withdrawalId });
+    if (status === "pending")
+      run.demand({ type: "sendWithdrawal", withdrawalId });
+    run.demand({ type: "settleWithdrawal", withdrawalId, status: "completed" });
+  }
+}
