@@ -1,3 +1,4 @@
+import { favouriteRoutes } from "./favourites.js";
 import { historyRoutes } from "./history.js";
 import { instrumentRoutes } from "./instruments.js";
 import { liveRoutes } from "./live.js";
@@ -16,6 +17,7 @@ export const marketsFeature = (context) => ({
   routes: [
     ...liveRoutes(context),
     ...historyRoutes(context),
+    ...favouriteRoutes(context),
     ...instrumentRoutes(context),
     ...ruleSettingRoutes(context),
   ],

@@ -44,13 +44,15 @@ export async function listSolMarkets(exchange) {
 }
 
 /** Credits deposits to a user, to any `{ subaccountId }`, or to a house account by its name. */
-export async function fund({ context }, owner, amounts) {
+export async function fund({ context, custodian }, owner, amounts) {
   const accountId =
     typeof owner === "string"
       ? HOUSE_ACCOUNT_IDS[owner]
       : Number(owner.subaccountId);
 
   for (const [asset, amount] of Object.entries(amounts)) {
+    custodian.changeBalance(asset, amount);
+
     const deposit = {
       accountId,
       asset,
