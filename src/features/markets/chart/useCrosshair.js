@@ -18,19 +18,25 @@ export function useCrosshair(candles, layout) {
   const moveTo = ({ x }) => setTime(candles[layout.indexAt(x)].time);
   const toggle = (touch) => (index < 0 ? moveTo(touch) : setTime(null));
 
-  const following = { runOnJS: true, onActivate: moveTo, onUpdate: moveTo };
-  const toggling = { runOnJS: true, onActivate: toggle };
-
-  const gesture = useCompetingGestures(
+  const drag = usePanGesture({
+    runOnJS: true,
     // A vertical move belongs to the page that scrolls behind the chart.
-    usePanGesture({
-      ...following,
-      activeOffsetX: [-8, 8],
-      failOffsetY: [-8, 8],
-    }),
-    usePanGesture({ ...following, activateAfterLongPress: HOLD_MS }),
-    useTapGesture({ ...toggling, maxDuration: HOLD_MS }),
-  );
+    activeOffsetX: [-8, 8],
+    failOffsetY: [-8, 8],
+    onActivate: moveTo,
+    onUpdate: moveTo,
+  });
+  const hold = usePanGesture({
+    runOnJS: true,
+    activateAfterLongPress: HOLD_MS,
+    onActivate: moveTo,
+    onUpdate: moveTo,
+  });
+  const tap = useTapGesture({
+    runOnJS: true,
+    maxDuration: HOLD_MS,
+    onActivate: toggle,
+  });
 
-  return { gesture, index };
+  return { gesture: useCompetingGestures(drag, hold, tap), index };
 }

@@ -50,11 +50,9 @@ export const OptionDropdown = ({
   options,
   value,
   onChange,
-  footer,
   ...dropdownProps
 }) => {
   const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
   const chosen = options.find((option) => option.value === value);
 
   return (
@@ -70,9 +68,8 @@ export const OptionDropdown = ({
         title={label}
         options={options}
         value={value}
-        footer={footer?.(close)}
         onSelect={onChange}
-        onClose={close}
+        onClose={() => setIsOpen(false)}
       />
     </>
   );

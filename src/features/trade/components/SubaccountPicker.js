@@ -1,39 +1,51 @@
+import { COLLATERAL } from "@tare/rules";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useActiveSubaccount, useSubaccounts } from "../../../hooks";
+import { useActiveSubaccount } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
 import { Button } from "../../../shared/components";
-import { OptionDropdown } from "../../markets";
+import { SubaccountSheet } from "../../../shared/subaccounts";
+import { Dropdown } from "../../markets";
 
+/** Shows the active subaccount, and switches it. */
 export const SubaccountPicker = () => {
   const { t } = useTranslation("trade");
-  const { data: subaccounts } = useSubaccounts();
-  const { subaccountId, activate } = useActiveSubaccount();
-  if (!subaccountId) return null;
+  const { subaccount, activate } = useActiveSubaccount();
+  const [isOpen, setIsOpen] = useState(false);
+  if (!subaccount) return null;
 
-  const renderFooter = (close) => (
-    <Button
-      variant="secondary"
-      label={t("subaccount.manage")}
-      onPress={() => {
-        close();
-        openScreen(ROUTES.SUBACCOUNTS);
-      }}
-    />
-  );
+  function manage() {
+    setIsOpen(false);
+    openScreen(ROUTES.SUBACCOUNTS);
+  }
 
   return (
-    <OptionDropdown
-      variant="chip"
-      icon="user"
-      label={t("subaccount.title")}
-      options={subaccounts.map(({ id, name }) => ({ value: id, label: name }))}
-      value={subaccountId}
-      footer={renderFooter}
-      onChange={activate}
-      style={styles.picker}
-    />
+    <>
+      <Dropdown
+        variant="chip"
+        icon="user"
+        label={t("common:subaccount.label")}
+        value={subaccount.name}
+        onPress={() => setIsOpen(true)}
+        style={styles.picker}
+      />
+      <SubaccountSheet
+        visible={isOpen}
+        asset={COLLATERAL}
+        value={subaccount.id}
+        footer={
+          <Button
+            variant="secondary"
+            label={t("manageSubaccounts")}
+            onPress={manage}
+          />
+        }
+        onSelect={activate}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
   );
 };
 

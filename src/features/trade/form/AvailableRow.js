@@ -15,8 +15,6 @@ import {
 import { formatQuote } from "./estimates";
 import { toCents } from "./sizing";
 
-const WAYS_TO_FUND = { deposit: ROUTES.DEPOSIT, transfer: ROUTES.TRANSFER };
-
 function formatAvailable({ account, funds: { asset, available }, instrument }) {
   if (!account.isLoaded) return formatAmount(null);
 
@@ -32,9 +30,17 @@ export const AvailableRow = ({ form }) => {
   const { asset } = form.funds;
   const amount = formatAvailable(form);
 
-  function leaveFor(route) {
+  const ways = {
+    deposit: [ROUTES.DEPOSIT, { asset }],
+    transfer: [
+      ROUTES.TRANSFER,
+      { asset, toSubaccountId: form.account.subaccount?.id },
+    ],
+  };
+
+  function leaveFor(way) {
     setIsOpen(false);
-    openScreen(route, { asset });
+    openScreen(...ways[way]);
   }
 
   return (
@@ -60,12 +66,12 @@ export const AvailableRow = ({ form }) => {
         title={t("funds.title", { asset })}
         onClose={() => setIsOpen(false)}
       >
-        {Object.entries(WAYS_TO_FUND).map(([way, route]) => (
+        {Object.keys(ways).map((way) => (
           <MenuRow
             key={way}
             label={t(`funds.${way}.name`)}
             description={t(`funds.${way}.explanation`)}
-            onPress={() => leaveFor(route)}
+            onPress={() => leaveFor(way)}
           />
         ))}
       </Sheet>

@@ -68,7 +68,10 @@ export const OrderReview = ({ request, preview, instrument, subaccount }) => {
             value={formatPrice(order.limitPrice, instrument)}
           />
         )}
-        <ValueRow label={t("subaccount.title")} value={subaccount.name} />
+        <ValueRow
+          label={t("common:subaccount.label")}
+          value={subaccount.name}
+        />
       </View>
 
       <Card variant="filled" style={styles.estimates}>
