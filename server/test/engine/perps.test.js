@@ -190,6 +190,7 @@ test("removable margin counts a loss but not a profit", () => {
   });
   assert.equal(ana.available(), "992.95");
   venue.refuses("insufficient_funds", () => ana.changeMargin("992.96"));
+  venue.refuses("invalid_amount", () => ana.changeMargin("0"));
 });
 
 test("no order may open a position that is liquidatable at the mark", () => {

@@ -100,6 +100,12 @@ const UNSOUND_ORDERS = [
     "invalid_request",
   ],
   ["a stop with no trigger", { type: "stop" }, "invalid_request"],
+  ["a trigger of zero", { type: "stop", triggerPrice: "0" }, "invalid_price"],
+  [
+    "a post-only market order",
+    { price: null, timeInForce: "post_only" },
+    "invalid_request",
+  ],
   ["a spot order with leverage", { leverage: 2 }, "leverage_too_high"],
   ["margin at 6x", { mode: "margin", leverage: 6 }, "leverage_too_high"],
   [
