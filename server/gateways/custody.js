@@ -40,7 +40,7 @@ export const CustodyEvent = z.discriminatedUnion("type", [
       outputIndex: count,
       amount,
       confirmations: count,
-      status: z.enum(["pending", "confirmed"]),
+      status: z.enum(["pending", "confirmed", "failed"]),
     }),
   }),
   z.object({

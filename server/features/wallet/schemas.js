@@ -79,7 +79,7 @@ export const Deposit = z
     amount: decimal,
     txHash: text,
     confirmations: z.int(),
-    status: z.enum(["pending", "completed"]),
+    status: z.enum(["pending", "completed", "failed"]),
     createdAt: time,
     updatedAt: time,
   })

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { runAdmin } from "../support/cli.js";
 import { listMarket, listSolMarkets, setIndex } from "../support/trading.js";
 import {
   alertSubjects,
@@ -127,7 +128,8 @@ test("a user's day above 2,000 TARE waits for the operator, who pays it once or 
   ]);
   assert.deepEqual(await alertSubjects(exchange), ["Rebates wait for review"]);
 
-  const [honest, washed] = (await operator.get("/admin/rebates")).items;
+  const { stdout } = await runAdmin(exchange, "--json", "rebates", "list");
+  const [honest, washed] = JSON.parse(stdout).items;
   assert.deepEqual(
     [washed.email, washed.spotVolumeUsd],
     [buyers[2].email, "26000000"],
@@ -138,9 +140,9 @@ test("a user's day above 2,000 TARE waits for the operator, who pays it once or 
       `/admin/rebates/${honest.id}/pay`,
       times(5, () => ({})),
     ),
-    { done: 1, not_found: 4 },
+    { 200: 1, "404 not_found": 4 },
   );
-  await operator.post(`/admin/rebates/${washed.id}/refuse`);
+  await runAdmin(exchange, "rebates", "refuse", washed.id);
 
   assert.equal(
     (await operator.refused.post(`/admin/rebates/${washed.id}/pay`)).status,

@@ -39,11 +39,11 @@ test("tokens are staked and unstaked once, however many requests race for them",
 
   assert.deepEqual(
     await race(ana, "/stake", bodies, { idempotencyKey: "stake" }),
-    { done: 20 },
+    { 200: 20 },
   );
   assert.deepEqual(await race(ana, "/unstake", bodies), {
-    done: 1,
-    insufficient_funds: 19,
+    200: 1,
+    "422 insufficient_funds": 19,
   });
   assert.equal((await ana.get("/stake")).unstaking, "100");
 });

@@ -128,6 +128,21 @@ test("each output is credited once, however often it is reported, and never retu
   assert.deepEqual(await balanceOf(ana, "USDT"), ["15", "0"]);
 });
 
+test("a dropped transaction credits nothing until it is mined after all, and a credit is final", async () => {
+  const ana = await exchange.createUser();
+  const report = await reporterFor(ana);
+
+  for (const status of ["pending", "failed"]) report({ status });
+  await syncCustody(exchange);
+  assert.deepEqual(await listed(ana, "/deposits", "status"), [["failed"]]);
+  assert.deepEqual(await balanceOf(ana, "USDT"), ["0", "0"]);
+
+  for (const status of ["confirmed", "failed"]) report({ status });
+  await syncCustody(exchange);
+  assert.deepEqual(await listed(ana, "/deposits", "status"), [["completed"]]);
+  assert.deepEqual(await balanceOf(ana, "USDT"), ["10", "0"]);
+});
+
 test("several readers of a long feed, and a restart, credit every deposit once", async () => {
   const ana = await exchange.createUser();
   const report = await reporterFor(ana);
@@ -218,7 +233,7 @@ test("a deposit that cannot be applied waits in suspense, and the operator credi
   assert.deepEqual(await listed(ana, "/deposits"), []);
 
   const to = ana.subaccountId;
-  const { done } = await race(
+  const { 200: done } = await race(
     operator,
     `/admin/deposits/${held[0].id}/resolve`,
     times(10, () => ({ to })),

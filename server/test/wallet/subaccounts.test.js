@@ -36,7 +36,7 @@ test("of 20 parallel requests for the tenth subaccount, one wins, and a delete f
       "/subaccounts",
       times(20, (index) => ({ name: `Tenth ${index}` })),
     ),
-    { done: 1, subaccount_limit: 19 },
+    { 200: 1, "422 subaccount_limit": 19 },
   );
 
   const { items } = await ana.get("/subaccounts");
@@ -130,8 +130,8 @@ test("of 20 parallel transfers of one balance, one wins", async () => {
   const bodies = times(20, () => ({ ...route, asset: "USDT", amount: "100" }));
 
   assert.deepEqual(await race(user, "/transfers", bodies), {
-    done: 1,
-    insufficient_funds: 19,
+    200: 1,
+    "422 insufficient_funds": 19,
   });
   assert.deepEqual(await balanceOf(user, "USDT", id), ["100", "0"]);
 });

@@ -1,7 +1,10 @@
 // Sets a scene the way an operator and users would: through the API and the custodian.
 
+import assert from "node:assert/strict";
 import { after } from "node:test";
+import { audit } from "../../audit/index.js";
 import { OPERATOR_EMAIL, startExchange } from "../support/index.js";
+import { inParallel } from "../support/outcomes.js";
 
 export const ADDRESSES = {
   bitcoin: "bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4",
@@ -37,10 +40,13 @@ export async function listAssets({ operator }) {
   }
 }
 
-/** An exchange with its assets listed, which stops after the calling test or file. */
+/** An exchange with its assets listed, which is audited and stopped after the calling test or file. */
 export async function openExchange(options) {
   const exchange = await startExchange(options);
-  after(() => exchange.stop());
+  after(async () => {
+    const { problems } = await audit(exchange.db).finally(exchange.stop);
+    assert.deepEqual(problems, []);
+  });
 
   await listAssets(exchange);
   return exchange;
@@ -144,19 +150,10 @@ export async function alertSubjects(exchange) {
   return mails.map(({ subject }) => subject.replace("Tare alert: ", ""));
 }
 
-/** Sends the bodies at once, and counts the answers by their refusal's code. */
-export async function race(client, path, bodies, options) {
-  const answers = await Promise.all(
-    bodies.map((body) => client.request("POST", path, body, options)),
+export const race = (client, path, bodies, options) =>
+  inParallel(bodies.length, (index) =>
+    client.request("POST", path, bodies[index], options),
   );
-  const counts = {};
-
-  for (const { body } of answers) {
-    const outcome = body.code ?? "done";
-    counts[outcome] = (counts[outcome] ?? 0) + 1;
-  }
-  return counts;
-}
 
 export const times = (length, make) =>
   Array.from({ length }, (_, index) => make(index));

@@ -205,7 +205,7 @@ test("20 parallel tries of one request for the whole balance all get the one wit
       times(20, () => body),
       { idempotencyKey: "all" },
     ),
-    { done: 20 },
+    { 200: 20 },
   );
   assert.deepEqual(await listed(ana, "/withdrawals", "amount"), [["99"]]);
 });
@@ -221,7 +221,7 @@ test("of 20 parallel withdrawals with one code, one wins", async () => {
         "/withdrawals",
         times(20, () => body),
       )
-    ).done,
+    )[200],
     1,
   );
   await syncCustody(exchange);
@@ -241,7 +241,7 @@ test("of two parallel withdrawals of 60 from 100, one is accepted", async () => 
       "/withdrawals",
       times(2, () => withdrawalOf(ana, "60")),
     ),
-    { done: 1, insufficient_funds: 1 },
+    { 200: 1, "422 insufficient_funds": 1 },
   );
   await syncCustody(exchange);
   assert.deepEqual(await balanceOf(ana, "USDT"), ["40", "0"]);

@@ -2,6 +2,15 @@ import { formatUnits, NETWORKS, readAddress } from "@tare/rules";
 
 const HEXADECIMAL = /^(0x)?[\da-f]+$/i;
 
+/** The reports that can still change a deposit, by the status that it has. */
+const ACCEPTED_REPORTS = {
+  unseen: ["pending", "confirmed"],
+  pending: ["pending", "confirmed", "failed"],
+  failed: ["pending", "confirmed"],
+  held: [],
+  completed: [],
+};
+
 const heldBecause = (reason) => ({ accountId: null, userId: null, reason });
 
 /** Hexadecimal and Bech32 mean the same in either letter case, and one output must never count as two. */
@@ -66,13 +75,16 @@ export async function readDepositEvent(context, { status, ...data }) {
     "SELECT id, status, created_at FROM deposits WHERE network = $1 AND tx_hash = $2 AND output_index = $3",
     [reported.network, reported.txHash, reported.outputIndex],
   );
-  if (known && known.status !== "pending") return null;
+  if (!ACCEPTED_REPORTS[known?.status ?? "unseen"].includes(status))
+    return null;
 
   const deposit = {
     ...reported,
     ...(await findOwner(db, reported)),
     ...(known && { id: known.id, createdAt: Date.parse(known.createdAt) }),
   };
+  if (status === "failed") return { command: { type: "dropDeposit", deposit } };
+
   return {
     command: {
       type: "recordDeposit",
