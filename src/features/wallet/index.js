@@ -1,4 +1,22 @@
 import { ROUTES } from "../../navigation";
-import { Page } from "../../shared/components";
+import { DepositDetailScreen } from "./screens/DepositDetailScreen";
+import { DepositScreen } from "./screens/DepositScreen";
+import { HistoryScreen } from "./screens/HistoryScreen";
+import { StatementScreen } from "./screens/StatementScreen";
+import { TransferDetailScreen } from "./screens/TransferDetailScreen";
+import { TransferScreen } from "./screens/TransferScreen";
+import { WalletScreen } from "./screens/WalletScreen";
+import { WithdrawalDetailScreen } from "./screens/WithdrawalDetailScreen";
+import { WithdrawScreen } from "./screens/WithdrawScreen";
 
-export const screens = [{ name: ROUTES.WALLET, component: Page }];
+export const screens = [
+  { name: ROUTES.WALLET, component: WalletScreen },
+  { name: ROUTES.DEPOSIT, component: DepositScreen },
+  { name: ROUTES.DEPOSIT_DETAIL, component: DepositDetailScreen },
+  { name: ROUTES.WITHDRAW, component: WithdrawScreen, hidesTabBar: true },
+  { name: ROUTES.WITHDRAWAL_DETAIL, component: WithdrawalDetailScreen },
+  { name: ROUTES.TRANSFER, component: TransferScreen, hidesTabBar: true },
+  { name: ROUTES.TRANSFER_DETAIL, component: TransferDetailScreen },
+  { name: ROUTES.WALLET_HISTORY, component: HistoryScreen },
+  { name: ROUTES.STATEMENT, component: StatementScreen },
+];

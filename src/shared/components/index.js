@@ -13,6 +13,7 @@ export { Switch } from "./controls/Switch";
 export { TextLink } from "./controls/TextLink";
 export { TextTabs } from "./controls/TextTabs";
 
+export { AmountRow } from "./display/AmountRow";
 export { Avatar } from "./display/Avatar";
 export { ChangeTag } from "./display/ChangeTag";
 export { CoinIcon } from "./display/CoinIcon";
@@ -33,6 +34,7 @@ export { Drawing } from "./drawings/Drawing";
 export { AmountField, useAmountProblem } from "./fields/AmountField";
 export { BareInput } from "./fields/BareInput";
 export { CodeField } from "./fields/CodeField";
+export { FieldFrame, useFieldBox } from "./fields/FieldFrame";
 export { SearchField } from "./fields/SearchField";
 export { SelectField } from "./fields/SelectField";
 export { TextField } from "./fields/TextField";

@@ -1,0 +1,79 @@
+import { multiplyDown, parseUnits, TIERS, TOKEN } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  formatAmount,
+  formatRate,
+  formatUsd,
+} from "../../../helpers/formatNumber";
+import { ProgressBar, Row, Tag, Text } from "../../../shared/components";
+import { climbFrom, tierName } from "../tiers";
+
+const TierProgress = ({ staked }) => {
+  const { t } = useTranslation("staking");
+  const climb = climbFrom(staked);
+
+  const caption = climb
+    ? t(climb.next.level === 1 ? "standing.toFirst" : "standing.toNext", {
+        amount: formatAmount(climb.missing, { asset: TOKEN }),
+        tier: tierName(climb.next),
+        rebate: formatRate(climb.next.rebateRate),
+      })
+    : t("standing.atTop");
+
+  return (
+    <View style={styles.progress}>
+      <ProgressBar
+        label={t("standing.progress")}
+        percent={climb?.percent ?? 100}
+      />
+      <Text variant="label" color="muted">
+        {caption}
+      </Text>
+    </View>
+  );
+};
+
+export const Standing = ({ stake, priceUsd }) => {
+  const { t } = useTranslation("staking");
+  const staked = parseUnits(stake.staked);
+  const tier = tierName(TIERS[stake.tier]);
+
+  return (
+    <View>
+      <View
+        accessible
+        role="group"
+        aria-label={t("standing.summary", {
+          amount: formatAmount(staked, { asset: TOKEN }),
+          tier,
+        })}
+      >
+        <Row spread>
+          <Text variant="row" color="muted">
+            {t("staked")}
+          </Text>
+          <Tag large label={tier} tone={stake.tier > 0 ? "gold" : "info"} />
+        </Row>
+        <Text variant="display">
+          {`${formatAmount(staked)} `}
+          <Text variant="row" color="muted">
+            {TOKEN}
+          </Text>
+        </Text>
+        {staked > 0n && priceUsd && (
+          <Text color="muted">
+            {formatUsd(multiplyDown(staked, parseUnits(priceUsd)))}
+          </Text>
+        )}
+      </View>
+
+      <TierProgress staked={staked} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  progress: { gap: 8, marginTop: 14 },
+});

@@ -1,0 +1,51 @@
+import { parseUnits, tierFor, TOKEN } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { formatAmount, formatRounded } from "../../../helpers/formatNumber";
+import { Card, ValueRow } from "../../../shared/components";
+import { BENEFITS, dailyReward, tierName } from "../tiers";
+
+const LINES = { tier: tierName, ...BENEFITS };
+
+/** What the user has now, and what changes once `stakedAfter` units are staked. */
+export const TierPreview = ({ stake, stakedAfter, children }) => {
+  const { t } = useTranslation("staking", { keyPrefix: "preview" });
+  const before = tierFor(parseUnits(stake.staked));
+  const after = tierFor(stakedAfter);
+  const changeColor = after.level > before.level ? "goldText" : "warningText";
+  const reward = formatRounded(dailyReward(stakedAfter, stake.apr), {
+    decimals: 4,
+  });
+
+  return (
+    <Card variant="filled" style={styles.card}>
+      <ValueRow
+        label={t("staked")}
+        value={formatAmount(stakedAfter, { asset: TOKEN })}
+      />
+
+      {Object.entries(LINES).map(([name, describe]) => {
+        const [from, to] = [describe(before), describe(after)];
+
+        return from === to ? (
+          <ValueRow key={name} label={t(name)} value={to} />
+        ) : (
+          <ValueRow
+            key={name}
+            label={t(name)}
+            value={t("change", { from, to })}
+            color={changeColor}
+          />
+        );
+      })}
+
+      <ValueRow label={t("reward")} value={`≈ ${reward} ${TOKEN}`} />
+      {children}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 14, paddingVertical: 8 },
+});

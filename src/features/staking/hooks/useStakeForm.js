@@ -1,0 +1,55 @@
+import { formatUnits, readAmount, TOKEN } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+
+import { formatAmount } from "../../../helpers/formatNumber";
+import { useDraft, useWrite } from "../../../hooks";
+import { queryClient, queryKeys } from "../../../services";
+import { showToast } from "../../../shared/components";
+
+/** The form of an `action`, "stake" or "unstake", of at most `limit` units. */
+export function useStakeForm({ action, send, limit, subaccountId, onDone }) {
+  const { t } = useTranslation("staking", { keyPrefix: action });
+  const [values, change, clear] = useDraft(action, { amount: "" });
+
+  const write = useWrite(send, {
+    name: action,
+    invalidates: [queryKeys.balances(), queryKeys.portfolio()],
+    onSuccess(stake, sent) {
+      onDone();
+      clear();
+      queryClient.setQueryData(queryKeys.stake(), stake);
+      showToast(
+        t("done", { amount: formatAmount(sent.amount, { asset: TOKEN }) }),
+      );
+    },
+  });
+
+  const { units: typed = 0n } = readAmount(values.amount);
+  const isTooMuch = typed > limit;
+  const limitText = formatAmount(limit, { asset: TOKEN });
+
+  function setText(amount) {
+    write.clearError();
+    change({ amount });
+  }
+
+  const fill = (units) => setText(formatUnits(units));
+
+  return {
+    amount: isTooMuch ? 0n : typed,
+    field: {
+      value: values.amount,
+      hint: t("limit", { amount: limitText }),
+      error:
+        isTooMuch && !write.isSending
+          ? t("tooMuch", { amount: limitText })
+          : undefined,
+      onChangeText: setText,
+      onMax: () => fill(limit ?? 0n),
+    },
+    fill,
+    write,
+    canSubmit: write.canSubmit && typed > 0n && typed <= limit,
+    submit: () => write.submit({ amount: formatUnits(typed), subaccountId }),
+  };
+}

@@ -1,0 +1,32 @@
+import { useState } from "react";
+
+import { useStake } from "../../../hooks";
+import { useRewards, useRewardTotals } from "../api";
+
+export const TABS = ["rewards", "rebates", "tiers"];
+
+export function useStaking() {
+  const stake = useStake();
+  const totals = useRewardTotals();
+
+  // Someone with no stake has come to see what it would bring.
+  const [chosenTab, setTab] = useState(undefined);
+  const tab = chosenTab ?? (stake.data?.staked === "0" ? "tiers" : "rewards");
+
+  const showsRebates = tab === "rebates";
+  const kind = showsRebates ? "trade_rebate" : "staking";
+  const rewards = useRewards(kind);
+  const listsRewards = Boolean(stake.data) && tab !== "tiers";
+
+  return {
+    stake: stake.data,
+    tab,
+    setTab,
+    kind,
+    query: listsRewards ? rewards : stake,
+    rewards: (listsRewards && rewards.data) || [],
+    total: showsRebates ? totals.data?.tradeRebate : totals.data?.staking,
+    refresh: () =>
+      Promise.all([stake.refetch(), totals.refetch(), rewards.refetch()]),
+  };
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  Notice,
+  QrCode,
+  QueryView,
+  Skeleton,
+  Text,
+} from "../../../shared/components";
+import { useDepositAddress } from "../api";
+import { formatNetwork } from "../format";
+import { Destination } from "./Destination";
+
+const AddressSkeleton = () => (
+  <View style={styles.address}>
+    <Skeleton width={188} height={188} style={styles.code} />
+    <Skeleton height={66} />
+  </View>
+);
+
+export const DepositAddress = ({ subaccountId, asset, terms }) => {
+  const { t } = useTranslation("wallet");
+  const { network, confirmations } = terms;
+  const query = useDepositAddress({ subaccountId, asset, network });
+
+  return (
+    <QueryView compact query={query} skeleton={<AddressSkeleton />}>
+      {(place) => (
+        <View style={styles.address}>
+          <QrCode
+            value={place.address}
+            label={t("deposit.qrCode")}
+            size={150}
+          />
+          <Text variant="caption" color="muted" align="center">
+            {t("deposit.arrives", { count: confirmations })}
+          </Text>
+
+          <Destination copyable payment={place} />
+          <Notice
+            tone="warning"
+            title={place.memo && t("deposit.needsMemo", { context: network })}
+            message={t("deposit.onlyThis", {
+              asset,
+              network: formatNetwork(terms),
+            })}
+          />
+        </View>
+      )}
+    </QueryView>
+  );
+};
+
+const styles = StyleSheet.create({
+  address: { gap: 10, paddingTop: 4 },
+  code: { alignSelf: "center" },
+});

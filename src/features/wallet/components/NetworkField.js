@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  Card,
+  CoinIcon,
+  Icon,
+  OptionSheet,
+  SelectField,
+  Text,
+} from "../../../shared/components";
+import { formatNetwork } from "../format";
+
+const OWN_COINS = {
+  bitcoin: "BTC",
+  ethereum: "ETH",
+  solana: "SOL",
+  tron: "TRX",
+  xrp: "XRP",
+};
+
+const NetworkCard = ({ option, onPress }) => (
+  <Card onPress={onPress} gap={12} style={styles.card}>
+    {option.left}
+    <View style={styles.words}>
+      <Text variant="row" weight="semibold">
+        {option.label}
+      </Text>
+      <Text variant="caption" color="muted">
+        {option.description}
+      </Text>
+    </View>
+    <Icon name="chevron-right" size={18} color="muted" />
+  </Card>
+);
+
+/** Lays the networks out until one is chosen, then folds into a field. `describe` words a network's terms. */
+export const NetworkField = ({ networks, value, describe, onChange }) => {
+  const { t } = useTranslation("wallet");
+  const [isOpen, setIsOpen] = useState(false);
+
+  const options = networks.map((terms) => ({
+    value: terms.network,
+    label: formatNetwork(terms),
+    description: describe(terms),
+    left: <CoinIcon asset={OWN_COINS[terms.network]} size={24} />,
+  }));
+  const chosen = options.find((option) => option.value === value);
+
+  if (!chosen) {
+    return (
+      <View style={styles.cards}>
+        <Text role="heading" variant="label" weight="semibold">
+          {t("chooseNetwork")}
+        </Text>
+        {options.map((option) => (
+          <NetworkCard
+            key={option.value}
+            option={option}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <SelectField
+        label={t("network")}
+        value={chosen.label}
+        left={chosen.left}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        visible={isOpen}
+        title={t("chooseNetwork")}
+        options={options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  cards: { gap: 8 },
+  card: { flexDirection: "row", alignItems: "center", padding: 14 },
+  words: { flex: 1, gap: 2 },
+});

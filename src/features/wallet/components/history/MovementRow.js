@@ -1,0 +1,78 @@
+import { parseUnits } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+
+import { formatAmount } from "../../../../helpers/formatNumber";
+import { formatDate, formatDateTime } from "../../../../helpers/formatTime";
+import { openScreen, ROUTES } from "../../../../navigation";
+import { AmountRow, CoinIcon } from "../../../../shared/components";
+import { useNetworks } from "../../hooks/useNetworks";
+import { useSubaccountName } from "../../hooks/useSubaccountName";
+import { depositTag, withdrawalTag } from "./status";
+
+const CoinRow = ({ movement: { asset, createdAt }, ...row }) => (
+  <AmountRow
+    left={<CoinIcon asset={asset} />}
+    title={asset}
+    caption={formatDateTime(createdAt)}
+    {...row}
+  />
+);
+
+const DepositRow = ({ movement }) => {
+  const { terms } = useNetworks(movement.asset, movement.network);
+
+  return (
+    <CoinRow
+      movement={movement}
+      amount={formatAmount(movement.amount, { signed: true })}
+      tag={depositTag(movement, terms)}
+      onPress={() => openScreen(ROUTES.DEPOSIT_DETAIL, { id: movement.id })}
+    />
+  );
+};
+
+const WithdrawalRow = ({ movement }) => {
+  const { t } = useTranslation("wallet");
+
+  return (
+    <CoinRow
+      movement={movement}
+      badge={movement.free && { label: t("withdraw.free"), tone: "gold" }}
+      amount={formatAmount(-parseUnits(movement.amount))}
+      color={movement.status === "failed" ? "muted" : "text"}
+      tag={withdrawalTag(movement)}
+      onPress={() => openScreen(ROUTES.WITHDRAWAL_DETAIL, { id: movement.id })}
+    />
+  );
+};
+
+const TransferRow = ({ movement }) => {
+  const { t } = useTranslation("wallet");
+  const nameOf = useSubaccountName();
+
+  return (
+    <CoinRow
+      movement={movement}
+      caption={t("transfer.route", {
+        from: nameOf(movement.fromSubaccountId),
+        to: nameOf(movement.toSubaccountId),
+      })}
+      amount={formatAmount(movement.amount)}
+      note={formatDate(movement.createdAt)}
+      onPress={() => openScreen(ROUTES.TRANSFER_DETAIL, { transfer: movement })}
+    />
+  );
+};
+
+const ROWS = {
+  deposits: DepositRow,
+  withdrawals: WithdrawalRow,
+  transfers: TransferRow,
+};
+
+export const MOVEMENT_KINDS = Object.keys(ROWS);
+
+export const MovementRow = ({ kind, movement }) => {
+  const KindRow = ROWS[kind];
+  return <KindRow movement={movement} />;
+};

@@ -1,0 +1,80 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { formatDateTime } from "../../../../helpers/formatTime";
+import { Card, IconDisc, Text } from "../../../../shared/components";
+import { useTheme } from "../../../../theme";
+
+const MARKS = {
+  done: { icon: "check", fill: "primary", color: "onPrimary" },
+  current: { icon: "clock", fill: "gold", color: "onGold" },
+  waiting: { icon: "more-horizontal", fill: "field", color: "muted" },
+  failed: { icon: "x", fill: "downText", color: "onDirection" },
+};
+
+/** Each step has a `name` for its texts, a `mark`, and its `time` if that is known. */
+function stepsOf({ status, underReview, createdAt, updatedAt }) {
+  const requested = { name: "requested", mark: "done", time: createdAt };
+  const waiting = (name) => ({ name, mark: "waiting" });
+
+  if (status === "failed")
+    return [requested, { name: "failed", mark: "failed", time: updatedAt }];
+  if (status === "completed")
+    return [requested, { name: "sent", mark: "done", time: updatedAt }];
+  if (underReview)
+    return [
+      requested,
+      { name: "review", mark: "current" },
+      waiting("sending"),
+      waiting("sent"),
+    ];
+
+  return [requested, { name: "sending", mark: "current" }, waiting("sent")];
+}
+
+const Step = ({ name, mark, time, isLast }) => {
+  const { t } = useTranslation("wallet", { keyPrefix: "progress" });
+  const { colors } = useTheme();
+
+  return (
+    <View accessible style={styles.step}>
+      <View style={styles.rail}>
+        <IconDisc size={22} {...MARKS[mark]} />
+        {!isLast && (
+          <View style={[styles.line, { backgroundColor: colors.track }]} />
+        )}
+      </View>
+
+      <View style={[styles.words, !isLast && styles.spaced]}>
+        <Text weight="semibold" color={mark === "waiting" ? "muted" : "text"}>
+          {t(name)}
+        </Text>
+        {mark !== "waiting" && (
+          <Text variant="caption" color="muted">
+            {time ? formatDateTime(time) : t(`${name}Hint`)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+};
+
+export const WithdrawalProgress = ({ withdrawal }) => {
+  const steps = stepsOf(withdrawal);
+
+  return (
+    <Card variant="filled">
+      {steps.map((step) => (
+        <Step key={step.name} {...step} isLast={step === steps.at(-1)} />
+      ))}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  step: { flexDirection: "row", gap: 12 },
+  rail: { alignItems: "center" },
+  line: { flex: 1, width: 1.5 },
+  words: { flex: 1, paddingTop: 1 },
+  spaced: { paddingBottom: 14 },
+});

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import { formatAmount, formatUsd } from "../../../../helpers/formatNumber";
+import { AmountRow, CoinIcon } from "../../../../shared/components";
+import { useMask } from "../../hooks/useMask";
+
+export const HoldingRow = ({
+  holding: { asset, name, total, valueUsd },
+  onPress,
+}) => {
+  const { t } = useTranslation("wallet");
+  const mask = useMask();
+
+  return (
+    <AmountRow
+      left={<CoinIcon asset={asset} />}
+      title={asset}
+      caption={name}
+      amount={mask(formatAmount(total))}
+      color={total === 0n ? "muted" : "text"}
+      note={mask(formatUsd(valueUsd))}
+      tag={
+        valueUsd === null && { label: t("overview.noPrice"), tone: "warning" }
+      }
+      onPress={onPress}
+    />
+  );
+};

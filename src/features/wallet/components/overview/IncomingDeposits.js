@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+
+import { formatAmount } from "../../../../helpers/formatNumber";
+import { openScreen, ROUTES } from "../../../../navigation";
+import { Notice } from "../../../../shared/components";
+import { useMovements } from "../../api";
+
+/** Coins that the network has shown, and that no balance holds yet. */
+export const IncomingDeposits = () => {
+  const { t } = useTranslation("wallet");
+  const { data: deposits = [] } = useMovements("deposits");
+  const confirming = deposits.filter(({ status }) => status === "pending");
+
+  if (confirming.length === 0) return null;
+
+  const [{ id, asset, amount }] = confirming;
+  const open = () =>
+    confirming.length === 1
+      ? openScreen(ROUTES.DEPOSIT_DETAIL, { id })
+      : openScreen(ROUTES.WALLET_HISTORY);
+
+  return (
+    <Notice
+      tone="gold"
+      icon="download"
+      message={t("overview.incoming", {
+        count: confirming.length,
+        amount: formatAmount(amount, { asset }),
+      })}
+      action={{ label: t("overview.track"), onPress: open }}
+    />
+  );
+};

@@ -1,0 +1,110 @@
+import { parseUnits } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { directionColor, formatUsd } from "../../../../helpers/formatNumber";
+import { usePreference } from "../../../../hooks";
+import { openScreen, ROUTES } from "../../../../navigation";
+import {
+  IconButton,
+  Notice,
+  Row,
+  Skeleton,
+  Text,
+} from "../../../../shared/components";
+import { useMask } from "../../hooks/useMask";
+
+const OpenPnl = ({ subaccounts }) => {
+  const { t } = useTranslation("wallet");
+  const mask = useMask();
+
+  if (subaccounts.every(({ marginUsd }) => marginUsd === "0")) return null;
+
+  const pnlUsd = subaccounts.reduce(
+    (sum, row) => sum + parseUnits(row.unrealizedPnlUsd),
+    0n,
+  );
+
+  return (
+    <Row accessible gap={6}>
+      <Text variant="label" color="muted">
+        {t("overview.openPnl")}
+      </Text>
+      <Text variant="label" weight="semibold" color={directionColor(pnlUsd)}>
+        {mask(formatUsd(pnlUsd, { signed: true }))}
+      </Text>
+    </Row>
+  );
+};
+
+const Figures = ({ portfolio: { totalUsd, subaccounts, unpricedAssets } }) => {
+  const { t } = useTranslation("wallet");
+  const total = useMask()(formatUsd(totalUsd));
+
+  return (
+    <View style={styles.figures}>
+      <Text variant="display" aria-label={`${t("overview.total")}: ${total}`}>
+        {total}
+      </Text>
+      <OpenPnl subaccounts={subaccounts} />
+
+      {unpricedAssets.length > 0 && (
+        <Notice
+          message={t("overview.unpriced", {
+            count: unpricedAssets.length,
+            assets: unpricedAssets.join(", "),
+          })}
+          style={styles.notice}
+        />
+      )}
+    </View>
+  );
+};
+
+export const TotalValue = ({ query }) => {
+  const { t } = useTranslation("wallet");
+  const [isHidden, setIsHidden] = usePreference("hideBalances");
+
+  return (
+    <View>
+      <Row gap={0} style={styles.top}>
+        <Text role="heading" variant="row" color="muted">
+          {t("overview.total")}
+        </Text>
+        <IconButton
+          icon={isHidden ? "eye-off" : "eye"}
+          label={t(
+            isHidden ? "overview.showBalances" : "overview.hideBalances",
+          )}
+          size={16}
+          color="muted"
+          onPress={() => setIsHidden(!isHidden)}
+          style={styles.eye}
+        />
+        <IconButton
+          icon="file-text"
+          label={t("statement.title")}
+          onPress={() => openScreen(ROUTES.STATEMENT)}
+        />
+        <IconButton
+          icon="clock"
+          label={t("history.title")}
+          onPress={() => openScreen(ROUTES.WALLET_HISTORY)}
+        />
+      </Row>
+
+      {query.data && <Figures portfolio={query.data} />}
+      {query.isLoading && <Skeleton width={180} height={32} />}
+      {!query.data && !query.isLoading && (
+        <Text variant="display">{formatUsd(null)}</Text>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  top: { marginRight: -12, marginBottom: -4 },
+  eye: { marginLeft: -6, marginRight: "auto" },
+  figures: { gap: 2 },
+  notice: { marginTop: 8 },
+});

@@ -1,0 +1,70 @@
+import Clipboard from "@react-native-clipboard/clipboard";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { IconButton, Row, TextField } from "../../../../shared/components";
+import { formatNetwork } from "../../format";
+import { ScanSheet } from "../../sheets/ScanSheet";
+import { RecentAddresses } from "./RecentAddresses";
+
+export const AddressField = ({ route, fields }) => {
+  const { t } = useTranslation("wallet");
+  const [isScanning, setIsScanning] = useState(false);
+  const { address } = fields.values;
+
+  const paste = async () => fields.paste(await Clipboard.getString());
+
+  const actions = address ? (
+    <IconButton
+      icon="x-circle"
+      label={t("withdraw.clearAddress")}
+      size={18}
+      color="muted"
+      onPress={() => fields.change({ address: "", memo: "", hasNoTag: false })}
+    />
+  ) : (
+    <Row gap={0}>
+      <IconButton
+        icon="clipboard"
+        label={t("withdraw.paste")}
+        size={18}
+        onPress={paste}
+      />
+      <IconButton
+        icon="maximize"
+        label={t("scan.title")}
+        size={18}
+        onPress={() => setIsScanning(true)}
+      />
+    </Row>
+  );
+
+  return (
+    <>
+      <TextField
+        multiline
+        label={t("address")}
+        placeholder={t("withdraw.addressOn", {
+          network: formatNetwork({ network: route.network }),
+        })}
+        value={address}
+        error={fields.problems.address}
+        onChangeText={fields.typeAddress}
+        right={actions}
+        rows={address ? 2 : 1}
+        autoComplete="off"
+        spellCheck={false}
+        submitBehavior="blurAndSubmit"
+      />
+      <RecentAddresses route={route} onPick={fields.fill} />
+
+      <ScanSheet
+        visible={isScanning}
+        route={route}
+        onRead={fields.fill}
+        onPaste={paste}
+        onClose={() => setIsScanning(false)}
+      />
+    </>
+  );
+};

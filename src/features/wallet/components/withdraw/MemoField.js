@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Checkbox, TextField } from "../../../../shared/components";
+
+/** Where a missing tag loses the coins, going without one is a choice of its own. */
+export const MemoField = ({ route: { network, needsMemo }, fields }) => {
+  const { t } = useTranslation("wallet");
+  const { values, problems, change } = fields;
+
+  return (
+    <View>
+      <TextField
+        label={t("memo", { context: network })}
+        placeholder={t(
+          needsMemo ? "withdraw.tagPlaceholder" : "withdraw.optional",
+        )}
+        inputMode={needsMemo ? "numeric" : "text"}
+        autoComplete="off"
+        value={values.memo}
+        error={problems.memo}
+        onChangeText={(memo) => change({ memo, hasNoTag: false })}
+      />
+      {needsMemo && (
+        <Checkbox
+          label={t("withdraw.noTag")}
+          checked={values.hasNoTag}
+          onChange={(hasNoTag) => change({ hasNoTag, memo: "" })}
+          style={styles.noTag}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  noTag: { marginBottom: -10 },
+});

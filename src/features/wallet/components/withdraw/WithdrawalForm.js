@@ -1,0 +1,67 @@
+import { readAmount } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { formatAmount } from "../../../../helpers/formatNumber";
+import { AmountField, Button } from "../../../../shared/components";
+import { WriteStatus } from "../../../../shared/status";
+import { CODE_FIELD, useWithdrawal } from "../../hooks/useWithdrawal";
+import { ConfirmWithdrawalSheet } from "../../sheets/ConfirmWithdrawalSheet";
+import { carriesMemo } from "../../withdrawalForm";
+import { AddressField } from "./AddressField";
+import { CostRows } from "./CostRows";
+import { MemoField } from "./MemoField";
+import { WithdrawPage } from "./WithdrawPage";
+
+/** `children` are the fields that chose the route. */
+export const WithdrawalForm = ({ choices, children }) => {
+  const { t } = useTranslation("wallet");
+  const { asset, subaccountId, available, freeLeft, route } = choices;
+  const withdrawal = useWithdrawal(route, subaccountId);
+  const { fields, write } = withdrawal;
+
+  const footer = (
+    <>
+      <WriteStatus write={write} ownFields={[CODE_FIELD]} />
+      <View>
+        <CostRows
+          small
+          asset={asset}
+          amount={readAmount(fields.values.amount).units}
+          fee={route.fee}
+          freeLabel={freeLeft > 0 && t("withdraw.freeLeft", { left: freeLeft })}
+        />
+      </View>
+      <Button
+        size="large"
+        label={t("withdraw.review")}
+        busy={write.isSending}
+        disabled={!withdrawal.canReview}
+        onPress={withdrawal.review}
+      />
+    </>
+  );
+
+  return (
+    <WithdrawPage footer={footer}>
+      {children}
+      <AddressField route={route} fields={fields} />
+      {carriesMemo(route) && <MemoField route={route} fields={fields} />}
+      <AmountField
+        label={t("amount")}
+        unit={asset}
+        placeholder={t("withdraw.minimum", {
+          amount: formatAmount(route.minWithdrawal),
+        })}
+        value={fields.values.amount}
+        error={fields.problems.amount}
+        hint={t("common:subaccount.available", {
+          amount: formatAmount(available, { asset }),
+        })}
+        onChangeText={(amount) => fields.change({ amount })}
+        onMax={fields.fillMax}
+      />
+      <ConfirmWithdrawalSheet withdrawal={withdrawal} />
+    </WithdrawPage>
+  );
+};

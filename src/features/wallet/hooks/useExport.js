@@ -1,0 +1,45 @@
+import { useMutation } from "@tanstack/react-query";
+import { DAY_MS, utcDay } from "@tare/rules";
+import { useState } from "react";
+
+import { serverNow } from "../../../services";
+import { downloadCsv } from "../api";
+import { shareCsv } from "../shareCsv";
+
+const lastDays = (count) => (nowMs) => ({
+  from: utcDay(nowMs - (count - 1) * DAY_MS),
+});
+
+const calendarYear = (yearsAgo) => (nowMs) => {
+  const year = new Date(nowMs).getUTCFullYear() - yearsAgo;
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
+};
+
+export const FILES = { statement: "/ledger/export", trades: "/fills/export" };
+
+export const PERIODS = {
+  month: lastDays(30),
+  thisYear: calendarYear(0),
+  lastYear: calendarYear(1),
+  all: () => ({}),
+};
+
+export function useExport(subaccountId, onShared) {
+  const [file, setFile] = useState("statement");
+  const [period, setPeriod] = useState("month");
+
+  const sharing = useMutation({
+    async mutationFn() {
+      const nowMs = serverNow();
+      const text = await downloadCsv(FILES[file], {
+        subaccountId,
+        ...PERIODS[period](nowMs),
+      });
+
+      await shareCsv(`tare-${file}-${utcDay(nowMs)}`, text);
+    },
+    onSuccess: onShared,
+  });
+
+  return { file, setFile, period, setPeriod, sharing };
+}

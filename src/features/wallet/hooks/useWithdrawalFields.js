@@ -1,0 +1,62 @@
+import { formatUnits, readPaymentRequest } from "@tare/rules";
+import { useState } from "react";
+
+import { useDraft } from "../../../hooks";
+import { largestWithdrawal, readWithdrawal } from "../withdrawalForm";
+
+const BLANK = { address: "", memo: "", hasNoTag: false, amount: "" };
+
+/** Each network has a draft of its own, so an address never carries over to another. */
+export function useWithdrawalFields(route, onEdit) {
+  const [values, changeDraft, clear] = useDraft(
+    `withdraw:${route.asset}:${route.network}`,
+    BLANK,
+  );
+  const [pasteProblem, setPasteProblem] = useState(undefined);
+
+  function change(changes) {
+    setPasteProblem(undefined);
+    onEdit();
+    changeDraft(changes);
+  }
+
+  function fill({ address, memo, amount, hasNoTag = false }) {
+    // A tag belongs to its address, unless it was typed ahead of it.
+    const keepsMemo = memo === null && values.address === "" && !hasNoTag;
+
+    change({
+      address,
+      ...(!keepsMemo && { memo: memo ?? "", hasNoTag }),
+      ...(amount && { amount: formatUnits(amount) }),
+    });
+  }
+
+  function paste(text) {
+    const payment = readPaymentRequest(text, route);
+
+    if (payment.problem) setPasteProblem(payment.reason);
+    else fill(payment);
+  }
+
+  function typeAddress(text) {
+    const isPasted = Math.abs(text.length - values.address.length) !== 1;
+    const payment = readPaymentRequest(text, route);
+
+    if (isPasted && !payment.problem) fill(payment);
+    else change({ address: text });
+  }
+
+  const { problems, request } = readWithdrawal(values, route);
+
+  return {
+    values,
+    problems: { ...problems, address: pasteProblem ?? problems.address },
+    request: pasteProblem ? undefined : request,
+    change,
+    fill,
+    paste,
+    typeAddress,
+    fillMax: () => change({ amount: formatUnits(largestWithdrawal(route)) }),
+    clear,
+  };
+}

@@ -1,0 +1,85 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { formatDateTime } from "../../../helpers/formatTime";
+import {
+  Card,
+  ProgressBar,
+  QueryView,
+  Text,
+  ValueRow,
+} from "../../../shared/components";
+import { useMovement } from "../api";
+import { Destination } from "../components/Destination";
+import { DetailHeadline, DetailPage } from "../components/history/DetailPage";
+import { depositTag } from "../components/history/status";
+import { formatNetwork } from "../format";
+import { useNetworks } from "../hooks/useNetworks";
+import { useSubaccountName } from "../hooks/useSubaccountName";
+
+const Confirmations = ({ seen, needed }) => {
+  const { t } = useTranslation("wallet");
+
+  return (
+    <Card variant="filled" gap={10}>
+      <ProgressBar
+        label={t("deposit.confirmations")}
+        percent={Math.min(100, (100 * seen) / needed)}
+      />
+      <Text variant="label" color="muted">
+        {t("deposit.confirmingHint", { count: needed })}
+      </Text>
+    </Card>
+  );
+};
+
+const Details = ({ deposit }) => {
+  const { t } = useTranslation("wallet");
+  const nameOf = useSubaccountName();
+  const { terms } = useNetworks(deposit.asset, deposit.network);
+  const isCredited = deposit.status === "completed";
+
+  return (
+    <>
+      <DetailHeadline movement={deposit} tag={depositTag(deposit, terms)} />
+      {!isCredited && terms && (
+        <Confirmations
+          seen={deposit.confirmations}
+          needed={terms.confirmations}
+        />
+      )}
+
+      <View>
+        <ValueRow
+          label={t("network")}
+          value={formatNetwork(terms ?? deposit)}
+        />
+        <ValueRow label={t("to")} value={nameOf(deposit.subaccountId)} />
+        <ValueRow
+          label={t("deposit.seenAt")}
+          value={formatDateTime(deposit.createdAt)}
+        />
+        {isCredited && (
+          <ValueRow
+            label={t("deposit.creditedAt")}
+            value={formatDateTime(deposit.updatedAt)}
+          />
+        )}
+      </View>
+      <Destination copyable payment={deposit} />
+    </>
+  );
+};
+
+export const DepositDetailScreen = ({ route }) => {
+  const { t } = useTranslation("wallet");
+  const query = useMovement("deposits", route.params.id);
+
+  return (
+    <DetailPage title={t("history.deposits.detail")} onRefresh={query.refetch}>
+      <QueryView query={query}>
+        {(deposit) => <Details deposit={deposit} />}
+      </QueryView>
+    </DetailPage>
+  );
+};

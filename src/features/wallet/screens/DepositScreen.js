@@ -1,0 +1,73 @@
+import { useTranslation } from "react-i18next";
+
+import { useAssets, useSubaccounts } from "../../../hooks";
+import { Notice, QueryView } from "../../../shared/components";
+import { SubaccountField } from "../../../shared/subaccounts";
+import { AssetField } from "../components/AssetField";
+import { DepositAddress } from "../components/DepositAddress";
+import { FormPage } from "../components/FormPage";
+import { RecentMovements } from "../components/history/RecentMovements";
+import { NetworkField } from "../components/NetworkField";
+import { IncomingDeposits } from "../components/overview/IncomingDeposits";
+import { firstUnready } from "../firstUnready";
+import { useChoices } from "../hooks/useChoices";
+import { useNetworks } from "../hooks/useNetworks";
+
+const DepositSteps = () => {
+  const { t } = useTranslation("wallet");
+  const { asset, network, subaccountId, choose } = useChoices();
+  const { networks, terms } = useNetworks(asset, network);
+  const hasNetworks = networks.length > 0;
+
+  return (
+    <>
+      <IncomingDeposits />
+      <SubaccountField
+        label={t("deposit.into")}
+        value={subaccountId}
+        onChange={(id) => choose({ subaccountId: id })}
+      />
+      <AssetField
+        value={asset}
+        subaccountId={subaccountId}
+        onChange={(next) => choose({ asset: next, network: undefined })}
+      />
+      {hasNetworks && (
+        <NetworkField
+          networks={networks}
+          value={terms?.network}
+          describe={({ confirmations }) =>
+            t("deposit.arrives", { count: confirmations })
+          }
+          onChange={(next) => choose({ network: next })}
+        />
+      )}
+
+      {terms ? (
+        <DepositAddress
+          subaccountId={subaccountId}
+          asset={asset}
+          terms={terms}
+        />
+      ) : (
+        <Notice
+          message={t(hasNetworks ? "deposit.sameNetwork" : "noNetworks", {
+            asset,
+          })}
+        />
+      )}
+      <RecentMovements kind="deposits" asset={asset} />
+    </>
+  );
+};
+
+export const DepositScreen = () => {
+  const { t } = useTranslation("wallet");
+  const query = firstUnready(useAssets(), useSubaccounts());
+
+  return (
+    <FormPage title={t("deposit.title")} kind="deposits">
+      <QueryView query={query}>{() => <DepositSteps />}</QueryView>
+    </FormPage>
+  );
+};

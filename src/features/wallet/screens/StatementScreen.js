@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  EmptyState,
+  Header,
+  IconButton,
+  Page,
+  QueryList,
+  SkeletonRows,
+} from "../../../shared/components";
+import { ALL_SUBACCOUNTS, SubaccountChips } from "../../../shared/subaccounts";
+import { gutter } from "../../../theme";
+import { useLedger } from "../api";
+import { StatementRow } from "../components/history/StatementRow";
+import { ExportSheet } from "../sheets/ExportSheet";
+
+export const StatementScreen = () => {
+  const { t } = useTranslation("wallet");
+  const [scope, setScope] = useState(ALL_SUBACCOUNTS);
+  const [isExporting, setIsExporting] = useState(false);
+
+  const subaccountId = scope === ALL_SUBACCOUNTS ? undefined : scope;
+  const query = useLedger(subaccountId);
+
+  const exportButton = (
+    <IconButton
+      icon="share"
+      label={t("export.title")}
+      onPress={() => setIsExporting(true)}
+    />
+  );
+
+  return (
+    <Page header={<Header title={t("statement.title")} right={exportButton} />}>
+      <SubaccountChips
+        withAll
+        value={scope}
+        onChange={setScope}
+        inset={gutter.list}
+      />
+      <QueryList
+        key={scope}
+        query={query}
+        renderItem={({ item, index }) => (
+          <StatementRow entry={item} newer={query.data[index - 1]} />
+        )}
+        skeleton={<SkeletonRows disc />}
+        empty={
+          <EmptyState
+            title={t("statement.empty")}
+            hint={t("statement.emptyHint")}
+          />
+        }
+      />
+      <ExportSheet
+        visible={isExporting}
+        subaccountId={subaccountId}
+        onClose={() => setIsExporting(false)}
+      />
+    </Page>
+  );
+};

@@ -1,0 +1,53 @@
+import {
+  useAssets,
+  useMe,
+  useSecondsUntil,
+  useStake,
+  useSubaccounts,
+} from "../../../hooks";
+import { QueryView } from "../../../shared/components";
+import { Requirements } from "../components/withdraw/Requirements";
+import { RouteFields } from "../components/withdraw/RouteFields";
+import { WithdrawalForm } from "../components/withdraw/WithdrawalForm";
+import { WithdrawPage } from "../components/withdraw/WithdrawPage";
+import { firstUnready } from "../firstUnready";
+import { useWithdrawalRoute } from "../hooks/useWithdrawalRoute";
+
+const WithdrawSteps = () => {
+  const choices = useWithdrawalRoute();
+  const routeFields = <RouteFields choices={choices} />;
+
+  if (!choices.route || choices.withdrawalsPaused)
+    return <WithdrawPage>{routeFields}</WithdrawPage>;
+
+  return (
+    <WithdrawalForm
+      key={`${choices.asset}:${choices.route.network}`}
+      choices={choices}
+    >
+      {routeFields}
+    </WithdrawalForm>
+  );
+};
+
+export const WithdrawScreen = () => {
+  const query = firstUnready(
+    useMe(),
+    useAssets(),
+    useStake(),
+    useSubaccounts(),
+  );
+  const me = query.data;
+  const isHeld = useSecondsUntil(me?.withdrawalsHeldUntil) > 0;
+
+  if (me?.kycStatus === "approved" && me.twoFactorEnabled && !isHeld)
+    return <WithdrawSteps />;
+
+  return (
+    <WithdrawPage>
+      <QueryView query={query}>
+        {() => <Requirements me={me} isHeld={isHeld} />}
+      </QueryView>
+    </WithdrawPage>
+  );
+};

@@ -1,0 +1,69 @@
+import { parseUnits } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Notice, QueryView, ValueRow } from "../../../shared/components";
+import { useMovement } from "../api";
+import { Destination } from "../components/Destination";
+import { DetailHeadline, DetailPage } from "../components/history/DetailPage";
+import { withdrawalTag } from "../components/history/status";
+import { WithdrawalProgress } from "../components/history/WithdrawalProgress";
+import { CostRows } from "../components/withdraw/CostRows";
+import { formatNetwork } from "../format";
+import { useNetworks } from "../hooks/useNetworks";
+import { useSubaccountName } from "../hooks/useSubaccountName";
+
+const Details = ({ withdrawal }) => {
+  const { t } = useTranslation("wallet");
+  const nameOf = useSubaccountName();
+  const { subaccountId, asset, network, amount, fee, free, status, reason } =
+    withdrawal;
+  const { terms } = useNetworks(asset, network);
+  const hasFailed = status === "failed";
+
+  return (
+    <>
+      <DetailHeadline movement={withdrawal} tag={withdrawalTag(withdrawal)} />
+      {hasFailed && (
+        <Notice
+          tone="error"
+          title={reason}
+          message={t(free ? "withdraw.refundedFree" : "withdraw.refunded")}
+        />
+      )}
+      <WithdrawalProgress withdrawal={withdrawal} />
+
+      <View>
+        <ValueRow
+          label={t("network")}
+          value={formatNetwork(terms ?? withdrawal)}
+        />
+        <ValueRow label={t("from")} value={nameOf(subaccountId)} />
+        <CostRows
+          asset={asset}
+          amount={parseUnits(amount)}
+          fee={parseUnits(fee)}
+          freeLabel={free && t("withdraw.free")}
+          totalLabel={hasFailed ? t("withdraw.returned") : undefined}
+        />
+      </View>
+      <Destination copyable payment={withdrawal} />
+    </>
+  );
+};
+
+export const WithdrawalDetailScreen = ({ route }) => {
+  const { t } = useTranslation("wallet");
+  const query = useMovement("withdrawals", route.params.id);
+
+  return (
+    <DetailPage
+      title={t("history.withdrawals.detail")}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>
+        {(withdrawal) => <Details withdrawal={withdrawal} />}
+      </QueryView>
+    </DetailPage>
+  );
+};

@@ -1,0 +1,15 @@
+import { base64, utf8 } from "@scure/base";
+import { Platform } from "react-native";
+import Share from "react-native-share";
+
+const TYPE = "text/csv";
+
+export const shareCsv = (name, text) =>
+  Share.open({
+    url: `data:${TYPE};base64,${base64.encode(utf8.decode(text))}`,
+    type: TYPE,
+    // Android adds the type's extension by itself.
+    filename: Platform.OS === "android" ? name : `${name}.csv`,
+    useInternalStorage: true,
+    failOnCancel: false,
+  });

@@ -1,0 +1,139 @@
+import { parseUnits } from "@tare/rules";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { formatAmount } from "../../../helpers/formatNumber";
+import {
+  Button,
+  Notice,
+  Row,
+  Sheet,
+  Text,
+  ValueRow,
+} from "../../../shared/components";
+import { WriteStatus } from "../../../shared/status";
+import { TwoFactorField } from "../../auth";
+import { Destination } from "../components/Destination";
+import { CostRows } from "../components/withdraw/CostRows";
+import { formatNetwork } from "../format";
+import { useNetworks } from "../hooks/useNetworks";
+import { useSubaccountName } from "../hooks/useSubaccountName";
+import { CODE_FIELD } from "../hooks/useWithdrawal";
+
+const Summary = ({ request }) => {
+  const { t } = useTranslation("wallet");
+  const nameOf = useSubaccountName();
+  const { subaccountId, asset, network, memo, amount, maxFee } = request;
+  const { terms } = useNetworks(asset, network);
+
+  return (
+    <>
+      <View accessible>
+        <Text variant="label" color="muted" align="center">
+          {t("confirm.receives")}
+        </Text>
+        <Text variant="display" align="center">
+          {formatAmount(amount, { asset })}
+        </Text>
+      </View>
+
+      <Destination payment={request} />
+      <View>
+        {terms.needsMemo && !memo && (
+          <ValueRow
+            label={t("memo", { context: network })}
+            value={t("confirm.none")}
+            color="warningText"
+          />
+        )}
+        <ValueRow label={t("network")} value={formatNetwork(terms)} />
+        <ValueRow label={t("from")} value={nameOf(subaccountId)} />
+        <CostRows
+          asset={asset}
+          amount={parseUnits(amount)}
+          fee={parseUnits(maxFee)}
+          freeLabel={maxFee === "0" && t("withdraw.free")}
+        />
+      </View>
+      <Notice tone="warning" message={t("confirm.warning")} />
+    </>
+  );
+};
+
+const CodeStep = ({ withdrawal: { reviewed, write, submit } }) => {
+  const { t } = useTranslation("wallet");
+  const [code, setCode] = useState("");
+
+  function changeCode(text) {
+    write.clearError();
+    setCode(text);
+  }
+
+  return (
+    <>
+      <Text color="muted">
+        {t("confirm.codeHint", {
+          amount: formatAmount(reviewed.amount, { asset: reviewed.asset }),
+        })}
+      </Text>
+      <TwoFactorField
+        value={code}
+        error={write.error?.field === CODE_FIELD && write.error.reason}
+        onChangeText={changeCode}
+        onComplete={submit}
+      />
+      <WriteStatus write={write} ownFields={[CODE_FIELD]} />
+      <Button
+        label={t("confirm.send")}
+        busy={write.isSending}
+        disabled={!code || !write.canSubmit}
+        onPress={() => submit(code)}
+      />
+    </>
+  );
+};
+
+/** The whole request to look over, and then the 2FA code that sends it. */
+export const ConfirmWithdrawalSheet = ({ withdrawal }) => {
+  const { t } = useTranslation("wallet");
+  const { reviewed, closeReview } = withdrawal;
+  const [confirmed, setConfirmed] = useState(undefined);
+  const asksCode = confirmed === reviewed;
+
+  const choices = (
+    <Row gap={12}>
+      <Button
+        variant="secondary"
+        label={t("common:cancel")}
+        onPress={closeReview}
+        style={styles.half}
+      />
+      <Button
+        label={t("confirm.continue")}
+        onPress={() => setConfirmed(reviewed)}
+        style={styles.half}
+      />
+    </Row>
+  );
+
+  return (
+    <Sheet
+      visible={Boolean(reviewed)}
+      title={t(asksCode ? "confirm.codeTitle" : "confirm.title")}
+      gap={12}
+      footer={!asksCode && choices}
+      onClose={closeReview}
+    >
+      {asksCode ? (
+        <CodeStep withdrawal={withdrawal} />
+      ) : (
+        <Summary request={reviewed} />
+      )}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+});

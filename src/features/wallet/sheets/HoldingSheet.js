@@ -1,0 +1,113 @@
+import { COLLATERAL, TOKEN } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { formatAmount, formatUsd } from "../../../helpers/formatNumber";
+import { useInstrument, useSelectedMarket } from "../../../hooks";
+import { openScreen, ROUTES } from "../../../navigation";
+import {
+  Button,
+  CoinIcon,
+  Row,
+  Sheet,
+  Text,
+  ValueRow,
+} from "../../../shared/components";
+import { Shortcuts } from "../components/overview/Shortcuts";
+import { useMask } from "../hooks/useMask";
+import { useSubaccountName } from "../hooks/useSubaccountName";
+
+const ALWAYS_SHOWN = ["available", "locked"];
+
+const TradeButton = ({ asset, onLeave }) => {
+  const { t } = useTranslation("wallet");
+  const { selectMarket } = useSelectedMarket();
+  const { data: market } = useInstrument(`SPOT_${asset}_${COLLATERAL}`);
+
+  function trade() {
+    onLeave();
+    selectMarket({ symbol: market.symbol, mode: "spot" });
+    openScreen(ROUTES.TRADE);
+  }
+
+  return (
+    market && <Button label={t("holding.trade", { asset })} onPress={trade} />
+  );
+};
+
+const Holding = ({
+  holding: { asset, parts, total, valueUsd },
+  subaccountId,
+  onClose,
+}) => {
+  const { t } = useTranslation("wallet");
+  const mask = useMask();
+  const nameOf = useSubaccountName();
+
+  const shownParts = Object.entries(parts).filter(
+    ([part, amount]) => amount !== 0n || ALWAYS_SHOWN.includes(part),
+  );
+
+  function open(route) {
+    onClose();
+    openScreen(route, { asset });
+  }
+
+  return (
+    <>
+      <Row gap={12}>
+        <CoinIcon asset={asset} size={40} />
+        <View accessible style={styles.total}>
+          <Text variant="hero" weight="semibold">
+            {`${mask(formatAmount(total))} ${asset}`}
+          </Text>
+          <Text variant="label" color="muted">
+            {valueUsd === null
+              ? t("overview.noPrice")
+              : mask(formatUsd(valueUsd))}
+          </Text>
+        </View>
+      </Row>
+
+      <View>
+        {subaccountId && (
+          <ValueRow
+            label={t("common:subaccount.label")}
+            value={nameOf(subaccountId)}
+          />
+        )}
+        {shownParts.map(([part, amount]) => (
+          <ValueRow
+            key={part}
+            label={t(`holding.${part}`)}
+            value={mask(formatAmount(amount))}
+          />
+        ))}
+      </View>
+
+      <Shortcuts withStaking={asset === TOKEN} onOpen={open} />
+      <TradeButton asset={asset} onLeave={onClose} />
+    </>
+  );
+};
+
+export const HoldingSheet = ({ holding, subaccountId, onClose }) => (
+  <Sheet
+    visible={Boolean(holding)}
+    title={holding?.name}
+    gap={16}
+    onClose={onClose}
+  >
+    {holding && (
+      <Holding
+        holding={holding}
+        subaccountId={subaccountId}
+        onClose={onClose}
+      />
+    )}
+  </Sheet>
+);
+
+const styles = StyleSheet.create({
+  total: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+import { StyleSheet, View } from "react-native";
+import { Row } from "../basics/Row";
+import { Text } from "../basics/Text";
+import { Touchable } from "../basics/Touchable";
+import { Tag } from "./Tag";
+
+/** A line of a list: words at the left, and at the right an amount over its `note` or `tag`. */
+export const AmountRow = ({
+  left,
+  title,
+  badge,
+  caption,
+  amount,
+  color,
+  note,
+  tag,
+  ...press
+}) => {
+  const Line = press.onPress ? Touchable : View;
+
+  return (
+    <Line accessible style={styles.line} {...press}>
+      {left}
+
+      <View style={styles.lines}>
+        <Row>
+          <Row gap={6} style={styles.words}>
+            <Text
+              variant="row"
+              weight="semibold"
+              numberOfLines={1}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {badge && <Tag {...badge} />}
+          </Row>
+          <Text
+            variant="row"
+            weight="semibold"
+            color={color}
+            align="right"
+            style={styles.amount}
+          >
+            {amount}
+          </Text>
+        </Row>
+
+        <Row>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={1}
+            style={styles.words}
+          >
+            {caption}
+          </Text>
+          {tag ? (
+            <Tag {...tag} />
+          ) : (
+            <Text variant="caption" color="muted">
+              {note}
+            </Text>
+          )}
+        </Row>
+      </View>
+    </Line>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingVertical: 12,
+  },
+  lines: { flex: 1, gap: 2 },
+  words: { flex: 1 },
+  title: { flexShrink: 1 },
+  amount: { maxWidth: "78%" },
+});
