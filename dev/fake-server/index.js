@@ -24,6 +24,7 @@ export async function startFakeServer({ port = 0 } = {}) {
   const calls = [];
   let clockOffsetMs = 0;
   const now = () => Date.now() + clockOffsetMs;
+  const tellTime = () => ({ now: new Date(now()).toISOString() });
 
   const accounts = createAccounts(now);
   const faults = createFaults();
@@ -33,7 +34,8 @@ export async function startFakeServer({ port = 0 } = {}) {
     ...fixedRoutes,
     ...accounts.routes,
     ...createOrderRoutes(),
-    "GET /time": () => ({ now: new Date(now()).toISOString() }),
+    "GET /time": tellTime,
+    "GET /health": tellTime,
   };
 
   for (const [route, answerTo] of Object.entries(routes)) {
