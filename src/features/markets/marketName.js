@@ -3,5 +3,5 @@ import i18next from "i18next";
 /** `BTC/USDT` for SPOT_BTC_USDT, and `BTC/USDT Perp` for PERP_BTC_USDT. */
 export function marketName(symbol) {
   const [type, base, quote] = symbol.split("_");
-  return base + i18next.t(`markets:suffix.${type.toLowerCase()}`, { quote });
+  return i18next.t(`markets:names.${type.toLowerCase()}`, { base, quote });
 }

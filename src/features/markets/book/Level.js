@@ -31,6 +31,7 @@ const Level = memo(
     depthPercent,
     barEdge = "right",
     mirrored,
+    variant = "caption",
     onPress,
   }) => {
     const { t } = useTranslation("markets");
@@ -60,7 +61,7 @@ const Level = memo(
           ]}
         />
         <Text
-          variant="caption"
+          variant={variant}
           weight="semibold"
           color={SIDE_COLORS[side]}
           style={!onPress && styles.inset}
@@ -68,7 +69,7 @@ const Level = memo(
           {shown.price}
         </Text>
         <Text
-          variant="caption"
+          variant={variant}
           weight="medium"
           numberOfLines={1}
           style={styles.size}

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -6,13 +6,12 @@ import { useBook, useIsOnline } from "../../../hooks";
 import { Row, Text } from "../../../shared/components";
 import { TOUCH_TARGET } from "../../../theme";
 import { LastPrice } from "../components/LastPrice";
+import { useIsCramped } from "../hooks/useIsCramped";
 import { depthOf } from "./depth";
 import { LEVEL_HEIGHT, Levels, LevelsSkeleton } from "./Level";
 import { RatioBar } from "./RatioBar";
 import { StepPicker } from "./StepPicker";
 import { ViewSwitch } from "./ViewSwitch";
-
-const LEVELS_ON_SHOW = 14;
 
 const Head = ({ name, asset, align }) => (
   <Text variant="micro" weight="regular" color="muted" align={align}>
@@ -39,12 +38,13 @@ const SideRows = ({ levels, count, ...levelProps }) => {
 };
 
 /** Asks above bids, for the column beside the order form. A tap gives `onPick` a level's `{ price, size }`. */
-export const NarrowBook = memo(({ instrument, onPick }) => {
+export const NarrowBook = ({ instrument, levelsPerSide, onPick }) => {
   const { t } = useTranslation("markets");
   const [step, setStep] = useState(instrument.tickSize);
   const [view, setView] = useState("both");
+  const isCramped = useIsCramped();
 
-  const count = view === "both" ? LEVELS_ON_SHOW / 2 : LEVELS_ON_SHOW;
+  const count = view === "both" ? levelsPerSide : 2 * levelsPerSide;
   const book = useBook(instrument.symbol);
   const depth = book && depthOf(book, step, count);
 
@@ -60,6 +60,7 @@ export const NarrowBook = memo(({ instrument, onPick }) => {
         levels={levels}
         count={count}
         instrument={instrument}
+        variant={isCramped ? "micro" : "caption"}
         onPress={onPick}
       />
     </View>
@@ -89,7 +90,7 @@ export const NarrowBook = memo(({ instrument, onPick }) => {
       </Row>
     </>
   );
-});
+};
 
 const styles = StyleSheet.create({
   heads: { minHeight: TOUCH_TARGET },

@@ -3,16 +3,12 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
-import { formatPrice } from "../../../helpers/formatNumber";
+import { Text } from "../../../shared/components";
 import { useTheme } from "../../../theme";
-import {
-  PRICE_LABEL_HEIGHT,
-  PriceLabel,
-  TIME_LABEL_WIDTH,
-  TimeLabel,
-} from "./AxisLabels";
 import { candlePaths, directionOf } from "./geometry";
 import { RANGES } from "./ranges";
+
+const TIME_LABEL_WIDTH = 44;
 
 function timeMarks(candles, { xOf }, { markEveryMs, markFormat }) {
   return candles
@@ -24,16 +20,13 @@ function timeMarks(candles, { xOf }, { markEveryMs, markFormat }) {
     .map(({ time, x }) => ({ x, text: moment(time).format(markFormat) }));
 }
 
-/** Candles and volume on their grid, with both axes and the last price. */
-export const CandlePlot = memo(({ candles, layout, instrument, range }) => {
+/** Candles and volume on their grid, with the time axis and a line at the last price. */
+export const CandlePlot = memo(({ candles, layout, range }) => {
   const { colors } = useTheme();
   const { width, floor, gridPrices, yOf } = layout;
 
   const last = candles.at(-1);
   const lastY = yOf(last.close);
-  const lastDirection = directionOf(last);
-  const isClearOfLast = (price) =>
-    Math.abs(yOf(price) - lastY) >= PRICE_LABEL_HEIGHT;
 
   const marks = timeMarks(candles, layout, RANGES[range]);
   const rows = [...gridPrices.map(yOf), floor].map((y) => `M0 ${y}H${width}`);
@@ -64,33 +57,34 @@ export const CandlePlot = memo(({ candles, layout, instrument, range }) => {
 
         <Path
           d={`M0 ${lastY}H${width}`}
-          stroke={colors[lastDirection]}
+          stroke={colors[directionOf(last)]}
           strokeDasharray="2 3"
         />
       </Svg>
 
-      {marks.map((mark) => (
-        <TimeLabel key={mark.x} y={floor} {...mark} />
+      {marks.map(({ x, text }) => (
+        <Text
+          key={x}
+          variant="micro"
+          weight="regular"
+          color="muted"
+          align="center"
+          allowFontScaling={false}
+          style={[styles.time, { left: x }]}
+        >
+          {text}
+        </Text>
       ))}
-      {gridPrices.filter(isClearOfLast).map((price) => (
-        <PriceLabel
-          key={price}
-          text={formatPrice(price, instrument)}
-          x={width}
-          y={yOf(price)}
-        />
-      ))}
-      <PriceLabel
-        text={formatPrice(last.close, instrument)}
-        x={width}
-        y={lastY}
-        fill={`${lastDirection}Text`}
-        color="onDirection"
-      />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   plot: { flex: 1, pointerEvents: "none" },
+  time: {
+    position: "absolute",
+    bottom: 3,
+    width: TIME_LABEL_WIDTH,
+    marginLeft: -TIME_LABEL_WIDTH / 2,
+  },
 });

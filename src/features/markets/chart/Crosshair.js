@@ -12,7 +12,6 @@ import {
 import { formatDateTime } from "../../../helpers/formatTime";
 import { Card, Text, ValueRow } from "../../../shared/components";
 import { radius, useTheme } from "../../../theme";
-import { PriceLabel } from "./AxisLabels";
 
 const PRICE_FIELDS = ["open", "high", "low", "close"];
 
@@ -76,13 +75,6 @@ export const Crosshair = ({ candle, x, layout, instrument }) => {
         />
       </Svg>
 
-      <PriceLabel
-        text={formatPrice(candle.close, instrument)}
-        x={width}
-        y={y}
-        fill="primary"
-        color="onPrimary"
-      />
       <View style={[styles.stage, { width }]}>
         <CandleCard
           candle={candle}

@@ -1,34 +1,27 @@
-import { max, parseUnits } from "@tare/rules";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import { formatPrice } from "../../../helpers/formatNumber";
-import { priceLabelWidth } from "./AxisLabels";
 import { CandlePlot } from "./CandlePlot";
 import { Crosshair } from "./Crosshair";
 import { layOut } from "./geometry";
+import { PriceAxis, priceAxisWidth } from "./PriceAxis";
 import { useCrosshair } from "./useCrosshair";
 import { useLiveCandles } from "./useLiveCandles";
-
-function layOutBesideAxis(candles, instrument, width, height) {
-  const highest = candles.map(({ high }) => parseUnits(high)).reduce(max);
-  const axisWidth = priceLabelWidth(formatPrice(highest, instrument));
-
-  return layOut({
-    candles,
-    tickSize: instrument.tickSize,
-    width: width - axisWidth,
-    height,
-  });
-}
 
 export const LiveChart = ({ instrument, range, history, width, height }) => {
   const { t } = useTranslation("markets");
   const candles = useLiveCandles(instrument.symbol, history);
   const layout = useMemo(
-    () => layOutBesideAxis(candles, instrument, width, height),
+    () =>
+      layOut({
+        candles,
+        tickSize: instrument.tickSize,
+        width: width - priceAxisWidth(candles, instrument),
+        height,
+      }),
     [candles, instrument, width, height],
   );
   const { gesture, index } = useCrosshair(candles, layout);
@@ -42,12 +35,7 @@ export const LiveChart = ({ instrument, range, history, width, height }) => {
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View accessible role="img" aria-label={summary} style={{ height }}>
-        <CandlePlot
-          candles={candles}
-          layout={layout}
-          instrument={instrument}
-          range={range}
-        />
+        <CandlePlot candles={candles} layout={layout} range={range} />
         {index >= 0 && (
           <Crosshair
             candle={candles[index]}
@@ -56,6 +44,12 @@ export const LiveChart = ({ instrument, range, history, width, height }) => {
             instrument={instrument}
           />
         )}
+        <PriceAxis
+          last={candles.at(-1)}
+          picked={candles[index]}
+          layout={layout}
+          instrument={instrument}
+        />
       </View>
     </GestureDetector>
   );

@@ -8,33 +8,16 @@ import {
   Icon,
   IconButton,
   IconDisc,
+  ProgressBar,
   Row,
   Tag,
   Text,
   Touchable,
 } from "../../../shared/components";
-import { gutter, radius, useTheme } from "../../../theme";
+import { gutter } from "../../../theme";
 
 const ICONS = { identity: "user-check", deposit: "download", trade: "repeat" };
 const TAG_TONES = { pending: "warning", rejected: "error" };
-
-const Progress = ({ doneCount, steps }) => {
-  const { colors } = useTheme();
-
-  return (
-    <Row aria-hidden gap={4} style={styles.progress}>
-      {steps.map(({ name }, index) => (
-        <View
-          key={name}
-          style={[
-            styles.segment,
-            { backgroundColor: index < doneCount ? colors.gold : colors.field },
-          ]}
-        />
-      ))}
-    </Row>
-  );
-};
 
 const Step = ({ name, route, status }) => {
   const { t } = useTranslation("markets");
@@ -99,7 +82,12 @@ export const Checklist = ({ steps, doneCount, dismiss }) => {
         />
       </Row>
 
-      <Progress steps={steps} doneCount={doneCount} />
+      <View style={styles.progress}>
+        <ProgressBar
+          label={t("checklist.title")}
+          percent={(doneCount / steps.length) * 100}
+        />
+      </View>
       {steps.map((step) => (
         <Step key={step.name} {...step} />
       ))}
@@ -117,6 +105,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   dismiss: { marginRight: -14 },
   progress: { marginBottom: 8 },
-  segment: { flex: 1, height: 3, borderRadius: radius.pill },
   step: { paddingVertical: 6 },
 });

@@ -1,37 +1,36 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { formatCompact, formatPrice } from "../../../helpers/formatNumber";
 import { useArePricesStale } from "../../../hooks";
 import { CoinIcon, Row, Text, Touchable } from "../../../shared/components";
 import { gutter } from "../../../theme";
+import { useIsCramped } from "../hooks/useIsCramped";
 import { FavouriteStar } from "./FavouriteStar";
 import { LiveChange } from "./LiveChange";
 import { TickerText } from "./TickerText";
 
-// Any narrower, and the name and price need the coin's room.
-const MIN_WIDTH_FOR_COIN = 360;
-
 export const MarketRow = memo(({ instrument, assetName, onPress }) => {
   const { t } = useTranslation("markets");
-  const { width, fontScale } = useWindowDimensions();
+  const isCramped = useIsCramped();
   const isStale = useArePricesStale();
   const { symbol, type, base, quote, status } = instrument;
   const isHalted = status === "halted";
+  const note = isHalted ? t("list.paused") : assetName;
 
   return (
     <Row gap={0} style={styles.row}>
       <FavouriteStar symbol={symbol} />
 
       <Touchable onPress={() => onPress(symbol)} style={styles.market}>
-        {width / fontScale >= MIN_WIDTH_FOR_COIN && <CoinIcon asset={base} />}
+        {!isCramped && <CoinIcon asset={base} />}
 
         <View style={styles.names}>
           <Text variant="subtitle" numberOfLines={1}>
             {base}
             <Text variant="caption" weight="medium" color="muted">
-              {t(`suffix.${type}`, { quote })}
+              /{quote}
             </Text>
           </Text>
           <Text
@@ -39,7 +38,7 @@ export const MarketRow = memo(({ instrument, assetName, onPress }) => {
             color={isHalted ? "warningText" : "muted"}
             numberOfLines={1}
           >
-            {isHalted ? t("list.paused") : assetName}
+            {type === "perp" ? t("list.perp", { note }) : note}
           </Text>
         </View>
 

@@ -11,6 +11,9 @@ import { useOrderForm } from "../hooks/useOrderForm";
 import { ConfirmOrderSheet } from "../sheets/ConfirmOrderSheet";
 import { PositionStrip } from "./PositionStrip";
 
+// Enough to stand as high as each mode's form.
+const BOOK_LEVELS = { spot: 7, margin: 8, perp: 8 };
+
 const Columns = ({ book, form }) => (
   <View style={styles.columns}>
     <View style={styles.book}>{book}</View>
@@ -48,7 +51,13 @@ export const OrderDesk = ({ instrument, mode }) => {
       {mode === "perp" && <PerpStats instrument={instrument} />}
 
       <Columns
-        book={<NarrowBook instrument={instrument} onPick={form.pickLevel} />}
+        book={
+          <NarrowBook
+            instrument={instrument}
+            levelsPerSide={BOOK_LEVELS[mode]}
+            onPick={form.pickLevel}
+          />
+        }
         form={<OrderForm form={form} />}
       />
       {account.position && (

@@ -49,6 +49,6 @@ export const OrderOptions = ({ form: { mode, draft, edit } }) => {
 
 const styles = StyleSheet.create({
   // Its 44-point targets are all the spacing that it needs.
-  row: { marginTop: -8 },
+  row: { marginVertical: -8 },
   shrink: { flexShrink: 1 },
 });

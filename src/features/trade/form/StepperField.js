@@ -72,7 +72,7 @@ export const StepperField = ({
             align="center"
             maxFontSizeMultiplier={1.2}
           >
-            {isFloating || !onStep ? label : name}
+            {label}
           </Text>
         </View>
 
@@ -83,7 +83,7 @@ export const StepperField = ({
           placeholder={placeholder}
           inputMode="decimal"
           autoComplete="off"
-          selectTextOnFocus
+
           onChangeText={onChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}

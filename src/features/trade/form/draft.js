@@ -14,7 +14,7 @@ export const BLANK_DRAFT = {
   side: "buy",
   type: "limit",
   price: "",
-  isPriceOwn: false,
+  keepsPrice: false,
   triggerPrice: "",
   stopLimitPrice: "",
   trailDelta: "1",

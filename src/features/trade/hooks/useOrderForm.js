@@ -8,13 +8,7 @@ import { useOrderSubmission } from "./useOrderSubmission";
 import { usePeekMarket } from "./useRulesMarket";
 import { useTradingAccount } from "./useTradingAccount";
 
-/** What else it says when the user sets a field. */
-const IMPLIED_BY = {
-  price: { isPriceOwn: true },
-  quantity: { sizedBy: "quantity" },
-  total: { sizedBy: "total" },
-  percent: { sizedBy: "percent" },
-};
+const SIZE_FIELDS = ["quantity", "total", "percent"];
 
 /** The order form's state. It looks at the market only when the user acts, so no tick or delta renders it. */
 export function useOrderForm(desk) {
@@ -26,7 +20,7 @@ export function useOrderForm(desk) {
   const account = useTradingAccount(instrument, mode);
   const peekMarket = usePeekMarket(instrument);
   const submission = useOrderSubmission({
-    onPlaced: () => changeDraft(NO_SIZE),
+    onPlaced: () => changeDraft({ ...NO_SIZE, keepsPrice: false }),
   });
   const funds = account.fundsFor(draft.side);
 
@@ -44,10 +38,13 @@ export function useOrderForm(desk) {
   }
 
   function edit(changes) {
-    const implied = Object.keys(changes).map((field) => IMPLIED_BY[field]);
+    const sizedBy =
+      SIZE_FIELDS.find((field) => field in changes) ?? draft.sizedBy;
+    const keepsPrice =
+      draft.keepsPrice || "price" in changes || sizedBy in changes;
 
     submission.write.clearError();
-    return update(Object.assign({}, changes, ...implied));
+    return update({ ...changes, sizedBy, keepsPrice });
   }
 
   function step(field, isUp) {
@@ -79,11 +76,11 @@ export function useOrderForm(desk) {
     submission.review(requestOf(current, desk));
   }
 
-  // Until the user sets a price, the form starts from the market's each time that it comes into view.
+  // Until the user sets a price or a size, the form starts from the market's each time that it comes into view.
   const isFocused = useIsFocused();
   const hasPrice = useTicker(instrument.symbol, ({ last }) => last !== null);
   const refresh = useEffectEvent(() =>
-    update(draft.isPriceOwn ? {} : { price: startingPrice(peekMarket()) }),
+    update(draft.keepsPrice ? {} : { price: startingPrice(peekMarket()) }),
   );
 
   useEffect(() => {

@@ -46,5 +46,17 @@ export function useOrderSubmission({ onPlaced }) {
       queryClient.invalidateQueries({ queryKey: queryKeys.instruments() });
   }, [refusal]);
 
-  return { write, refusal, request, review, close: () => review(null) };
+  // The order may have been placed, so its sheet must not go back to offering Confirm.
+  function dismiss() {
+    review(null);
+    write.dismiss();
+  }
+
+  return {
+    write: { ...write, dismiss },
+    refusal,
+    request,
+    review,
+    close: () => review(null),
+  };
 }
