@@ -6,6 +6,7 @@ import { ruleSettingRoutes } from "./rule-settings.js";
 
 export {
   allTickers,
+  marketName,
   presentBook,
   presentFigures,
   presentTrade,

@@ -67,3 +67,10 @@ export const presentTrade = ({ id, symbol, side, price, qty, ts }) => ({
   qty: formatUnits(qty),
   ts: formatTime(ts),
 });
+
+/** As mail writes it. */
+export function marketName(symbol) {
+  const [type, base, quote] = symbol.split("_");
+
+  return type === "PERP" ? `${base}/${quote} perpetual` : `${base}/${quote}`;
+}

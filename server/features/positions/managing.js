@@ -3,6 +3,7 @@ import { z } from "zod";
 import { input } from "../../http/index.js";
 import {
   Order,
+  TriggerDirection,
   idParams,
   ifNotLive,
   loadOwn,
@@ -83,6 +84,9 @@ export function manageRoutes(context) {
       body: z.strictObject({
         type: z.enum(["stop", "trailing_stop"]),
         ...triggerFields,
+        triggerDirection: TriggerDirection.nullish().describe(
+          "Refuses the stop if the price has already passed its trigger",
+        ),
         ...rootedFields,
       }),
       response: Order,

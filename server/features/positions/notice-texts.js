@@ -1,13 +1,8 @@
 // The wording of the engine's notices. Their details come from the table, so amounts are decimal strings.
 
 import { COLLATERAL } from "@tare/rules";
+import { marketName } from "../markets/index.js";
 import { loadReceipt } from "./receipt.js";
-
-function marketName(symbol) {
-  const [type, base, quote] = symbol.split("_");
-
-  return type === "PERP" ? `${base}/${quote} perpetual` : `${base}/${quote}`;
-}
 
 const yours = ({ symbol, side }) => `Your ${marketName(symbol)} ${side}`;
 const paragraphs = (...texts) => texts.filter(Boolean).join("\n\n");

@@ -1,5 +1,6 @@
 import { batchRoute } from "./batches.js";
 import { cancelRoutes } from "./cancelling.js";
+import { fillDigestJob } from "./fill-digests.js";
 import { historyRoutes } from "./history.js";
 import { placeRoutes } from "./placing.js";
 import { presentFill, presentOrder } from "./present.js";
@@ -10,6 +11,7 @@ export { formatAveragePrice, presentFill, presentOrder } from "./present.js";
 export {
   Fill,
   Order,
+  TriggerDirection,
   idParams,
   rootedFields,
   stateQuery,
@@ -25,6 +27,7 @@ export const tradeFeature = (context) => ({
     batchRoute(context),
     ...historyRoutes(context),
   ],
+  jobs: [fillDigestJob(context)],
   channels: {
     orders: {
       orders: { table: "orders", present: presentOrder, subaccountOf },

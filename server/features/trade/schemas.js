@@ -8,6 +8,8 @@ const Mode = z.enum(["spot", "margin", "perp"]);
 const OrderType = z.enum(["limit", "market", "stop", "trailing_stop"]);
 const TimeInForce = z.enum(["gtc", "ioc", "post_only"]);
 
+export const TriggerDirection = z.enum(["rising", "falling"]);
+
 export const idParams = z.object({ id: input.id });
 
 export const stateQuery = z.object({
@@ -56,7 +58,7 @@ export const Order = z
     timeInForce: TimeInForce,
     price: decimal.nullable(),
     triggerPrice: decimal.nullable(),
-    triggerDirection: z.enum(["rising", "falling"]).nullable(),
+    triggerDirection: TriggerDirection.nullable(),
     trailDelta: decimal.nullable().describe("In percent"),
     quantity: decimal,
     filledQty: decimal,

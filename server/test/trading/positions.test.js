@@ -192,3 +192,20 @@ test("the operator is alerted to a stale index", async (t) => {
   );
   assert.equal(alerts.length, 1);
 });
+
+test("a stop-loss that the price has passed is refused, not made a take-profit", async (t) => {
+  const { ana, path } = await startLong(t);
+  const stopLoss = { type: "stop", triggerDirection: "falling" };
+
+  assertHas(
+    await ana.post(`${path}/stops`, { ...stopLoss, triggerPrice: "99" }),
+    stopLoss,
+  );
+  assertHas(
+    await ana.refused.post(`${path}/stops`, {
+      ...stopLoss,
+      triggerPrice: "101",
+    }),
+    { status: 422 },
+  );
+});
