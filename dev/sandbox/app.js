@@ -5,12 +5,14 @@ import path from "node:path";
 import { serveBrowserApp } from "../browser/serve.js";
 import { freePort } from "../postgres.js";
 import { ROOT } from "../scripts/run.js";
+import { tieToThisProcess } from "../tie.js";
 
 function startNode(args) {
   const child = spawn(process.execPath, args, {
     cwd: ROOT,
     stdio: ["ignore", "ignore", "inherit"],
   });
+  tieToThisProcess(child, "TERM");
   const exitCode = once(child, "exit").then(([code]) => code);
 
   return {

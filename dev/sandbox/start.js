@@ -1,22 +1,16 @@
 import path from "node:path";
+import { MINUTE_MS } from "@tare/rules";
 import { startCustodian } from "../custodian/index.js";
-import { startMailCatcher } from "../mail-catcher.js";
 import { startApp } from "./app.js";
 import { createClock } from "./clock.js";
 import { startControl } from "./control/server.js";
 import { startDatabase } from "./database.js";
 import { openExchange } from "./exchange.js";
-import { lockFolder, openMemory, openStateFolder } from "./folder.js";
+import { lockFolder, openStateFolder } from "./folder.js";
+import { startMail } from "./mail.js";
 import { openMarket } from "./market/index.js";
 import { seed } from "./seed/index.js";
 import { STORY_MS } from "./seed/logins.js";
-
-function startMail(directory) {
-  const { saved, save } = openMemory(directory, "mail");
-  const { messages = [] } = saved;
-
-  return startMailCatcher({ messages, onMessage: () => save({ messages }) });
-}
 
 async function startServices(
   { directory: dataDirectory, startMs = Date.now(), isLively },
@@ -38,15 +32,38 @@ async function startServices(
   };
 }
 
+function setClock(clock, startMs) {
+  clock.advanceTo(startMs);
+
+  if (clock.now() > startMs + MINUTE_MS) {
+    console.error(
+      `This folder's clock is past --now, and goes on from ${new Date(clock.now()).toISOString()}.`,
+    );
+  }
+}
+
+async function requireOwnDatabase({ exchange, memory }) {
+  await exchange.context.operators
+    .identify(memory.saved.operatorToken)
+    .catch((cause) => {
+      throw new Error(
+        "This data folder was set up with another database. Set DATABASE_URL as it was then, or name a new folder with --data.",
+        { cause },
+      );
+    });
+}
+
 /** Starts every part, hands each to `shutdown`, and gives the two addresses. */
 export async function startSandbox(options, shutdown) {
   const { ports, startMs, isLively, withApp } = options;
 
   const services = await startServices(options, shutdown);
   await seed(services, options);
-  if (startMs !== undefined) services.clock.advanceTo(startMs);
+  if (startMs !== undefined) setClock(services.clock, startMs);
 
   const sandbox = await openExchange(services, { PORT: ports.api }, shutdown);
+  await requireOwnDatabase(sandbox);
+
   const market = shutdown.add(await openMarket(sandbox, isLively));
   await market.start();
 

@@ -44,6 +44,7 @@ export async function createUser(
     kyc,
     twoFactor,
     referralCode,
+    notifications,
   },
 ) {
   const { exchange, operator } = sandbox;
@@ -60,6 +61,7 @@ export async function createUser(
   const subaccounts = await api.get("/subaccounts");
   const subaccountId = subaccounts.items[0].id;
 
+  if (notifications) await api.patch("/me", { notifications });
   await fund(sandbox, balances, (coin) =>
     api.post("/deposit-addresses", { subaccountId, ...coin }),
   );
@@ -86,7 +88,11 @@ export async function createUser(
 
 /** A funded account that a program trades through, with an API key. */
 export async function createBot(sandbox, name, balances) {
-  const user = await createUser(sandbox, { balances, twoFactor: true });
+  const user = await createUser(sandbox, {
+    balances,
+    twoFactor: true,
+    notifications: { funds: { mail: false }, risk: { mail: false } },
+  });
   const { subaccountId } = user;
 
   const { id, secret } = await createClient(

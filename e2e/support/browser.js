@@ -14,7 +14,7 @@ export const findChromium = () =>
     which.sync(program, { nothrow: true }),
   ).find(Boolean);
 
-function launchChromium() {
+export function launchChromium() {
   const executablePath = findChromium();
   if (!executablePath) throw new Error("Install Chromium or Google Chrome.");
 

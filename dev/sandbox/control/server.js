@@ -26,18 +26,6 @@ function refuseOtherSites({ headers, hostname }, response, next) {
   next();
 }
 
-async function appAddress(app) {
-  if (!app)
-    throw new Refusal("not_found", "This sandbox was started with --no-app.");
-  if (!(await app.isBuilt))
-    throw new Refusal(
-      "internal_error",
-      "The app's build failed. The terminal says why.",
-    );
-
-  return { url: app.url };
-}
-
 /** The control routes, and the preview page at `/`. */
 export async function startControl(sandbox, port) {
   const site = express().use(refuseOtherSites);
@@ -51,9 +39,6 @@ export async function startControl(sandbox, port) {
   }
 
   site
-    .get("/app", async (request, response) =>
-      response.json(await appAddress(sandbox.app)),
-    )
     .use("/assets", serveFolder("assets"))
     .use("/rules", serveFolder("node_modules/@tare/rules"))
     .use(serveFolder("dev/sandbox/preview"))

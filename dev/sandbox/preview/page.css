@@ -57,6 +57,7 @@ body {
   p {
     padding: 48px;
     text-align: center;
+    text-wrap: balance;
   }
   iframe {
     width: 100%;
@@ -127,6 +128,7 @@ label,
 ul:empty::before {
   color: var(--muted);
   font-size: 13px;
+  font-weight: 400;
   overflow-wrap: anywhere;
 }
 
@@ -153,7 +155,7 @@ li + li {
 }
 
 #mail {
-  max-height: 200px;
+  max-height: 190px;
   overflow-y: auto;
 
   summary {

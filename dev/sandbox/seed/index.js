@@ -1,4 +1,6 @@
+import { startMailCatcher } from "../../mail-catcher.js";
 import { openExchange } from "../exchange.js";
+import { catchUpWithMail } from "../mail.js";
 import { openMarket } from "../market/index.js";
 import { createShutdown } from "../shutdown.js";
 import { drawHistory } from "./history.js";
@@ -39,8 +41,10 @@ export async function seed(services, { isLively, startMs }) {
 
   const shutdown = createShutdown();
   try {
+    // Nobody needs the mail that seeding causes.
+    const mail = shutdown.add(await startMailCatcher());
     const sandbox = await openExchange(
-      services,
+      { ...services, mail },
       { PORT: 0, RATE_LIMITS: "off" },
       shutdown,
     );
@@ -52,10 +56,11 @@ export async function seed(services, { isLively, startMs }) {
         isNew ? (startMs ?? Date.now()) : clock.now(),
         shutdown,
       );
+    await catchUpWithMail(sandbox);
   } finally {
     await shutdown.run();
   }
 
   if (isNew) clock.advanceTo(startMs ?? Date.now());
-  memory.save({ isHalfMade: false, seededAtMs: clock.now() });
+  memory.save({ isHalfMade: false });
 }

@@ -7,6 +7,8 @@ export const STORY_MS = 4 * DAY_MS;
 
 const OUTSIDE_TRON_ADDRESS = "TUoHaVjx7n5xz8LwPRDckgFrDWhMhuSuJM";
 
+const FAVOURITES = ["SPOT_BTC_USDT", "PERP_ETH_USDT", "SPOT_SOL_USDT"];
+
 const LOGINS = {
   newcomer: {
     email: "newcomer@example.com",
@@ -87,7 +89,7 @@ export async function playStory(sandbox, goTo) {
   await staker.post("/stake", { amount: "12500" });
   await staker.order("buy", "spot", "BTC", 9000);
   await trader.order("buy", "spot", "ETH", 5200);
-  await trader.order("buy", "perp", "SOL", 4000, { leverage: 3 });
+  await trader.order("buy", "perp", "SOL", 4000, { leverage: 2 });
 
   await goTo(2 * DAY_MS + 5 * HOUR_MS);
   await staker.order("buy", "spot", "ETH", 7000);
@@ -107,6 +109,7 @@ export async function playStory(sandbox, goTo) {
 
   await goTo(0);
   await leaveOrders(trader);
+  for (const symbol of FAVOURITES) await trader.put(`/favourites/${symbol}`);
   const newcomer = await createActor(sandbox, {
     email: LOGINS.newcomer.email,
     referralCode,
