@@ -3,11 +3,19 @@ import { findOpenOrder, findOpenPosition } from "../lookup.js";
 import { armStop, requireRoomForOrder } from "../orders/placement.js";
 import { closingOrder, planClose } from "../positions/closing.js";
 
-/** A position has one stop of each role, so attaching a second changes the first. */
+/**
+ * A position has one stop of each role, so attaching a second changes the first. Naming the `triggerDirection`
+ * keeps a stop-loss that the price has passed meanwhile from being taken for a take-profit.
+ */
 export function attachStop(state, command) {
   const position = findOpenPosition(state, command);
-  const { type, triggerPrice, trailDelta } = command.stop;
-  const plan = planClose(position, { type, triggerPrice, trailDelta });
+  const { type, triggerPrice, triggerDirection, trailDelta } = command.stop;
+  const plan = planClose(position, {
+    type,
+    triggerPrice,
+    triggerDirection,
+    trailDelta,
+  });
 
   const roleOf = (stop) =>
     stopRole({ type: stop.type, side: stop.side, ...stop.trigger });

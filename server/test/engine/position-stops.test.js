@@ -86,6 +86,18 @@ test("a position has one stop-loss, one take-profit and one trailing stop", () =
   ]);
 });
 
+test("a stop-loss that names its direction is refused once the price has passed it", () => {
+  const { venue, ana } = withLong();
+  const stopLoss = { triggerPrice: "99", triggerDirection: "falling" };
+  ana.attach({ triggerPrice: "110" });
+
+  venue.setIndex("98");
+  venue.refuses("would_trigger", () => ana.attach(stopLoss));
+
+  venue.setIndex("100");
+  assertFields(ana.attach(stopLoss), stopLoss);
+});
+
 test("an attached stop follows the position's size and ends with it", () => {
   const { venue, ana } = withLong();
   const stop = ana.attach({ triggerPrice: "95" });
