@@ -16,7 +16,6 @@ export const ROUTES = {
 
   POSITIONS: "Positions",
   ORDER_DETAIL: "OrderDetail",
-  CLOSED_POSITIONS: "ClosedPositions",
   LIQUIDATION_RECEIPT: "LiquidationReceipt",
 
   WALLET: "Wallet",

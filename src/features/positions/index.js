@@ -1,4 +1,10 @@
 import { ROUTES } from "../../navigation";
-import { Page } from "../../shared/components";
+import LiquidationReceiptScreen from "./screens/LiquidationReceiptScreen";
+import OrderDetailScreen from "./screens/OrderDetailScreen";
+import PositionsScreen from "./screens/PositionsScreen";
 
-export const screens = [{ name: ROUTES.POSITIONS, component: Page }];
+export const screens = [
+  { name: ROUTES.POSITIONS, component: PositionsScreen },
+  { name: ROUTES.ORDER_DETAIL, component: OrderDetailScreen },
+  { name: ROUTES.LIQUIDATION_RECEIPT, component: LiquidationReceiptScreen },
+];

@@ -2,16 +2,20 @@ import { ROUTES } from "../../navigation";
 import OpenOrdersScreen from "./screens/OpenOrdersScreen";
 import TradeScreen from "./screens/TradeScreen";
 
+export { cancelOrder, editStop } from "./api";
 export { SubaccountPicker } from "./components/SubaccountPicker";
 export { TradeCodeStep } from "./components/TradeCodeStep";
+export { positiveUnits } from "./form/draft";
+export { formatQuote } from "./form/estimates";
 export { useLiveMarket } from "./hooks/useRulesMarket";
 export { CODE_FIELD, useTradeCode } from "./hooks/useTradeCode";
-export { CancelAllButton } from "./orders/CancelButtons";
+export { CancelAllButton, CancelOrderButton } from "./orders/CancelButtons";
 export { NoOpenOrders } from "./orders/NoOpenOrders";
 export { OpenOrderRow } from "./orders/OpenOrderRow";
 export { OrderTags } from "./orders/OrderTags";
 export { modeName, orderTypeName, priceTerms, sideName } from "./orderWords";
 export { toRulesPosition } from "./rulesInput";
+export { orderNotes } from "./sheets/orderNotes";
 
 export const screens = [
   { name: ROUTES.TRADE, component: TradeScreen },

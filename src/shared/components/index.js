@@ -15,8 +15,10 @@ export { TextTabs } from "./controls/TextTabs";
 
 export { AmountRow } from "./display/AmountRow";
 export { Avatar } from "./display/Avatar";
+export { BigAmount } from "./display/BigAmount";
 export { ChangeTag } from "./display/ChangeTag";
 export { CoinIcon } from "./display/CoinIcon";
+export { Figure, FigureRow } from "./display/Figure";
 export { IconDisc } from "./display/IconDisc";
 export { Logo } from "./display/Logo";
 export { MenuRow } from "./display/MenuRow";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { radius, useTheme } from "../../../theme";
 
-export const ProgressBar = ({ label, percent }) => {
+export const ProgressBar = ({ label, percent, color = "gold" }) => {
   const { colors } = useTheme();
 
   return (
@@ -17,7 +17,7 @@ export const ProgressBar = ({ label, percent }) => {
       <View
         style={[
           styles.bar,
-          { width: `${percent}%`, backgroundColor: colors.gold },
+          { width: `${percent}%`, backgroundColor: colors[color] },
         ]}
       />
     </View>

@@ -1,0 +1,32 @@
+import { parseUnits } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+
+import { Figure } from "../../../shared/components";
+import { formatCharge } from "../format";
+
+/** What was `paid` shows with a minus, and what was received with a plus. */
+export const CostFigure = ({ paid, ...figure }) => (
+  <Figure
+    value={formatCharge(-parseUnits(paid), { signed: true })}
+    {...figure}
+  />
+);
+
+/** The cost of keeping a position open: a perp's funding, or the interest on a margin loan. */
+export const CarryFigure = ({ position, align }) => {
+  const { t } = useTranslation("positions");
+
+  return position.mode === "perp" ? (
+    <CostFigure
+      label={t("figures.funding")}
+      paid={position.fundingPaid}
+      align={align}
+    />
+  ) : (
+    <CostFigure
+      label={t("figures.interest")}
+      paid={position.interestPaid}
+      align={align}
+    />
+  );
+};

@@ -1,0 +1,50 @@
+import { multiplyDown, parseUnits } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { formatAmount, formatPrice } from "../../../helpers/formatNumber";
+import { Row, Text } from "../../../shared/components";
+import { formatQuote } from "../../trade";
+import { formatMoment } from "../format";
+
+/** One fill, under its order or liquidation. */
+export const FillLine = ({ fill, instrument }) => {
+  const { t } = useTranslation("positions");
+  const { qty, price, fee, feeAsset, liquidity, ts } = fill;
+
+  return (
+    <View accessible role="listitem" style={styles.fill}>
+      <Row spread style={styles.line}>
+        <Text weight="semibold">
+          {t("fill.sizeAtPrice", {
+            size: formatAmount(qty, { asset: instrument.base }),
+            price: formatPrice(price, instrument),
+          })}
+        </Text>
+        <Text weight="medium">
+          {formatQuote(
+            multiplyDown(parseUnits(qty), parseUnits(price)),
+            instrument,
+          )}
+        </Text>
+      </Row>
+
+      <Row spread style={styles.line}>
+        <Text variant="caption" color="muted">
+          {formatMoment(ts)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t(fee === "0" ? "fill.free" : "fill.charged", {
+            liquidity: t(`fill.liquidity.${liquidity}`),
+            fee: formatAmount(fee, { asset: feeAsset }),
+          })}
+        </Text>
+      </Row>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { gap: 2, paddingVertical: 8 },
+  line: { flexWrap: "wrap", rowGap: 0 },
+});

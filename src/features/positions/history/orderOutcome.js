@@ -1,0 +1,39 @@
+import i18next from "i18next";
+
+const TONES = {
+  new: "gold",
+  partially_filled: "gold",
+  triggered: "gold",
+  filled: "success",
+  part_cancelled: "warning",
+  cancelled: "info",
+  rejected: "error",
+  liquidation: "error",
+  deleverage: "warning",
+};
+
+const FORCED_ORIGINS = ["liquidation", "deleverage"];
+const FINAL_STATUSES = ["filled", "cancelled", "rejected"];
+
+/** Whether the exchange placed the order, not its owner. */
+export const isForced = ({ origin }) => FORCED_ORIGINS.includes(origin);
+
+export const hasEnded = ({ status }) => FINAL_STATUSES.includes(status);
+
+function outcomeOf(order) {
+  if (isForced(order)) return order.origin;
+
+  // "Cancelled" alone would hide that some of it traded.
+  return order.status === "cancelled" && order.filledQty !== "0"
+    ? "part_cancelled"
+    : order.status;
+}
+
+/** The props of a tag that says how an order stands. */
+export function outcomeTag(order) {
+  const outcome = outcomeOf(order);
+  return {
+    label: i18next.t(`positions:statuses.${outcome}`),
+    tone: TONES[outcome],
+  };
+}

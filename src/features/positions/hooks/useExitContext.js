@@ -1,0 +1,12 @@
+import { TIERS } from "@tare/rules";
+
+import { useStake } from "../../../hooks";
+import { useLiveMarket } from "../../trade";
+
+/** What a close or a stop is previewed against. `market` is null while the sheet is closed. */
+export function useExitContext({ position, instrument, visible }) {
+  const { data: stake } = useStake();
+  const market = useLiveMarket(visible ? instrument : null);
+
+  return { position, market, tier: TIERS[stake?.tier ?? 0] };
+}

@@ -1,0 +1,46 @@
+import { DAY_MS } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { formatDateTime } from "../../../helpers/formatTime";
+import { useDraft, useRead } from "../../../hooks";
+import { queryKeys, serverNow } from "../../../services";
+import { Notice } from "../../../shared/components";
+import { marketName } from "../../markets";
+import { readLatestClosed } from "../api";
+import { openReceipt } from "../links";
+
+const isRecentLiquidation = ({ status, updatedAt }) =>
+  status === "liquidated" && serverNow() - Date.parse(updatedAt) < DAY_MS;
+
+/** A position must not simply vanish. Its notice stays for a day, or until its receipt is opened. */
+export const RecentLiquidations = ({ subaccountId }) => {
+  const { t } = useTranslation("positions");
+  const [seen, markSeen] = useDraft("seenLiquidations", {});
+  const { data: closed = [] } = useRead(
+    queryKeys.closedPositions(subaccountId, "latest"),
+    () => readLatestClosed(subaccountId),
+  );
+
+  function showReceipt(id) {
+    markSeen({ [id]: true });
+    openReceipt(id);
+  }
+
+  return closed
+    .filter((position) => isRecentLiquidation(position) && !seen[position.id])
+    .map(({ id, symbol, side, updatedAt }) => (
+      <Notice
+        key={id}
+        tone="error"
+        title={t(`liquidated.${side}`, { market: marketName(symbol) })}
+        message={formatDateTime(updatedAt)}
+        action={{ label: t("receipt.link"), onPress: () => showReceipt(id) }}
+        style={styles.notice}
+      />
+    ));
+};
+
+const styles = StyleSheet.create({
+  notice: { marginTop: 12 },
+});

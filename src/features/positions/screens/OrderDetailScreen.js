@@ -1,0 +1,109 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useInstrument, useRead } from "../../../hooks";
+import { queryKeys } from "../../../services";
+import {
+  Header,
+  Page,
+  QueryList,
+  QueryView,
+  SkeletonRows,
+  Text,
+} from "../../../shared/components";
+import { gutter } from "../../../theme";
+import { CancelOrderButton } from "../../trade";
+import { readOrder } from "../api";
+import { EntrySkeleton } from "../components/EntrySkeleton";
+import { FillLine } from "../components/FillLine";
+import { Section } from "../components/Section";
+import { WithInstrument } from "../components/WithInstrument";
+import { OrderFacts } from "../history/OrderFacts";
+import { hasEnded } from "../history/orderOutcome";
+import { useOrderFills } from "../hooks/useHistory";
+
+const OrderWithFills = ({ order, instrument, onRefresh }) => {
+  const { t } = useTranslation("positions");
+  const fills = useOrderFills(order.id);
+
+  const header = (
+    <>
+      <OrderFacts order={order} instrument={instrument} />
+      <Section title={t("order.fills")} />
+    </>
+  );
+
+  return (
+    <QueryList
+      {...fills}
+      inset={gutter.form}
+      ListHeaderComponent={header}
+      renderItem={({ item }) => (
+        <FillLine fill={item} instrument={instrument} />
+      )}
+      skeleton={<SkeletonRows count={2} />}
+      empty={
+        <Text variant="label" color="muted" style={styles.noFills}>
+          {t(hasEnded(order) ? "order.neverFilled" : "order.notYetFilled")}
+        </Text>
+      }
+      onRefresh={() => Promise.all([onRefresh(), fills.query.refetch()])}
+    />
+  );
+};
+
+const Cancel = ({ order }) => {
+  const { data: instrument } = useInstrument(order.symbol);
+  if (!instrument || hasEnded(order)) return null;
+
+  return (
+    <View style={styles.cancel}>
+      <CancelOrderButton order={order} instrument={instrument} />
+    </View>
+  );
+};
+
+const OrderDetailScreen = ({ route }) => {
+  const { t } = useTranslation("positions");
+  const { orderId } = route.params;
+  const query = useRead(queryKeys.order(orderId), () => readOrder(orderId));
+
+  const skeleton = (
+    <View style={styles.skeleton}>
+      <EntrySkeleton count={2} />
+    </View>
+  );
+
+  return (
+    <Page
+      header={
+        <Header
+          title={t("order.title")}
+          right={query.data && <Cancel order={query.data} />}
+        />
+      }
+    >
+      <QueryView query={query} skeleton={skeleton}>
+        {(order) => (
+          <WithInstrument symbol={order.symbol}>
+            {(instrument) => (
+              <OrderWithFills
+                order={order}
+                instrument={instrument}
+                onRefresh={query.refetch}
+              />
+            )}
+          </WithInstrument>
+        )}
+      </QueryView>
+    </Page>
+  );
+};
+
+export default OrderDetailScreen;
+
+const styles = StyleSheet.create({
+  skeleton: { paddingHorizontal: gutter.form },
+  noFills: { paddingBottom: 24 },
+  cancel: { paddingRight: gutter.trade },
+});

@@ -1,0 +1,98 @@
+import { closingSide } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import {
+  directionColor,
+  formatAmount,
+  formatPrice,
+} from "../../../helpers/formatNumber";
+import {
+  AmountField,
+  Notice,
+  Slider,
+  ValueRow,
+} from "../../../shared/components";
+import { formatQuote } from "../../trade";
+import { Totals } from "../components/Totals";
+import { formatCharge } from "../format";
+import { useCloseForm } from "../hooks/useCloseForm";
+import { PositionSheet } from "./PositionSheet";
+
+const QUARTERS = [0, 25, 50, 75, 100];
+
+const Estimates = ({ form: { preview, isValid }, position, instrument }) => {
+  const { t } = useTranslation("positions");
+  const { averagePrice, limitPrice, fee, realizedPnl, payout } = preview;
+  const unknown = formatAmount(null);
+
+  return (
+    <Totals>
+      <ValueRow
+        label={t("close.price")}
+        value={formatPrice(averagePrice, instrument)}
+      />
+      <ValueRow
+        label={t(`trade:confirm.priceLimit.${closingSide(position)}`)}
+        value={formatPrice(limitPrice, instrument)}
+      />
+      <ValueRow
+        label={t("close.pnl")}
+        value={
+          isValid
+            ? formatQuote(realizedPnl, instrument, { signed: true })
+            : unknown
+        }
+        color={directionColor(realizedPnl)}
+      />
+      <ValueRow
+        label={t("trade:estimates.fee")}
+        value={isValid ? `${formatCharge(fee)} ${instrument.quote}` : unknown}
+      />
+      <ValueRow
+        label={t("close.payout")}
+        value={isValid ? formatQuote(payout, instrument) : unknown}
+      />
+    </Totals>
+  );
+};
+
+export const CloseSheet = (sheet) => {
+  const { t } = useTranslation("positions");
+  const { position, instrument } = sheet;
+  const form = useCloseForm(sheet);
+
+  return (
+    <PositionSheet
+      sheet={sheet}
+      form={form}
+      title={t("close.title")}
+      field="quantity"
+      submit={{
+        label: t(form.percent === 100 ? "close.submitAll" : "close.submitPart"),
+      }}
+    >
+      <View>
+        <AmountField
+          label={t("close.quantity")}
+          unit={instrument.base}
+          value={form.text}
+          error={form.error}
+          readOnly={form.isLocked}
+          onChangeText={form.changeText}
+          onMax={() => form.changePercent(100)}
+        />
+        <Slider
+          label={t("close.percent")}
+          value={form.percent}
+          marks={QUARTERS}
+          formatValue={(percent) => `${percent}%`}
+          onChange={form.changePercent}
+        />
+      </View>
+
+      <Notice tone="warning" message={form.notes.join("\n")} />
+      <Estimates form={form} position={position} instrument={instrument} />
+    </PositionSheet>
+  );
+};

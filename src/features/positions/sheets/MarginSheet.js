@@ -1,0 +1,84 @@
+import { COLLATERAL } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+
+import { formatAmount, formatRounded } from "../../../helpers/formatNumber";
+import {
+  AmountField,
+  Text,
+  TextTabs,
+  ValueRow,
+} from "../../../shared/components";
+import { Totals } from "../components/Totals";
+import { formatLiquidation } from "../format";
+import { useMarginForm } from "../hooks/useMarginForm";
+import { PositionSheet } from "./PositionSheet";
+
+const DIRECTIONS = ["add", "remove"];
+
+const Changes = ({ position, preview, instrument }) => {
+  const { t } = useTranslation("positions");
+  const states = preview ? [position, preview] : [position];
+  const beforeAndAfter = (format) => states.map(format).join(" → ");
+
+  return (
+    <Totals>
+      <ValueRow
+        label={t("figures.margin")}
+        value={beforeAndAfter(({ margin }) => formatRounded(margin))}
+      />
+      <ValueRow
+        label={t("figures.liquidation")}
+        value={beforeAndAfter((state) => formatLiquidation(state, instrument))}
+      />
+    </Totals>
+  );
+};
+
+export const MarginSheet = (sheet) => {
+  const { t } = useTranslation("positions");
+  const { position, instrument } = sheet;
+  const form = useMarginForm(sheet);
+  const { direction, text } = form.draft;
+
+  return (
+    <PositionSheet
+      sheet={sheet}
+      form={form}
+      title={t("margin.title")}
+      field="amount"
+      submit={{ label: t(`margin.${direction}.submit`) }}
+    >
+      <TextTabs
+        small
+        divider
+        options={DIRECTIONS.map((value) => ({
+          value,
+          label: t(`margin.${value}.tab`),
+        }))}
+        value={direction}
+        onChange={(chosen) => form.edit({ direction: chosen })}
+      />
+      <AmountField
+        label={t("margin.amount")}
+        unit={COLLATERAL}
+        value={text}
+        error={form.error}
+        hint={t(`margin.${direction}.most`, {
+          most: formatAmount(form.most, { asset: COLLATERAL }),
+        })}
+        readOnly={form.isLocked}
+        onChangeText={(typed) => form.edit({ text: typed })}
+        onMax={form.fillMost}
+      />
+
+      <Changes
+        position={position}
+        preview={form.preview}
+        instrument={instrument}
+      />
+      <Text variant="caption" color="muted">
+        {t(`margin.${direction}.explanation`, { leverage: position.leverage })}
+      </Text>
+    </PositionSheet>
+  );
+};

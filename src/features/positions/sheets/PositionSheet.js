@@ -1,0 +1,82 @@
+import { StyleSheet } from "react-native";
+
+import { Button, Notice, Row, Sheet } from "../../../shared/components";
+import { WriteStatus } from "../../../shared/status";
+import { HaltedNotice } from "../../markets";
+import { CODE_FIELD, TradeCodeStep } from "../../trade";
+import { PositionTitle } from "../components/PositionTitle";
+import { Headline, TitleRow } from "../components/TitleRow";
+import { LiveMark } from "../open/LiveCells";
+import { EndedPosition } from "./EndedPosition";
+
+const Footer = ({ form, field, warning, submit, secondary }) => {
+  const { write, code, isValid } = form;
+  const awaitsCode = code !== undefined && !code.isReady;
+
+  return (
+    <>
+      <WriteStatus write={write} ownFields={[field, CODE_FIELD]} />
+
+      {!write.isChecking && (
+        <>
+          <Notice tone="warning" message={warning} />
+          {code && <TradeCodeStep code={code} onLeave={form.close} />}
+          <Row>
+            {secondary && (
+              <Button
+                variant="secondary"
+                disabled={!write.canSubmit}
+                style={styles.button}
+                {...secondary}
+              />
+            )}
+            <Button
+              busy={write.isSending}
+              disabled={!write.canSubmit || !isValid || awaitsCode}
+              onPress={form.submit}
+              style={styles.button}
+              {...submit}
+            />
+          </Row>
+        </>
+      )}
+    </>
+  );
+};
+
+/**
+ * The frame of a position's forms. `submit` and `secondary` hold the props of its buttons, and `field` names the
+ * input that shows its own refusal.
+ */
+export const PositionSheet = ({ sheet, form, title, children, ...footer }) => {
+  const { position, instrument, visible } = sheet;
+
+  // News of the user's own close may come a moment before its reply.
+  const hasEnded = sheet.hasEnded && !form.write.isSending;
+
+  return (
+    <Sheet
+      visible={visible}
+      title={title}
+      gap={12}
+      footer={!hasEnded && <Footer form={form} {...footer} />}
+      onClose={form.close}
+    >
+      <TitleRow>
+        <PositionTitle position={position} instrument={instrument} />
+        <LiveMark as={Headline} position={position} instrument={instrument} />
+      </TitleRow>
+      <HaltedNotice instrument={instrument} />
+
+      {hasEnded ? (
+        <EndedPosition position={position} onClose={form.close} />
+      ) : (
+        children
+      )}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -1,0 +1,146 @@
+import { closingSide, parseUnits } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  directionColor,
+  formatAmount,
+  formatPrice,
+  formatSignedPercent,
+} from "../../../helpers/formatNumber";
+import {
+  AmountField,
+  Button,
+  Row,
+  TextTabs,
+  ValueRow,
+} from "../../../shared/components";
+import { formatQuote } from "../../trade";
+import { Totals } from "../components/Totals";
+import { directionOf, STOP_ROLES } from "../exits";
+import { percentOfMargin } from "../figures";
+import { formatLiquidation } from "../format";
+import { useStopForm } from "../hooks/useStopForm";
+import { PositionSheet } from "./PositionSheet";
+
+const DISTANCE_PERCENTS = [1, 2, 3, 5];
+
+const TriggerField = ({ form, position, instrument }) => {
+  const { t } = useTranslation("positions");
+  const isTrailing = form.role === "trailing_stop";
+  const way = isTrailing ? "trailing" : directionOf(position, form.role);
+
+  const hint = isTrailing
+    ? t(`trade:trailHint.${closingSide(position)}`, {
+        watched: t("trade:watchedPrice.perp"),
+      })
+    : t(`stops.hint.${way}`);
+
+  return (
+    <View style={styles.trigger}>
+      <AmountField
+        label={t(`stops.${form.field}`)}
+        unit={isTrailing ? "%" : instrument.quote}
+        value={form.text}
+        error={form.error}
+        hint={form.notes[0] ?? hint}
+        readOnly={form.isLocked}
+        onChangeText={form.changeText}
+      />
+
+      <Row>
+        {DISTANCE_PERCENTS.map((percent) => (
+          <Button
+            key={percent}
+            size="small"
+            variant="soft"
+            label={t(`stops.distance.${way}`, { percent })}
+            disabled={!form.canPickDistance}
+            onPress={() => form.pickDistance(percent)}
+            style={styles.distance}
+          />
+        ))}
+      </Row>
+    </View>
+  );
+};
+
+const Estimates = ({
+  form: { role, preview, isValid },
+  position,
+  instrument,
+}) => {
+  const { t } = useTranslation("positions");
+  const { realizedPnl, triggerPrice } = preview;
+
+  function describePnl() {
+    const percent = percentOfMargin(realizedPnl, parseUnits(position.margin));
+    return `${formatQuote(realizedPnl, instrument, { signed: true })} (${formatSignedPercent(percent)})`;
+  }
+
+  return (
+    <Totals>
+      <ValueRow
+        label={t("figures.entry")}
+        value={formatPrice(position.entryPrice, instrument)}
+      />
+      <ValueRow
+        label={t("figures.liquidation")}
+        value={formatLiquidation(position, instrument)}
+      />
+      {role === "trailing_stop" && (
+        <ValueRow
+          label={t("trade:terms.currentTrigger")}
+          value={formatPrice(triggerPrice, instrument)}
+        />
+      )}
+      <ValueRow
+        label={t("close.pnl")}
+        value={isValid ? describePnl() : formatAmount(null)}
+        color={directionColor(realizedPnl)}
+      />
+    </Totals>
+  );
+};
+
+export const StopSheet = (sheet) => {
+  const { t } = useTranslation("positions");
+  const { position, instrument } = sheet;
+  const form = useStopForm(sheet);
+  const { role, existing } = form;
+
+  return (
+    <PositionSheet
+      sheet={sheet}
+      form={form}
+      title={t("stops.title")}
+      field={form.field}
+      warning={
+        form.preview.isBeyondLiquidation &&
+        t("stops.beyondLiquidation", {
+          price: formatLiquidation(position, instrument),
+        })
+      }
+      submit={{ label: t(existing ? "stops.save" : `stops.${role}.submit`) }}
+      secondary={existing && { label: t("stops.remove"), onPress: form.remove }}
+    >
+      <TextTabs
+        small
+        divider
+        options={STOP_ROLES.map((value) => ({
+          value,
+          label: t(`stops.${value}.name`),
+        }))}
+        value={role}
+        onChange={(chosen) => form.edit({ role: chosen })}
+      />
+      <TriggerField form={form} position={position} instrument={instrument} />
+      <Estimates form={form} position={position} instrument={instrument} />
+    </PositionSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  trigger: { gap: 6 },
+  distance: { flex: 1 },
+});
