@@ -11,7 +11,7 @@ import { WithdrawScreen } from "./screens/WithdrawScreen";
 
 export const screens = [
   { name: ROUTES.WALLET, component: WalletScreen },
-  { name: ROUTES.DEPOSIT, component: DepositScreen },
+  { name: ROUTES.DEPOSIT, component: DepositScreen, hidesTabBar: true },
   { name: ROUTES.DEPOSIT_DETAIL, component: DepositDetailScreen },
   { name: ROUTES.WITHDRAW, component: WithdrawScreen, hidesTabBar: true },
   { name: ROUTES.WITHDRAWAL_DETAIL, component: WithdrawalDetailScreen },

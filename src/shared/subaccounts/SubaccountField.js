@@ -5,7 +5,7 @@ import { SelectField } from "../components";
 import { SubaccountSheet } from "./SubaccountSheet";
 
 /** A form's choice of subaccount. Someone who has only Main is not asked. */
-export const SubaccountField = ({ label, value, onChange, asset }) => {
+export const SubaccountField = ({ label, value, onChange, asset, style }) => {
   const { data: subaccounts = [] } = useSubaccounts();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -17,6 +17,7 @@ export const SubaccountField = ({ label, value, onChange, asset }) => {
         label={label}
         value={subaccounts.find(({ id }) => id === value)?.name}
         onPress={() => setIsOpen(true)}
+        style={style}
       />
       <SubaccountSheet
         visible={isOpen}

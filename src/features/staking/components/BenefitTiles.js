@@ -1,14 +1,18 @@
-import { TIERS } from "@tare/rules";
+import { COLLATERAL, parseUnits, roundDownTo, TIERS } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { formatRate, formatUsd } from "../../../helpers/formatNumber";
+import { formatAmount, formatRate } from "../../../helpers/formatNumber";
 import { Row, StatTile } from "../../../shared/components";
+
+// A small trade earns a fraction of a cent.
+const REBATE_STEP = parseUnits("0.0001");
 
 export const BenefitTiles = ({ stake }) => {
   const { t } = useTranslation("staking", { keyPrefix: "tiles" });
   const allowance = TIERS[stake.tier].freeWithdrawals;
   const hasTier = stake.tier > 0;
+  const rebates = roundDownTo(parseUnits(stake.rebatesToday), REBATE_STEP);
 
   return (
     <View style={styles.grid}>
@@ -26,7 +30,7 @@ export const BenefitTiles = ({ stake }) => {
       <Row>
         <StatTile
           label={t("rebatesToday")}
-          value={formatUsd(stake.rebatesToday)}
+          value={formatAmount(rebates, { asset: COLLATERAL })}
         />
         <StatTile
           label={t("freeWithdrawals")}

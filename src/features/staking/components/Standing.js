@@ -7,7 +7,13 @@ import {
   formatRate,
   formatUsd,
 } from "../../../helpers/formatNumber";
-import { ProgressBar, Row, Tag, Text } from "../../../shared/components";
+import {
+  BigAmount,
+  ProgressBar,
+  Row,
+  Tag,
+  Text,
+} from "../../../shared/components";
 import { climbFrom, tierName } from "../tiers";
 
 const TierProgress = ({ staked }) => {
@@ -38,6 +44,7 @@ const TierProgress = ({ staked }) => {
 export const Standing = ({ stake, priceUsd }) => {
   const { t } = useTranslation("staking");
   const staked = parseUnits(stake.staked);
+  const amount = formatAmount(staked, { asset: TOKEN });
   const tier = tierName(TIERS[stake.tier]);
 
   return (
@@ -45,10 +52,7 @@ export const Standing = ({ stake, priceUsd }) => {
       <View
         accessible
         role="group"
-        aria-label={t("standing.summary", {
-          amount: formatAmount(staked, { asset: TOKEN }),
-          tier,
-        })}
+        aria-label={t("standing.summary", { amount, tier })}
       >
         <Row spread>
           <Text variant="row" color="muted">
@@ -56,12 +60,7 @@ export const Standing = ({ stake, priceUsd }) => {
           </Text>
           <Tag large label={tier} tone={stake.tier > 0 ? "gold" : "info"} />
         </Row>
-        <Text variant="display">
-          {`${formatAmount(staked)} `}
-          <Text variant="row" color="muted">
-            {TOKEN}
-          </Text>
-        </Text>
+        <BigAmount value={amount} />
         {staked > 0n && priceUsd && (
           <Text color="muted">
             {formatUsd(multiplyDown(staked, parseUnits(priceUsd)))}

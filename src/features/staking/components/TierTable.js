@@ -19,7 +19,7 @@ const TierLine = ({ row: { level, caption, cells }, heads, isCurrent }) => {
       accessible
       role="group"
       aria-label={`${isCurrent ? t("table.current", { tier: name }) : name}: ${spoken}`}
-      gap={4}
+      gap={0}
       style={[
         styles.line,
         styles.ruled,
@@ -53,7 +53,7 @@ const TierLine = ({ row: { level, caption, cells }, heads, isCurrent }) => {
 /** A line for each tier: `{ level, caption, cells }`. The first of `heads` names the caption. */
 export const TierTable = ({ heads, rows, currentLevel }) => (
   <Card style={styles.table}>
-    <Row aria-hidden gap={4} style={styles.line}>
+    <Row aria-hidden gap={0} style={styles.line}>
       {heads.map((head, index) => (
         <Text
           key={head}
@@ -82,6 +82,6 @@ const styles = StyleSheet.create({
   table: { padding: 0, overflow: "hidden" },
   line: { paddingHorizontal: 12, paddingVertical: 10 },
   ruled: { borderTopWidth: HAIRLINE },
-  first: { flex: 1.1 },
-  cell: { flex: 1 },
+  first: { flex: 1 },
+  cell: { width: "26%" },
 });

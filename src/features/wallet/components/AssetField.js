@@ -36,7 +36,7 @@ function useAssetOptions(subaccountId) {
 }
 
 /** Picks an asset. Those that the subaccount holds come first, with their amounts. */
-export const AssetField = ({ value, subaccountId, onChange }) => {
+export const AssetField = ({ value, subaccountId, onChange, style }) => {
   const { t } = useTranslation("wallet");
   const [isOpen, setIsOpen] = useState(false);
   const options = useAssetOptions(subaccountId);
@@ -48,6 +48,7 @@ export const AssetField = ({ value, subaccountId, onChange }) => {
         value={value}
         left={<CoinIcon asset={value} size={24} />}
         onPress={() => setIsOpen(true)}
+        style={style}
       />
       <OptionSheet
         searchable

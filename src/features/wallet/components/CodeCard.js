@@ -9,12 +9,12 @@ const Code = ({ value }) => {
   const middle = value.slice(END_LENGTH, -END_LENGTH);
 
   return (
-    <Text selectable variant="row">
-      <Text variant="row" weight="bold" color="goldText">
+    <Text selectable weight="medium">
+      <Text weight="bold" color="goldText">
         {value.slice(0, END_LENGTH)}
       </Text>
       {middle}
-      <Text variant="row" weight="bold" color="goldText">
+      <Text weight="bold" color="goldText">
         {value.slice(END_LENGTH + middle.length)}
       </Text>
     </Text>

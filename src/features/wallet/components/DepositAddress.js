@@ -28,6 +28,12 @@ export const DepositAddress = ({ subaccountId, asset, terms }) => {
     <QueryView compact query={query} skeleton={<AddressSkeleton />}>
       {(place) => (
         <View style={styles.address}>
+          {place.memo && (
+            <Notice
+              tone="error"
+              message={t("deposit.needsMemo", { context: network })}
+            />
+          )}
           <QrCode
             value={place.address}
             label={t("deposit.qrCode")}
@@ -40,7 +46,6 @@ export const DepositAddress = ({ subaccountId, asset, terms }) => {
           <Destination copyable payment={place} />
           <Notice
             tone="warning"
-            title={place.memo && t("deposit.needsMemo", { context: network })}
             message={t("deposit.onlyThis", {
               asset,
               network: formatNetwork(terms),

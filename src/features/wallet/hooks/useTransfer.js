@@ -73,7 +73,8 @@ export function useTransfer(subaccounts) {
     to,
     available,
     amount: values.amount,
-    problem,
+    // The socket may lower the balance before the transfer's own answer arrives.
+    problem: write.isSending ? undefined : problem,
     write,
     canSubmit: write.canSubmit && isKnown && !problem,
     setAmount,

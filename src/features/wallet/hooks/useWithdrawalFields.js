@@ -39,11 +39,10 @@ export function useWithdrawalFields(route, onEdit) {
   }
 
   function typeAddress(text) {
-    const isPasted = Math.abs(text.length - values.address.length) !== 1;
     const payment = readPaymentRequest(text, route);
 
-    if (isPasted && !payment.problem) fill(payment);
-    else change({ address: text });
+    if (payment.problem) change({ address: text });
+    else fill(payment);
   }
 
   const { problems, request } = readWithdrawal(values, route);

@@ -15,8 +15,8 @@ export function useWithdrawalRoute() {
   const { asset, network, subaccountId, choose } = useChoices();
   const { networks, terms, withdrawalsPaused } = useNetworks(asset, network);
   const available = useAvailable(subaccountId, asset);
-  const { data: assets } = useAssets();
-  const freeLeft = useStake().data.freeWithdrawalsLeft;
+  const { data: assets = [] } = useAssets();
+  const freeLeft = useStake().data?.freeWithdrawalsLeft ?? 0;
 
   const route = terms && {
     ...terms,

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { formatDateTime } from "../../../helpers/formatTime";
 import {
   Card,
+  Notice,
   ProgressBar,
   QueryView,
   Text,
@@ -42,7 +43,10 @@ const Details = ({ deposit }) => {
   return (
     <>
       <DetailHeadline movement={deposit} tag={depositTag(deposit, terms)} />
-      {!isCredited && terms && (
+      {deposit.status === "failed" && (
+        <Notice tone="error" message={t("deposit.dropped")} />
+      )}
+      {deposit.status === "pending" && terms && (
         <Confirmations
           seen={deposit.confirmations}
           needed={terms.confirmations}

@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAssets, useSubaccounts } from "../../../hooks";
 import { Notice, QueryView } from "../../../shared/components";
-import { SubaccountField } from "../../../shared/subaccounts";
-import { AssetField } from "../components/AssetField";
+import { AssetAndSubaccount } from "../components/AssetAndSubaccount";
 import { DepositAddress } from "../components/DepositAddress";
 import { FormPage } from "../components/FormPage";
 import { RecentMovements } from "../components/history/RecentMovements";
@@ -22,16 +21,7 @@ const DepositSteps = () => {
   return (
     <>
       <IncomingDeposits />
-      <SubaccountField
-        label={t("deposit.into")}
-        value={subaccountId}
-        onChange={(id) => choose({ subaccountId: id })}
-      />
-      <AssetField
-        value={asset}
-        subaccountId={subaccountId}
-        onChange={(next) => choose({ asset: next, network: undefined })}
-      />
+      <AssetAndSubaccount subaccountLabel={t("deposit.into")} />
       {hasNetworks && (
         <NetworkField
           networks={networks}

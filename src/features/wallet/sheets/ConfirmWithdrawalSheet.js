@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { formatAmount } from "../../../helpers/formatNumber";
 import {
+  BigAmount,
   Button,
   Notice,
   Row,
@@ -33,9 +34,7 @@ const Summary = ({ request }) => {
         <Text variant="label" color="muted" align="center">
           {t("confirm.receives")}
         </Text>
-        <Text variant="display" align="center">
-          {formatAmount(amount, { asset })}
-        </Text>
+        <BigAmount value={formatAmount(amount, { asset })} align="center" />
       </View>
 
       <Destination payment={request} />

@@ -1,10 +1,9 @@
-import { COLLATERAL, TOKEN } from "@tare/rules";
+import { TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatAmount, formatUsd } from "../../../helpers/formatNumber";
-import { useInstrument, useSelectedMarket } from "../../../hooks";
-import { openScreen, ROUTES } from "../../../navigation";
+import { openScreen } from "../../../navigation";
 import {
   Button,
   CoinIcon,
@@ -13,6 +12,7 @@ import {
   Text,
   ValueRow,
 } from "../../../shared/components";
+import { useSpotMarket } from "../../../shared/useSpotMarket";
 import { Shortcuts } from "../components/overview/Shortcuts";
 import { useMask } from "../hooks/useMask";
 import { useSubaccountName } from "../hooks/useSubaccountName";
@@ -21,17 +21,17 @@ const ALWAYS_SHOWN = ["available", "locked"];
 
 const TradeButton = ({ asset, onLeave }) => {
   const { t } = useTranslation("wallet");
-  const { selectMarket } = useSelectedMarket();
-  const { data: market } = useInstrument(`SPOT_${asset}_${COLLATERAL}`);
+  const market = useSpotMarket(asset);
 
   function trade() {
     onLeave();
-    selectMarket({ symbol: market.symbol, mode: "spot" });
-    openScreen(ROUTES.TRADE);
+    market.open();
   }
 
   return (
-    market && <Button label={t("holding.trade", { asset })} onPress={trade} />
+    market.isListed && (
+      <Button label={t("holding.trade", { asset })} onPress={trade} />
+    )
   );
 };
 

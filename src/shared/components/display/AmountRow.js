@@ -4,6 +4,9 @@ import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";
 import { Tag } from "./Tag";
 
+// Past this many characters an amount is set smaller, to leave room for the title.
+const LONG_AMOUNT = 17;
+
 /** A line of a list: words at the left, and at the right an amount over its `note` or `tag`. */
 export const AmountRow = ({
   left,
@@ -36,7 +39,7 @@ export const AmountRow = ({
             {badge && <Tag {...badge} />}
           </Row>
           <Text
-            variant="row"
+            variant={amount.length > LONG_AMOUNT ? "caption" : "row"}
             weight="semibold"
             color={color}
             align="right"

@@ -2,11 +2,11 @@ import { StyleSheet, View } from "react-native";
 
 import { formatAmount } from "../../../../helpers/formatNumber";
 import {
+  BigAmount,
   CoinIcon,
   Header,
   Page,
   Tag,
-  Text,
 } from "../../../../shared/components";
 
 export const DetailPage = ({ title, ...page }) => (
@@ -22,9 +22,7 @@ export const DetailPage = ({ title, ...page }) => (
 export const DetailHeadline = ({ movement: { asset, amount }, tag }) => (
   <View accessible aria-live="polite" style={styles.headline}>
     <CoinIcon asset={asset} size={44} />
-    <Text variant="display" align="center">
-      {formatAmount(amount, { asset })}
-    </Text>
+    <BigAmount value={formatAmount(amount, { asset })} align="center" />
     <Tag large {...tag} style={styles.tag} />
   </View>
 );

@@ -9,11 +9,12 @@ import { useNetworks } from "../../hooks/useNetworks";
 import { useSubaccountName } from "../../hooks/useSubaccountName";
 import { depositTag, withdrawalTag } from "./status";
 
-const CoinRow = ({ movement: { asset, createdAt }, ...row }) => (
+const CoinRow = ({ movement: { asset, status, createdAt }, ...row }) => (
   <AmountRow
     left={<CoinIcon asset={asset} />}
     title={asset}
     caption={formatDateTime(createdAt)}
+    color={status === "failed" ? "muted" : "text"}
     {...row}
   />
 );
@@ -39,7 +40,6 @@ const WithdrawalRow = ({ movement }) => {
       movement={movement}
       badge={movement.free && { label: t("withdraw.free"), tone: "gold" }}
       amount={formatAmount(-parseUnits(movement.amount))}
-      color={movement.status === "failed" ? "muted" : "text"}
       tag={withdrawalTag(movement)}
       onPress={() => openScreen(ROUTES.WITHDRAWAL_DETAIL, { id: movement.id })}
     />

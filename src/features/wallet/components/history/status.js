@@ -13,7 +13,7 @@ export const withdrawalTag = ({ status, underReview }) =>
 
 /** `terms` are those of the deposit's network, which say how many confirmations it needs. */
 export function depositTag({ status, confirmations }, terms) {
-  if (status === "completed" || !terms) return statusTag(status);
+  if (status !== "pending" || !terms) return statusTag(status);
 
   const needed = terms.confirmations;
   return statusTag("confirming", {

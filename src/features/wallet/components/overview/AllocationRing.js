@@ -9,14 +9,18 @@ const CENTRE = SIZE / 2;
 const RADIUS = (SIZE - THICKNESS) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const GAP = 2;
+const SHORTEST_ARC = 1.5;
 
 function arcsOf(slices) {
   const gap = slices.length > 1 ? GAP : 0;
-  const room = CIRCUMFERENCE - gap * slices.length;
+  const room = CIRCUMFERENCE - (gap + SHORTEST_ARC) * slices.length;
   let start = 0;
 
   return slices.map(({ percent }) => {
-    const arc = { start, length: (room * Number(formatUnits(percent))) / 100 };
+    const arc = {
+      start,
+      length: SHORTEST_ARC + (room * Number(formatUnits(percent))) / 100,
+    };
     start += arc.length + gap;
     return arc;
   });

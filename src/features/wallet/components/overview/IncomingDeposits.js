@@ -4,10 +4,12 @@ import { formatAmount } from "../../../../helpers/formatNumber";
 import { openScreen, ROUTES } from "../../../../navigation";
 import { Notice } from "../../../../shared/components";
 import { useMovements } from "../../api";
+import { useMask } from "../../hooks/useMask";
 
 /** Coins that the network has shown, and that no balance holds yet. */
 export const IncomingDeposits = () => {
   const { t } = useTranslation("wallet");
+  const mask = useMask();
   const { data: deposits = [] } = useMovements("deposits");
   const confirming = deposits.filter(({ status }) => status === "pending");
 
@@ -25,7 +27,7 @@ export const IncomingDeposits = () => {
       icon="download"
       message={t("overview.incoming", {
         count: confirming.length,
-        amount: formatAmount(amount, { asset }),
+        amount: mask(formatAmount(amount, { asset })),
       })}
       action={{ label: t("overview.track"), onPress: open }}
     />

@@ -6,6 +6,7 @@ import { directionColor, formatUsd } from "../../../../helpers/formatNumber";
 import { usePreference } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../navigation";
 import {
+  BigAmount,
   IconButton,
   Notice,
   Row,
@@ -43,9 +44,10 @@ const Figures = ({ portfolio: { totalUsd, subaccounts, unpricedAssets } }) => {
 
   return (
     <View style={styles.figures}>
-      <Text variant="display" aria-label={`${t("overview.total")}: ${total}`}>
-        {total}
-      </Text>
+      <BigAmount
+        value={total}
+        aria-label={`${t("overview.total")}: ${total}`}
+      />
       <OpenPnl subaccounts={subaccounts} />
 
       {unpricedAssets.length > 0 && (
@@ -95,9 +97,7 @@ export const TotalValue = ({ query }) => {
 
       {query.data && <Figures portfolio={query.data} />}
       {query.isLoading && <Skeleton width={180} height={32} />}
-      {!query.data && !query.isLoading && (
-        <Text variant="display">{formatUsd(null)}</Text>
-      )}
+      {!query.data && !query.isLoading && <BigAmount value={formatUsd(null)} />}
     </View>
   );
 };

@@ -1,4 +1,5 @@
 import Clipboard from "@react-native-clipboard/clipboard";
+import { clamp } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,6 +7,12 @@ import { IconButton, Row, TextField } from "../../../../shared/components";
 import { formatNetwork } from "../../format";
 import { ScanSheet } from "../../sheets/ScanSheet";
 import { RecentAddresses } from "./RecentAddresses";
+
+const ROW_CHARACTERS = 22;
+const MOST_ROWS = 4;
+
+const rowsFor = (text) =>
+  clamp(Math.ceil(text.length / ROW_CHARACTERS), 1, MOST_ROWS);
 
 export const AddressField = ({ route, fields }) => {
   const { t } = useTranslation("wallet");
@@ -51,7 +58,7 @@ export const AddressField = ({ route, fields }) => {
         error={fields.problems.address}
         onChangeText={fields.typeAddress}
         right={actions}
-        rows={address ? 2 : 1}
+        rows={rowsFor(address)}
         autoComplete="off"
         spellCheck={false}
         submitBehavior="blurAndSubmit"

@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { Notice } from "../../../../shared/components";
-import { SubaccountField } from "../../../../shared/subaccounts";
-import { AssetField } from "../AssetField";
+import { AssetAndSubaccount } from "../AssetAndSubaccount";
 import { NetworkField } from "../NetworkField";
 
 const NetworkChoice = ({ choices }) => {
@@ -37,21 +36,10 @@ const NetworkChoice = ({ choices }) => {
 
 export const RouteFields = ({ choices }) => {
   const { t } = useTranslation("wallet");
-  const { asset, subaccountId, choose } = choices;
 
   return (
     <>
-      <SubaccountField
-        label={t("from")}
-        value={subaccountId}
-        asset={asset}
-        onChange={(id) => choose({ subaccountId: id })}
-      />
-      <AssetField
-        value={asset}
-        subaccountId={subaccountId}
-        onChange={(next) => choose({ asset: next, network: undefined })}
-      />
+      <AssetAndSubaccount subaccountLabel={t("from")} />
       <NetworkChoice choices={choices} />
     </>
   );

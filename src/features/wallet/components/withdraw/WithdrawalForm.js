@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { AmountField, Button } from "../../../../shared/components";
 import { WriteStatus } from "../../../../shared/status";
-import { CODE_FIELD, useWithdrawal } from "../../hooks/useWithdrawal";
+import { useWithdrawal } from "../../hooks/useWithdrawal";
 import { ConfirmWithdrawalSheet } from "../../sheets/ConfirmWithdrawalSheet";
 import { carriesMemo } from "../../withdrawalForm";
 import { AddressField } from "./AddressField";
@@ -22,7 +22,7 @@ export const WithdrawalForm = ({ choices, children }) => {
 
   const footer = (
     <>
-      <WriteStatus write={write} ownFields={[CODE_FIELD]} />
+      {!withdrawal.reviewed && <WriteStatus write={write} />}
       <View>
         <CostRows
           small

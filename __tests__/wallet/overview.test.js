@@ -1,0 +1,100 @@
+import { formatUnits } from "@tare/rules";
+import { screen } from "@testing-library/react-native";
+
+import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
+import { allocate } from "../../src/features/wallet/holdings";
+import { ROUTES } from "../../src/navigation";
+import { store } from "../../src/store";
+import { withFakeServer } from "../support/fakeServer";
+import { changeAnswer, choose, holdInMain, open, press, type } from "./steps";
+
+withFakeServer();
+
+async function openWallet() {
+  await open(ROUTES.WALLET);
+  await screen.findByText("Tether");
+}
+
+test("hiding balances leaves no amount on the screen", async () => {
+  changeAnswer("GET /deposits", {
+    items: [{ ...FIXED_ANSWERS["GET /deposits/:id"], status: "pending" }],
+  });
+  await openWallet();
+  await screen.findByText("100 USDT is on its way");
+  expect(screen.getByLabelText("Total value: $1,505.00")).toBeOnTheScreen();
+
+  await press("Hide balances");
+  expect(screen.queryAllByText(/\$|\d{3}/)).toEqual([]);
+});
+
+test("hide zero drops empty assets, and a search still finds them", async () => {
+  await openWallet();
+  expect(screen.getByText("Bitcoin")).toBeOnTheScreen();
+
+  await choose("checkbox", "Hide zero");
+  expect(screen.queryByText("Bitcoin")).toBeNull();
+
+  await type("Search", "bitc");
+  expect(screen.getByText("Bitcoin")).toBeOnTheScreen();
+  expect(screen.queryByText("Tether")).toBeNull();
+});
+
+test("an asset with no price is flagged, not shown as worth nothing", async () => {
+  const { assets } = FIXED_ANSWERS["GET /portfolio"];
+  const unpriced = {
+    ...assets[0],
+    asset: "SOL",
+    priceUsd: null,
+    valueUsd: null,
+  };
+  changeAnswer("GET /portfolio", {
+    assets: [...assets, unpriced],
+    unpricedAssets: ["SOL"],
+  });
+  holdInMain("SOL", "1000");
+  await openWallet();
+
+  expect(
+    screen.getByText("SOL has no price, so the total leaves it out."),
+  ).toBeOnTheScreen();
+  expect(await screen.findByText("No price")).toBeOnTheScreen();
+});
+
+test("a tap in the breakdown switches the active subaccount, and the assets follow", async () => {
+  await openWallet();
+  await choose("tab", "Subaccounts");
+  await choose("radio", /Savings/);
+  expect(store.getState().selection.subaccountId).toBe("2");
+
+  await choose("tab", "Assets");
+  expect(screen.getByRole("tab", { name: "Savings" })).toBeSelected();
+});
+
+test("the ring gathers what follows its four largest assets, and leaves out the unpriced", () => {
+  const values = {
+    BTC: "50",
+    ETH: "20",
+    SOL: "12",
+    XRP: "10",
+    UNI: "5",
+    CRV: "3",
+    NEW: null,
+  };
+  const assets = Object.entries(values).map(([asset, valueUsd]) => ({
+    asset,
+    valueUsd,
+  }));
+
+  expect(
+    allocate({ assets }).map(({ asset, percent }) => [
+      asset,
+      formatUnits(percent),
+    ]),
+  ).toEqual([
+    ["BTC", "50"],
+    ["ETH", "20"],
+    ["SOL", "12"],
+    ["XRP", "10"],
+    [undefined, "8"],
+  ]);
+});

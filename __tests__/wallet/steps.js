@@ -1,0 +1,59 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { CODE, PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
+import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
+import { screens as stakingScreens } from "../../src/features/staking";
+import { screens as walletScreens } from "../../src/features/wallet";
+import { ScreenStack } from "../../src/navigation/ScreenStack";
+import { api, beginSession } from "../../src/services";
+import { renderWithServices } from "../support/services";
+
+const replaced = [];
+
+afterEach(() => replaced.splice(0).forEach((property) => property.restore()));
+
+/** For this test only. */
+export function changeAnswer(route, changes) {
+  for (const [name, value] of Object.entries(changes)) {
+    replaced.push(jest.replaceProperty(FIXED_ANSWERS[route], name, value));
+  }
+}
+
+export const holdInMain = (asset, available) =>
+  changeAnswer("GET /balances", {
+    items: [{ subaccountId: "1", asset, available, locked: "0" }],
+  });
+
+export async function open(routeName, { email } = USERS[0]) {
+  const grant = await api.post("/auth/login", {
+    email,
+    password: PASSWORD,
+    twoFactorCode: CODE,
+  });
+  await act(() => beginSession(grant));
+
+  renderWithServices(
+    <ScreenStack
+      screens={[...walletScreens, ...stakingScreens]}
+      initialRouteName={routeName}
+    />,
+  );
+}
+
+export const button = (name) => screen.getByRole("button", { name });
+
+export async function press(name) {
+  await waitFor(() => expect(button(name)).toBeEnabled());
+  fireEvent.press(button(name));
+}
+
+export const choose = async (role, name) =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export async function chooseAsset(asset) {
+  await press("Asset, USDT");
+  await choose("radio", new RegExp(asset));
+}

@@ -1,0 +1,76 @@
+import { screen } from "@testing-library/react-native";
+
+import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
+import { ROUTES } from "../../src/navigation";
+import { waitForCalls, withFakeServer } from "../support/fakeServer";
+import {
+  button,
+  changeAnswer,
+  choose,
+  chooseAsset,
+  holdInMain,
+  open,
+  press,
+  type,
+} from "./steps";
+
+const server = withFakeServer();
+
+async function submit() {
+  await press("Confirm transfer");
+  await waitForCalls(server, "POST /transfers", 1);
+
+  return server.callsTo("POST /transfers")[0].body;
+}
+
+test("Max on 0.00000012 BTC reads the same in the field, the request and the history", async () => {
+  const dust = { asset: "BTC", amount: "0.00000012" };
+  holdInMain(dust.asset, dust.amount);
+  await open(ROUTES.TRANSFER);
+  await chooseAsset("BTC");
+  await screen.findByText(/^0\.00000012 BTC available/);
+
+  await press("MAX");
+  expect(screen.getByLabelText("Amount")).toHaveDisplayValue("0.00000012");
+
+  changeAnswer("GET /transfers", {
+    items: [{ ...FIXED_ANSWERS["POST /transfers"], ...dust }],
+  });
+  expect(await submit()).toEqual({
+    fromSubaccountId: "1",
+    toSubaccountId: "2",
+    ...dust,
+  });
+  expect(
+    await screen.findByRole("button", { name: "0.00000012" }),
+  ).toBeOnTheScreen();
+});
+
+test("a decimal comma stays as typed and is sent as a point", async () => {
+  await open(ROUTES.TRANSFER);
+
+  await type("Amount", "0,");
+  expect(screen.getByLabelText("Amount")).toHaveDisplayValue("0,");
+
+  await type("Amount", "0,5");
+  expect(await submit()).toMatchObject({ amount: "0.5" });
+});
+
+test("more than is available is refused in the form", async () => {
+  await open(ROUTES.TRANSFER);
+  await type("Amount", "1000.00000001");
+
+  await screen.findByText(
+    "Not enough USDT: this needs 1000.00000001 and 1000 is available.",
+  );
+  expect(button("Confirm transfer")).toBeDisabled();
+});
+
+test("choosing the source as the destination swaps the two", async () => {
+  await open(ROUTES.TRANSFER);
+  await press("To, Savings");
+  await choose("radio", /Main/);
+
+  expect(button("From, Savings")).toBeOnTheScreen();
+  expect(button("To, Main")).toBeOnTheScreen();
+});

@@ -1,0 +1,285 @@
+import Clipboard from "@react-native-clipboard/clipboard";
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { phone } from "../../dev/app/phone";
+import { CODE, USERS } from "../../dev/fake-server/fixtures/account";
+import { ROUTES } from "../../src/navigation";
+import {
+  setNetwork,
+  waitForCalls,
+  withFakeServer,
+} from "../support/fakeServer";
+import {
+  button,
+  changeAnswer,
+  choose,
+  chooseAsset,
+  holdInMain,
+  open,
+  press,
+  type,
+} from "./steps";
+
+const server = withFakeServer();
+
+const RECIPIENT = "0x5aAeb6053F3E94C9b9A09f33669435E7Ef1BeAed";
+const TETHER = "0xdAC17F958D2ee523a2206206994597C13D831ec7";
+const TOKEN_REQUEST = `ethereum:${TETHER}@1/transfer?address=${RECIPIENT}&uint256=2.5e7`;
+const XRP_ADDRESS = "rDTXLQ7ZKZVKz33zJbHjgVShjsBnqMBhmN";
+
+const listed = (asset, terms) => ({
+  asset,
+  name: asset,
+  withdrawalsPaused: false,
+  networks: [
+    {
+      withdrawalFee: "3",
+      minWithdrawal: "20",
+      needsMemo: false,
+      contract: null,
+      decimals: 6,
+      ...terms,
+    },
+  ],
+});
+
+const ASSETS = [
+  listed("USDT", { network: "ethereum", contract: TETHER }),
+  listed("BTC", {
+    network: "bitcoin",
+    withdrawalFee: "0.0001",
+    minWithdrawal: "0.0005",
+    decimals: 8,
+  }),
+  listed("XRP", { network: "xrp", needsMemo: true }),
+];
+
+async function openForm(asset = "USDT", available = "100") {
+  changeAnswer("GET /assets", { items: ASSETS });
+  holdInMain(asset, available);
+
+  await open(
+    ROUTES.WITHDRAW,
+    USERS.find((user) => user.twoFactorEnabled),
+  );
+  if (asset !== "USDT") await chooseAsset(asset);
+  await screen.findByText(`${available} ${asset} available`);
+}
+
+async function fillIn(address = RECIPIENT, amount = "25") {
+  await type("Address", address);
+  await type("Amount", amount);
+}
+
+async function confirm() {
+  await press("Review withdrawal");
+  await press("Confirm");
+  await type("2FA code", CODE);
+}
+
+async function scan(text) {
+  await press("Scan a QR code");
+  await waitFor(() => expect(phone.scan).not.toBeNull());
+  act(() => phone.scan(text));
+}
+
+const field = (label) => screen.getByLabelText(label);
+const sent = () => server.callsTo("POST /withdrawals");
+
+describe("QR codes", () => {
+  test("a request in capitals gives the address in lower case and its amount", async () => {
+    await openForm("BTC");
+    await scan(
+      "BITCOIN:BC1QW508D6QEJXTDG4Y5R3ZARVARY0C5XW7KV8F3T4?amount=0.01&label=Rent",
+    );
+
+    expect(field("Address")).toHaveDisplayValue(
+      "bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4",
+    );
+    expect(field("Amount")).toHaveDisplayValue("0.01");
+  });
+
+  test.each([
+    ["scanned", scan],
+    ["pasted into the field", (text) => type("Address", text)],
+  ])(
+    "a token request that is %s gives the recipient, never the contract",
+    async (_, enter) => {
+      await openForm();
+      await enter(TOKEN_REQUEST);
+
+      expect(field("Address")).toHaveDisplayValue(RECIPIENT);
+      expect(field("Amount")).toHaveDisplayValue("25");
+    },
+  );
+
+  test.each([
+    ["@1", "@56", /but the chosen network is Ethereum/],
+    ["/transfer", "/approve", /more than a plain transfer/],
+  ])(
+    "a request with %s changed to %s is an error and fills in nothing",
+    async (part, other, error) => {
+      await openForm();
+      await scan(TOKEN_REQUEST.replace(part, other));
+
+      expect(screen.getByText(error)).toBeOnTheScreen();
+      expect(field("Address")).toHaveDisplayValue("");
+      expect(field("Amount")).toHaveDisplayValue("");
+    },
+  );
+
+  test.each([
+    ["deny", "Open Settings"],
+    ["absent", "No camera found"],
+  ])(
+    "with the camera set to %s, paste is the way",
+    async (camera, explanation) => {
+      phone.camera = camera;
+      Clipboard.getString.mockResolvedValueOnce(
+        ` ${RECIPIENT.toLowerCase()}\n`,
+      );
+      await openForm();
+
+      await press("Scan a QR code");
+      await screen.findByText(explanation);
+      expect(phone.scan).toBeNull();
+
+      await press("Paste instead");
+      await waitFor(() =>
+        expect(field("Address")).toHaveDisplayValue(RECIPIENT),
+      );
+    },
+  );
+});
+
+describe("the form", () => {
+  test("says at the start that 2FA is missing", async () => {
+    await open(ROUTES.WITHDRAW);
+
+    expect(
+      await screen.findByRole("button", { name: "Set up 2FA" }),
+    ).toBeEnabled();
+    expect(screen.queryByLabelText("Address")).toBeNull();
+  });
+
+  test.each([
+    [
+      "a mistyped address",
+      "0x5aAeb6503F3E94C9b9A09f33669435E7Ef1BeAed",
+      "25",
+      /fails its checksum/,
+    ],
+    [
+      "less than the minimum",
+      RECIPIENT,
+      "19,99",
+      "The minimum on this network is 20 USDT.",
+    ],
+    [
+      "too many decimals",
+      RECIPIENT,
+      "25.0000001",
+      "USDT has at most 6 decimals on this network.",
+    ],
+    [
+      "an amount that leaves no fee",
+      RECIPIENT,
+      "98",
+      "Not enough USDT: this needs 101 and 100 is available.",
+    ],
+  ])("refuses %s", async (_, address, amount, error) => {
+    await openForm();
+    await fillIn(address, amount);
+
+    expect(screen.getByText(error)).toBeOnTheScreen();
+    expect(button("Review withdrawal")).toBeDisabled();
+  });
+
+  test("Max leaves the fee and rounds down to the network's decimals", async () => {
+    await openForm("USDT", "100.12345678");
+    await press("MAX");
+
+    expect(field("Amount")).toHaveDisplayValue("97.123456");
+  });
+
+  test("XRP needs a tag, or a word that there is none", async () => {
+    await openForm("XRP");
+    await fillIn(XRP_ADDRESS);
+    expect(button("Review withdrawal")).toBeDisabled();
+
+    await choose("checkbox", "This address needs no tag");
+    await confirm();
+
+    await screen.findByText("Withdrawal details");
+    expect(sent()[0].body).toMatchObject({ address: XRP_ADDRESS, memo: null });
+  });
+
+  test("a tag does not stay behind for another address", async () => {
+    await openForm("XRP");
+    await type("Address", `${XRP_ADDRESS}?dt=77`);
+    expect(field("Destination tag")).toHaveDisplayValue("77");
+
+    await type("Address", "rEb8TK3gBgk5auZkwc6sHnwrGVJH8DuaLh");
+    expect(field("Destination tag")).toHaveDisplayValue("");
+  });
+
+  test("is disabled offline", async () => {
+    await openForm();
+    await fillIn();
+
+    setNetwork(false);
+    expect(button("Review withdrawal")).toBeDisabled();
+
+    setNetwork(true);
+    expect(button("Review withdrawal")).toBeEnabled();
+  });
+});
+
+describe("sending", () => {
+  test("the fee that was shown goes as maxFee, and a higher one comes back for another look", async () => {
+    changeAnswer("GET /stake", { freeWithdrawalsLeft: 1 });
+    await openForm();
+    await fillIn();
+    expect(field("Network fee: Free (1 left today)")).toBeOnTheScreen();
+
+    server.refuse("POST /withdrawals", {
+      code: "fee_changed",
+      reason: "The fee is now 3 USDT.",
+      field: "maxFee",
+    });
+    await press("Review withdrawal");
+    changeAnswer("GET /stake", { freeWithdrawalsLeft: 0 });
+    await press("Confirm");
+    await type("2FA code", CODE);
+
+    await screen.findByText("The fee is now 3 USDT.");
+    await screen.findByLabelText("Network fee: 3 USDT");
+    expect(sent().map(({ body }) => body)).toEqual([
+      {
+        subaccountId: "1",
+        asset: "USDT",
+        network: "ethereum",
+        address: RECIPIENT,
+        memo: null,
+        amount: "25",
+        maxFee: "0",
+        twoFactorCode: CODE,
+      },
+    ]);
+  });
+
+  test("after a lost reply, Retry sends the same key", async () => {
+    await openForm();
+    await fillIn();
+    server.loseReply("POST /withdrawals");
+    await confirm();
+    await waitForCalls(server, "POST /withdrawals", 1);
+
+    server.restore("POST /withdrawals");
+    await press("Retry");
+
+    await screen.findByText("Withdrawal details");
+    expect(sent()).toHaveLength(2);
+    expect(sent()[1].idempotencyKey).toBe(sent()[0].idempotencyKey);
+  });
+});

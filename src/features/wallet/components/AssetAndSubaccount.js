@@ -1,0 +1,32 @@
+import { StyleSheet } from "react-native";
+
+import { Row } from "../../../shared/components";
+import { SubaccountField } from "../../../shared/subaccounts";
+import { useChoices } from "../hooks/useChoices";
+import { AssetField } from "./AssetField";
+
+export const AssetAndSubaccount = ({ subaccountLabel }) => {
+  const { asset, subaccountId, choose } = useChoices();
+
+  return (
+    <Row>
+      <AssetField
+        value={asset}
+        subaccountId={subaccountId}
+        onChange={(next) => choose({ asset: next, network: undefined })}
+        style={styles.half}
+      />
+      <SubaccountField
+        label={subaccountLabel}
+        value={subaccountId}
+        asset={asset}
+        onChange={(id) => choose({ subaccountId: id })}
+        style={styles.half}
+      />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  half: { flex: 1 },
+});
