@@ -4,7 +4,7 @@ import { notifyManager } from "@tanstack/react-query";
 import { act, cleanup, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
-import { PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
+import { CODE, PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
 import { startFakeServer } from "../../dev/fake-server/index";
 import { api, beginSession, queryClient } from "../../src/services";
 import * as config from "../../src/services/config";
@@ -46,7 +46,11 @@ export function withFakeServer() {
 
 /** Signs in without the screens. */
 export async function signIn({ email } = USERS[0]) {
-  const grant = await api.post("/auth/login", { email, password: PASSWORD });
+  const grant = await api.post("/auth/login", {
+    email,
+    password: PASSWORD,
+    twoFactorCode: CODE,
+  });
   await act(() => beginSession(grant));
 }
 

@@ -10,7 +10,10 @@ import WelcomeScreen from "./screens/WelcomeScreen";
 
 export { NewPasswordField } from "./components/NewPasswordField";
 export { SavedPasswordRow } from "./components/SavedPasswordRow";
+export { SubmitButton } from "./components/SubmitButton";
 export { TwoFactorField } from "./components/TwoFactorField";
+export { NEW_PASSWORD, PASSWORD, TWO_FACTOR_CODE } from "./fields";
+export { useAuthForm } from "./hooks/useAuthForm";
 export { useSignOut } from "./hooks/useSignOut";
 
 export const screens = [

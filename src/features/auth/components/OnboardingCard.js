@@ -36,14 +36,13 @@ const Pinstripes = () => {
   );
 };
 
-export const OnboardingCard = ({ topic, isCurrent }) => {
+export const OnboardingCard = ({ topic }) => {
   const { t } = useTranslation("auth");
   const { colors } = useTheme();
   const isShortPhone = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
 
   return (
     <View
-      aria-hidden={!isCurrent}
       style={[
         styles.card,
         { backgroundColor: colors.surface, borderColor: colors.hairline },

@@ -5,7 +5,12 @@ import { Button, Notice } from "../../../shared/components";
 import { formatCountdown } from "../formatCountdown";
 
 /** A form's main button, under whatever stands in its way. */
-export const SubmitButton = ({ form, label, lockSecondsLeft = 0 }) => {
+export const SubmitButton = ({
+  form,
+  label,
+  lockSecondsLeft = 0,
+  ...button
+}) => {
   const { t } = useTranslation("auth");
   const isOnline = useIsOnline();
   const isLocked = lockSecondsLeft > 0;
@@ -24,6 +29,7 @@ export const SubmitButton = ({ form, label, lockSecondsLeft = 0 }) => {
         busy={form.isSending}
         disabled={isLocked || !isOnline}
         onPress={form.submit}
+        {...button}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 import { Carousel, Pagination } from "react-native-reanimated-carousel";
 
@@ -19,6 +19,7 @@ const takeSidewaysDrags = (pan) => pan.activeOffsetX([-10, 10]);
 const OnboardingScreen = ({ navigation }) => {
   const { t } = useTranslation("auth");
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   const [, setOnboardingSeen] = usePreference("onboardingSeen");
 
   const carousel = useRef(null);
@@ -52,14 +53,13 @@ const OnboardingScreen = ({ navigation }) => {
       <Carousel
         ref={carousel}
         data={TOPICS}
+        itemSize={width}
         loop={false}
         progress={progress}
         style={styles.cards}
         onConfigurePanGesture={takeSidewaysDrags}
         onSnapToItem={setCurrentIndex}
-        renderItem={({ item, index }) => (
-          <OnboardingCard topic={item} isCurrent={index === currentIndex} />
-        )}
+        renderItem={({ item }) => <OnboardingCard topic={item} />}
       />
       <Row spread style={styles.pager}>
         <Pagination

@@ -1,4 +1,4 @@
-import { countries, getEmojiFlag } from "countries-list";
+import { countries } from "countries-list";
 import { useTranslation } from "react-i18next";
 
 import { OptionSheet, Text } from "../../../shared/components";
@@ -9,9 +9,9 @@ const OPTIONS = Object.entries(countries)
   .map(([code, { name }]) => ({
     value: code,
     label: name,
-    left: (
-      <Text aria-hidden variant="hero">
-        {getEmojiFlag(code)}
+    right: (
+      <Text variant="label" color="muted">
+        {code}
       </Text>
     ),
   }))
