@@ -1,0 +1,47 @@
+import { parseUnits } from "@tare/rules";
+
+import { depthOf, spreadOf } from "../../src/features/markets/book/depth";
+
+const BOOK = {
+  bids: [
+    ["99.99", "0.1"],
+    ["99.9", "0.2"],
+    ["99.85", "0.7"],
+    ["99.7", "50"],
+  ],
+  asks: [
+    ["100", "1"],
+    ["100.01", "3"],
+    ["100.5", "50"],
+  ],
+};
+
+test("a price step merges bids downward and asks upward, and both sides share one scale", () => {
+  expect(depthOf(BOOK, "0.1", 2)).toEqual({
+    bids: [
+      { price: "99.9", size: "0.3", depthPercent: 8 },
+      { price: "99.8", size: "0.7", depthPercent: 25 },
+    ],
+    asks: [
+      { price: "100", size: "1", depthPercent: 25 },
+      { price: "100.1", size: "3", depthPercent: 100 },
+    ],
+    bidPercent: 20,
+  });
+});
+
+test("the spread is exact", () => {
+  expect(spreadOf(BOOK)).toEqual({
+    amount: parseUnits("0.01"),
+    percent: parseUnits("0.01"),
+  });
+});
+
+test("a one-sided book has no spread, and an empty one no ratio", () => {
+  expect(spreadOf({ ...BOOK, asks: [] })).toBeNull();
+  expect(depthOf({ bids: [], asks: [] }, "0.01", 15)).toEqual({
+    bids: [],
+    asks: [],
+    bidPercent: null,
+  });
+});

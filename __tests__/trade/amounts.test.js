@@ -1,0 +1,189 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { queryClient, queryKeys } from "../../src/services";
+import { waitForCalls, withFakeServer } from "../support/fakeServer";
+import {
+  chooseType,
+  enter,
+  field,
+  openTrade,
+  sentOrders,
+  slideUp,
+  submit,
+  tap,
+} from "./steps";
+
+const QUANTITY = "Quantity (SOL)";
+const PRICE = "Price (USDT)";
+const TOTAL = "Total (USDT)";
+
+const server = withFakeServer();
+
+async function sentOrder() {
+  await waitForCalls(server, "POST /orders", 1);
+  return sentOrders(server)[0];
+}
+
+test("a comma keypad's 0, stays on screen, and 0,5 is sent as 0.5", async () => {
+  await openTrade();
+
+  for (const typed of ["0", "0,", "0,5"]) {
+    enter(QUANTITY, typed);
+    expect(field(QUANTITY)).toHaveDisplayValue(typed);
+  }
+  await submit();
+
+  expect(await sentOrder()).toEqual({
+    subaccountId: "1",
+    symbol: "SPOT_SOL_USDT",
+    mode: "spot",
+    side: "buy",
+    type: "limit",
+    price: "100",
+    quantity: "0.5",
+    timeInForce: "gtc",
+  });
+});
+
+test("pasted amounts are read in any notation", async () => {
+  await openTrade();
+  enter(PRICE, "1");
+
+  const totals = ["1,5", "1.234,56", "1,234.56", " 1 234,56 ", ".5"].map(
+    (pasted) => {
+      enter(QUANTITY, pasted);
+      return field(TOTAL).props.value;
+    },
+  );
+
+  expect(totals).toEqual(["1.5", "1234.56", "1234.56", "1234.56", "0.5"]);
+});
+
+test("1,800 is asked about and never guessed", async () => {
+  await openTrade();
+
+  enter(QUANTITY, "1,800");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    "Do you mean 1.8 or 1800? Type it that way.",
+  );
+  expect(field(TOTAL)).toHaveDisplayValue("");
+  expect(screen.getByRole("button", { name: "Buy SOL" })).toBeDisabled();
+});
+
+test("a stop whose limit cannot be read does not become a market stop", async () => {
+  await openTrade();
+  await chooseType("Stop");
+  enter("Trigger (USDT)", "105");
+  enter(QUANTITY, "1");
+  expect(await screen.findByRole("button", { name: "Buy SOL" })).toBeEnabled();
+
+  enter("Limit (USDT)", "105,500");
+
+  expect(screen.getByRole("button", { name: "Buy SOL" })).toBeDisabled();
+});
+
+test("selling 100% of 0.29 at a lot of 0.01 sends all of it", async () => {
+  await openTrade();
+  act(() => {
+    queryClient.setQueryData(queryKeys.instruments(), (all) =>
+      all.map((each) => ({ ...each, lotSize: "0.01" })),
+    );
+  });
+  server.emit("account", {
+    balances: [
+      { subaccountId: "1", asset: "SOL", available: "0.29", locked: "0" },
+    ],
+  });
+  await tap("Sell", "radio");
+  await screen.findByText("0.29 SOL");
+
+  slideUp("Percent of available", 20);
+  await submit("Sell SOL");
+
+  expect(await sentOrder()).toMatchObject({ side: "sell", quantity: "0.29" });
+});
+
+test("buying with 100% leaves room for the fee, and follows the price", async () => {
+  await openTrade();
+
+  slideUp("Percent of available", 20);
+  expect(field(QUANTITY)).toHaveDisplayValue("9.995");
+
+  enter(PRICE, "50");
+  expect(field(QUANTITY)).toHaveDisplayValue("19.99");
+});
+
+test("a market order for 100% shrinks to fit when the price rises under the confirm sheet", async () => {
+  await openTrade();
+  slideUp("Percent of available", 20);
+  await chooseType("Market");
+  await tap("Buy SOL");
+  await screen.findByLabelText("Quantity: 9.886 SOL");
+
+  server.emit("book:SPOT_SOL_USDT", {
+    type: "delta",
+    epoch: 1,
+    seq: 11,
+    bids: [],
+    asks: [["100.1", "0"]],
+  });
+  await screen.findByText(
+    /Quantity cut from 9.886 to 9.876 SOL to fit your balance/,
+  );
+  await tap("Confirm order");
+
+  expect(await sentOrder()).toMatchObject({
+    type: "market",
+    quantity: "9.876",
+  });
+});
+
+test("a total sets the quantity, rounded down to the lot", async () => {
+  await openTrade();
+
+  enter(TOTAL, "100");
+  enter(PRICE, "30");
+
+  expect(field(QUANTITY)).toHaveDisplayValue("3.333");
+  expect(field(TOTAL)).toHaveDisplayValue("100");
+});
+
+test("steppers move by a tick or a lot, and start from the least quantity allowed", async () => {
+  await openTrade();
+
+  await tap("Price down");
+  await tap("Quantity up");
+  expect(field(PRICE)).toHaveDisplayValue("99.99");
+  expect(field(QUANTITY)).toHaveDisplayValue("0.101");
+
+  await tap("Quantity up");
+  expect(field(QUANTITY)).toHaveDisplayValue("0.102");
+});
+
+test("a tapped level fills in its price, and its size unless there is one already", async () => {
+  await openTrade();
+
+  await tap("Ask 4.000 at 100.10");
+  await tap("Bid 8.000 at 99.80");
+
+  expect(field(PRICE)).toHaveDisplayValue("99.8");
+  expect(field(QUANTITY)).toHaveDisplayValue("4");
+});
+
+test("the confirm sheet tells what rounding did, and sends what it shows", async () => {
+  await openTrade();
+  enter(PRICE, "99.559");
+  enter(QUANTITY, "1.23456");
+
+  await tap("Buy SOL");
+  await screen.findByText(
+    "Price rounded from 99.559 to 99.55 USDT. Quantity rounded from 1.23456 to 1.234 SOL.",
+  );
+  await tap("Confirm order");
+
+  expect(await sentOrder()).toMatchObject({
+    price: "99.55",
+    quantity: "1.234",
+  });
+});

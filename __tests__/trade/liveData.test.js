@@ -1,0 +1,85 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { TICKERS } from "../../dev/fake-server/fixtures/markets";
+import { OrderForm } from "../../src/features/trade/form/OrderForm";
+import { queryClient } from "../../src/services";
+import { lightColors } from "../../src/theme/colors";
+import { withFakeServer } from "../support/fakeServer";
+import { enter, openTrade, slideUp, tap } from "./steps";
+
+// The real form, wrapped so that its renders can be counted.
+jest.mock("../../src/features/trade/form/OrderForm", () => ({
+  OrderForm: jest.fn(),
+}));
+beforeEach(() => {
+  OrderForm.mockImplementation(
+    jest.requireActual("../../src/features/trade/form/OrderForm").OrderForm,
+  );
+});
+
+const PERP = { symbol: "PERP_SOL_USDT", mode: "perp" };
+
+const server = withFakeServer();
+
+const tick = (symbol, changes) =>
+  server.emit("ticker", { items: [{ ...TICKERS[0], symbol, ...changes }] });
+
+test("book deltas and ticks move the estimate and render the form zero times", async () => {
+  await openTrade();
+  enter("Price (USDT)", "101");
+  enter("Quantity (SOL)", "1");
+  await screen.findByLabelText("Est. cost: 100.15 USDT");
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(OrderForm).toHaveBeenCalled();
+  OrderForm.mockClear();
+
+  server.emit("book:SPOT_SOL_USDT", {
+    type: "delta",
+    epoch: 1,
+    seq: 11,
+    bids: [["100", "3"]],
+    asks: [["100.1", "0"]],
+  });
+  tick("SPOT_SOL_USDT", { last: "100.15", markPrice: "100.15" });
+  await screen.findByLabelText("Bid 3.000 at 100.00");
+  await screen.findByLabelText("Est. cost: 100.25 USDT");
+  await screen.findByText("100.15");
+
+  expect(OrderForm.mock.calls.length).toBe(0);
+});
+
+test("a fall shows with its minus sign on red", async () => {
+  await openTrade();
+
+  tick("SPOT_SOL_USDT", { change24h: "-3.4" });
+
+  let tag = await screen.findByText("-3.40%");
+  while (tag.type !== "View") tag = tag.parent;
+  expect(tag).toHaveStyle({ backgroundColor: lightColors.downText });
+});
+
+test("the liquidation price is that of the position that the order would leave", async () => {
+  // There is a long of 1 at 100 with a margin of 5 already.
+  await openTrade(PERP);
+  enter("Quantity (SOL)", "1");
+
+  await tap("Leverage, 3x");
+  await screen.findByText("Use 3x");
+  slideUp("Leverage", 2);
+  await tap("Use 5x");
+
+  expect(await screen.findByLabelText("Margin: 20.00 USDT")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Liq. price: 88.00")).toBeOnTheScreen();
+});
+
+test("a stale index stops orders that open a position, and lets through those that reduce it", async () => {
+  await openTrade(PERP);
+  enter("Quantity (SOL)", "1");
+
+  tick(PERP.symbol, { indexFresh: false });
+  await screen.findByText(/^The index price is out of date/);
+  expect(screen.getByRole("button", { name: "Long SOL" })).toBeDisabled();
+
+  await tap("Short", "radio");
+  expect(screen.getByRole("button", { name: "Short SOL" })).toBeEnabled();
+});

@@ -1,0 +1,75 @@
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from "@testing-library/react-native";
+
+import { CODE, PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
+import TradeScreen from "../../src/features/trade/screens/TradeScreen";
+import { api, beginSession } from "../../src/services";
+import { deviceDescribed, selectionChanged, store } from "../../src/store";
+import { signIn } from "../support/fakeServer";
+import { renderWithServices } from "../support/services";
+
+async function signInWithCode() {
+  const { email } = USERS.find(({ twoFactorEnabled }) => twoFactorEnabled);
+  const grant = await api.post("/auth/login", {
+    email,
+    password: PASSWORD,
+    twoFactorCode: CODE,
+  });
+  await act(() => beginSession(grant));
+}
+
+/** Opens Trade, and waits for its book and balance. */
+export async function openTrade({
+  has2fa = false,
+  symbol = "SPOT_SOL_USDT",
+  mode = "spot",
+  rooted = false,
+} = {}) {
+  await (has2fa ? signInWithCode() : signIn());
+  act(() => {
+    store.dispatch(selectionChanged({ symbol, mode }));
+    store.dispatch(deviceDescribed({ rooted }));
+  });
+  renderWithServices(<TradeScreen />);
+
+  await screen.findByLabelText(/^Ask .* at 100.10$/);
+  await screen.findByLabelText(/^Available: 1,000.00 USDT/);
+  await screen.findByDisplayValue("100");
+}
+
+export const field = (label) => screen.getByLabelText(label);
+
+export const enter = (label, text) => fireEvent.changeText(field(label), text);
+
+export async function tap(name, role = "button") {
+  await userEvent.press(
+    await screen.findByRole(role, { name, disabled: false }),
+  );
+}
+
+export async function chooseType(name) {
+  await tap(/^Order type/);
+  await tap(name, "radio");
+}
+
+export async function submit(button = "Buy SOL") {
+  await tap(button);
+  await tap("Confirm order");
+}
+
+/** Moves a slider up as a screen reader does. */
+export function slideUp(label, times) {
+  for (let step = 0; step < times; step += 1) {
+    const slider = screen.getByRole("adjustable", { name: label });
+    fireEvent(slider, "accessibilityAction", {
+      nativeEvent: { actionName: "increment" },
+    });
+  }
+}
+
+export const sentOrders = (server) =>
+  server.callsTo("POST /orders").map(({ body }) => body);
