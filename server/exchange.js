@@ -1,4 +1,3 @@
-import { createLocalBus } from "./bus.js";
 import { migrate } from "./database/migrate.js";
 import { openDatabase } from "./database/pool.js";
 import { accountFeature } from "./features/account/index.js";
@@ -16,6 +15,13 @@ import { createHttpServer, drain, listen } from "./http/server.js";
 import { createJobRunner } from "./jobs.js";
 import { createLog } from "./log.js";
 import { createMarketView } from "./market-data/view.js";
+import {
+  createBus,
+  createNats,
+  createRemoteEngine,
+  createSharedEngine,
+} from "./messaging/index.js";
+import { createMetrics, createMonitor } from "./monitoring/index.js";
 import { createNotices } from "./notices.js";
 import { serveRealtime } from "./realtime/index.js";
 import { createVault } from "./secrets.js";
@@ -33,38 +39,68 @@ const FEATURES = [
   adminFeature,
 ];
 
-function createContext({ settings, clock, logDestination }) {
+const ENGINE_BY_ROLE = {
+  gateway: createRemoteEngine,
+  engine: createSharedEngine,
+};
+
+export const ROLES = Object.keys(ENGINE_BY_ROLE);
+
+function createContext({ settings, clock, role, logDestination }) {
   const log = createLog(settings, logDestination);
   const context = {
     settings,
     clock,
+    role,
     log,
+    metrics: createMetrics(),
     db: openDatabase(settings, log),
-    bus: createLocalBus(),
+    nats: role && createNats({ settings, log }),
     jobs: createJobRunner(log),
     vault: createVault(settings.ENCRYPTION_KEY),
     custody: createCustody(settings),
   };
 
+  context.bus = createBus(context);
   context.mail = createMail(context);
   context.rateLimits = createRateLimits(context);
   context.tokens = createAccessTokens(context);
   context.operators = createOperators(context);
   Object.assign(context, createNotices(context));
-  context.engine = createSequencer(context);
+  context.engine = (ENGINE_BY_ROLE[role] ?? createSequencer)(context);
   context.markets = createMarketView(context);
   return context;
 }
 
-/** `clock.now()` gives milliseconds and is the exchange's only source of time. */
-export function createExchange({ settings, clock, logDestination }) {
-  const context = createContext({ settings, clock, logDestination });
-  const { db, engine, jobs, log, mail, markets, tokens } = context;
+function readinessChecks({ role, db, nats, engine, markets }) {
+  return {
+    database: () => db.query("SELECT 1"),
+    ...(nats && { nats: nats.isConnected }),
+    ...(role !== "engine" && {
+      engine: engine.isReachable,
+      markets: markets.isLoaded,
+    }),
+  };
+}
+
+/**
+ * Takes `{ settings, clock, role?, logDestination? }`. `clock.now()` gives milliseconds and is the exchange's only
+ * source of time. Without one of the `ROLES`, this process is the whole exchange.
+ */
+export function createExchange(options) {
+  const context = createContext(options);
+  const { settings, role, log, db, nats, bus } = context;
+  const { engine, jobs, mail, markets, tokens } = context;
+  let isRunning = false;
 
   const features = FEATURES.map((createFeature) => createFeature(context));
   const routes = features.flatMap((feature) => feature.routes);
   const server = createHttpServer(routes, context);
   const realtime = serveRealtime(server, context, features);
+  const monitor = createMonitor(context, {
+    checks: { running: () => isRunning, ...readinessChecks(context) },
+    countSockets: realtime.countSockets,
+  });
 
   // Mail goes last, so that a round of due work also sends what that work queued.
   [
@@ -77,22 +113,35 @@ export function createExchange({ settings, clock, logDestination }) {
     context,
     routes,
     url: undefined,
+    metricsUrl: undefined,
     runDueWork: jobs.runAll,
 
     async start() {
+      // First, so that a long migration or load is not taken for a dead process.
+      if (settings.METRICS_PORT !== undefined)
+        exchange.metricsUrl = await monitor.start();
+
       await migrate(db, log);
+      await nats?.start();
+      bus.start();
       await tokens.loadEnded();
       await engine.start();
-      await markets.load();
-      exchange.url = await listen(server, settings.HOST, settings.PORT);
+      if (engine.isActive()) await markets.load();
+      if (role !== "engine")
+        exchange.url = await listen(server, settings.HOST, settings.PORT);
       jobs.start();
-      log.info({ url: exchange.url }, "Exchange started");
+      isRunning = true;
+
+      const { url, metricsUrl } = exchange;
+      log.info({ role, url, metricsUrl }, "Exchange started");
     },
 
     async stop() {
+      isRunning = false;
       await Promise.all([drain(server), realtime.stop()]);
       await jobs.stop();
       await engine.stop();
+      await Promise.all([nats?.stop(), monitor.stop()]);
       mail.close();
       await db.close();
       log.info("Exchange stopped");

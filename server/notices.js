@@ -3,7 +3,7 @@ import { HOUR_MS } from "@tare/rules";
 const ALERT_QUIET_MS = HOUR_MS;
 const URGENT_TOPICS = ["security", "risk"];
 
-export function createNotices({ settings, clock, log, db, bus, mail }) {
+export function createNotices({ settings, clock, log, db, mail, metrics }) {
   const alertedAtMs = new Map();
 
   /** Mails a user, if their settings allow mail on `topic`. The topic "security" always goes. */
@@ -21,10 +21,12 @@ export function createNotices({ settings, clock, log, db, bus, mail }) {
   }
 
   /**
-   * A lasting condition may be reported at every check: one `subject` is logged and mailed once an hour.
+   * A lasting condition may be reported at every check: each is counted, but one `subject` is mailed once an hour.
    * It never rejects, so that an alert cannot break the work that raised it.
    */
   async function alertOperator({ kind, subject, text }) {
+    metrics.noteAlert(kind);
+
     for (const [earlier, timeMs] of alertedAtMs) {
       if (clock.now() - timeMs >= ALERT_QUIET_MS) alertedAtMs.delete(earlier);
     }
@@ -38,7 +40,6 @@ export function createNotices({ settings, clock, log, db, bus, mail }) {
         subject: `Tare alert: ${subject}`,
         text,
       });
-      await bus.publish("operator-alerted", { kind });
     } catch (err) {
       alertedAtMs.delete(subject);
       log.error({ err, alert: kind }, "Alert not sent");

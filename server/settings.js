@@ -28,24 +28,30 @@ const webhookSecret = z
       .min(32),
   );
 
-const origins = z
-  .string()
-  .transform((text) => text.split(",").map((origin) => origin.trim()))
-  .pipe(
-    z.array(
-      url(/^https?$/, "https://app.example.com").transform(
-        (text) => new URL(text).origin,
-      ),
-    ),
-  );
+const listOf = (item) =>
+  z
+    .string()
+    .transform((text) => text.split(",").map((part) => part.trim()))
+    .pipe(z.array(item));
+
+const origins = listOf(
+  url(/^https?$/, "https://app.example.com").transform(
+    (text) => new URL(text).origin,
+  ),
+);
+
+const port = wholeNumber(0, 65_535);
 
 const SETTINGS = z.object({
   HOST: z.string().default("127.0.0.1"),
-  PORT: wholeNumber(0, 65_535).default(8080),
+  PORT: port.default(8080),
   PROXY_HOPS: wholeNumber(0, 10).default(0),
   CORS_ORIGINS: origins.default([]),
   RATE_LIMITS: oneOf("on", "off").default("on"),
   LOG_LEVEL: oneOf("debug", "info", "warn", "error", "silent").default("info"),
+
+  METRICS_HOST: z.string().default("127.0.0.1"),
+  METRICS_PORT: port.optional(),
 
   DATABASE_URL: url(/^postgres(ql)?$/, "postgres://user:password@host/tare"),
   DATABASE_POOL_SIZE: wholeNumber(1, 500).default(10),
@@ -62,7 +68,19 @@ const SETTINGS = z.object({
     .string()
     .regex(/^[!-~]+$/, "must be printable ASCII with no spaces"),
   CUSTODY_WEBHOOK_SECRET: webhookSecret,
+
+  NATS_URL: z
+    .never(
+      "needs `--role gateway` or `--role engine`; one process runs without it",
+    )
+    .optional(),
 });
+
+const ROLE_SETTINGS = SETTINGS.extend({
+  NATS_URL: listOf(url(/^(nats|tls)$/, "nats://user:password@host:4222")),
+});
+
+export const SETTING_NAMES = Object.keys(SETTINGS.shape);
 
 function read(schema, environment) {
   // An empty line in an env file means "not set".
@@ -82,7 +100,8 @@ function read(schema, environment) {
   );
 }
 
-export const readSettings = (environment) => read(SETTINGS, environment);
+export const readSettings = (environment, role) =>
+  read(role ? ROLE_SETTINGS : SETTINGS, environment);
 
 /** For the commands that touch nothing but the database. */
 export const readDatabaseSettings = (environment) =>

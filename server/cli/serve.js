@@ -1,11 +1,13 @@
 import { once } from "node:events";
-import { createExchange } from "../exchange.js";
+import { Option } from "commander";
+import { createExchange, ROLES } from "../exchange.js";
 import { readSettings } from "../settings.js";
 
-async function serve() {
+async function serve({ role }) {
   const exchange = createExchange({
-    settings: readSettings(process.env),
+    settings: readSettings(process.env, role),
     clock: Date,
+    role,
   });
   const askedToStop = Promise.race([
     once(process, "SIGTERM"),
@@ -24,5 +26,11 @@ export function addServeCommand(program) {
   program
     .command("serve")
     .description("run the exchange, with settings from the environment")
+    .addOption(
+      new Option(
+        "--role <role>",
+        "with NATS_URL: serve HTTP and sockets, or be the engine or its standby",
+      ).choices(ROLES),
+    )
     .action(serve);
 }

@@ -1,3 +1,4 @@
+import ipaddr from "ipaddr.js";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { TimedRefusal } from "./errors.js";
 
@@ -12,7 +13,39 @@ const REQUEST_LIMITS = {
   providerMessages: { points: 10_000, duration: 10 },
 };
 
-export function createRateLimits({ settings, clock }) {
+const SPENT_TOPIC = "requests-counted";
+const SHARE_AFTER_MS = 20;
+const IPV6_NETWORK_PARTS = 4;
+
+/** One IPv6 subscriber has a whole /64 to pick addresses from. Any other key stands for itself. */
+function ownerOf(key) {
+  if (!key?.includes(":") || !ipaddr.IPv6.isValid(key)) return key;
+
+  const address = ipaddr.IPv6.parse(key);
+  return address.isIPv4MappedAddress()
+    ? address.toIPv4Address().toString()
+    : address.parts.slice(0, IPV6_NETWORK_PARTS).join(":");
+}
+
+/**
+ * Gateways tell each other what they have let through, so that no request waits for a shared counter. Gives the
+ * function that reports one request.
+ */
+function shareCounts(bus, limiters) {
+  const untold = [];
+  const tell = () => bus.tellOthers(SPENT_TOPIC, untold.splice(0));
+
+  bus.subscribe(SPENT_TOPIC, (spent) => {
+    for (const [name, owner] of spent) limiters.get(name).penalty(owner);
+  });
+
+  return (name, owner) => {
+    if (untold.length === 0) setTimeout(tell, SHARE_AFTER_MS);
+    untold.push([name, owner]);
+  };
+}
+
+export function createRateLimits({ settings, clock, role, bus }) {
   if (settings.RATE_LIMITS === "off") return { spend() {} };
 
   const limiters = new Map(
@@ -30,7 +63,16 @@ export function createRateLimits({ settings, clock }) {
     );
   }
 
+  const share = role === "gateway" && shareCounts(bus, limiters);
+
   return {
-    spend: (name, key) => limiters.get(name).consume(key).catch(refuse),
+    spend(name, key) {
+      const owner = ownerOf(key);
+
+      return limiters
+        .get(name)
+        .consume(owner)
+        .then(() => share && share(name, owner), refuse);
+    },
   };
 }

@@ -103,6 +103,7 @@ export function createMarketView({ engine, log }) {
 
   return {
     load,
+    isLoaded: () => state !== null,
     find,
     all: () => [...current().markets.values()],
     settings: () => current().settings,

@@ -80,6 +80,8 @@ export function serveRealtime(httpServer, context, features) {
   );
 
   return {
+    countSockets: () => io.engine.clientsCount,
+
     stop() {
       for (const connection of connections()) {
         connection.close(true);

@@ -2,8 +2,9 @@ import { HOUR_MS, SECOND_MS } from "@tare/rules";
 import { pruneKeys } from "./idempotency.js";
 
 export { recallResult } from "./idempotency.js";
+export { createCommitListeners } from "./listeners.js";
 export { selectRecords } from "./loading.js";
-export { createSequencer } from "./sequencer.js";
+export { createSequencer, unavailable } from "./sequencer.js";
 export { storeRecords } from "./writing.js";
 
 export function sequencerJobs(context) {

@@ -4,13 +4,14 @@ import { createBatcher } from "./batcher.js";
 import { loadEpoch } from "./epoch.js";
 import { createKeyGate } from "./idempotency.js";
 import { isLeaseLost, takeLease } from "./lease.js";
+import { createCommitListeners } from "./listeners.js";
 import { createQuarantine, setAsideRefusal } from "./quarantine.js";
 
 export const MAX_WAITING_COMMANDS = 10_000;
 const MAX_BATCH_COMMANDS = 500;
 const TAKEOVER_POLL_MS = 250;
 
-const unavailable = (state) =>
+export const unavailable = (state) =>
   new Refusal(
     "unavailable",
     `The exchange is ${state}. Try again in a moment.`,
@@ -21,9 +22,9 @@ const unavailable = (state) =>
  * answers and announces. Commands, results and events are plain data that `structuredClone` can copy.
  */
 export function createSequencer(context) {
-  const { db, clock, log } = context;
+  const { db, clock, log, metrics } = context;
   const quarantine = createQuarantine(context);
-  const listeners = [];
+  const listeners = createCommitListeners(log);
 
   /** Null while this process is a standby, or is reloading. */
   let epoch = null;
@@ -32,22 +33,12 @@ export function createSequencer(context) {
   let waiting = 0;
   let onDrained = null;
 
-  function announce(event) {
-    for (const listener of listeners) {
-      try {
-        listener(event);
-      } catch (err) {
-        log.error({ err }, "Commit listener failed");
-      }
-    }
-  }
-
   async function tryToTakeOver() {
     const lease = await takeLease(context);
     if (!lease) return;
 
     try {
-      epoch = await loadEpoch(lease, clock, announce);
+      epoch = await loadEpoch(lease, clock, listeners.announce);
     } catch (error) {
       lease.release();
       throw error;
@@ -75,6 +66,7 @@ export function createSequencer(context) {
 
     try {
       await epoch.commit(tasks);
+      metrics.noteBatch(tasks.length);
     } catch (err) {
       log.error({ err, commands: tasks.length }, "Batch failed; reloading");
       epoch.end();
@@ -105,23 +97,26 @@ export function createSequencer(context) {
       if (quarantine.holds(command)) throw setAsideRefusal();
       if (command.type === "readFeed") return epoch.readFeed();
 
+      const startedAtMs = performance.now();
       waiting += 1;
       try {
         return await (idempotency?.key
           ? enqueueOnce(command, idempotency)
           : enqueue(command, null));
       } finally {
+        metrics.noteAnswer(command, startedAtMs);
         waiting -= 1;
         if (waiting === 0) onDrained?.();
       }
     },
 
     /** `listener({ epoch, sequence, records, markets })` hears of each batch before its callers do. */
-    onCommit(listener) {
-      listeners.push(listener);
-    },
+    onCommit: listeners.add,
 
+    /** Whether the active engine is in this process. Work that must be done once is done only there. */
     isActive: () => epoch !== null,
+    isReachable: () => epoch !== null,
+    queueDepth: () => waiting,
 
     /** Resolves as the active engine or, if another process has the lease, as its standby. */
     async start() {

@@ -3,7 +3,8 @@ import { createSigner, createVerifier } from "fast-jwt";
 
 const LIFETIME_MS = 15 * MINUTE_MS;
 // Covers a token issued while its session was ending, and clocks that differ between machines.
-const REMEMBER_ENDED_MS = LIFETIME_MS + MINUTE_MS;
+const LEEWAY_MS = MINUTE_MS;
+const REMEMBER_ENDED_MS = LIFETIME_MS + LEEWAY_MS;
 const CACHED_TOKENS = 20_000;
 const ENDED_TOPIC = "credentials-ended";
 
@@ -28,6 +29,7 @@ export function createAccessTokens({ settings, clock, db, bus }) {
 
   const endedAtMs = new Map();
   const listeners = [];
+  let loadedAtMs = -Infinity;
 
   function remember(ids) {
     const news = ids.filter((id) => !endedAtMs.has(id));
@@ -73,7 +75,9 @@ export function createAccessTokens({ settings, clock, db, bus }) {
 
     /** Runs at start, and then regularly in case an announcement was lost. */
     async loadEnded() {
-      const sinceMs = clock.now() - REMEMBER_ENDED_MS;
+      const nowMs = clock.now();
+      const forgetBeforeMs = nowMs - REMEMBER_ENDED_MS;
+      const sinceMs = Math.max(forgetBeforeMs, loadedAtMs - LEEWAY_MS);
       const ended = await db.rows(
         `SELECT id FROM sessions WHERE ended_at > $1
          UNION ALL
@@ -81,9 +85,10 @@ export function createAccessTokens({ settings, clock, db, bus }) {
         [new Date(sinceMs)],
       );
 
+      loadedAtMs = nowMs;
       remember(ended.map(({ id }) => id));
       for (const [id, timeMs] of endedAtMs) {
-        if (timeMs < sinceMs) endedAtMs.delete(id);
+        if (timeMs < forgetBeforeMs) endedAtMs.delete(id);
       }
     },
   };

@@ -31,7 +31,7 @@ export const authFeature = (context) => ({
   jobs: [
     {
       name: "load-ended-credentials",
-      everyMs: 10 * SECOND_MS,
+      everyMs: SECOND_MS,
       run: context.tokens.loadEnded,
     },
     {

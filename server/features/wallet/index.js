@@ -16,6 +16,7 @@ import { subaccountRoutes } from "./subaccounts.js";
 import { transferRoutes } from "./transfers.js";
 import { withdrawalRoutes } from "./withdrawals.js";
 
+export { selectHouseBalances } from "./admin/house.js";
 export { queueRoute } from "./admin/queue.js";
 export { takeGuard, yieldToOtherProcess } from "./cursors.js";
 export { presenterOf } from "./present.js";

@@ -22,7 +22,7 @@ const HouseBalance = z.object({
   locked: output.decimal,
 });
 
-const selectBalances = (db) =>
+export const selectHouseBalances = (db) =>
   db.rows(
     `SELECT key AS account, asset, available, locked
      FROM jsonb_each_text($1) JOIN balances ON account_id = value::bigint
@@ -37,7 +37,7 @@ export const houseRoutes = (context) => [
     summary: "List the balances of the house accounts",
     access: "operator",
     response: output.list(HouseBalance),
-    handler: () => selectBalances(context.db).then(toList),
+    handler: () => selectHouseBalances(context.db).then(toList),
   },
   {
     method: "POST",

@@ -27,9 +27,9 @@ export function webhookRoutes({ settings, bus }) {
       access: "public",
       signed: true,
       response: output.nothing,
-      async handler({ rawBody, headers }) {
+      handler({ rawBody, headers }) {
         requireSignature(rawBody, headers);
-        await bus.publish(NUDGE_TOPIC, {});
+        bus.publish(NUDGE_TOPIC, {});
       },
     },
   ];

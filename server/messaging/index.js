@@ -1,0 +1,4 @@
+export { createBus } from "./bus.js";
+export { createNats } from "./nats.js";
+export { createRemoteEngine } from "./remote-engine.js";
+export { createSharedEngine } from "./shared-engine.js";

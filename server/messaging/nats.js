@@ -1,0 +1,109 @@
+import { deserialize, serialize } from "node:v8";
+import { connect } from "@nats-io/transport-node";
+import { SECOND_MS } from "@tare/rules";
+import { createPartJoiner, splitIntoParts } from "./parts.js";
+
+const RECONNECT_MS = 250;
+const PING_MS = 5 * SECOND_MS;
+const WITHOUT_END = -1;
+const NO_RESPONDERS = 503;
+
+// The client takes nothing but the host and port from an address.
+function securityOf({ protocol, username, password }) {
+  const [user, pass] = [username, password].map(decodeURIComponent);
+
+  return {
+    ...(pass ? { user, pass } : { token: user || undefined }),
+    ...(protocol === "tls:" && { tls: {} }),
+  };
+}
+
+/** Carries whatever `structuredClone` can copy, of any size, to the other processes: in order, and once at most. */
+export function createNats({ settings, log }) {
+  let connection;
+  let maxPayloadBytes;
+  let isConnected = false;
+
+  function noteConnected() {
+    maxPayloadBytes = connection.info.max_payload;
+    isConnected = true;
+    log.info("NATS connected");
+  }
+
+  async function followStatus() {
+    for await (const { type } of connection.status()) {
+      if (type === "reconnect") noteConnected();
+      if (type === "disconnect") {
+        isConnected = false;
+        log.warn("NATS connection lost");
+      }
+    }
+  }
+
+  return {
+    isConnected: () => isConnected,
+
+    send(subject, message, reply) {
+      if (!isConnected) return;
+
+      const parts = splitIntoParts(serialize(message), maxPayloadBytes);
+      for (const { data, headers } of parts)
+        connection.publish(subject, data, { headers, reply });
+    },
+
+    /**
+     * Calls `listener(message, { subject, reply })`, and gives the function that stops it. The reply to a message
+     * that nobody listened for is null.
+     */
+    listen(subject, listener) {
+      const join = createPartJoiner();
+
+      function receive(part) {
+        if (part.headers?.code === NO_RESPONDERS) return listener(null, part);
+
+        const bytes = join(part);
+        return bytes && listener(deserialize(bytes), part);
+      }
+
+      const subscription = connection.subscribe(subject, {
+        async callback(error, part) {
+          try {
+            if (error) throw error;
+            await receive(part);
+          } catch (err) {
+            log.error({ err, subject }, "NATS message not handled");
+          }
+        },
+      });
+      return () => subscription.unsubscribe();
+    },
+
+    async start() {
+      connection = await connect({
+        name: "tare",
+        servers: settings.NATS_URL,
+        ...securityOf(new URL(settings.NATS_URL[0])),
+        noEcho: true,
+        pingInterval: PING_MS,
+        reconnectTimeWait: RECONNECT_MS,
+        maxReconnectAttempts: WITHOUT_END,
+        ignoreAuthErrorAbort: true,
+      }).catch((cause) => {
+        throw new Error(`No connection to NATS: ${cause.message}`, { cause });
+      });
+
+      noteConnected();
+      followStatus();
+    },
+
+    async stop() {
+      if (isConnected)
+        await connection
+          .flush()
+          .catch((err) => log.warn({ err }, "Last NATS messages lost"));
+
+      isConnected = false;
+      await connection?.close();
+    },
+  };
+}

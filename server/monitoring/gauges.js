@@ -1,0 +1,117 @@
+// A gauge's `read` gives its samples, each a `value` beside its labels. Amounts are floats here, fit only for graphs.
+
+import { SECOND_MS } from "@tare/rules";
+import { Gauge } from "prom-client";
+import { selectHouseBalances } from "../features/wallet/index.js";
+
+const one = (value) => [{ value }];
+
+const processGauges = ({ engine }, countSockets) => [
+  {
+    name: "tare_engine_active",
+    help: "1 if the active engine is in this process",
+    read: () => one(engine.isActive()),
+  },
+  {
+    name: "tare_queue_depth",
+    help: "Commands that wait for their answer",
+    read: () => one(engine.queueDepth()),
+  },
+  {
+    name: "tare_sockets",
+    help: "Open WebSocket connections",
+    read: () => one(countSockets()),
+  },
+];
+
+/** An index that has not been published since the engine loaded is infinitely old. */
+const indexAges = ({ markets, clock }) =>
+  markets
+    .all()
+    .filter(
+      ({ instrument, prices }) =>
+        prices.indexPrice !== null || instrument.maxLeverage > 1,
+    )
+    .map(({ instrument, prices }) => ({
+      asset: instrument.base,
+      value: (clock.now() - (prices.indexUpdatedAt ?? -Infinity)) / SECOND_MS,
+    }));
+
+const houseBalances = async (db) =>
+  (await selectHouseBalances(db)).map(({ account, asset, available }) => ({
+    account,
+    asset,
+    value: available,
+  }));
+
+const exchangeGauges = (context) => [
+  {
+    name: "tare_index_age_seconds",
+    help: "Time since providers last agreed on an index price",
+    labelNames: ["asset"],
+    read: () => indexAges(context),
+  },
+  {
+    name: "tare_house_balance",
+    help: "What a house account has available",
+    labelNames: ["account", "asset"],
+    read: () => houseBalances(context.db),
+  },
+  {
+    name: "tare_mail_backlog",
+    help: "Mails that are not sent yet",
+    read: () => context.mail.backlog().then(one),
+  },
+  {
+    name: "tare_custody_shortfall",
+    help: "What the custodian lacked at the last reconciliation",
+    labelNames: ["asset"],
+    read: () =>
+      context.db.rows("SELECT asset, shortfall AS value FROM custody_balances"),
+  },
+  {
+    name: "tare_custody_surplus",
+    help: "What the custodian held beyond the ledger at the last reconciliation",
+    labelNames: ["asset"],
+    read: () =>
+      context.db.rows(
+        "SELECT asset, greatest(0, held - owed) AS value FROM custody_balances",
+      ),
+  },
+];
+
+function addGauge({ metrics, log }, { read, ...description }) {
+  new Gauge({
+    ...description,
+    registers: [metrics.registry],
+
+    // The other figures are needed most while the database is down.
+    async collect() {
+      let samples = [];
+      try {
+        samples = await read();
+      } catch (err) {
+        log.warn({ err, metric: description.name }, "Metric not read");
+      }
+
+      // A reset leaves a gauge without labels at 0.
+      this.reset();
+      this.remove({});
+      for (const { value, ...labels } of samples)
+        this.set(labels, Number(value));
+    },
+  });
+}
+
+export function addGauges(context, countSockets) {
+  for (const gauge of processGauges(context, countSockets))
+    addGauge(context, gauge);
+
+  // Only one process reports these, so that a sum over all of them is right.
+  for (const gauge of exchangeGauges(context)) {
+    addGauge(context, {
+      ...gauge,
+      read: () => (context.engine.isActive() ? gauge.read() : []),
+    });
+  }
+}

@@ -1,0 +1,59 @@
+import { SECOND_MS } from "@tare/rules";
+import { Counter, Histogram, Registry } from "prom-client";
+
+const ORDER_COMMANDS = new Set(["placeOrder", "cancelOrder", "batchOrders"]);
+
+// Prometheus sees no increase in a series that first appears at 1, so each of these starts at 0.
+export const ALERT_KINDS = [
+  "command_set_aside",
+  "custody_event_unusable",
+  "custody_shortfall",
+  "custody_unchecked",
+  "deposit_held",
+  "index_stale",
+  "insurance_loss",
+  "loan_written_off",
+  "rebate_review",
+  "rebates_unpriced",
+  "rewards_short",
+  "withdrawal_review",
+  "withdrawal_stuck",
+];
+
+/** The figures that are counted as things happen. Those that are read at each scrape are in gauges.js. */
+export function createMetrics() {
+  const registry = new Registry();
+  const registers = [registry];
+
+  const orderLatency = new Histogram({
+    name: "tare_order_latency_seconds",
+    help: "Time from handing the engine an order or a cancel to its committed answer",
+    buckets: [0.001, 0.0025, 0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 5],
+    registers,
+  });
+  const batchSize = new Histogram({
+    name: "tare_batch_size",
+    help: "Commands committed together",
+    buckets: [1, 2, 5, 10, 25, 50, 100, 250, 500],
+    registers,
+  });
+  const alerts = new Counter({
+    name: "tare_alerts_total",
+    help: "Times that something was found to need the operator",
+    labelNames: ["kind"],
+    registers,
+  });
+  for (const kind of ALERT_KINDS) alerts.inc({ kind }, 0);
+
+  return {
+    registry,
+    noteBatch: (commandCount) => batchSize.observe(commandCount),
+    noteAlert: (kind) => alerts.inc({ kind }),
+
+    /** `startedAtMs` is from `performance.now()`. */
+    noteAnswer(command, startedAtMs) {
+      if (ORDER_COMMANDS.has(command.type))
+        orderLatency.observe((performance.now() - startedAtMs) / SECOND_MS);
+    },
+  };
+}
