@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button, Checkbox, showToast } from "../../../shared/components";
+import { DetailPage } from "./DetailPage";
+
+/** Holds a secret that can never be shown again, so it cannot be left until the user says that it is saved. */
+export const ShownOncePage = ({ title, savedLabel, children }) => {
+  const { t } = useTranslation("account");
+  const navigation = useNavigation();
+  const [isSaved, setIsSaved] = useState(false);
+
+  usePreventRemove(!isSaved, () => showToast(t("shownOnce.saveFirst")));
+
+  const footer = (
+    <>
+      <Checkbox label={savedLabel} checked={isSaved} onChange={setIsSaved} />
+      <Button
+        size="large"
+        label={t("done")}
+        disabled={!isSaved}
+        onPress={() => navigation.goBack()}
+      />
+    </>
+  );
+
+  return (
+    <DetailPage title={title} back={false} footer={footer}>
+      {children}
+    </DetailPage>
+  );
+};

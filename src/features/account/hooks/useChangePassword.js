@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useSavedPassword } from "../../../hooks";
+import { showToast } from "../../../shared/components";
+import {
+  NEW_PASSWORD,
+  PASSWORD,
+  TWO_FACTOR_CODE,
+  useAuthForm,
+} from "../../auth";
+import { changePassword } from "../api";
+import { refreshSafeguards } from "../queries";
+
+export function useChangePassword({ email, twoFactorEnabled }) {
+  const { t } = useTranslation("account");
+  const navigation = useNavigation();
+  const saved = useSavedPassword();
+
+  async function replaceSavedPassword(password) {
+    const isReplaced = await saved.save({ email, password });
+    // Left there, the old one would count as a wrong try at the next sign-in.
+    if (!isReplaced) await saved.forget(email);
+  }
+
+  async function send(values) {
+    await changePassword(values);
+    refreshSafeguards();
+    if (saved.email === email) await replaceSavedPassword(values.newPassword);
+
+    showToast(t("password.done"));
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return useAuthForm({
+    fields: {
+      currentPassword: PASSWORD,
+      newPassword: NEW_PASSWORD,
+      ...(twoFactorEnabled && { twoFactorCode: TWO_FACTOR_CODE }),
+    },
+    send,
+  });
+}

@@ -1,0 +1,46 @@
+import { normalizeName, subaccountNameProblem } from "@tare/rules";
+import { useState } from "react";
+
+import { useDraft, useWrite } from "../../../hooks";
+import { queryKeys } from "../../../services";
+import { createSubaccount, renameSubaccount } from "../api";
+
+/** Renames `subaccount`, or creates one if there is none. */
+export function useSubaccountName(subaccount, onSaved) {
+  const formName = `subaccount:${subaccount?.id ?? "new"}`;
+  const [draft, change, clear] = useDraft(formName, {
+    name: subaccount?.name ?? "",
+  });
+  const [problem, setProblem] = useState(null);
+
+  const write = useWrite(subaccount ? renameSubaccount : createSubaccount, {
+    name: formName,
+    invalidates: [queryKeys.subaccounts(), queryKeys.portfolio()],
+    onSuccess() {
+      clear();
+      onSaved();
+    },
+  });
+
+  function onChangeText(name) {
+    write.clearError();
+    setProblem(null);
+    change({ name });
+  }
+
+  function submit() {
+    const name = normalizeName(draft.name);
+    const found = subaccountNameProblem(name);
+
+    setProblem(found);
+    if (!found) write.submit({ id: subaccount?.id, name });
+  }
+
+  const error = write.error?.field === "name" ? write.error : problem;
+
+  return {
+    field: { value: draft.name, error: error?.reason, onChangeText },
+    submit,
+    write,
+  };
+}

@@ -1,0 +1,39 @@
+import { SECOND_MS } from "@tare/rules";
+
+import { useRead } from "../../hooks";
+import { queryClient, queryKeys } from "../../services";
+import { listApiKeys, listSessions, readMe, readReferral } from "./api";
+
+export const SESSIONS = ["sessions"];
+export const API_KEYS = ["apiKeys"];
+
+const REVIEW_POLL_MS = 5 * SECOND_MS;
+
+// Someone who checks for an intruder must see the present, and no socket reports these.
+const ALWAYS_FRESH = { staleTime: 0 };
+
+export const useSessions = () => useRead(SESSIONS, listSessions, ALWAYS_FRESH);
+
+export const useApiKeys = () => useRead(API_KEYS, listApiKeys, ALWAYS_FRESH);
+
+/** `useMe`, asked again while an identity review is under way so that its verdict shows by itself. */
+export const useWatchedMe = () =>
+  useRead(queryKeys.me(), readMe, {
+    refetchInterval: ({ state }) =>
+      state.data?.kycStatus === "pending" && REVIEW_POLL_MS,
+  });
+
+export const useReferral = () => useRead(queryKeys.referral(), readReferral);
+
+/** Shows at once what the server has confirmed. */
+export async function updateMe(changes) {
+  // An answer on its way may have been read before the change.
+  await queryClient.cancelQueries({ queryKey: queryKeys.me() });
+  queryClient.setQueryData(queryKeys.me(), (me) => me && { ...me, ...changes });
+}
+
+/** A new password, or 2FA turned off, also holds withdrawals and signs other devices out. */
+export function refreshSafeguards() {
+  queryClient.invalidateQueries({ queryKey: queryKeys.me() });
+  queryClient.invalidateQueries({ queryKey: SESSIONS });
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from "react-i18next";
+
+import { openScreen, ROUTES } from "../../../navigation";
+import { Button, EmptyState, QueryView } from "../../../shared/components";
+import { deleteApiKey } from "../api";
+import { ApiKeyCard } from "../components/ApiKeyCard";
+import { CardSkeletons } from "../components/CardSkeletons";
+import { DetailPage } from "../components/DetailPage";
+import { RemovalDialog } from "../components/RemovalDialog";
+import { useRemoval } from "../hooks/useRemoval";
+import { API_KEYS, useApiKeys } from "../queries";
+
+const ApiKeysScreen = () => {
+  const { t } = useTranslation("account");
+  const keys = useApiKeys();
+
+  const removal = useRemoval(deleteApiKey, {
+    invalidates: [API_KEYS],
+    doneMessage: t("apiKeys.delete.done"),
+  });
+
+  return (
+    <DetailPage
+      title={t("apiKeys.title")}
+      gap={12}
+      onRefresh={keys.refetch}
+      footer={
+        <Button
+          size="large"
+          icon="plus"
+          label={t("apiKeys.new")}
+          onPress={() => openScreen(ROUTES.NEW_API_KEY)}
+        />
+      }
+    >
+      <QueryView
+        query={keys}
+        skeleton={<CardSkeletons />}
+        isEmpty={(items) => items.length === 0}
+        empty={
+          <EmptyState
+            title={t("apiKeys.empty")}
+            hint={t("apiKeys.emptyHint")}
+          />
+        }
+      >
+        {(items) =>
+          items.map((apiKey) => (
+            <ApiKeyCard
+              key={apiKey.id}
+              apiKey={apiKey}
+              onDelete={() => removal.ask(apiKey)}
+            />
+          ))
+        }
+      </QueryView>
+      <RemovalDialog
+        removal={removal}
+        title={t("apiKeys.delete.title")}
+        message={t("apiKeys.delete.message", { name: removal.item?.name })}
+        confirmLabel={t("delete")}
+      />
+    </DetailPage>
+  );
+};
+
+export default ApiKeysScreen;

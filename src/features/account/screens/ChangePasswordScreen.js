@@ -1,0 +1,47 @@
+import { useTranslation } from "react-i18next";
+
+import { useMe } from "../../../hooks";
+import { Notice, QueryView, TextField } from "../../../shared/components";
+import { NewPasswordField, SubmitButton, TwoFactorField } from "../../auth";
+import { DetailPage } from "../components/DetailPage";
+import { useChangePassword } from "../hooks/useChangePassword";
+
+const PasswordForm = ({ me }) => {
+  const { t } = useTranslation("account");
+  const form = useChangePassword(me);
+
+  return (
+    <>
+      <Notice tone="warning" message={t("password.effects")} />
+      <TextField
+        password
+        label={t("password.current")}
+        autoComplete="current-password"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.focus("newPassword")}
+        {...form.field("currentPassword")}
+      />
+      <NewPasswordField
+        label={t("auth:password.new")}
+        {...form.field("newPassword")}
+      />
+      {me.twoFactorEnabled && (
+        <TwoFactorField autoFocus={false} {...form.field("twoFactorCode")} />
+      )}
+      <SubmitButton form={form} label={t("password.submit")} />
+    </>
+  );
+};
+
+const ChangePasswordScreen = () => {
+  const { t } = useTranslation("account");
+  const query = useMe();
+
+  return (
+    <DetailPage title={t("password.title")}>
+      <QueryView query={query}>{(me) => <PasswordForm me={me} />}</QueryView>
+    </DetailPage>
+  );
+};
+
+export default ChangePasswordScreen;

@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+
+import { Button, Notice, TextField } from "../../../shared/components";
+import { WriteStatus } from "../../../shared/status";
+import { BirthDateField } from "../components/BirthDateField";
+import { DetailPage } from "../components/DetailPage";
+import { DocumentPhotos } from "../components/DocumentPhotos";
+import { DocumentTypeField } from "../components/DocumentTypeField";
+import { useIdentityForm } from "../hooks/useIdentityForm";
+
+const IdentityFormScreen = () => {
+  const { t } = useTranslation("account");
+  const { draft, change, problems, needsFixing, submit, write } =
+    useIdentityForm();
+
+  const footer = (
+    <>
+      {needsFixing && <Notice tone="error" message={t("identity.form.fix")} />}
+      <WriteStatus write={write} />
+      <Button
+        size="large"
+        label={t("identity.form.submit")}
+        busy={write.isSending}
+        disabled={!write.canSubmit}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <DetailPage title={t("identity.form.title")} footer={footer}>
+      <TextField
+        label={t("identity.form.legalName")}
+        hint={t("identity.form.legalNameHint")}
+        autoCapitalize="words"
+        autoComplete="name"
+        value={draft.legalName}
+        error={problems.legalName}
+        onChangeText={(legalName) => change({ legalName })}
+      />
+      <BirthDateField
+        value={draft}
+        error={problems.dateOfBirth}
+        onChange={change}
+      />
+      <DocumentTypeField
+        value={draft.documentType}
+        onSelect={(documentType) => change({ documentType })}
+      />
+      <DocumentPhotos
+        documentType={draft.documentType}
+        photos={draft}
+        problems={problems}
+        onChange={change}
+      />
+    </DetailPage>
+  );
+};
+
+export default IdentityFormScreen;

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import { useIsOnline, useMe } from "../../../hooks";
+import { Notice, QueryView } from "../../../shared/components";
+import { DetailPage } from "../components/DetailPage";
+import { NotificationTable } from "../components/NotificationTable";
+
+const NotificationsScreen = () => {
+  const { t } = useTranslation("account");
+  const me = useMe();
+  const isOnline = useIsOnline();
+
+  return (
+    <DetailPage title={t("notifications.title")}>
+      {!isOnline && (
+        <Notice tone="warning" message={t("status:write.offline")} />
+      )}
+      <QueryView query={me}>
+        {({ notifications }) => (
+          <NotificationTable saved={notifications} disabled={!isOnline} />
+        )}
+      </QueryView>
+      <Notice icon="shield" message={t("notifications.security")} />
+    </DetailPage>
+  );
+};
+
+export default NotificationsScreen;

@@ -1,0 +1,30 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useMe } from "../../../hooks";
+import { PageOnceLoaded } from "../components/PageOnceLoaded";
+import { RecoveryCodesPage } from "../components/RecoveryCodesPage";
+import { TwoFactorOnPage } from "../components/TwoFactorOnPage";
+import { TwoFactorSetupPage } from "../components/TwoFactorSetupPage";
+
+const TwoFactorScreen = () => {
+  const { t } = useTranslation("account");
+  const me = useMe();
+  const [recoveryCodes, setRecoveryCodes] = useState(null);
+
+  if (recoveryCodes) return <RecoveryCodesPage codes={recoveryCodes} />;
+
+  return (
+    <PageOnceLoaded title={t("twoFactor.shortTitle")} query={me}>
+      {({ twoFactorEnabled }) =>
+        twoFactorEnabled ? (
+          <TwoFactorOnPage />
+        ) : (
+          <TwoFactorSetupPage onTurnedOn={setRecoveryCodes} />
+        )
+      }
+    </PageOnceLoaded>
+  );
+};
+
+export default TwoFactorScreen;
