@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
-import { notifyManager } from "@tanstack/react-query";
+import { notifyManager, onlineManager } from "@tanstack/react-query";
 import { act, cleanup, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
@@ -37,6 +37,7 @@ export function withFakeServer() {
     store.dispatch(preferencesChanged(FIRST_STATE.preferences));
     store.dispatch(connectionChanged(FIRST_STATE.connection));
     queryClient.clear();
+    onlineManager.setOnline(true);
 
     await Promise.all([AsyncStorage.clear(), server.stop()]);
   });

@@ -21,6 +21,13 @@ const LIBRARIES = path.join(
   "../..",
 );
 
+// The carousel's prebuilt worklets do not fit our Reanimated. Phones compile its source, so the browser does too.
+const RESOLVER_OVERRIDES = {
+  "react-native-reanimated-carousel": {
+    unstable_conditionNames: ["react-native"],
+  },
+};
+
 const APP_SETTINGS = inProject("src/services/config.js");
 const BROWSER_SETTINGS = inProject("dev/app/config.js");
 
@@ -30,7 +37,7 @@ function resolveRequest(context, name, platform) {
   const swap = PACKAGE_SWAPS.get(name);
 
   const resolved = context.resolveRequest(
-    { ...context, preferNativePlatform: false },
+    { ...context, ...RESOLVER_OVERRIDES[name], preferNativePlatform: false },
     swap && swap !== importer ? swap : name,
     platform,
   );
