@@ -1,10 +1,10 @@
+import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import {
   directionColor,
   formatPrice,
   formatQuantity,
-  formatRounded,
 } from "../../../helpers/formatNumber";
 import { formatDateTime } from "../../../helpers/formatTime";
 import { Figure, FigureRow, Notice, Text } from "../../../shared/components";
@@ -13,6 +13,7 @@ import { Entry } from "../components/Entry";
 import { PositionTitle } from "../components/PositionTitle";
 import { Headline, TitleRow } from "../components/TitleRow";
 import { netPnl } from "../figures";
+import { formatPnl } from "../format";
 import { openReceipt } from "../links";
 
 export const ClosedPositionRow = ({ item: position, instrument }) => {
@@ -25,7 +26,7 @@ export const ClosedPositionRow = ({ item: position, instrument }) => {
         <PositionTitle position={position} instrument={instrument} />
         <Headline
           label={t("closed.net", { unit: instrument.quote })}
-          value={formatRounded(net, { signed: true })}
+          value={formatPnl(net)}
           color={directionColor(net)}
         />
       </TitleRow>
@@ -48,7 +49,7 @@ export const ClosedPositionRow = ({ item: position, instrument }) => {
       <FigureRow>
         <Figure
           label={t("closed.pnl")}
-          value={formatRounded(position.realizedPnl, { signed: true })}
+          value={formatPnl(parseUnits(position.realizedPnl))}
         />
         <CostFigure label={t("closed.fees")} paid={position.feesPaid} />
         <CarryFigure position={position} align="right" />

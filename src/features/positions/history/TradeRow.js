@@ -6,11 +6,10 @@ import {
   directionColor,
   formatPrice,
   formatQuantity,
-  formatRounded,
 } from "../../../helpers/formatNumber";
 import { Figure, FigureRow, Row, Tag, Text } from "../../../shared/components";
 import { Entry } from "../components/Entry";
-import { formatCharge } from "../format";
+import { formatCharge, formatPnl } from "../format";
 import { openOrder } from "../links";
 import { RowHead } from "./RowHead";
 
@@ -26,7 +25,7 @@ const Result = ({ fill: { realizedPnl, rebate } }) => {
         color={directionColor(realizedPnl)}
       >
         {t("fill.pnl", {
-          amount: formatRounded(realizedPnl, { signed: true }),
+          amount: formatPnl(parseUnits(realizedPnl)),
         })}
       </Text>
     );

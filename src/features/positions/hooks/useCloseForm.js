@@ -2,27 +2,25 @@ import { formatUnits, min, parseUnits, roundDownTo } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { formatAmount } from "../../../helpers/formatNumber";
+import { useBook } from "../../../hooks";
 import { orderNotes, positiveUnits, useTradeCode } from "../../trade";
 import { closePosition } from "../api";
 import { previewClose } from "../exits";
 import { useExitContext } from "./useExitContext";
 import { useSheetForm } from "./useSheetForm";
 
-/** The quantity as text and as a percent. The one that the user set last stays, and the other follows it. */
-function sizeOf(draft, size, lotSize) {
-  if (draft.isTyped) {
-    const quantity = min(positiveUnits(draft.text) ?? 0n, size);
-    return { text: draft.text, percent: Number((quantity * 100n) / size) };
-  }
+/** The quantity as text and as a percent. 100% stays the whole position, whatever becomes of its size. */
+function sizeOf({ text, percent, isTyped }, size) {
+  if (!isTyped)
+    return { text: percent === 100 ? formatUnits(size) : text, percent };
 
-  const quantity = roundDownTo((size * BigInt(draft.percent)) / 100n, lotSize);
-  return { text: formatUnits(quantity), percent: draft.percent };
+  const quantity = min(positiveUnits(text) ?? 0n, size);
+  return { text, percent: Number((quantity * 100n) / size) };
 }
 
 export function useCloseForm(sheet) {
   const { t } = useTranslation("positions");
   const { position, instrument, visible } = sheet;
-  const inBase = (amount) => formatAmount(amount, { asset: instrument.base });
 
   const form = useSheetForm(sheet, {
     action: "close",
@@ -30,30 +28,41 @@ export function useCloseForm(sheet) {
     send: closePosition,
     announce: ({ filledQty, reason }) =>
       t(reason ? "close.doneInPart" : "close.done", {
-        size: inBase(filledQty),
+        size: formatAmount(filledQty, { asset: instrument.base }),
         reason,
       }),
   });
   const code = useTradeCode(form.write, visible);
   const context = useExitContext(sheet);
+  const hasBook = useBook(context.market?.instrument.symbol, Boolean);
 
   const size = parseUnits(position.size);
-  const { text, percent } = sizeOf(
-    form.draft,
-    size,
-    parseUnits(instrument.lotSize),
-  );
+  const toLots = (units) => roundDownTo(units, parseUnits(instrument.lotSize));
+  const { text, percent } = sizeOf(form.draft, size);
   const quantity = positiveUnits(text);
   const { refusal, ...preview } =
-    context.market && quantity ? previewClose(quantity, context) : {};
-  const isValid = refusal === null;
+    hasBook && quantity ? previewClose(quantity, context) : {};
+
+  // This phone's copy of the book may be missing or old, and must never keep anyone in a position. So only a
+  // bad quantity blocks a close, and the server judges the rest.
+  const quantityProblem =
+    refusal?.field === "quantity" ? refusal.reason : undefined;
+
+  function findWarning() {
+    if (refusal === null)
+      return orderNotes({ quantity }, preview, instrument).join("\n");
+    return quantityProblem || form.write.error ? undefined : refusal?.reason;
+  }
 
   function submit() {
     // With no quantity the server closes all of it, even if it has grown since.
-    const part = preview.quantity < size && {
-      quantity: formatUnits(preview.quantity),
-    };
+    const part = quantity < size && { quantity: formatUnits(toLots(quantity)) };
     form.write.submit({ id: position.id, ...part, ...code.body });
+  }
+
+  function changePercent(chosen) {
+    const part = toLots((size * BigInt(chosen)) / 100n);
+    form.edit({ percent: chosen, text: formatUnits(part), isTyped: false });
   }
 
   return {
@@ -62,11 +71,11 @@ export function useCloseForm(sheet) {
     text,
     percent,
     preview,
-    isValid,
     submit,
-    error: form.refusalOf("quantity") ?? refusal?.reason,
-    notes: isValid ? orderNotes({ quantity }, preview, instrument) : [],
+    changePercent,
+    isValid: Boolean(quantity) && !quantityProblem,
+    error: form.refusalOf("quantity") ?? quantityProblem,
+    warning: findWarning(),
     changeText: (typed) => form.edit({ text: typed, isTyped: true }),
-    changePercent: (chosen) => form.edit({ percent: chosen, isTyped: false }),
   };
 }

@@ -1,4 +1,4 @@
-import { TIERS } from "@tare/rules";
+import { parseUnits, TIERS } from "@tare/rules";
 
 import { useStake } from "../../../hooks";
 import { useLiveMarket } from "../../trade";
@@ -6,7 +6,11 @@ import { useLiveMarket } from "../../trade";
 /** What a close or a stop is previewed against. `market` is null while the sheet is closed. */
 export function useExitContext({ position, instrument, visible }) {
   const { data: stake } = useStake();
-  const market = useLiveMarket(visible ? instrument : null);
+  const live = useLiveMarket(visible ? instrument : null);
+  const market = live && {
+    ...live,
+    markPrice: live.markPrice ?? parseUnits(position.markPrice),
+  };
 
   return { position, market, tier: TIERS[stake?.tier ?? 0] };
 }

@@ -19,6 +19,7 @@ import {
 } from "../../../shared/components";
 import { Headline } from "../components/TitleRow";
 import { liquidationRisk, percentOfMargin, pnlAt } from "../figures";
+import { formatPnl } from "../format";
 import { useMarkPrice } from "../hooks/useMarkPrice";
 
 const RISK_COLORS = {
@@ -37,7 +38,7 @@ export const LivePnl = ({ position }) => {
   return (
     <Headline
       label={t("card.pnl", { percent })}
-      value={formatRounded(pnl, { signed: true })}
+      value={formatPnl(pnl)}
       note={percent}
       color={directionColor(pnl)}
       noteColor={directionColor(pnl)}
@@ -87,7 +88,7 @@ export const LiquidationMeter = ({ position, instrument }) => {
         <ProgressBar
           label={t("card.room")}
           percent={roomPercent}
-          color={color}
+          color={level === "calm" ? "gold" : color}
         />
       </View>
     </Row>

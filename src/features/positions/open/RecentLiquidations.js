@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { formatDateTime } from "../../../helpers/formatTime";
-import { useDraft, useRead } from "../../../hooks";
+import { useRead } from "../../../hooks";
 import { queryKeys, serverNow } from "../../../services";
 import { Notice } from "../../../shared/components";
 import { marketName } from "../../markets";
 import { readLatestClosed } from "../api";
+import { useSeenReceipts } from "../hooks/useSeenReceipts";
 import { openReceipt } from "../links";
 
 const isRecentLiquidation = ({ status, updatedAt }) =>
@@ -16,16 +17,11 @@ const isRecentLiquidation = ({ status, updatedAt }) =>
 /** A position must not simply vanish. Its notice stays for a day, or until its receipt is opened. */
 export const RecentLiquidations = ({ subaccountId }) => {
   const { t } = useTranslation("positions");
-  const [seen, markSeen] = useDraft("seenLiquidations", {});
+  const [seen] = useSeenReceipts();
   const { data: closed = [] } = useRead(
     queryKeys.closedPositions(subaccountId, "latest"),
     () => readLatestClosed(subaccountId),
   );
-
-  function showReceipt(id) {
-    markSeen({ [id]: true });
-    openReceipt(id);
-  }
 
   return closed
     .filter((position) => isRecentLiquidation(position) && !seen[position.id])
@@ -35,7 +31,7 @@ export const RecentLiquidations = ({ subaccountId }) => {
         tone="error"
         title={t(`liquidated.${side}`, { market: marketName(symbol) })}
         message={formatDateTime(updatedAt)}
-        action={{ label: t("receipt.link"), onPress: () => showReceipt(id) }}
+        action={{ label: t("receipt.link"), onPress: () => openReceipt(id) }}
         style={styles.notice}
       />
     ));

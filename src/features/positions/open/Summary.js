@@ -2,18 +2,19 @@ import { COLLATERAL } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { directionColor, formatRounded } from "../../../helpers/formatNumber";
+import { directionColor } from "../../../helpers/formatNumber";
 import { useOpenOrders } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
 import { Button, Row, Text } from "../../../shared/components";
 import { Entry } from "../components/Entry";
+import { formatPnl } from "../format";
 import { useTotalPnl } from "../hooks/useTotalPnl";
 
 const TotalPnl = ({ positions }) => {
   const { t } = useTranslation("positions");
   const total = useTotalPnl(positions);
   const label = t("totalPnl", { unit: COLLATERAL });
-  const value = formatRounded(total, { signed: true });
+  const value = formatPnl(total);
 
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>

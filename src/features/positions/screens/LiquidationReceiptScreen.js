@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRead } from "../../../hooks";
@@ -6,6 +7,7 @@ import { Header, Page, QueryView } from "../../../shared/components";
 import { readLiquidation } from "../api";
 import { EntrySkeleton } from "../components/EntrySkeleton";
 import { WithInstrument } from "../components/WithInstrument";
+import { useSeenReceipts } from "../hooks/useSeenReceipts";
 import { Receipt } from "../receipt/Receipt";
 
 const NEVER_CHANGES = { staleTime: "static" };
@@ -18,6 +20,11 @@ const LiquidationReceiptScreen = ({ route }) => {
     () => readLiquidation(positionId),
     NEVER_CHANGES,
   );
+
+  const [, markSeen] = useSeenReceipts();
+  useEffect(() => {
+    markSeen({ [positionId]: true });
+  }, [markSeen, positionId]);
 
   return (
     <Page scroll gutter="form" header={<Header title={t("receipt.title")} />}>

@@ -51,7 +51,7 @@ const PositionsScreen = () => {
   const header = (
     <Header back={false}>
       <Row spread gap={16} style={styles.title}>
-        <Text role="heading" variant="hero">
+        <Text role="heading" variant="hero" style={styles.heading}>
           {t("tabs.positions")}
         </Text>
         <SubaccountPicker />
@@ -79,5 +79,6 @@ export default PositionsScreen;
 
 const styles = StyleSheet.create({
   title: { flex: 1, paddingRight: gutter.trade },
+  heading: { flexShrink: 0 },
   skeleton: { paddingHorizontal: gutter.list },
 });

@@ -7,12 +7,7 @@ import {
   formatAmount,
   formatPrice,
 } from "../../../helpers/formatNumber";
-import {
-  AmountField,
-  Notice,
-  Slider,
-  ValueRow,
-} from "../../../shared/components";
+import { AmountField, Slider, ValueRow } from "../../../shared/components";
 import { formatQuote } from "../../trade";
 import { Totals } from "../components/Totals";
 import { formatCharge } from "../format";
@@ -21,9 +16,10 @@ import { PositionSheet } from "./PositionSheet";
 
 const QUARTERS = [0, 25, 50, 75, 100];
 
-const Estimates = ({ form: { preview, isValid }, position, instrument }) => {
+const Estimates = ({ preview, position, instrument }) => {
   const { t } = useTranslation("positions");
   const { averagePrice, limitPrice, fee, realizedPnl, payout } = preview;
+  const isKnown = payout !== undefined;
   const unknown = formatAmount(null);
 
   return (
@@ -39,7 +35,7 @@ const Estimates = ({ form: { preview, isValid }, position, instrument }) => {
       <ValueRow
         label={t("close.pnl")}
         value={
-          isValid
+          isKnown
             ? formatQuote(realizedPnl, instrument, { signed: true })
             : unknown
         }
@@ -47,11 +43,11 @@ const Estimates = ({ form: { preview, isValid }, position, instrument }) => {
       />
       <ValueRow
         label={t("trade:estimates.fee")}
-        value={isValid ? `${formatCharge(fee)} ${instrument.quote}` : unknown}
+        value={isKnown ? `${formatCharge(fee)} ${instrument.quote}` : unknown}
       />
       <ValueRow
         label={t("close.payout")}
-        value={isValid ? formatQuote(payout, instrument) : unknown}
+        value={isKnown ? formatQuote(payout, instrument) : unknown}
       />
     </Totals>
   );
@@ -68,6 +64,7 @@ export const CloseSheet = (sheet) => {
       form={form}
       title={t("close.title")}
       field="quantity"
+      warning={form.warning}
       submit={{
         label: t(form.percent === 100 ? "close.submitAll" : "close.submitPart"),
       }}
@@ -91,8 +88,11 @@ export const CloseSheet = (sheet) => {
         />
       </View>
 
-      <Notice tone="warning" message={form.notes.join("\n")} />
-      <Estimates form={form} position={position} instrument={instrument} />
+      <Estimates
+        preview={form.preview}
+        position={position}
+        instrument={instrument}
+      />
     </PositionSheet>
   );
 };

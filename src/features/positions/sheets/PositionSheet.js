@@ -20,7 +20,6 @@ const Footer = ({ form, field, warning, submit, secondary }) => {
       {!write.isChecking && (
         <>
           <Notice tone="warning" message={warning} />
-          {code && <TradeCodeStep code={code} onLeave={form.close} />}
           <Row>
             {secondary && (
               <Button
@@ -71,7 +70,10 @@ export const PositionSheet = ({ sheet, form, title, children, ...footer }) => {
       {hasEnded ? (
         <EndedPosition position={position} onClose={form.close} />
       ) : (
-        children
+        <>
+          {children}
+          {form.code && <TradeCodeStep code={form.code} onLeave={form.close} />}
+        </>
       )}
     </Sheet>
   );

@@ -81,23 +81,24 @@ const Estimates = ({
   return (
     <Totals>
       <ValueRow
-        label={t("figures.entry")}
-        value={formatPrice(position.entryPrice, instrument)}
+        label={t("close.pnl")}
+        value={isValid ? describePnl() : formatAmount(null)}
+        color={directionColor(realizedPnl)}
       />
-      <ValueRow
-        label={t("figures.liquidation")}
-        value={formatLiquidation(position, instrument)}
-      />
-      {role === "trailing_stop" && (
+      {role === "trailing_stop" ? (
         <ValueRow
           label={t("trade:terms.currentTrigger")}
           value={formatPrice(triggerPrice, instrument)}
         />
+      ) : (
+        <ValueRow
+          label={t("figures.entry")}
+          value={formatPrice(position.entryPrice, instrument)}
+        />
       )}
       <ValueRow
-        label={t("close.pnl")}
-        value={isValid ? describePnl() : formatAmount(null)}
-        color={directionColor(realizedPnl)}
+        label={t("figures.liquidation")}
+        value={formatLiquidation(position, instrument)}
       />
     </Totals>
   );

@@ -19,12 +19,12 @@ export const Figure = ({ label, value, color, align }) => (
   </View>
 );
 
-/** Figures in equal columns. */
+/** Three figures to a line, in equal columns. A long number widens its column, so that it never breaks. */
 export const FigureRow = ({ style, ...props }) => (
-  <Row gap={6} style={[styles.row, style]} {...props} />
+  <Row spread gap={6} style={[styles.row, style]} {...props} />
 );
 
 const styles = StyleSheet.create({
-  figure: { flex: 1 },
-  row: { alignItems: "flex-start" },
+  figure: { minWidth: "28%", flexShrink: 1 },
+  row: { flexWrap: "wrap", alignItems: "flex-start" },
 });

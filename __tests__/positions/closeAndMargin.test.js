@@ -1,0 +1,181 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { USERS } from "../../dev/fake-server/fixtures/account";
+import { deviceDescribed, store } from "../../src/store";
+import { setNetwork, withFakeServer } from "../support/fakeServer";
+import {
+  button,
+  findLine,
+  lastCall,
+  openPositions,
+  openTab,
+  POSITION,
+  submit,
+  tap,
+  tick,
+  type,
+} from "./steps";
+
+const CLOSE = "POST /positions/:id/close";
+const MARGIN = "POST /positions/:id/margin";
+
+const server = withFakeServer();
+
+describe("closing", () => {
+  beforeEach(async () => {
+    await openPositions(server);
+    await tap("Close");
+    await findLine("Est. price: 99.90");
+  });
+
+  test("shows the PnL, fee and price limit, and names no quantity for the whole position", async () => {
+    await findLine("Est. PnL: -0.10 USDT");
+    await findLine("Est. fee: 0.0500 USDT");
+    await findLine("Price limit (lowest): 97.00");
+
+    expect((await submit(server, "Close position", CLOSE)).body).toEqual({});
+  });
+
+  test("rounds a part down to the lot, and says so", async () => {
+    await type("Quantity to close", "0,4567");
+    await screen.findByText("Quantity rounded from 0.4567 to 0.456 SOL.");
+
+    expect((await submit(server, "Close this part", CLOSE)).body).toEqual({
+      quantity: "0.456",
+    });
+  });
+
+  test("after a lost reply, Retry repeats the same request under the same key", async () => {
+    server.loseReply(CLOSE);
+    await type("Quantity to close", "0.5");
+    await tap("Close this part");
+    await screen.findByText(/^Checking whether this went through/);
+    const { idempotencyKey } = await lastCall(server, CLOSE);
+
+    server.restore(CLOSE);
+    expect(await submit(server, "Retry", CLOSE)).toMatchObject({
+      idempotencyKey,
+      body: { quantity: "0.5" },
+    });
+  });
+
+  test("shows the server's reason for a refusal", async () => {
+    server.refuse(CLOSE, { code: "no_liquidity", reason: "Nobody is buying." });
+    await tap("Close position");
+
+    expect(await screen.findByText("Nobody is buying.")).toBeOnTheScreen();
+  });
+
+  test("is disabled while the phone is offline", () => {
+    setNetwork(false);
+    expect(button("Close position")).toBeDisabled();
+
+    setNetwork(true);
+    expect(button("Close position")).toBeEnabled();
+  });
+
+  test("is no longer offered once a stop has closed the position", async () => {
+    server.emit("account", { positions: [{ ...POSITION, status: "closed" }] });
+
+    await screen.findByText("This position is no longer open");
+    expect(screen.queryByRole("button", { name: "Close position" })).toBeNull();
+  });
+});
+
+test("a book that looks empty warns, but leaves it to the server to refuse a close", async () => {
+  await openPositions(server);
+  await tap("Close");
+  await lastCall(server, `subscribe book:${POSITION.symbol}`);
+  server.emit(`book:${POSITION.symbol}`, {
+    type: "snapshot",
+    epoch: 2,
+    seq: 1,
+    bids: [],
+    asks: [],
+  });
+  await screen.findByText("Nobody is buying near the market price right now.");
+
+  expect((await submit(server, "Close position", CLOSE)).body).toEqual({});
+});
+
+describe("margin", () => {
+  beforeEach(async () => {
+    await openPositions(server);
+    server.emit("account", {
+      positions: [{ ...POSITION, margin: "10", liquidationPrice: "90.5" }],
+    });
+    await tap("Margin");
+  });
+
+  test("cannot be added beyond the available balance", async () => {
+    await type("Amount", "1000.01");
+
+    await screen.findByText("You have only 1,000 USDT available.");
+    expect(button("Add margin")).toBeDisabled();
+  });
+
+  test("can be removed as far as the leverage and the unrealized loss allow", async () => {
+    tick(server, { markPrice: "98" });
+    await openTab("Remove");
+    await screen.findByText("Most you can remove: 3 USDT");
+
+    await tap("MAX");
+    await findLine("Liq. price: 90.50 → 93.50");
+    expect((await submit(server, "Remove margin", MARGIN)).body).toEqual({
+      amount: "-3",
+    });
+  });
+
+  test("cannot be removed while the index is stale", async () => {
+    tick(server, { indexFresh: false });
+    await openTab("Remove");
+    await type("Amount", "1");
+
+    await screen.findByText(/^The index price is out of date/);
+    expect(button("Remove margin")).toBeDisabled();
+  });
+});
+
+describe("on a rooted phone", () => {
+  const setRooted = (rooted) =>
+    act(() => store.dispatch(deviceDescribed({ rooted })));
+
+  beforeEach(async () => {
+    await openPositions(
+      server,
+      USERS.find((user) => user.twoFactorEnabled),
+    );
+    setRooted(true);
+  });
+
+  test("a close needs a 2FA code", async () => {
+    await tap("Close");
+    await findLine("Est. price: 99.90");
+    expect(button("Close position")).toBeDisabled();
+
+    await type("2FA code", "123456");
+    expect((await submit(server, "Close position", CLOSE)).body).toEqual({
+      twoFactorCode: "123456",
+    });
+  });
+
+  test("a stop needs a 2FA code", async () => {
+    await tap("Stops");
+    await type("Trigger price", "97");
+    expect(button("Set stop-loss")).toBeDisabled();
+
+    await type("2FA code", "123456");
+    expect(
+      (await submit(server, "Set stop-loss", "POST /positions/:id/stops")).body
+        .twoFactorCode,
+    ).toBe("123456");
+  });
+
+  test("adding margin needs none", async () => {
+    await tap("Margin");
+    await type("Amount", "5");
+    expect((await submit(server, "Add margin", MARGIN)).body).toEqual({
+      amount: "5",
+    });
+  });
+});
