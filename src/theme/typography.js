@@ -1,4 +1,6 @@
 // iOS finds a font by its PostScript name and Android by its file name, so the two are kept equal.
+// These copies of Inter have an empty `calt` feature: it would draw the "1x7" of an address as "1×7",
+// and React Native cannot switch it off.
 export const fonts = {
   regular: "Inter-Regular",
   medium: "Inter-Medium",
