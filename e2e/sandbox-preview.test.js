@@ -22,7 +22,10 @@ test("the app runs beside the panel", async () => {
     .frameLocator("iframe")
     .getByRole("button", { name: "Sign up" });
 
-  await sandbox.control.get("/app");
+  // The notice goes when the build ends, well or badly, and a first build on a slow machine takes minutes.
+  await page
+    .getByText("Building the app")
+    .waitFor({ state: "hidden", timeout: 0 });
   await signUp.waitFor();
   assert.deepEqual(
     await page

@@ -12,7 +12,7 @@
   <body>
     <div class="phone">
       <p id="app-status" class="hint">
-        Building the app. The first build takes about a minute.
+        Building the app. The first build takes a minute or two.
       </p>
       <iframe
         id="app"
