@@ -2,6 +2,7 @@ export * from "./account";
 export * from "./clientState";
 export * from "./listings";
 export * from "./marketData";
+export * from "./usePagedList";
 export * from "./useRead";
 export * from "./useSavedPassword";
 export * from "./useSecondsUntil";

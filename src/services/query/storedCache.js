@@ -19,7 +19,7 @@ const rankOf = (query) => FAMILIES.indexOf(query.queryKey[0]);
 const byNeed = (a, b) =>
   rankOf(a) - rankOf(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt;
 
-const firstPageOnly = (data) =>
+export const firstPageOnly = (data) =>
   data?.pages
     ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
     : data;

@@ -71,6 +71,7 @@ export const QueryList = ({
       data={rows}
       keyExtractor={(item) => item.id}
       refreshControl={refreshControl}
+      onStartReached={query.startOver}
       onEndReached={loadNextPage}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SHOW_NEW_ROWS}

@@ -1,0 +1,43 @@
+import { useIsFocused } from "@react-navigation/native";
+import { onlineManager, useInfiniteQuery } from "@tanstack/react-query";
+
+import { api, queryClient } from "../services";
+import { firstPageOnly } from "../services/query/storedCache";
+
+const PAGE_SIZE = 50;
+const MOST_LIVE_PAGES = 3;
+
+const itemsOf = ({ pages }) => pages.flatMap((page) => page.items);
+const isLong = (data) => data?.pages.length > MOST_LIVE_PAGES;
+
+/**
+ * A history of `{ items, next }` pages. `data` is the items read so far.
+ *
+ * Renewing a history reads all its pages again, one by one. So one that has been scrolled far
+ * stands still until `startOver`, which its list calls when the user is back at the top.
+ */
+export function usePagedList(queryKey, path, query, options) {
+  const subscribed = useIsFocused();
+
+  const history = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam: cursor }) =>
+      api.get(path, { limit: PAGE_SIZE, ...query, cursor }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+    select: itemsOf,
+    enabled: ({ state }) => !isLong(state.data),
+    subscribed,
+    ...options,
+  });
+
+  function startOver() {
+    if (!onlineManager.isOnline()) return;
+    if (!isLong(queryClient.getQueryData(queryKey))) return;
+
+    queryClient.setQueryData(queryKey, firstPageOnly);
+    history.refetch();
+  }
+
+  return { ...history, startOver };
+}
