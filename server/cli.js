@@ -1,5 +1,7 @@
 #!/usr/bin/env node
 
+// The commands that need the server's code import it when they run, so that `tare admin` starts quickly.
+
 import { Command } from "commander";
 import { addAdminCommands } from "./cli/admin/index.js";
 import { addAuditCommand } from "./cli/audit.js";

@@ -44,8 +44,6 @@ const ENGINE_BY_ROLE = {
   engine: createSharedEngine,
 };
 
-export const ROLES = Object.keys(ENGINE_BY_ROLE);
-
 function createContext({ settings, clock, role, logDestination }) {
   const log = createLog(settings, logDestination);
   const context = {
@@ -85,7 +83,7 @@ function readinessChecks({ role, db, nats, engine, markets }) {
 
 /**
  * Takes `{ settings, clock, role?, logDestination? }`. `clock.now()` gives milliseconds and is the exchange's only
- * source of time. Without one of the `ROLES`, this process is the whole exchange.
+ * source of time. Without a role, this process is the whole exchange.
  */
 export function createExchange(options) {
   const context = createContext(options);

@@ -1,4 +1,3 @@
-import { migrate } from "../database/migrate.js";
 import { openDatabase } from "../database/pool.js";
 import { createLog } from "../log.js";
 import { readDatabaseSettings } from "../settings.js";
@@ -15,12 +14,18 @@ export async function withDatabase(work) {
   }
 }
 
+export async function updateTables({ db, log }) {
+  const { migrate } = await import("../database/migrate.js");
+
+  return migrate(db, log);
+}
+
 export function addMigrateCommand(program) {
   program
     .command("migrate")
     .description("bring the tables at DATABASE_URL up to date")
     .action(async () => {
-      const applied = await withDatabase(({ db, log }) => migrate(db, log));
+      const applied = await withDatabase(updateTables);
       console.log(
         applied.length > 0
           ? `Applied ${applied.join(", ")}.`

@@ -1,12 +1,12 @@
-import { migrate } from "../database/migrate.js";
-import { createOperators } from "../features/admin/index.js";
-import { withDatabase } from "./database.js";
+import { updateTables, withDatabase } from "./database.js";
 import { print } from "./print.js";
 
 // The first operator may be added before the exchange has ever run.
 const withOperators = (work) =>
   withDatabase(async (context) => {
-    await migrate(context.db, context.log);
+    const { createOperators } = await import("../features/admin/index.js");
+
+    await updateTables(context);
     return work(createOperators(context));
   });
 

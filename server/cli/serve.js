@@ -1,9 +1,9 @@
 import { once } from "node:events";
 import { Option } from "commander";
-import { createExchange, ROLES } from "../exchange.js";
 import { readSettings } from "../settings.js";
 
 async function serve({ role }) {
+  const { createExchange } = await import("../exchange.js");
   const exchange = createExchange({
     settings: readSettings(process.env, role),
     clock: Date,
@@ -30,7 +30,7 @@ export function addServeCommand(program) {
       new Option(
         "--role <role>",
         "with NATS_URL: serve HTTP and sockets, or be the engine or its standby",
-      ).choices(ROLES),
+      ).choices(["gateway", "engine"]),
     )
     .action(serve);
 }

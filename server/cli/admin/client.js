@@ -9,23 +9,25 @@ export const path = (parts, ...values) =>
   String.raw({ raw: parts }, ...values.map(encodeURIComponent));
 
 function createAdminApi({ TARE_URL, TARE_OPERATOR_TOKEN }) {
-  async function send(method, route, body) {
+  async function send(method, route, body, headers) {
     const response = await fetch(`${TARE_URL.replace(/\/$/, "")}${route}`, {
       method,
       body: JSON.stringify(body),
       headers: {
         Authorization: `Bearer ${TARE_OPERATOR_TOKEN}`,
         "Content-Type": "application/json",
+        ...headers,
       },
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
     return { isDone: response.ok, answer: await response.json() };
   }
 
-  const request = (method) => async (route, body) => {
-    const { isDone, answer } = await send(method, route, body).catch(
+  const request = (method) => async (route, body, headers) => {
+    const { isDone, answer } = await send(method, route, body, headers).catch(
       (error) => {
-        throw new Error(
+        throw new Refusal(
+          "unavailable",
           `No answer from the exchange at ${TARE_URL}: ${error.cause?.code ?? error.message}`,
         );
       },

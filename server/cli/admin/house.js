@@ -1,4 +1,19 @@
+import { randomUUID } from "node:crypto";
 import { callExchange, path } from "./client.js";
+
+async function move(api, amount, asset, { key = randomUUID(), ...accounts }) {
+  try {
+    return await api.post(
+      "/admin/house/transfers",
+      { amount, asset, ...accounts },
+      { "Idempotency-Key": key },
+    );
+  } catch (error) {
+    if (error.code === "unavailable")
+      error.message += `\nThe money may have moved. To move it only once, repeat with --key ${key}`;
+    throw error;
+  }
+}
 
 export function addHouseCommands(admin) {
   const house = admin
@@ -31,9 +46,6 @@ export function addHouseCommands(admin) {
     .description("move the house's own money")
     .requiredOption("--from <account>", "a house account")
     .requiredOption("--to <account>", "a house account, or a subaccount's id")
-    .action(
-      callExchange((api, amount, asset, accounts) =>
-        api.post("/admin/house/transfers", { amount, asset, ...accounts }),
-      ),
-    );
+    .option("--key <key>", "repeat a move whose outcome is unknown")
+    .action(callExchange(move));
 }

@@ -44,9 +44,10 @@ export async function startExchange({ now, env } = {}) {
     await server.start();
     custodian.sendWebhooksTo(server.url);
 
-    const { url, routes, context, runDueWork } = server;
+    const { url, metricsUrl, routes, context, runDueWork } = server;
     Object.assign(exchange, {
       url,
+      metricsUrl,
       routes,
       context,
       runDueWork,

@@ -20,12 +20,17 @@ async function supervise(t, { program, options, env, startedLine }) {
     printed = (printed + chunk).slice(-KEPT_OUTPUT_CHARACTERS);
   }
 
-  function hasStarted() {
-    if (child.exitCode !== null)
-      throw new Error(`${program} ended at its start:\n${printed}`);
+  const started = () =>
+    new Promise((resolve, reject) => {
+      const check = () => printed.includes(startedLine) && resolve();
 
-    return printed.includes(startedLine);
-  }
+      for (const stream of [child.stdout, child.stderr])
+        stream.on("data", keep).on("data", check);
+      exited.then(
+        () => reject(new Error(`${program} ended at its start:\n${printed}`)),
+        reject,
+      );
+    });
 
   const supervised = {
     output: () => printed,
@@ -35,10 +40,8 @@ async function supervise(t, { program, options, env, startedLine }) {
       printed = "";
       child = tieToThisProcess(spawn(program, options, { env }), "KILL");
       exited = once(child, "close");
-      child.stdout.on("data", keep);
-      child.stderr.on("data", keep);
 
-      await waitFor(hasStarted, `${program} to start`);
+      await started();
     },
 
     /** Resolves with the exit code, which is null after a signal that was not handled. */

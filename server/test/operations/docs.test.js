@@ -1,0 +1,104 @@
+import assert from "node:assert/strict";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { test } from "node:test";
+import { parseEnv } from "node:util";
+import { Command } from "commander";
+import { addAdminCommands } from "../../cli/admin/index.js";
+import { SETTING_NAMES, readSettings } from "../../settings.js";
+import { createTestDatabase, waitFor } from "../support/index.js";
+import { startLoad } from "../support/load.js";
+import { startServer } from "../support/processes.js";
+import { SPOT, assertHas, place, startTrading } from "../support/trading.js";
+import { ROOT, codeUnder, readProjectFile, run, runShell } from "./manual.js";
+
+test(".env.example lists every setting, and shows the true defaults", () => {
+  const example = readProjectFile(".env.example");
+  const uncommented = parseEnv(example.replace(/^# (?=[A-Z_]+=)/gm, ""));
+  const required = {
+    DATABASE_URL: "postgres://127.0.0.1/tare",
+    TOKEN_SECRET: "a".repeat(32),
+    ENCRYPTION_KEY: "b".repeat(32),
+    SMTP_URL: "smtp://127.0.0.1",
+    MAIL_FROM: "exchange@example.com",
+    OPERATOR_EMAIL: "operator@example.com",
+    CUSTODY_URL: "http://127.0.0.1",
+    CUSTODY_TOKEN: "c",
+    CUSTODY_WEBHOOK_SECRET: "d".repeat(32),
+  };
+  const namesIn = (settings) => Object.keys(settings).sort();
+
+  assert.deepEqual(namesIn(uncommented), SETTING_NAMES.toSorted());
+  assert.deepEqual(namesIn(parseEnv(example)), namesIn(required));
+  assert.deepEqual(
+    readSettings({ ...uncommented, ...required }),
+    readSettings(required),
+  );
+});
+
+test("the manual lists every admin command", () => {
+  const program = new Command();
+  addAdminCommands(program);
+  const manual = readProjectFile("docs/operating.md");
+
+  for (const group of program.commands[0].commands) {
+    const commands = group.commands.map((each) => each.name()).join(" ");
+
+    assert.match(manual, RegExp(`\`${group.name()}\` +\\| \`?${commands}`));
+  }
+});
+
+test("the API page's example quotes, trades and shows its balances", async (t) => {
+  const { exchange, ana, ben } = await startTrading(t);
+  const key = await exchange.createApiKey(ben, { grant: ["quote"] });
+
+  const example = run(
+    process.execPath,
+    ["--input-type=module", "--eval", codeUnder("api.md", "An example")],
+    {
+      cwd: ROOT,
+      env: { TARE_URL: exchange.url, KEY_ID: key.id, KEY_SECRET: key.secret },
+    },
+  );
+  t.after(() => example.child.kill());
+
+  await waitFor(async () => (await ana.get(`/book/${SPOT}`)).asks.length > 0);
+  await place(ana, "buy", "2");
+
+  assert.equal(
+    (await example).stdout,
+    "sell 2 at 100.1\nSOL 98\nUSDT 10200.13994\n",
+  );
+});
+
+test("a dump taken during trading passes the audit, and can be served", async (t) => {
+  const { exchange, ana, ben } = await startTrading(t, {
+    now: new Date().toISOString(),
+  });
+  const restored = await createTestDatabase();
+  const folder = await mkdtemp(path.join(tmpdir(), "tare-dump-"));
+  t.after(() => restored.drop().then(() => rm(folder, { recursive: true })));
+
+  await place(ben, "sell", "1", "100", { mode: "perp", leverage: 10 });
+  await place(ana, "buy", "1", "100", { mode: "perp", leverage: 10 });
+  await place(ben, "sell", "1", "100");
+  await place(ana, "buy", "1", "100", { mode: "margin", leverage: 5 });
+  const resting = await place(ana, "buy", "1", "97");
+
+  const load = startLoad(t, { urls: [exchange.url], users: [ana, ben] });
+  await load.accepts(50);
+  const printed = await runShell(codeUnder("operating.md", "Backup"), {
+    cwd: folder,
+    env: { ...exchange.environment, EMPTY_DATABASE_URL: restored.url },
+  });
+  await load.finish();
+  assert.equal(printed, "No problems found.\n");
+
+  const server = await startServer(t, {
+    ...exchange.environment,
+    DATABASE_URL: restored.url,
+  });
+  exchange.url = server.url;
+  assertHas(await ana.delete(`/orders/${resting.id}`), { status: "cancelled" });
+});

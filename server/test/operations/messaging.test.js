@@ -1,0 +1,100 @@
+import assert from "node:assert/strict";
+import { randomBytes } from "node:crypto";
+import { test } from "node:test";
+import { createLog } from "../../log.js";
+import { createNats, createRemoteEngine } from "../../messaging/index.js";
+import { createPartJoiner, splitIntoParts } from "../../messaging/parts.js";
+import { SUBJECTS } from "../../messaging/subjects.js";
+import { createMetrics } from "../../monitoring/index.js";
+import { readSettings } from "../../settings.js";
+import { waitFor } from "../support/index.js";
+import { startNats } from "../support/processes.js";
+
+const log = createLog({ LOG_LEVEL: "silent" });
+
+const natsAt = (url) => createNats({ settings: { NATS_URL: [url] }, log });
+
+/** `listen(receiver)` has taken effect by the time that this gives the sender. */
+async function connectSender(t, listen) {
+  const { url } = await startNats(t);
+  const [sender, receiver] = [natsAt(url), natsAt(url)];
+  t.after(() => Promise.all([sender.stop(), receiver.stop()]));
+  await Promise.all([sender.start(), receiver.start()]);
+
+  let isHeard = false;
+  listen(receiver);
+  receiver.listen("hello", () => (isHeard = true));
+  await waitFor(() => {
+    sender.send("hello", {});
+    return isHeard;
+  });
+
+  return sender;
+}
+
+test("a message far over NATS's limit arrives whole and in its turn", async (t) => {
+  const received = [];
+  const sender = await connectSender(t, (nats) =>
+    nats.listen("news", (message) => received.push(message)),
+  );
+  const sent = [1, 5_000_000, 1].map((bytes) => ({
+    units: 10n ** 20n,
+    text: randomBytes(bytes).toString("base64"),
+  }));
+
+  for (const message of sent) sender.send("news", message);
+
+  await waitFor(() => received.length === sent.length);
+  assert.deepEqual(received, sent);
+});
+
+test("the remains of two messages are never joined into one", () => {
+  const messages = [1, 2, 3].map(() => randomBytes(1500));
+  const [first, second, third] = messages.map((bytes) =>
+    splitIntoParts(bytes, 1000),
+  );
+
+  assert.deepEqual([first[0], second[1], ...third].map(createPartJoiner()), [
+    null,
+    null,
+    null,
+    messages[2],
+  ]);
+});
+
+test("a gateway ignores a replaced engine, and gives 503 when its own is gone", async (t) => {
+  const epochs = [];
+  let engine;
+  const sender = await connectSender(t, (nats) => {
+    engine = createRemoteEngine({ nats, log, metrics: createMetrics() });
+    engine.onCommit(({ epoch }) => epochs.push(epoch));
+    engine.start();
+    t.after(engine.stop);
+  });
+
+  for (const epoch of [1, 2, 1, 3]) sender.send(SUBJECTS.events, { epoch });
+
+  await waitFor(() => epochs.includes(3));
+  assert.deepEqual(epochs, [1, 2, 3]);
+  await assert.rejects(engine.submit({ type: "tick" }), {
+    code: "unavailable",
+  });
+});
+
+test("a wrong NATS password stops the start", async (t) => {
+  const url = new URL((await startNats(t)).url);
+  url.password = "wrong";
+
+  await assert.rejects(
+    natsAt(url.href).start(),
+    /No connection to NATS: .*Authorization/,
+  );
+});
+
+test("a role and NATS_URL need each other", () => {
+  assert.throws(() => readSettings({}, "gateway"), /NATS_URL is not set/);
+  assert.throws(
+    () => readSettings({ NATS_URL: "nats://127.0.0.1" }),
+    /NATS_URL needs `--role gateway` or `--role engine`/,
+  );
+});
