@@ -13,6 +13,9 @@ import { OnboardingCard } from "../components/OnboardingCard";
 
 const TOPICS = ["fees", "staking", "security"];
 
+// How long a flick carries on: enough to turn one card, and too little to skip the next.
+const FLICK_SECONDS = 0.15;
+
 // Vertical drags are left to a card that large text has made scroll.
 const takeSidewaysDrags = (pan) => pan.activeOffsetX([-10, 10]);
 
@@ -55,6 +58,8 @@ const OnboardingScreen = ({ navigation }) => {
         data={TOPICS}
         itemSize={width}
         loop={false}
+        snapMode="nearest"
+        snapMomentum={FLICK_SECONDS}
         progress={progress}
         style={styles.cards}
         onConfigurePanGesture={takeSidewaysDrags}
