@@ -18,12 +18,10 @@ async function scrollTo(pageCount) {
   });
 
   const { result: history } = renderHookWithServices(() => useFills("1"));
-  await waitFor(() => expect(history.current.query.data).toHaveLength(1));
+  await waitFor(() => expect(history.current.data).toHaveLength(1));
   for (let page = 1; page < pageCount; page += 1)
-    await act(() => history.current.query.fetchNextPage());
-  await waitFor(() =>
-    expect(history.current.query.data).toHaveLength(pageCount),
-  );
+    await act(() => history.current.fetchNextPage());
+  await waitFor(() => expect(history.current.data).toHaveLength(pageCount));
 
   cursors.length = 0;
   return { history, cursors };
@@ -45,7 +43,7 @@ test("a long history stands still, and reads only its first page once the user i
   await trade();
   expect(cursors).toEqual([]);
 
-  await act(async () => history.current.onStartReached());
-  await waitFor(() => expect(history.current.query.data).toHaveLength(1));
+  await act(async () => history.current.startOver());
+  await waitFor(() => expect(history.current.data).toHaveLength(1));
   expect(cursors).toEqual([null]);
 });

@@ -15,8 +15,10 @@ const TICKER = TICKERS.find(({ symbol }) => symbol === POSITION.symbol);
 
 export const button = (name) => screen.getByRole("button", { name });
 
-export const tap = async (name) =>
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
+const findEnabled = (name) =>
+  screen.findByRole("button", { name, disabled: false });
+
+export const tap = async (name) => fireEvent.press(await findEnabled(name));
 
 export const openTab = async (name) =>
   fireEvent.press(await screen.findByRole("tab", { name }));
@@ -36,7 +38,7 @@ export async function lastCall(server, route, count = 1) {
 
 /** Taps a sheet's main button, and gives its request once that has succeeded. */
 export async function submit(server, name, route) {
-  await tap(name);
+  fireEvent.press(await findEnabled(name));
   await waitFor(() => expect(phone.toasts).toHaveLength(1));
 
   return server.callsTo(route).at(-1);

@@ -45,7 +45,7 @@ export const PastPositions = ({ subaccountId }) => (
   <History
     name="closed"
     renderItem={renderClosedPosition}
-    {...useClosedPositions(subaccountId)}
+    query={useClosedPositions(subaccountId)}
   />
 );
 
@@ -53,10 +53,14 @@ export const PastOrders = ({ subaccountId }) => (
   <History
     name="orders"
     renderItem={renderOrder}
-    {...useClosedOrders(subaccountId)}
+    query={useClosedOrders(subaccountId)}
   />
 );
 
 export const PastTrades = ({ subaccountId }) => (
-  <History name="trades" renderItem={renderTrade} {...useFills(subaccountId)} />
+  <History
+    name="trades"
+    renderItem={renderTrade}
+    query={useFills(subaccountId)}
+  />
 );

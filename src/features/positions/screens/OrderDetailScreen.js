@@ -35,7 +35,7 @@ const OrderWithFills = ({ order, instrument, onRefresh }) => {
 
   return (
     <QueryList
-      {...fills}
+      query={fills}
       inset={gutter.form}
       ListHeaderComponent={header}
       renderItem={({ item }) => (
@@ -47,7 +47,7 @@ const OrderWithFills = ({ order, instrument, onRefresh }) => {
           {t(hasEnded(order) ? "order.neverFilled" : "order.notYetFilled")}
         </Text>
       }
-      onRefresh={() => Promise.all([onRefresh(), fills.query.refetch()])}
+      onRefresh={() => Promise.all([onRefresh(), fills.refetch()])}
     />
   );
 };
