@@ -1,11 +1,10 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { CODE, PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
 import { screens as stakingScreens } from "../../src/features/staking";
 import { screens as walletScreens } from "../../src/features/wallet";
 import { ScreenStack } from "../../src/navigation/ScreenStack";
-import { api, beginSession } from "../../src/services";
+import { signIn } from "../support/fakeServer";
 import { renderWithServices } from "../support/services";
 
 const replaced = [];
@@ -24,14 +23,8 @@ export const holdInMain = (asset, available) =>
     items: [{ subaccountId: "1", asset, available, locked: "0" }],
   });
 
-export async function open(routeName, { email } = USERS[0]) {
-  const grant = await api.post("/auth/login", {
-    email,
-    password: PASSWORD,
-    twoFactorCode: CODE,
-  });
-  await act(() => beginSession(grant));
-
+export async function open(routeName, user) {
+  await signIn(user);
   renderWithServices(
     <ScreenStack
       screens={[...walletScreens, ...stakingScreens]}

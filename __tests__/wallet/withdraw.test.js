@@ -223,6 +223,23 @@ describe("the form", () => {
     expect(field("Destination tag")).toHaveDisplayValue("");
   });
 
+  test("a recent address brings its tag", async () => {
+    const recent = {
+      network: "xrp",
+      address: XRP_ADDRESS,
+      memo: "0",
+      lastUsedAt: "2027-01-05T12:00:00Z",
+    };
+    changeAnswer("GET /withdrawal-addresses", { items: [recent] });
+    await openForm("XRP");
+
+    await press("Recent addresses");
+    await choose("radio", XRP_ADDRESS);
+
+    expect(field("Address")).toHaveDisplayValue(XRP_ADDRESS);
+    expect(field("Destination tag")).toHaveDisplayValue("0");
+  });
+
   test("is disabled offline", async () => {
     await openForm();
     await fillIn();

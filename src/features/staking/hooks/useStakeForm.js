@@ -36,7 +36,7 @@ export function useStakeForm({ action, send, limit, subaccountId, onDone }) {
   const fill = (units) => setText(formatUnits(units));
 
   return {
-    amount: isTooMuch ? 0n : typed,
+    amount: typed,
     field: {
       value: values.amount,
       hint: t("limit", { amount: limitText }),

@@ -1,11 +1,20 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useStake } from "../../../hooks";
+import { queryClient, queryKeys } from "../../../services";
 import { useRewards, useRewardTotals } from "../api";
 
 export const TABS = ["rewards", "rebates", "tiers"];
 
+// Each fill changes today's rebates and the savings, which only this screen shows.
+function catchUpWithTrades() {
+  queryClient.invalidateQueries({ queryKey: queryKeys.stake() });
+}
+
 export function useStaking() {
+  useFocusEffect(catchUpWithTrades);
+
   const stake = useStake();
   const totals = useRewardTotals();
 

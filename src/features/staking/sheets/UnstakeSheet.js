@@ -1,4 +1,4 @@
-import { parseUnits, tierFor, UNSTAKE_COOLDOWN_MS } from "@tare/rules";
+import { max, parseUnits, tierFor, UNSTAKE_COOLDOWN_MS } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { formatDateTime } from "../../../helpers/formatTime";
@@ -20,7 +20,7 @@ export const UnstakeSheet = ({ visible, stake, onClose }) => {
     onDone: onClose,
   });
 
-  const stakedAfter = staked - form.amount;
+  const stakedAfter = max(staked - form.amount, 0n);
   const after = tierFor(stakedAfter);
   const drops = after.level < stake.tier;
   const tier = tierName(after);
