@@ -67,6 +67,7 @@
         font: 16px Inter-Regular;
       }
       output {
+        white-space: pre-line;
         position: fixed;
         z-index: 10000;
         inset: auto 24px 110px;
