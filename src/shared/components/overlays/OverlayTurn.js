@@ -37,7 +37,14 @@ const QueueContext = createContext(createQueue());
 function useTurn(visible) {
   const queue = useContext(QueueContext);
   const [hasTurn, setHasTurn] = useState(false);
+  const [hasFaded, setHasFaded] = useState(false);
   const isInQueue = visible || hasTurn;
+
+  // One that is reopened just as its closing ends keeps its turn: the queue would not start it twice.
+  if (hasFaded) {
+    setHasFaded(false);
+    setHasTurn(visible);
+  }
 
   // A layout effect is also undone when its tab is frozen, so a hidden tab cannot hold up the queue.
   useLayoutEffect(() => {
@@ -58,7 +65,7 @@ function useTurn(visible) {
   useEffect(() => {
     if (visible || !hasTurn) return undefined;
 
-    const timer = setTimeout(() => setHasTurn(false), MOTION_MS);
+    const timer = setTimeout(() => setHasFaded(true), MOTION_MS);
     return () => clearTimeout(timer);
   }, [visible, hasTurn]);
 
