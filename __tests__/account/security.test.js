@@ -1,0 +1,116 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { phone } from "../../dev/app/phone";
+import {
+  CODE,
+  PASSWORD,
+  RECOVERY_CODE,
+  USERS,
+} from "../../dev/fake-server/fixtures/account";
+import { ROUTES } from "../../src/navigation";
+import { queryClient } from "../../src/services";
+import {
+  savePassword,
+  unlockPassword,
+} from "../../src/services/device/savedPassword";
+import { type } from "../auth/steps";
+import { withFakeServer } from "../support/fakeServer";
+import { findStart, openAccountScreen, tap } from "./steps";
+
+const server = withFakeServer();
+
+const [{ email }, OTHER_USER, GUARDED_USER] = USERS;
+const NEW_PASSWORD = "a newer secret 7";
+
+async function changePassword() {
+  await openAccountScreen(ROUTES.CHANGE_PASSWORD);
+  await type("Current password", PASSWORD);
+  await type("New password", NEW_PASSWORD);
+  await tap("Save new password");
+}
+
+test("a saved password follows a password change", async () => {
+  await savePassword({ email, password: PASSWORD });
+
+  await changePassword();
+  await findStart();
+
+  expect(await unlockPassword()).toEqual({ email, password: NEW_PASSWORD });
+});
+
+test("a password change leaves someone else's saved password alone", async () => {
+  const saved = { email: OTHER_USER.email, password: PASSWORD };
+  await savePassword(saved);
+
+  await changePassword();
+  await findStart();
+
+  expect(await unlockPassword()).toEqual(saved);
+});
+
+test("a refused password change keeps the saved password", async () => {
+  const reason = "That password is wrong.";
+  server.refuse("POST /auth/password/change", {
+    code: "password_wrong",
+    reason,
+    field: "currentPassword",
+  });
+  await savePassword({ email, password: PASSWORD });
+
+  await changePassword();
+  await screen.findByText(reason);
+
+  expect(await unlockPassword()).toEqual({ email, password: PASSWORD });
+});
+
+test("the 2FA key stays the same when a reconnect refetches everything", async () => {
+  await openAccountScreen(ROUTES.TWO_FACTOR);
+  await screen.findByText(/^JBSW Y3DP/);
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(server.callsTo("POST /auth/2fa/setup")).toHaveLength(1);
+});
+
+test("recovery codes can be shared, and cannot be left before they are saved", async () => {
+  const { goBack } = await openAccountScreen(ROUTES.TWO_FACTOR);
+  await type("2FA code", CODE);
+
+  await tap("Share");
+  expect(phone.shares[0].message).toBe(`Tare recovery codes\n${RECOVERY_CODE}`);
+
+  act(goBack);
+  expect(screen.getByText(RECOVERY_CODE)).toBeOnTheScreen();
+  expect(phone.toasts).toEqual([
+    "This won’t be shown again. Save it, then tick the box.",
+  ]);
+
+  fireEvent.press(screen.getByRole("checkbox"));
+  await tap("Done");
+  expect(await findStart()).toBeOnTheScreen();
+});
+
+test("without 2FA, a new API key leads to setting it up", async () => {
+  await openAccountScreen(ROUTES.NEW_API_KEY);
+
+  expect(
+    await screen.findByRole("button", { name: "Set up 2FA" }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText("Create key")).toBeNull();
+});
+
+test("a new API key can only read, unless trading is switched on", async () => {
+  await openAccountScreen(ROUTES.NEW_API_KEY, GUARDED_USER);
+  await type("Name", " Tax  tool ");
+  await type("2FA code", CODE);
+
+  await tap("Create key");
+  await screen.findByText("not-a-real-secret");
+
+  expect(server.callsTo("POST /api-keys")[0].body).toEqual({
+    name: "Tax tool",
+    subaccountId: "1",
+    scopes: ["read"],
+    twoFactorCode: CODE,
+  });
+});
