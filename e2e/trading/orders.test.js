@@ -77,6 +77,9 @@ test("acceptance 6: a 20x long at 100 shows liquidation at 95.5, and its positio
   await placeOrder(page, "Long SOL");
 
   await button(page, /^Long 1 SOL Entry 100.00 · Liq. 95.50/).waitFor();
+  await control(page, "tab", "Positions").click();
+  await line(page.getByRole("listitem"), "Liq. price: 95.50").waitFor();
+
   const [{ size, leverage, liquidationPrice }] = await itemsOf(
     user,
     "/positions",

@@ -9,11 +9,9 @@ export { positiveUnits } from "./form/draft";
 export { formatQuote } from "./form/estimates";
 export { useLiveMarket } from "./hooks/useRulesMarket";
 export { CODE_FIELD, useTradeCode } from "./hooks/useTradeCode";
-export { CancelAllButton, CancelOrderButton } from "./orders/CancelButtons";
-export { NoOpenOrders } from "./orders/NoOpenOrders";
-export { OpenOrderRow } from "./orders/OpenOrderRow";
+export { CancelOrderButton } from "./orders/CancelButtons";
 export { OrderTags } from "./orders/OrderTags";
-export { modeName, orderTypeName, priceTerms, sideName } from "./orderWords";
+export { modeName, priceTerms } from "./orderWords";
 export { toRulesPosition } from "./rulesInput";
 export { orderNotes } from "./sheets/orderNotes";
 

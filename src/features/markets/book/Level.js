@@ -71,7 +71,7 @@ const Level = memo(
         <Text
           variant={variant}
           weight="medium"
-          numberOfLines={1}
+          align={mirrored ? "left" : "right"}
           style={styles.size}
         >
           {shown.size}
@@ -99,13 +99,15 @@ const styles = StyleSheet.create({
     minHeight: LEVEL_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
-    gap: 4,
+    // Where both do not fit, the size goes under the price, so that neither loses a digit.
+    flexWrap: "wrap",
+    alignContent: "center",
+    columnGap: 4,
   },
   mirrored: { flexDirection: "row-reverse" },
   bar: { position: "absolute", top: 0, bottom: 0 },
   left: { left: 0 },
   right: { right: 0 },
   inset: { marginHorizontal: 6 },
-  size: { flexShrink: 1 },
+  size: { flexGrow: 1 },
 });

@@ -82,7 +82,7 @@ export const NarrowBook = ({ instrument, levelsPerSide, onPick }) => {
       <View style={styles.ratio}>
         {depth && <RatioBar bidPercent={depth.bidPercent} />}
       </View>
-      <Row gap={0}>
+      <Row gap={0} style={styles.tools}>
         <View style={styles.step}>
           <StepPicker instrument={instrument} step={step} onChange={setStep} />
         </View>
@@ -97,5 +97,6 @@ const styles = StyleSheet.create({
   bestLast: { flexDirection: "column-reverse" },
   lastPrice: { minHeight: 40, justifyContent: "center" },
   ratio: { minHeight: 22, justifyContent: "flex-end" },
-  step: { flex: 1 },
+  tools: { flexWrap: "wrap", justifyContent: "flex-end" },
+  step: { flexGrow: 1 },
 });

@@ -5,6 +5,10 @@ import { StyleSheet } from "react-native";
 import { directionColor, formatPrice } from "../../../helpers/formatNumber";
 import { useArePricesStale, useTicker } from "../../../hooks";
 import { Icon, Row, Text } from "../../../shared/components";
+import { useIsCramped } from "../hooks/useIsCramped";
+
+const LONG_PRICE_LENGTH = 9;
+const SMALLER = { display: "subtitle", title: "body" };
 
 /** How far the price went at its latest change. Zero until it has changed. */
 function useLatestMove(price) {
@@ -25,16 +29,20 @@ export const LastPrice = ({ instrument, variant }) => {
   const isMoving = !useArePricesStale() && move !== 0n;
   const color = isMoving ? directionColor(move) : "text";
 
+  const text = formatPrice(price, instrument);
+  const isTooLong = useIsCramped() && text.length >= LONG_PRICE_LENGTH;
+
   return (
     <Row gap={2}>
       <Text
-        variant={variant}
+        variant={isTooLong ? SMALLER[variant] : variant}
+        weight="semibold"
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
         style={styles.price}
       >
-        {formatPrice(price, instrument)}
+        {text}
       </Text>
       {isMoving && (
         <Icon

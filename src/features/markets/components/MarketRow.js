@@ -47,7 +47,7 @@ export const MarketRow = memo(({ instrument, assetName, onPress }) => {
             instrument={instrument}
             field="last"
             format={formatPrice}
-            variant="row"
+            variant={isCramped ? "body" : "row"}
             weight="semibold"
             color={isStale ? "muted" : "text"}
           />

@@ -125,7 +125,7 @@ const MarketDetailScreen = ({ navigation, route }) => {
 export default MarketDetailScreen;
 
 const styles = StyleSheet.create({
-  stats: { gap: 10, paddingHorizontal: gutter.list, paddingBottom: 6 },
+  stats: { gap: 10, paddingHorizontal: gutter.list, paddingVertical: 6 },
   // As high as a full book, so that the page does not jump when the tab changes.
   panel: { minHeight: 480, paddingHorizontal: gutter.list },
 });

@@ -10,6 +10,8 @@ import { openScreen, ROUTES } from "../../../navigation";
 import {
   Button,
   Divider,
+  Figure,
+  FigureRow,
   Icon,
   Row,
   Text,
@@ -62,29 +64,16 @@ const Terms = ({ order, instrument }) => {
   if (!isWaitingStop(order)) terms.push(amountOf("filled", order.filledQty));
 
   return (
-    <Row style={styles.terms}>
-      {terms.map(({ name, value }, index) => {
-        const label = t(`terms.${name}`);
-        const align = index === terms.length - 1 ? "right" : "left";
-
-        return (
-          <View
-            key={name}
-            accessible
-            role="group"
-            aria-label={`${label}: ${value}`}
-            style={styles.fill}
-          >
-            <Text variant="caption" color="muted" align={align}>
-              {label}
-            </Text>
-            <Text variant="label" weight="semibold" align={align}>
-              {value}
-            </Text>
-          </View>
-        );
-      })}
-    </Row>
+    <FigureRow style={styles.terms}>
+      {terms.map(({ name, value }, index) => (
+        <Figure
+          key={name}
+          label={t(`terms.${name}`)}
+          value={value}
+          align={index === terms.length - 1 ? "right" : "left"}
+        />
+      ))}
+    </FigureRow>
   );
 };
 
@@ -129,5 +118,5 @@ const styles = StyleSheet.create({
   order: { paddingTop: 6 },
   top: { marginBottom: 2 },
   fill: { flex: 1 },
-  terms: { alignItems: "flex-start", paddingTop: 10, paddingBottom: 12 },
+  terms: { paddingTop: 10, paddingBottom: 12 },
 });
