@@ -20,6 +20,7 @@ function securityOf({ protocol, username, password }) {
 
 /** Carries whatever `structuredClone` can copy, of any size, to the other processes: in order, and once at most. */
 export function createNats({ settings, log }) {
+  const disconnectListeners = [];
   let connection;
   let maxPayloadBytes;
   let isConnected = false;
@@ -36,12 +37,14 @@ export function createNats({ settings, log }) {
       if (type === "disconnect") {
         isConnected = false;
         log.warn("NATS connection lost");
+        for (const listener of disconnectListeners) listener();
       }
     }
   }
 
   return {
     isConnected: () => isConnected,
+    onDisconnect: (listener) => disconnectListeners.push(listener),
 
     send(subject, message, reply) {
       if (!isConnected) return;

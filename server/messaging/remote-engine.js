@@ -24,13 +24,15 @@ export function createRemoteEngine(context) {
   const isReachable = () =>
     nats.isConnected() && performance.now() - heardAtMs < SILENCE_LIMIT_MS;
 
+  function giveUpWaiting() {
+    for (const resolve of resolversBySubject.values()) resolve(null);
+  }
+
   function follow(event) {
     // After a silence an earlier epoch is believed: the database may have been restored from a backup.
     if (event.epoch < epoch && isReachable()) return;
 
-    if (event.epoch !== epoch) {
-      for (const resolve of resolversBySubject.values()) resolve(null);
-    }
+    if (event.epoch !== epoch) giveUpWaiting();
 
     epoch = event.epoch;
     heardAtMs = performance.now();
@@ -77,6 +79,7 @@ export function createRemoteEngine(context) {
     queueDepth: () => resolversBySubject.size,
 
     start() {
+      nats.onDisconnect(giveUpWaiting);
       nats.listen(SUBJECTS.events, follow);
       nats.listen(SUBJECTS.answers(gatewayId, "*"), (answer, { subject }) =>
         resolversBySubject.get(subject)?.(answer),
