@@ -1,19 +1,30 @@
-/** Runs `work` at once, then at most once an interval. The last call is never lost. */
+/**
+ * Runs `work` at once, then at most once an interval. The last call is never lost.
+ * `flush` does any waiting work now, and leaves no timer behind.
+ */
 export function throttle(work, intervalMs) {
-  let isResting = false;
+  let restTimer = null;
   let isDue = false;
 
   function run() {
-    isDue = isResting;
-    if (isResting) return;
+    isDue = restTimer !== null;
+    if (isDue) return;
 
-    isResting = true;
-    setTimeout(() => {
-      isResting = false;
+    restTimer = setTimeout(() => {
+      restTimer = null;
       if (isDue) run();
     }, intervalMs);
     work();
   }
 
-  return run;
+  function flush() {
+    clearTimeout(restTimer);
+    restTimer = null;
+    if (!isDue) return;
+
+    isDue = false;
+    work();
+  }
+
+  return Object.assign(run, { flush });
 }

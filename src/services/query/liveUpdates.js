@@ -23,7 +23,7 @@ const DERIVED_FROM = {
 
 const outdatedFamilies = new Set();
 
-const refetchOutdated = throttle(() => {
+export const refetchOutdated = throttle(() => {
   for (const family of outdatedFamilies) {
     queryClient.invalidateQueries({ queryKey: queryKeys[family]() });
   }

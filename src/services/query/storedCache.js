@@ -2,6 +2,7 @@ import { dehydrate, hydrate } from "@tanstack/react-query";
 import { SECOND_MS } from "@tare/rules";
 
 import { getTokens } from "../session/tokens";
+import { stopAll } from "../stopAll";
 import { readStored, writeStored } from "../storage";
 import { throttle } from "../throttle";
 import { queryClient } from "./queryClient";
@@ -73,7 +74,9 @@ export async function eraseCache() {
 export function keepCacheSaved() {
   const saveSoon = throttle(saveCache, SAVE_INTERVAL_MS);
 
-  return queryClient.getQueryCache().subscribe(({ action }) => {
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ action }) => {
     if (action?.type === "success") saveSoon();
   });
+
+  return stopAll(unsubscribe, saveSoon.flush);
 }

@@ -1,5 +1,6 @@
-import { applyToCache } from "../query/liveUpdates";
+import { applyToCache, refetchOutdated } from "../query/liveUpdates";
 import { queryClient } from "../query/queryClient";
+import { stopAll } from "../stopAll";
 import { settleWritesBy } from "../writes";
 import { subscribe } from "./connection";
 
@@ -18,8 +19,5 @@ export function followAccount(announce) {
     onJoin: () => queryClient.invalidateQueries(),
   });
 
-  return () => {
-    leaveOrders();
-    leaveAccount();
-  };
+  return stopAll(leaveOrders, leaveAccount, refetchOutdated.flush);
 }

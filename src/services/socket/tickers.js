@@ -79,5 +79,6 @@ export function followTickers() {
   return () => {
     clearTimeout(staleTimer);
     unsubscribe();
+    takeSnapshot.flush();
   };
 }
