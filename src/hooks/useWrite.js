@@ -13,11 +13,12 @@ import { useIsOnline } from "./clientState";
  * One confirmed action, with one idempotency key until its outcome is known.
  *
  * `send(variables, options)` makes the request and hands `options` on to `api`.
- * With a `name`, a write that is still being checked is found again when its screen reopens.
+ * With a `name`, a write that is still being checked is found again when its screen reopens. Unless it
+ * `isPrivate`, it is also found after a relaunch: its variables are kept on the disk, without the 2FA code.
  */
 export function useWrite(send, options = {}) {
   const ownName = useId();
-  const { name = ownName, invalidates = [], onSuccess } = options;
+  const { name = ownName, isPrivate, invalidates = [], onSuccess } = options;
 
   const isOnline = useIsOnline();
   const write = useSyncExternalStore(
@@ -39,7 +40,9 @@ export function useWrite(send, options = {}) {
 
   async function submit(variables) {
     if (!isOnline) return;
-    await startWrite({ name, send, variables, onSuccess: finish });
+
+    const isKept = name !== ownName && !isPrivate;
+    await startWrite({ name, isKept, send, variables, onSuccess: finish });
   }
 
   const isSending = write?.status === "sending";
@@ -47,7 +50,7 @@ export function useWrite(send, options = {}) {
 
   return {
     submit,
-    retry: () => retryWrite(name, finish),
+    retry: () => retryWrite({ name, send, onSuccess: finish }),
     dismiss: () => forgetWrite(name),
     clearError,
     canSubmit: isOnline && !isSending && !isChecking,

@@ -5,7 +5,7 @@ export function createKeyedStore() {
 
   return {
     get: (key) => values.get(key),
-    entries: () => [...values],
+    all: () => [...values.values()],
 
     set(key, value) {
       if (value === undefined) values.delete(key);

@@ -18,11 +18,13 @@ import { followAccount } from "./socket/account";
 import { followTickers, restoreTickers } from "./socket/tickers";
 import { stopAll } from "./stopAll";
 import { readStored, writeStored } from "./storage";
+import { restoreWrites } from "./writes";
 
 async function restoreSession({ userId, email }) {
   const [stored] = await Promise.all([
     readStored("selection"),
     restoreCache(userId),
+    restoreWrites(userId),
   ]);
 
   store.dispatch(signedIn({ userId, email, isNewAccount: false }));

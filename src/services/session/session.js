@@ -4,7 +4,7 @@ import { readSecret, writeSecret } from "../device/keychain";
 import { queryClient } from "../query/queryClient";
 import { queryKeys } from "../query/queryKeys";
 import { eraseCache } from "../query/storedCache";
-import { forgetWrites } from "../writes";
+import { forgetWrites, restoreWrites } from "../writes";
 import { getTokens, setTokens } from "./tokens";
 
 const deviceTokenName = (email) => `device.${email}`;
@@ -20,7 +20,7 @@ export async function beginSession(grant, { isNewAccount = false } = {}) {
   await writeSecret(deviceTokenName(email), deviceToken);
   await setTokens({ userId, email, accessToken, refreshToken });
 
-  if (store.getState().session.userId !== userId) forgetWrites();
+  if (store.getState().session.userId !== userId) await restoreWrites(userId);
   queryClient.removeQueries();
   queryClient.setQueryData(queryKeys.me(), user);
   store.dispatch(signedIn({ userId, email, isNewAccount }));
@@ -40,8 +40,7 @@ export const expireSession = () => leave(sessionExpired());
 /** The user ended the session. Nothing of theirs is kept. */
 export async function endSession() {
   const accessToken = getTokens()?.accessToken;
-  forgetWrites();
-  await leave(signedOut());
+  await Promise.all([forgetWrites(), leave(signedOut())]);
 
   // Leaving never waits for the network. With its tokens erased, a session that
   // the server did not hear about is of no use to anyone, and expires by itself.

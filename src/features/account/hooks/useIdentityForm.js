@@ -23,6 +23,7 @@ export function useIdentityForm() {
 
   const write = useWrite(send, {
     name: "identity",
+    isPrivate: true,
     async onSuccess(me) {
       await updateMe(me);
       if (navigation.isFocused()) navigation.goBack();
