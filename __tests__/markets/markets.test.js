@@ -9,7 +9,7 @@ import { phone } from "../../dev/app/phone";
 import { TICKERS } from "../../dev/fake-server/fixtures/markets";
 import MarketsScreen from "../../src/features/markets/screens/MarketsScreen";
 import { sortMarkets } from "../../src/features/markets/sortMarkets";
-import { signIn, withFakeServer } from "../support/fakeServer";
+import { signIn, waitForCalls, withFakeServer } from "../support/fakeServer";
 import { renderWithServices } from "../support/services";
 
 const server = withFakeServer();
@@ -17,6 +17,7 @@ const server = withFakeServer();
 async function openMarkets() {
   await signIn();
   renderWithServices(<MarketsScreen />);
+  await waitForCalls(server, "subscribe ticker", 1);
   await screen.findAllByText("Vol 2.50M");
 }
 

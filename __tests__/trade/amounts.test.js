@@ -25,7 +25,7 @@ async function sentOrder() {
 }
 
 test("a comma keypad's 0, stays on screen, and 0,5 is sent as 0.5", async () => {
-  await openTrade();
+  await openTrade(server);
 
   for (const typed of ["0", "0,", "0,5"]) {
     enter(QUANTITY, typed);
@@ -46,7 +46,7 @@ test("a comma keypad's 0, stays on screen, and 0,5 is sent as 0.5", async () => 
 });
 
 test("pasted amounts are read in any notation", async () => {
-  await openTrade();
+  await openTrade(server);
   enter(PRICE, "1");
 
   const totals = ["1,5", "1.234,56", "1,234.56", " 1 234,56 ", ".5"].map(
@@ -60,7 +60,7 @@ test("pasted amounts are read in any notation", async () => {
 });
 
 test("1,800 is asked about and never guessed", async () => {
-  await openTrade();
+  await openTrade(server);
 
   enter(QUANTITY, "1,800");
 
@@ -72,7 +72,7 @@ test("1,800 is asked about and never guessed", async () => {
 });
 
 test("a stop whose limit cannot be read does not become a market stop", async () => {
-  await openTrade();
+  await openTrade(server);
   await chooseType("Stop");
   enter("Trigger (USDT)", "105");
   enter(QUANTITY, "1");
@@ -84,7 +84,7 @@ test("a stop whose limit cannot be read does not become a market stop", async ()
 });
 
 test("selling 100% of 0.29 at a lot of 0.01 sends all of it", async () => {
-  await openTrade();
+  await openTrade(server);
   act(() => {
     queryClient.setQueryData(queryKeys.instruments(), (all) =>
       all.map((each) => ({ ...each, lotSize: "0.01" })),
@@ -105,7 +105,7 @@ test("selling 100% of 0.29 at a lot of 0.01 sends all of it", async () => {
 });
 
 test("buying with 100% leaves room for the fee, and follows the price", async () => {
-  await openTrade();
+  await openTrade(server);
 
   slideUp("Percent of available", 20);
   expect(field(QUANTITY)).toHaveDisplayValue("9.995");
@@ -115,7 +115,7 @@ test("buying with 100% leaves room for the fee, and follows the price", async ()
 });
 
 test("a market order for 100% shrinks to fit when the price rises under the confirm sheet", async () => {
-  await openTrade();
+  await openTrade(server);
   slideUp("Percent of available", 20);
   await chooseType("Market");
   await tap("Buy SOL");
@@ -140,7 +140,7 @@ test("a market order for 100% shrinks to fit when the price rises under the conf
 });
 
 test("a total sets the quantity, rounded down to the lot", async () => {
-  await openTrade();
+  await openTrade(server);
 
   enter(TOTAL, "100");
   enter(PRICE, "30");
@@ -150,7 +150,7 @@ test("a total sets the quantity, rounded down to the lot", async () => {
 });
 
 test("steppers move by a tick or a lot, and start from the least quantity allowed", async () => {
-  await openTrade();
+  await openTrade(server);
 
   await tap("Price down");
   await tap("Quantity up");
@@ -162,7 +162,7 @@ test("steppers move by a tick or a lot, and start from the least quantity allowe
 });
 
 test("a tapped level fills in its price, and its size unless there is one already", async () => {
-  await openTrade();
+  await openTrade(server);
 
   await tap("Ask 4.000 at 100.10");
   await tap("Bid 8.000 at 99.80");
@@ -172,7 +172,7 @@ test("a tapped level fills in its price, and its size unless there is one alread
 });
 
 test("the confirm sheet tells what rounding did, and sends what it shows", async () => {
-  await openTrade();
+  await openTrade(server);
   enter(PRICE, "99.559");
   enter(QUANTITY, "1.23456");
 

@@ -25,7 +25,7 @@ const tick = (symbol, changes) =>
   server.emit("ticker", { items: [{ ...TICKERS[0], symbol, ...changes }] });
 
 test("book deltas and ticks move the estimate and render the form zero times", async () => {
-  await openTrade();
+  await openTrade(server);
   enter("Price (USDT)", "101");
   enter("Quantity (SOL)", "1");
   await screen.findByLabelText("Est. cost: 100.15 USDT");
@@ -49,7 +49,7 @@ test("book deltas and ticks move the estimate and render the form zero times", a
 });
 
 test("a fall shows with its minus sign on red", async () => {
-  await openTrade();
+  await openTrade(server);
 
   tick("SPOT_SOL_USDT", { change24h: "-3.4" });
 
@@ -60,7 +60,7 @@ test("a fall shows with its minus sign on red", async () => {
 
 test("the liquidation price is that of the position that the order would leave", async () => {
   // There is a long of 1 at 100 with a margin of 5 already.
-  await openTrade(PERP);
+  await openTrade(server, PERP);
   enter("Quantity (SOL)", "1");
 
   await tap("Leverage, 3x");
@@ -73,7 +73,7 @@ test("the liquidation price is that of the position that the order would leave",
 });
 
 test("a stale index stops orders that open a position, and lets through those that reduce it", async () => {
-  await openTrade(PERP);
+  await openTrade(server, PERP);
   enter("Quantity (SOL)", "1");
 
   tick(PERP.symbol, { indexFresh: false });

@@ -9,7 +9,7 @@ import { CODE, PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
 import TradeScreen from "../../src/features/trade/screens/TradeScreen";
 import { api, beginSession } from "../../src/services";
 import { deviceDescribed, selectionChanged, store } from "../../src/store";
-import { signIn } from "../support/fakeServer";
+import { signIn, waitForCalls } from "../support/fakeServer";
 import { renderWithServices } from "../support/services";
 
 async function signInWithCode() {
@@ -22,19 +22,26 @@ async function signInWithCode() {
   await act(() => beginSession(grant));
 }
 
-/** Opens Trade, and waits for its book and balance. */
-export async function openTrade({
-  has2fa = false,
-  symbol = "SPOT_SOL_USDT",
-  mode = "spot",
-  rooted = false,
-} = {}) {
+/** Opens Trade, and waits for its channels, book and balance. */
+export async function openTrade(
+  server,
+  {
+    has2fa = false,
+    symbol = "SPOT_SOL_USDT",
+    mode = "spot",
+    rooted = false,
+  } = {},
+) {
   await (has2fa ? signInWithCode() : signIn());
   act(() => {
     store.dispatch(selectionChanged({ symbol, mode }));
     store.dispatch(deviceDescribed({ rooted }));
   });
   renderWithServices(<TradeScreen />);
+
+  for (const channel of ["ticker", "account", `book:${symbol}`]) {
+    await waitForCalls(server, `subscribe ${channel}`, 1);
+  }
 
   await screen.findByLabelText(/^Ask .* at 100.10$/);
   await screen.findByLabelText(/^Available: 1,000.00 USDT/);

@@ -26,7 +26,7 @@ test("a refusal shows the server's reason in the form and keeps what was typed",
     reason,
     field: "quantity",
   });
-  await openTrade();
+  await openTrade(server);
   enter(QUANTITY, "2");
 
   await submit();
@@ -41,7 +41,7 @@ test("a refusal shows the server's reason in the form and keeps what was typed",
 
 test("after a lost reply, Retry repeats the key and makes one order", async () => {
   server.loseReply("POST /orders");
-  await openTrade();
+  await openTrade(server);
   enter(QUANTITY, "1");
 
   await submit();
@@ -64,7 +64,7 @@ test("after a lost reply, Retry repeats the key and makes one order", async () =
 
 test("closing the sheet while an order is being checked keeps the form from sending another", async () => {
   server.loseReply("POST /orders");
-  await openTrade();
+  await openTrade(server);
   enter(QUANTITY, "1");
   await submit();
   await screen.findByText(/^Checking/);
@@ -82,7 +82,7 @@ test("a rooted phone confirms with a 2FA code, and a wrong one is put right on t
     reason: "That code is wrong.",
     field: "twoFactorCode",
   });
-  await openTrade({ has2fa: true, rooted: true });
+  await openTrade(server, { has2fa: true, rooted: true });
   enter(QUANTITY, "1");
 
   await tap("Buy SOL");
@@ -105,7 +105,7 @@ test("a rooted phone confirms with a 2FA code, and a wrong one is put right on t
 });
 
 test("a rooted phone without 2FA is led to set it up", async () => {
-  await openTrade({ rooted: true });
+  await openTrade(server, { rooted: true });
   enter(QUANTITY, "1");
 
   await tap("Buy SOL");
@@ -119,7 +119,7 @@ test("a rooted phone without 2FA is led to set it up", async () => {
 });
 
 test("going offline disables submit at once", async () => {
-  await openTrade();
+  await openTrade(server);
   enter(QUANTITY, "1");
   expect(screen.getByRole("button", { name: "Buy SOL" })).toBeEnabled();
 

@@ -18,10 +18,18 @@ export async function openAsNewUser(t, sandbox, balances) {
   return { user, page };
 }
 
+/** In a browser, FlashList throws if a row is removed before its first layout event has arrived. */
+export const waitForSettledRows = (page) =>
+  control(page, "checkbox", /^Favourite /)
+    .first()
+    .hover();
+
 /** Goes from Markets through a market's detail to its order form. */
 export async function openTrade(page, base, filter = "Spot") {
   await control(page, "tab", "Markets").click();
+  await waitForSettledRows(page);
   await control(page, "tab", filter).click();
+  await waitForSettledRows(page);
   await control(page, "searchbox", "Search markets").fill(base);
   await marketRow(page, base).click();
   await button(page, "Trade").click();

@@ -102,12 +102,13 @@ const styles = StyleSheet.create({
     // Where both do not fit, the size goes under the price, so that neither loses a digit.
     flexWrap: "wrap",
     alignContent: "center",
+    justifyContent: "flex-start",
     columnGap: 4,
   },
   mirrored: { flexDirection: "row-reverse" },
   bar: { position: "absolute", top: 0, bottom: 0 },
   left: { left: 0 },
   right: { right: 0 },
-  inset: { marginHorizontal: 6 },
+  inset: { marginHorizontal: 4 },
   size: { flexGrow: 1 },
 });
