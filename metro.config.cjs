@@ -1,4 +1,5 @@
 const { getDefaultConfig, mergeConfig } = require("@react-native/metro-config");
+const babelConfig = require("./babel.config.cjs");
 
 const defaults = getDefaultConfig(__dirname);
 const { assetExts, sourceExts } = defaults.resolver;
@@ -8,8 +9,9 @@ const escapedRoot = __dirname.replace(/\W/g, "\\$&");
 const LOCAL_STATE = new RegExp(`^${escapedRoot}[/\\\\]\\.(sandbox|cache)\\b`);
 
 module.exports = mergeConfig(defaults, {
-  // Babel writes these settings into the code, which Metro's cache would not notice.
+  // These decide what Babel writes, which Metro's cache would not notice.
   cacheVersion: JSON.stringify([
+    babelConfig,
     process.env.TARE_API_URL,
     process.env.BUGSNAG_API_KEY,
   ]),
