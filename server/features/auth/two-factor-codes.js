@@ -1,14 +1,8 @@
-import {
-  codeProblem,
-  MINUTE_MS,
-  RECOVERY_CODE_LENGTH,
-  Refusal,
-} from "@tare/rules";
+import { codeProblem, MINUTE_MS, Refusal } from "@tare/rules";
 import { TOTP } from "otpauth";
-import { randomCode } from "../../secrets.js";
 import { limitGuesses } from "./attempts.js";
+import { digestOfCode, takeRecoveryCode } from "./recovery-codes.js";
 
-const RECOVERY_CODE_COUNT = 10;
 // Longer than any code stays valid. It is also how long a retry may repeat one.
 const REMEMBER_SPENT_MS = 10 * MINUTE_MS;
 
@@ -25,35 +19,11 @@ export const twoFactorCounter = (userId) => ({
 export const twoFactorNotSetUp = () =>
   new Refusal("two_factor_required", "Set up two-factor authentication first.");
 
-const digestOf = (vault, userId, code) => vault.digest(`${userId}:${code}`);
-
 export const loadTwoFactor = (db, userId) =>
   db.row(
     "SELECT two_factor_enabled AS is_on, two_factor_secret AS sealed_secret FROM users WHERE id = $1",
     [userId],
   );
-
-/** Gives the codes as they are shown, in two groups. */
-export async function issueRecoveryCodes({ vault }, tx, userId) {
-  const codes = Array.from({ length: RECOVERY_CODE_COUNT }, () =>
-    randomCode(RECOVERY_CODE_LENGTH),
-  );
-  await tx.query(
-    "INSERT INTO recovery_codes (user_id, code_digest) SELECT $1, unnest($2::bytea[])",
-    [userId, codes.map((code) => digestOf(vault, userId, code))],
-  );
-
-  const half = RECOVERY_CODE_LENGTH / 2;
-  return codes.map((code) => `${code.slice(0, half)}-${code.slice(half)}`);
-}
-
-async function takeRecoveryCode(tx, userId, codeDigest) {
-  const { rowCount } = await tx.query(
-    "DELETE FROM recovery_codes WHERE user_id = $1 AND code_digest = $2",
-    [userId, codeDigest],
-  );
-  return rowCount > 0;
-}
 
 /** -1, 0 or 1 for the authenticator's previous, current or next code; otherwise null. */
 function stepOffsetOf({ clock, vault }, { userId, sealedSecret, code }) {
@@ -70,7 +40,7 @@ function stepOffsetOf({ clock, vault }, { userId, sealedSecret, code }) {
 async function judgeCode(context, tx, use) {
   const { userId, code, requestDigest, servesWholeStep } = use;
   const nowMs = context.clock.now();
-  const codeDigest = digestOf(context.vault, userId, code);
+  const codeDigest = digestOfCode(context.vault, userId, code);
   const stepOffset = stepOffsetOf(context, use);
 
   const earlierUse = await tx.row(

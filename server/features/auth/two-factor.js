@@ -6,14 +6,18 @@ import { clearGuesses } from "./attempts.js";
 import { distrustDevices, trustSessionDevice } from "./devices.js";
 import { sendSecurityMail } from "./mails.js";
 import { confirmOwner } from "./passwords.js";
+import { deleteRecoveryCodes, issueRecoveryCodes } from "./recovery-codes.js";
 import { safeguardAccount } from "./safeguards.js";
 import { fields } from "./schemas.js";
 import {
-  issueRecoveryCodes,
   loadTwoFactor,
   spendCode,
+  spendTwoFactorCode,
   twoFactorCounter,
+  twoFactorNotSetUp,
 } from "./two-factor-codes.js";
+
+const RecoveryCodes = z.object({ recoveryCodes: z.array(z.string()) });
 
 const alreadyOn = () =>
   new Refusal(
@@ -66,6 +70,26 @@ async function finishSetUp(context, { userId, sessionId }, code) {
   });
 }
 
+async function renewRecoveryCodes(context, userId, code) {
+  await spendTwoFactorCode(context, { userId, code });
+
+  return context.db.transaction(async (tx) => {
+    // Under the lock, two renewals leave one set of codes, and turning 2FA off leaves none.
+    const { rowCount } = await tx.query(
+      "SELECT FROM users WHERE id = $1 AND two_factor_enabled FOR NO KEY UPDATE",
+      [userId],
+    );
+    if (rowCount === 0) throw twoFactorNotSetUp();
+
+    await sendSecurityMail(context, tx, {
+      userId,
+      subject: "You have new recovery codes",
+      text: "New recovery codes were made for your account. The old ones no longer work.",
+    });
+    return { recoveryCodes: await issueRecoveryCodes(context, tx, userId) };
+  });
+}
+
 /** `sessionId`, if given, is the session that stays signed in. */
 export const turnOffTwoFactor = (context, { userId, sessionId }) =>
   context.db.transaction(async (tx) => {
@@ -80,7 +104,7 @@ export const turnOffTwoFactor = (context, { userId, sessionId }) =>
       );
 
     await clearGuesses(tx, twoFactorCounter(userId));
-    await tx.query("DELETE FROM recovery_codes WHERE user_id = $1", [userId]);
+    await deleteRecoveryCodes(tx, userId);
     await safeguardAccount(context, tx, {
       userId,
       exceptSessionId: sessionId,
@@ -103,8 +127,19 @@ export const twoFactorRoutes = (context) => [
     summary: "Turn 2FA on with a first code, and get the recovery codes",
     access: "session",
     body: z.object({ code: fields.code }),
-    response: z.object({ recoveryCodes: z.array(z.string()) }),
+    response: RecoveryCodes,
     handler: ({ caller, body }) => finishSetUp(context, caller, body.code),
+  },
+  {
+    method: "POST",
+    path: "/auth/2fa/recovery-codes",
+    summary: "Get new recovery codes, which end the old ones",
+    access: "session",
+    rateLimit: "heavy",
+    body: z.object({ twoFactorCode: input.optionalCode }),
+    response: RecoveryCodes,
+    handler: ({ caller, body }) =>
+      renewRecoveryCodes(context, caller.userId, body.twoFactorCode),
   },
   {
     method: "POST",

@@ -1,0 +1,35 @@
+import { RECOVERY_CODE_LENGTH } from "@tare/rules";
+import { randomCode } from "../../secrets.js";
+
+const RECOVERY_CODE_COUNT = 10;
+
+export const digestOfCode = (vault, userId, code) =>
+  vault.digest(`${userId}:${code}`);
+
+export const deleteRecoveryCodes = (tx, userId) =>
+  tx.query("DELETE FROM recovery_codes WHERE user_id = $1", [userId]);
+
+/** Replaces the user's codes, and gives the new ones as they are shown, in two groups. */
+export async function issueRecoveryCodes({ vault }, tx, userId) {
+  const codes = Array.from({ length: RECOVERY_CODE_COUNT }, () =>
+    randomCode(RECOVERY_CODE_LENGTH),
+  );
+
+  await deleteRecoveryCodes(tx, userId);
+  await tx.query(
+    "INSERT INTO recovery_codes (user_id, code_digest) SELECT $1, unnest($2::bytea[])",
+    [userId, codes.map((code) => digestOfCode(vault, userId, code))],
+  );
+
+  const half = RECOVERY_CODE_LENGTH / 2;
+  return codes.map((code) => `${code.slice(0, half)}-${code.slice(half)}`);
+}
+
+/** Says whether the user had that code. */
+export async function takeRecoveryCode(tx, userId, codeDigest) {
+  const { rowCount } = await tx.query(
+    "DELETE FROM recovery_codes WHERE user_id = $1 AND code_digest = $2",
+    [userId, codeDigest],
+  );
+  return rowCount > 0;
+}
