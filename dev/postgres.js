@@ -1,10 +1,10 @@
 import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import fs from "node:fs";
-import net from "node:net";
 import path from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
-import { tieToThisProcess } from "./tie.js";
+import { tieToThisProcess } from "./support/child-lifetime.js";
+import { freePort } from "./support/free-port.js";
 
 // Debian, Homebrew and Postgres.app keep each version's programs off the PATH.
 const VERSION_FOLDERS = [
@@ -32,14 +32,6 @@ export function findPostgres() {
         fs.existsSync(path.join(folder, program)),
       ),
   );
-}
-
-export async function freePort() {
-  const probe = net.createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address();
-  await once(probe.close(), "close");
-  return port;
 }
 
 function spawnOn(directory, program, options) {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { existsSync } from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
-import { createClient } from "../dev/sandbox/api.js";
+import { createClient } from "../dev/support/api-client.js";
 import { createTestDatabase } from "../server/test/support/database.js";
 import { startSandbox, waitFor } from "./support/index.js";
 

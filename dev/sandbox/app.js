@@ -3,9 +3,9 @@ import { once } from "node:events";
 import { existsSync } from "node:fs";
 import path from "node:path";
 import { serveBrowserApp } from "../browser/serve.js";
-import { freePort } from "../postgres.js";
 import { ROOT } from "../scripts/run.js";
-import { tieToThisProcess } from "../tie.js";
+import { tieToThisProcess } from "../support/child-lifetime.js";
+import { freePort } from "../support/free-port.js";
 
 function startNode(args) {
   const child = spawn(process.execPath, args, {

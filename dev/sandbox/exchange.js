@@ -1,6 +1,6 @@
 import { createExchange } from "@tare/server/exchange.js";
 import { readSettings } from "@tare/server/settings.js";
-import { createClient } from "./api.js";
+import { createClient } from "../support/api-client.js";
 
 const DEFAULTS = {
   LOG_LEVEL: "warn",

@@ -1,17 +1,14 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
-import { availableParallelism, tmpdir } from "node:os";
+import { readdirSync, readFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { testClusterUrl } from "../../server/test/support/database.js";
+import { temporaryFolder } from "../support/temporary-folder.js";
 import { buildApp, ROOT, run } from "./run.js";
 
 // Each end-to-end file runs a browser, a server and a database.
 const END_TO_END_CONCURRENCY = Math.ceil(availableParallelism() / 2);
 
-const scratch = mkdtempSync(path.join(tmpdir(), "tare-run-"));
-process.once("exit", () => rmSync(scratch, { recursive: true }));
-
-const newReportFile = () =>
-  path.join(mkdtempSync(path.join(scratch, "stage-")), "report");
+const newReportFile = () => path.join(temporaryFolder("stage"), "report");
 
 const TEST_FILES = ["rules", "server", "dev", "e2e"]
   .flatMap((folder) =>
@@ -82,7 +79,7 @@ async function serverTests() {
 }
 
 async function browserTests() {
-  const appDir = path.join(scratch, "app");
+  const appDir = temporaryFolder("app");
   await buildApp(appDir);
 
   return nodeTests(/^e2e\/(?!native\/|sandbox)/, {

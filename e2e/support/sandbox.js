@@ -1,12 +1,11 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { createInterface } from "node:readline";
-import { createClient } from "../../dev/sandbox/api.js";
 import { ROOT } from "../../dev/scripts/run.js";
-import { tieToThisProcess } from "../../dev/tie.js";
+import { createClient } from "../../dev/support/api-client.js";
+import { tieToThisProcess } from "../../dev/support/child-lifetime.js";
+import { codeInMail } from "../../dev/support/customer.js";
+import { temporaryFolder } from "../../dev/support/temporary-folder.js";
 import { createUser, signInAs } from "./users.js";
 
 /** Runs dev/sandbox.js as an outside program would, in a process group of its own. */
@@ -52,7 +51,7 @@ export async function startSandbox({
   now,
   env,
 } = {}) {
-  const directory = await mkdtemp(path.join(tmpdir(), "tare-sandbox-"));
+  const directory = temporaryFolder("sandbox");
   const args = [
     `--data=${directory}`,
     "--port=0",
@@ -61,15 +60,9 @@ export async function startSandbox({
     now && `--now=${now}`,
   ].filter(Boolean);
   const launch = () => launchSandbox(args, { LOG_LEVEL: "error", ...env });
-  const removeFolder = () => rm(directory, { recursive: true, maxRetries: 5 });
-
-  const launched = await launch().catch(async (error) => {
-    await removeFolder();
-    throw error;
-  });
 
   const sandbox = {
-    ...launched,
+    ...(await launch()),
     directory,
     api: createClient(() => sandbox.urls.api),
     control: createClient(() => sandbox.urls.control),
@@ -93,7 +86,7 @@ export async function startSandbox({
 
     async mailedCode(address) {
       const [newest] = await sandbox.mailTo(address);
-      return newest.text.match(/\b\d{6}\b/)[0];
+      return codeInMail(newest);
     },
 
     /** The same folder on new ports. Clients follow it; an open app does not. */
@@ -102,10 +95,7 @@ export async function startSandbox({
       Object.assign(sandbox, await launch());
     },
 
-    async stop() {
-      await sandbox.end("SIGTERM");
-      await removeFolder();
-    },
+    stop: () => sandbox.end("SIGTERM"),
   };
   return sandbox;
 }

@@ -1,7 +1,5 @@
-import { SECOND_MS } from "@tare/rules";
-import { createClient } from "../../dev/sandbox/api.js";
-
-const TWO_FACTOR_STEP_MS = 30 * SECOND_MS;
+import { callApi, createClient } from "../../dev/support/api-client.js";
+import { TWO_FACTOR_STEP_MS } from "../../dev/support/customer.js";
 
 const codeFor = async (sandbox, secret) =>
   (await sandbox.control.post("/two-factor-code", { secret })).code;
@@ -12,13 +10,10 @@ function withClient(sandbox, user) {
   let { accessToken } = user;
 
   async function getToken() {
-    const isLive = await createClient(
-      () => sandbox.urls.api,
-      () => accessToken,
-    )
-      .get("/me")
-      .catch(() => false);
-    if (!isLive)
+    const { status } = await callApi(`${sandbox.urls.api}/me`, {
+      token: accessToken,
+    });
+    if (status === 401)
       ({ accessToken } = await sandbox.api.post("/auth/login", {
         email,
         password,

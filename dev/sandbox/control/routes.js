@@ -1,9 +1,10 @@
 import { DAY_MS, MINUTE_MS, Refusal } from "@tare/rules";
 import { audit } from "@tare/server/audit/index.js";
 import { toList } from "@tare/server/http/index.js";
+import { authenticatorCode } from "../../support/customer.js";
 import { catchUpWithCustody } from "../custody.js";
 import { catchUpWithMail } from "../mail.js";
-import { createUser, twoFactorCode } from "../users.js";
+import { createUser } from "../users.js";
 import { readOverview } from "./overview.js";
 import * as schemas from "./schemas.js";
 
@@ -62,7 +63,7 @@ const approveIdentity = ({ operator }, { email }) =>
   operator.post(`/admin/kyc/${encodeURIComponent(email)}/approve`);
 
 const readCode = ({ clock }, { secret }) => ({
-  code: twoFactorCode(secret, clock.now()),
+  code: authenticatorCode(secret, clock.now()),
 });
 
 async function findApp({ app }) {

@@ -1,4 +1,5 @@
 import { formatUnits, normalizeCode, normalizeEmail } from "@tare/rules";
+import { fields } from "@tare/server/features/auth/index.js";
 import { input } from "@tare/server/http/index.js";
 import { z } from "zod";
 import { ASSETS, COINS, NETWORKS } from "../listings.js";
@@ -29,11 +30,11 @@ export const Deposit = z.object({
 });
 
 export const NewUser = z.object({
-  email: z.string().optional(),
+  email: fields.email.optional(),
   balances: amountsOf(ASSETS, input.decimal).optional(),
   kyc: z.boolean().optional(),
   twoFactor: z.boolean().optional(),
-  referralCode: z.string().nullish(),
+  referralCode: input.optionalCode,
 });
 
 const base32 = z

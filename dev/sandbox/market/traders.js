@@ -1,4 +1,4 @@
-import { createClient, keepToken } from "../api.js";
+import { lastingClient } from "../clients.js";
 import { instrumentsOf } from "../listings.js";
 import { quantityWorth } from "./book.js";
 import { bellCurve, pick } from "./chance.js";
@@ -9,10 +9,7 @@ const TREND_FOLLOWING = 0.75;
 export function createTraders(sandbox) {
   const traders = sandbox.memory.saved.traders.map(({ key, subaccountId }) => ({
     subaccountId,
-    api: createClient(
-      () => sandbox.exchange.url,
-      keepToken(sandbox.clock, () => sandbox.api.post("/auth/token", key)),
-    ),
+    api: lastingClient(sandbox, () => sandbox.api.post("/auth/token", key)),
   }));
 
   return async function trade(coin, price, isRising) {

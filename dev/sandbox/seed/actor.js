@@ -1,5 +1,5 @@
 import { COLLATERAL, formatUnits, parseUnits, roundDownTo } from "@tare/rules";
-import { createClient, keepToken } from "../api.js";
+import { lastingClient } from "../clients.js";
 import { findAsset } from "../listings.js";
 import { quantityWorth } from "../market/book.js";
 import { scale } from "../market/chance.js";
@@ -15,10 +15,7 @@ export async function createActor(sandbox, options) {
     refreshToken = tokens.refreshToken;
     return tokens;
   }
-  const api = createClient(
-    () => sandbox.exchange.url,
-    keepToken(sandbox.clock, refresh),
-  );
+  const api = lastingClient(sandbox, refresh);
 
   /** An order worth `usd`: at market, or a limit order at `priceFactor` times the price. */
   function order(side, mode, asset, usd, { priceFactor, ...more } = {}) {

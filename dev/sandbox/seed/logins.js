@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from "@tare/rules";
+import { authenticatorCode } from "../../support/customer.js";
 import { catchUpWithCustody } from "../custody.js";
-import { twoFactorCode } from "../users.js";
 import { createActor } from "./actor.js";
 
 export const STORY_MS = 4 * DAY_MS;
@@ -56,7 +56,10 @@ async function withdraw(sandbox, staker) {
     network: "tron",
     address: OUTSIDE_TRON_ADDRESS,
     amount: "750",
-    twoFactorCode: twoFactorCode(staker.twoFactorSecret, sandbox.clock.now()),
+    twoFactorCode: authenticatorCode(
+      staker.twoFactorSecret,
+      sandbox.clock.now(),
+    ),
   });
   await catchUpWithCustody(sandbox);
 }

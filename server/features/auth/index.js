@@ -16,7 +16,6 @@ export {
   NotificationTopic,
   User,
 } from "./schemas.js";
-export { registerUser } from "./sign-up.js";
 export { confirmRootedTrade, spendTwoFactorCode } from "./two-factor-codes.js";
 export { turnOffTwoFactor } from "./two-factor.js";
 export { loadUser } from "./users.js";

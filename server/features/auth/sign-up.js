@@ -1,6 +1,6 @@
-import { DAY_MS, Refusal } from "@tare/rules";
+import { DAY_MS } from "@tare/rules";
 import { z } from "zod";
-import { input, output, parseInput } from "../../http/index.js";
+import { input, output } from "../../http/index.js";
 import { clearGuesses, countMailRequest } from "./attempts.js";
 import {
   checkCode,
@@ -32,13 +32,6 @@ const SignupForm = z.object({
   referralCode: input.optionalCode,
 });
 
-const toSignup = async (db, { email, password, country, referralCode }) => ({
-  email,
-  country,
-  referredBy: await findReferrerId(db, referralCode),
-  passwordHash: await hashPassword(password),
-});
-
 const listSignups = ({ db, clock }, email) =>
   db.rows(
     `SELECT email, password_hash, country, referred_by FROM signups
@@ -62,11 +55,9 @@ async function mailCode(context, tx, email) {
   await context.mail.queue({ to: email, ...mail }, tx);
 }
 
-async function signUp(context, form) {
-  const { email, passwordHash, country, referredBy } = await toSignup(
-    context.db,
-    form,
-  );
+async function signUp(context, { email, password, country, referralCode }) {
+  const referredBy = await findReferrerId(context.db, referralCode);
+  const passwordHash = await hashPassword(password);
 
   await context.db.transaction(async (tx) => {
     await countMailRequest(context, tx, email);
@@ -120,23 +111,6 @@ async function verifyEmail(
     await clearGuesses(tx, passwordCounter(email));
   });
   return startSession(context, login, { device, address });
-}
-
-/** Creates a signed-in user without mailing a code, for a program that embeds the exchange and vouches for the address. */
-export async function registerUser(context, form) {
-  const login = await insertUser(
-    context,
-    await toSignup(context.db, parseInput(SignupForm, form)),
-  );
-  if (!login)
-    throw new Refusal(
-      "email_taken",
-      "This address already has an account.",
-      "email",
-    );
-
-  await ensureMainSubaccount(context, login.id);
-  return startSession(context, login, { device: { rooted: false } });
 }
 
 export const signUpRoutes = (context) => [

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { mkdtemp, readFile, rm, stat } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { readFile, stat } from "node:fs/promises";
 import path from "node:path";
 import { after, test } from "node:test";
+import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import {
   CLI_PATH,
   createTestDatabase,
@@ -70,9 +70,8 @@ test("a refusal or a missing setting is printed plainly, with exit code 1", asyn
   });
 });
 
-test("an operator lists a submission, saves its photos privately and rejects it", async (t) => {
-  const folder = await mkdtemp(path.join(tmpdir(), "tare-photos-"));
-  t.after(() => rm(folder, { recursive: true }));
+test("an operator lists a submission, saves its photos privately and rejects it", async () => {
+  const folder = temporaryFolder("photos");
   const ana = await exchange.createUser();
   await ana.post("/kyc", IDENTITY);
 

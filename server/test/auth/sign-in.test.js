@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { MINUTE_MS } from "@tare/rules";
-import { registerUser } from "../../features/auth/index.js";
 import {
   inParallel,
   newEmail,
@@ -90,7 +89,7 @@ test("a stranger's sign-up for the address cannot clear the count", async () => 
 test("a password is never trimmed, matches however its accents are composed, and is stored with argon2id", async () => {
   const email = newEmail();
   const password = " café olé 42 ";
-  await registerUser(exchange.context, { email, password, country: "PT" });
+  await exchange.createUser({ email, password });
 
   assert.equal(
     await outcomeOf(signIn(email, password.trim())),

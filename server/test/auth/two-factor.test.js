@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY_MS, MINUTE_MS } from "@tare/rules";
-import { TOTP } from "otpauth";
+import { authenticatorCode } from "../../../dev/support/customer.js";
 import {
   confirmRootedTrade,
   spendTwoFactorCode,
@@ -28,9 +28,7 @@ const signIn = ({ email }, form) =>
 const tryCode = (user, twoFactorCode) =>
   outcomeOf(signIn(user, { twoFactorCode }));
 const codeAt = (secret, steps) =>
-  new TOTP({ secret }).generate({
-    timestamp: exchange.clock.now() + steps * TWO_FACTOR_STEP_MS,
-  });
+  authenticatorCode(secret, exchange.clock.now() + steps * TWO_FACTOR_STEP_MS);
 
 test("2FA is on only once a code from the new secret is shown", async () => {
   const ana = await exchange.createUser({ email: "ana@example.com" });

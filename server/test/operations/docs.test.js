@@ -1,10 +1,8 @@
 import assert from "node:assert/strict";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { test } from "node:test";
 import { parseEnv } from "node:util";
 import { Command } from "commander";
+import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import { addAdminCommands } from "../../cli/admin/index.js";
 import { SETTING_NAMES, readSettings } from "../../settings.js";
 import { createTestDatabase, waitFor } from "../support/index.js";
@@ -77,8 +75,8 @@ test("a dump taken during trading passes the audit, and can be served", async (t
     now: new Date().toISOString(),
   });
   const restored = await createTestDatabase();
-  const folder = await mkdtemp(path.join(tmpdir(), "tare-dump-"));
-  t.after(() => restored.drop().then(() => rm(folder, { recursive: true })));
+  const folder = temporaryFolder("dump");
+  t.after(() => restored.drop());
 
   await place(ben, "sell", "1", "100", { mode: "perp", leverage: 10 });
   await place(ana, "buy", "1", "100", { mode: "perp", leverage: 10 });

@@ -1,9 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { parseEnv } from "node:util";
-import { TOTP } from "otpauth";
 import { startCustodian } from "../../../dev/custodian/index.js";
 import { startMailCatcher } from "../../../dev/mail-catcher.js";
+import {
+  authenticatorCode,
+  codeInMail,
+} from "../../../dev/support/customer.js";
 import { randomToken } from "../../secrets.js";
 import { createApiClient } from "../support/api-client.js";
 import {
@@ -60,10 +63,10 @@ async function signUp({ server, mail }) {
   const login = { email: newEmail(), password: PASSWORD };
 
   await clientOf().post("/auth/signup", { ...login, country: "PT" });
-  const { text } = await waitFor(() => mail.messages(login.email)[0]);
+  const welcome = await waitFor(() => mail.messages(login.email)[0]);
   const { accessToken } = await clientOf().post("/auth/verify-email", {
     ...login,
-    code: text.match(/\b\d{6}\b/)[0],
+    code: codeInMail(welcome),
   });
 
   const client = clientOf(accessToken);
@@ -102,17 +105,16 @@ test("the manual leads from an empty database to a first trade and withdrawal", 
   await site.shell(`tare admin kyc approve ${seller.email}`);
 
   const { secret } = await seller.post("/auth/2fa/setup");
-  const authenticator = new TOTP({ secret });
-  await seller.post("/auth/2fa/verify", { code: authenticator.generate() });
+  await seller.post("/auth/2fa/verify", {
+    code: authenticatorCode(secret, Date.now()),
+  });
 
   const { id } = await seller.post("/withdrawals", {
     subaccountId: seller.subaccountId,
     ...USDT_ON_TRON,
     address: OUTSIDE_ADDRESS,
     amount: "150",
-    twoFactorCode: authenticator.generate({
-      timestamp: Date.now() + TWO_FACTOR_STEP_MS,
-    }),
+    twoFactorCode: authenticatorCode(secret, Date.now() + TWO_FACTOR_STEP_MS),
   });
   await waitFor(
     async () => (await seller.get(`/withdrawals/${id}`)).status === "completed",

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { callApi } from "../../../dev/support/api-client.js";
 import { createRateLimits } from "../../http/rate-limits.js";
 import { createHttpServer, drain, listen } from "../../http/server.js";
 import { createLog } from "../../log.js";
@@ -40,25 +41,8 @@ export async function serve(t, declaration, changedSettings) {
   const url = await listen(server, "127.0.0.1", 0);
   t.after(() => drain(server));
 
-  async function send({
-    path = "/it",
-    method = route.method,
-    as,
-    json,
-    body = JSON.stringify(json),
-    headers,
-  } = {}) {
-    const response = await fetch(url + path, {
-      method,
-      body,
-      headers: { ...(as && { Authorization: `Bearer ${as}` }), ...headers },
-    });
-    const isJson = response.headers.get("Content-Type")?.includes("json");
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: await (isJson ? response.json() : response.text()),
-    };
-  }
+  const send = ({ path = "/it", as, ...options } = {}) =>
+    callApi(url + path, { method: route.method, token: as, ...options });
+
   return { send, server };
 }

@@ -1,9 +1,7 @@
 import assert from "node:assert/strict";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { test } from "node:test";
 import { startPostgres } from "../../../dev/postgres.js";
+import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import { audit } from "../../audit/index.js";
 import { createExchange } from "../../exchange.js";
 import { readSettings } from "../../settings.js";
@@ -63,12 +61,12 @@ test("a writer whose epoch has passed stores and announces nothing", async (t) =
 });
 
 test("the exchange recovers unaided when PostgreSQL returns", async (t) => {
-  const directory = await mkdtemp(path.join(tmpdir(), "tare-recovery-"));
+  const directory = temporaryFolder("recovery");
   let postgres = await startPostgres({ directory, durable: false });
   const { exchange, ana } = await startTrading(t, {
     env: { ...QUIET, DATABASE_URL: postgres.url },
   });
-  t.after(() => postgres.stop().then(() => rm(directory, { recursive: true })));
+  t.after(() => postgres.stop());
 
   const send = () =>
     ana.request("POST", "/orders", orderOf(ana, "buy", "2", "98"), {

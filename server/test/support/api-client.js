@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
+import { callApi, methodsOf } from "../../../dev/support/api-client.js";
 import { output } from "../../http/index.js";
-
-const METHODS = ["get", "post", "put", "patch", "delete"];
 
 const matchesPath = (route, pathname) =>
   new RegExp(`^${route.path.replace(/\{\w+\}/g, "[^/]+")}$`).test(pathname);
@@ -25,55 +24,34 @@ function assertFits(schema, body, label) {
  * on a success. `request` gives `{ status, headers, body }`. Every answer is held to its route's schema.
  */
 export function createApiClient(exchange, token) {
-  async function request(method, path, body, { idempotencyKey, headers } = {}) {
+  async function request(method, path, json, options) {
     const url = new URL(path, exchange.url);
-    const response = await fetch(url, {
+    const answer = await callApi(url, {
+      ...options,
       method,
-      body: JSON.stringify(body),
-      headers: {
-        "Content-Type": "application/json",
-        ...(token && {
-          Authorization: `Bearer ${typeof token === "function" ? token() : token}`,
-        }),
-        ...(idempotencyKey && { "Idempotency-Key": idempotencyKey }),
-        ...headers,
-      },
+      json,
+      token: typeof token === "function" ? token() : token,
     });
 
     const route = exchange.routes.find(
       (each) => each.method === method && matchesPath(each, url.pathname),
     );
-    const answer = await (response.ok && route?.csv
-      ? response.text()
-      : response.json());
-
-    const schema = response.ok ? route?.response : output.error;
-    if (schema) assertFits(schema, answer, `The answer to ${method} ${path}`);
-    return { status: response.status, headers: response.headers, body: answer };
+    const schema = answer.status === 200 ? route?.response : output.error;
+    if (schema)
+      assertFits(schema, answer.body, `The answer to ${method} ${path}`);
+    return answer;
   }
 
-  const expecting =
-    (success) =>
-    (method) =>
-    async (path, ...rest) => {
-      const { status, body } = await request(
-        method.toUpperCase(),
-        path,
-        ...rest,
-      );
+  const expecting = (success) =>
+    methodsOf(async (method, path, ...rest) => {
+      const { status, body } = await request(method, path, ...rest);
       assert.equal(
         status === 200,
         success,
         `${method} ${path} gave ${status} ${JSON.stringify(body)}`,
       );
       return success ? body : { status, ...body };
-    };
-  const methodsOf = (create) =>
-    Object.fromEntries(METHODS.map((method) => [method, create(method)]));
+    });
 
-  return {
-    request,
-    ...methodsOf(expecting(true)),
-    refused: methodsOf(expecting(false)),
-  };
+  return { request, ...expecting(true), refused: expecting(false) };
 }

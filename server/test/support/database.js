@@ -1,22 +1,16 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import pg from "pg";
 import { startPostgres } from "../../../dev/postgres.js";
+import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 
 let clusterUrl = process.env.TEST_POSTGRES_URL;
 
 async function startOwnCluster() {
-  const directory = await mkdtemp(path.join(tmpdir(), "tare-test-"));
+  const directory = temporaryFolder("test");
   const cluster = await startPostgres({ directory, durable: false });
 
   cluster.unref();
-  process.once("exit", () => cluster.stop({ immediate: true }));
-  process.once("beforeExit", async () => {
-    await cluster.stop({ immediate: true });
-    await rm(directory, { recursive: true });
-  });
+  process.once("beforeExit", () => cluster.stop({ immediate: true }));
   return cluster.url;
 }
 

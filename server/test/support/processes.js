@@ -2,8 +2,8 @@
 
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { freePort } from "../../../dev/postgres.js";
-import { tieToThisProcess } from "../../../dev/tie.js";
+import { tieToThisProcess } from "../../../dev/support/child-lifetime.js";
+import { freePort } from "../../../dev/support/free-port.js";
 import { randomToken } from "../../secrets.js";
 import { CLI_PATH } from "./cli.js";
 import { startTrading } from "./trading.js";

@@ -1,39 +1,27 @@
 import { randomUUID } from "node:crypto";
-import { SECOND_MS } from "@tare/rules";
-import { TOTP } from "otpauth";
+import {
+  authenticatorCode,
+  codeInMail,
+  IDENTITY,
+  turnOnTwoFactor,
+  TWO_FACTOR_STEP_MS,
+} from "../../../dev/support/customer.js";
+
+export { IDENTITY };
 
 export const PASSWORD = "correct horse 42";
-export const TWO_FACTOR_STEP_MS = 30 * SECOND_MS;
-
-/** A one-pixel PNG. */
-export const PHOTO =
-  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==";
-
-export const IDENTITY = {
-  legalName: "Test Customer",
-  dateOfBirth: "1990-05-17",
-  documentType: "passport",
-  photos: { front: PHOTO, selfie: PHOTO },
-};
 
 export const newEmail = () => `${randomUUID()}@example.com`;
 
 /** The code in the newest mail to that address. */
 export async function mailedCode(exchange, email) {
   const [newest] = await exchange.mailTo(email);
-  return newest.text.match(/\b\d{6}\b/)[0];
+  return codeInMail(newest);
 }
 
-async function turnOnTwoFactor({ clock }, user) {
-  const { secret } = await user.post("/auth/2fa/setup");
-  const currentCode = () =>
-    new TOTP({ secret }).generate({ timestamp: clock.now() });
-
-  // The previous step's code is still good, and leaves the current one unspent.
-  const code = new TOTP({ secret }).generate({
-    timestamp: clock.now() - TWO_FACTOR_STEP_MS,
-  });
-  const { recoveryCodes } = await user.post("/auth/2fa/verify", { code });
+async function addAuthenticator({ clock }, user) {
+  const { secret, recoveryCodes } = await turnOnTwoFactor(user, clock);
+  const currentCode = () => authenticatorCode(secret, clock.now());
 
   function nextCode() {
     clock.advance(TWO_FACTOR_STEP_MS);
@@ -45,9 +33,16 @@ async function turnOnTwoFactor({ clock }, user) {
 /** Signs up through the API. The result is an API client whose token outlasts any move of the clock. */
 export async function createUser(
   exchange,
-  { email = newEmail(), referralCode, device, kyc, twoFactor } = {},
+  {
+    email = newEmail(),
+    password = PASSWORD,
+    referralCode,
+    device,
+    kyc,
+    twoFactor,
+  } = {},
 ) {
-  const credentials = { email, password: PASSWORD };
+  const credentials = { email, password };
   await exchange.api.post("/auth/signup", {
     ...credentials,
     country: "PT",
@@ -77,7 +72,7 @@ export async function createUser(
     freshToken,
   };
 
-  if (twoFactor) Object.assign(user, await turnOnTwoFactor(exchange, user));
+  if (twoFactor) Object.assign(user, await addAuthenticator(exchange, user));
   if (kyc) {
     await user.post("/kyc", IDENTITY);
     await exchange.operator.post(`/admin/kyc/${user.id}/approve`);

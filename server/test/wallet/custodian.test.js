@@ -1,16 +1,15 @@
 import assert from "node:assert/strict";
-import { appendFile, mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { appendFile } from "node:fs/promises";
 import path from "node:path";
 import { after, test } from "node:test";
 import { parseUnits } from "@tare/rules";
 import { startCustodian } from "../../../dev/custodian/index.js";
+import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import { createCustody } from "../../gateways/custody.js";
 import { ADDRESSES } from "./support.js";
 
 test("the simulated custodian goes on from its journal, also after half a line", async () => {
-  const directory = await mkdtemp(path.join(tmpdir(), "tare-custodian-"));
-  after(() => rm(directory, { recursive: true }));
+  const directory = temporaryFolder("custodian");
   const coins = {
     asset: "BTC",
     network: "bitcoin",
