@@ -1,3 +1,4 @@
+import { readdirSync } from "node:fs";
 import js from "@eslint/js";
 import reactNative from "@react-native/eslint-config/flat";
 import imports, { createNodeResolver } from "eslint-plugin-import-x";
@@ -23,30 +24,26 @@ const NO_SERVER = {
   regex: "@tare/server|\\.\\./server/",
   message: "Share code with the server through @tare/rules.",
 };
-const ONLY_RULES = {
-  regex:
-    "^(?!@tare/rules$|\\.)|\\.\\./(database|features|gateways|http|realtime|sequencer)/",
-  message: "The engine imports only @tare/rules.",
+const ENGINE_ALONE = "The engine imports only @tare/rules.";
+const NO_PACKAGES = { regex: "^(?!@tare/rules$|\\.)", message: ENGINE_ALONE };
+
+const ENGINE_ZONE = {
+  target: "server/engine",
+  from: "server",
+  except: ["./engine"],
+  message: ENGINE_ALONE,
 };
 
-const AREAS = [
-  "account",
-  "admin",
-  "auth",
-  "markets",
-  "positions",
-  "staking",
-  "trade",
-  "wallet",
-];
+function featureZones(root) {
+  const areas = readdirSync(new URL(root, import.meta.url));
 
-const featureZones = (root) =>
-  AREAS.map((area) => ({
+  return areas.map((area) => ({
     target: `${root}/${area}`,
     from: root,
-    except: [`./${area}`, ...AREAS.map((other) => `./${other}/index.js`)],
+    except: [`./${area}`, ...areas.map((other) => `./${other}/index.js`)],
     message: "A feature reaches another only through its index file.",
   }));
+}
 
 export default defineConfig([
   globalIgnores(["android", "ios", ".cache", ".sandbox", "screenshots"]),
@@ -70,6 +67,7 @@ export default defineConfig([
         "error",
         {
           zones: [
+            ENGINE_ZONE,
             ...featureZones("src/features"),
             ...featureZones("server/features"),
           ],
@@ -80,5 +78,5 @@ export default defineConfig([
   forbidImports(["src/**"], NO_DEV, NO_SERVER),
   forbidImports(["rules/**"], NO_DEV, NO_SERVER, NO_APP),
   forbidImports(["server/**"], NO_DEV, NO_APP),
-  forbidImports(["server/engine/**"], NO_DEV, ONLY_RULES),
+  forbidImports(["server/engine/**"], NO_DEV, NO_APP, NO_PACKAGES),
 ]);
