@@ -1,6 +1,6 @@
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 export const MIN_PASSWORD_LENGTH = 10;
-export const MAX_PASSWORD_LENGTH = 256;
+const MAX_PASSWORD_LENGTH = 256;
 export const CODE_LENGTH = 6;
 export const RECOVERY_CODE_LENGTH = 10;
 
@@ -74,10 +74,8 @@ export function codeProblem(code) {
   };
 }
 
-export const isRecoveryCode = (code) => RECOVERY_CODE.test(code);
-
 export function twoFactorCodeProblem(code) {
-  if (DIGIT_CODE.test(code) || isRecoveryCode(code)) return null;
+  if (DIGIT_CODE.test(code) || RECOVERY_CODE.test(code)) return null;
   return {
     code: "two_factor_code_malformed",
     reason: `Enter the ${CODE_LENGTH}-digit code from your authenticator app, or a recovery code.`,

@@ -1,6 +1,6 @@
 export const MAX_SUBACCOUNT_NAME_LENGTH = 24;
-export const MAX_API_KEY_NAME_LENGTH = 40;
-export const MAX_LEGAL_NAME_LENGTH = 120;
+const MAX_API_KEY_NAME_LENGTH = 40;
+const MAX_LEGAL_NAME_LENGTH = 120;
 
 // Control characters, lone surrogates, and the marks that reorder the text around them.
 const UNPRINTABLE = /[\p{Cc}\p{Cs}\u202A-\u202E\u2066-\u2069]/u;
