@@ -53,5 +53,10 @@ export const multiplyUp = (a, b) => divideUp(a * b, ONE);
 export const ratioDown = (a, b) => divideDown(a * ONE, b);
 export const ratioUp = (a, b) => divideUp(a * ONE, b);
 
-export const roundDownTo = (value, step) => divideDown(value, step) * step;
-export const roundUpTo = (value, step) => divideUp(value, step) * step;
+// Most values are on their step already, and then no new BigInt is made.
+
+export const roundDownTo = (value, step) =>
+  value % step === 0n ? value : divideDown(value, step) * step;
+
+export const roundUpTo = (value, step) =>
+  value % step === 0n ? value : divideUp(value, step) * step;

@@ -54,11 +54,10 @@ function chargePositionFill(fill, order, feeRate) {
   const closingNotional = multiplyDown(closing, fill.price);
 
   if (closing > 0n) {
-    const part = reduction(position, closing, closingNotional);
-    const fee = min(feeFor(closingNotional, feeRate), max(0n, part.returned));
+    const fullFee = feeFor(closingNotional, feeRate);
 
-    fill.closed = { ...part, fee };
-    fill.fee += fee;
+    fill.closed = reduction(position, closing, closingNotional, fullFee);
+    fill.fee += fill.closed.fee;
   }
 
   if (closing < fill.quantity) {

@@ -94,13 +94,18 @@ export function removableMargin(position, markPrice) {
 export const loanFor = ({ side, size, cost, margin }) =>
   side === "long" ? max(0n, cost - margin) : size;
 
-/** Closing part of a position releases cost and margin in proportion, rounded so that the payout is less. */
-export function reduction(position, quantity, notional) {
+/**
+ * Closing part of a position releases cost and margin in proportion, rounded so that the payout is less. The fee
+ * is never more than what is returned.
+ */
+export function reduction(position, quantity, notional, fullFee) {
   const isLong = position.side === "long";
   const roundCost = isLong ? divideUp : divideDown;
   const cost = roundCost(position.cost * quantity, position.size);
   const margin = divideDown(position.margin * quantity, position.size);
   const pnl = isLong ? notional - cost : cost - notional;
+  const returned = margin + pnl;
+  const fee = min(fullFee, max(0n, returned));
 
-  return { quantity, notional, cost, margin, pnl, returned: margin + pnl };
+  return { quantity, notional, cost, margin, pnl, returned, fee };
 }

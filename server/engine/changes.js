@@ -27,6 +27,8 @@ const noRecords = () => ({
 export class Changes {
   records = noRecords();
 
+  #orders = [];
+  #balances = [];
   #entities = [];
   #keyed = new Map();
 
@@ -38,6 +40,19 @@ export class Changes {
     this.#entities.push(entity);
   }
 
+  // Nearly every command changes an order and a balance. V8 is several times faster in code that meets objects of
+  // one class only, so these two do not go through `touch`.
+
+  touchOrder(order) {
+    if (!order.changed) this.#orders.push(order);
+    order.changed = true;
+  }
+
+  touchBalance(balance) {
+    if (!balance.changed) this.#balances.push(balance);
+    balance.changed = true;
+  }
+
   /** For plain records that a later command may write again. */
   put(table, key, record) {
     this.#keyed.set(`${table}:${key}`, { table, record: { ...record } });
@@ -46,6 +61,14 @@ export class Changes {
   take() {
     const { records } = this;
 
+    records.orders = this.#orders.map((order) => {
+      order.changed = false;
+      return order.toRecord();
+    });
+    records.balances = this.#balances.map((balance) => {
+      balance.changed = false;
+      return balance.toRecord();
+    });
     for (const entity of this.#entities) {
       entity.changed = false;
       records[entity.table].push(entity.toRecord());
@@ -55,6 +78,8 @@ export class Changes {
     }
 
     this.records = noRecords();
+    this.#orders = [];
+    this.#balances = [];
     this.#entities = [];
     this.#keyed.clear();
 

@@ -1,3 +1,6 @@
+import { COLLATERAL } from "@tare/rules";
+import { OrderList } from "./order-list.js";
+
 class Balance {
   available = 0n;
   locked = 0n;
@@ -9,10 +12,6 @@ class Balance {
   constructor(account, asset) {
     this.account = account;
     this.asset = asset;
-  }
-
-  get table() {
-    return "balances";
   }
 
   toRecord() {
@@ -33,11 +32,22 @@ export class Account {
   /** The user who can spend from it. Only such accounts are kept from going below zero. */
   customerId = null;
 
+  /** The two balances that trading needs. Reaching one through the Map misses the processor's cache three times. */
+  #collateral = null;
+  #lastCoin = null;
+
   constructor(id) {
     this.id = id;
   }
 
   balanceOf(asset) {
+    if (asset === COLLATERAL) return (this.#collateral ??= this.#lookUp(asset));
+    if (this.#lastCoin?.asset !== asset) this.#lastCoin = this.#lookUp(asset);
+
+    return this.#lastCoin;
+  }
+
+  #lookUp(asset) {
     let balance = this.balances.get(asset);
 
     if (balance === undefined) {
@@ -50,8 +60,8 @@ export class Account {
 }
 
 export class Subaccount extends Account {
-  /** Resting orders and waiting stops, oldest first. */
-  orders = new Set();
+  /** Resting orders and waiting stops. */
+  orders = new OrderList();
 
   /** Both by market. */
   positions = new Map();

@@ -30,8 +30,8 @@ export function move(state, { from, to, asset, amount, cause, referenceId }) {
   takeAvailable(debited, amount);
   credited.available += amount;
 
-  state.changes.touch(debited);
-  state.changes.touch(credited);
+  state.changes.touchBalance(debited);
+  state.changes.touchBalance(credited);
   state.changes.records.ledger.push({
     id: state.newId(),
     fromAccountId: from.id,
@@ -48,7 +48,7 @@ export function move(state, { from, to, asset, amount, cause, referenceId }) {
 export function lock(state, balance, amount) {
   takeAvailable(balance, amount);
   balance.locked += amount;
-  state.changes.touch(balance);
+  state.changes.touchBalance(balance);
 }
 
 /** The same for a quote, which changes nothing that is stored. */
@@ -58,7 +58,7 @@ export function lockForQuote(balance, amount) {
 }
 
 export function requireFunds(account, asset, amount, field) {
-  const available = account.balances.get(asset)?.available ?? 0n;
+  const { available } = account.balanceOf(asset);
   const refusal = shortfall(amount, available, asset, field);
 
   if (refusal) throw refusal;
@@ -74,7 +74,10 @@ export function requirePositive(amount) {
     );
 }
 
+/** The request names the asset too, so one that the account never had must not leave an empty balance behind. */
 export function requireSpendable(account, asset, amount) {
   requirePositive(amount);
+  if (!account.balances.has(asset)) throw shortfall(amount, 0n, asset);
+
   requireFunds(account, asset, amount);
 }

@@ -81,20 +81,18 @@ export class Market {
     return Number(quantity / this.instrument.lotSize);
   }
 
-  /** Book levels as `[price, size]`. */
-  *inUnits(levels) {
+  /** A book level as `[price, size]`. */
+  inUnits({ priceTicks, lots }) {
     const { tickSize, lotSize } = this.instrument;
 
-    for (const { priceTicks, lots } of levels) {
-      yield [BigInt(priceTicks) * tickSize, BigInt(lots) * lotSize];
-    }
+    return [BigInt(priceTicks) * tickSize, BigInt(lots) * lotSize];
   }
 
   describeLevels({ bids, asks }) {
     return {
       symbol: this.symbol,
-      bids: [...this.inUnits(bids)],
-      asks: [...this.inUnits(asks)],
+      bids: bids.map((level) => this.inUnits(level)),
+      asks: asks.map((level) => this.inUnits(level)),
     };
   }
 

@@ -125,11 +125,15 @@ function sampleBook(state, market) {
   if (isPerp && market.instrument.status !== "halted") samplePremium(market);
 }
 
+function* depthOf(market, side) {
+  for (const level of side.levels()) yield market.inUnits(level);
+}
+
 function samplePremium(market) {
   market.premiumSamples += 1;
   market.premiumSum += fundingPremium({
-    bids: market.inUnits(market.book.bids.levels()),
-    asks: market.inUnits(market.book.asks.levels()),
+    bids: depthOf(market, market.book.bids),
+    asks: depthOf(market, market.book.asks),
     indexPrice: market.index.price,
     impactNotional: market.settings.impactNotional,
   });

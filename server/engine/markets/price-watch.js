@@ -16,6 +16,11 @@ class Heap {
     if (last !== node) this.#settle(last, node.place);
   }
 
+  rekey(node, key) {
+    node.key = key;
+    this.#settle(node, node.place);
+  }
+
   #settle(node, from) {
     const { nodes } = this;
     let place = from;
@@ -54,7 +59,8 @@ class Heap {
 
 /** Things that wait for a `rising` or `falling` price. A new price costs only as much as it sets off. */
 export class PriceWatch {
-  #heaps = { rising: new Heap(), falling: new Heap() };
+  #rising = new Heap();
+  #falling = new Heap();
   #nodes = new Map();
 
   get size() {
@@ -62,15 +68,17 @@ export class PriceWatch {
   }
 
   set(item, direction, price) {
-    this.delete(item);
+    const heap = direction === "rising" ? this.#rising : this.#falling;
+    const key = direction === "rising" ? price : -price;
+    const watched = this.#nodes.get(item);
 
-    const heap = this.#heaps[direction];
-    const node = {
-      item,
-      heap,
-      key: direction === "rising" ? price : -price,
-      place: 0,
-    };
+    if (watched?.heap === heap) {
+      heap.rekey(watched, key);
+      return;
+    }
+
+    const node = { item, heap, key, place: 0 };
+    watched?.heap.remove(watched);
     heap.add(node);
     this.#nodes.set(item, node);
   }
@@ -92,10 +100,10 @@ export class PriceWatch {
   }
 
   #nextDue(price) {
-    const [falling] = this.#heaps.falling.nodes;
+    const [falling] = this.#falling.nodes;
     if (falling && falling.key <= -price) return falling.item;
 
-    const [rising] = this.#heaps.rising.nodes;
+    const [rising] = this.#rising.nodes;
     return rising && rising.key <= price ? rising.item : null;
   }
 }

@@ -18,7 +18,7 @@ const CANCEL_REASONS = {
 export function touchOrder(state, order) {
   order.updatedAt = state.now;
 
-  if (!order.isQuote) state.changes.touch(order);
+  if (!order.isQuote) state.changes.touchOrder(order);
 }
 
 /** The lending account's balance of what a margin order on this side borrows. */

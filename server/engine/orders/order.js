@@ -49,6 +49,10 @@ export class Order extends BookEntry {
     /** Whether it can be found by its id. */
     this.isListed = false;
 
+    /** Its neighbours among its subaccount's listed orders. */
+    this.older = null;
+    this.newer = null;
+
     /** A level of a provider's ladder: in the book, but never stored. */
     this.isQuote = false;
 
@@ -81,10 +85,6 @@ export class Order extends BookEntry {
 
   get isResting() {
     return this.level !== null;
-  }
-
-  get table() {
-    return "orders";
   }
 
   toRecord() {

@@ -61,12 +61,12 @@ function offer(state, position) {
   const edge = bandEdge(market, market.markPrice, side);
 
   while (position.size > 0n) {
-    const [level] = market.inUnits(
-      market.book.sideOf(side === "sell").levels(),
-    );
-    if (!level || isBeyond(level[0], edge, side)) return;
+    const { best } = market.book.sideOf(side === "sell");
+    if (best === null) return;
 
-    const [price, size] = level;
+    const [price, size] = market.inUnits(best);
+    if (isBeyond(price, edge, side)) return;
+
     const quantity = min(size, closableAt(state, position, price));
 
     if (quantity === 0n) abandon(state, position);

@@ -66,7 +66,7 @@ const BUGS = [
     rule: "a trailing stop follows the best price",
     at: [StopWatch.prototype, "observe"],
     faulty: (observe, state, price) =>
-      observe({ ...state, changes: { touch() {} } }, price),
+      observe({ ...state, changes: { touchOrder() {} } }, price),
   },
   {
     bug: "a freeze that is kept only in memory",
