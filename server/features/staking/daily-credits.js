@@ -3,6 +3,7 @@ import { spotSymbolOf } from "../wallet/index.js";
 import { ENTRY_MAKERS, priceBeforeTrading } from "./entries.js";
 import { addNewFills } from "./fill-totals.js";
 import { payDueRewards } from "./payment.js";
+import { mailPaidRewards } from "./reward-mail.js";
 
 export const CREDITS_JOB = "daily-credits";
 
@@ -90,5 +91,6 @@ async function reportReviews({ db, alertOperator }) {
 export async function runDailyCredits(context) {
   await enterFinishedDays(context);
   await payDueRewards(context);
+  await mailPaidRewards(context);
   await reportReviews(context);
 }

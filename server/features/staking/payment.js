@@ -6,12 +6,6 @@ import { REWARD_KINDS } from "./rewards.js";
 /** Orders are committed in the same batches, and so wait for one chunk at most. */
 const CHUNK_SIZE = 250;
 
-const MAIL_NOUNS = {
-  staking: "staking reward",
-  trade_rebate: "trade rebate",
-  referral_rebate: "referral rebate",
-};
-
 const selectPayable = (db, kind, afterId) =>
   db.rows(
     `SELECT id, user_id, kind, date, asset, amount FROM rewards
@@ -19,16 +13,6 @@ const selectPayable = (db, kind, afterId) =>
        AND amount <= (SELECT available FROM balances WHERE account_id = $3 AND asset = rewards.asset)
      ORDER BY id LIMIT $4`,
     [kind, afterId, HOUSE_ACCOUNT_IDS.rewards, CHUNK_SIZE],
-  );
-
-const mailPayees = ({ db, clock }, kind, rewards) =>
-  db.query(
-    `INSERT INTO mail_outbox (recipient, subject, body, bulk, due_at)
-     SELECT email, format('Your %s for %s', $2::text, to_char(date, 'YYYY-MM-DD')),
-       format('%s %s is now in your main subaccount.', trim_scale(amount), asset), true, $3
-     FROM rewards JOIN users ON users.id = user_id
-     WHERE rewards.id = ANY($1) AND status = 'paid' AND notifications @> '{"rewards": {"mail": true}}'`,
-    [rewards.map(({ id }) => id), MAIL_NOUNS[kind], new Date(clock.now())],
   );
 
 async function payInChunks(context) {
@@ -47,7 +31,6 @@ async function payInChunks(context) {
         amount: parseUnits(row.amount),
       }));
       await engine.submit({ type: "payRewards", rewards, cursor });
-      await mailPayees(context, kind, rewards);
       afterId = chunk.at(-1).id;
     }
   }

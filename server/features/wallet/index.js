@@ -11,6 +11,7 @@ import { webhookRoutes } from "./custody/webhook.js";
 import { depositRoutes } from "./deposits.js";
 import { exportRoutes } from "./exports.js";
 import { portfolioRoutes } from "./portfolio.js";
+import { settlementMailJob } from "./settlement-mail.js";
 import { statementRoutes } from "./statement.js";
 import { subaccountRoutes } from "./subaccounts.js";
 import { transferRoutes } from "./transfers.js";
@@ -42,6 +43,6 @@ const ROUTES = [
 
 export const walletFeature = (context) => ({
   routes: ROUTES.flatMap((createRoutes) => createRoutes(context)),
-  jobs: custodyJobs(context),
+  jobs: [...custodyJobs(context), settlementMailJob(context)],
   channels: { account: ACCOUNT_PARTS },
 });

@@ -3,9 +3,9 @@ import { z } from "zod";
 import { input, notFound, output } from "../../../http/index.js";
 import { findAsset } from "../assets.js";
 import { takeGuard } from "../cursors.js";
-import { announceDeposit } from "../custody/deposit-events.js";
 import { presenterOf } from "../present.js";
 import { destination } from "../schemas.js";
+import { SETTLEMENT_MAIL_JOB } from "../settlement-mail.js";
 import { payeeId } from "./house.js";
 import { queueRoute } from "./queue.js";
 
@@ -42,7 +42,7 @@ async function resolveDeposit(context, depositId, accountId) {
     cursor,
   });
 
-  await announceDeposit(context, credited);
+  await context.jobs.runNow(SETTLEMENT_MAIL_JOB);
   return presenterOf(HeldDeposit)(credited);
 }
 

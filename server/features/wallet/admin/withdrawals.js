@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { input } from "../../../http/index.js";
-import { announceWithdrawal } from "../custody/withdrawal-events.js";
 import { presentWithdrawal } from "../present.js";
 import { Withdrawal } from "../schemas.js";
+import { SETTLEMENT_MAIL_JOB } from "../settlement-mail.js";
 import { queueRoute } from "./queue.js";
 
 const params = z.object({ id: input.id });
@@ -53,7 +53,7 @@ export const withdrawalAdminRoutes = (context) => [
         withdrawalId: id,
         reason,
       });
-      await announceWithdrawal(context, rejected);
+      await context.jobs.runNow(SETTLEMENT_MAIL_JOB);
       return presentWithdrawal(rejected);
     },
   },

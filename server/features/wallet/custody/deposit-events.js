@@ -1,4 +1,4 @@
-import { formatUnits, NETWORKS, readAddress } from "@tare/rules";
+import { HOUR_MS, NETWORKS, readAddress } from "@tare/rules";
 
 const HEXADECIMAL = /^(0x)?[\da-f]+$/i;
 
@@ -46,28 +46,22 @@ async function findOwner(db, { asset, network, address, memo }) {
   return { accountId, userId, reason: null };
 }
 
-export async function announceDeposit(
-  context,
-  { userId, status, asset, network, amount, txHash },
-) {
-  if (status === "held") {
-    await context.alertOperator({
-      kind: "deposit_held",
-      subject: "A deposit waits in suspense",
-      text: "No account could be credited with it. See it, and any others, with: tare admin deposits list",
-    });
-  } else if (status === "completed" && userId) {
-    await context.notifyUser({
-      userId,
-      topic: "funds",
-      subject: `Your deposit of ${formatUnits(amount)} ${asset} has arrived`,
-      text: `${formatUnits(amount)} ${asset} is now in your wallet.\n\nNetwork: ${network}\nTransaction: ${txHash}`,
-    });
-  }
+/** Only recent ones count, since coins that nobody claims stay in suspense for good. */
+export async function reportHeldDeposits({ db, clock, alertOperator }) {
+  const held = await db.row(
+    "SELECT FROM deposits WHERE status = 'held' AND updated_at > $1 LIMIT 1",
+    [new Date(clock.now() - HOUR_MS)],
+  );
+  if (!held) return;
+
+  await alertOperator({
+    kind: "deposit_held",
+    subject: "A deposit waits in suspense",
+    text: "No account could be credited with it. See it, and any others, with: tare admin deposits list",
+  });
 }
 
-export async function readDepositEvent(context, { status, ...data }) {
-  const { db } = context;
+export async function readDepositEvent({ db }, { status, ...data }) {
   const reported = { ...data, ...canonical(data) };
   if (reported.amount === 0n) return null;
 
@@ -83,14 +77,11 @@ export async function readDepositEvent(context, { status, ...data }) {
     ...(await findOwner(db, reported)),
     ...(known && { id: known.id, createdAt: Date.parse(known.createdAt) }),
   };
-  if (status === "failed") return { command: { type: "dropDeposit", deposit } };
+  if (status === "failed") return { type: "dropDeposit", deposit };
 
   return {
-    command: {
-      type: "recordDeposit",
-      deposit,
-      isConfirmed: status === "confirmed",
-    },
-    announce: (record) => announceDeposit(context, record),
+    type: "recordDeposit",
+    deposit,
+    isConfirmed: status === "confirmed",
   };
 }

@@ -8,9 +8,9 @@ import { readWithdrawalEvent } from "./withdrawal-events.js";
 const FEED_CURSOR = "custody_events";
 
 const MAX_KEPT_CHARACTERS = 10_000;
-const NO_EFFECT = { command: { type: "moveCursor" } };
+const NO_EFFECT = { type: "moveCursor" };
 
-// Each gives `{ command, announce(result) }`, or null for an event that changes nothing, or throws a Refusal.
+// Each gives the engine's command, or null for an event that changes nothing, or throws a Refusal.
 const READERS = {
   "deposit.updated": readDepositEvent,
   "withdrawal.updated": readWithdrawalEvent,
@@ -56,7 +56,7 @@ async function applyEvents(context, lastEventId) {
   let stored = await readCursor(context.db, FEED_CURSOR);
   let position = parsePosition(stored);
 
-  async function advance(eventId, { command, announce }) {
+  async function advance(eventId, command) {
     position = { count: position.count + 1, eventId };
     const cursor = {
       name: FEED_CURSOR,
@@ -64,9 +64,8 @@ async function applyEvents(context, lastEventId) {
       to: JSON.stringify(position),
     };
 
-    const result = await context.engine.submit({ ...command, cursor });
+    await context.engine.submit({ ...command, cursor });
     stored = cursor.to;
-    await announce?.(result);
   }
 
   while (position.eventId !== lastEventId) {

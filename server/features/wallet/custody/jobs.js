@@ -1,4 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from "@tare/rules";
+import { SETTLEMENT_MAIL_JOB } from "../settlement-mail.js";
+import { reportHeldDeposits } from "./deposit-events.js";
 import { followFeed } from "./feed.js";
 import { reconcile } from "./reconciliation.js";
 import {
@@ -10,6 +12,12 @@ import { NUDGE_TOPIC } from "./webhook.js";
 
 const FEED_JOB = "custody-events";
 const REPORT_JOB = "waiting-withdrawals";
+
+async function followFeedAndTell(context) {
+  await followFeed(context);
+  await context.jobs.runNow(SETTLEMENT_MAIL_JOB);
+  await reportHeldDeposits(context);
+}
 
 async function reconcileOrAlert(context) {
   try {
@@ -52,7 +60,7 @@ export function custodyJobs(context) {
 
   return [
     job(SENDING_JOB, 2 * SECOND_MS, sendWithdrawals),
-    job(FEED_JOB, 5 * SECOND_MS, inTurn(followFeed)),
+    job(FEED_JOB, 5 * SECOND_MS, inTurn(followFeedAndTell)),
     job("custody-reconciliation", MINUTE_MS, inTurn(reconcileOrAlert)),
     job(REPORT_JOB, MINUTE_MS, reportWaitingWithdrawals),
   ];

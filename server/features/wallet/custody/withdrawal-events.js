@@ -1,25 +1,4 @@
-import { formatUnits, Refusal } from "@tare/rules";
-
-/** Tells the user how their withdrawal ended. */
-export function announceWithdrawal({ notifyUser }, withdrawal) {
-  const { userId, status, asset, network, address, amount, txHash, reason } =
-    withdrawal;
-  const ending =
-    status === "completed"
-      ? { verb: "was sent", detail: `Transaction: ${txHash}` }
-      : {
-          verb: "failed",
-          detail: `Reason: ${reason ?? "none was given"}\n\nThe amount and any fee are back in your wallet.`,
-        };
-
-  const subject = `Your withdrawal of ${formatUnits(amount)} ${asset} ${ending.verb}`;
-  return notifyUser({
-    userId,
-    topic: "funds",
-    subject,
-    text: `${subject}.\n\nNetwork: ${network}\nAddress: ${address}\n${ending.detail}`,
-  });
-}
+import { Refusal } from "@tare/rules";
 
 export async function readWithdrawalEvent(
   context,
@@ -38,14 +17,5 @@ export async function readWithdrawalEvent(
     );
   }
 
-  return {
-    command: {
-      type: "settleWithdrawal",
-      withdrawalId: id,
-      status,
-      txHash,
-      reason,
-    },
-    announce: (withdrawal) => announceWithdrawal(context, withdrawal),
-  };
+  return { type: "settleWithdrawal", withdrawalId: id, status, txHash, reason };
 }
