@@ -29,12 +29,16 @@ function cutOffIfSlow(connection) {
 /** Serves socket.io on the HTTP server's port. */
 export function serveRealtime(httpServer, context, features) {
   const { log, markets, rateLimits, tokens } = context;
+  let isStopping = false;
+
   const io = new Server(httpServer, {
     transports: ["websocket"],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     connectTimeout: HANDSHAKE_TIMEOUT_MS,
     parser,
+    // A socket that opened after the others were closed would keep the server from ever stopping.
+    allowRequest: (request, decide) => decide(null, !isStopping),
   });
 
   const watchCredential = createCredentialWatch(context);
@@ -83,6 +87,8 @@ export function serveRealtime(httpServer, context, features) {
     countSockets: () => io.engine.clientsCount,
 
     stop() {
+      isStopping = true;
+
       for (const connection of connections()) {
         connection.close(true);
         cutOff(connection);

@@ -1,5 +1,9 @@
+import { Refusal } from "@tare/rules";
 import { Audiences } from "./audiences.js";
 import { callerWith } from "./requests.js";
+
+/** Their messages are written before a batch's callers are answered, so every trader waits for them. */
+const MAX_SOCKETS_PER_USER = 100;
 
 function addTo(map, key, value) {
   if (map.has(key)) map.get(key).push(value);
@@ -48,7 +52,17 @@ function createUserChannel(engine, channel, parts) {
     }
   });
 
-  return (socket) => audiences.join(callerWith(socket, "read").userId, socket);
+  return (socket) => {
+    const { userId } = callerWith(socket, "read");
+    if (audiences.of(userId).length >= MAX_SOCKETS_PER_USER) {
+      throw new Refusal(
+        "subscription_limit",
+        `${MAX_SOCKETS_PER_USER} of your sockets already follow ${channel}. Close one first.`,
+      );
+    }
+
+    return audiences.join(userId, socket);
+  };
 }
 
 /**
