@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { CODE, PASSWORD, USERS } from "../dev/fake-server/fixtures/account.js";
 import { startFakeServer } from "../dev/fake-server/index.js";
+import { callApi } from "../dev/support/api-client.js";
 import { startExchange } from "../server/test/support/index.js";
 
 // These serve other programs. The app never calls them.
@@ -23,21 +24,18 @@ const fake = await startFakeServer();
 after(() => fake.stop());
 
 async function call(method, path, { body, accessToken }) {
-  const response = await fetch(fake.url + path, {
+  const answer = await callApi(fake.url + path, {
     method,
-    headers: {
-      "Content-Type": "application/json",
-      Authorization: `Bearer ${accessToken}`,
-    },
-    body: method === "GET" ? undefined : JSON.stringify(body),
+    token: accessToken,
+    json: method === "GET" ? undefined : body,
   });
 
   assert.equal(
-    response.status,
+    answer.status,
     200,
     `dev/fake-server has no answer to ${method} ${path}`,
   );
-  return response.json();
+  return answer.body;
 }
 
 for (const { method, path, response } of appRoutes) {

@@ -36,14 +36,14 @@ async function copyFonts(outDir) {
 }
 
 /** Builds the app as static files in `outDir`. Builds into different folders can run at once. */
-export async function buildBrowserApp({ outDir, dev = false }) {
+export async function buildBrowserApp({ outDir }) {
   await mkdir(outDir, { recursive: true });
 
   await Metro.runBuild(config, {
     entry: "dev/app/index.js",
     bundleOut: path.join(outDir, "bundle.js"),
     platform: "web",
-    dev,
+    dev: false,
     minify: false,
   });
 

@@ -4,7 +4,7 @@ import { addressFor } from "./addresses.js";
 const EVENTS_PER_PAGE = 100;
 
 /** The four routes of a custody bridge. */
-export function bridgeRoutes(vault, token) {
+export function bridgeRoutes(books, token) {
   const routes = express.Router();
 
   routes.use((request, response, next) => {
@@ -18,23 +18,23 @@ export function bridgeRoutes(vault, token) {
   });
 
   routes.put("/v1/withdrawals/:id", ({ params, body }, response) => {
-    const { status, txHash } = vault.withdraw(params.id, body);
+    const { status, txHash } = books.withdraw(params.id, body);
     response.json({ status, txHash });
   });
 
   routes.get("/v1/events", ({ query }, response) => {
     const start = Number(query.after ?? 0);
-    if (start > vault.events.length) return response.sendStatus(404);
+    if (start > books.events.length) return response.sendStatus(404);
 
-    const events = vault.events.slice(start, start + EVENTS_PER_PAGE);
-    const hasMore = start + events.length < vault.events.length;
+    const events = books.events.slice(start, start + EVENTS_PER_PAGE);
+    const hasMore = start + events.length < books.events.length;
     response.json({ events, next: hasMore ? events.at(-1).id : null });
   });
 
   routes.get("/v1/balances", (request, response) => {
     response.json({
-      balances: vault.totals(),
-      cursor: vault.events.at(-1)?.id ?? null,
+      balances: books.totals(),
+      cursor: books.events.at(-1)?.id ?? null,
     });
   });
 

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import express from "express";
+import { openBooks } from "./books.js";
 import { bridgeRoutes } from "./bridge.js";
 import { openJournal } from "./journal.js";
-import { openVault } from "./vault.js";
 import { createWebhooks } from "./webhooks.js";
 
 const passOn = (request, response, next) => next();
@@ -12,17 +12,17 @@ const passOn = (request, response, next) => next();
 export async function startCustodian({ directory, port = 0 } = {}) {
   const token = randomUUID();
   const webhooks = createWebhooks();
-  const vault = openVault(openJournal(directory), webhooks.nudge);
+  const books = openBooks(openJournal(directory), webhooks.nudge);
   let interceptor = passOn;
 
   const server = express()
     .use((request, response, next) => interceptor(request, response, next))
-    .use(bridgeRoutes(vault, token))
+    .use(bridgeRoutes(books, token))
     .listen(port, "127.0.0.1");
   await once(server, "listening");
 
   return {
-    ...vault.controls,
+    ...books.controls,
     sendWebhooksTo: webhooks.sendTo,
 
     environment: {

@@ -1,5 +1,5 @@
 import { startMailCatcher } from "../mail-catcher.js";
-import { openMemory } from "./folder.js";
+import { openMemory } from "./memory.js";
 
 /** A mail catcher that keeps its mail across restarts. */
 export function startMail(directory) {

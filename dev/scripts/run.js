@@ -1,5 +1,6 @@
 import { spawn } from "node:child_process";
 import { fileURLToPath } from "node:url";
+import { temporaryFolder } from "../support/temporary-folder.js";
 
 export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 
@@ -16,12 +17,15 @@ export function giveUp(message) {
   process.exit(1);
 }
 
-/** In a process of its own, so that Metro's memory is given back. */
-export async function buildApp(directory) {
+/** Gives a temporary folder with the browser build. Metro runs in a process of its own, so that its memory is given back. */
+export async function buildTemporaryApp() {
+  const directory = temporaryFolder("app");
   const isBuilt = await run([
     process.execPath,
     "dev/scripts/build-app.js",
     directory,
   ]);
   if (!isBuilt) throw new Error("The browser build failed.");
+
+  return directory;
 }

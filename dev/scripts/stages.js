@@ -3,7 +3,7 @@ import { availableParallelism } from "node:os";
 import path from "node:path";
 import { testClusterUrl } from "../../server/test/support/database.js";
 import { temporaryFolder } from "../support/temporary-folder.js";
-import { buildApp, ROOT, run } from "./run.js";
+import { buildTemporaryApp, ROOT, run } from "./run.js";
 
 // Each end-to-end file runs a browser, a server and a database.
 const END_TO_END_CONCURRENCY = Math.ceil(availableParallelism() / 2);
@@ -79,11 +79,8 @@ async function serverTests() {
 }
 
 async function browserTests() {
-  const appDir = temporaryFolder("app");
-  await buildApp(appDir);
-
   return nodeTests(/^e2e\/(?!native\/|sandbox)/, {
-    env: { TEST_APP_DIR: appDir },
+    env: { TEST_APP_DIR: await buildTemporaryApp() },
     concurrency: END_TO_END_CONCURRENCY,
   });
 }

@@ -1,7 +1,4 @@
-import { mkdtempSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
-import path from "node:path";
-import { buildApp } from "../../dev/scripts/run.js";
+import { buildTemporaryApp } from "../../dev/scripts/run.js";
 import { openApp } from "./browser.js";
 
 export { waitFor } from "../../server/test/support/wait.js";
@@ -10,17 +7,9 @@ export { startSandbox } from "./sandbox.js";
 // `npm test` builds the app once for all files. A file that is run alone builds its own.
 let appDir = process.env.TEST_APP_DIR;
 
-async function buildOwnApp() {
-  const directory = mkdtempSync(path.join(tmpdir(), "tare-app-"));
-  process.once("exit", () => rmSync(directory, { recursive: true }));
-
-  await buildApp(directory);
-  return directory;
-}
-
 /** Opens the app against a sandbox: signed in if there is a `user`, else as a fresh install. Gives `{ page, close }`. */
 export async function openPhone(sandbox, { user, ...options } = {}) {
-  appDir ??= buildOwnApp();
+  appDir ??= buildTemporaryApp();
 
   return openApp({
     appDir: await appDir,

@@ -40,6 +40,7 @@ export async function startControl(sandbox, port) {
 
   site
     .use("/assets", serveFolder("assets"))
+    // A URL cannot climb above its root, so the page's imports from ../../../rules arrive here.
     .use("/rules", serveFolder("node_modules/@tare/rules"))
     .use(serveFolder("dev/sandbox/preview"))
     .use((request, response, next) => next(notFound("route")))

@@ -37,23 +37,20 @@ export async function openMarket(sandbox, isLively) {
     if (hasNewSocket) await publish(quotedCoins);
   }
 
-  async function stir(coin) {
+  async function moveAndTrade(coin) {
     const before = prices.of(coin);
     prices.wander(coin);
     const after = prices.of(coin);
+    const isRising = after === before ? Math.random() < 0.5 : after > before;
 
     await providers.quote(coin, before, after);
-    await trade(
-      coin,
-      after,
-      after === before ? Math.random() < 0.5 : after > before,
-    );
+    await trade(coin, after, isRising);
   }
 
   async function beat(count) {
     await inTurn(async () => {
       await stayConnected();
-      if (isLively) await Promise.all(coinsOnBeat(count).map(stir));
+      if (isLively) await Promise.all(coinsOnBeat(count).map(moveAndTrade));
       await publish([]);
     }).catch((err) =>
       sandbox.log.warn({ err }, "The simulated market missed a beat"),
@@ -97,7 +94,7 @@ export async function openMarket(sandbox, isLively) {
       inTurn(() => moveClock(targetMs)).then(sandbox.exchange.runDueWork),
 
     async start() {
-      await Promise.all(quotedCoins.map(stir));
+      await Promise.all(quotedCoins.map(moveAndTrade));
       await beat(0);
     },
 

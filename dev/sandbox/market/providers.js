@@ -1,14 +1,14 @@
 import { max, min, MINUTE_MS } from "@tare/rules";
 import { instrumentsOf } from "../listings.js";
 import { drawBook } from "./book.js";
-import { createProvider } from "./provider.js";
+import { createProviderConnection } from "./provider-connection.js";
 
 const QUOTE_TTL_MS = MINUTE_MS;
 
 /** The providers, acting together. */
 export function createProviders(sandbox) {
   const providers = sandbox.memory.saved.providers.map((account) =>
-    createProvider(sandbox, account),
+    createProviderConnection(sandbox, account),
   );
   const each = (act) => Promise.all(providers.map(act));
 

@@ -1,6 +1,22 @@
-import { call, copyButton, row, typedAmount } from "./parts.js";
-import { formatUnits, multiplyDown, parseUnits } from "./rules/decimal.js";
-import { MINUTE_MS } from "./rules/time.js";
+import {
+  formatUnits,
+  multiplyDown,
+  parseUnits,
+} from "../../../rules/decimal.js";
+import { readAmount } from "../../../rules/input/amount.js";
+import { MINUTE_MS } from "../../../rules/time.js";
+import { callControl } from "./control.js";
+import { copyButton, row } from "./elements.js";
+
+function typedAmount({ value }) {
+  const { units, problem } = readAmount(value);
+  if (problem)
+    throw new Error(
+      "Enter a number such as 1800 or 0.5, with at most 8 decimals.",
+    );
+
+  return formatUnits(units);
+}
 
 function scaledPrice(asset, price, factor) {
   if (!price) throw new Error(`${asset} has no price yet. Type one first.`);
@@ -14,7 +30,7 @@ export const ACTIONS = {
     const { email, ...target } = JSON.parse(fields.target.value);
     const amount = typedAmount(fields.amount);
 
-    await call("deposits", { ...target, amount });
+    await callControl("deposits", { ...target, amount });
     return `Sent ${amount} ${target.asset} to ${email}.`;
   },
 
@@ -24,22 +40,22 @@ export const ACTIONS = {
       ? scaledPrice(asset, prices[asset], factor)
       : typedAmount(fields.price);
 
-    await call("prices", { [asset]: price });
+    await callControl("prices", { [asset]: price });
     return `${asset} moved to ${price} USDT.`;
   },
 
   async identity(fields, email) {
-    await call("kyc", { email });
+    await callControl("kyc", { email });
     return `Approved ${email}.`;
   },
 
   async withdrawals(fields, withdrawals) {
-    await call("custody", { withdrawals });
+    await callControl("custody", { withdrawals });
     return "";
   },
 
   async clock(fields, minutes, { now }) {
-    await call("clock", {
+    await callControl("clock", {
       now: new Date(Date.parse(now) + minutes * MINUTE_MS),
     });
     return "All that fell due on the way is done.";
@@ -48,7 +64,7 @@ export const ACTIONS = {
   async "two-factor"(fields, choice, { logins }) {
     const typed = fields.secret.value.trim();
     const login = logins.find(({ email }) => email === typed.toLowerCase());
-    const { code } = await call("two-factor-code", {
+    const { code } = await callControl("two-factor-code", {
       secret: login?.twoFactorSecret ?? typed,
     });
 

@@ -1,5 +1,6 @@
 import { ACTIONS } from "./actions.js";
-import { call, copyButton, element, find, row, showList } from "./parts.js";
+import { callControl } from "./control.js";
+import { copyButton, element, find, row, showList } from "./elements.js";
 
 const POLL_MS = 1000;
 const SHOWN_MAILS = 30;
@@ -104,8 +105,8 @@ function show(overview, mail) {
 async function refresh() {
   try {
     const [overview, mail] = await Promise.all([
-      call("overview"),
-      call("mail"),
+      callControl("overview"),
+      callControl("mail"),
     ]);
     show(overview, mail.items);
   } catch (error) {
@@ -125,7 +126,7 @@ async function submit(event) {
       await ACTIONS[form.id](
         form.elements,
         event.submitter.value,
-        await call("overview"),
+        await callControl("overview"),
       ),
     );
     output.className = "";
@@ -139,7 +140,7 @@ async function submit(event) {
 
 async function showApp() {
   try {
-    const { url } = await call("app");
+    const { url } = await callControl("app");
     Object.assign(find("#app"), { src: url, hidden: false });
     find("#app-status").remove();
   } catch (error) {

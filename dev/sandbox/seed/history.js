@@ -25,12 +25,12 @@ const STRETCHES = [
 const MOVES_A_STEP = 6;
 const SHARED_WEIGHT = 0.6;
 const OWN_WEIGHT = 0.8;
-const MOOD_MEMORY = 0.9;
+const VOLATILITY_PERSISTENCE = 0.9;
 
-/** What all coins share: a common drift, and a mood that makes busy and quiet spells. Newest first. */
+/** What all coins share in each step, newest first: price moves, and a volatility that has busy and quiet spells. */
 function drawSteps(endMs) {
   const steps = [];
-  let mood = 0;
+  let logVolatility = 0;
 
   for (
     let time = periodStart(endMs - STRETCHES[0].agoMs, DAY_MS);
@@ -40,11 +40,11 @@ function drawSteps(endMs) {
     const { stepMs } =
       STRETCHES.findLast(({ agoMs }) => endMs - time <= agoMs) ?? STRETCHES[0];
 
-    mood = MOOD_MEMORY * mood + 0.15 * bellCurve();
+    logVolatility = VOLATILITY_PERSISTENCE * logVolatility + 0.15 * bellCurve();
     steps.unshift({
       time,
       stepMs,
-      bustle: Math.exp(mood),
+      volatility: Math.exp(logVolatility),
       drifts: Array.from({ length: MOVES_A_STEP }, bellCurve),
     });
   }
@@ -58,9 +58,9 @@ function drawCandles(coin, livePrice, steps) {
     max(tick, roundDownTo(scale(livePrice, Math.exp(level)), tick));
   let level = 0;
 
-  function drawCandle({ time, stepMs, bustle, drifts }) {
+  function drawCandle({ time, stepMs, volatility, drifts }) {
     const reach =
-      bustle *
+      volatility *
       coin.activity.dailyMove *
       Math.sqrt(stepMs / MOVES_A_STEP / DAY_MS);
     const levels = [level];
@@ -76,7 +76,7 @@ function drawCandles(coin, livePrice, steps) {
       low: toPrice(Math.min(...levels)),
       close: toPrice(levels.at(-1)),
       usualUsd:
-        (bustle * coin.activity.tradeUsd * stepMs) / msBetweenTrades(coin),
+        (volatility * coin.activity.tradeUsd * stepMs) / msBetweenTrades(coin),
     };
   }
 

@@ -7,7 +7,7 @@ import { drawHistory } from "./history.js";
 import { addTraders, openForBusiness } from "./house.js";
 import { playStory } from "./logins.js";
 
-async function addLife(sandbox, endMs, shutdown) {
+async function addLoginsAndHistory(sandbox, endMs, shutdown) {
   const { clock, memory } = sandbox;
   const { db } = sandbox.exchange.context;
   const { prices } = memory.saved;
@@ -36,8 +36,8 @@ async function addLife(sandbox, endMs, shutdown) {
 export async function seed(services, { isLively, startMs }) {
   const { clock, memory } = services;
   const isNew = memory.saved.isHalfMade;
-  const needsLife = isLively && !memory.saved.traders;
-  if (!isNew && !needsLife) return;
+  const needsHistory = isLively && !memory.saved.traders;
+  if (!isNew && !needsHistory) return;
 
   const shutdown = createShutdown();
   try {
@@ -50,8 +50,8 @@ export async function seed(services, { isLively, startMs }) {
     );
 
     if (isNew) await openForBusiness(sandbox);
-    if (needsLife)
-      await addLife(
+    if (needsHistory)
+      await addLoginsAndHistory(
         sandbox,
         isNew ? (startMs ?? Date.now()) : clock.now(),
         shutdown,

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { parseEnv } from "node:util";
 import { Command } from "commander";
+import { ROOT } from "../../../dev/scripts/run.js";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import { addAdminCommands } from "../../cli/admin/index.js";
 import { SETTING_NAMES, readSettings } from "../../settings.js";
@@ -9,7 +10,7 @@ import { createTestDatabase, waitFor } from "../support/index.js";
 import { startLoad } from "../support/load.js";
 import { startServer } from "../support/processes.js";
 import { SPOT, assertHas, place, startTrading } from "../support/trading.js";
-import { ROOT, codeUnder, readProjectFile, run, runShell } from "./manual.js";
+import { codeUnder, readProjectFile, run, runShell } from "./manual.js";
 
 test(".env.example lists every setting, and shows the true defaults", () => {
   const example = readProjectFile(".env.example");

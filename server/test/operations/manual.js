@@ -5,8 +5,7 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 import { promisify } from "node:util";
 import { findPostgres } from "../../../dev/postgres.js";
-
-export const ROOT = path.join(import.meta.dirname, "../../..");
+import { ROOT } from "../../../dev/scripts/run.js";
 
 export const run = promisify(execFile);
 

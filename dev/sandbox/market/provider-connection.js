@@ -17,7 +17,7 @@ const connect = (url, token) =>
   });
 
 /** A liquidity provider's line to the exchange: an API key, a token and a socket, as any outside firm has. */
-export function createProvider({ api, exchange }, { key }) {
+export function createProviderConnection({ api, exchange }, { key }) {
   let socket;
 
   return {

@@ -4,7 +4,7 @@ import { newTxHash } from "./addresses.js";
 const toUnits = (amount) => parseUnits(amount.replace(/(\.\d{8})\d+$/, "$1"));
 
 /** The custodian's books. Each change is one journal entry, so it happens whole or not at all. */
-export function openVault(journal, onEvent) {
+export function openBooks(journal, onEvent) {
   const events = [];
   const balances = new Map();
   const confirming = new Map();

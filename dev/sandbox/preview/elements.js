@@ -1,6 +1,3 @@
-import { formatUnits } from "./rules/decimal.js";
-import { readAmount } from "./rules/input/amount.js";
-
 const COPIED_MS = 1200;
 
 export const find = (selector) => document.querySelector(selector);
@@ -49,28 +46,4 @@ export function showList(parent, items, draw) {
 
   shownItems.set(parent, description);
   parent.replaceChildren(...items.map(draw));
-}
-
-/** A GET, or with a body a POST, to a control route. */
-export async function call(path, body) {
-  const response = await fetch(
-    path,
-    body && { method: "POST", body: JSON.stringify(body) },
-  ).catch(() => {
-    throw new Error("The sandbox is not running.");
-  });
-
-  const answer = await response.json();
-  if (!response.ok) throw new Error(answer.reason);
-  return answer;
-}
-
-export function typedAmount({ value }) {
-  const { units, problem } = readAmount(value);
-  if (problem)
-    throw new Error(
-      "Enter a number such as 1800 or 0.5, with at most 8 decimals.",
-    );
-
-  return formatUnits(units);
 }
