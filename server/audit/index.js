@@ -15,10 +15,12 @@ export const audit = (db) =>
     const problems = [];
     for (const { sql, values, describe } of CHECKS) {
       const rows = await tx.rows(
-        `${sql} LIMIT ${MAX_PROBLEMS_PER_CHECK}`,
+        `${sql} LIMIT ${MAX_PROBLEMS_PER_CHECK + 1}`,
         values,
       );
-      problems.push(...rows.map(describe));
+      problems.push(...rows.slice(0, MAX_PROBLEMS_PER_CHECK).map(describe));
+      if (rows.length > MAX_PROBLEMS_PER_CHECK)
+        problems.push("There are more problems of that kind.");
     }
 
     return { ok: problems.length === 0, problems };

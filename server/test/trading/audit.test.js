@@ -114,3 +114,16 @@ test("tare audit exits with 1 on a problem", async (t) => {
     problems: ["PERP_SOL_USDT has 2 long, but 1 short."],
   });
 });
+
+test("a list of problems that is cut short says so", async (t) => {
+  const { db } = await startWithOpenBusiness(t);
+  await db.query(
+    `INSERT INTO balances (account_id, asset, available, locked)
+     SELECT 2, 'COIN' || number, -1, 1 FROM generate_series(1, 150) AS number`,
+  );
+
+  const { problems } = await audit(db);
+
+  assert.equal(problems.length, 101);
+  assert.equal(problems.at(-1), "There are more problems of that kind.");
+});
