@@ -70,17 +70,6 @@ function createContext({ settings, clock, role, logDestination }) {
   return context;
 }
 
-function readinessChecks({ role, db, nats, engine, markets }) {
-  return {
-    database: () => db.query("SELECT 1"),
-    ...(nats && { nats: nats.isConnected }),
-    ...(role !== "engine" && {
-      engine: engine.isReachable,
-      markets: markets.isLoaded,
-    }),
-  };
-}
-
 /**
  * Takes `{ settings, clock, role?, logDestination? }`. `clock.now()` gives milliseconds and is the exchange's only
  * source of time. Without a role, this process is the whole exchange.
@@ -96,7 +85,7 @@ export function createExchange(options) {
   const server = createHttpServer(routes, context);
   const realtime = serveRealtime(server, context, features);
   const monitor = createMonitor(context, {
-    checks: { running: () => isRunning, ...readinessChecks(context) },
+    isRunning: () => isRunning,
     countSockets: realtime.countSockets,
   });
 

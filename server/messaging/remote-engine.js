@@ -29,7 +29,7 @@ export function createRemoteEngine(context) {
   }
 
   function follow(event) {
-    // After a silence an earlier epoch is believed: the database may have been restored from a backup.
+    // A replaced engine is ignored while its successor is heard. Otherwise a lower epoch means a restored backup.
     if (event.epoch < epoch && isReachable()) return;
 
     if (event.epoch !== epoch) giveUpWaiting();

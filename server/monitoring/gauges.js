@@ -85,7 +85,7 @@ function addGauge({ metrics, log }, { read, ...description }) {
     ...description,
     registers: [metrics.registry],
 
-    // The other figures are needed most while the database is down.
+    // A gauge that cannot be read is left out, so that the others are still served while the database is down.
     async collect() {
       let samples = [];
       try {
@@ -94,7 +94,7 @@ function addGauge({ metrics, log }, { read, ...description }) {
         log.warn({ err, metric: description.name }, "Metric not read");
       }
 
-      // A reset leaves a gauge without labels at 0.
+      // `reset` sets a gauge without labels to 0, which would pass for a reading; `remove` drops that sample.
       this.reset();
       this.remove({});
       for (const { value, ...labels } of samples)

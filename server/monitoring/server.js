@@ -3,17 +3,10 @@ import express from "express";
 import { collectDefaultMetrics } from "prom-client";
 import { drain, listen } from "../http/server.js";
 import { addGauges } from "./gauges.js";
+import { findFailingChecks } from "./readiness.js";
 
-async function findFailing(checks) {
-  const outcomes = await Promise.allSettled(
-    Object.values(checks).map(async (check) => check()),
-  );
-
-  return Object.keys(checks).filter((name, at) => !outcomes[at].value);
-}
-
-/** Serves `/live`, `/ready` and `/metrics` on the private port. A process is ready while all its `checks` pass. */
-export function createMonitor(context, { checks, countSockets }) {
+/** Serves `/live`, `/ready` and `/metrics` on the private port. */
+export function createMonitor(context, { isRunning, countSockets }) {
   const { settings, metrics } = context;
   const { registry } = metrics;
 
@@ -22,7 +15,7 @@ export function createMonitor(context, { checks, countSockets }) {
     .disable("x-powered-by")
     .get("/live", (request, response) => response.json({ live: true }))
     .get("/ready", async (request, response) => {
-      const failing = await findFailing(checks);
+      const failing = await findFailingChecks(context, isRunning);
       const ready = failing.length === 0;
 
       response.status(ready ? 200 : 503).json({ ready, failing });

@@ -1,6 +1,7 @@
 import { NETWORKS } from "@tare/rules";
 import { Option } from "commander";
-import { callExchange, path } from "./client.js";
+import { callExchange } from "./actions.js";
+import { path } from "./client.js";
 
 const TERMS = [
   [

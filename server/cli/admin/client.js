@@ -1,6 +1,4 @@
 import { Refusal, SECOND_MS } from "@tare/rules";
-import { readAdminSettings } from "../../settings.js";
-import { print } from "../print.js";
 
 const TIMEOUT_MS = 30 * SECOND_MS;
 
@@ -8,7 +6,7 @@ const TIMEOUT_MS = 30 * SECOND_MS;
 export const path = (parts, ...values) =>
   String.raw({ raw: parts }, ...values.map(encodeURIComponent));
 
-function createAdminApi({ TARE_URL, TARE_OPERATOR_TOKEN }) {
+export function createAdminApi({ TARE_URL, TARE_OPERATOR_TOKEN }) {
   async function send(method, route, body, headers) {
     const response = await fetch(`${TARE_URL.replace(/\/$/, "")}${route}`, {
       method,
@@ -46,15 +44,3 @@ function createAdminApi({ TARE_URL, TARE_OPERATOR_TOKEN }) {
     delete: request("DELETE"),
   };
 }
-
-/** Makes a command's action of `call(api, ...arguments, options)`, and prints what that gives. */
-export const callExchange = (call) =>
-  async function (...given) {
-    const api = createAdminApi(readAdminSettings(process.env));
-    print(await call(api, ...given), this);
-  };
-
-export const withPaging = (command) =>
-  command
-    .option("--limit <count>", "rows to show, at most 200")
-    .option("--cursor <cursor>", "where the last page ended");

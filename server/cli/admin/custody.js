@@ -1,4 +1,4 @@
-import { callExchange, withPaging } from "./client.js";
+import { callExchange, withPaging } from "./actions.js";
 
 export function addCustodyCommands(admin) {
   const custody = admin

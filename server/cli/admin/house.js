@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { callExchange, path } from "./client.js";
+import { callExchange } from "./actions.js";
+import { path } from "./client.js";
 
 async function move(api, amount, asset, { key = randomUUID(), ...accounts }) {
   try {

@@ -1,13 +1,13 @@
-import { addInstrumentCommands } from "./instruments.js";
 import { addAssetCommands } from "./assets.js";
 import { addCustodyCommands } from "./custody.js";
 import { addDepositCommands } from "./deposits.js";
 import { addHouseCommands } from "./house.js";
+import { addInstrumentCommands } from "./instruments.js";
 import { addKeyCommands } from "./keys.js";
 import { addKycCommands } from "./kyc.js";
 import { addLogCommand } from "./log.js";
-import { addSettingCommands } from "./rule-settings.js";
 import { addRebateCommands } from "./rebates.js";
+import { addSettingCommands } from "./rule-settings.js";
 import { addUserCommands } from "./users.js";
 import { addWithdrawalCommands } from "./withdrawals.js";
 

@@ -1,4 +1,5 @@
-import { callExchange, path } from "./client.js";
+import { callExchange } from "./actions.js";
+import { path } from "./client.js";
 
 const orNone = (text) => (text === "none" ? null : text);
 

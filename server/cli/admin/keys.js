@@ -1,4 +1,5 @@
-import { callExchange, path } from "./client.js";
+import { callExchange } from "./actions.js";
+import { path } from "./client.js";
 
 export function addKeyCommands(admin) {
   const keys = admin

@@ -1,6 +1,7 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { callExchange, path, withPaging } from "./client.js";
+import { callExchange, withPaging } from "./actions.js";
+import { path } from "./client.js";
 
 async function showSubmission(api, user, { photos: folder }) {
   const { photos, ...submission } = await api.get(path`/admin/kyc/${user}`);

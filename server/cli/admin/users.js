@@ -1,4 +1,5 @@
-import { callExchange, path } from "./client.js";
+import { callExchange } from "./actions.js";
+import { path } from "./client.js";
 
 const ACTIONS = {
   freeze: "cancel a user's orders, and stop them from trading and moving funds",

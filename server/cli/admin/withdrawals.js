@@ -1,4 +1,5 @@
-import { callExchange, path, withPaging } from "./client.js";
+import { callExchange, withPaging } from "./actions.js";
+import { path } from "./client.js";
 
 const setPaused = (withdrawalsPaused) =>
   callExchange((api, asset) =>
