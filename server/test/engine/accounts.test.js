@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@tare/rules";
-import { assertFields, openVenue } from "./support/index.js";
+import { assertHas, openVenue } from "./support/index.js";
 
 const transfer = (from, to, amount, asset = "USDT") =>
   from.send("transfer", {
@@ -28,7 +28,7 @@ test("a user has ten subaccounts at most, and a deleted one frees its slot and n
 
   first.send("deleteSubaccount");
 
-  assertFields(ana.send("createSubaccount", { name: "A" }), {
+  assertHas(ana.send("createSubaccount", { name: "A" }), {
     name: "A",
     isMain: false,
   });
@@ -99,7 +99,7 @@ test("a deposit shows while it confirms, and its cursor lets it be credited only
   const cursor = { name: "custody", from: null, to: "7" };
   const confirm = () =>
     venue.send("recordDeposit", { deposit, isConfirmed: true, cursor });
-  assertFields(confirm(), { id: deposit.id, status: "completed" });
+  assertHas(confirm(), { id: deposit.id, status: "completed" });
   venue.refuses("cursor_moved", confirm);
   assert.equal(ana.available(), "1005");
 });
@@ -112,7 +112,7 @@ test("a deposit that leaves the chain while it confirms fails and credits nothin
     isConfirmed: false,
   });
 
-  assertFields(venue.send("dropDeposit", { deposit }), {
+  assertHas(venue.send("dropDeposit", { deposit }), {
     id: deposit.id,
     userId: ana.userId,
     status: "failed",

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { PERP_SOL, assertFields, columns, openVenue } from "./support/index.js";
+import { PERP_SOL, assertHas, columns, openVenue } from "./support/index.js";
 
 /** Ana is long and Ben short. The period that ends at midnight gets one sample, of this book. */
 function fundWithBook({ bids = [], asks = [], size = "10", index = "100" }) {
@@ -81,8 +81,8 @@ for (const [rule, book, rate, longPays] of BOOKS) {
 test("funding moves between margins and leaves balances alone", () => {
   const { venue, ana, ben } = fundWithBook({});
 
-  assertFields(ana.position, { margin: "49.9", liquidationPrice: "95.51" });
-  assertFields(ben.position, { margin: "50.1", liquidationPrice: "104.51" });
+  assertHas(ana.position, { margin: "49.9", liquidationPrice: "95.51" });
+  assertHas(ben.position, { margin: "50.1", liquidationPrice: "104.51" });
   assert.deepEqual(
     [ana.available(), ben.available(), venue.house("clearing")],
     ["949.7", "949.5", "0"],
@@ -145,7 +145,7 @@ test("funding may take a margin below zero, and the formulas still hold", () => 
 
   venue.waitUntil("2027-01-06T16:00");
 
-  assertFields(ana.position, {
+  assertHas(ana.position, {
     status: "open",
     margin: "-1",
     liquidationPrice: "101.5",

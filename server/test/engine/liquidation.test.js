@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { PERP_SOL, assertFields, columns, openVenue } from "./support/index.js";
+import { PERP_SOL, assertHas, columns, openVenue } from "./support/index.js";
 
 /** Ana is long 1 at 100 with a margin of 5, and has 994.95 besides. The dealer is short. */
 function withLong(options) {
@@ -14,7 +14,7 @@ const closingFills = (customer) =>
   columns(customer.rows("fills").slice(1), "liquidity", "price", "qty", "fee");
 
 function assertLostOnlyMargin(ana) {
-  assertFields(ana.position, {
+  assertHas(ana.position, {
     status: "liquidated",
     size: "0",
     margin: "0",
@@ -55,7 +55,7 @@ test("after a 10% drop insurance pays the shortfall, and the receipt says where 
 
   const [receipt] = venue.rows("liquidations");
   assertLostOnlyMargin(ana);
-  assertFields(receipt, {
+  assertHas(receipt, {
     markPrice: "90",
     liquidationPrice: "95.5",
     margin: "5",
@@ -98,7 +98,7 @@ test("with an empty book a perp is closed at its bankruptcy price against the ot
 
   assertLostOnlyMargin(ana);
   assert.deepEqual(closingFills(dealer), [["deleverage", "95", "1", "0"]]);
-  assertFields(dealer.position, { status: "closed", realizedPnl: "5" });
+  assertHas(dealer.position, { status: "closed", realizedPnl: "5" });
   assert.deepEqual(
     [venue.house("insurance"), venue.house("clearing")],
     ["1000", "0"],
@@ -163,7 +163,7 @@ test("deleveraging takes no more than a counterparty's margin; insurance bears t
   venue.setIndex("90");
 
   assertLostOnlyMargin(ana);
-  assertFields(ben.position, { size: "0", realizedPnl: "-4" });
+  assertHas(ben.position, { size: "0", realizedPnl: "-4" });
   assert.deepEqual(
     [venue.house("insurance"), venue.house("clearing")],
     ["-11", "0"],

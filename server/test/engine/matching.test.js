@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { assertFields, columns, openVenue } from "./support/index.js";
+import { assertHas, columns, openVenue } from "./support/index.js";
 
 test("orders fill by price, then time, at the resting price", () => {
   const { venue, dealer, ana, ben } = openVenue();
@@ -45,7 +45,7 @@ test("a buy holds its notional and the taker fee, worked out again after each fi
   ben.spot.sell("0.5");
   assert.deepEqual([ana.available(), ana.locked()], ["799.91", "150.075"]);
 
-  assertFields(ana.cancel(order), {
+  assertHas(ana.cancel(order), {
     status: "cancelled",
     filledQty: "0.5",
     reason: null,
@@ -73,7 +73,7 @@ test("a market order goes 1% beyond the best price and the rest is cancelled wit
   for (const price of ["100", "101", "101.01"])
     dealer.spot.sell("1", { price });
 
-  assertFields(ana.spot.buy("3"), {
+  assertHas(ana.spot.buy("3"), {
     status: "cancelled",
     reasonCode: "no_liquidity",
     filledQty: "2",
@@ -101,7 +101,7 @@ test("an immediate-or-cancel order never rests", () => {
   const { venue, dealer, ana } = openVenue();
   dealer.spot.sell("1", { price: "100" });
 
-  assertFields(ana.spot.buy("2", { price: "100", timeInForce: "ioc" }), {
+  assertHas(ana.spot.buy("2", { price: "100", timeInForce: "ioc" }), {
     status: "cancelled",
     filledQty: "1",
   });
@@ -124,11 +124,11 @@ test("a user's resting order in any subaccount is cancelled and their new order 
   const own = bots.spot.sell("1", { price: "100" });
   dealer.spot.sell("1", { price: "100.5" });
 
-  assertFields(ana.spot.buy("1", { price: "101" }), {
+  assertHas(ana.spot.buy("1", { price: "101" }), {
     status: "filled",
     filledNotional: "100.5",
   });
-  assertFields(venue.latest(own), {
+  assertHas(venue.latest(own), {
     status: "cancelled",
     reasonCode: "self_trade",
     filledQty: "0",

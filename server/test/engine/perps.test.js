@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { PERP_SOL, assertFields, columns, openVenue } from "./support/index.js";
+import { PERP_SOL, assertHas, columns, openVenue } from "./support/index.js";
 
 const LIQUIDATION_PRICES = [
   { leverage: 20, margin: "5", long: "95.5", short: "104.5" },
@@ -17,12 +17,12 @@ for (const { leverage, added, margin, long, short } of LIQUIDATION_PRICES) {
     ben.perp(leverage).sell("1");
     if (added) [ana, ben].forEach((customer) => customer.changeMargin(added));
 
-    assertFields(ana.position, {
+    assertHas(ana.position, {
       side: "long",
       margin,
       liquidationPrice: long,
     });
-    assertFields(ben.position, {
+    assertHas(ben.position, {
       side: "short",
       margin,
       liquidationPrice: short,
@@ -37,7 +37,7 @@ test("adding at another leverage adds that fill's own margin, and fees come from
 
   ana.perp(5).buyFromDealer("1", "110");
 
-  assertFields(ana.position, {
+  assertHas(ana.position, {
     size: "2",
     entryPrice: "105",
     margin: "27",
@@ -68,7 +68,7 @@ test("a short holds margin and fee at the higher of its limit and the best bid",
   venue.refuses("insufficient_funds", sell);
 
   venue.deposit(ana.subaccountId, { USDT: "0.00000001" });
-  assertFields(sell(), { filledNotional: "102", hold: "9.849" });
+  assertHas(sell(), { filledNotional: "102", hold: "9.849" });
 });
 
 test("a reduction keeps the entry and releases cost and margin in proportion", () => {
@@ -77,7 +77,7 @@ test("a reduction keeps the entry and releases cost and margin in proportion", (
 
   ana.perp(10).sellToDealer("1", "102");
 
-  assertFields(ana.position, {
+  assertHas(ana.position, {
     size: "3",
     cost: "300",
     margin: "30",
@@ -106,7 +106,7 @@ test("a closing fee is never more than the close returns", () => {
   venue.setIndex("96");
   dealer.perp(1).buy("1", { price: "95.01" });
 
-  assertFields(ana.close(), { status: "filled", fee: "0.01" });
+  assertHas(ana.close(), { status: "filled", fee: "0.01" });
   assert.equal(ana.available(), "994.95");
 });
 
@@ -115,11 +115,11 @@ test("a close may use the whole band, and one of the whole position may be of an
   ana.perp(5).buyFromDealer("2.05", "100");
   for (const price of ["100", "97", "96.99"])
     dealer.perp(1).buy("1", { price });
-  assertFields(ana.close(), { status: "cancelled", filledNotional: "197" });
+  assertHas(ana.close(), { status: "cancelled", filledNotional: "197" });
 
   venue.setIndex("97");
   venue.refuses("below_min_notional", () => ana.close("0.04"));
-  assertFields(ana.close(), { status: "filled", quantity: "0.05" });
+  assertHas(ana.close(), { status: "filled", quantity: "0.05" });
 });
 
 test("a larger opposite order closes the position and opens a new one", () => {
@@ -149,7 +149,7 @@ test("a resting order holds margin for its whole size, unless it is reduce-only"
   ana.perp(10).buyFromDealer("1", "100");
 
   assert.equal(ana.perp(10).sell("1", { price: "110" }).hold, "11.055");
-  assertFields(ana.perp(10).sell("5", { price: "110", reduceOnly: true }), {
+  assertHas(ana.perp(10).sell("5", { price: "110", reduceOnly: true }), {
     hold: "0",
     quantity: "1",
   });
@@ -168,7 +168,7 @@ test("reduce-only orders are trimmed when the position shrinks, furthest first",
     ["110", "1"],
     ["120", "0.5"],
   ]);
-  assertFields(venue.latest(exits[0]), {
+  assertHas(venue.latest(exits[0]), {
     status: "cancelled",
     reasonCode: "nothing_to_reduce",
   });
@@ -184,7 +184,7 @@ test("removable margin counts a loss but not a profit", () => {
 
   venue.setIndex("98");
   venue.refuses("insufficient_margin", () => ana.changeMargin("-3.00000001"));
-  assertFields(ana.changeMargin("-3"), {
+  assertHas(ana.changeMargin("-3"), {
     margin: "7",
     liquidationPrice: "93.5",
   });
@@ -223,7 +223,7 @@ test("no order may close a position beyond its bankruptcy price", () => {
   venue.setIndex("96");
   for (const price of ["95", "94.99"]) dealer.perp(1).buy("1", { price });
 
-  assertFields(ana.close(), {
+  assertHas(ana.close(), {
     filledNotional: "95",
     reasonCode: "beyond_bankruptcy",
   });

@@ -4,7 +4,7 @@ import { MAX_OPEN_ORDERS } from "@tare/rules";
 import {
   PERP_SOL,
   SPOT_SOL,
-  assertFields,
+  assertHas,
   columns,
   openVenue,
 } from "./support/index.js";
@@ -12,11 +12,11 @@ import {
 test("buy prices round down to the tick, sell prices up, and quantities down", () => {
   const { ana } = openVenue();
 
-  assertFields(ana.spot.buy("1.0019", { price: "99.999" }), {
+  assertHas(ana.spot.buy("1.0019", { price: "99.999" }), {
     price: "99.99",
     quantity: "1.001",
   });
-  assertFields(ana.spot.sell("1.0019", { price: "100.001" }), {
+  assertHas(ana.spot.sell("1.0019", { price: "100.001" }), {
     price: "100.01",
     quantity: "1.001",
   });

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { assertFields, columns, openVenue } from "./support/index.js";
+import { assertHas, columns, openVenue } from "./support/index.js";
 
 function withLong() {
   const scene = openVenue();
@@ -18,7 +18,7 @@ const firingsAlong = (venue, customer, prices) =>
 
 test("a 2% trailing stop on a long fires once, 2% below the peak", () => {
   const { venue, ana } = withLong();
-  assertFields(ana.attach({ trailDelta: "2" }), {
+  assertHas(ana.attach({ trailDelta: "2" }), {
     type: "trailing_stop",
     side: "sell",
     triggerPrice: "98",
@@ -65,7 +65,7 @@ test("the peak survives a restart and is kept when the trail is edited", () => {
   venue.refuses("would_trigger", () =>
     ana.send("editStop", { orderId, trailDelta: "1" }),
   );
-  assertFields(ana.send("editStop", { orderId, trailDelta: "3" }), {
+  assertHas(ana.send("editStop", { orderId, trailDelta: "3" }), {
     peakPrice: "110",
     triggerPrice: "106.7",
   });
@@ -95,7 +95,7 @@ test("a stop-loss that names its direction is refused once the price has passed 
   venue.refuses("would_trigger", () => ana.attach(stopLoss));
 
   venue.setIndex("100");
-  assertFields(ana.attach(stopLoss), stopLoss);
+  assertHas(ana.attach(stopLoss), stopLoss);
 });
 
 test("an attached stop follows the position's size and ends with it", () => {
@@ -109,7 +109,7 @@ test("an attached stop follows the position's size and ends with it", () => {
   assert.equal(venue.latest(stop).quantity, "0.5");
 
   ana.perp(5).sellToDealer("1", "100");
-  assertFields(venue.latest(stop), {
+  assertHas(venue.latest(stop), {
     status: "cancelled",
     reasonCode: "position_closed",
   });

@@ -11,12 +11,7 @@ import {
 } from "@tare/rules";
 import fc from "fast-check";
 import { toUnits } from "./support/decimals.js";
-import {
-  PERP_SOL,
-  SPOT_SOL,
-  assertFields,
-  openVenue,
-} from "./support/index.js";
+import { PERP_SOL, SPOT_SOL, assertHas, openVenue } from "./support/index.js";
 
 const RUNS = { seed: 3, numRuns: 400, unbiased: true };
 
@@ -147,7 +142,7 @@ test("the preview equals what the engine then does", () => {
     const fills = toUnits(ana.rows("fills")).filter(
       ({ orderId }) => orderId === placed.id,
     );
-    assertFields(preview, {
+    assertHas(preview, {
       quantity,
       price,
       reduceOnly,
@@ -155,14 +150,14 @@ test("the preview equals what the engine then does", () => {
       fee,
       notional: filledNotional,
     });
-    assertFields(preview, {
+    assertHas(preview, {
       rebate: sum(fills, "rebate"),
       realizedPnl: sum(fills, "realizedPnl"),
     });
 
     assert.equal(preview.position !== null, ana.position?.status === "open");
     if (preview.position) {
-      assertFields(toUnits(ana.position), {
+      assertHas(toUnits(ana.position), {
         ...preview.position,
         liquidationPrice: preview.liquidationPrice,
       });
@@ -205,7 +200,7 @@ test("the preview of a stop has the engine's trigger, or its refusal", () => {
     if (refusal) return;
 
     const { quantity, price, triggerPrice, triggerDirection } = toUnits(placed);
-    assertFields(preview, { quantity, price, triggerPrice, triggerDirection });
+    assertHas(preview, { quantity, price, triggerPrice, triggerDirection });
   });
 
   fc.assert(property, { ...RUNS, numRuns: 100 });

@@ -1,11 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import {
-  PERP_SOL,
-  SPOT_TARE,
-  assertFields,
-  openVenue,
-} from "./support/index.js";
+import { PERP_SOL, SPOT_TARE, assertHas, openVenue } from "./support/index.js";
 
 function holdIndex(venue, price, seconds) {
   for (let passed = 0; passed < seconds; passed += 5) {
@@ -68,7 +63,7 @@ test("TARE has no outside index, and is valued at its listing price until it tra
   for (const userId of ["north", "south"])
     venue.send("publishIndex", { userId, prices: { TARE: "9" } });
 
-  assertFields(venue.prices(SPOT_TARE), {
+  assertHas(venue.prices(SPOT_TARE), {
     indexPrice: null,
     valuationPrice: "0.25",
   });
@@ -92,7 +87,7 @@ test("the index is stale after a start", () => {
 
   venue.restart();
 
-  assertFields(venue.prices(PERP_SOL), {
+  assertHas(venue.prices(PERP_SOL), {
     indexFresh: false,
     indexPrice: "100",
     markPrice: "100",
@@ -125,7 +120,7 @@ test("closing orders placed on a stale index cannot add up to a new position", (
   ana.perp(20).sell("1", { price: "100" });
   dealer.quote({ symbol: PERP_SOL.symbol, bids: [["100", "2"]] });
 
-  assertFields(ana.position, { side: "long", status: "closed" });
+  assertHas(ana.position, { side: "long", status: "closed" });
 });
 
 test("the mark is the index plus a 150 second average of the book's distance from it", () => {

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import {
   PERP_SOL,
   SPOT_SOL,
-  assertFields,
+  assertHas,
   columns,
   openVenue,
 } from "./support/index.js";
@@ -131,7 +131,7 @@ test("a perp quote holds margin at its leverage, and its position is like any ot
 
   dealer.perp(1).sell("2");
 
-  assertFields(ana.position, {
+  assertHas(ana.position, {
     side: "long",
     size: "2",
     margin: "20",

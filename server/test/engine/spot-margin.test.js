@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@tare/rules";
-import { SPOT_SOL, assertFields, openVenue } from "./support/index.js";
+import { SPOT_SOL, assertHas, openVenue } from "./support/index.js";
 
 const holdings = (venue, { id }) =>
   ["USDT", "SOL"].map((asset) => venue.balance(id, asset).available);
@@ -12,7 +12,7 @@ test("a 5x long posts 20, borrows 80 and holds the coin; its close repays and re
   const { venue, ana } = openVenue();
 
   ana.margin(5).buyFromDealer("1", "100");
-  assertFields(ana.position, {
+  assertHas(ana.position, {
     margin: "20",
     loan: "80",
     liquidationPrice: "80.5",
@@ -30,7 +30,7 @@ test("a 5x short posts 20, borrows the coin and holds 120; its close returns the
   const { venue, ana } = openVenue();
 
   ana.margin(5).sellToDealer("1", "100");
-  assertFields(ana.position, {
+  assertHas(ana.position, {
     margin: "20",
     loan: "1",
     liquidationPrice: "119.5",
@@ -68,12 +68,12 @@ test("interest is charged at each full hour: a long's loan grows, and a short pa
   assert.equal(ana.position.interestPaid, "0");
 
   venue.wait(1);
-  assertFields(ana.position, {
+  assertHas(ana.position, {
     interestPaid: "0.0008",
     margin: "19.9992",
     loan: "80.0008",
   });
-  assertFields(ben.position, {
+  assertHas(ben.position, {
     interestPaid: "0.0011",
     margin: "19.9989",
     loan: "1",
@@ -98,7 +98,7 @@ test("interest never takes more USDT than a short holds", () => {
   dealer.spot.sell("1", { price: "100" });
 
   venue.wait(60 * DAY_MS);
-  assertFields(ana.position, { interestPaid: "120", margin: "-100" });
+  assertHas(ana.position, { interestPaid: "120", margin: "-100" });
 
   venue.setIndex("100");
   assert.equal(ana.position.status, "liquidated");
@@ -123,7 +123,7 @@ test("a partial close repays in proportion", () => {
 
   ana.margin(5).sellToDealer("1", "102");
 
-  assertFields(ana.position, {
+  assertHas(ana.position, {
     size: "3",
     margin: "60",
     loan: "240",
@@ -138,8 +138,8 @@ test("an opposite order is always reduce-only, even one that rested before the p
   ana.margin(5).buyFromDealer("1", "100");
   const exit = { reduceOnly: true, quantity: "1", hold: "0", loanHold: "0" };
 
-  assertFields(venue.latest(earlier), exit);
-  assertFields(ana.margin(5).sell("3", { price: "105" }), exit);
+  assertHas(venue.latest(earlier), exit);
+  assertHas(ana.margin(5).sell("3", { price: "105" }), exit);
 });
 
 test("a position can still be closed after margin trading is withdrawn from its market", () => {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS, MAX_UNSTAKES } from "@tare/rules";
 import { HOUSE_ACCOUNT_IDS } from "../../engine/index.js";
-import { assertFields, columns, openVenue } from "./support/index.js";
+import { assertHas, columns, openVenue } from "./support/index.js";
 
 const TIER_EDGES = [
   ["1799.99999999", "0.05", "0"],
@@ -20,7 +20,7 @@ for (const [staked, fee, rebate] of TIER_EDGES) {
 
     ana.spot.buyFromDealer("1", "100");
 
-    assertFields(ana.rows("fills")[0], { fee, rebate });
+    assertHas(ana.rows("fills")[0], { fee, rebate });
   });
 }
 
@@ -76,7 +76,7 @@ test("each unstake has its own five days, survives a restart and returns to main
 
   ana.send("unstake", { amount: "100" });
   venue.wait(DAY_MS);
-  assertFields(ana.send("unstake", { amount: "50" }), {
+  assertHas(ana.send("unstake", { amount: "50" }), {
     staked: "1850",
     unstaking: "150",
     unstakeAvailableAt: firstReleaseAt,
@@ -91,7 +91,7 @@ test("each unstake has its own five days, survives a restart and returns to main
     .rows("traders")
     .find(({ userId }) => userId === ana.userId);
   assert.equal(ana.available("TARE"), "100");
-  assertFields(trader, {
+  assertHas(trader, {
     unstaking: "50",
     unstakeAvailableAt: firstReleaseAt + DAY_MS,
   });

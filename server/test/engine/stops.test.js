@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { assertFields, columns, openVenue } from "./support/index.js";
+import { assertHas, columns, openVenue } from "./support/index.js";
 
 test("a spot stop watches the last trade, and touching the trigger counts", () => {
   const { venue, dealer, ana, ben } = openVenue();
@@ -12,7 +12,7 @@ test("a spot stop watches the last trade, and touching the trigger counts", () =
   assert.equal(venue.latest(stop).status, "new");
 
   ben.spot.sellToDealer("1", "98");
-  assertFields(venue.latest(stop), { status: "filled", filledNotional: "97" });
+  assertHas(venue.latest(stop), { status: "filled", filledNotional: "97" });
   assert.deepEqual(
     columns(ana.notices("stop_triggered"), "orderId", "status"),
     [[stop.id, "filled"]],
@@ -51,7 +51,7 @@ test("a sell stop above the market is a take-profit", () => {
   dealer.spot.buy("1", { price: "103" });
 
   venue.setIndex("90");
-  assertFields(venue.latest(stop), {
+  assertHas(venue.latest(stop), {
     status: "new",
     triggerDirection: "rising",
   });
@@ -76,7 +76,7 @@ test("a stop holds nothing until it fires, and with a price it then rests as a l
 
   venue.setIndex("101");
 
-  assertFields(venue.latest(stop), {
+  assertHas(venue.latest(stop), {
     status: "triggered",
     hold: "20.05",
     loanHold: "80",
@@ -107,7 +107,7 @@ test("a buy stop for the whole balance fills when the price jumps past its trigg
 
   venue.setIndex("101.4");
 
-  assertFields(venue.latest(stop), {
+  assertHas(venue.latest(stop), {
     status: "filled",
     filledNotional: "101.5",
   });
@@ -121,7 +121,7 @@ test("a stop's price is checked against the band when it fires", () => {
   venue.setIndex("120");
 
   assert.equal(venue.latest(near).status, "triggered");
-  assertFields(venue.latest(far), {
+  assertHas(venue.latest(far), {
     status: "rejected",
     reasonCode: "price_out_of_band",
   });
@@ -134,7 +134,7 @@ test("a triggered stop may use the whole band, and its rest is cancelled", () =>
 
   ben.spot.sellToDealer("1", "99");
 
-  assertFields(venue.latest(stop), {
+  assertHas(venue.latest(stop), {
     status: "cancelled",
     filledNotional: "193",
   });

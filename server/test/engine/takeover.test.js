@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS } from "@tare/rules";
-import { assertFields, columns, openVenue } from "./support/index.js";
+import { assertHas, columns, openVenue } from "./support/index.js";
 
 const takeoversOf = (venue) =>
   venue.rows("positions").filter(({ userId }) => userId === null);
@@ -15,7 +15,7 @@ test("a liquidated margin long is sold in the book and its loan repaid", () => {
 
   venue.setIndex("80.5");
 
-  assertFields(ana.position, {
+  assertHas(ana.position, {
     status: "liquidated",
     loan: "0",
     realizedPnl: "-20",
@@ -34,12 +34,12 @@ test("what the book cannot take passes to insurance, with its loan", () => {
 
   venue.setIndex("80");
 
-  assertFields(ana.position, {
+  assertHas(ana.position, {
     status: "liquidated",
     loan: "0",
     realizedPnl: "-80",
   });
-  assertFields(venue.rows("liquidations")[0], {
+  assertHas(venue.rows("liquidations")[0], {
     margin: "80",
     tradingLoss: "21",
     toInsurance: "-1",

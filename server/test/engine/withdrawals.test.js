@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { assertFields, columns, openVenue } from "./support/index.js";
+import { assertHas, columns, openVenue } from "./support/index.js";
 
 const ON_TRON = {
   asset: "USDT",
@@ -106,7 +106,7 @@ test("once sent, only custody can end a withdrawal, and only once", () => {
   venue.refuses("not_pending", () =>
     venue.send("rejectWithdrawal", { withdrawalId }),
   );
-  assertFields(report("completed"), { status: "completed", txHash: "0xabc" });
+  assertHas(report("completed"), { status: "completed", txHash: "0xabc" });
   assert.deepEqual([report("completed"), report("failed")], [null, null]);
   assert.equal(ana.available(), "939");
 });

@@ -1,6 +1,6 @@
-import assert from "node:assert/strict";
 import { Venue } from "./venue.js";
 
+export { assertHas } from "../../support/assertions.js";
 export { PERP_SOL, SPOT_SOL, SPOT_TARE } from "./instruments.js";
 
 /** SOL at 100, a rich dealer, and two tier 0 customers with 1,000 USDT and 10 SOL each. */
@@ -14,13 +14,6 @@ export function openVenue(options) {
     ana: venue.customer(funds),
     ben: venue.customer(funds),
   };
-}
-
-/** Compares the fields that `expected` names. */
-export function assertFields(actual, expected) {
-  const named = Object.keys(expected).map((field) => [field, actual[field]]);
-
-  assert.deepEqual(Object.fromEntries(named), expected);
 }
 
 export const columns = (rows, ...fields) =>
