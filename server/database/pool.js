@@ -3,12 +3,15 @@ import pg from "pg";
 
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 
+/** How long each end waits for the other. PostgreSQL then frees the locks of a frozen or unreachable process. */
+export const SILENCE_LIMIT_MS = 20 * SECOND_MS;
+
 // SQLSTATE classes for lost connections, exhausted resources and shutdowns, then Node's network errors.
 const OUTAGE_CODE =
   /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN)/;
 // pg gives its own connection errors no code.
 const OUTAGE_MESSAGE =
-  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+  /^Connection terminated|^Query read timeout|^timeout exceeded when trying to connect|is not queryable$/;
 
 /** Whether the database was out of reach, so that trying again can help. */
 export const isOutage = (error) =>
@@ -56,7 +59,9 @@ export function openDatabase(settings, log) {
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: SILENCE_LIMIT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: SILENCE_LIMIT_MS,
     types,
   });
 

@@ -2,6 +2,7 @@
 
 import { hash } from "node:crypto";
 import { DAY_MS, Refusal } from "@tare/rules";
+import { SILENCE_LIMIT_MS } from "../database/pool.js";
 import { createBatcher } from "./batcher.js";
 import { resultForm } from "./stored-results.js";
 
@@ -31,10 +32,12 @@ const claimOf = (command, { key, request }) => ({
 
 // Not prepared: a plan made while the table was empty would go on scanning all of it.
 async function selectKeys(db, ids) {
-  const { rows } = await db.query(
-    "SELECT id, fingerprint, result FROM idempotency_keys WHERE id = ANY($1)",
-    [`{${ids}}`],
-  );
+  const { rows } = await db.query({
+    text: "SELECT id, fingerprint, result FROM idempotency_keys WHERE id = ANY($1)",
+    values: [`{${ids}}`],
+    // Every later request with a key waits behind this one.
+    query_timeout: SILENCE_LIMIT_MS,
+  });
   const toDigest = (uuid) => uuid.replaceAll("-", "");
 
   return new Map(

@@ -1,21 +1,16 @@
 // The right to write: an advisory lock, the connection that holds it, and the epoch raised under it.
 
 import { SECOND_MS } from "@tare/rules";
-import { isOutage } from "../database/pool.js";
+import { isOutage, SILENCE_LIMIT_MS } from "../database/pool.js";
 import { batchStatement, isFencedOut } from "./writing.js";
 
 /** "tare" in ASCII. */
 const ENGINE_LOCK = 0x74617265;
 
-/** How long each end waits for the other. PostgreSQL then frees the lock of a frozen or unreachable engine. */
-const SILENCE_LIMIT_MS = 20 * SECOND_MS;
 const HEARTBEAT_MS = SECOND_MS / 2;
 
 /** Whether a write failed for a reason that has nothing to do with its commands. */
-export const isLeaseLost = (error) =>
-  isOutage(error) ||
-  isFencedOut(error) ||
-  error.message === "Query read timeout";
+export const isLeaseLost = (error) => isOutage(error) || isFencedOut(error);
 
 async function reserveConnection(pool) {
   const client = await pool.connect();
