@@ -10,12 +10,26 @@ const RETRY_MS = 25;
 const SIDES = ["buy", "sell"];
 const PRICES = ["99.98", "100.01", "100", "99.99", "100.02"];
 
-/** Gives the answer's body, or nothing if the order may or may not have been placed. */
-async function tryToPlace(url, user, { key, order }) {
+/** The nth of an endless series of resting and crossing orders. */
+export function nthOrder(users, number, terms) {
+  const user = users[number % users.length];
+  const side = SIDES[Math.floor(number / users.length) % SIDES.length];
+  const price = PRICES[number % PRICES.length];
+
+  return {
+    user,
+    key: randomUUID(),
+    path: "/orders",
+    body: orderOf(user, side, "0.2", price, terms),
+  };
+}
+
+/** Gives `{ status, answer }`, or `{}` if no answer came. */
+async function tryToSend(url, { user, key, path, body }) {
   try {
-    const response = await fetch(`${url}/orders`, {
+    const response = await fetch(`${url}${path}`, {
       method: "POST",
-      body: JSON.stringify(order),
+      body: JSON.stringify(body),
       headers: {
         Authorization: `Bearer ${user.freshToken()}`,
         "Content-Type": "application/json",
@@ -23,57 +37,72 @@ async function tryToPlace(url, user, { key, order }) {
       },
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
-    const body = await response.json();
 
-    return response.status < 500 ? body : undefined;
+    return { status: response.status, answer: await response.json() };
   } catch {
-    return undefined;
+    return {};
   }
 }
 
 /**
- * Clients that place resting and crossing orders without pause. While an outcome is unknown they repeat the order
- * under its key, at the next of `urls`. A request is `{ key, order, outcome, tries, answer }`, and
- * its outcome "accepted", "refused" or "unknown".
+ * Clients that send what `nextRequest(number)` gives, `{ user, key, path, body, givesUp? }`, without pause. While an
+ * outcome is unknown they repeat the request under its key, at the next of `urls`, unless it `givesUp`. Each request
+ * gains its `tries`, their `statuses`, its `answer` and its `outcome`: "accepted", "refused" or "unknown".
  */
-export function startLoad(t, { urls, users, clients = 8 }) {
+export function startLoad(
+  t,
+  {
+    urls,
+    users,
+    clients = 8,
+    nextRequest = (number) => nthOrder(users, number),
+  },
+) {
   const requests = [];
+  let startedCount = 0;
+  let endedCount = 0;
   let acceptedCount = 0;
-  let isPlacing = true;
+  let isSending = true;
   let isRetrying = true;
 
-  async function placeNext() {
-    const number = requests.length;
-    const user = users[number % users.length];
-    const side = SIDES[Math.floor(number / users.length) % SIDES.length];
+  async function sendUntilKnown(request, number) {
+    while (isRetrying) {
+      request.tries += 1;
+      const url = urls[(number + request.tries) % urls.length];
+      const { status, answer } = await tryToSend(url, request);
+      request.statuses.push(status);
+
+      if (status < 500) {
+        request.answer = answer;
+        request.outcome = status === 200 ? "accepted" : "refused";
+      }
+      if (request.answer || request.givesUp) return;
+      await delay(RETRY_MS);
+    }
+  }
+
+  async function sendNext() {
+    const number = startedCount++;
     const request = {
-      key: randomUUID(),
-      order: orderOf(user, side, "0.2", PRICES[number % PRICES.length]),
+      ...(await nextRequest(number)),
       outcome: "unknown",
       tries: 0,
+      statuses: [],
     };
     requests.push(request);
 
-    while (!request.answer) {
-      if (!isRetrying) return;
-      if (request.tries > 0) await delay(RETRY_MS);
-
-      request.tries += 1;
-      const url = urls[(number + request.tries) % urls.length];
-      request.answer = await tryToPlace(url, user, request);
-    }
-
-    request.outcome = request.answer.id ? "accepted" : "refused";
+    await sendUntilKnown(request, number);
     if (request.outcome === "accepted") acceptedCount += 1;
+    endedCount += 1;
   }
 
   const running = Array.from({ length: clients }, async () => {
-    while (isPlacing) await placeNext();
+    while (isSending) await sendNext();
   });
 
   /** Leaves the unknown outcomes unknown. */
   async function abandon() {
-    isPlacing = false;
+    isSending = false;
     isRetrying = false;
     await Promise.all(running);
 
@@ -85,27 +114,36 @@ export function startLoad(t, { urls, users, clients = 8 }) {
     requests,
     abandon,
 
-    /** Waits until `count` more orders have been accepted. */
+    /** Waits until `count` more requests have been accepted. */
     accepts(count) {
       const target = acceptedCount + count;
 
-      return waitFor(() => acceptedCount >= target, "orders to be accepted");
+      return waitFor(() => acceptedCount >= target, "requests to be accepted");
     },
 
-    /** Places no more orders, and waits until every outcome is known. */
+    /** Sends nothing new, and waits until every outcome is known or given up. */
     async finish() {
-      isPlacing = false;
-      await waitFor(() => requests.every(({ answer }) => answer));
+      isSending = false;
+      await waitFor(() => endedCount === startedCount);
 
       return abandon();
     },
   };
 }
 
-/** An accepted order is stored once, a refused one never, an unknown one once at most, and the audit is clean. */
+/**
+ * An accepted request is stored once, a refused one never, an unknown one once at most, and the audit is clean.
+ * Only an order shows its key, so a transfer or withdrawal must have an amount of its own, named in its key.
+ */
 export async function assertNothingLostOrDoubled(db, requests) {
   const stored = await db.rows(
-    "SELECT client_order_id AS key, array_agg(id::text) AS ids FROM orders GROUP BY 1",
+    `SELECT key, array_agg(id::text) AS ids
+     FROM (
+       SELECT id, client_order_id AS key FROM orders
+       UNION ALL SELECT id, 'transfer ' || trim_scale(amount) FROM transfers
+       UNION ALL SELECT id, 'withdrawal ' || trim_scale(amount) FROM withdrawals
+     ) AS effects
+     GROUP BY key`,
   );
   const idsByKey = new Map(stored.map(({ key, ids }) => [key, ids]));
 

@@ -6,12 +6,13 @@ import { waitFor } from "./wait.js";
  * A socket of a user, an API key or nobody, which keeps all that it receives. It ends with the exchange.
  * `messages(channel)` lists them, and `next(channel, matches?)` waits for one that it has not given yet.
  */
-export async function connectSocket(exchange, owner) {
+export async function connectSocket(exchange, owner, { headers } = {}) {
   const socket = io(exchange.url, {
     transports: ["websocket"],
     forceNew: true,
     reconnection: false,
     auth: { token: owner?.freshToken() },
+    extraHeaders: headers,
   });
 
   const received = [];

@@ -1,0 +1,157 @@
+// The figures of docs/reliability.md, written out. That page says where the other limits are tested.
+
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { IDENTITY, newEmail, outcomeOf } from "../support/index.js";
+import { connectSocket } from "../support/sockets.js";
+import { orderOf, place, startTrading } from "../support/trading.js";
+import { times } from "../wallet/support.js";
+
+const KB = 1024;
+const BEHIND_A_PROXY = { env: { RATE_LIMITS: "on", PROXY_HOPS: "1" } };
+
+// Addresses that are reserved for examples. They only ever appear in a header.
+const CALLER = "192.0.2.1";
+const NEIGHBOUR = "192.0.2.2";
+
+const from = (...addresses) => ({
+  headers: { "X-Forwarded-For": addresses.join(", ") },
+});
+
+/** Counted directly, since a slow machine could not send that many within one window. */
+const spendAllButOne = ({ context }, name, key, limit) =>
+  Promise.all(times(limit - 1, () => context.rateLimits.spend(name, key)));
+
+function padTo(bytes, body) {
+  const used = JSON.stringify({ ...body, padding: "" }).length;
+
+  return { ...body, padding: "x".repeat(bytes - used) };
+}
+
+test("a body may have 64 KB, and identity photos 17 MB", async (t) => {
+  const { ana } = await startTrading(t);
+  const cases = [
+    ["/subaccounts", { name: "Savings" }, 64 * KB],
+    ["/kyc", IDENTITY, 17 * KB * KB],
+  ];
+
+  for (const [path, body, limit] of cases) {
+    const sendBytes = (bytes) =>
+      outcomeOf(ana.request("POST", path, padTo(bytes, body)));
+
+    assert.equal(await sendBytes(limit + 1), "413 too_large");
+    assert.equal(await sendBytes(limit), "200");
+  }
+});
+
+for (const [name, limit, request] of [
+  ["address", 1000, ["GET", "/time", undefined]],
+  ["signIn", 300, ["POST", "/auth/resend-code", { email: newEmail() }]],
+]) {
+  test(`an address behind a proxy has ${limit} requests like ${request[1]}, whatever it claims to be`, async (t) => {
+    const { exchange } = await startTrading(t, BEHIND_A_PROXY);
+    const sendFrom = (...addresses) =>
+      outcomeOf(exchange.api.request(...request, from(...addresses)));
+    await spendAllButOne(exchange, name, CALLER, limit);
+
+    assert.equal(await sendFrom(CALLER), "200");
+    assert.equal(await sendFrom(CALLER), "429 rate_limited");
+    assert.equal(await sendFrom(NEIGHBOUR, CALLER), "429 rate_limited");
+    assert.equal(await sendFrom(NEIGHBOUR), "200");
+  });
+}
+
+for (const [name, limit, path] of [
+  ["user", 600, "/balances"],
+  ["heavy", 20, "/ledger/export"],
+]) {
+  test(`a user has ${limit} requests like ${path}, from any address`, async (t) => {
+    const { exchange, ben } = await startTrading(t, BEHIND_A_PROXY);
+    const user = await exchange.createUser();
+    await spendAllButOne(exchange, name, user.id, limit);
+
+    await user.get(path, undefined, from(CALLER));
+    const { status, headers } = await user.request(
+      "GET",
+      path,
+      undefined,
+      from(NEIGHBOUR),
+    );
+
+    assert.equal(status, 429);
+    assert.match(headers.get("Retry-After"), /^[1-9]\d?$/);
+    await ben.get(path, undefined, from(CALLER));
+  });
+}
+
+test("a user's sockets have 1,000 messages, and a provider's 10,000", async (t) => {
+  const { exchange, ana, ben } = await startTrading(t, BEHIND_A_PROXY);
+  const provider = await exchange.createApiKey(ben, { grant: ["quote"] });
+
+  for (const [name, limit, owner, userId] of [
+    ["socketMessages", 1000, ana, ana.id],
+    ["providerMessages", 10_000, provider, ben.id],
+  ]) {
+    const [first, second] = await Promise.all(
+      times(2, () => connectSocket(exchange, owner)),
+    );
+    await spendAllButOne(exchange, name, userId, limit);
+
+    await first.subscribe("ticker");
+    assert.equal(
+      (await second.ask("subscribe", "ticker")).code,
+      "rate_limited",
+    );
+  }
+});
+
+test("a socket counts against its own address behind a proxy", async (t) => {
+  const { exchange } = await startTrading(t, BEHIND_A_PROXY);
+  const connectFrom = (address) =>
+    connectSocket(exchange, undefined, from(address));
+  await spendAllButOne(exchange, "address", CALLER, 1000);
+
+  await connectFrom(CALLER);
+  await assert.rejects(
+    connectFrom(CALLER),
+    ({ data }) => data.code === "rate_limited",
+  );
+  await connectFrom(NEIGHBOUR);
+});
+
+test("100 of a user's sockets can follow a private channel", async (t) => {
+  const { exchange, ana, ben } = await startTrading(t);
+  const [spare, ...sockets] = await Promise.all(
+    times(101, () => connectSocket(exchange, ana)),
+  );
+  await Promise.all(sockets.map((socket) => socket.subscribe("orders")));
+
+  assert.equal(
+    (await spare.ask("subscribe", "orders")).code,
+    "subscription_limit",
+  );
+  await (await connectSocket(exchange, ben)).subscribe("orders");
+
+  await sockets[0].ask("unsubscribe", "orders");
+  await spare.subscribe("orders");
+});
+
+test("a subaccount has 500 open orders, placed 20 at a time", async (t) => {
+  const { ana, ben } = await startTrading(t);
+  const order = orderOf(ana, "buy", "0.11", "99");
+  const batchOf = (count) => ({ place: times(count, () => order) });
+
+  assert.equal(
+    (await ana.refused.post("/orders/batch", batchOf(21))).status,
+    400,
+  );
+  await Promise.all(times(25, () => ana.post("/orders/batch", batchOf(20))));
+
+  const { items } = await ana.get(`/orders?subaccountId=${ana.subaccountId}`);
+  assert.equal(items.length, 500);
+  assert.equal(
+    (await ana.refused.post("/orders", order)).code,
+    "open_order_limit",
+  );
+  await place(ben, "buy", "0.11", "99");
+});

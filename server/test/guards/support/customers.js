@@ -1,0 +1,62 @@
+import {
+  fund,
+  listSolMarkets,
+  place,
+  setIndex,
+} from "../../support/trading.js";
+import {
+  createWithdrawer,
+  openExchange,
+  withdraw,
+} from "../../wallet/support.js";
+
+const RISKY = { mode: "perp", leverage: 20 };
+const SAFE = { mode: "perp", leverage: 2 };
+
+/** An exchange with its assets and SOL listed, and a dealer who offers SOL's perp at 100 and bids 99. */
+export async function openVenue() {
+  const exchange = await openExchange();
+  await listSolMarkets(exchange);
+  await setIndex(exchange, { SOL: "100" });
+
+  const dealer = await exchange.createUser();
+  for (const owner of [dealer, "fees", "insurance"])
+    await fund(exchange, owner, { USDT: "1000000" });
+  await place(dealer, "sell", "200", "100", SAFE);
+  await place(dealer, "buy", "200", "99", SAFE);
+
+  return exchange;
+}
+
+/** A user with one of each thing that has an id. `ids` has them by the path that they are found under. */
+export async function createCustomer(exchange) {
+  const user = await createWithdrawer(
+    exchange,
+    { USDT: "5000", TARE: "500" },
+    { staked: "100" },
+  );
+  const newestIn = async (path) =>
+    (await user.get(`${path}?subaccountId=${user.subaccountId}`)).items[0].id;
+
+  await place(user, "buy", "1", undefined, RISKY);
+  const liquidatedId = await newestIn("/positions");
+  await setIndex(exchange, { SOL: "94" });
+  await setIndex(exchange, { SOL: "100" });
+  await place(user, "buy", "1", undefined, SAFE);
+
+  const stop = await place(user, "buy", "1", undefined, {
+    type: "stop",
+    triggerPrice: "120",
+  });
+  const ids = {
+    "/orders": stop.id,
+    "/positions": await newestIn("/positions"),
+    "/deposits": await newestIn("/deposits"),
+    "/withdrawals": (await withdraw(user, "20")).id,
+    "/subaccounts": (await user.post("/subaccounts", { name: "Spare" })).id,
+    "/sessions": await newestIn("/sessions"),
+    "/api-keys": (await exchange.createApiKey(user)).id,
+  };
+
+  return { ...user, ids, liquidatedId };
+}

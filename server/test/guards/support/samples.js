@@ -1,0 +1,83 @@
+// What makes a request valid, beyond what its schema can say.
+
+import { TOTP } from "otpauth";
+import { IDENTITY, PASSWORD } from "../../support/index.js";
+import { SPOT } from "../../support/trading.js";
+import { ADDRESSES } from "../../wallet/support.js";
+import { buildInput } from "./operations.js";
+
+const BY_FIELD = {
+  ...IDENTITY,
+  symbol: SPOT,
+  quantity: "0.5",
+  price: "99",
+  amount: "20",
+  asset: "USDT",
+  network: "tron",
+  address: ADDRESSES.tron,
+  name: "Sample",
+  reason: "A sample",
+  to: "insurance",
+  country: "PT",
+  password: PASSWORD,
+  currentPassword: PASSWORD,
+  newPassword: PASSWORD,
+  code: "123456",
+  secret: "unknown",
+  tickSize: "0.01",
+  lotSize: "0.001",
+  minNotional: "10",
+  withdrawalFee: "1",
+  minWithdrawal: "10",
+  decimals: 6,
+  confirmations: 2,
+};
+
+const BY_OPERATION = {
+  "PATCH /orders/{id}": () => ({ triggerPrice: "121" }),
+  "POST /orders/batch": ({ ids }) => ({ cancel: [ids["/orders"]] }),
+  "POST /positions/{id}/stops": () => ({ triggerPrice: "90" }),
+  "GET /positions/{id}/liquidation": ({ liquidatedId }) => ({
+    id: liquidatedId,
+  }),
+  "PUT /admin/settings/{name}": () => ({ name: "stakingApr", value: "0.05" }),
+};
+
+export function validInput(operation, user) {
+  const { ids = {} } = user;
+  const collection = operation.path.match(/(\/[\w-]+)\/\{id\}/)?.[1];
+
+  const values = {
+    ...BY_FIELD,
+    id: ids[collection] ?? "1",
+    user: user.id,
+    email: user.email,
+    refreshToken: user.refreshToken,
+    subaccountId: user.subaccountId,
+    fromSubaccountId: user.subaccountId,
+    toSubaccountId: ids["/subaccounts"],
+    orderId: ids["/orders"],
+    keyId: ids["/api-keys"],
+    twoFactorCode: user.recoveryCodes?.at(-1),
+    ...user.values,
+    ...BY_OPERATION[operation.name]?.(user),
+  };
+  return buildInput(operation, values);
+}
+
+/** For the operations that an established customer has left behind: a user who can carry them out. */
+export const NEWCOMERS = {
+  "POST /kyc": (exchange) => exchange.createUser(),
+  "DELETE /me": (exchange) => exchange.createUser(),
+  "POST /auth/2fa/setup": (exchange) => exchange.createUser(),
+
+  async "POST /auth/2fa/verify"(exchange) {
+    const user = await exchange.createUser();
+    const { secret } = await user.post("/auth/2fa/setup");
+    const code = new TOTP({ secret }).generate({
+      timestamp: exchange.clock.now(),
+    });
+
+    return { ...user, values: { code } };
+  },
+};
