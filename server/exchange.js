@@ -54,7 +54,7 @@ function createContext({ settings, clock, role, logDestination }) {
     metrics: createMetrics(),
     db: openDatabase(settings, log),
     nats: role && createNats({ settings, log }),
-    jobs: createJobRunner(log),
+    jobs: createJobRunner(log, () => context.engine.isActive()),
     vault: createVault(settings.ENCRYPTION_KEY),
     custody: createCustody(settings),
   };

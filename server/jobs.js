@@ -1,12 +1,17 @@
-/** Recurring work: `{ name, everyMs, run }`. A job never overlaps itself, and a failure is logged and tried again at its next turn. */
-export function createJobRunner(log) {
+/**
+ * Recurring work: `{ name, everyMs, run, besideEngine? }`. A job never overlaps itself, and a failure is logged and
+ * tried again at its next turn. Of all an exchange's processes, only the active engine's runs the `besideEngine` ones.
+ */
+export function createJobRunner(log, isEngineActive) {
   const jobs = new Map();
   let isRunning = false;
 
   async function attempt(job) {
     job.waiting = null;
+    if (!isRunning || (job.besideEngine && !isEngineActive())) return;
+
     try {
-      if (isRunning) await job.run();
+      await job.run();
     } catch (err) {
       log.error({ err, job: job.name }, "Job failed");
     }

@@ -2,4 +2,5 @@ export { requireAccess, requireKeyCovers } from "./access.js";
 export { notFound, TimedRefusal, toRefusal } from "./errors.js";
 export { paging, toList, toPage } from "./paging.js";
 export { parseInput } from "./parse-input.js";
-export { input, output } from "./schemas.js";
+export { queueRoute } from "./queue-route.js";
+export { idParams, input, output } from "./schemas.js";

@@ -82,3 +82,5 @@ export const output = {
     })
     .meta({ id: "Error" }),
 };
+
+export const idParams = z.object({ id: input.id });

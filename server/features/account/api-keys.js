@@ -9,6 +9,7 @@ import {
   sendSecurityMail,
   spendTwoFactorCode,
 } from "../auth/index.js";
+import { findLiveSubaccounts } from "../wallet/index.js";
 
 const MAX_KEYS = 20;
 const OWNER_SCOPES = ["read", "trade"];
@@ -52,11 +53,7 @@ export async function deleteApiKey(context, { userId, keyId }) {
 }
 
 async function requireRoomForKey(db, userId, subaccountId) {
-  const { rowCount } = await db.query(
-    "SELECT FROM subaccounts WHERE id = $1 AND user_id = $2 AND deleted_at IS NULL",
-    [subaccountId, userId],
-  );
-  if (rowCount === 0) throw notFound("subaccount");
+  await findLiveSubaccounts(db, userId, subaccountId);
 
   const keys = await listApiKeys(db, userId);
   if (keys.length >= MAX_KEYS) {

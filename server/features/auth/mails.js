@@ -1,6 +1,5 @@
+import { paragraphs } from "../../formats.js";
 import { CODE_LIFETIME_MINUTES } from "./mailed-codes.js";
-
-const paragraphs = (...texts) => texts.join("\n\n");
 
 const codeMail = (subject, use) => (code) => ({
   subject,

@@ -1,11 +1,11 @@
 // The wording of the engine's notices. Their details come from the table, so amounts are decimal strings.
 
 import { COLLATERAL } from "@tare/rules";
+import { paragraphs } from "../../formats.js";
 import { marketName } from "../markets/index.js";
 import { loadReceipt } from "./receipt.js";
 
 const yours = ({ symbol, side }) => `Your ${marketName(symbol)} ${side}`;
-const paragraphs = (...texts) => texts.filter(Boolean).join("\n\n");
 const section = (heading, lines) =>
   lines.length > 0 && [heading, ...lines].join("\n  ");
 

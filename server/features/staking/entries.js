@@ -25,8 +25,8 @@ const STAKING_REWARDS = `
     ) AS earned
   WHERE amount > 0`;
 
-// The price of a minute is that of the last trade before its end. Counting up from the smallest rebate leaves the
-// largest ones beyond the day's threshold.
+// The price of a minute is that of the last trade before its end. A day's rebates are summed from the smallest up,
+// so it is the largest that pass the daily threshold and wait for review.
 const TRADE_REBATES = `
   WITH earned AS (SELECT * FROM fill_totals WHERE date BETWEEN $1 AND $2 AND rebates > 0),
   prices AS MATERIALIZED (

@@ -17,12 +17,14 @@ export const stakingFeature = (context) => ({
     {
       name: "fill-totals",
       everyMs: 15 * SECOND_MS,
-      run: () => context.engine.isActive() && addNewFills(context.db),
+      besideEngine: true,
+      run: () => addNewFills(context.db),
     },
     {
       name: CREDITS_JOB,
       everyMs: 5 * SECOND_MS,
-      run: () => context.engine.isActive() && runDailyCredits(context),
+      besideEngine: true,
+      run: () => runDailyCredits(context),
     },
   ],
   channels: {

@@ -1,6 +1,5 @@
 import { z } from "zod";
-import { input, notFound, output } from "../../http/index.js";
-import { queueRoute } from "../wallet/index.js";
+import { idParams, notFound, output, queueRoute } from "../../http/index.js";
 import { CREDITS_JOB } from "./daily-credits.js";
 import { presentReward, RewardEntry } from "./rewards.js";
 
@@ -20,7 +19,7 @@ export function rebateReviewRoutes(context) {
   const decide = (status) => ({
     method: "POST",
     access: "operator",
-    params: z.object({ id: input.id }),
+    params: idParams,
     response: RewardEntry,
     async handler({ params: { id } }) {
       const { rowCount } = await db.query(

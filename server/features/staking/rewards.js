@@ -1,7 +1,7 @@
 import { DAY_MS, utcDay } from "@tare/rules";
 import { z } from "zod";
+import { presenterOf } from "../../formats.js";
 import { output, paging, toPage } from "../../http/index.js";
-import { presenterOf } from "../wallet/index.js";
 
 const RECENT_DAYS = 30;
 

@@ -8,8 +8,9 @@ import {
   utcDay,
 } from "@tare/rules";
 import { z } from "zod";
+import { presenterOf } from "../../formats.js";
 import { output } from "../../http/index.js";
-import { presenterOf, usdPriceOf } from "../wallet/index.js";
+import { usdPriceOf } from "../wallet/index.js";
 import { totalsSince } from "./fill-totals.js";
 
 const DAYS = 30;

@@ -1,7 +1,7 @@
 import { freeWithdrawalsLeft, parseUnits, tierFor, utcDay } from "@tare/rules";
 import { z } from "zod";
+import { presenterOf } from "../../formats.js";
 import { input, output } from "../../http/index.js";
-import { presenterOf } from "../wallet/index.js";
 import { totalsSince } from "./fill-totals.js";
 
 const { decimal, time } = output;

@@ -28,8 +28,6 @@ const selectTotals = (tx, from, until) =>
   );
 
 async function mailFills({ clock, db, engine, notifyUser }) {
-  if (!engine.isActive()) return;
-
   // Once a later command is answered, every fill before this time is committed.
   const until = new Date(clock.now());
   await engine.submit({ type: "tick" });
@@ -66,5 +64,6 @@ async function mailFills({ clock, db, engine, notifyUser }) {
 export const fillDigestJob = (context) => ({
   name: "mail-fills",
   everyMs: 5 * MINUTE_MS,
+  besideEngine: true,
   run: () => mailFills(context),
 });

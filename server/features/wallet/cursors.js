@@ -7,8 +7,8 @@ export async function readCursor(db, name) {
 }
 
 /**
- * The `cursor` for a command that is made from rows read after this call. The engine refuses that command if another
- * one with a guard of this name came first, and may have changed those rows.
+ * Optimistic locking for rows that the engine does not keep in memory. Take a guard, read the rows, and send the guard
+ * as the command's `cursor`: the engine refuses the command if another has used a guard of that name meanwhile.
  */
 export const takeGuard = async (db, name) => ({
   name,
@@ -16,7 +16,7 @@ export const takeGuard = async (db, name) => ({
   to: randomUUID(),
 });
 
-/** For work that any process may do: a moved cursor means that another one is doing it. */
+/** Catches the refusal which says that another process has just done the same work. */
 export function yieldToOtherProcess(error) {
   if (error.code !== "cursor_moved") throw error;
 }

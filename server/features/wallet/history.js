@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  idParams,
   input,
   notFound,
   output,
@@ -10,7 +11,8 @@ import {
 import { requireOwnSubaccount } from "../trade/index.js";
 import { assetCode } from "./schemas.js";
 
-// A history is `{ table, noun, subaccountColumns, schema, present }`. Its table gives its path.
+// Deposits, withdrawals and transfers are read alike. Each is described by `{ table, noun, subaccountColumns, schema,
+// present }`, and served at the name of its table.
 
 export const historyRoute = (
   context,
@@ -48,7 +50,7 @@ export const historyItemRoute = ({ db }, { table, noun, schema, present }) => ({
   path: `/${table}/{id}`,
   summary: `Show a ${noun}`,
   access: "read",
-  params: z.object({ id: input.id }),
+  params: idParams,
   response: schema,
 
   async handler({ caller, params }) {

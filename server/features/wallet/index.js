@@ -18,10 +18,9 @@ import { transferRoutes } from "./transfers.js";
 import { withdrawalRoutes } from "./withdrawals.js";
 
 export { selectHouseBalances } from "./admin/house.js";
-export { queueRoute } from "./admin/queue.js";
 export { takeGuard, yieldToOtherProcess } from "./cursors.js";
-export { presenterOf } from "./present.js";
 export { spotSymbolOf, usdPriceOf } from "./prices.js";
+export { findLiveSubaccounts } from "./subaccounts.js";
 
 const ROUTES = [
   balanceRoutes,

@@ -7,8 +7,8 @@ import {
   unrealizedPnl,
 } from "@tare/rules";
 import { z } from "zod";
+import { presenterOf } from "../../formats.js";
 import { output } from "../../http/index.js";
-import { presenterOf } from "./present.js";
 import { usdPriceOf } from "./prices.js";
 import { findLiveSubaccounts } from "./subaccounts.js";
 

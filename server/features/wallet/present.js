@@ -1,5 +1,4 @@
-import { formatUnits } from "@tare/rules";
-import { formatTime } from "../../formats.js";
+import { presenterOf } from "../../formats.js";
 import {
   Balance,
   Deposit,
@@ -7,24 +6,6 @@ import {
   Transfer,
   Withdrawal,
 } from "./schemas.js";
-
-function toAnswer(name, value) {
-  if (typeof value === "bigint") return formatUnits(value);
-  if (typeof value !== "number") return value;
-  if (name.endsWith("At")) return formatTime(value);
-
-  return name === "id" || name.endsWith("Id") ? String(value) : value;
-}
-
-/** Gives the fields that `schema` names, in the API's form, from an engine's record and from its stored row alike. */
-export function presenterOf(schema) {
-  const names = Object.keys(schema.shape);
-
-  return (record) =>
-    Object.fromEntries(
-      names.map((name) => [name, toAnswer(name, record[name])]),
-    );
-}
 
 const inSubaccount = (present) => (record) =>
   present({ ...record, subaccountId: record.accountId });

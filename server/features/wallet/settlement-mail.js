@@ -73,5 +73,6 @@ async function mailSettlements(context) {
 export const settlementMailJob = (context) => ({
   name: SETTLEMENT_MAIL_JOB,
   everyMs: 5 * SECOND_MS,
-  run: () => context.engine.isActive() && mailSettlements(context),
+  besideEngine: true,
+  run: () => mailSettlements(context),
 });

@@ -1,11 +1,10 @@
 import { normalizeName, subaccountNameProblem } from "@tare/rules";
 import { z } from "zod";
-import { input, notFound, output, toList } from "../../http/index.js";
+import { idParams, input, notFound, output, toList } from "../../http/index.js";
 import { endSubaccountKeys } from "../auth/index.js";
 import { presentSubaccount } from "./present.js";
 import { Subaccount } from "./schemas.js";
 
-const params = z.object({ id: input.id });
 const Naming = z.object({
   name: input.ruled(subaccountNameProblem, normalizeName),
 });
@@ -69,7 +68,7 @@ export function subaccountRoutes(context) {
       path: "/subaccounts/{id}",
       summary: "Rename a subaccount",
       access: "session",
-      params,
+      params: idParams,
       body: Naming,
       response: Subaccount,
       handler: ({ caller: { userId }, params: { id }, body }) =>
@@ -87,7 +86,7 @@ export function subaccountRoutes(context) {
       path: "/subaccounts/{id}",
       summary: "Delete an empty subaccount and end its API keys",
       access: "session",
-      params,
+      params: idParams,
       response: Subaccount,
       async handler({ caller: { userId }, params: { id: subaccountId } }) {
         const deleted = await engine.submit({

@@ -64,3 +64,19 @@ test("a failing job is logged and gets its next turn", async () => {
   await jobs.stop();
   assert.deepEqual(logged.slice(0, 2), ["flaky: no luck", "flaky: no luck"]);
 });
+
+test("a job that belongs beside the engine runs only while the engine is active", async (t) => {
+  let isEngineActive = false;
+  const run = t.mock.fn();
+  const jobs = createJobRunner(undefined, () => isEngineActive);
+  jobs.add({ name: "credits", everyMs: 3_600_000, besideEngine: true, run });
+  jobs.start();
+  t.after(jobs.stop);
+
+  await jobs.runNow("credits");
+  assert.equal(run.mock.callCount(), 0);
+
+  isEngineActive = true;
+  await jobs.runNow("credits");
+  assert.equal(run.mock.callCount(), 1);
+});

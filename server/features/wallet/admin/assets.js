@@ -34,25 +34,17 @@ function checkContract(network, contract) {
     throw new Refusal("invalid_address", reason, "contract");
 }
 
-function termValues({
-  asset,
-  network,
-  withdrawalFee,
-  minWithdrawal,
-  decimals,
-  confirmations,
-  contract,
-}) {
-  checkContract(network, contract);
+function termValues(terms) {
+  checkContract(terms.network, terms.contract);
 
   return [
-    asset,
-    network,
-    withdrawalFee,
-    minWithdrawal,
-    decimals,
-    confirmations,
-    contract?.trim() || null,
+    terms.asset,
+    terms.network,
+    terms.withdrawalFee,
+    terms.minWithdrawal,
+    terms.decimals,
+    terms.confirmations,
+    terms.contract?.trim() || null,
   ];
 }
 

@@ -1,6 +1,5 @@
 import { z } from "zod";
-import { output, toList } from "../../../http/index.js";
-import { queueRoute } from "./queue.js";
+import { output, queueRoute, toList } from "../../../http/index.js";
 
 const { decimal, time } = output;
 

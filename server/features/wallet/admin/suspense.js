@@ -1,13 +1,12 @@
 import { parseUnits } from "@tare/rules";
 import { z } from "zod";
-import { input, notFound, output } from "../../../http/index.js";
+import { presenterOf } from "../../../formats.js";
+import { idParams, notFound, output, queueRoute } from "../../../http/index.js";
 import { findAsset } from "../assets.js";
 import { takeGuard } from "../cursors.js";
-import { presenterOf } from "../present.js";
 import { destination } from "../schemas.js";
 import { SETTLEMENT_MAIL_JOB } from "../settlement-mail.js";
 import { payeeId } from "./house.js";
-import { queueRoute } from "./queue.js";
 
 const HeldDeposit = z.object({
   id: output.id,
@@ -58,7 +57,7 @@ export const suspenseRoutes = (context) => [
     path: "/admin/deposits/{id}/resolve",
     summary: "Credit a deposit in suspense to a subaccount or a house account",
     access: "operator",
-    params: z.object({ id: input.id }),
+    params: idParams,
     body: z.object({ to: payeeId }),
     response: HeldDeposit,
     handler: ({ params, body }) => resolveDeposit(context, params.id, body.to),

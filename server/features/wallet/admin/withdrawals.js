@@ -1,11 +1,8 @@
 import { z } from "zod";
-import { input } from "../../../http/index.js";
+import { idParams, input, queueRoute } from "../../../http/index.js";
 import { presentWithdrawal } from "../present.js";
 import { Withdrawal } from "../schemas.js";
 import { SETTLEMENT_MAIL_JOB } from "../settlement-mail.js";
-import { queueRoute } from "./queue.js";
-
-const params = z.object({ id: input.id });
 
 const UnfinishedWithdrawal = Withdrawal.omit({
   subaccountId: true,
@@ -29,7 +26,7 @@ export const withdrawalAdminRoutes = (context) => [
     path: "/admin/withdrawals/{id}/release",
     summary: "Let a withdrawal under review go to the custodian",
     access: "operator",
-    params,
+    params: idParams,
     response: Withdrawal,
     async handler({ params: { id } }) {
       const released = await context.engine.submit({
@@ -44,7 +41,7 @@ export const withdrawalAdminRoutes = (context) => [
     path: "/admin/withdrawals/{id}/reject",
     summary: "Fail a pending withdrawal and return its funds",
     access: "operator",
-    params,
+    params: idParams,
     body: z.object({ reason: input.text(500).trim().min(1) }),
     response: Withdrawal,
     async handler({ params: { id }, body: { reason } }) {

@@ -16,7 +16,7 @@ const READERS = {
   "withdrawal.updated": readWithdrawalEvent,
 };
 
-/** The count keeps every position different, even if the custodian repeats an event's id. */
+/** How far the feed has been applied. The count makes each position new, even if the custodian repeats an event's id. */
 const parsePosition = (stored) =>
   JSON.parse(stored) ?? { count: 0, eventId: null };
 

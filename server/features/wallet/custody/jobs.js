@@ -55,7 +55,8 @@ export function custodyJobs(context) {
   const job = (name, everyMs, work) => ({
     name,
     everyMs,
-    run: () => engine.isActive() && work(context),
+    besideEngine: true,
+    run: () => work(context),
   });
 
   return [

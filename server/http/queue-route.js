@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { output, paging, toPage } from "../../../http/index.js";
-import { presenterOf } from "../present.js";
+import { presenterOf } from "../formats.js";
+import { paging, toPage } from "./paging.js";
+import { output } from "./schemas.js";
 
 /** Lists what waits for an operator, oldest first. `select` gives the fields of `schema`, an `id` among them. */
 export const queueRoute = ({ db }, { path, summary, schema, select }) => ({
