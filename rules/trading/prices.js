@@ -36,7 +36,7 @@ export function limitBeyond(price, rate, side, tickSize) {
   return roundPrice(edge, side, tickSize);
 }
 
-export const bandRate = ({ instrument, settings }) =>
+const bandRate = ({ instrument, settings }) =>
   instrument.type === "perp" ? settings.perpBandRate : settings.spotBandRate;
 
 /** The middle of the price band. A spot book has no band without a fresh index. */

@@ -13,7 +13,8 @@ export const MAX_TRAIL_DELTA = parseUnits("10");
 
 export const isStopType = (type) => type === "stop" || type === "trailing_stop";
 
-const lossDirection = (side) => (side === "sell" ? "falling" : "rising");
+/** The way that the price moves against a position which an order on this side would close. */
+export const lossDirection = (side) => (side === "sell" ? "falling" : "rising");
 
 /** `stop_loss`, `take_profit` or `trailing_stop`. A position may have one of each. */
 export function stopRole({ type, side, triggerDirection }) {

@@ -20,6 +20,20 @@ const noRecords = () => ({
   notices: [],
 });
 
+function takeOrder(order) {
+  const record = order.answer ?? order.toRecord();
+  order.changed = false;
+  order.answer = null;
+
+  return record;
+}
+
+function takeBalance(balance) {
+  balance.changed = false;
+
+  return balance.toRecord();
+}
+
 /**
  * The records that commands have made or changed since they were last taken, by table. Each row appears once,
  * in its last state, because one SQL statement cannot change a row twice.
@@ -46,11 +60,19 @@ export class Changes {
   touchOrder(order) {
     if (!order.changed) this.#orders.push(order);
     order.changed = true;
+    order.answer = null;
   }
 
   touchBalance(balance) {
     if (!balance.changed) this.#balances.push(balance);
     balance.changed = true;
+  }
+
+  /** The record of an order that was just touched. It is also the one stored, unless the order changes again. */
+  answerWith(order) {
+    order.answer = order.toRecord();
+
+    return order.answer;
   }
 
   /** For plain records that a later command may write again. */
@@ -61,14 +83,8 @@ export class Changes {
   take() {
     const { records } = this;
 
-    records.orders = this.#orders.map((order) => {
-      order.changed = false;
-      return order.toRecord();
-    });
-    records.balances = this.#balances.map((balance) => {
-      balance.changed = false;
-      return balance.toRecord();
-    });
+    records.orders = this.#orders.map(takeOrder);
+    records.balances = this.#balances.map(takeBalance);
     for (const entity of this.#entities) {
       entity.changed = false;
       records[entity.table].push(entity.toRecord());

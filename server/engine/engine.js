@@ -1,16 +1,19 @@
 import { Refusal } from "@tare/rules";
 import { HANDLERS } from "./commands.js";
-import { restoreState } from "./restore.js";
+import { Restorer } from "./restore.js";
 import { fireDueStops } from "./stops/firing.js";
 import { advanceClock } from "./timed-work.js";
 
 /**
- * Owns every balance, order and position. It runs one command at a time and has no clock, randomness or I/O, so
- * the same snapshot and commands always give the same records.
+ * Owns every balance, order and position. It runs one command at a time, has no clock or I/O and decides nothing by
+ * chance, so the same snapshot and commands always give the same records.
  */
 export class Engine {
-  constructor(snapshot) {
-    this.state = restoreState(snapshot);
+  /** `source` is a whole snapshot, or a Restorer that has been given every order. */
+  constructor(source) {
+    const restorer = source instanceof Restorer ? source : new Restorer(source);
+
+    this.state = restorer.finish();
   }
 
   /**

@@ -1,2 +1,3 @@
 export { HOUSE_ACCOUNT_IDS, OPERATOR_ACCOUNTS } from "./accounts/house.js";
 export { Engine } from "./engine.js";
+export { Restorer } from "./restore.js";

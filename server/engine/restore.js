@@ -10,7 +10,39 @@ import { addPosition, watchPosition } from "./positions/position.js";
 import { State } from "./state.js";
 import { startCooldown } from "./wallet/staking.js";
 
-export function restoreState(snapshot) {
+/** Orders may follow the snapshot a page at a time, so that a million records need not be in memory at once. */
+export class Restorer {
+  #state;
+  #resting = [];
+
+  constructor(snapshot) {
+    this.#state = stateWithoutOrders(snapshot);
+    this.addOrders(snapshot.orders);
+  }
+
+  addOrders(records) {
+    for (const record of records) {
+      const order = orderFrom(this.#state, record);
+      listOrder(this.#state, order);
+
+      if (order.isWaitingStop) order.market.stopsFor(order.mode).set(order);
+      else if (order.isPositionStop) order.market.retryingStops.add(order);
+      else this.#resting.push(order);
+    }
+  }
+
+  /** Queues the orders, which takes all of them: a stop that has fired stands behind later orders. */
+  finish() {
+    const resting = this.#resting.splice(0);
+
+    resting.sort((a, b) => a.priority - b.priority);
+    for (const order of resting) order.market.book.add(order);
+
+    return this.#state;
+  }
+}
+
+function stateWithoutOrders(snapshot) {
   const state = new State(snapshot.nextId);
 
   for (const { name, value } of snapshot.settings) state.settings[name] = value;
@@ -21,7 +53,6 @@ export function restoreState(snapshot) {
 
   restoreMarkets(state, snapshot);
   restoreAccounts(state, snapshot);
-  restoreOrders(state, snapshot);
 
   return state;
 }
@@ -74,22 +105,6 @@ function restoreAccounts(state, snapshot) {
       locked,
     });
   }
-}
-
-function restoreOrders(state, snapshot) {
-  const resting = [];
-
-  for (const record of snapshot.orders) {
-    const order = orderFrom(state, record);
-    listOrder(state, order);
-
-    if (order.isWaitingStop) order.market.stopsFor(order.mode).set(order);
-    else if (order.isPositionStop) order.market.retryingStops.add(order);
-    else resting.push(order);
-  }
-
-  resting.sort((a, b) => a.priority - b.priority);
-  for (const order of resting) order.market.book.add(order);
 }
 
 function orderFrom(state, record) {

@@ -1,6 +1,6 @@
 import { DEFAULT_SETTINGS } from "@tare/rules";
 import { createHouseAccounts } from "./accounts/house.js";
-import { OrderTable } from "./book/order-table.js";
+import { IdTable } from "./book/id-table.js";
 import { Changes } from "./changes.js";
 
 /** Everything that is live in the exchange. History is only in the database. */
@@ -17,7 +17,7 @@ export class State {
   traders = new Map();
   subaccounts = new Map();
 
-  orders = new OrderTable();
+  orders = new IdTable();
   dueStops = [];
   ladders = new Set();
   nextQuoteExpiryAt = Infinity;

@@ -57,11 +57,17 @@ export function lockForQuote(balance, amount) {
   balance.quoted += amount;
 }
 
-export function requireFunds(account, asset, amount, field) {
-  const { available } = account.balanceOf(asset);
+export function requireAvailable({ available, asset }, amount, field) {
   const refusal = shortfall(amount, available, asset, field);
 
   if (refusal) throw refusal;
+}
+
+/** A request may name any asset, so this makes no balance for one that the account never had. */
+export function requireFunds(account, asset, amount, field) {
+  const balance = account.balances.get(asset) ?? { available: 0n, asset };
+
+  requireAvailable(balance, amount, field);
 }
 
 /** For an amount that a request names itself. */
@@ -74,10 +80,7 @@ export function requirePositive(amount) {
     );
 }
 
-/** The request names the asset too, so one that the account never had must not leave an empty balance behind. */
 export function requireSpendable(account, asset, amount) {
   requirePositive(amount);
-  if (!account.balances.has(asset)) throw shortfall(amount, 0n, asset);
-
   requireFunds(account, asset, amount);
 }

@@ -1,4 +1,9 @@
-const CHUNK_SIZE = 32;
+import { Heap } from "../heap.js";
+import { IdTable } from "./id-table.js";
+
+// A side keeps at most SPARE_LEVELS emptied levels, plus SPARES_PER_LEVEL for each one in use.
+const SPARE_LEVELS = 256;
+const SPARES_PER_LEVEL = 3;
 
 /** The orders at one price, oldest first, linked through the orders themselves. A better price has a higher rank. */
 class Level {
@@ -9,141 +14,124 @@ class Level {
     this.last = null;
     this.lots = 0;
     this.changed = false;
-    this.chunk = null;
-    this.slot = 0;
+
+    this.id = priceTicks;
+    this.nextInBucket = null;
+
+    this.isRanked = false;
+    this.place = 0;
   }
 }
 
-/** The levels in one range of prices. They are few enough to search, and in no order, so none has to make room. */
-class Chunk {
-  levels = [];
-
-  /** Side by side in memory, which the levels are not. */
-  #ranks = [];
-
-  constructor(levels) {
-    for (const level of levels) this.add(level);
-  }
-
-  find(rank) {
-    for (let slot = 0; slot < this.#ranks.length; slot += 1) {
-      if (this.#ranks[slot] === rank) return this.levels[slot];
-    }
-
-    return null;
-  }
-
-  findBest() {
-    const ranks = this.#ranks;
-    if (ranks.length === 0) return null;
-
-    let best = 0;
-    for (let slot = 1; slot < ranks.length; slot += 1) {
-      if (ranks[slot] > ranks[best]) best = slot;
-    }
-
-    return this.levels[best];
-  }
-
-  bestFirst() {
-    return this.levels.toSorted((a, b) => b.rank - a.rank);
-  }
-
-  add(level) {
-    level.chunk = this;
-    level.slot = this.levels.length;
-    this.levels.push(level);
-    this.#ranks.push(level.rank);
-  }
-
-  remove({ slot }) {
-    const last = this.levels.pop();
-    const lastRank = this.#ranks.pop();
-    if (slot === this.levels.length) return;
-
-    last.slot = slot;
-    this.levels[slot] = last;
-    this.#ranks[slot] = lastRank;
+class BestFirst extends Heap {
+  comesFirst(a, b) {
+    return a.rank > b.rank;
   }
 }
 
 /**
- * The price levels of one side, in chunks that are sorted worst first, so that the busy end is cheap to change. In
- * one sorted array, a new level in a wide book would move thousands of others.
+ * The price levels of one side. Orders keep coming back to the same prices, so an emptied level is kept for the
+ * next one, and leaves the ranking only when it comes to the top.
  */
 export class BookSide {
+  /** The best level that has orders, or null. */
   best = null;
 
   #rankSign;
-  #chunks = [new Chunk([])];
-
-  /** The lowest rank that each chunk takes. The first chunk also takes all below that. */
-  #floors = [0];
+  #byPrice = new IdTable();
+  #ranking = new BestFirst();
+  #usedCount = 0;
+  #changed = [];
 
   constructor(isBuy) {
     this.#rankSign = isBuy ? 1 : -1;
   }
 
   lotsAt(priceTicks) {
-    const rank = priceTicks * this.#rankSign;
-
-    return this.#chunks[this.#chunkAt(rank)].find(rank)?.lots ?? 0;
+    return this.#byPrice.get(priceTicks)?.lots ?? 0;
   }
 
-  /** Finds the level, or makes it. */
-  levelAt(priceTicks) {
-    const rank = priceTicks * this.#rankSign;
-    const chunkAt = this.#chunkAt(rank);
-    const chunk = this.#chunks[chunkAt];
-    const found = chunk.find(rank);
-    if (found !== null) return found;
+  /** Gives the level at that price. */
+  addLots(priceTicks, lots) {
+    const level = this.#byPrice.get(priceTicks) ?? this.#newLevel(priceTicks);
 
-    const level = new Level(priceTicks, rank);
-    chunk.add(level);
-
-    if (chunk.levels.length > CHUNK_SIZE) this.#split(chunkAt);
-    if (this.best === null || rank > this.best.rank) this.best = level;
+    if (level.lots === 0) this.#startUsing(level);
+    this.#count(level, lots);
 
     return level;
   }
 
-  removeLevel(level) {
-    const { chunk } = level;
-    chunk.remove(level);
-
-    if (chunk.levels.length === 0 && this.#chunks.length > 1) {
-      const chunkAt = this.#chunkAt(level.rank);
-      this.#chunks.splice(chunkAt, 1);
-      this.#floors.splice(chunkAt, 1);
-    }
-    if (level === this.best) this.best = this.#chunks.at(-1).findBest();
+  removeLots(level, lots) {
+    this.#count(level, -lots);
+    if (level.lots === 0) this.#stopUsing(level);
   }
 
-  /** Best first. */
-  *levels() {
-    for (const chunk of this.#chunks.toReversed()) yield* chunk.bestFirst();
+  /** Those that have orders, best first. */
+  levels() {
+    return this.#ranking.nodes
+      .filter(({ lots }) => lots > 0)
+      .sort((a, b) => b.rank - a.rank);
   }
 
-  /** A binary search that multiplies where it could branch: the processor would guess half the branches wrong. */
-  #chunkAt(rank) {
-    const floors = this.#floors;
-    let first = 0;
-    let count = floors.length;
+  get hasChanges() {
+    return this.#changed.length > 0;
+  }
 
-    while (count > 1) {
-      const half = count >> 1;
-      first += half * Number(floors[first + half] <= rank);
-      count -= half;
+  takeChanges() {
+    const changed = this.#changed;
+    this.#changed = [];
+    for (const level of changed) level.changed = false;
+
+    // Only now, so that no price has two levels among the changes.
+    const spareCount = this.#byPrice.size - this.#usedCount;
+    if (spareCount > SPARE_LEVELS + SPARES_PER_LEVEL * this.#usedCount) {
+      this.#forgetSpares();
     }
 
-    return first;
+    return changed;
   }
 
-  #split(chunkAt) {
-    const better = this.#chunks[chunkAt].bestFirst();
-    const worse = better.splice(CHUNK_SIZE / 2);
+  #count(level, lots) {
+    level.lots += lots;
+    if (!level.changed) this.#changed.push(level);
+    level.changed = true;
+  }
 
-    this.#chunks.splice(chunkAt, 1, new Chunk(worse), new Chunk(better));
-    this.#floors.splice(chunkAt + 1, 0, better.at(-1).rank);
+  #newLevel(priceTicks) {
+    const level = new Level(priceTicks, priceTicks * this.#rankSign);
+    this.#byPrice.add(level);
+
+    return level;
+  }
+
+  #startUsing(level) {
+    this.#usedCount += 1;
+    if (level.isRanked) return;
+
+    level.isRanked = true;
+    this.#ranking.add(level);
+    this.best = this.#ranking.first;
+  }
+
+  #stopUsing(level) {
+    this.#usedCount -= 1;
+    if (level !== this.best) return;
+
+    while (this.#ranking.first?.lots === 0) this.#unrank(this.#ranking.first);
+    this.best = this.#ranking.first;
+  }
+
+  #unrank(level) {
+    level.isRanked = false;
+    this.#ranking.remove(level);
+  }
+
+  #forgetSpares() {
+    for (const level of this.#byPrice.entries()) {
+      if (level.lots > 0) continue;
+
+      this.#byPrice.delete(level);
+      if (level.isRanked) this.#unrank(level);
+    }
   }
 }

@@ -1,6 +1,6 @@
 import { BookSide } from "./book-side.js";
 
-/** What the book and the order table need of an order. Ticks and lots are exact integers. */
+/** What the book and the table of ids need of an order. Ticks and lots are exact integers. */
 export class BookEntry {
   constructor(id, isBuy, priceTicks, remainingLots) {
     this.id = id;
@@ -19,9 +19,6 @@ export class Book {
   bids = new BookSide(true);
   asks = new BookSide(false);
 
-  #changedBids = [];
-  #changedAsks = [];
-
   sideOf(isBuy) {
     return isBuy ? this.bids : this.asks;
   }
@@ -38,15 +35,14 @@ export class Book {
   }
 
   add(entry) {
-    const level = this.sideOf(entry.isBuy).levelAt(entry.priceTicks);
+    const side = this.sideOf(entry.isBuy);
+    const level = side.addLots(entry.priceTicks, entry.remainingLots);
 
     entry.level = level;
     entry.previous = level.last;
     if (level.last === null) level.first = entry;
     else level.last.next = entry;
     level.last = entry;
-
-    this.#count(entry, entry.remainingLots);
   }
 
   /** Takes lots off an entry, resting or not. A resting one keeps its place until none are left. */
@@ -54,7 +50,7 @@ export class Book {
     entry.remainingLots -= lots;
     if (entry.level === null) return;
 
-    this.#count(entry, -lots);
+    this.sideOf(entry.isBuy).removeLots(entry.level, lots);
     if (entry.remainingLots === 0) this.#unlink(entry);
   }
 
@@ -63,23 +59,12 @@ export class Book {
   }
 
   get hasChanges() {
-    return this.#changedBids.length > 0 || this.#changedAsks.length > 0;
+    return this.bids.hasChanges || this.asks.hasChanges;
   }
 
   /** The levels that changed since the last call. An emptied one has no lots. */
   takeChanges() {
-    return {
-      bids: takeLatest(this.#changedBids),
-      asks: takeLatest(this.#changedAsks),
-    };
-  }
-
-  #count({ isBuy, level }, lots) {
-    level.lots += lots;
-    if (level.changed) return;
-
-    level.changed = true;
-    (isBuy ? this.#changedBids : this.#changedAsks).push(level);
+    return { bids: this.bids.takeChanges(), asks: this.asks.takeChanges() };
   }
 
   #unlink(entry) {
@@ -93,18 +78,5 @@ export class Book {
     entry.level = null;
     entry.previous = null;
     entry.next = null;
-    if (level.first === null) this.sideOf(entry.isBuy).removeLevel(level);
   }
-}
-
-/** A price that was emptied and used again has had two levels; the later one is the truth. */
-function takeLatest(changedLevels) {
-  const byPrice = new Map();
-
-  for (const level of changedLevels.splice(0)) {
-    level.changed = false;
-    byPrice.set(level.priceTicks, level);
-  }
-
-  return [...byPrice.values()];
 }

@@ -125,8 +125,8 @@ export function saveSetting(state, { name, value }) {
 export function readMarkets(state) {
   const markets = [...state.markets.values()];
   const wholeBook = ({ book }) => ({
-    bids: [...book.bids.levels()],
-    asks: [...book.asks.levels()],
+    bids: book.bids.levels(),
+    asks: book.asks.levels(),
   });
 
   return {

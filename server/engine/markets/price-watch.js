@@ -1,66 +1,15 @@
-const comesFirst = (a, b) =>
-  a.key < b.key || (a.key === b.key && a.item.id < b.item.id);
+import { Heap } from "../heap.js";
 
-/** A binary min-heap whose nodes know their place, so that any of them can be removed. */
-class Heap {
-  nodes = [];
-
-  add(node) {
-    this.nodes.push(node);
-    this.#settle(node, this.nodes.length - 1);
-  }
-
-  remove(node) {
-    const last = this.nodes.pop();
-
-    if (last !== node) this.#settle(last, node.place);
-  }
-
-  rekey(node, key) {
-    node.key = key;
-    this.#settle(node, node.place);
-  }
-
-  #settle(node, from) {
-    const { nodes } = this;
-    let place = from;
-
-    while (place > 0 && comesFirst(node, nodes[(place - 1) >> 1])) {
-      place = this.#moveInto(place, (place - 1) >> 1);
-    }
-
-    for (
-      let child = 2 * place + 1;
-      child < nodes.length;
-      child = 2 * place + 1
-    ) {
-      if (
-        child + 1 < nodes.length &&
-        comesFirst(nodes[child + 1], nodes[child])
-      )
-        child += 1;
-      if (!comesFirst(nodes[child], node)) break;
-
-      place = this.#moveInto(place, child);
-    }
-
-    nodes[place] = node;
-    node.place = place;
-  }
-
-  /** Fills the gap at `place` with the node at `from`, which is then the gap. */
-  #moveInto(place, from) {
-    this.nodes[place] = this.nodes[from];
-    this.nodes[place].place = place;
-
-    return from;
+class LowestKeyFirst extends Heap {
+  comesFirst(a, b) {
+    return a.key < b.key || (a.key === b.key && a.item.id < b.item.id);
   }
 }
 
 /** Things that wait for a `rising` or `falling` price. A new price costs only as much as it sets off. */
 export class PriceWatch {
-  #rising = new Heap();
-  #falling = new Heap();
+  #rising = new LowestKeyFirst();
+  #falling = new LowestKeyFirst();
   #nodes = new Map();
 
   get size() {
@@ -73,7 +22,8 @@ export class PriceWatch {
     const watched = this.#nodes.get(item);
 
     if (watched?.heap === heap) {
-      heap.rekey(watched, key);
+      watched.key = key;
+      heap.update(watched);
       return;
     }
 
@@ -100,10 +50,10 @@ export class PriceWatch {
   }
 
   #nextDue(price) {
-    const [falling] = this.#falling.nodes;
+    const falling = this.#falling.first;
     if (falling && falling.key <= -price) return falling.item;
 
-    const [rising] = this.#rising.nodes;
+    const rising = this.#rising.first;
     return rising && rising.key <= price ? rising.item : null;
   }
 }

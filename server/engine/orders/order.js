@@ -63,6 +63,9 @@ export class Order extends BookEntry {
     this.updatedAt = nowMs;
     this.triggeredAt = null;
     this.changed = false;
+
+    /** The record that a command of this batch answered with, for as long as it is true. */
+    this.answer = null;
   }
 
   get tier() {

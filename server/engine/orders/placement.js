@@ -5,7 +5,7 @@ import {
   holdAsset,
   planOrder,
 } from "@tare/rules";
-import { requireFunds } from "../accounts/ledger.js";
+import { requireAvailable } from "../accounts/ledger.js";
 import {
   findMarket,
   findOpenOrder,
@@ -26,8 +26,9 @@ export function planFundedOrder(state, subaccount, market, request) {
   const { instrument } = market;
   const position = positionIn(subaccount, market, request.mode);
   const plan = planOrder(request, market, subaccount.trader.tier, position);
+  const balance = subaccount.balanceOf(holdAsset(plan, instrument));
 
-  requireFunds(subaccount, holdAsset(plan, instrument), plan.hold, "quantity");
+  requireAvailable(balance, plan.hold, "quantity");
   if (plan.loanHold > 0n)
     requireLoan(
       lendableBalance(state, instrument, plan.side === "buy"),
@@ -94,13 +95,13 @@ function place(state, command, request) {
   if (plan.trigger === null) executeOrder(state, order, plan);
   else armStop(state, order);
 
-  return order.toRecord();
+  return state.changes.answerWith(order);
 }
 
 function cancel(state, order) {
   endOrder(state, order, "cancelled");
 
-  return order.toRecord();
+  return state.changes.answerWith(order);
 }
 
 export const placeOrder = (state, command) =>

@@ -11,8 +11,8 @@ export function settleTrade(state, maker, makerFill, taker, takerFill) {
   const takerSide = bookFill(state, taker, takerFill, "taker");
 
   if (!market.isPerp) {
-    if (taker.isBuy) exchange(state, market, takerFill, takerSide, makerSide);
-    else exchange(state, market, takerFill, makerSide, takerSide);
+    if (taker.isBuy) swapAssets(state, market, takerFill, takerSide, makerSide);
+    else swapAssets(state, market, takerFill, makerSide, takerSide);
   }
 
   // Last, because a seller pays it from the proceeds.
@@ -92,7 +92,7 @@ function filledCopyOfQuote(state, quote, fill) {
   return order;
 }
 
-function exchange(state, { instrument }, fill, buyer, seller) {
+function swapAssets(state, { instrument }, fill, buyer, seller) {
   move(state, {
     from: seller.account,
     to: buyer.account,

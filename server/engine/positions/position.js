@@ -1,4 +1,10 @@
-import { isTriggeredAt, liquidationLevel, warningLevel } from "@tare/rules";
+import {
+  closingSide,
+  isTriggeredAt,
+  liquidationLevel,
+  lossDirection,
+  warningLevel,
+} from "@tare/rules";
 import { Account } from "../accounts/account.js";
 
 /**
@@ -107,14 +113,12 @@ export function removePosition(state, position) {
   else position.subaccount.positions.delete(market);
 }
 
-const lossDirection = ({ side }) => (side === "long" ? "falling" : "rising");
-
 /** Sets the marks at which the owner is warned and the position is liquidated. */
 export function watchPosition(position) {
   if (position.isTakenOver || position.size === 0n) return;
 
   const { liquidations, marginWarnings, instrument } = position.market;
-  const direction = lossDirection(position);
+  const direction = lossDirection(closingSide(position));
   const level = liquidationLevel(position, instrument.tickSize);
 
   position.liquidationPrice = level > 0n ? level : null;
@@ -135,19 +139,19 @@ export function renewWarning(position) {
   position.warned &&= isTriggeredAt(
     markPrice,
     warningLevel(position, instrument.tickSize),
-    lossDirection(position),
+    lossDirection(closingSide(position)),
   );
 }
 
 export function notifyOfPosition(state, position, kind, details) {
   const { subaccount, market, mode, side } = position;
-  const about = {
+
+  state.notify(subaccount.customerId, kind, {
     positionId: position.id,
     subaccountId: subaccount.id,
     symbol: market.symbol,
     mode,
     side,
-  };
-
-  state.notify(subaccount.customerId, kind, { ...about, ...details });
+    ...details,
+  });
 }

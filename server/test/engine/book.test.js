@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { Book, BookEntry } from "../../engine/book/book.js";
-import { OrderTable } from "../../engine/book/order-table.js";
+import { IdTable } from "../../engine/book/id-table.js";
 import { Random } from "./support/random.js";
 
 /** The obvious book: one list in order of arrival, searched from end to end. */
@@ -60,7 +60,7 @@ class SlowBook {
 /** The engine's book and order table behind the same methods, and a copy kept from its announced changes. */
 class FastBook {
   book = new Book();
-  table = new OrderTable();
+  table = new IdTable();
   announced = { bids: new Map(), asks: new Map() };
 
   place(id, isBuy, priceTicks, lots) {
@@ -173,3 +173,47 @@ for (const { shape, widthTicks, leastLevels } of SHAPES) {
     }
   });
 }
+
+test("a price that is emptied and used again is announced once, with its last size", () => {
+  const fast = new FastBook();
+
+  fast.place(1, true, 100, 5);
+  fast.reduce(1, 5);
+  fast.place(2, true, 100, 7);
+
+  const { bids } = fast.book.takeChanges();
+  assert.deepEqual(
+    bids.map(({ priceTicks, lots }) => [priceTicks, lots]),
+    [[100, 7]],
+  );
+});
+
+test("an emptied level is used again, until too many have piled up", () => {
+  const book = new Book();
+
+  function visit(priceTicks) {
+    const entry = new BookEntry(1, true, priceTicks, 1);
+    book.add(entry);
+    const { level } = entry;
+    book.remove(entry);
+    book.takeChanges();
+
+    return level;
+  }
+
+  const first = visit(1);
+  assert.equal(visit(1), first);
+
+  for (let priceTicks = 2; priceTicks <= 300; priceTicks += 1)
+    visit(priceTicks);
+  assert.notEqual(visit(1), first);
+});
+
+test("an id that was never issued is not found, whatever number it is", () => {
+  const table = new IdTable();
+  table.add(new BookEntry(7, true, 100, 1));
+
+  for (const id of [-7, 0, 7.5, 2 ** 32 + 7, 2 ** 53, Infinity, NaN]) {
+    assert.equal(table.get(id), null);
+  }
+});
