@@ -22,7 +22,7 @@ export default {
     server: {
       entry: [
         "test/**/*.test.js",
-        "test/guards/{soak,support/report-memory}.js",
+        "test/guards/support/report-memory.js",
         "test/support/with-postgres.js",
       ],
     },

@@ -4,7 +4,7 @@ import assert from "node:assert/strict";
 import { relative } from "node:path";
 import { test } from "node:test";
 import { ESLint } from "eslint";
-import { ROOT } from "./tools.js";
+import { ROOT } from "../../dev/scripts/run.js";
 
 // What React Native adds to the language. Its `URL` is left out because it is only partly written.
 const PHONE_GLOBALS = `

@@ -5,7 +5,8 @@ import { test } from "node:test";
 import { XMLParser, XMLValidator } from "fast-xml-parser";
 import plist from "plist";
 import xcode from "xcode";
-import { ROOT, run } from "./tools.js";
+import { ROOT } from "../../dev/scripts/run.js";
+import { run } from "./tools.js";
 
 const ANDROID = "android/app/src/main";
 

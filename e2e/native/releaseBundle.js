@@ -1,6 +1,7 @@
 import { mkdir, readFile, stat } from "node:fs/promises";
 import { join, relative, resolve } from "node:path";
-import { inScratchFolder, reactNative, ROOT, run } from "./tools.js";
+import { ROOT } from "../../dev/scripts/run.js";
+import { inScratchFolder, reactNative, run } from "./tools.js";
 
 export const RELEASE_API_URL = "https://api.tare.example";
 
@@ -42,6 +43,8 @@ export const buildReleaseBundle = (platform, { optimize = true } = {}) =>
     );
     await run(HERMESC, [
       optimize ? "-O" : "-O0",
+      // Gradle asks for a source map, which takes the debug tables out of the bytecode. Xcode does not.
+      ...(platform === "android" ? ["-output-source-map"] : []),
       "-w",
       "-emit-binary",
       `-out=${bytecodeFile}`,

@@ -3,8 +3,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { promisify } from "node:util";
-
-export const ROOT = join(import.meta.dirname, "../..");
+import { ROOT } from "../../dev/scripts/run.js";
 
 const MAX_OUTPUT_BYTES = 16 * 1024 * 1024;
 

@@ -1,20 +1,7 @@
 import { Refusal, SECOND_MS } from "@tare/rules";
-import { io } from "socket.io-client";
+import { openSocket, whenConnected } from "../../support/socket.js";
 
 const ACK_TIMEOUT_MS = 30 * SECOND_MS;
-
-const connect = (url, token) =>
-  new Promise((resolve, reject) => {
-    const socket = io(url, {
-      transports: ["websocket"],
-      auth: { token },
-      forceNew: true,
-      reconnection: false,
-      ackTimeout: ACK_TIMEOUT_MS,
-    });
-    socket.once("connect", () => resolve(socket));
-    socket.once("connect_error", reject);
-  });
 
 /** A liquidity provider's line to the exchange: an API key, a token and a socket, as any outside firm has. */
 export function createProviderConnection({ api, exchange }, { key }) {
@@ -26,7 +13,11 @@ export function createProviderConnection({ api, exchange }, { key }) {
       if (socket?.connected) return false;
 
       const { accessToken } = await api.post("/auth/token", key);
-      socket = await connect(exchange.url, accessToken);
+      socket = openSocket(exchange.url, {
+        auth: { token: accessToken },
+        ackTimeout: ACK_TIMEOUT_MS,
+      });
+      await whenConnected(socket);
       return true;
     },
 

@@ -1,17 +1,9 @@
-import { io } from "socket.io-client";
-
-const RECONNECT_MS = 50;
+import { stayConnected } from "../support/sockets.js";
 
 /** Keeps a copy of a book with no more wit than to subscribe at each connection. `gaps` lists deltas out of turn. */
 export function followBook(t, url, symbol) {
   const channel = `book:${symbol}`;
-  const socket = io(url, {
-    transports: ["websocket"],
-    forceNew: true,
-    reconnectionDelay: RECONNECT_MS,
-    reconnectionDelayMax: RECONNECT_MS,
-  });
-  t.after(() => socket.close());
+  const socket = stayConnected(t, url);
 
   const sides = { bids: new Map(), asks: new Map() };
   const gaps = [];

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { setTimeout as delay } from "node:timers/promises";
+import { callApi } from "../../../dev/support/api-client.js";
 import { audit } from "../../audit/index.js";
 import { orderOf } from "./trading.js";
 import { waitFor } from "./wait.js";
@@ -27,18 +28,15 @@ export function nthOrder(users, number, terms) {
 /** Gives `{ status, answer }`, or `{}` if no answer came. */
 async function tryToSend(url, { user, key, path, body }) {
   try {
-    const response = await fetch(`${url}${path}`, {
+    const { status, body: answer } = await callApi(url + path, {
       method: "POST",
-      body: JSON.stringify(body),
-      headers: {
-        Authorization: `Bearer ${user.freshToken()}`,
-        "Content-Type": "application/json",
-        "Idempotency-Key": key,
-      },
+      json: body,
+      token: user.freshToken(),
+      idempotencyKey: key,
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
 
-    return { status: response.status, answer: await response.json() };
+    return { status, answer };
   } catch {
     return {};
   }

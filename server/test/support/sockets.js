@@ -1,16 +1,28 @@
 import assert from "node:assert/strict";
-import { io } from "socket.io-client";
+import { openSocket, whenConnected } from "../../../dev/support/socket.js";
 import { waitFor } from "./wait.js";
+
+const RECONNECT_MS = 50;
+
+/** A bare socket that reconnects at once, with a fresh token, until the test ends. */
+export function stayConnected(t, url, owner) {
+  const socket = openSocket(url, {
+    reconnection: true,
+    reconnectionDelay: RECONNECT_MS,
+    reconnectionDelayMax: RECONNECT_MS,
+    auth: (give) => give({ token: owner?.freshToken() }),
+  });
+  t.after(() => socket.close());
+
+  return socket;
+}
 
 /**
  * A socket of a user, an API key or nobody, which keeps all that it receives. It ends with the exchange.
  * `messages(channel)` lists them, and `next(channel, matches?)` waits for one that it has not given yet.
  */
 export async function connectSocket(exchange, owner, { headers } = {}) {
-  const socket = io(exchange.url, {
-    transports: ["websocket"],
-    forceNew: true,
-    reconnection: false,
+  const socket = openSocket(exchange.url, {
     auth: { token: owner?.freshToken() },
     extraHeaders: headers,
   });
@@ -19,9 +31,7 @@ export async function connectSocket(exchange, owner, { headers } = {}) {
   const given = new Set();
   socket.onAny((channel, message) => received.push({ channel, message }));
 
-  await new Promise((resolve, reject) =>
-    socket.once("connect", resolve).once("connect_error", reject),
-  );
+  await whenConnected(socket);
 
   const messages = (channel) =>
     received
