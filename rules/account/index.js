@@ -1,5 +1,6 @@
 // Each `…Problem` function takes normalised input and gives null or `{ code, reason }`.
 
+export * from "./closing.js";
 export * from "./credentials.js";
 export * from "./identity.js";
 export * from "./names.js";

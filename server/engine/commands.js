@@ -1,9 +1,10 @@
+import { checkClosing, closeAccount } from "./accounts/closing.js";
 import {
   createSubaccount,
   deleteSubaccount,
   renameSubaccount,
 } from "./accounts/subaccounts.js";
-import { closeAccount, freezeUser, openAccount } from "./accounts/users.js";
+import { freezeUser, openAccount } from "./accounts/users.js";
 import { readMarkets, saveInstrument, saveSetting } from "./markets/listing.js";
 import { publishIndex, tick } from "./markets/price-updates.js";
 import {
@@ -36,6 +37,7 @@ import {
 /** Each handler takes the state and the command, checks before it changes anything, and gives plain records. */
 export const HANDLERS = {
   openAccount,
+  checkClosing,
   closeAccount,
   freezeUser,
   createSubaccount,

@@ -1,6 +1,6 @@
 // Finds what a command names. Someone else's things are "not found", so that ids reveal nothing.
 
-import { Refusal } from "@tare/rules";
+import { COLLATERAL, ONE, Refusal, valuationPrice } from "@tare/rules";
 
 const notFound = (what, field) =>
   new Refusal("not_found", `That ${what} was not found.`, field);
@@ -17,6 +17,14 @@ export function findMarket(state, symbol) {
   if (!market) throw notFound("market", "symbol");
 
   return market;
+}
+
+/** With USDT at 1 USD. Null for an asset that nothing gives a price. */
+export function usdPriceOf(state, asset) {
+  if (asset === COLLATERAL) return ONE;
+
+  const market = state.markets.get(`SPOT_${asset}_${COLLATERAL}`);
+  return market ? valuationPrice(market) : null;
 }
 
 /** A command that came with an API key has the key's `keySubaccountId`. */

@@ -72,26 +72,26 @@ export function removeSubaccount(state, subaccount) {
   state.changes.touch(subaccount);
 }
 
+const stillHas = ({ name }, contents) =>
+  new Refusal("subaccount_not_empty", `"${name}" still has ${contents}.`);
+
 export function requireEmpty(subaccount) {
-  const contents = whatRemainsIn(subaccount);
-
-  if (contents)
-    throw new Refusal(
-      "subaccount_not_empty",
-      `"${subaccount.name}" still has ${contents}.`,
-    );
-}
-
-function whatRemainsIn(subaccount) {
   const balances = [...subaccount.balances.values()];
 
-  if (subaccount.positions.size > 0) return "open positions";
-  if (subaccount.openOrdersAndQuotes().length > 0) return "open orders";
-  if (balances.some(({ locked }) => locked > 0n))
-    return "a withdrawal under way";
-  if (balances.some(({ available }) => available > 0n)) return "funds";
+  requireIdle(subaccount);
+  if (balances.some(({ available }) => available > 0n))
+    throw stillHas(subaccount, "funds");
+}
 
-  return null;
+export function requireIdle(subaccount) {
+  const balances = [...subaccount.balances.values()];
+
+  if (subaccount.positions.size > 0)
+    throw stillHas(subaccount, "open positions");
+  if (subaccount.openOrdersAndQuotes().length > 0)
+    throw stillHas(subaccount, "open orders");
+  if (balances.some(({ locked }) => locked > 0n))
+    throw stillHas(subaccount, "a withdrawal under way");
 }
 
 /** Two subaccounts with one name could not be told apart on a transfer. */

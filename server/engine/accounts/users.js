@@ -1,11 +1,6 @@
-import { Refusal } from "@tare/rules";
-import { findTrader, requireNotFrozen } from "../lookup.js";
+import { findTrader } from "../lookup.js";
 import { cancelBecause } from "../orders/lifecycle.js";
-import {
-  createSubaccount,
-  removeSubaccount,
-  requireEmpty,
-} from "./subaccounts.js";
+import { createSubaccount } from "./subaccounts.js";
 import { Trader } from "./trader.js";
 
 /** Gives the user's main subaccount, making it the first time. */
@@ -18,28 +13,6 @@ export function openAccount(state, { userId }) {
   state.changes.touch(trader);
 
   return createSubaccount(state, { userId, name: "Main" });
-}
-
-export function closeAccount(state, { userId }) {
-  const trader = state.traders.get(userId);
-  if (!trader) return null;
-
-  requireNotFrozen(trader);
-  trader.subaccounts.forEach(requireEmpty);
-  if (trader.staked > 0n || trader.unstakes.length > 0) {
-    throw new Refusal(
-      "stake_not_empty",
-      "You still have TARE staked or in cooldown.",
-    );
-  }
-
-  for (const subaccount of trader.subaccounts)
-    removeSubaccount(state, subaccount);
-  state.traders.delete(userId);
-  trader.closedAt = state.now;
-  state.changes.touch(trader);
-
-  return null;
 }
 
 /** A frozen user keeps only the ways to lower risk: cancelling, closing, stops on positions and adding margin. */

@@ -1,12 +1,9 @@
 import {
-  COLLATERAL,
-  ONE,
   Refusal,
   formatUnits,
   freeWithdrawalsLeft,
   multiplyUp,
   utcDay,
-  valuationPrice,
 } from "@tare/rules";
 import {
   lock,
@@ -14,7 +11,12 @@ import {
   requireFunds,
   requirePositive,
 } from "../accounts/ledger.js";
-import { findSubaccount, findTrader, requireNotFrozen } from "../lookup.js";
+import {
+  findSubaccount,
+  findTrader,
+  requireNotFrozen,
+  usdPriceOf,
+} from "../lookup.js";
 
 const NEXT_STATUSES = {
   pending: ["processing", "failed"],
@@ -178,8 +180,7 @@ function store(state, fields) {
 }
 
 function needsReview(state, asset, amount) {
-  const market = state.markets.get(`SPOT_${asset}_${COLLATERAL}`);
-  const price = asset === COLLATERAL ? ONE : market && valuationPrice(market);
+  const price = usdPriceOf(state, asset);
 
   return (
     !price || multiplyUp(amount, price) > state.settings.withdrawalReviewUsd

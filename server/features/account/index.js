@@ -1,4 +1,5 @@
 import { apiKeyRoutes } from "./api-keys.js";
+import { closingRoute } from "./closing.js";
 import { kycRoutes } from "./kyc.js";
 import { meRoutes } from "./me.js";
 import { statusRoutes } from "./status.js";
@@ -16,6 +17,7 @@ export const accountFeature = (context) => ({
   routes: [
     ...statusRoutes(context),
     ...meRoutes(context),
+    closingRoute(context),
     ...apiKeyRoutes(context),
     ...kycRoutes(context),
   ],

@@ -1,10 +1,5 @@
 import { z } from "zod";
-import { input } from "../../http/index.js";
 import {
-  confirmOwner,
-  endApiKeys,
-  endSessions,
-  fields,
   loadUser,
   NotificationChannels,
   NotificationTopic,
@@ -26,29 +21,6 @@ const updatePreferences = (db, userId, changes) =>
       [userId, notifications, changes.onboardingDone],
     );
   });
-
-async function closeAccount(context, userId) {
-  // The engine refuses while anything is left in the account.
-  await context.engine.submit({ type: "closeAccount", userId });
-
-  await context.db.transaction(async (tx) => {
-    await tx.query("UPDATE users SET closed_at = $2 WHERE id = $1", [
-      userId,
-      new Date(context.clock.now()),
-    ]);
-    await endSessions(context, tx, { userId });
-    await endApiKeys(context, tx, { userId });
-    await context.notifyUser(
-      {
-        userId,
-        topic: "security",
-        subject: "Your Tare account is closed",
-        text: "Your account is closed. Send nothing more to its deposit addresses.\n\nIf you did not close it, reply to this mail.",
-      },
-      tx,
-    );
-  });
-}
 
 export const meRoutes = (context) => [
   {
@@ -74,23 +46,6 @@ export const meRoutes = (context) => [
     response: User,
     async handler({ caller: { userId }, body }) {
       await updatePreferences(context.db, userId, body);
-      return loadUser(context, userId);
-    },
-  },
-  {
-    method: "DELETE",
-    path: "/me",
-    summary: "Close an empty account",
-    access: "session",
-    rateLimit: "heavy",
-    body: z.object({
-      password: fields.password,
-      twoFactorCode: input.optionalCode,
-    }),
-    response: User,
-    async handler({ caller: { userId }, body }) {
-      await confirmOwner(context, { ...body, userId });
-      await closeAccount(context, userId);
       return loadUser(context, userId);
     },
   },

@@ -8,7 +8,7 @@ import { twoFactorRoutes } from "./two-factor.js";
 export { createAccessTokens } from "./access-tokens.js";
 export { endApiKeys, endSessions, endSubaccountKeys } from "./ending.js";
 export { sendSecurityMail } from "./mails.js";
-export { confirmOwner } from "./passwords.js";
+export { confirmPassword } from "./passwords.js";
 export { requireWithdrawalsAllowed } from "./safeguards.js";
 export {
   fields,
@@ -16,7 +16,11 @@ export {
   NotificationTopic,
   User,
 } from "./schemas.js";
-export { confirmRootedTrade, spendTwoFactorCode } from "./two-factor-codes.js";
+export {
+  confirmRootedTrade,
+  spendTwoFactorCode,
+  spendTwoFactorCodeIfOn,
+} from "./two-factor-codes.js";
 export { turnOffTwoFactor } from "./two-factor.js";
 export { loadUser } from "./users.js";
 

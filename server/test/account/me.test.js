@@ -1,8 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DEFAULT_NOTIFICATIONS } from "@tare/rules";
-import { PASSWORD, startExchange } from "../support/index.js";
-import { fund } from "../support/trading.js";
+import { startExchange } from "../support/index.js";
 
 // With one connection, any code that waits for a second while it holds the first would hang.
 const exchange = await startExchange({ env: { DATABASE_POOL_SIZE: "1" } });
@@ -77,43 +76,4 @@ test("notification settings govern mail, except security mail", async () => {
     "risk",
     "security",
   ]);
-});
-
-test("closing an account ends its sessions and keys, and frees its address", async () => {
-  const ana = await exchange.createUser({ twoFactor: true });
-  const key = await exchange.createApiKey(ana);
-  const twoFactorCode = ana.currentCode();
-
-  assert.equal(
-    (await ana.refused.delete("/me", { password: "wrong", twoFactorCode }))
-      .code,
-    "password_wrong",
-  );
-  await ana.delete("/me", { password: PASSWORD, twoFactorCode });
-
-  assert.equal((await ana.refused.get("/me")).status, 401);
-  assert.equal((await key.refused.get("/me")).status, 401);
-  assert.equal(
-    (
-      await exchange.api.refused.post("/auth/login", {
-        email: ana.email,
-        password: PASSWORD,
-      })
-    ).status,
-    401,
-  );
-
-  const again = await exchange.createUser({ email: ana.email });
-  assert.notEqual(again.id, ana.id);
-});
-
-test("an account with funds cannot be closed", async () => {
-  const ana = await exchange.createUser();
-  await fund(exchange, ana, { USDT: "0.00000001" });
-
-  assert.equal(
-    (await ana.refused.delete("/me", { password: PASSWORD })).code,
-    "subaccount_not_empty",
-  );
-  assert.equal((await ana.get("/me")).id, ana.id);
 });
