@@ -39,7 +39,7 @@ test("the three cards show on the first launch only", async (t) => {
 
   await control("heading", "Stake 1,800 TARE, trade for free").waitFor();
   await tap("Next");
-  await control("heading", "Earn every day, and on spot trades").waitFor();
+  await control("heading", "Earn daily rewards and trade rebates").waitFor();
   await tap("Next");
   await control("heading", "Your funds stay in safe custody").waitFor();
   await tap("Sign up");

@@ -5,6 +5,7 @@ import {
   formatPrice,
   formatQuantity,
   formatRate,
+  formatReason,
   formatRounded,
   formatSignedPercent,
   formatUsd,
@@ -32,7 +33,7 @@ test("a quantity has as many decimals as its lot", () => {
 
 test("an amount keeps every digit and never takes an exponent", () => {
   expect(formatAmount("1800")).toBe("1,800");
-  expect(formatAmount("-1234.56789")).toBe("-1,234.56789");
+  expect(formatAmount("-1234.56789")).toBe("−1,234.56789");
   expect(formatAmount(12n, { asset: "BTC", signed: true })).toBe(
     "+0.00000012 BTC",
   );
@@ -40,13 +41,13 @@ test("an amount keeps every digit and never takes an exponent", () => {
 
 test("dollars round half away from zero, with the sign first", () => {
   expect(formatUsd("1.005")).toBe("$1.01");
-  expect(formatUsd("-12480.555")).toBe("-$12,480.56");
+  expect(formatUsd("-12480.555")).toBe("−$12,480.56");
   expect(formatUsd("3", { signed: true })).toBe("+$3.00");
 });
 
 test("a change shows its sign unless it rounds to zero", () => {
   expect(formatSignedPercent("1.25")).toBe("+1.25%");
-  expect(formatSignedPercent("-0.5")).toBe("-0.50%");
+  expect(formatSignedPercent("-0.5")).toBe("−0.50%");
   expect(formatSignedPercent("-0.004")).toBe("0.00%");
   expect(formatRounded("0.00005", { decimals: 4, signed: true })).toBe(
     "+0.0001",
@@ -90,4 +91,10 @@ test("times show on the phone's clock, and a plain day stays that day", () => {
   expect(formatTime(evening)).toBe("18:09:04");
   expect(formatDateTime(evening)).toBe("7 Jan 2027, 18:09");
   expect(formatDate("2027-01-01")).toBe("1 Jan 2027");
+});
+
+test("a reason's numbers are grouped before the point only", () => {
+  expect(formatReason("This needs 107127.61741667 and you have 2000.")).toBe(
+    "This needs 107,127.61741667 and you have 2,000.",
+  );
 });

@@ -37,6 +37,9 @@ test("search and the chips narrow the list together", async () => {
 
   fireEvent.changeText(screen.getByLabelText("Search markets"), "btc");
   expect(screen.getByText("Nothing matches “btc”")).toBeOnTheScreen();
+
+  await userEvent.press(screen.getByRole("button", { name: "Search Spot" }));
+  expect(listedMarkets()).toEqual(["BTC/USDT"]);
 });
 
 test("a tick changes its own market's price, volume and change", async () => {
@@ -56,7 +59,7 @@ test("a tick changes its own market's price, volume and change", async () => {
   await screen.findByText("64,210.50");
 
   expect(screen.getByRole("button", { name: /BTC/ })).toHaveTextContent(
-    /BTC\/USDT.*64,210.50Vol 1.23B-0.50%$/,
+    /BTC\/USDT.*64,210.50Vol 1.23B−0.50%$/,
   );
   expect(screen.getByRole("button", { name: /SOL/ })).toHaveTextContent(
     /100.00Vol 2.50M\+1.25%$/,

@@ -29,7 +29,7 @@ describe("closing", () => {
   });
 
   test("shows the PnL, fee and price limit, and names no quantity for the whole position", async () => {
-    await findLine("Est. PnL: -0.10 USDT");
+    await findLine("Est. PnL: −0.10 USDT");
     await findLine("Est. fee: 0.0500 USDT");
     await findLine("Price limit (lowest): 97.00");
 

@@ -16,8 +16,8 @@ test("a tick repaints the mark, the PnL and the distance to liquidation, and not
   tick(server, { markPrice: "97" });
 
   await findLine("Mark price: 97.00");
-  await findLine("Unrealized PnL, -60.00% of margin: -3.00");
-  await findLine("Unrealized PnL (USDT): -3.00");
+  await findLine("Unrealized PnL, −60.00% of margin: −3.00");
+  await findLine("Unrealized PnL (USDT): −3.00");
   expect(screen.getByText("Liquidation on a 1.55% fall")).toBeOnTheScreen();
   expect(drawsCard).not.toHaveBeenCalled();
 

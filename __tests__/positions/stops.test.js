@@ -22,8 +22,8 @@ beforeEach(() => openPositions(server));
 
 test("a stop-loss shows its expected PnL, and is sent with its direction", async () => {
   await tap("Stops");
-  await tap("-2%");
-  await findLine("Est. PnL: -2.00 USDT (-40.00%)");
+  await tap("−2%");
+  await findLine("Est. PnL: −2.00 USDT (−40.00%)");
 
   expect((await submit(server, "Set stop-loss", ATTACH)).body).toEqual({
     type: "stop",
@@ -60,7 +60,7 @@ test("a stop beyond the liquidation price is allowed with a warning, and loses n
   await type("Trigger price", "90");
 
   await screen.findByText(/^The position would be liquidated at 95.50/);
-  await findLine("Est. PnL: -5.00 USDT (-100.00%)");
+  await findLine("Est. PnL: −5.00 USDT (−100.00%)");
   expect(button("Set stop-loss")).toBeEnabled();
 });
 

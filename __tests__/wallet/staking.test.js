@@ -14,7 +14,7 @@ test("the preview reaches tier 1 at exactly 1,800", async () => {
   await type("Amount", "799.99999999");
   expect(screen.getByLabelText("Tier: Tier 0")).toBeOnTheScreen();
 
-  await press("To Tier 1");
+  await press("Reach Tier 1");
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("800");
   expect(screen.getByLabelText("Taker fee: 0.05% → 0%")).toBeOnTheScreen();
 });
@@ -22,7 +22,7 @@ test("the preview reaches tier 1 at exactly 1,800", async () => {
 test("more than is available cannot be staked, and leads to buying", async () => {
   await open(ROUTES.STAKING);
   await press("Stake");
-  await press("To Tier 2");
+  await press("Reach Tier 2");
 
   await screen.findByText("Only 1,000 TARE is available.");
   expect(button("Confirm stake")).toBeDisabled();

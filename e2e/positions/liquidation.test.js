@@ -18,7 +18,7 @@ test("a 10% drop liquidates a 20x long on screen, and its owner loses exactly it
     "Liquidation price: 95.50",
     "Mark price then: 90.00",
     "Loss on closing: 10 USDT",
-    "Paid by insurance: -5 USDT",
+    "Paid by insurance: −5 USDT",
     /^Source 1, at [\d:]+: 90\.00$/,
   ]) {
     await line(page, name).waitFor();

@@ -89,7 +89,7 @@ test("a position closed in two parts pays what was previewed, and shows in each 
 
   await openTab(page, "Closed");
   await line(page, "Net PnL (USDT): +1.90").waitFor();
-  await line(page, "Fees: -0.1010").waitFor();
+  await line(page, "Fees: −0.1010").waitFor();
 
   await openTab(page, "Trade history");
   await text(page, "PnL +1.20").waitFor();

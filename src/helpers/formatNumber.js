@@ -4,6 +4,9 @@ import { abs, DECIMALS, formatUnits, ONE, parseUnits } from "@tare/rules";
 
 const UNKNOWN = "–";
 
+// Unlike a hyphen, it is as wide as the plus, and screen readers say "minus".
+const MINUS = "−";
+
 const COMPACT_STEPS = [
   { suffix: "", size: 1n },
   { suffix: "K", size: 1_000n },
@@ -31,13 +34,22 @@ function round(units, decimals) {
   return units < 0n ? -magnitude : magnitude;
 }
 
+const group = (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ",");
+
+/** A refusal's reason, with the thousands of its numbers grouped like those around it. */
+export const formatReason = (reason) =>
+  reason.replace(
+    /(\d+)(\.\d+)?/g,
+    (number, whole, fraction = "") => group(whole) + fraction,
+  );
+
 function write(units, { decimals = 0, signed = false, symbol = "" } = {}) {
   const [whole, fraction = ""] = formatUnits(abs(units)).split(".");
-  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ",");
+  const grouped = group(whole);
   const padded = fraction.padEnd(decimals, "0");
   const digits = padded ? `${grouped}.${padded}` : grouped;
 
-  if (units < 0n) return `-${symbol}${digits}`;
+  if (units < 0n) return `${MINUS}${symbol}${digits}`;
   return signed && units > 0n ? `+${symbol}${digits}` : `${symbol}${digits}`;
 }
 

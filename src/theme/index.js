@@ -1,3 +1,4 @@
 export * from "./metrics";
 export * from "./ThemeProvider";
 export * from "./typography";
+export * from "./useIsShortPhone";

@@ -3,9 +3,8 @@ import { View } from "react-native";
 
 import { formatDate, formatDateTime } from "../../../helpers/formatTime";
 import { useSubaccounts } from "../../../hooks";
-import { Button, Card, ValueRow } from "../../../shared/components";
+import { Button, Card, Point, ValueRow } from "../../../shared/components";
 import { shortId } from "../shortId";
-import { Point } from "./Point";
 
 export const ApiKeyCard = ({ apiKey, onDelete }) => {
   const { t } = useTranslation("account");

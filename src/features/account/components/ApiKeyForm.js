@@ -11,6 +11,7 @@ import {
 import { SubaccountField } from "../../../shared/subaccounts";
 import { SubmitButton, TwoFactorField } from "../../auth";
 import { useApiKeyForm } from "../hooks/useApiKeyForm";
+import { DetailPage } from "./DetailPage";
 
 const Permissions = ({ canTrade, onChange }) => {
   const { t } = useTranslation("account");
@@ -49,7 +50,16 @@ export const ApiKeyForm = ({ subaccounts, onCreated }) => {
   );
 
   return (
-    <>
+    <DetailPage
+      title={t("apiKeys.new")}
+      footer={
+        <SubmitButton
+          size="large"
+          form={form}
+          label={t("apiKeys.form.submit")}
+        />
+      }
+    >
       <TextField
         label={t("name")}
         placeholder={t("apiKeys.form.namePlaceholder")}
@@ -67,8 +77,7 @@ export const ApiKeyForm = ({ subaccounts, onCreated }) => {
         onChange={(isOn) => change({ canTrade: isOn })}
       />
       <TwoFactorField autoFocus={false} {...form.field("twoFactorCode")} />
-      <SubmitButton form={form} label={t("apiKeys.form.submit")} />
-    </>
+    </DetailPage>
   );
 };
 

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { Notice, Text } from "../../../shared/components";
+import { Notice, Section } from "../../../shared/components";
 import { CopyField } from "./CopyField";
-import { Section } from "./Section";
 import { ShownOncePage } from "./ShownOncePage";
 
 export const ApiSecretPage = ({ apiKey }) => {
@@ -17,9 +16,10 @@ export const ApiSecretPage = ({ apiKey }) => {
         tone="success"
         message={t("apiKeys.created.done", { name: apiKey.name })}
       />
-      <Section title={t("apiKeys.created.title")}>
-        <Text color="muted">{t("apiKeys.created.lead")}</Text>
-      </Section>
+      <Section
+        title={t("apiKeys.created.title")}
+        explanation={t("apiKeys.created.lead")}
+      />
       <CopyField
         label={t("apiKeys.id")}
         copyLabel={t("apiKeys.created.copyId")}

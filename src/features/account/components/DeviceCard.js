@@ -7,10 +7,10 @@ import {
   Button,
   Card,
   Notice,
+  Point,
   Tag,
   ValueRow,
 } from "../../../shared/components";
-import { Point } from "./Point";
 
 export const deviceName = (session) =>
   session?.device.name || i18next.t("account:devices.unknown");
@@ -53,7 +53,13 @@ export const DeviceCard = ({ session, onSignOut }) => {
           label={t("devices.signedIn")}
           value={formatDateTime(session.createdAt)}
         />
-        <ValueRow small label={t("devices.address")} value={session.address} />
+        {Boolean(session.address) && (
+          <ValueRow
+            small
+            label={t("devices.address")}
+            value={session.address}
+          />
+        )}
       </View>
       {session.device.rooted && (
         <Notice tone="warning" message={t("devices.rooted")} />

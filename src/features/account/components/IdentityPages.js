@@ -2,10 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { openScreen, ROUTES } from "../../../navigation";
-import { Button, Card, Notice } from "../../../shared/components";
+import { Button, Card, Hero, Notice, Point } from "../../../shared/components";
 import { DetailPage } from "./DetailPage";
-import { Hero } from "./Hero";
-import { Point } from "./Point";
 import { PointList } from "./PointList";
 import { Requirement } from "./Requirement";
 

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { Card } from "../../../shared/components";
-import { Point } from "./Point";
+import { Card, Point } from "../../../shared/components";
 
 /** One point for each entry of `icons`, with the title and text of that name under `textKey`. */
 export const PointList = ({ textKey, icons, values }) => {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { usePreference } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
 import { IconDisc, MenuRow, OptionSheet } from "../../../shared/components";
-import { Section } from "./Section";
+import { MenuGroup } from "./MenuGroup";
 
 const THEME_ICONS = { system: "smartphone", light: "sun", dark: "moon" };
 
@@ -23,7 +23,7 @@ export const PreferencesMenu = ({ me }) => {
   }));
 
   return (
-    <Section title={t("home.preferences")}>
+    <MenuGroup title={t("home.preferences")}>
       <MenuRow
         label={t("notifications.title")}
         value={me && t(wantsAnyNotice(me) ? "on" : "off")}
@@ -42,6 +42,6 @@ export const PreferencesMenu = ({ me }) => {
         onSelect={setTheme}
         onClose={() => setIsChoosingTheme(false)}
       />
-    </Section>
+    </MenuGroup>
   );
 };

@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import { useActiveSubaccount } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
 import { MenuRow } from "../../../shared/components";
-import { Section } from "./Section";
+import { MenuGroup } from "./MenuGroup";
 
 export const ProfileMenu = ({ me }) => {
   const { t } = useTranslation("account");
   const { subaccount } = useActiveSubaccount();
 
   return (
-    <Section title={t("home.profile")}>
+    <MenuGroup title={t("home.profile")}>
       <MenuRow
         label={t("identity.title")}
         value={me && t(`identity.status.${me.kycStatus}`)}
@@ -21,6 +21,6 @@ export const ProfileMenu = ({ me }) => {
         value={subaccount?.name}
         onPress={() => openScreen(ROUTES.SUBACCOUNTS)}
       />
-    </Section>
+    </MenuGroup>
   );
 };

@@ -7,11 +7,11 @@ import {
   Card,
   Notice,
   Row,
+  Section,
   showToast,
   Text,
 } from "../../../shared/components";
 import { shareText } from "../shareText";
-import { Section } from "./Section";
 import { ShownOncePage } from "./ShownOncePage";
 
 export const RecoveryCodesPage = ({ codes }) => {
@@ -30,9 +30,10 @@ export const RecoveryCodesPage = ({ codes }) => {
       savedLabel={t("twoFactor.recovery.saved")}
     >
       <Notice tone="success" message={t("twoFactor.isOn")} />
-      <Section title={t("twoFactor.recovery.save")}>
-        <Text color="muted">{t("twoFactor.recovery.lead")}</Text>
-      </Section>
+      <Section
+        title={t("twoFactor.recovery.save")}
+        explanation={t("twoFactor.recovery.lead")}
+      />
       <Card role="list" variant="filled" style={styles.codes}>
         {codes.map((code) => (
           <Text

@@ -6,14 +6,14 @@ import {
   Card,
   CopyButton,
   Divider,
+  Hero,
   Row,
+  Section,
   Text,
   ValueRow,
 } from "../../../shared/components";
 import { REFERRAL_TERMS } from "../referralTerms";
-import { Hero } from "./Hero";
 import { PointList } from "./PointList";
-import { Section } from "./Section";
 
 const STEP_ICONS = { share: "send", join: "user-plus", earn: "gift" };
 

@@ -1,5 +1,4 @@
-import { Icon, Touchable } from "../../../shared/components";
-import { Point } from "./Point";
+import { Icon, Point, Touchable } from "../../../shared/components";
 
 /** A step that is ticked off, or else leads to where it is done. */
 export const Requirement = ({ isMet, icon, onPress, ...words }) => {

@@ -4,14 +4,14 @@ import { openScreen, ROUTES } from "../../../navigation";
 import { MenuRow } from "../../../shared/components";
 import { SavedPasswordRow } from "../../auth";
 import { useSessions } from "../queries";
-import { Section } from "./Section";
+import { MenuGroup } from "./MenuGroup";
 
 export const SecurityMenu = ({ me }) => {
   const { t } = useTranslation("account");
   const { data: sessions } = useSessions();
 
   return (
-    <Section title={t("home.security")}>
+    <MenuGroup title={t("home.security")}>
       <MenuRow
         label={t("twoFactor.title")}
         value={me && t(me.twoFactorEnabled ? "on" : "off")}
@@ -27,6 +27,6 @@ export const SecurityMenu = ({ me }) => {
         value={sessions && t("devices.count", { number: sessions.length })}
         onPress={() => openScreen(ROUTES.DEVICES)}
       />
-    </Section>
+    </MenuGroup>
   );
 };

@@ -2,12 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, showToast } from "../../../shared/components";
+import { Button, Hero, showToast } from "../../../shared/components";
 import { turnOffTwoFactor } from "../api";
 import { refreshSafeguards } from "../queries";
 import { ConfirmOwnerSheet } from "../sheets/ConfirmOwnerSheet";
 import { DetailPage } from "./DetailPage";
-import { Hero } from "./Hero";
 import { PointList } from "./PointList";
 
 const GUARDED_ICONS = {

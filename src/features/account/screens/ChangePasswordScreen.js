@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../../hooks";
-import { Notice, QueryView, TextField } from "../../../shared/components";
+import { Notice, TextField } from "../../../shared/components";
 import { NewPasswordField, SubmitButton, TwoFactorField } from "../../auth";
 import { DetailPage } from "../components/DetailPage";
+import { PageOnceLoaded } from "../components/PageOnceLoaded";
 import { useChangePassword } from "../hooks/useChangePassword";
 
 const PasswordForm = ({ me }) => {
@@ -11,7 +12,12 @@ const PasswordForm = ({ me }) => {
   const form = useChangePassword(me);
 
   return (
-    <>
+    <DetailPage
+      title={t("password.title")}
+      footer={
+        <SubmitButton size="large" form={form} label={t("password.submit")} />
+      }
+    >
       <Notice tone="warning" message={t("password.effects")} />
       <TextField
         password
@@ -28,8 +34,7 @@ const PasswordForm = ({ me }) => {
       {me.twoFactorEnabled && (
         <TwoFactorField autoFocus={false} {...form.field("twoFactorCode")} />
       )}
-      <SubmitButton form={form} label={t("password.submit")} />
-    </>
+    </DetailPage>
   );
 };
 
@@ -38,9 +43,9 @@ const ChangePasswordScreen = () => {
   const query = useMe();
 
   return (
-    <DetailPage title={t("password.title")}>
-      <QueryView query={query}>{(me) => <PasswordForm me={me} />}</QueryView>
-    </DetailPage>
+    <PageOnceLoaded title={t("password.title")} query={query}>
+      {(me) => <PasswordForm me={me} />}
+    </PageOnceLoaded>
   );
 };
 

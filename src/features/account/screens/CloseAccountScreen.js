@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 
 import { openScreen, ROUTES } from "../../../navigation";
-import { Button, Card, QueryView } from "../../../shared/components";
+import { Button, Card, QueryView, Section } from "../../../shared/components";
 import { CardSkeletons } from "../components/CardSkeletons";
 import { DetailPage } from "../components/DetailPage";
 import { PointList } from "../components/PointList";
 import { Requirement } from "../components/Requirement";
-import { Section } from "../components/Section";
 import { useCloseAccount } from "../hooks/useCloseAccount";
 import { ConfirmOwnerSheet } from "../sheets/ConfirmOwnerSheet";
 

@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { useMe, useSubaccounts } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
-import { EmptyState, QueryView } from "../../../shared/components";
+import { EmptyState } from "../../../shared/components";
 import { ApiKeyForm } from "../components/ApiKeyForm";
 import { ApiSecretPage } from "../components/ApiSecretPage";
 import { DetailPage } from "../components/DetailPage";
+import { PageOnceLoaded } from "../components/PageOnceLoaded";
 
 const NewApiKeyScreen = () => {
   const { t } = useTranslation("account");
@@ -16,9 +17,9 @@ const NewApiKeyScreen = () => {
 
   if (createdKey) return <ApiSecretPage apiKey={createdKey} />;
 
-  return (
-    <DetailPage title={t("apiKeys.new")}>
-      {me?.twoFactorEnabled === false ? (
+  if (me?.twoFactorEnabled === false) {
+    return (
+      <DetailPage title={t("apiKeys.new")}>
         <EmptyState
           drawing="security"
           title={t("apiKeys.needsTwoFactor")}
@@ -28,14 +29,14 @@ const NewApiKeyScreen = () => {
             onPress: () => openScreen(ROUTES.TWO_FACTOR),
           }}
         />
-      ) : (
-        <QueryView query={subaccounts}>
-          {(items) => (
-            <ApiKeyForm subaccounts={items} onCreated={setCreatedKey} />
-          )}
-        </QueryView>
-      )}
-    </DetailPage>
+      </DetailPage>
+    );
+  }
+
+  return (
+    <PageOnceLoaded title={t("apiKeys.new")} query={subaccounts}>
+      {(items) => <ApiKeyForm subaccounts={items} onCreated={setCreatedKey} />}
+    </PageOnceLoaded>
   );
 };
 

@@ -88,8 +88,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingVertical: 12,
     paddingLeft: 14,
+    paddingRight: 6,
   },
   ability: { borderTopWidth: HAIRLINE },
-  name: { flex: 2.2 },
+  name: { flex: 1.9 },
   cell: { flex: 1, alignItems: "center" },
 });

@@ -1,17 +1,17 @@
 import { TIERS, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { formatAmount, formatRate } from "../../../helpers/formatNumber";
 import { Drawing, Text } from "../../../shared/components";
-import { gutter, HAIRLINE, radius, useTheme } from "../../../theme";
+import {
+  gutter,
+  HAIRLINE,
+  radius,
+  useIsShortPhone,
+  useTheme,
+} from "../../../theme";
 
-const SHORT_PHONE_HEIGHT = 700;
 const PINSTRIPES = Array.from({ length: 24 }, (_, index) => index);
 
 const FIGURES = {
@@ -39,7 +39,7 @@ const Pinstripes = () => {
 export const OnboardingCard = ({ topic }) => {
   const { t } = useTranslation("auth");
   const { colors } = useTheme();
-  const isShortPhone = useWindowDimensions().height < SHORT_PHONE_HEIGHT;
+  const isShortPhone = useIsShortPhone();
 
   return (
     <View

@@ -40,6 +40,7 @@ export const TwoFactorField = ({ onComplete, ...field }) => {
       )}
       <Row>
         <TextLink
+          underline
           label={t(usesRecovery ? "twoFactor.useApp" : "twoFactor.useRecovery")}
           onPress={switchKind}
         />

@@ -12,26 +12,21 @@ import {
   Row,
   Text,
 } from "../../../shared/components";
-import { gutter } from "../../../theme";
+import { gutter, useIsShortPhone } from "../../../theme";
 import { useSetFavourites } from "../hooks/useFavourites";
 import { MOST_TRADED_FIRST } from "../hooks/useMarketList";
 import { marketName } from "../marketName";
 import { sortMarkets } from "../sortMarkets";
 import { TickerText } from "./TickerText";
 
-const SUGGESTION_COUNT = 6;
-
 /** Chosen once, so that no card moves or is replaced under a finger. */
-function useMostTraded() {
+function useMostTraded(count) {
   const { data: instruments = [] } = useInstruments();
   const tickers = useAllTickers();
 
   const [mostTraded] = useState(() => {
     const spot = instruments.filter(({ type }) => type === "spot");
-    return sortMarkets(spot, tickers, MOST_TRADED_FIRST).slice(
-      0,
-      SUGGESTION_COUNT,
-    );
+    return sortMarkets(spot, tickers, MOST_TRADED_FIRST).slice(0, count);
   });
   return mostTraded;
 }
@@ -73,7 +68,7 @@ export const FavouriteSuggestions = () => {
   const { t } = useTranslation("markets");
   const isOnline = useIsOnline();
   const setFavourites = useSetFavourites();
-  const suggestions = useMostTraded();
+  const suggestions = useMostTraded(useIsShortPhone() ? 4 : 6);
   const [unticked, setUnticked] = useState({});
 
   const symbols = suggestions

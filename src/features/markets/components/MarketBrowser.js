@@ -17,10 +17,25 @@ import { SortHeader } from "./SortHeader";
 
 const FILTERS = ["spot", "perp", "favourites"];
 
-const NoMarkets = ({ search, filter }) => {
+const NoMarkets = ({ list: { search, filter, foundUnder, setFilter } }) => {
   const { t } = useTranslation("markets");
+  const isSearching = search.trim() !== "";
 
-  if (search.trim() !== "") return <NoMatches search={search} />;
+  if (isSearching && foundUnder) {
+    const name = t(`filters.${foundUnder}`);
+
+    return (
+      <NoMatches
+        search={search}
+        hint={t("list.foundUnder", { name })}
+        action={{
+          label: t("list.lookUnder", { name }),
+          onPress: () => setFilter(foundUnder),
+        }}
+      />
+    );
+  }
+  if (isSearching) return <NoMatches search={search} />;
   if (filter === "favourites") return <FavouriteSuggestions />;
   return <EmptyState title={t("list.emptyTitle")} hint={t("list.emptyHint")} />;
 };
@@ -76,7 +91,7 @@ export const MarketBrowser = ({ initialFilter = "spot", intro, onSelect }) => {
         onRefresh={list.refresh}
         ListHeaderComponent={showsIntro ? controls : null}
         skeleton={<SkeletonRows disc count={9} style={styles.skeleton} />}
-        empty={<NoMarkets search={list.search} filter={list.filter} />}
+        empty={<NoMarkets list={list} />}
       />
     </>
   );

@@ -27,7 +27,7 @@ export function useMarketList(initialFilter) {
   const assetNames = useAssetNames();
   const tickers = useAllTickers();
 
-  const matches = useMemo(() => {
+  const { matches, foundUnder } = useMemo(() => {
     const isInFilter = ({ symbol, type }) =>
       filter === "favourites"
         ? favourites.data?.includes(symbol)
@@ -35,8 +35,10 @@ export function useMarketList(initialFilter) {
     const isFound = ({ symbol, base }) =>
       matchesSearch(search, marketName(symbol), assetNames.get(base));
 
-    const filtered = instruments.data?.filter(isInFilter) ?? [];
-    return search === "" ? filtered : filtered.filter(isFound);
+    const listed = instruments.data ?? [];
+    const found = search === "" ? listed : listed.filter(isFound);
+
+    return { matches: found.filter(isInFilter), foundUnder: found[0]?.type };
   }, [instruments.data, favourites.data, assetNames, filter, search]);
 
   const markets = useMemo(
@@ -61,6 +63,7 @@ export function useMarketList(initialFilter) {
     refresh: () => Promise.all([instruments.refetch(), favourites.refetch()]),
     scrollerRef,
     markets,
+    foundUnder,
     assetNames,
     search,
     setSearch,

@@ -33,7 +33,7 @@ export const OrderRow = ({ item: order, instrument }) => {
 
       <FigureRow>
         <Figure
-          label={t("figures.size", { unit: instrument.base })}
+          label={t("figures.quantity", { unit: instrument.base })}
           value={formatQuantity(order.quantity, instrument)}
         />
         <Figure

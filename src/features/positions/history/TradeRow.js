@@ -64,7 +64,7 @@ export const TradeRow = ({ item: fill, instrument }) => {
 
       <FigureRow>
         <Figure
-          label={t("figures.size", { unit: instrument.base })}
+          label={t("figures.quantity", { unit: instrument.base })}
           value={formatQuantity(fill.qty, instrument)}
         />
         <Figure

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatAmount } from "../../../helpers/formatNumber";
-import { Divider, ValueRow } from "../../../shared/components";
-import { Section } from "../components/Section";
+import { Divider, Section, ValueRow } from "../../../shared/components";
 import { Totals } from "../components/Totals";
 
 const inCollateral = (amount) => formatAmount(amount, { asset: COLLATERAL });

@@ -3,11 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { formatAmount, formatPrice } from "../../../helpers/formatNumber";
 import { formatTime } from "../../../helpers/formatTime";
-import { Card, Text, ValueRow } from "../../../shared/components";
+import { Card, Section, Text, ValueRow } from "../../../shared/components";
 import { formatQuote } from "../../trade";
 import { FillLine } from "../components/FillLine";
 import { PositionTitle } from "../components/PositionTitle";
-import { Section } from "../components/Section";
 import { formatMoment } from "../format";
 import { MarginSplit } from "./MarginSplit";
 

@@ -27,7 +27,12 @@ const LiquidationReceiptScreen = ({ route }) => {
   }, [markSeen, positionId]);
 
   return (
-    <Page scroll gutter="form" header={<Header title={t("receipt.title")} />}>
+    <Page
+      scroll
+      gutter="form"
+      gap={12}
+      header={<Header title={t("receipt.title")} />}
+    >
       <QueryView query={query} skeleton={<EntrySkeleton count={3} />}>
         {(receipt) => (
           <WithInstrument symbol={receipt.symbol}>

@@ -8,6 +8,7 @@ import {
   Page,
   QueryList,
   QueryView,
+  Section,
   SkeletonRows,
   Text,
 } from "../../../shared/components";
@@ -16,7 +17,6 @@ import { CancelOrderButton } from "../../trade";
 import { readOrder } from "../api";
 import { EntrySkeleton } from "../components/EntrySkeleton";
 import { FillLine } from "../components/FillLine";
-import { Section } from "../components/Section";
 import { WithInstrument } from "../components/WithInstrument";
 import { OrderFacts } from "../history/OrderFacts";
 import { hasEnded } from "../history/orderOutcome";
@@ -27,10 +27,10 @@ const OrderWithFills = ({ order, instrument, onRefresh }) => {
   const fills = useOrderFills(order.id);
 
   const header = (
-    <>
+    <View style={styles.facts}>
       <OrderFacts order={order} instrument={instrument} />
       <Section title={t("order.fills")} />
-    </>
+    </View>
   );
 
   return (
@@ -104,6 +104,7 @@ export default OrderDetailScreen;
 
 const styles = StyleSheet.create({
   skeleton: { paddingHorizontal: gutter.form },
+  facts: { gap: 12 },
   noFills: { paddingBottom: 24 },
   cancel: { paddingRight: gutter.trade },
 });

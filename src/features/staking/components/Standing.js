@@ -58,7 +58,12 @@ export const Standing = ({ stake, priceUsd }) => {
           <Text variant="row" color="muted">
             {t("staked")}
           </Text>
-          <Tag large label={tier} tone={stake.tier > 0 ? "gold" : "info"} />
+          <Tag
+            large
+            label={tier}
+            tone={stake.tier > 0 ? "gold" : "info"}
+            style={styles.tier}
+          />
         </Row>
         <BigAmount value={amount} />
         {staked > 0n && priceUsd && (
@@ -74,5 +79,6 @@ export const Standing = ({ stake, priceUsd }) => {
 };
 
 const styles = StyleSheet.create({
+  tier: { paddingVertical: 3, marginBottom: 4 },
   progress: { gap: 8, marginTop: 14 },
 });

@@ -5,6 +5,8 @@ import { Card, Row, Text } from "../../../shared/components";
 import { HAIRLINE, useTheme } from "../../../theme";
 import { tierName } from "../tiers";
 
+const CELL_WIDTHS = ["20%", "25%", "30%"];
+
 const TierLine = ({ row: { level, caption, cells }, heads, isCurrent }) => {
   const { t } = useTranslation("staking");
   const { colors } = useTheme();
@@ -41,7 +43,7 @@ const TierLine = ({ row: { level, caption, cells }, heads, isCurrent }) => {
           variant="label"
           weight="medium"
           align="right"
-          style={styles.cell}
+          style={{ width: CELL_WIDTHS[index] }}
         >
           {cell}
         </Text>
@@ -60,7 +62,7 @@ export const TierTable = ({ heads, rows, currentLevel }) => (
           variant="micro"
           color="muted"
           align={index === 0 ? "left" : "right"}
-          style={index === 0 ? styles.first : styles.cell}
+          style={index === 0 ? styles.first : { width: CELL_WIDTHS[index - 1] }}
         >
           {head}
         </Text>
@@ -83,5 +85,4 @@ const styles = StyleSheet.create({
   line: { paddingHorizontal: 12, paddingVertical: 10 },
   ruled: { borderTopWidth: HAIRLINE },
   first: { flex: 1 },
-  cell: { width: "26%" },
 });

@@ -3,13 +3,21 @@ import { StyleSheet, View } from "react-native";
 import { Card, CopyButton, Text } from "../../../shared/components";
 
 const END_LENGTH = 6;
+const ONE_LINE_LENGTH = 20;
+const WIDE_CHARACTER_WIDTH = 11;
 
 /** Every character, with the ends that people compare first picked out. */
 const Code = ({ value }) => {
   const middle = value.slice(END_LENGTH, -END_LENGTH);
+  // Two even lines are easier to check than a full one and a stub.
+  const lineLength = Math.max(ONE_LINE_LENGTH, value.length / 2);
 
   return (
-    <Text selectable weight="medium">
+    <Text
+      selectable
+      variant="row"
+      style={{ maxWidth: lineLength * WIDE_CHARACTER_WIDTH }}
+    >
       <Text weight="bold" color="goldText">
         {value.slice(0, END_LENGTH)}
       </Text>

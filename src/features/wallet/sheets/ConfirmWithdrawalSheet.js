@@ -103,7 +103,7 @@ export const ConfirmWithdrawalSheet = ({ withdrawal }) => {
   const choices = (
     <Row gap={12}>
       <Button
-        variant="secondary"
+        variant="soft"
         label={t("common:cancel")}
         onPress={closeReview}
         style={styles.half}

@@ -31,7 +31,7 @@ export const AmountRow = ({
             <Text
               variant="row"
               weight="semibold"
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.title}
             >
               {title}

@@ -8,7 +8,7 @@ export const Figure = ({ label, value, color, align }) => (
     accessible
     role="group"
     aria-label={`${label}: ${value}`}
-    style={styles.figure}
+    style={align === "right" ? styles.last : styles.column}
   >
     <Text variant="caption" color="muted" align={align}>
       {label}
@@ -25,6 +25,7 @@ export const FigureRow = ({ style, ...props }) => (
 );
 
 const styles = StyleSheet.create({
-  figure: { minWidth: "28%", flexShrink: 1 },
+  column: { minWidth: "34%", flexShrink: 1 },
+  last: { flexGrow: 1, flexShrink: 1 },
   row: { flexWrap: "wrap", alignItems: "flex-start" },
 });

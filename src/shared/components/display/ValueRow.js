@@ -36,6 +36,6 @@ export const ValueRow = ({ label, value, color, small, right, style }) => {
 const styles = StyleSheet.create({
   pair: { flex: 1, alignItems: "flex-start", paddingVertical: 6 },
   small: { paddingVertical: 3 },
-  label: { maxWidth: "60%", flexShrink: 0 },
+  label: { maxWidth: "68%", flexShrink: 0 },
   value: { flex: 1 },
 });

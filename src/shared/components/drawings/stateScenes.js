@@ -1,4 +1,4 @@
-import { Badge, Mark, Solid, Sparkle, TareCoin, Upright } from "./parts";
+import { Badge, Mark, Solid, Sparkle, Upright } from "./parts";
 import { ellipse, roundedBox } from "./shapes";
 
 const CLOUD =
@@ -43,11 +43,22 @@ export const EmptyList = () => (
   </>
 );
 
+const Coin = ({ radius, ...solid }) => (
+  <Solid depth={5} d={ellipse(radius)} {...solid}>
+    <Mark
+      d={ellipse(radius - 6)}
+      ink={solid.gold ? "onGold" : "artLine"}
+      strokeWidth={1}
+    />
+  </Solid>
+);
+
 export const EmptyWallet = () => (
   <>
     <Upright x={124} y={104}>
       <Solid x={-9} y={-8} depth={3} d={roundedBox(108, 72, 10)} />
-      <TareCoin x={-2} y={-52} radius={25} />
+      <Coin x={-24} y={-42} radius={18} />
+      <Coin gold x={10} y={-48} radius={24} />
       <Solid depth={4} y={4} d={roundedBox(108, 68, 10)}>
         <Mark d={roundedBox(96, 56, 6)} strokeDasharray="3 4" strokeWidth={1} />
       </Solid>

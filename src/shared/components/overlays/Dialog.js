@@ -1,12 +1,13 @@
 import { useTranslation } from "react-i18next";
 import {
   KeyboardAvoidingView,
+  Pressable,
   ScrollView,
   StyleSheet,
   View,
 } from "react-native";
 import Modal from "react-native-modal";
-import { MOTION_MS, radius, useTheme } from "../../../theme";
+import { HAIRLINE, MOTION_MS, radius, useTheme } from "../../../theme";
 import { Text } from "../basics/Text";
 import { Button } from "../controls/Button";
 import { OverlayTurn } from "./OverlayTurn";
@@ -40,9 +41,15 @@ const DialogModal = ({
       animationOutTiming={MOTION_MS}
       backdropTransitionInTiming={MOTION_MS}
       backdropTransitionOutTiming={MOTION_MS}
-      backdropColor={colors.scrim}
       backdropOpacity={1}
-      onBackdropPress={close}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={close}
+          style={[styles.scrim, { backgroundColor: colors.scrim }]}
+        />
+      }
       onBackButtonPress={close}
       statusBarTranslucent
       navigationBarTranslucent
@@ -57,6 +64,7 @@ const DialogModal = ({
             styles.dialog,
             {
               backgroundColor: colors.surface,
+              borderColor: colors.hairline,
               boxShadow: `0 12px 40px -12px ${colors.scrim}`,
             },
           ]}
@@ -109,6 +117,7 @@ export const Dialog = ({ visible, ...props }) => (
 
 const styles = StyleSheet.create({
   modal: { marginVertical: 0 },
+  scrim: { flex: 1 },
   stage: { flex: 1, justifyContent: "center", pointerEvents: "box-none" },
   dialog: {
     alignSelf: "center",
@@ -117,6 +126,7 @@ const styles = StyleSheet.create({
     maxHeight: "90%",
     gap: 24,
     padding: 24,
+    borderWidth: HAIRLINE,
     borderRadius: radius.sheet,
   },
   content: { gap: 10 },

@@ -32,7 +32,7 @@ export const EmptyState = ({
     {action && (
       <Button
         size={compact ? "small" : "regular"}
-        style={styles.action}
+        style={[styles.action, compact && styles.compactAction]}
         {...action}
       />
     )}
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
   },
   compact: { paddingVertical: 16 },
   words: { maxWidth: 280 },
-  action: { minWidth: 150, marginTop: 12 },
+  action: { minWidth: 220, marginTop: 12 },
+  compactAction: { minWidth: 150 },
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "./EmptyState";
 
-export const NoMatches = ({ search }) => {
+export const NoMatches = ({ search, ...state }) => {
   const { t } = useTranslation();
 
   return (
@@ -9,6 +9,7 @@ export const NoMatches = ({ search }) => {
       drawing="search"
       title={t("search.noMatch", { text: search.trim() })}
       hint={t("search.noMatchHint")}
+      {...state}
     />
   );
 };

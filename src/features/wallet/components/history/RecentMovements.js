@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { Text } from "../../../../shared/components";
+import { Section } from "../../../../shared/components";
 import { useMovements } from "../../api";
 import { MovementRow } from "./MovementRow";
 
@@ -14,17 +13,10 @@ export const RecentMovements = ({ kind, asset }) => {
   if (movements.length === 0) return null;
 
   return (
-    <View style={styles.section}>
-      <Text role="heading" variant="subtitle">
-        {t(`history.${kind}.recent`)}
-      </Text>
+    <Section title={t(`history.${kind}.recent`)} gap={0}>
       {movements.slice(0, SHOWN).map((movement) => (
         <MovementRow key={movement.id} kind={kind} movement={movement} />
       ))}
-    </View>
+    </Section>
   );
 };
-
-const styles = StyleSheet.create({
-  section: { marginTop: 10 },
-});

@@ -1,34 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { formatDateTime } from "../../../../helpers/formatTime";
 import { openScreen, ROUTES } from "../../../../navigation";
-import {
-  Button,
-  Card,
-  Drawing,
-  IconDisc,
-  Row,
-  Text,
-} from "../../../../shared/components";
+import { Button, Card, Hero, Point } from "../../../../shared/components";
 
 const MET = { icon: "check", fill: "primary", color: "onPrimary" };
 
-const Requirement = ({ icon, isMet, title, hint }) => (
-  <Row accessible gap={12}>
-    <IconDisc
-      size={32}
-      {...(isMet ? MET : { icon, fill: "goldTint", color: "goldText" })}
-    />
-    <View style={styles.words}>
-      <Text variant="row" weight="semibold">
-        {title}
-      </Text>
-      <Text variant="caption" color="muted">
-        {hint}
-      </Text>
-    </View>
-  </Row>
+const Requirement = ({ isMet, ...point }) => (
+  <Point {...point} {...(isMet && MET)} />
 );
 
 /** The first thing that the user can do something about. */
@@ -50,34 +29,30 @@ export const Requirements = ({ me, isHeld }) => {
 
   return (
     <>
-      <View style={styles.hero}>
-        <Drawing name="security" width={170} />
-        <Text role="heading" variant="hero" align="center">
-          {t(isOnlyHeld ? "heldTitle" : "title")}
-        </Text>
-        <Text color="muted" align="center">
-          {t(isOnlyHeld ? "heldReason" : "reason")}
-        </Text>
-      </View>
+      <Hero
+        drawing="security"
+        title={t(isOnlyHeld ? "heldTitle" : "title")}
+        lead={t(isOnlyHeld ? "heldReason" : "reason")}
+      />
 
       <Card gap={16}>
         <Requirement
           icon="user"
           isMet={kycStatus === "approved"}
           title={t("identity")}
-          hint={t(`identityStatus.${kycStatus}`)}
+          text={t(`identityStatus.${kycStatus}`)}
         />
         <Requirement
           icon="smartphone"
           isMet={twoFactorEnabled}
           title={t("twoFactor")}
-          hint={t(twoFactorEnabled ? "twoFactorOn" : "twoFactorOff")}
+          text={t(twoFactorEnabled ? "twoFactorOn" : "twoFactorOff")}
         />
         {isHeld && (
           <Requirement
             icon="clock"
             title={t("hold")}
-            hint={t("holdEnds", { time: formatDateTime(withdrawalsHeldUntil) })}
+            text={t("holdEnds", { time: formatDateTime(withdrawalsHeldUntil) })}
           />
         )}
       </Card>
@@ -90,8 +65,3 @@ export const Requirements = ({ me, isHeld }) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  hero: { alignItems: "center", gap: 6, paddingVertical: 8 },
-  words: { flex: 1, gap: 2 },
-});

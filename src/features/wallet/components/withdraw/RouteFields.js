@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { formatAmount } from "../../../../helpers/formatNumber";
-import { Notice } from "../../../../shared/components";
+import { EmptyState, Notice } from "../../../../shared/components";
 import { AssetAndSubaccount } from "../AssetAndSubaccount";
 import { NetworkField } from "../NetworkField";
 
@@ -11,7 +11,13 @@ const NetworkChoice = ({ choices }) => {
     choices;
 
   if (withdrawalsPaused)
-    return <Notice tone="warning" message={t("withdraw.paused", { asset })} />;
+    return (
+      <EmptyState
+        drawing="security"
+        title={t("withdraw.paused", { asset })}
+        hint={t("withdraw.pausedHint", { asset })}
+      />
+    );
   if (networks.length === 0)
     return <Notice message={t("noNetworks", { asset })} />;
 

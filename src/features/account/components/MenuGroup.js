@@ -2,8 +2,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "../../../shared/components";
 
-export const Section = ({ title, gap, children }) => (
-  <View style={{ gap }}>
+export const MenuGroup = ({ title, children }) => (
+  <View>
     <Text role="heading" variant="title" style={styles.title}>
       {title}
     </Text>

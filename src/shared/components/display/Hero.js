@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { Drawing, Text } from "../../../shared/components";
+import { Text } from "../basics/Text";
+import { Drawing } from "../drawings/Drawing";
 
 // On a short phone the drawing gives way to the words.
 const DRAWING_SHARE_OF_HEIGHT = 0.24;

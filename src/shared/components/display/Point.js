@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { IconDisc, Row, Text } from "../../../shared/components";
+import { Row } from "../basics/Row";
+import { Text } from "../basics/Text";
+import { IconDisc } from "./IconDisc";
 
 /** An icon beside a title and a line of explanation. */
 export const Point = ({ title, text, right, ...disc }) => (
