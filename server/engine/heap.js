@@ -33,16 +33,8 @@ export class Heap {
       place = this.#moveInto(place, (place - 1) >> 1);
     }
 
-    for (
-      let child = 2 * place + 1;
-      child < nodes.length;
-      child = 2 * place + 1
-    ) {
-      if (
-        child + 1 < nodes.length &&
-        this.comesFirst(nodes[child + 1], nodes[child])
-      )
-        child += 1;
+    while (2 * place + 1 < nodes.length) {
+      const child = this.#firstChildOf(place);
       if (!this.comesFirst(nodes[child], node)) break;
 
       place = this.#moveInto(place, child);
@@ -50,6 +42,15 @@ export class Heap {
 
     nodes[place] = node;
     node.place = place;
+  }
+
+  #firstChildOf(place) {
+    const { nodes } = this;
+    const left = 2 * place + 1;
+    const right = left + 1;
+    if (right === nodes.length) return left;
+
+    return this.comesFirst(nodes[right], nodes[left]) ? right : left;
   }
 
   /** Fills the gap at `place` with the node at `from`, which is then the gap. */
