@@ -91,3 +91,22 @@ test("offline, cached rows still show", async () => {
 
   expect(await screen.findByText("cached")).toBeOnTheScreen();
 });
+
+test("a layout event that arrives after its row has left the list is dropped", async () => {
+  const Rows = ({ ids }) => (
+    <QueryList
+      query={{ data: ids.map((id) => ({ id })) }}
+      renderItem={({ item }) => <Text>{item.id}</Text>}
+    />
+  );
+  renderWithTheme(<Rows ids={["BTC", "ETH", "SOL"]} />);
+
+  let cell = await screen.findByText("SOL");
+  while (!cell.props.onLayout) cell = cell.parent;
+  const { onLayout } = cell.props;
+  screen.rerender(<Rows ids={["BTC"]} />);
+
+  const layout = { width: 390, height: 60 };
+  expect(() => onLayout({ nativeEvent: { layout } })).not.toThrow();
+  expect(screen.queryByText("SOL")).toBeNull();
+});

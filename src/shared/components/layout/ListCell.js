@@ -16,5 +16,7 @@ export const ListCell = ({ index, onLayout, ...viewProps }) => {
     };
   }, [onLayout]);
 
-  return <View {...viewProps} onLayout={(event) => listener.current?.(event)} />;
+  return (
+    <View {...viewProps} onLayout={(event) => listener.current?.(event)} />
+  );
 };

@@ -8,6 +8,7 @@ import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";
 import { IconDisc } from "../display/IconDisc";
 import { SearchField } from "../fields/SearchField";
+import { ListCell } from "../layout/ListCell";
 import { NoMatches } from "../states/NoMatches";
 import { Sheet } from "./Sheet";
 
@@ -57,6 +58,7 @@ const SearchableOptions = ({ options, renderOption }) => {
         data={matches}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
+        CellRendererComponent={ListCell}
         ListEmptyComponent={<NoMatches search={search} />}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { gutter, useTheme } from "../../../theme";
 import { Notice } from "../display/Notice";
+import { ListCell } from "../layout/ListCell";
 import { usePullToRefresh } from "../layout/usePullToRefresh";
 import { QueryView } from "./QueryView";
 
@@ -76,6 +77,7 @@ export const QueryList = ({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
       contentContainerStyle={{ paddingHorizontal: inset }}
+      CellRendererComponent={ListCell}
       ListEmptyComponent={
         <QueryView query={query} skeleton={skeleton}>
           {() => empty}
