@@ -18,8 +18,16 @@ const inUnits = (record, fields) => ({
   ...Object.fromEntries(fields.map((field) => [field, toUnits(record[field])])),
 });
 
-const levelsInUnits = (levels = []) =>
-  levels.map((level) => level.map(toUnits));
+// One keystroke looks at the same book several times.
+const parsedSides = new WeakMap();
+
+function levelsInUnits(levels = []) {
+  if (!parsedSides.has(levels)) {
+    const parsed = levels.map((level) => level.map(toUnits));
+    parsedSides.set(levels, parsed);
+  }
+  return parsedSides.get(levels);
+}
 
 export const toRulesPosition = (position) =>
   inUnits(position, POSITION_AMOUNTS);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -38,7 +38,7 @@ const SideRows = ({ levels, count, ...levelProps }) => {
 };
 
 /** Asks above bids, for the column beside the order form. A tap gives `onPick` a level's `{ price, size }`. */
-export const NarrowBook = ({ instrument, levelsPerSide, onPick }) => {
+export const NarrowBook = memo(({ instrument, levelsPerSide, onPick }) => {
   const { t } = useTranslation("markets");
   const [step, setStep] = useState(instrument.tickSize);
   const [view, setView] = useState("both");
@@ -90,7 +90,7 @@ export const NarrowBook = ({ instrument, levelsPerSide, onPick }) => {
       </Row>
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   heads: { minHeight: TOUCH_TARGET },

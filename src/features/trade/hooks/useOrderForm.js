@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
+import useLatestCallback from "use-latest-callback";
 
 import { useDraft, useTicker } from "../../../hooks";
 import { BLANK_DRAFT, NO_SIZE, requestOf, termsOf } from "../form/draft";
@@ -57,7 +58,8 @@ export function useOrderForm(desk) {
     });
   }
 
-  function pickLevel({ price, size }) {
+  // It keeps its identity, so that typing does not repaint the book.
+  const pickLevel = useLatestCallback(({ price, size }) => {
     const priced =
       draft.type === "stop"
         ? { triggerPrice: price }
@@ -69,7 +71,7 @@ export function useOrderForm(desk) {
       ...priced,
       quantity: affordablePart(size, terms, peekMarket(), funds),
     });
-  }
+  });
 
   function review() {
     const current = edit({});
