@@ -19,8 +19,11 @@ function sendRefusal(error, request, response, next) {
   else next(error);
 }
 
-/** The exchange's API as the app sees it, from fixtures, with switches to make it misbehave. */
-export async function startFakeServer({ port = 0 } = {}) {
+/**
+ * The exchange's API as the app sees it, from fixtures, with switches to make it misbehave.
+ * `ownRoutes`, as in `{ "GET /fills": ({ query }) => answer }`, take the place of fixtures.
+ */
+export async function startFakeServer({ port = 0, ownRoutes } = {}) {
   const calls = [];
   let clockOffsetMs = 0;
   const now = () => Date.now() + clockOffsetMs;
@@ -36,6 +39,7 @@ export async function startFakeServer({ port = 0 } = {}) {
     ...createOrderRoutes(),
     "GET /time": tellTime,
     "GET /health": tellTime,
+    ...ownRoutes,
   };
 
   for (const [route, answerTo] of Object.entries(routes)) {
@@ -57,6 +61,7 @@ export async function startFakeServer({ port = 0 } = {}) {
 
   const httpServer = app.use(sendRefusal).listen(port, "127.0.0.1");
   const sockets = createSockets(httpServer, {
+    routes,
     userOf: accounts.userOf,
     log: (call) => calls.push(call),
   });

@@ -1,14 +1,15 @@
 import { Server } from "socket.io";
-import { BOOK, TICK_SCRIPT, TICKERS } from "./fixtures/markets.js";
+import { TICK_SCRIPT } from "./fixtures/markets.js";
 
-function firstMessageOf(channel) {
-  if (channel === "ticker") return { items: TICKERS };
-  if (channel.startsWith("book:")) return { type: "snapshot", ...BOOK };
+function firstMessageOf(channel, routes) {
+  if (channel === "ticker") return routes["GET /tickers"]();
+  if (channel.startsWith("book:"))
+    return { type: "snapshot", ...routes["GET /book/:symbol"]() };
   return null;
 }
 
 /** `log` is given each subscription and its end, as in `subscribe ticker`. */
-export function createSockets(httpServer, { userOf, log }) {
+export function createSockets(httpServer, { routes, userOf, log }) {
   let isOpen = true;
   let sendsSnapshots = true;
   let ticksPlayed = 0;
@@ -39,7 +40,7 @@ export function createSockets(httpServer, { userOf, log }) {
       socket.join(channel);
       acknowledge?.({ ok: true });
 
-      const message = firstMessageOf(channel);
+      const message = firstMessageOf(channel, routes);
       if (message && sendsSnapshots) socket.emit(channel, message);
     });
 
