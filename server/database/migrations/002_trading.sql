@@ -236,89 +236,40 @@ CREATE TABLE liquidations (
   created_at timestamptz NOT NULL
 );
 
--- Wallet
+-- Beside the engine
 
-CREATE TABLE deposits (
-  id bigint PRIMARY KEY,
-  user_id uuid,
-  account_id bigint,
-  asset text NOT NULL,
-  network text NOT NULL,
-  address text NOT NULL,
-  memo text,
-  tx_hash text NOT NULL,
-  output_index integer NOT NULL,
-  amount amount NOT NULL,
-  confirmations integer,
-  status text NOT NULL,
-  reason text,
+-- Written in the batch of their effect. The id is a hash of the user and the key, the fingerprint one of the request.
+CREATE TABLE idempotency_keys (
+  id uuid PRIMARY KEY,
+  fingerprint uuid NOT NULL,
   created_at timestamptz NOT NULL,
-  updated_at timestamptz NOT NULL,
-  UNIQUE (network, tx_hash, output_index)
+  result text NOT NULL
 );
 
-CREATE INDEX deposits_by_user ON deposits (user_id, id);
+-- Written in the batch of their trades. A period without trades has no row.
+CREATE TABLE candles (
+  symbol text NOT NULL,
+  minutes integer NOT NULL,
+  time timestamptz NOT NULL,
+  open amount NOT NULL,
+  high amount NOT NULL,
+  low amount NOT NULL,
+  close amount NOT NULL,
+  volume amount NOT NULL,
+  quote_volume amount NOT NULL,
+  PRIMARY KEY (symbol, minutes, time)
+) WITH (fillfactor = 80);
 
-CREATE TABLE withdrawals (
-  id bigint PRIMARY KEY,
-  user_id uuid NOT NULL,
-  subaccount_id bigint NOT NULL,
-  asset text NOT NULL,
-  network text NOT NULL,
-  address text NOT NULL,
-  memo text,
-  amount amount NOT NULL,
-  fee amount NOT NULL,
-  free boolean NOT NULL,
-  status text NOT NULL,
-  under_review boolean NOT NULL,
-  tx_hash text,
-  reason text,
-  created_at timestamptz NOT NULL,
-  updated_at timestamptz NOT NULL
+CREATE TABLE favourites (
+  user_id uuid NOT NULL REFERENCES users,
+  symbol text NOT NULL REFERENCES instruments,
+  PRIMARY KEY (user_id, symbol)
 );
 
-CREATE INDEX withdrawals_by_user ON withdrawals (user_id, id);
-CREATE INDEX unfinished_withdrawals ON withdrawals (id) WHERE status IN ('pending', 'processing');
-
-CREATE TABLE transfers (
-  id bigint NOT NULL,
-  user_id uuid NOT NULL,
-  from_subaccount_id bigint NOT NULL,
-  to_subaccount_id bigint NOT NULL,
-  asset text NOT NULL,
-  amount amount NOT NULL,
-  created_at timestamptz NOT NULL,
-  PRIMARY KEY (user_id, id)
+-- Fills before this time have been mailed to the users who want them.
+CREATE TABLE fill_digests (
+  only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
+  mailed_until timestamptz NOT NULL
 );
 
--- Staking
-
-CREATE TABLE stake_changes (
-  id bigint PRIMARY KEY,
-  user_id uuid NOT NULL,
-  kind text NOT NULL,
-  amount amount NOT NULL,
-  staked_after amount NOT NULL,
-  created_at timestamptz NOT NULL,
-  available_at timestamptz,
-  released_at timestamptz
-);
-
-CREATE INDEX stake_changes_by_user ON stake_changes (user_id, id);
-CREATE INDEX unstakes_in_cooldown ON stake_changes (user_id) WHERE kind = 'unstake' AND released_at IS NULL;
-
--- The daily job adds these rows; the engine only pays them, setting status and paid_at.
-CREATE TABLE rewards (
-  id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  user_id uuid NOT NULL,
-  kind text NOT NULL,
-  date date NOT NULL,
-  asset text NOT NULL,
-  amount amount NOT NULL CHECK (amount > 0),
-  status text NOT NULL CHECK (status IN ('due', 'under_review', 'paid', 'refused')),
-  paid_at timestamptz,
-  UNIQUE (user_id, date, kind)
-);
-
-CREATE INDEX unsettled_rewards ON rewards (status, id) WHERE status IN ('due', 'under_review');
+INSERT INTO fill_digests (mailed_until) VALUES ('epoch');

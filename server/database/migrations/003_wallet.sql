@@ -57,56 +57,73 @@ CREATE TABLE custody_balances (
   checked_at timestamptz NOT NULL
 );
 
--- Histories
+-- Written by the engine
 
+CREATE TABLE deposits (
+  id bigint PRIMARY KEY,
+  user_id uuid,
+  account_id bigint,
+  asset text NOT NULL,
+  network text NOT NULL,
+  address text NOT NULL,
+  memo text,
+  tx_hash text NOT NULL,
+  output_index integer NOT NULL,
+  amount amount NOT NULL,
+  confirmations integer,
+  status text NOT NULL,
+  reason text,
+  created_at timestamptz NOT NULL,
+  updated_at timestamptz NOT NULL,
+  is_mailed boolean NOT NULL DEFAULT false, -- set in the transaction that queues its mail
+  UNIQUE (network, tx_hash, output_index)
+);
+
+CREATE INDEX deposits_by_user ON deposits (user_id, id);
 CREATE INDEX deposits_by_account ON deposits (account_id, id);
 CREATE INDEX deposits_by_asset ON deposits (user_id, asset, id);
 CREATE INDEX deposits_in_suspense ON deposits (id) WHERE status = 'held';
+CREATE INDEX unmailed_deposits ON deposits (id) WHERE status = 'completed' AND NOT is_mailed;
+
+CREATE TABLE withdrawals (
+  id bigint PRIMARY KEY,
+  user_id uuid NOT NULL,
+  subaccount_id bigint NOT NULL,
+  asset text NOT NULL,
+  network text NOT NULL,
+  address text NOT NULL,
+  memo text,
+  amount amount NOT NULL,
+  fee amount NOT NULL,
+  free boolean NOT NULL,
+  status text NOT NULL,
+  under_review boolean NOT NULL,
+  tx_hash text,
+  reason text,
+  created_at timestamptz NOT NULL,
+  updated_at timestamptz NOT NULL,
+  is_mailed boolean NOT NULL DEFAULT false -- set in the transaction that queues its mail
+);
+
+CREATE INDEX withdrawals_by_user ON withdrawals (user_id, id);
+CREATE INDEX unfinished_withdrawals ON withdrawals (id) WHERE status IN ('pending', 'processing');
 CREATE INDEX withdrawals_by_subaccount ON withdrawals (subaccount_id, id);
 CREATE INDEX withdrawals_by_asset ON withdrawals (user_id, asset, id);
 CREATE INDEX withdrawals_by_time ON withdrawals (user_id, created_at);
 CREATE INDEX completed_withdrawals ON withdrawals (user_id, network, id) WHERE status = 'completed';
+CREATE INDEX unmailed_withdrawals ON withdrawals (id) WHERE status IN ('completed', 'failed') AND NOT is_mailed;
+
+CREATE TABLE transfers (
+  id bigint NOT NULL,
+  user_id uuid NOT NULL,
+  from_subaccount_id bigint NOT NULL,
+  to_subaccount_id bigint NOT NULL,
+  asset text NOT NULL,
+  amount amount NOT NULL,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (user_id, id)
+);
+
 CREATE INDEX transfers_by_payer ON transfers (from_subaccount_id);
 CREATE INDEX transfers_by_payee ON transfers (to_subaccount_id);
 CREATE INDEX transfers_by_asset ON transfers (user_id, asset, id);
-
--- Staking
-
--- Each user's fills, summed by UTC day, up to the fill that fill_totals_state names.
-CREATE TABLE fill_totals (
-  user_id uuid NOT NULL,
-  date date NOT NULL,
-  maker_notional amount NOT NULL,
-  taker_notional amount NOT NULL,
-  spot_notional amount NOT NULL,
-  rebates amount NOT NULL,
-  referred_fees amount NOT NULL, -- the fees of which the user's referrer has a share
-  PRIMARY KEY (user_id, date)
-) WITH (fillfactor = 80);
-
-CREATE INDEX fill_totals_by_date ON fill_totals (date);
-
-CREATE TABLE fill_totals_state (
-  only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row),
-  last_fill_id bigint NOT NULL
-);
-
-INSERT INTO fill_totals_state (last_fill_id) VALUES (0);
-
-CREATE INDEX fills_by_id ON fills USING brin (id) WITH (autosummarize = on);
-
--- The last day for which the entries of each kind have been made.
-CREATE TABLE reward_progress (
-  kind text PRIMARY KEY,
-  last_date date
-);
-
-INSERT INTO reward_progress (kind) VALUES ('staking'), ('trade_rebate'), ('referral_rebate');
-
-CREATE INDEX stake_changes_by_time ON stake_changes (created_at);
-CREATE INDEX due_rewards ON rewards (kind, id) WHERE status = 'due';
-
--- An exact quotient, cut off at 8 decimals. The / operator would round it first.
-CREATE FUNCTION divide_down(dividend numeric, divisor numeric) RETURNS numeric
-  LANGUAGE sql IMMUTABLE PARALLEL SAFE
-  RETURN div(dividend * 100000000, divisor) * 0.00000001;
