@@ -19,12 +19,6 @@ export default {
     },
 
     rules: { entry: ["test/*.test.js"], includeEntryExports: true },
-    server: {
-      entry: [
-        "test/**/*.test.js",
-        "test/guards/support/report-memory.js",
-        "test/support/with-postgres.js",
-      ],
-    },
+    server: { entry: ["test/**/*.test.js"] },
   },
 };
