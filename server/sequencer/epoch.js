@@ -1,10 +1,9 @@
 import { attempt } from "@tare/rules";
-import { Engine } from "../engine/index.js";
 import { candlesOfFills } from "../market-data/candles.js";
 import { createMarketFeed } from "../market-data/feed.js";
 import { dayStartsAt } from "../market-data/rolling-day.js";
 import { toKeyRecord } from "./idempotency.js";
-import { loadLiveRecords, selectRecords } from "./loading.js";
+import { loadEngine, selectRecords } from "./loading.js";
 import { TABLES } from "./tables.js";
 
 const NO_RECORDS = Object.fromEntries(
@@ -22,10 +21,7 @@ const selectDayOfCandles = (db, instruments, nowMs) =>
 /** One life of the engine, from its loading to the first doubt. `announce` gets its events, numbered from 1. */
 export async function loadEpoch(lease, clock, announce) {
   const { epoch } = lease;
-  const engine = new Engine({
-    nextId: lease.firstId,
-    ...(await loadLiveRecords(lease)),
-  });
+  const engine = await loadEngine(lease, lease.firstId);
   let sequence = 0;
 
   function emit(markets, records = NO_RECORDS) {

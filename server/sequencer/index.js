@@ -8,19 +8,18 @@ export { createSequencer, unavailable } from "./sequencer.js";
 export { storeRecords } from "./writing.js";
 
 export function sequencerJobs(context) {
-  const { engine } = context;
-  const whileActive = (work) => () => engine.isActive() && work();
-
   return [
     {
       name: "tick",
       everyMs: SECOND_MS,
-      run: whileActive(() => engine.submit({ type: "tick" })),
+      besideEngine: true,
+      run: () => context.engine.submit({ type: "tick" }),
     },
     {
       name: "prune-idempotency-keys",
       everyMs: HOUR_MS,
-      run: whileActive(() => pruneKeys(context)),
+      besideEngine: true,
+      run: () => pruneKeys(context),
     },
   ];
 }

@@ -2,10 +2,7 @@
 // sees it as it is now.
 
 import { deserialize, serialize } from "node:v8";
-import { selectRecords } from "./loading.js";
-
-const selectByIds = (db, table, ids) =>
-  selectRecords(db, table, "WHERE id = ANY($1)", [ids]);
+import { selectByIds } from "./loading.js";
 
 const rowOf = (table) => ({
   pack: ({ id }) => String(id),

@@ -16,7 +16,7 @@ import {
  * - `key`: the fields by which a stored row is replaced. Without it, rows are only added.
  * - `merge`: how a stored row takes in a new one, where it is not simply replaced
  * - `updateOnly`: the rows are added elsewhere
- * - `live`: which rows the engine is rebuilt from
+ * - `live`: which rows the engine is rebuilt from, besides the open orders
  */
 const DESCRIPTIONS = {
   settings: {
@@ -149,7 +149,6 @@ const DESCRIPTIONS = {
 
   orders: {
     key: ["id"],
-    live: "is_open",
     fields: {
       id: integer,
       subaccountId: integer,

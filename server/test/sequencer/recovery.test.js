@@ -1,15 +1,18 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { parseUnits } from "@tare/rules";
 import { startPostgres } from "../../../dev/postgres.js";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import { audit } from "../../audit/index.js";
 import { createExchange } from "../../exchange.js";
+import { ORDERS_PER_PAGE } from "../../sequencer/loading.js";
 import { readSettings } from "../../settings.js";
 import { OPERATOR_EMAIL, waitFor } from "../support/index.js";
 import { connectSocket } from "../support/sockets.js";
 import {
   SPOT,
   assertHas,
+  fund,
   orderOf,
   place,
   startTrading,
@@ -36,6 +39,33 @@ test("a restart keeps the queue's order", async (t) => {
   assertHas(await ana.get(`/orders/${first.id}`), { filledQty: "2" });
   assertHas(await ana.get(`/orders/${second.id}`), { filledQty: "0.5" });
   assert.deepEqual(await audit(exchange.db), { ok: true, problems: [] });
+});
+
+test("a restart loads every page of open orders", async (t) => {
+  const { exchange, ana, ben } = await startTrading(t);
+  const cleo = await exchange.createUser();
+  await fund(exchange, cleo, { SOL: "100" });
+
+  const sellers = [ana, ben, cleo];
+  const orderCount = ORDERS_PER_PAGE + 10;
+  await Promise.all(
+    Array.from({ length: orderCount }, (_, at) => {
+      const { id, subaccountId } = sellers[at % sellers.length];
+      const seller = { subaccountId: Number(subaccountId) };
+
+      return exchange.context.engine.submit({
+        type: "placeOrder",
+        userId: id,
+        order: orderOf(seller, "sell", parseUnits("0.1"), parseUnits("100")),
+      });
+    }),
+  );
+
+  await exchange.restart();
+
+  assertHas(await exchange.api.get(`/book/${SPOT}`), {
+    asks: [["100", String(orderCount / 10)]],
+  });
 });
 
 test("a writer whose epoch has passed stores and announces nothing", async (t) => {
