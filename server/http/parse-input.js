@@ -49,9 +49,11 @@ function describeIssue(issue) {
  * A schema's message is either a whole sentence or, in lower case, what follows the field's name.
  */
 export function parseInput(schema, value) {
-  const { data, error } = schema.safeParse(value, { error: describeIssue });
-  if (!error) return data;
+  const { success, data } = schema.safeParse(value);
+  if (success) return data;
 
+  // zod copies its options at every call, so only wrong input is parsed with them.
+  const { error } = schema.safeParse(value, { error: describeIssue });
   const [{ path, message }] = error.issues;
   const field = path.join(".") || undefined;
   const reason = /^[A-Z]/.test(message)

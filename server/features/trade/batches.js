@@ -3,6 +3,7 @@ import { z } from "zod";
 import { input, output } from "../../http/index.js";
 import { loadCancelled } from "./cancelling.js";
 import { submitTrade, submitUnconfirmed } from "./commands.js";
+import { orderRequest } from "./placing.js";
 import { presentOrder } from "./present.js";
 import { NewOrder, Order, rootedFields } from "./schemas.js";
 
@@ -39,11 +40,8 @@ async function outcomeOfEnded(context, caller, orderId) {
 }
 
 async function runBatch(context, call) {
-  const { caller, body, idempotencyKey } = call;
-  const place = body.place.map((order) => ({
-    ...order,
-    clientOrderId: idempotencyKey,
-  }));
+  const { caller, body } = call;
+  const place = body.place.map((order) => orderRequest(order, call));
   const submit = place.length > 0 ? submitTrade : submitUnconfirmed;
 
   const outcomes = await submit(context, call, "batchOrders", {
@@ -70,7 +68,7 @@ export const batchRoute = (context) => ({
   summary: "Cancel and then place several orders, with an outcome for each",
   access: "trade",
   idempotent: true,
-  body: Batch,
+  body: z.compile(Batch, { strict: true }),
   response: z.object({ cancel: Outcomes, place: Outcomes }),
   handler: (call) => runBatch(context, call),
 });
