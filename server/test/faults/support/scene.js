@@ -1,8 +1,6 @@
 import assert from "node:assert/strict";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
 import { startPostgres } from "../../../../dev/postgres.js";
+import { temporaryFolder } from "../../../../dev/support/temporary-folder.js";
 import { IDENTITY, waitFor } from "../../support/index.js";
 import { startLoad } from "../../support/load.js";
 import { prepareTrading, startServer } from "../../support/processes.js";
@@ -19,10 +17,10 @@ const KINDS = ["spot", "margin", "perp", "/transfers", "/withdrawals"];
 
 /** A cluster of the test's own that syncs to disk, so that it can be crashed. */
 async function startDurablePostgres(t) {
-  const directory = await mkdtemp(path.join(tmpdir(), "tare-faults-"));
+  const directory = temporaryFolder("faults");
   let cluster = await startPostgres({ directory });
   const crash = () => cluster.stop({ immediate: true });
-  t.after(() => crash().then(() => rm(directory, { recursive: true })));
+  t.after(crash);
 
   return {
     url: cluster.url,

@@ -1,22 +1,8 @@
-import { io } from "socket.io-client";
+import { stayConnected } from "../../support/sockets.js";
 import { PERP, SPOT } from "../../support/trading.js";
 
-const RECONNECT_MS = 100;
 const PUBLISH_EVERY_MS = 1000;
 const WATCHED = ["orders", "account", `trades:${SPOT}`, `trades:${PERP}`];
-
-function stayConnected(t, url, owner) {
-  const socket = io(url, {
-    transports: ["websocket"],
-    forceNew: true,
-    reconnectionDelay: RECONNECT_MS,
-    reconnectionDelayMax: RECONNECT_MS,
-    auth: (give) => give({ token: owner.freshToken() }),
-  });
-  t.after(() => socket.close());
-
-  return socket;
-}
 
 /** Leveraged orders need a fresh index, also after each restart. */
 export function keepPublishingIndex(t, url, provider) {

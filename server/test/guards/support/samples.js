@@ -1,6 +1,6 @@
 // What makes a request valid, beyond what its schema can say.
 
-import { TOTP } from "otpauth";
+import { authenticatorCode } from "../../../../dev/support/customer.js";
 import { IDENTITY, PASSWORD } from "../../support/index.js";
 import { SPOT } from "../../support/trading.js";
 import { ADDRESSES } from "../../wallet/support.js";
@@ -17,7 +17,6 @@ const BY_FIELD = {
   address: ADDRESSES.tron,
   name: "Sample",
   reason: "A sample",
-  to: "insurance",
   country: "PT",
   password: PASSWORD,
   currentPassword: PASSWORD,
@@ -40,6 +39,8 @@ const BY_OPERATION = {
   "GET /positions/{id}/liquidation": ({ liquidatedId }) => ({
     id: liquidatedId,
   }),
+  "POST /admin/house/transfers": () => ({ to: "insurance" }),
+  "POST /admin/deposits/{id}/resolve": () => ({ to: "insurance" }),
   "PUT /admin/settings/{name}": () => ({ name: "stakingApr", value: "0.05" }),
 };
 
@@ -74,9 +75,7 @@ export const NEWCOMERS = {
   async "POST /auth/2fa/verify"(exchange) {
     const user = await exchange.createUser();
     const { secret } = await user.post("/auth/2fa/setup");
-    const code = new TOTP({ secret }).generate({
-      timestamp: exchange.clock.now(),
-    });
+    const code = authenticatorCode(secret, exchange.clock.now());
 
     return { ...user, values: { code } };
   },
