@@ -52,7 +52,7 @@ test("a server under load loses and doubles nothing", async (t) => {
     t.test(`when ${name}`, (t) => survive(t, scene, disturb));
   const killAndRestart = () => server.stop("SIGKILL").then(server.start);
 
-  await when(`it is killed ${KILLS} times`, async (load) => {
+  await when(`it is killed (rounds: ${KILLS})`, async (load) => {
     for (let round = 0; round < KILLS; round += 1) {
       await killAndRestart();
       await load.accepts(SOME_REQUESTS);
@@ -98,7 +98,7 @@ test("a server under load loses and doubles nothing", async (t) => {
     assert.deepEqual(credits, { count, rewards: count });
   });
 
-  await when(`PostgreSQL crashes ${POSTGRES_STOPS} times`, async (load) => {
+  await when(`PostgreSQL dies (rounds: ${POSTGRES_STOPS})`, async (load) => {
     for (let round = 0; round < POSTGRES_STOPS; round += 1) {
       await postgres.crash();
       assert.equal(await server.isReady(), false);
