@@ -45,6 +45,7 @@ export async function openApp({
   apiUrl,
   colorScheme = "light",
   viewport = { width: 390, height: 844 },
+  pixelRatio = 2,
   phone = {},
   session,
 }) {
@@ -67,7 +68,7 @@ export async function openApp({
     const page = await browser.newPage({
       colorScheme,
       viewport,
-      deviceScaleFactor: 2,
+      deviceScaleFactor: pixelRatio,
       timezoneId: "UTC",
       storageState: session && signedInStorage(site.url, session),
       permissions: ["clipboard-read", "clipboard-write"],

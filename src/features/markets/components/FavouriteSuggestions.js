@@ -26,9 +26,9 @@ function useMostTraded(count) {
 
   const [mostTraded] = useState(() => {
     const spot = instruments.filter(({ type }) => type === "spot");
-    return sortMarkets(spot, tickers, MOST_TRADED_FIRST).slice(0, count);
+    return sortMarkets(spot, tickers, MOST_TRADED_FIRST);
   });
-  return mostTraded;
+  return mostTraded.slice(0, count);
 }
 
 const Suggestion = ({ instrument, isTicked, onPress }) => {

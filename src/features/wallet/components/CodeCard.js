@@ -4,7 +4,7 @@ import { Card, CopyButton, Text } from "../../../shared/components";
 
 const END_LENGTH = 6;
 const ONE_LINE_LENGTH = 20;
-const WIDE_CHARACTER_WIDTH = 11;
+const WIDE_CHARACTER_WIDTH = 10;
 
 /** Every character, with the ends that people compare first picked out. */
 const Code = ({ value }) => {
@@ -15,7 +15,7 @@ const Code = ({ value }) => {
   return (
     <Text
       selectable
-      variant="row"
+      weight="medium"
       style={{ maxWidth: lineLength * WIDE_CHARACTER_WIDTH }}
     >
       <Text weight="bold" color="goldText">

@@ -1,0 +1,45 @@
+import { findFlaws } from "./flaws.js";
+
+const REGULAR = { width: 390, height: 844 };
+const SMALL = { width: 320, height: 568 };
+
+// Sheets, dialogs and pagers animate from script, so the page has no signal for their end.
+const MOTION_MS = 400;
+
+const nextPaint = (page) =>
+  page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+
+export async function letMotionEnd(page) {
+  await page.waitForTimeout(MOTION_MS);
+  await nextPaint(page);
+}
+
+/** Toasts are the system's, and would hide the part of the app beneath them. */
+export const capture = (page, path) =>
+  page.screenshot({ path, style: "output { display: none }" });
+
+/** Saves the screen in both themes and sizes, without leaving it. Gives the flaws that a program can see. */
+export async function captureEveryLook(page, stem) {
+  const flaws = new Set();
+
+  async function captureAt(size, colorSchemes) {
+    await page.setViewportSize(size);
+    await letMotionEnd(page);
+
+    for (const colorScheme of colorSchemes) {
+      await page.emulateMedia({ colorScheme });
+      await nextPaint(page);
+      await capture(page, `${stem}.${colorScheme}-${size.width}.png`);
+    }
+    for (const flaw of await page.evaluate(findFlaws)) flaws.add(flaw);
+  }
+
+  await captureAt(REGULAR, ["light", "dark"]);
+  await captureAt(SMALL, ["dark", "light"]);
+  await page.setViewportSize(REGULAR);
+
+  return flaws;
+}

@@ -1,0 +1,79 @@
+// Captures the app's screens into screenshots/: npm run screenshots [-- name…]
+
+import { mkdir, rm } from "node:fs/promises";
+import path from "node:path";
+import { ROOT } from "../../dev/scripts/run.js";
+import { openPhone, startSandbox } from "../support/index.js";
+import { captureEveryLook } from "./camera.js";
+import { createHand } from "./hand.js";
+import { SCENES } from "./scenes/index.js";
+
+function chooseScenes(prefixes) {
+  const names = Object.keys(SCENES);
+  if (prefixes.length === 0) return names;
+
+  return prefixes.flatMap((prefix) => {
+    const matches = names.filter((name) => name.startsWith(prefix));
+    if (matches.length > 0) return matches;
+
+    console.error(`No scene starts with "${prefix}": ${names.join(", ")}.`);
+    return process.exit(2);
+  });
+}
+
+function report(where, problem) {
+  console.log(`  ${where}: ${problem}`);
+  process.exitCode = 1;
+}
+
+async function playScene(sandbox, name) {
+  const { cast, phone, play } = SCENES[name];
+  const folder = path.join(ROOT, "screenshots", name);
+  await rm(folder, { recursive: true, force: true });
+  await mkdir(folder, { recursive: true });
+
+  const user = await cast?.(sandbox);
+  const { page, close } = await openPhone(sandbox, {
+    user,
+    phone,
+    pixelRatio: 1,
+  });
+  const hand = createHand(page);
+  let count = 0;
+
+  async function shot(title, { isLoading = false } = {}) {
+    count += 1;
+    const stem = `${String(count).padStart(2, "0")}-${title}`;
+
+    if (!isLoading) await hand.waitUntilLoaded();
+    const flaws = await captureEveryLook(page, path.join(folder, stem));
+    for (const flaw of flaws) report(stem, flaw);
+  }
+
+  try {
+    await play({ ...hand, shot, page, sandbox, user });
+  } catch (error) {
+    await page.screenshot({ path: path.join(folder, "stuck.png") });
+    throw error;
+  } finally {
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+    await close();
+  }
+}
+
+const names = new Set(chooseScenes(process.argv.slice(2)));
+const sandbox = await startSandbox({
+  lively: true,
+  env: { RATE_LIMITS: "off" },
+});
+
+try {
+  for (const name of names) {
+    console.log(name);
+    await playScene(sandbox, name).catch((error) =>
+      report("stuck", error.message),
+    );
+  }
+} finally {
+  await sandbox.stop();
+}

@@ -1,0 +1,137 @@
+import { codeOf, copyWith, sendPassport } from "../../account/steps.js";
+import { newcomer, staker, trader, verifiedUser } from "./cast.js";
+
+export const accountScenes = {
+  account: {
+    cast: staker,
+    async play({ shot, tap, tab, back, dismiss, scroll }) {
+      const pages = {
+        referral: "Referral",
+        "two-factor": /^Two-factor/,
+        password: "Change password",
+        notifications: /^Notifications/,
+        "close-account": "Close account",
+      };
+
+      await tab("Account");
+      await shot("home");
+      for (const [title, row] of Object.entries(pages)) {
+        await tap(row);
+        await shot(title);
+        await back();
+      }
+
+      await scroll(900);
+      await tap(/^Theme/);
+      await shot("theme");
+      await dismiss();
+      await tap("Sign out");
+      await shot("sign-out");
+    },
+  },
+
+  subaccounts: {
+    cast: trader,
+    async play({ shot, tap, tab, dismiss }) {
+      await tab("Account");
+      await tap(/^Subaccounts/);
+      await shot("list");
+      await tap("New subaccount");
+      await shot("new");
+      await dismiss();
+      await tap("Manage Long term");
+      await shot("menu");
+      await tap(/^Delete/);
+      await shot("delete");
+    },
+  },
+
+  identity: {
+    cast: newcomer,
+    phone: { photos: "pick" },
+    async play({ shot, tap, tab, type, see, dismiss, page, sandbox, user }) {
+      await tab("Account");
+      await tap(/^Identity/);
+      await shot("start");
+      await tap("Start verification");
+      await shot("form");
+      await tap("Add photo: Selfie");
+      await shot("photo-source");
+      await dismiss();
+      await sendPassport(page);
+      await shot("in-review");
+
+      await sandbox.operator.post(`/admin/kyc/${user.id}/reject`, {
+        reason: "The photo page is too blurred to read.",
+      });
+      await see("What went wrong");
+      await shot("rejected");
+      await tap("Try again");
+      await sendPassport(page);
+      await sandbox.control.post("/kyc", { email: user.email });
+      await see("You’re verified");
+      await shot("approved");
+
+      await tap(/^Turn on 2FA/);
+      await shot("two-factor-setup");
+      const secret = await copyWith(page, "Copy setup key");
+      await type("2FA code", await codeOf(sandbox, secret));
+      await see("Save these codes now");
+      await shot("recovery-codes");
+    },
+  },
+
+  "api-keys": {
+    cast: verifiedUser(),
+    async play({ shot, tap, tab, tick, type, see, user }) {
+      await tab("Account");
+      await tap("API keys");
+      await tap("New API key");
+      await type("Name", "Grid bot");
+      await shot("form");
+      await type("2FA code", await user.nextCode());
+      await tap("Create key");
+      await see("Save the secret now");
+      await shot("secret");
+      await tick(/saved/);
+      await tap("Done");
+      await shot("list");
+      await tap("Delete");
+      await shot("delete");
+    },
+  },
+
+  security: {
+    cast: verifiedUser(),
+    async play({ shot, tap, tab, find, back, dismiss, sandbox, user }) {
+      await sandbox.api.post("/auth/login", {
+        email: user.email,
+        password: user.password,
+        twoFactorCode: await user.nextCode(),
+        device: { name: "Pixel 9", os: "Android 16", rooted: true },
+      });
+
+      await tab("Account");
+      await find("switch", "Saved password").click();
+      await shot("save-password");
+      await dismiss();
+
+      await tap(/^Two-factor/);
+      await tap("Turn off 2FA");
+      await shot("turn-off-two-factor");
+      await dismiss();
+      await back();
+
+      await tap(/^Devices/);
+      await shot("devices");
+      await tap("Sign out");
+      await shot("sign-out-device");
+      await dismiss("Cancel");
+      await back();
+
+      await tap("Close account");
+      await tap("Close my account");
+      await shot("close-account");
+    },
+  },
+};

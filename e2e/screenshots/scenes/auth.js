@@ -1,0 +1,62 @@
+const PASSWORD = "correct horse 42";
+
+export const authScenes = {
+  "sign-up": {
+    async play({ shot, tap, follow, pick, type, see, sandbox }) {
+      const email = "first.visit@example.com";
+
+      await see("trade for free");
+      await shot("fees");
+      await tap("Next");
+      await shot("staking");
+      await tap("Next");
+      await shot("security");
+
+      await tap("Sign up");
+      await type("Email", email);
+      await type("Password", "abc1");
+      await follow("Invited by a friend?");
+      await tap("Create account");
+      await shot("form-errors");
+      await tap(/^Country/);
+      await shot("countries");
+      await type("Search", "portu");
+      await pick(/Portugal/);
+      await type("Password", PASSWORD);
+      await tap("Create account");
+
+      await see("Check your email");
+      await shot("email-code");
+      await type("Email code", await sandbox.mailedCode(email));
+      await see("Your account is ready");
+      await shot("welcome");
+      await tap("Explore markets");
+      await shot("checklist");
+    },
+  },
+
+  "sign-in": {
+    phone: { biometrics: "succeed" },
+    async play({ shot, tap, follow, type, see, page, sandbox }) {
+      const user = await sandbox.createUser({ twoFactor: true });
+
+      await follow("Sign in");
+      await type("Email", user.email);
+      await type("Password", PASSWORD);
+      await Promise.all([page.waitForResponse(/login/), tap("Sign in")]);
+      await shot("wrong-password");
+      await type("Password", user.password);
+      await tap("Sign in");
+      await see("Confirm it’s you");
+      await shot("two-factor");
+
+      await page.reload();
+      await type("Email", user.email);
+      await follow("Forgot password?");
+      await shot("forgot-password");
+      await tap("Send code");
+      await see("Set a new password");
+      await shot("reset-password");
+    },
+  },
+};

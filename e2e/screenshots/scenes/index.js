@@ -1,0 +1,21 @@
+import { accountScenes } from "./account.js";
+import { authScenes } from "./auth.js";
+import { extremeScenes } from "./extremes.js";
+import { positionScenes } from "./positions.js";
+import { stateScenes } from "./states.js";
+import { tradingScenes } from "./trading.js";
+import { walletScenes } from "./wallet.js";
+
+/**
+ * Each scene gets a fresh phone. `cast` gives the user who is signed in on it, `phone` presets its hardware,
+ * and `play` walks through the app, calling `shot` at each stop.
+ */
+export const SCENES = {
+  ...authScenes,
+  ...tradingScenes,
+  ...positionScenes,
+  ...walletScenes,
+  ...accountScenes,
+  ...stateScenes,
+  ...extremeScenes,
+};

@@ -1,0 +1,138 @@
+import { newcomer, trader, verifiedUser } from "./cast.js";
+
+const ACCOUNT_READS = /\/(portfolio|positions|stake|candles)\b/;
+
+function forgetCachedData() {
+  for (const key of Object.keys(localStorage)) {
+    if (!/session|preferences/.test(key)) localStorage.removeItem(key);
+  }
+}
+
+export const stateScenes = {
+  empty: {
+    cast: newcomer,
+    async play({ shot, tap, tab, type, back }) {
+      await tap("Dismiss checklist");
+      await tab("Favourites");
+      await shot("favourites");
+      await type("Search markets", "zzz");
+      await shot("search");
+      await tab("Positions");
+      await shot("positions");
+      await tab("Wallet");
+      await shot("wallet");
+
+      for (const shortcut of ["Withdraw", "Transfer", "Staking"]) {
+        await tap(shortcut);
+        await shot(shortcut.toLowerCase());
+        await back();
+      }
+    },
+  },
+
+  loading: {
+    cast: trader,
+    async play({ shot, tap, tab, back, page }) {
+      await page.route(ACCOUNT_READS, () => {});
+
+      await tap(/^BTC\s*\/USDT/);
+      await shot("market", { isLoading: true });
+      await back();
+      await tab("Positions");
+      await shot("positions", { isLoading: true });
+      await tab("Wallet");
+      await shot("wallet", { isLoading: true });
+    },
+  },
+
+  "no-listings": {
+    cast: trader,
+    async play({ shot, tab, see, page }) {
+      await page.addInitScript(forgetCachedData);
+      await page.route(/\/instruments/, () => {});
+      await page.reload();
+      await tab("Spot");
+      await shot("markets-loading", { isLoading: true });
+      await tab("Trade");
+      await shot("trade-loading", { isLoading: true });
+
+      await see("This didn’t load");
+      await shot("trade-timed-out");
+    },
+  },
+
+  errors: {
+    cast: verifiedUser({ USDT: "500" }),
+    async play({ shot, tap, tab, see, rewrite, page }) {
+      await page.route(ACCOUNT_READS, (route) => route.abort());
+      await tab("Wallet");
+      await see("This didn’t load");
+      await shot("unreachable");
+
+      await rewrite(/\/sessions/, ({ items }) => items.push(null));
+      await tab("Account");
+      await tap(/^Devices/);
+      await see("This screen hit a problem");
+      await shot("crash");
+      await tap("Carry on");
+      await tab("Spot");
+    },
+  },
+
+  "blocked-withdrawals": {
+    cast: verifiedUser({ USDT: "500" }),
+    phone: { camera: "deny" },
+    async play({ shot, tap, tab, see, rewrite, page }) {
+      await tab("Wallet");
+      await tap("Withdraw");
+      await tap(/^Tron/);
+      await tap("Scan a QR code");
+      await shot("camera-denied");
+
+      await rewrite(/\/assets(\?|$)/, ({ items }) => {
+        for (const asset of items) asset.withdrawalsPaused = true;
+      });
+      await page.addInitScript(forgetCachedData);
+      await page.reload();
+
+      await tab("Wallet");
+      await tap("Withdraw");
+      await see("are paused");
+      await shot("paused");
+    },
+  },
+
+  offline: {
+    cast: trader,
+    async play({ shot, tab, see, goOffline, waitUntilLoaded }) {
+      await tab("Trade");
+      await see("taker");
+      await waitUntilLoaded();
+      await goOffline();
+      await shot("trade");
+      await tab("Markets");
+      await shot("markets");
+      await tab("Wallet");
+      await shot("never-loaded");
+    },
+  },
+
+  rooted: {
+    cast: verifiedUser({ USDT: "500" }),
+    phone: { rooted: true },
+    async play({ shot, tap, tab, type, see, dismiss, page }) {
+      await see("may not be safe");
+      await shot("warning");
+      await dismiss("I understand");
+
+      await tab("Trade");
+      await type("Quantity (BTC)", "0.001");
+      await tap("Buy BTC");
+      await page.route("**/orders", (route) => route.abort());
+      await type("2FA code", "123456");
+      await tap("Confirm order");
+      await see("Checking whether");
+      await shot("lost-reply");
+    },
+  },
+};

@@ -1,0 +1,68 @@
+import { trader } from "./cast.js";
+
+export const tradingScenes = {
+  markets: {
+    cast: trader,
+    async play({ shot, tap, tab, find, scroll }) {
+      await tab("Spot");
+      await shot("spot");
+      await tab("Perp");
+      await tap(/^BTC\s*\/USDT/);
+      await shot("detail");
+      await tab("1W");
+      await tab("Recent trades");
+      await find("img", /price chart/).click();
+      await shot("crosshair-and-trades");
+      await tab("Order book");
+      await scroll(520);
+      await shot("book");
+      await tap(/change market/);
+      await shot("picker");
+    },
+  },
+
+  trade: {
+    cast: trader,
+    async play({ shot, tap, tab, pick, type, dismiss, scroll }) {
+      await tab("Trade");
+      await shot("spot");
+      await tap(/^Time in force/);
+      await shot("time-in-force");
+      await dismiss();
+      await tap(/^Available/);
+      await shot("add-funds");
+      await dismiss();
+
+      await tab("Margin");
+      await pick("Short");
+      await type("Quantity (BTC)", "5");
+      await shot("margin-refused");
+
+      await tab("Perp");
+      await pick("Long");
+      await tap(/^Leverage/);
+      await shot("leverage");
+      await dismiss();
+      await tap(/^Order type/);
+      await shot("order-types");
+      await pick(/^Stop/);
+      await type("Trigger (USDT)", "70000");
+      await type("Quantity (BTC)", "0.0123456");
+      await shot("perp-stop");
+      await tap("Long BTC");
+      await shot("review");
+      await dismiss();
+
+      await scroll(900);
+      await shot("open-orders");
+      await tap("Edit");
+      await shot("edit-stop");
+      await dismiss();
+      await tap("Cancel all");
+      await shot("cancel-all");
+      await dismiss("Keep them");
+      await tap("Cancel");
+      await shot("cancel-one");
+    },
+  },
+};
