@@ -1,10 +1,9 @@
 import { Refusal } from "@tare/rules";
 import { z } from "zod";
-import { input } from "../../http/index.js";
+import { idParams, input } from "../../http/index.js";
 import {
   Order,
   TriggerDirection,
-  idParams,
   ifNotLive,
   loadOwn,
   presentOrder,

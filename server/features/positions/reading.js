@@ -1,11 +1,6 @@
-import { output, toList, toPage } from "../../http/index.js";
+import { idParams, output, toList, toPage } from "../../http/index.js";
 import { selectRecords } from "../../sequencer/index.js";
-import {
-  idParams,
-  loadOwn,
-  requireOwnSubaccount,
-  stateQuery,
-} from "../trade/index.js";
+import { loadOwn, requireOwnSubaccount, stateQuery } from "../trade/index.js";
 import { positionPresenter } from "./present.js";
 import { loadReceipt } from "./receipt.js";
 import { Liquidation, Position } from "./schemas.js";

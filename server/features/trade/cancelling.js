@@ -1,11 +1,11 @@
 import { Refusal } from "@tare/rules";
 import { z } from "zod";
-import { input, output, toList } from "../../http/index.js";
+import { idParams, input, output, toList } from "../../http/index.js";
 import { symbolInput } from "../markets/index.js";
 import { ifNotLive, submitUnconfirmed } from "./commands.js";
 import { loadOwn } from "./ownership.js";
 import { presentOrder } from "./present.js";
-import { Order, idParams } from "./schemas.js";
+import { Order } from "./schemas.js";
 
 export const orderEnded = ({ status }) =>
   new Refusal("order_not_open", `That order is already ${status}.`);

@@ -1,10 +1,17 @@
 import { Refusal } from "@tare/rules";
 import { z } from "zod";
-import { input, output, paging, toList, toPage } from "../../http/index.js";
+import {
+  idParams,
+  input,
+  output,
+  paging,
+  toList,
+  toPage,
+} from "../../http/index.js";
 import { selectRecords } from "../../sequencer/index.js";
 import { loadOwn, requireOwnSubaccount } from "./ownership.js";
 import { presentFill, presentOrder } from "./present.js";
-import { Fill, Order, idParams, stateQuery } from "./schemas.js";
+import { Fill, Order, stateQuery } from "./schemas.js";
 
 async function listOpenOrders(db, { subaccountId }) {
   const orders = await selectRecords(

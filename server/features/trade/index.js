@@ -12,7 +12,6 @@ export {
   Fill,
   Order,
   TriggerDirection,
-  idParams,
   rootedFields,
   stateQuery,
   triggerFields,

@@ -1,15 +1,10 @@
 import { z } from "zod";
+import { idParams } from "../../http/index.js";
 import { orderEnded } from "./cancelling.js";
 import { ifNotLive, submitTrade } from "./commands.js";
 import { loadOwn } from "./ownership.js";
 import { presentOrder } from "./present.js";
-import {
-  NewOrder,
-  Order,
-  idParams,
-  rootedFields,
-  triggerFields,
-} from "./schemas.js";
+import { NewOrder, Order, rootedFields, triggerFields } from "./schemas.js";
 
 // A literal that starts with a spread and then adds a field is ten times slower to make.
 export const orderRequest = (order, { idempotencyKey }) => ({

@@ -10,8 +10,6 @@ const TimeInForce = z.enum(["gtc", "ioc", "post_only"]);
 
 export const TriggerDirection = z.enum(["rising", "falling"]);
 
-export const idParams = z.object({ id: input.id });
-
 export const stateQuery = z.object({
   subaccountId: input.id,
   state: z
