@@ -53,7 +53,7 @@ test("a fall shows with its minus sign on red", async () => {
 
   tick("SPOT_SOL_USDT", { change24h: "-3.4" });
 
-  let tag = await screen.findByText("-3.40%");
+  let tag = await screen.findByText("−3.40%");
   while (tag.type !== "View") tag = tag.parent;
   expect(tag).toHaveStyle({ backgroundColor: lightColors.downText });
 });

@@ -2,11 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useTicker } from "../../../hooks";
-import { Notice, Skeleton } from "../../../shared/components";
+import { Notice, PageBody, Skeleton } from "../../../shared/components";
 import { WriteStatus } from "../../../shared/status";
-import { TOUCH_TARGET } from "../../../theme";
+import { gutter, TOUCH_TARGET, useIsShortPhone } from "../../../theme";
 import { HaltedNotice, NarrowBook, PerpStats } from "../../markets";
 import { OrderForm } from "../form/OrderForm";
+import { ReviewButton } from "../form/OrderOutcome";
 import { useOrderForm } from "../hooks/useOrderForm";
 import { ConfirmOrderSheet } from "../sheets/ConfirmOrderSheet";
 import { PositionStrip } from "./PositionStrip";
@@ -31,13 +32,18 @@ const StaleIndexNotice = ({ symbol }) => {
 };
 
 /** One market's book and order form, with what stands in the way of trading there. */
-export const OrderDesk = ({ instrument, mode }) => {
+export const OrderDesk = ({ instrument, mode, children }) => {
   const { t } = useTranslation("trade");
   const form = useOrderForm({ instrument, mode });
   const { account, submission } = form;
 
+  // The button leaves the form wherever the form's end would be out of sight.
+  const isLongForm = mode !== "spot" && form.draft.type === "stop";
+  const pinsButton = useIsShortPhone() || isLongForm;
+  const button = <ReviewButton form={form} />;
+
   return (
-    <>
+    <PageBody scroll gutter="trade" gap={4} footer={pinsButton && button}>
       <HaltedNotice instrument={instrument} />
       {mode !== "spot" && <StaleIndexNotice symbol={instrument.symbol} />}
       <Notice
@@ -58,14 +64,15 @@ export const OrderDesk = ({ instrument, mode }) => {
             onPick={form.pickLevel}
           />
         }
-        form={<OrderForm form={form} />}
+        form={<OrderForm form={form} button={!pinsButton && button} />}
       />
       {account.position && (
         <PositionStrip position={account.position} instrument={instrument} />
       )}
+      {children}
 
       <ConfirmOrderSheet form={form} />
-    </>
+    </PageBody>
   );
 };
 
@@ -75,12 +82,15 @@ const blocks = (count, height) =>
   ));
 
 export const OrderDeskSkeleton = () => (
-  <Columns book={blocks(16, 18)} form={blocks(8, TOUCH_TARGET)} />
+  <View style={styles.skeleton}>
+    <Columns book={blocks(16, 18)} form={blocks(8, TOUCH_TARGET)} />
+  </View>
 );
 
 const styles = StyleSheet.create({
   columns: { flexDirection: "row", gap: 12 },
   book: { flex: 38 },
   form: { flex: 62 },
+  skeleton: { paddingHorizontal: gutter.trade },
   block: { marginTop: 8 },
 });

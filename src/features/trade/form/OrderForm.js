@@ -6,7 +6,7 @@ import { radius, TOUCH_TARGET, useTheme } from "../../../theme";
 import { AvailableRow } from "./AvailableRow";
 import { FeeLine } from "./FeeLine";
 import { OrderOptions } from "./OrderOptions";
-import { OrderOutcome } from "./OrderOutcome";
+import { OrderEstimates } from "./OrderOutcome";
 import { SideSwitch } from "./SideSwitch";
 import { StepperField } from "./StepperField";
 import { TypeRow } from "./TypeRow";
@@ -73,7 +73,7 @@ const PriceFields = ({ form }) => {
   );
 };
 
-export const OrderForm = ({ form }) => {
+export const OrderForm = ({ form, button }) => {
   const { t } = useTranslation("trade");
   const { instrument, mode, draft, account, edit } = form;
 
@@ -103,7 +103,8 @@ export const OrderForm = ({ form }) => {
 
         <OrderOptions form={form} />
         <AvailableRow form={form} />
-        <OrderOutcome form={form} />
+        <OrderEstimates form={form} />
+        {button}
       </View>
 
       {account.tier && <FeeLine tier={account.tier} />}

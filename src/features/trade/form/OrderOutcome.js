@@ -1,8 +1,8 @@
-import { previewOrder } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
+import { formatReason } from "../../../helpers/formatNumber";
 import { Button } from "../../../shared/components";
-import { useLiveMarket } from "../hooks/useRulesMarket";
+import { useLivePreview } from "../hooks/useRulesMarket";
 import { sideName } from "../orderWords";
 import { EstimateRows } from "./EstimateRows";
 import { isSound } from "./estimates";
@@ -11,39 +11,42 @@ import { Problem } from "./Problem";
 // Each of these has a notice of its own above the form.
 const TOLD_ABOVE = ["market_halted", "index_stale"];
 
-/** What the order would do, and the button that goes on to confirm it. The form's only part that follows the market. */
-export const OrderOutcome = ({ form }) => {
+// These two are the form's only parts that follow the market.
+
+function usePreview({ instrument, request, account, funds, submission }) {
+  const canPreview = account.isLoaded && submission.write.isOnline;
+  return useLivePreview(instrument, canPreview ? request : null, funds);
+}
+
+export const OrderEstimates = ({ form }) => (
+  <EstimateRows
+    small
+    order={{ mode: form.mode, side: form.draft.side }}
+    preview={usePreview(form)}
+    instrument={form.instrument}
+  />
+);
+
+/** Goes on to the confirm sheet, or says why the order would be refused. */
+export const ReviewButton = ({ form }) => {
   const { t } = useTranslation("trade");
-  const { instrument, mode, draft, request, account, funds } = form;
-  const { write, refusal: serverRefusal } = form.submission;
-
-  const canPreview = request && account.isLoaded && write.isOnline;
-  const market = useLiveMarket(canPreview ? instrument : null);
-  const preview = market && previewOrder(request, market, funds);
-
-  const refusal = serverRefusal ?? preview?.refusal;
-  const order = { mode, side: draft.side };
+  const { instrument, mode, draft, submission } = form;
+  const preview = usePreview(form);
+  const refusal = submission.refusal ?? preview?.refusal;
 
   return (
     <>
-      <EstimateRows
-        small
-        order={order}
-        preview={preview}
-        instrument={instrument}
-      />
       {refusal && !TOLD_ABOVE.includes(refusal.code) && (
-        <Problem message={refusal.reason} />
+        <Problem message={formatReason(refusal.reason)} />
       )}
-
       <Button
         variant={draft.side}
         label={t("form.submit", {
-          side: sideName(order),
+          side: sideName({ mode, side: draft.side }),
           base: instrument.base,
         })}
-        busy={write.isSending}
-        disabled={!write.canSubmit || !isSound(preview)}
+        busy={submission.write.isSending}
+        disabled={!submission.write.canSubmit || !isSound(preview)}
         onPress={form.review}
       />
     </>

@@ -17,6 +17,9 @@ import {
 } from "../../../theme";
 import { Problem } from "./Problem";
 
+// Past this many characters a value is set smaller, to fit between the minus and the plus.
+const LONG_VALUE = 10;
+
 /** An amount whose name floats above it once it is filled. With `onStep(isUp)` it has a minus and a plus. */
 export const StepperField = ({
   name,
@@ -83,11 +86,10 @@ export const StepperField = ({
           placeholder={placeholder}
           inputMode="decimal"
           autoComplete="off"
-
           onChangeText={onChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, value.length > LONG_VALUE && styles.small]}
         />
         {stepButton("plus", true)}
       </View>
@@ -111,4 +113,5 @@ const styles = StyleSheet.create({
     fontVariant: ["tabular-nums"],
     textAlign: "center",
   },
+  small: { fontSize: 11 },
 });

@@ -1,3 +1,5 @@
+import { previewOrder } from "@tare/rules";
+
 import {
   peekBook,
   peekTicker,
@@ -33,4 +35,21 @@ export function usePeekMarket(instrument) {
       ticker: peekTicker(symbol),
       book: peekBook(symbol),
     });
+}
+
+const asText = (preview) =>
+  JSON.stringify(preview, (name, value) =>
+    typeof value === "bigint" ? String(value) : value,
+  );
+
+/** What `request` would do, or null without one. Its caller repaints only when the market changes the answer. */
+export function useLivePreview(instrument, request, funds) {
+  const peekMarket = usePeekMarket(instrument);
+  const preview = () => request && previewOrder(request, peekMarket(), funds);
+  const summary = () => asText(preview());
+
+  useTicker(instrument.symbol, summary);
+  useBook(instrument.symbol, summary);
+
+  return preview();
 }

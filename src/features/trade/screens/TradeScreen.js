@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, Page, QueryView } from "../../../shared/components";
+import { EmptyState, PageFrame, QueryView } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
 import { OrderDesk, OrderDeskSkeleton } from "../components/OrderDesk";
 import { TradeHeader } from "../components/TradeHeader";
@@ -12,15 +12,11 @@ const TradeScreen = () => {
   const { query, ...market } = useTradeMarket();
   const { instrument, mode } = market;
 
-  const header = (
-    <>
+  return (
+    <PageFrame scroll>
       <ConnectionBanner />
       {instrument && <TradeHeader {...market} />}
-    </>
-  );
 
-  return (
-    <Page scroll gutter="trade" gap={4} header={header}>
       <QueryView
         query={query}
         skeleton={<OrderDeskSkeleton />}
@@ -30,17 +26,16 @@ const TradeScreen = () => {
         }
       >
         {() => (
-          <>
-            <OrderDesk
-              key={`${instrument.symbol}:${mode}`}
-              instrument={instrument}
-              mode={mode}
-            />
+          <OrderDesk
+            key={`${instrument.symbol}:${mode}`}
+            instrument={instrument}
+            mode={mode}
+          >
             <LatestOrders />
-          </>
+          </OrderDesk>
         )}
       </QueryView>
-    </Page>
+    </PageFrame>
   );
 };
 

@@ -8,7 +8,6 @@ import { bodyOf } from "../form/draft";
 import { isSound } from "../form/estimates";
 import { useLiveMarket } from "../hooks/useRulesMarket";
 import { CODE_FIELD, useTradeCode } from "../hooks/useTradeCode";
-import { orderNotes } from "./orderNotes";
 import { OrderReview } from "./OrderReview";
 
 function quantityToShow(
@@ -83,9 +82,6 @@ export const ConfirmOrderSheet = ({ form }) => {
         instrument={instrument}
         subaccount={account.subaccount}
       />
-      {isSound(preview) && (
-        <Notice message={orderNotes(request, preview, instrument).join("\n")} />
-      )}
     </Sheet>
   );
 };

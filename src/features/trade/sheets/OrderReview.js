@@ -9,6 +9,7 @@ import {
 import {
   Card,
   CoinIcon,
+  Notice,
   Row,
   Text,
   ValueRow,
@@ -18,6 +19,7 @@ import { EstimateRows } from "../form/EstimateRows";
 import { formatQuote, isSound } from "../form/estimates";
 import { OrderTags } from "../orders/OrderTags";
 import { priceTerms } from "../orderWords";
+import { orderNotes } from "./orderNotes";
 
 const PositionAfter = ({ preview: { position, realizedPnl }, instrument }) => {
   const { t } = useTranslation("trade");
@@ -53,6 +55,9 @@ export const OrderReview = ({ request, preview, instrument, subaccount }) => {
           <OrderTags order={order} />
         </View>
       </Row>
+      {isSound(preview) && (
+        <Notice message={orderNotes(request, preview, instrument).join("\n")} />
+      )}
 
       <View>
         <ValueRow
