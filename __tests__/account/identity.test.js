@@ -129,9 +129,22 @@ test("backing out of the picker is no error", async () => {
 
 test("a photo that is still too large after compression is refused", async () => {
   const data = "/9j/".padEnd(2 * MAX_PHOTO_BYTES, "A");
-  jest.spyOn(ImagePicker, "openPicker").mockResolvedValueOnce({ data });
+  jest
+    .spyOn(ImagePicker, "openPicker")
+    .mockResolvedValueOnce({ data, path: "file:///large.jpg" });
 
   expect(await pickPhoto("gallery", "front")).toEqual({
     problem: "A photo can be at most 4 MB.",
   });
+});
+
+test("no copy of a document photo is left on the disk", async () => {
+  const deleteFile = jest.spyOn(ImagePicker, "cleanSingle");
+
+  expect(await pickPhoto("camera", "front")).toEqual({ photo: specimen.data });
+  expect(deleteFile.mock.calls.flat()).toEqual([
+    "file:///app/files/Pictures/compressed.jpg",
+    "file:///app/files/Pictures/original.jpg",
+    "file:///app/files/Pictures/../../cache/temp/original.jpg",
+  ]);
 });

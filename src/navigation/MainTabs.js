@@ -59,9 +59,10 @@ export const MainTabs = () => {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
 
+  // No `freezeOnBlur`: a sheet that leads to another tab would be frozen before it had closed, and on
+  // Android its modal window would then swallow every touch.
   const screenOptions = ({ route }) => ({
     headerShown: false,
-    freezeOnBlur: true,
     tabBarHideOnKeyboard: true,
     tabBarActiveTintColor: colors.text,
     tabBarInactiveTintColor: colors.muted,

@@ -18,7 +18,8 @@ async function pick({ includeBase64 } = {}, deniedCode) {
   const { data, ...image } = specimen;
   return {
     ...image,
-    path: `data:${image.mime};base64,${data}`,
+    path: "file:///app/files/Pictures/compressed.jpg",
+    filename: "original.jpg",
     data: includeBase64 ? data : null,
   };
 }
@@ -26,5 +27,6 @@ async function pick({ includeBase64 } = {}, deniedCode) {
 export const openPicker = (options) => pick(options, "E_NO_LIBRARY_PERMISSION");
 export const openCamera = (options) => pick(options, "E_NO_CAMERA_PERMISSION");
 export const clean = async () => {};
+export const cleanSingle = async () => {};
 
-export default { openPicker, openCamera, clean };
+export default { openPicker, openCamera, clean, cleanSingle };

@@ -11,7 +11,6 @@ const OPTIONS = {
   mediaType: "photo",
   includeBase64: true,
   forceJpg: true,
-  writeTempFile: false,
   compressImageMaxWidth: LONGEST_SIDE_PX,
   compressImageMaxHeight: LONGEST_SIDE_PX,
   compressImageQuality: 0.7,
@@ -29,10 +28,31 @@ const open = (source, kind) =>
     ? ImagePicker.openCamera({ ...OPTIONS, useFrontCamera: kind === "selfie" })
     : ImagePicker.openPicker(OPTIONS);
 
+/**
+ * The picker leaves each photo on the disk. On Android, `clean` misses both the compressed copy at `path` and the
+ * full-size one, which lies beside it (from the camera) or in the app's external cache (from the gallery).
+ */
+async function deleteCopies({ path, filename }) {
+  const folder = path.slice(0, path.lastIndexOf("/"));
+  const copies = [
+    path,
+    `${folder}/${filename}`,
+    `${folder}/../../cache/temp/${filename}`,
+  ];
+
+  // A copy that was never made is reported as a failure.
+  await Promise.allSettled([
+    ...copies.map((copy) => ImagePicker.cleanSingle(copy)),
+    ImagePicker.clean(),
+  ]);
+}
+
 /** Gives `{ photo }` in base64, `{ problem }` as a sentence, or neither if the user backed out. */
 export async function pickPhoto(source, kind) {
   try {
-    const { data: photo } = await open(source, kind);
+    const { data: photo, ...file } = await open(source, kind);
+    await deleteCopies(file);
+
     const problem = photoProblem(photo);
 
     return problem ? { problem: problem.reason } : { photo };

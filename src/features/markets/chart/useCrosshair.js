@@ -7,6 +7,9 @@ import {
 
 const HOLD_MS = 250;
 
+// With `runOnJS` alone, each render would still copy all the candles to the UI thread.
+const ON_JS_THREAD = { disableReanimated: true };
+
 /**
  * A sideways drag or a hold moves the crosshair, and a tap sets or clears it. It keeps to its candle as new
  * ones arrive; `index` is -1 while there is none.
@@ -19,7 +22,7 @@ export function useCrosshair(candles, layout) {
   const toggle = (touch) => (index < 0 ? moveTo(touch) : setTime(null));
 
   const drag = usePanGesture({
-    runOnJS: true,
+    ...ON_JS_THREAD,
     // A vertical move belongs to the page that scrolls behind the chart.
     activeOffsetX: [-8, 8],
     failOffsetY: [-8, 8],
@@ -27,13 +30,13 @@ export function useCrosshair(candles, layout) {
     onUpdate: moveTo,
   });
   const hold = usePanGesture({
-    runOnJS: true,
+    ...ON_JS_THREAD,
     activateAfterLongPress: HOLD_MS,
     onActivate: moveTo,
     onUpdate: moveTo,
   });
   const tap = useTapGesture({
-    runOnJS: true,
+    ...ON_JS_THREAD,
     maxDuration: HOLD_MS,
     onActivate: toggle,
   });

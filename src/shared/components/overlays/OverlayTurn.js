@@ -46,7 +46,6 @@ function useTurn(visible) {
     setHasTurn(visible);
   }
 
-  // A layout effect is also undone when its tab is frozen, so a hidden tab cannot hold up the queue.
   useLayoutEffect(() => {
     if (!isInQueue) return undefined;
 
