@@ -7,9 +7,6 @@ import {
 
 const HOLD_MS = 250;
 
-// With `runOnJS` alone, each render would still copy all the candles to the UI thread.
-const ON_JS_THREAD = { disableReanimated: true };
-
 /**
  * A sideways drag or a hold moves the crosshair, and a tap sets or clears it. It keeps to its candle as new
  * ones arrive; `index` is -1 while there is none.
@@ -21,8 +18,9 @@ export function useCrosshair(candles, layout) {
   const moveTo = ({ x }) => setTime(candles[layout.indexAt(x)].time);
   const toggle = (touch) => (index < 0 ? moveTo(touch) : setTime(null));
 
+  // With `runOnJS` alone, each render would still copy all the candles to the UI thread.
   const drag = usePanGesture({
-    ...ON_JS_THREAD,
+    disableReanimated: true,
     // A vertical move belongs to the page that scrolls behind the chart.
     activeOffsetX: [-8, 8],
     failOffsetY: [-8, 8],
@@ -30,13 +28,13 @@ export function useCrosshair(candles, layout) {
     onUpdate: moveTo,
   });
   const hold = usePanGesture({
-    ...ON_JS_THREAD,
+    disableReanimated: true,
     activateAfterLongPress: HOLD_MS,
     onActivate: moveTo,
     onUpdate: moveTo,
   });
   const tap = useTapGesture({
-    ...ON_JS_THREAD,
+    disableReanimated: true,
     maxDuration: HOLD_MS,
     onActivate: toggle,
   });
