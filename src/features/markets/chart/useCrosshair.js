@@ -19,6 +19,7 @@ export function useCrosshair(candles, layout) {
   const toggle = (touch) => (index < 0 ? moveTo(touch) : setTime(null));
 
   // With `runOnJS` alone, each render would still copy all the candles to the UI thread.
+  // With `runOnJS` in place of `disableReanimated`, each render would copy the candles to the UI thread.
   const drag = usePanGesture({
     disableReanimated: true,
     // A vertical move belongs to the page that scrolls behind the chart.
