@@ -115,6 +115,22 @@ test("an order's fills make one notice, in the app and through the PushService",
   ]);
 });
 
+test("a notice says that an order is only partly filled, and names a perp as one", async () => {
+  const order = {
+    ...ORDER,
+    symbol: "PERP_SOL_USDT",
+    status: "partially_filled",
+  };
+  const fills = [{ orderId: ORDER.id, qty: "1800" }];
+  server.emit("orders", { orders: [order], fills });
+
+  await waitFor(() =>
+    expect(phone.toasts).toEqual([
+      "Buy order partly filled\nBought 1,800 SOL on SOL/USDT Perp",
+    ]),
+  );
+});
+
 test("a topic that is turned off makes no notice", async () => {
   const notifications = {
     ...DEFAULT_NOTIFICATIONS,

@@ -9,7 +9,7 @@ export { HaltedNotice } from "./components/HaltedNotice";
 export { LiveChange } from "./components/LiveChange";
 export { MarketPicker } from "./components/MarketPicker";
 export { PerpStats } from "./components/PerpStats";
-export { marketName } from "./marketName";
+export { marketName } from "../../helpers/marketName";
 
 export const screens = [
   { name: ROUTES.MARKETS, component: MarketsScreen },

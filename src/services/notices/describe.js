@@ -1,27 +1,38 @@
-import { formatUnits, parseUnits } from "@tare/rules";
+import { parseUnits } from "@tare/rules";
 import i18next from "i18next";
 
-function noticeOf(topic, kind, details) {
-  const [, base, quote] = details.symbol?.split("_") ?? [];
-  const replace = { ...details, base, market: `${base}/${quote}` };
+import { formatAmount } from "../../helpers/formatNumber";
+import { marketName } from "../../helpers/marketName";
+
+function noticeOf(topic, kind, { symbol, asset, amount, context }) {
+  const replace = {
+    asset,
+    amount: formatAmount(amount),
+    market: symbol && marketName(symbol),
+  };
 
   return {
     topic,
-    title: i18next.t(`status:notices.${kind}.title`),
+    title: i18next.t(`status:notices.${kind}.title`, { context }),
     body: i18next.t(`status:notices.${kind}.body`, { replace }),
   };
 }
 
 // An order that sweeps ten levels is one event to its owner.
 function fillNotices({ orders = [], fills = [] }) {
-  return orders.flatMap(({ id, symbol, side }) => {
+  return orders.flatMap(({ id, symbol, side, status }) => {
     const filled = fills
       .filter((fill) => fill.orderId === id)
       .reduce((sum, fill) => sum + parseUnits(fill.qty), 0n);
     if (filled === 0n) return [];
 
-    const quantity = formatUnits(filled);
-    return noticeOf("fills", `fill_${side}`, { symbol, quantity });
+    const [, asset] = symbol.split("_");
+    return noticeOf("fills", `fill_${side}`, {
+      symbol,
+      asset,
+      amount: filled,
+      context: status === "filled" ? undefined : "part",
+    });
   });
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatPrice } from "../../../helpers/formatNumber";
+import { marketName } from "../../../helpers/marketName";
 import { useAllTickers, useInstruments, useIsOnline } from "../../../hooks";
 import {
   Button,
@@ -15,7 +16,6 @@ import {
 import { gutter, useIsShortPhone } from "../../../theme";
 import { useSetFavourites } from "../hooks/useFavourites";
 import { MOST_TRADED_FIRST } from "../hooks/useMarketList";
-import { marketName } from "../marketName";
 import { sortMarkets } from "../sortMarkets";
 import { TickerText } from "./TickerText";
 

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { marketName } from "../../../helpers/marketName";
 import {
   CoinIcon,
   Icon,
@@ -10,7 +11,6 @@ import {
   Text,
   Touchable,
 } from "../../../shared/components";
-import { marketName } from "../marketName";
 import { MarketBrowser } from "./MarketBrowser";
 
 /** A market's name as a title. A tap opens the pair sheet, and `onSelect` gets the chosen symbol. */

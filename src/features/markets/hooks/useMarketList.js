@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 
+import { marketName } from "../../../helpers/marketName";
 import { matchesSearch } from "../../../helpers/matchesSearch";
 import { useAllTickers, useAssets, useInstruments } from "../../../hooks";
-import { marketName } from "../marketName";
 import { sortMarkets } from "../sortMarkets";
 import { useFavourites } from "./useFavourites";
 

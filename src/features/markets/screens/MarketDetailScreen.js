@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { marketName } from "../../../helpers/marketName";
 import { useInstrument, useSelectedMarket } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
 import {
@@ -23,7 +24,6 @@ import { HaltedNotice } from "../components/HaltedNotice";
 import { MarketPicker } from "../components/MarketPicker";
 import { PerpStats } from "../components/PerpStats";
 import { RecentTrades } from "../components/RecentTrades";
-import { marketName } from "../marketName";
 
 const PANELS = { book: WideBook, trades: RecentTrades };
 
