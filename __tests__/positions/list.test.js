@@ -1,8 +1,16 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import * as format from "../../src/features/positions/format";
 import { setNetwork, withFakeServer } from "../support/fakeServer";
-import { button, findLine, openPositions, POSITION, tick } from "./steps";
+import {
+  button,
+  findLine,
+  openPositions,
+  POSITION,
+  tap,
+  tick,
+  type,
+} from "./steps";
 
 const server = withFakeServer();
 
@@ -56,4 +64,20 @@ test("offline, a position still shows but cannot be changed", async () => {
   await findLine("Size (SOL): 1.000");
   for (const name of ["Margin", "Stops", "Close"])
     expect(button(name)).toBeDisabled();
+});
+
+test("a position whose market has no mark price shows dashes, and its sheets still open", async () => {
+  changePosition({ markPrice: null });
+  tick(server, { markPrice: null, indexPrice: null, indexFresh: false });
+
+  await findLine("Mark price: –");
+  await findLine("Unrealized PnL (USDT): –");
+
+  await tap("Stops");
+  await type("Trigger price", "98");
+  await tap("Margin");
+  await findLine("Amount");
+  fireEvent.press(screen.getByText("Close"));
+
+  expect(await findLine("Quantity to close")).toHaveDisplayValue("1");
 });

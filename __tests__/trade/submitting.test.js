@@ -72,6 +72,7 @@ test("closing the sheet while an order is being checked keeps the form from send
   await tap("Close");
   await sheetClosed();
 
+  expect(screen.getByText("Buy 1 SOL on SOL/USDT in Main")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Retry" })).toBeEnabled();
   expect(screen.getByRole("button", { name: "Buy SOL" })).toBeDisabled();
 });

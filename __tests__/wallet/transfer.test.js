@@ -74,3 +74,18 @@ test("choosing the source as the destination swaps the two", async () => {
   expect(button("From, Savings")).toBeOnTheScreen();
   expect(button("To, Main")).toBeOnTheScreen();
 });
+
+test("a transfer that is being checked says what Retry will send, whatever the form shows by then", async () => {
+  server.loseReply("POST /transfers");
+  await open(ROUTES.TRANSFER);
+  await type("Amount", "100");
+  await submit();
+  await screen.findByText(/^Checking whether/);
+
+  await press("Swap from and to");
+  await type("Amount", "5");
+
+  expect(
+    screen.getByText("Move 100 USDT from Main to Savings"),
+  ).toBeOnTheScreen();
+});

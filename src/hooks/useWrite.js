@@ -15,10 +15,17 @@ import { useIsOnline } from "./clientState";
  * `send(variables, options)` makes the request and hands `options` on to `api`.
  * With a `name`, a write that is still being checked is found again when its screen reopens. Unless it
  * `isPrivate`, it is also found after a relaunch: its variables are kept on the disk, without the 2FA code.
+ * `describe(variables)` words what Retry would send, since by then the form may show something else.
  */
 export function useWrite(send, options = {}) {
   const ownName = useId();
-  const { name = ownName, isPrivate, invalidates = [], onSuccess } = options;
+  const {
+    name = ownName,
+    isPrivate,
+    invalidates = [],
+    describe,
+    onSuccess,
+  } = options;
 
   const isOnline = useIsOnline();
   const write = useSyncExternalStore(
@@ -57,7 +64,11 @@ export function useWrite(send, options = {}) {
     isOnline,
     isSending,
     isChecking,
+    isUnsettled: isSending || isChecking,
+    description: isChecking ? describe?.(write.variables) : undefined,
     error: write?.error,
+    errorOf: (field) =>
+      write?.error?.field === field ? write.error.reason : undefined,
     variables: write?.variables,
   };
 }

@@ -1,24 +1,13 @@
 // What the screens show of a position, from the API's record and a mark price as a decimal string.
 
-import {
-  max,
-  min,
-  parseUnits,
-  ratioDown,
-  unrealizedPnl,
-  warningLevel,
-} from "@tare/rules";
-
+import { max, min, parseUnits, ratioDown, warningLevel } from "@tare/rules";
 import { toRulesPosition } from "../trade";
 
 const CRITICAL_ROOM_PERCENT = 20;
 
-export const pnlAt = (position, markPrice) =>
-  unrealizedPnl(toRulesPosition(position), parseUnits(markPrice));
-
 /** Null if there is no margin to compare with: funding and interest can use it all up. */
 export const percentOfMargin = (pnl, margin) =>
-  margin > 0n ? ratioDown(pnl * 100n, margin) : null;
+  pnl !== null && margin > 0n ? ratioDown(pnl * 100n, margin) : null;
 
 export const netPnl = ({ realizedPnl, feesPaid, fundingPaid, interestPaid }) =>
   parseUnits(realizedPnl) -

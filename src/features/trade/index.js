@@ -7,12 +7,13 @@ export { SubaccountPicker } from "./components/SubaccountPicker";
 export { TradeCodeStep } from "./components/TradeCodeStep";
 export { positiveUnits } from "./form/draft";
 export { formatQuote } from "./form/estimates";
+export { useMarkPrice } from "./hooks/useMarkPrice";
 export { useLiveMarket } from "./hooks/useRulesMarket";
-export { CODE_FIELD, useTradeCode } from "./hooks/useTradeCode";
+export { useTradeCode } from "./hooks/useTradeCode";
 export { CancelOrderButton } from "./orders/CancelButtons";
 export { OrderTags } from "./orders/OrderTags";
-export { modeName, priceTerms } from "./orderWords";
-export { toRulesPosition } from "./rulesInput";
+export { describeStopChange, modeName, priceTerms } from "./orderWords";
+export { pnlAt, toRulesPosition } from "./rulesInput";
 export { orderNotes } from "./sheets/orderNotes";
 
 export const screens = [

@@ -43,3 +43,11 @@ export function priceTerms(order, instrument) {
 
   return [trail, trigger, limit].filter(Boolean);
 }
+
+export function describeStopChange({ triggerPrice, trailDelta }) {
+  const field = trailDelta ? "trailDelta" : "triggerPrice";
+
+  return i18next.t(`trade:editStop.request.${field}`, {
+    value: formatAmount(trailDelta ?? triggerPrice),
+  });
+}

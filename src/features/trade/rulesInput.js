@@ -1,6 +1,11 @@
 // The API speaks in decimal strings. These give the same things as @tare/rules takes them, in units.
 
-import { DEFAULT_SETTINGS, isGiven, parseUnits } from "@tare/rules";
+import {
+  DEFAULT_SETTINGS,
+  isGiven,
+  parseUnits,
+  unrealizedPnl,
+} from "@tare/rules";
 
 const INSTRUMENT_AMOUNTS = [
   "tickSize",
@@ -31,6 +36,12 @@ function levelsInUnits(levels = []) {
 
 export const toRulesPosition = (position) =>
   inUnits(position, POSITION_AMOUNTS);
+
+/** A position's unrealized PnL, or null without a mark price. */
+export const pnlAt = (position, markPrice) =>
+  markPrice
+    ? unrealizedPnl(toRulesPosition(position), parseUnits(markPrice))
+    : null;
 
 export function toRulesMarket({
   instrument,

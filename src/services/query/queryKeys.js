@@ -31,3 +31,10 @@ export const queryKeys = {
   trades: family("trades"), // symbol
   order: family("order"), // orderId
 };
+
+/** What to read again after a trade. The socket brings the same news, but it may be down. */
+export const CHANGED_BY_TRADING = [
+  queryKeys.openOrders(),
+  queryKeys.openPositions(),
+  queryKeys.balances(),
+];

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { Notice, TextLink } from "../components";
+import { OfflineNotice } from "./OfflineNotice";
 
 /**
  * Says why a `useWrite` has not finished: it is being checked, the phone is offline, or it was refused.
@@ -18,6 +18,7 @@ export const WriteStatus = ({ write, ownFields = [] }) => {
       <View>
         <Notice
           tone="warning"
+          title={write.description}
           message={t("write.checking")}
           action={isOnline ? retry : undefined}
         />
@@ -33,7 +34,7 @@ export const WriteStatus = ({ write, ownFields = [] }) => {
     );
   }
 
-  if (!isOnline) return <Notice tone="warning" message={t("write.offline")} />;
+  if (!isOnline) return <OfflineNotice />;
   if (!error || ownFields.includes(error.field)) return null;
   return <Notice tone="error" message={error.reason} />;
 };

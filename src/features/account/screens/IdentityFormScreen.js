@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
-
-import { Button, Notice, TextField } from "../../../shared/components";
-import { WriteStatus } from "../../../shared/status";
+import { Notice, TextField } from "../../../shared/components";
+import { WriteButton, WriteStatus } from "../../../shared/status";
 import { BirthDateField } from "../components/BirthDateField";
 import { DetailPage } from "../components/DetailPage";
 import { DocumentPhotos } from "../components/DocumentPhotos";
@@ -17,11 +16,10 @@ const IdentityFormScreen = () => {
     <>
       {needsFixing && <Notice tone="error" message={t("identity.form.fix")} />}
       <WriteStatus write={write} />
-      <Button
+      <WriteButton
+        write={write}
         size="large"
         label={t("identity.form.submit")}
-        busy={write.isSending}
-        disabled={!write.canSubmit}
         onPress={submit}
       />
     </>

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-
 import { useIsOnline, useMe } from "../../../hooks";
 import { Notice, QueryView } from "../../../shared/components";
+import { OfflineNotice } from "../../../shared/status";
 import { DetailPage } from "../components/DetailPage";
 import { NotificationTable } from "../components/NotificationTable";
 
@@ -12,9 +12,7 @@ const NotificationsScreen = () => {
 
   return (
     <DetailPage title={t("notifications.title")}>
-      {!isOnline && (
-        <Notice tone="warning" message={t("status:write.offline")} />
-      )}
+      <OfflineNotice />
       <QueryView query={me}>
         {({ notifications }) => (
           <NotificationTable saved={notifications} disabled={!isOnline} />

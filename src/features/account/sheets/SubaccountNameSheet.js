@@ -1,18 +1,12 @@
 import { MAX_SUBACCOUNT_NAME_LENGTH } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-
-import {
-  Button,
-  Sheet,
-  showToast,
-  TextField,
-} from "../../../shared/components";
-import { WriteStatus } from "../../../shared/status";
-import { useSubaccountName } from "../hooks/useSubaccountName";
+import { Sheet, showToast, TextField } from "../../../shared/components";
+import { WriteButton, WriteStatus } from "../../../shared/status";
+import { useSubaccountForm } from "../hooks/useSubaccountForm";
 
 const NameForm = ({ subaccount, submitLabel, onSaved }) => {
   const { t } = useTranslation("account");
-  const { field, submit, write } = useSubaccountName(subaccount, onSaved);
+  const { field, submit, write } = useSubaccountForm(subaccount, onSaved);
 
   return (
     <>
@@ -26,12 +20,7 @@ const NameForm = ({ subaccount, submitLabel, onSaved }) => {
         {...field}
       />
       <WriteStatus write={write} ownFields={["name"]} />
-      <Button
-        label={submitLabel}
-        busy={write.isSending}
-        disabled={!write.canSubmit}
-        onPress={submit}
-      />
+      <WriteButton write={write} label={submitLabel} onPress={submit} />
     </>
   );
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-
 import { useIsOnline } from "../../../hooks";
 import { Button, Notice } from "../../../shared/components";
+import { OfflineNotice } from "../../../shared/status";
 import { formatCountdown } from "../formatCountdown";
 
 /** A form's main button, under whatever stands in its way. */
@@ -21,7 +21,7 @@ export const SubmitButton = ({
       {isOnline ? (
         <Notice tone="error" message={form.error?.message} />
       ) : (
-        <Notice tone="warning" message={t("status:write.offline")} />
+        <OfflineNotice />
       )}
       {isLocked && <Notice tone="error" icon="lock" message={t("locked")} />}
       <Button

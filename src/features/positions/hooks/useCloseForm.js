@@ -26,6 +26,10 @@ export function useCloseForm(sheet) {
     action: "close",
     blank: { percent: 100, text: "", isTyped: false },
     send: closePosition,
+    describe: (sent) =>
+      t(sent.quantity ? "close.requestPart" : "close.requestAll", {
+        size: formatAmount(sent.quantity, { asset: instrument.base }),
+      }),
     announce: ({ filledQty, reason }) =>
       t(reason ? "close.doneInPart" : "close.done", {
         size: formatAmount(filledQty, { asset: instrument.base }),
@@ -74,7 +78,7 @@ export function useCloseForm(sheet) {
     submit,
     changePercent,
     isValid: Boolean(quantity) && !quantityProblem,
-    error: form.refusalOf("quantity") ?? quantityProblem,
+    error: form.write.errorOf("quantity") ?? quantityProblem,
     warning: findWarning(),
     changeText: (typed) => form.edit({ text: typed, isTyped: true }),
   };

@@ -7,9 +7,10 @@ import { useLiveMarket } from "../../trade";
 export function useExitContext({ position, instrument, visible }) {
   const { data: stake } = useStake();
   const live = useLiveMarket(visible ? instrument : null);
+  const storedMark = position.markPrice && parseUnits(position.markPrice);
   const market = live && {
     ...live,
-    markPrice: live.markPrice ?? parseUnits(position.markPrice),
+    markPrice: live.markPrice ?? storedMark,
   };
 
   return { position, market, tier: TIERS[stake?.tier ?? 0] };

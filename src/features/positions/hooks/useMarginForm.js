@@ -7,13 +7,16 @@ import {
   staleIndexRefusal,
 } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useTicker } from "../../../hooks";
 import { useAvailable } from "../../../shared/subaccounts";
-import { formatQuote, positiveUnits, toRulesPosition } from "../../trade";
+import {
+  formatQuote,
+  positiveUnits,
+  toRulesPosition,
+  useMarkPrice,
+} from "../../trade";
 import { changeMargin } from "../api";
-import { useMarkPrice } from "./useMarkPrice";
 import { useSheetForm } from "./useSheetForm";
 
 function previewChange(held, change, { tickSize }) {
@@ -35,6 +38,10 @@ export function useMarginForm(sheet) {
     action: "margin",
     blank: { direction: "add", text: "" },
     send: changeMargin,
+    describe: (sent) =>
+      t("margin.request", {
+        amount: formatAmount(sent.amount, { asset: COLLATERAL, signed: true }),
+      }),
     announce: ({ margin }) =>
       t("margin.done", { margin: formatQuote(margin, instrument) }),
   });
@@ -48,9 +55,10 @@ export function useMarginForm(sheet) {
   const { direction, text } = form.draft;
   const isAdding = direction === "add";
   const held = toRulesPosition(position);
-  const most = isAdding
-    ? available
-    : removableMargin(held, parseUnits(markPrice));
+  const removable = markPrice
+    ? removableMargin(held, parseUnits(markPrice))
+    : 0n;
+  const most = isAdding ? available : removable;
   const amount = positiveUnits(text) ?? 0n;
   const change = isAdding ? amount : -amount;
 
@@ -75,7 +83,9 @@ export function useMarginForm(sheet) {
       isValid && !form.isLocked
         ? previewChange(held, change, instrument)
         : null,
-    error: form.isLocked ? undefined : (form.refusalOf("amount") ?? problem),
+    error: form.isLocked
+      ? undefined
+      : (form.write.errorOf("amount") ?? problem),
     fillMost: () => form.edit({ text: formatUnits(most ?? 0n) }),
     submit: () =>
       form.write.submit({ id: position.id, amount: formatUnits(change) }),

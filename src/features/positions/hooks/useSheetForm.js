@@ -1,5 +1,5 @@
 import { useDraft, useWrite } from "../../../hooks";
-import { queryKeys } from "../../../services";
+import { CHANGED_BY_TRADING } from "../../../services";
 import { showToast } from "../../../shared/components";
 
 /**
@@ -8,33 +8,27 @@ import { showToast } from "../../../shared/components";
  */
 export function useSheetForm(
   { position, onClose },
-  { action, blank, send, announce },
+  { action, blank, send, describe, announce },
 ) {
   const name = `${action}:${position.id}`;
   const [draft, changeDraft, clearDraft] = useDraft(name, blank);
 
   const write = useWrite(send, {
     name,
-    // The socket brings the same news, but it may be down.
-    invalidates: [
-      queryKeys.openPositions(),
-      queryKeys.openOrders(),
-      queryKeys.balances(),
-    ],
+    invalidates: CHANGED_BY_TRADING,
+    describe,
     onSuccess(result, variables) {
       onClose();
       clearDraft();
       showToast(announce(result, variables));
     },
   });
-  const isLocked = write.isSending || write.isChecking;
+  const isLocked = write.isUnsettled;
 
   return {
     draft,
     write,
     isLocked,
-    refusalOf: (field) =>
-      write.error?.field === field ? write.error.reason : undefined,
 
     edit(changes) {
       if (isLocked) return;

@@ -1,10 +1,11 @@
 import { formatUnits, stopRole } from "@tare/rules";
+import i18next from "i18next";
 import { useTranslation } from "react-i18next";
-
 import { formatPrice } from "../../../helpers/formatNumber";
 import { useOpenOrders } from "../../../hooks";
 import {
   cancelOrder,
+  describeStopChange,
   editStop,
   orderNotes,
   positiveUnits,
@@ -31,6 +32,12 @@ const REQUESTS = {
 const send = ({ change, ...variables }, options) =>
   REQUESTS[change](variables, options);
 
+function describe({ change, triggerPrice, trailDelta }) {
+  if (change === "removed") return i18next.t("positions:stops.requestRemoval");
+
+  return describeStopChange({ triggerPrice, trailDelta });
+}
+
 export function useStopForm(sheet) {
   const { t } = useTranslation("positions");
   const { position, instrument, visible, firstRole = "stop_loss" } = sheet;
@@ -39,6 +46,7 @@ export function useStopForm(sheet) {
     action: "stops",
     blank: { role: firstRole },
     send,
+    describe,
     announce: (stop, { change }) =>
       t(`stops.done.${change}`, { name: t(`stops.${stopRole(stop)}.name`) }),
   });
@@ -91,7 +99,7 @@ export function useStopForm(sheet) {
     isValid,
     submit,
     changeText,
-    error: form.refusalOf(field) ?? explainRefusal(),
+    error: form.write.errorOf(field) ?? explainRefusal(),
     notes: isValid
       ? orderNotes(
           { quantity: preview.quantity, [field]: units },

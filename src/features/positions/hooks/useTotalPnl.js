@@ -1,14 +1,21 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useSyncExternalStore } from "react";
-
 import { tickers } from "../../../services/socket/tickers";
-import { pnlAt } from "../figures";
+import { pnlAt } from "../../trade";
 
 const livePnl = (position) =>
   pnlAt(
     position,
     tickers.get(position.symbol)?.markPrice ?? position.markPrice,
   );
+
+function totalPnl(positions) {
+  const parts = positions.map(livePnl);
+
+  return parts.includes(null)
+    ? null
+    : parts.reduce((sum, pnl) => sum + pnl, 0n);
+}
 
 /** Follows the same ticks as each position's own PnL, so the total always agrees with its parts. */
 export function useTotalPnl(positions) {
@@ -26,7 +33,5 @@ export function useTotalPnl(positions) {
     [positions, isFocused],
   );
 
-  return useSyncExternalStore(listen, () =>
-    positions.reduce((total, position) => total + livePnl(position), 0n),
-  );
+  return useSyncExternalStore(listen, () => totalPnl(positions));
 }

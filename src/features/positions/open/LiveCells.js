@@ -3,7 +3,6 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import {
   directionColor,
   formatPrice,
@@ -17,10 +16,10 @@ import {
   Row,
   Text,
 } from "../../../shared/components";
+import { pnlAt, useMarkPrice } from "../../trade";
 import { Headline } from "../components/TitleRow";
-import { liquidationRisk, percentOfMargin, pnlAt } from "../figures";
+import { liquidationRisk, percentOfMargin } from "../figures";
 import { formatPnl } from "../format";
-import { useMarkPrice } from "../hooks/useMarkPrice";
 
 const RISK_COLORS = {
   calm: "muted",
@@ -62,9 +61,13 @@ export const LiveMark = ({ position, instrument, as: Cell = Figure }) => {
 
 export const LiquidationMeter = ({ position, instrument }) => {
   const { t } = useTranslation("positions");
+  const markPrice = useMarkPrice(position);
+
+  if (!markPrice) return null;
+
   const { level, roomPercent, distancePercent } = liquidationRisk(
     position,
-    useMarkPrice(position),
+    markPrice,
     instrument,
   );
   const color = RISK_COLORS[level];

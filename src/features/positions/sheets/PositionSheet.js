@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
-
+import { CODE_FIELD } from "../../../services";
 import { Button, Notice, Row, Sheet } from "../../../shared/components";
-import { WriteStatus } from "../../../shared/status";
+import { WriteButton, WriteStatus } from "../../../shared/status";
 import { HaltedNotice } from "../../markets";
-import { CODE_FIELD, TradeCodeStep } from "../../trade";
+import { TradeCodeStep } from "../../trade";
 import { PositionTitle } from "../components/PositionTitle";
 import { Headline, TitleRow } from "../components/TitleRow";
 import { LiveMark } from "../open/LiveCells";
@@ -29,9 +29,9 @@ const Footer = ({ form, field, warning, submit, secondary }) => {
                 {...secondary}
               />
             )}
-            <Button
-              busy={write.isSending}
-              disabled={!write.canSubmit || !isValid || awaitsCode}
+            <WriteButton
+              write={write}
+              disabled={!isValid || awaitsCode}
               onPress={form.submit}
               style={styles.button}
               {...submit}

@@ -1,19 +1,25 @@
 import { formatUnits, readAmount, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useDraft, useWrite } from "../../../hooks";
 import { queryClient, queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
+import { useSubaccountName } from "../../../shared/subaccounts";
 
 /** The form of an `action`, "stake" or "unstake", of at most `limit` units. */
 export function useStakeForm({ action, send, limit, subaccountId, onDone }) {
   const { t } = useTranslation("staking", { keyPrefix: action });
+  const nameOf = useSubaccountName();
   const [values, change, clear] = useDraft(action, { amount: "" });
 
   const write = useWrite(send, {
     name: action,
     invalidates: [queryKeys.balances(), queryKeys.portfolio()],
+    describe: (sent) =>
+      t("request", {
+        amount: formatAmount(sent.amount, { asset: TOKEN }),
+        from: nameOf(sent.subaccountId),
+      }),
     onSuccess(stake, sent) {
       onDone();
       clear();
@@ -41,7 +47,7 @@ export function useStakeForm({ action, send, limit, subaccountId, onDone }) {
       value: values.amount,
       hint: t("limit", { amount: limitText }),
       error:
-        isTooMuch && !write.isSending
+        isTooMuch && !write.isUnsettled
           ? t("tooMuch", { amount: limitText })
           : undefined,
       onChangeText: setText,
@@ -49,7 +55,7 @@ export function useStakeForm({ action, send, limit, subaccountId, onDone }) {
     },
     fill,
     write,
-    canSubmit: write.canSubmit && typed > 0n && typed <= limit,
+    isValid: typed > 0n && typed <= limit,
     submit: () => write.submit({ amount: formatUnits(typed), subaccountId }),
   };
 }

@@ -1,8 +1,7 @@
 import { TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-
-import { AmountField, Button, Sheet } from "../../../shared/components";
-import { WriteStatus } from "../../../shared/status";
+import { AmountField, Sheet } from "../../../shared/components";
+import { WriteButton, WriteStatus } from "../../../shared/status";
 
 /** The frame that Stake and Unstake share. `source` goes above the amount, and `children` below it. */
 export const StakeFormSheet = ({
@@ -17,10 +16,10 @@ export const StakeFormSheet = ({
   const footer = (
     <>
       <WriteStatus write={form.write} />
-      <Button
+      <WriteButton
+        write={form.write}
         label={submitLabel}
-        busy={form.write.isSending}
-        disabled={!form.canSubmit}
+        disabled={!form.isValid}
         onPress={form.submit}
       />
     </>

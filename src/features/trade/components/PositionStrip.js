@@ -1,23 +1,18 @@
-import { parseUnits, unrealizedPnl } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import {
   directionColor,
   formatAmount,
   formatPrice,
 } from "../../../helpers/formatNumber";
-import { useTicker } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
 import { Card, Icon, Text } from "../../../shared/components";
 import { formatQuote } from "../form/estimates";
-import { toRulesPosition } from "../rulesInput";
+import { useMarkPrice } from "../hooks/useMarkPrice";
+import { pnlAt } from "../rulesInput";
 
 const LivePnl = ({ position, instrument }) => {
-  const markPrice = useTicker(position.symbol, (ticker) => ticker.markPrice);
-  const pnl = markPrice
-    ? unrealizedPnl(toRulesPosition(position), parseUnits(markPrice))
-    : position.unrealizedPnl;
+  const pnl = pnlAt(position, useMarkPrice(position));
 
   return (
     <Text variant="label" weight="semibold" color={directionColor(pnl)}>

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
-
 import { formatReason } from "../../../helpers/formatNumber";
-import { Button } from "../../../shared/components";
+import { WriteButton } from "../../../shared/status";
 import { useLivePreview } from "../hooks/useRulesMarket";
 import { sideName } from "../orderWords";
 import { EstimateRows } from "./EstimateRows";
@@ -39,14 +38,14 @@ export const ReviewButton = ({ form }) => {
       {refusal && !TOLD_ABOVE.includes(refusal.code) && (
         <Problem message={formatReason(refusal.reason)} />
       )}
-      <Button
+      <WriteButton
+        write={submission.write}
         variant={draft.side}
         label={t("form.submit", {
           side: sideName({ mode, side: draft.side }),
           base: instrument.base,
         })}
-        busy={submission.write.isSending}
-        disabled={!submission.write.canSubmit || !isSound(preview)}
+        disabled={!isSound(preview)}
         onPress={form.review}
       />
     </>

@@ -1,10 +1,13 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-
+import { formatAmount } from "../../../helpers/formatNumber";
 import { useMe, useWrite } from "../../../hooks";
-import { queryClient, queryKeys } from "../../../services";
+import { CHANGED_BY_TRADING, queryClient, queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
+import { useSubaccountName } from "../../../shared/subaccounts";
+import { marketName } from "../../markets";
 import { placeOrder } from "../api";
+import { sideName } from "../orderWords";
 
 const isAboutCode = ({ code }) => code.startsWith("two_factor");
 
@@ -12,7 +15,19 @@ const isAboutCode = ({ code }) => code.startsWith("two_factor");
 export function useOrderSubmission({ onPlaced }) {
   const { t } = useTranslation("trade");
   const { data: me } = useMe();
+  const nameOf = useSubaccountName();
   const [request, review] = useState(null);
+
+  function describe(order) {
+    const [, base] = order.symbol.split("_");
+
+    return t("confirm.request", {
+      side: sideName(order),
+      quantity: formatAmount(order.quantity, { asset: base }),
+      market: marketName(order.symbol),
+      subaccount: nameOf(order.subaccountId),
+    });
+  }
 
   function announce({ status, reason }) {
     const hasOwnToast = status === "filled" && me?.notifications.fills.inApp;
@@ -24,12 +39,8 @@ export function useOrderSubmission({ onPlaced }) {
 
   const write = useWrite(placeOrder, {
     name: "order",
-    // The socket brings the same news, but it may be down.
-    invalidates: [
-      queryKeys.openOrders(),
-      queryKeys.openPositions(),
-      queryKeys.balances(),
-    ],
+    invalidates: CHANGED_BY_TRADING,
+    describe,
     onSuccess(order) {
       review(null);
       onPlaced();

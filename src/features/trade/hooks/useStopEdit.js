@@ -1,11 +1,11 @@
 import { attempt, formatUnits, planTrigger, stopReference } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-
 import { useDraft, useWrite } from "../../../hooks";
 import { queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { editStop } from "../api";
 import { positiveUnits } from "../form/draft";
+import { describeStopChange } from "../orderWords";
 import { useLiveMarket } from "./useRulesMarket";
 import { useTradeCode } from "./useTradeCode";
 
@@ -25,6 +25,7 @@ export function useStopEdit({ order, instrument, visible, onClose }) {
   const write = useWrite(editStop, {
     name: `editStop:${id}`,
     invalidates: [queryKeys.openOrders()],
+    describe: describeStopChange,
     onSuccess() {
       close();
       showToast(t("editStop.done"));
@@ -45,8 +46,8 @@ export function useStopEdit({ order, instrument, visible, onClose }) {
     code,
     close,
     watchedPrice: market && stopReference(market, mode),
-    error: (write.error?.field === field ? write.error : refusal)?.reason,
-    canSave: write.canSubmit && code.isReady && Boolean(units) && !refusal,
+    error: write.errorOf(field) ?? refusal?.reason,
+    canSave: code.isReady && Boolean(units) && !refusal,
     save: () => write.submit({ id, [field]: formatUnits(units), ...code.body }),
 
     changeText(typed) {

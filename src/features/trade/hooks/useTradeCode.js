@@ -1,9 +1,7 @@
 import { normalizeCode, twoFactorCodeProblem } from "@tare/rules";
 import { useState } from "react";
-
 import { useIsRooted } from "../../../hooks";
-
-export const CODE_FIELD = "twoFactorCode";
+import { CODE_FIELD } from "../../../services";
 
 /**
  * The 2FA code that a rooted phone sends with a trade. `body` joins the request, and `isReady` allows it.
@@ -28,7 +26,7 @@ export function useTradeCode(write, isSheetOpen) {
     field: {
       value: text,
       onChangeText,
-      error: write.error?.field === CODE_FIELD ? write.error.reason : undefined,
+      error: write.errorOf(CODE_FIELD),
     },
   };
 }

@@ -1,21 +1,20 @@
 import { maxQuantity, min, parseUnits, previewOrder } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-
-import { Button, Notice, Sheet } from "../../../shared/components";
-import { WriteStatus } from "../../../shared/status";
+import { CODE_FIELD } from "../../../services";
+import { Notice, Sheet } from "../../../shared/components";
+import { WriteButton, WriteStatus } from "../../../shared/status";
 import { TradeCodeStep } from "../components/TradeCodeStep";
 import { bodyOf } from "../form/draft";
 import { isSound } from "../form/estimates";
 import { useLiveMarket } from "../hooks/useRulesMarket";
-import { CODE_FIELD, useTradeCode } from "../hooks/useTradeCode";
+import { useTradeCode } from "../hooks/useTradeCode";
 import { OrderReview } from "./OrderReview";
 
 function quantityToShow(
   { draft, funds, submission: { request, write } },
   market,
 ) {
-  if (write.isSending || write.isChecking)
-    return parseUnits(write.variables.quantity);
+  if (write.isUnsettled) return parseUnits(write.variables.quantity);
   if (draft.sizedBy !== "percent") return request.quantity;
 
   // Without this, an order for 100% would be refused whenever the price moved against it while the sheet was open.
@@ -56,11 +55,11 @@ export const ConfirmOrderSheet = ({ form }) => {
       {!write.isChecking && (
         <>
           <TradeCodeStep code={code} onLeave={close} />
-          <Button
+          <WriteButton
+            write={write}
             variant={form.draft.side}
             label={t("confirm.submit")}
-            busy={write.isSending}
-            disabled={!write.canSubmit || !code.isReady || !isSound(preview)}
+            disabled={!code.isReady || !isSound(preview)}
             onPress={confirm}
           />
         </>

@@ -1,18 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import { formatPrice } from "../../../helpers/formatNumber";
-import {
-  AmountField,
-  Button,
-  Sheet,
-  ValueRow,
-} from "../../../shared/components";
-import { WriteStatus } from "../../../shared/status";
+import { CODE_FIELD } from "../../../services";
+import { AmountField, Sheet, ValueRow } from "../../../shared/components";
+import { WriteButton, WriteStatus } from "../../../shared/status";
 import { marketName } from "../../markets";
 import { TradeCodeStep } from "../components/TradeCodeStep";
 import { useStopEdit } from "../hooks/useStopEdit";
-import { CODE_FIELD } from "../hooks/useTradeCode";
 import { priceTerms } from "../orderWords";
 
 /** Changes a waiting stop's trigger, or a trailing stop's trail. */
@@ -25,9 +19,9 @@ export const EditStopSheet = (props) => {
   const footer = (
     <>
       <WriteStatus write={write} ownFields={[field, CODE_FIELD]} />
-      <Button
+      <WriteButton
+        write={write}
         label={t("editStop.save")}
-        busy={write.isSending}
         disabled={!edit.canSave}
         onPress={edit.save}
       />

@@ -1,14 +1,12 @@
 import { formatUnits, readAmount, shortfall } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useDraft, useWrite } from "../../../hooks";
 import { queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
-import { useAvailable } from "../../../shared/subaccounts";
+import { useAvailable, useSubaccountName } from "../../../shared/subaccounts";
 import { sendTransfer } from "../api";
 import { useChoices } from "./useChoices";
-import { useSubaccountName } from "./useSubaccountName";
 
 /** Two different subaccounts, as near to the wanted ones as can be. The destination has the last word. */
 function settleEnds(subaccounts, { subaccountId, toSubaccountId }) {
@@ -37,6 +35,12 @@ export function useTransfer(subaccounts) {
       queryKeys.transfers(),
       queryKeys.portfolio(),
     ],
+    describe: (sent) =>
+      t("transfer.request", {
+        amount: formatAmount(sent.amount, { asset: sent.asset }),
+        from: nameOf(sent.fromSubaccountId),
+        to: nameOf(sent.toSubaccountId),
+      }),
     onSuccess(transfer) {
       clear();
       showToast(
@@ -74,9 +78,9 @@ export function useTransfer(subaccounts) {
     available,
     amount: values.amount,
     // The socket may lower the balance before the transfer's own answer arrives.
-    problem: write.isSending ? undefined : problem,
+    problem: write.isUnsettled ? undefined : problem,
     write,
-    canSubmit: write.canSubmit && isKnown && !problem,
+    isValid: isKnown && !problem,
     setAmount,
     fillMax: () => setAmount(formatUnits(available ?? 0n)),
     setAsset: (next) => setChoices({ asset: next }),

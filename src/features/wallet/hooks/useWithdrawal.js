@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatUnits } from "@tare/rules";
 import { useEffect, useState } from "react";
-
+import { useTranslation } from "react-i18next";
+import { formatAmount } from "../../../helpers/formatNumber";
 import { useWrite } from "../../../hooks";
 import { ROUTES } from "../../../navigation";
-import { queryClient, queryKeys } from "../../../services";
+import { CODE_FIELD, queryClient, queryKeys } from "../../../services";
+import { useSubaccountName } from "../../../shared/subaccounts";
 import { sendWithdrawal } from "../api";
 import { useWithdrawalFields } from "./useWithdrawalFields";
-
-export const CODE_FIELD = "twoFactorCode";
 
 // The form checks what the server checks, so a refusal means that one of these has changed.
 const TERMS = [
@@ -19,6 +19,8 @@ const TERMS = [
 ];
 
 export function useWithdrawal(route, subaccountId) {
+  const { t } = useTranslation("wallet");
+  const nameOf = useSubaccountName();
   const navigation = useNavigation();
 
   // What the user is shown is what is sent, whatever happens to the fee or the balance meanwhile.
@@ -31,6 +33,12 @@ export function useWithdrawal(route, subaccountId) {
       queryKeys.balances(),
       queryKeys.withdrawals(),
     ],
+    describe: (sent) =>
+      t("withdraw.request", {
+        amount: formatAmount(sent.amount, { asset: sent.asset }),
+        from: nameOf(sent.subaccountId),
+        address: sent.address,
+      }),
     onSuccess({ id }) {
       fields.clear();
       setReviewed(null);
@@ -60,7 +68,6 @@ export function useWithdrawal(route, subaccountId) {
     fields,
     write,
     reviewed,
-    canReview: write.canSubmit && Boolean(fields.request),
     review,
     closeReview: () => setReviewed(null),
     submit: (twoFactorCode) => write.submit({ ...reviewed, twoFactorCode }),

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import { formatDateTime } from "../../../helpers/formatTime";
 import {
   Card,
@@ -10,13 +9,13 @@ import {
   Text,
   ValueRow,
 } from "../../../shared/components";
+import { useSubaccountName } from "../../../shared/subaccounts";
 import { useMovement } from "../api";
 import { Destination } from "../components/Destination";
 import { DetailHeadline, DetailPage } from "../components/history/DetailPage";
 import { depositTag } from "../components/history/status";
 import { formatNetwork } from "../format";
 import { useNetworks } from "../hooks/useNetworks";
-import { useSubaccountName } from "../hooks/useSubaccountName";
 
 const Confirmations = ({ seen, needed }) => {
   const { t } = useTranslation("wallet");

@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import { formatDateTime } from "../../../helpers/formatTime";
 import { ValueRow } from "../../../shared/components";
+import { useSubaccountName } from "../../../shared/subaccounts";
 import { DetailHeadline, DetailPage } from "../components/history/DetailPage";
 import { statusTag } from "../components/history/status";
-import { useSubaccountName } from "../hooks/useSubaccountName";
 
 export const TransferDetailScreen = ({ route }) => {
   const { t } = useTranslation("wallet");

@@ -1,15 +1,9 @@
 import { useTranslation } from "react-i18next";
-
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useAssets, useSubaccounts } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
-import {
-  AmountField,
-  Button,
-  EmptyState,
-  QueryView,
-} from "../../../shared/components";
-import { WriteStatus } from "../../../shared/status";
+import { AmountField, EmptyState, QueryView } from "../../../shared/components";
+import { WriteButton, WriteStatus } from "../../../shared/status";
 import { AssetField } from "../components/AssetField";
 import { FormPage } from "../components/FormPage";
 import { RecentMovements } from "../components/history/RecentMovements";
@@ -30,11 +24,11 @@ const TransferForm = ({ subaccounts }) => {
   const footer = (
     <>
       <WriteStatus write={write} />
-      <Button
+      <WriteButton
+        write={write}
         size="large"
         label={t("transfer.submit")}
-        busy={write.isSending}
-        disabled={!transfer.canSubmit}
+        disabled={!transfer.isValid}
         onPress={transfer.submit}
       />
     </>

@@ -1,8 +1,8 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import { Notice, QueryView, ValueRow } from "../../../shared/components";
+import { useSubaccountName } from "../../../shared/subaccounts";
 import { useMovement } from "../api";
 import { Destination } from "../components/Destination";
 import { DetailHeadline, DetailPage } from "../components/history/DetailPage";
@@ -11,7 +11,6 @@ import { WithdrawalProgress } from "../components/history/WithdrawalProgress";
 import { CostRows } from "../components/withdraw/CostRows";
 import { formatNetwork } from "../format";
 import { useNetworks } from "../hooks/useNetworks";
-import { useSubaccountName } from "../hooks/useSubaccountName";
 
 const Details = ({ withdrawal }) => {
   const { t } = useTranslation("wallet");

@@ -2,8 +2,8 @@ import { parseUnits } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { formatAmount } from "../../../helpers/formatNumber";
+import { CODE_FIELD } from "../../../services";
 import {
   BigAmount,
   Button,
@@ -13,14 +13,13 @@ import {
   Text,
   ValueRow,
 } from "../../../shared/components";
-import { WriteStatus } from "../../../shared/status";
+import { WriteButton, WriteStatus } from "../../../shared/status";
+import { useSubaccountName } from "../../../shared/subaccounts";
 import { TwoFactorField } from "../../auth";
 import { Destination } from "../components/Destination";
 import { CostRows } from "../components/withdraw/CostRows";
 import { formatNetwork } from "../format";
 import { useNetworks } from "../hooks/useNetworks";
-import { useSubaccountName } from "../hooks/useSubaccountName";
-import { CODE_FIELD } from "../hooks/useWithdrawal";
 
 const Summary = ({ request }) => {
   const { t } = useTranslation("wallet");
@@ -78,14 +77,14 @@ const CodeStep = ({ withdrawal: { reviewed, write, submit } }) => {
       </Text>
       <TwoFactorField
         value={code}
-        error={write.error?.field === CODE_FIELD && write.error.reason}
+        error={write.errorOf(CODE_FIELD)}
         onChangeText={changeCode}
         onComplete={submit}
       />
       <WriteStatus write={write} ownFields={[CODE_FIELD]} />
-      <Button
+      <WriteButton
+        write={write}
         label={t("confirm.send")}
-        busy={write.isSending}
         disabled={!code || !write.canSubmit}
         onPress={() => submit(code)}
       />

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import { useIsOnline } from "../../../hooks";
 import { Button, Chips, Notice, Sheet, Text } from "../../../shared/components";
+import { OfflineNotice } from "../../../shared/status";
+import { useSubaccountName } from "../../../shared/subaccounts";
 import { FILES, PERIODS, useExport } from "../hooks/useExport";
-import { useSubaccountName } from "../hooks/useSubaccountName";
 
 const Choice = ({ name, choices, ...chips }) => {
   const { t } = useTranslation("wallet", { keyPrefix: `export.${name}` });
@@ -46,9 +46,7 @@ const ExportForm = ({ subaccountId, onDone }) => {
         {t(`export.about.${file}`, { scope })}
       </Text>
 
-      {!isOnline && (
-        <Notice tone="warning" message={t("status:write.offline")} />
-      )}
+      <OfflineNotice />
       {sharing.isError && (
         <Notice
           tone="error"

@@ -1,7 +1,6 @@
 import { TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { formatAmount, formatUsd } from "../../../helpers/formatNumber";
 import { openScreen } from "../../../navigation";
 import {
@@ -12,10 +11,10 @@ import {
   Text,
   ValueRow,
 } from "../../../shared/components";
+import { useSubaccountName } from "../../../shared/subaccounts";
 import { useSpotMarket } from "../../../shared/useSpotMarket";
 import { Shortcuts } from "../components/overview/Shortcuts";
 import { useMask } from "../hooks/useMask";
-import { useSubaccountName } from "../hooks/useSubaccountName";
 
 const ALWAYS_SHOWN = ["available", "locked"];
 

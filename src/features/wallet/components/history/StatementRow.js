@@ -1,11 +1,10 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { formatDate, formatTime } from "../../../../helpers/formatTime";
 import { AmountRow, CoinIcon, Text } from "../../../../shared/components";
-import { useSubaccountName } from "../../hooks/useSubaccountName";
+import { useSubaccountName } from "../../../../shared/subaccounts";
 
 /** One change of a balance, under its date if it is the first after the `newer` entry's day. */
 export const StatementRow = ({ entry, newer }) => {

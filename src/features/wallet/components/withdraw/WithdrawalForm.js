@@ -1,10 +1,9 @@
 import { readAmount } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import { formatAmount } from "../../../../helpers/formatNumber";
-import { AmountField, Button } from "../../../../shared/components";
-import { WriteStatus } from "../../../../shared/status";
+import { AmountField } from "../../../../shared/components";
+import { WriteButton, WriteStatus } from "../../../../shared/status";
 import { useWithdrawal } from "../../hooks/useWithdrawal";
 import { ConfirmWithdrawalSheet } from "../../sheets/ConfirmWithdrawalSheet";
 import { carriesMemo } from "../../withdrawalForm";
@@ -32,11 +31,11 @@ export const WithdrawalForm = ({ choices, children }) => {
           freeLabel={freeLeft > 0 && t("withdraw.freeLeft", { left: freeLeft })}
         />
       </View>
-      <Button
+      <WriteButton
+        write={write}
         size="large"
         label={t("withdraw.review")}
-        busy={write.isSending}
-        disabled={!withdrawal.canReview}
+        disabled={!fields.request}
         onPress={withdrawal.review}
       />
     </>

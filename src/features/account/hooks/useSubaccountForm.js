@@ -6,7 +6,7 @@ import { queryKeys } from "../../../services";
 import { createSubaccount, renameSubaccount } from "../api";
 
 /** Renames `subaccount`, or creates one if there is none. */
-export function useSubaccountName(subaccount, onSaved) {
+export function useSubaccountForm(subaccount, onSaved) {
   const formName = `subaccount:${subaccount?.id ?? "new"}`;
   const [draft, change, clear] = useDraft(formName, {
     name: subaccount?.name ?? "",
@@ -36,10 +36,10 @@ export function useSubaccountName(subaccount, onSaved) {
     if (!found) write.submit({ id: subaccount?.id, name });
   }
 
-  const error = write.error?.field === "name" ? write.error : problem;
+  const error = write.errorOf("name") ?? problem?.reason;
 
   return {
-    field: { value: draft.name, error: error?.reason, onChangeText },
+    field: { value: draft.name, error, onChangeText },
     submit,
     write,
   };
