@@ -17,6 +17,7 @@ const Orders = ({ client, queryFn }) => {
       queryKey: ["orders"],
       queryFn,
       getNextPageParam: ({ next }) => next,
+      select: ({ pages }) => pages.flatMap(({ items }) => items),
       retry: false,
       gcTime: Infinity,
     },

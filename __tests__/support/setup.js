@@ -20,6 +20,16 @@ jest.mock("react-native-bootsplash", () => ({ hide: jest.fn(async () => {}) }));
 // Modules are compiled on first use, which a busy machine can stretch past the default second.
 configure({ asyncUtilTimeout: 15_000 });
 
+// React Navigation and react-native-modal still use this API, which React Native has deprecated.
+const warn = console.warn;
+console.warn = (message, ...details) => {
+  if (!/^InteractionManager has been deprecated/.test(message))
+    warn(message, ...details);
+};
+
 beforeEach(() => {
+  // Real sockets and timers update the screen at times of their own, which no `act` can enclose.
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+
   resetPhone();
 });

@@ -4,23 +4,13 @@ import {
   screen,
   userEvent,
 } from "@testing-library/react-native";
-
-import { CODE, PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
+import { USERS } from "../../dev/fake-server/fixtures/account";
 import TradeScreen from "../../src/features/trade/screens/TradeScreen";
-import { api, beginSession } from "../../src/services";
 import { deviceDescribed, selectionChanged, store } from "../../src/store";
 import { signIn, waitForCalls } from "../support/fakeServer";
 import { renderWithServices } from "../support/services";
 
-async function signInWithCode() {
-  const { email } = USERS.find(({ twoFactorEnabled }) => twoFactorEnabled);
-  const grant = await api.post("/auth/login", {
-    email,
-    password: PASSWORD,
-    twoFactorCode: CODE,
-  });
-  await act(() => beginSession(grant));
-}
+const USER_WITH_2FA = USERS.find(({ twoFactorEnabled }) => twoFactorEnabled);
 
 /** Opens Trade, and waits for its channels, book and balance. */
 export async function openTrade(
@@ -32,7 +22,7 @@ export async function openTrade(
     rooted = false,
   } = {},
 ) {
-  await (has2fa ? signInWithCode() : signIn());
+  await signIn(has2fa ? USER_WITH_2FA : USERS[0]);
   act(() => {
     store.dispatch(selectionChanged({ symbol, mode }));
     store.dispatch(deviceDescribed({ rooted }));

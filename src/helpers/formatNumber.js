@@ -1,8 +1,9 @@
-import { abs, DECIMALS, formatUnits, ONE, parseUnits } from "@tare/rules";
+import { abs, formatUnits, isGiven, ONE, parseUnits } from "@tare/rules";
+import { stepOf } from "./amounts";
 
 // Each formatter takes a decimal string or BigInt units, and shows a dash for a value that is not known.
 
-const UNKNOWN = "–";
+export const UNKNOWN = "–";
 
 // Unlike a hyphen, it is as wide as the plus, and screen readers say "minus".
 const MINUS = "−";
@@ -15,20 +16,18 @@ const COMPACT_STEPS = [
   { suffix: "T", size: 1_000_000_000_000n },
 ];
 
-const isUnknown = (value) => value === null || value === undefined;
-
 const toUnits = (value) =>
   typeof value === "bigint" ? value : parseUnits(value);
 
 const formatter = (format) => (value, option) =>
-  isUnknown(value) ? UNKNOWN : format(toUnits(value), option);
+  isGiven(value) ? format(toUnits(value), option) : UNKNOWN;
 
 const decimalsOf = (step) =>
   formatUnits(toUnits(step)).split(".")[1]?.length ?? 0;
 
 /** Rounds half away from zero. */
 function round(units, decimals) {
-  const step = BigInt("1".padEnd(DECIMALS - decimals + 1, "0"));
+  const step = stepOf(decimals);
   const magnitude = ((abs(units) + step / 2n) / step) * step;
 
   return units < 0n ? -magnitude : magnitude;
@@ -76,6 +75,10 @@ export const formatAmount = formatter((units, { asset, signed } = {}) => {
 export const formatRounded = formatter((units, { decimals = 2, signed } = {}) =>
   fixed(units, decimals, { signed }),
 );
+
+/** `1,234.50 USDT` in a market that is quoted in USDT. */
+export const formatQuote = (value, { quote }, options) =>
+  `${formatRounded(value, options)} ${quote}`;
 
 /** `$12,480.55`. Takes `{ signed }`. */
 export const formatUsd = formatter((units, { signed } = {}) =>

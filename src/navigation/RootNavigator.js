@@ -32,7 +32,6 @@ const RootNavigator = ({
   signedOutRoute,
   initialState,
   onStateChange,
-  onReady,
 }) => {
   const theme = useTheme();
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
@@ -42,7 +41,6 @@ const RootNavigator = ({
       key={signedIn ? "tabs" : "auth"}
       ref={navigationRef}
       theme={navigationTheme}
-      onReady={onReady}
       {...(signedIn && { initialState, onStateChange })}
     >
       {signedIn ? (

@@ -1,4 +1,5 @@
 export * from "./metrics";
 export * from "./ThemeProvider";
 export * from "./typography";
+export * from "./useIsCramped";
 export * from "./useIsShortPhone";

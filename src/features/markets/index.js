@@ -4,7 +4,6 @@ import MarketsScreen from "./screens/MarketsScreen";
 
 export { SIDE_COLORS } from "./book/Level";
 export { NarrowBook } from "./book/NarrowBook";
-export { Dropdown, OptionDropdown } from "./components/Dropdown";
 export { HaltedNotice } from "./components/HaltedNotice";
 export { LiveChange } from "./components/LiveChange";
 export { MarketPicker } from "./components/MarketPicker";

@@ -32,7 +32,7 @@ export const stopsOf = (position, orders = []) =>
   );
 
 /** Which way the price must go to fire the position's stop-loss or take-profit. */
-export const directionOf = (position, role) =>
+export const triggerDirectionOf = (position, role) =>
   ["rising", "falling"].find(
     (triggerDirection) =>
       stopRole({
@@ -46,14 +46,14 @@ export const directionOf = (position, role) =>
 export const stopKind = (position, role) =>
   role === "trailing_stop"
     ? { type: role }
-    : { type: "stop", triggerDirection: directionOf(position, role) };
+    : { type: "stop", triggerDirection: triggerDirectionOf(position, role) };
 
 /** The trail, or the trigger price, that lies `percent` from the mark. */
 export function stopAtDistance(percent, { position, role, market }) {
   const distance = BigInt(percent) * ONE;
   if (role === "trailing_stop") return distance;
 
-  const side = directionOf(position, role) === "rising" ? "buy" : "sell";
+  const side = triggerDirectionOf(position, role) === "rising" ? "buy" : "sell";
   return limitBeyond(
     market.markPrice,
     distance / 100n,

@@ -1,13 +1,14 @@
 // What the screens show of a position, from the API's record and a mark price as a decimal string.
 
-import { max, min, parseUnits, ratioDown, warningLevel } from "@tare/rules";
+import { max, parseUnits, warningLevel } from "@tare/rules";
+import { percentOf, wholePercentOf } from "../../helpers/amounts";
 import { toRulesPosition } from "../trade";
 
 const CRITICAL_ROOM_PERCENT = 20;
 
 /** Null if there is no margin to compare with: funding and interest can use it all up. */
 export const percentOfMargin = (pnl, margin) =>
-  pnl !== null && margin > 0n ? ratioDown(pnl * 100n, margin) : null;
+  pnl !== null && margin > 0n ? percentOf(pnl, margin) : null;
 
 export const netPnl = ({ realizedPnl, feesPaid, fundingPaid, interestPaid }) =>
   parseUnits(realizedPnl) -
@@ -34,11 +35,11 @@ export function liquidationRisk(position, markPrice, instrument) {
     1n,
     adverseMove(parseUnits(position.entryPrice), liquidation),
   );
-  const roomPercent = Number(min(100n, (room * 100n) / roomAtEntry));
+  const roomPercent = wholePercentOf(room, roomAtEntry);
 
   let level = "calm";
   if (adverseMove(mark, warning) === 0n) level = "warning";
   if (roomPercent <= CRITICAL_ROOM_PERCENT) level = "critical";
 
-  return { level, roomPercent, distancePercent: ratioDown(room * 100n, mark) };
+  return { level, roomPercent, distancePercent: percentOf(room, mark) };
 }

@@ -1,10 +1,7 @@
 import { abs, ONE } from "@tare/rules";
 import i18next from "i18next";
-
+import { CENT } from "../../helpers/amounts";
 import { formatPrice, formatRounded } from "../../helpers/formatNumber";
-import { formatDate, formatTime } from "../../helpers/formatTime";
-
-const CENT = ONE / 100n;
 
 const withMoreDigitsBelow = (limit) => (units, options) => {
   const isSmall = units !== 0n && abs(units) < limit;
@@ -23,7 +20,3 @@ export const formatLiquidation = ({ liquidationPrice }, instrument) =>
   liquidationPrice === null
     ? i18next.t("positions:figures.none")
     : formatPrice(liquidationPrice, instrument);
-
-/** `7 Jan 2027, 18:49:24` */
-export const formatMoment = (time) =>
-  `${formatDate(time)}, ${formatTime(time)}`;

@@ -6,7 +6,7 @@ import {
   TIERS,
 } from "@tare/rules";
 import i18next from "i18next";
-
+import { wholePercentOf } from "../../helpers/amounts";
 import { formatRate } from "../../helpers/formatNumber";
 
 const DAYS_A_YEAR = 365n;
@@ -24,13 +24,13 @@ export const dailyReward = (staked, apr) =>
   divideDown(multiplyDown(staked, parseUnits(apr)), DAYS_A_YEAR);
 
 /** The `next` tier, the units `missing` for it and the `percent` of the way there. Null at the top. */
-export function climbFrom(staked) {
+export function progressToNextTier(staked) {
   const next = TIERS[tierFor(staked).level + 1];
   if (!next) return null;
 
   return {
     next,
     missing: next.minStake - staked,
-    percent: Number((staked * 100n) / next.minStake),
+    percent: wholePercentOf(staked, next.minStake),
   };
 }

@@ -1,11 +1,7 @@
 // The API speaks in decimal strings. These give the same things as @tare/rules takes them, in units.
 
-import {
-  DEFAULT_SETTINGS,
-  isGiven,
-  parseUnits,
-  unrealizedPnl,
-} from "@tare/rules";
+import { DEFAULT_SETTINGS, parseUnits, unrealizedPnl } from "@tare/rules";
+import { unitsOrNull } from "../../helpers/amounts";
 
 const INSTRUMENT_AMOUNTS = [
   "tickSize",
@@ -16,11 +12,11 @@ const INSTRUMENT_AMOUNTS = [
 ];
 const POSITION_AMOUNTS = ["size", "cost", "margin"];
 
-const toUnits = (text) => (isGiven(text) ? parseUnits(text) : null);
-
 const inUnits = (record, fields) => ({
   ...record,
-  ...Object.fromEntries(fields.map((field) => [field, toUnits(record[field])])),
+  ...Object.fromEntries(
+    fields.map((field) => [field, unitsOrNull(record[field])]),
+  ),
 });
 
 // One keystroke looks at the same book several times.
@@ -28,7 +24,7 @@ const parsedSides = new WeakMap();
 
 function levelsInUnits(levels = []) {
   if (!parsedSides.has(levels)) {
-    const parsed = levels.map((level) => level.map(toUnits));
+    const parsed = levels.map((level) => level.map(unitsOrNull));
     parsedSides.set(levels, parsed);
   }
   return parsedSides.get(levels);
@@ -62,8 +58,8 @@ export function toRulesMarket({
     asks,
     bestBid: bids[0]?.[0] ?? null,
     bestAsk: asks[0]?.[0] ?? null,
-    lastPrice: toUnits(ticker.last),
-    markPrice: toUnits(ticker.markPrice),
+    lastPrice: unitsOrNull(ticker.last),
+    markPrice: unitsOrNull(ticker.markPrice),
     indexFresh: Boolean(ticker.indexFresh),
   };
 }

@@ -1,10 +1,5 @@
-import {
-  COLLATERAL,
-  compare,
-  multiplyDown,
-  parseUnits,
-  ratioDown,
-} from "@tare/rules";
+import { COLLATERAL, compare, multiplyDown, parseUnits } from "@tare/rules";
+import { percentOf, sumOf } from "../../helpers/amounts";
 
 const MOST_SLICES = 5;
 
@@ -14,12 +9,6 @@ const NOTHING_HELD = {
   inPositions: "0",
   staked: "0",
 };
-
-const sumOf = (amounts) => amounts.reduce((sum, amount) => sum + amount, 0n);
-
-/** As units: a quarter is 25. */
-export const percentOf = (part, whole) =>
-  whole > 0n ? ratioDown(part * 100n, whole) : 0n;
 
 function partsOf(rows, asset) {
   const row = { ...NOTHING_HELD, ...rows.find((held) => held.asset === asset) };

@@ -1,5 +1,4 @@
 import {
-  DECIMALS,
   formatUnits,
   max,
   parseUnits,
@@ -11,17 +10,14 @@ import {
   shortfall,
 } from "@tare/rules";
 import i18next from "i18next";
-
+import { stepOf } from "../../helpers/amounts";
 import { formatAmount } from "../../helpers/formatNumber";
 
 // `route` is `{ asset, tokens, fee, available }` with the network's own terms from the list of assets.
 
-const smallestStep = ({ decimals }) =>
-  BigInt("1".padEnd(DECIMALS - decimals + 1, "0"));
-
 /** The fee is charged on top, and a network cannot send finer than its decimals. */
 export const largestWithdrawal = (route) =>
-  roundDownTo(max(route.available - route.fee, 0n), smallestStep(route));
+  roundDownTo(max(route.available - route.fee, 0n), stepOf(route.decimals));
 
 export const carriesMemo = (route) => !readMemo("1", route).problem;
 
@@ -33,7 +29,7 @@ function amountProblem(amount, route) {
       amount: formatAmount(minWithdrawal, { asset }),
     });
   }
-  if (amount % smallestStep(route) !== 0n) {
+  if (amount % stepOf(decimals) !== 0n) {
     return i18next.t("wallet:withdraw.tooPrecise", { asset, decimals });
   }
   return shortfall(amount + fee, available, asset)?.reason;

@@ -1,32 +1,11 @@
-import { useState } from "react";
-
-import { useSubaccounts } from "../../hooks";
 import { SelectField } from "../components";
-import { SubaccountSheet } from "./SubaccountSheet";
+import { useSubaccountOptions } from "./useSubaccountOptions";
 
 /** A form's choice of subaccount. Someone who has only Main is not asked. */
-export const SubaccountField = ({ label, value, onChange, asset, style }) => {
-  const { data: subaccounts = [] } = useSubaccounts();
-  const [isOpen, setIsOpen] = useState(false);
+export const SubaccountField = ({ asset, ...field }) => {
+  const options = useSubaccountOptions(asset);
 
-  if (subaccounts.length < 2) return null;
+  if (options.length < 2) return null;
 
-  return (
-    <>
-      <SelectField
-        label={label}
-        value={subaccounts.find(({ id }) => id === value)?.name}
-        onPress={() => setIsOpen(true)}
-        style={style}
-      />
-      <SubaccountSheet
-        visible={isOpen}
-        title={label}
-        asset={asset}
-        value={value}
-        onSelect={onChange}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
-  );
+  return <SelectField options={options} {...field} />;
 };

@@ -1,5 +1,5 @@
-import { parseUnits, SECOND_MS } from "@tare/rules";
-
+import { SECOND_MS } from "@tare/rules";
+import { availableIn } from "../../helpers/amounts";
 import { useBalances, useRead } from "../../hooks";
 import { api, queryKeys } from "../../services";
 
@@ -12,7 +12,6 @@ export const usePortfolio = () =>
 /** What a subaccount can spend of an asset, in units. Undefined until it is known. */
 export function useAvailable(subaccountId, asset) {
   const { data: balances } = useBalances(subaccountId);
-  const balance = balances?.find((row) => row.asset === asset);
 
-  return balances && parseUnits(balance?.available ?? "0");
+  return balances && availableIn(balances, asset);
 }

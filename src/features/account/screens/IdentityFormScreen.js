@@ -43,7 +43,7 @@ const IdentityFormScreen = () => {
       />
       <DocumentTypeField
         value={draft.documentType}
-        onSelect={(documentType) => change({ documentType })}
+        onChange={(documentType) => change({ documentType })}
       />
       <DocumentPhotos
         documentType={draft.documentType}

@@ -1,29 +1,33 @@
 import { countries } from "countries-list";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { SelectField, Text } from "../../../shared/components";
 
-import { SelectField } from "../../../shared/components";
-import { CountrySheet } from "../sheets/CountrySheet";
+const { compare } = new Intl.Collator("en");
+
+const OPTIONS = Object.entries(countries)
+  .map(([code, { name }]) => ({
+    value: code,
+    label: name,
+    right: (
+      <Text variant="label" color="muted">
+        {code}
+      </Text>
+    ),
+  }))
+  .sort((a, b) => compare(a.label, b.label));
 
 export const CountryField = ({ value, error, onChangeText }) => {
   const { t } = useTranslation("auth");
-  const [isOpen, setIsOpen] = useState(false);
 
   return (
-    <>
-      <SelectField
-        label={t("country.label")}
-        placeholder={t("country.placeholder")}
-        value={countries[value]?.name}
-        error={error}
-        onPress={() => setIsOpen(true)}
-      />
-      <CountrySheet
-        visible={isOpen}
-        value={value}
-        onSelect={onChangeText}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <SelectField
+      searchable
+      label={t("country.label")}
+      placeholder={t("country.placeholder")}
+      options={OPTIONS}
+      value={value}
+      error={error}
+      onChange={onChangeText}
+    />
   );
 };

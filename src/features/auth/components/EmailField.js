@@ -12,8 +12,6 @@ export const EmailField = (props) => {
       inputMode="email"
       autoComplete="email"
       textContentType="username"
-      autoCapitalize="none"
-      autoCorrect={false}
       {...props}
     />
   );

@@ -2,7 +2,7 @@ import Clipboard from "@react-native-clipboard/clipboard";
 import { codeProblem, normalizeCode } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
+import { formatCountdown } from "../../../helpers/formatTime";
 import {
   CodeField,
   Row,
@@ -10,7 +10,6 @@ import {
   Text,
   TextLink,
 } from "../../../shared/components";
-import { formatCountdown } from "../formatCountdown";
 import { useResend } from "../hooks/useResend";
 
 export const MailedCodeField = ({ mailCode, ...field }) => {

@@ -27,7 +27,6 @@ export const ReferralField = (field) => {
         <TextField
           label={t("referral.label")}
           autoCapitalize="characters"
-          autoCorrect={false}
           onFocus={() => setIsUnfolded(true)}
           {...field}
         />

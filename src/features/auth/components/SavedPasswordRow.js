@@ -36,9 +36,11 @@ export const SavedPasswordRow = () => {
           />
         }
       />
-      {isAsking && (
-        <SavePasswordSheet email={email} onClose={() => setIsAsking(false)} />
-      )}
+      <SavePasswordSheet
+        visible={isAsking}
+        email={email}
+        onClose={() => setIsAsking(false)}
+      />
     </>
   );
 };

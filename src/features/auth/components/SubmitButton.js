@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { formatCountdown } from "../../../helpers/formatTime";
 import { useIsOnline } from "../../../hooks";
 import { Button, Notice } from "../../../shared/components";
 import { OfflineNotice } from "../../../shared/status";
-import { formatCountdown } from "../formatCountdown";
 
 /** A form's main button, under whatever stands in its way. */
 export const SubmitButton = ({

@@ -27,7 +27,6 @@ export const TwoFactorField = ({ onComplete, ...field }) => {
           label={t("twoFactor.recoveryLabel")}
           hint={t("twoFactor.recoveryHint")}
           autoCapitalize="characters"
-          autoCorrect={false}
           {...field}
         />
       ) : (

@@ -1,6 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-
 import { useSavedPassword } from "../../../hooks";
 import { Sheet, showToast, Text, TextField } from "../../../shared/components";
 import { checkPassword } from "../api";
@@ -8,8 +6,7 @@ import { SubmitButton } from "../components/SubmitButton";
 import { PASSWORD } from "../fields";
 import { useAuthForm } from "../hooks/useAuthForm";
 
-/** Mounted only while it is open, so that the typed password goes with it. */
-export const SavePasswordSheet = ({ email, onClose }) => {
+const PasswordForm = ({ email, onSaved }) => {
   const { t } = useTranslation("auth");
   const { biometry, save } = useSavedPassword();
 
@@ -21,29 +18,39 @@ export const SavePasswordSheet = ({ email, onClose }) => {
         throw new Error(t("saved.failed"));
 
       showToast(t("saved.done"));
-      onClose();
+      onSaved();
     },
   });
 
   return (
-    <Sheet visible title={t("saved.title")} onClose={onClose}>
-      <View style={styles.form}>
-        <Text color="muted">
-          {t("saved.lead", { biometry: t(`biometry.${biometry}`) })}
-        </Text>
-        <TextField
-          password
-          label={t("password.label")}
-          autoComplete="current-password"
-          onSubmitEditing={form.submit}
-          {...form.field("password")}
-        />
-        <SubmitButton form={form} label={t("saved.save")} />
-      </View>
-    </Sheet>
+    <>
+      <Text color="muted">
+        {t("saved.lead", { biometry: t(`biometry.${biometry}`) })}
+      </Text>
+      <TextField
+        password
+        label={t("password.label")}
+        autoComplete="current-password"
+        onSubmitEditing={form.submit}
+        {...form.field("password")}
+      />
+      <SubmitButton form={form} label={t("saved.save")} />
+    </>
   );
 };
 
-const styles = StyleSheet.create({
-  form: { gap: 16 },
-});
+/** The typed password goes when it closes. */
+export const SavePasswordSheet = ({ visible, email, onClose }) => {
+  const { t } = useTranslation("auth");
+
+  return (
+    <Sheet
+      visible={visible}
+      title={t("saved.title")}
+      gap={16}
+      onClose={onClose}
+    >
+      <PasswordForm email={email} onSaved={onClose} />
+    </Sheet>
+  );
+};

@@ -1,12 +1,10 @@
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { useBook, useIsOnline } from "../../../hooks";
 import { Row, Text } from "../../../shared/components";
-import { TOUCH_TARGET } from "../../../theme";
+import { TOUCH_TARGET, useIsCramped } from "../../../theme";
 import { LastPrice } from "../components/LastPrice";
-import { useIsCramped } from "../hooks/useIsCramped";
 import { depthOf } from "./depth";
 import { LEVEL_HEIGHT, Levels, LevelsSkeleton } from "./Level";
 import { RatioBar } from "./RatioBar";

@@ -1,9 +1,8 @@
 import { formatUnits, parseUnits } from "@tare/rules";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-
 import { formatAmount } from "../../../helpers/formatNumber";
-import { OptionDropdown } from "../components/Dropdown";
+import { OptionDropdown } from "../../../shared/components";
 
 const TICKS_PER_STEP = [1n, 10n, 100n, 1000n];
 

@@ -1,10 +1,5 @@
-import {
-  formatUnits,
-  max,
-  parseUnits,
-  ratioDown,
-  roundPrice,
-} from "@tare/rules";
+import { formatUnits, max, parseUnits, roundPrice } from "@tare/rules";
+import { percentOf } from "../../../helpers/amounts";
 
 /** The best `count` rows at this price step, each with the `total` size up to and including it. */
 function groupLevels(levels, side, step, count) {
@@ -27,7 +22,8 @@ function groupLevels(levels, side, step, count) {
   return { rows, total };
 }
 
-const percentOf = (part, whole) => Number((part * 100n + whole / 2n) / whole);
+const nearestPercentOf = (part, whole) =>
+  Number((part * 100n + whole / 2n) / whole);
 
 /** A book as it is drawn. Both sides' bars share one scale, so that the thinner side looks thinner. */
 export function depthOf(book, priceStep, count) {
@@ -39,14 +35,16 @@ export function depthOf(book, priceStep, count) {
   const toLevel = ({ price, size, total }) => ({
     price: formatUnits(price),
     size: formatUnits(size),
-    depthPercent: percentOf(total, deepest),
+    depthPercent: nearestPercentOf(total, deepest),
   });
 
   return {
     bids: bids.rows.map(toLevel),
     asks: asks.rows.map(toLevel),
     bidPercent:
-      deepest > 0n ? percentOf(bids.total, bids.total + asks.total) : null,
+      deepest > 0n
+        ? nearestPercentOf(bids.total, bids.total + asks.total)
+        : null,
   };
 }
 
@@ -57,5 +55,5 @@ export function spreadOf({ bids, asks }) {
   const bestAsk = parseUnits(asks[0][0]);
   const amount = bestAsk - parseUnits(bids[0][0]);
 
-  return { amount, percent: ratioDown(amount * 100n, bestAsk) };
+  return { amount, percent: percentOf(amount, bestAsk) };
 }

@@ -5,7 +5,7 @@ import Svg, { G, Path } from "react-native-svg";
 
 import { Text } from "../../../shared/components";
 import { useTheme } from "../../../theme";
-import { candlePaths, directionOf } from "./geometry";
+import { candlePaths, candleDirection } from "./geometry";
 import { RANGES } from "./ranges";
 
 const TIME_LABEL_WIDTH = 44;
@@ -57,7 +57,7 @@ export const CandlePlot = memo(({ candles, layout, range }) => {
 
         <Path
           d={`M0 ${lastY}H${width}`}
-          stroke={colors[directionOf(last)]}
+          stroke={colors[candleDirection(last)]}
           strokeDasharray="2 3"
         />
       </Svg>

@@ -1,8 +1,8 @@
-import { parseUnits, ratioDown } from "@tare/rules";
+import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
-
+import { percentOf } from "../../../helpers/amounts";
 import {
   directionColor,
   formatPrice,
@@ -18,10 +18,7 @@ const PRICE_FIELDS = ["open", "high", "low", "close"];
 const CandleCard = ({ candle, instrument, style }) => {
   const { t } = useTranslation("markets");
   const open = parseUnits(candle.open);
-  const changePercent = ratioDown(
-    (parseUnits(candle.close) - open) * 100n,
-    open,
-  );
+  const changePercent = percentOf(parseUnits(candle.close) - open, open);
 
   return (
     <Card style={[styles.card, style]}>

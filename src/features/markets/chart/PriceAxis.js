@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { formatPrice } from "../../../helpers/formatNumber";
 import { Text } from "../../../shared/components";
 import { radius, useTheme } from "../../../theme";
-import { directionOf } from "./geometry";
+import { candleDirection } from "./geometry";
 
 const DIGIT_WIDTH = 6.8;
 const LABEL_PADDING = 4;
@@ -31,7 +31,11 @@ export const PriceAxis = ({ last, picked, layout, instrument }) => {
 
   const labels = [
     picked && { price: picked.close, fill: "primary", ink: "onPrimary" },
-    { price: last.close, fill: `${directionOf(last)}Text`, ink: "onDirection" },
+    {
+      price: last.close,
+      fill: `${candleDirection(last)}Text`,
+      ink: "onDirection",
+    },
     ...layout.gridPrices.map((price) => ({ price, ink: "muted" })),
   ]
     .filter(Boolean)

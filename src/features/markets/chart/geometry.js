@@ -69,7 +69,7 @@ export function layOut({ candles, tickSize, width, height }) {
   };
 }
 
-export const directionOf = ({ open, close }) =>
+export const candleDirection = ({ open, close }) =>
   parseUnits(close) >= parseUnits(open) ? "up" : "down";
 
 const upright = (x, top, length) =>
@@ -92,7 +92,7 @@ export function candlePaths(candles, { xOf, yOf, barHeightOf, floor }) {
     ].map(yOf);
     const bodyHeight = Math.max(Math.abs(open - close), 1);
     const barHeight = barHeightOf(candle.volume);
-    const own = paths[directionOf(candle)];
+    const own = paths[candleDirection(candle)];
 
     own.wicks += upright(x, high, low - high);
     own.bodies += upright(x, (open + close - bodyHeight) / 2, bodyHeight);

@@ -1,11 +1,10 @@
 import { parseUnits } from "@tare/rules";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-
 import { directionColor, formatPrice } from "../../../helpers/formatNumber";
 import { useArePricesStale, useTicker } from "../../../hooks";
 import { Icon, Row, Text } from "../../../shared/components";
-import { useIsCramped } from "../hooks/useIsCramped";
+import { useIsCramped } from "../../../theme";
 
 const LONG_PRICE_LENGTH = 9;
 const SMALLER = { display: "subtitle", title: "body" };

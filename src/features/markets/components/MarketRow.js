@@ -1,12 +1,10 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { formatCompact, formatPrice } from "../../../helpers/formatNumber";
 import { useArePricesStale } from "../../../hooks";
 import { CoinIcon, Row, Text, Touchable } from "../../../shared/components";
-import { gutter } from "../../../theme";
-import { useIsCramped } from "../hooks/useIsCramped";
+import { gutter, useIsCramped } from "../../../theme";
 import { FavouriteStar } from "./FavouriteStar";
 import { LiveChange } from "./LiveChange";
 import { TickerText } from "./TickerText";

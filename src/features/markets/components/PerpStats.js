@@ -1,9 +1,8 @@
-import { parseUnits, SECOND_MS } from "@tare/rules";
-import moment from "moment";
+import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
 import { formatRounded } from "../../../helpers/formatNumber";
+import { formatCountdown } from "../../../helpers/formatTime";
 import { useSecondsUntil, useTicker } from "../../../hooks";
 import { Row } from "../../../shared/components";
 import { radius, useTheme } from "../../../theme";
@@ -22,7 +21,7 @@ const Funding = ({ instrument }) => {
       decimals: 4,
       signed: true,
     });
-    const countdown = moment.utc(secondsLeft * SECOND_MS).format("HH:mm:ss");
+    const countdown = formatCountdown(secondsLeft, { withHours: true });
 
     return rate ? `${percent}% / ${countdown}` : percent;
   }

@@ -1,11 +1,13 @@
 import { multiplyDown, parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
-import { formatAmount, formatPrice } from "../../../helpers/formatNumber";
+import {
+  formatAmount,
+  formatPrice,
+  formatQuote,
+} from "../../../helpers/formatNumber";
+import { formatExactTime } from "../../../helpers/formatTime";
 import { Row, Text } from "../../../shared/components";
-import { formatQuote } from "../../trade";
-import { formatMoment } from "../format";
 
 /** One fill, under its order or liquidation. */
 export const FillLine = ({ fill, instrument }) => {
@@ -31,7 +33,7 @@ export const FillLine = ({ fill, instrument }) => {
 
       <Row spread style={styles.line}>
         <Text variant="caption" color="muted">
-          {formatMoment(ts)}
+          {formatExactTime(ts)}
         </Text>
         <Text variant="caption" color="muted">
           {t(fee === "0" ? "fill.free" : "fill.charged", {

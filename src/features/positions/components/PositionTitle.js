@@ -1,11 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { CoinIcon, Row, Tag, Text } from "../../../shared/components";
 import { marketName } from "../../markets";
-import { modeName } from "../../trade";
-
-const SIDE_TONES = { long: "success", short: "error" };
+import { modeName, SideTag } from "../../trade";
 
 /** A liquidation receipt serves as a `position` too, but has no leverage. */
 export const PositionTitle = ({ position, instrument }) => {
@@ -21,7 +18,7 @@ export const PositionTitle = ({ position, instrument }) => {
           {marketName(symbol)}
         </Text>
         <Row gap={4}>
-          <Tag label={t(`sides.${side}`)} tone={SIDE_TONES[side]} />
+          <SideTag side={side} label={t(`sides.${side}`)} />
           <Tag
             label={leverage ? modeName(position) : t(`trade:modes.${mode}`)}
           />

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { formatAmount, formatPrice } from "../../../helpers/formatNumber";
+import { formatExactTime } from "../../../helpers/formatTime";
 import {
   CoinIcon,
   CopyButton,
@@ -13,7 +13,6 @@ import {
 } from "../../../shared/components";
 import { marketName } from "../../markets";
 import { OrderTags, priceTerms } from "../../trade";
-import { formatMoment } from "../format";
 import { openReceipt } from "../links";
 import { hasEnded, isForced, outcomeTag } from "./orderOutcome";
 
@@ -91,18 +90,18 @@ const Record = ({ order }) => {
     <View>
       <ValueRow
         label={t("order.placed")}
-        value={formatMoment(order.createdAt)}
+        value={formatExactTime(order.createdAt)}
       />
       {order.triggeredAt !== null && (
         <ValueRow
           label={t("statuses.triggered")}
-          value={formatMoment(order.triggeredAt)}
+          value={formatExactTime(order.triggeredAt)}
         />
       )}
       {hasEnded(order) && (
         <ValueRow
           label={t("order.ended")}
-          value={formatMoment(order.updatedAt)}
+          value={formatExactTime(order.updatedAt)}
         />
       )}
       <ValueRow

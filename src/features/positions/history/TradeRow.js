@@ -1,13 +1,13 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
 import {
   directionColor,
   formatPrice,
   formatQuantity,
 } from "../../../helpers/formatNumber";
 import { Figure, FigureRow, Row, Tag, Text } from "../../../shared/components";
+import { SideTag } from "../../trade";
 import { Entry } from "../components/Entry";
 import { formatCharge, formatPnl } from "../format";
 import { openOrder } from "../links";
@@ -53,9 +53,9 @@ export const TradeRow = ({ item: fill, instrument }) => {
         right={<Result fill={fill} />}
       >
         <Row gap={4} style={styles.tags}>
-          <Tag
+          <SideTag
+            side={fill.side}
             label={t(`trade:sides.plain.${fill.side}`)}
-            tone={fill.side === "buy" ? "success" : "error"}
           />
           <Tag label={t(`trade:modes.${fill.mode}`)} />
           <Tag label={t(`fill.liquidity.${fill.liquidity}`)} />

@@ -1,9 +1,9 @@
-import { formatUnits, min, parseUnits, roundDownTo } from "@tare/rules";
+import { formatUnits, parseUnits, roundDownTo } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-
+import { positiveUnits, wholePercentOf } from "../../../helpers/amounts";
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useBook } from "../../../hooks";
-import { orderNotes, positiveUnits, useTradeCode } from "../../trade";
+import { orderNotes, useTradeCode } from "../../trade";
 import { closePosition } from "../api";
 import { previewClose } from "../exits";
 import { useExitContext } from "./useExitContext";
@@ -14,8 +14,7 @@ function sizeOf({ text, percent, isTyped }, size) {
   if (!isTyped)
     return { text: percent === 100 ? formatUnits(size) : text, percent };
 
-  const quantity = min(positiveUnits(text) ?? 0n, size);
-  return { text, percent: Number((quantity * 100n) / size) };
+  return { text, percent: wholePercentOf(positiveUnits(text) ?? 0n, size) };
 }
 
 export function useCloseForm(sheet) {

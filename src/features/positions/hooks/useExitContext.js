@@ -1,5 +1,5 @@
-import { parseUnits, TIERS } from "@tare/rules";
-
+import { TIERS } from "@tare/rules";
+import { unitsOrNull } from "../../../helpers/amounts";
 import { useStake } from "../../../hooks";
 import { useLiveMarket } from "../../trade";
 
@@ -7,10 +7,9 @@ import { useLiveMarket } from "../../trade";
 export function useExitContext({ position, instrument, visible }) {
   const { data: stake } = useStake();
   const live = useLiveMarket(visible ? instrument : null);
-  const storedMark = position.markPrice && parseUnits(position.markPrice);
   const market = live && {
     ...live,
-    markPrice: live.markPrice ?? storedMark,
+    markPrice: live.markPrice ?? unitsOrNull(position.markPrice),
   };
 
   return { position, market, tier: TIERS[stake?.tier ?? 0] };

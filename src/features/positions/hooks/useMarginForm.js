@@ -7,15 +7,11 @@ import {
   staleIndexRefusal,
 } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-import { formatAmount } from "../../../helpers/formatNumber";
+import { positiveUnits } from "../../../helpers/amounts";
+import { formatAmount, formatQuote } from "../../../helpers/formatNumber";
 import { useTicker } from "../../../hooks";
 import { useAvailable } from "../../../shared/subaccounts";
-import {
-  formatQuote,
-  positiveUnits,
-  toRulesPosition,
-  useMarkPrice,
-} from "../../trade";
+import { toRulesPosition, useMarkPrice } from "../../trade";
 import { changeMargin } from "../api";
 import { useSheetForm } from "./useSheetForm";
 

@@ -1,6 +1,7 @@
 import { formatUnits, stopRole } from "@tare/rules";
 import i18next from "i18next";
 import { useTranslation } from "react-i18next";
+import { positiveUnits } from "../../../helpers/amounts";
 import { formatPrice } from "../../../helpers/formatNumber";
 import { useOpenOrders } from "../../../hooks";
 import {
@@ -8,12 +9,11 @@ import {
   describeStopChange,
   editStop,
   orderNotes,
-  positiveUnits,
   useTradeCode,
 } from "../../trade";
 import { attachStop } from "../api";
 import {
-  directionOf,
+  triggerDirectionOf,
   previewStop,
   stopAtDistance,
   stopField,
@@ -69,7 +69,7 @@ export function useStopForm(sheet) {
     if (refusal?.code !== "would_trigger" || role === "trailing_stop")
       return refusal?.reason;
 
-    return t(`stops.${role}.wrongSide.${directionOf(position, role)}`, {
+    return t(`stops.${role}.wrongSide.${triggerDirectionOf(position, role)}`, {
       mark: formatPrice(markPrice, instrument),
     });
   }

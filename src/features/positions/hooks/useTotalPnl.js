@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useSyncExternalStore } from "react";
+import { sumOf } from "../../../helpers/amounts";
 import { tickers } from "../../../services/socket/tickers";
 import { pnlAt } from "../../trade";
 
@@ -12,9 +13,7 @@ const livePnl = (position) =>
 function totalPnl(positions) {
   const parts = positions.map(livePnl);
 
-  return parts.includes(null)
-    ? null
-    : parts.reduce((sum, pnl) => sum + pnl, 0n);
+  return parts.includes(null) ? null : sumOf(parts);
 }
 
 /** Follows the same ticks as each position's own PnL, so the total always agrees with its parts. */

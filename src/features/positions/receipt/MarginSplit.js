@@ -1,10 +1,13 @@
 import { abs, COLLATERAL, parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { formatAmount } from "../../../helpers/formatNumber";
-import { Divider, Section, ValueRow } from "../../../shared/components";
-import { Totals } from "../components/Totals";
+import {
+  Divider,
+  Section,
+  ValueCard,
+  ValueRow,
+} from "../../../shared/components";
 
 const inCollateral = (amount) => formatAmount(amount, { asset: COLLATERAL });
 
@@ -33,7 +36,7 @@ export const MarginSplit = ({ receipt }) => {
       explanation={sentences.filter(Boolean).join(" ")}
     >
       <View style={styles.totals}>
-        <Totals>
+        <ValueCard>
           <ValueRow
             label={t("tradingLoss")}
             value={inCollateral(receipt.tradingLoss)}
@@ -52,7 +55,7 @@ export const MarginSplit = ({ receipt }) => {
           )}
           <Divider />
           <ValueRow label={t("total")} value={inCollateral(receipt.margin)} />
-        </Totals>
+        </ValueCard>
       </View>
     </Section>
   );

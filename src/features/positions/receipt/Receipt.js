@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
-import { formatAmount, formatPrice } from "../../../helpers/formatNumber";
-import { formatTime } from "../../../helpers/formatTime";
+import {
+  formatAmount,
+  formatPrice,
+  formatQuote,
+} from "../../../helpers/formatNumber";
+import { formatExactTime, formatTime } from "../../../helpers/formatTime";
 import { Card, Section, Text, ValueRow } from "../../../shared/components";
-import { formatQuote } from "../../trade";
 import { FillLine } from "../components/FillLine";
 import { PositionTitle } from "../components/PositionTitle";
-import { formatMoment } from "../format";
 import { MarginSplit } from "./MarginSplit";
 
 const Loss = ({ receipt, instrument }) => {
@@ -45,7 +46,7 @@ const Cause = ({ receipt, instrument }) => {
     >
       <ValueRow
         label={t("receipt.cause.time")}
-        value={formatMoment(receipt.createdAt)}
+        value={formatExactTime(receipt.createdAt)}
       />
       <ValueRow
         label={t("receipt.cause.size")}

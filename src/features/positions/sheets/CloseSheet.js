@@ -1,15 +1,18 @@
 import { closingSide } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-
 import {
   directionColor,
-  formatAmount,
   formatPrice,
+  formatQuote,
+  UNKNOWN,
 } from "../../../helpers/formatNumber";
-import { AmountField, Slider, ValueRow } from "../../../shared/components";
-import { formatQuote } from "../../trade";
-import { Totals } from "../components/Totals";
+import {
+  AmountField,
+  Slider,
+  ValueCard,
+  ValueRow,
+} from "../../../shared/components";
 import { formatCharge } from "../format";
 import { useCloseForm } from "../hooks/useCloseForm";
 import { PositionSheet } from "./PositionSheet";
@@ -20,10 +23,9 @@ const Estimates = ({ preview, position, instrument }) => {
   const { t } = useTranslation("positions");
   const { averagePrice, limitPrice, fee, realizedPnl, payout } = preview;
   const isKnown = payout !== undefined;
-  const unknown = formatAmount(null);
 
   return (
-    <Totals>
+    <ValueCard>
       <ValueRow
         label={t("close.price")}
         value={formatPrice(averagePrice, instrument)}
@@ -37,19 +39,19 @@ const Estimates = ({ preview, position, instrument }) => {
         value={
           isKnown
             ? formatQuote(realizedPnl, instrument, { signed: true })
-            : unknown
+            : UNKNOWN
         }
         color={directionColor(realizedPnl)}
       />
       <ValueRow
         label={t("trade:estimates.fee")}
-        value={isKnown ? `${formatCharge(fee)} ${instrument.quote}` : unknown}
+        value={isKnown ? `${formatCharge(fee)} ${instrument.quote}` : UNKNOWN}
       />
       <ValueRow
         label={t("close.payout")}
-        value={isKnown ? formatQuote(payout, instrument) : unknown}
+        value={isKnown ? formatQuote(payout, instrument) : UNKNOWN}
       />
-    </Totals>
+    </ValueCard>
   );
 };
 

@@ -1,14 +1,13 @@
 import { COLLATERAL } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-
 import { formatAmount, formatRounded } from "../../../helpers/formatNumber";
 import {
   AmountField,
   Text,
   TextTabs,
+  ValueCard,
   ValueRow,
 } from "../../../shared/components";
-import { Totals } from "../components/Totals";
 import { formatLiquidation } from "../format";
 import { useMarginForm } from "../hooks/useMarginForm";
 import { PositionSheet } from "./PositionSheet";
@@ -21,7 +20,7 @@ const Changes = ({ position, preview, instrument }) => {
   const beforeAndAfter = (format) => states.map(format).join(" → ");
 
   return (
-    <Totals>
+    <ValueCard>
       <ValueRow
         label={t("figures.margin")}
         value={beforeAndAfter(({ margin }) => formatRounded(margin))}
@@ -30,7 +29,7 @@ const Changes = ({ position, preview, instrument }) => {
         label={t("figures.liquidation")}
         value={beforeAndAfter((state) => formatLiquidation(state, instrument))}
       />
-    </Totals>
+    </ValueCard>
   );
 };
 

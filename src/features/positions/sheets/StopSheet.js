@@ -1,23 +1,22 @@
 import { closingSide, parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import {
   directionColor,
-  formatAmount,
   formatPrice,
+  formatQuote,
   formatSignedPercent,
+  UNKNOWN,
 } from "../../../helpers/formatNumber";
 import {
   AmountField,
   Button,
   Row,
   TextTabs,
+  ValueCard,
   ValueRow,
 } from "../../../shared/components";
-import { formatQuote } from "../../trade";
-import { Totals } from "../components/Totals";
-import { directionOf, STOP_ROLES } from "../exits";
+import { triggerDirectionOf, STOP_ROLES } from "../exits";
 import { percentOfMargin } from "../figures";
 import { formatLiquidation } from "../format";
 import { useStopForm } from "../hooks/useStopForm";
@@ -28,7 +27,7 @@ const DISTANCE_PERCENTS = [1, 2, 3, 5];
 const TriggerField = ({ form, position, instrument }) => {
   const { t } = useTranslation("positions");
   const isTrailing = form.role === "trailing_stop";
-  const way = isTrailing ? "trailing" : directionOf(position, form.role);
+  const way = isTrailing ? "trailing" : triggerDirectionOf(position, form.role);
 
   const hint = isTrailing
     ? t(`trade:trailHint.${closingSide(position)}`, {
@@ -79,10 +78,10 @@ const Estimates = ({
   }
 
   return (
-    <Totals>
+    <ValueCard>
       <ValueRow
         label={t("close.pnl")}
-        value={isValid ? describePnl() : formatAmount(null)}
+        value={isValid ? describePnl() : UNKNOWN}
         color={directionColor(realizedPnl)}
       />
       {role === "trailing_stop" ? (
@@ -100,7 +99,7 @@ const Estimates = ({
         label={t("figures.liquidation")}
         value={formatLiquidation(position, instrument)}
       />
-    </Totals>
+    </ValueCard>
   );
 };
 

@@ -14,17 +14,17 @@ import {
   Tag,
   Text,
 } from "../../../shared/components";
-import { climbFrom, tierName } from "../tiers";
+import { progressToNextTier, tierName } from "../tiers";
 
 const TierProgress = ({ staked }) => {
   const { t } = useTranslation("staking");
-  const climb = climbFrom(staked);
+  const progress = progressToNextTier(staked);
 
-  const caption = climb
-    ? t(climb.next.level === 1 ? "standing.toFirst" : "standing.toNext", {
-        amount: formatAmount(climb.missing, { asset: TOKEN }),
-        tier: tierName(climb.next),
-        rebate: formatRate(climb.next.rebateRate),
+  const caption = progress
+    ? t(progress.next.level === 1 ? "standing.toFirst" : "standing.toNext", {
+        amount: formatAmount(progress.missing, { asset: TOKEN }),
+        tier: tierName(progress.next),
+        rebate: formatRate(progress.next.rebateRate),
       })
     : t("standing.atTop");
 
@@ -32,7 +32,7 @@ const TierProgress = ({ staked }) => {
     <View style={styles.progress}>
       <ProgressBar
         label={t("standing.progress")}
-        percent={climb?.percent ?? 100}
+        percent={progress?.percent ?? 100}
       />
       <Text variant="label" color="muted">
         {caption}

@@ -1,9 +1,7 @@
 import { parseUnits, tierFor, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-
 import { formatAmount, formatRounded } from "../../../helpers/formatNumber";
-import { Card, ValueRow } from "../../../shared/components";
+import { ValueCard, ValueRow } from "../../../shared/components";
 import { BENEFITS, dailyReward, tierName } from "../tiers";
 
 const LINES = { tier: tierName, ...BENEFITS };
@@ -19,7 +17,7 @@ export const TierPreview = ({ stake, stakedAfter, children }) => {
   });
 
   return (
-    <Card variant="filled" style={styles.card}>
+    <ValueCard>
       <ValueRow
         label={t("staked")}
         value={formatAmount(stakedAfter, { asset: TOKEN })}
@@ -42,10 +40,6 @@ export const TierPreview = ({ stake, stakedAfter, children }) => {
 
       <ValueRow label={t("reward")} value={`≈ ${reward} ${TOKEN}`} />
       {children}
-    </Card>
+    </ValueCard>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: 14, paddingVertical: 8 },
-});

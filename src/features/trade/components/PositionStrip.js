@@ -4,10 +4,10 @@ import {
   directionColor,
   formatAmount,
   formatPrice,
+  formatQuote,
 } from "../../../helpers/formatNumber";
 import { openScreen, ROUTES } from "../../../navigation";
 import { Card, Icon, Text } from "../../../shared/components";
-import { formatQuote } from "../form/estimates";
 import { useMarkPrice } from "../hooks/useMarkPrice";
 import { pnlAt } from "../rulesInput";
 

@@ -2,12 +2,10 @@ import { COLLATERAL } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
 import { useActiveSubaccount } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
-import { Button } from "../../../shared/components";
+import { Button, Dropdown } from "../../../shared/components";
 import { SubaccountSheet } from "../../../shared/subaccounts";
-import { Dropdown } from "../../markets";
 
 /** Shows the active subaccount, and switches it. */
 export const SubaccountPicker = () => {

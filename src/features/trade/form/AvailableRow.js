@@ -1,8 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
-import { formatAmount } from "../../../helpers/formatNumber";
+import {
+  formatAmount,
+  formatQuote,
+  UNKNOWN,
+} from "../../../helpers/formatNumber";
 import { openScreen, ROUTES } from "../../../navigation";
 import {
   Icon,
@@ -12,11 +15,10 @@ import {
   Text,
   Touchable,
 } from "../../../shared/components";
-import { formatQuote } from "./estimates";
 import { toCents } from "./sizing";
 
 function formatAvailable({ account, funds: { asset, available }, instrument }) {
-  if (!account.isLoaded) return formatAmount(null);
+  if (!account.isLoaded) return UNKNOWN;
 
   return asset === instrument.quote
     ? formatQuote(toCents(available), instrument)

@@ -1,8 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
-import { Checkbox, Row, Text } from "../../../shared/components";
-import { OptionDropdown } from "../../markets";
+import {
+  Checkbox,
+  OptionDropdown,
+  Row,
+  Text,
+} from "../../../shared/components";
 import { takesTimeInForce } from "./draft";
 
 const TIMES_IN_FORCE = ["gtc", "post_only", "ioc"];

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { formatReason } from "../../../helpers/formatNumber";
+import { FieldError } from "../../../shared/components";
 import { WriteButton } from "../../../shared/status";
 import { useLivePreview } from "../hooks/useRulesMarket";
 import { sideName } from "../orderWords";
 import { EstimateRows } from "./EstimateRows";
-import { isSound } from "./estimates";
-import { Problem } from "./Problem";
+import { hasFigures } from "./estimates";
 
 // Each of these has a notice of its own above the form.
 const TOLD_ABOVE = ["market_halted", "index_stale"];
@@ -36,7 +36,7 @@ export const ReviewButton = ({ form }) => {
   return (
     <>
       {refusal && !TOLD_ABOVE.includes(refusal.code) && (
-        <Problem message={formatReason(refusal.reason)} />
+        <FieldError message={formatReason(refusal.reason)} />
       )}
       <WriteButton
         write={submission.write}
@@ -45,7 +45,7 @@ export const ReviewButton = ({ form }) => {
           side: sideName({ mode, side: draft.side }),
           base: instrument.base,
         })}
-        disabled={!isSound(preview)}
+        disabled={!hasFigures(preview)}
         onPress={form.review}
       />
     </>

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import {
   BareInput,
+  FieldError,
   IconButton,
   Text,
   useAmountProblem,
@@ -15,7 +15,6 @@ import {
   TOUCH_TARGET,
   useTheme,
 } from "../../../theme";
-import { Problem } from "./Problem";
 
 // Past this many characters a value is set smaller, to fit between the minus and the plus.
 const LONG_VALUE = 10;
@@ -94,7 +93,7 @@ export const StepperField = ({
         {stepButton("plus", true)}
       </View>
 
-      <Problem message={problem} />
+      <FieldError message={problem} />
     </View>
   );
 };

@@ -2,9 +2,12 @@ import { maxLeverage } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
-import { IconDisc, Row } from "../../../shared/components";
-import { Dropdown, OptionDropdown } from "../../markets";
+import {
+  Dropdown,
+  IconDisc,
+  OptionDropdown,
+  Row,
+} from "../../../shared/components";
 import { LeverageSheet } from "../sheets/LeverageSheet";
 import { leverageOf } from "./draft";
 

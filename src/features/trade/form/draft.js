@@ -1,6 +1,7 @@
 // A draft is the order form as typed. `desk` is where it is typed: `{ instrument, mode }`.
 
 import { formatUnits, isGiven, maxLeverage, readAmount } from "@tare/rules";
+import { positiveUnits } from "../../../helpers/amounts";
 
 export const NO_SIZE = {
   quantity: "",
@@ -22,9 +23,6 @@ export const BLANK_DRAFT = {
   timeInForce: "gtc",
   reduceOnly: false,
 };
-
-/** The units of a typed amount, or undefined unless it is above zero. */
-export const positiveUnits = (text) => readAmount(text).units || undefined;
 
 /** The typed prices that the order's type uses, by their names in a request. */
 function typedPrices({

@@ -1,12 +1,13 @@
-import { formatPrice, formatRounded } from "../../../helpers/formatNumber";
+import {
+  formatPrice,
+  formatQuote,
+  UNKNOWN,
+} from "../../../helpers/formatNumber";
 
 const FEE_DECIMALS = 4;
 
-/** Whether a preview has figures. It has none for an order that no balance could make valid. */
-export const isSound = (preview) => preview?.quantity !== undefined;
-
-export const formatQuote = (units, { quote }, options) =>
-  `${formatRounded(units, options)} ${quote}`;
+/** A preview has no figures when its order would be refused whatever the balance. */
+export const hasFigures = (preview) => preview?.quantity !== undefined;
 
 const ESTIMATES = {
   margin: ({ margin }, instrument) => formatQuote(margin, instrument),
@@ -31,7 +32,5 @@ function namesFor({ mode, side }) {
 export const estimatesOf = (order, preview, instrument) =>
   namesFor(order).map((name) => ({
     name,
-    value: isSound(preview)
-      ? ESTIMATES[name](preview, instrument)
-      : formatRounded(null),
+    value: hasFigures(preview) ? ESTIMATES[name](preview, instrument) : UNKNOWN,
   }));

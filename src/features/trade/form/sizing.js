@@ -13,10 +13,7 @@ import {
   roundDownTo,
   roundUpTo,
 } from "@tare/rules";
-
-import { positiveUnits } from "./draft";
-
-const CENT = parseUnits("0.01");
+import { CENT, positiveUnits, wholePercentOf } from "../../../helpers/amounts";
 
 export const toCents = (units) => roundDownTo(units, CENT);
 
@@ -48,7 +45,7 @@ export function sizeOf(draft, terms, market, funds) {
   return {
     quantity: toText(quantity),
     total: toText(toCents(multiplyDown(quantity, price ?? 0n))),
-    percent: most > 0n ? Number((min(quantity, most) * 100n) / most) : 0,
+    percent: wholePercentOf(quantity, most),
     [draft.sizedBy]: draft[draft.sizedBy],
   };
 }
@@ -70,7 +67,7 @@ const nextMultiple = (value, step, isUp) =>
   isUp ? roundDownTo(value, step) + step : roundUpTo(value, step) - step;
 
 /** A field's text after a tap on its plus or minus. An empty field starts from a value worth having. */
-export function stepped({ field, text, isUp }, terms, market) {
+export function textAfterStep({ field, text, isUp }, terms, market) {
   const { tickSize, lotSize } = market.instrument;
   const value = positiveUnits(text);
 

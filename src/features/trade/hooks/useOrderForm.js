@@ -4,7 +4,12 @@ import useLatestCallback from "use-latest-callback";
 
 import { useDraft, useTicker } from "../../../hooks";
 import { BLANK_DRAFT, NO_SIZE, requestOf, termsOf } from "../form/draft";
-import { affordablePart, sizeOf, startingPrice, stepped } from "../form/sizing";
+import {
+  affordablePart,
+  sizeOf,
+  startingPrice,
+  textAfterStep,
+} from "../form/sizing";
 import { useOrderSubmission } from "./useOrderSubmission";
 import { usePeekMarket } from "./useRulesMarket";
 import { useTradingAccount } from "./useTradingAccount";
@@ -50,7 +55,7 @@ export function useOrderForm(desk) {
 
   function step(field, isUp) {
     edit({
-      [field]: stepped(
+      [field]: textAfterStep(
         { field, text: draft[field], isUp },
         termsOf(draft, desk),
         peekMarket(),

@@ -1,5 +1,5 @@
-import { holdAsset, parseUnits, TIERS } from "@tare/rules";
-
+import { holdAsset, TIERS } from "@tare/rules";
+import { availableIn } from "../../../helpers/amounts";
 import {
   useActiveSubaccount,
   useBalances,
@@ -30,11 +30,10 @@ export function useTradingAccount(instrument, mode) {
   /** The rules' `account` for an order on this side, with the `asset` that the order would spend. */
   function fundsFor(side) {
     const asset = holdAsset({ mode, side }, instrument);
-    const balance = balances.data?.find((row) => row.asset === asset);
 
     return {
       asset,
-      available: parseUnits(balance?.available ?? "0"),
+      available: availableIn(balances.data ?? [], asset),
       tier: tier ?? TIERS[0],
       position: position ? toRulesPosition(position) : null,
     };

@@ -1,9 +1,9 @@
 import { isGiven } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
 import { Row, Tag } from "../../../shared/components";
 import { modeName, orderTypeName, sideName } from "../orderWords";
+import { SideTag } from "./SideTag";
 
 /** An order's side, type and mode, and whatever sets it apart from a plain one. */
 export const OrderTags = ({ order }) => {
@@ -12,10 +12,7 @@ export const OrderTags = ({ order }) => {
 
   return (
     <Row gap={4} style={styles.tags}>
-      <Tag
-        label={sideName(order)}
-        tone={side === "buy" ? "success" : "error"}
-      />
+      <SideTag side={side} label={sideName(order)} />
       <Tag label={orderTypeName(order)} />
       <Tag label={reduceOnly ? t(`modes.${order.mode}`) : modeName(order)} />
       {reduceOnly && <Tag label={t("form.reduceOnly")} />}

@@ -5,7 +5,7 @@ import { Notice, Sheet } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
 import { TradeCodeStep } from "../components/TradeCodeStep";
 import { bodyOf } from "../form/draft";
-import { isSound } from "../form/estimates";
+import { hasFigures } from "../form/estimates";
 import { useLiveMarket } from "../hooks/useRulesMarket";
 import { useTradeCode } from "../hooks/useTradeCode";
 import { OrderReview } from "./OrderReview";
@@ -59,7 +59,7 @@ export const ConfirmOrderSheet = ({ form }) => {
             write={write}
             variant={form.draft.side}
             label={t("confirm.submit")}
-            disabled={!code.isReady || !isSound(preview)}
+            disabled={!code.isReady || !hasFigures(preview)}
             onPress={confirm}
           />
         </>

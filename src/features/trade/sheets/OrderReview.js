@@ -1,22 +1,22 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import {
   directionColor,
   formatAmount,
   formatPrice,
+  formatQuote,
 } from "../../../helpers/formatNumber";
 import {
-  Card,
   CoinIcon,
   Notice,
   Row,
   Text,
+  ValueCard,
   ValueRow,
 } from "../../../shared/components";
 import { marketName } from "../../markets";
 import { EstimateRows } from "../form/EstimateRows";
-import { formatQuote, isSound } from "../form/estimates";
+import { hasFigures } from "../form/estimates";
 import { OrderTags } from "../orders/OrderTags";
 import { priceTerms } from "../orderWords";
 import { orderNotes } from "./orderNotes";
@@ -55,7 +55,7 @@ export const OrderReview = ({ request, preview, instrument, subaccount }) => {
           <OrderTags order={order} />
         </View>
       </Row>
-      {isSound(preview) && (
+      {hasFigures(preview) && (
         <Notice message={orderNotes(request, preview, instrument).join("\n")} />
       )}
 
@@ -79,17 +79,16 @@ export const OrderReview = ({ request, preview, instrument, subaccount }) => {
         />
       </View>
 
-      <Card variant="filled" style={styles.estimates}>
+      <ValueCard>
         <EstimateRows order={order} preview={preview} instrument={instrument} />
-        {order.mode !== "spot" && isSound(preview) && (
+        {order.mode !== "spot" && hasFigures(preview) && (
           <PositionAfter preview={preview} instrument={instrument} />
         )}
-      </Card>
+      </ValueCard>
     </>
   );
 };
 
 const styles = StyleSheet.create({
   names: { flex: 1, gap: 2 },
-  estimates: { paddingHorizontal: 12, paddingVertical: 6 },
 });

@@ -1,15 +1,9 @@
-import { compare, parseUnits } from "@tare/rules";
-import { useState } from "react";
+import { compare } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-
+import { availableIn } from "../../../helpers/amounts";
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useAssets, useBalances } from "../../../hooks";
-import {
-  CoinIcon,
-  OptionSheet,
-  SelectField,
-  Text,
-} from "../../../shared/components";
+import { CoinIcon, SelectField, Text } from "../../../shared/components";
 
 const heldFirst = (a, b) =>
   compare(b.available > 0n, a.available > 0n) || compare(a.asset, b.asset);
@@ -18,11 +12,12 @@ function useAssetOptions(subaccountId) {
   const { data: assets = [] } = useAssets();
   const { data: balances = [] } = useBalances(subaccountId);
 
-  const availableOf = (asset) =>
-    parseUnits(balances.find((row) => row.asset === asset)?.available ?? "0");
-
   return assets
-    .map(({ asset, name }) => ({ asset, name, available: availableOf(asset) }))
+    .map(({ asset, name }) => ({
+      asset,
+      name,
+      available: availableIn(balances, asset),
+    }))
     .sort(heldFirst)
     .map(({ asset, name, available }) => ({
       value: asset,
@@ -38,27 +33,18 @@ function useAssetOptions(subaccountId) {
 /** Picks an asset. Those that the subaccount holds come first, with their amounts. */
 export const AssetField = ({ value, subaccountId, onChange, style }) => {
   const { t } = useTranslation("wallet");
-  const [isOpen, setIsOpen] = useState(false);
   const options = useAssetOptions(subaccountId);
 
   return (
-    <>
-      <SelectField
-        label={t("asset")}
-        value={value}
-        left={<CoinIcon asset={value} size={24} />}
-        onPress={() => setIsOpen(true)}
-        style={style}
-      />
-      <OptionSheet
-        searchable
-        visible={isOpen}
-        title={t("chooseAsset")}
-        options={options}
-        value={value}
-        onSelect={onChange}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <SelectField
+      searchable
+      label={t("asset")}
+      sheetTitle={t("chooseAsset")}
+      options={options}
+      value={value}
+      left={<CoinIcon asset={value} size={24} />}
+      onChange={onChange}
+      style={style}
+    />
   );
 };

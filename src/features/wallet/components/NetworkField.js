@@ -1,12 +1,9 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import {
   Card,
   CoinIcon,
   Icon,
-  OptionSheet,
   SelectField,
   Text,
 } from "../../../shared/components";
@@ -38,7 +35,6 @@ const NetworkCard = ({ option, onPress }) => (
 /** Lays the networks out until one is chosen, then folds into a field. `describe` words a network's terms. */
 export const NetworkField = ({ networks, value, describe, onChange }) => {
   const { t } = useTranslation("wallet");
-  const [isOpen, setIsOpen] = useState(false);
 
   const options = networks.map((terms) => ({
     value: terms.network,
@@ -66,22 +62,14 @@ export const NetworkField = ({ networks, value, describe, onChange }) => {
   }
 
   return (
-    <>
-      <SelectField
-        label={t("network")}
-        value={chosen.label}
-        left={chosen.left}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet
-        visible={isOpen}
-        title={t("chooseNetwork")}
-        options={options}
-        value={value}
-        onSelect={onChange}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
+    <SelectField
+      label={t("network")}
+      sheetTitle={t("chooseNetwork")}
+      options={options}
+      value={value}
+      left={chosen.left}
+      onChange={onChange}
+    />
   );
 };
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { HAIRLINE, radius, useTheme } from "../../../theme";
 import { Text } from "../basics/Text";
+import { FieldError } from "./FieldError";
 
 /** The grey box of a field, outlined while it has the focus or an error. */
 export function useFieldBox({ isFocused, error }) {
@@ -27,11 +28,7 @@ export const FieldFrame = ({ label, error, hint, style, children }) => (
 
     {children}
 
-    {Boolean(error) && (
-      <Text role="alert" aria-live="polite" variant="caption" color="downText">
-        {error}
-      </Text>
-    )}
+    <FieldError message={error} />
     {!error && Boolean(hint) && (
       <Text variant="caption" color="muted">
         {hint}

@@ -1,34 +1,41 @@
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { Icon } from "../basics/Icon";
 import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";
+import { OptionSheet } from "../overlays/OptionSheet";
 import { FieldFrame, useFieldBox } from "./FieldFrame";
 
-/** Shows a choice, in words, and asks its owner to open a sheet. */
+/** Shows which of `options` is chosen, and opens a sheet of them all. */
 export const SelectField = ({
   label,
+  sheetTitle = label,
+  options,
   value,
+  onChange,
+  searchable,
   placeholder,
   left,
   error,
-  hint,
-  onPress,
   style,
 }) => {
+  const [isOpen, setIsOpen] = useState(false);
   const box = useFieldBox({ error });
-  const shown = value || placeholder;
+
+  const chosen = options.find((option) => option.value === value);
+  const shown = chosen?.label ?? placeholder;
 
   return (
-    <FieldFrame label={label} error={error} hint={hint} style={style}>
+    <FieldFrame label={label} error={error} style={style}>
       <Touchable
         label={[label, shown].filter(Boolean).join(", ")}
-        onPress={onPress}
+        onPress={() => setIsOpen(true)}
         style={[box, styles.box]}
       >
         {left}
         <Text
           variant="row"
-          color={value ? "text" : "muted"}
+          color={chosen ? "text" : "muted"}
           numberOfLines={1}
           style={styles.value}
         >
@@ -36,6 +43,15 @@ export const SelectField = ({
         </Text>
         <Icon name="chevron-down" size={18} color="muted" />
       </Touchable>
+      <OptionSheet
+        visible={isOpen}
+        title={sheetTitle}
+        searchable={searchable}
+        options={options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </FieldFrame>
   );
 };

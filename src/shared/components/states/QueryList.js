@@ -1,5 +1,4 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { gutter, useTheme } from "../../../theme";
@@ -11,10 +10,7 @@ import { QueryView } from "./QueryView";
 // FlashList would otherwise hold the first visible row in place, and hide new rows above it.
 const SHOW_NEW_ROWS = { disabled: true };
 
-function rowsOf(data = []) {
-  if (data.pages) return data.pages.flatMap((page) => page.items);
-  return data.items ?? data;
-}
+const NO_ROWS = [];
 
 const NextPageStatus = ({ query }) => {
   const { t } = useTranslation();
@@ -42,7 +38,7 @@ const NextPageStatus = ({ query }) => {
 };
 
 /**
- * A FlashList of a plain or infinite query, with its states, pull to refresh and next page. `items` replaces
+ * A FlashList of a query whose data is an array, with its states, pull to refresh and next page. `items` replaces
  * the query's own rows, as after a search or a sort.
  */
 export const QueryList = ({
@@ -54,7 +50,6 @@ export const QueryList = ({
   onRefresh = query.refetch,
   ...listProps
 }) => {
-  const rows = useMemo(() => items ?? rowsOf(query.data), [items, query.data]);
   const refreshControl = usePullToRefresh(onRefresh);
 
   const loadNextPage = () => {
@@ -69,7 +64,7 @@ export const QueryList = ({
 
   return (
     <FlashList
-      data={rows}
+      data={items ?? query.data ?? NO_ROWS}
       keyExtractor={(item) => item.id}
       refreshControl={refreshControl}
       onStartReached={query.startOver}

@@ -1,7 +1,7 @@
 import { parseUnits, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
+import { percentOf } from "../../../../helpers/amounts";
 import { formatAmount, formatUsd } from "../../../../helpers/formatNumber";
 import { useActiveSubaccount } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../navigation";
@@ -12,7 +12,6 @@ import {
   SeriesDot,
 } from "../../../../shared/components";
 import { formatShare } from "../../format";
-import { percentOf } from "../../holdings";
 import { useMask } from "../../hooks/useMask";
 
 const ShareRow = ({ mark, valueUsd, totalUsd, ...row }) => {

@@ -1,8 +1,12 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
-import { directionColor, formatUsd } from "../../../../helpers/formatNumber";
+import { sumOf } from "../../../../helpers/amounts";
+import {
+  directionColor,
+  formatUsd,
+  UNKNOWN,
+} from "../../../../helpers/formatNumber";
 import { usePreference } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../navigation";
 import {
@@ -21,9 +25,8 @@ const OpenPnl = ({ subaccounts }) => {
 
   if (subaccounts.every(({ marginUsd }) => marginUsd === "0")) return null;
 
-  const pnlUsd = subaccounts.reduce(
-    (sum, row) => sum + parseUnits(row.unrealizedPnlUsd),
-    0n,
+  const pnlUsd = sumOf(
+    subaccounts.map((row) => parseUnits(row.unrealizedPnlUsd)),
   );
 
   return (
@@ -97,7 +100,7 @@ export const TotalValue = ({ query }) => {
 
       {query.data && <Figures portfolio={query.data} />}
       {query.isLoading && <Skeleton width={180} height={32} />}
-      {!query.data && !query.isLoading && <BigAmount value={formatUsd(null)} />}
+      {!query.data && !query.isLoading && <BigAmount value={UNKNOWN} />}
     </View>
   );
 };

@@ -1,6 +1,6 @@
-import { Text } from "../../../shared/components";
+import { Text } from "../basics/Text";
 
-export const Problem = ({ message }) =>
+export const FieldError = ({ message }) =>
   Boolean(message) && (
     <Text role="alert" aria-live="polite" variant="caption" color="downText">
       {message}

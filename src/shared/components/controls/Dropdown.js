@@ -1,14 +1,11 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-
-import {
-  Icon,
-  OptionSheet,
-  Row,
-  Text,
-  Touchable,
-} from "../../../shared/components";
 import { radius, TOUCH_TARGET, useTheme } from "../../../theme";
+import { Icon } from "../basics/Icon";
+import { Row } from "../basics/Row";
+import { Text } from "../basics/Text";
+import { Touchable } from "../basics/Touchable";
+import { OptionSheet } from "../overlays/OptionSheet";
 
 const FILLS = { field: "field", chip: "soft" };
 

@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+import { formatAmount } from "../../helpers/formatNumber";
+import { useSubaccounts } from "../../hooks";
+import { SeriesDot, Text } from "../components";
+import { useAvailable } from "./holdings";
+
+const Available = ({ subaccountId, asset }) => {
+  const { t } = useTranslation();
+  const amount = formatAmount(useAvailable(subaccountId, asset), { asset });
+
+  return (
+    <Text variant="caption" color="muted">
+      {t("subaccount.available", { amount })}
+    </Text>
+  );
+};
+
+/** The subaccounts as options of a sheet. With an `asset`, each shows what it has available of it. */
+export function useSubaccountOptions(asset) {
+  const { data: subaccounts = [] } = useSubaccounts();
+
+  return subaccounts.map(({ id, name }, index) => ({
+    value: id,
+    label: name,
+    description: asset && <Available subaccountId={id} asset={asset} />,
+    left: <SeriesDot index={index} />,
+  }));
+}
