@@ -185,3 +185,38 @@ test("closing an empty account signs out for good", async (t) => {
   await shown(page, "Sign in to your Tare account.").waitFor();
   await assert.rejects(signIn(user), { code: "invalid_credentials" });
 });
+
+test("an account that holds only dust closes once its owner gives the dust up", async (t) => {
+  const user = await sandbox.createUser({ balances: { USDT: "3.24" } });
+  const page = await open(t, user, "Close account");
+
+  await page
+    .getByRole("checkbox", {
+      name: "Give up my remaining 3.24 USDT (about $3.24)",
+    })
+    .click();
+  await tap(page, "Close my account");
+  await fill(page, "Password", user.password);
+  await tap(page, "Close for good");
+
+  await shown(page, "Sign in to your Tare account.").waitFor();
+  await assert.rejects(signIn(user), { code: "invalid_credentials" });
+});
+
+test("new recovery codes are shown after a 2FA code, and sign in", async (t) => {
+  const user = await sandbox.createUser({ twoFactor: true });
+  const page = await open(t, user, "Two-factor");
+
+  await tap(page, "New recovery codes");
+  await fill(page, "2FA code", await user.currentCode());
+  await tap(page, "Replace my codes");
+  const [, ...codes] = (await copyWith(page, "Copy")).split("\n");
+
+  const session = await sandbox.api.post("/auth/login", {
+    email: user.email,
+    password: user.password,
+    twoFactorCode: codes[0],
+  });
+  assert.equal(codes.length, 10);
+  assert.equal(session.user.id, user.id);
+});

@@ -102,8 +102,8 @@ export const accountScenes = {
   },
 
   security: {
-    cast: verifiedUser(),
-    async play({ shot, tap, tab, find, back, dismiss, sandbox, user }) {
+    cast: verifiedUser({ USDT: "3.24" }),
+    async play({ shot, tap, tab, tick, find, back, dismiss, sandbox, user }) {
       await sandbox.api.post("/auth/login", {
         email: user.email,
         password: user.password,
@@ -117,6 +117,9 @@ export const accountScenes = {
       await dismiss();
 
       await tap(/^Two-factor/);
+      await tap("New recovery codes");
+      await shot("new-recovery-codes");
+      await dismiss();
       await tap("Turn off 2FA");
       await shot("turn-off-two-factor");
       await dismiss();
@@ -130,6 +133,8 @@ export const accountScenes = {
       await back();
 
       await tap("Close account");
+      await tick(/^Give up/);
+      await shot("give-up-dust");
       await tap("Close my account");
       await shot("close-account");
     },

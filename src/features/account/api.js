@@ -5,13 +5,16 @@ export const readMe = () => api.get("/me");
 export const changeNotifications = (notifications) =>
   api.patch("/me", { notifications });
 
-export const closeAccount = (proof) => api.delete("/me", { body: proof });
+export const closeAccount = (body) => api.delete("/me", { body });
 
 export const submitIdentity = (identity) => api.post("/kyc", identity);
 
 export const beginTwoFactor = () => api.post("/auth/2fa/setup");
 
 export const turnOnTwoFactor = (code) => api.post("/auth/2fa/verify", { code });
+
+export const renewRecoveryCodes = (proof) =>
+  api.post("/auth/2fa/recovery-codes", proof);
 
 export const turnOffTwoFactor = (proof) => api.post("/auth/2fa/disable", proof);
 

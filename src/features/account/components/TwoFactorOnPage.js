@@ -6,6 +6,7 @@ import { Button, Hero, showToast } from "../../../shared/components";
 import { turnOffTwoFactor } from "../api";
 import { refreshSafeguards } from "../queries";
 import { ConfirmOwnerSheet } from "../sheets/ConfirmOwnerSheet";
+import { RenewCodesSheet } from "../sheets/RenewCodesSheet";
 import { DetailPage } from "./DetailPage";
 import { PointList } from "./PointList";
 
@@ -15,10 +16,11 @@ const GUARDED_ICONS = {
   settings: "key",
 };
 
-export const TwoFactorOnPage = () => {
+export const TwoFactorOnPage = ({ onCodesRenewed }) => {
   const { t } = useTranslation("account");
   const navigation = useNavigation();
   const [isAsking, setIsAsking] = useState(false);
+  const [isRenewing, setIsRenewing] = useState(false);
 
   async function turnOff(proof) {
     await turnOffTwoFactor(proof);
@@ -47,6 +49,17 @@ export const TwoFactorOnPage = () => {
         lead={t("twoFactor.lead")}
       />
       <PointList textKey="twoFactor.guards" icons={GUARDED_ICONS} />
+      <Button
+        variant="secondary"
+        label={t("twoFactor.renew.title")}
+        onPress={() => setIsRenewing(true)}
+      />
+
+      <RenewCodesSheet
+        visible={isRenewing}
+        onRenewed={onCodesRenewed}
+        onClose={() => setIsRenewing(false)}
+      />
       <ConfirmOwnerSheet
         visible={isAsking}
         needsCode

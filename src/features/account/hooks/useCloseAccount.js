@@ -1,6 +1,8 @@
+import { DUST_LIMIT_USD, parseUnits } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { formatAmount, formatUsd } from "../../../helpers/formatNumber";
 import { useMe, useSavedPassword } from "../../../hooks";
 import { showToast } from "../../../shared/components";
 import { usePortfolio } from "../../../shared/subaccounts";
@@ -18,6 +20,24 @@ const remainsOf = ({ assets, staking }) => ({
   hasStake: isAnyHeld(staking.staked, staking.unstaking),
 });
 
+/** What is left, in words, if it is so little that the user may give it up. */
+function dustOf({ assets, unpricedAssets, totalUsd }) {
+  const held = assets.filter(({ total }) => isAnyHeld(total));
+  const isDust =
+    held.length > 0 &&
+    held.every(({ available, total }) => available === total) &&
+    unpricedAssets.length === 0 &&
+    parseUnits(totalUsd) < DUST_LIMIT_USD;
+  if (!isDust) return null;
+
+  return {
+    amounts: held
+      .map(({ total, asset }) => formatAmount(total, { asset }))
+      .join(", "),
+    value: formatUsd(totalUsd),
+  };
+}
+
 export function useCloseAccount() {
   const { t } = useTranslation("account");
   const { data: me } = useMe();
@@ -29,8 +49,13 @@ export function useCloseAccount() {
   const remains = portfolio.data && remainsOf(portfolio.data);
   const isEmpty = remains?.assets.length === 0 && !remains.hasStake;
 
+  // Consent is to these amounts, so a deposit that arrives meanwhile withdraws it.
+  const [amountsGivenUp, setAmountsGivenUp] = useState(null);
+  const dust = portfolio.data && dustOf(portfolio.data);
+  const forfeitDust = dust?.amounts === amountsGivenUp;
+
   async function confirm(proof) {
-    await closeAccount(proof);
+    await closeAccount({ ...proof, ...(forfeitDust && { forfeitDust }) });
 
     await signOut();
     await savedPassword.forget(me.email);
@@ -40,7 +65,11 @@ export function useCloseAccount() {
   return {
     portfolio,
     remains,
-    isPossible: isEmpty && me !== undefined,
+    dust,
+    forfeitDust,
+    setForfeitDust: (isTicked) =>
+      setAmountsGivenUp(isTicked ? dust.amounts : null),
+    isPossible: (isEmpty || forfeitDust) && me !== undefined,
     needsCode: me?.twoFactorEnabled,
     isAsking,
     ask: () => setIsAsking(true),

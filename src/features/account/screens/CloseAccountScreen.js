@@ -1,7 +1,14 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { openScreen, ROUTES } from "../../../navigation";
-import { Button, Card, QueryView, Section } from "../../../shared/components";
+import {
+  Button,
+  Card,
+  Checkbox,
+  QueryView,
+  Section,
+} from "../../../shared/components";
 import { CardSkeletons } from "../components/CardSkeletons";
 import { DetailPage } from "../components/DetailPage";
 import { PointList } from "../components/PointList";
@@ -68,6 +75,14 @@ const CloseAccountScreen = () => {
         >
           {() => <Remains {...closing.remains} />}
         </QueryView>
+        {closing.dust && (
+          <Checkbox
+            label={t("close.funds.giveUp", closing.dust)}
+            checked={closing.forfeitDust}
+            onChange={closing.setForfeitDust}
+            style={styles.dust}
+          />
+        )}
       </Section>
       <Section title={t("close.then")} gap={8}>
         <PointList textKey="close.effects" icons={EFFECT_ICONS} />
@@ -84,5 +99,9 @@ const CloseAccountScreen = () => {
     </DetailPage>
   );
 };
+
+const styles = StyleSheet.create({
+  dust: { marginTop: 8 },
+});
 
 export default CloseAccountScreen;

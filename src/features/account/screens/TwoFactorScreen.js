@@ -18,7 +18,7 @@ const TwoFactorScreen = () => {
     <PageOnceLoaded title={t("twoFactor.shortTitle")} query={me}>
       {({ twoFactorEnabled }) =>
         twoFactorEnabled ? (
-          <TwoFactorOnPage />
+          <TwoFactorOnPage onCodesRenewed={setRecoveryCodes} />
         ) : (
           <TwoFactorSetupPage onTurnedOn={setRecoveryCodes} />
         )
