@@ -1,13 +1,21 @@
-import { modesOf } from "@tare/rules";
+import { modesOf, parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { useInstruments, useSelectedMarket } from "../../../hooks";
+import { peekTicker, useInstruments, useSelectedMarket } from "../../../hooks";
 import { showToast } from "../../../shared/components";
 import { marketName } from "../../markets";
 
 const MODES = ["spot", "margin", "perp"];
 
 const tradesIn = (mode) => (instrument) => modesOf(instrument).includes(mode);
+
+const volumeOf = ({ symbol }) =>
+  parseUnits(peekTicker(symbol)?.volume24h ?? "0");
+
+const mostTraded = (instruments) =>
+  instruments.reduce((most, next) =>
+    volumeOf(next) > volumeOf(most) ? next : most,
+  );
 
 /** The Trade tab's instrument and mode, which always fit each other. */
 export function useTradeMarket() {
@@ -23,7 +31,8 @@ export function useTradeMarket() {
   function changeMode(mode) {
     const candidates = instruments.filter(tradesIn(mode));
     const next =
-      candidates.find(({ base }) => base === instrument.base) ?? candidates[0];
+      candidates.find(({ base }) => base === instrument.base) ??
+      mostTraded(candidates);
 
     if (next.base !== instrument.base) {
       showToast(
