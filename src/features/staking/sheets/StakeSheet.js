@@ -96,6 +96,6 @@ export const StakeSheet = ({ visible, stake, onBuy, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  targets: { marginVertical: -4 },
-  target: { flex: 1 },
+  targets: { flexWrap: "wrap", rowGap: 0, marginVertical: -4 },
+  target: { flexGrow: 1 },
 });
