@@ -1,0 +1,25 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { startWithLong } from "../positions/steps.js";
+import { button, openWallet } from "./steps.js";
+
+test("the exported trades hold each fill with its price and fee", async (t) => {
+  const { page } = await startWithLong(t);
+
+  await openWallet(page, "Statement");
+  await button(page, "Export as CSV").click();
+  await page.getByRole("tab", { name: "Trades" }).click();
+  await button(page, "Share file").click();
+
+  const shared = await page.waitForFunction(() => window.phone.shares[0]);
+  const { url, filename } = await shared.jsonValue();
+  const file = await fetch(url);
+  const [, ...fills] = (await file.text()).trim().split("\n");
+
+  assert.equal(filename, "tare-trades-2027-01-06.csv");
+  assert.equal(fills.length, 1);
+  assert.match(
+    fills[0],
+    /,Main,PERP_SOL_USDT,perp,buy,taker,100,1,0\.05,USDT,0,0,\d+,\d+$/,
+  );
+});
