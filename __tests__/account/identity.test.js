@@ -7,9 +7,9 @@ import specimen from "../../dev/app/standIns/specimenPhoto.json";
 import { readBirthDate } from "../../src/features/account/identityForm";
 import { pickPhoto } from "../../src/features/account/pickPhoto";
 import { ROUTES } from "../../src/navigation";
-import { type } from "../auth/steps";
+import { tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
-import { findStart, openAccountScreen, tap } from "./steps";
+import { findStart, openAccountScreen } from "./steps";
 
 const server = withFakeServer();
 

@@ -13,9 +13,9 @@ import {
   savePassword,
   unlockPassword,
 } from "../../src/services/device/savedPassword";
-import { type } from "../auth/steps";
+import { tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
-import { findStart, openAccountScreen, tap } from "./steps";
+import { findStart, openAccountScreen } from "./steps";
 
 const server = withFakeServer();
 

@@ -3,9 +3,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { phone } from "../../dev/app/phone";
 import { ROUTES } from "../../src/navigation";
 import { deviceDescribed, store } from "../../src/store";
-import { type } from "../auth/steps";
+import { tap, type } from "../support/controls";
 import { setNetwork, withFakeServer } from "../support/fakeServer";
-import { openAccountScreen, tap } from "./steps";
+import { openAccountScreen } from "./steps";
 
 const server = withFakeServer();
 

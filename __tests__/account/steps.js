@@ -1,14 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { fireEvent, screen } from "@testing-library/react-native";
-
+import { screen } from "@testing-library/react-native";
 import { screens } from "../../src/features/account";
 import { ScreenStack } from "../../src/navigation/ScreenStack";
 import { Button } from "../../src/shared/components";
+import { tap } from "../support/controls";
 import { signIn } from "../support/fakeServer";
 import { renderWithServices } from "../support/services";
-
-export const tap = async (name) =>
-  fireEvent.press(await screen.findByRole("button", { name, disabled: false }));
 
 export const findStart = () => screen.findByRole("button", { name: "Open" });
 

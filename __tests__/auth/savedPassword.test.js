@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
 import { PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
+import { type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
-import { findHome, openSignIn, press, submitSignIn, type } from "./steps";
+import { findHome, openSignIn, press, submitSignIn } from "./steps";
 
 jest.mock("../../src/navigation/MainTabs", () => require("./TabsStandIn"));
 

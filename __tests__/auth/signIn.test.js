@@ -6,8 +6,9 @@ import { PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
 import App from "../../src/App";
 import { api, syncServerTime } from "../../src/services";
 import { setTokens } from "../../src/services/session/tokens";
+import { type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
-import { findHome, openSignIn, press, submitSignIn, type } from "./steps";
+import { findHome, openSignIn, press, submitSignIn } from "./steps";
 
 jest.mock("../../src/navigation/MainTabs", () => require("./TabsStandIn"));
 

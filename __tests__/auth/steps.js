@@ -2,12 +2,10 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import { PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
 import App from "../../src/App";
+import { type } from "../support/controls";
 
 export const press = async (text) =>
   fireEvent.press(await screen.findByText(text));
-
-export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export const findHome = () => screen.findByText("Open the form");
 

@@ -2,18 +2,15 @@ import { act, screen } from "@testing-library/react-native";
 
 import { USERS } from "../../dev/fake-server/fixtures/account";
 import { deviceDescribed, store } from "../../src/store";
+import { button, choose, tap, type } from "../support/controls";
 import { setNetwork, withFakeServer } from "../support/fakeServer";
 import {
-  button,
   findLine,
   lastCall,
   openPositions,
-  openTab,
   POSITION,
   submit,
-  tap,
   tick,
-  type,
 } from "./steps";
 
 const CLOSE = "POST /positions/:id/close";
@@ -116,7 +113,7 @@ describe("margin", () => {
 
   test("can be removed as far as the leverage and the unrealized loss allow", async () => {
     tick(server, { markPrice: "98" });
-    await openTab("Remove");
+    await choose("tab", "Remove");
     await screen.findByText("Most you can remove: 3 USDT");
 
     await tap("MAX");
@@ -128,7 +125,7 @@ describe("margin", () => {
 
   test("cannot be removed while the index is stale", async () => {
     tick(server, { indexFresh: false });
-    await openTab("Remove");
+    await choose("tab", "Remove");
     await type("Amount", "1");
 
     await screen.findByText(/^The index price is out of date/);

@@ -1,16 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import * as format from "../../src/features/positions/format";
+import { button, tap, type } from "../support/controls";
 import { setNetwork, withFakeServer } from "../support/fakeServer";
-import {
-  button,
-  findLine,
-  openPositions,
-  POSITION,
-  tap,
-  tick,
-  type,
-} from "./steps";
+import { findLine, openPositions, POSITION, tick } from "./steps";
 
 const server = withFakeServer();
 

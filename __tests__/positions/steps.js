@@ -1,10 +1,10 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-
+import { screen, waitFor } from "@testing-library/react-native";
 import { phone } from "../../dev/app/phone";
 import { TICKERS } from "../../dev/fake-server/fixtures/markets";
 import { TRADING_ANSWERS } from "../../dev/fake-server/fixtures/trading";
 import PositionsScreen from "../../src/features/positions/screens/PositionsScreen";
 import { queryClient } from "../../src/services";
+import { tap } from "../support/controls";
 import { signIn, waitForCalls } from "../support/fakeServer";
 import { renderWithServices } from "../support/services";
 
@@ -12,19 +12,6 @@ import { renderWithServices } from "../support/services";
 export const POSITION = TRADING_ANSWERS["GET /positions/:id"];
 
 const TICKER = TICKERS.find(({ symbol }) => symbol === POSITION.symbol);
-
-export const button = (name) => screen.getByRole("button", { name });
-
-const findEnabled = (name) =>
-  screen.findByRole("button", { name, disabled: false });
-
-export const tap = async (name) => fireEvent.press(await findEnabled(name));
-
-export const openTab = async (name) =>
-  fireEvent.press(await screen.findByRole("tab", { name }));
-
-export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 export const findLine = (label) => screen.findByLabelText(label);
 
@@ -38,7 +25,7 @@ export async function lastCall(server, route, count = 1) {
 
 /** Taps a sheet's main button, and gives its request once that has succeeded. */
 export async function submit(server, name, route) {
-  fireEvent.press(await findEnabled(name));
+  await tap(name);
   await waitFor(() => expect(phone.toasts).toHaveLength(1));
 
   return server.callsTo(route).at(-1);

@@ -1,18 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { TRADING_ANSWERS } from "../../dev/fake-server/fixtures/trading";
+import { button, choose, tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
-import {
-  button,
-  findLine,
-  submit,
-  openPositions,
-  openTab,
-  POSITION,
-  tap,
-  tick,
-  type,
-} from "./steps";
+import { findLine, submit, openPositions, POSITION, tick } from "./steps";
 
 const ATTACH = "POST /positions/:id/stops";
 
@@ -44,7 +35,7 @@ test.each([
     const role = tab.toLowerCase();
     server.emit("account", { positions: [{ ...POSITION, side }] });
     await tap("Stops");
-    await openTab(tab);
+    await choose("tab", tab);
     await type("Trigger price", price);
 
     await screen.findByText(
@@ -66,7 +57,7 @@ test("a stop beyond the liquidation price is allowed with a warning, and loses n
 
 test("a trail above 10% is refused", async () => {
   await tap("Stops");
-  await openTab("Trailing stop");
+  await choose("tab", "Trailing stop");
   await type("Trail", "10.1");
 
   await screen.findByText("The trail must be between 0.1% and 10%.");

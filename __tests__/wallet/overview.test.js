@@ -5,8 +5,9 @@ import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
 import { allocate } from "../../src/features/wallet/holdings";
 import { ROUTES } from "../../src/navigation";
 import { store } from "../../src/store";
+import { choose, tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
-import { changeAnswer, choose, holdInMain, open, press, type } from "./steps";
+import { changeAnswer, holdInMain, open } from "./steps";
 
 withFakeServer();
 
@@ -23,7 +24,7 @@ test("hiding balances leaves no amount on the screen", async () => {
   await screen.findByText("100 USDT is on its way");
   expect(screen.getByLabelText("Total value: $1,505.00")).toBeOnTheScreen();
 
-  await press("Hide balances");
+  await tap("Hide balances");
   expect(screen.queryAllByText(/\$|\d{3}/)).toEqual([]);
 });
 

@@ -2,27 +2,28 @@ import { screen } from "@testing-library/react-native";
 
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
 import { ROUTES } from "../../src/navigation";
+import { button, choose, tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
-import { button, changeAnswer, choose, open, press, type } from "./steps";
+import { changeAnswer, open } from "./steps";
 
 withFakeServer();
 
 test("the preview reaches tier 1 at exactly 1,800", async () => {
   await open(ROUTES.STAKING);
-  await press("Stake");
+  await tap("Stake");
 
   await type("Amount", "799.99999999");
   expect(screen.getByLabelText("Tier: Tier 0")).toBeOnTheScreen();
 
-  await press("Reach Tier 1");
+  await tap("Reach Tier 1");
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("800");
   expect(screen.getByLabelText("Taker fee: 0.05% → 0%")).toBeOnTheScreen();
 });
 
 test("more than is available cannot be staked, and leads to buying", async () => {
   await open(ROUTES.STAKING);
-  await press("Stake");
-  await press("Reach Tier 2");
+  await tap("Stake");
+  await tap("Reach Tier 2");
 
   await screen.findByText("Only 1,000 TARE is available.");
   expect(button("Confirm stake")).toBeDisabled();
@@ -32,7 +33,7 @@ test("more than is available cannot be staked, and leads to buying", async () =>
 test("Unstake warns only when the tier would drop", async () => {
   changeAnswer("GET /stake", { staked: "2000", tier: 1 });
   await open(ROUTES.STAKING);
-  await press("Unstake");
+  await tap("Unstake");
 
   await type("Amount", "200");
   expect(screen.queryByText(/You will drop/)).toBeNull();

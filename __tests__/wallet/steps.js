@@ -1,9 +1,8 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
 import { screens as stakingScreens } from "../../src/features/staking";
 import { screens as walletScreens } from "../../src/features/wallet";
 import { ScreenStack } from "../../src/navigation/ScreenStack";
+import { choose, tap } from "../support/controls";
 import { signIn } from "../support/fakeServer";
 import { renderWithServices } from "../support/services";
 
@@ -33,20 +32,7 @@ export async function open(routeName, user) {
   );
 }
 
-export const button = (name) => screen.getByRole("button", { name });
-
-export async function press(name) {
-  await waitFor(() => expect(button(name)).toBeEnabled());
-  fireEvent.press(button(name));
-}
-
-export const choose = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-
-export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
 export async function chooseAsset(asset) {
-  await press("Asset, USDT");
+  await tap("Asset, USDT");
   await choose("radio", new RegExp(asset));
 }

@@ -2,22 +2,14 @@ import { screen } from "@testing-library/react-native";
 
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
 import { ROUTES } from "../../src/navigation";
+import { button, choose, tap, type } from "../support/controls";
 import { waitForCalls, withFakeServer } from "../support/fakeServer";
-import {
-  button,
-  changeAnswer,
-  choose,
-  chooseAsset,
-  holdInMain,
-  open,
-  press,
-  type,
-} from "./steps";
+import { changeAnswer, chooseAsset, holdInMain, open } from "./steps";
 
 const server = withFakeServer();
 
 async function submit() {
-  await press("Confirm transfer");
+  await tap("Confirm transfer");
   await waitForCalls(server, "POST /transfers", 1);
 
   return server.callsTo("POST /transfers")[0].body;
@@ -30,7 +22,7 @@ test("Max on 0.00000012 BTC reads the same in the field, the request and the his
   await chooseAsset("BTC");
   await screen.findByText(/^0\.00000012 BTC available/);
 
-  await press("MAX");
+  await tap("MAX");
   expect(screen.getByLabelText("Amount")).toHaveDisplayValue("0.00000012");
 
   changeAnswer("GET /transfers", {
@@ -68,7 +60,7 @@ test("more than is available is refused in the form", async () => {
 
 test("choosing the source as the destination swaps the two", async () => {
   await open(ROUTES.TRANSFER);
-  await press("To, Savings");
+  await tap("To, Savings");
   await choose("radio", /Main/);
 
   expect(button("From, Savings")).toBeOnTheScreen();
@@ -82,7 +74,7 @@ test("a transfer that is being checked says what Retry will send, whatever the f
   await submit();
   await screen.findByText(/^Checking whether/);
 
-  await press("Swap from and to");
+  await tap("Swap from and to");
   await type("Amount", "5");
 
   expect(

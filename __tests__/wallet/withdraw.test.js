@@ -4,21 +4,13 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { phone } from "../../dev/app/phone";
 import { CODE, USERS } from "../../dev/fake-server/fixtures/account";
 import { ROUTES } from "../../src/navigation";
+import { button, choose, tap, type } from "../support/controls";
 import {
   setNetwork,
   waitForCalls,
   withFakeServer,
 } from "../support/fakeServer";
-import {
-  button,
-  changeAnswer,
-  choose,
-  chooseAsset,
-  holdInMain,
-  open,
-  press,
-  type,
-} from "./steps";
+import { changeAnswer, chooseAsset, holdInMain, open } from "./steps";
 
 const server = withFakeServer();
 
@@ -72,13 +64,13 @@ async function fillIn(address = RECIPIENT, amount = "25") {
 }
 
 async function confirm() {
-  await press("Review withdrawal");
-  await press("Confirm");
+  await tap("Review withdrawal");
+  await tap("Confirm");
   await type("2FA code", CODE);
 }
 
 async function scan(text) {
-  await press("Scan a QR code");
+  await tap("Scan a QR code");
   await waitFor(() => expect(phone.scan).not.toBeNull());
   act(() => phone.scan(text));
 }
@@ -140,11 +132,11 @@ describe("QR codes", () => {
       );
       await openForm();
 
-      await press("Scan a QR code");
+      await tap("Scan a QR code");
       await screen.findByText(explanation);
       expect(phone.scan).toBeNull();
 
-      await press("Paste instead");
+      await tap("Paste instead");
       await waitFor(() =>
         expect(field("Address")).toHaveDisplayValue(RECIPIENT),
       );
@@ -197,7 +189,7 @@ describe("the form", () => {
 
   test("Max leaves the fee and rounds down to the network's decimals", async () => {
     await openForm("USDT", "100.12345678");
-    await press("MAX");
+    await tap("MAX");
 
     expect(field("Amount")).toHaveDisplayValue("97.123456");
   });
@@ -233,7 +225,7 @@ describe("the form", () => {
     changeAnswer("GET /withdrawal-addresses", { items: [recent] });
     await openForm("XRP");
 
-    await press("Recent addresses");
+    await tap("Recent addresses");
     await choose("radio", XRP_ADDRESS);
 
     expect(field("Address")).toHaveDisplayValue(XRP_ADDRESS);
@@ -264,9 +256,9 @@ describe("sending", () => {
       reason: "The fee is now 3 USDT.",
       field: "maxFee",
     });
-    await press("Review withdrawal");
+    await tap("Review withdrawal");
     changeAnswer("GET /stake", { freeWithdrawalsLeft: 0 });
-    await press("Confirm");
+    await tap("Confirm");
     await type("2FA code", CODE);
 
     await screen.findByText("The fee is now 3 USDT.");
@@ -293,7 +285,7 @@ describe("sending", () => {
     await waitForCalls(server, "POST /withdrawals", 1);
 
     server.restore("POST /withdrawals");
-    await press("Retry");
+    await tap("Retry");
 
     await screen.findByText("Withdrawal details");
     expect(sent()).toHaveLength(2);

@@ -28,7 +28,7 @@ export const DepositAddress = ({ subaccountId, asset, terms }) => {
     <QueryView compact query={query} skeleton={<AddressSkeleton />}>
       {(place) => (
         <View style={styles.address}>
-          {place.memo && (
+          {Boolean(place.memo) && (
             <Notice
               tone="error"
               message={t("deposit.needsMemo", { context: network })}

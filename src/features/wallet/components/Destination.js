@@ -16,14 +16,14 @@ export const Destination = ({
         value={address}
         copyLabel={copyable && t("copyAddress")}
       />
-      {memo && (
+      {Boolean(memo) && (
         <CodeCard
           label={t("memo", { context: network })}
           value={memo}
           copyLabel={copyable && t("copyMemo", { context: network })}
         />
       )}
-      {txHash && (
+      {Boolean(txHash) && (
         <CodeCard
           label={t("txHash")}
           value={txHash}

@@ -43,7 +43,6 @@ export const Slider = ({
   onChange,
   min = 0,
   max = 100,
-  step = 1,
   marks = [min, max],
   formatValue = String,
   variant = "diamonds",
@@ -55,7 +54,6 @@ export const Slider = ({
     trackWidth,
     min,
     max,
-    step,
     marks,
     onChange,
   });
@@ -72,7 +70,7 @@ export const Slider = ({
   }));
 
   const adjust = ({ nativeEvent }) => {
-    const stride = Math.ceil((max - min) / SCREEN_READER_STOPS / step) * step;
+    const stride = Math.ceil((max - min) / SCREEN_READER_STOPS);
     const change = nativeEvent.actionName === "increment" ? stride : -stride;
 
     onChange(clamp(value + change, min, max));

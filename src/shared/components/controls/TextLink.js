@@ -2,18 +2,12 @@ import { StyleSheet } from "react-native";
 import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";
 
-export const TextLink = ({
-  label,
-  color = "text",
-  underline,
-  disabled,
-  ...props
-}) => (
-  <Touchable label={label} disabled={disabled} {...props}>
+export const TextLink = ({ label, color = "text", underline, ...props }) => (
+  <Touchable label={label} {...props}>
     <Text
       variant="label"
       weight="semibold"
-      color={disabled ? "muted" : color}
+      color={color}
       align="center"
       style={underline && styles.underline}
     >

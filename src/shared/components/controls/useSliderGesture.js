@@ -11,21 +11,14 @@ import { TOUCH_TARGET } from "../../../theme";
 export const TRACK_INSET = 10;
 
 /** `dragged` is the value under the finger, on the UI thread, or null between drags. */
-export function useSliderGesture({
-  trackWidth,
-  min,
-  max,
-  step,
-  marks,
-  onChange,
-}) {
+export function useSliderGesture({ trackWidth, min, max, marks, onChange }) {
   const dragged = useSharedValue(null);
   const valuePerPoint = (max - min) / Math.max(trackWidth, 1);
 
   const valueAt = (x) => {
     "worklet";
-    const steps = Math.round(((x - TRACK_INSET) * valuePerPoint) / step);
-    return clamp(min + steps * step, min, max);
+    const offset = Math.round((x - TRACK_INSET) * valuePerPoint);
+    return clamp(min + offset, min, max);
   };
 
   const follow = ({ x }) => {

@@ -47,7 +47,7 @@ export const Notice = ({
         <Icon name={icon} size={16} color={ink} style={styles.icon} />
 
         <View style={styles.words}>
-          {title && (
+          {Boolean(title) && (
             <Text variant="label" weight="semibold" color={ink}>
               {title}
             </Text>

@@ -76,12 +76,12 @@ export const Halo = () => {
   );
 };
 
-export const Shadow = ({ x = 120, y, width }) => {
+export const Shadow = ({ y, width }) => {
   const { colors } = useTheme();
 
   return (
     <Ellipse
-      cx={x}
+      cx={120}
       cy={y}
       rx={width / 2}
       ry={width / 9}
@@ -129,8 +129,8 @@ export const CoinStack = ({ x, y, count, radius = 17 }) =>
   ));
 
 /** A gold coin that bears the logo. */
-export const TareCoin = ({ x, y, radius }) => (
-  <Solid gold x={x} y={y} depth={5} d={ellipse(radius)}>
+export const TareCoin = ({ radius }) => (
+  <Solid gold depth={5} d={ellipse(radius)}>
     <G transform={`scale(${radius / 32})`}>
       <Mark
         ink="onGold"

@@ -26,8 +26,6 @@ export const CodeField = ({
   onChangeText,
   onComplete,
   error,
-  hint,
-  style,
   ...inputProps
 }) => {
   const [isFocused, setIsFocused] = useState(false);
@@ -42,7 +40,7 @@ export const CodeField = ({
   };
 
   return (
-    <FieldFrame label={label} error={error} hint={hint} style={style}>
+    <FieldFrame label={label} error={error}>
       <View>
         <Row aria-hidden spread>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (

@@ -12,8 +12,6 @@ export const TextField = ({
   right,
   password,
   onFocus,
-  onBlur,
-  style,
   ...inputProps
 }) => {
   const { t } = useTranslation();
@@ -22,7 +20,7 @@ export const TextField = ({
   const box = useFieldBox({ isFocused, error });
 
   return (
-    <FieldFrame label={label} error={error} hint={hint} style={style}>
+    <FieldFrame label={label} error={error} hint={hint}>
       <View style={[box, styles.box]}>
         <BareInput
           label={label}
@@ -31,10 +29,7 @@ export const TextField = ({
             setIsFocused(true);
             onFocus?.(event);
           }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onBlur={() => setIsFocused(false)}
           style={styles.input}
           {...inputProps}
         />

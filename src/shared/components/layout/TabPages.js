@@ -4,13 +4,7 @@ import { gutter } from "../../../theme";
 import { TextTabs } from "../controls/TextTabs";
 
 /** Text tabs over pages that swipe. A page is first drawn when it is first shown. */
-export const TabPages = ({
-  pages,
-  value,
-  onChange,
-  small,
-  inset = gutter.list,
-}) => {
+export const TabPages = ({ pages, value, onChange, small }) => {
   const { width } = useWindowDimensions();
   const indexOf = (key) => pages.findIndex((page) => page.value === key);
 
@@ -31,7 +25,7 @@ export const TabPages = ({
           value={value}
           onChange={onChange}
           small={small}
-          inset={inset}
+          inset={gutter.list}
         />
       )}
     />
