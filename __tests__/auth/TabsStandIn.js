@@ -1,11 +1,8 @@
+import { SavedPasswordRow, signedInScreens } from "../../src/features/auth";
 import { useDraft } from "../../src/hooks";
-import {
-  SavedPasswordRow,
-  signedInScreens,
-  useSignOut,
-} from "../../src/features/auth";
 import { ROUTES } from "../../src/navigation";
 import { ScreenStack } from "../../src/navigation/ScreenStack";
+import { endSession } from "../../src/services";
 import { Button, TextField } from "../../src/shared/components";
 
 const Home = ({ navigation }) => (
@@ -14,7 +11,7 @@ const Home = ({ navigation }) => (
       label="Open the form"
       onPress={() => navigation.navigate(ROUTES.TRANSFER)}
     />
-    <Button label="Sign out" onPress={useSignOut()} />
+    <Button label="Sign out" onPress={endSession} />
     <SavedPasswordRow />
   </>
 );

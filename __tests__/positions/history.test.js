@@ -1,6 +1,6 @@
 import { act, waitFor } from "@testing-library/react-native";
 
-import { useFills } from "../../src/features/positions/hooks/useHistory";
+import { useFills } from "../../src/features/positions/queries";
 import { api, queryClient, queryKeys } from "../../src/services";
 import { withFakeServer } from "../support/fakeServer";
 import { renderHookWithServices } from "../support/services";

@@ -6,7 +6,8 @@ import { useRead } from "./useRead";
 
 const OPEN = { state: "open", limit: 200 };
 
-export const useMe = () => useRead(queryKeys.me(), () => api.get("/me"));
+export const useMe = (options) =>
+  useRead(queryKeys.me(), () => api.get("/me"), options);
 
 export const useStake = () =>
   useRead(queryKeys.stake(), () => api.get("/stake"));

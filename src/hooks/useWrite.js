@@ -66,6 +66,7 @@ export function useWrite(send, options = {}) {
     isChecking,
     isUnsettled: isSending || isChecking,
     description: isChecking ? describe?.(write.variables) : undefined,
+    sentAtMs: write?.startedAtMs,
     error: write?.error,
     errorOf: (field) =>
       write?.error?.field === field ? write.error.reason : undefined,

@@ -13,7 +13,7 @@ import {
 /** Writes that are "sending", "checking" or "refused", by name. They outlive their screens. */
 export const writes = createKeyedStore();
 
-// These are answered before the key is looked up, so they tell nothing of an earlier try.
+// The server gives these before it looks up the key, so they do not say whether an earlier try went through.
 const TURNED_AWAY_STATUSES = [401, 429];
 
 const RESTORED = { status: "checking", isKept: true, isRestored: true };

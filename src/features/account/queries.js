@@ -1,8 +1,7 @@
 import { SECOND_MS } from "@tare/rules";
-
-import { useRead } from "../../hooks";
+import { useMe, useRead } from "../../hooks";
 import { queryClient, queryKeys } from "../../services";
-import { listApiKeys, listSessions, readMe, readReferral } from "./api";
+import { listApiKeys, listSessions, readReferral } from "./api";
 
 export const SESSIONS = ["sessions"];
 export const API_KEYS = ["apiKeys"];
@@ -18,7 +17,7 @@ export const useApiKeys = () => useRead(API_KEYS, listApiKeys, ALWAYS_FRESH);
 
 /** `useMe`, asked again while an identity review is under way so that its verdict shows by itself. */
 export const useWatchedMe = () =>
-  useRead(queryKeys.me(), readMe, {
+  useMe({
     refetchInterval: ({ state }) =>
       state.data?.kycStatus === "pending" && REVIEW_POLL_MS,
   });

@@ -14,7 +14,6 @@ export { SubmitButton } from "./components/SubmitButton";
 export { TwoFactorField } from "./components/TwoFactorField";
 export { NEW_PASSWORD, PASSWORD, TWO_FACTOR_CODE } from "./fields";
 export { useAuthForm } from "./hooks/useAuthForm";
-export { useSignOut } from "./hooks/useSignOut";
 
 export const screens = [
   { name: ROUTES.ONBOARDING, component: OnboardingScreen },

@@ -2,13 +2,12 @@ import { ROUTES } from "../../navigation";
 import MarketDetailScreen from "./screens/MarketDetailScreen";
 import MarketsScreen from "./screens/MarketsScreen";
 
-export { SIDE_COLORS } from "./book/Level";
 export { NarrowBook } from "./book/NarrowBook";
 export { HaltedNotice } from "./components/HaltedNotice";
 export { LiveChange } from "./components/LiveChange";
 export { MarketPicker } from "./components/MarketPicker";
 export { PerpStats } from "./components/PerpStats";
-export { marketName } from "../../helpers/marketName";
+export { SIDE_COLORS } from "./helpers/sideColors";
 
 export const screens = [
   { name: ROUTES.MARKETS, component: MarketsScreen },

@@ -1,5 +1,7 @@
 import { compare, parseUnits } from "@tare/rules";
 
+export const MOST_TRADED_FIRST = { column: "volume", isDescending: true };
+
 const TICKER_FIELDS = {
   volume: "volume24h",
   price: "last",

@@ -42,7 +42,7 @@ export const triggerDirectionOf = (position, role) =>
       }) === role,
   );
 
-/** A stop names its direction, so that a price that moves past it cannot make it the other kind. */
+/** The request states the direction, so that a price that crosses the trigger meanwhile cannot turn a stop-loss into a take-profit. */
 export const stopKind = (position, role) =>
   role === "trailing_stop"
     ? { type: role }

@@ -1,16 +1,6 @@
-import { usePagedList, useRead } from "../../hooks";
-import { api, queryKeys } from "../../services";
+import { api } from "../../services";
 
 export const sendStake = (body, options) => api.post("/stake", body, options);
 
 export const sendUnstake = (body, options) =>
   api.post("/unstake", body, options);
-
-export const useRewards = (kind) =>
-  usePagedList(queryKeys.rewards(kind), "/rewards", { kind });
-
-export const useRewardTotals = () =>
-  useRead(queryKeys.rewards("totals"), () => api.get("/rewards/totals"));
-
-export const useSavings = () =>
-  useRead(queryKeys.stake("savings"), () => api.get("/stake/savings"));

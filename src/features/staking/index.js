@@ -1,8 +1,8 @@
 import { ROUTES } from "../../navigation";
-import { StakingScreen } from "./screens/StakingScreen";
+import StakingScreen from "./screens/StakingScreen";
 
-export { useRewards } from "./api";
 export { RewardRow } from "./components/RewardRow";
+export { useRewards } from "./queries";
 
 export const screens = [
   { name: ROUTES.STAKING, component: StakingScreen, hidesTabBar: true },

@@ -1,7 +1,4 @@
-import { MINUTE_MS } from "@tare/rules";
-
-import { usePagedList, useRead } from "../../hooks";
-import { api, queryKeys } from "../../services";
+import { api } from "../../services";
 
 export const sendTransfer = (body, options) =>
   api.post("/transfers", body, options);
@@ -11,30 +8,3 @@ export const sendWithdrawal = (body, options) =>
 
 export const downloadCsv = (path, query) =>
   api.get(path, query, { asText: true });
-
-/** `kind` is "deposits", "withdrawals" or "transfers". */
-export const useMovements = (kind, filter = {}) =>
-  usePagedList(queryKeys[kind](filter), `/${kind}`, filter);
-
-export const useMovement = (kind, id) =>
-  useRead(queryKeys[kind](id), () => api.get(`/${kind}/${id}`));
-
-export const useLedger = (subaccountId) =>
-  usePagedList(queryKeys.ledger(subaccountId ?? null), "/ledger", {
-    subaccountId,
-  });
-
-/** `place` is `{ subaccountId, asset, network }`. Asking again gives the same address. */
-export const useDepositAddress = (place) =>
-  useRead(
-    ["depositAddress", place],
-    () => api.post("/deposit-addresses", place),
-    {
-      staleTime: 10 * MINUTE_MS,
-    },
-  );
-
-export const useRecentAddresses = (network) =>
-  useRead(queryKeys.withdrawals("addresses", network), () =>
-    api.getAll("/withdrawal-addresses", { network }),
-  );

@@ -1,3 +1,3 @@
-/** Of the queries that a view needs, the one to wait for; the first, once all have their data. */
+/** The first query that has no data yet, for a `QueryView` to wait on. Once all have data, the first of all. */
 export const firstUnready = (...queries) =>
   queries.find(({ data }) => data === undefined) ?? queries[0];

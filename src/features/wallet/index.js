@@ -1,13 +1,13 @@
 import { ROUTES } from "../../navigation";
-import { DepositDetailScreen } from "./screens/DepositDetailScreen";
-import { DepositScreen } from "./screens/DepositScreen";
-import { HistoryScreen } from "./screens/HistoryScreen";
-import { StatementScreen } from "./screens/StatementScreen";
-import { TransferDetailScreen } from "./screens/TransferDetailScreen";
-import { TransferScreen } from "./screens/TransferScreen";
-import { WalletScreen } from "./screens/WalletScreen";
-import { WithdrawalDetailScreen } from "./screens/WithdrawalDetailScreen";
-import { WithdrawScreen } from "./screens/WithdrawScreen";
+import DepositDetailScreen from "./screens/DepositDetailScreen";
+import DepositScreen from "./screens/DepositScreen";
+import HistoryScreen from "./screens/HistoryScreen";
+import StatementScreen from "./screens/StatementScreen";
+import TransferDetailScreen from "./screens/TransferDetailScreen";
+import TransferScreen from "./screens/TransferScreen";
+import WalletScreen from "./screens/WalletScreen";
+import WithdrawalDetailScreen from "./screens/WithdrawalDetailScreen";
+import WithdrawScreen from "./screens/WithdrawScreen";
 
 export const screens = [
   { name: ROUTES.WALLET, component: WalletScreen },

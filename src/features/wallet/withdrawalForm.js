@@ -35,7 +35,7 @@ function amountProblem(amount, route) {
   return shortfall(amount + fee, available, asset)?.reason;
 }
 
-/** A payment request that is left in the field is one that cannot be paid, and knows best why. */
+/** A good payment request is replaced by its address, so one that is still in the field is bad, and has the better reason. */
 const addressProblem = (text, route) =>
   readPaymentRequest(text, route).reason ?? readAddress(text, route).reason;
 

@@ -4,7 +4,7 @@ import { SECOND_MS } from "@tare/rules";
 import { ApiError } from "../api/ApiError";
 import { reportError } from "../crashReports/reporter";
 
-// A timeout has used up the user's patience already, and a refusal will not change.
+// After a timeout the user has waited long enough, and a refusal would only be repeated.
 const isWorthAnotherTry = (error) =>
   Boolean(error.outcomeUnknown) && error.code !== "timeout";
 

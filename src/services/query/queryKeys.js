@@ -4,7 +4,7 @@ const family =
 
 /**
  * The data that is kept for offline use, most needed first; nothing secret belongs here.
- * With its last parts left out, a key stands for all that begin that way.
+ * A key without its last parts matches every key that begins with it.
  */
 export const queryKeys = {
   me: family("me"),

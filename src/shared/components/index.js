@@ -28,6 +28,7 @@ export { Notice } from "./display/Notice";
 export { Point } from "./display/Point";
 export { ProgressBar } from "./display/ProgressBar";
 export { QrCode } from "./display/QrCode";
+export { Requirement } from "./display/Requirement";
 export { SeriesDot } from "./display/SeriesDot";
 export { Shortcut } from "./display/Shortcut";
 export { StatTile } from "./display/StatTile";
@@ -47,6 +48,7 @@ export { SelectField } from "./fields/SelectField";
 export { TextField } from "./fields/TextField";
 
 export { Card } from "./layout/Card";
+export { DetailPage } from "./layout/DetailPage";
 export { Divider } from "./layout/Divider";
 export { Header } from "./layout/Header";
 export { Page } from "./layout/Page";

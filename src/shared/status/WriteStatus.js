@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { formatDateTime } from "../../helpers/formatTime";
 import { Notice, TextLink } from "../components";
 import { OfflineNotice } from "./OfflineNotice";
 
@@ -19,7 +20,9 @@ export const WriteStatus = ({ write, ownFields = [] }) => {
         <Notice
           tone="warning"
           title={write.description}
-          message={t("write.checking")}
+          message={t("write.checking", {
+            time: formatDateTime(write.sentAtMs),
+          })}
           action={isOnline ? retry : undefined}
         />
         <View style={styles.dismiss}>

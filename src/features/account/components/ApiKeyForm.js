@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
 import {
   Card,
+  DetailPage,
   FieldFrame,
   MenuRow,
   Switch,
@@ -11,7 +11,6 @@ import {
 import { SubaccountField } from "../../../shared/subaccounts";
 import { SubmitButton, TwoFactorField } from "../../auth";
 import { useApiKeyForm } from "../hooks/useApiKeyForm";
-import { DetailPage } from "./DetailPage";
 
 const Permissions = ({ canTrade, onChange }) => {
   const { t } = useTranslation("account");

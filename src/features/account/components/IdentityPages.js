@@ -1,11 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-
 import { openScreen, ROUTES } from "../../../navigation";
-import { Button, Card, Hero, Notice, Point } from "../../../shared/components";
-import { DetailPage } from "./DetailPage";
+import {
+  Button,
+  Card,
+  DetailPage,
+  Hero,
+  Notice,
+  Point,
+  Requirement,
+} from "../../../shared/components";
 import { PointList } from "./PointList";
-import { Requirement } from "./Requirement";
 
 const NEED_ICONS = {
   details: "user",

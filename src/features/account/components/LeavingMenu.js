@@ -1,14 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { openScreen, ROUTES } from "../../../navigation";
+import { endSession } from "../../../services";
 import { Button, Dialog, TextLink } from "../../../shared/components";
-import { useSignOut } from "../../auth";
 
 export const LeavingMenu = () => {
   const { t } = useTranslation("account");
-  const signOut = useSignOut();
   const [isAsking, setIsAsking] = useState(false);
 
   return (
@@ -29,7 +27,7 @@ export const LeavingMenu = () => {
         title={t("signOut.title")}
         message={t("signOut.message")}
         confirmLabel={t("signOut.action")}
-        onConfirm={signOut}
+        onConfirm={endSession}
         onClose={() => setIsAsking(false)}
       />
     </View>

@@ -1,16 +1,14 @@
-import Clipboard from "@react-native-clipboard/clipboard";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
 import {
   Button,
   Card,
   Notice,
   Row,
   Section,
-  showToast,
   Text,
 } from "../../../shared/components";
+import { copyText } from "../../../shared/copyText";
 import { shareText } from "../shareText";
 import { ShownOncePage } from "./ShownOncePage";
 
@@ -18,11 +16,6 @@ export const RecoveryCodesPage = ({ codes }) => {
   const { t } = useTranslation("account");
   const title = t("twoFactor.recovery.heading");
   const message = [title, ...codes].join("\n");
-
-  function copy() {
-    Clipboard.setString(message);
-    showToast(t("common:copied"));
-  }
 
   return (
     <ShownOncePage
@@ -53,7 +46,7 @@ export const RecoveryCodesPage = ({ codes }) => {
           variant="secondary"
           icon="copy"
           label={t("twoFactor.recovery.copy")}
-          onPress={copy}
+          onPress={() => copyText(message)}
           style={styles.action}
         />
         <Button

@@ -1,6 +1,6 @@
+import { COLLATERAL } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { formatAmount } from "../../../helpers/formatNumber";
 import {
   Card,
@@ -17,7 +17,7 @@ import { PointList } from "./PointList";
 
 const STEP_ICONS = { share: "send", join: "user-plus", earn: "gift" };
 
-const inUsdt = (amount) => formatAmount(amount, { asset: "USDT" });
+const inCollateral = (amount) => formatAmount(amount, { asset: COLLATERAL });
 
 const CodeCard = ({ code }) => {
   const { t } = useTranslation("account");
@@ -49,14 +49,14 @@ const Earnings = ({ referral }) => {
           {t("referral.total")}
         </Text>
         <Text variant="hero" color="goldText">
-          {inUsdt(referral.rebateTotal)}
+          {inCollateral(referral.rebateTotal)}
         </Text>
       </View>
       <Divider />
       <View>
         <ValueRow
           label={t("referral.recent")}
-          value={inUsdt(referral.rebateLast30Days)}
+          value={inCollateral(referral.rebateLast30Days)}
         />
         <ValueRow
           label={t("referral.invitees")}

@@ -1,9 +1,12 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-
-import { Button, Checkbox, showToast } from "../../../shared/components";
-import { DetailPage } from "./DetailPage";
+import {
+  Button,
+  Checkbox,
+  DetailPage,
+  showToast,
+} from "../../../shared/components";
 
 /** Holds a secret that can never be shown again, so it cannot be left until the user says that it is saved. */
 export const ShownOncePage = ({ title, savedLabel, children }) => {

@@ -1,13 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-
-import { Button, Hero, showToast } from "../../../shared/components";
+import {
+  Button,
+  DetailPage,
+  Hero,
+  showToast,
+} from "../../../shared/components";
 import { turnOffTwoFactor } from "../api";
 import { refreshSafeguards } from "../queries";
 import { ConfirmOwnerSheet } from "../sheets/ConfirmOwnerSheet";
 import { RenewCodesSheet } from "../sheets/RenewCodesSheet";
-import { DetailPage } from "./DetailPage";
 import { PointList } from "./PointList";
 
 const GUARDED_ICONS = {

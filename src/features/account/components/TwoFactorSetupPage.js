@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet, View } from "react-native";
-
 import {
   Button,
   CodeField,
+  DetailPage,
   QrCode,
   QueryView,
   showToast,
@@ -12,7 +12,6 @@ import {
 import { SubmitButton } from "../../auth";
 import { useTwoFactorSetup } from "../hooks/useTwoFactorSetup";
 import { CopyField } from "./CopyField";
-import { DetailPage } from "./DetailPage";
 import { TimelineStep } from "./TimelineStep";
 
 const inFours = (key) => key.match(/.{1,4}/g).join(" ");

@@ -1,12 +1,11 @@
 import { DUST_LIMIT_USD, parseUnits } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-
 import { formatAmount, formatUsd } from "../../../helpers/formatNumber";
 import { useMe, useSavedPassword } from "../../../hooks";
+import { endSession } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { usePortfolio } from "../../../shared/subaccounts";
-import { useSignOut } from "../../auth";
 import { closeAccount } from "../api";
 
 const isAnyHeld = (...amounts) => amounts.some((amount) => amount !== "0");
@@ -43,7 +42,6 @@ export function useCloseAccount() {
   const { data: me } = useMe();
   const portfolio = usePortfolio();
   const savedPassword = useSavedPassword();
-  const signOut = useSignOut();
   const [isAsking, setIsAsking] = useState(false);
 
   const remains = portfolio.data && remainsOf(portfolio.data);
@@ -57,7 +55,7 @@ export function useCloseAccount() {
   async function confirm(proof) {
     await closeAccount({ ...proof, ...(forfeitDust && { forfeitDust }) });
 
-    await signOut();
+    await endSession();
     await savedPassword.forget(me.email);
     showToast(t("close.done"));
   }

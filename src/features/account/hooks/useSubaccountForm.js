@@ -1,12 +1,13 @@
 import { normalizeName, subaccountNameProblem } from "@tare/rules";
 import { useState } from "react";
-
+import { useTranslation } from "react-i18next";
 import { useDraft, useWrite } from "../../../hooks";
 import { queryKeys } from "../../../services";
 import { createSubaccount, renameSubaccount } from "../api";
 
 /** Renames `subaccount`, or creates one if there is none. */
 export function useSubaccountForm(subaccount, onSaved) {
+  const { t } = useTranslation("account");
   const formName = `subaccount:${subaccount?.id ?? "new"}`;
   const [draft, change, clear] = useDraft(formName, {
     name: subaccount?.name ?? "",
@@ -16,6 +17,7 @@ export function useSubaccountForm(subaccount, onSaved) {
   const write = useWrite(subaccount ? renameSubaccount : createSubaccount, {
     name: formName,
     invalidates: [queryKeys.subaccounts(), queryKeys.portfolio()],
+    describe: ({ name }) => t("subaccounts.request", { name }),
     onSuccess() {
       clear();
       onSaved();

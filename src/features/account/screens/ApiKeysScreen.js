@@ -1,11 +1,14 @@
 import { useTranslation } from "react-i18next";
-
 import { openScreen, ROUTES } from "../../../navigation";
-import { Button, EmptyState, QueryView } from "../../../shared/components";
+import {
+  Button,
+  DetailPage,
+  EmptyState,
+  QueryView,
+} from "../../../shared/components";
 import { deleteApiKey } from "../api";
 import { ApiKeyCard } from "../components/ApiKeyCard";
 import { CardSkeletons } from "../components/CardSkeletons";
-import { DetailPage } from "../components/DetailPage";
 import { RemovalDialog } from "../components/RemovalDialog";
 import { useRemoval } from "../hooks/useRemoval";
 import { API_KEYS, useApiKeys } from "../queries";

@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
-
 import { useMe } from "../../../hooks";
-import { Notice, TextField } from "../../../shared/components";
+import { DetailPage, Notice, TextField } from "../../../shared/components";
 import { NewPasswordField, SubmitButton, TwoFactorField } from "../../auth";
-import { DetailPage } from "../components/DetailPage";
 import { PageOnceLoaded } from "../components/PageOnceLoaded";
 import { useChangePassword } from "../hooks/useChangePassword";
 

@@ -1,18 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
 import { openScreen, ROUTES } from "../../../navigation";
 import {
   Button,
   Card,
   Checkbox,
+  DetailPage,
   QueryView,
+  Requirement,
   Section,
 } from "../../../shared/components";
 import { CardSkeletons } from "../components/CardSkeletons";
-import { DetailPage } from "../components/DetailPage";
 import { PointList } from "../components/PointList";
-import { Requirement } from "../components/Requirement";
 import { useCloseAccount } from "../hooks/useCloseAccount";
 import { ConfirmOwnerSheet } from "../sheets/ConfirmOwnerSheet";
 

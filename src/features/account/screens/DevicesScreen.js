@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
-
-import { QueryView, Text } from "../../../shared/components";
+import { DetailPage, QueryView, Text } from "../../../shared/components";
 import { signOutSession } from "../api";
 import { CardSkeletons } from "../components/CardSkeletons";
-import { DetailPage } from "../components/DetailPage";
 import { DeviceCard, deviceName } from "../components/DeviceCard";
 import { RemovalDialog } from "../components/RemovalDialog";
 import { useRemoval } from "../hooks/useRemoval";

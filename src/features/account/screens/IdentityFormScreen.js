@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { Notice, TextField } from "../../../shared/components";
+import { DetailPage, Notice, TextField } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
 import { BirthDateField } from "../components/BirthDateField";
-import { DetailPage } from "../components/DetailPage";
 import { DocumentPhotos } from "../components/DocumentPhotos";
 import { DocumentTypeField } from "../components/DocumentTypeField";
 import { useIdentityForm } from "../hooks/useIdentityForm";

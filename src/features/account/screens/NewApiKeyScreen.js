@@ -1,12 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-
 import { useMe, useSubaccounts } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
-import { EmptyState } from "../../../shared/components";
+import { DetailPage, EmptyState } from "../../../shared/components";
 import { ApiKeyForm } from "../components/ApiKeyForm";
 import { ApiSecretPage } from "../components/ApiSecretPage";
-import { DetailPage } from "../components/DetailPage";
 import { PageOnceLoaded } from "../components/PageOnceLoaded";
 
 const NewApiKeyScreen = () => {

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useIsOnline, useMe } from "../../../hooks";
-import { Notice, QueryView } from "../../../shared/components";
+import { DetailPage, Notice, QueryView } from "../../../shared/components";
 import { OfflineNotice } from "../../../shared/status";
-import { DetailPage } from "../components/DetailPage";
 import { NotificationTable } from "../components/NotificationTable";
 
 const NotificationsScreen = () => {

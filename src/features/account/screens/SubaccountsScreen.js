@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
-
-import { Button, QueryView } from "../../../shared/components";
+import { Button, DetailPage, QueryView } from "../../../shared/components";
 import { CardSkeletons } from "../components/CardSkeletons";
-import { DetailPage } from "../components/DetailPage";
 import { SubaccountCard } from "../components/SubaccountCard";
 import { SubaccountCount } from "../components/SubaccountCount";
 import { useSubaccountManager } from "../hooks/useSubaccountManager";

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { Row, Text, TextLink } from "../../../shared/components";
 
 /** The centred line under a form that leads somewhere else. */
-export const OtherWay = ({ question, label, onPress }) => (
+export const AlternativeLink = ({ question, label, onPress }) => (
   <Row gap={6} style={styles.line}>
     <Text color="muted">{question}</Text>
     <TextLink underline label={label} onPress={onPress} />

@@ -19,7 +19,7 @@ export function useBiometricSignIn({ signIn, asksAtOnce }) {
     } catch (error) {
       if (error.code !== "invalid_credentials") throw error;
 
-      // Offered again, it would walk the account into the lock.
+      // Each further try with this password would count toward the sign-in lock.
       await saved.forget(credentials.email);
       throw new Error(t("signIn.savedPasswordRefused"));
     }

@@ -4,7 +4,7 @@ import { useSecondsUntil } from "../../../hooks";
 import { syncServerTime } from "../../../services";
 
 /** The lock that follows too many wrong tries. It belongs to one email address. */
-export function useLock(email) {
+export function useSignInLock(email) {
   const [lock, setLock] = useState(null);
   const secondsLeft = useSecondsUntil(
     lock?.email === email ? lock.retryAt : null,

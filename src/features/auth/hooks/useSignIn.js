@@ -10,7 +10,7 @@ import { EMAIL, PASSWORD } from "../fields";
 import { completeAttempt, holdAttempt } from "../signInAttempt";
 import { useAuthForm } from "./useAuthForm";
 import { useBiometricSignIn } from "./useBiometricSignIn";
-import { useLock } from "./useLock";
+import { useSignInLock } from "./useLock";
 
 /** Refusals that mean the password was right, and where each leads. */
 const NEXT_STEPS = {
@@ -34,7 +34,7 @@ export function useSignIn(resetEmail) {
 
   const email = normalizeEmail(form.field("email").value);
   const savesPassword = saveChoice ?? saved.email === email;
-  const lock = useLock(email);
+  const lock = useSignInLock(email);
 
   async function signIn(attempt) {
     holdAttempt(attempt);

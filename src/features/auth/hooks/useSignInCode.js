@@ -2,10 +2,10 @@ import { logIn } from "../api";
 import { TWO_FACTOR_CODE } from "../fields";
 import { completeAttempt, heldAttempt } from "../signInAttempt";
 import { useAuthForm } from "./useAuthForm";
-import { useLock } from "./useLock";
+import { useSignInLock } from "./useLock";
 
 export function useSignInCode(email) {
-  const lock = useLock(email);
+  const lock = useSignInLock(email);
 
   const form = useAuthForm({
     fields: { twoFactorCode: TWO_FACTOR_CODE },

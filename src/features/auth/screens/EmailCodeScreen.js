@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { resendEmailCode, verifyEmail } from "../api";
 import { AuthPage } from "../components/AuthPage";
 import { MailedCodeField } from "../components/MailedCodeField";
-import { OtherWay } from "../components/OtherWay";
+import { AlternativeLink } from "../components/OtherWay";
 import { SubmitButton } from "../components/SubmitButton";
 import { MAILED_CODE } from "../fields";
 import { useAuthForm } from "../hooks/useAuthForm";
@@ -30,7 +30,7 @@ const EmailCodeScreen = ({ navigation, route }) => {
         {...form.field("code")}
       />
       <SubmitButton form={form} label={t("emailCode.submit")} />
-      <OtherWay
+      <AlternativeLink
         question={t("emailCode.wrongAddress")}
         label={t("emailCode.change")}
         onPress={() => navigation.goBack()}

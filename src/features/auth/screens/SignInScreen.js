@@ -12,7 +12,7 @@ import {
 } from "../../../shared/components";
 import { AuthPage } from "../components/AuthPage";
 import { EmailField } from "../components/EmailField";
-import { OtherWay } from "../components/OtherWay";
+import { AlternativeLink } from "../components/OtherWay";
 import { SubmitButton } from "../components/SubmitButton";
 import { useSignIn } from "../hooks/useSignIn";
 
@@ -81,7 +81,7 @@ const SignInScreen = ({ navigation, route }) => {
           onPress={biometrics.start}
         />
       )}
-      <OtherWay
+      <AlternativeLink
         question={t("signIn.newHere")}
         label={t("signUp.action")}
         onPress={() => navigation.navigate(ROUTES.SIGN_UP)}

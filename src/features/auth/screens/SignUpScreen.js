@@ -6,7 +6,7 @@ import { AuthPage } from "../components/AuthPage";
 import { CountryField } from "../components/CountryField";
 import { EmailField } from "../components/EmailField";
 import { NewPasswordField } from "../components/NewPasswordField";
-import { OtherWay } from "../components/OtherWay";
+import { AlternativeLink } from "../components/OtherWay";
 import { ReferralField } from "../components/ReferralField";
 import { SubmitButton } from "../components/SubmitButton";
 import { COUNTRY, EMAIL, NEW_PASSWORD, OPTIONAL_CODE } from "../fields";
@@ -46,7 +46,7 @@ const SignUpScreen = ({ navigation }) => {
       <CountryField {...form.field("country")} />
       <ReferralField {...form.field("referralCode")} />
       <SubmitButton form={form} label={t("signUp.submit")} />
-      <OtherWay
+      <AlternativeLink
         question={t("signUp.haveAccount")}
         label={t("signIn.action")}
         onPress={() => navigation.popTo(ROUTES.SIGN_IN)}

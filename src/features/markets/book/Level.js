@@ -1,7 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import {
   formatCompact,
   formatPrice,
@@ -9,9 +8,9 @@ import {
 } from "../../../helpers/formatNumber";
 import { Row, Skeleton, Text, Touchable } from "../../../shared/components";
 import { useTheme } from "../../../theme";
+import { SIDE_COLORS } from "../helpers/sideColors";
 
 export const LEVEL_HEIGHT = 26;
-export const SIDE_COLORS = { buy: "upText", sell: "downText" };
 
 const BAR_COLORS = { buy: "upTint", sell: "downTint" };
 const FIVE_WHOLE_DIGITS = /^[\d,]{6}/;

@@ -1,12 +1,9 @@
-import { SECOND_MS } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-
-import { useDraft, useRead } from "../../../hooks";
-import { queryKeys } from "../../../services";
+import { useDraft } from "../../../hooks";
 import { Chips, EmptyState, QueryView } from "../../../shared/components";
 import { gutter } from "../../../theme";
-import { readCandles } from "../api";
+import { useCandles } from "../queries";
 import { ChartSkeleton } from "./ChartSkeleton";
 import { LiveChart } from "./LiveChart";
 import { RANGES } from "./ranges";
@@ -14,18 +11,11 @@ import { RANGES } from "./ranges";
 const SHARE_OF_SCREEN = 0.38;
 const MIN_HEIGHT = 230;
 
-// Ticks move the price between reads, but only a read brings the volume.
-const KEEP_CURRENT = { staleTime: 0, refetchInterval: 15 * SECOND_MS };
-
 export const PriceChart = ({ instrument }) => {
   const { t } = useTranslation("markets");
   const { symbol } = instrument;
   const [{ range }, change] = useDraft("chart", { range: "1D" });
-  const query = useRead(
-    queryKeys.candles(symbol, range),
-    () => readCandles(symbol, range),
-    KEEP_CURRENT,
-  );
+  const query = useCandles(symbol, range);
 
   const screen = useWindowDimensions();
   const height = Math.max(

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { formatPrice } from "../../../helpers/formatNumber";
 import { marketName } from "../../../helpers/marketName";
 import { useAllTickers, useInstruments, useIsOnline } from "../../../hooks";
@@ -15,8 +14,7 @@ import {
 } from "../../../shared/components";
 import { gutter, useIsShortPhone } from "../../../theme";
 import { useSetFavourites } from "../hooks/useFavourites";
-import { MOST_TRADED_FIRST } from "../hooks/useMarketList";
-import { sortMarkets } from "../sortMarkets";
+import { MOST_TRADED_FIRST, sortMarkets } from "../sortMarkets";
 import { TickerText } from "./TickerText";
 
 /** Chosen once, so that no card moves or is replaced under a finger. */

@@ -1,7 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
 import { formatPrice, formatQuantity } from "../../../helpers/formatNumber";
 import { formatTime } from "../../../helpers/formatTime";
 import { useRecentTrades } from "../../../hooks";
@@ -12,7 +11,8 @@ import {
   Row,
   Text,
 } from "../../../shared/components";
-import { LEVEL_HEIGHT, LevelsSkeleton, SIDE_COLORS } from "../book/Level";
+import { LEVEL_HEIGHT, LevelsSkeleton } from "../book/Level";
+import { SIDE_COLORS } from "../helpers/sideColors";
 import { ColumnHeads } from "./ColumnHeads";
 
 const TradeRow = memo(({ trade, instrument }) => {

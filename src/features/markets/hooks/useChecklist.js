@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
-
-import { useMe, useRead } from "../../../hooks";
+import { useMe } from "../../../hooks";
 import { ROUTES } from "../../../navigation";
 import { queryClient, queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
-import { finishOnboarding, readHasDeposited, readHasTraded } from "../api";
+import { finishOnboarding } from "../api";
+import { useHasDeposited, useHasTraded } from "../queries";
 
 const IDENTITY_STATUS = {
   none: "todo",
@@ -21,10 +21,8 @@ export function useChecklist() {
   const { data: me } = useMe();
   const enabled = me?.onboardingDone === false;
 
-  const deposited = useRead(queryKeys.deposits("any"), readHasDeposited, {
-    enabled,
-  });
-  const traded = useRead(queryKeys.fills("any"), readHasTraded, { enabled });
+  const deposited = useHasDeposited({ enabled });
+  const traded = useHasTraded({ enabled });
 
   const { mutate: finish, isPending: isFinishing } = useMutation({
     mutationFn: finishOnboarding,

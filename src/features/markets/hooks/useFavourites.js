@@ -1,15 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
-
-import { useRead } from "../../../hooks";
 import { queryClient, queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
-import { addFavourite, readFavourites, removeFavourite } from "../api";
+import { addFavourite, removeFavourite } from "../api";
 
 const queryKey = queryKeys.favourites();
-
-/** The starred symbols. */
-export const useFavourites = (options) =>
-  useRead(queryKey, readFavourites, options);
 
 const STARRING = {
   mutationKey: queryKey,

@@ -1,12 +1,9 @@
 import { useEffect, useMemo, useRef, useState } from "react";
-
 import { marketName } from "../../../helpers/marketName";
 import { matchesSearch } from "../../../helpers/matchesSearch";
 import { useAllTickers, useAssets, useInstruments } from "../../../hooks";
-import { sortMarkets } from "../sortMarkets";
-import { useFavourites } from "./useFavourites";
-
-export const MOST_TRADED_FIRST = { column: "volume", isDescending: true };
+import { useFavourites } from "../queries";
+import { MOST_TRADED_FIRST, sortMarkets } from "../sortMarkets";
 
 function useAssetNames() {
   const { data: assets } = useAssets();

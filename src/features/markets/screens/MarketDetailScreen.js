@@ -122,10 +122,10 @@ const MarketDetailScreen = ({ navigation, route }) => {
   );
 };
 
-export default MarketDetailScreen;
-
 const styles = StyleSheet.create({
   stats: { gap: 10, paddingHorizontal: gutter.list, paddingVertical: 6 },
   // As high as a full book, so that the page does not jump when the tab changes.
   panel: { minHeight: 480, paddingHorizontal: gutter.list },
 });
+
+export default MarketDetailScreen;

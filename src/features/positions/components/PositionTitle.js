@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { marketName } from "../../../helpers/marketName";
 import { CoinIcon, Row, Tag, Text } from "../../../shared/components";
-import { marketName } from "../../markets";
 import { modeName, SideTag } from "../../trade";
 
 /** A liquidation receipt serves as a `position` too, but has no leverage. */

@@ -3,11 +3,7 @@ import { useTranslation } from "react-i18next";
 import { EmptyState, QueryList } from "../../../shared/components";
 import { EntrySkeleton } from "../components/EntrySkeleton";
 import { WithInstrument } from "../components/WithInstrument";
-import {
-  useClosedOrders,
-  useClosedPositions,
-  useFills,
-} from "../hooks/useHistory";
+import { useClosedOrders, useClosedPositions, useFills } from "../queries";
 import { ClosedPositionRow } from "./ClosedPositionRow";
 import { OrderRow } from "./OrderRow";
 import { TradeRow } from "./TradeRow";

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatAmount, formatPrice } from "../../../helpers/formatNumber";
 import { formatExactTime } from "../../../helpers/formatTime";
+import { marketName } from "../../../helpers/marketName";
 import {
   CoinIcon,
   CopyButton,
@@ -11,7 +12,6 @@ import {
   Text,
   ValueRow,
 } from "../../../shared/components";
-import { marketName } from "../../markets";
 import { OrderTags, priceTerms } from "../../trade";
 import { openReceipt } from "../links";
 import { hasEnded, isForced, outcomeTag } from "./orderOutcome";

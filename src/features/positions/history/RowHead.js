@@ -1,8 +1,7 @@
 import { StyleSheet, View } from "react-native";
-
 import { formatDateTime } from "../../../helpers/formatTime";
+import { marketName } from "../../../helpers/marketName";
 import { Icon, Row, Text } from "../../../shared/components";
-import { marketName } from "../../markets";
 
 /** A market and a time, over the row's tags (`children`) and its outcome (`right`). */
 export const RowHead = ({ symbol, time, right, children }) => (

@@ -1,15 +1,13 @@
 import { DAY_MS } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
 import { formatDateTime } from "../../../helpers/formatTime";
-import { useRead } from "../../../hooks";
-import { queryKeys, serverNow } from "../../../services";
+import { marketName } from "../../../helpers/marketName";
+import { serverNow } from "../../../services";
 import { Notice } from "../../../shared/components";
-import { marketName } from "../../markets";
-import { readLatestClosed } from "../api";
 import { useSeenReceipts } from "../hooks/useSeenReceipts";
 import { openReceipt } from "../links";
+import { useLatestClosed } from "../queries";
 
 const isRecentLiquidation = ({ status, updatedAt }) =>
   status === "liquidated" && serverNow() - Date.parse(updatedAt) < DAY_MS;
@@ -18,10 +16,7 @@ const isRecentLiquidation = ({ status, updatedAt }) =>
 export const RecentLiquidations = ({ subaccountId }) => {
   const { t } = useTranslation("positions");
   const [seen] = useSeenReceipts();
-  const { data: closed = [] } = useRead(
-    queryKeys.closedPositions(subaccountId, "latest"),
-    () => readLatestClosed(subaccountId),
-  );
+  const { data: closed = [] } = useLatestClosed(subaccountId);
 
   return closed
     .filter((position) => isRecentLiquidation(position) && !seen[position.id])

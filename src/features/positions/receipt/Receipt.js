@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import {
   formatAmount,
   formatPrice,
@@ -16,7 +16,7 @@ const Loss = ({ receipt, instrument }) => {
   const lost = formatQuote(receipt.margin, instrument);
 
   return (
-    <Card variant="filled" gap={12} style={styles.loss}>
+    <Card variant="filled" gap={12}>
       <PositionTitle position={receipt} instrument={instrument} />
 
       <View
@@ -125,7 +125,3 @@ export const Receipt = ({ receipt, instrument }) => (
     <PriceSources receipt={receipt} instrument={instrument} />
   </>
 );
-
-const styles = StyleSheet.create({
-  loss: { marginTop: 4 },
-});

@@ -1,25 +1,16 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-
-import { useRead } from "../../../hooks";
-import { queryKeys } from "../../../services";
-import { Header, Page, QueryView } from "../../../shared/components";
-import { readLiquidation } from "../api";
+import { DetailPage, QueryView } from "../../../shared/components";
 import { EntrySkeleton } from "../components/EntrySkeleton";
 import { WithInstrument } from "../components/WithInstrument";
 import { useSeenReceipts } from "../hooks/useSeenReceipts";
+import { useLiquidation } from "../queries";
 import { Receipt } from "../receipt/Receipt";
-
-const NEVER_CHANGES = { staleTime: "static" };
 
 const LiquidationReceiptScreen = ({ route }) => {
   const { t } = useTranslation("positions");
   const { positionId } = route.params;
-  const query = useRead(
-    queryKeys.closedPositions("receipt", positionId),
-    () => readLiquidation(positionId),
-    NEVER_CHANGES,
-  );
+  const query = useLiquidation(positionId);
 
   const [, markSeen] = useSeenReceipts();
   useEffect(() => {
@@ -27,12 +18,7 @@ const LiquidationReceiptScreen = ({ route }) => {
   }, [markSeen, positionId]);
 
   return (
-    <Page
-      scroll
-      gutter="form"
-      gap={12}
-      header={<Header title={t("receipt.title")} />}
-    >
+    <DetailPage title={t("receipt.title")} gap={12}>
       <QueryView query={query} skeleton={<EntrySkeleton count={3} />}>
         {(receipt) => (
           <WithInstrument symbol={receipt.symbol}>
@@ -42,7 +28,7 @@ const LiquidationReceiptScreen = ({ route }) => {
           </WithInstrument>
         )}
       </QueryView>
-    </Page>
+    </DetailPage>
   );
 };
 

@@ -1,8 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
-import { useInstrument, useRead } from "../../../hooks";
-import { queryKeys } from "../../../services";
+import { useInstrument } from "../../../hooks";
 import {
   Header,
   Page,
@@ -14,13 +12,12 @@ import {
 } from "../../../shared/components";
 import { gutter } from "../../../theme";
 import { CancelOrderButton } from "../../trade";
-import { readOrder } from "../api";
 import { EntrySkeleton } from "../components/EntrySkeleton";
 import { FillLine } from "../components/FillLine";
 import { WithInstrument } from "../components/WithInstrument";
 import { OrderFacts } from "../history/OrderFacts";
 import { hasEnded } from "../history/orderOutcome";
-import { useOrderFills } from "../hooks/useHistory";
+import { useOrder, useOrderFills } from "../queries";
 
 const OrderWithFills = ({ order, instrument, onRefresh }) => {
   const { t } = useTranslation("positions");
@@ -66,7 +63,7 @@ const Cancel = ({ order }) => {
 const OrderDetailScreen = ({ route }) => {
   const { t } = useTranslation("positions");
   const { orderId } = route.params;
-  const query = useRead(queryKeys.order(orderId), () => readOrder(orderId));
+  const query = useOrder(orderId);
 
   const skeleton = (
     <View style={styles.skeleton}>
@@ -100,11 +97,11 @@ const OrderDetailScreen = ({ route }) => {
   );
 };
 
-export default OrderDetailScreen;
-
 const styles = StyleSheet.create({
   skeleton: { paddingHorizontal: gutter.form },
   facts: { gap: 12 },
   noFills: { paddingBottom: 24 },
   cancel: { paddingRight: gutter.trade },
 });
+
+export default OrderDetailScreen;

@@ -75,10 +75,10 @@ const PositionsScreen = () => {
   );
 };
 
-export default PositionsScreen;
-
 const styles = StyleSheet.create({
   title: { flex: 1, paddingRight: gutter.trade },
   heading: { flexShrink: 0 },
   skeleton: { paddingHorizontal: gutter.list },
 });
+
+export default PositionsScreen;

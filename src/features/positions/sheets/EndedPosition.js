@@ -1,16 +1,12 @@
 import { useTranslation } from "react-i18next";
-
-import { useRead } from "../../../hooks";
 import { Button, Notice } from "../../../shared/components";
-import { readPosition } from "../api";
 import { openReceipt } from "../links";
+import { useEndedPosition } from "../queries";
 
 /** Takes the place of a form whose position was closed or liquidated under it. */
 export const EndedPosition = ({ position: { id }, onClose }) => {
   const { t } = useTranslation("positions");
-  const { data: ended } = useRead(["endedPosition", id], () =>
-    readPosition(id),
-  );
+  const { data: ended } = useEndedPosition(id);
 
   function showReceipt() {
     onClose();

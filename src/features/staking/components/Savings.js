@@ -1,7 +1,6 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
 import { formatUsd } from "../../../helpers/formatNumber";
 import {
   Card,
@@ -13,7 +12,7 @@ import {
   Text,
   ValueRow,
 } from "../../../shared/components";
-import { useSavings } from "../api";
+import { useSavings } from "../queries";
 import { tierName } from "../tiers";
 
 const isIdle = ({ volumeUsd, withdrawalCount }) =>

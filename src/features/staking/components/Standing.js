@@ -41,7 +41,7 @@ const TierProgress = ({ staked }) => {
   );
 };
 
-export const Standing = ({ stake, priceUsd }) => {
+export const StakeSummary = ({ stake, priceUsd }) => {
   const { t } = useTranslation("staking");
   const staked = parseUnits(stake.staked);
   const amount = formatAmount(staked, { asset: TOKEN });

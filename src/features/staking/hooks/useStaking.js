@@ -1,9 +1,8 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useState } from "react";
-
 import { useStake } from "../../../hooks";
 import { queryClient, queryKeys } from "../../../services";
-import { useRewards, useRewardTotals } from "../api";
+import { useRewards, useRewardTotals } from "../queries";
 
 export const TABS = ["rewards", "rebates", "tiers"];
 

@@ -4,7 +4,7 @@ import { usePortfolio } from "../../../shared/subaccounts";
 import { useSpotMarket } from "../../../shared/useSpotMarket";
 
 /** Whether the user has no TARE to stake in any subaccount, its price, and the way to buy some. */
-export function useToken() {
+export function useTokenHolding() {
   const market = useSpotMarket(TOKEN);
   const { data: portfolio } = usePortfolio();
   const holding = portfolio?.assets.find(({ asset }) => asset === TOKEN);

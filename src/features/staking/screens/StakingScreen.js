@@ -15,20 +15,20 @@ import { Cooldowns } from "../components/Cooldowns";
 import { RewardChart } from "../components/RewardChart";
 import { RewardRow } from "../components/RewardRow";
 import { StakeActions } from "../components/StakeActions";
-import { Standing } from "../components/Standing";
+import { StakeSummary } from "../components/Standing";
 import { TierGuide } from "../components/TierGuide";
 import { TABS, useStaking } from "../hooks/useStaking";
-import { useToken } from "../hooks/useToken";
+import { useTokenHolding } from "../hooks/useToken";
 
-export const StakingScreen = () => {
+const StakingScreen = () => {
   const { t } = useTranslation("staking");
   const { stake, tab, setTab, kind, query, rewards, total, refresh } =
     useStaking();
-  const token = useToken();
+  const token = useTokenHolding();
 
   const summary = stake && (
     <View style={styles.summary}>
-      <Standing stake={stake} priceUsd={token.priceUsd} />
+      <StakeSummary stake={stake} priceUsd={token.priceUsd} />
       <BenefitTiles stake={stake} />
       <Cooldowns unstakes={stake.unstakes} />
 
@@ -79,3 +79,5 @@ const styles = StyleSheet.create({
   summary: { gap: 16, paddingTop: 4 },
   tabs: { marginTop: -8 },
 });
+
+export default StakingScreen;

@@ -1,12 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { Slider, Text } from "../../../shared/components";
 import { radius, TOUCH_TARGET, useTheme } from "../../../theme";
 import { AvailableRow } from "./AvailableRow";
 import { FeeLine } from "./FeeLine";
+import { OrderEstimates } from "./OrderEstimates";
 import { OrderOptions } from "./OrderOptions";
-import { OrderEstimates } from "./OrderOutcome";
 import { SideSwitch } from "./SideSwitch";
 import { StepperField } from "./StepperField";
 import { TypeRow } from "./TypeRow";

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-
 import { Text, Touchable } from "../../../shared/components";
 import { HAIRLINE, radius, TOUCH_TARGET, useTheme } from "../../../theme";
 import { SIDE_COLORS } from "../../markets";

@@ -1,11 +1,11 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { formatAmount } from "../../../helpers/formatNumber";
+import { marketName } from "../../../helpers/marketName";
 import { useMe, useWrite } from "../../../hooks";
 import { CHANGED_BY_TRADING, queryClient, queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { useSubaccountName } from "../../../shared/subaccounts";
-import { marketName } from "../../markets";
 import { placeOrder } from "../api";
 import { sideName } from "../orderWords";
 
@@ -48,7 +48,7 @@ export function useOrderSubmission({ onPlaced }) {
     },
   });
 
-  // A code is put right on the sheet. Anything else is put right in the form, so its reason shows there.
+  // A wrong 2FA code keeps the sheet open. Any other refusal closes it, and shows in the form.
   const refusal = write.error && !isAboutCode(write.error) ? write.error : null;
   if (refusal && request) review(null);
 

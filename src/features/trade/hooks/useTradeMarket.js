@@ -1,9 +1,8 @@
 import { modesOf, parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-
+import { marketName } from "../../../helpers/marketName";
 import { peekTicker, useInstruments, useSelectedMarket } from "../../../hooks";
 import { showToast } from "../../../shared/components";
-import { marketName } from "../../markets";
 
 const MODES = ["spot", "margin", "perp"];
 

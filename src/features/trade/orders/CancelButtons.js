@@ -1,12 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-
 import { formatAmount } from "../../../helpers/formatNumber";
+import { marketName } from "../../../helpers/marketName";
 import { useWrite } from "../../../hooks";
 import { queryKeys } from "../../../services";
 import { Button, Dialog, showToast } from "../../../shared/components";
 import { WriteStatus } from "../../../shared/status";
-import { marketName } from "../../markets";
 import { cancelAllOrders, cancelOrder } from "../api";
 import { sideName } from "../orderWords";
 

@@ -2,9 +2,9 @@ import { isStopType } from "@tare/rules";
 import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import { formatAmount } from "../../../helpers/formatNumber";
 import { formatDateTime } from "../../../helpers/formatTime";
+import { marketName } from "../../../helpers/marketName";
 import { useInstrument, useIsOnline } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
 import {
@@ -17,7 +17,6 @@ import {
   Text,
   Touchable,
 } from "../../../shared/components";
-import { marketName } from "../../markets";
 import { priceTerms } from "../orderWords";
 import { EditStopSheet } from "../sheets/EditStopSheet";
 import { CancelOrderButton } from "./CancelButtons";

@@ -41,8 +41,8 @@ const OpenOrdersScreen = () => {
   );
 };
 
-export default OpenOrdersScreen;
-
 const styles = StyleSheet.create({
   tools: { minHeight: 48, paddingHorizontal: gutter.list },
 });
+
+export default OpenOrdersScreen;

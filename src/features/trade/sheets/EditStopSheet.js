@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatPrice } from "../../../helpers/formatNumber";
+import { marketName } from "../../../helpers/marketName";
 import { CODE_FIELD } from "../../../services";
 import { AmountField, Sheet, ValueRow } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
-import { marketName } from "../../markets";
 import { TradeCodeStep } from "../components/TradeCodeStep";
 import { useStopEdit } from "../hooks/useStopEdit";
 import { priceTerms } from "../orderWords";

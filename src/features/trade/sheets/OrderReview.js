@@ -6,6 +6,7 @@ import {
   formatPrice,
   formatQuote,
 } from "../../../helpers/formatNumber";
+import { marketName } from "../../../helpers/marketName";
 import {
   CoinIcon,
   Notice,
@@ -14,7 +15,6 @@ import {
   ValueCard,
   ValueRow,
 } from "../../../shared/components";
-import { marketName } from "../../markets";
 import { EstimateRows } from "../form/EstimateRows";
 import { hasFigures } from "../form/estimates";
 import { OrderTags } from "../orders/OrderTags";

@@ -2,11 +2,11 @@ import { StyleSheet } from "react-native";
 
 import { Row } from "../../../shared/components";
 import { SubaccountField } from "../../../shared/subaccounts";
-import { useChoices } from "../hooks/useChoices";
+import { useWalletParams } from "../hooks/useChoices";
 import { AssetField } from "./AssetField";
 
 export const AssetAndSubaccount = ({ subaccountLabel }) => {
-  const { asset, subaccountId, choose } = useChoices();
+  const { asset, subaccountId, choose } = useWalletParams();
 
   return (
     <Row>

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-
 import {
   Notice,
   QrCode,
@@ -8,8 +7,8 @@ import {
   Skeleton,
   Text,
 } from "../../../shared/components";
-import { useDepositAddress } from "../api";
 import { formatNetwork } from "../format";
+import { useDepositAddress } from "../queries";
 import { Destination } from "./Destination";
 
 const AddressSkeleton = () => (

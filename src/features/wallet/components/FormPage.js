@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
 import { openScreen, ROUTES } from "../../../navigation";
-import { Header, IconButton, Page } from "../../../shared/components";
+import { DetailPage, IconButton } from "../../../shared/components";
 
 /** The page of a form that moves money. Its header leads to the history of that `kind`. */
 export const FormPage = ({ title, kind, ...page }) => {
@@ -17,11 +16,10 @@ export const FormPage = ({ title, kind, ...page }) => {
   );
 
   return (
-    <Page
-      scroll
-      gutter="form"
+    <DetailPage
+      title={title}
+      right={history}
       gap={14}
-      header={<Header title={title} right={history} />}
       contentStyle={styles.content}
       {...page}
     />

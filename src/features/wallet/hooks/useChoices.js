@@ -3,8 +3,8 @@ import { COLLATERAL } from "@tare/rules";
 
 import { useActiveSubaccount } from "../../../hooks";
 
-/** What a form is about lives in its route, so whoever opens the screen can preset it. */
-export function useChoices() {
+/** The chosen asset, network and subaccount. They are the screen's params, so whoever opens it can preset them. */
+export function useWalletParams() {
   const { setParams } = useNavigation();
   const { params = {} } = useRoute();
   const active = useActiveSubaccount();

@@ -6,9 +6,9 @@ import { queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { useAvailable, useSubaccountName } from "../../../shared/subaccounts";
 import { sendTransfer } from "../api";
-import { useChoices } from "./useChoices";
+import { useWalletParams } from "./useChoices";
 
-/** Two different subaccounts, as near to the wanted ones as can be. The destination has the last word. */
+/** Picks two different subaccounts. If the same one is wanted for both ends, it becomes the destination. */
 function settleEnds(subaccounts, { subaccountId, toSubaccountId }) {
   const pick = (wantedId, takenId) => {
     const free = subaccounts.filter(({ id }) => id !== takenId);
@@ -22,7 +22,7 @@ function settleEnds(subaccounts, { subaccountId, toSubaccountId }) {
 export function useTransfer(subaccounts) {
   const { t } = useTranslation("wallet");
   const nameOf = useSubaccountName();
-  const { asset, choose, ...wanted } = useChoices();
+  const { asset, choose, ...wanted } = useWalletParams();
   const { from, to } = settleEnds(subaccounts, wanted);
 
   const available = useAvailable(from.id, asset);

@@ -21,7 +21,7 @@ export function useWithdrawalFields(route, onEdit) {
   }
 
   function fill({ address, memo, amount, hasNoTag = false }) {
-    // A tag belongs to its address, unless it was typed ahead of it.
+    // A new address replaces the old one's tag. A tag that was typed before any address stays.
     const keepsMemo = memo === null && values.address === "" && !hasNoTag;
 
     change({

@@ -2,7 +2,7 @@ import { parseUnits } from "@tare/rules";
 
 import { useAssets, useStake } from "../../../hooks";
 import { useAvailable } from "../../../shared/subaccounts";
-import { useChoices } from "./useChoices";
+import { useWalletParams } from "./useChoices";
 import { useNetworks } from "./useNetworks";
 
 const tokensOf = (assets) =>
@@ -12,7 +12,7 @@ const tokensOf = (assets) =>
 
 /** What is withdrawn, from where and at what cost. There is a `route` once the network is chosen. */
 export function useWithdrawalRoute() {
-  const { asset, network, subaccountId, choose } = useChoices();
+  const { asset, network, subaccountId, choose } = useWalletParams();
   const { networks, terms, withdrawalsPaused } = useNetworks(asset, network);
   const available = useAvailable(subaccountId, asset);
   const { data: assets = [] } = useAssets();

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { formatDateTime } from "../../../helpers/formatTime";
 import {
   Card,
+  DetailPage,
   Notice,
   ProgressBar,
   QueryView,
@@ -10,12 +11,12 @@ import {
   ValueRow,
 } from "../../../shared/components";
 import { useSubaccountName } from "../../../shared/subaccounts";
-import { useMovement } from "../api";
 import { Destination } from "../components/Destination";
-import { DetailHeadline, DetailPage } from "../components/history/DetailPage";
+import { DetailHeadline } from "../components/history/DetailHeadline";
 import { depositTag } from "../components/history/status";
 import { formatNetwork } from "../format";
 import { useNetworks } from "../hooks/useNetworks";
+import { useMovement } from "../queries";
 
 const Confirmations = ({ seen, needed }) => {
   const { t } = useTranslation("wallet");
@@ -74,15 +75,21 @@ const Details = ({ deposit }) => {
   );
 };
 
-export const DepositDetailScreen = ({ route }) => {
+const DepositDetailScreen = ({ route }) => {
   const { t } = useTranslation("wallet");
   const query = useMovement("deposits", route.params.id);
 
   return (
-    <DetailPage title={t("history.deposits.detail")} onRefresh={query.refetch}>
+    <DetailPage
+      gap={12}
+      title={t("history.deposits.detail")}
+      onRefresh={query.refetch}
+    >
       <QueryView query={query}>
         {(deposit) => <Details deposit={deposit} />}
       </QueryView>
     </DetailPage>
   );
 };
+
+export default DepositDetailScreen;

@@ -9,12 +9,12 @@ import { RecentMovements } from "../components/history/RecentMovements";
 import { NetworkField } from "../components/NetworkField";
 import { IncomingDeposits } from "../components/overview/IncomingDeposits";
 import { firstUnready } from "../firstUnready";
-import { useChoices } from "../hooks/useChoices";
+import { useWalletParams } from "../hooks/useChoices";
 import { useNetworks } from "../hooks/useNetworks";
 
 const DepositSteps = () => {
   const { t } = useTranslation("wallet");
-  const { asset, network, subaccountId, choose } = useChoices();
+  const { asset, network, subaccountId, choose } = useWalletParams();
   const { networks, terms } = useNetworks(asset, network);
   const hasNetworks = networks.length > 0;
 
@@ -51,7 +51,7 @@ const DepositSteps = () => {
   );
 };
 
-export const DepositScreen = () => {
+const DepositScreen = () => {
   const { t } = useTranslation("wallet");
   const query = firstUnready(useAssets(), useSubaccounts());
 
@@ -61,3 +61,5 @@ export const DepositScreen = () => {
     </FormPage>
   );
 };
+
+export default DepositScreen;

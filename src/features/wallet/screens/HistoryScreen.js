@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-
 import { openScreen, ROUTES } from "../../../navigation";
 import {
   EmptyState,
@@ -10,8 +9,8 @@ import {
   SkeletonRows,
   TabPages,
 } from "../../../shared/components";
-import { useMovements } from "../api";
 import { MOVEMENT_KINDS, MovementRow } from "../components/history/MovementRow";
+import { useMovements } from "../queries";
 
 const MovementList = ({ kind }) => {
   const { t } = useTranslation("wallet", { keyPrefix: `history.${kind}` });
@@ -26,7 +25,7 @@ const MovementList = ({ kind }) => {
   );
 };
 
-export const HistoryScreen = ({ navigation, route }) => {
+const HistoryScreen = ({ navigation, route }) => {
   const { t } = useTranslation("wallet");
 
   const pages = MOVEMENT_KINDS.map((kind) => ({
@@ -53,3 +52,5 @@ export const HistoryScreen = ({ navigation, route }) => {
     </Page>
   );
 };
+
+export default HistoryScreen;

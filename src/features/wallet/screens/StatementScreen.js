@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-
 import {
   EmptyState,
   Header,
@@ -11,11 +10,11 @@ import {
 } from "../../../shared/components";
 import { ALL_SUBACCOUNTS, SubaccountChips } from "../../../shared/subaccounts";
 import { gutter } from "../../../theme";
-import { useLedger } from "../api";
 import { StatementRow } from "../components/history/StatementRow";
+import { useLedger } from "../queries";
 import { ExportSheet } from "../sheets/ExportSheet";
 
-export const StatementScreen = () => {
+const StatementScreen = () => {
   const { t } = useTranslation("wallet");
   const [scope, setScope] = useState(ALL_SUBACCOUNTS);
   const [isExporting, setIsExporting] = useState(false);
@@ -61,3 +60,5 @@ export const StatementScreen = () => {
     </Page>
   );
 };
+
+export default StatementScreen;

@@ -1,18 +1,18 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { formatDateTime } from "../../../helpers/formatTime";
-import { ValueRow } from "../../../shared/components";
+import { DetailPage, ValueRow } from "../../../shared/components";
 import { useSubaccountName } from "../../../shared/subaccounts";
-import { DetailHeadline, DetailPage } from "../components/history/DetailPage";
+import { DetailHeadline } from "../components/history/DetailHeadline";
 import { statusTag } from "../components/history/status";
 
-export const TransferDetailScreen = ({ route }) => {
+const TransferDetailScreen = ({ route }) => {
   const { t } = useTranslation("wallet");
   const nameOf = useSubaccountName();
   const { transfer } = route.params;
 
   return (
-    <DetailPage title={t("history.transfers.detail")}>
+    <DetailPage gap={12} title={t("history.transfers.detail")}>
       <DetailHeadline movement={transfer} tag={statusTag("completed")} />
       <View>
         <ValueRow label={t("from")} value={nameOf(transfer.fromSubaccountId)} />
@@ -25,3 +25,5 @@ export const TransferDetailScreen = ({ route }) => {
     </DetailPage>
   );
 };
+
+export default TransferDetailScreen;

@@ -58,7 +58,7 @@ const TransferForm = ({ subaccounts }) => {
   );
 };
 
-export const TransferScreen = () => {
+const TransferScreen = () => {
   const { t } = useTranslation("wallet");
   const query = firstUnready(useSubaccounts(), useAssets());
 
@@ -82,3 +82,5 @@ export const TransferScreen = () => {
     </TransferPage>
   );
 };
+
+export default TransferScreen;

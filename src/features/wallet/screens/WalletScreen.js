@@ -43,7 +43,7 @@ const NoFunds = ({ compact }) => {
   );
 };
 
-export const WalletScreen = () => {
+const WalletScreen = () => {
   const { t } = useTranslation("wallet");
   const holdings = useHoldings();
   const [tab, setTab] = useState("assets");
@@ -115,3 +115,5 @@ const styles = StyleSheet.create({
   tabs: { marginTop: -10 },
   skeleton: { marginTop: 18 },
 });
+
+export default WalletScreen;

@@ -30,7 +30,7 @@ const WithdrawSteps = () => {
   );
 };
 
-export const WithdrawScreen = () => {
+const WithdrawScreen = () => {
   const query = firstUnready(
     useMe(),
     useAssets(),
@@ -51,3 +51,5 @@ export const WithdrawScreen = () => {
     </WithdrawPage>
   );
 };
+
+export default WithdrawScreen;

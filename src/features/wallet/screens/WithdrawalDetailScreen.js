@@ -1,16 +1,21 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Notice, QueryView, ValueRow } from "../../../shared/components";
+import {
+  DetailPage,
+  Notice,
+  QueryView,
+  ValueRow,
+} from "../../../shared/components";
 import { useSubaccountName } from "../../../shared/subaccounts";
-import { useMovement } from "../api";
 import { Destination } from "../components/Destination";
-import { DetailHeadline, DetailPage } from "../components/history/DetailPage";
+import { DetailHeadline } from "../components/history/DetailHeadline";
 import { withdrawalTag } from "../components/history/status";
 import { WithdrawalProgress } from "../components/history/WithdrawalProgress";
 import { CostRows } from "../components/withdraw/CostRows";
 import { formatNetwork } from "../format";
 import { useNetworks } from "../hooks/useNetworks";
+import { useMovement } from "../queries";
 
 const Details = ({ withdrawal }) => {
   const { t } = useTranslation("wallet");
@@ -51,12 +56,13 @@ const Details = ({ withdrawal }) => {
   );
 };
 
-export const WithdrawalDetailScreen = ({ route }) => {
+const WithdrawalDetailScreen = ({ route }) => {
   const { t } = useTranslation("wallet");
   const query = useMovement("withdrawals", route.params.id);
 
   return (
     <DetailPage
+      gap={12}
       title={t("history.withdrawals.detail")}
       onRefresh={query.refetch}
     >
@@ -66,3 +72,5 @@ export const WithdrawalDetailScreen = ({ route }) => {
     </DetailPage>
   );
 };
+
+export default WithdrawalDetailScreen;

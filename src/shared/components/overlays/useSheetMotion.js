@@ -37,7 +37,7 @@ export function useSheetMotion({ visible, onClose }) {
         translationY > CLOSING_DISTANCE || velocityY > CLOSING_SPEED;
       if (closes) scheduleOnRN(onClose);
 
-      // The owner may keep the sheet open, so it always finds its way back.
+      // The sheet slides back in any case, since `onClose` may decline to close it.
       dragged.set(withDelay(closes ? MOTION_MS : 0, withTiming(0, SLIDE)));
     },
   });

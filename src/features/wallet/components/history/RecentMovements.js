@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
-
 import { Section } from "../../../../shared/components";
-import { useMovements } from "../../api";
+import { useMovements } from "../../queries";
 import { MovementRow } from "./MovementRow";
 
 const SHOWN = 3;

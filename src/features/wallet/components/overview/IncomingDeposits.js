@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
-
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { openScreen, ROUTES } from "../../../../navigation";
 import { Notice } from "../../../../shared/components";
-import { useMovements } from "../../api";
 import { useMask } from "../../hooks/useMask";
+import { useMovements } from "../../queries";
 
 /** Coins that the network has shown, and that no balance holds yet. */
 export const IncomingDeposits = () => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Checkbox, TextField } from "../../../../shared/components";
 
-/** Where a missing tag loses the coins, going without one is a choice of its own. */
+/** On a network where a missing tag loses the coins, the user must tick a box to send without one. */
 export const MemoField = ({ route: { network, needsMemo }, fields }) => {
   const { t } = useTranslation("wallet");
   const { values, problems, change } = fields;

@@ -1,10 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-
 import { formatDate } from "../../../../helpers/formatTime";
 import { Button, OptionSheet } from "../../../../shared/components";
-import { useRecentAddresses } from "../../api";
+import { useRecentAddresses } from "../../queries";
 
 export const RecentAddresses = ({ route: { network, needsMemo }, onPick }) => {
   const { t } = useTranslation("wallet");

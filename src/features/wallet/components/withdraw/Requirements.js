@@ -1,14 +1,7 @@
 import { useTranslation } from "react-i18next";
-
 import { formatDateTime } from "../../../../helpers/formatTime";
 import { openScreen, ROUTES } from "../../../../navigation";
-import { Button, Card, Hero, Point } from "../../../../shared/components";
-
-const MET = { icon: "check", fill: "primary", color: "onPrimary" };
-
-const Requirement = ({ isMet, ...point }) => (
-  <Point {...point} {...(isMet && MET)} />
-);
+import { Button, Card, Hero, Requirement } from "../../../../shared/components";
 
 /** The first thing that the user can do something about. */
 function nextStepOf({ kycStatus, twoFactorEnabled }) {

@@ -1,23 +1,6 @@
 import { StyleSheet, View } from "react-native";
-
 import { formatAmount } from "../../../../helpers/formatNumber";
-import {
-  BigAmount,
-  CoinIcon,
-  Header,
-  Page,
-  Tag,
-} from "../../../../shared/components";
-
-export const DetailPage = ({ title, ...page }) => (
-  <Page
-    scroll
-    gutter="form"
-    gap={12}
-    header={<Header title={title} />}
-    {...page}
-  />
-);
+import { BigAmount, CoinIcon, Tag } from "../../../../shared/components";
 
 export const DetailHeadline = ({ movement: { asset, amount }, tag }) => (
   <View accessible aria-live="polite" style={styles.headline}>
@@ -28,6 +11,6 @@ export const DetailHeadline = ({ movement: { asset, amount }, tag }) => (
 );
 
 const styles = StyleSheet.create({
-  headline: { alignItems: "center", gap: 8, paddingVertical: 8 },
+  headline: { alignItems: "center", gap: 8, paddingBottom: 8 },
   tag: { paddingHorizontal: 10 },
 });

@@ -2,35 +2,18 @@ import { useTranslation } from "react-i18next";
 import { formatReason } from "../../../helpers/formatNumber";
 import { FieldError } from "../../../shared/components";
 import { WriteButton } from "../../../shared/status";
-import { useLivePreview } from "../hooks/useRulesMarket";
+import { useFormPreview } from "../hooks/useFormPreview";
 import { sideName } from "../orderWords";
-import { EstimateRows } from "./EstimateRows";
 import { hasFigures } from "./estimates";
 
 // Each of these has a notice of its own above the form.
 const TOLD_ABOVE = ["market_halted", "index_stale"];
 
-// These two are the form's only parts that follow the market.
-
-function usePreview({ instrument, request, account, funds, submission }) {
-  const canPreview = account.isLoaded && submission.write.isOnline;
-  return useLivePreview(instrument, canPreview ? request : null, funds);
-}
-
-export const OrderEstimates = ({ form }) => (
-  <EstimateRows
-    small
-    order={{ mode: form.mode, side: form.draft.side }}
-    preview={usePreview(form)}
-    instrument={form.instrument}
-  />
-);
-
 /** Goes on to the confirm sheet, or says why the order would be refused. */
 export const ReviewButton = ({ form }) => {
   const { t } = useTranslation("trade");
   const { instrument, mode, draft, submission } = form;
-  const preview = usePreview(form);
+  const preview = useFormPreview(form);
   const refusal = submission.refusal ?? preview?.refusal;
 
   return (

@@ -1,7 +1,8 @@
 import { StyleSheet } from "react-native";
+import { Header } from "./Header";
+import { Page } from "./Page";
 
-import { Header, Page } from "../../../shared/components";
-
+/** A scrolling inner page under its title. */
 export const DetailPage = ({ title, back, right, ...page }) => (
   <Page
     header={<Header title={title} back={back} right={right} />}

@@ -1,0 +1,8 @@
+import Clipboard from "@react-native-clipboard/clipboard";
+import i18next from "i18next";
+import { showToast } from "./components/overlays/showToast";
+
+export function copyText(text) {
+  Clipboard.setString(text);
+  showToast(i18next.t("common:copied"));
+}
