@@ -75,6 +75,21 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: ["src/**", "__tests__/**"],
+    rules: {
+      "import-x/order": [
+        "error",
+        {
+          groups: [
+            ["builtin", "external", "internal"],
+            ["parent", "sibling", "index"],
+          ],
+          "newlines-between": "always",
+        },
+      ],
+    },
+  },
   forbidImports(["src/**"], NO_DEV, NO_SERVER),
   forbidImports(["rules/**"], NO_DEV, NO_SERVER, NO_APP),
   forbidImports(["server/**"], NO_DEV, NO_APP),

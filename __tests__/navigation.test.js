@@ -1,4 +1,5 @@
 import { act, render, screen } from "@testing-library/react-native";
+
 import { openScreen, ROUTES } from "../src/navigation";
 import { navigationRef } from "../src/navigation/openScreen";
 import RootNavigator from "../src/navigation/RootNavigator";

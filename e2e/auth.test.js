@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY_MS, MINUTE_MS } from "@tare/rules";
-import { openPhone, startSandbox, waitFor } from "./support/index.js";
+import { openPage, startSandbox, waitFor } from "./support/index.js";
 
 // Days away from the browser's clock, as a phone's may be.
 const sandbox = await startSandbox({
@@ -10,8 +10,7 @@ const sandbox = await startSandbox({
 after(() => sandbox.stop());
 
 async function launch(t, options) {
-  const { page, close } = await openPhone(sandbox, options);
-  t.after(close);
+  const page = await openPage(t, sandbox, options);
 
   const control = (role, name) => page.getByRole(role, { name, exact: true });
   const tap = (name) =>

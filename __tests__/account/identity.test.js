@@ -4,8 +4,8 @@ import ImagePicker from "react-native-image-crop-picker";
 
 import { phone } from "../../dev/app/phone";
 import specimen from "../../dev/app/standIns/specimenPhoto.json";
-import { readBirthDate } from "../../src/features/account/identityForm";
-import { pickPhoto } from "../../src/features/account/pickPhoto";
+import { readBirthDate } from "../../src/features/account/helpers/identityForm";
+import { pickPhoto } from "../../src/features/account/helpers/pickPhoto";
 import { ROUTES } from "../../src/navigation";
 import { tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";

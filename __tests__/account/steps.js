@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { screen } from "@testing-library/react-native";
+
 import { screens } from "../../src/features/account";
 import { ScreenStack } from "../../src/navigation/ScreenStack";
 import { Button } from "../../src/shared/components";

@@ -4,6 +4,7 @@ import {
   useInfiniteQuery,
 } from "@tanstack/react-query";
 import { fireEvent, screen } from "@testing-library/react-native";
+
 import { EmptyState, QueryList, Text } from "../../src/shared/components";
 import { renderWithTheme } from "../support/render";
 

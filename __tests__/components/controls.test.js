@@ -1,5 +1,6 @@
 import Clipboard from "@react-native-clipboard/clipboard";
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+
 import { phone } from "../../dev/app/phone";
 import {
   Button,

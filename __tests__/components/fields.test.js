@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 import { useState } from "react";
+
 import {
   AmountField,
   CodeField,

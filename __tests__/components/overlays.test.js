@@ -4,6 +4,7 @@ import {
   userEvent,
   waitFor,
 } from "@testing-library/react-native";
+
 import { Dialog, OptionSheet, Sheet } from "../../src/shared/components";
 import { renderWithTheme } from "../support/render";
 

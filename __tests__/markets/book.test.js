@@ -1,6 +1,9 @@
 import { parseUnits } from "@tare/rules";
 
-import { depthOf, spreadOf } from "../../src/features/markets/book/depth";
+import {
+  depthOf,
+  spreadOf,
+} from "../../src/features/markets/helpers/bookDepth";
 
 const BOOK = {
   bids: [

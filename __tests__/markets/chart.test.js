@@ -1,8 +1,11 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { act, renderHook } from "@testing-library/react-native";
 
-import { candlePaths, layOut } from "../../src/features/markets/chart/geometry";
-import { useLiveCandles } from "../../src/features/markets/chart/useLiveCandles";
+import {
+  candlePaths,
+  layOut,
+} from "../../src/features/markets/helpers/chartGeometry";
+import { useLiveCandles } from "../../src/features/markets/hooks/useLiveCandles";
 import { tickers } from "../../src/services/socket/tickers";
 
 const SYMBOL = "SPOT_SOL_USDT";

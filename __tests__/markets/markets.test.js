@@ -8,7 +8,7 @@ import {
 import { phone } from "../../dev/app/phone";
 import { TICKERS } from "../../dev/fake-server/fixtures/markets";
 import MarketsScreen from "../../src/features/markets/screens/MarketsScreen";
-import { sortMarkets } from "../../src/features/markets/sortMarkets";
+import { sortMarkets } from "../../src/features/markets/helpers/sortMarkets";
 import { signIn, waitForCalls, withFakeServer } from "../support/fakeServer";
 import { renderWithServices } from "../support/services";
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import * as format from "../../src/features/positions/format";
+import * as format from "../../src/features/positions/helpers/format";
 import { button, tap, type } from "../support/controls";
 import { setNetwork, withFakeServer } from "../support/fakeServer";
 import { findLine, openPositions, POSITION, tick } from "./steps";

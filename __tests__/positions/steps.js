@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+
 import { phone } from "../../dev/app/phone";
 import { TICKERS } from "../../dev/fake-server/fixtures/markets";
 import { TRADING_ANSWERS } from "../../dev/fake-server/fixtures/trading";

@@ -8,7 +8,7 @@ import { api, endSession } from "../../src/services";
 import { restoreApp } from "../../src/services/lifecycle";
 import { expireSession } from "../../src/services/session/session";
 import { readStored, writeStored } from "../../src/services/storage";
-import { writes } from "../../src/services/writes";
+import { writes } from "../../src/services/writes/writes";
 import { signedOut, store } from "../../src/store";
 import { signIn, waitForCalls, withFakeServer } from "../support/fakeServer";
 import { renderHookWithServices } from "../support/services";

@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { render } from "@testing-library/react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+
 import { ThemeProvider } from "../../src/theme";
 
 const Providers = ({ children }) => (

@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+
 import { resetPhone } from "../../dev/app/phone";
 import "../../src/locales";
 

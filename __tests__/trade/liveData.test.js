@@ -1,19 +1,20 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { TICKERS } from "../../dev/fake-server/fixtures/markets";
-import { OrderForm } from "../../src/features/trade/form/OrderForm";
+import { OrderForm } from "../../src/features/trade/components/form/OrderForm";
 import { queryClient } from "../../src/services";
 import { lightColors } from "../../src/theme/colors";
 import { withFakeServer } from "../support/fakeServer";
 import { enter, openTrade, slideUp, tap } from "./steps";
 
 // The real form, wrapped so that its renders can be counted.
-jest.mock("../../src/features/trade/form/OrderForm", () => ({
+jest.mock("../../src/features/trade/components/form/OrderForm", () => ({
   OrderForm: jest.fn(),
 }));
 beforeEach(() => {
   OrderForm.mockImplementation(
-    jest.requireActual("../../src/features/trade/form/OrderForm").OrderForm,
+    jest.requireActual("../../src/features/trade/components/form/OrderForm")
+      .OrderForm,
   );
 });
 

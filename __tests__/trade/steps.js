@@ -4,6 +4,7 @@ import {
   screen,
   userEvent,
 } from "@testing-library/react-native";
+
 import { USERS } from "../../dev/fake-server/fixtures/account";
 import TradeScreen from "../../src/features/trade/screens/TradeScreen";
 import { deviceDescribed, selectionChanged, store } from "../../src/store";

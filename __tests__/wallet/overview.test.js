@@ -2,7 +2,7 @@ import { formatUnits } from "@tare/rules";
 import { screen } from "@testing-library/react-native";
 
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
-import { allocate } from "../../src/features/wallet/holdings";
+import { allocate } from "../../src/features/wallet/helpers/holdings";
 import { ROUTES } from "../../src/navigation";
 import { store } from "../../src/store";
 import { choose, tap, type } from "../support/controls";

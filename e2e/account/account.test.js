@@ -1,15 +1,13 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { openPhone, startSandbox, waitFor } from "../support/index.js";
+import { openPage, startSandbox, waitFor } from "../support/index.js";
 import {
   copyWith,
-  fill,
   openFromAccount,
   sendPassport,
   setUpTwoFactor,
-  shown,
-  tap,
-} from "./steps.js";
+} from "../support/steps/account.js";
+import { fill, shown, tap } from "../support/steps/controls.js";
 
 let sandbox;
 
@@ -20,11 +18,10 @@ before(async () => {
 after(() => sandbox.stop());
 
 async function open(t, user, row) {
-  const { page, close } = await openPhone(sandbox, {
+  const page = await openPage(t, sandbox, {
     user,
     phone: { photos: "pick" },
   });
-  t.after(close);
 
   await openFromAccount(page, row);
   return page;

@@ -1,17 +1,19 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { SECOND_MS } from "@tare/rules";
-import { openPhone, startSandbox } from "../support/index.js";
-import { fillWithdrawal, openWallet, sendWithdrawal } from "../wallet/steps.js";
+import { openPage, startSandbox } from "../support/index.js";
 import {
   codeOf,
-  fill,
   openFromAccount,
   sendPassport,
   setUpTwoFactor,
-  shown,
-  tap,
-} from "./steps.js";
+} from "../support/steps/account.js";
+import { fill, shown, tap } from "../support/steps/controls.js";
+import {
+  fillWithdrawal,
+  openWallet,
+  sendWithdrawal,
+} from "../support/steps/wallet.js";
 
 test("a new user verifies, sets up 2FA, transfers and withdraws, and a failed withdrawal returns everything", async (t) => {
   const sandbox = await startSandbox();
@@ -19,11 +21,10 @@ test("a new user verifies, sets up 2FA, transfers and withdraws, and a failed wi
 
   const user = await sandbox.createUser({ balances: { USDT: "500" } });
   const savings = await user.post("/subaccounts", { name: "Savings" });
-  const { page, close } = await openPhone(sandbox, {
+  const page = await openPage(t, sandbox, {
     user,
     phone: { photos: "pick" },
   });
-  t.after(close);
 
   async function usdtIn(subaccountId) {
     const { items } = await user.get(`/balances?subaccountId=${subaccountId}`);

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { openPhone, startSandbox } from "../support/index.js";
-import { copyWith, openFromAccount, shown, tap } from "./steps.js";
+import { openPage, startSandbox } from "../support/index.js";
+import { copyWith, openFromAccount } from "../support/steps/account.js";
+import { shown, tap } from "../support/steps/controls.js";
 
 test("a referrer shares their code, and earns a fifth of an invitee's fees", async (t) => {
   const sandbox = await startSandbox({ now: "2027-01-06T23:55:00Z" });
@@ -22,8 +23,7 @@ test("a referrer shares their code, and earns a fifth of an invitee's fees", asy
   await invitee.order({ ...trade, side: "buy" });
   await sandbox.moveClock("2027-01-07T00:05:00Z");
 
-  const { page, close } = await openPhone(sandbox, { user });
-  t.after(close);
+  const page = await openPage(t, sandbox, { user });
   await openFromAccount(page, "Referral");
 
   assert.equal(await copyWith(page, "Copy referral code"), referralCode);

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { openPhone, startSandbox } from "../support/index.js";
-import { fill, openFromAccount, shown, tap } from "./steps.js";
+import { openPage, startSandbox } from "../support/index.js";
+import { openFromAccount } from "../support/steps/account.js";
+import { fill, shown, tap } from "../support/steps/controls.js";
 
 let sandbox;
 
@@ -12,8 +13,7 @@ before(async () => {
 after(() => sandbox.stop());
 
 async function openSubaccounts(t, user) {
-  const { page, close } = await openPhone(sandbox, { user });
-  t.after(close);
+  const page = await openPage(t, sandbox, { user });
 
   await openFromAccount(page, "Subaccounts");
   return page;

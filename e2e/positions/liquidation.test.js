@@ -1,7 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { button, line, text } from "../wallet/steps.js";
-import { availableUsdt, PERP, startWithLong } from "./steps.js";
+import { button, line, text } from "../support/steps/controls.js";
+import {
+  availableUsdt,
+  PERP,
+  startWithLong,
+} from "../support/steps/positions.js";
 
 test("a 10% drop liquidates a 20x long on screen, and its owner loses exactly its margin", async (t) => {
   const { sandbox, maker, user, page } = await startWithLong(t);

@@ -1,7 +1,17 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { button, field, line, text } from "../wallet/steps.js";
-import { availableUsdt, openTab, PERP, startWithLong } from "./steps.js";
+import {
+  button,
+  field,
+  line,
+  openTab,
+  text,
+} from "../support/steps/controls.js";
+import {
+  availableUsdt,
+  PERP,
+  startWithLong,
+} from "../support/steps/positions.js";
 
 const openOrdersOf = async (user) =>
   (await user.get(`/orders?subaccountId=${user.subaccountId}`)).items;

@@ -18,3 +18,17 @@ export async function openPhone(sandbox, { user, ...options } = {}) {
     ...options,
   });
 }
+
+/** The page of a phone that closes with the test. */
+export async function openPage(t, sandbox, options) {
+  const { page, close } = await openPhone(sandbox, options);
+  t.after(close);
+
+  return page;
+}
+
+export async function openAsNewUser(t, sandbox, balances) {
+  const user = await sandbox.createUser({ balances });
+
+  return { user, page: await openPage(t, sandbox, { user }) };
+}

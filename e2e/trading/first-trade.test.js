@@ -1,15 +1,19 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { openPhone, startSandbox, waitFor } from "../support/index.js";
+import {
+  openPage,
+  openPhone,
+  startSandbox,
+  waitFor,
+} from "../support/index.js";
 import {
   button,
-  choose,
   control,
   field,
   line,
-  openTrade,
   text,
-} from "./steps.js";
+} from "../support/steps/controls.js";
+import { choose, openTrade } from "../support/steps/trading.js";
 
 const sandbox = await startSandbox();
 after(() => sandbox.stop());
@@ -18,8 +22,7 @@ const PASSWORD = "first trade 2027";
 
 /** From a fresh install to Markets. */
 async function installAndSignUp(t, { email, referralCode }) {
-  const { page, close } = await openPhone(sandbox);
-  t.after(close);
+  const page = await openPage(t, sandbox);
 
   await button(page, "Next").click();
   await button(page, "Next").click();
@@ -119,8 +122,7 @@ test("the checklist ticks itself from real events, and leaves for good when all 
     kyc: true,
     balances: { USDT: "100" },
   });
-  const { page, close } = await openPhone(sandbox, { user });
-  t.after(close);
+  const page = await openPage(t, sandbox, { user });
   await text(page, "2 of 3 done").waitFor();
 
   await maker.order({

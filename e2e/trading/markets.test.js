@@ -1,17 +1,15 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { MINUTE_MS } from "@tare/rules";
-import { startSandbox, waitFor } from "../support/index.js";
+import { openAsNewUser, startSandbox, waitFor } from "../support/index.js";
 import {
   button,
   control,
   field,
   line,
-  marketRow,
-  openAsNewUser,
   text,
-  waitForSettledRows,
-} from "./steps.js";
+} from "../support/steps/controls.js";
+import { marketRow } from "../support/steps/trading.js";
 
 const sandbox = await startSandbox();
 after(() => sandbox.stop());
@@ -63,7 +61,6 @@ test("suggested favourites, stars and a dismissed checklist are kept on the serv
     waitFor(async () => (await user.get("/favourites")).items.length === count);
 
   await button(page, "Dismiss checklist").click();
-  await waitForSettledRows(page);
   await control(page, "tab", "Favourites").click();
   await control(page, "checkbox", "BTC/USDT").click();
   await button(page, "Add to favourites").click();
@@ -99,7 +96,6 @@ test("Market Detail shows 15 levels a side, the spread, trades and a chart with 
   const { user, page } = await openAsNewUser(t, sandbox, { USDT: "500" });
   await user.order({ symbol, side: "buy", quantity: "0.5" });
 
-  await waitForSettledRows(page);
   await control(page, "searchbox", "Search markets").fill("solana");
   await marketRow(page, "SOL").click();
   await text(page, "2.00 (2.0000%)").waitFor();

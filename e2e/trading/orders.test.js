@@ -1,18 +1,19 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { startSandbox } from "../support/index.js";
+import { openAsNewUser, startSandbox } from "../support/index.js";
 import {
   button,
-  choose,
   control,
-  dragPastEnd,
   field,
   line,
-  openAsNewUser,
+  text,
+} from "../support/steps/controls.js";
+import {
+  choose,
+  dragPastEnd,
   openTrade,
   placeOrder,
-  text,
-} from "./steps.js";
+} from "../support/steps/trading.js";
 
 const sandbox = await startSandbox();
 after(() => sandbox.stop());

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { startWithLong } from "../positions/steps.js";
-import { button, openWallet } from "./steps.js";
+import { button } from "../support/steps/controls.js";
+import { startWithLong } from "../support/steps/positions.js";
+import { openWallet } from "../support/steps/wallet.js";
 
 test("the exported trades hold each fill with its price and fee", async (t) => {
   const { page } = await startWithLong(t);

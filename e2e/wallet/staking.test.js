@@ -1,7 +1,14 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { openPhone, startSandbox } from "../support/index.js";
-import { button, field, line, openWallet, text } from "./steps.js";
+import { openPage, startSandbox } from "../support/index.js";
+import {
+  button,
+  field,
+  line,
+  openTab,
+  text,
+} from "../support/steps/controls.js";
+import { openWallet } from "../support/steps/wallet.js";
 
 const sandbox = await startSandbox({ now: "2027-01-06T12:00:00Z" });
 after(() => sandbox.stop());
@@ -12,16 +19,6 @@ async function createStaker(staked, balances) {
 
   return user;
 }
-
-async function open(t, user) {
-  const { page, close } = await openPhone(sandbox, { user });
-  t.after(close);
-
-  return page;
-}
-
-const openTab = (page, name) =>
-  page.getByRole("tab", { name, exact: true }).click();
 
 async function readEntries(page, name) {
   const entries = page.getByRole("listitem").filter({ hasText: name });
@@ -38,7 +35,7 @@ test("acceptance 11: after 00:05 UTC a tier 2 trader sees yesterday's staking re
   await user.order({ ...order, side: "buy" });
 
   await sandbox.moveClock("2027-01-07T00:05:00Z");
-  const page = await open(t, user);
+  const page = await openPage(t, sandbox, { user });
   await openWallet(page, "Staking");
 
   // 10,000 × 5% ÷ 365
@@ -59,7 +56,7 @@ test("acceptance 11: after 00:05 UTC a tier 2 trader sees yesterday's staking re
 
 test("acceptance 4: staking 800 on top of 1,000 gives tier 1 and a fee line of 0", async (t) => {
   const user = await createStaker("1000", { TARE: "1800" });
-  const page = await open(t, user);
+  const page = await openPage(t, sandbox, { user });
   await openTab(page, "Trade");
   await text(page, "0.05% taker / 0.03% maker").waitFor();
 
@@ -78,7 +75,7 @@ test("acceptance 4: staking 800 on top of 1,000 gives tier 1 and a fee line of 0
 
 test("unstaked tokens show in cooldown, and still count in the wallet's total", async (t) => {
   const user = await createStaker("2000", { TARE: "2000" });
-  const page = await open(t, user);
+  const page = await openPage(t, sandbox, { user });
 
   await openWallet(page, "Staking");
   await button(page, "Unstake").click();
@@ -94,7 +91,8 @@ test("unstaked tokens show in cooldown, and still count in the wallet's total", 
 });
 
 test("someone with no TARE is led to its market", async (t) => {
-  const page = await open(t, await sandbox.createUser({}));
+  const user = await sandbox.createUser({});
+  const page = await openPage(t, sandbox, { user });
 
   await openWallet(page, "Staking");
   await button(page, "Buy TARE").click();

@@ -2,19 +2,12 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import readQrCode from "jsqr";
 import { PNG } from "pngjs";
-import { openPhone, startSandbox } from "../support/index.js";
-import { button, field, line, openWallet, text } from "./steps.js";
+import { openAsNewUser, openPage, startSandbox } from "../support/index.js";
+import { button, field, line, text } from "../support/steps/controls.js";
+import { openWallet } from "../support/steps/wallet.js";
 
 const sandbox = await startSandbox();
 after(() => sandbox.stop());
-
-async function openAsNewUser(t, balances) {
-  const user = await sandbox.createUser({ balances });
-  const { page, close } = await openPhone(sandbox, { user });
-  t.after(close);
-
-  return { user, page };
-}
 
 const addressOf = (user, asset, network) =>
   user.post("/deposit-addresses", {
@@ -38,7 +31,7 @@ async function copy(page, name) {
 }
 
 test("acceptance 12: the deposit QR code and address match, and copy puts the address on the clipboard", async (t) => {
-  const { user, page } = await openAsNewUser(t);
+  const { user, page } = await openAsNewUser(t, sandbox);
 
   await openWallet(page, "Deposit");
   await button(page, /^Tron/).click();
@@ -51,7 +44,7 @@ test("acceptance 12: the deposit QR code and address match, and copy puts the ad
 });
 
 test("an XRP deposit shows its destination tag as required", async (t) => {
-  const { user, page } = await openAsNewUser(t);
+  const { user, page } = await openAsNewUser(t, sandbox);
   const { memo } = await addressOf(user, "XRP", "xrp");
 
   await openWallet(page, "Deposit");
@@ -64,7 +57,7 @@ test("an XRP deposit shows its destination tag as required", async (t) => {
 });
 
 test("an empty wallet leads to Deposit, and the coins show without a reload", async (t) => {
-  const { user, page } = await openAsNewUser(t);
+  const { user, page } = await openAsNewUser(t, sandbox);
   await openWallet(page, "Deposit crypto");
 
   await sandbox.control.post("/deposits", {
@@ -79,7 +72,7 @@ test("an empty wallet leads to Deposit, and the coins show without a reload", as
 
 test("the total and the allocation follow the price", async (t) => {
   await sandbox.setPrices({ SOL: "100" });
-  const { page } = await openAsNewUser(t, { USDT: "100", SOL: "1" });
+  const { page } = await openAsNewUser(t, sandbox, { USDT: "100", SOL: "1" });
 
   await page.getByRole("tab", { name: "Wallet" }).click();
   await page.getByLabel("Total value: $200.00").waitFor();
@@ -92,8 +85,7 @@ test("the total and the allocation follow the price", async (t) => {
 test("a transfer of dust reads in full in the form, the history and the exported statement", async (t) => {
   const user = await sandbox.createUser({ balances: { BTC: "0.00000012" } });
   await user.post("/subaccounts", { name: "Poupança" });
-  const { page, close } = await openPhone(sandbox, { user });
-  t.after(close);
+  const page = await openPage(t, sandbox, { user });
 
   await openWallet(page, /^BTC 0\.00000012/);
   await button(page.getByRole("dialog"), "Transfer").click();

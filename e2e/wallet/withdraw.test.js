@@ -1,14 +1,12 @@
 import assert from "node:assert/strict";
 import { after, beforeEach, test } from "node:test";
-import { openPhone, startSandbox } from "../support/index.js";
+import { openPage, startSandbox } from "../support/index.js";
+import { button, line, text } from "../support/steps/controls.js";
 import {
-  button,
   fillWithdrawal,
-  line,
   openWallet,
   sendWithdrawal,
-  text,
-} from "./steps.js";
+} from "../support/steps/wallet.js";
 
 // Far from midnight, when free withdrawals renew.
 const sandbox = await startSandbox({ now: "2027-01-06T12:00:00Z" });
@@ -26,8 +24,7 @@ async function openWithdraw(t, { isStaker = false, usdt = "500" } = {}) {
   });
   if (isStaker) await user.post("/stake", { amount: "1800" });
 
-  const { page, close } = await openPhone(sandbox, { user });
-  t.after(close);
+  const page = await openPage(t, sandbox, { user });
   await openWallet(page, "Withdraw");
 
   return { user, page };

@@ -1,4 +1,5 @@
 import { abs, formatUnits, isGiven, ONE, parseUnits } from "@tare/rules";
+
 import { stepOf } from "./amounts";
 
 // Each formatter takes a decimal string or BigInt units, and shows a dash for a value that is not known.

@@ -6,7 +6,7 @@ import {
   retryWrite,
   startWrite,
   writes,
-} from "../services/writes";
+} from "../services/writes/writes";
 import { useIsOnline } from "./clientState";
 
 /**

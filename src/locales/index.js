@@ -2,6 +2,7 @@
 import "intl-pluralrules";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
+
 import account from "./en/account.json";
 import auth from "./en/auth.json";
 import common from "./en/common.json";

@@ -4,6 +4,7 @@ import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 import { screens as accountScreens } from "../features/account";
 import { signedInScreens as authScreens } from "../features/auth";
 import { screens as marketsScreens } from "../features/markets";

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useMemo } from "react";
+
 import { screens as authScreens } from "../features/auth";
 import { fonts, useTheme } from "../theme";
 import { MainTabs } from "./MainTabs";

@@ -1,4 +1,5 @@
 import { createStackNavigator } from "@react-navigation/stack";
+
 import { AboveTabBarContext } from "../shared/components";
 
 const Stack = createStackNavigator();

@@ -1,4 +1,5 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
+
 import { tabWithRoot } from "./routes";
 
 export const navigationRef = createNavigationContainerRef();

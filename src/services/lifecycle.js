@@ -18,7 +18,7 @@ import { followAccount } from "./socket/account";
 import { followTickers, restoreTickers } from "./socket/tickers";
 import { stopAll } from "./stopAll";
 import { readStored, writeStored } from "./storage";
-import { restoreWrites } from "./writes";
+import { restoreWrites } from "./writes/writes";
 
 async function restoreSession({ userId, email }) {
   const [stored] = await Promise.all([

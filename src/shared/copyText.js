@@ -1,5 +1,6 @@
 import Clipboard from "@react-native-clipboard/clipboard";
 import i18next from "i18next";
+
 import { showToast } from "./components/overlays/showToast";
 
 export function copyText(text) {

@@ -1,5 +1,6 @@
 import { createContext, useContext } from "react";
 import { useColorScheme } from "react-native";
+
 import { darkColors, lightColors } from "./colors";
 
 const LIGHT = { colors: lightColors, isDark: false };

@@ -1,4 +1,4 @@
-import { codeOf, copyWith, sendPassport } from "../../account/steps.js";
+import { codeOf, copyWith, sendPassport } from "../../support/steps/account.js";
 import { newcomer, staker, trader, verifiedUser } from "./cast.js";
 
 export const accountScenes = {

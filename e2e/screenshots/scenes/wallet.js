@@ -1,4 +1,4 @@
-import { fillWithdrawal } from "../../wallet/steps.js";
+import { fillWithdrawal } from "../../support/steps/wallet.js";
 import { staker, trader } from "./cast.js";
 
 export const walletScenes = {

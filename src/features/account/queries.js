@@ -1,4 +1,5 @@
 import { SECOND_MS } from "@tare/rules";
+
 import { useMe, useRead } from "../../hooks";
 import { queryClient, queryKeys } from "../../services";
 import { listApiKeys, listSessions, readReferral } from "./api";

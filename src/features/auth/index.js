@@ -12,7 +12,7 @@ export { NewPasswordField } from "./components/NewPasswordField";
 export { SavedPasswordRow } from "./components/SavedPasswordRow";
 export { SubmitButton } from "./components/SubmitButton";
 export { TwoFactorField } from "./components/TwoFactorField";
-export { NEW_PASSWORD, PASSWORD, TWO_FACTOR_CODE } from "./fields";
+export { NEW_PASSWORD, PASSWORD, TWO_FACTOR_CODE } from "./helpers/fields";
 export { useAuthForm } from "./hooks/useAuthForm";
 
 export const screens = [

@@ -2,11 +2,11 @@ import { ROUTES } from "../../navigation";
 import MarketDetailScreen from "./screens/MarketDetailScreen";
 import MarketsScreen from "./screens/MarketsScreen";
 
-export { NarrowBook } from "./book/NarrowBook";
+export { NarrowBook } from "./components/book/NarrowBook";
 export { HaltedNotice } from "./components/HaltedNotice";
-export { LiveChange } from "./components/LiveChange";
+export { LiveChange } from "./components/ticker/LiveChange";
 export { MarketPicker } from "./components/MarketPicker";
-export { PerpStats } from "./components/PerpStats";
+export { PerpStats } from "./components/ticker/PerpStats";
 export { SIDE_COLORS } from "./helpers/sideColors";
 
 export const screens = [

@@ -1,4 +1,5 @@
 import { SECOND_MS } from "@tare/rules";
+
 import { useRead } from "../../hooks";
 import { queryKeys } from "../../services";
 import {

@@ -8,12 +8,12 @@ export { TradeCodeStep } from "./components/TradeCodeStep";
 export { useMarkPrice } from "./hooks/useMarkPrice";
 export { useLiveMarket } from "./hooks/useRulesMarket";
 export { useTradeCode } from "./hooks/useTradeCode";
-export { CancelOrderButton } from "./orders/CancelButtons";
-export { OrderTags } from "./orders/OrderTags";
-export { SideTag } from "./orders/SideTag";
-export { describeStopChange, modeName, priceTerms } from "./orderWords";
-export { pnlAt, toRulesPosition } from "./rulesInput";
-export { orderNotes } from "./sheets/orderNotes";
+export { CancelOrderButton } from "./components/orders/CancelButtons";
+export { OrderTags } from "./components/orders/OrderTags";
+export { SideTag } from "./components/orders/SideTag";
+export { describeStopChange, modeName, priceTerms } from "./helpers/orderWords";
+export { pnlAt, toRulesPosition } from "./helpers/rulesInput";
+export { orderNotes } from "./helpers/orderNotes";
 
 export const screens = [
   { name: ROUTES.TRADE, component: TradeScreen },

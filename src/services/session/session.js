@@ -4,7 +4,7 @@ import { readSecret, writeSecret } from "../device/keychain";
 import { queryClient } from "../query/queryClient";
 import { queryKeys } from "../query/queryKeys";
 import { eraseCache } from "../query/storedCache";
-import { forgetWrites, restoreWrites } from "../writes";
+import { forgetWrites, restoreWrites } from "../writes/writes";
 import { getTokens, setTokens } from "./tokens";
 
 const deviceTokenName = (email) => `device.${email}`;

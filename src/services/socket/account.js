@@ -1,7 +1,7 @@
 import { applyToCache, refetchOutdated } from "../query/liveUpdates";
 import { queryClient } from "../query/queryClient";
 import { stopAll } from "../stopAll";
-import { settleWritesBy } from "../writes";
+import { settleWritesBy } from "../writes/writes";
 import { subscribe } from "./connection";
 
 /** Follows the user's own two channels, and hands each message to `announce` once it is applied. */

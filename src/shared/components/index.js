@@ -63,7 +63,6 @@ export { Sheet } from "./overlays/Sheet";
 export { showToast } from "./overlays/showToast";
 
 export { EmptyState } from "./states/EmptyState";
-export { ErrorState } from "./states/ErrorState";
 export { NoMatches } from "./states/NoMatches";
 export { QueryList } from "./states/QueryList";
 export { QueryView } from "./states/QueryView";

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { useIsOnline } from "../../hooks";
 import { Notice } from "../components";
 

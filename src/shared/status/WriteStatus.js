@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import { formatDateTime } from "../../helpers/formatTime";
 import { Notice, TextLink } from "../components";
 import { OfflineNotice } from "./OfflineNotice";

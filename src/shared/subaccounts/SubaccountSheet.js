@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { OptionSheet } from "../components";
 import { useSubaccountOptions } from "./useSubaccountOptions";
 

@@ -1,4 +1,5 @@
 import { SECOND_MS } from "@tare/rules";
+
 import { availableIn } from "../../helpers/amounts";
 import { useBalances, useRead } from "../../hooks";
 import { api, queryKeys } from "../../services";

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { formatAmount } from "../../helpers/formatNumber";
 import { useSubaccounts } from "../../hooks";
 import { SeriesDot, Text } from "../components";

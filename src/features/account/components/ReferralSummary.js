@@ -1,6 +1,7 @@
 import { COLLATERAL } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import { formatAmount } from "../../../helpers/formatNumber";
 import {
   Card,
@@ -12,7 +13,7 @@ import {
   Text,
   ValueRow,
 } from "../../../shared/components";
-import { REFERRAL_TERMS } from "../referralTerms";
+import { REFERRAL_TERMS } from "../helpers/referralTerms";
 import { PointList } from "./PointList";
 
 const STEP_ICONS = { share: "send", join: "user-plus", earn: "gift" };

@@ -1,6 +1,7 @@
 import { DUST_LIMIT_USD, parseUnits } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+
 import { formatAmount, formatUsd } from "../../../helpers/formatNumber";
 import { useMe, useSavedPassword } from "../../../hooks";
 import { endSession } from "../../../services";

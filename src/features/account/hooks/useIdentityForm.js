@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { useDraft, useWrite } from "../../../hooks";
 import { readMe, submitIdentity } from "../api";
-import { BLANK_IDENTITY, readIdentity } from "../identityForm";
+import { BLANK_IDENTITY, readIdentity } from "../helpers/identityForm";
 import { updateMe } from "../queries";
 
 async function send(identity) {

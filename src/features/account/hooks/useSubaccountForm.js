@@ -1,6 +1,7 @@
 import { normalizeName, subaccountNameProblem } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+
 import { useDraft, useWrite } from "../../../hooks";
 import { queryKeys } from "../../../services";
 import { createSubaccount, renameSubaccount } from "../api";

@@ -3,14 +3,17 @@ import { StyleSheet } from "react-native";
 import { queryClient } from "../../../services";
 import { Page, QueryView } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
-import { LeavingMenu } from "../components/LeavingMenu";
-import { PreferencesMenu } from "../components/PreferencesMenu";
-import { ProfileHead, ProfileHeadSkeleton } from "../components/ProfileHead";
-import { ProfileMenu } from "../components/ProfileMenu";
-import { ReferralCard } from "../components/ReferralCard";
-import { SafetyNotices } from "../components/SafetyNotices";
-import { SecurityMenu } from "../components/SecurityMenu";
-import { Shortcuts } from "../components/Shortcuts";
+import { LeavingMenu } from "../components/home/LeavingMenu";
+import { PreferencesMenu } from "../components/home/PreferencesMenu";
+import {
+  ProfileHead,
+  ProfileHeadSkeleton,
+} from "../components/home/ProfileHead";
+import { ProfileMenu } from "../components/home/ProfileMenu";
+import { ReferralCard } from "../components/home/ReferralCard";
+import { SafetyNotices } from "../components/home/SafetyNotices";
+import { SecurityMenu } from "../components/home/SecurityMenu";
+import { Shortcuts } from "../components/home/Shortcuts";
 import { useWatchedMe } from "../queries";
 
 const refresh = () => queryClient.refetchQueries({ type: "active" });

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { openScreen, ROUTES } from "../../../navigation";
 import {
   Button,
@@ -7,11 +8,11 @@ import {
   QueryView,
 } from "../../../shared/components";
 import { deleteApiKey } from "../api";
-import { ApiKeyCard } from "../components/ApiKeyCard";
+import { ApiKeyCard } from "../components/apiKeys/ApiKeyCard";
 import { CardSkeletons } from "../components/CardSkeletons";
-import { RemovalDialog } from "../components/RemovalDialog";
 import { useRemoval } from "../hooks/useRemoval";
 import { API_KEYS, useApiKeys } from "../queries";
+import { RemovalDialog } from "../sheets/RemovalDialog";
 
 const ApiKeysScreen = () => {
   const { t } = useTranslation("account");

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { useMe } from "../../../hooks";
 import { DetailPage, Notice, TextField } from "../../../shared/components";
 import { NewPasswordField, SubmitButton, TwoFactorField } from "../../auth";

@@ -1,11 +1,12 @@
 import { useTranslation } from "react-i18next";
+
 import { DetailPage, QueryView, Text } from "../../../shared/components";
 import { signOutSession } from "../api";
 import { CardSkeletons } from "../components/CardSkeletons";
 import { DeviceCard, deviceName } from "../components/DeviceCard";
-import { RemovalDialog } from "../components/RemovalDialog";
 import { useRemoval } from "../hooks/useRemoval";
 import { SESSIONS, useSessions } from "../queries";
+import { RemovalDialog } from "../sheets/RemovalDialog";
 
 const currentFirst = (sessions) =>
   [...sessions].sort((a, b) => Number(b.current) - Number(a.current));

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
+
 import { DetailPage, Notice, TextField } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
-import { BirthDateField } from "../components/BirthDateField";
-import { DocumentPhotos } from "../components/DocumentPhotos";
-import { DocumentTypeField } from "../components/DocumentTypeField";
+import { BirthDateField } from "../components/identity/BirthDateField";
+import { DocumentPhotos } from "../components/identity/DocumentPhotos";
+import { DocumentTypeField } from "../components/identity/DocumentTypeField";
 import { useIdentityForm } from "../hooks/useIdentityForm";
 
 const IdentityFormScreen = () => {

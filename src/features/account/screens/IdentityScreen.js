@@ -5,7 +5,7 @@ import {
   IdentityNotStarted,
   IdentityPending,
   IdentityRejected,
-} from "../components/IdentityPages";
+} from "../components/identity/IdentityPages";
 import { PageOnceLoaded } from "../components/PageOnceLoaded";
 import { useWatchedMe } from "../queries";
 

@@ -1,10 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+
 import { useMe, useSubaccounts } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
 import { DetailPage, EmptyState } from "../../../shared/components";
-import { ApiKeyForm } from "../components/ApiKeyForm";
-import { ApiSecretPage } from "../components/ApiSecretPage";
+import { ApiKeyForm } from "../components/apiKeys/ApiKeyForm";
+import { ApiSecretPage } from "../components/apiKeys/ApiSecretPage";
 import { PageOnceLoaded } from "../components/PageOnceLoaded";
 
 const NewApiKeyScreen = () => {

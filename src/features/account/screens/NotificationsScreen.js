@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { useIsOnline, useMe } from "../../../hooks";
 import { DetailPage, Notice, QueryView } from "../../../shared/components";
 import { OfflineNotice } from "../../../shared/status";

@@ -11,8 +11,8 @@ import { gutter } from "../../../theme";
 import { RewardRow, useRewards } from "../../staking";
 import { PageOnceLoaded } from "../components/PageOnceLoaded";
 import { ReferralSummary } from "../components/ReferralSummary";
+import { shareText } from "../helpers/shareText";
 import { useReferral } from "../queries";
-import { shareText } from "../shareText";
 
 const renderRebate = ({ item }) => <RewardRow reward={item} />;
 

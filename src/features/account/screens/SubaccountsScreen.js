@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { Button, DetailPage, QueryView } from "../../../shared/components";
 import { CardSkeletons } from "../components/CardSkeletons";
 import { SubaccountCard } from "../components/SubaccountCard";

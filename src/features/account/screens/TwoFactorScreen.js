@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../../hooks";
 import { PageOnceLoaded } from "../components/PageOnceLoaded";
-import { RecoveryCodesPage } from "../components/RecoveryCodesPage";
-import { TwoFactorOnPage } from "../components/TwoFactorOnPage";
-import { TwoFactorSetupPage } from "../components/TwoFactorSetupPage";
+import { RecoveryCodesPage } from "../components/twoFactor/RecoveryCodesPage";
+import { TwoFactorOnPage } from "../components/twoFactor/TwoFactorOnPage";
+import { TwoFactorSetupPage } from "../components/twoFactor/TwoFactorSetupPage";
 
 const TwoFactorScreen = () => {
   const { t } = useTranslation("account");

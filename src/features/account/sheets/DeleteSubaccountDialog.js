@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { Dialog } from "../../../shared/components";
-import { RemovalDialog } from "../components/RemovalDialog";
+import { RemovalDialog } from "./RemovalDialog";
 
 export const DeleteSubaccountDialog = ({ removal }) => {
   const { t } = useTranslation("account");

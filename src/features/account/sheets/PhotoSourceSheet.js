@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { Button, Notice, Sheet, Text } from "../../../shared/components";
-import { pickPhoto } from "../pickPhoto";
+import { pickPhoto } from "../helpers/pickPhoto";
 
 const Sources = ({ kind, onPicked }) => {
   const { t } = useTranslation("account");

@@ -1,5 +1,6 @@
 import { MAX_SUBACCOUNT_NAME_LENGTH } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { Sheet, showToast, TextField } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
 import { useSubaccountForm } from "../hooks/useSubaccountForm";

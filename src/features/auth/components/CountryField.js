@@ -1,5 +1,6 @@
 import { countries } from "countries-list";
 import { useTranslation } from "react-i18next";
+
 import { SelectField, Text } from "../../../shared/components";
 
 const { compare } = new Intl.Collator("en");

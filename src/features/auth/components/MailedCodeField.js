@@ -2,6 +2,7 @@ import Clipboard from "@react-native-clipboard/clipboard";
 import { codeProblem, normalizeCode } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import { formatCountdown } from "../../../helpers/formatTime";
 import {
   CodeField,

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { formatCountdown } from "../../../helpers/formatTime";
 import { useIsOnline } from "../../../hooks";
 import { Button, Notice } from "../../../shared/components";

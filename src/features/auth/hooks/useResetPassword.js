@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useSavedPassword } from "../../../hooks";
 import { ROUTES } from "../../../navigation";
 import { resetPassword } from "../api";
-import { MAILED_CODE, NEW_PASSWORD, TWO_FACTOR_CODE } from "../fields";
+import { MAILED_CODE, NEW_PASSWORD, TWO_FACTOR_CODE } from "../helpers/fields";
 import { useAuthForm } from "./useAuthForm";
 
 export function useResetPassword(email) {

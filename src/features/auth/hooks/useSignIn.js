@@ -6,11 +6,11 @@ import { useSelector } from "react-redux";
 import { useSavedPassword } from "../../../hooks";
 import { ROUTES } from "../../../navigation";
 import { logIn } from "../api";
-import { EMAIL, PASSWORD } from "../fields";
-import { completeAttempt, holdAttempt } from "../signInAttempt";
+import { EMAIL, PASSWORD } from "../helpers/fields";
+import { completeAttempt, holdAttempt } from "../helpers/signInAttempt";
 import { useAuthForm } from "./useAuthForm";
 import { useBiometricSignIn } from "./useBiometricSignIn";
-import { useSignInLock } from "./useLock";
+import { useSignInLock } from "./useSignInLock";
 
 /** Refusals that mean the password was right, and where each leads. */
 const NEXT_STEPS = {

@@ -1,8 +1,8 @@
 import { logIn } from "../api";
-import { TWO_FACTOR_CODE } from "../fields";
-import { completeAttempt, heldAttempt } from "../signInAttempt";
+import { TWO_FACTOR_CODE } from "../helpers/fields";
+import { completeAttempt, heldAttempt } from "../helpers/signInAttempt";
 import { useAuthForm } from "./useAuthForm";
-import { useSignInLock } from "./useLock";
+import { useSignInLock } from "./useSignInLock";
 
 export function useSignInCode(email) {
   const lock = useSignInLock(email);

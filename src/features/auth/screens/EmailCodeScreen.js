@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { resendEmailCode, verifyEmail } from "../api";
+import { AlternativeLink } from "../components/AlternativeLink";
 import { AuthPage } from "../components/AuthPage";
 import { MailedCodeField } from "../components/MailedCodeField";
-import { AlternativeLink } from "../components/OtherWay";
 import { SubmitButton } from "../components/SubmitButton";
-import { MAILED_CODE } from "../fields";
+import { MAILED_CODE } from "../helpers/fields";
+import { completeAttempt, heldAttempt } from "../helpers/signInAttempt";
 import { useAuthForm } from "../hooks/useAuthForm";
-import { completeAttempt, heldAttempt } from "../signInAttempt";
 
 async function confirm({ code }) {
   const grant = await verifyEmail({ ...heldAttempt(), code });

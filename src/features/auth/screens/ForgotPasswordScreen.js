@@ -5,7 +5,7 @@ import { requestResetCode } from "../api";
 import { AuthPage } from "../components/AuthPage";
 import { EmailField } from "../components/EmailField";
 import { SubmitButton } from "../components/SubmitButton";
-import { EMAIL } from "../fields";
+import { EMAIL } from "../helpers/fields";
 import { useAuthForm } from "../hooks/useAuthForm";
 
 const ForgotPasswordScreen = ({ navigation, route }) => {

@@ -10,9 +10,9 @@ import {
   TextField,
   TextLink,
 } from "../../../shared/components";
+import { AlternativeLink } from "../components/AlternativeLink";
 import { AuthPage } from "../components/AuthPage";
 import { EmailField } from "../components/EmailField";
-import { AlternativeLink } from "../components/OtherWay";
 import { SubmitButton } from "../components/SubmitButton";
 import { useSignIn } from "../hooks/useSignIn";
 

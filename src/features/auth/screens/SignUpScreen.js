@@ -2,16 +2,16 @@ import { useTranslation } from "react-i18next";
 
 import { ROUTES } from "../../../navigation";
 import { signUp } from "../api";
+import { AlternativeLink } from "../components/AlternativeLink";
 import { AuthPage } from "../components/AuthPage";
 import { CountryField } from "../components/CountryField";
 import { EmailField } from "../components/EmailField";
 import { NewPasswordField } from "../components/NewPasswordField";
-import { AlternativeLink } from "../components/OtherWay";
 import { ReferralField } from "../components/ReferralField";
 import { SubmitButton } from "../components/SubmitButton";
-import { COUNTRY, EMAIL, NEW_PASSWORD, OPTIONAL_CODE } from "../fields";
+import { COUNTRY, EMAIL, NEW_PASSWORD, OPTIONAL_CODE } from "../helpers/fields";
+import { holdAttempt } from "../helpers/signInAttempt";
 import { useAuthForm } from "../hooks/useAuthForm";
-import { holdAttempt } from "../signInAttempt";
 
 const FIELDS = {
   email: EMAIL,

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
+
 import { useSavedPassword } from "../../../hooks";
 import { Sheet, showToast, Text, TextField } from "../../../shared/components";
 import { checkPassword } from "../api";
 import { SubmitButton } from "../components/SubmitButton";
-import { PASSWORD } from "../fields";
+import { PASSWORD } from "../helpers/fields";
 import { useAuthForm } from "../hooks/useAuthForm";
 
 const PasswordForm = ({ email, onSaved }) => {

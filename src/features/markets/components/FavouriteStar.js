@@ -1,11 +1,12 @@
 import { Ionicons } from "@react-native-vector-icons/ionicons/static";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+
 import { marketName } from "../../../helpers/marketName";
 import { useIsOnline } from "../../../hooks";
 import { Touchable } from "../../../shared/components";
 import { useTheme } from "../../../theme";
-import { useSetFavourites } from "../hooks/useFavourites";
+import { useSetFavourites } from "../hooks/useSetFavourites";
 import { useFavourites } from "../queries";
 
 export const FavouriteStar = ({ symbol, size = 16 }) => {

@@ -11,7 +11,7 @@ import {
   Text,
   Touchable,
 } from "../../../shared/components";
-import { MarketBrowser } from "./MarketBrowser";
+import { MarketBrowser } from "./list/MarketBrowser";
 
 /** A market's name as a title. A tap opens the pair sheet, and `onSelect` gets the chosen symbol. */
 export const MarketPicker = ({ instrument, onSelect }) => {

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+
 import { formatPrice, formatQuantity } from "../../../helpers/formatNumber";
 import { formatTime } from "../../../helpers/formatTime";
 import { useRecentTrades } from "../../../hooks";
@@ -11,8 +12,8 @@ import {
   Row,
   Text,
 } from "../../../shared/components";
-import { LEVEL_HEIGHT, LevelsSkeleton } from "../book/Level";
 import { SIDE_COLORS } from "../helpers/sideColors";
+import { LEVEL_HEIGHT, LevelsSkeleton } from "./book/Levels";
 import { ColumnHeads } from "./ColumnHeads";
 
 const TradeRow = memo(({ trade, instrument }) => {

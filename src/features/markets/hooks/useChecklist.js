@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
+
 import { useMe } from "../../../hooks";
 import { ROUTES } from "../../../navigation";
 import { queryClient, queryKeys } from "../../../services";

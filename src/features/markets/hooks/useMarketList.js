@@ -1,9 +1,10 @@
 import { useEffect, useMemo, useRef, useState } from "react";
+
 import { marketName } from "../../../helpers/marketName";
 import { matchesSearch } from "../../../helpers/matchesSearch";
 import { useAllTickers, useAssets, useInstruments } from "../../../hooks";
+import { MOST_TRADED_FIRST, sortMarkets } from "../helpers/sortMarkets";
 import { useFavourites } from "../queries";
-import { MOST_TRADED_FIRST, sortMarkets } from "../sortMarkets";
 
 function useAssetNames() {
   const { data: assets } = useAssets();

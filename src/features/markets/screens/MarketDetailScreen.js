@@ -15,15 +15,15 @@ import {
 } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
 import { gutter } from "../../../theme";
-import { WideBook } from "../book/WideBook";
-import { ChartSkeleton } from "../chart/ChartSkeleton";
-import { PriceChart } from "../chart/PriceChart";
-import { DayStats } from "../components/DayStats";
+import { WideBook } from "../components/book/WideBook";
+import { ChartSkeleton } from "../components/chart/ChartSkeleton";
+import { PriceChart } from "../components/chart/PriceChart";
 import { FavouriteStar } from "../components/FavouriteStar";
 import { HaltedNotice } from "../components/HaltedNotice";
 import { MarketPicker } from "../components/MarketPicker";
-import { PerpStats } from "../components/PerpStats";
 import { RecentTrades } from "../components/RecentTrades";
+import { DayStats } from "../components/ticker/DayStats";
+import { PerpStats } from "../components/ticker/PerpStats";
 
 const PANELS = { book: WideBook, trades: RecentTrades };
 

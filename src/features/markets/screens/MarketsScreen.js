@@ -2,7 +2,7 @@ import { openScreen, ROUTES } from "../../../navigation";
 import { Page } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
 import { Checklist } from "../components/Checklist";
-import { MarketBrowser } from "../components/MarketBrowser";
+import { MarketBrowser } from "../components/list/MarketBrowser";
 import { useChecklist } from "../hooks/useChecklist";
 
 const openMarket = (symbol) => openScreen(ROUTES.MARKET_DETAIL, { symbol });

@@ -2,7 +2,7 @@ import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { Figure } from "../../../shared/components";
-import { formatCharge } from "../format";
+import { formatCharge } from "../helpers/format";
 
 /** What was `paid` shows with a minus, and what was received with a plus. */
 export const CostFigure = ({ paid, ...figure }) => (

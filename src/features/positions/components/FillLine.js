@@ -1,6 +1,7 @@
 import { multiplyDown, parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import {
   formatAmount,
   formatPrice,

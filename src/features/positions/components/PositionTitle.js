@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import { marketName } from "../../../helpers/marketName";
 import { CoinIcon, Row, Tag, Text } from "../../../shared/components";
 import { modeName, SideTag } from "../../trade";

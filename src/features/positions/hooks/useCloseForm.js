@@ -1,11 +1,12 @@
 import { formatUnits, parseUnits, roundDownTo } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { positiveUnits, wholePercentOf } from "../../../helpers/amounts";
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useBook } from "../../../hooks";
 import { orderNotes, useTradeCode } from "../../trade";
 import { closePosition } from "../api";
-import { previewClose } from "../exits";
+import { previewClose } from "../helpers/exits";
 import { useExitContext } from "./useExitContext";
 import { useSheetForm } from "./useSheetForm";
 

@@ -1,4 +1,5 @@
 import { TIERS } from "@tare/rules";
+
 import { unitsOrNull } from "../../../helpers/amounts";
 import { useStake } from "../../../hooks";
 import { useLiveMarket } from "../../trade";

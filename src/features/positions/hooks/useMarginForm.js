@@ -7,6 +7,7 @@ import {
   staleIndexRefusal,
 } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { positiveUnits } from "../../../helpers/amounts";
 import { formatAmount, formatQuote } from "../../../helpers/formatNumber";
 import { useTicker } from "../../../hooks";

@@ -1,6 +1,7 @@
 import { formatUnits, stopRole } from "@tare/rules";
 import i18next from "i18next";
 import { useTranslation } from "react-i18next";
+
 import { positiveUnits } from "../../../helpers/amounts";
 import { formatPrice } from "../../../helpers/formatNumber";
 import { useOpenOrders } from "../../../hooks";
@@ -19,7 +20,7 @@ import {
   stopField,
   stopKind,
   stopsOf,
-} from "../exits";
+} from "../helpers/exits";
 import { useExitContext } from "./useExitContext";
 import { useSheetForm } from "./useSheetForm";
 

@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useSyncExternalStore } from "react";
+
 import { sumOf } from "../../../helpers/amounts";
 import { tickers } from "../../../services/socket/tickers";
 import { pnlAt } from "../../trade";

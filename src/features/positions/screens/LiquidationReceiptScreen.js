@@ -1,11 +1,12 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+
 import { DetailPage, QueryView } from "../../../shared/components";
 import { EntrySkeleton } from "../components/EntrySkeleton";
+import { Receipt } from "../components/receipt/Receipt";
 import { WithInstrument } from "../components/WithInstrument";
 import { useSeenReceipts } from "../hooks/useSeenReceipts";
 import { useLiquidation } from "../queries";
-import { Receipt } from "../receipt/Receipt";
 
 const LiquidationReceiptScreen = ({ route }) => {
   const { t } = useTranslation("positions");

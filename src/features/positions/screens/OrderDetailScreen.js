@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import { useInstrument } from "../../../hooks";
 import {
   Header,
@@ -14,9 +15,9 @@ import { gutter } from "../../../theme";
 import { CancelOrderButton } from "../../trade";
 import { EntrySkeleton } from "../components/EntrySkeleton";
 import { FillLine } from "../components/FillLine";
+import { OrderFacts } from "../components/history/OrderFacts";
 import { WithInstrument } from "../components/WithInstrument";
-import { OrderFacts } from "../history/OrderFacts";
-import { hasEnded } from "../history/orderOutcome";
+import { hasEnded } from "../helpers/orderOutcome";
 import { useOrder, useOrderFills } from "../queries";
 
 const OrderWithFills = ({ order, instrument, onRefresh }) => {

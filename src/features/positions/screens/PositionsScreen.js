@@ -19,8 +19,12 @@ import { ConnectionBanner } from "../../../shared/status";
 import { gutter } from "../../../theme";
 import { SubaccountPicker } from "../../trade";
 import { EntrySkeleton } from "../components/EntrySkeleton";
-import { PastOrders, PastPositions, PastTrades } from "../history/Histories";
-import { OpenPositions } from "../open/OpenPositions";
+import {
+  PastOrders,
+  PastPositions,
+  PastTrades,
+} from "../components/history/Histories";
+import { OpenPositions } from "../components/open/OpenPositions";
 
 const LISTS = {
   open: OpenPositions,

@@ -1,6 +1,7 @@
 import { closingSide } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import {
   directionColor,
   formatPrice,
@@ -13,7 +14,7 @@ import {
   ValueCard,
   ValueRow,
 } from "../../../shared/components";
-import { formatCharge } from "../format";
+import { formatCharge } from "../helpers/format";
 import { useCloseForm } from "../hooks/useCloseForm";
 import { PositionSheet } from "./PositionSheet";
 

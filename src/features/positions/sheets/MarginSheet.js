@@ -1,5 +1,6 @@
 import { COLLATERAL } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { formatAmount, formatRounded } from "../../../helpers/formatNumber";
 import {
   AmountField,
@@ -8,7 +9,7 @@ import {
   ValueCard,
   ValueRow,
 } from "../../../shared/components";
-import { formatLiquidation } from "../format";
+import { formatLiquidation } from "../helpers/format";
 import { useMarginForm } from "../hooks/useMarginForm";
 import { PositionSheet } from "./PositionSheet";
 

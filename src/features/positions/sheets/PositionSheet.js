@@ -1,13 +1,14 @@
 import { StyleSheet } from "react-native";
+
 import { CODE_FIELD } from "../../../services";
 import { Button, Notice, Row, Sheet } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
 import { HaltedNotice } from "../../markets";
 import { TradeCodeStep } from "../../trade";
+import { EndedPosition } from "../components/open/EndedPosition";
+import { LiveMark } from "../components/open/LiveCells";
 import { PositionTitle } from "../components/PositionTitle";
 import { Headline, TitleRow } from "../components/TitleRow";
-import { LiveMark } from "../open/LiveCells";
-import { EndedPosition } from "./EndedPosition";
 
 const Footer = ({ form, field, warning, submit, secondary }) => {
   const { write, code, isValid } = form;

@@ -1,6 +1,7 @@
 import { closingSide, parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import {
   directionColor,
   formatPrice,
@@ -16,9 +17,9 @@ import {
   ValueCard,
   ValueRow,
 } from "../../../shared/components";
-import { triggerDirectionOf, STOP_ROLES } from "../exits";
-import { percentOfMargin } from "../figures";
-import { formatLiquidation } from "../format";
+import { triggerDirectionOf, STOP_ROLES } from "../helpers/exits";
+import { percentOfMargin } from "../helpers/figures";
+import { formatLiquidation } from "../helpers/format";
 import { useStopForm } from "../hooks/useStopForm";
 import { PositionSheet } from "./PositionSheet";
 

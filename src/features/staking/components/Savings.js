@@ -1,6 +1,7 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+
 import { formatUsd } from "../../../helpers/formatNumber";
 import {
   Card,
@@ -12,8 +13,8 @@ import {
   Text,
   ValueRow,
 } from "../../../shared/components";
+import { tierName } from "../helpers/tiers";
 import { useSavings } from "../queries";
-import { tierName } from "../tiers";
 
 const isIdle = ({ volumeUsd, withdrawalCount }) =>
   parseUnits(volumeUsd) === 0n && withdrawalCount === 0;

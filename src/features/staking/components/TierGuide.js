@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { formatAmount, formatRate } from "../../../helpers/formatNumber";
 import { Text } from "../../../shared/components";
-import { BENEFITS } from "../tiers";
+import { BENEFITS } from "../helpers/tiers";
 import { Savings } from "./Savings";
 import { TierTable } from "./TierTable";
 

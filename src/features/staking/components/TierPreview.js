@@ -1,8 +1,9 @@
 import { parseUnits, tierFor, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { formatAmount, formatRounded } from "../../../helpers/formatNumber";
 import { ValueCard, ValueRow } from "../../../shared/components";
-import { BENEFITS, dailyReward, tierName } from "../tiers";
+import { BENEFITS, dailyReward, tierName } from "../helpers/tiers";
 
 const LINES = { tier: tierName, ...BENEFITS };
 

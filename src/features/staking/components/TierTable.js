@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Card, Row, Text } from "../../../shared/components";
 import { HAIRLINE, useTheme } from "../../../theme";
-import { tierName } from "../tiers";
+import { tierName } from "../helpers/tiers";
 
 const CELL_WIDTHS = ["20%", "25%", "30%"];
 

@@ -1,5 +1,6 @@
 import { formatUnits, readAmount, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useDraft, useWrite } from "../../../hooks";
 import { queryClient, queryKeys } from "../../../services";

@@ -1,5 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useState } from "react";
+
 import { useStake } from "../../../hooks";
 import { queryClient, queryKeys } from "../../../services";
 import { useRewards, useRewardTotals } from "../queries";

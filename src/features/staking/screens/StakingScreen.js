@@ -15,10 +15,10 @@ import { Cooldowns } from "../components/Cooldowns";
 import { RewardChart } from "../components/RewardChart";
 import { RewardRow } from "../components/RewardRow";
 import { StakeActions } from "../components/StakeActions";
-import { StakeSummary } from "../components/Standing";
+import { StakeSummary } from "../components/StakeSummary";
 import { TierGuide } from "../components/TierGuide";
 import { TABS, useStaking } from "../hooks/useStaking";
-import { useTokenHolding } from "../hooks/useToken";
+import { useTokenHolding } from "../hooks/useTokenHolding";
 
 const StakingScreen = () => {
   const { t } = useTranslation("staking");

@@ -1,5 +1,6 @@
 import { TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { AmountField, Sheet } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
 

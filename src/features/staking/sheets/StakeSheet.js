@@ -14,8 +14,8 @@ import { Button, Notice, Row, Text } from "../../../shared/components";
 import { SubaccountField, useAvailable } from "../../../shared/subaccounts";
 import { sendStake } from "../api";
 import { TierPreview } from "../components/TierPreview";
+import { tierName } from "../helpers/tiers";
 import { useStakeForm } from "../hooks/useStakeForm";
-import { tierName } from "../tiers";
 import { StakeFormSheet } from "./StakeFormSheet";
 
 /** One tap fills in exactly what a higher tier still needs. */

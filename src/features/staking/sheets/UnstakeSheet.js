@@ -6,8 +6,8 @@ import { serverNow } from "../../../services";
 import { Notice, Text, ValueRow } from "../../../shared/components";
 import { sendUnstake } from "../api";
 import { TierPreview } from "../components/TierPreview";
+import { tierName } from "../helpers/tiers";
 import { useStakeForm } from "../hooks/useStakeForm";
-import { tierName } from "../tiers";
 import { StakeFormSheet } from "./StakeFormSheet";
 
 export const UnstakeSheet = ({ visible, stake, onClose }) => {

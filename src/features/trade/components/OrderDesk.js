@@ -1,14 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import { useTicker } from "../../../hooks";
 import { Notice, PageBody, Skeleton } from "../../../shared/components";
 import { WriteStatus } from "../../../shared/status";
 import { gutter, TOUCH_TARGET, useIsShortPhone } from "../../../theme";
 import { HaltedNotice, NarrowBook, PerpStats } from "../../markets";
-import { OrderForm } from "../form/OrderForm";
-import { ReviewButton } from "../form/ReviewButton";
 import { useOrderForm } from "../hooks/useOrderForm";
 import { ConfirmOrderSheet } from "../sheets/ConfirmOrderSheet";
+import { OrderForm } from "./form/OrderForm";
+import { ReviewButton } from "./form/ReviewButton";
 import { PositionStrip } from "./PositionStrip";
 
 // Enough to stand as high as each mode's form.

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import {
   directionColor,
   formatAmount,
@@ -8,8 +9,8 @@ import {
 } from "../../../helpers/formatNumber";
 import { openScreen, ROUTES } from "../../../navigation";
 import { Card, Icon, Text } from "../../../shared/components";
+import { pnlAt } from "../helpers/rulesInput";
 import { useMarkPrice } from "../hooks/useMarkPrice";
-import { pnlAt } from "../rulesInput";
 
 const LivePnl = ({ position, instrument }) => {
   const pnl = pnlAt(position, useMarkPrice(position));

@@ -2,6 +2,7 @@ import { COLLATERAL } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+
 import { useActiveSubaccount } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
 import { Button, Dropdown } from "../../../shared/components";

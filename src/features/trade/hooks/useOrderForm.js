@@ -3,13 +3,13 @@ import { useEffect, useEffectEvent } from "react";
 import useLatestCallback from "use-latest-callback";
 
 import { useDraft, useTicker } from "../../../hooks";
-import { BLANK_DRAFT, NO_SIZE, requestOf, termsOf } from "../form/draft";
+import { BLANK_DRAFT, NO_SIZE, requestOf, termsOf } from "../helpers/draft";
 import {
   affordablePart,
   sizeOf,
   startingPrice,
   textAfterStep,
-} from "../form/sizing";
+} from "../helpers/sizing";
 import { useOrderSubmission } from "./useOrderSubmission";
 import { usePeekMarket } from "./useRulesMarket";
 import { useTradingAccount } from "./useTradingAccount";

@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+
 import { formatAmount } from "../../../helpers/formatNumber";
 import { marketName } from "../../../helpers/marketName";
 import { useMe, useWrite } from "../../../hooks";
@@ -7,7 +8,7 @@ import { CHANGED_BY_TRADING, queryClient, queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { useSubaccountName } from "../../../shared/subaccounts";
 import { placeOrder } from "../api";
-import { sideName } from "../orderWords";
+import { sideName } from "../helpers/orderWords";
 
 const isAboutCode = ({ code }) => code.startsWith("two_factor");
 

@@ -7,7 +7,7 @@ import {
   useSettings,
   useTicker,
 } from "../../../hooks";
-import { toRulesMarket } from "../rulesInput";
+import { toRulesMarket } from "../helpers/rulesInput";
 
 /**
  * The rules' `market`, live. Its caller repaints with every tick and book delta, so it suits a small cell or

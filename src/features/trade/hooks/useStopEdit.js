@@ -1,11 +1,12 @@
 import { attempt, formatUnits, planTrigger, stopReference } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { positiveUnits } from "../../../helpers/amounts";
 import { useDraft, useWrite } from "../../../hooks";
 import { queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { editStop } from "../api";
-import { describeStopChange } from "../orderWords";
+import { describeStopChange } from "../helpers/orderWords";
 import { useLiveMarket } from "./useRulesMarket";
 import { useTradeCode } from "./useTradeCode";
 

@@ -1,5 +1,6 @@
 import { normalizeCode, twoFactorCodeProblem } from "@tare/rules";
 import { useState } from "react";
+
 import { useIsRooted } from "../../../hooks";
 import { CODE_FIELD } from "../../../services";
 

@@ -1,5 +1,6 @@
 import { modesOf, parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { marketName } from "../../../helpers/marketName";
 import { peekTicker, useInstruments, useSelectedMarket } from "../../../hooks";
 import { showToast } from "../../../shared/components";

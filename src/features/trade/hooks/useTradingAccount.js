@@ -1,4 +1,5 @@
 import { holdAsset, TIERS } from "@tare/rules";
+
 import { availableIn } from "../../../helpers/amounts";
 import {
   useActiveSubaccount,
@@ -7,7 +8,7 @@ import {
   useStake,
   useSubaccounts,
 } from "../../../hooks";
-import { toRulesPosition } from "../rulesInput";
+import { toRulesPosition } from "../helpers/rulesInput";
 
 /** What the active subaccount brings to an order in this market and mode. */
 export function useTradingAccount(instrument, mode) {

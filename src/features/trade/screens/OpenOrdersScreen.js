@@ -11,10 +11,10 @@ import {
 } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
 import { gutter } from "../../../theme";
+import { CancelAllButton } from "../components/orders/CancelButtons";
+import { NoOpenOrders } from "../components/orders/NoOpenOrders";
+import { OpenOrderRow } from "../components/orders/OpenOrderRow";
 import { SubaccountPicker } from "../components/SubaccountPicker";
-import { CancelAllButton } from "../orders/CancelButtons";
-import { NoOpenOrders } from "../orders/NoOpenOrders";
-import { OpenOrderRow } from "../orders/OpenOrderRow";
 
 const renderOrder = ({ item }) => <OpenOrderRow order={item} />;
 

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { EmptyState, PageFrame, QueryView } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
 import { OrderDesk, OrderDeskSkeleton } from "../components/OrderDesk";
+import { LatestOrders } from "../components/orders/LatestOrders";
 import { TradeHeader } from "../components/TradeHeader";
 import { useTradeMarket } from "../hooks/useTradeMarket";
-import { LatestOrders } from "../orders/LatestOrders";
 
 const TradeScreen = () => {
   const { t } = useTranslation("trade");

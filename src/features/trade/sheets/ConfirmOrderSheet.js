@@ -1,14 +1,15 @@
 import { maxQuantity, min, parseUnits, previewOrder } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { CODE_FIELD } from "../../../services";
 import { Notice, Sheet } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
+import { OrderReview } from "../components/OrderReview";
 import { TradeCodeStep } from "../components/TradeCodeStep";
-import { bodyOf } from "../form/draft";
-import { hasFigures } from "../form/estimates";
+import { bodyOf } from "../helpers/draft";
+import { hasFigures } from "../helpers/estimates";
 import { useLiveMarket } from "../hooks/useRulesMarket";
 import { useTradeCode } from "../hooks/useTradeCode";
-import { OrderReview } from "./OrderReview";
 
 function quantityToShow(
   { draft, funds, submission: { request, write } },

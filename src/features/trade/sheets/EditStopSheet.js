@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import { formatPrice } from "../../../helpers/formatNumber";
 import { marketName } from "../../../helpers/marketName";
 import { CODE_FIELD } from "../../../services";
 import { AmountField, Sheet, ValueRow } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
 import { TradeCodeStep } from "../components/TradeCodeStep";
+import { priceTerms } from "../helpers/orderWords";
 import { useStopEdit } from "../hooks/useStopEdit";
-import { priceTerms } from "../orderWords";
 
 /** Changes a waiting stop's trigger, or a trailing stop's trail. */
 export const EditStopSheet = (props) => {

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { Row } from "../../../shared/components";
 import { SubaccountField } from "../../../shared/subaccounts";
-import { useWalletParams } from "../hooks/useChoices";
+import { useWalletParams } from "../hooks/useWalletParams";
 import { AssetField } from "./AssetField";
 
 export const AssetAndSubaccount = ({ subaccountLabel }) => {

@@ -1,5 +1,6 @@
 import { compare } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { availableIn } from "../../../helpers/amounts";
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useAssets, useBalances } from "../../../hooks";

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import {
   Notice,
   QrCode,
@@ -7,7 +8,7 @@ import {
   Skeleton,
   Text,
 } from "../../../shared/components";
-import { formatNetwork } from "../format";
+import { formatNetwork } from "../helpers/format";
 import { useDepositAddress } from "../queries";
 import { Destination } from "./Destination";
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+
 import { openScreen, ROUTES } from "../../../navigation";
 import { DetailPage, IconButton } from "../../../shared/components";
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import {
   Card,
   CoinIcon,
@@ -7,7 +8,7 @@ import {
   SelectField,
   Text,
 } from "../../../shared/components";
-import { formatNetwork } from "../format";
+import { formatNetwork } from "../helpers/format";
 
 const OWN_COINS = {
   bitcoin: "BTC",

@@ -4,7 +4,7 @@ import { useState } from "react";
 
 import { serverNow } from "../../../services";
 import { downloadCsv } from "../api";
-import { shareCsv } from "../shareCsv";
+import { shareCsv } from "../helpers/shareCsv";
 
 const lastDays = (count) => (nowMs) => ({
   from: utcDay(nowMs - (count - 1) * DAY_MS),

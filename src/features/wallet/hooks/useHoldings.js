@@ -9,8 +9,8 @@ import {
   useSubaccounts,
 } from "../../../hooks";
 import { ALL_SUBACCOUNTS, usePortfolio } from "../../../shared/subaccounts";
-import { firstUnready } from "../firstUnready";
-import { listHoldings } from "../holdings";
+import { firstUnready } from "../helpers/firstUnready";
+import { listHoldings } from "../helpers/holdings";
 
 /** The list follows the active subaccount. "All" lasts until the active one changes. */
 function useScope() {

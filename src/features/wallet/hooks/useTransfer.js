@@ -1,12 +1,13 @@
 import { formatUnits, readAmount, shortfall } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useDraft, useWrite } from "../../../hooks";
 import { queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { useAvailable, useSubaccountName } from "../../../shared/subaccounts";
 import { sendTransfer } from "../api";
-import { useWalletParams } from "./useChoices";
+import { useWalletParams } from "./useWalletParams";
 
 /** Picks two different subaccounts. If the same one is wanted for both ends, it becomes the destination. */
 function settleEnds(subaccounts, { subaccountId, toSubaccountId }) {

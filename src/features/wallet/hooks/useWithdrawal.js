@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { formatUnits } from "@tare/rules";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useWrite } from "../../../hooks";
 import { ROUTES } from "../../../navigation";

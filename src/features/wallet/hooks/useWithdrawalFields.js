@@ -2,7 +2,7 @@ import { formatUnits, readPaymentRequest } from "@tare/rules";
 import { useState } from "react";
 
 import { useDraft } from "../../../hooks";
-import { largestWithdrawal, readWithdrawal } from "../withdrawalForm";
+import { largestWithdrawal, readWithdrawal } from "../helpers/withdrawalForm";
 
 const BLANK = { address: "", memo: "", hasNoTag: false, amount: "" };
 

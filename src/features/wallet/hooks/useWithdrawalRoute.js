@@ -2,8 +2,8 @@ import { parseUnits } from "@tare/rules";
 
 import { useAssets, useStake } from "../../../hooks";
 import { useAvailable } from "../../../shared/subaccounts";
-import { useWalletParams } from "./useChoices";
 import { useNetworks } from "./useNetworks";
+import { useWalletParams } from "./useWalletParams";
 
 const tokensOf = (assets) =>
   assets.flatMap(({ asset, networks }) =>

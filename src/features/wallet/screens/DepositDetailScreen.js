@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import { formatDateTime } from "../../../helpers/formatTime";
 import {
   Card,
@@ -13,8 +14,8 @@ import {
 import { useSubaccountName } from "../../../shared/subaccounts";
 import { Destination } from "../components/Destination";
 import { DetailHeadline } from "../components/history/DetailHeadline";
-import { depositTag } from "../components/history/status";
-import { formatNetwork } from "../format";
+import { formatNetwork } from "../helpers/format";
+import { depositTag } from "../helpers/statusTags";
 import { useNetworks } from "../hooks/useNetworks";
 import { useMovement } from "../queries";
 

@@ -8,9 +8,9 @@ import { FormPage } from "../components/FormPage";
 import { RecentMovements } from "../components/history/RecentMovements";
 import { NetworkField } from "../components/NetworkField";
 import { IncomingDeposits } from "../components/overview/IncomingDeposits";
-import { firstUnready } from "../firstUnready";
-import { useWalletParams } from "../hooks/useChoices";
+import { firstUnready } from "../helpers/firstUnready";
 import { useNetworks } from "../hooks/useNetworks";
+import { useWalletParams } from "../hooks/useWalletParams";
 
 const DepositSteps = () => {
   const { t } = useTranslation("wallet");

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { openScreen, ROUTES } from "../../../navigation";
 import {
   EmptyState,

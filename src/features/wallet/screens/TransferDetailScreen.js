@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import { formatDateTime } from "../../../helpers/formatTime";
 import { DetailPage, ValueRow } from "../../../shared/components";
 import { useSubaccountName } from "../../../shared/subaccounts";
 import { DetailHeadline } from "../components/history/DetailHeadline";
-import { statusTag } from "../components/history/status";
+import { statusTag } from "../helpers/statusTags";
 
 const TransferDetailScreen = ({ route }) => {
   const { t } = useTranslation("wallet");

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useAssets, useSubaccounts } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../navigation";
@@ -8,7 +9,7 @@ import { AssetField } from "../components/AssetField";
 import { FormPage } from "../components/FormPage";
 import { RecentMovements } from "../components/history/RecentMovements";
 import { TransferEnds } from "../components/TransferEnds";
-import { firstUnready } from "../firstUnready";
+import { firstUnready } from "../helpers/firstUnready";
 import { useTransfer } from "../hooks/useTransfer";
 
 const TransferPage = (page) => {

@@ -10,7 +10,7 @@ import { Requirements } from "../components/withdraw/Requirements";
 import { RouteFields } from "../components/withdraw/RouteFields";
 import { WithdrawalForm } from "../components/withdraw/WithdrawalForm";
 import { WithdrawPage } from "../components/withdraw/WithdrawPage";
-import { firstUnready } from "../firstUnready";
+import { firstUnready } from "../helpers/firstUnready";
 import { useWithdrawalRoute } from "../hooks/useWithdrawalRoute";
 
 const WithdrawSteps = () => {

@@ -1,6 +1,7 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import {
   DetailPage,
   Notice,
@@ -10,10 +11,10 @@ import {
 import { useSubaccountName } from "../../../shared/subaccounts";
 import { Destination } from "../components/Destination";
 import { DetailHeadline } from "../components/history/DetailHeadline";
-import { withdrawalTag } from "../components/history/status";
 import { WithdrawalProgress } from "../components/history/WithdrawalProgress";
 import { CostRows } from "../components/withdraw/CostRows";
-import { formatNetwork } from "../format";
+import { formatNetwork } from "../helpers/format";
+import { withdrawalTag } from "../helpers/statusTags";
 import { useNetworks } from "../hooks/useNetworks";
 import { useMovement } from "../queries";
 

@@ -2,6 +2,7 @@ import { parseUnits } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import { formatAmount } from "../../../helpers/formatNumber";
 import { CODE_FIELD } from "../../../services";
 import {
@@ -18,7 +19,7 @@ import { useSubaccountName } from "../../../shared/subaccounts";
 import { TwoFactorField } from "../../auth";
 import { Destination } from "../components/Destination";
 import { CostRows } from "../components/withdraw/CostRows";
-import { formatNetwork } from "../format";
+import { formatNetwork } from "../helpers/format";
 import { useNetworks } from "../hooks/useNetworks";
 
 const Summary = ({ request }) => {

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import { useIsOnline } from "../../../hooks";
 import { Button, Chips, Notice, Sheet, Text } from "../../../shared/components";
 import { OfflineNotice } from "../../../shared/status";

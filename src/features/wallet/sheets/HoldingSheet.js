@@ -1,6 +1,7 @@
 import { TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import { formatAmount, formatUsd } from "../../../helpers/formatNumber";
 import { openScreen } from "../../../navigation";
 import {

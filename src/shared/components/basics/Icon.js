@@ -1,4 +1,5 @@
 import { Feather } from "@react-native-vector-icons/feather/static";
+
 import { useTheme } from "../../../theme";
 
 export const Icon = ({ name, size = 20, color = "text", style }) => {

@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet } from "react-native";
+
 import { fonts, MAX_FONT_SCALE, textStyles, useTheme } from "../../../theme";
 
 // Inter's tabular figures also widen hyphens, which would pull apart a word such as "TRC-20".

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from "react-native";
+
 import { TOUCH_TARGET } from "../../../theme";
 
 /** Anything that can be tapped: it has a role, fits a thumb and dims while pressed. */

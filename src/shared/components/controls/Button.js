@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
+
 import { DISABLED_OPACITY, HAIRLINE, radius, useTheme } from "../../../theme";
 import { Icon } from "../basics/Icon";
 import { Row } from "../basics/Row";

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+
 import { radius, TOUCH_TARGET, useTheme } from "../../../theme";
 import { Icon } from "../basics/Icon";
 import { Row } from "../basics/Row";

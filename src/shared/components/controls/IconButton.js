@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+
 import { Icon } from "../basics/Icon";
 import { Touchable } from "../basics/Touchable";
 

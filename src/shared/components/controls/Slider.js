@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle } from "react-native-reanimated";
+
 import { radius, TOUCH_TARGET, useTheme } from "../../../theme";
 import { Text } from "../basics/Text";
 import { TRACK_INSET, useSliderGesture } from "./useSliderGesture";

@@ -3,6 +3,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from "react-native-reanimated";
+
 import { DISABLED_OPACITY, MOTION_MS, radius, useTheme } from "../../../theme";
 import { Touchable } from "../basics/Touchable";
 

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+
 import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";
 

@@ -4,6 +4,7 @@ import Animated, {
   useAnimatedStyle,
   withTiming,
 } from "react-native-reanimated";
+
 import { HAIRLINE, MOTION_MS, radius, useTheme } from "../../../theme";
 import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";

@@ -5,6 +5,7 @@ import {
 } from "react-native-gesture-handler";
 import { clamp, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+
 import { TOUCH_TARGET } from "../../../theme";
 
 /** The room at each end of the track for half of the knob. */

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import LinearGradient from "react-native-linear-gradient";
+
 import { useTheme } from "../../../theme";
 import { Disc } from "./IconDisc";
 import { Initials } from "./Initials";

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+
 import AAVE from "../../../../assets/images/coins/aave.svg";
 import BTC from "../../../../assets/images/coins/btc.svg";
 import CRV from "../../../../assets/images/coins/crv.svg";

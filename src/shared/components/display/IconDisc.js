@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+
 import { radius, useTheme } from "../../../theme";
 import { Icon } from "../basics/Icon";
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+
 import { radius, useTheme } from "../../../theme";
 
 export const ProgressBar = ({ label, percent, color = "gold" }) => {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
+
 import { HAIRLINE, radius, useTheme } from "../../../theme";
 
 export const QrCode = ({ value, label, size = 160 }) => {

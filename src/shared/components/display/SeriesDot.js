@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+
 import { radius, useTheme } from "../../../theme";
 
 /** The colour of the `index`th subaccount, or slice of a chart. */

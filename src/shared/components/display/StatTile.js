@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+
 import { radius } from "../../../theme";
 import { Text } from "../basics/Text";
 import { Card } from "../layout/Card";

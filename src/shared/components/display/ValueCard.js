@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+
 import { Card } from "../layout/Card";
 
 /** A grey box for the value rows that matter most. */

@@ -1,6 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { G } from "react-native-svg";
+
 import {
   Fees,
   Identity,

@@ -1,4 +1,5 @@
 import { Circle, Ellipse, G, Path } from "react-native-svg";
+
 import { useTheme } from "../../../theme";
 import { ellipse } from "./shapes";
 

@@ -1,6 +1,7 @@
 import { readAmount } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import { HAIRLINE, useTheme } from "../../../theme";
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";

@@ -1,4 +1,5 @@
 import { StyleSheet, TextInput } from "react-native";
+
 import { fonts, MAX_FONT_SCALE, useTheme } from "../../../theme";
 
 /** A text input in the theme's type and colours that fills the row around it. */

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";
 import { BareInput } from "./BareInput";

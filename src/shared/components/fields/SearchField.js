@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+
 import { radius, TOUCH_TARGET, useTheme } from "../../../theme";
 import { Icon } from "../basics/Icon";
 import { Row } from "../basics/Row";

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+
 import { Icon } from "../basics/Icon";
 import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import { IconButton } from "../controls/IconButton";
 import { BareInput } from "./BareInput";
 import { FieldFrame, useFieldBox } from "./FieldFrame";

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+
 import { HAIRLINE, radius, useTheme } from "../../../theme";
 import { Touchable } from "../basics/Touchable";
 

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+
 import { Header } from "./Header";
 import { Page } from "./Page";
 

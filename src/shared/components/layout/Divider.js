@@ -1,4 +1,5 @@
 import { View } from "react-native";
+
 import { HAIRLINE, useTheme } from "../../../theme";
 
 export const Divider = ({ style }) => {

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+
 import { gutter, TOUCH_TARGET } from "../../../theme";
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";

@@ -2,6 +2,7 @@ import { KeyboardAwareScrollView } from "@codler/react-native-keyboard-aware-scr
 import { createContext, useContext, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 import { gutter as gutters, HAIRLINE, useTheme } from "../../../theme";
 import { Divider } from "./Divider";
 import { usePullToRefresh } from "./usePullToRefresh";

@@ -5,6 +5,7 @@ import {
   StyleSheet,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 import { useTheme } from "../../../theme";
 
 /** The outer half of a `Page`: its ground, clear of the status bar. `scroll` says whether its body scrolls. */

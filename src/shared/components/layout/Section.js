@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+
 import { Text } from "../basics/Text";
 
 export const Section = ({ title, explanation, gap = 4, children }) => (

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from "react-native";
 import { TabView } from "react-native-tab-view";
+
 import { gutter } from "../../../theme";
 import { TextTabs } from "../controls/TextTabs";
 

@@ -1,6 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useState } from "react";
 import { RefreshControl } from "react-native";
+
 import { useTheme } from "../../../theme";
 
 /** A refresh control that spins for the user's own pull only, not for refetches in the background. */

@@ -7,6 +7,7 @@ import {
   View,
 } from "react-native";
 import Modal from "react-native-modal";
+
 import { HAIRLINE, MOTION_MS, radius, useTheme } from "../../../theme";
 import { Text } from "../basics/Text";
 import { Button } from "../controls/Button";

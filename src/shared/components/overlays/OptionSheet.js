@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+
 import { matchesSearch } from "../../../helpers/matchesSearch";
 import { gutter } from "../../../theme";
 import { Row } from "../basics/Row";

@@ -8,6 +8,7 @@ import {
   useState,
 } from "react";
 import { Keyboard } from "react-native";
+
 import { MOTION_MS } from "../../../theme";
 
 // iOS drops a modal that is presented while its sibling is still up, or in the frame in which that one goes.

@@ -13,6 +13,7 @@ import {
 } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
 import { gutter, radius, useTheme } from "../../../theme";
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";

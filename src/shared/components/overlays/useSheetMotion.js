@@ -9,6 +9,7 @@ import {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+
 import { MOTION_MS } from "../../../theme";
 
 const CLOSING_DISTANCE = 90;

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+
 import { gutter } from "../../../theme";
 import { Text } from "../basics/Text";
 import { Button } from "../controls/Button";

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { EmptyState } from "./EmptyState";
 
 export const ErrorState = ({ error, onRetry, compact }) => {

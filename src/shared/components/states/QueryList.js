@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
+
 import { gutter, useTheme } from "../../../theme";
 import { Notice } from "../display/Notice";
 import { ListCell } from "../layout/ListCell";

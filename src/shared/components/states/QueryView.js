@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import { EmptyState } from "./EmptyState";
 import { ErrorState } from "./ErrorState";
 import { SkeletonRows } from "./SkeletonRows";

@@ -7,6 +7,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
+
 import { radius, useTheme } from "../../../theme";
 
 const SWEEP_MS = 1100;

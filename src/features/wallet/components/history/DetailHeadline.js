@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { BigAmount, CoinIcon, Tag } from "../../../../shared/components";
 

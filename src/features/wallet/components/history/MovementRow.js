@@ -1,12 +1,13 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
+
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { formatDate, formatDateTime } from "../../../../helpers/formatTime";
 import { openScreen, ROUTES } from "../../../../navigation";
 import { AmountRow, CoinIcon } from "../../../../shared/components";
 import { useSubaccountName } from "../../../../shared/subaccounts";
+import { depositTag, withdrawalTag } from "../../helpers/statusTags";
 import { useNetworks } from "../../hooks/useNetworks";
-import { depositTag, withdrawalTag } from "./status";
 
 const CoinRow = ({ movement: { asset, status, createdAt }, ...row }) => (
   <AmountRow

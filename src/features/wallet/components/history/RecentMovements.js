@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { Section } from "../../../../shared/components";
 import { useMovements } from "../../queries";
 import { MovementRow } from "./MovementRow";

@@ -1,6 +1,7 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { formatDate, formatTime } from "../../../../helpers/formatTime";
 import { AmountRow, CoinIcon, Text } from "../../../../shared/components";

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Card, Row, SeriesDot, Text } from "../../../../shared/components";
 import { radius } from "../../../../theme";
-import { formatShare } from "../../format";
-import { allocate } from "../../holdings";
+import { formatShare } from "../../helpers/format";
+import { allocate } from "../../helpers/holdings";
 import { AllocationRing } from "./AllocationRing";
 
 const LegendLine = ({ index, name, share }) => (

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { openScreen, ROUTES } from "../../../../navigation";
 import { Notice } from "../../../../shared/components";

@@ -1,6 +1,7 @@
 import { parseUnits, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+
 import { percentOf } from "../../../../helpers/amounts";
 import { formatAmount, formatUsd } from "../../../../helpers/formatNumber";
 import { useActiveSubaccount } from "../../../../hooks";
@@ -11,7 +12,7 @@ import {
   Icon,
   SeriesDot,
 } from "../../../../shared/components";
-import { formatShare } from "../../format";
+import { formatShare } from "../../helpers/format";
 import { useMask } from "../../hooks/useMask";
 
 const ShareRow = ({ mark, valueUsd, totalUsd, ...row }) => {

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton, Row, TextField } from "../../../../shared/components";
-import { formatNetwork } from "../../format";
+import { formatNetwork } from "../../helpers/format";
 import { ScanSheet } from "../../sheets/ScanSheet";
 import { RecentAddresses } from "./RecentAddresses";
 

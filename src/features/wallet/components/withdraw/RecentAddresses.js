@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+
 import { formatDate } from "../../../../helpers/formatTime";
 import { Button, OptionSheet } from "../../../../shared/components";
 import { useRecentAddresses } from "../../queries";

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { formatDateTime } from "../../../../helpers/formatTime";
 import { openScreen, ROUTES } from "../../../../navigation";
 import { Button, Card, Hero, Requirement } from "../../../../shared/components";

@@ -1,12 +1,13 @@
 import { readAmount } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { AmountField } from "../../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../../shared/status";
+import { carriesMemo } from "../../helpers/withdrawalForm";
 import { useWithdrawal } from "../../hooks/useWithdrawal";
 import { ConfirmWithdrawalSheet } from "../../sheets/ConfirmWithdrawalSheet";
-import { carriesMemo } from "../../withdrawalForm";
 import { AddressField } from "./AddressField";
 import { CostRows } from "./CostRows";
 import { MemoField } from "./MemoField";

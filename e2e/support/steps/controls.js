@@ -1,0 +1,16 @@
+export const control = (page, role, name) =>
+  page.getByRole(role, { name, exact: true });
+
+export const button = (page, name) => control(page, "button", name);
+export const field = (page, name) => control(page, "textbox", name);
+export const line = (page, name) => control(page, "group", name);
+
+export const text = (page, words) =>
+  page.getByText(words, { exact: true }).filter({ visible: true });
+
+/** The last match is on top: a stack keeps the screens below it in the page. */
+export const shown = (page, words) => text(page, words).last();
+
+export const tap = (page, name) => button(page, name).click();
+export const fill = (page, label, value) => field(page, label).fill(value);
+export const openTab = (page, name) => control(page, "tab", name).click();

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { openScreen, ROUTES } from "../../../../navigation";
+import { Card, Drawing, Row, Text } from "../../../../shared/components";
+import { REFERRAL_TERMS } from "../../helpers/referralTerms";
+
+export const ReferralCard = () => {
+  const { t } = useTranslation("account");
+
+  return (
+    <Card
+      variant="filled"
+      onPress={() => openScreen(ROUTES.REFERRAL)}
+      style={styles.card}
+    >
+      <Row>
+        <View style={styles.words}>
+          <Text variant="subtitle">{t("home.invite.title")}</Text>
+          <Text variant="label" color="muted">
+            {t("home.invite.text", REFERRAL_TERMS)}
+          </Text>
+        </View>
+        <Drawing name="referral" width={92} />
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 10, paddingRight: 8 },
+  words: { flex: 1, gap: 2 },
+});

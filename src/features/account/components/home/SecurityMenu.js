@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+
+import { openScreen, ROUTES } from "../../../../navigation";
+import { MenuRow } from "../../../../shared/components";
+import { SavedPasswordRow } from "../../../auth";
+import { useSessions } from "../../queries";
+import { MenuGroup } from "./MenuGroup";
+
+export const SecurityMenu = ({ me }) => {
+  const { t } = useTranslation("account");
+  const { data: sessions } = useSessions();
+
+  return (
+    <MenuGroup title={t("home.security")}>
+      <MenuRow
+        label={t("twoFactor.title")}
+        value={me && t(me.twoFactorEnabled ? "on" : "off")}
+        onPress={() => openScreen(ROUTES.TWO_FACTOR)}
+      />
+      <MenuRow
+        label={t("password.title")}
+        onPress={() => openScreen(ROUTES.CHANGE_PASSWORD)}
+      />
+      <SavedPasswordRow />
+      <MenuRow
+        label={t("devices.title")}
+        value={sessions && t("devices.count", { number: sessions.length })}
+        onPress={() => openScreen(ROUTES.DEVICES)}
+      />
+    </MenuGroup>
+  );
+};

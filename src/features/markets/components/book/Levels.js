@@ -1,0 +1,114 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  formatCompact,
+  formatPrice,
+  formatQuantity,
+} from "../../../../helpers/formatNumber";
+import { Row, Skeleton, Text, Touchable } from "../../../../shared/components";
+import { useTheme } from "../../../../theme";
+import { SIDE_COLORS } from "../../helpers/sideColors";
+
+export const LEVEL_HEIGHT = 26;
+
+const BAR_COLORS = { buy: "upTint", sell: "downTint" };
+const FIVE_WHOLE_DIGITS = /^[\d,]{6}/;
+
+function formatSize(size, instrument) {
+  const exact = formatQuantity(size, instrument);
+  return FIVE_WHOLE_DIGITS.test(exact) ? formatCompact(size) : exact;
+}
+
+/** One price of a book over its depth bar, which grows from the `barEdge`. `mirrored` puts the price at the right. */
+const Level = memo(
+  ({
+    instrument,
+    side,
+    price,
+    size,
+    depthPercent,
+    barEdge = "right",
+    mirrored,
+    variant = "caption",
+    onPress,
+  }) => {
+    const { t } = useTranslation("markets");
+    const { colors } = useTheme();
+    const shown = {
+      price: formatPrice(price, instrument),
+      size: formatSize(size, instrument),
+    };
+    const Line = onPress ? Touchable : View;
+
+    return (
+      <Line
+        accessible
+        role={onPress ? "button" : "group"}
+        aria-label={t(`book.level.${side}`, shown)}
+        onPress={onPress && (() => onPress({ price, size }))}
+        style={[styles.level, mirrored && styles.mirrored]}
+      >
+        <View
+          style={[
+            styles.bar,
+            styles[barEdge],
+            {
+              width: `${depthPercent}%`,
+              backgroundColor: colors[BAR_COLORS[side]],
+            },
+          ]}
+        />
+        <Text
+          variant={variant}
+          weight="semibold"
+          color={SIDE_COLORS[side]}
+          style={!onPress && styles.inset}
+        >
+          {shown.price}
+        </Text>
+        <Text
+          variant={variant}
+          weight="medium"
+          align={mirrored ? "left" : "right"}
+          style={styles.size}
+        >
+          {shown.size}
+        </Text>
+      </Line>
+    );
+  },
+);
+
+/** Rows are keyed by their place: a moving book then changes their text and mounts nothing. */
+export const Levels = ({ levels, ...levelProps }) =>
+  levels.map((level, place) => (
+    <Level key={place} {...level} {...levelProps} />
+  ));
+
+export const LevelsSkeleton = ({ count }) =>
+  Array.from({ length: count }, (_, place) => (
+    <Row key={place} style={styles.level}>
+      <Skeleton height={12} />
+    </Row>
+  ));
+
+const styles = StyleSheet.create({
+  level: {
+    minHeight: LEVEL_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    // Where both do not fit, the size goes under the price, so that neither loses a digit.
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "flex-start",
+    columnGap: 4,
+  },
+  mirrored: { flexDirection: "row-reverse" },
+  bar: { position: "absolute", top: 0, bottom: 0 },
+  left: { left: 0 },
+  right: { right: 0 },
+  inset: { marginHorizontal: 4 },
+  size: { flexGrow: 1 },
+});

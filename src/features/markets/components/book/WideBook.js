@@ -1,0 +1,114 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { formatPrice, formatRounded } from "../../../../helpers/formatNumber";
+import { useBook, useIsOnline } from "../../../../hooks";
+import {
+  EmptyState,
+  QueryView,
+  Row,
+  Text,
+} from "../../../../shared/components";
+import { depthOf, spreadOf } from "../../helpers/bookDepth";
+import { ColumnHeads } from "../ColumnHeads";
+import { Levels, LevelsSkeleton } from "./Levels";
+import { RatioBar } from "./RatioBar";
+import { StepPicker } from "./StepPicker";
+
+const LEVELS_PER_SIDE = 15;
+
+const Spread = ({ book, instrument }) => {
+  const { t } = useTranslation("markets");
+  const spread = book && spreadOf(book);
+
+  return (
+    <Text variant="caption" color="muted">
+      {t("book.spread")}{" "}
+      <Text variant="caption" weight="semibold">
+        {formatPrice(spread?.amount, instrument)}
+        {spread && ` (${formatRounded(spread.percent, { decimals: 4 })}%)`}
+      </Text>
+    </Text>
+  );
+};
+
+const Sides = ({ depth, instrument }) => {
+  const { t } = useTranslation("markets");
+  const { base, quote } = instrument;
+
+  return (
+    <>
+      <RatioBar bidPercent={depth.bidPercent} />
+      <ColumnHeads
+        names={[
+          t("book.bidsIn", { base }),
+          t("book.priceIn", { quote }),
+          t("book.asksIn", { base }),
+        ]}
+      />
+
+      <View style={styles.sides}>
+        <View style={styles.side}>
+          <Levels
+            mirrored
+            side="buy"
+            levels={depth.bids}
+            instrument={instrument}
+          />
+        </View>
+        <View style={styles.side}>
+          <Levels
+            barEdge="left"
+            side="sell"
+            levels={depth.asks}
+            instrument={instrument}
+          />
+        </View>
+      </View>
+    </>
+  );
+};
+
+/** Bids beside asks, with their bars growing outward from the middle. */
+export const WideBook = ({ instrument }) => {
+  const { t } = useTranslation("markets");
+  const [step, setStep] = useState(instrument.tickSize);
+  const book = useBook(instrument.symbol);
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      <Row spread>
+        <Spread book={book} instrument={instrument} />
+        <StepPicker instrument={instrument} step={step} onChange={setStep} />
+      </Row>
+
+      <QueryView
+        compact
+        query={{ data: book, isPaused: !isOnline }}
+        skeleton={<LevelsSkeleton count={LEVELS_PER_SIDE} />}
+        isEmpty={({ bids, asks }) => bids.length + asks.length === 0}
+        empty={
+          <EmptyState
+            compact
+            title={t("book.emptyTitle")}
+            hint={t("book.emptyHint")}
+          />
+        }
+      >
+        {() => (
+          <Sides
+            depth={depthOf(book, step, LEVELS_PER_SIDE)}
+            instrument={instrument}
+          />
+        )}
+      </QueryView>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  sides: { flexDirection: "row" },
+  side: { flex: 1 },
+});

@@ -1,0 +1,65 @@
+import { parseUnits } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { formatRounded } from "../../../../helpers/formatNumber";
+import { formatCountdown } from "../../../../helpers/formatTime";
+import { useSecondsUntil, useTicker } from "../../../../hooks";
+import { Row } from "../../../../shared/components";
+import { radius, useTheme } from "../../../../theme";
+import { Stat } from "./Stat";
+
+const Funding = ({ instrument }) => {
+  const { t } = useTranslation("markets");
+  const fundingAt = useTicker(
+    instrument.symbol,
+    (ticker) => ticker.nextFundingAt,
+  );
+  const secondsLeft = useSecondsUntil(fundingAt);
+
+  function format(rate) {
+    const percent = formatRounded(rate && parseUnits(rate) * 100n, {
+      decimals: 4,
+      signed: true,
+    });
+    const countdown = formatCountdown(secondsLeft, { withHours: true });
+
+    return rate ? `${percent}% / ${countdown}` : percent;
+  }
+
+  return (
+    <Stat
+      instrument={instrument}
+      label={t("stats.funding")}
+      field="fundingRate"
+      format={format}
+      align="right"
+    />
+  );
+};
+
+export const PerpStats = ({ instrument }) => {
+  const { t } = useTranslation("markets");
+  const { colors } = useTheme();
+
+  return (
+    <Row spread style={[styles.strip, { backgroundColor: colors.card }]}>
+      <Stat instrument={instrument} label={t("stats.mark")} field="markPrice" />
+      <Stat
+        instrument={instrument}
+        label={t("stats.index")}
+        field="indexPrice"
+      />
+      <Funding instrument={instrument} />
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  strip: {
+    flexWrap: "wrap",
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: radius.chip,
+  },
+});

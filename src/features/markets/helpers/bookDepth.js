@@ -1,0 +1,60 @@
+import { formatUnits, max, parseUnits, roundPrice } from "@tare/rules";
+
+import { percentOf } from "../../../helpers/amounts";
+
+/** The best `count` rows at this price step, each with the `total` size up to and including it. */
+function groupLevels(levels, side, step, count) {
+  const rows = [];
+  let total = 0n;
+
+  for (const [exactPrice, sizeText] of levels) {
+    const price = roundPrice(parseUnits(exactPrice), side, step);
+    if (price !== rows.at(-1)?.price) {
+      if (rows.length === count) break;
+      rows.push({ price, size: 0n });
+    }
+
+    const size = parseUnits(sizeText);
+    total += size;
+    rows.at(-1).size += size;
+    rows.at(-1).total = total;
+  }
+
+  return { rows, total };
+}
+
+const nearestPercentOf = (part, whole) =>
+  Number((part * 100n + whole / 2n) / whole);
+
+/** A book as it is drawn. Both sides' bars share one scale, so that the thinner side looks thinner. */
+export function depthOf(book, priceStep, count) {
+  const step = parseUnits(priceStep);
+  const bids = groupLevels(book.bids, "buy", step, count);
+  const asks = groupLevels(book.asks, "sell", step, count);
+  const deepest = max(bids.total, asks.total);
+
+  const toLevel = ({ price, size, total }) => ({
+    price: formatUnits(price),
+    size: formatUnits(size),
+    depthPercent: nearestPercentOf(total, deepest),
+  });
+
+  return {
+    bids: bids.rows.map(toLevel),
+    asks: asks.rows.map(toLevel),
+    bidPercent:
+      deepest > 0n
+        ? nearestPercentOf(bids.total, bids.total + asks.total)
+        : null,
+  };
+}
+
+/** The gap between the best prices, also as a percent of the ask. Null while a side is empty. */
+export function spreadOf({ bids, asks }) {
+  if (bids.length === 0 || asks.length === 0) return null;
+
+  const bestAsk = parseUnits(asks[0][0]);
+  const amount = bestAsk - parseUnits(bids[0][0]);
+
+  return { amount, percent: percentOf(amount, bestAsk) };
+}

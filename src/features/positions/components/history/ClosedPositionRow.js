@@ -1,0 +1,76 @@
+import { parseUnits } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+
+import {
+  directionColor,
+  formatPrice,
+  formatQuantity,
+} from "../../../../helpers/formatNumber";
+import { formatDateTime } from "../../../../helpers/formatTime";
+import { Figure, FigureRow, Notice, Text } from "../../../../shared/components";
+import { netPnl } from "../../helpers/figures";
+import { formatPnl } from "../../helpers/format";
+import { openReceipt } from "../../helpers/links";
+import { CarryFigure, CostFigure } from "../CostFigures";
+import { Entry } from "../Entry";
+import { PositionTitle } from "../PositionTitle";
+import { Headline, TitleRow } from "../TitleRow";
+
+export const ClosedPositionRow = ({ item: position, instrument }) => {
+  const { t } = useTranslation("positions");
+  const net = netPnl(position);
+
+  return (
+    <Entry role="listitem">
+      <TitleRow>
+        <PositionTitle position={position} instrument={instrument} />
+        <Headline
+          label={t("closed.net", { unit: instrument.quote })}
+          value={formatPnl(net)}
+          color={directionColor(net)}
+        />
+      </TitleRow>
+
+      <FigureRow>
+        <Figure
+          label={t("figures.size", { unit: instrument.base })}
+          value={formatQuantity(position.closedSize, instrument)}
+        />
+        <Figure
+          label={t("figures.entry")}
+          value={formatPrice(position.entryPrice, instrument)}
+        />
+        <Figure
+          label={t("closed.exit")}
+          value={formatPrice(position.exitPrice, instrument)}
+          align="right"
+        />
+      </FigureRow>
+      <FigureRow>
+        <Figure
+          label={t("closed.pnl")}
+          value={formatPnl(parseUnits(position.realizedPnl))}
+        />
+        <CostFigure label={t("closed.fees")} paid={position.feesPaid} />
+        <CarryFigure position={position} align="right" />
+      </FigureRow>
+
+      <Text variant="caption" color="muted">
+        {t("closed.period", {
+          opened: formatDateTime(position.createdAt),
+          closed: formatDateTime(position.updatedAt),
+        })}
+      </Text>
+      {position.status === "liquidated" && (
+        <Notice
+          tone="error"
+          message={t("closed.liquidated")}
+          action={{
+            label: t("receipt.link"),
+            onPress: () => openReceipt(position.id),
+          }}
+        />
+      )}
+    </Entry>
+  );
+};

@@ -1,0 +1,105 @@
+// A tick repaints these, and nothing around them.
+
+import { parseUnits } from "@tare/rules";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  directionColor,
+  formatPrice,
+  formatRounded,
+  formatSignedPercent,
+} from "../../../../helpers/formatNumber";
+import {
+  Figure,
+  Icon,
+  ProgressBar,
+  Row,
+  Text,
+} from "../../../../shared/components";
+import { pnlAt, useMarkPrice } from "../../../trade";
+import { liquidationRisk, percentOfMargin } from "../../helpers/figures";
+import { formatPnl } from "../../helpers/format";
+import { Headline } from "../TitleRow";
+
+const RISK_COLORS = {
+  calm: "muted",
+  warning: "warningText",
+  critical: "downText",
+};
+
+export const LivePnl = ({ position }) => {
+  const { t } = useTranslation("positions");
+  const pnl = pnlAt(position, useMarkPrice(position));
+  const percent = formatSignedPercent(
+    percentOfMargin(pnl, parseUnits(position.margin)),
+  );
+
+  return (
+    <Headline
+      label={t("card.pnl", { percent })}
+      value={formatPnl(pnl)}
+      note={percent}
+      color={directionColor(pnl)}
+      noteColor={directionColor(pnl)}
+    />
+  );
+};
+
+/** `as` is what draws the label and the value. */
+export const LiveMark = ({ position, instrument, as: Cell = Figure }) => {
+  const { t } = useTranslation("positions");
+  const markPrice = useMarkPrice(position);
+
+  return (
+    <Cell
+      label={t("figures.mark")}
+      value={formatPrice(markPrice, instrument)}
+      align="right"
+    />
+  );
+};
+
+export const LiquidationMeter = ({ position, instrument }) => {
+  const { t } = useTranslation("positions");
+  const markPrice = useMarkPrice(position);
+
+  if (!markPrice) return null;
+
+  const { level, roomPercent, distancePercent } = liquidationRisk(
+    position,
+    markPrice,
+    instrument,
+  );
+  const color = RISK_COLORS[level];
+
+  return (
+    <Row gap={6}>
+      {level !== "calm" && (
+        <Icon name="alert-triangle" size={14} color={color} />
+      )}
+      <Text
+        variant="caption"
+        weight="medium"
+        color={color}
+        style={styles.distance}
+      >
+        {t(`card.distance.${position.side}`, {
+          percent: formatRounded(distancePercent),
+        })}
+      </Text>
+      <View style={styles.bar}>
+        <ProgressBar
+          label={t("card.room")}
+          percent={roomPercent}
+          color={level === "calm" ? "gold" : color}
+        />
+      </View>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  distance: { flex: 1 },
+  bar: { width: 64 },
+});

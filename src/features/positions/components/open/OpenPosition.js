@@ -1,0 +1,117 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import {
+  formatPrice,
+  formatQuantity,
+  formatRounded,
+} from "../../../../helpers/formatNumber";
+import { useIsOnline } from "../../../../hooks";
+import { openScreen, ROUTES } from "../../../../navigation";
+import {
+  Button,
+  Figure,
+  FigureRow,
+  Row,
+  Touchable,
+} from "../../../../shared/components";
+import { formatLiquidation } from "../../helpers/format";
+import { CarryFigure } from "../CostFigures";
+import { Entry } from "../Entry";
+import { PositionTitle } from "../PositionTitle";
+import { TitleRow } from "../TitleRow";
+import { WithInstrument } from "../WithInstrument";
+import { AttachedStops } from "./AttachedStops";
+import { LiquidationMeter, LiveMark, LivePnl } from "./LiveCells";
+
+const ACTIONS = ["margin", "stops", "close"];
+
+const Figures = ({ position, instrument }) => {
+  const { t } = useTranslation("positions");
+  const { size, entryPrice, margin } = position;
+
+  return (
+    <>
+      <FigureRow>
+        <Figure
+          label={t("figures.size", { unit: instrument.base })}
+          value={formatQuantity(size, instrument)}
+        />
+        <Figure
+          label={t("figures.entry")}
+          value={formatPrice(entryPrice, instrument)}
+        />
+        <LiveMark position={position} instrument={instrument} />
+      </FigureRow>
+
+      <FigureRow>
+        <Figure label={t("figures.margin")} value={formatRounded(margin)} />
+        <CarryFigure position={position} />
+        <Figure
+          label={t("figures.liquidation")}
+          value={formatLiquidation(position, instrument)}
+          align="right"
+        />
+      </FigureRow>
+    </>
+  );
+};
+
+const Actions = ({ onPress }) => {
+  const { t } = useTranslation("positions");
+  const isOnline = useIsOnline();
+
+  return (
+    <Row style={styles.actions}>
+      {ACTIONS.map((kind) => (
+        <Button
+          key={kind}
+          size="small"
+          variant="soft"
+          label={t(`${kind}.button`)}
+          disabled={!isOnline}
+          onPress={() => onPress(kind)}
+          style={styles.action}
+        />
+      ))}
+    </Row>
+  );
+};
+
+export const OpenPosition = memo(({ position, onOpenSheet }) => (
+  <WithInstrument symbol={position.symbol}>
+    {(instrument) => (
+      <Entry role="listitem">
+        <TitleRow>
+          <Touchable
+            role="link"
+            onPress={() =>
+              openScreen(ROUTES.MARKET_DETAIL, { symbol: position.symbol })
+            }
+          >
+            <PositionTitle position={position} instrument={instrument} />
+          </Touchable>
+          <LivePnl position={position} />
+        </TitleRow>
+
+        <Figures position={position} instrument={instrument} />
+        {position.liquidationPrice !== null && (
+          <LiquidationMeter position={position} instrument={instrument} />
+        )}
+        <AttachedStops
+          position={position}
+          instrument={instrument}
+          onEdit={(firstRole) => onOpenSheet("stops", position, firstRole)}
+        />
+        <Actions onPress={(kind) => onOpenSheet(kind, position)} />
+      </Entry>
+    )}
+  </WithInstrument>
+));
+
+const styles = StyleSheet.create({
+  // A small button's touch target is taller than its face.
+  actions: { marginVertical: -2 },
+  action: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useOpenPositions } from "../../../../hooks";
+import { openScreen, ROUTES } from "../../../../navigation";
+import { EmptyState, QueryList } from "../../../../shared/components";
+import { usePositionSheets } from "../../hooks/usePositionSheets";
+import { ActiveSheet } from "../../sheets/ActiveSheet";
+import { EntrySkeleton } from "../EntrySkeleton";
+import { OpenPosition } from "./OpenPosition";
+import { RecentLiquidations } from "./RecentLiquidations";
+import { Summary } from "./Summary";
+
+export const OpenPositions = ({ subaccountId }) => {
+  const { t } = useTranslation("positions");
+  const query = useOpenPositions(subaccountId);
+  const { sheet, open } = usePositionSheets(query.data);
+
+  const renderPosition = useCallback(
+    ({ item }) => <OpenPosition position={item} onOpenSheet={open} />,
+    [open],
+  );
+
+  const header = (
+    <>
+      <RecentLiquidations subaccountId={subaccountId} />
+      {query.data?.length > 0 && (
+        <Summary subaccountId={subaccountId} positions={query.data} />
+      )}
+    </>
+  );
+
+  const empty = (
+    <EmptyState
+      drawing="noPositions"
+      title={t("empty.open.title")}
+      hint={t("empty.open.hint")}
+      action={{
+        label: t("empty.open.action"),
+        onPress: () => openScreen(ROUTES.TRADE),
+      }}
+    />
+  );
+
+  return (
+    <>
+      <QueryList
+        query={query}
+        renderItem={renderPosition}
+        ListHeaderComponent={header}
+        skeleton={<EntrySkeleton count={3} />}
+        empty={empty}
+      />
+      {sheet && <ActiveSheet {...sheet} />}
+    </>
+  );
+};

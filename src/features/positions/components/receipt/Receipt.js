@@ -1,0 +1,128 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import {
+  formatAmount,
+  formatPrice,
+  formatQuote,
+} from "../../../../helpers/formatNumber";
+import { formatExactTime, formatTime } from "../../../../helpers/formatTime";
+import { Card, Section, Text, ValueRow } from "../../../../shared/components";
+import { FillLine } from "../FillLine";
+import { PositionTitle } from "../PositionTitle";
+import { MarginSplit } from "./MarginSplit";
+
+const Loss = ({ receipt, instrument }) => {
+  const { t } = useTranslation("positions");
+  const lost = formatQuote(receipt.margin, instrument);
+
+  return (
+    <Card variant="filled" gap={12}>
+      <PositionTitle position={receipt} instrument={instrument} />
+
+      <View
+        accessible
+        role="group"
+        aria-label={`${t("receipt.lost")}: ${lost}`}
+      >
+        <Text variant="label" color="muted">
+          {t("receipt.lost")}
+        </Text>
+        <Text variant="display">{lost}</Text>
+      </View>
+      <Text variant="label" color="muted">
+        {t("receipt.nothingElse")}
+      </Text>
+    </Card>
+  );
+};
+
+const Cause = ({ receipt, instrument }) => {
+  const { t } = useTranslation("positions");
+
+  return (
+    <Section
+      title={t("receipt.cause.title")}
+      explanation={t(`receipt.cause.${receipt.side}`)}
+    >
+      <ValueRow
+        label={t("receipt.cause.time")}
+        value={formatExactTime(receipt.createdAt)}
+      />
+      <ValueRow
+        label={t("receipt.cause.size")}
+        value={formatAmount(receipt.size, { asset: instrument.base })}
+      />
+      <ValueRow
+        label={t("figures.entry")}
+        value={formatPrice(receipt.entryPrice, instrument)}
+      />
+      <ValueRow
+        label={t("receipt.cause.liquidation")}
+        value={formatPrice(receipt.liquidationPrice, instrument)}
+      />
+      <ValueRow
+        label={t("receipt.cause.mark")}
+        value={formatPrice(receipt.markPrice, instrument)}
+      />
+    </Section>
+  );
+};
+
+const PriceSources = ({ receipt, instrument }) => {
+  const { t } = useTranslation("positions", { keyPrefix: "receipt.prices" });
+
+  return (
+    <Section title={t("title")} explanation={t(receipt.mode)}>
+      <ValueRow
+        label={t("index")}
+        value={formatPrice(receipt.indexPrice, instrument)}
+      />
+      {receipt.indexSources.map(({ price, publishedAt }, index) => (
+        <ValueRow
+          key={index}
+          label={t("source", {
+            number: index + 1,
+            time: formatTime(publishedAt),
+          })}
+          value={formatPrice(price, instrument)}
+        />
+      ))}
+    </Section>
+  );
+};
+
+const Closing = ({ receipt: { fills, takenOverSize }, instrument }) => {
+  const { t } = useTranslation("positions", { keyPrefix: "receipt.closing" });
+  const isDeleverage = ({ liquidity }) => liquidity === "deleverage";
+
+  const sentences = [
+    !fills.every(isDeleverage) && t("book"),
+    fills.some(isDeleverage) && t("deleverage"),
+    takenOverSize !== "0" &&
+      t("takeover", {
+        size: formatAmount(takenOverSize, { asset: instrument.base }),
+      }),
+  ];
+
+  return (
+    <Section
+      title={t("title")}
+      explanation={sentences.filter(Boolean).join(" ")}
+    >
+      {fills.map((fill) => (
+        <FillLine key={fill.id} fill={fill} instrument={instrument} />
+      ))}
+    </Section>
+  );
+};
+
+export const Receipt = ({ receipt, instrument }) => (
+  <>
+    <Loss receipt={receipt} instrument={instrument} />
+    <Cause receipt={receipt} instrument={instrument} />
+    <MarginSplit receipt={receipt} />
+    <Closing receipt={receipt} instrument={instrument} />
+    <PriceSources receipt={receipt} instrument={instrument} />
+  </>
+);

@@ -1,0 +1,7 @@
+import { openScreen, ROUTES } from "../../../navigation";
+
+export const openOrder = (orderId) =>
+  openScreen(ROUTES.ORDER_DETAIL, { orderId });
+
+export const openReceipt = (positionId) =>
+  openScreen(ROUTES.LIQUIDATION_RECEIPT, { positionId });

@@ -1,7 +1,0 @@
-import { openScreen, ROUTES } from "../../navigation";
-
-export const openOrder = (orderId) =>
-  openScreen(ROUTES.ORDER_DETAIL, { orderId });
-
-export const openReceipt = (positionId) =>
-  openScreen(ROUTES.LIQUIDATION_RECEIPT, { positionId });

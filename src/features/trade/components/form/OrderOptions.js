@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import {
+  Checkbox,
+  OptionDropdown,
+  Row,
+  Text,
+} from "../../../../shared/components";
+import { takesTimeInForce } from "../../helpers/draft";
+
+const TIMES_IN_FORCE = ["gtc", "post_only", "ioc"];
+
+/** Reduce-only and time in force, each where the order can have it. */
+export const OrderOptions = ({ form: { mode, draft, edit } }) => {
+  const { t } = useTranslation("trade");
+  if (mode === "spot" && !takesTimeInForce(draft)) return null;
+
+  const options = TIMES_IN_FORCE.map((value) => ({
+    value,
+    label: t(`timeInForce.${value}.name`),
+    shortLabel: t(`timeInForce.${value}.short`),
+    description: t(`timeInForce.${value}.explanation`),
+  }));
+
+  return (
+    <Row spread gap={4} style={styles.row}>
+      {mode === "spot" ? (
+        <Text variant="caption" color="muted">
+          {t("form.timeInForce")}
+        </Text>
+      ) : (
+        <Checkbox
+          label={t("form.reduceOnly")}
+          checked={draft.reduceOnly}
+          onChange={(reduceOnly) => edit({ reduceOnly })}
+          style={styles.shrink}
+        />
+      )}
+
+      {takesTimeInForce(draft) && (
+        <OptionDropdown
+          variant="bare"
+          label={t("form.timeInForce")}
+          options={options}
+          value={draft.timeInForce}
+          onChange={(timeInForce) => edit({ timeInForce })}
+        />
+      )}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Its 44-point targets are all the spacing that it needs.
+  row: { marginVertical: -8 },
+  shrink: { flexShrink: 1 },
+});

@@ -1,0 +1,117 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  BareInput,
+  FieldError,
+  IconButton,
+  Text,
+  useAmountProblem,
+} from "../../../../shared/components";
+import {
+  fonts,
+  HAIRLINE,
+  radius,
+  TOUCH_TARGET,
+  useTheme,
+} from "../../../../theme";
+
+// Past this many characters a value is set smaller, to fit between the minus and the plus.
+const LONG_VALUE = 10;
+
+/** An amount whose name floats above it once it is filled. With `onStep(isUp)` it has a minus and a plus. */
+export const StepperField = ({
+  name,
+  unit,
+  value,
+  placeholder,
+  isRefused,
+  onChangeText,
+  onStep,
+}) => {
+  const { t } = useTranslation("trade");
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const problem = useAmountProblem(value);
+
+  const label = t("form.withUnit", { name, unit });
+  const isFloating = isFocused || value !== "" || Boolean(placeholder);
+  const calmBorder = isFocused ? colors.primary : colors.field;
+  const borderColor = problem || isRefused ? colors.downText : calmBorder;
+
+  const stepButton = (icon, isUp) =>
+    onStep && (
+      <IconButton
+        icon={icon}
+        label={t(`form.${icon}`, { name })}
+        size={16}
+        color="muted"
+        onPress={() => onStep(isUp)}
+      />
+    );
+
+  return (
+    <View style={styles.frame}>
+      <View style={styles.field}>
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.box,
+            { backgroundColor: colors.field, borderColor },
+          ]}
+        />
+        <View
+          aria-hidden
+          style={[
+            StyleSheet.absoluteFill,
+            isFloating ? styles.floating : styles.resting,
+          ]}
+        >
+          <Text
+            variant={isFloating ? "micro" : "label"}
+            weight="regular"
+            color="muted"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+          >
+            {label}
+          </Text>
+        </View>
+
+        {stepButton("minus", false)}
+        <BareInput
+          label={label}
+          value={value}
+          placeholder={placeholder}
+          inputMode="decimal"
+          autoComplete="off"
+          onChangeText={onChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, value.length > LONG_VALUE && styles.small]}
+        />
+        {stepButton("plus", true)}
+      </View>
+
+      <FieldError message={problem} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { gap: 4 },
+  field: { minHeight: TOUCH_TARGET, flexDirection: "row" },
+  box: { borderWidth: HAIRLINE, borderRadius: radius.chip },
+  floating: { paddingTop: 5 },
+  resting: { justifyContent: "center" },
+  input: {
+    position: "relative",
+    paddingTop: 15,
+    fontFamily: fonts.semibold,
+    fontSize: 14,
+    fontVariant: ["tabular-nums"],
+    textAlign: "center",
+  },
+  small: { fontSize: 11 },
+});

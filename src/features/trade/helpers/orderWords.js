@@ -1,0 +1,53 @@
+import { isGiven } from "@tare/rules";
+import i18next from "i18next";
+
+import { formatAmount, formatPrice } from "../../../helpers/formatNumber";
+
+const TRIGGER_SIGNS = { rising: "≥", falling: "≤" };
+
+/** Long or Short for an order that may open a position, else Buy or Sell. */
+export function sideName({ mode, side, reduceOnly }) {
+  const kind = mode === "spot" || reduceOnly ? "plain" : "leveraged";
+  return i18next.t(`trade:sides.${kind}.${side}`);
+}
+
+export function orderTypeName({ type, price }) {
+  return i18next.t(
+    type === "stop" && price ? "trade:stopLimit" : `trade:types.${type}.name`,
+  );
+}
+
+/** `Spot`, `Margin 5x` or `Perp 20x`. */
+export const modeName = ({ mode, leverage }) =>
+  i18next.t(`trade:modeTags.${mode}`, { leverage });
+
+/** The `{ name, value }` of each price that an order has, from the API's order or the rules' preview alike. */
+export function priceTerms(order, instrument) {
+  const { price, triggerPrice, triggerDirection, trailDelta } = order;
+  const isTrailing = isGiven(trailDelta);
+
+  const trail = isTrailing && {
+    name: "trail",
+    value: `${formatAmount(trailDelta)}%`,
+  };
+  const trigger = triggerDirection && {
+    name: isTrailing ? "currentTrigger" : "trigger",
+    value: `${TRIGGER_SIGNS[triggerDirection]} ${formatPrice(triggerPrice, instrument)}`,
+  };
+  const limit = !isTrailing && {
+    name: "price",
+    value: isGiven(price)
+      ? formatPrice(price, instrument)
+      : i18next.t("trade:types.market.name"),
+  };
+
+  return [trail, trigger, limit].filter(Boolean);
+}
+
+export function describeStopChange({ triggerPrice, trailDelta }) {
+  const field = trailDelta ? "trailDelta" : "triggerPrice";
+
+  return i18next.t(`trade:editStop.request.${field}`, {
+    value: formatAmount(trailDelta ?? triggerPrice),
+  });
+}

@@ -1,0 +1,66 @@
+// The API speaks in decimal strings. These give the same things as @tare/rules takes them, in units.
+
+import { DEFAULT_SETTINGS, parseUnits, unrealizedPnl } from "@tare/rules";
+
+import { unitsOrNull } from "../../../helpers/amounts";
+
+const INSTRUMENT_AMOUNTS = [
+  "tickSize",
+  "lotSize",
+  "minNotional",
+  "maxPositionSize",
+  "listingPrice",
+];
+const POSITION_AMOUNTS = ["size", "cost", "margin"];
+
+const inUnits = (record, fields) => ({
+  ...record,
+  ...Object.fromEntries(
+    fields.map((field) => [field, unitsOrNull(record[field])]),
+  ),
+});
+
+// One keystroke looks at the same book several times.
+const parsedSides = new WeakMap();
+
+function levelsInUnits(levels = []) {
+  if (!parsedSides.has(levels)) {
+    const parsed = levels.map((level) => level.map(unitsOrNull));
+    parsedSides.set(levels, parsed);
+  }
+  return parsedSides.get(levels);
+}
+
+export const toRulesPosition = (position) =>
+  inUnits(position, POSITION_AMOUNTS);
+
+/** A position's unrealized PnL, or null without a mark price. */
+export const pnlAt = (position, markPrice) =>
+  markPrice
+    ? unrealizedPnl(toRulesPosition(position), parseUnits(markPrice))
+    : null;
+
+export function toRulesMarket({
+  instrument,
+  settings = {},
+  ticker = {},
+  book = {},
+}) {
+  const bids = levelsInUnits(book.bids);
+  const asks = levelsInUnits(book.asks);
+
+  return {
+    instrument: inUnits(instrument, INSTRUMENT_AMOUNTS),
+    settings: {
+      ...DEFAULT_SETTINGS,
+      ...inUnits(settings, Object.keys(settings)),
+    },
+    bids,
+    asks,
+    bestBid: bids[0]?.[0] ?? null,
+    bestAsk: asks[0]?.[0] ?? null,
+    lastPrice: unitsOrNull(ticker.last),
+    markPrice: unitsOrNull(ticker.markPrice),
+    indexFresh: Boolean(ticker.indexFresh),
+  };
+}

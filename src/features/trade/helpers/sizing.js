@@ -1,0 +1,91 @@
+import {
+  clamp,
+  formatUnits,
+  max,
+  MAX_TRAIL_DELTA,
+  maxQuantity,
+  min,
+  MIN_TRAIL_DELTA,
+  multiplyDown,
+  parseUnits,
+  ratioDown,
+  ratioUp,
+  roundDownTo,
+  roundUpTo,
+} from "@tare/rules";
+
+import { CENT, positiveUnits, wholePercentOf } from "../../../helpers/amounts";
+
+export const toCents = (units) => roundDownTo(units, CENT);
+
+const toText = (units) => (units > 0n ? formatUnits(units) : "");
+
+/** The price that turns a quantity into a total, or null if there is none yet. */
+function sizingPrice({ type, side, price, triggerPrice }, market) {
+  const best = side === "buy" ? market.bestAsk : market.bestBid;
+  const expected = type === "market" ? best : (price ?? triggerPrice);
+
+  return expected ?? market.lastPrice;
+}
+
+function quantityOf(draft, price, most, lotSize) {
+  if (draft.sizedBy === "quantity") return positiveUnits(draft.quantity) ?? 0n;
+  if (draft.sizedBy === "percent")
+    return roundDownTo((most * BigInt(draft.percent)) / 100n, lotSize);
+
+  const total = positiveUnits(draft.total);
+  return total && price ? roundDownTo(ratioDown(total, price), lotSize) : 0n;
+}
+
+/** Quantity, total and percent. The one that the user set last stays as it is, and the other two follow it. */
+export function sizeOf(draft, terms, market, funds) {
+  const price = sizingPrice(terms, market);
+  const most = maxQuantity(terms, market, funds);
+  const quantity = quantityOf(draft, price, most, market.instrument.lotSize);
+
+  return {
+    quantity: toText(quantity),
+    total: toText(toCents(multiplyDown(quantity, price ?? 0n))),
+    percent: wholePercentOf(quantity, most),
+    [draft.sizedBy]: draft[draft.sizedBy],
+  };
+}
+
+/** The last price on the tick, as a field's text. */
+export const startingPrice = ({ lastPrice, instrument }) =>
+  toText(roundDownTo(lastPrice ?? 0n, instrument.tickSize));
+
+function leastQuantity(terms, market) {
+  const { lotSize, minNotional } = market.instrument;
+  const price = sizingPrice(terms, market);
+
+  return price
+    ? max(lotSize, roundUpTo(ratioUp(minNotional, price), lotSize))
+    : lotSize;
+}
+
+const nextMultiple = (value, step, isUp) =>
+  isUp ? roundDownTo(value, step) + step : roundUpTo(value, step) - step;
+
+/** A field's text after a tap on its plus or minus. An empty field starts from a value worth having. */
+export function textAfterStep({ field, text, isUp }, terms, market) {
+  const { tickSize, lotSize } = market.instrument;
+  const value = positiveUnits(text);
+
+  if (field === "trailDelta") {
+    const trail = nextMultiple(value ?? 0n, MIN_TRAIL_DELTA, isUp);
+    return toText(clamp(trail, MIN_TRAIL_DELTA, MAX_TRAIL_DELTA));
+  }
+  if (field === "quantity") {
+    if (value) return toText(nextMultiple(value, lotSize, isUp));
+    return isUp ? toText(leastQuantity(terms, market)) : "";
+  }
+
+  return value
+    ? toText(nextMultiple(value, tickSize, isUp))
+    : startingPrice(market);
+}
+
+/** As much of a book level's size as the account can pay for. */
+export const affordablePart = (size, terms, market, funds) =>
+  toText(min(parseUnits(size), maxQuantity(terms, market, funds)));
