@@ -22,6 +22,11 @@ export function createMarketFeed(emitLater) {
 
   function takeDelta(symbol) {
     const market = markets.get(symbol);
+
+    // Applied all together, while the levels are in the processor's cache.
+    for (const changes of market.unapplied.splice(0))
+      market.depth.apply(changes);
+
     const top = market.depth.top(PUBLISHED_DEPTH);
     const { bids, asks } = changesBetween(market.book, top);
     if (bids.length + asks.length === 0) return [];
@@ -87,6 +92,7 @@ export function createMarketFeed(emitLater) {
           prices: null,
           day: new RollingDay(symbol),
           depth: new Depth(),
+          unapplied: [],
           book: { symbol, seq: 0, bids: [], asks: [] },
         });
       }
@@ -106,7 +112,7 @@ export function createMarketFeed(emitLater) {
       }
 
       for (const changes of levels) {
-        markets.get(changes.symbol).depth.apply(changes);
+        markets.get(changes.symbol).unapplied.push(changes);
         pendingBooks.add(changes.symbol);
       }
 

@@ -45,17 +45,21 @@ export function toArrayLiteral(records, { field, type }) {
   let elements = "";
   let previous = null;
   let element = ",NULL";
+  let repeats = 0;
 
   for (const record of records) {
     const value = record[field] ?? null;
 
     // Neighbours mostly share their time, symbol and status.
     if (value !== previous) {
+      elements += element.repeat(repeats);
       element = value === null ? ",NULL" : `,${type.encode(value)}`;
       previous = value;
+      repeats = 0;
     }
-    elements += element;
+    repeats += 1;
   }
+  elements += element.repeat(repeats);
 
   return `{${elements.slice(1)}}`;
 }

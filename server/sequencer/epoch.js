@@ -48,7 +48,7 @@ export async function loadEpoch(lease, clock, announce) {
     const candles = candlesOfFills(fills);
 
     if (instruments.length > 0) await addToFeed(instruments);
-    await lease.write({ ...records, candles, idempotencyKeys }, nextId);
+    await lease.write({ candles, idempotencyKeys, ...records }, nextId);
 
     return { records, settings, instruments, prices, levels, candles };
   }

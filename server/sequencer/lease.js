@@ -69,8 +69,8 @@ export async function takeLease({ db, settings }) {
 function createLease({ query, close }, { epoch, sequence, nextId: firstId }) {
   let heardAtMs = performance.now();
 
-  async function send(statement) {
-    await query({ ...statement, query_timeout: SILENCE_LIMIT_MS });
+  async function send({ name, text, values }) {
+    await query({ name, text, values, query_timeout: SILENCE_LIMIT_MS });
     heardAtMs = performance.now();
   }
 

@@ -71,7 +71,8 @@ export function batchStatement(records, { epoch, sequence, nextId }) {
   for (const table of tables)
     values.push(...valuesOf(table, records[table.name]));
 
-  return { ...statementsByTables.get(tableNames), values };
+  const { name, text } = statementsByTables.get(tableNames);
+  return { name, text, values };
 }
 
 /** Stores records outside any batch, as when history is imported before a start. */

@@ -11,6 +11,28 @@ const ENDED_TOPIC = "credentials-ended";
 export const sessionOver = () =>
   new Refusal("unauthorized", "Your session has ended. Sign in again.");
 
+// fast-jwt's own cache hashes the token at every use, which is a twelfth of an order's cost. That would hide nothing
+// here: whoever can read this memory finds the signing key in it.
+function createClaimsReader(key) {
+  const claimsByToken = new Map();
+  // Expiry is judged at each use, by our clock.
+  const verify = createVerifier({
+    key,
+    algorithms: ["HS256"],
+    ignoreExpiration: true,
+  });
+
+  function verifyAndKeep(token) {
+    const claims = verify(token);
+
+    if (claimsByToken.size >= CACHED_TOKENS) claimsByToken.clear();
+    claimsByToken.set(token, claims);
+    return claims;
+  }
+
+  return (token) => claimsByToken.get(token) ?? verifyAndKeep(token);
+}
+
 /**
  * A token carries its caller, so checking one needs no SQL: `{ userId, sessionId, rooted }` for a session,
  * `{ userId, keyId, subaccountId, scopes }` for an API key. Each process remembers the sessions and keys
@@ -19,13 +41,7 @@ export const sessionOver = () =>
 export function createAccessTokens({ settings, clock, db, bus }) {
   const key = settings.TOKEN_SECRET;
   const sign = createSigner({ key, algorithm: "HS256" });
-  // Expiry is judged below, by our clock.
-  const readClaims = createVerifier({
-    key,
-    algorithms: ["HS256"],
-    cache: CACHED_TOKENS,
-    ignoreExpiration: true,
-  });
+  const readClaims = createClaimsReader(key);
 
   const endedAtMs = new Map();
   const listeners = [];
