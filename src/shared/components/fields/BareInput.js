@@ -11,6 +11,8 @@ export const BareInput = ({ label, style, ...props }) => {
       aria-label={label}
       autoCapitalize="none"
       autoCorrect={false}
+      // The number pads of iOS have no return key. With this they get a Done bar.
+      enterKeyHint="done"
       keyboardAppearance={isDark ? "dark" : "light"}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
