@@ -2,6 +2,7 @@ export * from "./account/index.js";
 export * from "./addresses/index.js";
 export * from "./decimal.js";
 export * from "./input/amount.js";
+export * from "./input/digits.js";
 export * from "./limits.js";
 export * from "./refusal.js";
 export * from "./tiers.js";

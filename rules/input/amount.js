@@ -1,4 +1,5 @@
 import { DECIMALS, formatUnits, parseUnits } from "../decimal.js";
+import { asciiDigits } from "./digits.js";
 
 const MAX_WHOLE_DIGITS = 13;
 const SPACING = /[\s'’]/g;
@@ -10,10 +11,7 @@ const isGrouped = (whole, mark) =>
 
 /** Full-width, Arabic and Persian keypads send their own digits and marks. */
 const toAscii = (text) =>
-  text
-    .replace(/[０-９٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16)
-    .replace(/[．٫]/g, ".")
-    .replace(/[，٬]/g, ",");
+  asciiDigits(text).replace(/[．٫]/g, ".").replace(/[，٬]/g, ",");
 
 function toAmount(whole, fraction) {
   const digits = whole.replace(/^0+/, "");
