@@ -5,6 +5,8 @@ export * from "./input/amount.js";
 export * from "./input/digits.js";
 export * from "./limits.js";
 export * from "./refusal.js";
+export * from "./symbols.js";
 export * from "./tiers.js";
 export * from "./time.js";
 export * from "./trading/index.js";
+export * from "./valuation.js";

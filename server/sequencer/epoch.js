@@ -2,9 +2,9 @@ import { attempt } from "@tare/rules";
 import { candlesOfFills } from "../market-data/candles.js";
 import { createMarketFeed } from "../market-data/feed.js";
 import { dayStartsAt } from "../market-data/rolling-day.js";
+import { selectRecords, TABLES } from "../records/index.js";
 import { toKeyRecord } from "./idempotency.js";
-import { loadEngine, selectRecords } from "./loading.js";
-import { TABLES } from "./tables.js";
+import { loadEngine } from "./loading.js";
 
 const NO_RECORDS = Object.fromEntries(
   Object.keys(TABLES).map((name) => [name, []]),

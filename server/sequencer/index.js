@@ -3,9 +3,8 @@ import { pruneKeys } from "./idempotency.js";
 
 export { recallResult } from "./idempotency.js";
 export { createCommitListeners } from "./listeners.js";
-export { selectRecords } from "./loading.js";
+export { selectRecords, storeRecords } from "../records/index.js";
 export { createSequencer, unavailable } from "./sequencer.js";
-export { storeRecords } from "./writing.js";
 
 export function sequencerJobs(context) {
   return [

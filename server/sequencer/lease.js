@@ -2,7 +2,7 @@
 
 import { SECOND_MS } from "@tare/rules";
 import { isOutage, SILENCE_LIMIT_MS } from "../database/pool.js";
-import { batchStatement, isFencedOut } from "./writing.js";
+import { batchStatement, isFencedOut } from "./batch-statement.js";
 
 /** "tare" in ASCII. */
 const ENGINE_LOCK = 0x74617265;

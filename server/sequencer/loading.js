@@ -1,68 +1,18 @@
 import { Engine, Restorer } from "../engine/index.js";
-import { TABLES } from "./tables.js";
+import { selectByIds, selectRecords, TABLES } from "../records/index.js";
 
 /** Few enough for a page's rows to be collected young, which is cheap. */
 export const ORDERS_PER_PAGE = 1000;
 
-function createReader({ sqlName: table, columns }) {
-  // A converted column gets a name of its own, so that ORDER BY still means the indexed one.
-  const cells = columns.map(
-    ({ type, sqlName }, at) =>
-      `${type.load(`${table}.${sqlName}`)} AS cell_${at}`,
-  );
-
-  // Copies of one object share its compact layout; thirty fields added one by one would make a hash table.
-  const blank = Object.fromEntries(columns.map(({ field }) => [field, null]));
-
-  /** A record starts as a copy of the one before, so a value that repeats is decoded and kept in memory once. */
-  function toRecords(rows) {
-    let record = blank;
-    let rowBefore = [];
-
-    return rows.map((row) => {
-      record = { ...record };
-      columns.forEach(({ field, type }, at) => {
-        if (row[at] !== rowBefore[at])
-          record[field] = row[at] === null ? null : type.decode(row[at]);
-      });
-
-      rowBefore = row;
-      return record;
-    });
-  }
-
-  return { select: `SELECT ${cells} FROM ${table}`, toRecords };
-}
-
-const READERS = new Map(
-  Object.values(TABLES).map((table) => [table.name, createReader(table)]),
-);
-
-/** Stored rows as the engine's records. `clauses` is the SQL that follows the table's name. */
-export async function selectRecords(db, tableName, clauses, values) {
-  const { select, toRecords } = READERS.get(tableName);
-  const { rows } = await db.query({
-    text: `${select} ${clauses}`,
-    values,
-    rowMode: "array",
-  });
-
-  // Left in pg's result, the rows would outlive the young generation: 400 MB of garbage in a million.
-  return toRecords(rows.splice(0));
-}
-
-export const selectByIds = (db, tableName, ids) =>
-  selectRecords(db, tableName, "WHERE id = ANY($1) ORDER BY id", [ids]);
-
 async function selectLiveRecords(db) {
   const records = {};
 
-  for (const { name, live, key } of Object.values(TABLES)) {
+  for (const { name, live, sqlKey } of Object.values(TABLES)) {
     if (live)
       records[name] = await selectRecords(
         db,
         name,
-        `WHERE ${live} ORDER BY ${key}`,
+        `WHERE ${live} ORDER BY ${sqlKey}`,
       );
   }
 

@@ -2,7 +2,7 @@
 // sees it as it is now.
 
 import { deserialize, serialize } from "node:v8";
-import { selectByIds } from "./loading.js";
+import { selectByIds } from "../records/index.js";
 
 const rowOf = (table) => ({
   pack: ({ id }) => String(id),

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { ONE } from "@tare/rules";
 import { MAX_WAITING_COMMANDS } from "../../sequencer/sequencer.js";
-import { TABLES } from "../../sequencer/tables.js";
+import { TABLES } from "../../records/index.js";
 import { waitFor } from "../support/index.js";
 import { SPOT, place, startTrading } from "../support/trading.js";
 
@@ -130,9 +130,7 @@ test("stopping commits what was accepted and accepts no more", async (t) => {
 test("each table's description names all of its columns", async (t) => {
   const { exchange } = await startIdle(t);
 
-  for (const table of Object.values(TABLES).filter(
-    ({ updateOnly }) => !updateOnly,
-  )) {
+  for (const table of Object.values(TABLES)) {
     const columns = await exchange.db.rows(
       `SELECT column_name AS sql_name FROM information_schema.columns
        WHERE table_schema = 'public' AND table_name = $1 AND is_generated = 'NEVER' AND column_name <> 'is_mailed'`,

@@ -1,0 +1,63 @@
+import { tierFor } from "@tare/rules";
+import { describeTable } from "../table.js";
+import {
+  amount,
+  day,
+  derive,
+  flag,
+  id,
+  integer,
+  text,
+  time,
+  uuid,
+  word,
+} from "../types.js";
+
+export const traders = describeTable("traders", {
+  key: ["userId"],
+  live: "closed_at IS NULL",
+  shown: {
+    staked: amount,
+    unstaking: amount,
+    unstakeAvailableAt: time.nullable(),
+  },
+  kept: {
+    userId: uuid,
+    stakeAccountId: id,
+    frozen: flag,
+    freeWithdrawalDay: day,
+    freeWithdrawalsUsed: integer,
+    closedAt: time,
+  },
+  derived: { tier: derive(integer, ({ staked }) => tierFor(staked).level) },
+});
+
+export const subaccounts = describeTable("subaccounts", {
+  title: "Subaccount",
+  key: ["id"],
+  live: "deleted_at IS NULL",
+  shown: { id, userId: uuid, name: text, isMain: flag, createdAt: time },
+  kept: { deletedAt: time },
+});
+
+export const balances = describeTable("balances", {
+  title: "Balance",
+  key: ["accountId", "asset"],
+  live: "available <> 0 OR locked <> 0",
+  shown: { asset: text, available: amount, locked: amount },
+  kept: { accountId: id },
+  derived: { subaccountId: derive(id, ({ accountId }) => accountId) },
+});
+
+export const ledger = describeTable("ledger", {
+  kept: {
+    id,
+    fromAccountId: id,
+    toAccountId: id,
+    referenceId: id,
+    createdAt: time,
+    asset: text,
+    amount,
+    cause: word,
+  },
+});

@@ -1,0 +1,18 @@
+import { describeTable } from "../table.js";
+import { amount, text, time, uuid, word } from "../types.js";
+
+export const settings = describeTable("settings", {
+  key: ["name"],
+  live: "true",
+  kept: { name: word, value: amount },
+});
+
+export const cursors = describeTable("cursors", {
+  key: ["name"],
+  live: "true",
+  kept: { name: text, value: text },
+});
+
+export const idempotencyKeys = describeTable("idempotencyKeys", {
+  kept: { id: uuid, fingerprint: uuid, createdAt: time, result: text },
+});

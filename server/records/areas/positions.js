@@ -1,0 +1,55 @@
+import { unrealizedPnl } from "@tare/rules";
+import { describeTable } from "../table.js";
+import {
+  amount,
+  averagePrice,
+  derive,
+  flag,
+  id,
+  integer,
+  oneOf,
+  text,
+  time,
+} from "../types.js";
+
+const markOf = ({ symbol }, { markets }) => markets.prices(symbol).markPrice;
+
+function pnlAtMark(position, context) {
+  const markPrice = markOf(position, context);
+
+  return markPrice === null ? 0n : unrealizedPnl(position, markPrice);
+}
+
+export const positions = describeTable("positions", {
+  title: "Position",
+  key: ["id"],
+  live: "closing_sequence IS NULL",
+  shown: {
+    id,
+    subaccountId: id,
+    symbol: text,
+    mode: oneOf(["margin", "perp"]),
+    side: oneOf(["long", "short"]),
+    size: amount,
+    cost: amount,
+    entryPrice: amount,
+    margin: amount,
+    leverage: integer,
+    liquidationPrice: amount.nullable(),
+    loan: amount.describe("USDT for a margin long, the base asset for a short"),
+    closedSize: amount,
+    realizedPnl: amount,
+    feesPaid: amount,
+    fundingPaid: amount.describe("Negative if more was received"),
+    interestPaid: amount,
+    status: oneOf(["open", "closed", "liquidated"]),
+    createdAt: time,
+    updatedAt: time,
+  },
+  kept: { closedNotional: amount, warned: flag, closingSequence: integer },
+  derived: {
+    markPrice: derive(amount.nullable(), markOf),
+    unrealizedPnl: derive(amount, pnlAtMark),
+    exitPrice: averagePrice("closedNotional", "closedSize"),
+  },
+});

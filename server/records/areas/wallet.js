@@ -1,0 +1,71 @@
+import { describeTable } from "../table.js";
+import {
+  amount,
+  derive,
+  flag,
+  id,
+  integer,
+  oneOf,
+  text,
+  time,
+  uuid,
+} from "../types.js";
+
+const destination = {
+  asset: text,
+  network: text,
+  address: text,
+  memo: text.nullable(),
+};
+
+export const deposits = describeTable("deposits", {
+  title: "Deposit",
+  key: ["id"],
+  shown: {
+    id,
+    ...destination,
+    amount,
+    txHash: text,
+    confirmations: integer,
+    // One that is "held" has no user, and only operators see it.
+    status: oneOf(["pending", "completed", "failed"]),
+    createdAt: time,
+    updatedAt: time,
+  },
+  kept: { userId: uuid, accountId: id, outputIndex: integer, reason: text },
+  derived: { subaccountId: derive(id, ({ accountId }) => accountId) },
+});
+
+export const withdrawals = describeTable("withdrawals", {
+  title: "Withdrawal",
+  key: ["id"],
+  live: "status IN ('pending', 'processing')",
+  shown: {
+    id,
+    subaccountId: id,
+    ...destination,
+    amount,
+    fee: amount,
+    free: flag,
+    status: oneOf(["pending", "processing", "completed", "failed"]),
+    underReview: flag,
+    txHash: text.nullable(),
+    reason: text.nullable(),
+    createdAt: time,
+    updatedAt: time,
+  },
+  kept: { userId: uuid },
+});
+
+export const transfers = describeTable("transfers", {
+  title: "Transfer",
+  shown: {
+    id,
+    fromSubaccountId: id,
+    toSubaccountId: id,
+    asset: text,
+    amount,
+    createdAt: time,
+  },
+  kept: { userId: uuid },
+});
