@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 import { base58, base58xrp, bech32, createBase58check, hex } from "@scure/base";
+import { describeNetwork } from "@tare/rules";
 
 const TRON_VERSION = 0x41;
 const XRP_VERSION = 0x00;
@@ -19,7 +20,7 @@ const DESTINATIONS = {
   bitcoin: (id) => ({
     address: bech32.encode("bc", [0, ...bech32.toWords(accountOf(id))]),
   }),
-  ethereum: (id) => ({ address: `0x${hex.encode(accountOf(id))}` }),
+  evm: (id) => ({ address: `0x${hex.encode(accountOf(id))}` }),
   tron: (id) => ({ address: versioned(TRON_VERSION, id) }),
   solana: (id) => ({ address: base58.encode(sha256(id)) }),
   xrp: (id) => ({
@@ -28,15 +29,18 @@ const DESTINATIONS = {
   }),
 };
 
+const familyOf = (network) =>
+  describeNetwork({ network }).chainId ? "evm" : network;
+
 /** A well-formed address to which nobody has a key, the same for the same id. */
 export const addressFor = (id, network) => ({
   memo: null,
-  ...DESTINATIONS[network](id),
+  ...DESTINATIONS[familyOf(network)](id),
 });
 
 export function newTxHash(network) {
   if (network === "solana") return base58.encode(randomBytes(64));
 
   const digits = hex.encode(randomBytes(32));
-  return network === "ethereum" ? `0x${digits}` : digits;
+  return familyOf(network) === "evm" ? `0x${digits}` : digits;
 }

@@ -1,4 +1,4 @@
-export { readAddress } from "./address.js";
+export { doubtAbout, readAddress } from "./address.js";
 export { readMemo } from "./memo.js";
-export { NETWORKS } from "./networks/index.js";
+export { describeNetwork, formatOf, NETWORKS } from "./networks/index.js";
 export { readPaymentRequest } from "./paymentRequest.js";

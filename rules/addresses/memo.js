@@ -1,4 +1,4 @@
-import { FORMATS } from "./networks/index.js";
+import { formatOf } from "./networks/index.js";
 import { cleanPasted } from "./pasted.js";
 import { explain } from "./problems.js";
 
@@ -9,8 +9,8 @@ const allowNoMemo = (text) =>
  * Checks a withdrawal's memo, which on XRP is the destination tag. `null` says that there is none.
  * The answer is `{ memo }`, a canonical string or null, or `{ problem, reason }`.
  */
-export function readMemo(input, { network }) {
-  const format = FORMATS[network];
+export function readMemo(input, terms) {
+  const format = formatOf(terms);
   const read = format.readMemo ?? allowNoMemo;
   const result = read(input && cleanPasted(input));
 

@@ -1,6 +1,6 @@
 import { readAddress } from "./address.js";
 import { readMemo } from "./memo.js";
-import { FORMATS } from "./networks/index.js";
+import { formatOf, FORMATS } from "./networks/index.js";
 import { cleanPasted } from "./pasted.js";
 import { explain } from "./problems.js";
 import { readAtomicAmount, readCoinAmount } from "./requestedAmount.js";
@@ -10,7 +10,7 @@ import { parseUri } from "./uri.js";
 const UNLISTED_TOKEN = { asset: "another token" };
 
 function readParts(text, format) {
-  const uri = parseUri(text);
+  const uri = parseUri(text, format.mayRepeat);
   if (!uri) return { problem: "malformed_request" };
 
   const { scheme, path, parameters } = uri;
@@ -23,7 +23,7 @@ function readParts(text, format) {
     return { problem: "wrong_network", otherName: other.name };
   }
 
-  // BIP 21: a payer must refuse a request with a `req-` parameter that it does not implement.
+  // BIP 321: a payer must refuse a request with a `req-` parameter that it does not implement.
   if ([...parameters.keys()].some((name) => name.startsWith("req-"))) {
     return { problem: "unsupported_request" };
   }
@@ -33,7 +33,7 @@ function readParts(text, format) {
 
 /** `token` is a contract or, where a network has no standard for requests, a ticker. */
 function requestedAsset(token, chosen) {
-  const { coin, coinDecimals, decode } = FORMATS[chosen.network];
+  const { coin, coinDecimals, decode } = formatOf(chosen);
   if (!token) return { asset: coin, decimals: coinDecimals };
 
   const { address } = decode(token);
@@ -66,7 +66,7 @@ function readRequestedAmount({ token, amount, atomicAmount }, chosen) {
  * `{ address, amount, memo }`, with null for what the request leaves open, or `{ problem, reason }`.
  */
 export function readPaymentRequest(input, chosen) {
-  const format = FORMATS[chosen.network];
+  const format = formatOf(chosen);
   const text = cleanPasted(input);
   const parts = text === "" ? { problem: "empty" } : readParts(text, format);
   if (parts.problem) return explain(parts, format);

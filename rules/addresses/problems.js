@@ -15,6 +15,8 @@ const REASONS = {
     "This address uses a witness version or length that Bitcoin has not defined. Anyone could take coins sent to it.",
   wrong_network: ({ name, otherName }) =>
     `This is for ${otherName}, but the chosen network is ${name}.`,
+  wrong_chain: ({ name, chainId }) =>
+    `This is for chain ${chainId}, but the chosen network is ${name}.`,
   burn_address: () =>
     "This is a burn or system address. Coins sent to it are lost.",
   token_contract: ({ asset }) =>

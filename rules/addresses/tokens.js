@@ -1,8 +1,9 @@
-import { FORMATS } from "./networks/index.js";
+import { formatOf } from "./networks/index.js";
 
 /** The listed or well-known token whose contract is at a canonical address, if any. */
-export function findToken(address, { network, tokens = [] }) {
-  const { decode, knownTokens } = FORMATS[network];
+export function findToken(address, terms) {
+  const { network, tokens = [] } = terms;
+  const { decode, knownTokens } = formatOf(terms);
   const listed = tokens.filter(
     (token) => token.network === network && token.contract,
   );

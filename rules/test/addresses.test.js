@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { readAddress, readMemo } from "../index.js";
+import { doubtAbout, readAddress, readMemo } from "../index.js";
 
 const SEGWIT = "bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4";
 const ETHEREUM = "0x5aAeb6053F3E94C9b9A09f33669435E7Ef1BeAed";
@@ -159,4 +159,46 @@ test("a memo that cannot be sent is refused, never dropped", () => {
   for (const input of ["a\0b", "a".repeat(121)]) {
     assert.equal(readMemo(input, { network: "solana" }).problem, "bad_memo");
   }
+});
+
+test("a tag may be typed in any script's digits", () => {
+  for (const input of ["٤٨١٥", "۴۸۱۵", "４８１５", "४८१५"])
+    assert.deepEqual(readMemo(input, { network: "xrp" }), { memo: "4815" });
+});
+
+test("an address whose typing mistakes would pass says why", () => {
+  assert.deepEqual(
+    [
+      doubtAbout(ETHEREUM, { network: "ethereum" }),
+      doubtAbout(ETHEREUM.toLowerCase(), { network: "ethereum" }),
+      doubtAbout(SEGWIT, { network: "bitcoin" }),
+      doubtAbout("5oNDL3swdJJF1g9DzJiZ4ynHXgszjAEpUkxVYejchzr", {
+        network: "solana",
+      }),
+    ],
+    [null, "typed_without_checksum", null, "network_without_checksum"],
+  );
+});
+
+test("an EVM network that only the server knows is checked like any other", () => {
+  const terms = {
+    network: "newchain",
+    name: "New Chain",
+    chainId: 777,
+    coin: "NEW",
+  };
+
+  assert.deepEqual(readAddress(ETHEREUM, terms), { address: ETHEREUM });
+  assert.equal(
+    readAddress(ETHEREUM.replace("60", "06"), terms).problem,
+    "checksum",
+  );
+});
+
+test("an address on any other unknown network is left to the server", () => {
+  const terms = { network: "newchain", needsMemo: true };
+
+  assert.deepEqual(readAddress(" new:1xyz\n", terms), { address: "new:1xyz" });
+  assert.equal(readMemo("", terms).problem, "tag_required");
+  assert.deepEqual(readMemo("rent", terms), { memo: "rent" });
 });

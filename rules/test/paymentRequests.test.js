@@ -97,7 +97,7 @@ test("a listed token's request is scaled by that token's decimals", () => {
 
 test("a token request for another chain, call or asset fills in nothing", () => {
   assertRefused(scannerFor("USDT", "ethereum"), {
-    [USDT_REQUEST.replace("@1", "@56")]: "wrong_network",
+    [USDT_REQUEST.replace("@1", "@56")]: "wrong_chain",
     [USDT_REQUEST.replace("/transfer", "/approve")]: "unsupported_request",
     [USDT_REQUEST.replace("/transfer", "")]: "unsupported_request",
     [`${USDT_REQUEST}&value=1`]: "unsupported_request",
@@ -187,4 +187,32 @@ test("an XRP request with a doubtful tag or another currency fills in nothing", 
     [`xrp:${XRP}?dt=1&tag=2`]: "malformed_request",
     [`xrp:${XRP}?amount=5&currency=USD`]: "wrong_asset",
   });
+});
+
+test("a Bitcoin request may give its address as a parameter, among other ways to pay", () => {
+  const scan = scannerFor("BTC", "bitcoin");
+
+  for (const request of [
+    `bitcoin:?bc=${BITCOIN}&amount=0.01`,
+    `bitcoin:?bc=${BITCOIN}&bc=bc1pother&amount=0.01`.toUpperCase(),
+    `bitcoin:${BITCOIN}?bc=bc1pother&lightning=a&lightning=b&amount=0.01`,
+  ])
+    assert.deepEqual(scan(request), payment(BITCOIN, "0.01"), request);
+
+  assertRefused(scan, {
+    "bitcoin:?tb=tb1qw508d6qejxtdg4y5r3zarvary0c5xw7kxpjzsx": "testnet",
+    [`bitcoin:${BITCOIN}?amount=42&amount=42`]: "malformed_request",
+    [`bitcoin:${BITCOIN}?amount=&AMOUNT=42`]: "malformed_request",
+    [`bitcoin:${BITCOIN}?label=Ana&label=Ben`]: "malformed_request",
+  });
+});
+
+test("each EVM network takes only the requests of its own chain", () => {
+  const scan = scannerFor("ETH", "arbitrum");
+
+  assert.deepEqual(
+    scan(`ethereum:${ETHEREUM}@42161?value=1e18`),
+    payment(ETHEREUM, "1"),
+  );
+  assertRefused(scan, { [`ethereum:${ETHEREUM}@1`]: "wrong_chain" });
 });

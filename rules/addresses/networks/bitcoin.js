@@ -7,6 +7,9 @@ const LEGACY_SHAPE = /^[123mn].{24,34}$/;
 const MAINNET_VERSIONS = [0x00, 0x05];
 const TESTNET_VERSIONS = [0x6f, 0xc4];
 
+// Any other parameter may offer several ways to pay, of which the payer takes one.
+const SINGLE_PARAMETERS = ["amount", "label", "message", "pop"];
+
 // Outputs of any other version or length are unspendable, or spendable by anyone.
 const PROGRAM_BYTES_BY_VERSION = { 0: [20, 32], 1: [32] };
 
@@ -50,11 +53,12 @@ function decode(text) {
   return { problem: isTestnet ? "testnet" : "malformed" };
 }
 
-/** BIP 21. A request with no address can only be paid over Lightning. */
+/** BIP 321. A request with no address can only be paid in another way, such as over Lightning. */
 function readRequest(path, parameters) {
-  if (path === "") return { problem: "unsupported_request" };
+  const recipient = path || (parameters.get("bc") ?? parameters.get("tb"));
+  if (!recipient) return { problem: "unsupported_request" };
 
-  return { recipient: path, amount: parameters.get("amount") };
+  return { recipient, amount: parameters.get("amount") };
 }
 
 export const bitcoin = {
@@ -69,4 +73,5 @@ export const bitcoin = {
   knownTokens: [],
   decode,
   readRequest,
+  mayRepeat: (parameter) => !SINGLE_PARAMETERS.includes(parameter),
 };

@@ -13,7 +13,11 @@ function decode(text) {
   if (decoded.problem) return decoded;
   if (decoded.bytes.length !== KEY_BYTES) return { problem: "malformed" };
 
-  return { address: text, account: decoded.bytes };
+  return {
+    address: text,
+    account: decoded.bytes,
+    doubt: "network_without_checksum",
+  };
 }
 
 function readMemo(text) {
@@ -47,6 +51,7 @@ function readRequest(path, parameters) {
 export const solana = {
   name: "Solana",
   coin: "SOL",
+  tokenStandard: "SPL",
   shape: "One has 32 to 44 characters; check that none is missing.",
   schemes: ["solana"],
   burnAddresses: [

@@ -24,6 +24,7 @@ const readRequest = (path, parameters) => ({
 export const tron = {
   name: "Tron",
   coin: "TRX",
+  tokenStandard: "TRC-20",
   shape: "One starts with a capital T and has 34 characters.",
   schemes: ["tron"],
   burnAddresses: ["TLsV52sRDL79HXGGm9yzwKibb6BeruhUzy"],

@@ -1,5 +1,6 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { base58, base58xrp, createBase58check, hex } from "@scure/base";
+import { asciiDigits } from "../../input/digits.js";
 import { decodeBase58Check, decodeVersioned } from "./base58.js";
 
 const SHAPE = /^r.{24,34}$/;
@@ -51,7 +52,7 @@ function readMemo(text) {
   if (text === null) return { memo: null };
   if (!text) return { problem: "tag_required" };
 
-  const digits = text.replace(/\s/g, "");
+  const digits = asciiDigits(text).replace(/\s/g, "");
   if (!/^\d+$/.test(digits) || Number(digits) > MAX_TAG) {
     return { problem: "bad_tag", maxTag: MAX_TAG };
   }

@@ -4,7 +4,6 @@ import { ascii, hex } from "@scure/base";
 const SHAPE = /^0x[0-9a-z]{40}$/i;
 const REQUEST_PATH =
   /^(?:pay-)?([^@/]*)(?:@(\d{1,20}|0x[0-9a-f]{1,16}))?(?:\/(.*))?$/i;
-const MAINNET_CHAIN_ID = 1;
 const ETHER_DECIMALS = 18;
 
 /** ERC-55: a letter is a capital where the same digit of the address's hash is 8 or more. */
@@ -30,7 +29,11 @@ function decode(text) {
     return { problem: "checksum" };
   }
 
-  return { address: `0x${checksummed}`, account: hex.decode(digits) };
+  return {
+    address: `0x${checksummed}`,
+    account: hex.decode(digits),
+    doubt: typed === checksummed ? null : "typed_without_checksum",
+  };
 }
 
 function readTokenTransfer(contract, parameters) {
@@ -46,13 +49,13 @@ function readTokenTransfer(contract, parameters) {
 }
 
 /** ERC-681. In a token transfer the path names the contract, and `address` the recipient. */
-function readRequest(path, parameters) {
-  const [, target, chainId = MAINNET_CHAIN_ID, method] =
+function readRequest(ownChainId, path, parameters) {
+  const [, target, chainId = ownChainId, method] =
     REQUEST_PATH.exec(path) ?? [];
   if (!target) return { problem: "malformed_request" };
 
-  if (Number(chainId) !== MAINNET_CHAIN_ID) {
-    return { problem: "wrong_network", otherName: `chain ${BigInt(chainId)}` };
+  if (Number(chainId) !== ownChainId) {
+    return { problem: "wrong_chain", chainId: String(BigInt(chainId)) };
   }
 
   if (method === "transfer") return readTokenTransfer(target, parameters);
@@ -70,28 +73,25 @@ function readRequest(path, parameters) {
   };
 }
 
-export const ethereum = {
-  name: "Ethereum",
-  coin: "ETH",
+export const evmFormat = ({
+  name,
+  chainId,
+  coin,
+  tokenStandard = "ERC-20",
+  knownTokens = [],
+}) => ({
+  name,
+  chainId,
+  coin,
   coinDecimals: ETHER_DECIMALS,
+  tokenStandard,
   shape: "One is 0x followed by 40 letters and digits.",
   schemes: ["ethereum"],
   burnAddresses: [
     "0xdEad000000000000000000000000000000000000",
     "0xdEAD000000000000000042069420694206942069",
   ],
-  knownTokens: [
-    {
-      asset: "USDT",
-      contract: "0xdAC17F958D2ee523a2206206994597C13D831ec7",
-      decimals: 6,
-    },
-    {
-      asset: "USDC",
-      contract: "0xA0b86991c6218b36c1d19D4a2e9Eb0cE3606eB48",
-      decimals: 6,
-    },
-  ],
+  knownTokens,
   decode,
-  readRequest,
-};
+  readRequest: (path, parameters) => readRequest(chainId, path, parameters),
+});
