@@ -96,7 +96,7 @@ export function createMarketFeed(emitLater) {
           book: { symbol, seq: 0, bids: [], asks: [] },
         });
       }
-      addCandles(storedCandles);
+      for (const day of addCandles(storedCandles)) day.dropBefore(dayStartMs);
     },
 
     absorb({ settings, instruments, prices, levels, candles }, nowMs) {

@@ -9,6 +9,7 @@ export const dayStartsAt = (nowMs) =>
 export class RollingDay {
   #symbol;
   #candles = [];
+  #closeBefore = null;
   #high = null;
   #low = null;
   #volume = 0n;
@@ -36,8 +37,9 @@ export class RollingDay {
     let hasLostExtreme = false;
 
     while (this.#candles[0]?.time < startMs) {
-      const { high, low, volume, quoteVolume } = this.#candles.shift();
+      const { high, low, close, volume, quoteVolume } = this.#candles.shift();
 
+      this.#closeBefore = close;
       this.#volume -= volume;
       this.#quoteVolume -= quoteVolume;
       hasLostExtreme ||= high === this.#high || low === this.#low;
@@ -52,10 +54,11 @@ export class RollingDay {
     return this.#candles.length < countBefore;
   }
 
+  /** `open` is the price as it stood 24 hours ago or, in a younger market, its first. */
   figures() {
     return {
       symbol: this.#symbol,
-      open: this.#candles[0]?.open ?? null,
+      open: this.#closeBefore ?? this.#candles[0]?.open ?? null,
       high: this.#high,
       low: this.#low,
       volume: this.#volume,

@@ -10,11 +10,16 @@ const NO_RECORDS = Object.fromEntries(
   Object.keys(TABLES).map((name) => [name, []]),
 );
 
+/** With the last one before the day, which gives the price at its start. */
 const selectDayOfCandles = (db, instruments, nowMs) =>
   selectRecords(
     db,
     "candles",
-    "WHERE symbol = ANY($1) AND minutes = 1 AND time >= $2 ORDER BY time",
+    `JOIN (
+       SELECT listed, coalesce((SELECT max(time) FROM candles WHERE symbol = listed AND minutes = 1 AND time < $2), $2) AS since
+       FROM unnest($1::text[]) AS listed OFFSET 0
+     ) AS starts ON symbol = listed AND minutes = 1 AND time >= since
+     ORDER BY time`,
     [instruments.map(({ symbol }) => symbol), new Date(dayStartsAt(nowMs))],
   );
 

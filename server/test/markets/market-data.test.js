@@ -84,11 +84,24 @@ test("the 24-hour figures roll, and survive a restart", async (t) => {
   exchange.clock.advance(1);
   await exchange.runDueWork();
   assertHas(await ticker(), {
-    change24h: "1",
+    change24h: "-2.88",
     volume24h: "301",
     high24h: "101",
     indexFresh: false,
   });
+});
+
+test("the 24-hour change starts from the price that stood 24 hours ago, however old its trade", async (t) => {
+  const { exchange, ticker, trade } = await startMarket(t);
+  await trade("1", "100");
+  exchange.clock.advance(25 * HOUR_MS);
+  await exchange.runDueWork();
+  assertHas(await ticker(), { change24h: "0", volume24h: "0" });
+
+  await trade("1", "120");
+  assertHas(await ticker(), { change24h: "20", volume24h: "120" });
+  await exchange.restart();
+  assertHas(await ticker(), { change24h: "20", volume24h: "120" });
 });
 
 test("a market listed with imported candles has full charts and a full day", async (t) => {
