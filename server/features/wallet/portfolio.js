@@ -1,6 +1,7 @@
 import {
   COLLATERAL,
   compare,
+  max,
   multiplyDown,
   parseUnits,
   TOKEN,
@@ -84,12 +85,13 @@ async function loadHoldings(context, userId) {
     ...row,
     amount: parseUnits(row.amount),
   }));
-  const gains = rows
+  // A position is isolated: it loses its margin at most.
+  const gains = amounts
     .filter(({ position }) => position)
     .map((row) => ({
       ...row,
       kind: "pnl",
-      amount: pnlOf(context, row.position),
+      amount: max(pnlOf(context, row.position), -row.amount),
     }));
 
   return [...amounts, ...gains].map((holding) => {

@@ -73,3 +73,18 @@ test("an asset with no price is flagged, not counted as zero", async () => {
   assert.deepEqual([totalUsd, unpricedAssets], ["10", ["BTC"]]);
   assert.deepEqual([assets[1].total, assets[1].valueUsd], ["1", null]);
 });
+
+test("a position that a halt keeps open past its bankruptcy costs its margin, and no more", async () => {
+  await listMarket(exchange, "PERP_LINK_USDT", { maxLeverage: 20 });
+  await setIndex(exchange, { LINK: "14.6" });
+  const ana = await createHolder(exchange, { USDT: "1000" });
+  const ben = await createHolder(exchange, { USDT: "1000" });
+  const perp = { symbol: "PERP_LINK_USDT", mode: "perp", leverage: 20 };
+  await place(ben, "sell", "1000", "14.6", perp);
+  await place(ana, "buy", "1000", "14.6", perp);
+
+  await exchange.operator.post("/admin/instruments/PERP_LINK_USDT/halt");
+  await setIndex(exchange, { LINK: "13.14" });
+
+  assert.equal((await ana.get("/portfolio")).totalUsd, "262.7");
+});
