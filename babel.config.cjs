@@ -7,4 +7,6 @@ module.exports = {
     ],
     "react-native-worklets/plugin",
   ],
+  // Jest has no `require.context` of its own.
+  env: { test: { plugins: ["require-context-hook"] } },
 };

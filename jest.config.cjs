@@ -22,6 +22,7 @@ module.exports = {
   testMatch: ["**/*.test.js"],
   testTimeout: 60_000,
   setupFiles: [
+    "<rootDir>/__tests__/support/requireContext.js",
     "react-native-gesture-handler/jestSetup",
     "@shopify/flash-list/jestSetup",
   ],

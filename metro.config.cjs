@@ -16,6 +16,7 @@ module.exports = mergeConfig(defaults, {
     process.env.BUGSNAG_API_KEY,
   ]),
   transformer: {
+    unstable_allowRequireContext: true,
     babelTransformerPath:
       require.resolve("react-native-svg-transformer/react-native"),
   },

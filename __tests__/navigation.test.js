@@ -1,7 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 
-import { openScreen, ROUTES } from "../src/navigation";
-import { navigationRef } from "../src/navigation/openScreen";
+import { openScreen, ROUTES } from "../src/routes";
+import { navigationRef } from "../src/routes";
 import RootNavigator from "../src/navigation/RootNavigator";
 
 function mockScreen(name, options) {

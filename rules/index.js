@@ -6,6 +6,7 @@ export * from "./input/digits.js";
 export * from "./limits.js";
 export * from "./refusal.js";
 export * from "./symbols.js";
+export * from "./texts/index.js";
 export * from "./tiers.js";
 export * from "./time.js";
 export * from "./trading/index.js";

@@ -8,8 +8,8 @@ import { positionsFeature } from "./features/positions/index.js";
 import { tradeFeature } from "./features/trade/index.js";
 import { stakingFeature } from "./features/staking/index.js";
 import { walletFeature } from "./features/wallet/index.js";
-import { createCustody } from "./gateways/custody.js";
-import { createMail } from "./gateways/mail.js";
+import { createCustody } from "./outside/custody.js";
+import { createMail } from "./outside/mail.js";
 import { createRateLimits } from "./http/rate-limits.js";
 import { createHttpServer, drain, listen } from "./http/server.js";
 import { createJobRunner } from "./jobs.js";
@@ -44,19 +44,19 @@ const ENGINE_BY_ROLE = {
   engine: createSharedEngine,
 };
 
-function createContext({ settings, clock, role, logDestination }) {
-  const log = createLog(settings, logDestination);
+function createContext({ config, clock, role, logDestination }) {
+  const log = createLog(config, logDestination);
   const context = {
-    settings,
+    config,
     clock,
     role,
     log,
     metrics: createMetrics(),
-    db: openDatabase(settings, log),
-    nats: role && createNats({ settings, log }),
+    db: openDatabase(config, log),
+    nats: role && createNats({ config, log }),
     jobs: createJobRunner(log, () => context.engine.isActive()),
-    vault: createVault(settings.ENCRYPTION_KEY),
-    custody: createCustody(settings),
+    vault: createVault(config.ENCRYPTION_KEY),
+    custody: createCustody(config),
   };
 
   context.bus = createBus(context);
@@ -71,12 +71,12 @@ function createContext({ settings, clock, role, logDestination }) {
 }
 
 /**
- * Takes `{ settings, clock, role?, logDestination? }`. `clock.now()` gives milliseconds and is the exchange's only
+ * Takes `{ config, clock, role?, logDestination? }`. `clock.now()` gives milliseconds and is the exchange's only
  * source of time. Without a role, this process is the whole exchange.
  */
 export function createExchange(options) {
   const context = createContext(options);
-  const { settings, role, log, db, nats, bus } = context;
+  const { config, role, log, db, nats, bus } = context;
   const { engine, jobs, mail, markets, tokens } = context;
   let isRunning = false;
 
@@ -105,7 +105,7 @@ export function createExchange(options) {
 
     async start() {
       // First, so that a long migration or load is not taken for a dead process.
-      if (settings.METRICS_PORT !== undefined)
+      if (config.METRICS_PORT !== undefined)
         exchange.metricsUrl = await monitor.start();
 
       await migrate(db, log);
@@ -115,7 +115,7 @@ export function createExchange(options) {
       await engine.start();
       if (engine.isActive()) await markets.load();
       if (role !== "engine")
-        exchange.url = await listen(server, settings.HOST, settings.PORT);
+        exchange.url = await listen(server, config.HOST, config.PORT);
       jobs.start();
       isRunning = true;
 

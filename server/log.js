@@ -6,10 +6,10 @@ function describeError(error) {
   return { type, message, code, stack };
 }
 
-export const createLog = (settings, destination) =>
+export const createLog = (config, destination) =>
   pino(
     {
-      level: settings.LOG_LEVEL,
+      level: config.LOG_LEVEL,
       timestamp: pino.stdTimeFunctions.isoTime,
       formatters: { level: (level) => ({ level }) },
       serializers: { err: describeError },

@@ -3,7 +3,7 @@ import { HOUR_MS } from "@tare/rules";
 const ALERT_QUIET_MS = HOUR_MS;
 const URGENT_TOPICS = ["security", "risk"];
 
-export function createNotices({ settings, clock, log, db, mail, metrics }) {
+export function createNotices({ config, clock, log, db, mail, metrics }) {
   const alertedAtMs = new Map();
 
   /** Mails a user, if their settings allow mail on `topic`. The topic "security" always goes. */
@@ -36,7 +36,7 @@ export function createNotices({ settings, clock, log, db, mail, metrics }) {
     log.warn({ alert: kind }, subject);
     try {
       await mail.queue({
-        to: settings.OPERATOR_EMAIL,
+        to: config.OPERATOR_EMAIL,
         subject: `Tare alert: ${subject}`,
         text,
       });

@@ -8,7 +8,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider, useSelector } from "react-redux";
 
 import { usePreference } from "./hooks";
-import { ROUTES } from "./navigation";
+import { ROUTES } from "./routes";
 import RootNavigator from "./navigation/RootNavigator";
 import { queryClient, reportError } from "./services";
 import { restoreApp, startServices } from "./services/lifecycle";

@@ -6,7 +6,7 @@ import { phone } from "../../dev/app/phone";
 import specimen from "../../dev/app/standIns/specimenPhoto.json";
 import { readBirthDate } from "../../src/features/account/helpers/identityForm";
 import { pickPhoto } from "../../src/features/account/helpers/pickPhoto";
-import { ROUTES } from "../../src/navigation";
+import { ROUTES } from "../../src/routes";
 import { tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
 import { findStart, openAccountScreen } from "./steps";

@@ -7,7 +7,7 @@ import {
   RECOVERY_CODE,
   USERS,
 } from "../../dev/fake-server/fixtures/account";
-import { ROUTES } from "../../src/navigation";
+import { ROUTES } from "../../src/routes";
 import { queryClient } from "../../src/services";
 import {
   savePassword,

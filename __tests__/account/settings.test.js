@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
-import { ROUTES } from "../../src/navigation";
+import { ROUTES } from "../../src/routes";
 import { deviceDescribed, store } from "../../src/store";
 import { tap, type } from "../support/controls";
 import { setNetwork, withFakeServer } from "../support/fakeServer";

@@ -1,6 +1,6 @@
 import { SavedPasswordRow, signedInScreens } from "../../src/features/auth";
 import { useDraft } from "../../src/hooks";
-import { ROUTES } from "../../src/navigation";
+import { ROUTES } from "../../src/routes";
 import { ScreenStack } from "../../src/navigation/ScreenStack";
 import { endSession } from "../../src/services";
 import { Button, TextField } from "../../src/shared/components";

@@ -1,8 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
-import { ROUTES } from "../../src/navigation";
-import { openScreen } from "../../src/navigation/openScreen";
+import { ROUTES } from "../../src/routes";
+import { openScreen } from "../../src/routes";
 import {
   setNetwork,
   waitForCalls,
@@ -10,7 +10,7 @@ import {
 } from "../support/fakeServer";
 import { enter, field, openTrade, sentOrders, submit, tap } from "./steps";
 
-jest.mock("../../src/navigation/openScreen", () => ({ openScreen: jest.fn() }));
+jest.mock("../../src/routes", () => ({ openScreen: jest.fn() }));
 
 const QUANTITY = "Quantity (SOL)";
 

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
 import { allocate } from "../../src/features/wallet/helpers/holdings";
-import { ROUTES } from "../../src/navigation";
+import { ROUTES } from "../../src/routes";
 import { store } from "../../src/store";
 import { choose, tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
-import { ROUTES } from "../../src/navigation";
+import { ROUTES } from "../../src/routes";
 import { button, choose, tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
 import { changeAnswer, open } from "./steps";

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
 import { CODE, USERS } from "../../dev/fake-server/fixtures/account";
-import { ROUTES } from "../../src/navigation";
+import { ROUTES } from "../../src/routes";
 import { button, choose, tap, type } from "../support/controls";
 import {
   setNetwork,

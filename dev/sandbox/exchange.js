@@ -1,5 +1,5 @@
 import { createExchange } from "@tare/server/exchange.js";
-import { readSettings } from "@tare/server/settings.js";
+import { readConfig } from "@tare/server/config.js";
 import { createClient } from "../support/api-client.js";
 
 const DEFAULTS = {
@@ -11,7 +11,7 @@ const DEFAULTS = {
 /** Starts the real server on the simulated services. The result is the `sandbox` that the other files take. */
 export async function openExchange(services, overrides, shutdown) {
   const { memory, clock, database, custodian, mail } = services;
-  const settings = readSettings({
+  const config = readConfig({
     ...DEFAULTS,
     ...memory.saved.secrets,
     ...process.env,
@@ -23,7 +23,7 @@ export async function openExchange(services, overrides, shutdown) {
   });
 
   const exchange = createExchange({
-    settings,
+    config,
     clock,
     logDestination: process.stderr,
   });

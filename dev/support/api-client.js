@@ -43,6 +43,5 @@ export const createClient = (getUrl, getToken) =>
     });
     if (status === 200) return body;
 
-    const { code, reason, field } = body;
-    throw Object.assign(new Refusal(code, reason, field), { status });
+    throw Object.assign(Refusal.from(body), { status });
   });

@@ -1,11 +1,11 @@
 import { openDatabase } from "../database/pool.js";
 import { createLog } from "../log.js";
-import { readDatabaseSettings } from "../settings.js";
+import { readDatabaseConfig } from "../config.js";
 
 export async function withDatabase(work) {
-  const settings = readDatabaseSettings(process.env);
-  const log = createLog(settings);
-  const db = openDatabase(settings, log);
+  const config = readDatabaseConfig(process.env);
+  const log = createLog(config);
+  const db = openDatabase(config, log);
 
   try {
     return await work({ db, log, clock: Date });

@@ -1,11 +1,11 @@
 import { once } from "node:events";
 import { Option } from "commander";
-import { readSettings } from "../settings.js";
+import { readConfig } from "../config.js";
 
 async function serve({ role }) {
   const { createExchange } = await import("../exchange.js");
   const exchange = createExchange({
-    settings: readSettings(process.env, role),
+    config: readConfig(process.env, role),
     clock: Date,
     role,
   });
@@ -25,7 +25,7 @@ async function serve({ role }) {
 export function addServeCommand(program) {
   program
     .command("serve")
-    .description("run the exchange, with settings from the environment")
+    .description("run the exchange, configured by the environment")
     .addOption(
       new Option(
         "--role <role>",

@@ -54,10 +54,10 @@ function queriesOn(connection) {
  * `rows` and `row` give camelCase keys; `query` is pg's own. The pool may hold a single connection,
  * so a transaction waits for nothing but its own statements.
  */
-export function openDatabase(settings, log) {
+export function openDatabase(config, log) {
   const pool = new pg.Pool({
-    connectionString: settings.DATABASE_URL,
-    max: settings.DATABASE_POOL_SIZE,
+    connectionString: config.DATABASE_URL,
+    max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: SILENCE_LIMIT_MS,
     keepAlive: true,

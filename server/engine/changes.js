@@ -16,7 +16,7 @@ const noRecords = () => ({
   transfers: [],
   stakeChanges: [],
   rewards: [],
-  cursors: [],
+  checkpoints: [],
   notices: [],
 });
 

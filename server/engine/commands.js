@@ -79,5 +79,5 @@ export const HANDLERS = {
 
   tick,
   readMarkets,
-  moveCursor: () => null,
+  moveCheckpoint: () => null,
 };

@@ -19,24 +19,27 @@ export class Engine {
   /**
    * Gives the command's result or throws a Refusal. After any other error the engine must be rebuilt.
    *
-   * A command made from rows that its sender read carries `cursor: { name, from, to }`. It applies only if that
-   * cursor is still at `from`, and moves it in the same step, so it cannot apply twice.
+   * A command made from rows that its sender read carries `checkpoint: { name, from, to }`. It applies only if that
+   * checkpoint is still at `from`, and moves it in the same step, so it cannot apply twice.
    */
   apply(command, nowMs) {
     const { state } = this;
-    const { cursor } = command;
+    const { checkpoint } = command;
 
     if (nowMs > state.now) advanceClock(state, nowMs);
-    if (cursor && (state.cursors.get(cursor.name) ?? null) !== cursor.from) {
+    if (
+      checkpoint &&
+      (state.checkpoints.get(checkpoint.name) ?? null) !== checkpoint.from
+    ) {
       throw new Refusal(
-        "cursor_moved",
+        "checkpoint_moved",
         "That was changed in the meantime. Please try again.",
       );
     }
 
     const result = HANDLERS[command.type](state, command);
 
-    if (cursor) state.setCursor(cursor.name, cursor.to);
+    if (checkpoint) state.setCheckpoint(checkpoint.name, checkpoint.to);
     if (state.dueStops.length > 0) fireDueStops(state);
 
     return result;

@@ -1,9 +1,12 @@
 // Finds what a command names. Someone else's things are "not found", so that ids reveal nothing.
 
-import { COLLATERAL, ONE, Refusal, valuationPrice } from "@tare/rules";
-
-const notFound = (what, field) =>
-  new Refusal("not_found", `That ${what} was not found.`, field);
+import {
+  COLLATERAL,
+  notFound,
+  ONE,
+  Refusal,
+  valuationPrice,
+} from "@tare/rules";
 
 export function findTrader(state, userId) {
   const trader = state.traders.get(userId);

@@ -46,8 +46,8 @@ function stateWithoutOrders(snapshot) {
   const state = new State(snapshot.nextId);
 
   for (const { name, value } of snapshot.settings) state.settings[name] = value;
-  for (const { name, value } of snapshot.cursors)
-    state.cursors.set(name, value);
+  for (const { name, value } of snapshot.checkpoints)
+    state.checkpoints.set(name, value);
   for (const withdrawal of snapshot.withdrawals)
     state.withdrawals.set(withdrawal.id, withdrawal);
 

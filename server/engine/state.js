@@ -8,7 +8,7 @@ export class State {
   now = 0;
   changes = new Changes();
   settings = { ...DEFAULT_SETTINGS };
-  cursors = new Map();
+  checkpoints = new Map();
 
   markets = new Map();
   indexes = new Map();
@@ -37,9 +37,9 @@ export class State {
     return this.nextId++;
   }
 
-  setCursor(name, value) {
-    this.cursors.set(name, value);
-    this.changes.put("cursors", name, { name, value });
+  setCheckpoint(name, value) {
+    this.checkpoints.set(name, value);
+    this.changes.put("checkpoints", name, { name, value });
   }
 
   notify(userId, kind, details) {

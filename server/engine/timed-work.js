@@ -22,7 +22,7 @@ export function advanceClock(state, nowMs) {
 function settleHours(state) {
   const thisHour = periodStart(state.now, HOUR_MS);
   const settledHour = Number(
-    state.cursors.get(SETTLED_HOUR) ?? thisHour - HOUR_MS,
+    state.checkpoints.get(SETTLED_HOUR) ?? thisHour - HOUR_MS,
   );
 
   for (let hour = settledHour + HOUR_MS; hour <= thisHour; hour += HOUR_MS) {
@@ -31,7 +31,7 @@ function settleHours(state) {
       else if (hour % FUNDING_PERIOD_MS === 0)
         settleFunding(state, market, hour);
     }
-    state.setCursor(SETTLED_HOUR, String(hour));
+    state.setCheckpoint(SETTLED_HOUR, String(hour));
   }
 
   for (const market of state.markets.values()) {

@@ -20,14 +20,11 @@ const REFUSED_BY_RULE = 422;
 
 /** A refusal that ends by itself, at `retryAtMs`. */
 export class TimedRefusal extends Refusal {
-  constructor(code, reason, retryAtMs) {
-    super(code, reason);
+  constructor(code, params, retryAtMs) {
+    super(code, params);
     this.retryAtMs = retryAtMs;
   }
 }
-
-export const notFound = (thing) =>
-  new Refusal("not_found", `No such ${thing}.`);
 
 /** What a caller is told about any error. The details of a fault go to the log alone. */
 export function toRefusal(error, log) {
@@ -35,19 +32,13 @@ export function toRefusal(error, log) {
 
   log.error({ err: error }, "Request failed");
   return isOutage(error)
-    ? new Refusal(
-        "unavailable",
-        "The exchange is briefly unavailable. Try again.",
-      )
-    : new Refusal("internal_error", "Something went wrong on our side.");
+    ? new Refusal("unavailable")
+    : new Refusal("internal_error");
 }
 
-export function sendRefusal(
-  response,
-  { code, reason, field, retryAtMs },
-  nowMs,
-) {
-  const body = { code, reason, field };
+export function sendRefusal(response, refusal, nowMs) {
+  const { code, retryAtMs } = refusal;
+  const body = refusal.toJSON();
 
   if (retryAtMs) {
     body.retryAt = new Date(retryAtMs).toISOString();

@@ -1,5 +1,5 @@
 export { requireAccess, requireKeyCovers } from "./access.js";
-export { notFound, TimedRefusal, toRefusal } from "./errors.js";
+export { TimedRefusal, toRefusal } from "./errors.js";
 export { paging, toList, toPage } from "./paging.js";
 export { parseInput } from "./parse-input.js";
 export { queueRoute } from "./queue-route.js";

@@ -1,63 +1,60 @@
 import { Refusal } from "@tare/rules";
 
-const TYPE_NAMES = {
-  array: "a list",
-  boolean: "true or false",
-  int: "a whole number",
-  number: "a number",
-  string: "a string",
-};
-const COUNTED = { array: "items", string: "characters" };
+const NAMED_TYPES = ["array", "boolean", "int", "number", "string"];
+const TOO_BIG = { array: "too_many", string: "too_long" };
+const TOO_SMALL = { array: "too_few", string: "too_short" };
 
-function describeBound(side, bound, origin) {
-  return origin in COUNTED
-    ? `must have ${side} ${bound} ${COUNTED[origin]}`
-    : `must be ${side} ${bound}`;
-}
+function caseOf({ code, input, expected, origin, inclusive }) {
+  if (input === undefined) return "required";
 
-function describeIssue(issue) {
-  if (issue.input === undefined) return "is required";
-
-  switch (issue.code) {
+  switch (code) {
     case "invalid_type":
-      return `must be ${TYPE_NAMES[issue.expected] ?? "an object"}`;
+      return NAMED_TYPES.includes(expected) ? expected : "object";
     case "invalid_value":
-      return `must be one of ${issue.values.join(", ")}`;
+      return "one_of";
     case "too_big":
-      return describeBound(
-        issue.inclusive ? "at most" : "below",
-        issue.maximum,
-        issue.origin,
-      );
+      return TOO_BIG[origin] ?? (inclusive ? "at_most" : "below");
     case "too_small":
-      if (issue.origin in COUNTED && issue.input.length === 0)
-        return "must not be empty";
-      return describeBound(
-        issue.inclusive ? "at least" : "above",
-        issue.minimum,
-        issue.origin,
-      );
+      if (input.length === 0) return "empty";
+      return TOO_SMALL[origin] ?? (inclusive ? "at_least" : "above");
     case "unrecognized_keys":
-      return `has no field named ${issue.keys[0]}`;
+      return "unknown_field";
     default:
-      return "is not valid";
+      return "invalid";
   }
 }
 
 /**
  * The parsed value, or an `invalid_request` that names the first wrong field.
- * A schema's message is either a whole sentence or, in lower case, what follows the field's name.
+ * A schema's message is the refusal's case, and a refinement's `params` join the refusal's.
  */
 export function parseInput(schema, value) {
   const { success, data } = schema.safeParse(value);
   if (success) return data;
 
   // zod copies its options at every call, so only wrong input is parsed with them.
-  const { error } = schema.safeParse(value, { error: describeIssue });
-  const [{ path, message }] = error.issues;
+  const { error } = schema.safeParse(value, { error: caseOf });
+  const [{ code, path, message, params, ...issue }] = error.issues;
   const field = path.join(".") || undefined;
-  const reason = /^[A-Z]/.test(message)
-    ? message
-    : `${field ?? "The request"} ${message}.`;
-  throw new Refusal("invalid_request", reason, field);
+  if (message.includes(" "))
+    throw new Refusal(
+      "invalid_request",
+      /^[A-Z]/.test(message)
+        ? message
+        : `${field ?? "The request"} ${message}.`,
+      field,
+    );
+
+  throw new Refusal(
+    "invalid_request",
+    {
+      case: code === "invalid_type" && !field ? "whole" : message,
+      field,
+      bound: issue.maximum ?? issue.minimum,
+      values: issue.values,
+      name: issue.keys?.[0],
+      ...params,
+    },
+    field,
+  );
 }

@@ -45,8 +45,8 @@ function shareCounts(bus, limiters) {
   };
 }
 
-export function createRateLimits({ settings, clock, role, bus }) {
-  if (settings.RATE_LIMITS === "off") return { spend() {} };
+export function createRateLimits({ config, clock, role, bus }) {
+  if (config.RATE_LIMITS === "off") return { spend() {} };
 
   const limiters = new Map(
     Object.entries(REQUEST_LIMITS).map(([name, limit]) => [

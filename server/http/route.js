@@ -1,8 +1,8 @@
+import { notFound } from "@tare/rules";
 import { z } from "zod";
 import { bearerToken, holdKeyToSubaccount, requireAccess } from "./access.js";
 import { sendCsv, sendJson } from "./answers.js";
 import { createJsonReader, readSignedParts } from "./body.js";
-import { notFound } from "./errors.js";
 import { parseInput } from "./parse-input.js";
 
 export const idempotencyKeySchema = z

@@ -17,7 +17,7 @@ const storable = z
   .string()
   .refine(
     (value) => value.isWellFormed() && !value.includes("\0"),
-    "contains a character that cannot be stored",
+    "unstorable",
   );
 
 const text = (maxLength) => storable.max(maxLength);
@@ -27,34 +27,33 @@ const ruled = (findProblem, normalize = String) =>
   storable.transform((typed, context) => {
     const value = normalize(typed);
     const problem = findProblem(value);
-    if (problem) context.addIssue(problem.reason);
+    if (problem)
+      context.addIssue({
+        code: "custom",
+        message: "rule",
+        params: { problem },
+      });
     return value;
   });
 
 const signedDecimal = z
   .string()
-  .refine(
-    isDecimal,
-    `must be a decimal string such as "12.5", with no exponent and at most ${DECIMALS} decimals`,
-  )
+  .refine(isDecimal, { error: "decimal", params: { decimals: DECIMALS } })
   .meta({ format: "decimal", example: "12.5" })
   .transform(parseUnits)
-  .refine(
-    (units) => abs(units) <= MAX_UNITS,
-    "must not be above 1000000000000",
-  );
+  .refine((units) => abs(units) <= MAX_UNITS, {
+    error: "at_most",
+    params: { bound: MAX_UNITS },
+  });
 
 export const input = {
   text,
   ruled,
-  id: z.string().regex(ID, "is not a valid id").transform(Number),
+  id: z.string().regex(ID, "id").transform(Number),
   uuid: z.uuid().toLowerCase(),
   signedDecimal,
-  decimal: signedDecimal.refine((units) => units >= 0n, "must not be negative"),
-  positiveDecimal: signedDecimal.refine(
-    (units) => units > 0n,
-    "must be above zero",
-  ),
+  decimal: signedDecimal.refine((units) => units >= 0n, "negative"),
+  positiveDecimal: signedDecimal.refine((units) => units > 0n, "not_positive"),
   /** A code as it was typed. Whether it is needed, and right, is a rule's business and so a 422. */
   optionalCode: text(64)
     .nullish()
@@ -76,6 +75,7 @@ export const output = {
   error: z
     .object({
       code: z.string(),
+      params: z.record(z.string(), z.unknown()),
       reason: z.string(),
       field: z.string().optional(),
       retryAt: z.iso.datetime().optional(),

@@ -1,9 +1,9 @@
 import { once } from "node:events";
 import http from "node:http";
-import { SECOND_MS } from "@tare/rules";
+import { notFound, SECOND_MS } from "@tare/rules";
 import cors from "cors";
 import express from "express";
-import { notFound, sendRefusal, toRefusal } from "./errors.js";
+import { sendRefusal, toRefusal } from "./errors.js";
 import { openApiRoute } from "./openapi.js";
 import { serveRoute } from "./route.js";
 
@@ -35,16 +35,16 @@ function answerError({ clock, log }, error, request, response) {
 }
 
 function createApp(routes, context) {
-  const { settings, rateLimits } = context;
+  const { config, rateLimits } = context;
   const app = express()
     .disable("etag")
     .disable("x-powered-by")
-    .set("trust proxy", settings.PROXY_HOPS);
+    .set("trust proxy", config.PROXY_HOPS);
 
-  if (settings.CORS_ORIGINS.length > 0) {
+  if (config.CORS_ORIGINS.length > 0) {
     app.use(
       cors({
-        origin: settings.CORS_ORIGINS,
+        origin: config.CORS_ORIGINS,
         exposedHeaders: ["Content-Disposition", "Retry-After"],
         maxAge: PREFLIGHT_CACHE_SECONDS,
       }),

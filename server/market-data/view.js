@@ -1,6 +1,5 @@
 import { EventEmitter } from "node:events";
-import { Refusal } from "@tare/rules";
-import { notFound } from "../http/index.js";
+import { notFound, Refusal } from "@tare/rules";
 import { Depth } from "./depth.js";
 
 /** A delta that is this late is not coming: the engine is reloading. */

@@ -19,7 +19,7 @@ function securityOf({ protocol, username, password }) {
 }
 
 /** Carries whatever `structuredClone` can copy, of any size, to the other processes: in order, and once at most. */
-export function createNats({ settings, log }) {
+export function createNats({ config, log }) {
   const disconnectListeners = [];
   let connection;
   let maxPayloadBytes;
@@ -84,8 +84,8 @@ export function createNats({ settings, log }) {
     async start() {
       connection = await connect({
         name: "tare",
-        servers: settings.NATS_URL,
-        ...securityOf(new URL(settings.NATS_URL[0])),
+        servers: config.NATS_URL,
+        ...securityOf(new URL(config.NATS_URL[0])),
         noEcho: true,
         pingInterval: PING_MS,
         reconnectTimeWait: RECONNECT_MS,

@@ -69,8 +69,7 @@ export function createRemoteEngine(context) {
       if (!answer) throw unavailable("not answering");
       if (!answer.refusal) return answer.result;
 
-      const { code, reason, field } = answer.refusal;
-      throw new Refusal(code, reason, field);
+      throw Refusal.from(answer.refusal);
     },
 
     onCommit: listeners.add,

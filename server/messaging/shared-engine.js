@@ -18,8 +18,7 @@ export function createSharedEngine(context) {
     try {
       nats.send(reply, { result: await sequencer.submit(command, options) });
     } catch (error) {
-      const { code, reason, field } = toRefusal(error, log);
-      nats.send(reply, { refusal: { code, reason, field } });
+      nats.send(reply, { refusal: toRefusal(error, log).toJSON() });
     }
   }
 

@@ -7,7 +7,7 @@ import { findFailingChecks } from "./readiness.js";
 
 /** Serves `/live`, `/ready` and `/metrics` on the private port. */
 export function createMonitor(context, { isRunning, countSockets }) {
-  const { settings, metrics } = context;
+  const { config, metrics } = context;
   const { registry } = metrics;
 
   const app = express()
@@ -31,7 +31,7 @@ export function createMonitor(context, { isRunning, countSockets }) {
       collectDefaultMetrics({ register: registry });
       addGauges(context, countSockets);
 
-      return listen(server, settings.METRICS_HOST, settings.METRICS_PORT);
+      return listen(server, config.METRICS_HOST, config.METRICS_PORT);
     },
 
     stop: () => drain(server),

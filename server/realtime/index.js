@@ -59,8 +59,8 @@ export function serveRealtime(httpServer, context, features) {
 
   io.use((socket, next) =>
     admit(socket).then(next, (error) => {
-      const { code, reason } = toRefusal(error, log);
-      next(Object.assign(new Error(reason), { data: { code, reason } }));
+      const data = toRefusal(error, log).toJSON();
+      next(Object.assign(new Error(data.reason), { data }));
     }),
   );
 

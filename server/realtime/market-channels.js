@@ -1,5 +1,5 @@
+import { notFound } from "@tare/rules";
 import { presentBook, presentTrade } from "../features/markets/index.js";
-import { notFound } from "../http/index.js";
 import { isPublicTrade } from "../market-data/candles.js";
 import { PUBLISHED_DEPTH } from "../market-data/depth.js";
 import { Audiences } from "./audiences.js";

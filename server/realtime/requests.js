@@ -1,5 +1,5 @@
-import { Refusal } from "@tare/rules";
-import { notFound, requireAccess, toRefusal } from "../http/index.js";
+import { notFound, Refusal } from "@tare/rules";
+import { requireAccess, toRefusal } from "../http/index.js";
 
 export function callerWith({ data: { caller } }, access) {
   if (!caller)
@@ -12,7 +12,7 @@ export function callerWith({ data: { caller } }, access) {
   return caller;
 }
 
-/** Runs `handlers[event](message)` and acknowledges with `{ ok, ...answer }` or `{ ok, code, reason, field }`. */
+/** Runs `handlers[event](message)` and acknowledges with `{ ok, ...answer }` or `{ ok, ...refusal }`. */
 export function serveRequests(
   { log, rateLimits },
   socket,
@@ -37,8 +37,7 @@ export function serveRequests(
     try {
       acknowledge({ ok: true, ...(await answer(event, given[0])) });
     } catch (error) {
-      const { code, reason, field } = toRefusal(error, log);
-      acknowledge({ ok: false, code, reason, field });
+      acknowledge({ ok: false, ...toRefusal(error, log).toJSON() });
     }
   });
 }

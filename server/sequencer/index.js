@@ -1,6 +1,11 @@
 import { HOUR_MS, SECOND_MS } from "@tare/rules";
 import { pruneKeys } from "./idempotency.js";
 
+export {
+  readCheckpoint,
+  takeGuard,
+  yieldToOtherProcess,
+} from "./checkpoints.js";
 export { recallResult } from "./idempotency.js";
 export { createCommitListeners } from "./listeners.js";
 export { selectRecords, storeRecords } from "../records/index.js";

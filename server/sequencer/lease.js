@@ -51,9 +51,9 @@ async function lockAndRaiseEpoch(connection) {
 }
 
 /** Gives null while another process has the lease. */
-export async function takeLease({ db, settings }) {
+export async function takeLease({ db, config }) {
   const connection =
-    settings.DATABASE_POOL_SIZE > 1
+    config.DATABASE_POOL_SIZE > 1
       ? await reserveConnection(db.pool)
       : shareConnection(db.pool);
   let fence = null;

@@ -1,13 +1,17 @@
-import { abs, formatUnits, isGiven, ONE, parseUnits } from "@tare/rules";
-
-import { stepOf } from "./amounts";
+import {
+  abs,
+  formatUnits,
+  isGiven,
+  ONE,
+  parseUnits,
+  renderText,
+  roundToDecimals,
+  writeNumber,
+} from "@tare/rules";
 
 // Each formatter takes a decimal string or BigInt units, and shows a dash for a value that is not known.
 
 export const UNKNOWN = "–";
-
-// Unlike a hyphen, it is as wide as the plus, and screen readers say "minus".
-const MINUS = "−";
 
 const COMPACT_STEPS = [
   { suffix: "", size: 1n },
@@ -26,35 +30,10 @@ const formatter = (format) => (value, option) =>
 const decimalsOf = (step) =>
   formatUnits(toUnits(step)).split(".")[1]?.length ?? 0;
 
-/** Rounds half away from zero. */
-function round(units, decimals) {
-  const step = stepOf(decimals);
-  const magnitude = ((abs(units) + step / 2n) / step) * step;
-
-  return units < 0n ? -magnitude : magnitude;
-}
-
-const group = (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ",");
-
-/** A refusal's reason, with the thousands of its numbers grouped like those around it. */
-export const formatReason = (reason) =>
-  reason.replace(
-    /(\d+)(\.\d+)?/g,
-    (number, whole, fraction = "") => group(whole) + fraction,
-  );
-
-function write(units, { decimals = 0, signed = false, symbol = "" } = {}) {
-  const [whole, fraction = ""] = formatUnits(abs(units)).split(".");
-  const grouped = group(whole);
-  const padded = fraction.padEnd(decimals, "0");
-  const digits = padded ? `${grouped}.${padded}` : grouped;
-
-  if (units < 0n) return `${MINUS}${symbol}${digits}`;
-  return signed && units > 0n ? `+${symbol}${digits}` : `${symbol}${digits}`;
-}
-
 const fixed = (units, decimals, options) =>
-  write(round(units, decimals), { ...options, decimals });
+  writeNumber(roundToDecimals(units, decimals), { ...options, decimals });
+
+const percent = (number) => renderText("numbers:percent", { number });
 
 const atStep = formatter((units, step) => fixed(units, decimalsOf(step)));
 
@@ -68,7 +47,7 @@ export const formatQuantity = (value, instrument) =>
 
 /** Every digit and no trailing zeros: `1,800`, or `+0.00000012 BTC` with `{ asset, signed }`. */
 export const formatAmount = formatter((units, { asset, signed } = {}) => {
-  const amount = write(units, { signed });
+  const amount = writeNumber(units, { signed });
   return asset ? `${amount} ${asset}` : amount;
 });
 
@@ -87,16 +66,19 @@ export const formatUsd = formatter((units, { signed } = {}) =>
 );
 
 /** A value that is already a percent: 1.25 is `+1.25%`. */
-export const formatSignedPercent = formatter(
-  (units) => `${fixed(units, 2, { signed: true })}%`,
+export const formatSignedPercent = formatter((units) =>
+  percent(fixed(units, 2, { signed: true })),
 );
 
 /** A fraction as a percent with every digit: 0.0005 is `0.05%`. */
-export const formatRate = formatter((units) => `${write(units * 100n)}%`);
+export const formatRate = formatter((units) =>
+  percent(writeNumber(units * 100n)),
+);
 
 /** `1.25M` */
 export const formatCompact = formatter((units) => {
-  const fits = ({ size }) => abs(round(units / size, 2)) < 1000n * ONE;
+  const fits = ({ size }) =>
+    abs(roundToDecimals(units / size, 2)) < 1000n * ONE;
   const { size, suffix } = COMPACT_STEPS.find(fits) ?? COMPACT_STEPS.at(-1);
 
   return `${fixed(units / size, 2)}${suffix}`;

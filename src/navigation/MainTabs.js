@@ -13,7 +13,7 @@ import { screens as stakingScreens } from "../features/staking";
 import { screens as tradeScreens } from "../features/trade";
 import { screens as walletScreens } from "../features/wallet";
 import { HAIRLINE, textStyles, useTheme } from "../theme";
-import { TABS, tabWithRoot } from "./routes";
+import { TABS, tabWithRoot } from "../routes";
 import { ScreenStack } from "./ScreenStack";
 
 const BAR_HEIGHT = 54;

@@ -4,7 +4,7 @@ import { useMemo } from "react";
 import { screens as authScreens } from "../features/auth";
 import { fonts, useTheme } from "../theme";
 import { MainTabs } from "./MainTabs";
-import { navigationRef } from "./openScreen";
+import { navigationRef } from "../routes";
 import { ScreenStack } from "./ScreenStack";
 
 const NAVIGATION_FONTS = {

@@ -1,7 +1,7 @@
 import { COLLATERAL } from "@tare/rules";
 
 import { useInstrument, useSelectedMarket } from "../hooks";
-import { openScreen, ROUTES } from "../navigation";
+import { openScreen, ROUTES } from "../routes";
 
 /** Whether an asset trades against USDT, and the way to that market's order form. */
 export function useSpotMarket(asset) {

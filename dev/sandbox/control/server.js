@@ -1,9 +1,9 @@
 import http from "node:http";
 import path from "node:path";
-import { Refusal } from "@tare/rules";
+import { notFound, Refusal } from "@tare/rules";
 import { createJsonReader } from "@tare/server/http/body.js";
 import { sendRefusal } from "@tare/server/http/errors.js";
-import { notFound, parseInput, toRefusal } from "@tare/server/http/index.js";
+import { parseInput, toRefusal } from "@tare/server/http/index.js";
 import { listen } from "@tare/server/http/server.js";
 import express from "express";
 import { ROOT } from "../../scripts/run.js";

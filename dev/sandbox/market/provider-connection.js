@@ -28,11 +28,8 @@ export function createProviderConnection({ api, exchange }, { key }) {
           "A provider has lost its connection. Try again.",
         );
 
-      const { ok, code, reason, field } = await socket.emitWithAck(
-        event,
-        message,
-      );
-      if (!ok) throw new Refusal(code, reason, field);
+      const answer = await socket.emitWithAck(event, message);
+      if (!answer.ok) throw Refusal.from(answer);
     },
 
     close: () => socket?.close(),

@@ -1,11 +1,11 @@
-import { readAdminSettings } from "../../settings.js";
+import { readAdminConfig } from "../../config.js";
 import { print } from "../print.js";
 import { createAdminApi } from "./client.js";
 
 /** Makes a command's action of `call(api, ...arguments, options)`, and prints what that gives. */
 export const callExchange = (call) =>
   async function (...given) {
-    const api = createAdminApi(readAdminSettings(process.env));
+    const api = createAdminApi(readAdminConfig(process.env));
     print(await call(api, ...given), this);
   };
 

@@ -31,7 +31,7 @@ export function createAdminApi({ TARE_URL, TARE_OPERATOR_TOKEN }) {
       },
     );
 
-    if (!isDone) throw new Refusal(answer.code, answer.reason);
+    if (!isDone) throw Refusal.from(answer);
     return answer;
   };
 

@@ -11,7 +11,7 @@ import { addSettingCommands } from "./rule-settings.js";
 import { addUserCommands } from "./users.js";
 import { addWithdrawalCommands } from "./withdrawals.js";
 
-const SETTINGS_HELP = `
+const CONFIG_HELP = `
 Environment:
   TARE_URL             the address of the running exchange
   TARE_OPERATOR_TOKEN  your token, from \`tare operators add\``;
@@ -23,7 +23,7 @@ export function addAdminCommands(program) {
       "operate a running exchange; every action is logged with who did it",
     )
     .option("--json", "print JSON instead of tables")
-    .addHelpText("after", SETTINGS_HELP);
+    .addHelpText("after", CONFIG_HELP);
 
   addInstrumentCommands(admin);
   addSettingCommands(admin);

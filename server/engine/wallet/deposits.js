@@ -1,4 +1,4 @@
-// Deposits are not kept in memory. The caller reads a deposit's row together with a cursor, and the cursor on the
+// Deposits are not kept in memory. The caller reads a deposit's row together with a checkpoint, and the checkpoint on the
 // command proves that the row is still as it was read.
 
 import { Refusal } from "@tare/rules";

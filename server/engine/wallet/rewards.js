@@ -8,7 +8,7 @@ const LEDGER_CAUSES = {
 
 /**
  * Pays reward entries in the order given, and gives the ids of those that the rewards account cannot cover. The
- * caller reads them together with a cursor, and the cursor on the command proves that none is paid yet.
+ * caller reads them together with a checkpoint, and the checkpoint on the command proves that none is paid yet.
  */
 export function payRewards(state, { rewards }) {
   const from = state.house.rewards;

@@ -1,7 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { apiKeyNameProblem, normalizeName, Refusal } from "@tare/rules";
+import {
+  apiKeyNameProblem,
+  normalizeName,
+  notFound,
+  Refusal,
+} from "@tare/rules";
 import { z } from "zod";
-import { input, notFound, output, toList } from "../../http/index.js";
+import { input, output, toList } from "../../http/index.js";
 import { hashToken, randomToken } from "../../secrets.js";
 import {
   endApiKeys,

@@ -1,5 +1,6 @@
+import { notFound } from "@tare/rules";
 import { z } from "zod";
-import { input, notFound, output } from "../../http/index.js";
+import { input, output } from "../../http/index.js";
 import {
   ApiKey,
   deleteApiKey,

@@ -1,6 +1,6 @@
-import { Refusal } from "@tare/rules";
+import { notFound, Refusal } from "@tare/rules";
 import { z } from "zod";
-import { input, notFound, output, paging, toPage } from "../../http/index.js";
+import { input, output, paging, toPage } from "../../http/index.js";
 import { openSubmission } from "../account/index.js";
 import { findUserId, UserPath } from "./users.js";
 

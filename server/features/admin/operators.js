@@ -1,5 +1,4 @@
-import { Refusal } from "@tare/rules";
-import { notFound } from "../../http/index.js";
+import { notFound, Refusal } from "@tare/rules";
 import { hashToken, randomToken } from "../../secrets.js";
 
 const OPERATOR_NAME = /^[\p{L}\d][\p{L}\d.@_-]{0,63}$/u;

@@ -1,5 +1,6 @@
+import { notFound } from "@tare/rules";
 import { z } from "zod";
-import { input, notFound, output } from "../../http/index.js";
+import { input, output } from "../../http/index.js";
 import { ApiKey, listApiKeys } from "../account/index.js";
 import { fields, loadUser, turnOffTwoFactor, User } from "../auth/index.js";
 

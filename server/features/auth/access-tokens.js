@@ -38,8 +38,8 @@ function createClaimsReader(key) {
  * `{ userId, keyId, subaccountId, scopes }` for an API key. Each process remembers the sessions and keys
  * that have ended for as long as their tokens could live.
  */
-export function createAccessTokens({ settings, clock, db, bus }) {
-  const key = settings.TOKEN_SECRET;
+export function createAccessTokens({ config, clock, db, bus }) {
+  const key = config.TOKEN_SECRET;
   const sign = createSigner({ key, algorithm: "HS256" });
   const readClaims = createClaimsReader(key);
 

@@ -21,18 +21,18 @@ function signRefreshToken({ TOKEN_SECRET }, sessionId, generation) {
   return `${claim}.${signature}`;
 }
 
-function readRefreshToken(settings, token) {
+function readRefreshToken(config, token) {
   const [sessionId, generation] = token.split(".");
-  const genuine = signRefreshToken(settings, sessionId, generation);
+  const genuine = signRefreshToken(config, sessionId, generation);
 
   if (!timingSafeEqual(hashToken(token), hashToken(genuine)))
     throw sessionOver();
   return { sessionId, generation: Number(generation) };
 }
 
-const issueTokens = ({ settings, tokens }, caller, generation) => ({
+const issueTokens = ({ config, tokens }, caller, generation) => ({
   accessToken: tokens.issue(caller),
-  refreshToken: signRefreshToken(settings, caller.sessionId, generation),
+  refreshToken: signRefreshToken(config, caller.sessionId, generation),
 });
 
 /** For a login whose password, and 2FA code if one was due, have been checked. */
@@ -80,8 +80,8 @@ export async function startSession(
 }
 
 export async function refreshSession(context, { refreshToken, address }) {
-  const { db, clock, settings } = context;
-  const { sessionId, generation } = readRefreshToken(settings, refreshToken);
+  const { db, clock, config } = context;
+  const { sessionId, generation } = readRefreshToken(config, refreshToken);
   const oldestRefresh = new Date(clock.now() - REFRESH_LIFETIME_MS);
 
   await db.query(

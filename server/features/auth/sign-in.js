@@ -1,6 +1,6 @@
-import { Refusal } from "@tare/rules";
+import { notFound, Refusal } from "@tare/rules";
 import { z } from "zod";
-import { input, notFound, output, toList } from "../../http/index.js";
+import { input, output, toList } from "../../http/index.js";
 import { distrustSessionDevice, isTrustedDevice } from "./devices.js";
 import { endSessions } from "./ending.js";
 import { tryPassword } from "./passwords.js";

@@ -9,7 +9,7 @@ import {
   presentOrder,
   rootedFields,
   submitTrade,
-  submitUnconfirmed,
+  submitAsCaller,
   triggerFields,
 } from "../trade/index.js";
 import { positionPresenter } from "./present.js";
@@ -72,7 +72,7 @@ export function manageRoutes(context) {
       body: z.object({ amount: input.signedDecimal }),
       response: Position,
       handler: (call) =>
-        act(submitUnconfirmed, call, "changeMargin", call.body).then(
+        act(submitAsCaller, call, "changeMargin", call.body).then(
           positionPresenter(context),
         ),
     },

@@ -1,5 +1,5 @@
+import { notFound } from "@tare/rules";
 import { formatTime } from "../../formats.js";
-import { notFound } from "../../http/index.js";
 import { selectRecords } from "../../sequencer/index.js";
 import { presentFill } from "../trade/index.js";
 

@@ -1,6 +1,6 @@
 import { parseUnits } from "@tare/rules";
 import { HOUSE_ACCOUNT_IDS } from "../../engine/index.js";
-import { takeGuard, yieldToOtherProcess } from "../wallet/index.js";
+import { takeGuard, yieldToOtherProcess } from "../../sequencer/index.js";
 import { REWARD_KINDS } from "./rewards.js";
 
 /** Orders are committed in the same batches, and so wait for one chunk at most. */
@@ -22,7 +22,7 @@ async function payInChunks(context) {
     let afterId = 0;
 
     while (true) {
-      const cursor = await takeGuard(db, "rewards");
+      const checkpoint = await takeGuard(db, "rewards");
       const chunk = await selectPayable(db, kind, afterId);
       if (chunk.length === 0) break;
 
@@ -30,7 +30,7 @@ async function payInChunks(context) {
         ...row,
         amount: parseUnits(row.amount),
       }));
-      await engine.submit({ type: "payRewards", rewards, cursor });
+      await engine.submit({ type: "payRewards", rewards, checkpoint });
       afterId = chunk.at(-1).id;
     }
   }

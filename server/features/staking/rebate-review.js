@@ -1,5 +1,6 @@
+import { notFound } from "@tare/rules";
 import { z } from "zod";
-import { idParams, notFound, output, queueRoute } from "../../http/index.js";
+import { idParams, output, queueRoute } from "../../http/index.js";
 import { CREDITS_JOB } from "./daily-credits.js";
 import { presentReward, RewardEntry } from "./rewards.js";
 

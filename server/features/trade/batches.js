@@ -2,7 +2,7 @@ import { Refusal } from "@tare/rules";
 import { z } from "zod";
 import { input, output } from "../../http/index.js";
 import { loadCancelled } from "./cancelling.js";
-import { submitTrade, submitUnconfirmed } from "./commands.js";
+import { submitTrade, submitAsCaller } from "./commands.js";
 import { orderRequest } from "./placing.js";
 import { presentOrder } from "./present.js";
 import { NewOrder, Order, rootedFields } from "./schemas.js";
@@ -42,7 +42,7 @@ async function outcomeOfEnded(context, caller, orderId) {
 async function runBatch(context, call) {
   const { caller, body } = call;
   const place = body.place.map((order) => orderRequest(order, call));
-  const submit = place.length > 0 ? submitTrade : submitUnconfirmed;
+  const submit = place.length > 0 ? submitTrade : submitAsCaller;
 
   const outcomes = await submit(context, call, "batchOrders", {
     cancel: body.cancel,

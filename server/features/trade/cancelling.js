@@ -2,7 +2,7 @@ import { Refusal } from "@tare/rules";
 import { z } from "zod";
 import { idParams, input, output, toList } from "../../http/index.js";
 import { symbolInput } from "../markets/index.js";
-import { ifNotLive, submitUnconfirmed } from "./commands.js";
+import { ifNotLive, submitAsCaller } from "./commands.js";
 import { loadOwn } from "./ownership.js";
 import { presentOrder } from "./present.js";
 import { Order } from "./schemas.js";
@@ -27,7 +27,7 @@ export const cancelRoutes = (context) => [
     params: idParams,
     response: Order,
     handler: (call) =>
-      submitUnconfirmed(context, call, "cancelOrder", {
+      submitAsCaller(context, call, "cancelOrder", {
         orderId: call.params.id,
       })
         .catch(
@@ -46,7 +46,7 @@ export const cancelRoutes = (context) => [
     }),
     response: output.list(Order),
     async handler(call) {
-      const orders = await submitUnconfirmed(
+      const orders = await submitAsCaller(
         context,
         call,
         "cancelAllOrders",

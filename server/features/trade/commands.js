@@ -9,7 +9,7 @@ const commandOf = (caller, type, fields) => ({
 });
 
 /** Submits a command in the name of a route's caller, under the call's idempotency key if it has one. */
-export const submitUnconfirmed = (
+export const submitAsCaller = (
   { engine },
   { caller, idempotencyKey },
   type,
@@ -20,7 +20,7 @@ export const submitUnconfirmed = (
   });
 
 // A late retry carries a stale code, so its key is looked up first.
-async function submitConfirmed(context, call, type, fields) {
+async function submitWithCode(context, call, type, fields) {
   const { caller, body, idempotencyKey } = call;
 
   const earlier = await recallResult(context, commandOf(caller, type, fields), {
@@ -29,12 +29,12 @@ async function submitConfirmed(context, call, type, fields) {
   if (earlier) return earlier;
 
   await confirmRootedTrade(context, caller, body.twoFactorCode);
-  return submitUnconfirmed(context, call, type, fields);
+  return submitAsCaller(context, call, type, fields);
 }
 
 /** The same for a command that a rooted device confirms with a 2FA code. */
 export function submitTrade(context, call, type, fields) {
-  const submit = call.caller.rooted ? submitConfirmed : submitUnconfirmed;
+  const submit = call.caller.rooted ? submitWithCode : submitAsCaller;
 
   return submit(context, call, type, fields);
 }

@@ -5,7 +5,7 @@ import { historyRoutes } from "./history.js";
 import { placeRoutes } from "./placing.js";
 import { presentFill, presentOrder } from "./present.js";
 
-export { ifNotLive, submitTrade, submitUnconfirmed } from "./commands.js";
+export { ifNotLive, submitTrade, submitAsCaller } from "./commands.js";
 export { loadOwn, requireOwnSubaccount } from "./ownership.js";
 export { formatAveragePrice, presentFill, presentOrder } from "./present.js";
 export {

@@ -1,6 +1,7 @@
 // Someone else's things are "not found", so that ids reveal nothing. A deleted subaccount keeps its history.
 
-import { notFound, requireKeyCovers } from "../../http/index.js";
+import { notFound } from "@tare/rules";
+import { requireKeyCovers } from "../../http/index.js";
 import { selectRecords } from "../../sequencer/index.js";
 
 export async function requireOwnSubaccount({ db }, caller, subaccountId) {

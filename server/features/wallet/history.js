@@ -1,8 +1,8 @@
+import { notFound } from "@tare/rules";
 import { z } from "zod";
 import {
   idParams,
   input,
-  notFound,
   output,
   paging,
   requireKeyCovers,

@@ -1,6 +1,6 @@
-import { normalizeName, subaccountNameProblem } from "@tare/rules";
+import { normalizeName, notFound, subaccountNameProblem } from "@tare/rules";
 import { z } from "zod";
-import { idParams, input, notFound, output, toList } from "../../http/index.js";
+import { idParams, input, output, toList } from "../../http/index.js";
 import { endSubaccountKeys } from "../auth/index.js";
 import { presentSubaccount } from "./present.js";
 import { Subaccount } from "./schemas.js";

@@ -7,7 +7,7 @@ export const settings = describeTable("settings", {
   kept: { name: word, value: amount },
 });
 
-export const cursors = describeTable("cursors", {
+export const checkpoints = describeTable("checkpoints", {
   key: ["name"],
   live: "true",
   kept: { name: text, value: text },

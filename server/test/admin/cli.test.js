@@ -66,7 +66,7 @@ test("a refusal or a missing setting is printed plainly, with exit code 1", asyn
     exitCode: 1,
     stdout: "",
     stderr:
-      "These settings are missing or wrong:\n  TARE_URL is not set\n  TARE_OPERATOR_TOKEN is not set\n",
+      "These variables are missing or wrong:\n  TARE_URL is not set\n  TARE_OPERATOR_TOKEN is not set\n",
   });
 });
 

@@ -86,7 +86,7 @@ test("a transfer moves available funds between one user's subaccounts", () => {
   venue.refuses("not_found", () => transfer(ana, ben, "1"));
 });
 
-test("a deposit shows while it confirms, and its cursor lets it be credited only once", () => {
+test("a deposit shows while it confirms, and its checkpoint lets it be credited only once", () => {
   const { venue, ana } = openVenue();
   const seen = { accountId: ana.subaccountId, asset: "USDT", amount: "5" };
 
@@ -96,11 +96,11 @@ test("a deposit shows while it confirms, and its cursor lets it be credited only
   });
   assert.deepEqual([deposit.status, ana.available()], ["pending", "1000"]);
 
-  const cursor = { name: "custody", from: null, to: "7" };
+  const checkpoint = { name: "custody", from: null, to: "7" };
   const confirm = () =>
-    venue.send("recordDeposit", { deposit, isConfirmed: true, cursor });
+    venue.send("recordDeposit", { deposit, isConfirmed: true, checkpoint });
   assertHas(confirm(), { id: deposit.id, status: "completed" });
-  venue.refuses("cursor_moved", confirm);
+  venue.refuses("checkpoint_moved", confirm);
   assert.equal(ana.available(), "1005");
 });
 

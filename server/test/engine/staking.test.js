@@ -138,12 +138,12 @@ test("rewards go to main once, and those that the rewards account cannot cover w
         reward(3, ana.userId, "3"),
         reward(4, "gone", "1"),
       ],
-      cursor: { name: "rewards", from: null, to: "4" },
+      checkpoint: { name: "rewards", from: null, to: "4" },
     });
 
   assert.deepEqual(pay(), { waiting: [2] });
   venue.restart();
-  venue.refuses("cursor_moved", pay);
+  venue.refuses("checkpoint_moved", pay);
 
   assert.deepEqual(columns(venue.rows("rewards"), "id", "status"), [
     [1, "paid"],

@@ -5,7 +5,7 @@ import { Command } from "commander";
 import { ROOT } from "../../../dev/scripts/run.js";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import { addAdminCommands } from "../../cli/admin/index.js";
-import { SETTING_NAMES, readSettings } from "../../settings.js";
+import { CONFIG_NAMES, readConfig } from "../../config.js";
 import { createTestDatabase, waitFor } from "../support/index.js";
 import { startLoad } from "../support/load.js";
 import { startServer } from "../support/processes.js";
@@ -26,13 +26,13 @@ test(".env.example lists every setting, and shows the true defaults", () => {
     CUSTODY_TOKEN: "c",
     CUSTODY_WEBHOOK_SECRET: "d".repeat(32),
   };
-  const namesIn = (settings) => Object.keys(settings).sort();
+  const namesIn = (config) => Object.keys(config).sort();
 
-  assert.deepEqual(namesIn(uncommented), SETTING_NAMES.toSorted());
+  assert.deepEqual(namesIn(uncommented), CONFIG_NAMES.toSorted());
   assert.deepEqual(namesIn(parseEnv(example)), namesIn(required));
   assert.deepEqual(
-    readSettings({ ...uncommented, ...required }),
-    readSettings(required),
+    readConfig({ ...uncommented, ...required }),
+    readConfig(required),
   );
 });
 

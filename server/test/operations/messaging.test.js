@@ -6,13 +6,13 @@ import { createNats, createRemoteEngine } from "../../messaging/index.js";
 import { createPartJoiner, splitIntoParts } from "../../messaging/parts.js";
 import { SUBJECTS } from "../../messaging/subjects.js";
 import { createMetrics } from "../../monitoring/index.js";
-import { readSettings } from "../../settings.js";
+import { readConfig } from "../../config.js";
 import { waitFor } from "../support/index.js";
 import { startNats } from "../support/processes.js";
 
 const log = createLog({ LOG_LEVEL: "silent" });
 
-const natsAt = (url) => createNats({ settings: { NATS_URL: [url] }, log });
+const natsAt = (url) => createNats({ config: { NATS_URL: [url] }, log });
 
 /** `listen(receiver)` has taken effect by the time that this gives the sender. */
 async function connectSender(t, listen) {
@@ -92,9 +92,9 @@ test("a wrong NATS password stops the start", async (t) => {
 });
 
 test("a role and NATS_URL need each other", () => {
-  assert.throws(() => readSettings({}, "gateway"), /NATS_URL is not set/);
+  assert.throws(() => readConfig({}, "gateway"), /NATS_URL is not set/);
   assert.throws(
-    () => readSettings({ NATS_URL: "nats://127.0.0.1" }),
+    () => readConfig({ NATS_URL: "nats://127.0.0.1" }),
     /NATS_URL needs `--role gateway` or `--role engine`/,
   );
 });

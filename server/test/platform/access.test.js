@@ -63,8 +63,8 @@ test("a forwarded address counts only as far as our own proxies vouch for it", a
     [{ RATE_LIMITS: "off" }, () => "192.0.2.1", { 200: 21 }],
   ];
 
-  for (const [settings, forwardedFor, outcomes] of cases) {
-    const { send } = await serve(t, { rateLimit: "heavy" }, settings);
+  for (const [config, forwardedFor, outcomes] of cases) {
+    const { send } = await serve(t, { rateLimit: "heavy" }, config);
     assert.deepEqual(
       await inParallel(21, (index) =>
         send({ headers: { "X-Forwarded-For": forwardedFor(index) } }),
@@ -74,7 +74,7 @@ test("a forwarded address counts only as far as our own proxies vouch for it", a
   }
 });
 
-test("only the origins in the settings may call from a browser", async (t) => {
+test("only the origins in the config may call from a browser", async (t) => {
   const { send } = await serve(
     t,
     {},

@@ -16,19 +16,26 @@ test("decimal strings become exact units, and anything else is refused with its 
     units: "29000000",
   });
 
-  const notDecimal =
-    'amount must be a decimal string such as "12.5", with no exponent and at most 8 decimals.';
-  const cases = [
-    [undefined, "amount is required."],
-    [0.29, "amount must be a string."],
-    ["1e3", notDecimal],
-    ["0.000000001", notDecimal],
-    ["-1", "amount must be above zero."],
-    ["1000000000000.1", "amount must not be above 1000000000000."],
+  const notDecimal = [
+    { case: "decimal", decimals: 8 },
+    'amount must be a decimal string such as "12.5", with no exponent and at most 8 decimals.',
   ];
-  for (const [amount, reason] of cases) {
+  const cases = [
+    [undefined, { case: "required" }, "amount is required."],
+    [0.29, { case: "string" }, "amount must be a string."],
+    ["1e3", ...notDecimal],
+    ["0.000000001", ...notDecimal],
+    ["-1", { case: "not_positive" }, "amount must be above zero."],
+    [
+      "1000000000000.1",
+      { case: "at_most", bound: "1000000000000" },
+      "amount must be at most 1000000000000.",
+    ],
+  ];
+  for (const [amount, params, reason] of cases) {
     assert.deepEqual((await send({ json: { amount } })).body, {
       code: "invalid_request",
+      params: { ...params, field: "amount" },
       reason,
       field: "amount",
     });

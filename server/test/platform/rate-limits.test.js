@@ -21,7 +21,7 @@ const CASES = [
 
 for (const { owner, spender, same, other } of CASES) {
   test(`${owner} has one limit to itself`, async () => {
-    const { spend } = createRateLimits({ settings: {}, clock: Date });
+    const { spend } = createRateLimits({ config: {}, clock: Date });
     for (let count = 0; count < HEAVY_LIMIT; count += 1)
       await spend("heavy", spender);
 

@@ -12,7 +12,7 @@ const CALLERS = {
 };
 
 /** Serves one route on the real HTTP front. A token here is the name of one of the callers above. */
-export async function serve(t, declaration, changedSettings) {
+export async function serve(t, declaration, changedConfig) {
   const route = {
     method: "POST",
     path: "/it",
@@ -21,16 +21,16 @@ export async function serve(t, declaration, changedSettings) {
     handler() {},
     ...declaration,
   };
-  const settings = {
+  const config = {
     CORS_ORIGINS: [],
     PROXY_HOPS: 0,
     LOG_LEVEL: "silent",
-    ...changedSettings,
+    ...changedConfig,
   };
   const context = {
-    settings,
+    config,
     clock: createTestClock(),
-    log: createLog(settings),
+    log: createLog(config),
     tokens: { verify: (name) => CALLERS[name] },
   };
 

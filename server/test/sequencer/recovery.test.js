@@ -6,7 +6,7 @@ import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import { audit } from "../../audit/index.js";
 import { createExchange } from "../../exchange.js";
 import { ORDERS_PER_PAGE } from "../../sequencer/loading.js";
-import { readSettings } from "../../settings.js";
+import { readConfig } from "../../config.js";
 import { OPERATOR_EMAIL, waitFor } from "../support/index.js";
 import { connectSocket } from "../support/sockets.js";
 import {
@@ -167,7 +167,7 @@ test("a second process stands by, and takes over when the first stops", async (t
   await place(ana, "buy", "1", "99");
 
   const standby = createExchange({
-    settings: readSettings(exchange.environment),
+    config: readConfig(exchange.environment),
     clock: exchange.clock,
   });
   await standby.start();

@@ -59,7 +59,7 @@ const BUGS = [
     rule: "each reward, deposit and withdrawal settles once",
     at: [Engine.prototype, "apply"],
     faulty: (apply, command, nowMs) =>
-      apply({ ...command, cursor: undefined }, nowMs),
+      apply({ ...command, checkpoint: undefined }, nowMs),
   },
   {
     bug: "a trailing peak that is not stored",

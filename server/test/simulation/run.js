@@ -12,7 +12,7 @@ const REPEATABLE_COMMANDS = 30;
 const TWIN_STEPS = 100;
 
 /** Has no effect but that of the time that it brings. */
-const PASS_TIME = { type: "moveCursor" };
+const PASS_TIME = { type: "moveCheckpoint" };
 
 function applyTo(engine, command, nowMs) {
   const { result, refusal } = attempt(() => engine.apply(command, nowMs));

@@ -2,7 +2,7 @@ import { startCustodian } from "../../../dev/custodian/index.js";
 import { startMailCatcher } from "../../../dev/mail-catcher.js";
 import { createExchange } from "../../exchange.js";
 import { randomToken } from "../../secrets.js";
-import { readSettings } from "../../settings.js";
+import { readConfig } from "../../config.js";
 import { createApiClient } from "./api-client.js";
 import { createTestClock } from "./clock.js";
 import { createTestDatabase } from "./database.js";
@@ -40,7 +40,7 @@ export async function startExchange({ now, env } = {}) {
   let server;
 
   async function boot() {
-    server = createExchange({ settings: readSettings(environment), clock });
+    server = createExchange({ config: readConfig(environment), clock });
     await server.start();
     custodian.sendWebhooksTo(server.url);
 

@@ -5,7 +5,7 @@ import { after, test } from "node:test";
 import { parseUnits } from "@tare/rules";
 import { startCustodian } from "../../../dev/custodian/index.js";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
-import { createCustody } from "../../gateways/custody.js";
+import { createCustody } from "../../outside/custody.js";
 import { ADDRESSES } from "./support.js";
 
 test("the simulated custodian goes on from its journal, also after half a line", async () => {

@@ -1,4 +1,4 @@
-import { ROUTES } from "../../navigation";
+import { ROUTES } from "../../routes";
 import AccountScreen from "./screens/AccountScreen";
 import ApiKeysScreen from "./screens/ApiKeysScreen";
 import ChangePasswordScreen from "./screens/ChangePasswordScreen";

@@ -1,4 +1,4 @@
-import { ROUTES } from "../../navigation";
+import { ROUTES } from "../../routes";
 import EmailCodeScreen from "./screens/EmailCodeScreen";
 import ForgotPasswordScreen from "./screens/ForgotPasswordScreen";
 import OnboardingScreen from "./screens/OnboardingScreen";

@@ -1,4 +1,4 @@
-import { ROUTES } from "../../navigation";
+import { ROUTES } from "../../routes";
 import MarketDetailScreen from "./screens/MarketDetailScreen";
 import MarketsScreen from "./screens/MarketsScreen";
 

@@ -1,4 +1,4 @@
-import { ROUTES } from "../../navigation";
+import { ROUTES } from "../../routes";
 import LiquidationReceiptScreen from "./screens/LiquidationReceiptScreen";
 import OrderDetailScreen from "./screens/OrderDetailScreen";
 import PositionsScreen from "./screens/PositionsScreen";

@@ -1,4 +1,4 @@
-import { ROUTES } from "../../navigation";
+import { ROUTES } from "../../routes";
 import StakingScreen from "./screens/StakingScreen";
 
 export { RewardRow } from "./components/RewardRow";

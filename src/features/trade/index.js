@@ -1,4 +1,4 @@
-import { ROUTES } from "../../navigation";
+import { ROUTES } from "../../routes";
 import OpenOrdersScreen from "./screens/OpenOrdersScreen";
 import TradeScreen from "./screens/TradeScreen";
 

@@ -1,4 +1,4 @@
-import { ROUTES } from "../../navigation";
+import { ROUTES } from "../../routes";
 import DepositDetailScreen from "./screens/DepositDetailScreen";
 import DepositScreen from "./screens/DepositScreen";
 import HistoryScreen from "./screens/HistoryScreen";

@@ -1,9 +1,9 @@
-import { parseUnits } from "@tare/rules";
+import { notFound, parseUnits } from "@tare/rules";
 import { z } from "zod";
 import { presenterOf } from "../../../formats.js";
-import { idParams, notFound, output, queueRoute } from "../../../http/index.js";
+import { idParams, output, queueRoute } from "../../../http/index.js";
 import { findAsset } from "../assets.js";
-import { takeGuard } from "../cursors.js";
+import { takeGuard } from "../../../sequencer/index.js";
 import { destination } from "../schemas.js";
 import { SETTLEMENT_MAIL_JOB } from "../settlement-mail.js";
 import { payeeId } from "./house.js";
@@ -20,7 +20,7 @@ const HeldDeposit = z.object({
 
 async function resolveDeposit(context, depositId, accountId) {
   const { db, engine } = context;
-  const cursor = await takeGuard(db, "suspense");
+  const checkpoint = await takeGuard(db, "suspense");
 
   const held = await db.row(
     "SELECT * FROM deposits WHERE id = $1 AND status = 'held'",
@@ -38,7 +38,7 @@ async function resolveDeposit(context, depositId, accountId) {
     type: "resolveDeposit",
     deposit,
     accountId,
-    cursor,
+    checkpoint,
   });
 
   await context.jobs.runNow(SETTLEMENT_MAIL_JOB);

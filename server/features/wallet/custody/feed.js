@@ -1,14 +1,17 @@
 import { Refusal } from "@tare/rules";
-import { CustodyEvent, EventId } from "../../../gateways/custody.js";
+import { CustodyEvent, EventId } from "../../../outside/custody.js";
 import { parseInput } from "../../../http/index.js";
-import { readCursor, yieldToOtherProcess } from "../cursors.js";
+import {
+  readCheckpoint,
+  yieldToOtherProcess,
+} from "../../../sequencer/index.js";
 import { readDepositEvent } from "./deposit-events.js";
 import { readWithdrawalEvent } from "./withdrawal-events.js";
 
-const FEED_CURSOR = "custody_events";
+const FEED_CHECKPOINT = "custody_events";
 
 const MAX_KEPT_CHARACTERS = 10_000;
-const NO_EFFECT = { type: "moveCursor" };
+const NO_EFFECT = { type: "moveCheckpoint" };
 
 // Each gives the engine's command, or null for an event that changes nothing, or throws a Refusal.
 const READERS = {
@@ -21,7 +24,7 @@ const parsePosition = (stored) =>
   JSON.parse(stored) ?? { count: 0, eventId: null };
 
 export const lastAppliedEventId = async (db) =>
-  parsePosition(await readCursor(db, FEED_CURSOR)).eventId;
+  parsePosition(await readCheckpoint(db, FEED_CHECKPOINT)).eventId;
 
 async function setAside({ db, clock, alertOperator }, event, problem) {
   await db.query(
@@ -53,19 +56,19 @@ async function effectOf(context, event) {
 
 /** Each event's effect is committed together with the feed's position, and so happens exactly once. */
 async function applyEvents(context, lastEventId) {
-  let stored = await readCursor(context.db, FEED_CURSOR);
+  let stored = await readCheckpoint(context.db, FEED_CHECKPOINT);
   let position = parsePosition(stored);
 
   async function advance(eventId, command) {
     position = { count: position.count + 1, eventId };
-    const cursor = {
-      name: FEED_CURSOR,
+    const checkpoint = {
+      name: FEED_CHECKPOINT,
       from: stored,
       to: JSON.stringify(position),
     };
 
-    await context.engine.submit({ ...command, cursor });
-    stored = cursor.to;
+    await context.engine.submit({ ...command, checkpoint });
+    stored = checkpoint.to;
   }
 
   while (position.eventId !== lastEventId) {

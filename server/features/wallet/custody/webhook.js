@@ -4,8 +4,8 @@ import { output } from "../../../http/index.js";
 
 export const NUDGE_TOPIC = "custody-nudged";
 
-export function webhookRoutes({ settings, bus }) {
-  const webhook = new Webhook(settings.CUSTODY_WEBHOOK_SECRET);
+export function webhookRoutes({ config, bus }) {
+  const webhook = new Webhook(config.CUSTODY_WEBHOOK_SECRET);
 
   function requireSignature(rawBody, headers) {
     try {

@@ -4,7 +4,7 @@ const always = () => true;
 /** For each table that an engine is rebuilt from: its key, and which of its rows are live. */
 const LIVE_ROWS = Object.entries({
   settings: ["name", always],
-  cursors: ["name", always],
+  checkpoints: ["name", always],
   instruments: ["symbol", always],
   marketPrices: ["symbol", always],
   traders: ["userId", (row) => row.closedAt === null],

@@ -29,8 +29,8 @@ export class Venue {
     this.dealer = this.customer({ USDT: "10000000", SOL: "100000" });
   }
 
-  send(type, { cursor, ...fields } = {}) {
-    const command = { type, cursor, ...toUnits(fields) };
+  send(type, { checkpoint, ...fields } = {}) {
+    const command = { type, checkpoint, ...toUnits(fields) };
     const { result, refusal } = attempt(() =>
       this.#engine.apply(command, this.nowMs),
     );

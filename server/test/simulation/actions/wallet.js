@@ -1,9 +1,9 @@
 import { HOUSE_ACCOUNT_IDS } from "../../../engine/index.js";
 import { ASSETS, worth } from "../world.js";
 
-/** The cursor that a command carries when it is made from rows just read. */
-function nextCursor({ tables }, name) {
-  const from = tables.cursors.get(name)?.value ?? null;
+/** The checkpoint that a command carries when it is made from rows just read. */
+function nextCheckpoint({ tables }, name) {
+  const from = tables.checkpoints.get(name)?.value ?? null;
 
   return { name, from, to: String(Number(from) + 1) };
 }
@@ -13,7 +13,7 @@ const reportDeposit = (run, deposit, isConfirmed) =>
     type: "recordDeposit",
     deposit,
     isConfirmed,
-    cursor: nextCursor(run, "custody"),
+    checkpoint: nextCheckpoint(run, "custody"),
   });
 
 const newDeposit = (run, accountId, asset, amount) => ({
@@ -43,7 +43,7 @@ export function deposit(run) {
     run.demand({
       type: "dropDeposit",
       deposit: pending,
-      cursor: nextCursor(run, "custody"),
+      checkpoint: nextCheckpoint(run, "custody"),
     });
 
   const confirmed = reportDeposit(run, pending, true);
@@ -53,7 +53,7 @@ export function deposit(run) {
     type: "resolveDeposit",
     deposit: confirmed,
     accountId: run.anyRow("subaccounts").id,
-    cursor: nextCursor(run, "suspense"),
+    checkpoint: nextCheckpoint(run, "suspense"),
   });
 }
 
@@ -163,7 +163,7 @@ export function payRewards(run) {
   run.demand({
     type: "payRewards",
     rewards,
-    cursor: nextCursor(run, "rewards"),
+    checkpoint: nextCheckpoint(run, "rewards"),
   });
 }
 

@@ -105,7 +105,7 @@ function describe({ state }, { traders, balances }) {
       state.subaccounts.size,
     ],
     settings: state.settings,
-    cursors: [...state.cursors].sort(),
+    checkpoints: [...state.checkpoints].sort(),
     markets: [...state.markets.values()].map(describeMarket),
     house: Object.values(state.house).map((account) =>
       describeBalances(account, assets),

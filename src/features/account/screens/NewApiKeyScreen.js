@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMe, useSubaccounts } from "../../../hooks";
-import { openScreen, ROUTES } from "../../../navigation";
+import { openScreen, ROUTES } from "../../../routes";
 import { DetailPage, EmptyState } from "../../../shared/components";
 import { ApiKeyForm } from "../components/apiKeys/ApiKeyForm";
 import { ApiSecretPage } from "../components/apiKeys/ApiSecretPage";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useSavedPassword } from "../../../hooks";
-import { ROUTES } from "../../../navigation";
+import { ROUTES } from "../../../routes";
 import { resetPassword } from "../api";
 import { MAILED_CODE, NEW_PASSWORD, TWO_FACTOR_CODE } from "../helpers/fields";
 import { useAuthForm } from "./useAuthForm";

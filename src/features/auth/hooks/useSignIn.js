@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useSelector } from "react-redux";
 
 import { useSavedPassword } from "../../../hooks";
-import { ROUTES } from "../../../navigation";
+import { ROUTES } from "../../../routes";
 import { logIn } from "../api";
 import { EMAIL, PASSWORD } from "../helpers/fields";
 import { completeAttempt, holdAttempt } from "../helpers/signInAttempt";

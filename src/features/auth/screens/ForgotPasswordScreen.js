@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { ROUTES } from "../../../navigation";
+import { ROUTES } from "../../../routes";
 import { requestResetCode } from "../api";
 import { AuthPage } from "../components/AuthPage";
 import { EmailField } from "../components/EmailField";

@@ -5,7 +5,7 @@ import { useSharedValue } from "react-native-reanimated";
 import { Carousel, Pagination } from "react-native-reanimated-carousel";
 
 import { usePreference } from "../../../hooks";
-import { ROUTES } from "../../../navigation";
+import { ROUTES } from "../../../routes";
 import { Button, Page, Row, TextLink } from "../../../shared/components";
 import { gutter, useTheme } from "../../../theme";
 import { LogoRow } from "../components/LogoRow";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { ROUTES } from "../../../navigation";
+import { ROUTES } from "../../../routes";
 import {
   Button,
   Checkbox,

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { ROUTES } from "../../../navigation";
+import { ROUTES } from "../../../routes";
 import { signUp } from "../api";
 import { AlternativeLink } from "../components/AlternativeLink";
 import { AuthPage } from "../components/AuthPage";

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useIsOnline } from "../../../hooks";
-import { openScreen } from "../../../navigation";
+import { openScreen } from "../../../routes";
 import {
   Card,
   Icon,

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { useMe } from "../../../hooks";
-import { ROUTES } from "../../../navigation";
+import { ROUTES } from "../../../routes";
 import { queryClient, queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { finishOnboarding } from "../api";

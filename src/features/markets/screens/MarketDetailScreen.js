@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { marketName } from "../../../helpers/marketName";
 import { useInstrument, useSelectedMarket } from "../../../hooks";
-import { openScreen, ROUTES } from "../../../navigation";
+import { openScreen, ROUTES } from "../../../routes";
 import {
   Button,
   EmptyState,

@@ -1,4 +1,4 @@
-import { openScreen, ROUTES } from "../../../navigation";
+import { openScreen, ROUTES } from "../../../routes";
 import { Page } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
 import { Checklist } from "../components/Checklist";

@@ -1,4 +1,4 @@
-import { openScreen, ROUTES } from "../../../navigation";
+import { openScreen, ROUTES } from "../../../routes";
 
 export const openOrder = (orderId) =>
   openScreen(ROUTES.ORDER_DETAIL, { orderId });

@@ -7,7 +7,7 @@ import {
   formatPrice,
   formatQuote,
 } from "../../../helpers/formatNumber";
-import { openScreen, ROUTES } from "../../../navigation";
+import { openScreen, ROUTES } from "../../../routes";
 import { Card, Icon, Text } from "../../../shared/components";
 import { pnlAt } from "../helpers/rulesInput";
 import { useMarkPrice } from "../hooks/useMarkPrice";

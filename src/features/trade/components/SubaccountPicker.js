@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useActiveSubaccount } from "../../../hooks";
-import { openScreen, ROUTES } from "../../../navigation";
+import { openScreen, ROUTES } from "../../../routes";
 import { Button, Dropdown } from "../../../shared/components";
 import { SubaccountSheet } from "../../../shared/subaccounts";
 

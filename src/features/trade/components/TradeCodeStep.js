@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../../hooks";
-import { openScreen, ROUTES } from "../../../navigation";
+import { openScreen, ROUTES } from "../../../routes";
 import { Notice } from "../../../shared/components";
 import { TwoFactorField } from "../../auth";
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { openScreen, ROUTES } from "../../../navigation";
+import { openScreen, ROUTES } from "../../../routes";
 import { Divider, IconButton, Row, TextTabs } from "../../../shared/components";
 import { gutter } from "../../../theme";
 import { LiveChange, MarketPicker } from "../../markets";

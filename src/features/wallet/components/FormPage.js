@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { openScreen, ROUTES } from "../../../navigation";
+import { openScreen, ROUTES } from "../../../routes";
 import { DetailPage, IconButton } from "../../../shared/components";
 
 /** The page of a form that moves money. Its header leads to the history of that `kind`. */

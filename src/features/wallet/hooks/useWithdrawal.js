@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useWrite } from "../../../hooks";
-import { ROUTES } from "../../../navigation";
+import { ROUTES } from "../../../routes";
 import { CODE_FIELD, queryClient, queryKeys } from "../../../services";
 import { useSubaccountName } from "../../../shared/subaccounts";
 import { sendWithdrawal } from "../api";

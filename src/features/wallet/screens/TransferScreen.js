@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useAssets, useSubaccounts } from "../../../hooks";
-import { openScreen, ROUTES } from "../../../navigation";
+import { openScreen, ROUTES } from "../../../routes";
 import { AmountField, EmptyState, QueryView } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
 import { AssetField } from "../components/AssetField";

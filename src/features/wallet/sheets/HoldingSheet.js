@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatAmount, formatUsd } from "../../../helpers/formatNumber";
-import { openScreen } from "../../../navigation";
+import { openScreen } from "../../../routes";
 import {
   Button,
   CoinIcon,

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePreference } from "../../../../hooks";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import { IconDisc, MenuRow, OptionSheet } from "../../../../shared/components";
 import { MenuGroup } from "./MenuGroup";
 

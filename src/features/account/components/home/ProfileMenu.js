@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useActiveSubaccount } from "../../../../hooks";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import { MenuRow } from "../../../../shared/components";
 import { MenuGroup } from "./MenuGroup";
 

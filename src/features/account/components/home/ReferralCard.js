@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import { Card, Drawing, Row, Text } from "../../../../shared/components";
 import { REFERRAL_TERMS } from "../../helpers/referralTerms";
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import { Row, Shortcut } from "../../../../shared/components";
 
 export const Shortcuts = () => {

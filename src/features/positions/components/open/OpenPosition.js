@@ -8,7 +8,7 @@ import {
   formatRounded,
 } from "../../../../helpers/formatNumber";
 import { useIsOnline } from "../../../../hooks";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import {
   Button,
   Figure,

@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useOpenPositions } from "../../../../hooks";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import { EmptyState, QueryList } from "../../../../shared/components";
 import { usePositionSheets } from "../../hooks/usePositionSheets";
 import { ActiveSheet } from "../../sheets/ActiveSheet";

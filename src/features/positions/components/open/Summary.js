@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { directionColor } from "../../../../helpers/formatNumber";
 import { useOpenOrders } from "../../../../hooks";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import { Button, Row, Text } from "../../../../shared/components";
 import { formatPnl } from "../../helpers/format";
 import { useTotalPnl } from "../../hooks/useTotalPnl";

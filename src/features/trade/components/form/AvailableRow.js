@@ -7,7 +7,7 @@ import {
   formatQuote,
   UNKNOWN,
 } from "../../../../helpers/formatNumber";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import {
   Icon,
   MenuRow,

@@ -2,7 +2,7 @@ import { TIERS, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { formatAmount, formatRate } from "../../../../helpers/formatNumber";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import { Text, Touchable } from "../../../../shared/components";
 
 const FEE_FREE_STAKE = formatAmount(TIERS[1].minStake, { asset: TOKEN });

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { formatReason } from "../../../../helpers/formatNumber";
 import { FieldError } from "../../../../shared/components";
 import { WriteButton } from "../../../../shared/status";
 import { hasFigures } from "../../helpers/estimates";
@@ -20,7 +19,7 @@ export const ReviewButton = ({ form }) => {
   return (
     <>
       {refusal && !TOLD_ABOVE.includes(refusal.code) && (
-        <FieldError message={formatReason(refusal.reason)} />
+        <FieldError message={refusal.reason} />
       )}
       <WriteButton
         write={submission.write}

@@ -6,7 +6,7 @@ import {
   useOpenOrders,
   useSubaccounts,
 } from "../../../../hooks";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import {
   Divider,
   QueryView,

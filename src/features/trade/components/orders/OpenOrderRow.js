@@ -7,7 +7,7 @@ import { formatAmount } from "../../../../helpers/formatNumber";
 import { formatDateTime } from "../../../../helpers/formatTime";
 import { marketName } from "../../../../helpers/marketName";
 import { useInstrument, useIsOnline } from "../../../../hooks";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import {
   Button,
   Divider,

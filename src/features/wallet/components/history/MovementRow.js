@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { formatDate, formatDateTime } from "../../../../helpers/formatTime";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import { AmountRow, CoinIcon } from "../../../../shared/components";
 import { useSubaccountName } from "../../../../shared/subaccounts";
 import { depositTag, withdrawalTag } from "../../helpers/statusTags";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { formatAmount } from "../../../../helpers/formatNumber";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import { Notice } from "../../../../shared/components";
 import { useMask } from "../../hooks/useMask";
 import { useMovements } from "../../queries";

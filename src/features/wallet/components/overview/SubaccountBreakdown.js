@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { percentOf } from "../../../../helpers/amounts";
 import { formatAmount, formatUsd } from "../../../../helpers/formatNumber";
 import { useActiveSubaccount } from "../../../../hooks";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import {
   AmountRow,
   Button,

@@ -9,7 +9,7 @@ import {
   UNKNOWN,
 } from "../../../../helpers/formatNumber";
 import { usePreference } from "../../../../hooks";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import {
   BigAmount,
   IconButton,

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { formatDateTime } from "../../../../helpers/formatTime";
-import { openScreen, ROUTES } from "../../../../navigation";
+import { openScreen, ROUTES } from "../../../../routes";
 import { Button, Card, Hero, Requirement } from "../../../../shared/components";
 
 /** The first thing that the user can do something about. */

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { readSettings } from "../../settings.js";
+import { readConfig } from "../../config.js";
 
 function problemsWith(environment) {
   try {
-    readSettings(environment);
+    readConfig(environment);
     return [];
   } catch (error) {
     return error.message.split("\n").map((line) => line.trim());

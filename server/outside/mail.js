@@ -8,10 +8,10 @@ const CLAIM_MS = MINUTE_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
 /** Mail is stored in the transaction of its cause and sent afterwards, at least once. */
-export function createMail({ settings, clock, log, db, jobs }) {
-  const from = { name: "Tare", address: settings.MAIL_FROM };
+export function createMail({ config, clock, log, db, jobs }) {
+  const from = { name: "Tare", address: config.MAIL_FROM };
   const transport = nodemailer.createTransport({
-    url: settings.SMTP_URL,
+    url: config.SMTP_URL,
     pool: true,
     maxRequeues: 0,
     connectionTimeout: SMTP_TIMEOUT_MS,

@@ -1,6 +1,6 @@
 import { createNavigationContainerRef } from "@react-navigation/native";
 
-import { tabWithRoot } from "./routes";
+import { tabWithRoot } from "./names";
 
 export const navigationRef = createNavigationContainerRef();
 

@@ -42,7 +42,7 @@ const origins = listOf(
 
 const port = wholeNumber(0, 65_535);
 
-const SETTINGS = z.object({
+const CONFIG = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: port.default(8080),
   PROXY_HOPS: wholeNumber(0, 10).default(0),
@@ -76,11 +76,11 @@ const SETTINGS = z.object({
     .optional(),
 });
 
-const ROLE_SETTINGS = SETTINGS.extend({
+const ROLE_CONFIG = CONFIG.extend({
   NATS_URL: listOf(url(/^(nats|tls)$/, "nats://user:password@host:4222")),
 });
 
-export const SETTING_NAMES = Object.keys(SETTINGS.shape);
+export const CONFIG_NAMES = Object.keys(CONFIG.shape);
 
 function read(schema, environment) {
   // An empty line in an env file means "not set".
@@ -96,17 +96,17 @@ function read(schema, environment) {
       `  ${name} ${given[name] === undefined ? "is not set" : message}`,
   );
   throw new Error(
-    ["These settings are missing or wrong:", ...new Set(problems)].join("\n"),
+    ["These variables are missing or wrong:", ...new Set(problems)].join("\n"),
   );
 }
 
-export const readSettings = (environment, role) =>
-  read(role ? ROLE_SETTINGS : SETTINGS, environment);
+export const readConfig = (environment, role) =>
+  read(role ? ROLE_CONFIG : CONFIG, environment);
 
 /** For the commands that touch nothing but the database. */
-export const readDatabaseSettings = (environment) =>
+export const readDatabaseConfig = (environment) =>
   read(
-    SETTINGS.pick({
+    CONFIG.pick({
       DATABASE_URL: true,
       DATABASE_POOL_SIZE: true,
       LOG_LEVEL: true,
@@ -115,7 +115,7 @@ export const readDatabaseSettings = (environment) =>
   );
 
 /** For `tare admin`, which talks to a running exchange. */
-export const readAdminSettings = (environment) =>
+export const readAdminConfig = (environment) =>
   read(
     z.object({
       TARE_URL: url(/^https?$/, "https://api.example.com"),

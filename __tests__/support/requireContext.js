@@ -1,0 +1,3 @@
+import registerRequireContext from "babel-plugin-require-context-hook/register";
+
+registerRequireContext();

@@ -1,0 +1,88 @@
+// The catalogue of what the server has to say. The API, mail and the app all render from it.
+
+import { textFiles } from "#text-files";
+import i18next from "i18next";
+import { abs, DECIMALS, formatUnits, parseUnits } from "../decimal.js";
+
+// Unlike a hyphen, it is as wide as the plus, and screen readers say "minus".
+const MINUS = "−";
+
+/** i18next's resources, from `[path, texts]` pairs. A path is `language/namespace.json` or `language/namespace/*`. */
+export function toResources(files) {
+  const resources = {};
+
+  for (const [path, content] of files) {
+    const [language, namespace] = path.match(/[\w-]+/g);
+    resources[language] ??= {};
+    Object.assign((resources[language][namespace] ??= {}), content);
+  }
+  return resources;
+}
+
+/** On the server its language stays English, and mail names its reader's with `lng`. */
+export const texts = i18next.createInstance();
+
+texts.init({
+  lng: "en",
+  fallbackLng: "en",
+  resources: toResources(textFiles),
+  // Neither the app nor mail reads a text as markup.
+  interpolation: { escapeValue: false },
+});
+
+/** Rounds half away from zero. */
+export function roundToDecimals(units, decimals) {
+  const step = BigInt("1".padEnd(DECIMALS - decimals + 1, "0"));
+  const magnitude = ((abs(units) + step / 2n) / step) * step;
+
+  return units < 0n ? -magnitude : magnitude;
+}
+
+/** Every digit, and at least `decimals` of them after the point, with the language's separators. */
+export function writeNumber(units, options = {}) {
+  const { decimals = 0, signed = false, symbol = "" } = options;
+  const { group, point } =
+    texts.store.data[options.language ?? texts.language]?.numbers ??
+    texts.store.data.en.numbers;
+
+  const [whole, fraction = ""] = formatUnits(abs(units)).split(".");
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, group);
+  const padded = fraction.padEnd(decimals, "0");
+  const digits = padded ? grouped + point + padded : grouped;
+
+  if (units < 0n) return `${MINUS}${symbol}${digits}`;
+  return signed && units > 0n ? `+${symbol}${digits}` : `${symbol}${digits}`;
+}
+
+/** Params go in as `replace`, so that one named like an option of i18next stays a value. */
+export const renderText = (key, params = {}, language) =>
+  texts.t(key, { lng: language, count: params.count, replace: params });
+
+/** The sentence for a refusal. One from a newer server, whose code is not known here, has only its `reason`. */
+export function renderRefusal({ code, params, reason }, language) {
+  const key = `refusals:${code}${params?.case ? `.${params.case}` : ""}`;
+
+  return texts.exists(key) ? renderText(key, params ?? {}, language) : reason;
+}
+
+const toUnits = (value) => parseUnits(String(value));
+
+/** What a placeholder may name after its comma, as in `{{needed, amount}}`. */
+const FORMATS = {
+  amount: (value, language) => writeNumber(toUnits(value), { language }),
+  cents: (value, language) =>
+    writeNumber(roundToDecimals(toUnits(value), 2), { language, decimals: 2 }),
+  rate: (value, language) =>
+    renderText(
+      "numbers:percent",
+      { number: writeNumber(toUnits(value) * 100n, { language }) },
+      language,
+    ),
+  time: (value) =>
+    `${new Date(value).toISOString().slice(0, 16).replace("T", " ")} UTC`,
+  list: (values) => values.join(", "),
+  refusal: renderRefusal,
+};
+
+for (const [name, format] of Object.entries(FORMATS))
+  texts.services.formatter.add(name, format);

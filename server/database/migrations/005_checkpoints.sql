@@ -1,0 +1,3 @@
+-- Up Migration
+
+ALTER TABLE cursors RENAME TO checkpoints;

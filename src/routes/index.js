@@ -1,0 +1,2 @@
+export { ROUTES, TABS, tabWithRoot } from "./names";
+export { navigationRef, openScreen } from "./openScreen";
