@@ -42,19 +42,22 @@ export class State {
     this.changes.put("checkpoints", name, { name, value });
   }
 
-  notify(userId, kind, details) {
+  /** Stored in the batch of its cause. Its texts are under `kind` in the catalogue, and `screen` is a route of the app. */
+  notify({ userId, kind, topic, screen = null, params }) {
     const notice = {
       id: this.newId(),
       userId,
       kind,
-      details,
+      topic,
+      screen,
+      details: params,
       createdAt: this.now,
     };
 
     this.changes.records.notices.push(notice);
   }
 
-  alertOperator(kind, details) {
-    this.notify(null, kind, details);
+  alertOperator(kind, params) {
+    this.notify({ userId: null, kind, topic: "operator", params });
   }
 }

@@ -117,14 +117,20 @@ export function notifyOfOrder(state, order, kind) {
     reasonCode,
     reason,
   } = order.toRecord();
-  state.notify(userId, kind, {
-    orderId: id,
-    subaccountId,
-    symbol,
-    side,
-    type,
-    status,
-    reasonCode,
-    reason,
+  state.notify({
+    userId,
+    kind,
+    topic: "risk",
+    screen: "OrderDetail",
+    params: {
+      orderId: id,
+      subaccountId,
+      symbol,
+      side,
+      type,
+      status,
+      reasonCode,
+      reason,
+    },
   });
 }

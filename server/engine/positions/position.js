@@ -146,12 +146,18 @@ export function renewWarning(position) {
 export function notifyOfPosition(state, position, kind, details) {
   const { subaccount, market, mode, side } = position;
 
-  state.notify(subaccount.customerId, kind, {
-    positionId: position.id,
-    subaccountId: subaccount.id,
-    symbol: market.symbol,
-    mode,
-    side,
-    ...details,
+  state.notify({
+    userId: subaccount.customerId,
+    kind,
+    topic: "risk",
+    screen: kind === "liquidation" ? "LiquidationReceipt" : "Positions",
+    params: {
+      positionId: position.id,
+      subaccountId: subaccount.id,
+      symbol: market.symbol,
+      mode,
+      side,
+      ...details,
+    },
   });
 }
