@@ -11,3 +11,4 @@ export * from "./tiers.js";
 export * from "./time.js";
 export * from "./trading/index.js";
 export * from "./valuation.js";
+export * from "./withdrawals.js";

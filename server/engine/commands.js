@@ -25,8 +25,9 @@ import {
 import { payRewards } from "./wallet/rewards.js";
 import { stake, unstake } from "./wallet/staking.js";
 import { moveHouseFunds, transfer } from "./wallet/transfers.js";
+import { checkWithdrawal } from "./wallet/withdrawal-terms.js";
 import {
-  checkWithdrawal,
+  cancelWithdrawal,
   rejectWithdrawal,
   releaseWithdrawal,
   requestWithdrawal,
@@ -66,6 +67,7 @@ export const HANDLERS = {
   requestWithdrawal,
   releaseWithdrawal,
   rejectWithdrawal,
+  cancelWithdrawal,
   sendWithdrawal,
   settleWithdrawal,
 

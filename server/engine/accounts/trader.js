@@ -19,6 +19,7 @@ export class Trader {
     frozen = false,
     freeWithdrawalDay = null,
     freeWithdrawalsUsed = 0,
+    requestedUsd = 0n,
   }) {
     this.userId = userId;
     this.stakeAccount = new Account(stakeAccountId);
@@ -27,6 +28,7 @@ export class Trader {
     this.frozen = frozen;
     this.freeWithdrawalDay = freeWithdrawalDay;
     this.freeWithdrawalsUsed = freeWithdrawalsUsed;
+    this.requestedUsd = requestedUsd;
   }
 
   get main() {
@@ -47,6 +49,7 @@ export class Trader {
       frozen: this.frozen,
       freeWithdrawalDay: this.freeWithdrawalDay,
       freeWithdrawalsUsed: this.freeWithdrawalsUsed,
+      requestedUsd: this.requestedUsd,
       closedAt: this.closedAt,
     };
   }

@@ -1,7 +1,7 @@
 // Deposits are not kept in memory. The caller reads a deposit's row together with a checkpoint, and the checkpoint on the
 // command proves that the row is still as it was read.
 
-import { Refusal } from "@tare/rules";
+import { notFound } from "@tare/rules";
 import { move } from "../accounts/ledger.js";
 import { payableAccount } from "./transfers.js";
 
@@ -28,8 +28,7 @@ export const dropDeposit = (state, { deposit }) =>
 /** Credits a `held` deposit to the account that the operator found it belongs to. */
 export function resolveDeposit(state, { deposit, accountId }) {
   const account = payableAccount(state, accountId);
-  if (!account)
-    throw new Refusal("not_found", "That account was not found.", "accountId");
+  if (!account) throw notFound("account", "accountId");
 
   const record = store(state, deposit, account, "completed");
   credit(state, record, state.house.suspense, account);
@@ -37,7 +36,7 @@ export function resolveDeposit(state, { deposit, accountId }) {
   return record;
 }
 
-const recipientOf = (state, { accountId, userId }) =>
+export const recipientOf = (state, { accountId, userId }) =>
   payableAccount(state, accountId) ?? state.traders.get(userId)?.main;
 
 function store(state, deposit, account, status) {

@@ -3,7 +3,6 @@ import {
   Refusal,
   TOKEN,
   UNSTAKE_COOLDOWN_MS,
-  formatUnits,
   tierFor,
 } from "@tare/rules";
 import { move, requirePositive, requireSpendable } from "../accounts/ledger.js";
@@ -48,15 +47,12 @@ export function unstake(state, { userId, amount }) {
   if (amount > trader.staked) {
     throw new Refusal(
       "insufficient_funds",
-      `You have only ${formatUnits(trader.staked)} ${TOKEN} staked.`,
+      { case: "staked", asset: TOKEN, staked: trader.staked },
       "amount",
     );
   }
   if (trader.unstakes.length >= MAX_UNSTAKES) {
-    throw new Refusal(
-      "unstake_limit",
-      `You can have ${MAX_UNSTAKES} unstakes in cooldown at most.`,
-    );
+    throw new Refusal("unstake_limit", { limit: MAX_UNSTAKES });
   }
 
   const availableAt = state.now + UNSTAKE_COOLDOWN_MS;

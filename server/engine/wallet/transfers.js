@@ -1,4 +1,4 @@
-import { Refusal } from "@tare/rules";
+import { notFound, Refusal } from "@tare/rules";
 import { OPERATOR_ACCOUNTS } from "../accounts/house.js";
 import { move, requireSpendable } from "../accounts/ledger.js";
 import { findSubaccount, requireNotFrozen } from "../lookup.js";
@@ -28,11 +28,7 @@ export function transfer(state, command) {
 export function moveHouseFunds(state, command) {
   const from = operatorAccount(state, command.fromAccountId);
   const to = payableAccount(state, command.toAccountId);
-  if (!from || !to)
-    throw new Refusal(
-      "not_found",
-      "Money cannot be moved between those accounts.",
-    );
+  if (!from || !to) throw notFound("account");
 
   return { id: moveBetween(state, from, to, command, "house_transfer") };
 }
@@ -47,12 +43,7 @@ export const payableAccount = (state, accountId) =>
   state.subaccounts.get(accountId) ?? operatorAccount(state, accountId);
 
 function moveBetween(state, from, to, { asset, amount }, cause) {
-  if (from === to)
-    throw new Refusal(
-      "same_subaccount",
-      "Choose two different accounts.",
-      "toSubaccountId",
-    );
+  if (from === to) throw new Refusal("same_subaccount", {}, "toSubaccountId");
   requireSpendable(from, asset, amount);
 
   const referenceId = state.newId();

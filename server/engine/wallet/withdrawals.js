@@ -1,81 +1,52 @@
+import { INTERNAL_HASH_PREFIX, Refusal } from "@tare/rules";
+import { lock, move } from "../accounts/ledger.js";
+import { findTrader, requireNotFrozen } from "../lookup.js";
+import { recipientOf, recordDeposit } from "./deposits.js";
 import {
-  Refusal,
-  formatUnits,
-  freeWithdrawalsLeft,
-  multiplyUp,
-  utcDay,
-} from "@tare/rules";
-import {
-  lock,
-  move,
-  requireFunds,
-  requirePositive,
-} from "../accounts/ledger.js";
-import {
-  findSubaccount,
-  findTrader,
-  requireNotFrozen,
-  usdPriceOf,
-} from "../lookup.js";
+  checkWithdrawal,
+  countWithdrawal,
+  returnFreeWithdrawal,
+} from "./withdrawal-terms.js";
 
 const NEXT_STATUSES = {
-  pending: ["processing", "failed"],
+  pending: ["processing", "completed", "failed"],
   processing: ["completed", "failed"],
 };
 
-/** Refuses as `requestWithdrawal` would, or gives the fee. It changes nothing, so it needs no 2FA code. */
-export function checkWithdrawal(state, command) {
-  const { subaccountId, asset, amount, networkFee } = command;
-  const subaccount = findSubaccount(state, command, subaccountId);
-  const { trader } = subaccount;
-  requireNotFrozen(trader);
-  requirePositive(amount);
-
-  const free = freeWithdrawalsLeft(trader, state.now) > 0;
-  const fee = free ? 0n : networkFee;
-  if (fee > (command.maxFee ?? fee)) {
-    throw new Refusal(
-      "fee_changed",
-      `The fee is now ${formatUnits(fee)} ${asset}. Please check it and try again.`,
-      "maxFee",
-    );
-  }
-  requireFunds(subaccount, asset, amount + fee);
-
-  return { free, fee };
-}
-
-/** Holds the amount and the fee until custody reports how the withdrawal ended. */
+/** Holds the amount and the fee until the withdrawal has ended. */
 export function requestWithdrawal(state, command) {
   const {
     userId,
     subaccountId,
     asset,
-    network,
-    address,
-    memo = null,
     amount,
+    custodyId = String(state.nextId),
   } = command;
-  const { free, fee } = checkWithdrawal(state, command);
+  const { network, address, memo = null, internal = false } = command;
+  const { free, fee, valueUsd, underReview } = checkWithdrawal(state, command);
   const subaccount = state.subaccounts.get(subaccountId);
 
   lock(state, subaccount.balanceOf(asset), amount + fee);
-  if (free) countFreeWithdrawal(state, subaccount.trader);
+  countWithdrawal(state, subaccount.trader, { free, valueUsd });
 
   return store(state, {
     id: state.newId(),
+    custodyId,
     userId,
     subaccountId,
     asset,
     network,
     address,
     memo,
+    internal,
     amount,
+    valueUsd,
     fee,
     free,
     status: "pending",
-    underReview: needsReview(state, asset, amount),
+    underReview,
     txHash: null,
+    reasonCode: null,
     reason: null,
     createdAt: state.now,
   });
@@ -96,35 +67,71 @@ export function rejectWithdrawal(state, { withdrawalId, reason }) {
   });
 }
 
-/** Committed before custody is asked, so that a withdrawal that may have been sent is never refunded by hand. */
-export function sendWithdrawal(state, { withdrawalId }) {
-  const withdrawal = findPending(state, withdrawalId);
-
-  requireNotFrozen(findTrader(state, withdrawal.userId));
-  if (withdrawal.underReview)
-    throw new Refusal("under_review", "That withdrawal is waiting for review.");
-
-  return advance(state, withdrawal, { status: "processing" });
+export function cancelWithdrawal(state, { withdrawalId, reasonCode }) {
+  return finish(state, findPending(state, withdrawalId), {
+    status: "failed",
+    reasonCode,
+  });
 }
 
-/** Custody's last word: `completed` or `failed`. A repeat of it gives null and changes nothing. */
-export function settleWithdrawal(state, command) {
-  const withdrawal = state.withdrawals.get(command.withdrawalId);
+/**
+ * Committed before custody is asked, so that a withdrawal that may have been sent is never refunded by hand.
+ * An internal one needs its `recipient`, as a deposit to that address would name them, and ends at once.
+ */
+export function sendWithdrawal(state, { withdrawalId, recipient }) {
+  const pending = findPending(state, withdrawalId);
 
-  return withdrawal?.status === "processing"
-    ? finish(state, withdrawal, command)
+  requireNotFrozen(findTrader(state, pending.userId));
+  if (pending.underReview) throw new Refusal("under_review");
+
+  const sent = advance(state, pending, { status: "processing" });
+  return sent.internal ? settleInside(state, sent, recipient) : sent;
+}
+
+/** The coins leave the custody account and return to it in one step, so the custodian has nothing to do. */
+function settleInside(state, withdrawal, recipient) {
+  if (!recipientOf(state, recipient))
+    return finish(state, withdrawal, {
+      status: "failed",
+      reasonCode: "recipient_gone",
+    });
+
+  const { id, asset, network, address, memo, amount } = withdrawal;
+  const txHash = `${INTERNAL_HASH_PREFIX}${id}`;
+  const payment = { asset, network, address, memo, amount, txHash };
+  const completed = finish(state, withdrawal, { status: "completed", txHash });
+
+  recordDeposit(state, {
+    deposit: { ...payment, ...recipient, outputIndex: 0, confirmations: 0 },
+    isConfirmed: true,
+  });
+  return completed;
+}
+
+/**
+ * Custody's last word: `completed` or `failed`. A repeat of it gives null and changes nothing.
+ * It also ends a pending withdrawal: a restored backup does not know that it was sent.
+ */
+export function settleWithdrawal(
+  state,
+  { withdrawalId, status, txHash, reason },
+) {
+  const withdrawal = state.withdrawals.get(withdrawalId);
+
+  return withdrawal
+    ? finish(state, withdrawal, { status, txHash, reason })
     : null;
 }
 
 function findPending(state, withdrawalId) {
   const withdrawal = state.withdrawals.get(withdrawalId);
-  if (withdrawal?.status !== "pending")
-    throw new Refusal("not_pending", "That withdrawal is not pending.");
+  if (withdrawal?.status !== "pending") throw new Refusal("not_pending");
 
   return withdrawal;
 }
 
-function finish(state, withdrawal, { status, txHash = null, reason = null }) {
+function finish(state, withdrawal, ending) {
+  const { status, txHash = null, reasonCode = null, reason = null } = ending;
   const { id: referenceId, asset, amount, fee } = withdrawal;
   const from = state.subaccounts.get(withdrawal.subaccountId);
   lock(state, from.balanceOf(asset), -(amount + fee));
@@ -153,6 +160,7 @@ function finish(state, withdrawal, { status, txHash = null, reason = null }) {
   return advance(state, withdrawal, {
     status,
     txHash,
+    reasonCode,
     reason,
     underReview: false,
   });
@@ -177,29 +185,4 @@ function store(state, fields) {
   state.changes.put("withdrawals", withdrawal.id, withdrawal);
 
   return withdrawal;
-}
-
-function needsReview(state, asset, amount) {
-  const price = usdPriceOf(state, asset);
-
-  return (
-    !price || multiplyUp(amount, price) > state.settings.withdrawalReviewUsd
-  );
-}
-
-function countFreeWithdrawal(state, trader) {
-  const today = utcDay(state.now);
-
-  if (trader.freeWithdrawalDay !== today) trader.freeWithdrawalsUsed = 0;
-  trader.freeWithdrawalDay = today;
-  trader.freeWithdrawalsUsed += 1;
-  state.changes.touch(trader);
-}
-
-/** An allowance belongs to its day, so one from an earlier day adds nothing to today's. */
-function returnFreeWithdrawal(state, trader, { createdAt }) {
-  if (trader.freeWithdrawalDay !== utcDay(createdAt)) return;
-
-  trader.freeWithdrawalsUsed -= 1;
-  state.changes.touch(trader);
 }

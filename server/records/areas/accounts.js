@@ -27,6 +27,7 @@ export const traders = describeTable("traders", {
     frozen: flag,
     freeWithdrawalDay: day,
     freeWithdrawalsUsed: integer,
+    requestedUsd: amount,
     closedAt: time,
   },
   derived: { tier: derive(integer, ({ staked }) => tierFor(staked).level) },

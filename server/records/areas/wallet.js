@@ -1,3 +1,4 @@
+import { renderRefusal } from "@tare/rules";
 import { describeTable } from "../table.js";
 import {
   amount,
@@ -44,17 +45,24 @@ export const withdrawals = describeTable("withdrawals", {
     id,
     subaccountId: id,
     ...destination,
+    internal: flag.describe("To an address of this exchange"),
     amount,
     fee: amount,
     free: flag,
     status: oneOf(["pending", "processing", "completed", "failed"]),
     underReview: flag,
     txHash: text.nullable(),
-    reason: text.nullable(),
+    reasonCode: text.nullable(),
     createdAt: time,
     updatedAt: time,
   },
-  kept: { userId: uuid },
+  // A stored reason is the custodian's or an operator's own words.
+  kept: { userId: uuid, custodyId: text, valueUsd: amount, reason: text },
+  derived: {
+    reason: derive(text.nullable(), ({ reasonCode, reason }) =>
+      reasonCode ? renderRefusal({ code: reasonCode }) : reason,
+    ),
+  },
 });
 
 export const transfers = describeTable("transfers", {

@@ -65,7 +65,7 @@ test("checking a withdrawal holds nothing and uses no allowance", () => {
 
   assert.deepEqual(
     ana.send("checkWithdrawal", { ...ON_TRON, amount: "1000" }),
-    { free: true, fee: "0" },
+    { free: true, fee: "0", valueUsd: "1000", underReview: false },
   );
   assert.equal(withdraw(ana, "1000").free, true);
 });
@@ -111,21 +111,56 @@ test("once sent, only custody can end a withdrawal, and only once", () => {
   assert.equal(ana.available(), "939");
 });
 
-test("above 50,000 USD, or in an asset with no price, a withdrawal is under review", () => {
+test("review begins above 50,000 USD over all that has not lapsed, in any asset, also after a restart", () => {
+  const { venue, dealer } = openVenue();
+  const isReviewed = (...request) => withdraw(dealer, ...request).underReview;
+
+  assert.equal(isReviewed("30000"), false);
+  venue.restart();
+  assert.equal(isReviewed("200", { asset: "SOL" }), false);
+  assert.equal(isReviewed("0.00000001"), true);
+  assert.equal(isReviewed("29999", { lapsedUsd: "30000" }), false);
+});
+
+test("an asset is valued at the higher of its price and its average, and reviewed without either", () => {
   const { venue, dealer } = openVenue();
   venue.deposit(dealer.subaccountId, { DOGE: "10" });
-  const isReviewed = (amount, asset) =>
-    withdraw(dealer, amount, { asset }).underReview;
+  const termsOf = (terms) =>
+    dealer.send("checkWithdrawal", { ...ON_TRON, amount: "2", ...terms });
 
+  assertHas(termsOf({ asset: "SOL", averagePrice: "90" }), { valueUsd: "200" });
+  assertHas(termsOf({ asset: "SOL", averagePrice: "110" }), {
+    valueUsd: "220",
+  });
+  assertHas(termsOf({ asset: "SOL", averagePrice: null }), {
+    underReview: true,
+  });
+  assertHas(termsOf({ asset: "DOGE" }), { underReview: true });
+});
+
+test("an internal withdrawal costs nothing, uses no allowance, and is refunded if its recipient has left", () => {
+  const { venue, ana } = openVenue();
+  const ben = venue.customer({});
+  ana.stake("1800");
+  const pay = (recipient) =>
+    venue.send("sendWithdrawal", {
+      withdrawalId: withdraw(ana, "60", { internal: true }).id,
+      recipient,
+    });
+
+  assertHas(pay({ accountId: ben.subaccountId }), {
+    status: "completed",
+    fee: "0",
+    free: false,
+  });
+  assertHas(pay({ accountId: null }), {
+    status: "failed",
+    reasonCode: "recipient_gone",
+  });
   assert.deepEqual(
-    [isReviewed("50000", "USDT"), isReviewed("50000.00000001", "USDT")],
-    [false, true],
+    [ana.available(), ana.locked(), ben.available()],
+    ["940", "0", "60"],
   );
-  assert.deepEqual(
-    [isReviewed("500", "SOL"), isReviewed("500.00000001", "SOL")],
-    [false, true],
-  );
-  assert.equal(isReviewed("1", "DOGE"), true);
 });
 
 test("a withdrawal under review waits for the operator to release or fail it", () => {

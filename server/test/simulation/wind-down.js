@@ -105,6 +105,10 @@ function withdrawEverything(run) {
   run.nowMs += 5 * DAY_MS;
   run.demand({ type: "tick" });
 
+  for (const { id: withdrawalId, internal } of rowsOf(run, "withdrawals")) {
+    if (internal) run.demand({ type: "cancelWithdrawal", withdrawalId });
+  }
+
   for (const { accountId, asset, available } of run.tables.allBalances()) {
     const subaccount = run.tables.subaccounts.get(accountId);
 

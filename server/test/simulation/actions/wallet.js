@@ -92,20 +92,22 @@ export const withdrawalRequest = (
   address: "outside",
   amount,
   networkFee,
+  custodyId: "unique",
 });
 
 export function requestWithdrawal(run) {
   const subaccount = run.anyRow("subaccounts");
   const asset = run.random.pick(ASSETS);
 
-  run.send(
-    withdrawalRequest(
+  run.send({
+    ...withdrawalRequest(
       subaccount,
       asset,
       partOfBalance(run, subaccount.id, asset),
       worth(1, asset),
     ),
-  );
+    internal: run.random.chance(0.2),
+  });
 }
 
 /** Any step at any time, whether or not it is that withdrawal's next. */
@@ -113,11 +115,14 @@ export function advanceWithdrawal(run) {
   const withdrawal = run.anyRow("withdrawals");
   if (!withdrawal) return;
 
+  const { id: accountId, userId } = run.anyRow("subaccounts");
+  const recipient = { accountId, userId, reason: null };
   const step = run.random.pick([
     { type: "releaseWithdrawal" },
     { type: "rejectWithdrawal", reason: "Refused in review." },
-    { type: "sendWithdrawal" },
-    { type: "sendWithdrawal" },
+    { type: "cancelWithdrawal", reasonCode: "withdrawal_cancelled" },
+    { type: "sendWithdrawal", recipient },
+    { type: "sendWithdrawal", recipient },
     { type: "settleWithdrawal", status: "completed" },
     { type: "settleWithdrawal", status: "failed" },
   ]);
