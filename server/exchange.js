@@ -2,7 +2,7 @@ import { migrate } from "./database/migrate.js";
 import { openDatabase } from "./database/pool.js";
 import { accountFeature } from "./features/account/index.js";
 import { adminFeature, createOperators } from "./features/admin/index.js";
-import { authFeature, createAccessTokens } from "./features/auth/index.js";
+import { authFeature } from "./features/auth/index.js";
 import { marketsFeature } from "./features/markets/index.js";
 import { positionsFeature } from "./features/positions/index.js";
 import { tradeFeature } from "./features/trade/index.js";
@@ -26,6 +26,7 @@ import { createNotices } from "./notices.js";
 import { serveRealtime } from "./realtime/index.js";
 import { createVault } from "./secrets.js";
 import { createSequencer, sequencerJobs } from "./sequencer/index.js";
+import { createAccessTokens } from "./users/index.js";
 
 // Each takes the context and gives `{ routes, jobs?, channels? }`. Routes are matched in this order.
 const FEATURES = [

@@ -1,11 +1,11 @@
 import { Refusal } from "@tare/rules";
-import { hashPassword } from "@tare/server/features/auth/passwords.js";
+import { hashPassword } from "@tare/server/users/passwords.js";
 import { startSession } from "@tare/server/features/auth/sessions.js";
 import {
   ensureMainSubaccount,
   findReferrerId,
   insertUser,
-} from "@tare/server/features/auth/users.js";
+} from "@tare/server/users/users.js";
 
 /** Gives what `POST /auth/verify-email` does. It skips the mail and the rate limits, since a load test makes thousands. */
 export async function registerUser(context, { email, password, referralCode }) {
@@ -15,12 +15,7 @@ export async function registerUser(context, { email, password, referralCode }) {
     referredBy: await findReferrerId(context.db, referralCode),
     passwordHash: await hashPassword(password),
   });
-  if (!login)
-    throw new Refusal(
-      "email_taken",
-      "This address already has an account.",
-      "email",
-    );
+  if (!login) throw new Refusal("email_taken", {}, "email");
 
   await ensureMainSubaccount(context, login.id);
   return startSession(context, login, { device: { rooted: false } });

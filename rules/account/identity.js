@@ -1,3 +1,4 @@
+import { Refusal } from "../refusal.js";
 import { utcDay } from "../time.js";
 
 export const MIN_AGE_YEARS = 18;
@@ -23,20 +24,12 @@ function isCalendarDay(text) {
 /** `date` is `YYYY-MM-DD`. */
 export function dateOfBirthProblem(date, nowMs) {
   const today = utcDay(nowMs);
-  if (!isCalendarDay(date) || date < EARLIEST_BIRTH_DATE || date > today) {
-    return {
-      code: "date_of_birth_invalid",
-      reason: "Enter a real date of birth: year, month, day.",
-    };
-  }
+  if (!isCalendarDay(date) || date < EARLIEST_BIRTH_DATE || date > today)
+    return new Refusal("date_of_birth_invalid");
 
   const comingOfAge = `${Number(date.slice(0, 4)) + MIN_AGE_YEARS}${date.slice(4)}`;
-  if (comingOfAge > today) {
-    return {
-      code: "too_young",
-      reason: `You must be at least ${MIN_AGE_YEARS} years old.`,
-    };
-  }
+  if (comingOfAge > today)
+    return new Refusal("too_young", { age: MIN_AGE_YEARS });
   return null;
 }
 
@@ -47,17 +40,11 @@ export const photoType = (base64) =>
   );
 
 export function photoProblem(base64) {
-  if (base64.length > Math.ceil(MAX_PHOTO_BYTES / 3) * 4) {
-    return {
-      code: "photo_too_large",
-      reason: `A photo can be at most ${MAX_PHOTO_BYTES / 1024 / 1024} MB.`,
-    };
-  }
-  if (!photoType(base64) || /[^A-Za-z\d+/=]|=[^=]/.test(base64)) {
-    return {
-      code: "photo_invalid",
-      reason: "A photo must be a JPEG or PNG image.",
-    };
-  }
+  if (base64.length > Math.ceil(MAX_PHOTO_BYTES / 3) * 4)
+    return new Refusal("photo_too_large", {
+      megabytes: MAX_PHOTO_BYTES / 1024 / 1024,
+    });
+  if (!photoType(base64) || /[^A-Za-z\d+/=]|=[^=]/.test(base64))
+    return new Refusal("photo_invalid");
   return null;
 }

@@ -1,5 +1,5 @@
 import { formatUnits, normalizeCode, normalizeEmail } from "@tare/rules";
-import { fields } from "@tare/server/features/auth/index.js";
+import { fields } from "@tare/server/users/index.js";
 import { input } from "@tare/server/http/index.js";
 import { z } from "zod";
 import { ASSETS, COINS, NETWORKS } from "../listings.js";

@@ -13,7 +13,7 @@ import {
   fields,
   sendSecurityMail,
   spendTwoFactorCode,
-} from "../auth/index.js";
+} from "../../users/index.js";
 import { findLiveSubaccounts } from "../wallet/index.js";
 
 const MAX_KEYS = 20;
@@ -62,10 +62,7 @@ async function requireRoomForKey(db, userId, subaccountId) {
 
   const keys = await listApiKeys(db, userId);
   if (keys.length >= MAX_KEYS) {
-    throw new Refusal(
-      "api_key_limit",
-      `You can have at most ${MAX_KEYS} API keys. Delete one first.`,
-    );
+    throw new Refusal("api_key_limit", { max: MAX_KEYS });
   }
 }
 
@@ -117,11 +114,7 @@ async function issueKeyToken({ db, clock, tokens }, { keyId, secret }) {
      RETURNING user_id, id AS key_id, subaccount_id, scopes`,
     [keyId, hashToken(secret), new Date(clock.now())],
   );
-  if (!caller)
-    throw new Refusal(
-      "invalid_credentials",
-      "The key id or secret is wrong, or the key was deleted.",
-    );
+  if (!caller) throw new Refusal("invalid_credentials", { case: "api_key" });
 
   return { accessToken: tokens.issue(caller) };
 }

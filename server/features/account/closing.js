@@ -9,7 +9,7 @@ import {
   loadUser,
   spendTwoFactorCodeIfOn,
   User,
-} from "../auth/index.js";
+} from "../../users/index.js";
 
 const closeLogin = (context, userId) =>
   context.db.transaction(async (tx) => {

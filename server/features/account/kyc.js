@@ -10,7 +10,7 @@ import {
 } from "@tare/rules";
 import { z } from "zod";
 import { input } from "../../http/index.js";
-import { loadUser, User } from "../auth/index.js";
+import { loadUser, User } from "../../users/index.js";
 
 // Three photos, each a third larger in base64, and room for the rest of the form.
 const MAX_BODY_BYTES = 4 * MAX_PHOTO_BYTES + 1024 * 1024;
@@ -25,11 +25,7 @@ async function submitIdentity(
 ) {
   const kinds = DOCUMENT_PHOTOS[documentType];
   if (kinds.includes("back") && !photos.back) {
-    throw new Refusal(
-      "invalid_request",
-      "Add a photo of the back of the document.",
-      "photos.back",
-    );
+    throw new Refusal("invalid_request", { case: "back_photo" }, "photos.back");
   }
 
   await db.transaction(async (tx) => {
@@ -37,11 +33,7 @@ async function submitIdentity(
       "UPDATE users SET kyc_status = 'pending' WHERE id = $1 AND kyc_status IN ('none', 'rejected')",
       [userId],
     );
-    if (rowCount === 0)
-      throw new Refusal(
-        "kyc_already_submitted",
-        "Your identity is already verified or under review.",
-      );
+    if (rowCount === 0) throw new Refusal("kyc_already_submitted");
 
     const submission = await tx.row(
       `INSERT INTO kyc_submissions (user_id, document_type, person, status, submitted_at)

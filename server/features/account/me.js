@@ -4,7 +4,7 @@ import {
   NotificationChannels,
   NotificationTopic,
   User,
-} from "../auth/index.js";
+} from "../../users/index.js";
 
 const updatePreferences = (db, userId, changes) =>
   db.transaction(async (tx) => {

@@ -77,11 +77,7 @@ async function review(
        WHERE id = $1 AND status = 'pending'`,
       [id, status, reason, operator, new Date(clock.now())],
     );
-    if (rowCount === 0)
-      throw new Refusal(
-        "kyc_already_reviewed",
-        "This submission has already been reviewed.",
-      );
+    if (rowCount === 0) throw new Refusal("kyc_already_reviewed");
 
     await tx.query("UPDATE users SET kyc_status = $2 WHERE id = $1", [
       userId,

@@ -8,10 +8,7 @@ export const createOperators = ({ db, clock }) => ({
   /** Gives the new operator's token, of which only a hash is kept. */
   async add(name) {
     if (!OPERATOR_NAME.test(name)) {
-      throw new Refusal(
-        "invalid_request",
-        "An operator's name has up to 64 letters, digits and . @ _ - signs.",
-      );
+      throw new Refusal("invalid_request", { case: "operator_name" });
     }
 
     const token = `tare_operator_${randomToken()}`;
@@ -42,8 +39,7 @@ export const createOperators = ({ db, clock }) => ({
       "SELECT name AS operator FROM operators WHERE token_hash = $1",
       [hashToken(token)],
     );
-    if (!caller)
-      throw new Refusal("unauthorized", "This needs a valid operator's token.");
+    if (!caller) throw new Refusal("unauthorized", { case: "operator" });
     return caller;
   },
 

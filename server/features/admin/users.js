@@ -2,7 +2,7 @@ import { notFound } from "@tare/rules";
 import { z } from "zod";
 import { input, output } from "../../http/index.js";
 import { ApiKey, listApiKeys } from "../account/index.js";
-import { fields, loadUser, turnOffTwoFactor, User } from "../auth/index.js";
+import { fields, loadUser, turnOffTwoFactor, User } from "../../users/index.js";
 
 export const UserPath = z.object({
   user: z
@@ -11,7 +11,6 @@ export const UserPath = z.object({
 });
 
 const UserDetail = User.extend({
-  frozen: z.boolean(),
   closedAt: output.time.nullable(),
   subaccounts: z.array(z.object({ id: output.id, name: z.string() })),
   apiKeys: z.array(ApiKey),
@@ -31,11 +30,9 @@ export async function findUserId(db, idOrEmail) {
 
 async function describeUser(context, userId) {
   const { db } = context;
-  const standing = await db.row(
-    `SELECT closed_at, EXISTS (SELECT FROM traders WHERE user_id = $1 AND frozen) AS frozen
-     FROM users WHERE id = $1`,
-    [userId],
-  );
+  const standing = await db.row("SELECT closed_at FROM users WHERE id = $1", [
+    userId,
+  ]);
   const subaccounts = await db.rows(
     "SELECT id::text, name FROM subaccounts WHERE user_id = $1 AND deleted_at IS NULL ORDER BY subaccounts.id",
     [userId],

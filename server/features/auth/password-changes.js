@@ -1,23 +1,23 @@
 import { z } from "zod";
 import { input, output } from "../../http/index.js";
-import { clearGuesses, countMailRequest } from "./attempts.js";
+import { clearGuesses, countMailRequest } from "../../users/attempts.js";
 import {
   checkCode,
   codeInvalid,
   consumeCode,
   issueCode,
-} from "./mailed-codes.js";
-import { resetPasswordMail } from "./mails.js";
+} from "../../users/mailed-codes.js";
+import { resetPasswordMail } from "../../users/mails.js";
 import {
   confirmOwner,
   confirmPassword,
   hashPassword,
   passwordCounter,
-} from "./passwords.js";
-import { safeguardAccount } from "./safeguards.js";
-import { fields } from "./schemas.js";
-import { spendTwoFactorCodeIfOn } from "./two-factor-codes.js";
-import { findLogin } from "./users.js";
+} from "../../users/passwords.js";
+import { safeguardAccount } from "../../users/safeguards.js";
+import { fields } from "../../users/schemas.js";
+import { spendTwoFactorCodeIfOn } from "../../users/two-factor-codes.js";
+import { findLogin } from "../../users/users.js";
 
 const PURPOSE = "reset_password";
 

@@ -1,16 +1,15 @@
 import { createHmac, randomUUID, timingSafeEqual } from "node:crypto";
 import { DAY_MS, MINUTE_MS, Refusal } from "@tare/rules";
 import { hashToken, randomToken } from "../../secrets.js";
-import { sessionOver } from "./access-tokens.js";
-import { trustSessionDevice } from "./devices.js";
-import { endSessions } from "./ending.js";
-import { loadUser } from "./users.js";
+import { sessionOver } from "../../users/access-tokens.js";
+import { trustSessionDevice } from "../../users/devices.js";
+import { endSessions } from "../../users/ending.js";
+import { loadUser } from "../../users/users.js";
 
 export const REFRESH_LIFETIME_MS = 30 * DAY_MS;
 const PREVIOUS_TOKEN_GRACE_MS = MINUTE_MS;
 
-export const invalidCredentials = () =>
-  new Refusal("invalid_credentials", "The email or password is wrong.");
+export const invalidCredentials = () => new Refusal("invalid_credentials");
 
 // A refresh token is a signed session id and generation. None is stored, yet any old one is recognised.
 function signRefreshToken({ TOKEN_SECRET }, sessionId, generation) {

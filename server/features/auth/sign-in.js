@@ -1,10 +1,10 @@
 import { notFound, Refusal } from "@tare/rules";
 import { z } from "zod";
 import { input, output, toList } from "../../http/index.js";
-import { distrustSessionDevice, isTrustedDevice } from "./devices.js";
-import { endSessions } from "./ending.js";
-import { tryPassword } from "./passwords.js";
-import { fields, SignedIn, Tokens } from "./schemas.js";
+import { distrustSessionDevice, isTrustedDevice } from "../../users/devices.js";
+import { endSessions } from "../../users/ending.js";
+import { tryPassword } from "../../users/passwords.js";
+import { fields, SignedIn, Tokens } from "../../users/schemas.js";
 import {
   invalidCredentials,
   listSessions,
@@ -12,8 +12,8 @@ import {
   startSession,
 } from "./sessions.js";
 import { findSignup, resendCodeIfExpired } from "./sign-up.js";
-import { spendTwoFactorCodeIfOn } from "./two-factor-codes.js";
-import { ensureMainSubaccount, findLogin } from "./users.js";
+import { spendTwoFactorCodeIfOn } from "../../users/two-factor-codes.js";
+import { ensureMainSubaccount, findLogin } from "../../users/users.js";
 
 const Session = z
   .object({
@@ -46,10 +46,7 @@ async function checkCredentials(context, { email, password }) {
     throw invalidCredentials();
 
   await resendCodeIfExpired(context, email);
-  throw new Refusal(
-    "email_not_verified",
-    "Enter the code that we mailed you to finish signing up.",
-  );
+  throw new Refusal("email_not_verified");
 }
 
 async function signIn(

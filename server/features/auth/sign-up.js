@@ -1,24 +1,28 @@
 import { DAY_MS } from "@tare/rules";
 import { z } from "zod";
 import { input, output } from "../../http/index.js";
-import { clearGuesses, countMailRequest } from "./attempts.js";
+import { clearGuesses, countMailRequest } from "../../users/attempts.js";
 import {
   checkCode,
   codeInvalid,
   consumeCode,
   hasLiveCode,
   issueCode,
-} from "./mailed-codes.js";
-import { ALREADY_SIGNED_UP_MAIL, verifyEmailMail } from "./mails.js";
-import { hashPassword, matchesHash, passwordCounter } from "./passwords.js";
-import { fields, SignedIn } from "./schemas.js";
+} from "../../users/mailed-codes.js";
+import { ALREADY_SIGNED_UP_MAIL, verifyEmailMail } from "../../users/mails.js";
+import {
+  hashPassword,
+  matchesHash,
+  passwordCounter,
+} from "../../users/passwords.js";
+import { fields, SignedIn } from "../../users/schemas.js";
 import { invalidCredentials, startSession } from "./sessions.js";
 import {
   ensureMainSubaccount,
   findLogin,
   findReferrerId,
   insertUser,
-} from "./users.js";
+} from "../../users/users.js";
 
 const PURPOSE = "verify_email";
 const SIGNUP_LIFETIME_MS = 7 * DAY_MS;

@@ -2,34 +2,25 @@ import { Refusal } from "@tare/rules";
 import { TOTP } from "otpauth";
 import { z } from "zod";
 import { input, output } from "../../http/index.js";
-import { clearGuesses } from "./attempts.js";
-import { distrustDevices, trustSessionDevice } from "./devices.js";
-import { sendSecurityMail } from "./mails.js";
-import { confirmOwner } from "./passwords.js";
-import { deleteRecoveryCodes, issueRecoveryCodes } from "./recovery-codes.js";
-import { safeguardAccount } from "./safeguards.js";
-import { fields } from "./schemas.js";
+
+import { distrustDevices, trustSessionDevice } from "../../users/devices.js";
+import { sendSecurityMail } from "../../users/mails.js";
+import { confirmOwner } from "../../users/passwords.js";
+import { issueRecoveryCodes } from "../../users/recovery-codes.js";
+import { turnOffTwoFactor } from "../../users/safeguards.js";
+import { fields } from "../../users/schemas.js";
 import {
   loadTwoFactor,
   spendCode,
   spendTwoFactorCode,
-  twoFactorCounter,
   twoFactorNotSetUp,
-} from "./two-factor-codes.js";
+} from "../../users/two-factor-codes.js";
 
 const RecoveryCodes = z.object({ recoveryCodes: z.array(z.string()) });
 
-const alreadyOn = () =>
-  new Refusal(
-    "two_factor_already_on",
-    "Two-factor authentication is already on.",
-  );
+const alreadyOn = () => new Refusal("two_factor_already_on");
 
-const setUpAgain = () =>
-  new Refusal(
-    "two_factor_not_started",
-    "Start setting up two-factor authentication again.",
-  );
+const setUpAgain = () => new Refusal("two_factor_not_started");
 
 async function beginSetUp({ db, vault }, userId) {
   const authenticator = new TOTP({ issuer: "Tare" });
@@ -89,28 +80,6 @@ async function renewRecoveryCodes(context, userId, code) {
     return { recoveryCodes: await issueRecoveryCodes(context, tx, userId) };
   });
 }
-
-/** `sessionId`, if given, is the session that stays signed in. */
-export const turnOffTwoFactor = (context, { userId, sessionId }) =>
-  context.db.transaction(async (tx) => {
-    const { rowCount } = await tx.query(
-      "UPDATE users SET two_factor_enabled = false, two_factor_secret = NULL WHERE id = $1 AND two_factor_enabled",
-      [userId],
-    );
-    if (rowCount === 0)
-      throw new Refusal(
-        "two_factor_already_off",
-        "Two-factor authentication is already off.",
-      );
-
-    await clearGuesses(tx, twoFactorCounter(userId));
-    await deleteRecoveryCodes(tx, userId);
-    await safeguardAccount(context, tx, {
-      userId,
-      exceptSessionId: sessionId,
-      change: "Two-factor authentication was turned off",
-    });
-  });
 
 export const twoFactorRoutes = (context) => [
   {

@@ -1,7 +1,7 @@
 import { normalizeName, notFound, subaccountNameProblem } from "@tare/rules";
 import { z } from "zod";
 import { idParams, input, output, toList } from "../../http/index.js";
-import { endSubaccountKeys } from "../auth/index.js";
+import { endSubaccountKeys } from "../../users/index.js";
 import { presentSubaccount } from "./present.js";
 import { Subaccount } from "./schemas.js";
 

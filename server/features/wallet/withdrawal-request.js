@@ -9,7 +9,7 @@ import { recallResult } from "../../sequencer/index.js";
 import {
   requireWithdrawalsAllowed,
   spendTwoFactorCode,
-} from "../auth/index.js";
+} from "../../users/index.js";
 import { findNetwork, tokensOn } from "./assets.js";
 
 async function readDestination(

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { endSubaccountKeys } from "../../features/auth/index.js";
+import { endSubaccountKeys } from "../../users/index.js";
 import { startExchange } from "../support/index.js";
 
 const exchange = await startExchange();

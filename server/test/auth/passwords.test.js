@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY_MS } from "@tare/rules";
-import { requireWithdrawalsAllowed } from "../../features/auth/index.js";
+import { requireWithdrawalsAllowed } from "../../users/index.js";
 import {
   inParallel,
   mailedCode,
@@ -144,6 +144,7 @@ test("a session cannot be used to guess the password without limit", async () =>
     {
       status: 422,
       code: "password_wrong",
+      params: {},
       reason: "That password is wrong.",
       field: "currentPassword",
     },

@@ -53,6 +53,7 @@ test("signing up works with the email, country and codes as people type them", a
     referredBy: referrer.id,
     onboardingDone: false,
     notifications: DEFAULT_NOTIFICATIONS,
+    frozen: false,
     withdrawalsHeldUntil: null,
     createdAt: new Date(exchange.clock.now()).toISOString(),
   });

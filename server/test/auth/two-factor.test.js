@@ -2,10 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY_MS, MINUTE_MS } from "@tare/rules";
 import { authenticatorCode } from "../../../dev/support/customer.js";
-import {
-  confirmRootedTrade,
-  spendTwoFactorCode,
-} from "../../features/auth/index.js";
+import { confirmRootedTrade, spendTwoFactorCode } from "../../users/index.js";
 import {
   inParallel,
   outcomeOf,

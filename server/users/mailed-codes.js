@@ -1,16 +1,11 @@
 import { CODE_LENGTH, MINUTE_MS, Refusal } from "@tare/rules";
-import { randomCode } from "../../secrets.js";
+import { randomCode } from "../secrets.js";
 
 export const CODE_LIFETIME_MINUTES = 10;
 const MAX_TRIES = 5;
 
 // One answer for wrong, expired, used and never sent, so that it says nothing about the address.
-export const codeInvalid = () =>
-  new Refusal(
-    "code_invalid",
-    "That code is wrong or has expired. Check the newest mail, or ask for another.",
-    "code",
-  );
+export const codeInvalid = () => new Refusal("code_invalid", {}, "code");
 
 const digestOf = (vault, { email, code }) => vault.digest(`${email}:${code}`);
 

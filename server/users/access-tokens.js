@@ -9,7 +9,7 @@ const CACHED_TOKENS = 20_000;
 const ENDED_TOPIC = "credentials-ended";
 
 export const sessionOver = () =>
-  new Refusal("unauthorized", "Your session has ended. Sign in again.");
+  new Refusal("unauthorized", { case: "session_over" });
 
 // fast-jwt's own cache hashes the token at every use, which is a twelfth of an order's cost. That would hide nothing
 // here: whoever can read this memory finds the signing key in it.

@@ -1,4 +1,4 @@
-import { paragraphs } from "../../formats.js";
+import { paragraphs } from "../formats.js";
 import { CODE_LIFETIME_MINUTES } from "./mailed-codes.js";
 
 const codeMail = (subject, use) => (code) => ({

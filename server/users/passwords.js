@@ -40,8 +40,7 @@ export async function confirmPassword(
   );
 
   const isRight = await tryPassword(context, { ...user, password });
-  if (!isRight)
-    throw new Refusal("password_wrong", "That password is wrong.", field);
+  if (!isRight) throw new Refusal("password_wrong", {}, field);
 }
 
 /** Makes a signed-in user prove who they are: the password, and a code if 2FA is on. */

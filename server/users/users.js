@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { DEFAULT_NOTIFICATIONS, Refusal } from "@tare/rules";
-import { randomCode } from "../../secrets.js";
+import { randomCode } from "../secrets.js";
 
 const REFERRAL_CODE_LENGTH = 8;
 
@@ -9,6 +9,7 @@ export const loadUser = ({ db, clock }, userId) =>
   db.row(
     `SELECT id, email, true AS email_verified, country, kyc_status, two_factor_enabled,
             referral_code, referred_by, onboarding_done, notifications, created_at,
+            EXISTS (SELECT FROM traders WHERE user_id = users.id AND frozen) AS frozen,
             CASE WHEN withdrawals_held_until > $2 THEN withdrawals_held_until END AS withdrawals_held_until,
             (SELECT rejection_reason FROM kyc_submissions
              WHERE user_id = users.id ORDER BY id DESC LIMIT 1) AS kyc_rejection_reason
@@ -30,11 +31,7 @@ export async function findReferrerId(db, referralCode) {
     [referralCode],
   );
   if (!referrer) {
-    throw new Refusal(
-      "referral_code_unknown",
-      "No account has this referral code. Check it, or leave it empty.",
-      "referralCode",
-    );
+    throw new Refusal("referral_code_unknown", {}, "referralCode");
   }
   return referrer.id;
 }

@@ -1,5 +1,5 @@
 import { RECOVERY_CODE_LENGTH } from "@tare/rules";
-import { randomCode } from "../../secrets.js";
+import { randomCode } from "../secrets.js";
 
 const RECOVERY_CODE_COUNT = 10;
 

@@ -1,4 +1,9 @@
-import { codeProblem, MINUTE_MS, Refusal } from "@tare/rules";
+import {
+  codeProblem,
+  MINUTE_MS,
+  RECOVERY_CODE_LENGTH,
+  Refusal,
+} from "@tare/rules";
 import { TOTP } from "otpauth";
 import { limitGuesses } from "./attempts.js";
 import { digestOfCode, takeRecoveryCode } from "./recovery-codes.js";
@@ -6,18 +11,13 @@ import { digestOfCode, takeRecoveryCode } from "./recovery-codes.js";
 // Longer than any code stays valid. It is also how long a retry may repeat one.
 const REMEMBER_SPENT_MS = 10 * MINUTE_MS;
 
-const REFUSAL_REASONS = {
-  wrong: "That 2FA code is wrong.",
-  spent: "That 2FA code has been used. Wait for the next one.",
-};
-
 export const twoFactorCounter = (userId) => ({
   kind: "two_factor",
   subject: userId,
 });
 
 export const twoFactorNotSetUp = () =>
-  new Refusal("two_factor_required", "Set up two-factor authentication first.");
+  new Refusal("two_factor_required", { case: "not_set_up" });
 
 export const loadTwoFactor = (db, userId) =>
   db.row(
@@ -68,20 +68,21 @@ async function judgeCode(context, tx, use) {
 
 /** One user's codes are judged one at a time, which is what makes a code work only once. */
 export async function spendCode(context, use, field = "twoFactorCode") {
-  if (!use.code)
-    throw new Refusal(
-      "two_factor_required",
-      "Enter the code from your authenticator app.",
-      field,
-    );
+  if (!use.code) throw new Refusal("two_factor_required", {}, field);
 
   const verdict = await limitGuesses(
     context,
     twoFactorCounter(use.userId),
     (tx) => judgeCode(context, tx, use),
   );
-  if (verdict in REFUSAL_REASONS)
-    throw new Refusal("two_factor_invalid", REFUSAL_REASONS[verdict], field);
+  if (verdict === "right" || verdict === "repeated") return;
+
+  const isRecoveryCode = use.code.length === RECOVERY_CODE_LENGTH;
+  throw new Refusal(
+    "two_factor_invalid",
+    { case: isRecoveryCode ? "recovery" : verdict },
+    field,
+  );
 }
 
 async function requireCode(context, use) {

@@ -8,7 +8,7 @@ import {
 } from "@tare/rules";
 import { countries } from "countries-list";
 import { z } from "zod";
-import { input, output } from "../../http/index.js";
+import { input, output } from "../http/index.js";
 
 export const fields = {
   email: input.ruled(emailProblem, normalizeEmail),
@@ -52,6 +52,7 @@ export const User = z
     referredBy: output.uuid.nullable(),
     onboardingDone: z.boolean(),
     notifications: z.record(NotificationTopic, NotificationChannels),
+    frozen: z.boolean(),
     withdrawalsHeldUntil: output.time.nullable(),
     createdAt: output.time,
   })

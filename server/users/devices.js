@@ -1,5 +1,5 @@
 import { DAY_MS } from "@tare/rules";
-import { hashToken } from "../../secrets.js";
+import { hashToken } from "../secrets.js";
 
 const TRUST_MS = 180 * DAY_MS;
 

@@ -1,25 +1,20 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@tare/rules";
-import { TimedRefusal } from "../../http/index.js";
+import { TimedRefusal } from "../http/index.js";
 
 const MAX_WRONG_GUESSES = 5;
 const LOCK_MS = 15 * MINUTE_MS;
 const FORGET_GUESSES_MS = DAY_MS;
 const MAX_MAILS_AN_HOUR = 5;
 
-const REFUSALS = {
-  password: ["sign_in_locked", "Too many wrong passwords."],
-  two_factor: ["two_factor_locked", "Too many wrong 2FA codes."],
-  mail: ["too_many_mails", "Too many codes were requested for this address."],
+const REFUSAL_CODES = {
+  password: "sign_in_locked",
+  two_factor: "two_factor_locked",
+  mail: "too_many_mails",
 };
 
 function tooMany(kind, untilMs, nowMs) {
-  const [code, cause] = REFUSALS[kind];
   const minutes = Math.ceil((untilMs - nowMs) / MINUTE_MS);
-  return new TimedRefusal(
-    code,
-    `${cause} Try again in ${minutes} min.`,
-    untilMs,
-  );
+  return new TimedRefusal(REFUSAL_CODES[kind], { minutes }, untilMs);
 }
 
 /** Holds the counter's row until the transaction ends, so that parallel attempts take turns. */
