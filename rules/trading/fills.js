@@ -1,6 +1,7 @@
-import { formatUnits, max, min, multiplyDown } from "../decimal.js";
+import { max, min, multiplyDown } from "../decimal.js";
 import { Refusal } from "../refusal.js";
 import { feeFor, holdFor, loanHoldFor } from "./holds.js";
+import { MODES } from "./modes.js";
 import {
   closableSize,
   isLiquidatableAt,
@@ -14,7 +15,7 @@ import {
  *
  * `order` is `{ mode, side, leverage, limitPrice, remaining, heldQuantity, hold, position, tier }` before the
  * fill. The answer has the order's new `hold` and `loanHold`, and the parts of a position that the fill `closed`
- * and `opened`. A fill never takes more than the hold that it frees: rounding gives way.
+ * and `opened`. A fill never takes more than the hold that it frees: the fee gives way, as far as zero.
  */
 export function workOutFill(order, price, quantity, feeRate) {
   const stillHeld = min(order.remaining - quantity, order.heldQuantity);
@@ -24,7 +25,7 @@ export function workOutFill(order, price, quantity, feeRate) {
     price,
     quantity,
     notional: multiplyDown(quantity, price),
-    hold: holdFor(order, stillHeld, holdPrice, order.tier),
+    hold: min(holdFor(order, stillHeld, holdPrice, order.tier), order.hold),
     loanHold: loanHoldFor(order, stillHeld, holdPrice),
     fee: 0n,
     rebate: 0n,
@@ -32,20 +33,20 @@ export function workOutFill(order, price, quantity, feeRate) {
     opened: null,
   };
 
-  if (order.mode === "spot") chargeSpotFill(fill, order, feeRate);
-  else chargePositionFill(fill, order, feeRate);
+  if (MODES[order.mode].hasPositions) chargePositionFill(fill, order, feeRate);
+  else chargeSpotFill(fill, order, feeRate);
 
   return fill;
 }
 
 function chargeSpotFill(fill, order, feeRate) {
-  const fee = feeFor(fill.notional, feeRate);
-
-  fill.fee =
-    order.side === "buy"
-      ? min(fee, order.hold - fill.hold - fill.notional)
-      : fee;
+  fill.fee = feeFor(fill.notional, feeRate);
   fill.rebate = multiplyDown(fill.notional, order.tier.rebateRate);
+  if (order.side === "sell") return;
+
+  const unspent = order.hold - fill.notional;
+  fill.hold = min(fill.hold, unspent);
+  fill.fee = min(fill.fee, unspent - fill.hold);
 }
 
 function chargePositionFill(fill, order, feeRate) {
@@ -78,13 +79,14 @@ export function positionAfter(order, { closed, opened }) {
     size = 0n,
     cost = 0n,
     margin = 0n,
-    leverage,
+    postedMargin = 0n,
   } = order.position ?? {};
 
   if (closed) {
     size -= closed.quantity;
     cost -= closed.cost;
     margin -= closed.margin;
+    postedMargin -= closed.postedMargin;
   }
 
   if (opened) {
@@ -92,40 +94,25 @@ export function positionAfter(order, { closed, opened }) {
     size += opened.quantity;
     cost += opened.cost;
     margin += opened.margin;
-    leverage = order.leverage;
+    postedMargin += opened.margin;
   }
 
-  return size > 0n ? { side, size, cost, margin, leverage } : null;
+  return size > 0n ? { side, size, cost, margin, postedMargin } : null;
 }
 
 /** Why a user's order may not have this fill, or null if it may. */
 export function refusalOfFill(order, fill, { instrument, markPrice }) {
-  if (fill.closed && fill.closed.returned < 0n) {
-    return new Refusal(
-      "beyond_bankruptcy",
-      "At this price the position would lose more than its margin.",
-      "price",
-    );
-  }
+  if (fill.closed && fill.closed.returned < 0n)
+    return new Refusal("beyond_bankruptcy", {}, "price");
   if (!fill.opened) return null;
 
   const position = positionAfter(order, fill);
-  const { maxPositionSize, base, tickSize } = instrument;
+  const { maxPositionSize: most, base, tickSize } = instrument;
 
-  if (maxPositionSize !== null && position.size > maxPositionSize) {
-    return new Refusal(
-      "position_too_large",
-      `A position in this market can be ${formatUnits(maxPositionSize)} ${base} at most.`,
-      "quantity",
-    );
-  }
-  if (markPrice !== null && isLiquidatableAt(position, markPrice, tickSize)) {
-    return new Refusal(
-      "would_liquidate",
-      "At this price the position would be liquidated at once.",
-      "price",
-    );
-  }
+  if (most !== null && position.size > most)
+    return new Refusal("position_too_large", { most, asset: base }, "quantity");
+  if (markPrice !== null && isLiquidatableAt(position, markPrice, tickSize))
+    return new Refusal("would_liquidate", {}, "price");
 
   return null;
 }

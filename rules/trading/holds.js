@@ -1,10 +1,11 @@
 import { multiplyDown, multiplyUp } from "../decimal.js";
+import { MODES } from "./modes.js";
 import { marginFor } from "./positions.js";
 
 export const feeFor = (notional, feeRate) => multiplyUp(notional, feeRate);
 
 export const holdsBaseAsset = ({ mode, side }) =>
-  mode === "spot" && side === "sell";
+  side === "sell" && !MODES[mode].hasPositions;
 
 export const holdAsset = (order, instrument) =>
   holdsBaseAsset(order) ? instrument.base : instrument.quote;
@@ -21,7 +22,7 @@ export function holdFor(order, quantity, price, tier) {
 
 /** The loan that a margin order reserves in the lending account. */
 export function loanHoldFor(order, quantity, price) {
-  if (order.mode !== "margin") return 0n;
+  if (!MODES[order.mode].borrows) return 0n;
   if (order.side === "sell") return quantity;
 
   const notional = multiplyDown(quantity, price);

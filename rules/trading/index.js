@@ -1,9 +1,12 @@
 export * from "./fills.js";
 export * from "./funding.js";
 export * from "./holds.js";
+export * from "./modes.js";
 export * from "./order-plan.js";
 export * from "./order-preview.js";
+export { nothingWithin } from "./order-pricing.js";
 export * from "./order-terms.js";
+export * from "./order-types.js";
 export * from "./positions.js";
 export * from "./prices.js";
 export * from "./settings.js";

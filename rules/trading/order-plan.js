@@ -1,40 +1,43 @@
-import { formatUnits, min, multiplyDown, roundDownTo } from "../decimal.js";
+import {
+  min,
+  multiplyDown,
+  ratioUp,
+  roundDownTo,
+  roundUpTo,
+} from "../decimal.js";
 import { Refusal } from "../refusal.js";
 import { refusalOfFill, workOutFill } from "./fills.js";
 import { holdFor, loanHoldFor } from "./holds.js";
+import { MODES } from "./modes.js";
 import { priceOrder } from "./order-pricing.js";
 import {
   checkOrderFields,
   checkOrderFitsInstrument,
   isGiven,
+  isImmediate,
 } from "./order-terms.js";
 import { closableSize } from "./positions.js";
 
-export const isImmediate = ({ price, timeInForce }) =>
-  !isGiven(price) || timeInForce === "ioc";
-
-/** In margin mode an order against the position can only reduce it. */
+/** Where positions do not turn around, an order against one can only reduce it. */
 export const isReduceOnly = ({ mode, side, reduceOnly }, position) =>
   reduceOnly === true ||
-  (mode === "margin" && closableSize(position, side) > 0n);
+  (closableSize(position, side) > 0n && !MODES[mode].turnsAround);
 
-const isRiskChecked = ({ mode, isQuote }) => mode !== "spot" && !isQuote;
+const isRiskChecked = ({ mode, isQuote }) =>
+  MODES[mode].hasPositions && !isQuote;
 
 /** Whether a stale index keeps the order from opening a position. */
 export const awaitsIndex = (request, market) =>
   isRiskChecked(request) && !market.indexFresh;
 
-export const staleIndexRefusal = () =>
-  new Refusal(
-    "index_stale",
-    "The index price is out of date. Until it is back you can only close positions and add margin.",
-  );
+export const staleIndexRefusal = () => new Refusal("index_stale");
 
 /**
  * Rounds and checks an order, and works out what it must hold. Throws a Refusal for anything but a lack of
  * funds. The engine and the order form both go by this.
  *
- * `position` is the subaccount's position in this market and mode, or null.
+ * `position` is the subaccount's position in this market and mode, or null. An order that was accepted earlier is
+ * planned again at its turn, with an `acceptedLimit`: that is then its limit, and no minimum applies.
  */
 export function planOrder(request, market, tier, position) {
   const { instrument } = market;
@@ -54,7 +57,7 @@ export function planOrder(request, market, tier, position) {
     request,
     market,
   );
-  if (quantity !== closable)
+  if (quantity !== closable && !isGiven(request.acceptedLimit))
     checkNotional(quantity, price ?? expectedPrice, instrument);
 
   // An order that may rest can outlive the position that it would have closed.
@@ -88,19 +91,14 @@ export function planOrder(request, market, tier, position) {
 }
 
 function orderQuantity(request, { lotSize, base }, reduceOnly, closable) {
-  if (reduceOnly && closable === 0n) {
-    throw new Refusal(
-      "nothing_to_reduce",
-      "There is no position for this order to reduce.",
-      "reduceOnly",
-    );
-  }
+  if (reduceOnly && closable === 0n)
+    throw new Refusal("nothing_to_reduce", {}, "reduceOnly");
 
   const quantity = roundDownTo(request.quantity, lotSize);
   if (quantity <= 0n) {
     throw new Refusal(
       "below_min_notional",
-      `The quantity must be at least ${formatUnits(lotSize)} ${base}.`,
+      { case: "lot", leastQuantity: lotSize, asset: base },
       "quantity",
     );
   }
@@ -108,12 +106,13 @@ function orderQuantity(request, { lotSize, base }, reduceOnly, closable) {
   return reduceOnly ? min(quantity, closable) : quantity;
 }
 
-function checkNotional(quantity, price, { minNotional, quote }) {
+function checkNotional(quantity, price, { minNotional, quote, lotSize }) {
   if (multiplyDown(quantity, price) >= minNotional) return;
 
+  const leastQuantity = roundUpTo(ratioUp(minNotional, price), lotSize);
   throw new Refusal(
     "below_min_notional",
-    `An order must be worth at least ${formatUnits(minNotional)} ${quote}.`,
+    { least: minNotional, asset: quote, leastQuantity },
     "quantity",
   );
 }

@@ -1,19 +1,21 @@
-// What the order form shows. `account` is `{ tier, position, available }`, `available` being the balance of
-// the order's `holdAsset`. The market also has `bids` and `asks`: `[price, size]` levels, best first.
+// What the order form shows. `account` is `{ tier, position, available, openOrders? }`: `available` is the balance
+// of the order's `holdAsset`, and `openOrders` are the user's in all their subaccounts. The market also has `bids`
+// and `asks`: `[price, size]` levels, best first.
 
 import { max, min, ratioDown, roundDownTo } from "../decimal.js";
 import { attempt, shortfall } from "../refusal.js";
 import { positionAfter, refusalOfFill, workOutFill } from "./fills.js";
 import { holdAsset, holdFor, holdsBaseAsset } from "./holds.js";
-import {
-  awaitsIndex,
-  isImmediate,
-  isReduceOnly,
-  planOrder,
-} from "./order-plan.js";
+import { MODES } from "./modes.js";
+import { awaitsIndex, isReduceOnly, planOrder } from "./order-plan.js";
 import { priceOrder } from "./order-pricing.js";
-import { checkOrderFields } from "./order-terms.js";
-import { closableSize, liquidationPrice } from "./positions.js";
+import { checkOrderFields, isImmediate } from "./order-terms.js";
+import {
+  madeReduceOnly,
+  opposingOrders,
+  withoutOwnOrders,
+} from "./own-orders.js";
+import { closableSize, leverageOf, liquidationPrice } from "./positions.js";
 import { isBeyond } from "./prices.js";
 
 /**
@@ -21,8 +23,12 @@ import { isBeyond } from "./prices.js";
  *
  * `refusal` is the engine's answer if it would refuse, else null. The figures are there unless the order itself
  * is unsound, so a form can show the cost of one that the user cannot afford.
+ *
+ * Of the user's own orders, it would cancel the `selfTrades`, and `madeReduceOnly` lists `{ order, quantity }` for
+ * those that its position would cut down to closing that quantity.
  */
-export function previewOrder(request, market, { tier, position, available }) {
+export function previewOrder(request, market, account) {
+  const { tier, position, available, openOrders = [] } = account;
   const { result: plan, refusal } = attempt(() =>
     planOrder(request, market, tier, position),
   );
@@ -30,7 +36,8 @@ export function previewOrder(request, market, { tier, position, available }) {
 
   const { instrument } = market;
   const { price, limitPrice, reduceOnly, hold, trigger } = plan;
-  const outcome = playOut(plan, market);
+  const opposing = opposingOrders(openOrders, instrument.symbol, plan.side);
+  const { reached, ...outcome } = playOut(plan, market, opposing);
 
   return {
     refusal: shortfall(
@@ -53,26 +60,37 @@ export function previewOrder(request, market, { tier, position, available }) {
     liquidationPrice:
       outcome.position &&
       liquidationPrice(outcome.position, instrument.tickSize),
+    selfTrades: opposing.filter(
+      (order) => !trigger && !isBeyond(order.price, reached, plan.side),
+    ),
+    madeReduceOnly: madeReduceOnly(opposing, request, outcome.position),
   };
 }
 
 /** The liquidity that an order would meet, as `[price, size, feeRate]`. */
-function expectedLiquidity(plan, market) {
+function expectedLiquidity(plan, market, opposing) {
   const { side, limitPrice, remaining, tier, trigger } = plan;
   if (trigger)
     return [[plan.price ?? trigger.triggerPrice, remaining, tier.takerFeeRate]];
 
-  const taken = (side === "buy" ? market.asks : market.bids)
-    .filter(([price]) => !isBeyond(price, limitPrice, side))
-    .map(([price, size]) => [price, size, tier.takerFeeRate]);
+  const inReach = (side === "buy" ? market.asks : market.bids).filter(
+    ([price]) => !isBeyond(price, limitPrice, side),
+  );
+  const taken = withoutOwnOrders(inReach, opposing).map(([price, size]) => [
+    price,
+    size,
+    tier.takerFeeRate,
+  ]);
 
   return isImmediate(plan)
     ? taken
     : [...taken, [limitPrice, remaining, tier.makerFeeRate]];
 }
 
-function playOut(plan, market) {
+/** `reached` is the furthest price that the order gets to. */
+function playOut(plan, market, opposing) {
   const order = { ...plan };
+  const liquidity = expectedLiquidity(plan, market, opposing);
   const totals = {
     filledQty: 0n,
     notional: 0n,
@@ -80,9 +98,10 @@ function playOut(plan, market) {
     rebate: 0n,
     margin: 0n,
     realizedPnl: 0n,
+    reached: plan.limitPrice,
   };
 
-  for (const [price, size, feeRate] of expectedLiquidity(plan, market)) {
+  for (const [price, size, feeRate] of liquidity) {
     const fill = workOutFill(order, price, min(size, order.remaining), feeRate);
     if (!plan.trigger && refusalOfFill(order, fill, market)) break;
 
@@ -96,10 +115,18 @@ function playOut(plan, market) {
     order.position = positionAfter(order, fill);
     order.remaining -= fill.quantity;
     order.hold = fill.hold;
-    if (order.remaining === 0n) break;
+    if (order.remaining === 0n) {
+      totals.reached = price;
+      break;
+    }
   }
 
-  return { ...totals, position: order.position };
+  const position = order.position && {
+    ...order.position,
+    leverage: leverageOf({ ...order.position, mode: plan.mode }),
+  };
+
+  return { ...totals, position };
 }
 
 /** The quantity at 100% on the slider: the most that the account can pay for. Zero while there is no price. */
@@ -123,7 +150,8 @@ export function maxQuantity(request, market, { tier, position, available }) {
   const affordable =
     largestWhere(isAffordable) * lotSize +
     (isImmediate(request) ? closable : 0n);
-  if (request.mode === "spot" || maxPositionSize === null) return affordable;
+  if (!MODES[request.mode].hasPositions || maxPositionSize === null)
+    return affordable;
 
   const alreadyOpen = (position?.size ?? 0n) - closable;
   const room = roundDownTo(max(0n, maxPositionSize - alreadyOpen), lotSize);

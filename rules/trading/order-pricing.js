@@ -1,6 +1,7 @@
-import { formatUnits, max } from "../decimal.js";
+import { max } from "../decimal.js";
 import { Refusal } from "../refusal.js";
-import { isGiven } from "./order-terms.js";
+import { isGiven, mayTake } from "./order-terms.js";
+import { isStopType } from "./order-types.js";
 import {
   bandCentre,
   bandEdge,
@@ -9,7 +10,7 @@ import {
   roundPrice,
   tighterLimit,
 } from "./prices.js";
-import { isStopType, planTrigger } from "./stops.js";
+import { planTrigger } from "./stops.js";
 
 /**
  * The prices of an order, whatever its size: its own rounded `price`, the worst that it may trade at
@@ -24,18 +25,15 @@ export function priceOrder(request, market) {
   if (isStopType(request.type)) return priceStop(request, price, market);
 
   const best = side === "buy" ? market.bestAsk : market.bestBid;
-  if (price !== null) checkBand(price, side, market);
-
-  const limitPrice = price ?? marketLimit(request, best, market);
+  const limitPrice =
+    request.acceptedLimit ??
+    (price === null
+      ? marketLimit(request, best, market)
+      : priceInBand(price, side, market));
   const crosses = best !== null && !isBeyond(best, limitPrice, side);
 
-  if (crosses && request.timeInForce === "post_only") {
-    throw new Refusal(
-      "would_trade",
-      "This post-only order would trade at once.",
-      "price",
-    );
-  }
+  if (crosses && !mayTake(request))
+    throw new Refusal("would_trade", {}, "price");
   if (!crosses && price === null) throw noLiquidity(side);
 
   const expectedPrice = crosses ? best : limitPrice;
@@ -59,29 +57,35 @@ function ownPrice(request, { tickSize }) {
 
   throw new Refusal(
     "invalid_price",
-    `The price must be at least ${formatUnits(tickSize)}.`,
+    { case: "limit", least: tickSize },
     "price",
   );
 }
 
-function checkBand(price, side, market) {
+function priceInBand(price, side, market) {
   const centre = bandCentre(market);
-  if (centre === null || !isBeyond(price, centre, side)) return;
+  if (centre === null || !isBeyond(price, centre, side)) return price;
 
   const edge = bandEdge(market, centre, side);
-  if (!isBeyond(price, edge, side)) return;
+  if (!isBeyond(price, edge, side)) return price;
 
-  const bound = side === "buy" ? "above" : "below";
-  throw new Refusal(
-    "price_out_of_band",
-    `That price is too far from the market: a ${side} cannot be ${bound} ${formatUnits(edge)} now.`,
-    "price",
-  );
+  throw new Refusal("price_out_of_band", { case: side, edge }, "price");
 }
 
-function marketLimit({ side, usesWholeBand }, best, market) {
+/** The exchange's own limit, or the `worstPrice` that the user confirmed if that is tighter. */
+function marketLimit(request, best, market) {
+  const { side, worstPrice } = request;
   if (best === null) throw noLiquidity(side);
 
+  const reach = marketReach(request, best, market);
+  if (!isGiven(worstPrice)) return reach;
+  if (isBeyond(best, worstPrice, side)) throw nothingWithin(worstPrice);
+
+  const confirmed = roundPrice(worstPrice, side, market.instrument.tickSize);
+  return tighterLimit(reach, confirmed, side);
+}
+
+function marketReach({ side, usesWholeBand }, best, market) {
   const centre = bandCentre(market);
   const anchor = centre ?? market.lastPrice;
   if (usesWholeBand && anchor !== null) return bandEdge(market, anchor, side);
@@ -99,8 +103,7 @@ function marketLimit({ side, usesWholeBand }, best, market) {
     : tighterLimit(limit, bandEdge(market, centre, side), side);
 }
 
-const noLiquidity = (side) =>
-  new Refusal(
-    "no_liquidity",
-    `Nobody is ${side === "buy" ? "selling" : "buying"} near the market price right now.`,
-  );
+const noLiquidity = (side) => new Refusal("no_liquidity", { case: side });
+
+export const nothingWithin = (worstPrice) =>
+  new Refusal("no_liquidity", { case: "worst_price", worstPrice });

@@ -1,75 +1,47 @@
 import { Refusal } from "../refusal.js";
-import { maxLeverage } from "./positions.js";
-
-const TYPE_NAMES = {
-  limit: "A limit order",
-  market: "A market order",
-  stop: "A stop",
-  trailing_stop: "A trailing stop",
-};
-
-const FIELD_NAMES = {
-  price: "price",
-  triggerPrice: "trigger price",
-  trailDelta: "trail",
-};
+import { maxLeverage, tradesIn } from "./modes.js";
+import { ORDER_TYPES, TIMES_IN_FORCE } from "./order-types.js";
 
 export const isGiven = (value) => value !== undefined && value !== null;
 
-function checkField(type, field, value, isNeeded) {
-  if (isGiven(value) === isNeeded) return;
+export const mayTake = ({ timeInForce }) =>
+  !isGiven(timeInForce) || TIMES_IN_FORCE[timeInForce].takes;
 
-  const verb = isNeeded ? "needs a" : "takes no";
-  throw new Refusal(
-    "invalid_request",
-    `${TYPE_NAMES[type]} ${verb} ${FIELD_NAMES[field]}.`,
-    field,
-  );
+/** Whether what it cannot trade at once is cancelled. */
+export const isImmediate = ({ price, timeInForce }) =>
+  !isGiven(price) ||
+  (isGiven(timeInForce) && !TIMES_IN_FORCE[timeInForce].rests);
+
+function checkField(field, value, rule) {
+  if (isGiven(value) ? rule !== undefined : rule !== "needed") return;
+
+  const problem = rule === "needed" ? "needs" : "takes_no";
+  throw new Refusal("invalid_request", { case: `${problem}_${field}` }, field);
 }
 
 /** A stray field is refused, since whoever sent it believes that it protects them. */
-export function checkOrderFields({
-  type,
-  price,
-  triggerPrice,
-  trailDelta,
-  timeInForce,
-}) {
-  if (type !== "stop") checkField(type, "price", price, type === "limit");
-  checkField(type, "triggerPrice", triggerPrice, type === "stop");
-  checkField(type, "trailDelta", trailDelta, type === "trailing_stop");
+export function checkOrderFields(order) {
+  const { fields } = ORDER_TYPES[order.type];
 
-  if (timeInForce === "post_only" && !isGiven(price)) {
-    throw new Refusal(
-      "invalid_request",
-      "A post-only order needs a price.",
-      "timeInForce",
-    );
-  }
-}
+  checkField("price", order.price, fields.price);
+  checkField("triggerPrice", order.triggerPrice, fields.triggerPrice);
+  checkField("trailDelta", order.trailDelta, fields.trailDelta);
+  checkField(
+    "triggerDirection",
+    order.triggerDirection,
+    fields.triggerDirection,
+  );
+  checkField("worstPrice", order.worstPrice, fields.worstPrice);
 
-/** The modes in which an instrument trades. */
-export function modesOf(instrument) {
-  if (instrument.type === "perp") return ["perp"];
-
-  return instrument.maxLeverage > 1 ? ["spot", "margin"] : ["spot"];
+  if (!mayTake(order) && !isGiven(order.price))
+    throw new Refusal("invalid_request", { case: "post_only" }, "timeInForce");
 }
 
 function checkLeverage(leverage, most) {
-  if (!Number.isInteger(leverage) || leverage < 1) {
-    throw new Refusal(
-      "invalid_request",
-      "Leverage must be a whole number, 1 or more.",
-      "leverage",
-    );
-  }
-  if (leverage > most) {
-    throw new Refusal(
-      "leverage_too_high",
-      `Leverage can be ${most}x at most here.`,
-      "leverage",
-    );
-  }
+  if (!Number.isInteger(leverage) || leverage < 1)
+    throw new Refusal("invalid_request", { case: "leverage" }, "leverage");
+  if (leverage > most)
+    throw new Refusal("leverage_too_high", { most }, "leverage");
 }
 
 /** `reduced` is the position that the order can only reduce, or null. That stays possible when its mode is withdrawn. */
@@ -78,17 +50,10 @@ export function checkOrderFitsInstrument(
   instrument,
   reduced,
 ) {
-  if (instrument.status === "halted") {
-    throw new Refusal("market_halted", "Trading in this market is paused.");
-  }
+  if (instrument.status === "halted") throw new Refusal("market_halted");
 
   checkLeverage(leverage ?? 1, maxLeverage(mode, instrument));
 
-  if (mode !== reduced?.mode && !modesOf(instrument).includes(mode)) {
-    throw new Refusal(
-      "invalid_mode",
-      `This market does not trade in ${mode} mode.`,
-      "mode",
-    );
-  }
+  if (mode !== reduced?.mode && !tradesIn(instrument, mode))
+    throw new Refusal("invalid_mode", { case: mode }, "mode");
 }

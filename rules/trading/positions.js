@@ -1,7 +1,9 @@
-// A position is `{ side, size, cost, margin, leverage }`; cost and margin are in USDT.
+// A position is `{ side, size, cost, margin, postedMargin }`, all but its size in USDT. `postedMargin` is the part
+// of the margin that its fills posted, before any that was added, removed or charged.
 
 import {
   ONE,
+  clamp,
   divideDown,
   divideUp,
   max,
@@ -11,14 +13,10 @@ import {
   parseUnits,
   ratioDown,
 } from "../decimal.js";
+import { MODES } from "./modes.js";
 
 export const COLLATERAL = "USDT";
 export const MAINTENANCE_MARGIN_RATE = parseUnits("0.005");
-
-const MODE_LEVERAGE = { spot: 1, margin: 5, perp: 20 };
-
-export const maxLeverage = (mode, instrument) =>
-  Math.min(MODE_LEVERAGE[mode], instrument.maxLeverage);
 
 export const sideOpenedBy = (orderSide) =>
   orderSide === "buy" ? "long" : "short";
@@ -34,6 +32,14 @@ export const marginFor = (notional, leverage) =>
   leverage === 1 ? notional : divideUp(notional, BigInt(leverage));
 
 export const entryPrice = ({ cost, size }) => ratioDown(cost, size);
+
+/** To the nearest whole number. Rounding can leave dust with next to no margin, hence the bounds. */
+export function leverageOf({ mode, cost, postedMargin }) {
+  const margin = max(1n, postedMargin);
+  const nearest = Number((cost + margin / 2n) / margin);
+
+  return clamp(nearest, 1, MODES[mode].maxLeverage);
+}
 
 export const unrealizedPnl = ({ side, size, cost }, markPrice) =>
   side === "long"
@@ -78,16 +84,15 @@ export function isLiquidatableAt(position, price, tickSize) {
  */
 export function warningLevel(position, tickSize) {
   const { mode, cost, margin } = position;
-  const posted = max(margin, marginFor(cost, MODE_LEVERAGE[mode]));
+  const posted = max(margin, marginFor(cost, MODES[mode].maxLeverage));
 
   return priceAfterLosing(position, margin - posted / 2n, tickSize);
 }
 
 export function removableMargin(position, markPrice) {
   const loss = min(0n, unrealizedPnl(position, markPrice));
-  const required = marginFor(position.cost, position.leverage);
 
-  return max(0n, position.margin + loss - required);
+  return max(0n, position.margin + loss - position.postedMargin);
 }
 
 /** A margin long borrows USDT, and a margin short borrows the coin that it sold. */
@@ -103,9 +108,13 @@ export function reduction(position, quantity, notional, fullFee) {
   const roundCost = isLong ? divideUp : divideDown;
   const cost = roundCost(position.cost * quantity, position.size);
   const margin = divideDown(position.margin * quantity, position.size);
+  const postedMargin =
+    position.postedMargin === position.margin
+      ? margin
+      : divideDown(position.postedMargin * quantity, position.size);
   const pnl = isLong ? notional - cost : cost - notional;
   const returned = margin + pnl;
   const fee = min(fullFee, max(0n, returned));
 
-  return { quantity, notional, cost, margin, pnl, returned, fee };
+  return { quantity, notional, cost, margin, postedMargin, pnl, returned, fee };
 }

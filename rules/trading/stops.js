@@ -1,17 +1,21 @@
-import { formatUnits, parseUnits } from "../decimal.js";
+import { parseUnits } from "../decimal.js";
 import { Refusal } from "../refusal.js";
+import { holdsBaseAsset } from "./holds.js";
+import { isStopType } from "./order-types.js";
 import {
+  bandCentre,
+  bandEdge,
   isTriggeredAt,
+  limitBeyond,
   roundPrice,
   stopReference,
+  tighterLimit,
   trailingTrigger,
 } from "./prices.js";
 
 /** In percent. */
 export const MIN_TRAIL_DELTA = parseUnits("0.1");
 export const MAX_TRAIL_DELTA = parseUnits("10");
-
-export const isStopType = (type) => type === "stop" || type === "trailing_stop";
 
 /** The way that the price moves against a position which an order on this side would close. */
 export const lossDirection = (side) => (side === "sell" ? "falling" : "rising");
@@ -24,17 +28,23 @@ export function stopRole({ type, side, triggerDirection }) {
 }
 
 /**
- * The trigger of a new or edited stop. An edited one brings its `triggerDirection` and `peakPrice`, and keeps
- * them.
+ * What to call an order: `stop_loss` or `take_profit` if it protects a position or a holding, `trailing`, `stop` if
+ * it enters the market, and null if it is no stop.
+ */
+export function stopKind(order) {
+  if (!isStopType(order.type)) return null;
+  if (order.type === "trailing_stop") return "trailing";
+
+  return order.reduceOnly || holdsBaseAsset(order) ? stopRole(order) : "stop";
+}
+
+/**
+ * The trigger of a new or edited stop. A `triggerDirection` that it brings is kept, so a stop that the price has
+ * passed on its way here is refused rather than turned around. An edited one also keeps its `peakPrice`.
  */
 export function planTrigger(stop, market) {
   const reference = stopReference(market, stop.mode);
-  if (reference === null) {
-    throw new Refusal(
-      "no_reference_price",
-      "This market has no price yet for a stop to watch.",
-    );
-  }
+  if (reference === null) throw new Refusal("no_reference_price");
 
   const isTrailing = stop.type === "trailing_stop";
   const trigger = isTrailing
@@ -46,7 +56,7 @@ export function planTrigger(stop, market) {
   ) {
     throw new Refusal(
       "would_trigger",
-      `This stop would fire at once: the price is ${formatUnits(reference)}.`,
+      { price: reference },
       isTrailing ? "trailDelta" : "triggerPrice",
     );
   }
@@ -59,7 +69,7 @@ function planFixedTrigger(stop, reference, { tickSize }) {
   if (triggerPrice <= 0n) {
     throw new Refusal(
       "invalid_price",
-      `The trigger price must be at least ${formatUnits(tickSize)}.`,
+      { case: "trigger", least: tickSize },
       "triggerPrice",
     );
   }
@@ -79,8 +89,17 @@ function planTrailingTrigger(stop, reference) {
   if (trailDelta < MIN_TRAIL_DELTA || trailDelta > MAX_TRAIL_DELTA) {
     throw new Refusal(
       "invalid_trail_delta",
-      "The trail must be between 0.1% and 10%.",
+      { least: MIN_TRAIL_DELTA, most: MAX_TRAIL_DELTA },
       "trailDelta",
+    );
+  }
+
+  const triggerDirection = lossDirection(side);
+  if ((stop.triggerDirection ?? triggerDirection) !== triggerDirection) {
+    throw new Refusal(
+      "invalid_request",
+      { case: "trailing_direction" },
+      "triggerDirection",
     );
   }
 
@@ -88,8 +107,37 @@ function planTrailingTrigger(stop, reference) {
 
   return {
     triggerPrice: trailingTrigger(peakPrice, trailDelta, side),
-    triggerDirection: lossDirection(side),
+    triggerDirection,
     trailDelta,
     peakPrice,
   };
+}
+
+/** How far fired stops on this side may trade now: across the band or, without one, as far from the last trade. */
+export const stopReach = (market, side) =>
+  bandEdge(market, bandCentre(market) ?? stopReference(market, "spot"), side);
+
+/**
+ * The limit that a stop sets itself, or null: its price or, for a take-profit without one, a market order's
+ * slippage from the trigger.
+ */
+export function ownStopLimit(stop, { settings, instrument }) {
+  if (stop.price !== null || stopRole(stop) !== "take_profit")
+    return stop.price;
+
+  return limitBeyond(
+    stop.triggerPrice,
+    settings.marketSlippageRate,
+    stop.side,
+    instrument.tickSize,
+  );
+}
+
+/** The worst price at which a fired stop may trade now. A limit beyond the band reaches as far as the band. */
+export function firedStopLimit(stop, market) {
+  if (stop.price !== null && bandCentre(market) === null) return stop.price;
+
+  const reach = stopReach(market, stop.side);
+
+  return tighterLimit(ownStopLimit(stop, market) ?? reach, reach, stop.side);
 }

@@ -61,9 +61,5 @@ export function findOpenPosition(state, command) {
 }
 
 export function requireNotFrozen({ frozen }) {
-  if (frozen)
-    throw new Refusal(
-      "account_frozen",
-      "This account is frozen. Please contact support.",
-    );
+  if (frozen) throw new Refusal("account_frozen");
 }

@@ -1,10 +1,4 @@
-import {
-  compare,
-  DUST_LIMIT_USD,
-  formatUnits,
-  multiplyUp,
-  Refusal,
-} from "@tare/rules";
+import { compare, DUST_LIMIT_USD, multiplyUp, Refusal } from "@tare/rules";
 import { requireNotFrozen, usdPriceOf } from "../lookup.js";
 import { move } from "./ledger.js";
 import { removeSubaccount, requireEmpty, requireIdle } from "./subaccounts.js";
@@ -18,17 +12,14 @@ export function checkClosing(state, { userId, forfeitDust }) {
   requireNotFrozen(trader);
   trader.subaccounts.forEach(isDust(state, funds) ? requireIdle : requireEmpty);
   if (trader.staked > 0n || trader.unstakes.length > 0) {
-    throw new Refusal(
-      "stake_not_empty",
-      "You still have TARE staked or in cooldown.",
-    );
+    throw new Refusal("stake_not_empty");
   }
 
   // Last, so that this way out is offered only when it will work.
   if (funds.length > 0 && !forfeitDust) {
     throw new Refusal(
       "subaccount_not_empty",
-      `You still have funds worth less than ${formatUnits(DUST_LIMIT_USD)} USD. You can give them up to close the account.`,
+      { case: "dust", limitUsd: DUST_LIMIT_USD },
       "forfeitDust",
     );
   }

@@ -72,12 +72,7 @@ export function requireFunds(account, asset, amount, field) {
 
 /** For an amount that a request names itself. */
 export function requirePositive(amount) {
-  if (amount <= 0n)
-    throw new Refusal(
-      "invalid_amount",
-      "The amount must be above zero.",
-      "amount",
-    );
+  if (amount <= 0n) throw new Refusal("invalid_amount", {}, "amount");
 }
 
 export function requireSpendable(account, asset, amount) {

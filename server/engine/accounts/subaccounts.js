@@ -15,10 +15,7 @@ export function createSubaccount(state, { userId, name }) {
   const trader = findTrader(state, userId);
 
   if (trader.subaccounts.length >= MAX_SUBACCOUNTS) {
-    throw new Refusal(
-      "subaccount_limit",
-      `You have reached the limit of ${MAX_SUBACCOUNTS} subaccounts, main included.`,
-    );
+    throw new Refusal("subaccount_limit", { most: MAX_SUBACCOUNTS });
   }
   requireFreeName(trader.subaccounts, name);
 
@@ -50,11 +47,7 @@ export function renameSubaccount(state, command) {
 export function deleteSubaccount(state, command) {
   const subaccount = findSubaccount(state, command, command.subaccountId);
 
-  if (subaccount.isMain)
-    throw new Refusal(
-      "main_subaccount",
-      "The main subaccount cannot be deleted.",
-    );
+  if (subaccount.isMain) throw new Refusal("main_subaccount");
   requireEmpty(subaccount);
   removeSubaccount(state, subaccount);
 
@@ -73,7 +66,7 @@ export function removeSubaccount(state, subaccount) {
 }
 
 const stillHas = ({ name }, contents) =>
-  new Refusal("subaccount_not_empty", `"${name}" still has ${contents}.`);
+  new Refusal("subaccount_not_empty", { case: contents, name });
 
 export function requireEmpty(subaccount) {
   const balances = [...subaccount.balances.values()];
@@ -86,12 +79,11 @@ export function requireEmpty(subaccount) {
 export function requireIdle(subaccount) {
   const balances = [...subaccount.balances.values()];
 
-  if (subaccount.positions.size > 0)
-    throw stillHas(subaccount, "open positions");
+  if (subaccount.positions.size > 0) throw stillHas(subaccount, "positions");
   if (subaccount.openOrdersAndQuotes().length > 0)
-    throw stillHas(subaccount, "open orders");
+    throw stillHas(subaccount, "orders");
   if (balances.some(({ locked }) => locked > 0n))
-    throw stillHas(subaccount, "a withdrawal under way");
+    throw stillHas(subaccount, "withdrawal");
 }
 
 /** Two subaccounts with one name could not be told apart on a transfer. */
@@ -99,10 +91,6 @@ function requireFreeName(subaccounts, name) {
   if (
     subaccounts.some((other) => other.name.toLowerCase() === name.toLowerCase())
   ) {
-    throw new Refusal(
-      "name_taken",
-      "You already have a subaccount with that name.",
-      "name",
-    );
+    throw new Refusal("name_taken", {}, "name");
   }
 }

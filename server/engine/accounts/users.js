@@ -26,7 +26,7 @@ export function freezeUser(state, { userId, frozen }) {
   );
   for (const order of orders) {
     if (frozen && !order.reduceOnly)
-      cancelBecause(state, order, "account_frozen");
+      cancelBecause(state, order, "account_frozen", { case: "order" });
   }
 
   return trader.toRecord();

@@ -1,19 +1,7 @@
 // What happens to an order apart from trading: its holds, its listing, its size and its end.
 
-import { holdFor, loanHoldFor, min } from "@tare/rules";
+import { holdFor, loanHoldFor, min, ratioDown, stopKind } from "@tare/rules";
 import { lock, lockForQuote } from "../accounts/ledger.js";
-
-const CANCEL_REASONS = {
-  account_frozen: "The account was frozen.",
-  fee_not_covered:
-    "After your tier dropped, your balance could not cover this order's fee.",
-  liquidation: "The position was liquidated.",
-  no_liquidity: "The rest could not be filled within the price limit.",
-  nothing_to_reduce: "Other orders already close the whole position.",
-  position_closed: "The position was closed.",
-  self_trade: "It would have traded with another of your orders.",
-  taken_over: "The insurance fund took over the rest of the position.",
-};
 
 export function touchOrder(state, order) {
   order.updatedAt = state.now;
@@ -86,7 +74,7 @@ export function resizeOrder(state, order, remaining) {
   touchOrder(state, order);
 }
 
-/** `endReason` is `{ code, reason }`, or null for a fill or the user's own cancel. */
+/** `endReason` is `{ code, params }`, or null for a fill or the user's own cancel. */
 export function endOrder(state, order, status, endReason = null) {
   order.market.book.remove(order);
   setHolds(state, order, NO_HOLDS);
@@ -98,39 +86,39 @@ export function endOrder(state, order, status, endReason = null) {
   touchOrder(state, order);
 }
 
-export function cancelBecause(state, order, code) {
-  endOrder(state, order, "cancelled", { code, reason: CANCEL_REASONS[code] });
+export function cancelBecause(state, order, code, params = null) {
+  endOrder(state, order, "cancelled", { code, params });
 }
 
 /** Tells the owner what became of an order while they were not looking. */
-export function notifyOfOrder(state, order, kind) {
+export function notifyOfOrder(state, order, kind, details) {
   if (order.isQuote) return;
 
-  const {
-    id,
-    userId,
-    subaccountId,
-    symbol,
-    side,
-    type,
-    status,
-    reasonCode,
-    reason,
-  } = order.toRecord();
+  const record = order.toRecord();
+  const { filledQty, filledNotional } = record;
+
   state.notify({
-    userId,
+    userId: record.userId,
     kind,
     topic: "risk",
     screen: "OrderDetail",
     params: {
-      orderId: id,
-      subaccountId,
-      symbol,
-      side,
-      type,
-      status,
-      reasonCode,
-      reason,
+      orderId: record.id,
+      subaccountId: record.subaccountId,
+      symbol: record.symbol,
+      side: record.side,
+      type: record.type,
+      stopKind: stopKind(record),
+      status: record.status,
+      price: record.price,
+      triggerPrice: record.triggerPrice,
+      quantity: record.quantity,
+      filledQty,
+      averagePrice:
+        filledQty > 0n ? ratioDown(filledNotional, filledQty) : null,
+      reasonCode: record.reasonCode,
+      reasonParams: record.reasonParams,
+      ...details,
     },
   });
 }

@@ -1,4 +1,4 @@
-import { min, refusalOfFill, workOutFill } from "@tare/rules";
+import { MODES, min, refusalOfFill, workOutFill } from "@tare/rules";
 import { fitExits } from "../positions/exits.js";
 import {
   cancelBecause,
@@ -74,7 +74,8 @@ export function match(state, taker) {
 
 function rest(state, order) {
   // A short was held at the bids that it met; at rest it can only fill at its limit.
-  if (order.mode !== "spot") setHolds(state, order, restingHolds(order));
+  if (MODES[order.mode].hasPositions)
+    setHolds(state, order, restingHolds(order));
 
   order.market.book.add(order);
   listOrder(state, order);

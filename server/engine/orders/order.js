@@ -1,4 +1,4 @@
-import { holdAsset, isStopType } from "@tare/rules";
+import { MODES, holdAsset, isStopType } from "@tare/rules";
 import { BookEntry } from "../book/book.js";
 
 /**
@@ -117,7 +117,7 @@ export class Order extends BookEntry {
       loanHold: this.loanHold,
       status: this.status,
       reasonCode: endReason && endReason.code,
-      reason: endReason && endReason.reason,
+      reasonParams: endReason && endReason.params,
       origin: this.origin,
       clientOrderId: this.clientOrderId,
       positionId: this.attachedTo && this.attachedTo.id,
@@ -130,4 +130,4 @@ export class Order extends BookEntry {
 }
 
 export const positionIn = (subaccount, market, mode) =>
-  mode === "spot" ? null : (subaccount.positions.get(market) ?? null);
+  MODES[mode].hasPositions ? (subaccount.positions.get(market) ?? null) : null;

@@ -42,10 +42,7 @@ export function planFundedOrder(state, subaccount, market, request) {
 export function requireLoan({ available, asset }, amount) {
   if (amount <= available) return;
 
-  throw new Refusal(
-    "loan_unavailable",
-    `There is not enough ${asset} to lend right now. Try a smaller amount.`,
-  );
+  throw new Refusal("loan_unavailable", { asset });
 }
 
 /** The book counts what rests in it in Numbers, which are exact only so far. */
@@ -58,20 +55,14 @@ export function requireCountable(market, plan) {
     market.toLots(plan.remaining);
 
   if (Math.max(priceTicks, levelLots) > Number.MAX_SAFE_INTEGER) {
-    throw new Refusal(
-      "order_too_large",
-      "That price or quantity is too large for this market.",
-    );
+    throw new Refusal("order_too_large");
   }
 }
 
 export function requireRoomForOrder({ orders }) {
   if (orders.size < MAX_OPEN_ORDERS) return;
 
-  throw new Refusal(
-    "open_order_limit",
-    `A subaccount can have ${MAX_OPEN_ORDERS} open orders at most.`,
-  );
+  throw new Refusal("open_order_limit", { most: MAX_OPEN_ORDERS });
 }
 
 export function armStop(state, stop) {
@@ -123,15 +114,8 @@ export function cancelAllOrders(state, command) {
 export function batchOrders(state, command) {
   const outcomeOf = (action) => {
     const { result, refusal } = attempt(action);
-    if (!refusal) return { order: result };
 
-    return {
-      error: {
-        code: refusal.code,
-        reason: refusal.reason,
-        field: refusal.field,
-      },
-    };
+    return refusal ? { error: refusal.toJSON() } : { order: result };
   };
 
   return {

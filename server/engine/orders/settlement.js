@@ -1,5 +1,6 @@
 // Books a fill that the rules have worked out: the order, the position, the ledger and the fill record.
 
+import { MODES } from "@tare/rules";
 import { move } from "../accounts/ledger.js";
 import { growPosition, reducePosition } from "../positions/settlement.js";
 import { endOrder, setHolds, touchOrder } from "./lifecycle.js";
@@ -10,7 +11,7 @@ export function settleTrade(state, maker, makerFill, taker, takerFill) {
   const makerSide = bookFill(state, maker, makerFill, "maker");
   const takerSide = bookFill(state, taker, takerFill, "taker");
 
-  if (!market.isPerp) {
+  if (MODES[taker.mode].delivers) {
     if (taker.isBuy) swapAssets(state, market, takerFill, takerSide, makerSide);
     else swapAssets(state, market, takerFill, makerSide, takerSide);
   }
@@ -49,6 +50,7 @@ export function bookFill(state, order, fill, liquidity) {
     mode: order.mode,
     side: order.side,
     liquidity,
+    origin: stored.origin,
     price: fill.price,
     qty: fill.quantity,
     fee: fill.fee,

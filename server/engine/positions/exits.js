@@ -38,7 +38,8 @@ export function fitExits(state, { exits, size }) {
     const share = min(exit.remaining, uncovered);
     uncovered -= share;
 
-    if (share === 0n) cancelBecause(state, exit, "nothing_to_reduce");
+    if (share === 0n)
+      cancelBecause(state, exit, "nothing_to_reduce", { case: "covered" });
     else resizeOrder(state, exit, share);
   }
 }

@@ -1,7 +1,7 @@
 import {
   COLLATERAL,
+  MODES,
   Refusal,
-  formatUnits,
   loanFor,
   removableMargin,
   staleIndexRefusal,
@@ -18,7 +18,7 @@ export function changeMargin(state, command) {
   const position = findOpenPosition(state, command);
 
   if (amount === 0n)
-    throw new Refusal("invalid_amount", "The amount cannot be zero.", "amount");
+    throw new Refusal("invalid_amount", { case: "zero" }, "amount");
   if (amount > 0n) requireFunds(position.subaccount, COLLATERAL, amount);
   else checkRemoval(state, position, -amount);
 
@@ -45,12 +45,12 @@ function checkRemoval(state, position, amount) {
   if (amount > removable) {
     throw new Refusal(
       "insufficient_margin",
-      `You can remove ${formatUnits(removable)} ${COLLATERAL} at most from this position.`,
+      { most: removable, asset: COLLATERAL },
       "amount",
     );
   }
 
-  if (mode === "margin") {
+  if (MODES[mode].borrows) {
     const loan = loanFor({ side, size, cost, margin: margin - amount });
     requireLoan(
       state.house.lending.balanceOf(COLLATERAL),

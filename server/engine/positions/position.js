@@ -3,6 +3,7 @@ import {
   isTriggeredAt,
   liquidationLevel,
   lossDirection,
+  positionModeOf,
   warningLevel,
 } from "@tare/rules";
 import { Account } from "../accounts/account.js";
@@ -16,9 +17,11 @@ export class Position extends Account {
   cost = 0n;
   entryPrice = 0n;
   margin = 0n;
+  postedMargin = 0n;
   leverage = 1;
   liquidationPrice = null;
   loan = 0n;
+  openedCost = 0n;
   closedSize = 0n;
   closedNotional = 0n;
   realizedPnl = 0n;
@@ -41,7 +44,7 @@ export class Position extends Account {
     super(id);
     this.subaccount = subaccount;
     this.market = market;
-    this.mode = market.isPerp ? "perp" : "margin";
+    this.mode = positionModeOf(market.instrument);
     this.side = side;
     Object.assign(this, figures);
   }
@@ -66,9 +69,11 @@ export class Position extends Account {
       cost: this.cost,
       entryPrice: this.entryPrice,
       margin: this.margin,
+      postedMargin: this.postedMargin,
       leverage: this.leverage,
       liquidationPrice: this.liquidationPrice,
       loan: this.loan,
+      openedCost: this.openedCost,
       closedSize: this.closedSize,
       closedNotional: this.closedNotional,
       realizedPnl: this.realizedPnl,

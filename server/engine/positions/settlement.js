@@ -2,10 +2,13 @@
 
 import {
   COLLATERAL,
+  MODES,
   entryPrice,
+  leverageOf,
   loanFor,
   max,
   min,
+  ratioDown,
   sideOpenedBy,
 } from "@tare/rules";
 import { move } from "../accounts/ledger.js";
@@ -32,12 +35,14 @@ export function payIn(state, position, from, amount, cause) {
 export const insuranceCover = (state) =>
   max(0n, state.house.insurance.balanceOf(COLLATERAL).available);
 
-export function addToPosition(position, { quantity, cost, margin }, leverage) {
+export function addToPosition(position, { quantity, cost, margin }) {
   position.size += quantity;
   position.cost += cost;
   position.margin += margin;
+  position.postedMargin += margin;
+  position.openedCost += cost;
   position.entryPrice = entryPrice(position);
-  position.leverage = leverage;
+  position.leverage = leverageOf(position);
 }
 
 export function growPosition(state, order, opened) {
@@ -45,10 +50,10 @@ export function growPosition(state, order, opened) {
   const position =
     order.position ??
     openPosition(state, subaccount, market, sideOpenedBy(order.side));
-  if (position.size === 0n && position.mode === "margin")
+  if (position.size === 0n && !MODES[position.mode].turnsAround)
     adoptOppositeOrders(state, position);
 
-  addToPosition(position, opened, order.leverage);
+  addToPosition(position, opened);
   position.feesPaid += opened.fee;
   renewWarning(position);
   payIn(state, position, subaccount, opened.margin, "margin_posted");
@@ -68,11 +73,12 @@ export function reducePosition(state, order, closed) {
   position.size -= closed.quantity;
   position.cost -= closed.cost;
   position.margin -= closed.margin;
+  position.postedMargin -= closed.postedMargin;
   position.closedSize += closed.quantity;
   position.closedNotional += closed.notional;
   position.feesPaid += closed.fee;
 
-  if (position.mode === "perp")
+  if (!MODES[position.mode].delivers)
     payIn(state, position, state.house.clearing, closed.pnl, "realized_pnl");
 
   const ownersShare = isLiquidation ? 0n : max(0n, closed.returned);
@@ -96,8 +102,9 @@ export function reducePosition(state, order, closed) {
  */
 function settleWithInsurance(state, position, surplus) {
   const owed = -surplus;
-  const paid =
-    position.mode === "perp" ? owed : min(owed, insuranceCover(state));
+  const paid = MODES[position.mode].borrows
+    ? min(owed, insuranceCover(state))
+    : owed;
 
   payIn(state, position, state.house.insurance, paid, "liquidation");
   position.margin -= owed - paid;
@@ -105,19 +112,23 @@ function settleWithInsurance(state, position, surplus) {
 
 /** Follows every change of size or margin. */
 export function positionChanged(state, position) {
-  if (position.mode === "margin") setLoan(state, position, loanFor(position));
+  if (MODES[position.mode].borrows) setLoan(state, position, loanFor(position));
 
   watchPosition(position);
   position.updatedAt = state.now;
   state.changes.touch(position);
 }
 
+/** Its entry becomes the average of all that it opened, as its exit is of all that it closed. */
 export function endPosition(state, position, status) {
   if (position.loan > 0n) writeOffLoan(state, position);
 
+  if (position.closedSize > 0n)
+    position.entryPrice = ratioDown(position.openedCost, position.closedSize);
   position.size = 0n;
   position.cost = 0n;
   position.margin = 0n;
+  position.postedMargin = 0n;
   position.status = status;
   position.closingSequence = state.newId();
 

@@ -36,11 +36,7 @@ export const editStop = (state, command) =>
   retrigger(state, findOpenOrder(state, command, command.orderId), command);
 
 function retrigger(state, stop, { triggerPrice, trailDelta }) {
-  if (!stop.isWaitingStop)
-    throw new Refusal(
-      "not_editable",
-      "Only a stop that has not fired can be changed.",
-    );
+  if (!stop.isWaitingStop) throw new Refusal("not_editable");
 
   const { type, mode, side, trigger } = stop;
   const edited = { ...trigger, type, mode, side, triggerPrice, trailDelta };

@@ -35,7 +35,7 @@ export function manageRoutes(context) {
       );
       throw new Refusal(
         "position_not_open",
-        `That position is already ${status}.`,
+        status === "liquidated" ? { case: status } : {},
       );
     }
 

@@ -17,6 +17,7 @@ export const positionPresenter =
       cost: formatUnits(position.cost),
       entryPrice: formatUnits(position.entryPrice),
       margin: formatUnits(position.margin),
+      postedMargin: formatUnits(position.postedMargin),
       leverage: position.leverage,
       loan: formatUnits(position.loan),
       liquidationPrice: formatDecimal(position.liquidationPrice),

@@ -21,6 +21,7 @@ export const Position = z
     subaccountId: id,
     ...sharedFields,
     cost: decimal,
+    postedMargin: decimal,
     leverage: z.int(),
     loan: decimal.describe(
       "USDT for a margin long, the base asset for a short",

@@ -19,7 +19,7 @@ const Batch = z
   })
   .refine(
     ({ cancel, place }) => cancel.length + place.length <= MAX_BATCH_ITEMS,
-    `A batch can place and cancel ${MAX_BATCH_ITEMS} orders at most.`,
+    { error: "batch_size", params: { most: MAX_BATCH_ITEMS } },
   );
 
 const Outcomes = z.array(
@@ -35,7 +35,7 @@ async function outcomeOfEnded(context, caller, orderId) {
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
 
-    return { error: { code: error.code, reason: error.reason } };
+    return { error: error.toJSON() };
   }
 }
 

@@ -8,7 +8,7 @@ import { presentOrder } from "./present.js";
 import { Order } from "./schemas.js";
 
 export const orderEnded = ({ status }) =>
-  new Refusal("order_not_open", `That order is already ${status}.`);
+  new Refusal("order_not_open", { case: status });
 
 /** The engine forgets an order that has ended. Cancelling twice succeeds all the same. */
 export async function loadCancelled(context, caller, orderId) {

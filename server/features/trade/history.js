@@ -51,7 +51,7 @@ async function listFills(context, { caller, query }) {
   if (!subaccountId && !orderId)
     throw new Refusal(
       "invalid_request",
-      "subaccountId or orderId is required.",
+      { case: "whose_fills" },
       "subaccountId",
     );
   if (subaccountId) await requireOwnSubaccount(context, caller, subaccountId);

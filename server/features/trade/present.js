@@ -1,4 +1,4 @@
-import { formatUnits, ratioDown } from "@tare/rules";
+import { formatUnits, ratioDown, renderRefusal } from "@tare/rules";
 import { formatDecimal, formatId, formatTime } from "../../formats.js";
 
 export const formatAveragePrice = (notional, quantity) =>
@@ -26,7 +26,9 @@ export const presentOrder = (order) => ({
   reduceOnly: order.reduceOnly,
   status: order.status,
   reasonCode: order.reasonCode,
-  reason: order.reason,
+  reason:
+    order.reasonCode &&
+    renderRefusal({ code: order.reasonCode, params: order.reasonParams }),
   origin: order.origin,
   createdAt: formatTime(order.createdAt),
   updatedAt: formatTime(order.updatedAt),

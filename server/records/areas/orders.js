@@ -1,18 +1,33 @@
+import {
+  MODE_NAMES,
+  ORDER_STATUSES,
+  ORDER_TYPES,
+  TIMES_IN_FORCE,
+  TRIGGER_DIRECTIONS,
+  renderRefusal,
+} from "@tare/rules";
+import { z } from "zod";
 import { describeTable } from "../table.js";
 import {
   amount,
   averagePrice,
+  derive,
   flag,
   id,
   integer,
+  json,
   oneOf,
   text,
   time,
   word,
 } from "../types.js";
 
-const mode = oneOf(["spot", "margin", "perp"]);
+const mode = oneOf(MODE_NAMES);
 const side = oneOf(["buy", "sell"]);
+const origin = oneOf(["user", "close", "quote", "liquidation", "deleverage"]);
+
+const reasonOf = ({ reasonCode: code, reasonParams: params }) =>
+  code && renderRefusal({ code, params, reason: code });
 
 export const orders = describeTable("orders", {
   title: "Order",
@@ -27,28 +42,21 @@ export const orders = describeTable("orders", {
     symbol: text,
     mode,
     side,
-    type: oneOf(["limit", "market", "stop", "trailing_stop"]),
-    timeInForce: oneOf(["gtc", "ioc", "post_only"]),
+    type: oneOf(Object.keys(ORDER_TYPES)),
+    timeInForce: oneOf(Object.keys(TIMES_IN_FORCE)),
     price: amount.nullable(),
     triggerPrice: amount.nullable(),
-    triggerDirection: oneOf(["rising", "falling"]).nullable(),
+    triggerDirection: oneOf(TRIGGER_DIRECTIONS).nullable(),
     trailDelta: amount.nullable().describe("In percent"),
     quantity: amount,
     filledQty: amount,
     fee: amount,
     leverage: integer,
     reduceOnly: flag,
-    status: oneOf([
-      "new",
-      "triggered",
-      "partially_filled",
-      "filled",
-      "cancelled",
-      "rejected",
-    ]),
+    status: oneOf(ORDER_STATUSES),
     reasonCode: word.nullable(),
-    reason: text.nullable(),
-    origin: oneOf(["user", "close", "quote", "liquidation", "deleverage"]),
+    reasonParams: json(z.record(z.string(), z.unknown())).nullable(),
+    origin,
     createdAt: time,
     updatedAt: time,
     triggeredAt: time.nullable(),
@@ -62,6 +70,7 @@ export const orders = describeTable("orders", {
   },
   derived: {
     averagePrice: averagePrice("filledNotional", "filledQty"),
+    reason: derive(text.nullable(), reasonOf),
   },
 });
 
@@ -75,6 +84,7 @@ export const fills = describeTable("fills", {
     mode,
     side,
     liquidity: oneOf(["maker", "taker", "deleverage"]),
+    origin: origin.describe("That of its order"),
     price: amount,
     qty: amount,
     fee: amount,

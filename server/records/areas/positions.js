@@ -1,4 +1,4 @@
-import { unrealizedPnl } from "@tare/rules";
+import { POSITION_MODES, unrealizedPnl } from "@tare/rules";
 import { describeTable } from "../table.js";
 import {
   amount,
@@ -28,13 +28,16 @@ export const positions = describeTable("positions", {
     id,
     subaccountId: id,
     symbol: text,
-    mode: oneOf(["margin", "perp"]),
+    mode: oneOf(POSITION_MODES),
     side: oneOf(["long", "short"]),
     size: amount,
     cost: amount,
-    entryPrice: amount,
+    entryPrice: amount.describe(
+      "Of what is open; once closed, of all its fills",
+    ),
     margin: amount,
-    leverage: integer,
+    postedMargin: amount.describe("What its fills posted of the margin"),
+    leverage: integer.describe("cost ÷ postedMargin"),
     liquidationPrice: amount.nullable(),
     loan: amount.describe("USDT for a margin long, the base asset for a short"),
     closedSize: amount,
@@ -46,7 +49,12 @@ export const positions = describeTable("positions", {
     createdAt: time,
     updatedAt: time,
   },
-  kept: { closedNotional: amount, warned: flag, closingSequence: integer },
+  kept: {
+    openedCost: amount,
+    closedNotional: amount,
+    warned: flag,
+    closingSequence: integer,
+  },
   derived: {
     markPrice: derive(amount.nullable(), markOf),
     unrealizedPnl: derive(amount, pnlAtMark),

@@ -48,7 +48,7 @@ test("a buy holds its notional and the taker fee, worked out again after each fi
   assertHas(ana.cancel(order), {
     status: "cancelled",
     filledQty: "0.5",
-    reason: null,
+    reasonCode: null,
   });
   assert.deepEqual([ana.available(), ana.locked()], ["949.985", "0"]);
 });

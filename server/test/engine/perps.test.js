@@ -42,7 +42,7 @@ test("adding at another leverage adds that fill's own margin, and fees come from
     entryPrice: "105",
     margin: "27",
     liquidationPrice: "92.03",
-    leverage: 5,
+    leverage: 8,
   });
   assert.equal(ana.available(), "972.895");
 });

@@ -11,7 +11,7 @@ const INSTRUMENT_AMOUNTS = [
   "maxPositionSize",
   "listingPrice",
 ];
-const POSITION_AMOUNTS = ["size", "cost", "margin"];
+const POSITION_AMOUNTS = ["size", "cost", "margin", "postedMargin"];
 
 const inUnits = (record, fields) => ({
   ...record,
