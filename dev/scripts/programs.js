@@ -10,7 +10,11 @@ process.env.PATH += ":/usr/sbin";
 
 const PROGRAMS = {
   PostgreSQL: { find: findPostgres, apt: "postgresql", brew: "postgresql@17" },
-  Chromium: { find: findChromium, apt: "chromium", brew: "google-chrome" },
+  Chromium: {
+    find: findChromium,
+    apt: "chromium-headless-shell",
+    brew: "google-chrome",
+  },
   NATS: {
     find: () => findProgram("nats-server"),
     apt: "nats-server",

@@ -1,15 +1,18 @@
-import { readdirSync, readFileSync } from "node:fs";
-import { availableParallelism } from "node:os";
+// A stage is a list of jobs, each of which keeps about one core busy. `test.js` runs the jobs of all stages in one pool.
+
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { readdirSync, statSync } from "node:fs";
 import path from "node:path";
 import { testClusterUrl } from "../../server/test/support/database.js";
 import { temporaryFolder } from "../support/temporary-folder.js";
-import { buildTemporaryApp, ROOT, run } from "./run.js";
+import { ROOT } from "./run.js";
 
-// Each end-to-end file runs a browser, a server and a database.
-const END_TO_END_CONCURRENCY = Math.ceil(availableParallelism() / 2);
+const JEST_SHARDS = 4;
 
-const newReportFile = () => path.join(temporaryFolder("stage"), "report");
+const sizeOf = (file) => statSync(path.join(ROOT, file)).size;
 
+// The largest go first, so that no long file is left to run alone at the end.
 const TEST_FILES = ["rules", "server", "dev", "e2e"]
   .flatMap((folder) =>
     readdirSync(path.join(ROOT, folder), { recursive: true }).map((file) =>
@@ -17,85 +20,108 @@ const TEST_FILES = ["rules", "server", "dev", "e2e"]
     ),
   )
   .filter((file) => file.endsWith(".test.js") && !file.includes("node_modules"))
-  .sort();
+  .sort((a, b) => sizeOf(b) - sizeOf(a));
 
-/** A runner that fails outside any test still counts as a failure. */
-const toCounts = (succeeded, passed, failed) => ({
-  passed,
-  failed: succeeded ? failed : Math.max(failed, 1),
-});
+/** Gives `{ passed, failed, output }`. A program that fails outside any test still counts as a failure. */
+async function runNode(args, countTests, env) {
+  const child = spawn(process.execPath, args, {
+    cwd: ROOT,
+    env: { ...process.env, ...env },
+    stdio: ["ignore", "pipe", "pipe"],
+  });
+  let output = "";
+  for (const stream of [child.stdout, child.stderr])
+    stream.setEncoding("utf8").on("data", (text) => (output += text));
 
-async function lint() {
-  const succeeded = await run(["npm", "run", "--silent", "lint"]);
-  return toCounts(succeeded, Number(succeeded), 0);
+  const [exitCode] = await once(child, "close");
+  const count = (pattern) => Number(output.match(pattern)?.[1] ?? 0);
+  const { passed, failed = 0 } = countTests?.(count) ?? {
+    passed: Number(exitCode === 0),
+  };
+
+  return { passed, failed: exitCode === 0 ? failed : failed || 1, output };
 }
 
-async function nodeTests(
-  pattern,
-  { env, concurrency = availableParallelism() } = {},
-) {
+const countNodeTests = (count) => ({
+  passed: count(/^ℹ pass (\d+)$/m),
+  failed: count(/^ℹ fail (\d+)$/m) + count(/^ℹ cancelled (\d+)$/m),
+});
+
+const countJestTests = (count) => ({
+  passed: count(/^Tests:.*?(\d+) passed/m),
+  failed: count(/^Tests:.*?(\d+) failed/m),
+});
+
+function tool(commandLine, countTests) {
+  const [program, ...args] = commandLine.split(" ");
+
+  return {
+    name: commandLine,
+    run: () => runNode([`node_modules/.bin/${program}`, ...args], countTests),
+  };
+}
+
+/** A job for each file. `ready` gives the variables that they need, once what those name is there. */
+function nodeTests(pattern, ready) {
   const files = TEST_FILES.filter((file) => pattern.test(file));
   if (files.length === 0) throw new Error(`No test file matches ${pattern}.`);
 
-  const reportFile = newReportFile();
-  const options = [
-    `--test-concurrency=${concurrency}`,
-    "--test-reporter=spec",
-    "--test-reporter-destination=stdout",
-    "--test-reporter=tap",
-    `--test-reporter-destination=${reportFile}`,
+  return files.map((file) => ({
+    name: file,
+    ready,
+    run: (env) => runNode(["--test-reporter=spec", file], countNodeTests, env),
+  }));
+}
+
+const withCluster = async (env) => ({
+  ...env,
+  TEST_POSTGRES_URL: await testClusterUrl(),
+});
+
+function browserTests() {
+  const folder = temporaryFolder("app");
+  let onBuilt;
+  const built = new Promise((resolve) => (onBuilt = resolve));
+
+  return [
+    {
+      name: "the browser build",
+      run: () => runNode(["dev/scripts/build-app.js", folder]).finally(onBuilt),
+    },
+    ...nodeTests(
+      /^e2e\/(?!native\/|sandbox)/,
+      built.then(() => withCluster({ TEST_APP_DIR: folder })),
+    ),
   ];
-  const succeeded = await run(
-    [process.execPath, "--test", ...options, ...files],
-    { env: { ...process.env, ...env } },
+}
+
+const appTests = () =>
+  Array.from({ length: JEST_SHARDS }, (_, index) =>
+    tool(
+      `jest --runInBand --shard=${index + 1}/${JEST_SHARDS}`,
+      countJestTests,
+    ),
   );
 
-  const report = readFileSync(reportFile, "utf8");
-  const count = (outcome) =>
-    Number(report.match(new RegExp(`^# ${outcome} (\\d+)$`, "m"))[1]);
-  return toCounts(succeeded, count("pass"), count("fail") + count("cancelled"));
-}
-
-async function jest() {
-  const reportFile = newReportFile();
-  const succeeded = await run([
-    "node_modules/.bin/jest",
-    "--json",
-    `--outputFile=${reportFile}`,
-  ]);
-
-  const report = JSON.parse(readFileSync(reportFile, "utf8"));
-  return toCounts(
-    succeeded,
-    report.numPassedTests,
-    report.numFailedTests + report.numRuntimeErrorTestSuites,
-  );
-}
-
-async function serverTests() {
-  return nodeTests(/^(server|dev)\//, {
-    env: { TEST_POSTGRES_URL: await testClusterUrl() },
-  });
-}
-
-async function browserTests() {
-  return nodeTests(/^e2e\/(?!native\/|sandbox)/, {
-    env: { TEST_APP_DIR: await buildTemporaryApp() },
-    concurrency: END_TO_END_CONCURRENCY,
-  });
-}
-
-/** Each stage's `run` gives `{ passed, failed }`. Between them, their patterns cover every test file. */
+/** Earlier stages have the longer jobs, and get free cores first. Between them, they cover every test file. */
 export const STAGES = {
-  lint: { run: lint },
-  rules: { run: () => nodeTests(/^rules\//) },
-  server: { run: serverTests, needs: ["PostgreSQL", "NATS"] },
-  app: { run: jest },
+  browser: { jobs: browserTests, needs: ["PostgreSQL", "Chromium"] },
+  native: { jobs: () => nodeTests(/^e2e\/native\//) },
+  lint: {
+    jobs: () => [
+      tool("eslint --max-warnings 0 ."),
+      tool("prettier --check ."),
+      tool("knip"),
+    ],
+  },
+  app: { jobs: appTests },
   sandbox: {
-    run: () =>
-      nodeTests(/^e2e\/sandbox/, { concurrency: END_TO_END_CONCURRENCY }),
+    jobs: () => nodeTests(/^e2e\/sandbox/, withCluster()),
     needs: ["PostgreSQL", "Chromium"],
   },
-  browser: { run: browserTests, needs: ["PostgreSQL", "Chromium"] },
-  native: { run: () => nodeTests(/^e2e\/native\//) },
+  server: {
+    jobs: () => nodeTests(/^(server|dev)\//, withCluster()),
+    needs: ["PostgreSQL", "NATS"],
+  },
+  rules: { jobs: () => nodeTests(/^rules\//) },
 };

@@ -1,9 +1,11 @@
 // `npm test [-- stage...]`. It may run before anything is installed, so what needs a package is imported late.
 
+import { availableParallelism } from "node:os";
 import { installDependencies } from "./dependencies.js";
 import { giveUp } from "./run.js";
 
 await installDependencies();
+const { default: PQueue } = await import("p-queue");
 const { installPrograms } = await import("./programs.js");
 const { STAGES } = await import("./stages.js");
 
@@ -17,24 +19,51 @@ if (unknown)
 
 await installPrograms(names.flatMap((name) => STAGES[name].needs ?? []));
 
-const results = [];
-for (const name of names) {
-  console.log(`\n=== ${name} ===`);
-  const counts = await STAGES[name].run().catch((error) => {
-    console.error(error);
-    return { passed: 0, failed: 1 };
-  });
-  results.push({ name, ...counts });
+// Tests wait for sockets, timers and one another's processes, so more of them run than there are cores.
+const pool = new PQueue({
+  concurrency: Math.ceil(availableParallelism() * 1.5),
+});
+const secondsSince = (startMs) => (performance.now() - startMs) / 1000;
+const sum = (results, field) =>
+  results.reduce((total, result) => total + result[field], 0);
+
+async function runJob({ name, ready, run }, stage) {
+  const env = await ready;
+
+  async function runTimed() {
+    const startMs = performance.now();
+    const { output, ...counts } = await run(env);
+    const seconds = secondsSince(startMs);
+
+    console.log(`=== ${name} (${seconds.toFixed(0)} s) ===\n${output}`);
+    return { stage, name, seconds, ...counts };
+  }
+
+  return pool.add(runTimed, { priority: -allNames.indexOf(stage) });
 }
 
-const total = (count) =>
-  results.reduce((sum, result) => sum + result[count], 0);
+const startMs = performance.now();
+const results = await Promise.all(
+  names.flatMap((stage) =>
+    STAGES[stage].jobs().map((job) => runJob(job, stage)),
+  ),
+);
 
-console.log();
-for (const { name, passed, failed } of results) {
+for (const stage of names) {
+  const own = results.filter((result) => result.stage === stage);
+  const [passed, failed] = [sum(own, "passed"), sum(own, "failed")];
+
   console.log(
-    `${failed === 0 ? "ok  " : "FAIL"} ${name.padEnd(8)} ${passed} of ${passed + failed}`,
+    `${failed === 0 ? "ok  " : "FAIL"} ${stage.padEnd(8)} ${passed} of ${passed + failed}, its jobs took ${sum(own, "seconds").toFixed(0)} s`,
   );
+  for (const { name } of own.filter((result) => result.failed > 0))
+    console.log(`       ${name}`);
 }
-console.log(`${total("passed")} passed, ${total("failed")} failed`);
-process.exitCode = total("failed") === 0 ? 0 : 1;
+
+console.log(
+  `${secondsSince(startMs).toFixed(0)} s in all, ${pool.concurrency} jobs at a time`,
+);
+console.log(
+  `${sum(results, "passed")} passed, ${sum(results, "failed")} failed`,
+);
+process.exitCode = sum(results, "failed") === 0 ? 0 : 1;

@@ -54,7 +54,11 @@ const layOut = (screens) => `
 
 async function captureScreens(sandbox, { login, colorScheme, play }) {
   const user = await sandbox.signInAs(login);
-  const { page, close } = await openPhone(sandbox, { user, colorScheme });
+  const { page, close } = await openPhone(sandbox, {
+    user,
+    colorScheme,
+    pixelRatio: 2,
+  });
   const hand = createHand(page);
   const screens = [];
 

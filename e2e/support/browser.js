@@ -2,7 +2,9 @@ import { chromium } from "playwright-core";
 import which from "which";
 import { serveBrowserApp } from "../../dev/browser/serve.js";
 
+// The headless shell is Chromium without its windows, and starts and paints much sooner.
 const BROWSER_PROGRAMS = [
+  "chromium-headless-shell",
   "chromium",
   "chromium-browser",
   "google-chrome",
@@ -36,25 +38,26 @@ function signedInStorage(origin, { userId, email, accessToken, refreshToken }) {
 }
 
 /**
- * Opens the app built in `appDir` on a fresh phone-sized page that talks to `apiUrl`. `phone` presets the
- * fields of dev/app/phone.js, and a `session` starts the app signed in. `close` stops everything, and fails
- * if the page threw.
+ * Opens the app built in `appDir` on a fresh phone-sized page of `browser` that talks to `apiUrl`. `phone`
+ * presets the fields of dev/app/phone.js, and a `session` starts the app signed in. `close` fails if the page
+ * threw, or called `console.error`.
  */
 export async function openApp({
+  browser,
   appDir,
   apiUrl,
   colorScheme = "light",
   viewport = { width: 390, height: 844 },
-  pixelRatio = 2,
+  pixelRatio = 1,
   phone = {},
   session,
 }) {
-  const browser = await launchChromium();
   const pageErrors = [];
+  let page;
   let site;
 
   async function close() {
-    await browser.close();
+    await page?.context().close();
     await site?.close();
 
     if (pageErrors.length > 0) {
@@ -65,7 +68,7 @@ export async function openApp({
   try {
     site = await serveBrowserApp({ appDir, apiUrl });
 
-    const page = await browser.newPage({
+    page = await browser.newPage({
       colorScheme,
       viewport,
       deviceScaleFactor: pixelRatio,
@@ -74,6 +77,11 @@ export async function openApp({
       permissions: ["clipboard-read", "clipboard-write"],
     });
     page.on("pageerror", (error) => pageErrors.push(error));
+    page.on("console", (message) => {
+      // The browser's own reports, of a refused request for one, have no arguments.
+      if (message.type() === "error" && message.args().length > 0)
+        pageErrors.push(new Error(message.text()));
+    });
 
     await page.addInitScript((preset) => (window.phone = preset), phone);
     await page.goto(site.url);

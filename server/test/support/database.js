@@ -1,7 +1,11 @@
-import { randomUUID } from "node:crypto";
+import { createHash, randomUUID } from "node:crypto";
+import { readdirSync, readFileSync } from "node:fs";
 import pg from "pg";
 import { startPostgres } from "../../../dev/postgres.js";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
+import { migrate } from "../../database/migrate.js";
+
+const MIGRATIONS = new URL("../../database/migrations/", import.meta.url);
 
 let clusterUrl = process.env.TEST_POSTGRES_URL;
 
@@ -17,18 +21,54 @@ async function startOwnCluster() {
 /** The run's shared cluster; without one, a cluster that lives as long as this process. */
 export const testClusterUrl = () => (clusterUrl ??= startOwnCluster());
 
-async function administer(statement) {
+const urlOf = async (name) => new URL(name, await testClusterUrl()).href;
+
+async function administer(work) {
   const client = new pg.Client(await testClusterUrl());
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  await work(client).finally(() => client.end());
 }
 
-export async function createTestDatabase() {
+async function copyOf(template) {
   const name = `tare_${randomUUID().replaceAll("-", "")}`;
-  await administer(`CREATE DATABASE ${name}`);
+  await administer((client) =>
+    client.query(`CREATE DATABASE ${name} TEMPLATE ${template}`),
+  );
 
   return {
-    url: new URL(name, await testClusterUrl()).href,
-    drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`),
+    name,
+    url: await urlOf(name),
+    drop: () =>
+      administer((client) =>
+        client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
+      ),
   };
 }
+
+/** The first test to need it makes it for all. It is named after the migrations, so a lasting cluster has no stale one. */
+async function migratedTemplate() {
+  const hash = createHash("sha1");
+  for (const file of readdirSync(MIGRATIONS))
+    hash.update(file).update(readFileSync(new URL(file, MIGRATIONS)));
+  const name = `migrated_${hash.digest("hex")}`;
+
+  await administer(async (client) => {
+    await client.query("SELECT pg_advisory_lock(hashtext($1))", [name]);
+    const found = await client.query(
+      "SELECT FROM pg_database WHERE datname = $1",
+      [name],
+    );
+    if (found.rowCount > 0) return;
+
+    const draft = await createTestDatabase();
+    const pool = new pg.Pool({ connectionString: draft.url });
+    await migrate({ pool }, { debug() {} }).finally(() => pool.end());
+    await client.query(`ALTER DATABASE ${draft.name} RENAME TO ${name}`);
+  });
+  return name;
+}
+
+export const createTestDatabase = () => copyOf("template1");
+
+export const createMigratedDatabase = async () =>
+  copyOf(await migratedTemplate());

@@ -5,7 +5,7 @@ import { randomToken } from "../../secrets.js";
 import { readConfig } from "../../config.js";
 import { createApiClient } from "./api-client.js";
 import { createTestClock } from "./clock.js";
-import { createTestDatabase } from "./database.js";
+import { createMigratedDatabase } from "./database.js";
 import { createApiKey, createUser } from "./users.js";
 import { waitFor } from "./wait.js";
 
@@ -25,7 +25,7 @@ const testEnvironment = () => ({
 /** The real server on a fresh database, with a real SMTP catcher and a clock that the test moves. */
 export async function startExchange({ now, env } = {}) {
   const [database, mailCatcher, custodian] = await Promise.all([
-    createTestDatabase(),
+    createMigratedDatabase(),
     startMailCatcher(),
     startCustodian(),
   ]);
