@@ -1,11 +1,6 @@
 // How values are written for the API and for mail. A missing value is null, in the engine too.
 
-import { formatUnits } from "@tare/rules";
-
-export const formatId = (id) => (id === null ? null : String(id));
-
-export const formatDecimal = (units) =>
-  units === null ? null : formatUnits(units);
+import { formatUnits, splitSymbol } from "@tare/rules";
 
 // The records of one batch share their time, and making its text is slow.
 let latest = { timeMs: null, text: null };
@@ -24,23 +19,11 @@ export const formatJson = (value) =>
     typeof part === "bigint" ? formatUnits(part) : part,
   );
 
-/** Times and ids are both numbers in the engine, so the name of the field tells which it is. */
-function formatField(name, value) {
-  if (typeof value === "bigint") return formatUnits(value);
-  if (typeof value !== "number") return value;
-  if (name.endsWith("At")) return formatTime(value);
+/** As mail writes it. */
+export function marketName(symbol) {
+  const { type, base, quote } = splitSymbol(symbol);
 
-  return name === "id" || name.endsWith("Id") ? String(value) : value;
-}
-
-/** Gives the fields that `schema` names, in the API's form, from an engine's record and from its stored row alike. */
-export function presenterOf(schema) {
-  const names = Object.keys(schema.shape);
-
-  return (record) =>
-    Object.fromEntries(
-      names.map((name) => [name, formatField(name, record[name])]),
-    );
+  return type === "perp" ? `${base}/${quote} perpetual` : `${base}/${quote}`;
 }
 
 /** The body of a mail. A part that is missing leaves no gap. */

@@ -1,4 +1,4 @@
-import { COLLATERAL, TOKEN } from "@tare/rules";
+import { COLLATERAL, symbolOf, TOKEN } from "@tare/rules";
 
 const CONFIRMATIONS = {
   bitcoin: 2,
@@ -152,7 +152,7 @@ function instrumentOf({ asset, market }, type, maxLeverage) {
   const cap = Number((POSITION_CAP_USD / Number(market.price)).toPrecision(1));
 
   return {
-    symbol: `${type.toUpperCase()}_${asset}_${COLLATERAL}`,
+    symbol: symbolOf(type, asset),
     type,
     tickSize: market.tick,
     lotSize: market.lot,

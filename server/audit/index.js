@@ -1,7 +1,8 @@
+import { formatJson } from "../formats.js";
 import { LEDGER_CHECKS } from "./ledger-checks.js";
 import { POSITION_CHECKS } from "./position-checks.js";
 
-/** Each check's `sql` selects what is wrong, and `describe(row)` says it. */
+/** Each check's `sql` selects what is wrong, and `describe(row)` says it, given amounts as decimal strings. */
 const CHECKS = [...LEDGER_CHECKS, ...POSITION_CHECKS];
 const MAX_PROBLEMS_PER_CHECK = 100;
 
@@ -18,7 +19,10 @@ export const audit = (db) =>
         `${sql} LIMIT ${MAX_PROBLEMS_PER_CHECK + 1}`,
         values,
       );
-      problems.push(...rows.slice(0, MAX_PROBLEMS_PER_CHECK).map(describe));
+      const readable = JSON.parse(
+        formatJson(rows.slice(0, MAX_PROBLEMS_PER_CHECK)),
+      );
+      problems.push(...readable.map(describe));
       if (rows.length > MAX_PROBLEMS_PER_CHECK)
         problems.push("There are more problems of that kind.");
     }

@@ -1,5 +1,6 @@
 import { SECOND_MS } from "@tare/rules";
 import pg from "pg";
+import { parsers, readRows, toParameter } from "../records/index.js";
 
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -17,41 +18,15 @@ const OUTAGE_MESSAGE =
 export const isOutage = (error) =>
   OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
 
-const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
-const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
-
-const types = new pg.TypeOverrides();
-types.setTypeParser(INT8, Number);
-types.setTypeParser(NUMERIC, (text) =>
-  text.includes(".") ? text.replace(/\.?0+$/, "") : text,
-);
-types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
-types.setTypeParser(DATE, String);
-
-const camelCase = (name) =>
-  name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
-
-function queriesOn(connection) {
-  async function rows(text, values) {
-    const result = await connection.query({ text, values, rowMode: "array" });
-    const names = result.fields.map((field) => camelCase(field.name));
-
-    return result.rows.map((cells) => {
-      const row = {};
-      names.forEach((name, index) => (row[name] = cells[index]));
-      return row;
-    });
-  }
-
-  return {
-    query: (statement, values) => connection.query(statement, values),
-    rows,
-    row: async (text, values) => (await rows(text, values))[0],
-  };
-}
+const queriesOn = (connection) => ({
+  query: (statement, values) =>
+    connection.query(statement, toParameter(values)),
+  rows: (text, values) => readRows(connection, text, values),
+  row: async (text, values) => (await readRows(connection, text, values))[0],
+});
 
 /**
- * `rows` and `row` give camelCase keys; `query` is pg's own. The pool may hold a single connection,
+ * `rows` and `row` give records; `query` gives pg's own result. The pool may hold a single connection,
  * so a transaction waits for nothing but its own statements.
  */
 export function openDatabase(config, log) {
@@ -62,7 +37,7 @@ export function openDatabase(config, log) {
     idle_in_transaction_session_timeout: SILENCE_LIMIT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: SILENCE_LIMIT_MS,
-    types,
+    types: parsers,
   });
 
   // Unheard, a dropped connection would end the process. One in use also fails its next query.

@@ -1,12 +1,6 @@
 // Finds what a command names. Someone else's things are "not found", so that ids reveal nothing.
 
-import {
-  COLLATERAL,
-  notFound,
-  ONE,
-  Refusal,
-  valuationPrice,
-} from "@tare/rules";
+import { notFound, Refusal, usdPrice } from "@tare/rules";
 
 export function findTrader(state, userId) {
   const trader = state.traders.get(userId);
@@ -22,13 +16,8 @@ export function findMarket(state, symbol) {
   return market;
 }
 
-/** With USDT at 1 USD. Null for an asset that nothing gives a price. */
-export function usdPriceOf(state, asset) {
-  if (asset === COLLATERAL) return ONE;
-
-  const market = state.markets.get(`SPOT_${asset}_${COLLATERAL}`);
-  return market ? valuationPrice(market) : null;
-}
+export const usdPriceOf = ({ markets }, asset) =>
+  usdPrice(asset, (symbol) => markets.get(symbol)?.describePrices());
 
 /** A command that came with an API key has the key's `keySubaccountId`. */
 function checkOwner(subaccount, { userId, keySubaccountId }, what) {

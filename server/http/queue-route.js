@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { presenterOf } from "../formats.js";
 import { paging, toPage } from "./paging.js";
 import { output } from "./schemas.js";
 
@@ -16,6 +15,6 @@ export const queueRoute = ({ db }, { path, summary, schema, select }) => ({
       `SELECT * FROM (${select}) AS waiting WHERE id > $1 ORDER BY id LIMIT $2`,
       [cursor, limit + 1],
     );
-    return toPage(rows.map(presenterOf(schema)), limit);
+    return toPage(rows, limit);
   },
 });

@@ -1,5 +1,6 @@
 import { notFound } from "@tare/rules";
 import { z } from "zod";
+import { presenterOf } from "../records/index.js";
 import { bearerToken, holdKeyToSubaccount, requireAccess } from "./access.js";
 import { sendCsv, sendJson } from "./answers.js";
 import { createJsonReader, readSignedParts } from "./body.js";
@@ -28,11 +29,13 @@ function parsePath(schema, params) {
  * - `idempotent`: reads the Idempotency-Key header
  * - `signed`: in place of `body`, gives the handler `headers` and `rawBody`
  * - `rateLimit` and `maxBodyBytes`: in place of the usual limits
- * - `handler({ caller, params, query, body, idempotencyKey, address })`: gives the answer
+ * - `handler({ caller, params, query, body, idempotencyKey, address })`: gives the answer, made of records
+ *   and rows as they are, which `response` then presents
  */
-export function serveRoute(route, { tokens, operators, rateLimits }) {
+export function serveRoute(route, context) {
+  const { tokens, operators, rateLimits } = context;
   const readBody = createJsonReader(route.maxBodyBytes);
-  const send = route.csv ? sendCsv : sendJson;
+  const present = route.response && presenterOf(route.response);
   const isForOperators = route.access === "operator";
 
   async function admit(request) {
@@ -83,6 +86,8 @@ export function serveRoute(route, { tokens, operators, rateLimits }) {
     const answer = isForOperators
       ? await operators.record(caller, request, () => route.handler(call))
       : await route.handler(call);
-    return send(response, answer);
+    return route.csv
+      ? sendCsv(response, answer)
+      : sendJson(response, present(answer, context));
   };
 }

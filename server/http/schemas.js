@@ -9,9 +9,9 @@ import {
   parseUnits,
 } from "@tare/rules";
 import { z } from "zod";
+import { amount, day, id, ID_PATTERN, time, uuid } from "../records/index.js";
 
 const MAX_UNITS = 10n ** 12n * ONE;
-const ID = /^[1-9]\d{0,14}$/;
 
 const storable = z
   .string()
@@ -49,7 +49,7 @@ const signedDecimal = z
 export const input = {
   text,
   ruled,
-  id: z.string().regex(ID, "id").transform(Number),
+  id: z.string().regex(ID_PATTERN, "id").transform(Number),
   uuid: z.uuid().toLowerCase(),
   signedDecimal,
   decimal: signedDecimal.refine((units) => units >= 0n, "negative"),
@@ -61,14 +61,11 @@ export const input = {
 };
 
 export const output = {
-  id: z.string().regex(ID),
-  uuid: z.uuid(),
-  decimal: z
-    .string()
-    .regex(/^-?(0|[1-9]\d*)(\.\d*[1-9])?$/)
-    .meta({ format: "decimal", example: "12.5" }),
-  time: z.iso.datetime(),
-  day: z.iso.date(),
+  id,
+  uuid,
+  decimal: amount,
+  time,
+  day,
   nothing: z.object({}),
   list: (item) =>
     z.object({ items: z.array(item), next: z.string().nullable() }),

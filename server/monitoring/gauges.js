@@ -67,7 +67,9 @@ const exchangeGauges = (context) => [
     help: "What the custodian lacked at the last reconciliation",
     labelNames: ["asset"],
     read: () =>
-      context.db.rows("SELECT asset, shortfall AS value FROM custody_balances"),
+      context.db.rows(
+        "SELECT asset, shortfall::float8 AS value FROM custody_balances",
+      ),
   },
   {
     name: "tare_custody_surplus",
@@ -75,7 +77,7 @@ const exchangeGauges = (context) => [
     labelNames: ["asset"],
     read: () =>
       context.db.rows(
-        "SELECT asset, greatest(0, held - owed) AS value FROM custody_balances",
+        "SELECT asset, greatest(0, held - owed)::float8 AS value FROM custody_balances",
       ),
   },
 ];

@@ -1,5 +1,6 @@
 import { DECIMALS, parseUnits, SECOND_MS } from "@tare/rules";
 import { z } from "zod";
+import { formatJson } from "../formats.js";
 import { input } from "../http/index.js";
 
 const TIMEOUT_MS = 10 * SECOND_MS;
@@ -73,7 +74,7 @@ export function createCustody({ CUSTODY_URL, CUSTODY_TOKEN }) {
   async function call(method, path, answerSchema, body) {
     const response = await fetch(`${baseUrl}${path}`, {
       method,
-      body: JSON.stringify(body),
+      body: formatJson(body),
       headers: {
         Authorization: `Bearer ${CUSTODY_TOKEN}`,
         "Content-Type": "application/json",

@@ -1,7 +1,8 @@
 import { notFound } from "@tare/rules";
-import { presentBook, presentTrade } from "../features/markets/index.js";
+import { Book, Trade } from "../features/markets/index.js";
 import { isPublicTrade } from "../market-data/candles.js";
 import { PUBLISHED_DEPTH } from "../market-data/depth.js";
+import { presenterOf } from "../records/index.js";
 import { Audiences } from "./audiences.js";
 import { createBroadcaster } from "./broadcast.js";
 import { createTickerNews } from "./ticker-news.js";
@@ -10,6 +11,9 @@ import { createTickerNews } from "./ticker-news.js";
 const GATHER_MS = 200;
 
 const OF_ONE_MARKET = /^(book|trades):(\w+)$/;
+
+const presentBook = presenterOf(Book);
+const presentTrade = presenterOf(Trade);
 
 /** The public channels: `ticker`, `book:{symbol}` and `trades:{symbol}`. */
 export function createMarketChannels(context, io) {

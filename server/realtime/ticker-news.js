@@ -2,12 +2,16 @@ import { isDeepStrictEqual } from "node:util";
 import { SECOND_MS } from "@tare/rules";
 import {
   allTickers,
-  presentFigures,
+  figuresOf,
+  PriceTick,
   stampTickers,
 } from "../features/markets/index.js";
+import { presenterOf } from "../records/index.js";
 
 /** Clients are promised a message every 5 s, by which they tell a quiet market from a dead link. */
 const MAX_SILENCE_MS = 4 * SECOND_MS;
+
+const toMessage = (tickers) => ({ items: tickers.map(presenterOf(PriceTick)) });
 
 /** Works out the messages of the `ticker` channel. */
 export function createTickerNews(context) {
@@ -25,13 +29,13 @@ export function createTickerNews(context) {
       // The newcomer may see a value that is taken back before the next message.
       sentBySymbol.clear();
 
-      return { items: allTickers(context) };
+      return toMessage(allTickers(context));
     },
 
     /** The message that is due, or null. */
     take() {
       const changed = [...touchedSymbols]
-        .map((symbol) => presentFigures(context.markets.find(symbol)))
+        .map((symbol) => figuresOf(context.markets.find(symbol)))
         .filter(
           (figures) =>
             !isDeepStrictEqual(figures, sentBySymbol.get(figures.symbol)),
@@ -44,7 +48,7 @@ export function createTickerNews(context) {
       for (const figures of changed) sentBySymbol.set(figures.symbol, figures);
       sentAtMs = performance.now();
 
-      return { items: stampTickers(changed, context.clock) };
+      return toMessage(stampTickers(changed, context.clock));
     },
   };
 }

@@ -1,4 +1,5 @@
 import { Refusal } from "@tare/rules";
+import { presenterOf, TABLES } from "../records/index.js";
 import { Audiences } from "./audiences.js";
 import { callerWith } from "./requests.js";
 
@@ -69,25 +70,29 @@ function createUserChannel(engine, channel, parts) {
  * Gives, by channel, the function that subscribes a socket to its own user's records. Each feature declares its
  * parts of the messages as `channels: { [channel]: { [name]: part } }`:
  *
- * - `table` and `present(record)`: which records the part lists, and in what shape
+ * - `table`: which records the part lists
+ * - `present(record)`: their shape, if it is not the one that the table describes
  * - `subaccountOf(record)`: whose API key may see the record; without it, no key may
  * - `single`: the latest record instead of a list
  * - `always`: an empty list instead of nothing
  */
-export function createUserChannels({ engine }, features) {
+export function createUserChannels(context, features) {
   const partsByChannel = new Map();
 
   for (const [channel, parts] of features.flatMap((feature) =>
     Object.entries(feature.channels ?? {}),
   )) {
-    for (const [name, part] of Object.entries(parts))
-      addTo(partsByChannel, channel, { ...part, name });
+    for (const [name, part] of Object.entries(parts)) {
+      const presenter = presenterOf(TABLES[part.table].schema);
+      const present = (record) => presenter(record, context);
+      addTo(partsByChannel, channel, { present, ...part, name });
+    }
   }
 
   return new Map(
     [...partsByChannel].map(([channel, parts]) => [
       channel,
-      createUserChannel(engine, channel, parts),
+      createUserChannel(context.engine, channel, parts),
     ]),
   );
 }

@@ -8,7 +8,7 @@ import { TABLES } from "./tables.js";
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
 
-const parsers = new pg.TypeOverrides();
+export const parsers = new pg.TypeOverrides();
 parsers.setTypeParser(INT8, Number);
 parsers.setTypeParser(NUMERIC, parseUnits);
 parsers.setTypeParser(TIMESTAMPTZ, (text) => Number(parseTimestamp(text)));
@@ -19,7 +19,8 @@ const UNPARSED = { getTypeParser: () => String };
 const camelCase = (name) =>
   name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
-function toParameter(value) {
+/** A BigInt is sent as the amount that it stands for, in a list too. */
+export function toParameter(value) {
   if (typeof value === "bigint") return formatUnits(value);
 
   return Array.isArray(value) ? value.map(toParameter) : value;
@@ -51,11 +52,11 @@ function parseRows(fields, rowsOfCells) {
   });
 }
 
-/** The rows of a statement, with camelCase keys. A BigInt among `values` is sent as the amount that it stands for. */
+/** The rows of a statement, with camelCase keys. */
 export async function readRows(connection, text, values) {
   const { fields, rows } = await connection.query({
     text,
-    values: values?.map(toParameter),
+    values: toParameter(values),
     rowMode: "array",
     types: UNPARSED,
   });

@@ -18,7 +18,9 @@ const type = (schema, traits) => schema.clone().register(registry, traits);
 
 const quote = (value) => `"${value.replace(/["\\]/g, "\\$&")}"`;
 
-export const id = type(z.string().regex(/^[1-9]\d{0,14}$/), {
+export const ID_PATTERN = /^[1-9]\d{0,14}$/;
+
+export const id = type(z.string().regex(ID_PATTERN), {
   sentAs: "bigint",
   present: String,
 });

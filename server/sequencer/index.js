@@ -8,7 +8,6 @@ export {
 } from "./checkpoints.js";
 export { recallResult } from "./idempotency.js";
 export { createCommitListeners } from "./listeners.js";
-export { selectRecords, storeRecords } from "../records/index.js";
 export { createSequencer, unavailable } from "./sequencer.js";
 
 export function sequencerJobs(context) {

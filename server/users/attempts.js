@@ -26,7 +26,7 @@ async function lockCounter(tx, { kind, subject }, nowMs) {
      RETURNING count, expires_at`,
     [kind, subject, new Date(nowMs)],
   );
-  return { count, untilMs: Date.parse(expiresAt) };
+  return { count, untilMs: expiresAt };
 }
 
 const countOneMore = (tx, { kind, subject }, untilMs) =>

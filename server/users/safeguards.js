@@ -63,7 +63,7 @@ export async function requireWithdrawalsAllowed(context, userId) {
     throw new TimedRefusal(
       "withdrawals_held",
       { hours: WITHDRAWAL_HOLD_HOURS },
-      Date.parse(withdrawalsHeldUntil),
+      withdrawalsHeldUntil,
     );
   }
 }

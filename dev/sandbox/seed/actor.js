@@ -1,4 +1,4 @@
-import { COLLATERAL, formatUnits, parseUnits, roundDownTo } from "@tare/rules";
+import { formatUnits, parseUnits, roundDownTo, symbolOf } from "@tare/rules";
 import { lastingClient } from "../clients.js";
 import { findAsset } from "../listings.js";
 import { quantityWorth } from "../market/book.js";
@@ -27,7 +27,7 @@ export async function createActor(sandbox, options) {
 
     return api.post("/orders", {
       subaccountId: user.subaccountId,
-      symbol: `${mode === "perp" ? "PERP" : "SPOT"}_${asset}_${COLLATERAL}`,
+      symbol: symbolOf(mode === "perp" ? "perp" : "spot", asset),
       mode,
       side,
       quantity: quantityWorth(coin, usd, price),

@@ -10,7 +10,7 @@ import {
   roundDownTo,
 } from "@tare/rules";
 import { rollUpCandles } from "@tare/server/market-data/candles.js";
-import { storeRecords } from "@tare/server/sequencer/index.js";
+import { storeRecords } from "@tare/server/records/index.js";
 import { COINS, instrumentsOf } from "../listings.js";
 import { quantityWorth } from "../market/book.js";
 import { bellCurve, scale } from "../market/chance.js";

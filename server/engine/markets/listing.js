@@ -7,6 +7,7 @@ import {
   compare,
   formatUnits,
   maxLeverage,
+  symbolOf,
 } from "@tare/rules";
 import { findMarket } from "../lookup.js";
 import { endLaddersWhere } from "../orders/quotes.js";
@@ -61,7 +62,7 @@ function demand(condition, reason, field) {
 
 function checkInstrument(instrument) {
   const { symbol, type, base, quote, tickSize, lotSize } = instrument;
-  const ownSymbol = `${type}_${base}_${quote}`.toUpperCase();
+  const ownSymbol = symbolOf(type, base, quote);
   const leverage = maxLeverage(type === "perp" ? "perp" : "margin", instrument);
 
   demand(symbol === ownSymbol, `The symbol must be ${ownSymbol}.`, "symbol");

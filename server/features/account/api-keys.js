@@ -20,8 +20,7 @@ const MAX_KEYS = 20;
 const OWNER_SCOPES = ["read", "trade"];
 export const PROVIDER_SCOPES = ["quote", "index"];
 
-const KEY_COLUMNS =
-  "id, subaccount_id::text, name, scopes, created_at, last_used_at";
+const KEY_COLUMNS = "id, subaccount_id, name, scopes, created_at, last_used_at";
 
 export const ApiKey = z
   .object({

@@ -6,7 +6,7 @@ export function statusRoutes({ clock }) {
     method: "GET",
     access: "public",
     response: z.object({ now: output.time }),
-    handler: () => ({ now: new Date(clock.now()).toISOString() }),
+    handler: () => ({ now: clock.now() }),
   };
 
   return [

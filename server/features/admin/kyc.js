@@ -30,7 +30,7 @@ const OpenedSubmission = Submission.extend({
 });
 
 const SELECT_SUBMISSIONS = `
-  SELECT kyc.id::text, user_id, email, country, document_type, status,
+  SELECT kyc.id, user_id, email, country, document_type, status,
          rejection_reason, submitted_at, reviewed_by, reviewed_at
   FROM kyc_submissions kyc JOIN users ON users.id = user_id`;
 

@@ -1,7 +1,14 @@
 import { notFound, Refusal } from "@tare/rules";
+import { z } from "zod";
+import { output } from "../../http/index.js";
+import { presenterOf } from "../../records/index.js";
 import { hashToken, randomToken } from "../../secrets.js";
 
 const OPERATOR_NAME = /^[\p{L}\d][\p{L}\d.@_-]{0,63}$/u;
+
+const Operators = z.array(
+  z.object({ name: z.string(), createdAt: output.time }),
+);
 
 /** Operators' credentials, which share nothing with customers', and the log of what each has done. */
 export const createOperators = ({ db, clock }) => ({
@@ -32,7 +39,10 @@ export const createOperators = ({ db, clock }) => ({
     if (rowCount === 0) throw notFound("operator");
   },
 
-  list: () => db.rows("SELECT name, created_at FROM operators ORDER BY name"),
+  list: () =>
+    db
+      .rows("SELECT name, created_at FROM operators ORDER BY name")
+      .then(presenterOf(Operators)),
 
   async identify(token) {
     const caller = await db.row(

@@ -34,7 +34,7 @@ async function describeUser(context, userId) {
     userId,
   ]);
   const subaccounts = await db.rows(
-    "SELECT id::text, name FROM subaccounts WHERE user_id = $1 AND deleted_at IS NULL ORDER BY subaccounts.id",
+    "SELECT id, name FROM subaccounts WHERE user_id = $1 AND deleted_at IS NULL ORDER BY subaccounts.id",
     [userId],
   );
 

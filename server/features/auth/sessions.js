@@ -100,7 +100,7 @@ export async function refreshSession(context, { refreshToken, address }) {
   const caller = { userId: session.userId, sessionId, rooted: session.rooted };
   const isPrevious = session.refreshGeneration === generation + 1;
   const isInGrace =
-    clock.now() - Date.parse(session.refreshedAt) <= PREVIOUS_TOKEN_GRACE_MS;
+    clock.now() - session.refreshedAt <= PREVIOUS_TOKEN_GRACE_MS;
   if (isPrevious && isInGrace)
     return issueTokens(context, caller, session.refreshGeneration);
 

@@ -3,8 +3,7 @@ import { z } from "zod";
 import { formatTime } from "../../formats.js";
 import { output, paging, toList, toPage } from "../../http/index.js";
 import { CANDLE_RANGES } from "../../market-data/candles.js";
-import { selectRecords } from "../../sequencer/index.js";
-import { presentTrade } from "./present.js";
+import { selectRecords } from "../../records/index.js";
 import { Candle, Funding, Trade, symbolParams } from "./schemas.js";
 
 async function listTrades({ db }, symbol, { limit, cursor = ["infinity", 0] }) {
@@ -16,10 +15,7 @@ async function listTrades({ db }, symbol, { limit, cursor = ["infinity", 0] }) {
     [symbol, ...cursor, limit + 1],
   );
 
-  return toPage(fills.map(presentTrade), limit, ({ ts, id }) => [
-    ts,
-    Number(id),
-  ]);
+  return toPage(fills, limit, ({ ts, id }) => [formatTime(ts), id]);
 }
 
 const quietCandle = (time, { close }) => ({
@@ -28,7 +24,7 @@ const quietCandle = (time, { close }) => ({
   high: close,
   low: close,
   close,
-  volume: "0",
+  volume: 0n,
 });
 
 /** A period without trades repeats the last close. Those before the market's first trade are left out. */
@@ -36,15 +32,17 @@ async function listCandles({ db, clock }, symbol, { range }) {
   const { minutes, count } = CANDLE_RANGES[range];
   const lengthMs = minutes * MINUTE_MS;
   const firstMs = periodStart(clock.now(), lengthMs) - (count - 1) * lengthMs;
-  const times = Array.from({ length: count }, (_, at) =>
-    formatTime(firstMs + at * lengthMs),
+  const times = Array.from(
+    { length: count },
+    (_, at) => firstMs + at * lengthMs,
   );
 
-  const newestFirst = await db.rows(
-    `SELECT time, open, high, low, close, volume FROM candles
-     WHERE symbol = $1 AND minutes = $2 AND time <= $3
+  const newestFirst = await selectRecords(
+    db,
+    "candles",
+    `WHERE symbol = $1 AND minutes = $2 AND time <= $3
      ORDER BY time DESC LIMIT $4`,
-    [symbol, minutes, times.at(-1), count],
+    [symbol, minutes, new Date(times.at(-1)), count],
   );
   const stored = new Map(newestFirst.map((candle) => [candle.time, candle]));
 
@@ -63,14 +61,14 @@ async function listFundings(
   symbol,
   { limit, cursor = Number.MAX_SAFE_INTEGER },
 ) {
-  const rows = await db.rows(
-    `SELECT id::text, symbol, rate, mark_price, funded_at FROM fundings
-     WHERE symbol = $1 AND id < $2
-     ORDER BY fundings.id DESC LIMIT $3`,
+  const fundings = await selectRecords(
+    db,
+    "fundings",
+    "WHERE symbol = $1 AND id < $2 ORDER BY id DESC LIMIT $3",
     [symbol, cursor, limit + 1],
   );
 
-  return toPage(rows, limit);
+  return toPage(fundings, limit);
 }
 
 export function historyRoutes(context) {

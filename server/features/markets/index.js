@@ -4,15 +4,8 @@ import { instrumentRoutes } from "./instruments.js";
 import { liveRoutes } from "./live.js";
 import { ruleSettingRoutes } from "./rule-settings.js";
 
-export {
-  allTickers,
-  marketName,
-  presentBook,
-  presentFigures,
-  presentTrade,
-  stampTickers,
-} from "./present.js";
-export { Side, symbolInput } from "./schemas.js";
+export { Book, PriceTick, symbolInput, Trade } from "./schemas.js";
+export { allTickers, figuresOf, stampTickers } from "./tickers.js";
 
 export const marketsFeature = (context) => ({
   routes: [

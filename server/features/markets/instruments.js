@@ -1,7 +1,6 @@
-import { Refusal } from "@tare/rules";
+import { Refusal, splitSymbol, SYMBOL_PATTERN } from "@tare/rules";
 import { z } from "zod";
 import { input, output, toList } from "../../http/index.js";
-import { presentInstrument } from "./present.js";
 import { Instrument, symbolInput, symbolParams } from "./schemas.js";
 
 const Terms = z.strictObject({
@@ -15,16 +14,14 @@ const Terms = z.strictObject({
 
 const Listing = Terms.extend({
   symbol: symbolInput.regex(
-    /^(SPOT|PERP)_[A-Z\d]+_[A-Z\d]+$/,
+    SYMBOL_PATTERN,
     "must be of the form SPOT_BTC_USDT or PERP_BTC_USDT",
   ),
 });
 
 export function instrumentRoutes({ engine, markets }) {
-  const save = async (instrument) =>
-    presentInstrument(
-      await engine.submit({ type: "saveInstrument", instrument }),
-    );
+  const save = (instrument) =>
+    engine.submit({ type: "saveInstrument", instrument });
 
   function add({ symbol, ...terms }) {
     if (markets.prices(symbol))
@@ -34,15 +31,7 @@ export function instrumentRoutes({ engine, markets }) {
         "symbol",
       );
 
-    const [type, base, quote] = symbol.split("_");
-    return save({
-      symbol,
-      type: type.toLowerCase(),
-      base,
-      quote,
-      maxLeverage: 1,
-      ...terms,
-    });
+    return save({ symbol, ...splitSymbol(symbol), maxLeverage: 1, ...terms });
   }
 
   const change = ({ symbol }, fields) =>
@@ -52,10 +41,7 @@ export function instrumentRoutes({ engine, markets }) {
     method: "GET",
     summary: "List the instruments",
     response: output.list(Instrument),
-    handler: () =>
-      toList(
-        markets.all().map(({ instrument }) => presentInstrument(instrument)),
-      ),
+    handler: () => toList(markets.all().map(({ instrument }) => instrument)),
   };
   const aboutOne = {
     access: "operator",
@@ -80,8 +66,7 @@ export function instrumentRoutes({ engine, markets }) {
       method: "GET",
       path: "/admin/instruments/{symbol}",
       summary: "Show an instrument",
-      handler: ({ params }) =>
-        presentInstrument(markets.find(params.symbol).instrument),
+      handler: ({ params }) => markets.find(params.symbol).instrument,
     },
     {
       ...aboutOne,

@@ -3,8 +3,8 @@
 import { z } from "zod";
 import { output, toList } from "../../http/index.js";
 import { PUBLISHED_DEPTH } from "../../market-data/depth.js";
-import { allTickers, presentBook } from "./present.js";
 import { Book, PriceTick, symbolParams } from "./schemas.js";
+import { allTickers } from "./tickers.js";
 
 export const liveRoutes = (context) => [
   {
@@ -33,7 +33,7 @@ export const liveRoutes = (context) => [
     async handler({ params: { symbol }, query }) {
       await context.markets.bookCaughtUp(symbol);
 
-      return presentBook(context.markets.book(symbol, query.depth));
+      return context.markets.book(symbol, query.depth);
     },
   },
 ];

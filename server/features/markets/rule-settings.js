@@ -1,4 +1,4 @@
-import { RULE_SETTINGS, formatUnits } from "@tare/rules";
+import { RULE_SETTINGS } from "@tare/rules";
 import { z } from "zod";
 import { input, output, toList } from "../../http/index.js";
 
@@ -17,17 +17,10 @@ const RuleSetting = z
   })
   .meta({ id: "RuleSetting" });
 
-function presentSetting({ name, value }) {
-  const { least, most, meaning } = RULE_SETTINGS[name];
-
-  return {
-    name,
-    value: formatUnits(value),
-    least: formatUnits(least),
-    most: formatUnits(most),
-    meaning,
-  };
-}
+const withLimits = (setting) => ({
+  ...RULE_SETTINGS[setting.name],
+  ...setting,
+});
 
 export const ruleSettingRoutes = ({ engine, markets }) => [
   {
@@ -38,7 +31,7 @@ export const ruleSettingRoutes = ({ engine, markets }) => [
     response: z.object(
       byName((name) => output.decimal.describe(RULE_SETTINGS[name].meaning)),
     ),
-    handler: () => byName((name) => formatUnits(markets.settings()[name])),
+    handler: () => markets.settings(),
   },
   {
     method: "GET",
@@ -49,7 +42,7 @@ export const ruleSettingRoutes = ({ engine, markets }) => [
     handler: () =>
       toList(
         NAMES.map((name) =>
-          presentSetting({ name, value: markets.settings()[name] }),
+          withLimits({ name, value: markets.settings()[name] }),
         ),
       ),
   },
@@ -62,7 +55,7 @@ export const ruleSettingRoutes = ({ engine, markets }) => [
     body: z.object({ value: input.decimal }),
     response: RuleSetting,
     handler: async ({ params, body }) =>
-      presentSetting(
+      withLimits(
         await engine.submit({ type: "saveSetting", ...params, ...body }),
       ),
   },

@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { output } from "../../http/index.js";
+import { TABLES } from "../../records/index.js";
 
-const { decimal, id, time } = output;
+const { decimal, time } = output;
 
 export const symbolInput = z
   .string()
@@ -11,23 +12,9 @@ export const symbolInput = z
 
 export const symbolParams = z.object({ symbol: symbolInput });
 
-export const Side = z.enum(["buy", "sell"]);
-
-export const Instrument = z
-  .object({
-    symbol: z.string(),
-    type: z.enum(["spot", "perp"]),
-    base: z.string(),
-    quote: z.string(),
-    tickSize: decimal,
-    lotSize: decimal,
-    minNotional: decimal,
-    maxLeverage: z.int(),
-    maxPositionSize: decimal.nullable(),
-    listingPrice: decimal.nullable(),
-    status: z.enum(["trading", "halted"]),
-  })
-  .meta({ id: "Instrument" });
+export const Instrument = TABLES.instruments.schema;
+export const Candle = TABLES.candles.schema;
+export const Funding = TABLES.fundings.schema;
 
 export const PriceTick = z
   .object({
@@ -57,34 +44,14 @@ export const Book = z
   .object({ epoch: z.int(), seq: z.int(), bids: levels, asks: levels })
   .meta({ id: "Book" });
 
-export const Trade = z
-  .object({
-    id,
-    symbol: z.string(),
-    side: Side.describe("The taker's"),
-    price: decimal,
-    qty: decimal,
-    ts: time,
-  })
+const Fill = TABLES.fills.schema;
+
+export const Trade = Fill.pick({
+  id: true,
+  symbol: true,
+  price: true,
+  qty: true,
+  ts: true,
+})
+  .extend({ side: Fill.shape.side.describe("The taker's") })
   .meta({ id: "Trade" });
-
-export const Candle = z
-  .object({
-    time,
-    open: decimal,
-    high: decimal,
-    low: decimal,
-    close: decimal,
-    volume: decimal,
-  })
-  .meta({ id: "Candle" });
-
-export const Funding = z
-  .object({
-    id,
-    symbol: z.string(),
-    rate: decimal,
-    markPrice: decimal,
-    fundedAt: time,
-  })
-  .meta({ id: "Funding" });

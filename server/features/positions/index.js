@@ -1,6 +1,6 @@
 import { manageRoutes } from "./managing.js";
 import { noticeJob } from "./notice-outbox.js";
-import { positionPresenter, presentNotice } from "./present.js";
+import { presentNotice } from "./present.js";
 import { readRoutes } from "./reading.js";
 
 export const positionsFeature = (context) => ({
@@ -10,7 +10,6 @@ export const positionsFeature = (context) => ({
     account: {
       positions: {
         table: "positions",
-        present: positionPresenter(context),
         subaccountOf: (position) => position.subaccountId,
       },
       notices: {

@@ -6,13 +6,11 @@ import {
   TriggerDirection,
   ifNotLive,
   loadOwn,
-  presentOrder,
   rootedFields,
   submitTrade,
   submitAsCaller,
   triggerFields,
 } from "../trade/index.js";
-import { positionPresenter } from "./present.js";
 import { Position } from "./schemas.js";
 
 const ON_POSITION = {
@@ -60,9 +58,7 @@ export function manageRoutes(context) {
           clientOrderId: call.idempotencyKey,
         };
 
-        return act(submitTrade, call, "closePosition", fields).then(
-          presentOrder,
-        );
+        return act(submitTrade, call, "closePosition", fields);
       },
     },
     {
@@ -71,10 +67,7 @@ export function manageRoutes(context) {
       summary: "Add margin or, with a negative amount, remove it",
       body: z.object({ amount: input.signedDecimal }),
       response: Position,
-      handler: (call) =>
-        act(submitAsCaller, call, "changeMargin", call.body).then(
-          positionPresenter(context),
-        ),
+      handler: (call) => act(submitAsCaller, call, "changeMargin", call.body),
     },
     {
       ...ON_POSITION,
@@ -93,7 +86,7 @@ export function manageRoutes(context) {
         const { twoFactorCode, ...stop } = call.body;
         const fields = { stop, clientOrderId: call.idempotencyKey };
 
-        return act(submitTrade, call, "attachStop", fields).then(presentOrder);
+        return act(submitTrade, call, "attachStop", fields);
       },
     },
   ];

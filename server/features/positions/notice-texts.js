@@ -1,9 +1,10 @@
 // The wording of the engine's notices. Their details come from the table, so amounts are decimal strings.
 
 import { COLLATERAL } from "@tare/rules";
-import { paragraphs } from "../../formats.js";
-import { marketName } from "../markets/index.js";
+import { marketName, paragraphs } from "../../formats.js";
+import { presenterOf } from "../../records/index.js";
 import { loadReceipt } from "./receipt.js";
+import { Liquidation } from "./schemas.js";
 
 const yours = ({ symbol, side }) => `Your ${marketName(symbol)} ${side}`;
 const section = (heading, lines) =>
@@ -65,7 +66,9 @@ export const USER_MAILS = {
   liquidation: async (details, db) => ({
     topic: "risk",
     subject: `${yours(details)} was liquidated`,
-    text: describeReceipt(await loadReceipt(db, details.positionId)),
+    text: describeReceipt(
+      presenterOf(Liquidation)(await loadReceipt(db, details.positionId)),
+    ),
   }),
 
   deleverage: (details) => ({

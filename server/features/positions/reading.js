@@ -1,7 +1,6 @@
 import { idParams, output, toList, toPage } from "../../http/index.js";
-import { selectRecords } from "../../sequencer/index.js";
+import { selectRecords } from "../../records/index.js";
 import { loadOwn, requireOwnSubaccount, stateQuery } from "../trade/index.js";
-import { positionPresenter } from "./present.js";
 import { loadReceipt } from "./receipt.js";
 import { Liquidation, Position } from "./schemas.js";
 
@@ -31,48 +30,43 @@ async function listClosed(
   return toPage(positions, limit, (position) => position.closingSequence);
 }
 
-export function readRoutes(context) {
-  const present = positionPresenter(context);
+export const readRoutes = (context) => [
+  {
+    method: "GET",
+    path: "/positions",
+    summary:
+      "List a subaccount's open positions, or its closed and liquidated ones",
+    access: "read",
+    query: stateQuery,
+    response: output.list(Position),
+    async handler({ caller, query }) {
+      await requireOwnSubaccount(context, caller, query.subaccountId);
 
-  return [
-    {
-      method: "GET",
-      path: "/positions",
-      summary:
-        "List a subaccount's open positions, or its closed and liquidated ones",
-      access: "read",
-      query: stateQuery,
-      response: output.list(Position),
-      async handler({ caller, query }) {
-        await requireOwnSubaccount(context, caller, query.subaccountId);
+      const list = query.state === "open" ? listOpen : listClosed;
+      return list(context.db, query);
+    },
+  },
+  {
+    method: "GET",
+    path: "/positions/{id}",
+    summary: "Show a position",
+    access: "read",
+    params: idParams,
+    response: Position,
+    handler: ({ caller, params }) =>
+      loadOwn(context, caller, "position", params.id),
+  },
+  {
+    method: "GET",
+    path: "/positions/{id}/liquidation",
+    summary: "Show why a position was liquidated and where its margin went",
+    access: "read",
+    params: idParams,
+    response: Liquidation,
+    async handler({ caller, params }) {
+      const { id } = await loadOwn(context, caller, "position", params.id);
 
-        const list = query.state === "open" ? listOpen : listClosed;
-        const { items, next } = await list(context.db, query);
-        return { items: items.map(present), next };
-      },
+      return loadReceipt(context.db, id);
     },
-    {
-      method: "GET",
-      path: "/positions/{id}",
-      summary: "Show a position",
-      access: "read",
-      params: idParams,
-      response: Position,
-      handler: async ({ caller, params }) =>
-        present(await loadOwn(context, caller, "position", params.id)),
-    },
-    {
-      method: "GET",
-      path: "/positions/{id}/liquidation",
-      summary: "Show why a position was liquidated and where its margin went",
-      access: "read",
-      params: idParams,
-      response: Liquidation,
-      async handler({ caller, params }) {
-        const { id } = await loadOwn(context, caller, "position", params.id);
-
-        return loadReceipt(context.db, id);
-      },
-    },
-  ];
-}
+  },
+];

@@ -1,9 +1,7 @@
 import { notFound } from "@tare/rules";
-import { formatTime } from "../../formats.js";
-import { selectRecords } from "../../sequencer/index.js";
-import { presentFill } from "../trade/index.js";
+import { selectRecords } from "../../records/index.js";
 
-/** The record of a position's liquidation, as the API shows it. */
+/** The record of a position's liquidation, with its fills. */
 export async function loadReceipt(db, positionId) {
   const receipt = await db.row(
     `SELECT liquidations.*, symbol, mode, side
@@ -20,14 +18,5 @@ export async function loadReceipt(db, positionId) {
     [receipt.orderId],
   );
 
-  return {
-    ...receipt,
-    positionId: String(receipt.positionId),
-    orderId: String(receipt.orderId),
-    indexSources: receipt.indexSources.map(({ price, publishedAt }) => ({
-      price,
-      publishedAt: formatTime(publishedAt),
-    })),
-    fills: fills.map(presentFill),
-  };
+  return { ...receipt, fills };
 }

@@ -1,5 +1,4 @@
-import { DAY_MS, MINUTE_MS, TOKEN, utcDay } from "@tare/rules";
-import { spotSymbolOf } from "../wallet/index.js";
+import { DAY_MS, MINUTE_MS, symbolOf, TOKEN, utcDay } from "@tare/rules";
 import { ENTRY_MAKERS, priceBeforeTrading } from "./entries.js";
 import { addNewFills } from "./fill-totals.js";
 import { payDueRewards } from "./payment.js";
@@ -45,7 +44,7 @@ async function reportMissingPrice({ db, alertOperator }) {
   await alertOperator({
     kind: "rebates_unpriced",
     subject: `Trade rebates wait for a ${TOKEN} price`,
-    text: `They will be paid once ${spotSymbolOf(TOKEN)} has a listing price or a trade.`,
+    text: `They will be paid once ${symbolOf("spot", TOKEN)} has a listing price or a trade.`,
   });
 }
 

@@ -1,7 +1,6 @@
 // Works out the reward entries of finished UTC days. All rounding is down.
 
-import { COLLATERAL, formatUnits, REFERRAL_SHARE, TOKEN } from "@tare/rules";
-import { spotSymbolOf } from "../wallet/index.js";
+import { COLLATERAL, REFERRAL_SHARE, symbolOf, TOKEN } from "@tare/rules";
 
 const DAYS_A_YEAR = 365;
 
@@ -68,7 +67,7 @@ const REFERRAL_REBATES = `
 export function priceBeforeTrading(markets) {
   const market = markets
     .all()
-    .find(({ instrument }) => instrument.symbol === spotSymbolOf(TOKEN));
+    .find(({ instrument }) => instrument.symbol === symbolOf("spot", TOKEN));
 
   return (
     market && (market.instrument.listingPrice ?? market.prices.valuationPrice)
@@ -81,7 +80,7 @@ export const ENTRY_MAKERS = {
     tx.query(STAKING_REWARDS, [
       ...days,
       TOKEN,
-      formatUnits(markets.settings().stakingApr),
+      markets.settings().stakingApr,
       DAYS_A_YEAR,
     ]),
 
@@ -89,16 +88,12 @@ export const ENTRY_MAKERS = {
     tx.query(TRADE_REBATES, [
       ...days,
       TOKEN,
-      spotSymbolOf(TOKEN),
-      formatUnits(priceBeforeTrading(markets)),
-      formatUnits(markets.settings().userRebateReview),
-      formatUnits(markets.settings().dailyRebateReview),
+      symbolOf("spot", TOKEN),
+      priceBeforeTrading(markets),
+      markets.settings().userRebateReview,
+      markets.settings().dailyRebateReview,
     ]),
 
   referral_rebate: (tx, days) =>
-    tx.query(REFERRAL_REBATES, [
-      ...days,
-      COLLATERAL,
-      formatUnits(REFERRAL_SHARE),
-    ]),
+    tx.query(REFERRAL_REBATES, [...days, COLLATERAL, REFERRAL_SHARE]),
 };

@@ -2,9 +2,9 @@ import { SECOND_MS } from "@tare/rules";
 import { CREDITS_JOB, runDailyCredits } from "./daily-credits.js";
 import { addNewFills } from "./fill-totals.js";
 import { rebateReviewRoutes } from "./rebate-review.js";
-import { presentReward, rewardRoutes } from "./rewards.js";
+import { rewardRoutes } from "./rewards.js";
 import { savingsRoutes } from "./savings.js";
-import { presentStanding, stakeRoutes } from "./stake.js";
+import { stakeRoutes } from "./stake.js";
 
 export const stakingFeature = (context) => ({
   routes: [
@@ -29,8 +29,8 @@ export const stakingFeature = (context) => ({
   ],
   channels: {
     account: {
-      stake: { table: "traders", present: presentStanding, single: true },
-      rewards: { table: "rewards", present: presentReward },
+      stake: { table: "traders", single: true },
+      rewards: { table: "rewards" },
     },
   },
 });

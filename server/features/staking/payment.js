@@ -1,4 +1,3 @@
-import { parseUnits } from "@tare/rules";
 import { HOUSE_ACCOUNT_IDS } from "../../engine/index.js";
 import { takeGuard, yieldToOtherProcess } from "../../sequencer/index.js";
 import { REWARD_KINDS } from "./rewards.js";
@@ -23,15 +22,11 @@ async function payInChunks(context) {
 
     while (true) {
       const checkpoint = await takeGuard(db, "rewards");
-      const chunk = await selectPayable(db, kind, afterId);
-      if (chunk.length === 0) break;
+      const rewards = await selectPayable(db, kind, afterId);
+      if (rewards.length === 0) break;
 
-      const rewards = chunk.map((row) => ({
-        ...row,
-        amount: parseUnits(row.amount),
-      }));
       await engine.submit({ type: "payRewards", rewards, checkpoint });
-      afterId = chunk.at(-1).id;
+      afterId = rewards.at(-1).id;
     }
   }
 }

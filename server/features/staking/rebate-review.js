@@ -2,7 +2,7 @@ import { notFound } from "@tare/rules";
 import { z } from "zod";
 import { idParams, output, queueRoute } from "../../http/index.js";
 import { CREDITS_JOB } from "./daily-credits.js";
-import { presentReward, RewardEntry } from "./rewards.js";
+import { RewardEntry } from "./rewards.js";
 
 const RebateUnderReview = RewardEntry.pick({
   id: true,
@@ -30,9 +30,7 @@ export function rebateReviewRoutes(context) {
       if (rowCount === 0) throw notFound("rebate under review");
 
       if (status === "due") await jobs.runNow(CREDITS_JOB);
-      return presentReward(
-        await db.row("SELECT * FROM rewards WHERE id = $1", [id]),
-      );
+      return db.row("SELECT * FROM rewards WHERE id = $1", [id]);
     },
   });
 

@@ -1,30 +1,18 @@
 import { DAY_MS, utcDay } from "@tare/rules";
 import { z } from "zod";
-import { presenterOf } from "../../formats.js";
 import { output, paging, toPage } from "../../http/index.js";
+import { TABLES } from "../../records/index.js";
 
 const RECENT_DAYS = 30;
 
 const { decimal } = output;
 
+export const RewardEntry = TABLES.rewards.schema;
+
+const rewardKind = RewardEntry.shape.kind;
+
 /** In the order in which they are paid. */
-export const REWARD_KINDS = ["staking", "trade_rebate", "referral_rebate"];
-
-const rewardKind = z.enum(REWARD_KINDS);
-
-export const RewardEntry = z
-  .object({
-    id: output.id,
-    userId: output.uuid,
-    kind: rewardKind,
-    asset: z.string(),
-    amount: decimal,
-    date: output.day,
-    status: z.enum(["due", "under_review", "paid", "refused"]),
-  })
-  .meta({ id: "RewardEntry" });
-
-export const presentReward = presenterOf(RewardEntry);
+export const REWARD_KINDS = rewardKind.options;
 
 async function listRewards(db, userId, { kind, cursor = [], limit }) {
   const [beforeDate, beforeKind] = cursor;
@@ -35,10 +23,7 @@ async function listRewards(db, userId, { kind, cursor = [], limit }) {
     [userId, kind, beforeDate, beforeKind, limit + 1],
   );
 
-  return toPage(rewards.map(presentReward), limit, (last) => [
-    last.date,
-    last.kind,
-  ]);
+  return toPage(rewards, limit, (last) => [last.date, last.kind]);
 }
 
 const sumRewards = (db, userId) =>

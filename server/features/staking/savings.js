@@ -2,15 +2,13 @@ import {
   DAY_MS,
   multiplyDown,
   multiplyUp,
-  parseUnits,
   TIERS,
   TOKEN,
+  usdPrice,
   utcDay,
 } from "@tare/rules";
 import { z } from "zod";
-import { presenterOf } from "../../formats.js";
 import { output } from "../../http/index.js";
-import { usdPriceOf } from "../wallet/index.js";
 import { totalsSince } from "./fill-totals.js";
 
 const DAYS = 30;
@@ -49,21 +47,18 @@ async function loadWithdrawals(context, userId, firstDay) {
 
   return withdrawals.map(({ asset, fee, place }) => ({
     place,
-    feeUsd: multiplyDown(parseUnits(fee), usdPriceOf(context, asset) ?? 0n),
+    feeUsd: multiplyDown(fee, usdPrice(asset, context.markets.prices) ?? 0n),
   }));
 }
 
 function outcomeAt(tier, totals, withdrawals) {
   const tradingFeesUsd =
-    multiplyUp(parseUnits(totals.makerNotional), tier.makerFeeRate) +
-    multiplyUp(parseUnits(totals.takerNotional), tier.takerFeeRate);
+    multiplyUp(totals.makerNotional, tier.makerFeeRate) +
+    multiplyUp(totals.takerNotional, tier.takerFeeRate);
   const withdrawalFeesUsd = withdrawals
     .filter(({ place }) => place > tier.freeWithdrawals)
     .reduce((sum, { feeUsd }) => sum + feeUsd, 0n);
-  const rebatesUsd = multiplyDown(
-    parseUnits(totals.spotNotional),
-    tier.rebateRate,
-  );
+  const rebatesUsd = multiplyDown(totals.spotNotional, tier.rebateRate);
 
   return {
     tier: tier.level,
@@ -79,7 +74,7 @@ async function describeSavings(context, userId) {
   const firstDay = utcDay(context.clock.now() - (DAYS - 1) * DAY_MS);
   const totals = await totalsSince(context.db, userId, firstDay);
   const withdrawals = await loadWithdrawals(context, userId, firstDay);
-  const tokenPriceUsd = usdPriceOf(context, TOKEN);
+  const tokenPriceUsd = usdPrice(TOKEN, context.markets.prices);
 
   const outcomes = TIERS.map((tier) => outcomeAt(tier, totals, withdrawals));
   const tiers = outcomes.map((outcome) => ({
@@ -88,14 +83,13 @@ async function describeSavings(context, userId) {
     savedUsd: outcomes[0].netCostUsd - outcome.netCostUsd,
   }));
 
-  return presenterOf(Savings)({
+  return {
     days: DAYS,
-    volumeUsd:
-      parseUnits(totals.makerNotional) + parseUnits(totals.takerNotional),
+    volumeUsd: totals.makerNotional + totals.takerNotional,
     withdrawalCount: withdrawals.length,
     tokenPriceUsd,
-    tiers: tiers.map(presenterOf(TierSavings)),
-  });
+    tiers,
+  };
 }
 
 export const savingsRoutes = (context) => [

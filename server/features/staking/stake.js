@@ -1,33 +1,23 @@
-import { freeWithdrawalsLeft, parseUnits, tierFor, utcDay } from "@tare/rules";
+import { freeWithdrawalsLeft, tierFor, utcDay } from "@tare/rules";
 import { z } from "zod";
-import { presenterOf } from "../../formats.js";
 import { input, output } from "../../http/index.js";
+import { TABLES } from "../../records/index.js";
 import { totalsSince } from "./fill-totals.js";
 
-const { decimal, time } = output;
+const { decimal } = output;
 
-const Unstake = z.object({ id: output.id, amount: decimal, availableAt: time });
-
-const Standing = z.object({
-  staked: decimal,
-  unstaking: decimal,
-  unstakeAvailableAt: time.nullable(),
-  tier: z.int(),
-});
-
-const Stake = Standing.extend({
-  userId: output.uuid,
-  apr: decimal,
-  makerFeeRate: decimal,
-  takerFeeRate: decimal,
-  rebateRate: decimal,
-  freeWithdrawalsLeft: z.int(),
-  rebatesToday: decimal.meta({ description: "Their value in USDT" }),
-  unstakes: z.array(Unstake),
-}).meta({ id: "Stake" });
-
-export const presentStanding = (trader) =>
-  presenterOf(Standing)({ ...trader, tier: tierFor(trader.staked).level });
+const Stake = TABLES.traders.schema
+  .extend({
+    userId: output.uuid,
+    apr: decimal,
+    makerFeeRate: decimal,
+    takerFeeRate: decimal,
+    rebateRate: decimal,
+    freeWithdrawalsLeft: z.int(),
+    rebatesToday: decimal.meta({ description: "Their value in USDT" }),
+    unstakes: z.array(TABLES.stakeChanges.schema),
+  })
+  .meta({ id: "Stake" });
 
 async function describeStake({ db, clock, markets }, userId) {
   const rows = await db.rows(
@@ -36,19 +26,17 @@ async function describeStake({ db, clock, markets }, userId) {
      WHERE traders.user_id = $1 ORDER BY id`,
     [userId],
   );
-  const trader = { ...rows[0], staked: parseUnits(rows[0].staked) };
-  const tier = tierFor(trader.staked);
+  const [trader] = rows;
   const today = await totalsSince(db, userId, utcDay(clock.now()));
 
-  return presenterOf(Stake)({
+  return {
     ...trader,
-    ...tier,
-    tier: tier.level,
+    ...tierFor(trader.staked),
     apr: markets.settings().stakingApr,
     freeWithdrawalsLeft: freeWithdrawalsLeft(trader, clock.now()),
     rebatesToday: today.rebates,
-    unstakes: rows.filter(({ id }) => id).map(presenterOf(Unstake)),
-  });
+    unstakes: rows.filter(({ id }) => id),
+  };
 }
 
 export function stakeRoutes(context) {

@@ -4,7 +4,6 @@ import { input, output } from "../../http/index.js";
 import { loadCancelled } from "./cancelling.js";
 import { submitTrade, submitAsCaller } from "./commands.js";
 import { orderRequest } from "./placing.js";
-import { presentOrder } from "./present.js";
 import { NewOrder, Order, rootedFields } from "./schemas.js";
 
 const MAX_BATCH_ITEMS = 20;
@@ -25,9 +24,6 @@ const Batch = z
 const Outcomes = z.array(
   z.union([z.object({ order: Order }), z.object({ error: output.error })]),
 );
-
-const presentOutcome = (outcome) =>
-  outcome.order ? { order: presentOrder(outcome.order) } : outcome;
 
 async function outcomeOfEnded(context, caller, orderId) {
   try {
@@ -56,10 +52,7 @@ async function runBatch(context, call) {
     ),
   );
 
-  return {
-    cancel: cancelled.map(presentOutcome),
-    place: outcomes.place.map(presentOutcome),
-  };
+  return { cancel: cancelled, place: outcomes.place };
 }
 
 export const batchRoute = (context) => ({

@@ -4,7 +4,6 @@ import { idParams, input, output, toList } from "../../http/index.js";
 import { symbolInput } from "../markets/index.js";
 import { ifNotLive, submitAsCaller } from "./commands.js";
 import { loadOwn } from "./ownership.js";
-import { presentOrder } from "./present.js";
 import { Order } from "./schemas.js";
 
 export const orderEnded = ({ status }) =>
@@ -29,11 +28,9 @@ export const cancelRoutes = (context) => [
     handler: (call) =>
       submitAsCaller(context, call, "cancelOrder", {
         orderId: call.params.id,
-      })
-        .catch(
-          ifNotLive(() => loadCancelled(context, call.caller, call.params.id)),
-        )
-        .then(presentOrder),
+      }).catch(
+        ifNotLive(() => loadCancelled(context, call.caller, call.params.id)),
+      ),
   },
   {
     method: "DELETE",
@@ -53,7 +50,7 @@ export const cancelRoutes = (context) => [
         call.query,
       );
 
-      return toList(orders.map(presentOrder));
+      return toList(orders);
     },
   },
 ];

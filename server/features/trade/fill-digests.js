@@ -1,5 +1,5 @@
-import { DECIMALS, MINUTE_MS } from "@tare/rules";
-import { marketName } from "../markets/index.js";
+import { DECIMALS, formatUnits, MINUTE_MS } from "@tare/rules";
+import { marketName } from "../../formats.js";
 
 const VERBS = { buy: "bought", sell: "sold" };
 
@@ -12,7 +12,7 @@ const describeTotal = ({
   fee,
   feeAsset,
 }) =>
-  `${marketName(symbol)}, in ${name}: ${VERBS[side]} ${qty} at an average of ${averagePrice}, fee ${fee} ${feeAsset}`;
+  `${marketName(symbol)}, in ${name}: ${VERBS[side]} ${formatUnits(qty)} at an average of ${formatUnits(averagePrice)}, fee ${formatUnits(fee)} ${feeAsset}`;
 
 const selectTotals = (tx, from, until) =>
   tx.rows(
@@ -38,7 +38,7 @@ async function mailFills({ clock, db, engine, notifyUser }) {
     );
 
     const linesByUser = {};
-    for (const total of await selectTotals(tx, mailedUntil, until)) {
+    for (const total of await selectTotals(tx, new Date(mailedUntil), until)) {
       (linesByUser[total.userId] ??= []).push(describeTotal(total));
     }
 

@@ -8,9 +8,8 @@ import {
   toList,
   toPage,
 } from "../../http/index.js";
-import { selectRecords } from "../../sequencer/index.js";
+import { selectRecords } from "../../records/index.js";
 import { loadOwn, requireOwnSubaccount } from "./ownership.js";
-import { presentFill, presentOrder } from "./present.js";
 import { Fill, Order, stateQuery } from "./schemas.js";
 
 async function listOpenOrders(db, { subaccountId }) {
@@ -21,7 +20,7 @@ async function listOpenOrders(db, { subaccountId }) {
     [subaccountId],
   );
 
-  return toList(orders.map(presentOrder));
+  return toList(orders);
 }
 
 // With `subaccount_id = $1` the planner may walk the primary key instead, past every newer order of other users.
@@ -37,7 +36,7 @@ async function listClosedOrders(
     [subaccountId, cursor, limit + 1],
   );
 
-  return toPage(orders.map(presentOrder), limit);
+  return toPage(orders, limit);
 }
 
 async function listFills(context, { caller, query }) {
@@ -65,7 +64,7 @@ async function listFills(context, { caller, query }) {
     [orderId ?? subaccountId, cursor, limit + 1],
   );
 
-  return toPage(fills.map(presentFill), limit);
+  return toPage(fills, limit);
 }
 
 export const historyRoutes = (context) => [
@@ -90,8 +89,8 @@ export const historyRoutes = (context) => [
     access: "read",
     params: idParams,
     response: Order,
-    handler: async ({ caller, params }) =>
-      presentOrder(await loadOwn(context, caller, "order", params.id)),
+    handler: ({ caller, params }) =>
+      loadOwn(context, caller, "order", params.id),
   },
   {
     method: "GET",

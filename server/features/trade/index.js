@@ -3,13 +3,10 @@ import { cancelRoutes } from "./cancelling.js";
 import { fillDigestJob } from "./fill-digests.js";
 import { historyRoutes } from "./history.js";
 import { placeRoutes } from "./placing.js";
-import { presentFill, presentOrder } from "./present.js";
 
 export { ifNotLive, submitTrade, submitAsCaller } from "./commands.js";
 export { loadOwn, requireOwnSubaccount } from "./ownership.js";
-export { formatAveragePrice, presentFill, presentOrder } from "./present.js";
 export {
-  Fill,
   Order,
   TriggerDirection,
   rootedFields,
@@ -29,13 +26,8 @@ export const tradeFeature = (context) => ({
   jobs: [fillDigestJob(context)],
   channels: {
     orders: {
-      orders: { table: "orders", present: presentOrder, subaccountOf },
-      fills: {
-        table: "fills",
-        present: presentFill,
-        subaccountOf,
-        always: true,
-      },
+      orders: { table: "orders", subaccountOf },
+      fills: { table: "fills", subaccountOf, always: true },
     },
   },
 });

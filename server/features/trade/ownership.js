@@ -2,7 +2,7 @@
 
 import { notFound } from "@tare/rules";
 import { requireKeyCovers } from "../../http/index.js";
-import { selectRecords } from "../../sequencer/index.js";
+import { selectRecords } from "../../records/index.js";
 
 export async function requireOwnSubaccount({ db }, caller, subaccountId) {
   const isOwn = await db.row(

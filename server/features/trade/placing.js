@@ -3,7 +3,6 @@ import { idParams } from "../../http/index.js";
 import { orderEnded } from "./cancelling.js";
 import { ifNotLive, submitTrade } from "./commands.js";
 import { loadOwn } from "./ownership.js";
-import { presentOrder } from "./present.js";
 import { NewOrder, Order, rootedFields, triggerFields } from "./schemas.js";
 
 // A literal that starts with a spread and then adds a field is ten times slower to make.
@@ -13,12 +12,10 @@ export const orderRequest = (order, { idempotencyKey }) => ({
   twoFactorCode: undefined,
 });
 
-async function placeOrder(context, call) {
+function placeOrder(context, call) {
   const order = orderRequest(call.body, call);
 
-  return presentOrder(
-    await submitTrade(context, call, "placeOrder", { order }),
-  );
+  return submitTrade(context, call, "placeOrder", { order });
 }
 
 function editStop(context, call) {
@@ -33,9 +30,7 @@ function editStop(context, call) {
     orderId,
     triggerPrice,
     trailDelta,
-  })
-    .catch(ifNotLive(refuseEnded))
-    .then(presentOrder);
+  }).catch(ifNotLive(refuseEnded));
 }
 
 export const placeRoutes = (context) => [

@@ -1,6 +1,5 @@
 import { z } from "zod";
 import { input, output, toList } from "../../http/index.js";
-import { presentBalance } from "./present.js";
 import { Balance } from "./schemas.js";
 import { findLiveSubaccounts } from "./subaccounts.js";
 
@@ -22,7 +21,7 @@ export const balanceRoutes = ({ db }) => [
         "SELECT * FROM balances WHERE account_id = ANY($1) ORDER BY account_id, asset",
         [subaccounts.map(({ id }) => id)],
       );
-      return toList(balances.map(presentBalance));
+      return toList(balances);
     },
   },
 ];

@@ -2,16 +2,13 @@ import { z } from "zod";
 import { input, output } from "../../http/index.js";
 import { depositAddressOf } from "./deposit-addresses.js";
 import { historyItemRoute, historyRoute } from "./history.js";
-import { presentDeposit } from "./present.js";
-import { assetCode, Deposit, destination, networkName } from "./schemas.js";
+import { assetCode, destination, networkName } from "./schemas.js";
 import { findLiveSubaccounts } from "./subaccounts.js";
 
 const DEPOSITS = {
   table: "deposits",
   noun: "deposit",
   subaccountColumns: "account_id",
-  schema: Deposit,
-  present: presentDeposit,
 };
 
 export const depositRoutes = (context) => [
@@ -35,7 +32,7 @@ export const depositRoutes = (context) => [
         asset,
         network,
       });
-      return { subaccountId: String(subaccountId), ...address };
+      return { subaccountId, ...address };
     },
   },
   historyRoute(context, DEPOSITS),

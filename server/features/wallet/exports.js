@@ -1,7 +1,9 @@
 import { utcDay } from "@tare/rules";
 import { z } from "zod";
+import { formatTime } from "../../formats.js";
 import { input } from "../../http/index.js";
-import { selectEntries } from "./statement.js";
+import { presenterOf, TABLES } from "../../records/index.js";
+import { LedgerEntry, selectEntries } from "./statement.js";
 import { findSubaccounts } from "./subaccounts.js";
 
 const ROWS_PER_QUERY = 1000;
@@ -33,12 +35,14 @@ const EXPORTS = [
     path: "/ledger/export",
     noun: "statement",
     select: selectEntries,
+    schema: LedgerEntry,
     columns: ["asset", "amount", "cause", "referenceId"],
   },
   {
     path: "/fills/export",
     noun: "fills",
     select: selectFills,
+    schema: TABLES.fills.schema,
     columns: [
       "symbol",
       "mode",
@@ -56,33 +60,31 @@ const EXPORTS = [
 ];
 
 /** Newest first. Only one page is in memory, and no connection is held while the reader catches up. */
-async function* streamRows(db, select, { subaccounts, from, to }) {
+async function* streamRows(db, source, { subaccounts, from, to }) {
   const names = new Map(subaccounts.map(({ id, name }) => [id, name]));
+  const present = presenterOf(source.schema);
   let page;
 
   do {
-    page = await select(db, {
+    page = await source.select(db, {
       subaccounts,
       beforeId: page?.at(-1).id,
       limit: ROWS_PER_QUERY,
     });
 
     for (const row of page) {
-      const [date] = row.createdAt.split("T");
+      const time = formatTime(row.createdAt);
+      const [date] = time.split("T");
       if (from && date < from) return;
       if (to && date > to) continue;
 
-      yield {
-        ...row,
-        time: row.createdAt,
-        subaccount: names.get(Number(row.subaccountId)),
-      };
+      yield { time, subaccount: names.get(row.subaccountId), ...present(row) };
     }
   } while (page.length === ROWS_PER_QUERY);
 }
 
 export const exportRoutes = ({ db, clock }) =>
-  EXPORTS.map(({ path, noun, select, columns }) => ({
+  EXPORTS.map(({ path, noun, columns, ...source }) => ({
     method: "GET",
     path,
     summary: `Export your ${noun} as CSV, for all time or between two UTC days`,
@@ -100,7 +102,7 @@ export const exportRoutes = ({ db, clock }) =>
       return {
         filename: `tare-${noun}-${utcDay(clock.now())}.csv`,
         columns: ["time", "subaccount", ...columns, "id"],
-        rows: streamRows(db, select, { subaccounts, from, to }),
+        rows: streamRows(db, source, { subaccounts, from, to }),
       };
     },
   }));

@@ -8,16 +8,14 @@ import {
   requireKeyCovers,
   toPage,
 } from "../../http/index.js";
+import { TABLES } from "../../records/index.js";
 import { requireOwnSubaccount } from "../trade/index.js";
 import { assetCode } from "./schemas.js";
 
-// Deposits, withdrawals and transfers are read alike. Each is described by `{ table, noun, subaccountColumns, schema,
-// present }`, and served at the name of its table.
+// Deposits, withdrawals and transfers are read alike. Each is described by `{ table, noun, subaccountColumns }`,
+// and served at the name of its table.
 
-export const historyRoute = (
-  context,
-  { table, subaccountColumns, schema, present },
-) => ({
+export const historyRoute = (context, { table, subaccountColumns }) => ({
   method: "GET",
   path: `/${table}`,
   summary: `List your ${table}, newest first`,
@@ -27,7 +25,7 @@ export const historyRoute = (
     asset: assetCode.optional(),
     ...paging(),
   }),
-  response: output.list(schema),
+  response: output.list(TABLES[table].schema),
 
   async handler({ caller, query: { subaccountId, asset, cursor, limit } }) {
     if (subaccountId) await requireOwnSubaccount(context, caller, subaccountId);
@@ -41,27 +39,29 @@ export const historyRoute = (
        ORDER BY id DESC LIMIT $5`,
       [caller.userId, subaccountId, asset, cursor, limit + 1],
     );
-    return toPage(rows.map(present), limit);
+    return toPage(rows, limit);
   },
 });
 
-export const historyItemRoute = ({ db }, { table, noun, schema, present }) => ({
+export const historyItemRoute = (
+  { db },
+  { table, noun, subaccountColumns },
+) => ({
   method: "GET",
   path: `/${table}/{id}`,
   summary: `Show a ${noun}`,
   access: "read",
   params: idParams,
-  response: schema,
+  response: TABLES[table].schema,
 
   async handler({ caller, params }) {
     const row = await db.row(
-      `SELECT * FROM ${table} WHERE id = $1 AND user_id = $2`,
+      `SELECT *, ${subaccountColumns} AS owner_id FROM ${table} WHERE id = $1 AND user_id = $2`,
       [params.id, caller.userId],
     );
     if (!row) throw notFound(noun);
 
-    const item = present(row);
-    requireKeyCovers(caller, Number(item.subaccountId));
-    return item;
+    requireKeyCovers(caller, row.ownerId);
+    return row;
   },
 });

@@ -18,7 +18,6 @@ import { transferRoutes } from "./transfers.js";
 import { withdrawalRoutes } from "./withdrawals.js";
 
 export { selectHouseBalances } from "./admin/house.js";
-export { spotSymbolOf, usdPriceOf } from "./prices.js";
 export { findLiveSubaccounts } from "./subaccounts.js";
 
 const ROUTES = [

@@ -6,11 +6,10 @@ import {
   parseUnits,
   TOKEN,
   unrealizedPnl,
+  usdPrice,
 } from "@tare/rules";
 import { z } from "zod";
-import { presenterOf } from "../../formats.js";
 import { output } from "../../http/index.js";
-import { usdPriceOf } from "./prices.js";
 import { findLiveSubaccounts } from "./subaccounts.js";
 
 const { decimal } = output;
@@ -81,12 +80,8 @@ function pnlOf(context, { symbol, side, size, cost }) {
 /** All that a user owns, as `{ kind, subaccountId, asset, amount, valueUsd }`. */
 async function loadHoldings(context, userId) {
   const rows = await context.db.rows(HOLDINGS, [userId, COLLATERAL, TOKEN]);
-  const amounts = rows.map((row) => ({
-    ...row,
-    amount: parseUnits(row.amount),
-  }));
   // A position is isolated: it loses its margin at most.
-  const gains = amounts
+  const gains = rows
     .filter(({ position }) => position)
     .map((row) => ({
       ...row,
@@ -94,8 +89,8 @@ async function loadHoldings(context, userId) {
       amount: max(pnlOf(context, row.position), -row.amount),
     }));
 
-  return [...amounts, ...gains].map((holding) => {
-    const priceUsd = usdPriceOf(context, holding.asset);
+  return [...rows, ...gains].map((holding) => {
+    const priceUsd = usdPrice(holding.asset, context.markets.prices);
     return {
       ...holding,
       priceUsd,
@@ -150,21 +145,21 @@ function describePortfolio(holdings, subaccounts) {
     .map((asset) => shareOfAsset(holdings, asset))
     .sort(largestFirst);
 
-  return presenterOf(Portfolio)({
+  return {
     totalUsd: valueOf(holdings),
     unpricedAssets: assets
       .filter(({ priceUsd }) => !priceUsd)
       .map(({ asset }) => asset),
-    assets: assets.map(presenterOf(AssetShare)),
-    subaccounts: subaccounts
-      .map((subaccount) => shareOfSubaccount(holdings, subaccount))
-      .map(presenterOf(SubaccountShare)),
-    staking: presenterOf(StakingShare)({
+    assets,
+    subaccounts: subaccounts.map((subaccount) =>
+      shareOfSubaccount(holdings, subaccount),
+    ),
+    staking: {
       staked: amountOf(ofKind(holdings, "staked")),
       unstaking: amountOf(ofKind(holdings, "unstaking")),
       valueUsd: valueIfPriced(ofKind(holdings, "staked", "unstaking")),
-    }),
-  });
+    },
+  };
 }
 
 export const portfolioRoutes = (context) => [

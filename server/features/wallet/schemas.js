@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { output } from "../../http/index.js";
+import { TABLES } from "../../records/index.js";
 
-const { id, decimal, time } = output;
+const { decimal } = output;
 const text = z.string();
 
 export const assetCode = z
@@ -34,35 +35,11 @@ export const Asset = z
   })
   .meta({ id: "Asset" });
 
-export const Subaccount = z
-  .object({
-    id,
-    userId: output.uuid,
-    name: text,
-    isMain: z.boolean(),
-    createdAt: time,
-  })
-  .meta({ id: "Subaccount" });
-
-export const Balance = z
-  .object({
-    subaccountId: id,
-    asset: text,
-    available: decimal,
-    locked: decimal,
-  })
-  .meta({ id: "Balance" });
-
-export const Transfer = z
-  .object({
-    id,
-    fromSubaccountId: id,
-    toSubaccountId: id,
-    asset: text,
-    amount: decimal,
-    createdAt: time,
-  })
-  .meta({ id: "Transfer" });
+export const Subaccount = TABLES.subaccounts.schema;
+export const Balance = TABLES.balances.schema;
+export const Transfer = TABLES.transfers.schema;
+export const Deposit = TABLES.deposits.schema;
+export const Withdrawal = TABLES.withdrawals.schema;
 
 export const destination = {
   asset: text,
@@ -70,34 +47,3 @@ export const destination = {
   address: text,
   memo: text.nullable(),
 };
-
-export const Deposit = z
-  .object({
-    id,
-    subaccountId: id,
-    ...destination,
-    amount: decimal,
-    txHash: text,
-    confirmations: z.int(),
-    status: z.enum(["pending", "completed", "failed"]),
-    createdAt: time,
-    updatedAt: time,
-  })
-  .meta({ id: "Deposit" });
-
-export const Withdrawal = z
-  .object({
-    id,
-    subaccountId: id,
-    ...destination,
-    amount: decimal,
-    fee: decimal,
-    free: z.boolean(),
-    status: z.enum(["pending", "processing", "completed", "failed"]),
-    underReview: z.boolean(),
-    txHash: text.nullable(),
-    reason: text.nullable(),
-    createdAt: time,
-    updatedAt: time,
-  })
-  .meta({ id: "Withdrawal" });

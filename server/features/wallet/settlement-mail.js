@@ -1,4 +1,4 @@
-import { SECOND_MS } from "@tare/rules";
+import { formatUnits, SECOND_MS } from "@tare/rules";
 
 export const SETTLEMENT_MAIL_JOB = "mail-settlements";
 
@@ -55,7 +55,11 @@ const mailPage = ({ db, notifyUser }, { table, isSettled, describe }) =>
     // A deposit to a house account has no user.
     for (const row of rows.filter(({ userId }) => userId))
       await notifyUser(
-        { userId: row.userId, topic: "funds", ...describe(row) },
+        {
+          userId: row.userId,
+          topic: "funds",
+          ...describe({ ...row, amount: formatUnits(row.amount) }),
+        },
         tx,
       );
 

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { input, output, paging, toPage } from "../../http/index.js";
 import { findSubaccounts } from "./subaccounts.js";
 
-const LedgerEntry = z
+export const LedgerEntry = z
   .object({
     id: output.id,
     subaccountId: output.id,
@@ -20,7 +20,7 @@ const LedgerEntry = z
  */
 export const selectEntries = (db, { subaccounts, beforeId, limit }) =>
   db.rows(
-    `SELECT entry_id::text AS id, subaccount_id::text, asset, change AS amount, cause, reference_id::text, created_at
+    `SELECT entry_id AS id, subaccount_id, asset, change AS amount, cause, reference_id, created_at
      FROM unnest($1::bigint[]) AS subaccount_id,
        LATERAL (
          (SELECT *, 2 * id AS entry_id, -amount AS change FROM ledger

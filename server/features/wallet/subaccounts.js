@@ -2,7 +2,6 @@ import { normalizeName, notFound, subaccountNameProblem } from "@tare/rules";
 import { z } from "zod";
 import { idParams, input, output, toList } from "../../http/index.js";
 import { endSubaccountKeys } from "../../users/index.js";
-import { presentSubaccount } from "./present.js";
 import { Subaccount } from "./schemas.js";
 
 const Naming = z.object({
@@ -44,7 +43,7 @@ export function subaccountRoutes(context) {
           caller.userId,
           caller.subaccountId,
         );
-        return toList(subaccounts.map(presentSubaccount));
+        return toList(subaccounts);
       },
     },
     {
@@ -56,12 +55,10 @@ export function subaccountRoutes(context) {
       body: Naming,
       response: Subaccount,
       handler: ({ caller: { userId }, body, idempotencyKey }) =>
-        engine
-          .submit(
-            { type: "createSubaccount", userId, ...body },
-            { idempotency: { key: idempotencyKey } },
-          )
-          .then(presentSubaccount),
+        engine.submit(
+          { type: "createSubaccount", userId, ...body },
+          { idempotency: { key: idempotencyKey } },
+        ),
     },
     {
       method: "PATCH",
@@ -72,14 +69,12 @@ export function subaccountRoutes(context) {
       body: Naming,
       response: Subaccount,
       handler: ({ caller: { userId }, params: { id }, body }) =>
-        engine
-          .submit({
-            type: "renameSubaccount",
-            userId,
-            subaccountId: id,
-            ...body,
-          })
-          .then(presentSubaccount),
+        engine.submit({
+          type: "renameSubaccount",
+          userId,
+          subaccountId: id,
+          ...body,
+        }),
     },
     {
       method: "DELETE",
@@ -95,7 +90,7 @@ export function subaccountRoutes(context) {
           subaccountId,
         });
         await endSubaccountKeys(context, { userId, subaccountId });
-        return presentSubaccount(deleted);
+        return deleted;
       },
     },
   ];

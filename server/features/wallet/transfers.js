@@ -2,14 +2,11 @@ import { z } from "zod";
 import { input } from "../../http/index.js";
 import { findAsset } from "./assets.js";
 import { historyRoute } from "./history.js";
-import { presentTransfer } from "./present.js";
 import { assetCode, Transfer } from "./schemas.js";
 
 const TRANSFERS = {
   table: "transfers",
   subaccountColumns: "from_subaccount_id, to_subaccount_id",
-  schema: Transfer,
-  present: presentTransfer,
 };
 
 export const transferRoutes = (context) => [
@@ -28,11 +25,9 @@ export const transferRoutes = (context) => [
     response: Transfer,
     async handler({ caller: { userId }, body, idempotencyKey }) {
       await findAsset(context.db, body.asset);
-      return presentTransfer(
-        await context.engine.submit(
-          { type: "transfer", userId, ...body },
-          { idempotency: { key: idempotencyKey } },
-        ),
+      return context.engine.submit(
+        { type: "transfer", userId, ...body },
+        { idempotency: { key: idempotencyKey } },
       );
     },
   },

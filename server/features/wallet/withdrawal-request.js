@@ -1,6 +1,6 @@
 import {
   DECIMALS,
-  parseUnits,
+  formatUnits,
   readAddress,
   readMemo,
   Refusal,
@@ -39,10 +39,10 @@ function checkTerms(
       "asset",
     );
   }
-  if (amount < parseUnits(minWithdrawal)) {
+  if (amount < minWithdrawal) {
     throw new Refusal(
       "below_min_withdrawal",
-      `The least you can withdraw on ${network} is ${minWithdrawal} ${asset}.`,
+      `The least you can withdraw on ${network} is ${formatUnits(minWithdrawal)} ${asset}.`,
       "amount",
     );
   }
@@ -73,7 +73,7 @@ async function submitWithdrawal(
     ...request,
     ...destination,
     userId,
-    networkFee: parseUnits(terms.withdrawalFee),
+    networkFee: terms.withdrawalFee,
   };
   await engine.submit({ type: "checkWithdrawal", ...withdrawal });
   await spendTwoFactorCode(context, { userId, code, idempotencyKey, request });

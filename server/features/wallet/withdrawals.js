@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { input, output, toList } from "../../http/index.js";
 import { historyItemRoute, historyRoute } from "./history.js";
-import { presentWithdrawal } from "./present.js";
 import { assetCode, destination, networkName, Withdrawal } from "./schemas.js";
 import { requestWithdrawal } from "./withdrawal-request.js";
 
@@ -12,8 +11,6 @@ const WITHDRAWALS = {
   table: "withdrawals",
   noun: "withdrawal",
   subaccountColumns: "subaccount_id",
-  schema: Withdrawal,
-  present: presentWithdrawal,
 };
 
 const WithdrawalRequest = z.object({
@@ -55,13 +52,12 @@ export const withdrawalRoutes = (context) => [
     response: Withdrawal,
     async handler({ caller: { userId }, body, idempotencyKey }) {
       const { twoFactorCode: code, ...request } = body;
-      const withdrawal = await requestWithdrawal(context, {
+      return requestWithdrawal(context, {
         userId,
         request,
         code,
         idempotencyKey,
       });
-      return presentWithdrawal(withdrawal);
     },
   },
   historyRoute(context, WITHDRAWALS),

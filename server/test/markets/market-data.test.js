@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS, MINUTE_MS, ONE } from "@tare/rules";
 import { rollUpCandles } from "../../market-data/candles.js";
-import { storeRecords } from "../../sequencer/index.js";
+import { storeRecords } from "../../records/index.js";
 import {
   SPOT,
   assertHas,

@@ -17,7 +17,7 @@ export async function serve(t, declaration, changedConfig) {
     method: "POST",
     path: "/it",
     access: "public",
-    response: z.object({}),
+    response: z.looseObject({}),
     handler() {},
     ...declaration,
   };

@@ -1,4 +1,4 @@
-import { parseUnits } from "@tare/rules";
+import { parseUnits, splitSymbol } from "@tare/rules";
 import i18next from "i18next";
 
 import { formatAmount } from "../../helpers/formatNumber";
@@ -26,7 +26,7 @@ function fillNotices({ orders = [], fills = [] }) {
       .reduce((sum, fill) => sum + parseUnits(fill.qty), 0n);
     if (filled === 0n) return [];
 
-    const [, asset] = symbol.split("_");
+    const { base: asset } = splitSymbol(symbol);
     return noticeOf("fills", `fill_${side}`, {
       symbol,
       asset,

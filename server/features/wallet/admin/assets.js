@@ -1,10 +1,4 @@
-import {
-  formatUnits,
-  NETWORKS,
-  readAddress,
-  readMemo,
-  Refusal,
-} from "@tare/rules";
+import { NETWORKS, readAddress, readMemo, Refusal } from "@tare/rules";
 import { z } from "zod";
 import { input } from "../../../http/index.js";
 import { findAsset, findNetwork } from "../assets.js";
@@ -14,8 +8,8 @@ const AssetPath = z.object({ asset: assetCode });
 const assetName = input.text(40).trim().min(1);
 
 const Terms = z.strictObject({
-  withdrawalFee: input.decimal.transform(formatUnits),
-  minWithdrawal: input.decimal.transform(formatUnits),
+  withdrawalFee: input.decimal,
+  minWithdrawal: input.decimal,
   decimals: z.int().min(0).max(36),
   confirmations: z.int().min(1).max(100_000),
   contract: input.text(256).nullish(),

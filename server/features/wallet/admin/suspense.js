@@ -1,6 +1,5 @@
-import { notFound, parseUnits } from "@tare/rules";
+import { notFound } from "@tare/rules";
 import { z } from "zod";
-import { presenterOf } from "../../../formats.js";
 import { idParams, output, queueRoute } from "../../../http/index.js";
 import { findAsset } from "../assets.js";
 import { takeGuard } from "../../../sequencer/index.js";
@@ -29,20 +28,15 @@ async function resolveDeposit(context, depositId, accountId) {
   if (!held) throw notFound("deposit in suspense");
   await findAsset(db, held.asset);
 
-  const deposit = {
-    ...held,
-    amount: parseUnits(held.amount),
-    createdAt: Date.parse(held.createdAt),
-  };
   const credited = await engine.submit({
     type: "resolveDeposit",
-    deposit,
+    deposit: held,
     accountId,
     checkpoint,
   });
 
   await context.jobs.runNow(SETTLEMENT_MAIL_JOB);
-  return presenterOf(HeldDeposit)(credited);
+  return credited;
 }
 
 export const suspenseRoutes = (context) => [

@@ -1,6 +1,5 @@
 import { z } from "zod";
 import { idParams, input, queueRoute } from "../../../http/index.js";
-import { presentWithdrawal } from "../present.js";
 import { Withdrawal } from "../schemas.js";
 import { SETTLEMENT_MAIL_JOB } from "../settlement-mail.js";
 
@@ -29,11 +28,10 @@ export const withdrawalAdminRoutes = (context) => [
     params: idParams,
     response: Withdrawal,
     async handler({ params: { id } }) {
-      const released = await context.engine.submit({
+      return context.engine.submit({
         type: "releaseWithdrawal",
         withdrawalId: id,
       });
-      return presentWithdrawal(released);
     },
   },
   {
@@ -51,7 +49,7 @@ export const withdrawalAdminRoutes = (context) => [
         reason,
       });
       await context.jobs.runNow(SETTLEMENT_MAIL_JOB);
-      return presentWithdrawal(rejected);
+      return rejected;
     },
   },
 ];

@@ -75,7 +75,7 @@ export async function readDepositEvent({ db }, { status, ...data }) {
   const deposit = {
     ...reported,
     ...(await findOwner(db, reported)),
-    ...(known && { id: known.id, createdAt: Date.parse(known.createdAt) }),
+    ...(known && { id: known.id, createdAt: known.createdAt }),
   };
   if (status === "failed") return { type: "dropDeposit", deposit };
 

@@ -29,7 +29,7 @@ async function pauseWithdrawals(
     kind: "custody_shortfall",
     subject: `Custody is short of ${asset}`,
     text: [
-      `The ledger owes ${owed} ${asset}, of which ${inFlight} is being withdrawn. The custodian holds ${held}, which is ${shortfall} too little.`,
+      `The ledger owes ${formatUnits(owed)} ${asset}, of which ${formatUnits(inFlight)} is being withdrawn. The custodian holds ${formatUnits(held)}, which is ${formatUnits(shortfall)} too little.`,
       `Withdrawals of ${asset} are paused. Once this is put right: tare admin withdrawals resume ${asset}`,
     ].join("\n\n"),
   });
@@ -62,6 +62,6 @@ export async function reconcile(context) {
   });
 
   for (const result of results) {
-    if (result.shortfall !== "0") await pauseWithdrawals(context, result);
+    if (result.shortfall > 0n) await pauseWithdrawals(context, result);
   }
 }

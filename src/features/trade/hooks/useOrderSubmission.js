@@ -1,3 +1,4 @@
+import { splitSymbol } from "@tare/rules";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -20,7 +21,7 @@ export function useOrderSubmission({ onPlaced }) {
   const [request, review] = useState(null);
 
   function describe(order) {
-    const [, base] = order.symbol.split("_");
+    const { base } = splitSymbol(order.symbol);
 
     return t("confirm.request", {
       side: sideName(order),
