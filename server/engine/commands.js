@@ -16,6 +16,7 @@ import {
 import { endQuotes, replaceQuotes } from "./orders/quotes.js";
 import { closePosition } from "./positions/closing.js";
 import { changeMargin } from "./positions/margin.js";
+import { suspendLane, work } from "./scheduler.js";
 import { attachStop, editStop } from "./stops/editing.js";
 import {
   dropDeposit,
@@ -80,6 +81,10 @@ export const HANDLERS = {
   moveHouseFunds,
 
   tick,
+  work,
+  suspendLane,
+  nextSlice: () => null,
   readMarkets,
   moveCheckpoint: () => null,
+  closeKey: () => null,
 };

@@ -1,7 +1,7 @@
 import { Refusal } from "@tare/rules";
 import { HANDLERS } from "./commands.js";
+import { STEPS_PER_SLICE } from "./lanes.js";
 import { Restorer } from "./restore.js";
-import { fireDueStops } from "./stops/firing.js";
 import { advanceClock } from "./timed-work.js";
 
 /**
@@ -14,6 +14,12 @@ export class Engine {
     const restorer = source instanceof Restorer ? source : new Restorer(source);
 
     this.state = restorer.finish();
+    this.state.wakeAll();
+  }
+
+  /** Whether a `work` command may find anything to do. No other command does that work. */
+  get hasDueWork() {
+    return this.state.awake.size > 0;
   }
 
   /**
@@ -37,10 +43,11 @@ export class Engine {
       );
     }
 
+    state.stepsLeft = command.steps ?? STEPS_PER_SLICE;
     const result = HANDLERS[command.type](state, command);
 
     if (checkpoint) state.setCheckpoint(checkpoint.name, checkpoint.to);
-    if (state.dueStops.length > 0) fireDueStops(state);
+    if (state.dueStops.length > 0) state.wake(state.dueStops[0].market);
 
     return result;
   }

@@ -2,6 +2,7 @@ import { DEFAULT_SETTINGS } from "@tare/rules";
 import { createHouseAccounts } from "./accounts/house.js";
 import { IdTable } from "./book/id-table.js";
 import { Changes } from "./changes.js";
+import { HOUSEKEEPING } from "./lanes.js";
 
 /** Everything that is live in the exchange. History is only in the database. */
 export class State {
@@ -28,6 +29,13 @@ export class State {
   /** In the order of their release. */
   unstakes = new Set();
 
+  /** The lanes that may have work due, in the order of their turns. */
+  awake = new Set();
+  housekeepingResumesAt = 0;
+
+  /** What the running command, or duty, may still spend. Whatever is left undone then waits for a later slice. */
+  stepsLeft = 0;
+
   /** One counter numbers everything, so an id also tells when its record was made. */
   constructor(nextId) {
     this.nextId = nextId;
@@ -35,6 +43,15 @@ export class State {
 
   newId() {
     return this.nextId++;
+  }
+
+  wake(market) {
+    this.awake.add(market.symbol);
+  }
+
+  wakeAll() {
+    this.awake.add(HOUSEKEEPING);
+    for (const market of this.markets.values()) this.wake(market);
   }
 
   setCheckpoint(name, value) {

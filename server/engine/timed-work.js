@@ -2,8 +2,6 @@ import { FUNDING_PERIOD_MS, HOUR_MS, periodStart } from "@tare/rules";
 import { actOnMark } from "./markets/price-updates.js";
 import { endLaddersWhere } from "./orders/quotes.js";
 import { chargeInterest, settleFunding } from "./positions/carry.js";
-import { fireDueStops } from "./stops/firing.js";
-import { releaseDueUnstakes } from "./wallet/staking.js";
 
 const SETTLED_HOUR = "settled_hour";
 
@@ -14,7 +12,6 @@ export function advanceClock(state, nowMs) {
 
   if (nowMs >= state.nextQuoteExpiryAt)
     endLaddersWhere(state, (ladder) => ladder.expiresAt <= nowMs);
-  releaseDueUnstakes(state);
   if (isNewHour) settleHours(state);
 }
 
@@ -38,5 +35,5 @@ function settleHours(state) {
     market.pricesChanged = true;
     actOnMark(state, market);
   }
-  fireDueStops(state);
+  state.wakeAll();
 }

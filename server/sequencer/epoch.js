@@ -3,6 +3,7 @@ import { candlesOfFills } from "../market-data/candles.js";
 import { createMarketFeed } from "../market-data/feed.js";
 import { dayStartsAt } from "../market-data/rolling-day.js";
 import { selectRecords, TABLES } from "../records/index.js";
+import { createSlice } from "./due-work.js";
 import { toKeyRecord } from "./idempotency.js";
 import { loadEngine } from "./loading.js";
 
@@ -23,11 +24,16 @@ const selectDayOfCandles = (db, instruments, nowMs) =>
     [instruments.map(({ symbol }) => symbol), new Date(dayStartsAt(nowMs))],
   );
 
-/** One life of the engine, from its loading to the first doubt. `announce` gets its events, numbered from 1. */
-export async function loadEpoch(lease, clock, announce) {
+/**
+ * One life of the engine, from its loading to the first doubt. `announce` gets its events, numbered from 1.
+ * `faults` are the `{ lane, problem }` that ended the last life.
+ */
+export async function loadEpoch(lease, clock, announce, faults) {
   const { epoch } = lease;
   const engine = await loadEngine(lease, lease.firstId);
   let sequence = 0;
+  let slice = null;
+  let isWorkLeft = true;
 
   function emit(markets, records = NO_RECORDS) {
     sequence += 1;
@@ -59,9 +65,10 @@ export async function loadEpoch(lease, clock, announce) {
   }
 
   /** Gives each task its `result` or `refusal`. If this throws, the epoch must end. */
-  async function commit(tasks) {
+  async function commit(tasks, isIsolated) {
     const nowMs = clock.now();
     const idempotencyKeys = [];
+    slice = createSlice(engine, nowMs, isIsolated);
 
     for (const task of tasks) {
       const { result, refusal } = attempt(() =>
@@ -72,19 +79,28 @@ export async function loadEpoch(lease, clock, announce) {
       task.refusal = refusal;
       if (task.claim && !refusal)
         idempotencyKeys.push(toKeyRecord(task, nowMs));
+
+      slice.workAfter(task.command);
     }
 
     const changes = await storeChanges(idempotencyKeys);
+    isWorkLeft = engine.hasDueWork;
     emit(feed.absorb(changes, nowMs), changes.records);
   }
 
-  // This first command also does the timed work that fell due while no engine ran.
+  // No due work is done here, where its fault would keep the engine from loading.
+  for (const fault of faults)
+    engine.apply({ type: "suspendLane", ...fault }, clock.now());
   const markets = engine.apply({ type: "readMarkets" }, clock.now());
   await addToFeed(markets.instruments);
   const { records, candles } = await storeChanges([]);
 
   return {
     commit,
+
+    /** As of the last commit. */
+    hasDueWork: () => isWorkLeft,
+    culpritOf: (error, commands) => slice.culpritOf(error, commands),
     open: () =>
       emit(feed.absorb({ ...markets, candles }, clock.now()), records),
     readFeed: () => ({ epoch, sequence, markets: feed.snapshot() }),

@@ -10,25 +10,35 @@ export const setAsideRefusal = () =>
     "That request could not be carried out, and nothing was changed. We are looking into it.",
   );
 
-/** Finds the command that fails its batches and keeps it out, so that its retries cannot reload the engine in a loop. */
+/** Finds the command or the lane of due work that fails its batches, and keeps it from reloading the engine in a loop. */
 export function createQuarantine({ clock, alertOperator }) {
   const fingerprints = new Set();
+  const faults = [];
   let endsAtMs = 0;
 
   const isOn = () => clock.now() < endsAtMs;
 
   return {
-    /** While it is on, commands are written one at a time. */
+    /** While it is on, commands and lanes are written one at a time. */
     isOn,
+
+    /** The lanes that the next engine must suspend. */
+    faults,
 
     holds: (command) => isOn() && fingerprints.has(fingerprintOf(command)),
 
-    suspect(commands, error) {
+    suspect({ lane, command }, error) {
       if (!isOn()) fingerprints.clear();
-      endsAtMs = clock.now() + QUARANTINE_MS;
-      if (commands.length > 1) return;
 
-      const [command] = commands;
+      if (lane) {
+        faults.push({ lane, problem: error.message });
+        if (fingerprints.size === 0) endsAtMs = 0;
+        return;
+      }
+
+      endsAtMs = clock.now() + QUARANTINE_MS;
+      if (!command) return;
+
       fingerprints.add(fingerprintOf(command));
       alertOperator({
         kind: "command_set_aside",

@@ -1,6 +1,7 @@
 import { setTimeout as delay } from "node:timers/promises";
 import { Refusal } from "@tare/rules";
 import { createBatcher } from "./batcher.js";
+import { createWorkDriver } from "./due-work.js";
 import { loadEpoch } from "./epoch.js";
 import { createKeyGate } from "./idempotency.js";
 import { isLeaseLost, takeLease } from "./lease.js";
@@ -38,13 +39,20 @@ export function createSequencer(context) {
     if (!lease) return;
 
     try {
-      epoch = await loadEpoch(lease, clock, listeners.announce);
+      epoch = await loadEpoch(
+        lease,
+        clock,
+        listeners.announce,
+        quarantine.faults,
+      );
     } catch (error) {
       lease.release();
       throw error;
     }
 
+    quarantine.faults.length = 0;
     epoch.open();
+    keepWorking();
     log.info({ epoch: lease.epoch }, "Engine loaded");
   }
 
@@ -65,9 +73,13 @@ export function createSequencer(context) {
     if (!epoch) throw unavailable("restarting");
 
     try {
-      await epoch.commit(tasks);
+      await epoch.commit(tasks, quarantine.isOn());
       metrics.noteBatch(tasks.length);
+      keepWorking();
     } catch (err) {
+      const commands = tasks.map(({ command }) => command);
+      const culprit = epoch.culpritOf(err, commands);
+
       log.error({ err, commands: tasks.length }, "Batch failed; reloading");
       epoch.end();
       epoch = null;
@@ -75,11 +87,8 @@ export function createSequencer(context) {
 
       if (isLeaseLost(err)) throw unavailable("restarting");
 
-      quarantine.suspect(
-        tasks.map(({ command }) => command),
-        err,
-      );
-      throw tasks.length === 1 ? setAsideRefusal() : unavailable("restarting");
+      quarantine.suspect(culprit, err);
+      throw culprit.command ? setAsideRefusal() : unavailable("restarting");
     }
   }
 
@@ -89,13 +98,25 @@ export function createSequencer(context) {
   const enqueue = (command, claim) => addTask({ command, claim });
   const enqueueOnce = createKeyGate(db, enqueue);
 
-  return {
+  const hasDueWork = () => epoch?.hasDueWork();
+  const finishWork = createWorkDriver(
+    (command) => sequencer.submit(command),
+    hasDueWork,
+  );
+
+  // A slice that fails has been logged, and the next engine takes its work up.
+  function keepWorking() {
+    if (hasDueWork()) finishWork().catch(() => {});
+  }
+
+  const sequencer = {
     /** Gives the result, or throws the Refusal, once this command and all before it are committed. */
     async submit(command, { idempotency } = {}) {
       if (!epoch || isStopping) throw unavailable("restarting");
       if (waiting >= MAX_WAITING_COMMANDS) throw unavailable("very busy");
       if (quarantine.holds(command)) throw setAsideRefusal();
       if (command.type === "readFeed") return epoch.readFeed();
+      if (command.type === "finishWork") return finishWork();
 
       const startedAtMs = performance.now();
       waiting += 1;
@@ -135,4 +156,6 @@ export function createSequencer(context) {
       epoch = null;
     },
   };
+
+  return sequencer;
 }

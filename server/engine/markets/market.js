@@ -5,6 +5,7 @@ import {
   valuationPrice,
 } from "@tare/rules";
 import { Book } from "../book/book.js";
+import { MarketRisk } from "../risk/market-risk.js";
 import { StopWatch } from "../stops/stop-watch.js";
 import { MovingAverage } from "./moving-average.js";
 import { PriceWatch } from "./price-watch.js";
@@ -48,6 +49,16 @@ export class Market {
     this.isPerp = instrument.type === "perp";
     this.instrument = instrument;
     this.index = index;
+    this.risk = new MarketRisk(instrument.symbol);
+  }
+
+  get takesOrders() {
+    return this.instrument.status !== "halted";
+  }
+
+  /** Whether the exchange may now send an order of this side and quantity into the book. */
+  takesStops() {
+    return this.takesOrders;
   }
 
   get indexFresh() {

@@ -54,6 +54,8 @@ export function publishIndex(state, { userId, prices }) {
 
 /** Sent every second, so that marks, samples and timed work go on when nothing else happens. */
 export function tick(state) {
+  state.wakeAll();
+
   for (const market of state.markets.values()) {
     if (!market.indexFresh) continue;
 

@@ -69,29 +69,30 @@ export function startCooldown(state, unstaked) {
   state.unstakes.add(unstaked);
 }
 
-export function releaseDueUnstakes(state) {
-  for (const unstaked of state.unstakes) {
-    if (unstaked.availableAt > state.now) return;
+export function releaseNextUnstake(state) {
+  const [unstaked] = state.unstakes;
+  if (!unstaked || unstaked.availableAt > state.now) return false;
 
-    const { id, userId, amount } = unstaked;
-    const trader = findTrader(state, userId);
-    move(state, {
-      from: trader.stakeAccount,
-      to: trader.main,
-      asset: TOKEN,
-      amount,
-      cause: "unstake",
-      referenceId: id,
-    });
+  const { id, userId, amount } = unstaked;
+  const trader = findTrader(state, userId);
+  move(state, {
+    from: trader.stakeAccount,
+    to: trader.main,
+    asset: TOKEN,
+    amount,
+    cause: "unstake",
+    referenceId: id,
+  });
 
-    state.unstakes.delete(unstaked);
-    trader.unstakes.shift();
-    state.changes.touch(trader);
-    state.changes.put("stakeChanges", id, {
-      ...unstaked,
-      releasedAt: state.now,
-    });
-  }
+  state.unstakes.delete(unstaked);
+  trader.unstakes.shift();
+  state.changes.touch(trader);
+  state.changes.put("stakeChanges", id, {
+    ...unstaked,
+    releasedAt: state.now,
+  });
+
+  return true;
 }
 
 function changeStake(state, trader, { kind, amount, availableAt }) {

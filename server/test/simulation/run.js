@@ -16,6 +16,7 @@ const PASS_TIME = { type: "moveCheckpoint" };
 
 function applyTo(engine, command, nowMs) {
   const { result, refusal } = attempt(() => engine.apply(command, nowMs));
+  while (engine.hasDueWork) engine.apply({ type: "work" }, nowMs);
 
   return { result, refusal, changes: engine.takeChanges() };
 }

@@ -10,6 +10,9 @@ import { Tables } from "./tables.js";
 export class Venue {
   nowMs = Date.parse("2027-01-06T09:30:00Z");
 
+  /** Turned off, due work waits for the test's own `work` commands. */
+  finishesWork = true;
+
   #tables = new Tables();
   #engine = new Engine(this.#tables.snapshot());
   #batches = [];
@@ -34,6 +37,9 @@ export class Venue {
     const { result, refusal } = attempt(() =>
       this.#engine.apply(command, this.nowMs),
     );
+
+    while (this.finishesWork && this.#engine.hasDueWork)
+      this.#engine.apply({ type: "work" }, this.nowMs);
 
     const changes = this.#engine.takeChanges();
     this.#tables.store(changes);

@@ -1,0 +1,39 @@
+// What the scheduler shares with those who give it work, and with the sequencer that drives it.
+
+/** The lane of all that belongs to no market. A market's lane is named by its symbol. */
+export const HOUSEKEEPING = "housekeeping";
+
+/** A step is about one fill, cancel, charge or liquidation. */
+export const STEPS_PER_SLICE = 200;
+
+/** A bug that was met in one lane, and need not stop the others. */
+export class LaneFault extends Error {
+  constructor(lane, cause) {
+    super(`The work of ${lane} failed: ${cause.message}`, { cause });
+    this.lane = lane;
+  }
+}
+
+export function inLane(lane, action) {
+  try {
+    return action();
+  } catch (error) {
+    throw new LaneFault(lane, error);
+  }
+}
+
+/**
+ * Makes a duty of a generator that yields after each step. A reload starts it afresh while `isDue(market)`, so it
+ * must pass over what it has already done.
+ */
+export function dutyOfSteps(isDue, stepsOf) {
+  return (state, market) => {
+    if (!isDue(market)) return false;
+
+    const { jobs } = market;
+    if (!jobs.has(stepsOf)) jobs.set(stepsOf, stepsOf(state, market));
+    if (jobs.get(stepsOf).next().done) jobs.delete(stepsOf);
+
+    return true;
+  };
+}
