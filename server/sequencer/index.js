@@ -18,6 +18,13 @@ export function sequencerJobs(context) {
       besideEngine: true,
       run: () => context.engine.submit({ type: "tick" }),
     },
+    // The sequencer needs no job to go on. This makes a round of all jobs wait for what the tick has set off.
+    {
+      name: "finish-work",
+      everyMs: HOUR_MS,
+      besideEngine: true,
+      run: () => context.engine.submit({ type: "finishWork" }),
+    },
     {
       name: "prune-idempotency-keys",
       everyMs: HOUR_MS,
