@@ -1,20 +1,6 @@
-const OPEN_STATUSES = ["new", "triggered", "partially_filled"];
-const always = () => true;
+import { LIVE_TABLES } from "./described-rows.js";
 
-/** For each table that an engine is rebuilt from: its key, and which of its rows are live. */
-const LIVE_ROWS = Object.entries({
-  settings: ["name", always],
-  checkpoints: ["name", always],
-  instruments: ["symbol", always],
-  marketPrices: ["symbol", always],
-  traders: ["userId", (row) => row.closedAt === null],
-  stakeChanges: ["id", (row) => row.kind === "unstake" && !row.releasedAt],
-  subaccounts: ["id", (row) => row.deletedAt === null],
-  positions: ["id", (row) => row.status === "open"],
-  orders: ["id", (row) => OPEN_STATUSES.includes(row.status)],
-  withdrawals: ["id", (row) => ["pending", "processing"].includes(row.status)],
-});
-
+const KEYED_TABLES = LIVE_TABLES.filter(({ name }) => name !== "balances");
 const NOTHING = { available: 0n, locked: 0n };
 
 /** The live rows of the database, each table a Map, made from nothing but the records that an engine gives out. */
@@ -25,16 +11,16 @@ export class Tables {
   balances = new Map();
 
   constructor() {
-    for (const [table] of LIVE_ROWS) this[table] = new Map();
+    for (const { name } of KEYED_TABLES) this[name] = new Map();
   }
 
   store({ nextId, records }) {
     this.nextId = nextId;
 
-    for (const [table, [key, isLive]] of LIVE_ROWS) {
-      for (const row of records[table]) {
-        if (isLive(row)) this[table].set(row[key], row);
-        else this[table].delete(row[key]);
+    for (const { name, keyOf, isLive } of KEYED_TABLES) {
+      for (const row of records[name]) {
+        if (isLive(row)) this[name].set(keyOf(row), row);
+        else this[name].delete(keyOf(row));
       }
     }
 
@@ -67,13 +53,14 @@ export class Tables {
     return rows;
   }
 
+  /** What the sequencer would load. A field that its table does not describe is lost. */
   snapshot() {
-    const snapshot = { nextId: this.nextId, balances: this.allBalances() };
+    const snapshot = { nextId: this.nextId };
 
-    for (const [table, [key]] of LIVE_ROWS) {
-      snapshot[table] = [...this[table].values()].sort((a, b) =>
-        a[key] < b[key] ? -1 : 1,
-      );
+    for (const { name, inKeyOrder, reload } of LIVE_TABLES) {
+      const rows =
+        name === "balances" ? this.allBalances() : [...this[name].values()];
+      snapshot[name] = rows.sort(inKeyOrder).map(reload);
     }
 
     return snapshot;

@@ -1,24 +1,24 @@
 import { Engine } from "../../../engine/index.js";
 import { Violation } from "./violation.js";
 
-const valuesOf = (value) =>
-  Array.isArray(value) ? value : Object.values(value);
+const sizeOf = (value) => (Array.isArray(value) ? value.length : 0);
 
-/** Where two plain values first differ, or null. Node's own comparison is too slow to run on every step. */
-function difference(left, right) {
+/**
+ * Where two plain values first differ, or null. A field that is missing counts as null. Node's own comparison is too
+ * slow to run on every step.
+ */
+function difference(left = null, right = null) {
   if (left === right) return null;
-  if (!(left instanceof Object && right instanceof Object))
-    return { path: [], left, right };
 
-  const lefts = valuesOf(left);
-  const rights = valuesOf(right);
-  if (lefts.length !== rights.length) return { path: [], left, right };
+  const areAlike =
+    left instanceof Object &&
+    right instanceof Object &&
+    sizeOf(left) === sizeOf(right);
+  if (!areAlike) return { path: [], left, right };
 
-  for (let at = 0; at < lefts.length; at += 1) {
-    const found =
-      lefts[at] === rights[at] ? null : difference(lefts[at], rights[at]);
-    if (found)
-      return { ...found, path: [Object.keys(left)[at], ...found.path] };
+  for (const key of Array.isArray(left) ? left.keys() : Object.keys(left)) {
+    const found = difference(left[key], right[key]);
+    if (found) return { ...found, path: [key, ...found.path] };
   }
 
   return null;
