@@ -70,11 +70,17 @@ export const RULE_SETTINGS = {
     "1000000000000",
     "TARE of all rebates in a day above which the largest wait for review",
   ),
+  rebateStakeReviewRate: setting(
+    "0.001",
+    "0",
+    "1000",
+    "Share of the stake above which a day's rebate, if mostly earned with other fee-free customers, waits for review",
+  ),
   withdrawalReviewUsd: setting(
     "50000",
     "0",
     "1000000000000",
-    "USD above which a withdrawal waits for review",
+    "USD in 24 hours above which a user's withdrawals wait for review",
   ),
 };
 

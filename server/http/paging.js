@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { asciiDigits } from "@tare/rules";
 import { z } from "zod";
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -22,11 +23,11 @@ function decodeCursor(cursor) {
 
 /** The `limit` and `cursor` of a history's query. The cursor parses to the position given to `toPage`. */
 export const paging = (position = z.int().min(0)) => ({
-  limit: z.coerce
-    .number()
-    .int()
-    .min(1)
-    .max(MAX_PAGE_SIZE)
+  limit: z
+    .preprocess(
+      (typed) => Number(asciiDigits(String(typed))),
+      z.int().min(1).max(MAX_PAGE_SIZE),
+    )
     .default(DEFAULT_PAGE_SIZE),
   cursor: z
     .string()

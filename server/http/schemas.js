@@ -2,6 +2,7 @@
 
 import {
   abs,
+  asciiDigits,
   DECIMALS,
   isDecimal,
   normalizeCode,
@@ -36,8 +37,10 @@ const ruled = (findProblem, normalize = String) =>
     return value;
   });
 
-const signedDecimal = z
-  .string()
+/** Text in which every script's decimal digits count. */
+const numeric = z.string().overwrite(asciiDigits);
+
+const signedDecimal = numeric
   .refine(isDecimal, { error: "decimal", params: { decimals: DECIMALS } })
   .meta({ format: "decimal", example: "12.5" })
   .transform(parseUnits)
@@ -49,7 +52,8 @@ const signedDecimal = z
 export const input = {
   text,
   ruled,
-  id: z.string().regex(ID_PATTERN, "id").transform(Number),
+  id: numeric.regex(ID_PATTERN, "id").transform(Number),
+  day: numeric.check(z.iso.date("day")),
   uuid: z.uuid().toLowerCase(),
   signedDecimal,
   decimal: signedDecimal.refine((units) => units >= 0n, "negative"),
