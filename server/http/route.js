@@ -38,6 +38,9 @@ export function serveRoute(route, context) {
   const present = route.response && presenterOf(route.response);
   const isForOperators = route.access === "operator";
 
+  // Working an address out is too slow for the routes that trade.
+  const needsAddress = ["public", "session"].includes(route.access);
+
   async function admit(request) {
     if (route.access === "public") {
       await rateLimits.spend(route.rateLimit ?? "address", request.ip);
@@ -48,7 +51,7 @@ export function serveRoute(route, context) {
     try {
       const token = bearerToken(request);
       if (isForOperators) return await operators.identify(token);
-      caller = tokens.verify(token);
+      caller = tokens.verify(token, () => request.ip);
     } catch (error) {
       await rateLimits.spend("address", request.ip);
       throw error;
@@ -70,7 +73,7 @@ export function serveRoute(route, context) {
       idempotencyKey:
         route.idempotent &&
         parseInput(idempotencyKeySchema, request.headers["idempotency-key"]),
-      address: caller ? undefined : request.ip,
+      address: needsAddress ? request.ip : undefined,
     };
 
     if (route.signed) {

@@ -30,7 +30,7 @@ export function createCredentialWatch({ tokens }) {
     }
 
     return (token) => {
-      const caller = tokens.verify(token);
+      const caller = tokens.verify(token, () => socket.data.address);
       if (credentialOf(caller) !== credential) {
         throw new Refusal(
           "forbidden",

@@ -52,7 +52,8 @@ export function serveRealtime(httpServer, context, features) {
     data.address = request.ip;
     await rateLimits.spend("address", data.address);
 
-    if (handshake.auth.token) data.caller = tokens.verify(handshake.auth.token);
+    if (handshake.auth.token)
+      data.caller = tokens.verify(handshake.auth.token, () => data.address);
   }
 
   io.engine.on("connection", cutOffIfSlow);
