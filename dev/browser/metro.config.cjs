@@ -15,7 +15,7 @@ const PACKAGE_SWAPS = new Map(
   }),
 );
 
-// When Tare is installed as a package, its libraries lie beside it and not inside it.
+// When Tare is installed as a package, the app's libraries lie beside it and not inside it.
 const LIBRARIES = path.join(
   require.resolve("react-native/package.json"),
   "../..",
@@ -52,6 +52,8 @@ module.exports = mergeConfig(appConfig, {
   reporter: { update() {} },
   resolver: {
     platforms: ["web"],
+    // An installed package has react-native-web inside it, where the libraries beside it would not look.
+    nodeModulesPaths: [inProject("node_modules")],
     resolverMainFields: ["browser", "module", "main"],
     unstable_conditionNames: ["browser"],
     useWatchman: false,
