@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { readdir } from "node:fs/promises";
 import { basename, join } from "node:path";
 import { test } from "node:test";
+import { ROOT } from "../../dev/scripts/run.js";
 import { inScratchFolder, reactNative } from "./tools.js";
 
 const config = JSON.parse(await reactNative(["config"]));
@@ -43,6 +44,48 @@ test("iOS links Notifee in debug builds only", () => {
   const { ios } = config.dependencies["@notifee/react-native"].platforms;
 
   assert.deepEqual(ios.configurations, ["Debug"]);
+});
+
+// Whoever holds a name in CocoaPods' public index decides what goes into the app, so each one is chosen here.
+const PUBLIC_PODS = ["SwiftUIIntrospect", "TOCropViewController", "Toast"];
+
+// Notifee names these only under a switch that our Podfile does not set.
+const UNUSED_PODS = ["NotifeeCore", "RNNotifeeCore"];
+
+const podfile = readFileSync(join(ROOT, "ios/Podfile"), "utf8");
+const namesIn = (text, pattern) =>
+  [...text.matchAll(pattern)].map(([, name]) => name);
+
+test("every pod that a linked library names is local, or one that we chose", () => {
+  const podspecs = libraries
+    .map(({ platforms }) => platforms.ios?.podspecPath)
+    .filter(Boolean);
+  const ofReactNative = readdirSync(config.reactNativePath, {
+    recursive: true,
+  }).filter((file) => file.endsWith(".podspec"));
+  const known = [
+    ...[...podspecs, ...ofReactNative].map((file) =>
+      basename(file, ".podspec"),
+    ),
+    ...namesIn(podfile, /pod '([\w-]+)', :path/g),
+    ...UNUSED_PODS,
+  ];
+  const named = podspecs.flatMap((file) =>
+    namesIn(readFileSync(file, "utf8"), /\.dependency[ (]+["']([\w.+-]+)/g),
+  );
+
+  assert.deepEqual(
+    new Set(named.filter((name) => !known.includes(name))),
+    new Set(PUBLIC_PODS),
+  );
+  assert.doesNotMatch(podfile, /\$Notifee/);
+});
+
+test("the Podfile raises the pods' resource bundles to the app's iOS version", () => {
+  assert.match(
+    podfile,
+    /resource_bundle_targets.*\n.*'IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
+  );
 });
 
 for (const platform of ["android", "ios"]) {

@@ -116,6 +116,26 @@ test("the iOS target holds every source, font and manifest, and no missing file"
   );
 });
 
+test("iOS starts React Native in one scene, whose window the app delegate shares", () => {
+  const { UIApplicationSupportsMultipleScenes, UISceneConfigurations } =
+    info.UIApplicationSceneManifest;
+  const [{ UISceneDelegateClassName }] =
+    UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const name = UISceneDelegateClassName.replace("$(PRODUCT_MODULE_NAME).", "");
+  const source = read(`ios/Tare/${name}.swift`);
+
+  assert.equal(UIApplicationSupportsMultipleScenes, false);
+  assert.match(source, new RegExp(`class ${name}: .*UIWindowSceneDelegate`));
+  assert.match(
+    source,
+    /UIWindow\(windowScene:.*app\.window = window.*startReactNative/s,
+  );
+  assert.doesNotMatch(
+    read("ios/Tare/AppDelegate.swift"),
+    /UIWindow\(|startReactNative/,
+  );
+});
+
 test("iOS registers every text and icon font", () => {
   const iconFonts = filesIn("node_modules/@react-native-vector-icons", ".ttf");
   const names = [...textFonts, ...iconFonts].map((font) => basename(font));
@@ -131,6 +151,8 @@ test("iOS asks only for the camera, Face ID and photos, and does not track", () 
     [
       "NSCameraUsageDescription",
       "NSFaceIDUsageDescription",
+      // Never asked for: the store wants it because two libraries name CLLocationManager.
+      "NSLocationWhenInUseUsageDescription",
       "NSPhotoLibraryUsageDescription",
     ],
   );
