@@ -19,6 +19,6 @@ export default {
     },
 
     rules: { entry: ["test/*.test.js"], includeEntryExports: true },
-    server: { entry: ["test/**/*.test.js"] },
+    server: { entry: ["test/**/*.test.js", "test/upgrades/{keep,*/moved}.js"] },
   },
 };

@@ -48,10 +48,10 @@ export async function launchSandbox(args, env) {
 export async function startSandbox({
   lively = false,
   withApp = false,
+  directory = temporaryFolder("sandbox"),
   now,
   env,
 } = {}) {
-  const directory = temporaryFolder("sandbox");
   const args = [
     `--data=${directory}`,
     "--port=0",

@@ -1,0 +1,43 @@
+import { execFile } from "node:child_process";
+import { readdirSync, readFileSync } from "node:fs";
+import { writeFile } from "node:fs/promises";
+import path from "node:path";
+import { promisify } from "node:util";
+import { gunzipSync, gzipSync } from "node:zlib";
+import pg from "pg";
+
+const MAX_DUMP_BYTES = 20 * 1024 * 1024;
+const PSQL_COMMAND = /^\\(un)?restrict .*$/gm;
+
+/** The path of a file that was kept of a data format, such as "format-1". */
+export const keptFile = (format, ...names) =>
+  path.join(import.meta.dirname, format, ...names);
+
+export const FORMATS = readdirSync(import.meta.dirname).filter((name) =>
+  name.startsWith("format-"),
+);
+
+export const readFacts = (format, name) =>
+  JSON.parse(readFileSync(keptFile(format, `${name}.json`), "utf8"));
+
+/** Plain statements, so that restoring needs neither psql nor the PostgreSQL version that made them. */
+export async function saveDump(format, name, databaseUrl, options = []) {
+  const { stdout } = await promisify(execFile)(
+    "pg_dump",
+    ["--no-owner", "--rows-per-insert=1000", ...options, databaseUrl],
+    { maxBuffer: MAX_DUMP_BYTES },
+  );
+
+  await writeFile(
+    keptFile(format, `${name}.sql.gz`),
+    gzipSync(stdout.replace(PSQL_COMMAND, "")),
+  );
+}
+
+export async function restoreDump(format, name, databaseUrl) {
+  const dump = gunzipSync(readFileSync(keptFile(format, `${name}.sql.gz`)));
+  const client = new pg.Client(databaseUrl);
+
+  await client.connect();
+  await client.query(dump.toString()).finally(() => client.end());
+}
