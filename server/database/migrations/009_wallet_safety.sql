@@ -55,6 +55,7 @@ CREATE TABLE allowlists (
 
 -- The spot volume with other customers who paid no fee and are not providers.
 ALTER TABLE fill_totals ADD COLUMN fee_free_notional amount NOT NULL DEFAULT 0;
+CREATE INDEX quoting_keys ON api_keys (user_id) WHERE 'quote' = ANY(scopes) AND ended_at IS NULL;
 
 ALTER TABLE rewards ADD COLUMN review_reason text;
 UPDATE rewards SET review_reason = 'large' WHERE status = 'under_review';

@@ -7,7 +7,7 @@ const CHUNK_SIZE = 250;
 
 const selectPayable = (db, kind, afterId) =>
   db.rows(
-    `SELECT id, user_id, kind, date, asset, amount FROM rewards
+    `SELECT id, user_id, kind, date, asset, amount, review_reason FROM rewards
      WHERE status = 'due' AND kind = $1 AND id > $2
        AND amount <= (SELECT available FROM balances WHERE account_id = $3 AND asset = rewards.asset)
      ORDER BY id LIMIT $4`,

@@ -9,9 +9,13 @@ const RebateUnderReview = RewardEntry.pick({
   date: true,
   asset: true,
   amount: true,
+  reviewReason: true,
 }).extend({
   email: z.string(),
   spotVolumeUsd: output.decimal,
+  feeFreeVolumeUsd: output.decimal.describe(
+    "With other customers who paid no fee",
+  ),
 });
 
 export function rebateReviewRoutes(context) {
@@ -39,7 +43,7 @@ export function rebateReviewRoutes(context) {
       path: "/admin/rebates",
       summary: "List the rebates under review",
       schema: RebateUnderReview,
-      select: `SELECT rewards.*, email, spot_notional AS spot_volume_usd
+      select: `SELECT rewards.*, email, spot_notional AS spot_volume_usd, fee_free_notional AS fee_free_volume_usd
                FROM rewards JOIN fill_totals USING (user_id, date) JOIN users ON users.id = user_id
                WHERE status = 'under_review'`,
     }),

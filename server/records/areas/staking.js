@@ -27,6 +27,7 @@ export const rewards = describeTable("rewards", {
     amount,
     date: day,
     status: oneOf(["due", "under_review", "paid", "refused"]),
+    reviewReason: oneOf(["large", "fee_free_trading"]).nullable(),
   },
   kept: { paidAt: time },
 });

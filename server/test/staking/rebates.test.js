@@ -156,6 +156,36 @@ test("a user's day above 2,000 TARE waits for the operator, who pays it once or 
   assert.deepEqual(await balanceOf(buyers[2], "TARE"), ["1", "0"]);
 });
 
+test("a rebate above 0.1% of the stake waits for review if most of it was earned with other fee-free customers", async () => {
+  const exchange = await openStakingExchange();
+  const funds = { USDT: "100000", SOL: "1000" };
+  const createStaker = () =>
+    createHolder(exchange, funds, { staked: "1800", twoFactor: true });
+  const [ana, ben, cleo, dana, eve, provider] = await Promise.all(
+    times(6, createStaker),
+  );
+  await exchange.createApiKey(provider, { grant: ["quote"] });
+
+  await trade(ana, ben, "112.5", "100");
+  await trade(ben, ana, "112.501", "100");
+  await trade(cleo, dana, "225", "100");
+  await trade(dana, await createHolder(exchange, funds), "225", "100");
+  await trade(provider, eve, "500", "100");
+  await runCreditsAt(exchange, NEXT_MORNING);
+
+  assert.deepEqual(await rebatesOf([ana, ben, cleo, dana, eve]), [
+    ["1.800008", "under_review"],
+    ["1.800008", "under_review"],
+    ["1.8", "paid"],
+    ["3.6", "paid"],
+    ["4", "paid"],
+  ]);
+  assert.deepEqual(
+    await listed(ana, "/rewards?kind=trade_rebate", "reviewReason"),
+    [["fee_free_trading"]],
+  );
+});
+
 for (const [threshold, statusOfLargest] of [
   ["4.8", "paid"],
   ["4.79999999", "under_review"],
