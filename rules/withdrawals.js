@@ -1,10 +1,20 @@
 // What the withdrawal form and the server both check. `terms` are an asset's on a network, with amounts in units.
 
+import { nameProblem } from "./account/names.js";
 import { DECIMALS, max, roundDownTo } from "./decimal.js";
 import { Refusal, shortfall } from "./refusal.js";
+import { DAY_MS } from "./time.js";
+
+export const MAX_SAVED_ADDRESSES = 200;
+const MAX_ADDRESS_NAME_LENGTH = 40;
+
+/** How long a new address waits while the allowlist is on, and how long turning it off takes. */
+export const ALLOWLIST_DELAY_MS = DAY_MS;
 
 /** A payment between two accounts of this exchange has no transaction. This and its id stand in for the hash. */
 export const INTERNAL_HASH_PREFIX = "internal-";
+
+export const addressNameProblem = nameProblem(MAX_ADDRESS_NAME_LENGTH);
 
 const stepOf = ({ decimals }) =>
   BigInt("1".padEnd(DECIMALS - decimals + 1, "0"));

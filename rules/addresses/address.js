@@ -25,7 +25,7 @@ function decodeAs(format, text) {
 }
 
 /**
- * Checks a withdrawal address. The answer is `{ address }` in canonical form, or `{ problem, reason }`.
+ * Checks a withdrawal address. The answer is `{ address }` in canonical form, or `{ problem, refusal }`.
  * `terms` name the `network`. Their `tokens` are the listed `{ asset, network, contract }`, whose contracts are refused.
  */
 export function readAddress(input, terms) {

@@ -7,7 +7,7 @@ const allowNoMemo = (text) =>
 
 /**
  * Checks a withdrawal's memo, which on XRP is the destination tag. `null` says that there is none.
- * The answer is `{ memo }`, a canonical string or null, or `{ problem, reason }`.
+ * The answer is `{ memo }`, a canonical string or null, or `{ problem, refusal }`.
  */
 export function readMemo(input, terms) {
   const format = formatOf(terms);

@@ -7,7 +7,7 @@ import { readAtomicAmount, readCoinAmount } from "./requestedAmount.js";
 import { findToken } from "./tokens.js";
 import { parseUri } from "./uri.js";
 
-const UNLISTED_TOKEN = { asset: "another token" };
+const UNLISTED_TOKEN = { asset: null };
 
 function readParts(text, format) {
   const uri = parseUri(text, format.mayRepeat);
@@ -50,6 +50,7 @@ function readRequestedAmount({ token, amount, atomicAmount }, chosen) {
     return { amount: null };
 
   const { asset, decimals } = requestedAsset(token, chosen);
+  if (asset === null) return { problem: "unlisted_token", asset: chosen.asset };
   if (asset !== chosen.asset) {
     return { problem: "wrong_asset", asset: chosen.asset, otherAsset: asset };
   }
@@ -63,7 +64,7 @@ function readRequestedAmount({ token, amount, atomicAmount }, chosen) {
 /**
  * Reads a scanned or pasted address or payment URI for `chosen`: `{ asset, network, tokens }`, where
  * `tokens` are the listed `{ asset, network, contract, decimals }`. The answer is
- * `{ address, amount, memo }`, with null for what the request leaves open, or `{ problem, reason }`.
+ * `{ address, amount, memo }`, with null for what the request leaves open, or `{ problem, refusal }`.
  */
 export function readPaymentRequest(input, chosen) {
   const format = formatOf(chosen);

@@ -199,7 +199,7 @@ test("any text gets an address or a reason, never an exception", () => {
 
     assert.match(
       Object.keys(answer).join(),
-      /^(address,amount,memo|problem,reason)$/,
+      /^(address,amount,memo|problem,refusal)$/,
     );
   });
 });

@@ -5,11 +5,16 @@ import { doubtAbout, readAddress, readMemo } from "../index.js";
 const SEGWIT = "bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4";
 const ETHEREUM = "0x5aAeb6053F3E94C9b9A09f33669435E7Ef1BeAed";
 
+function explained(...request) {
+  const { problem, refusal } = readAddress(...request);
+  return { problem, reason: refusal.reason };
+}
+
 const problemOf = (network, input) => readAddress(input, { network }).problem;
 
 test("two swapped digits in an Ethereum address fail its checksum", () => {
   assert.deepEqual(
-    readAddress("0x5aAeb6503F3E94C9b9A09f33669435E7Ef1BeAed", {
+    explained("0x5aAeb6503F3E94C9b9A09f33669435E7Ef1BeAed", {
       network: "ethereum",
     }),
     {
@@ -55,7 +60,7 @@ test("each typing mistake is named", () => {
 });
 
 test("an address of another network names both networks", () => {
-  assert.deepEqual(readAddress(ETHEREUM, { network: "tron" }), {
+  assert.deepEqual(explained(ETHEREUM, { network: "tron" }), {
     problem: "wrong_network",
     reason: "This is for Ethereum, but the chosen network is Tron.",
   });
@@ -119,7 +124,7 @@ test("a listed token's contract is refused in whatever letter case it is listed"
     { asset: "TARE", network: "ethereum", contract: ETHEREUM.toLowerCase() },
   ];
 
-  assert.deepEqual(readAddress(ETHEREUM, { network: "ethereum", tokens }), {
+  assert.deepEqual(explained(ETHEREUM, { network: "ethereum", tokens }), {
     problem: "token_contract",
     reason:
       "This is the TARE token contract, not a wallet. Coins sent to it are lost.",

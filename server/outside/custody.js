@@ -17,10 +17,7 @@ const count = z.int32().min(0);
 /** Chains count in more decimals than the ledger. The rest stays with the custodian. */
 const amount = z
   .string()
-  .regex(
-    /^\d{1,20}(\.\d{1,40})?$/,
-    "must be a decimal string with no sign and no exponent",
-  )
+  .regex(/^\d{1,20}(\.\d{1,40})?$/, "plain_decimal")
   .transform((value) => parseUnits(value.replace(EXCESS_DECIMALS, "")));
 
 // The sender writes a memo and the custodian a reason. Neither may keep coins from being booked.
@@ -48,7 +45,7 @@ export const CustodyEvent = z.discriminatedUnion("type", [
     id: EventId,
     type: z.literal("withdrawal.updated"),
     data: z.object({
-      id: input.id,
+      id: text,
       status: z.enum(["processing", "completed", "failed"]),
       txHash: optionalText(256),
       reason: freeText,

@@ -12,6 +12,7 @@ export {
   User,
 } from "./schemas.js";
 export { logSecurityEvent } from "./security-log.js";
+export { findLiveSubaccounts, findSubaccounts } from "./subaccounts.js";
 export {
   confirmRootedTrade,
   spendTwoFactorCode,

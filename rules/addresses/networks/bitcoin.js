@@ -64,7 +64,7 @@ function readRequest(path, parameters) {
 export const bitcoin = {
   name: "Bitcoin",
   coin: "BTC",
-  shape: "One starts with bc1, 1 or 3.",
+  family: "bitcoin",
   schemes: ["bitcoin"],
   burnAddresses: [
     "1BitcoinEaterAddressDontSendf59kuE",

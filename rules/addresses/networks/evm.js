@@ -85,7 +85,7 @@ export const evmFormat = ({
   coin,
   coinDecimals: ETHER_DECIMALS,
   tokenStandard,
-  shape: "One is 0x followed by 40 letters and digits.",
+  family: "evm",
   schemes: ["ethereum"],
   burnAddresses: [
     "0xdEad000000000000000000000000000000000000",

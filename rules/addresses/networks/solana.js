@@ -52,7 +52,7 @@ export const solana = {
   name: "Solana",
   coin: "SOL",
   tokenStandard: "SPL",
-  shape: "One has 32 to 44 characters; check that none is missing.",
+  family: "solana",
   schemes: ["solana"],
   burnAddresses: [
     "1nc1nerator11111111111111111111111111111111",
@@ -64,7 +64,7 @@ export const solana = {
     { asset: "USDT", contract: "Es9vMFrzaCERmJfrF4H2FYD4KCoNkY11McCe8BenwNYB" },
     { asset: "USDC", contract: "EPjFWdd5AufqSSqeM2qN1xzybapC8G4wEGGkZwyTDt1v" },
     {
-      asset: "wrapped SOL",
+      asset: "wSOL",
       contract: "So11111111111111111111111111111111111111112",
     },
   ],

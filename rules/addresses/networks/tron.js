@@ -25,7 +25,7 @@ export const tron = {
   name: "Tron",
   coin: "TRX",
   tokenStandard: "TRC-20",
-  shape: "One starts with a capital T and has 34 characters.",
+  family: "tron",
   schemes: ["tron"],
   burnAddresses: ["TLsV52sRDL79HXGGm9yzwKibb6BeruhUzy"],
   knownTokens: [

@@ -86,7 +86,7 @@ function readRequest(path, parameters) {
 export const xrp = {
   name: "XRP Ledger",
   coin: "XRP",
-  shape: "One starts with a small r and has 25 to 35 characters.",
+  family: "xrp",
   schemes: ["xrp", "xrpl", "ripple"],
   burnAddresses: [
     // The genesis account, whose secret is public.

@@ -11,10 +11,10 @@ import { hashToken, randomToken } from "../../secrets.js";
 import {
   endApiKeys,
   fields,
+  findLiveSubaccounts,
   sendSecurityMail,
   spendTwoFactorCode,
 } from "../../users/index.js";
-import { findLiveSubaccounts } from "../wallet/index.js";
 
 const MAX_KEYS = 20;
 const OWNER_SCOPES = ["read", "trade"];

@@ -1,4 +1,4 @@
-import { Refusal } from "@tare/rules";
+import { describeNetwork, formatOf, NETWORKS, Refusal } from "@tare/rules";
 import { output, toList } from "../../http/index.js";
 import { Asset } from "./schemas.js";
 
@@ -14,15 +14,15 @@ async function selectAssets(db, onlyAsset = null) {
   for (const { asset, name, withdrawalsPaused, ...terms } of rows) {
     if (!assets.has(asset))
       assets.set(asset, { asset, name, withdrawalsPaused, networks: [] });
-    if (terms.network) assets.get(asset).networks.push(terms);
+    if (terms.network)
+      assets.get(asset).networks.push({ ...terms, ...describeNetwork(terms) });
   }
   return [...assets.values()];
 }
 
 export async function findAsset(db, asset) {
   const [listed] = await selectAssets(db, asset);
-  if (!listed)
-    throw new Refusal("unknown_asset", `${asset} is not listed.`, "asset");
+  if (!listed) throw new Refusal("unknown_asset", { asset }, "asset");
 
   return listed;
 }
@@ -31,14 +31,14 @@ export async function findAsset(db, asset) {
 export async function findNetwork(db, { asset, network }) {
   const { networks, withdrawalsPaused } = await findAsset(db, asset);
   const terms = networks.find((listed) => listed.network === network);
-  if (!terms)
+  if (!terms || !NETWORKS.includes(network))
     throw new Refusal(
       "unknown_network",
-      `${asset} is not available on ${network}.`,
+      { asset, networkName: formatOf({ network }).name },
       "network",
     );
 
-  return { ...terms, withdrawalsPaused };
+  return { ...terms, asset, withdrawalsPaused };
 }
 
 export const tokensOn = (db, network) =>

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { input, output, toList } from "../../http/index.js";
+import { findLiveSubaccounts } from "../../users/index.js";
 import { Balance } from "./schemas.js";
-import { findLiveSubaccounts } from "./subaccounts.js";
 
 export const balanceRoutes = ({ db }) => [
   {

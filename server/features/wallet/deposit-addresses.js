@@ -1,18 +1,36 @@
+import { hash } from "node:crypto";
 import { readAddress, readMemo, Refusal } from "@tare/rules";
 import { findNetwork } from "./assets.js";
 
+const ORIGIN_DIGITS = 24;
+
+/**
+ * The same at every asking. A restored backup gives subaccounts' numbers out again, so the id also says whose the
+ * subaccount is and when it was made. A house account has its number for good.
+ */
+function custodyIdOf({ accountId, asset, network, subaccount }) {
+  const id = `${accountId}-${asset}-${network}`;
+  if (!subaccount) return id;
+
+  const origin = hash("sha256", `${subaccount.userId} ${subaccount.createdAt}`);
+  return `${id}-${origin.slice(0, ORIGIN_DIGITS)}`;
+}
+
 /** Users send money to what this gives, so even the custodian's word is checked. */
-async function askCustodian(custody, { accountId, asset, network }) {
-  const given = await custody.putAddress(`${accountId}-${asset}-${network}`, {
+async function askCustodian(custody, wanted) {
+  const { asset, network } = wanted;
+  const given = await custody.putAddress(custodyIdOf(wanted), {
     asset,
     network,
   });
-  const { address, memo, reason } = {
+  const { address, memo, refusal } = {
     ...readMemo(given.memo, { network }),
     ...readAddress(given.address, { network }),
   };
-  if (reason)
-    throw new Error(`The custodian gave a bad ${network} address: ${reason}`);
+  if (refusal)
+    throw new Error(
+      `The custodian gave a bad ${network} address: ${refusal.reason}`,
+    );
 
   return { address, memo };
 }
@@ -29,10 +47,7 @@ export async function depositAddressOf({ db, custody, log }, wanted) {
 
   function giveUp(err) {
     log.error({ err }, "No deposit address");
-    throw new Refusal(
-      "unavailable",
-      "A deposit address cannot be made right now. Try again shortly.",
-    );
+    throw new Refusal("unavailable", { case: "deposit_address" });
   }
 
   const stored = await findStored();

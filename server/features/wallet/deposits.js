@@ -1,9 +1,9 @@
 import { z } from "zod";
 import { input, output } from "../../http/index.js";
+import { findLiveSubaccounts } from "../../users/index.js";
 import { depositAddressOf } from "./deposit-addresses.js";
 import { historyItemRoute, historyRoute } from "./history.js";
 import { assetCode, destination, networkName } from "./schemas.js";
-import { findLiveSubaccounts } from "./subaccounts.js";
 
 const DEPOSITS = {
   table: "deposits",
@@ -26,9 +26,14 @@ export const depositRoutes = (context) => [
       .object({ subaccountId: output.id, ...destination })
       .meta({ id: "DepositAddress" }),
     async handler({ caller, body: { subaccountId, asset, network } }) {
-      await findLiveSubaccounts(context.db, caller.userId, subaccountId);
+      const [subaccount] = await findLiveSubaccounts(
+        context.db,
+        caller.userId,
+        subaccountId,
+      );
       const address = await depositAddressOf(context, {
         accountId: subaccountId,
+        subaccount,
         asset,
         network,
       });

@@ -1,20 +1,20 @@
-import { utcDay } from "@tare/rules";
+import { DAY_MS, utcDay } from "@tare/rules";
 import { z } from "zod";
 import { formatTime } from "../../formats.js";
 import { input } from "../../http/index.js";
 import { presenterOf, TABLES } from "../../records/index.js";
+import { findSubaccounts } from "../../users/index.js";
 import { LedgerEntry, selectEntries } from "./statement.js";
-import { findSubaccounts } from "./subaccounts.js";
 
 const ROWS_PER_QUERY = 1000;
 
-const day = z.iso.date("must be a day such as 2027-01-31").optional();
+const day = input.day.optional();
 
 const ExportQuery = z
   .object({ subaccountId: input.id.optional(), from: day, to: day })
   .refine(({ from, to }) => !(from > to), {
     path: ["to"],
-    error: "must not be before the first day",
+    error: "before_first_day",
   });
 
 const selectFills = (db, { subaccounts, beforeId, limit }) =>
@@ -59,28 +59,51 @@ const EXPORTS = [
   },
 ];
 
+/**
+ * The id of the first row at or after `timeMs`, if there is one. Ids rise with time, so halving finds it in a few
+ * dozen one-row queries, and the busiest tables need no index on time.
+ */
+async function findFirstIdFrom(select, timeMs) {
+  const lateIdBelow = async (beforeId) => {
+    const [row] = await select({ beforeId, limit: 1 });
+    return row?.createdAt >= timeMs ? row.id : undefined;
+  };
+
+  let lowest = 0;
+  let lateId = await lateIdBelow(undefined);
+  while (lowest < lateId) {
+    const middle = Math.ceil((lowest + lateId) / 2);
+    const found = await lateIdBelow(middle);
+
+    if (found) lateId = found;
+    else lowest = middle;
+  }
+
+  return lateId;
+}
+
 /** Newest first. Only one page is in memory, and no connection is held while the reader catches up. */
 async function* streamRows(db, source, { subaccounts, from, to }) {
   const names = new Map(subaccounts.map(({ id, name }) => [id, name]));
   const present = presenterOf(source.schema);
-  let page;
+  const select = (range) => source.select(db, { subaccounts, ...range });
+  const startMs = from ? Date.parse(from) : -Infinity;
 
+  let beforeId = to && (await findFirstIdFrom(select, Date.parse(to) + DAY_MS));
   do {
-    page = await source.select(db, {
-      subaccounts,
-      beforeId: page?.at(-1).id,
-      limit: ROWS_PER_QUERY,
-    });
+    const page = await select({ beforeId, limit: ROWS_PER_QUERY });
 
     for (const row of page) {
-      const time = formatTime(row.createdAt);
-      const [date] = time.split("T");
-      if (from && date < from) return;
-      if (to && date > to) continue;
+      if (row.createdAt < startMs) return;
 
-      yield { time, subaccount: names.get(row.subaccountId), ...present(row) };
+      yield {
+        time: formatTime(row.createdAt),
+        subaccount: names.get(row.subaccountId),
+        ...present(row),
+      };
     }
-  } while (page.length === ROWS_PER_QUERY);
+    beforeId = page[ROWS_PER_QUERY - 1]?.id;
+  } while (beforeId);
 }
 
 export const exportRoutes = ({ db, clock }) =>
@@ -90,6 +113,7 @@ export const exportRoutes = ({ db, clock }) =>
     summary: `Export your ${noun} as CSV, for all time or between two UTC days`,
     access: "read",
     rateLimit: "heavy",
+    atOnce: "exports",
     query: ExportQuery,
     csv: true,
     async handler({ caller, query: { subaccountId, from, to } }) {

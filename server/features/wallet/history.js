@@ -9,7 +9,7 @@ import {
   toPage,
 } from "../../http/index.js";
 import { TABLES } from "../../records/index.js";
-import { requireOwnSubaccount } from "../trade/index.js";
+import { findSubaccounts } from "../../users/index.js";
 import { assetCode } from "./schemas.js";
 
 // Deposits, withdrawals and transfers are read alike. Each is described by `{ table, noun, subaccountColumns }`,
@@ -28,7 +28,8 @@ export const historyRoute = (context, { table, subaccountColumns }) => ({
   response: output.list(TABLES[table].schema),
 
   async handler({ caller, query: { subaccountId, asset, cursor, limit } }) {
-    if (subaccountId) await requireOwnSubaccount(context, caller, subaccountId);
+    if (subaccountId)
+      await findSubaccounts(context.db, caller.userId, subaccountId);
 
     const rows = await context.db.rows(
       `SELECT * FROM ${table}
@@ -43,25 +44,28 @@ export const historyRoute = (context, { table, subaccountColumns }) => ({
   },
 });
 
-export const historyItemRoute = (
-  { db },
+export async function findOwnItem(
+  db,
+  caller,
   { table, noun, subaccountColumns },
-) => ({
+  id,
+) {
+  const row = await db.row(
+    `SELECT *, ${subaccountColumns} AS owner_id FROM ${table} WHERE id = $1 AND user_id = $2`,
+    [id, caller.userId],
+  );
+  if (!row) throw notFound(noun);
+
+  requireKeyCovers(caller, row.ownerId);
+  return row;
+}
+
+export const historyItemRoute = ({ db }, history) => ({
   method: "GET",
-  path: `/${table}/{id}`,
-  summary: `Show a ${noun}`,
+  path: `/${history.table}/{id}`,
+  summary: `Show a ${history.noun}`,
   access: "read",
   params: idParams,
-  response: TABLES[table].schema,
-
-  async handler({ caller, params }) {
-    const row = await db.row(
-      `SELECT *, ${subaccountColumns} AS owner_id FROM ${table} WHERE id = $1 AND user_id = $2`,
-      [params.id, caller.userId],
-    );
-    if (!row) throw notFound(noun);
-
-    requireKeyCovers(caller, row.ownerId);
-    return row;
-  },
+  response: TABLES[history.table].schema,
+  handler: ({ caller, params }) => findOwnItem(db, caller, history, params.id),
 });

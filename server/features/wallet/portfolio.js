@@ -10,7 +10,7 @@ import {
 } from "@tare/rules";
 import { z } from "zod";
 import { output } from "../../http/index.js";
-import { findLiveSubaccounts } from "./subaccounts.js";
+import { findLiveSubaccounts } from "../../users/index.js";
 
 const { decimal } = output;
 

@@ -1,5 +1,6 @@
+import { NETWORKS } from "@tare/rules";
 import { z } from "zod";
-import { output } from "../../http/index.js";
+import { input, output } from "../../http/index.js";
 import { TABLES } from "../../records/index.js";
 
 const { decimal } = output;
@@ -9,17 +10,30 @@ export const assetCode = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z0-9]{1,12}$/, "must be 1 to 12 letters and digits");
+  .regex(/^[A-Z0-9]{1,12}$/, "asset");
 export const networkName = z
   .string()
   .trim()
   .toLowerCase()
-  .regex(/^[a-z0-9-]{1,32}$/, "is not the name of a network");
+  .regex(/^[a-z0-9-]{1,32}$/, "network");
+export const knownNetwork = networkName.pipe(z.enum(NETWORKS));
+
+/** A destination as it was typed. */
+export const typedPlace = {
+  network: networkName,
+  address: input.text(256),
+  memo: input.text(256).nullish(),
+};
 
 const Network = z.object({
   network: text,
+  name: text,
+  coin: text.describe("The network's own coin"),
+  tokenStandard: text.nullable(),
+  chainId: z.int().nullable().describe("Of an EVM network"),
   withdrawalFee: decimal,
   minWithdrawal: decimal,
+  takesMemo: z.boolean(),
   needsMemo: z.boolean(),
   contract: text.nullable(),
   decimals: z.int(),
@@ -38,12 +52,7 @@ export const Asset = z
 export const Subaccount = TABLES.subaccounts.schema;
 export const Balance = TABLES.balances.schema;
 export const Transfer = TABLES.transfers.schema;
-export const Deposit = TABLES.deposits.schema;
 export const Withdrawal = TABLES.withdrawals.schema;
 
-export const destination = {
-  asset: text,
-  network: text,
-  address: text,
-  memo: text.nullable(),
-};
+export const place = { network: text, address: text, memo: text.nullable() };
+export const destination = { asset: text, ...place };

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { input, output, paging, toPage } from "../../http/index.js";
-import { findSubaccounts } from "./subaccounts.js";
+import { findSubaccounts } from "../../users/index.js";
 
 export const LedgerEntry = z
   .object({

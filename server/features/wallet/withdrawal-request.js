@@ -1,60 +1,73 @@
+import { randomUUID } from "node:crypto";
 import {
-  DECIMALS,
-  formatUnits,
-  readAddress,
-  readMemo,
+  DAY_MS,
   Refusal,
+  symbolOf,
+  withdrawalAmountProblem,
 } from "@tare/rules";
+import { dayAveragePrice } from "../../market-data/average-price.js";
 import { recallResult } from "../../sequencer/index.js";
 import {
   requireWithdrawalsAllowed,
   spendTwoFactorCode,
 } from "../../users/index.js";
-import { findNetwork, tokensOn } from "./assets.js";
+import { findNetwork } from "./assets.js";
+import { checkDestination } from "./destinations.js";
 
-async function readDestination(
-  db,
-  { network, address: typedAddress, memo: typedMemo },
-) {
-  const { address, reason } = readAddress(typedAddress, {
-    network,
-    tokens: await tokensOn(db, network),
-  });
-  if (reason) throw new Refusal("invalid_address", reason, "address");
+/** Refuses all that is wrong with a request whatever its amount, or gives its network's `terms` and its `destination`. */
+export async function checkRoute(context, userId, request) {
+  await requireWithdrawalsAllowed(context, userId);
 
-  const { memo, reason: memoReason } = readMemo(typedMemo, { network });
-  if (memoReason) throw new Refusal("invalid_memo", memoReason, "memo");
+  const terms = await findNetwork(context.db, request);
+  const destination = await checkDestination(context, userId, request);
+  if (terms.withdrawalsPaused)
+    throw new Refusal("withdrawals_paused", { asset: terms.asset }, "asset");
 
-  return { address, memo };
+  return { terms, destination };
 }
 
-function checkTerms(
-  { asset, network, amount },
-  { withdrawalsPaused, minWithdrawal, decimals },
-) {
-  if (withdrawalsPaused) {
-    throw new Refusal(
-      "withdrawals_paused",
-      `${asset} withdrawals are paused for now. Please try again later.`,
-      "asset",
-    );
-  }
-  if (amount < minWithdrawal) {
-    throw new Refusal(
-      "below_min_withdrawal",
-      `The least you can withdraw on ${network} is ${formatUnits(minWithdrawal)} ${asset}.`,
-      "amount",
-    );
-  }
+/** The fields of the engine's command. */
+async function prepare(context, userId, request) {
+  const { terms, destination } = await checkRoute(context, userId, request);
+  const problem = withdrawalAmountProblem(request.amount, terms);
+  if (problem) throw problem;
 
-  const smallestStep = 10n ** BigInt(Math.max(0, DECIMALS - decimals));
-  if (amount % smallestStep !== 0n) {
-    throw new Refusal(
-      "too_precise",
-      `${asset} has at most ${decimals} decimals on ${network}.`,
-      "amount",
-    );
-  }
+  return {
+    ...request,
+    ...destination,
+    userId,
+    networkFee: terms.withdrawalFee,
+  };
+}
+
+/** What the engine needs from the tables to tell whether a withdrawal waits for review. */
+async function readReviewFacts(context, { userId, asset }) {
+  const { db, clock, markets } = context;
+  const facts = await db.row(
+    `SELECT requested_usd - (
+       SELECT coalesce(sum(value_usd), 0) FROM withdrawals WHERE user_id = $1 AND created_at > $2 AND status <> 'failed'
+     ) AS lapsed_usd
+     FROM traders WHERE user_id = $1`,
+    [userId, new Date(clock.now() - DAY_MS)],
+  );
+
+  const symbol = symbolOf("spot", asset);
+  const prices = markets.prices(symbol);
+  if (!prices || prices.indexFresh) return facts;
+
+  const { instrument } = markets.find(symbol);
+  return { ...facts, averagePrice: await dayAveragePrice(context, instrument) };
+}
+
+export async function previewWithdrawal(context, userId, request) {
+  const withdrawal = await prepare(context, userId, request);
+  const terms = await context.engine.submit({
+    type: "checkWithdrawal",
+    ...withdrawal,
+    ...(await readReviewFacts(context, withdrawal)),
+  });
+
+  return { ...withdrawal, ...terms };
 }
 
 /** The 2FA code is spent last, so that a request refused for anything else leaves it good. */
@@ -62,24 +75,18 @@ async function submitWithdrawal(
   context,
   { userId, request, code, idempotencyKey },
 ) {
-  const { db, engine } = context;
-  await requireWithdrawalsAllowed(context, userId);
-
-  const terms = await findNetwork(db, request);
-  const destination = await readDestination(db, request);
-  checkTerms(request, terms);
-
-  const withdrawal = {
-    ...request,
-    ...destination,
-    userId,
-    networkFee: terms.withdrawalFee,
-  };
+  const { engine } = context;
+  const withdrawal = await prepare(context, userId, request);
   await engine.submit({ type: "checkWithdrawal", ...withdrawal });
   await spendTwoFactorCode(context, { userId, code, idempotencyKey, request });
 
   return engine.submit(
-    { type: "requestWithdrawal", ...withdrawal },
+    {
+      type: "requestWithdrawal",
+      ...withdrawal,
+      ...(await readReviewFacts(context, withdrawal)),
+      custodyId: randomUUID(),
+    },
     { idempotency: { key: idempotencyKey, request } },
   );
 }

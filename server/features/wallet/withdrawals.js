@@ -1,8 +1,18 @@
 import { z } from "zod";
-import { input, output, toList } from "../../http/index.js";
-import { historyItemRoute, historyRoute } from "./history.js";
-import { assetCode, destination, networkName, Withdrawal } from "./schemas.js";
-import { requestWithdrawal } from "./withdrawal-request.js";
+import { idParams, input, output, toList } from "../../http/index.js";
+import { findOwnItem, historyItemRoute, historyRoute } from "./history.js";
+import {
+  assetCode,
+  networkName,
+  place,
+  typedPlace,
+  Withdrawal,
+} from "./schemas.js";
+import {
+  checkRoute,
+  previewWithdrawal,
+  requestWithdrawal,
+} from "./withdrawal-request.js";
 
 const RECENT_ADDRESSES = 5;
 const RECENT_WITHDRAWALS = 100;
@@ -13,20 +23,36 @@ const WITHDRAWALS = {
   subaccountColumns: "subaccount_id",
 };
 
+const Route = z.object({ asset: assetCode, ...typedPlace });
+const Payment = Route.extend({
+  subaccountId: input.id,
+  amount: input.positiveDecimal,
+});
+
+// The order of its fields is part of what a repeat under an idempotency key is compared by.
 const WithdrawalRequest = z.object({
   subaccountId: input.id,
-  asset: assetCode,
-  network: networkName,
-  address: input.text(256),
-  memo: input.text(256).nullish(),
-  amount: input.positiveDecimal,
+  ...Payment.shape,
   maxFee: input.decimal.optional(),
   twoFactorCode: input.optionalCode,
 });
 
-const RecentAddress = z
-  .object({ ...destination, lastUsedAt: output.time })
-  .omit({ asset: true });
+const Destination = z.object({
+  ...place,
+  internal: Withdrawal.shape.internal,
+  name: z.string().nullable().describe("In your address book"),
+  isFirst: z.boolean().describe("No withdrawal of yours has reached it yet"),
+  doubt: z
+    .enum(["typed_without_checksum", "network_without_checksum", "off_curve"])
+    .nullable()
+    .describe("Why the address may hold a typing mistake"),
+});
+
+const Preview = Destination.extend(
+  Withdrawal.pick({ fee: true, free: true, underReview: true }).shape,
+);
+
+const RecentAddress = z.object({ ...place, lastUsedAt: output.time });
 
 const selectRecentAddresses = (db, userId, network) =>
   db.rows(
@@ -45,7 +71,7 @@ export const withdrawalRoutes = (context) => [
   {
     method: "POST",
     path: "/withdrawals",
-    summary: "Withdraw to an outside address; the fee is added to the amount",
+    summary: "Withdraw to an address; the fee is added to the amount",
     access: "session",
     idempotent: true,
     body: WithdrawalRequest,
@@ -58,6 +84,50 @@ export const withdrawalRoutes = (context) => [
         code,
         idempotencyKey,
       });
+    },
+  },
+  {
+    method: "POST",
+    path: "/withdrawals/destination",
+    summary: "Check where a withdrawal would go, before its amount is known",
+    access: "session",
+    body: Route,
+    response: Destination,
+    async handler({ caller, body }) {
+      const { destination } = await checkRoute(context, caller.userId, body);
+      return destination;
+    },
+  },
+  {
+    method: "POST",
+    path: "/withdrawals/preview",
+    summary: "Check a withdrawal and show its terms, without making it",
+    access: "session",
+    rateLimit: "heavy",
+    body: Payment,
+    response: Preview,
+    handler: ({ caller, body }) =>
+      previewWithdrawal(context, caller.userId, body),
+  },
+  {
+    method: "DELETE",
+    path: "/withdrawals/{id}",
+    summary: "Cancel a withdrawal that has not gone to the custodian",
+    access: "session",
+    idempotent: true,
+    params: idParams,
+    response: Withdrawal,
+    async handler({ caller, params: { id }, idempotencyKey }) {
+      await findOwnItem(context.db, caller, WITHDRAWALS, id);
+      return context.engine.submit(
+        {
+          type: "cancelWithdrawal",
+          userId: caller.userId,
+          withdrawalId: id,
+          reasonCode: "withdrawal_cancelled",
+        },
+        { idempotency: { key: idempotencyKey } },
+      );
     },
   },
   historyRoute(context, WITHDRAWALS),

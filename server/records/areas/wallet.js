@@ -1,4 +1,4 @@
-import { renderRefusal } from "@tare/rules";
+import { INTERNAL_HASH_PREFIX, renderRefusal } from "@tare/rules";
 import { describeTable } from "../table.js";
 import {
   amount,
@@ -34,7 +34,13 @@ export const deposits = describeTable("deposits", {
     updatedAt: time,
   },
   kept: { userId: uuid, accountId: id, outputIndex: integer, reason: text },
-  derived: { subaccountId: derive(id, ({ accountId }) => accountId) },
+  derived: {
+    subaccountId: derive(id, ({ accountId }) => accountId),
+    internal: derive(
+      flag.describe("From an account of this exchange"),
+      ({ txHash }) => txHash.startsWith(INTERNAL_HASH_PREFIX),
+    ),
+  },
 });
 
 export const withdrawals = describeTable("withdrawals", {

@@ -62,6 +62,24 @@ test("an export longer than its queries has every entry once", async () => {
   assert.deepEqual([lines.length, new Set(lines).size], [2201, 2201]);
 });
 
+test("an export of days before all entries reads a few rows, not the history", async (t) => {
+  const ana = await createUserWithTransfers(1100);
+  const { mock } = t.mock.method(exchange.db, "rows");
+
+  assert.equal(
+    linesOf(await ana.get("/ledger/export?to=2020-01-01")).length,
+    1,
+  );
+
+  const reads = mock.calls.filter((call) =>
+    call.arguments[0].includes("FROM ledger"),
+  );
+  const { length } = (
+    await Promise.all(reads.map(({ result }) => result))
+  ).flat();
+  assert.ok(length > 0 && length < 20, `${length} rows were read`);
+});
+
 test("fills are exported with their fees", async () => {
   await listSolMarkets(exchange);
   const ana = await createHolder(exchange, { USDT: "200" });

@@ -120,6 +120,12 @@ export const withdrawalOf = (
 export const withdraw = (user, ...request) =>
   user.post("/withdrawals", withdrawalOf(user, ...request));
 
+export const previewOf = (user, amount, terms) =>
+  user.post(
+    "/withdrawals/preview",
+    withdrawalOf(user, amount, { ...terms, twoFactorCode: "" }),
+  );
+
 /** `[available, locked]` */
 export async function balanceOf(user, asset, subaccountId = user.subaccountId) {
   const { items } = await user.get(`/balances?subaccountId=${subaccountId}`);

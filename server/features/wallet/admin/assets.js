@@ -1,8 +1,8 @@
-import { NETWORKS, readAddress, readMemo, Refusal } from "@tare/rules";
+import { readAddress, readMemo, Refusal } from "@tare/rules";
 import { z } from "zod";
 import { input } from "../../../http/index.js";
 import { findAsset, findNetwork } from "../assets.js";
-import { Asset, assetCode, networkName } from "../schemas.js";
+import { Asset, assetCode, knownNetwork, networkName } from "../schemas.js";
 
 const AssetPath = z.object({ asset: assetCode });
 const assetName = input.text(40).trim().min(1);
@@ -15,17 +15,17 @@ const Terms = z.strictObject({
   contract: input.text(256).nullish(),
 });
 
-function requireNew({ rowCount }, what, field) {
+function requireNew({ rowCount }, field, { asset, network }) {
   if (rowCount === 0)
-    throw new Refusal("already_listed", `${what} is already listed.`, field);
+    throw new Refusal("already_listed", { case: field, asset, network }, field);
 }
 
 function checkContract(network, contract) {
   if (!contract) return;
 
-  const { problem, reason } = readAddress(contract, { network });
+  const { problem, refusal } = readAddress(contract, { network });
   if (problem && problem !== "token_contract")
-    throw new Refusal("invalid_address", reason, "contract");
+    throw new Refusal(refusal.code, refusal.params, "contract");
 }
 
 function termValues(terms) {
@@ -47,7 +47,7 @@ async function addAsset(db, { asset, name }) {
     "INSERT INTO assets (asset, name) VALUES ($1, $2) ON CONFLICT DO NOTHING",
     [asset, name],
   );
-  requireNew(result, asset, "asset");
+  requireNew(result, "asset", { asset });
 }
 
 const changeAsset = (db, { asset, name, withdrawalsPaused }) =>
@@ -68,7 +68,7 @@ async function addNetwork(db, terms) {
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT DO NOTHING`,
     [...termValues(terms), needsMemo],
   );
-  requireNew(result, `${asset} on ${network}`, "network");
+  requireNew(result, "network", terms);
 }
 
 async function changeNetwork(db, changes) {
@@ -123,7 +123,7 @@ export function assetAdminRoutes({ db }) {
       path: "/admin/assets/{asset}/networks",
       summary: "Offer an asset on a network",
       params: AssetPath,
-      body: Terms.extend({ network: networkName.pipe(z.enum(NETWORKS)) }),
+      body: Terms.extend({ network: knownNetwork }),
       ...onAsset(addNetwork),
     },
     {

@@ -10,10 +10,7 @@ const operatorAccountId = operatorAccount.transform(
 );
 
 /** Where an operator can send money. */
-export const payeeId = z.union(
-  [operatorAccountId, input.id],
-  `must be a subaccount's id or one of ${OPERATOR_ACCOUNTS.join(", ")}`,
-);
+export const payeeId = z.union([operatorAccountId, input.id], "payee");
 
 const HouseBalance = z.object({
   account: z.string(),

@@ -1,4 +1,5 @@
-import { HOUR_MS, NETWORKS, readAddress } from "@tare/rules";
+import { HOUR_MS, readAddress } from "@tare/rules";
+import { findOwner } from "../address-owners.js";
 
 const HEXADECIMAL = /^(0x)?[\da-f]+$/i;
 
@@ -11,40 +12,11 @@ const ACCEPTED_REPORTS = {
   completed: [],
 };
 
-const heldBecause = (reason) => ({ accountId: null, userId: null, reason });
-
 /** Hexadecimal and Bech32 mean the same in either letter case, and one output must never count as two. */
-function canonical({ network, address, txHash }) {
-  const known =
-    NETWORKS.includes(network) && readAddress(address, { network }).address;
-
-  return {
-    address: known || address,
-    txHash: HEXADECIMAL.test(txHash) ? txHash.toLowerCase() : txHash,
-  };
-}
-
-/** An address that was given out with no memo has one owner, whatever memo a sender adds. */
-async function findOwner(db, { asset, network, address, memo }) {
-  const { accountId, userId, closedAt, isListed, isOurAddress } = await db.row(
-    `SELECT given.account_id, subaccounts.user_id, traders.closed_at,
-       EXISTS (SELECT FROM asset_networks WHERE asset = $1 AND network = $2) AS is_listed,
-       EXISTS (SELECT FROM deposit_addresses WHERE network = $2 AND address = $3) AS is_our_address
-     FROM (SELECT) AS always_one_row
-     LEFT JOIN deposit_addresses AS given ON network = $2 AND address = $3 AND coalesce(memo, '') IN ('', $4)
-     LEFT JOIN subaccounts ON subaccounts.id = given.account_id
-     LEFT JOIN traders USING (user_id)
-     ORDER BY memo NULLS LAST LIMIT 1`,
-    [asset, network, address, memo],
-  );
-
-  if (!isOurAddress) return heldBecause("unknown_address");
-  if (!accountId) return heldBecause(memo ? "unknown_memo" : "missing_memo");
-  if (!isListed) return heldBecause("unknown_asset");
-  if (closedAt) return heldBecause("account_closed");
-
-  return { accountId, userId, reason: null };
-}
+const canonical = ({ network, address, txHash }) => ({
+  address: readAddress(address, { network }).address ?? address,
+  txHash: HEXADECIMAL.test(txHash) ? txHash.toLowerCase() : txHash,
+});
 
 /** Only recent ones count, since coins that nobody claims stay in suspense for good. */
 export async function reportHeldDeposits({ db, clock, alertOperator }) {

@@ -1,5 +1,6 @@
 import { setTimeout as delay } from "node:timers/promises";
 import { HOUR_MS, Refusal, SECOND_MS } from "@tare/rules";
+import { findOwner } from "../address-owners.js";
 
 export const SENDING_JOB = "withdrawals";
 
@@ -9,30 +10,56 @@ const MAX_RETRY_DOUBLINGS = 6;
 const PATIENCE_MS = 2 * SECOND_MS;
 const STUCK_AFTER_MS = HOUR_MS;
 
-/** A withdrawal is `processing` before the custodian hears of it. From then on only the custodian can end it. */
-async function commitPending({ db, engine }) {
-  const pending = await db.rows(
-    `SELECT id FROM withdrawals JOIN assets USING (asset) JOIN traders USING (user_id)
-     WHERE status = 'pending' AND NOT under_review AND NOT withdrawals_paused AND NOT frozen
-     ORDER BY id LIMIT $1`,
-    [BATCH_SIZE],
+// A hold is for the owner to hear of a change in time, so it also keeps back what was requested before it.
+const selectDuePending = ({ db, clock }) =>
+  db.rows(
+    `SELECT withdrawals.*, locked_at IS NOT NULL AS is_locked_out
+     FROM withdrawals JOIN assets USING (asset) JOIN traders USING (user_id) JOIN users ON users.id = user_id
+     WHERE status = 'pending' AND (
+       locked_at IS NOT NULL
+       OR NOT (under_review OR withdrawals_paused OR frozen OR coalesce(withdrawals_held_until > $2, false))
+     )
+     ORDER BY withdrawals.id LIMIT $1`,
+    [BATCH_SIZE, new Date(clock.now())],
   );
 
-  // A refusal means that an operator or another process came first.
-  const commit = ({ id }) =>
-    engine
-      .submit({ type: "sendWithdrawal", withdrawalId: id })
-      .catch((error) => {
-        if (!(error instanceof Refusal)) throw error;
-      });
-  await Promise.all(pending.map(commit));
+/** What a locked account had waiting may be a thief's, and must not leave when the account is unlocked. */
+async function nextStepOf(db, withdrawal) {
+  const { id: withdrawalId, isLockedOut, internal } = withdrawal;
+  if (isLockedOut)
+    return {
+      type: "cancelWithdrawal",
+      withdrawalId,
+      reasonCode: "withdrawal_locked_out",
+    };
+
+  const recipient = internal ? await findOwner(db, withdrawal) : null;
+  return { type: "sendWithdrawal", withdrawalId, recipient };
+}
+
+/** A withdrawal is `processing` before the custodian hears of it. From then on only the custodian can end it. */
+async function commitPending(context) {
+  let count = 0;
+
+  async function commit(withdrawal) {
+    try {
+      await context.engine.submit(await nextStepOf(context.db, withdrawal));
+      count += 1;
+    } catch (error) {
+      // A refusal means that its owner, an operator or another process came first.
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+
+  await Promise.all((await selectDuePending(context)).map(commit));
+  return count;
 }
 
 /** Those that the custodian has yet to acknowledge. The next try is booked now, in case this one never ends. */
 const claimUnacknowledged = ({ db, clock }) =>
   db.rows(
     `WITH due AS (
-       SELECT id, asset, network, address, memo, amount, coalesce(count, 0) AS attempts
+       SELECT id, custody_id, asset, network, address, memo, amount, coalesce(count, 0) AS attempts
        FROM withdrawals
        JOIN assets USING (asset)
        LEFT JOIN withdrawal_attempts ON withdrawal_id = id
@@ -44,7 +71,7 @@ const claimUnacknowledged = ({ db, clock }) =>
        SELECT id, attempts + 1, $1 + make_interval(secs => $3 * 2 ^ least(attempts, $4)) FROM due
        ON CONFLICT (withdrawal_id) DO UPDATE SET count = excluded.count, retry_at = excluded.retry_at
      )
-     SELECT id, asset, network, address, memo, amount FROM due`,
+     SELECT id, custody_id, asset, network, address, memo, amount FROM due`,
     [
       new Date(clock.now()),
       BATCH_SIZE,
@@ -54,9 +81,9 @@ const claimUnacknowledged = ({ db, clock }) =>
   );
 
 /** The answer's status is not read: the event feed alone says how a withdrawal ended. */
-async function send({ db, custody, log }, { id, ...request }) {
+async function send({ db, custody, log }, { id, custodyId, ...request }) {
   try {
-    await custody.putWithdrawal(id, request);
+    await custody.putWithdrawal(custodyId, request);
     await db.query(
       "UPDATE withdrawal_attempts SET retry_at = NULL WHERE withdrawal_id = $1",
       [id],
@@ -70,7 +97,7 @@ async function send({ db, custody, log }, { id, ...request }) {
 }
 
 export async function sendWithdrawals(context) {
-  await commitPending(context);
+  const committed = await commitPending(context);
   const batch = await claimUnacknowledged(context);
 
   // A request that hangs is left to time out by itself, so that later withdrawals do not wait for it.
@@ -79,7 +106,8 @@ export async function sendWithdrawals(context) {
   );
   await Promise.race([sending, delay(PATIENCE_MS, null, { ref: false })]);
 
-  if (batch.length === BATCH_SIZE) context.jobs.runNow(SENDING_JOB);
+  if (Math.max(committed, batch.length) === BATCH_SIZE)
+    context.jobs.runNow(SENDING_JOB);
 }
 
 export async function reportWaitingWithdrawals({ db, clock, alertOperator }) {

@@ -11,10 +11,10 @@ export function webhookRoutes({ config, bus }) {
     try {
       webhook.verify(rawBody, headers, { jsonParse: false });
     } catch (error) {
-      throw new Refusal(
-        "unauthorized",
-        `The webhook was not accepted: ${error.message}.`,
-      );
+      throw new Refusal("unauthorized", {
+        case: "webhook",
+        detail: error.message,
+      });
     }
   }
 

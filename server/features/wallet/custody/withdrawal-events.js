@@ -1,21 +1,27 @@
 import { Refusal } from "@tare/rules";
 
+const UNFINISHED = ["pending", "processing"];
+
 export async function readWithdrawalEvent(
-  context,
+  { db },
   { id, status, txHash, reason },
 ) {
-  const known = await context.db.row(
-    "SELECT status FROM withdrawals WHERE id = $1",
+  const known = await db.row(
+    "SELECT id, status FROM withdrawals WHERE custody_id = $1",
     [id],
   );
   if (status === "processing" || status === known?.status) return null;
 
-  if (known?.status !== "processing") {
-    throw new Refusal(
-      "contradiction",
-      `The custodian reports withdrawal ${id} as ${status}, but here it is ${known?.status ?? "unknown"}.`,
-    );
+  if (!UNFINISHED.includes(known?.status)) {
+    const here = known ? { status: known.status } : { case: "unknown" };
+    throw new Refusal("contradiction", { id, reported: status, ...here });
   }
 
-  return { type: "settleWithdrawal", withdrawalId: id, status, txHash, reason };
+  return {
+    type: "settleWithdrawal",
+    withdrawalId: known.id,
+    status,
+    txHash,
+    reason,
+  };
 }

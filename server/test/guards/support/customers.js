@@ -52,7 +52,8 @@ export async function createCustomer(exchange) {
     "/orders": stop.id,
     "/positions": await newestIn("/positions"),
     "/deposits": await newestIn("/deposits"),
-    "/withdrawals": (await withdraw(user, "20")).id,
+    // TARE has no price here, so this one waits for review.
+    "/withdrawals": (await withdraw(user, "50", { asset: "TARE" })).id,
     "/subaccounts": (await user.post("/subaccounts", { name: "Spare" })).id,
     "/sessions": await newestIn("/sessions"),
     "/api-keys": (await exchange.createApiKey(user)).id,

@@ -38,12 +38,13 @@ function amountProblem(amount, route) {
 
 /** A good payment request is replaced by its address, so one that is still in the field is bad, and has the better reason. */
 const addressProblem = (text, route) =>
-  readPaymentRequest(text, route).reason ?? readAddress(text, route).reason;
+  (readPaymentRequest(text, route).refusal ?? readAddress(text, route).refusal)
+    ?.reason;
 
 /** The `problems` of the fields that are filled in and, once all are good, the `request` to send. */
 export function readWithdrawal(values, route) {
   const { address } = readAddress(values.address, route);
-  const { memo, reason: memoProblem } = readMemo(
+  const { memo, refusal: memoProblem } = readMemo(
     values.hasNoTag ? null : values.memo,
     route,
   );
@@ -51,7 +52,7 @@ export function readWithdrawal(values, route) {
 
   const problems = {
     address: values.address && addressProblem(values.address, route),
-    memo: (values.memo || values.amount) && memoProblem,
+    memo: (values.memo || values.amount) && memoProblem?.reason,
     amount: amount ? amountProblem(amount, route) : undefined,
   };
   if (!address || memoProblem || !amount || problems.amount)

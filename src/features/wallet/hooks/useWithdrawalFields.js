@@ -34,7 +34,7 @@ export function useWithdrawalFields(route, onEdit) {
   function paste(text) {
     const payment = readPaymentRequest(text, route);
 
-    if (payment.problem) setPasteProblem(payment.reason);
+    if (payment.problem) setPasteProblem(payment.refusal.reason);
     else fill(payment);
   }
 

@@ -21,7 +21,7 @@ export const Viewfinder = ({ device, route, onRead }) => {
     if (hasRead.current) return;
 
     const payment = readPaymentRequest(text, route);
-    setProblem(payment.reason);
+    setProblem(payment.refusal?.reason);
     if (payment.problem) return;
 
     hasRead.current = true;

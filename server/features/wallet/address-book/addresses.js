@@ -1,0 +1,165 @@
+import {
+  addressNameProblem,
+  ALLOWLIST_DELAY_MS,
+  MAX_SAVED_ADDRESSES,
+  normalizeName,
+  notFound,
+  Refusal,
+} from "@tare/rules";
+import { z } from "zod";
+import { idParams, input, output, toList } from "../../../http/index.js";
+import { spendTwoFactorCode } from "../../../users/index.js";
+import { findSavedAddress, readDestination } from "../destinations.js";
+import { knownNetwork, place, typedPlace } from "../schemas.js";
+import { readAllowlist } from "./allowlist.js";
+import { reportChange } from "./changes.js";
+
+const SavedAddress = z
+  .object({
+    id: output.id,
+    name: z.string(),
+    ...place,
+    allowedAt: output.time.describe("From when the allowlist lets it be used"),
+    createdAt: output.time,
+  })
+  .meta({ id: "SavedAddress" });
+
+const Naming = z.object({
+  name: input.ruled(addressNameProblem, normalizeName),
+});
+
+const factsOf = ({ name, network, address, memo }) => ({
+  name,
+  network,
+  address,
+  memo,
+});
+
+async function requireRoomFor(db, userId, destination) {
+  const saved = await findSavedAddress(db, userId, destination);
+  if (saved)
+    throw new Refusal("address_already_saved", { name: saved.name }, "address");
+
+  const { count } = await db.row(
+    "SELECT count(*) FROM saved_addresses WHERE user_id = $1",
+    [userId],
+  );
+  if (count >= MAX_SAVED_ADDRESSES)
+    throw new Refusal("address_book_full", { limit: MAX_SAVED_ADDRESSES });
+}
+
+/** It needs a 2FA code also with the allowlist off: a thief's address under a trusted name would be paid unchecked. */
+async function saveAddress(context, call) {
+  const { userId } = call.caller;
+  const { name, twoFactorCode: code, ...typed } = call.body;
+  const destination = await readDestination(context.db, typed);
+  await requireRoomFor(context.db, userId, destination);
+  await spendTwoFactorCode(context, { userId, code });
+
+  return call.commit(async (tx) => {
+    await tx.query("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", [
+      userId,
+    ]);
+    await requireRoomFor(tx, userId, destination);
+
+    const nowMs = context.clock.now();
+    const { enabled } = await readAllowlist(context, userId, tx);
+    const saved = await tx.row(
+      `INSERT INTO saved_addresses (user_id, name, network, address, memo, created_at, allowed_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING *`,
+      [
+        userId,
+        name,
+        destination.network,
+        destination.address,
+        destination.memo,
+        new Date(nowMs),
+        new Date(enabled ? nowMs + ALLOWLIST_DELAY_MS : nowMs),
+      ],
+    );
+
+    await reportChange(context, tx, call, "address_added", factsOf(saved));
+    return saved;
+  });
+}
+
+async function changeOwn(tx, { caller, params }, statement, ...values) {
+  const saved = await tx.row(
+    `${statement} WHERE id = $1 AND user_id = $2 RETURNING *`,
+    [params.id, caller.userId, ...values],
+  );
+  if (!saved) throw notFound("saved address");
+
+  return saved;
+}
+
+const CHANGE = { access: "session", keepsAnswer: true, response: SavedAddress };
+
+export const addressBookRoutes = (context) => [
+  {
+    method: "GET",
+    path: "/address-book",
+    summary: "List your saved addresses by name",
+    access: "session",
+    response: output.list(SavedAddress),
+    handler: ({ caller }) =>
+      context.db
+        .rows(
+          "SELECT * FROM saved_addresses WHERE user_id = $1 ORDER BY lower(name), id",
+          [caller.userId],
+        )
+        .then(toList),
+  },
+  {
+    ...CHANGE,
+    method: "POST",
+    path: "/address-book",
+    summary: "Save a withdrawal address under a name",
+    body: Naming.extend({
+      ...typedPlace,
+      network: knownNetwork,
+      twoFactorCode: input.optionalCode,
+    }),
+    handler: (call) => saveAddress(context, call),
+  },
+  {
+    ...CHANGE,
+    method: "PATCH",
+    path: "/address-book/{id}",
+    summary: "Rename a saved address",
+    params: idParams,
+    body: Naming,
+    handler: (call) =>
+      call.commit((tx) =>
+        changeOwn(
+          tx,
+          call,
+          "UPDATE saved_addresses SET name = $3",
+          call.body.name,
+        ),
+      ),
+  },
+  {
+    ...CHANGE,
+    method: "DELETE",
+    path: "/address-book/{id}",
+    summary: "Remove a saved address",
+    params: idParams,
+    handler: (call) =>
+      call.commit(async (tx) => {
+        const removed = await changeOwn(
+          tx,
+          call,
+          "DELETE FROM saved_addresses",
+        );
+        await reportChange(
+          context,
+          tx,
+          call,
+          "address_removed",
+          factsOf(removed),
+        );
+        return removed;
+      }),
+  },
+];
