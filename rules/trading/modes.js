@@ -1,7 +1,7 @@
 /**
  * All that differs between the ways to trade.
  *
- * - `instrumentType`: the kind of market whose book it trades in
+ * - `instrumentType`: the kind of market whose book it trades in. Each kind is named after its plainest mode.
  * - `hasPositions`: fills make a position, which posts margin and can be liquidated
  * - `borrows`: a position has a loan from the lending account, and pays interest
  * - `delivers`: the coins and their price change hands. Otherwise only profit and loss do, through clearing.

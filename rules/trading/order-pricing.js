@@ -6,8 +6,8 @@ import {
   bandCentre,
   bandEdge,
   isBeyond,
-  limitBeyond,
   roundPrice,
+  slippageLimit,
   tighterLimit,
 } from "./prices.js";
 import { planTrigger } from "./stops.js";
@@ -90,13 +90,7 @@ function marketReach({ side, usesWholeBand }, best, market) {
   const anchor = centre ?? market.lastPrice;
   if (usesWholeBand && anchor !== null) return bandEdge(market, anchor, side);
 
-  const { settings, instrument } = market;
-  const limit = limitBeyond(
-    best,
-    settings.marketSlippageRate,
-    side,
-    instrument.tickSize,
-  );
+  const limit = slippageLimit(market, best, side);
 
   return centre === null
     ? limit

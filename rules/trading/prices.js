@@ -12,6 +12,7 @@ import {
   roundDownTo,
   roundUpTo,
 } from "../decimal.js";
+import { MODES } from "./modes.js";
 
 const HUNDRED_PERCENT = 100n * ONE;
 
@@ -36,12 +37,16 @@ export function limitBeyond(price, rate, side, tickSize) {
   return roundPrice(edge, side, tickSize);
 }
 
+/** How far a market order may go from `price`. */
+export const slippageLimit = ({ settings, instrument }, price, side) =>
+  limitBeyond(price, settings.marketSlippageRate, side, instrument.tickSize);
+
 const bandRate = ({ instrument, settings }) =>
-  instrument.type === "perp" ? settings.perpBandRate : settings.spotBandRate;
+  settings[MODES[instrument.type].bandSetting];
 
 /** The middle of the price band. A spot book has no band without a fresh index. */
 export const bandCentre = (market) =>
-  market.instrument.type === "perp" || market.indexFresh
+  market.indexFresh || MODES[market.instrument.type].keepsStaleBand
     ? market.markPrice
     : null;
 
@@ -50,7 +55,7 @@ export const bandEdge = (market, centre, side) =>
 
 /** The price that stops of this mode watch. */
 export const stopReference = (market, mode) =>
-  mode === "spot"
+  MODES[mode].stopsWatch === "last"
     ? (market.lastPrice ?? market.markPrice ?? market.instrument.listingPrice)
     : market.markPrice;
 

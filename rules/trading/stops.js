@@ -6,8 +6,8 @@ import {
   bandCentre,
   bandEdge,
   isTriggeredAt,
-  limitBeyond,
   roundPrice,
+  slippageLimit,
   stopReference,
   tighterLimit,
   trailingTrigger,
@@ -113,6 +113,21 @@ function planTrailingTrigger(stop, reference) {
   };
 }
 
+export const isBetterPeak = (price, peakPrice, side) =>
+  side === "sell" ? price > peakPrice : price < peakPrice;
+
+/** The peak and the trigger of a trailing stop on this side that has seen `price`. */
+export function followPeak(stop, side, price) {
+  const peakPrice = isBetterPeak(price, stop.peakPrice, side)
+    ? price
+    : stop.peakPrice;
+
+  return {
+    peakPrice,
+    triggerPrice: trailingTrigger(peakPrice, stop.trailDelta, side),
+  };
+}
+
 /** How far fired stops on this side may trade now: across the band or, without one, as far from the last trade. */
 export const stopReach = (market, side) =>
   bandEdge(market, bandCentre(market) ?? stopReference(market, "spot"), side);
@@ -121,16 +136,11 @@ export const stopReach = (market, side) =>
  * The limit that a stop sets itself, or null: its price or, for a take-profit without one, a market order's
  * slippage from the trigger.
  */
-export function ownStopLimit(stop, { settings, instrument }) {
+export function ownStopLimit(stop, market) {
   if (stop.price !== null || stopRole(stop) !== "take_profit")
     return stop.price;
 
-  return limitBeyond(
-    stop.triggerPrice,
-    settings.marketSlippageRate,
-    stop.side,
-    instrument.tickSize,
-  );
+  return slippageLimit(market, stop.triggerPrice, stop.side);
 }
 
 /** The worst price at which a fired stop may trade now. A limit beyond the band reaches as far as the band. */

@@ -8,6 +8,8 @@ const noRecords = () => ({
   balances: [],
   ledger: [],
   orders: [],
+  trailingPeaks: [],
+  stopWatches: [],
   fills: [],
   positions: [],
   liquidations: [],

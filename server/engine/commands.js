@@ -7,8 +7,8 @@ import {
 import { freezeUser, openAccount } from "./accounts/users.js";
 import { readMarkets, saveInstrument, saveSetting } from "./markets/listing.js";
 import { publishIndex, tick } from "./markets/price-updates.js";
+import { batchOrders } from "./orders/batches.js";
 import {
-  batchOrders,
   cancelAllOrders,
   cancelOrder,
   placeOrder,

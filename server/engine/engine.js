@@ -47,7 +47,6 @@ export class Engine {
     const result = HANDLERS[command.type](state, command);
 
     if (checkpoint) state.setCheckpoint(checkpoint.name, checkpoint.to);
-    if (state.dueStops.length > 0) state.wake(state.dueStops[0].market);
 
     return result;
   }

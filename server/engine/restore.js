@@ -1,11 +1,13 @@
 // Rebuilds live state from stored records. Each list comes oldest first.
 
-import { isStopType } from "@tare/rules";
 import { addSubaccount } from "./accounts/subaccounts.js";
 import { Trader } from "./accounts/trader.js";
 import { addMarket } from "./markets/listing.js";
-import { listOrder } from "./orders/lifecycle.js";
-import { Order } from "./orders/order.js";
+import {
+  restoreBooks,
+  restoreOrder,
+  restoreStopWatches,
+} from "./orders/restoring.js";
 import { addPosition, watchPosition } from "./positions/position.js";
 import { State } from "./state.js";
 import { startCooldown } from "./wallet/staking.js";
@@ -22,21 +24,14 @@ export class Restorer {
 
   addOrders(records) {
     for (const record of records) {
-      const order = orderFrom(this.#state, record);
-      listOrder(this.#state, order);
-
-      if (order.isWaitingStop) order.market.stopsFor(order.mode).set(order);
-      else if (order.isPositionStop) order.market.retryingStops.add(order);
-      else this.#resting.push(order);
+      const resting = restoreOrder(this.#state, record);
+      if (resting) this.#resting.push(resting);
     }
   }
 
   /** Queues the orders, which takes all of them: a stop that has fired stands behind later orders. */
   finish() {
-    const resting = this.#resting.splice(0);
-
-    resting.sort((a, b) => a.priority - b.priority);
-    for (const order of resting) order.market.book.add(order);
+    restoreBooks(this.#resting.splice(0));
 
     return this.#state;
   }
@@ -53,6 +48,7 @@ function stateWithoutOrders(snapshot) {
 
   restoreMarkets(state, snapshot);
   restoreAccounts(state, snapshot);
+  restoreStopWatches(state, snapshot);
 
   return state;
 }
@@ -105,49 +101,4 @@ function restoreAccounts(state, snapshot) {
       locked,
     });
   }
-}
-
-function orderFrom(state, record) {
-  const { mode, side, type, timeInForce, leverage, reduceOnly, price } = record;
-  const { triggerPrice, triggerDirection, trailDelta, peakPrice } = record;
-  const remaining = record.quantity - record.filledQty;
-
-  const plan = {
-    mode,
-    side,
-    type,
-    timeInForce,
-    leverage,
-    reduceOnly,
-    price,
-    limitPrice: price ?? triggerPrice,
-    trigger: isStopType(type)
-      ? { triggerPrice, triggerDirection, trailDelta, peakPrice }
-      : null,
-    remaining,
-    heldQuantity: reduceOnly ? 0n : remaining,
-  };
-
-  const subaccount = state.subaccounts.get(record.subaccountId);
-  const order = new Order(
-    record.id,
-    subaccount,
-    state.markets.get(record.symbol),
-    plan,
-    record.createdAt,
-  );
-
-  order.filledQty = record.filledQty;
-  order.filledNotional = record.filledNotional;
-  order.fee = record.fee;
-  order.hold = record.hold;
-  order.loanHold = record.loanHold;
-  order.status = record.status;
-  order.clientOrderId = record.clientOrderId;
-  order.attachedTo = state.positions.get(record.positionId) ?? null;
-  order.priority = record.priority;
-  order.updatedAt = record.updatedAt;
-  order.triggeredAt = record.triggeredAt;
-
-  return order;
 }

@@ -36,6 +36,20 @@ export function work(state, { steps = STEPS_PER_SLICE, alone = false }) {
   return { steps: spent, lanes: [...lanes] };
 }
 
+/** Gives one lane turns within a command, until it has no work or the command has no steps. */
+export function workOn(state, lane) {
+  let { stepsLeft } = state;
+
+  while (stepsLeft > 0 && state.awake.delete(lane)) {
+    const spent = inLane(lane, () => takeTurn(state, lane, STEPS_PER_DUTY));
+
+    if (spent > 0) state.awake.add(lane);
+    stepsLeft -= spent;
+  }
+
+  state.stepsLeft = stepsLeft;
+}
+
 function dutiesOf(state, market) {
   if (market) return market.risk.isSuspended ? [] : MARKET_DUTIES;
 

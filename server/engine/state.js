@@ -19,7 +19,6 @@ export class State {
   subaccounts = new Map();
 
   orders = new IdTable();
-  dueStops = [];
   ladders = new Set();
   nextQuoteExpiryAt = Infinity;
 

@@ -9,6 +9,10 @@ ALTER TABLE orders
 
 UPDATE orders SET stage = 'retrying' WHERE is_open AND position_id IS NOT NULL AND triggered_at IS NOT NULL;
 
+-- A take-profit among them waits for its trigger again.
+UPDATE orders SET triggered_at = NULL, status = CASE status WHEN 'triggered' THEN 'new' ELSE status END
+WHERE stage = 'retrying' AND (side = 'sell') = (trigger_direction = 'rising');
+
 -- A reason was a sentence beside its code. These say more than the code, which now goes into the params.
 UPDATE orders SET reason_params = regexp_replace(reason, '^' || sentence || '$', params)::jsonb
 FROM (VALUES
@@ -32,24 +36,24 @@ ALTER TABLE orders DROP COLUMN reason;
 DROP INDEX closed_orders;
 CREATE INDEX closed_orders ON orders (subaccount_id, updated_at, id) WHERE NOT is_open;
 
--- The trailing stops of that market, mode and side with an id below `sequence` have seen `price`.
+-- The trailing stops with an id below `sequence` have seen `price`. `watch` is the price that they follow: last or mark.
 CREATE TABLE trailing_peaks (
   symbol text NOT NULL,
-  mode text NOT NULL,
+  watch text NOT NULL,
   side text NOT NULL,
   depth integer NOT NULL,
   sequence bigint NOT NULL,
   price amount NOT NULL,
-  PRIMARY KEY (symbol, mode, side, depth)
+  PRIMARY KEY (symbol, watch, side, depth)
 ) WITH (fillfactor = 50);
 
 -- A price that has set off stops which have yet to fire: those with a priority below `due_sequence`.
 CREATE TABLE stop_watches (
   symbol text NOT NULL,
-  mode text NOT NULL,
+  watch text NOT NULL,
   due_price amount,
   due_sequence bigint,
-  PRIMARY KEY (symbol, mode)
+  PRIMARY KEY (symbol, watch)
 );
 
 ALTER TABLE fills ADD COLUMN origin text NOT NULL DEFAULT 'user';

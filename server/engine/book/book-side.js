@@ -7,7 +7,8 @@ const SPARES_PER_LEVEL = 3;
 
 /** The orders at one price, oldest first, linked through the orders themselves. A better price has a higher rank. */
 class Level {
-  constructor(priceTicks, rank) {
+  constructor(side, priceTicks, rank) {
+    this.side = side;
     this.priceTicks = priceTicks;
     this.rank = rank;
     this.first = null;
@@ -73,6 +74,23 @@ export class BookSide {
       .sort((a, b) => b.rank - a.rank);
   }
 
+  /** The same one at a time, at the cost of only those that are taken. The side must not change meanwhile. */
+  *bestFirst() {
+    const { nodes } = this.#ranking;
+    const frontier = new BestFirst();
+    const reach = (at) =>
+      at < nodes.length && frontier.add({ at, rank: nodes[at].rank, place: 0 });
+
+    for (reach(0); frontier.first !== null;) {
+      const { at } = frontier.first;
+      frontier.remove(frontier.first);
+      reach(2 * at + 1);
+      reach(2 * at + 2);
+
+      if (nodes[at].lots > 0) yield nodes[at];
+    }
+  }
+
   get hasChanges() {
     return this.#changed.length > 0;
   }
@@ -98,7 +116,7 @@ export class BookSide {
   }
 
   #newLevel(priceTicks) {
-    const level = new Level(priceTicks, priceTicks * this.#rankSign);
+    const level = new Level(this, priceTicks, priceTicks * this.#rankSign);
     this.#byPrice.add(level);
 
     return level;

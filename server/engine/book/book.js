@@ -7,6 +7,10 @@ export class BookEntry {
     this.isBuy = isBuy;
     this.priceTicks = priceTicks;
     this.remainingLots = remainingLots;
+
+    /** Its place among those at its price: the lower goes first. */
+    this.priority = id;
+
     this.level = null;
     this.previous = null;
     this.next = null;
@@ -38,11 +42,21 @@ export class Book {
     const side = this.sideOf(entry.isBuy);
     const level = side.addLots(entry.priceTicks, entry.remainingLots);
 
+    // Only an order that had to wait for its turn passes any.
+    let previous = level.last;
+    let next = null;
+    while (previous !== null && previous.priority > entry.priority) {
+      next = previous;
+      previous = previous.previous;
+    }
+
     entry.level = level;
-    entry.previous = level.last;
-    if (level.last === null) level.first = entry;
-    else level.last.next = entry;
-    level.last = entry;
+    entry.previous = previous;
+    entry.next = next;
+    if (previous === null) level.first = entry;
+    else previous.next = entry;
+    if (next === null) level.last = entry;
+    else next.previous = entry;
   }
 
   /** Takes lots off an entry, resting or not. A resting one keeps its place until none are left. */
@@ -50,7 +64,7 @@ export class Book {
     entry.remainingLots -= lots;
     if (entry.level === null) return;
 
-    this.sideOf(entry.isBuy).removeLots(entry.level, lots);
+    entry.level.side.removeLots(entry.level, lots);
     if (entry.remainingLots === 0) this.#unlink(entry);
   }
 

@@ -1,10 +1,12 @@
 import {
+  MODES,
   SECOND_MS,
   fundingRate,
   nextFundingAt,
   valuationPrice,
 } from "@tare/rules";
 import { Book } from "../book/book.js";
+import { Line } from "../orders/line.js";
 import { MarketRisk } from "../risk/market-risk.js";
 import { StopWatch } from "../stops/stop-watch.js";
 import { MovingAverage } from "./moving-average.js";
@@ -24,11 +26,12 @@ export class Market {
   premiumSamples = 0;
   sampledAt = null;
 
-  stopsOnLastPrice = new StopWatch();
-  stopsOnMark = new StopWatch();
+  stopsOnLastPrice = new StopWatch(this, "last");
+  stopsOnMark = new StopWatch(this, "mark");
+  line = new Line(this);
 
-  /** Stops on positions that have fired and could not close everything yet. */
-  retryingStops = new Set();
+  /** The orders that were loaded with a hold for other fees than today's. */
+  misfits = [];
 
   positions = new Set();
   liquidations = new PriceWatch();
@@ -81,7 +84,9 @@ export class Market {
   }
 
   stopsFor(mode) {
-    return mode === "spot" ? this.stopsOnLastPrice : this.stopsOnMark;
+    return MODES[mode].stopsWatch === "last"
+      ? this.stopsOnLastPrice
+      : this.stopsOnMark;
   }
 
   toTicks(price) {

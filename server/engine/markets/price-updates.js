@@ -99,9 +99,8 @@ export function actOnMark(state, market) {
   offerTakeovers(state, market);
   warnOfLosses(state, market);
 
-  const retries = [...market.retryingStops].sort((a, b) => a.id - b.id);
-  for (const stop of retries) state.dueStops.push(stop);
   market.stopsOnMark.observe(state, market.markPrice);
+  state.wake(market);
 }
 
 function midPrice({ bestBid, bestAsk }) {

@@ -43,13 +43,13 @@ export class PriceWatch {
 
   /** Takes out, one at a time, what `price` has reached, so the caller may change the watch in between. */
   *takeDue(price) {
-    for (let item = this.#nextDue(price); item; item = this.#nextDue(price)) {
+    for (let item = this.firstDue(price); item; item = this.firstDue(price)) {
       this.delete(item);
       yield item;
     }
   }
 
-  #nextDue(price) {
+  firstDue(price) {
     const falling = this.#falling.first;
     if (falling && falling.key <= -price) return falling.item;
 

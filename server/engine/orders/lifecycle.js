@@ -58,15 +58,15 @@ function unlistOrder(state, order) {
   order.subaccount.orders.delete(order);
 
   if (order.reduceOnly) order.position.exits.delete(order);
-  if (order.trigger !== null) {
-    order.market.stopsFor(order.mode).delete(order);
-    order.market.retryingStops.delete(order);
-  }
+  if (order.trigger !== null) order.market.stopsFor(order.mode).delete(order);
 }
 
 /** Only a stop that is not in the book may grow. */
 export function resizeOrder(state, order, remaining) {
   if (remaining === order.remaining) return;
+
+  if (!order.isPositionStop)
+    order.originalQuantity ??= order.filledQty + order.remaining;
 
   const { market } = order;
   market.book.reduce(order, order.remainingLots - market.toLots(remaining));
@@ -77,6 +77,7 @@ export function resizeOrder(state, order, remaining) {
 /** `endReason` is `{ code, params }`, or null for a fill or the user's own cancel. */
 export function endOrder(state, order, status, endReason = null) {
   order.market.book.remove(order);
+  order.market.line.delete(order);
   setHolds(state, order, NO_HOLDS);
   if (order.isListed) unlistOrder(state, order);
 

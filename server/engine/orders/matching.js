@@ -1,5 +1,12 @@
-import { MODES, min, refusalOfFill, workOutFill } from "@tare/rules";
+import {
+  MODES,
+  TIMES_IN_FORCE,
+  min,
+  refusalOfFill,
+  workOutFill,
+} from "@tare/rules";
 import { fitExits } from "../positions/exits.js";
+import { fireNextStop } from "../stops/firing.js";
 import {
   cancelBecause,
   endOrder,
@@ -9,65 +16,113 @@ import {
   setHolds,
   touchOrder,
 } from "./lifecycle.js";
+import { NO_ID } from "./order.js";
+import { refitLoadedHold } from "./refitting.js";
 import { settleTrade } from "./settlement.js";
 
-/** Holds the funds of a planned order, trades what it can, and rests or cancels what is left. */
+/** Holds the funds of a new order and, unless others wait before it, gives it its turn. */
 export function executeOrder(state, order, plan) {
   setHolds(state, order, plan);
   touchOrder(state, order);
 
-  const refusal = match(state, order);
-  if (!order.isOpen || order.isPositionStop) return;
-
-  if (refusal) endOrder(state, order, "cancelled", refusal);
-  else if (order.timeInForce === "ioc")
-    cancelBecause(state, order, "no_liquidity");
-  else rest(state, order);
+  if (mustQueue(order)) joinLine(state, order, "queued");
+  else endTurn(state, order, match(state, order));
 }
 
-/** Trades with the book as far as the taker's limit. Gives the refusal that stopped it early, or null. */
+/** A quote that takes nothing passes the line, since those in it need its liquidity. */
+function mustQueue(order) {
+  const { line, book } = order.market;
+
+  return line.isBusy && !(order.isQuote && book.nextMatch(order) === null);
+}
+
+function joinLine(state, order, stage) {
+  if (order.isQuote) order.priority = state.newId();
+
+  listOrder(state, order);
+  order.market.line.add(order, stage);
+  state.wake(order.market);
+}
+
+/** Of an open order that `match` has given no refusal for. */
+export const isCutShort = (state, order) =>
+  state.stepsLeft <= 0 && order.market.book.nextMatch(order) !== null;
+
+/** What is left of an order goes on in a later slice, rests or is cancelled. */
+export function endTurn(state, order, refusal) {
+  if (!order.isOpen) return;
+
+  if (refusal) endOrder(state, order, "cancelled", refusal);
+  else if (isCutShort(state, order)) joinLine(state, order, "trading");
+  else if (TIMES_IN_FORCE[order.timeInForce].rests) rest(state, order);
+  else cancelBecause(state, order, "no_liquidity");
+}
+
+/**
+ * Trades with the book as far as the taker's limit, or until the steps run out. Gives the refusal that stopped it
+ * early, or null.
+ */
 export function match(state, taker) {
+  const { book, stopsOnLastPrice } = taker.market;
+
+  do {
+    const maker = book.nextMatch(taker);
+    if (maker === null) break;
+
+    state.stepsLeft -= 1;
+
+    // The last price stays until all its stops have fired, so that a reload can miss none.
+    if (fireNextStop(state, stopsOnLastPrice)) continue;
+
+    const refusal = meet(state, maker, taker);
+    if (refusal) return refusal;
+  } while (taker.isOpen && state.stepsLeft > 0);
+
+  return null;
+}
+
+/** The two trade, or the maker is cancelled, or the taker's refusal is given. */
+function meet(state, maker, taker) {
   const { market } = taker;
   const isForced = taker.origin === "liquidation";
 
-  while (taker.isOpen) {
-    const maker = market.book.nextMatch(taker);
-    if (maker === null) break;
-
-    if (maker.subaccount.trader === taker.subaccount.trader) {
-      cancelBecause(state, maker, "self_trade");
-      continue;
-    }
-
-    const price = maker.limitPrice;
-    const quantity = min(maker.remaining, taker.remaining);
-
-    const makerFill = workOutFill(
-      maker,
-      price,
-      quantity,
-      maker.tier.makerFeeRate,
-    );
-    const makerRefusal = refusalOfFill(maker, makerFill, market);
-    if (makerRefusal) {
-      endOrder(state, maker, "cancelled", makerRefusal);
-      notifyOfOrder(state, maker, "order_cancelled");
-      continue;
-    }
-
-    const takerFill = workOutFill(
-      taker,
-      price,
-      quantity,
-      isForced ? 0n : taker.tier.takerFeeRate,
-    );
-    const takerRefusal = isForced
-      ? null
-      : refusalOfFill(taker, takerFill, market);
-    if (takerRefusal) return takerRefusal;
-
-    settleTrade(state, maker, makerFill, taker, takerFill);
+  if (maker.subaccount.trader === taker.subaccount.trader) {
+    cancelBecause(state, maker, "self_trade");
+    notifyOfOrder(state, maker, "order_cancelled");
+    return null;
   }
+
+  if (market.misfits.length > 0) refitLoadedHold(state, maker);
+  if (!maker.isOpen) return null;
+
+  const price = maker.limitPrice;
+  const quantity = min(maker.remaining, taker.remaining);
+
+  const makerFill = workOutFill(
+    maker,
+    price,
+    quantity,
+    maker.tier.makerFeeRate,
+  );
+  const makerRefusal = refusalOfFill(maker, makerFill, market);
+  if (makerRefusal) {
+    endOrder(state, maker, "cancelled", makerRefusal);
+    notifyOfOrder(state, maker, "order_cancelled");
+    return null;
+  }
+
+  const takerFill = workOutFill(
+    taker,
+    price,
+    quantity,
+    isForced ? 0n : taker.tier.takerFeeRate,
+  );
+  const takerRefusal = isForced
+    ? null
+    : refusalOfFill(taker, takerFill, market);
+  if (takerRefusal) return takerRefusal;
+
+  settleTrade(state, maker, makerFill, taker, takerFill);
 
   return null;
 }
@@ -77,7 +132,9 @@ function rest(state, order) {
   if (MODES[order.mode].hasPositions)
     setHolds(state, order, restingHolds(order));
 
+  if (order.priority === NO_ID) order.priority = state.nextId;
   order.market.book.add(order);
   listOrder(state, order);
   if (order.reduceOnly) fitExits(state, order.position);
+  if (order.market.line.size > 0) state.wake(order.market);
 }

@@ -1,5 +1,14 @@
-import { MODES, holdAsset, isStopType } from "@tare/rules";
+import {
+  MODES,
+  holdAsset,
+  isStopType,
+  isTriggeredAt,
+  stopReference,
+} from "@tare/rules";
 import { BookEntry } from "../book/book.js";
+
+/** That of a quote. */
+export const NO_ID = 0;
 
 /**
  * An order, from its plan to its end. It is also the `order` that the rules work fills out for.
@@ -27,7 +36,12 @@ export class Order extends BookEntry {
     this.limitPrice = plan.limitPrice;
     this.trigger = plan.trigger;
 
+    /** The limit that it was sent to the book with, where that is not its price. */
+    this.worstPrice =
+      plan.price === null && plan.trigger === null ? plan.limitPrice : null;
+
     this.remaining = plan.remaining;
+    this.originalQuantity = null;
     this.filledQty = 0n;
     this.filledNotional = 0n;
     this.fee = 0n;
@@ -56,8 +70,8 @@ export class Order extends BookEntry {
     /** A level of a provider's ladder: in the book, but never stored. */
     this.isQuote = false;
 
-    /** Its place in the queue. A stop gets a new one when it fires. */
-    this.priority = id;
+    /** Null unless it waits in its market's line. */
+    this.stage = null;
 
     this.createdAt = nowMs;
     this.updatedAt = nowMs;
@@ -86,12 +100,27 @@ export class Order extends BookEntry {
     return this.trigger !== null && this.triggeredAt === null;
   }
 
+  /** A stop as the rules take it. */
+  get terms() {
+    const { type, mode, side, price } = this;
+
+    return { type, mode, side, price, ...this.trigger };
+  }
+
+  get isAtTrigger() {
+    const { triggerPrice, triggerDirection } = this.trigger;
+    const price = stopReference(this.market, this.mode);
+
+    return isTriggeredAt(price, triggerPrice, triggerDirection);
+  }
+
   get isResting() {
     return this.level !== null;
   }
 
   toRecord() {
     const { subaccount, trigger, endReason } = this;
+    if (trigger !== null) this.market.stopsFor(this.mode).followPeak(this);
 
     return {
       id: this.id,
@@ -105,17 +134,20 @@ export class Order extends BookEntry {
       leverage: this.leverage,
       reduceOnly: this.reduceOnly,
       price: this.price,
+      worstPrice: this.worstPrice,
       triggerPrice: trigger && trigger.triggerPrice,
       triggerDirection: trigger && trigger.triggerDirection,
       trailDelta: trigger && trigger.trailDelta,
       peakPrice: trigger && trigger.peakPrice,
       quantity: this.filledQty + this.remaining,
+      originalQuantity: this.originalQuantity,
       filledQty: this.filledQty,
       filledNotional: this.filledNotional,
       fee: this.fee,
       hold: this.hold,
       loanHold: this.loanHold,
       status: this.status,
+      stage: this.stage,
       reasonCode: endReason && endReason.code,
       reasonParams: endReason && endReason.params,
       origin: this.origin,

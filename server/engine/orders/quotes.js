@@ -11,10 +11,8 @@ import { requireFunds } from "../accounts/ledger.js";
 import { findMarket, findSubaccount, requireNotFrozen } from "../lookup.js";
 import { endOrder } from "./lifecycle.js";
 import { executeOrder } from "./matching.js";
-import { Order } from "./order.js";
-import { requireCountable } from "./placement.js";
-
-const NO_ID = 0;
+import { NO_ID, Order } from "./order.js";
+import { requireCountable } from "./planning.js";
 
 export function replaceQuotes(state, command) {
   const subaccount = findSubaccount(state, command, command.subaccountId);

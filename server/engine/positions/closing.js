@@ -1,7 +1,11 @@
 import { closingSide, planOrder } from "@tare/rules";
 import { findOpenPosition } from "../lookup.js";
-import { executeOrder } from "../orders/matching.js";
 import { Order } from "../orders/order.js";
+import {
+  requireCounterparty,
+  requireRoomForOrder,
+} from "../orders/planning.js";
+import { sendOrder } from "../orders/turns.js";
 
 /** Plans an order that closes the whole position, unless `terms` has a quantity. It needs no funds. */
 export function planClose(position, terms) {
@@ -59,14 +63,16 @@ export function forcedOrder(state, position, origin, limitPrice, quantity) {
 
 export function closePosition(state, command) {
   const position = findOpenPosition(state, command);
-  const plan = planClose(position, {
-    type: "market",
-    quantity: command.quantity,
-  });
+  const { subaccount, market } = position;
+  const { quantity, worstPrice } = command;
+
+  const plan = planClose(position, { type: "market", quantity, worstPrice });
+  requireRoomForOrder(subaccount, market, plan);
+  requireCounterparty(subaccount, market, plan, worstPrice);
 
   const order = closingOrder(state, position, plan, "close");
   order.clientOrderId = command.clientOrderId ?? null;
-  executeOrder(state, order, plan);
+  sendOrder(state, order, plan);
 
   return order.toRecord();
 }

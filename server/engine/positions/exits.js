@@ -4,6 +4,7 @@ import { closingSide, min } from "@tare/rules";
 import {
   NO_HOLDS,
   cancelBecause,
+  notifyOfOrder,
   resizeOrder,
   setHolds,
   touchOrder,
@@ -44,20 +45,35 @@ export function fitExits(state, { exits, size }) {
   }
 }
 
-/** In margin mode an order against the position is reduce-only, also one that was resting before it opened. */
+/** An order against a position that cannot turn around is reduce-only, also one that rested before it opened. */
 export function adoptOppositeOrders(state, position) {
-  for (const order of position.subaccount.orders) {
-    if (
-      order.position !== position ||
-      order.side !== closingSide(position) ||
-      !order.isResting
-    )
-      continue;
+  const opposite = [...position.subaccount.orders].filter(
+    (order) =>
+      order.isResting &&
+      order.position === position &&
+      order.side === closingSide(position),
+  );
 
+  makeReduceOnly(state, position, opposite);
+}
+
+/** Their owner asked for something else, and so is told. */
+export function makeReduceOnly(state, position, orders) {
+  for (const order of orders) {
     order.reduceOnly = true;
     order.heldQuantity = 0n;
     setHolds(state, order, NO_HOLDS);
     touchOrder(state, order);
     position.exits.add(order);
+  }
+
+  fitExits(state, position);
+
+  for (const order of orders) {
+    const kind = order.isOpen ? "order_reduced" : "order_cancelled";
+    const originalQuantity =
+      order.originalQuantity ?? order.filledQty + order.remaining;
+
+    notifyOfOrder(state, order, kind, { originalQuantity });
   }
 }

@@ -8,7 +8,7 @@ import {
 } from "@tare/rules";
 import { requireFunds } from "../accounts/ledger.js";
 import { findOpenPosition, requireNotFrozen } from "../lookup.js";
-import { requireLoan } from "../orders/placement.js";
+import { requireLoan } from "../orders/planning.js";
 import { renewWarning } from "./position.js";
 import { payIn, positionChanged } from "./settlement.js";
 

@@ -12,6 +12,7 @@ import {
   sideOpenedBy,
 } from "@tare/rules";
 import { move } from "../accounts/ledger.js";
+import { reviewRetries } from "../stops/retrying.js";
 import { adoptOppositeOrders, fitExits } from "./exits.js";
 import {
   openPosition,
@@ -50,14 +51,15 @@ export function growPosition(state, order, opened) {
   const position =
     order.position ??
     openPosition(state, subaccount, market, sideOpenedBy(order.side));
-  if (position.size === 0n && !MODES[position.mode].turnsAround)
-    adoptOppositeOrders(state, position);
+  const isNew = position.size === 0n;
 
   addToPosition(position, opened);
   position.feesPaid += opened.fee;
   renewWarning(position);
   payIn(state, position, subaccount, opened.margin, "margin_posted");
 
+  if (isNew && !MODES[position.mode].turnsAround)
+    adoptOppositeOrders(state, position);
   fitExits(state, position);
   positionChanged(state, position);
 
@@ -115,6 +117,7 @@ export function positionChanged(state, position) {
   if (MODES[position.mode].borrows) setLoan(state, position, loanFor(position));
 
   watchPosition(position);
+  reviewRetries(state, position);
   position.updatedAt = state.now;
   state.changes.touch(position);
 }

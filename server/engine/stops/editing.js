@@ -1,7 +1,8 @@
 import { Refusal, checkOrderFields, planTrigger, stopRole } from "@tare/rules";
 import { findOpenOrder, findOpenPosition } from "../lookup.js";
-import { armStop, requireRoomForOrder } from "../orders/placement.js";
+import { requireRoomForOrder } from "../orders/planning.js";
 import { closingOrder, planClose } from "../positions/closing.js";
+import { armStop } from "./firing.js";
 
 /**
  * A position has one stop of each role, so attaching a second changes the first. Naming the `triggerDirection`
@@ -17,14 +18,13 @@ export function attachStop(state, command) {
     trailDelta,
   });
 
-  const roleOf = (stop) =>
-    stopRole({ type: stop.type, side: stop.side, ...stop.trigger });
+  const role = stopRole({ ...plan, ...plan.trigger });
   const existing = [...position.exits].find(
-    (exit) => exit.isPositionStop && roleOf(exit) === roleOf(plan),
+    (exit) => exit.isPositionStop && stopRole(exit.terms) === role,
   );
   if (existing) return retrigger(state, existing, command.stop);
 
-  requireRoomForOrder(position.subaccount);
+  requireRoomForOrder(position.subaccount, position.market, plan);
   const stop = closingOrder(state, position, plan, "user");
   stop.clientOrderId = command.clientOrderId ?? null;
   armStop(state, stop);
@@ -38,8 +38,8 @@ export const editStop = (state, command) =>
 function retrigger(state, stop, { triggerPrice, trailDelta }) {
   if (!stop.isWaitingStop) throw new Refusal("not_editable");
 
-  const { type, mode, side, trigger } = stop;
-  const edited = { ...trigger, type, mode, side, triggerPrice, trailDelta };
+  stop.market.stopsFor(stop.mode).followPeak(stop);
+  const edited = { ...stop.terms, triggerPrice, trailDelta };
   checkOrderFields(edited);
 
   stop.trigger = planTrigger(edited, stop.market);

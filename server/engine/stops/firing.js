@@ -1,80 +1,32 @@
-import { attempt } from "@tare/rules";
-import {
-  endOrder,
-  notifyOfOrder,
-  resizeOrder,
-  touchOrder,
-} from "../orders/lifecycle.js";
-import { executeOrder } from "../orders/matching.js";
-import { planFundedOrder } from "../orders/placement.js";
+import { listOrder, touchOrder } from "../orders/lifecycle.js";
 
-/** The trades of one stop may set off more, which join the end of the same queue. */
-export function fireDueStops(state) {
-  for (const stop of state.dueStops) {
-    if (!stop.isOpen) continue;
+/** Has a new or changed stop wait for its trigger. Only prices from now on count. */
+export function armStop(state, stop) {
+  const { market } = stop;
 
-    const isFirstTry = stop.isWaitingStop;
-    if (isFirstTry) markTriggered(state, stop);
-    send(state, stop);
-    if (isFirstTry) notifyOfOrder(state, stop, "stop_triggered");
-  }
-
-  state.dueStops = [];
-}
-
-function markTriggered(state, stop) {
-  stop.status = "triggered";
-  stop.triggeredAt = state.now;
-  stop.priority = state.newId();
+  market.line.delete(stop);
+  if (stop.isListed) stop.priority = state.newId();
+  listOrder(state, stop);
+  market.stopsFor(stop.mode).set(stop);
   touchOrder(state, stop);
-
-  if (stop.isPositionStop) stop.market.retryingStops.add(stop);
 }
 
-function send(state, stop) {
-  const { result: plan, refusal } = replan(state, stop);
+/** One step of a watch that is behind. Says whether it was. */
+export function fireNextStop(state, watch) {
+  if (!watch.isBehind) return false;
 
-  if (plan) {
-    adoptPlan(state, stop, plan);
-    executeOrder(state, stop, plan);
-  } else if (!stop.isPositionStop) {
-    endOrder(state, stop, "rejected", refusal);
+  const stop = watch.advance(state);
+  if (stop !== null) {
+    markTriggered(state, stop);
+    stop.priority = state.newId();
+    stop.market.line.add(stop, "fired");
   }
+
+  return true;
 }
 
-/**
- * Plans the limit or market order that the stop stands for, at today's prices and funds. Its funds were checked
- * for the band around its trigger, and the price has gone past that, so it may afford only a market order's reach.
- */
-function replan(state, stop) {
-  const { subaccount, market, price, reduceOnly } = stop;
-
-  const planWith = (usesWholeBand) =>
-    attempt(() =>
-      planFundedOrder(state, subaccount, market, {
-        mode: stop.mode,
-        side: stop.side,
-        type: price === null ? "market" : "limit",
-        price,
-        quantity: stop.remaining,
-        leverage: reduceOnly ? 1 : stop.leverage,
-        reduceOnly,
-        timeInForce: stop.timeInForce,
-        usesWholeBand,
-      }),
-    );
-
-  const outcome = planWith(true);
-
-  return outcome.refusal?.code === "insufficient_funds"
-    ? planWith(false)
-    : outcome;
-}
-
-function adoptPlan(state, stop, plan) {
-  stop.limitPrice = plan.limitPrice;
-  stop.priceTicks = stop.market.toTicks(plan.limitPrice);
-  stop.reduceOnly = plan.reduceOnly;
-  stop.heldQuantity = plan.heldQuantity;
-  resizeOrder(state, stop, plan.remaining);
+export function markTriggered(state, stop) {
+  if (stop.status === "new") stop.status = "triggered";
+  stop.triggeredAt = state.now;
+  touchOrder(state, stop);
 }

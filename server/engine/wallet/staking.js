@@ -7,13 +7,7 @@ import {
 } from "@tare/rules";
 import { move, requirePositive, requireSpendable } from "../accounts/ledger.js";
 import { findSubaccount, findTrader, requireNotFrozen } from "../lookup.js";
-import {
-  cancelBecause,
-  notifyOfOrder,
-  restingHolds,
-  setHolds,
-  touchOrder,
-} from "../orders/lifecycle.js";
+import { refitHold } from "../orders/refitting.js";
 
 export function stake(state, command) {
   const { amount, subaccountId } = command;
@@ -124,16 +118,5 @@ function refitHolds(state, trader) {
     subaccount.openOrdersAndQuotes(),
   );
 
-  for (const order of orders.filter(({ isResting }) => isResting)) {
-    const holds = restingHolds(order);
-    if (holds.hold === order.hold) continue;
-
-    if (holds.hold - order.hold <= order.heldBalance.available) {
-      setHolds(state, order, holds);
-      touchOrder(state, order);
-    } else {
-      cancelBecause(state, order, "fee_not_covered");
-      notifyOfOrder(state, order, "order_cancelled");
-    }
-  }
+  for (const order of orders) if (order.isResting) refitHold(state, order);
 }

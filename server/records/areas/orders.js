@@ -45,15 +45,27 @@ export const orders = describeTable("orders", {
     type: oneOf(Object.keys(ORDER_TYPES)),
     timeInForce: oneOf(Object.keys(TIMES_IN_FORCE)),
     price: amount.nullable(),
+    worstPrice: amount
+      .nullable()
+      .describe("The limit that it traded within, where that is not its price"),
     triggerPrice: amount.nullable(),
     triggerDirection: oneOf(TRIGGER_DIRECTIONS).nullable(),
     trailDelta: amount.nullable().describe("In percent"),
+    peakPrice: amount
+      .nullable()
+      .describe("The best price that a trailing stop has seen"),
     quantity: amount,
+    originalQuantity: amount
+      .nullable()
+      .describe("What it was placed for, if it has been cut down since"),
     filledQty: amount,
     fee: amount,
     leverage: integer,
     reduceOnly: flag,
     status: oneOf(ORDER_STATUSES),
+    stage: oneOf(["queued", "trading", "fired", "retrying"])
+      .nullable()
+      .describe("Set while it waits outside the book for a turn to trade"),
     reasonCode: word.nullable(),
     reasonParams: json(z.record(z.string(), z.unknown())).nullable(),
     origin,
@@ -63,7 +75,6 @@ export const orders = describeTable("orders", {
   },
   kept: {
     priority: integer,
-    peakPrice: amount,
     filledNotional: amount,
     hold: amount,
     loanHold: amount,
@@ -72,6 +83,25 @@ export const orders = describeTable("orders", {
     averagePrice: averagePrice("filledNotional", "filledQty"),
     reason: derive(text.nullable(), reasonOf),
   },
+});
+
+export const trailingPeaks = describeTable("trailingPeaks", {
+  key: ["symbol", "watch", "side", "depth"],
+  live: "true",
+  kept: {
+    symbol: text,
+    watch: word,
+    side,
+    depth: integer,
+    sequence: integer,
+    price: amount,
+  },
+});
+
+export const stopWatches = describeTable("stopWatches", {
+  key: ["symbol", "watch"],
+  live: "due_price IS NOT NULL",
+  kept: { symbol: text, watch: word, duePrice: amount, dueSequence: integer },
 });
 
 export const fills = describeTable("fills", {

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { assertHas, columns, openVenue } from "./support/index.js";
+import { PERP_SOL, assertHas, columns, openVenue } from "./support/index.js";
 
 test("a spot stop watches the last trade, and touching the trigger counts", () => {
   const { venue, dealer, ana, ben } = openVenue();
@@ -113,18 +113,30 @@ test("a buy stop for the whole balance fills when the price jumps past its trigg
   });
 });
 
-test("a stop's price is checked against the band when it fires", () => {
-  const { venue, ana } = openVenue();
-  const near = ana.perp(5).buy("1", { triggerPrice: "120", price: "123.6" });
-  const far = ana.perp(5).buy("1", { triggerPrice: "120", price: "123.61" });
+test("a stop's limit beyond the band trades as far as the band, and rests once it lies inside", () => {
+  const { venue, dealer, ana } = openVenue();
+  dealer.perp(1).buy("1", { price: "94.99" });
+  dealer.perp(1).buy("1", { price: "92" });
+  const stop = ana.perp(1).sell("3", { triggerPrice: "95", price: "91" });
 
-  venue.setIndex("120");
-
-  assert.equal(venue.latest(near).status, "triggered");
-  assertHas(venue.latest(far), {
-    status: "rejected",
-    reasonCode: "price_out_of_band",
+  venue.setIndex("95");
+  assertHas(venue.latest(stop), {
+    filledNotional: "94.99",
+    worstPrice: "92.15",
+    stage: "retrying",
+    hold: "0",
   });
+
+  venue.setIndex("93");
+  assertHas(venue.latest(stop), { filledNotional: "186.99", stage: null });
+  assert.deepEqual(venue.book(PERP_SOL), { bids: [], asks: [["91", "1"]] });
+  assert.deepEqual(
+    columns(ana.notices("stop_triggered"), "outcome", "filledQty"),
+    [
+      ["retrying", "1"],
+      ["resting", "2"],
+    ],
+  );
 });
 
 test("a triggered stop may use the whole band, and its rest is cancelled", () => {

@@ -1,0 +1,31 @@
+import { attempt } from "@tare/rules";
+import { workOn } from "../scheduler.js";
+import { cancelOrder, placeOrder } from "./placement.js";
+
+function outcomeOf(action) {
+  const { result, refusal } = attempt(action);
+
+  return refusal ? { error: refusal.toJSON() } : { order: result };
+}
+
+/**
+ * What an order sets off is done before the next, as if each had been sent alone. If that is too much for one
+ * command, or the market was busy already, the next orders queue behind it.
+ */
+function placeInTurn(state, command, request) {
+  const wasAwake = state.awake.has(request.symbol);
+  const order = placeOrder(state, command, request);
+
+  if (!wasAwake) workOn(state, request.symbol);
+  return order;
+}
+
+/** Cancels go first, so that the new orders can use the funds that they free. */
+export const batchOrders = (state, command) => ({
+  cancel: command.cancel.map((id) =>
+    outcomeOf(() => cancelOrder(state, command, id)),
+  ),
+  place: command.place.map((request) =>
+    outcomeOf(() => placeInTurn(state, command, request)),
+  ),
+});

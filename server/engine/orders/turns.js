@@ -1,0 +1,165 @@
+// Works off a market's line. Prices, funds and positions may have moved while an order waited, so it is planned
+// again for each turn.
+
+import {
+  attempt,
+  firedStopLimit,
+  isImmediate,
+  isReduceOnly,
+  slippageLimit,
+  tighterLimit,
+} from "@tare/rules";
+import { makeReduceOnly } from "../positions/exits.js";
+import { armStop, fireNextStop, markTriggered } from "../stops/firing.js";
+import { keepTrying, keepsTrying } from "../stops/retrying.js";
+import {
+  NO_HOLDS,
+  endOrder,
+  notifyOfOrder,
+  resizeOrder,
+  setHolds,
+  touchOrder,
+} from "./lifecycle.js";
+import { endTurn, executeOrder, isCutShort, match } from "./matching.js";
+import { planFundedOrder } from "./planning.js";
+
+/** More than its own turn will cost, so that a line shrinks however fast orders come. */
+const STEPS_FOR_JOINING = 4;
+
+/** Trades a new order or, if it has to queue, moves the line on a little. */
+export function sendOrder(state, order, plan) {
+  executeOrder(state, order, plan);
+  if (order.stage !== "queued") return;
+
+  state.stepsLeft = STEPS_FOR_JOINING;
+  while (state.stepsLeft > 0 && continueTrading(state, order.market))
+    state.stepsLeft -= 1;
+}
+
+/** A duty. Every stop that a price has touched joins the line before anything trades. */
+export function continueTrading(state, market) {
+  if (!market.takesOrders) return false;
+  if (fireNextStop(state, market.stopsOnLastPrice)) return true;
+  if (fireNextStop(state, market.stopsOnMark)) return true;
+
+  const order = market.line.next();
+  if (order === null) return false;
+
+  if (order.trigger === null) giveOrderItsTurn(state, order);
+  else if (order.isWaitingStop && !order.isAtTrigger) armStop(state, order);
+  else giveStopItsTurn(state, order);
+
+  return true;
+}
+
+function giveOrderItsTurn(state, order) {
+  beginTurn(state, order);
+  const { result: plan, refusal } = replan(state, order, order.limitPrice);
+
+  endTurn(state, order, refusal ?? trade(state, order, plan));
+
+  // Its owner was answered that it is open, and expects it to stay.
+  if (order.status === "cancelled" && !isImmediate(order))
+    notifyOfOrder(state, order, "order_cancelled");
+}
+
+function giveStopItsTurn(state, stop) {
+  const { stage, filledQty } = stop;
+  beginTurn(state, stop);
+
+  const { result: plan, refusal: planRefusal } =
+    stage === "trading"
+      ? replan(state, stop, stop.limitPrice)
+      : replanStop(state, stop);
+  const refusal = planRefusal ?? trade(state, stop, plan);
+  const isUnfinished = stop.isOpen && (refusal || !isCutShort(state, stop));
+
+  if (isUnfinished && keepsTrying(stop, refusal)) {
+    setHolds(state, stop, NO_HOLDS);
+    keepTrying(stop, { wasInVain: stop.filledQty === filledQty });
+    if (stage !== "retrying") tellOfDelay(state, stop, refusal);
+    return;
+  }
+
+  if (planRefusal && filledQty === 0n) {
+    endOrder(state, stop, "rejected", planRefusal);
+  } else {
+    // It has let later orders pass, and so rests behind them.
+    if (stage === "retrying" && isUnfinished) stop.priority = state.newId();
+    endTurn(state, stop, refusal);
+  }
+
+  if (stop.stage === "trading") return;
+  notifyOfOrder(state, stop, "stop_triggered", {
+    outcome: stop.isOpen ? "resting" : stop.status,
+  });
+}
+
+function tellOfDelay(state, stop, refusal) {
+  touchOrder(state, stop);
+  notifyOfOrder(state, stop, "stop_triggered", {
+    outcome: stop.isWaitingStop ? "waiting" : "retrying",
+    reasonCode: refusal?.code ?? "no_liquidity",
+    reasonParams: refusal?.params ?? null,
+  });
+}
+
+function beginTurn(state, order) {
+  order.market.line.delete(order);
+  setHolds(state, order, NO_HOLDS);
+
+  if (!order.reduceOnly && isReduceOnly(order, order.position))
+    makeReduceOnly(state, order.position, [order]);
+}
+
+/** Plans the limit or market order that is left of it. */
+const replan = (state, order, acceptedLimit) =>
+  attempt(() =>
+    planFundedOrder(state, order.subaccount, order.market, {
+      mode: order.mode,
+      side: order.side,
+      type: order.price === null ? "market" : "limit",
+      price: order.price,
+      quantity: order.remaining,
+      leverage: order.reduceOnly ? 1 : order.leverage,
+      reduceOnly: order.reduceOnly,
+      timeInForce: order.timeInForce,
+      isQuote: order.isQuote,
+      acceptedLimit,
+    }),
+  );
+
+/**
+ * A stop's funds were checked for the band around its trigger. The price has gone past that, so it may afford only
+ * a market order's reach.
+ */
+function replanStop(state, stop) {
+  const { market, side } = stop;
+  const limit = firedStopLimit(stop.terms, market);
+
+  const outcome = replan(state, stop, limit);
+  if (stop.price !== null || outcome.refusal?.code !== "insufficient_funds")
+    return outcome;
+
+  const best = stop.isBuy ? market.bestAsk : market.bestBid;
+  const reach = slippageLimit(market, best, side);
+
+  return replan(state, stop, tighterLimit(limit, reach, side));
+}
+
+/** Gives the refusal that stopped it early, or null. */
+function trade(state, order, plan) {
+  if (order.isWaitingStop) markTriggered(state, order);
+  if (plan.reduceOnly && !order.reduceOnly)
+    makeReduceOnly(state, order.position, [order]);
+
+  order.limitPrice = plan.limitPrice;
+  order.worstPrice = plan.limitPrice === plan.price ? null : plan.limitPrice;
+  order.priceTicks = order.market.toTicks(plan.limitPrice);
+  order.heldQuantity = plan.heldQuantity;
+  resizeOrder(state, order, plan.remaining);
+  setHolds(state, order, plan);
+  touchOrder(state, order);
+
+  return match(state, order);
+}
