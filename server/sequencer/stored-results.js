@@ -9,6 +9,11 @@ const rowOf = (table) => ({
   unpack: async (id, db) => (await selectByIds(db, table, [id]))[0],
 });
 
+const rowsOf = (table) => ({
+  pack: (records) => JSON.stringify(records.map(({ id }) => id)),
+  unpack: (ids, db) => selectByIds(db, table, JSON.parse(ids)),
+});
+
 const orderOutcomes = {
   pack({ cancel, place }) {
     const shorten = (outcome) => outcome.order?.id ?? outcome;
@@ -39,6 +44,9 @@ const FORMS = {
   placeOrder: rowOf("orders"),
   closePosition: rowOf("orders"),
   attachStop: rowOf("orders"),
+  editStop: rowOf("orders"),
+  cancelOrder: rowOf("orders"),
+  cancelAllOrders: rowsOf("orders"),
   batchOrders: orderOutcomes,
   changeMargin: rowOf("positions"),
   requestWithdrawal: rowOf("withdrawals"),

@@ -33,6 +33,9 @@ WHERE reason_code = code AND reason ~ ('^' || sentence || '$');
 
 ALTER TABLE orders DROP COLUMN reason;
 
+-- The refusals in the kept answer of a batch.
+UPDATE idempotency_keys SET result = replace(result, '{"error":{', '{"error":{"params":{},') WHERE result LIKE '[[%"error"%';
+
 DROP INDEX closed_orders;
 CREATE INDEX closed_orders ON orders (subaccount_id, updated_at, id) WHERE NOT is_open;
 

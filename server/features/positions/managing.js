@@ -3,14 +3,15 @@ import { z } from "zod";
 import { idParams, input } from "../../http/index.js";
 import {
   Order,
-  TriggerDirection,
+  confirmedFields,
   ifNotLive,
   loadOwn,
   rootedFields,
-  submitTrade,
   submitAsCaller,
+  submitTrade,
   triggerFields,
-} from "../trade/index.js";
+  upToDate,
+} from "../../trading/index.js";
 import { Position } from "./schemas.js";
 
 const ON_POSITION = {
@@ -42,6 +43,15 @@ export function manageRoutes(context) {
     );
   }
 
+  const sendOrder = async (call, type, fields) =>
+    upToDate(
+      context,
+      await act(submitTrade, call, type, {
+        ...fields,
+        clientOrderId: call.idempotencyKey,
+      }),
+    );
+
   return [
     {
       ...ON_POSITION,
@@ -49,16 +59,14 @@ export function manageRoutes(context) {
       summary: "Close a position at market, or part of it",
       body: z.strictObject({
         quantity: input.positiveDecimal.nullish(),
+        worstPrice: confirmedFields.worstPrice,
         ...rootedFields,
       }),
       response: Order,
       handler(call) {
-        const fields = {
-          quantity: call.body.quantity,
-          clientOrderId: call.idempotencyKey,
-        };
+        const { quantity, worstPrice } = call.body;
 
-        return act(submitTrade, call, "closePosition", fields);
+        return sendOrder(call, "closePosition", { quantity, worstPrice });
       },
     },
     {
@@ -76,17 +84,14 @@ export function manageRoutes(context) {
       body: z.strictObject({
         type: z.enum(["stop", "trailing_stop"]),
         ...triggerFields,
-        triggerDirection: TriggerDirection.nullish().describe(
-          "Refuses the stop if the price has already passed its trigger",
-        ),
+        triggerDirection: confirmedFields.triggerDirection,
         ...rootedFields,
       }),
       response: Order,
       handler(call) {
         const { twoFactorCode, ...stop } = call.body;
-        const fields = { stop, clientOrderId: call.idempotencyKey };
 
-        return act(submitTrade, call, "attachStop", fields);
+        return sendOrder(call, "attachStop", { stop });
       },
     },
   ];

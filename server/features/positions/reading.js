@@ -1,6 +1,10 @@
 import { idParams, output, toList, toPage } from "../../http/index.js";
 import { selectRecords } from "../../records/index.js";
-import { loadOwn, requireOwnSubaccount, stateQuery } from "../trade/index.js";
+import {
+  loadOwn,
+  requireOwnSubaccount,
+  stateQuery,
+} from "../../trading/index.js";
 import { loadReceipt } from "./receipt.js";
 import { Liquidation, Position } from "./schemas.js";
 

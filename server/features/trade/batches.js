@@ -1,10 +1,15 @@
 import { Refusal } from "@tare/rules";
 import { z } from "zod";
 import { input, output } from "../../http/index.js";
+import {
+  Order,
+  rootedFields,
+  submitAsCaller,
+  submitTrade,
+  upToDate,
+} from "../../trading/index.js";
 import { loadCancelled } from "./cancelling.js";
-import { submitTrade, submitAsCaller } from "./commands.js";
-import { orderRequest } from "./placing.js";
-import { NewOrder, Order, rootedFields } from "./schemas.js";
+import { NewOrder, orderRequest } from "./placing.js";
 
 const MAX_BATCH_ITEMS = 20;
 
@@ -51,8 +56,15 @@ async function runBatch(context, call) {
         : outcome,
     ),
   );
+  const placed = await Promise.all(
+    outcomes.place.map(async (outcome) =>
+      outcome.order
+        ? { order: await upToDate(context, outcome.order) }
+        : outcome,
+    ),
+  );
 
-  return { cancel: cancelled, place: outcomes.place };
+  return { cancel: cancelled, place: placed };
 }
 
 export const batchRoute = (context) => ({

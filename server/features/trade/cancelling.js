@@ -1,10 +1,13 @@
 import { Refusal } from "@tare/rules";
 import { z } from "zod";
 import { idParams, input, output, toList } from "../../http/index.js";
+import {
+  Order,
+  ifNotLive,
+  loadOwn,
+  submitAsCaller,
+} from "../../trading/index.js";
 import { symbolInput } from "../markets/index.js";
-import { ifNotLive, submitAsCaller } from "./commands.js";
-import { loadOwn } from "./ownership.js";
-import { Order } from "./schemas.js";
 
 export const orderEnded = ({ status }) =>
   new Refusal("order_not_open", { case: status });
@@ -23,6 +26,7 @@ export const cancelRoutes = (context) => [
     path: "/orders/{id}",
     summary: "Cancel an order",
     access: "trade",
+    idempotent: true,
     params: idParams,
     response: Order,
     handler: (call) =>
@@ -37,6 +41,7 @@ export const cancelRoutes = (context) => [
     path: "/orders",
     summary: "Cancel all of a subaccount's orders, or those in one market",
     access: "trade",
+    idempotent: true,
     query: z.strictObject({
       subaccountId: input.id,
       symbol: symbolInput.optional(),

@@ -9,8 +9,14 @@ import {
   toPage,
 } from "../../http/index.js";
 import { selectRecords } from "../../records/index.js";
-import { loadOwn, requireOwnSubaccount } from "./ownership.js";
-import { Fill, Order, stateQuery } from "./schemas.js";
+import {
+  Fill,
+  Order,
+  loadOwn,
+  requireOwnSubaccount,
+  stateQuery,
+  withLatestPeaks,
+} from "../../trading/index.js";
 
 async function listOpenOrders(db, { subaccountId }) {
   const orders = await selectRecords(
@@ -20,19 +26,17 @@ async function listOpenOrders(db, { subaccountId }) {
     [subaccountId],
   );
 
-  return toList(orders);
+  return toList(await withLatestPeaks(db, orders));
 }
 
-// With `subaccount_id = $1` the planner may walk the primary key instead, past every newer order of other users.
-async function listClosedOrders(
-  db,
-  { subaccountId, limit, cursor = Number.MAX_SAFE_INTEGER },
-) {
+// The cursor is the id of the last order shown.
+async function listClosedOrders(db, { subaccountId, limit, cursor = null }) {
   const orders = await selectRecords(
     db,
     "orders",
-    `WHERE NOT is_open AND subaccount_id >= $1 AND (subaccount_id, id) < ($1, $2)
-     ORDER BY subaccount_id DESC, id DESC LIMIT $3`,
+    `WHERE NOT is_open AND subaccount_id = $1
+       AND ($2::bigint IS NULL OR (updated_at, id) < ((SELECT updated_at FROM orders WHERE id = $2), $2))
+     ORDER BY updated_at DESC, id DESC LIMIT $3`,
     [subaccountId, cursor, limit + 1],
   );
 
@@ -71,7 +75,8 @@ export const historyRoutes = (context) => [
   {
     method: "GET",
     path: "/orders",
-    summary: "List a subaccount's open or closed orders, newest first",
+    summary:
+      "List a subaccount's open orders, newest first, or its closed ones, the last to end first",
     access: "read",
     query: stateQuery,
     response: output.list(Order),
@@ -89,8 +94,11 @@ export const historyRoutes = (context) => [
     access: "read",
     params: idParams,
     response: Order,
-    handler: ({ caller, params }) =>
-      loadOwn(context, caller, "order", params.id),
+    async handler({ caller, params }) {
+      const order = await loadOwn(context, caller, "order", params.id);
+
+      return (await withLatestPeaks(context.db, [order]))[0];
+    },
   },
   {
     method: "GET",

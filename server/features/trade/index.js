@@ -4,16 +4,6 @@ import { fillDigestJob } from "./fill-digests.js";
 import { historyRoutes } from "./history.js";
 import { placeRoutes } from "./placing.js";
 
-export { ifNotLive, submitTrade, submitAsCaller } from "./commands.js";
-export { loadOwn, requireOwnSubaccount } from "./ownership.js";
-export {
-  Order,
-  TriggerDirection,
-  rootedFields,
-  stateQuery,
-  triggerFields,
-} from "./schemas.js";
-
 const subaccountOf = (record) => record.subaccountId;
 
 export const tradeFeature = (context) => ({

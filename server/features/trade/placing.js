@@ -1,9 +1,33 @@
 import { z } from "zod";
-import { idParams } from "../../http/index.js";
+import { idParams, input } from "../../http/index.js";
+import {
+  Order,
+  confirmedFields,
+  ifNotLive,
+  loadOwn,
+  rootedFields,
+  submitTrade,
+  triggerFields,
+  upToDate,
+} from "../../trading/index.js";
+import { symbolInput } from "../markets/index.js";
 import { orderEnded } from "./cancelling.js";
-import { ifNotLive, submitTrade } from "./commands.js";
-import { loadOwn } from "./ownership.js";
-import { NewOrder, Order, rootedFields, triggerFields } from "./schemas.js";
+
+// Strict, because a misspelt `reduceOnly` would otherwise open a position.
+export const NewOrder = z.strictObject({
+  subaccountId: input.id,
+  symbol: symbolInput,
+  mode: Order.shape.mode,
+  side: Order.shape.side,
+  type: Order.shape.type,
+  quantity: input.positiveDecimal,
+  price: input.positiveDecimal.nullish(),
+  ...triggerFields,
+  ...confirmedFields,
+  leverage: z.int().min(1).optional(),
+  reduceOnly: z.boolean().optional(),
+  timeInForce: Order.shape.timeInForce.optional(),
+});
 
 // A literal that starts with a spread and then adds a field is ten times slower to make.
 export const orderRequest = (order, { idempotencyKey }) => ({
@@ -12,10 +36,13 @@ export const orderRequest = (order, { idempotencyKey }) => ({
   twoFactorCode: undefined,
 });
 
-function placeOrder(context, call) {
+async function placeOrder(context, call) {
   const order = orderRequest(call.body, call);
 
-  return submitTrade(context, call, "placeOrder", { order });
+  return upToDate(
+    context,
+    await submitTrade(context, call, "placeOrder", { order }),
+  );
 }
 
 function editStop(context, call) {
@@ -49,6 +76,7 @@ export const placeRoutes = (context) => [
     path: "/orders/{id}",
     summary: "Change a waiting stop's trigger or trail",
     access: "trade",
+    idempotent: true,
     params: idParams,
     body: z.strictObject({ ...triggerFields, ...rootedFields }),
     response: Order,

@@ -1,5 +1,5 @@
-import { recallResult } from "../../sequencer/index.js";
-import { confirmRootedTrade } from "../../users/index.js";
+import { recallResult } from "../sequencer/index.js";
+import { confirmRootedTrade } from "../users/index.js";
 
 const commandOf = (caller, type, fields) => ({
   type,

@@ -1,8 +1,8 @@
 // Someone else's things are "not found", so that ids reveal nothing. A deleted subaccount keeps its history.
 
 import { notFound } from "@tare/rules";
-import { requireKeyCovers } from "../../http/index.js";
-import { selectRecords } from "../../records/index.js";
+import { requireKeyCovers } from "../http/index.js";
+import { selectRecords } from "../records/index.js";
 
 export async function requireOwnSubaccount({ db }, caller, subaccountId) {
   const isOwn = await db.row(
