@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Provider } from "react-redux";
 
 import { localPushService } from "../../dev/app/push";
+import { navigationRef } from "../../src/routes";
 import { queryClient } from "../../src/services";
 import { startServices } from "../../src/services/lifecycle";
 import { store } from "../../src/store";
@@ -19,7 +20,9 @@ const Services = ({ children }) => {
       <Provider store={store}>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider preference="light">
-            <NavigationContainer>{children}</NavigationContainer>
+            <NavigationContainer ref={navigationRef}>
+              {children}
+            </NavigationContainer>
           </ThemeProvider>
         </QueryClientProvider>
       </Provider>

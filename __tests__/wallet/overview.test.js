@@ -1,5 +1,5 @@
 import { formatUnits } from "@tare/rules";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
 import { allocate } from "../../src/features/wallet/helpers/holdings";
@@ -61,14 +61,31 @@ test("an asset with no price is flagged, not shown as worth nothing", async () =
   expect(await screen.findByText("No price")).toBeOnTheScreen();
 });
 
-test("a tap in the breakdown switches the active subaccount, and the assets follow", async () => {
+test("a tap in the breakdown switches the active subaccount, and a chip only looks", async () => {
   await openWallet();
   await choose("tab", "Subaccounts");
   await choose("radio", /Savings/);
   expect(store.getState().selection.subaccountId).toBe("2");
 
   await choose("tab", "Assets");
-  expect(screen.getByRole("tab", { name: "Savings" })).toBeSelected();
+  expect(screen.getByRole("tab", { name: "All" })).toBeSelected();
+
+  await choose("tab", "Main");
+  expect(store.getState().selection.subaccountId).toBe("2");
+});
+
+test("under All, an asset's actions start from the subaccount that holds it", async () => {
+  changeAnswer("GET /balances", {
+    items: [{ subaccountId: "2", asset: "USDT", available: "5", locked: "0" }],
+  });
+  await openWallet();
+  await tap(/Tether/);
+  await screen.findByText("In orders and withdrawals");
+  fireEvent.press(screen.getAllByRole("button", { name: "Transfer" }).at(-1));
+
+  expect(
+    await screen.findByRole("button", { name: "From, Savings" }),
+  ).toBeOnTheScreen();
 });
 
 test("the ring gathers what follows its four largest assets, and leaves out the unpriced", () => {

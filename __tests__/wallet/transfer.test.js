@@ -53,7 +53,7 @@ test("more than is available is refused in the form", async () => {
   await type("Amount", "1000.00000001");
 
   await screen.findByText(
-    "Not enough USDT: this needs 1000.00000001 and 1000 is available.",
+    "Not enough USDT: this needs 1,000.00000001 and 1,000 is available.",
   );
   expect(button("Confirm transfer")).toBeDisabled();
 });

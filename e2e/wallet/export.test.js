@@ -15,9 +15,11 @@ test("the exported trades hold each fill with its price and fee", async (t) => {
   const shared = await page.waitForFunction(() => window.phone.shares[0]);
   const { url, filename } = await shared.jsonValue();
   const file = await fetch(url);
-  const [, ...fills] = (await file.text()).trim().split("\n");
+  const csv = Buffer.from(await file.arrayBuffer()).toString();
+  const [, ...fills] = csv.trim().split("\n");
 
   assert.equal(filename, "tare-trades-2027-01-06.csv");
+  assert.ok(csv.startsWith("\ufefftime,"));
   assert.equal(fills.length, 1);
   assert.match(
     fills[0],

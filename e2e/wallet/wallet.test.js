@@ -93,7 +93,7 @@ test("a transfer of dust reads in full in the form, the history and the exported
   assert.equal(await field(page, "Amount").inputValue(), "0.00000012");
 
   await button(page, "Confirm transfer").click();
-  await button(page, /^BTC 0\.00000012 Main → Poupança/).waitFor();
+  await button(page, /^BTC to Poupança.* 0\.00000012 From Main/).waitFor();
 
   await button(page, "Back").click();
   await button(page, "Statement").click();

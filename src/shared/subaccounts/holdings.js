@@ -1,7 +1,12 @@
-import { SECOND_MS } from "@tare/rules";
+import { compare, parseUnits, SECOND_MS } from "@tare/rules";
 
 import { availableIn } from "../../helpers/amounts";
-import { useBalances, useRead } from "../../hooks";
+import {
+  useActiveSubaccount,
+  useBalances,
+  useRead,
+  useSubaccounts,
+} from "../../hooks";
 import { api, queryKeys } from "../../services";
 
 // The server values everything at one moment, open PnL included, so the parts always add up to the total.
@@ -15,4 +20,25 @@ export function useAvailable(subaccountId, asset) {
   const { data: balances } = useBalances(subaccountId);
 
   return balances && availableIn(balances, asset);
+}
+
+/** Undefined once it has been deleted. */
+export const useLiveSubaccount = (subaccountId) =>
+  useSubaccounts().data?.find(({ id }) => id === subaccountId);
+
+/** Gives a function from an asset to where it is best spent from: the active subaccount if that has any, else the one with most. */
+export function useHolderOf() {
+  const { subaccountId: activeId } = useActiveSubaccount();
+  const { data: balances = [] } = useRead(queryKeys.portfolio("balances"), () =>
+    api.getAll("/balances"),
+  );
+
+  return (asset) => {
+    const holderIds = balances
+      .filter((row) => row.asset === asset && row.available !== "0")
+      .sort((a, b) => compare(parseUnits(b.available), parseUnits(a.available)))
+      .map(({ subaccountId }) => subaccountId);
+
+    return holderIds.includes(activeId) ? activeId : (holderIds[0] ?? activeId);
+  };
 }

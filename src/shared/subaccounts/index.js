@@ -1,4 +1,10 @@
-export { useAvailable, usePortfolio } from "./holdings";
+export {
+  useAvailable,
+  useHolderOf,
+  useLiveSubaccount,
+  usePortfolio,
+} from "./holdings";
+export { StopWarning } from "./StopWarning";
 export { ALL_SUBACCOUNTS, SubaccountChips } from "./SubaccountChips";
 export { SubaccountField } from "./SubaccountField";
 export { SubaccountSheet } from "./SubaccountSheet";

@@ -5,11 +5,11 @@ import { SubaccountField } from "../../../shared/subaccounts";
 import { useWalletParams } from "../hooks/useWalletParams";
 import { AssetField } from "./AssetField";
 
-export const AssetAndSubaccount = ({ subaccountLabel }) => {
-  const { asset, subaccountId, choose } = useWalletParams();
+export const AssetAndSubaccount = ({ subaccountId, subaccountLabel }) => {
+  const { asset, choose } = useWalletParams();
 
   return (
-    <Row>
+    <Row style={styles.fields}>
       <AssetField
         value={asset}
         subaccountId={subaccountId}
@@ -28,5 +28,6 @@ export const AssetAndSubaccount = ({ subaccountLabel }) => {
 };
 
 const styles = StyleSheet.create({
+  fields: { alignItems: "flex-start" },
   half: { flex: 1 },
 });

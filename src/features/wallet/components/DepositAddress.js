@@ -10,7 +10,7 @@ import {
 } from "../../../shared/components";
 import { formatNetwork } from "../helpers/format";
 import { useDepositAddress } from "../queries";
-import { Destination } from "./Destination";
+import { Destination, MemoCard } from "./Destination";
 
 const AddressSkeleton = () => (
   <View style={styles.address}>
@@ -34,6 +34,7 @@ export const DepositAddress = ({ subaccountId, asset, terms }) => {
               message={t("deposit.needsMemo", { context: network })}
             />
           )}
+          <MemoCard copyable payment={place} />
           <QrCode
             value={place.address}
             label={t("deposit.qrCode")}
@@ -43,7 +44,7 @@ export const DepositAddress = ({ subaccountId, asset, terms }) => {
             {t("deposit.arrives", { count: confirmations })}
           </Text>
 
-          <Destination copyable payment={place} />
+          <Destination copyable payment={{ address: place.address }} />
           <Notice
             tone="warning"
             message={t("deposit.onlyThis", {

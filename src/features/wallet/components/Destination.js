@@ -2,12 +2,25 @@ import { useTranslation } from "react-i18next";
 
 import { CodeCard } from "./CodeCard";
 
-/** Where a payment goes: its address and, if it has them, its memo and its transaction. */
-export const Destination = ({
-  payment: { network, address, memo, txHash },
-  copyable,
-}) => {
+export const MemoCard = ({ payment: { network, memo }, copyable }) => {
   const { t } = useTranslation("wallet");
+
+  return (
+    Boolean(memo) && (
+      <CodeCard
+        label={t("memo", { context: network })}
+        value={memo}
+        copyLabel={copyable && t("copyMemo", { context: network })}
+      />
+    )
+  );
+};
+
+/** Where a payment goes: its address and, if it has them, its memo and its transaction. */
+export const Destination = ({ payment, copyable }) => {
+  const { t } = useTranslation("wallet");
+  const { address, txHash, internal } = payment;
+  const context = internal ? "internal" : undefined;
 
   return (
     <>
@@ -16,18 +29,12 @@ export const Destination = ({
         value={address}
         copyLabel={copyable && t("copyAddress")}
       />
-      {Boolean(memo) && (
-        <CodeCard
-          label={t("memo", { context: network })}
-          value={memo}
-          copyLabel={copyable && t("copyMemo", { context: network })}
-        />
-      )}
+      <MemoCard payment={payment} copyable={copyable} />
       {Boolean(txHash) && (
         <CodeCard
-          label={t("txHash")}
+          label={t("txHash", { context })}
           value={txHash}
-          copyLabel={t("copyTxHash")}
+          copyLabel={t("copyTxHash", { context })}
         />
       )}
     </>

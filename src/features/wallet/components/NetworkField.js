@@ -1,3 +1,4 @@
+import { describeNetwork } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -10,13 +11,11 @@ import {
 } from "../../../shared/components";
 import { formatNetwork } from "../helpers/format";
 
-const OWN_COINS = {
-  bitcoin: "BTC",
-  ethereum: "ETH",
-  solana: "SOL",
-  tron: "TRX",
-  xrp: "XRP",
-};
+export const networkOption = (terms) => ({
+  value: terms.network,
+  label: formatNetwork(terms),
+  left: <CoinIcon asset={describeNetwork(terms).coin} size={24} />,
+});
 
 const NetworkCard = ({ option, onPress }) => (
   <Card onPress={onPress} gap={12} style={styles.card}>
@@ -38,10 +37,8 @@ export const NetworkField = ({ networks, value, describe, onChange }) => {
   const { t } = useTranslation("wallet");
 
   const options = networks.map((terms) => ({
-    value: terms.network,
-    label: formatNetwork(terms),
+    ...networkOption(terms),
     description: describe(terms),
-    left: <CoinIcon asset={OWN_COINS[terms.network]} size={24} />,
   }));
   const chosen = options.find((option) => option.value === value);
 

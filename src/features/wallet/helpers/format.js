@@ -1,4 +1,4 @@
-import { parseUnits } from "@tare/rules";
+import { describeNetwork, parseUnits } from "@tare/rules";
 import i18next from "i18next";
 
 import { formatRounded } from "../../../helpers/formatNumber";
@@ -11,7 +11,10 @@ export const formatShare = (percent) =>
     : `${formatRounded(percent, { decimals: 1 })}%`;
 
 /** `Tron`, or `Tron (TRC-20)` for a token with a `contract` there. */
-export function formatNetwork({ network, contract }) {
-  const context = contract ? "token" : undefined;
-  return i18next.t(`wallet:networks.${network}`, { context });
+export function formatNetwork(terms) {
+  const { name, tokenStandard } = describeNetwork(terms);
+
+  return terms.contract && tokenStandard
+    ? i18next.t("wallet:tokenNetwork", { name, tokenStandard })
+    : name;
 }

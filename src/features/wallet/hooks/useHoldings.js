@@ -1,34 +1,19 @@
 import { useState } from "react";
 
 import { matchesSearch } from "../../../helpers/matchesSearch";
+import { useAssets, useBalances, usePreference } from "../../../hooks";
 import {
-  useActiveSubaccount,
-  useAssets,
-  useBalances,
-  usePreference,
-  useSubaccounts,
-} from "../../../hooks";
-import { ALL_SUBACCOUNTS, usePortfolio } from "../../../shared/subaccounts";
+  ALL_SUBACCOUNTS,
+  useLiveSubaccount,
+  usePortfolio,
+} from "../../../shared/subaccounts";
 import { firstUnready } from "../helpers/firstUnready";
 import { listHoldings } from "../helpers/holdings";
 
-/** The list follows the active subaccount. "All" lasts until the active one changes. */
-function useScope() {
-  const { data: subaccounts = [] } = useSubaccounts();
-  const { subaccountId: activeId, activate } = useActiveSubaccount();
-  const [activeIdUnderAll, setActiveIdUnderAll] = useState(null);
-  const showsAll = subaccounts.length < 2 || activeIdUnderAll === activeId;
-
-  function chooseScope(scope) {
-    setActiveIdUnderAll(scope === ALL_SUBACCOUNTS ? activeId : null);
-    if (scope !== ALL_SUBACCOUNTS) activate(scope);
-  }
-
-  return { subaccountId: showsAll ? undefined : activeId, chooseScope };
-}
-
+/** The list starts with all that the total counts. Looking into one subaccount does not make it the active one. */
 export function useHoldings() {
-  const { subaccountId, chooseScope } = useScope();
+  const [scope, chooseScope] = useState(ALL_SUBACCOUNTS);
+  const subaccountId = useLiveSubaccount(scope)?.id;
   const [hideZero] = usePreference("hideZeroBalances");
   const [search, setSearch] = useState("");
 

@@ -3,7 +3,7 @@ import { parseUnits } from "@tare/rules";
 import { useAssets, useStake } from "../../../hooks";
 import { useAvailable } from "../../../shared/subaccounts";
 import { useNetworks } from "./useNetworks";
-import { useWalletParams } from "./useWalletParams";
+import { useChosenSubaccountId, useWalletParams } from "./useWalletParams";
 
 const tokensOf = (assets) =>
   assets.flatMap(({ asset, networks }) =>
@@ -12,7 +12,8 @@ const tokensOf = (assets) =>
 
 /** What is withdrawn, from where and at what cost. There is a `route` once the network is chosen. */
 export function useWithdrawalRoute() {
-  const { asset, network, subaccountId, choose } = useWalletParams();
+  const { asset, network, choose } = useWalletParams();
+  const subaccountId = useChosenSubaccountId();
   const { networks, terms, withdrawalsPaused } = useNetworks(asset, network);
   const available = useAvailable(subaccountId, asset);
   const { data: assets = [] } = useAssets();

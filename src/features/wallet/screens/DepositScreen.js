@@ -10,18 +10,25 @@ import { NetworkField } from "../components/NetworkField";
 import { IncomingDeposits } from "../components/overview/IncomingDeposits";
 import { firstUnready } from "../helpers/firstUnready";
 import { useNetworks } from "../hooks/useNetworks";
-import { useWalletParams } from "../hooks/useWalletParams";
+import {
+  useChosenSubaccountId,
+  useWalletParams,
+} from "../hooks/useWalletParams";
 
 const DepositSteps = () => {
   const { t } = useTranslation("wallet");
-  const { asset, network, subaccountId, choose } = useWalletParams();
+  const { asset, network, choose } = useWalletParams();
+  const subaccountId = useChosenSubaccountId();
   const { networks, terms } = useNetworks(asset, network);
   const hasNetworks = networks.length > 0;
 
   return (
     <>
       <IncomingDeposits />
-      <AssetAndSubaccount subaccountLabel={t("deposit.into")} />
+      <AssetAndSubaccount
+        subaccountId={subaccountId}
+        subaccountLabel={t("deposit.into")}
+      />
       {hasNetworks && (
         <NetworkField
           networks={networks}
@@ -33,13 +40,14 @@ const DepositSteps = () => {
         />
       )}
 
-      {terms ? (
+      {terms && subaccountId && (
         <DepositAddress
           subaccountId={subaccountId}
           asset={asset}
           terms={terms}
         />
-      ) : (
+      )}
+      {!terms && (
         <Notice
           message={t(hasNetworks ? "deposit.sameNetwork" : "noNetworks", {
             asset,

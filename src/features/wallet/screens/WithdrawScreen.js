@@ -40,7 +40,12 @@ const WithdrawScreen = () => {
   const me = query.data;
   const isHeld = useSecondsUntil(me?.withdrawalsHeldUntil) > 0;
 
-  if (me?.kycStatus === "approved" && me.twoFactorEnabled && !isHeld)
+  if (
+    me?.kycStatus === "approved" &&
+    me.twoFactorEnabled &&
+    !isHeld &&
+    !me.frozen
+  )
     return <WithdrawSteps />;
 
   return (

@@ -12,7 +12,7 @@ import {
   Text,
   ValueRow,
 } from "../../../shared/components";
-import { useSubaccountName } from "../../../shared/subaccounts";
+import { useHolderOf, useSubaccountName } from "../../../shared/subaccounts";
 import { useSpotMarket } from "../../../shared/useSpotMarket";
 import { Shortcuts } from "../components/overview/Shortcuts";
 import { useMask } from "../hooks/useMask";
@@ -38,6 +38,7 @@ const TradeButton = ({ asset, onLeave }) => {
 const Holding = ({
   holding: { asset, parts, total, valueUsd },
   subaccountId,
+  holderId,
   onClose,
 }) => {
   const { t } = useTranslation("wallet");
@@ -50,7 +51,7 @@ const Holding = ({
 
   function open(route) {
     onClose();
-    openScreen(route, { asset });
+    openScreen(route, { asset, subaccountId: holderId });
   }
 
   return (
@@ -91,22 +92,27 @@ const Holding = ({
   );
 };
 
-export const HoldingSheet = ({ holding, subaccountId, onClose }) => (
-  <Sheet
-    visible={Boolean(holding)}
-    title={holding?.name}
-    gap={16}
-    onClose={onClose}
-  >
-    {holding && (
-      <Holding
-        holding={holding}
-        subaccountId={subaccountId}
-        onClose={onClose}
-      />
-    )}
-  </Sheet>
-);
+export const HoldingSheet = ({ holding, subaccountId, onClose }) => {
+  const holderOf = useHolderOf();
+
+  return (
+    <Sheet
+      visible={Boolean(holding)}
+      title={holding?.name}
+      gap={16}
+      onClose={onClose}
+    >
+      {holding && (
+        <Holding
+          holding={holding}
+          subaccountId={subaccountId}
+          holderId={subaccountId ?? holderOf(holding.asset)}
+          onClose={onClose}
+        />
+      )}
+    </Sheet>
+  );
+};
 
 const styles = StyleSheet.create({
   total: { flex: 1 },

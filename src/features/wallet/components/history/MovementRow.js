@@ -53,10 +53,11 @@ const TransferRow = ({ movement }) => {
   return (
     <CoinRow
       movement={movement}
-      caption={t("transfer.route", {
-        from: nameOf(movement.fromSubaccountId),
-        to: nameOf(movement.toSubaccountId),
+      title={t("transfer.into", {
+        asset: movement.asset,
+        name: nameOf(movement.toSubaccountId),
       })}
+      caption={t("transfer.outOf", { name: nameOf(movement.fromSubaccountId) })}
       amount={formatAmount(movement.amount)}
       note={formatDate(movement.createdAt)}
       onPress={() => openScreen(ROUTES.TRANSFER_DETAIL, { transfer: movement })}

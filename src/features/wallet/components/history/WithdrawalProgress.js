@@ -2,8 +2,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatDateTime } from "../../../../helpers/formatTime";
+import { useMe, useSecondsUntil } from "../../../../hooks";
 import { Card, IconDisc, Text } from "../../../../shared/components";
 import { useTheme } from "../../../../theme";
+import { useNetworks } from "../../hooks/useNetworks";
 
 const MARKS = {
   done: { icon: "check", fill: "primary", color: "onPrimary" },
@@ -12,24 +14,36 @@ const MARKS = {
   failed: { icon: "x", fill: "downText", color: "onDirection" },
 };
 
+/** What a pending withdrawal is waiting for. */
+function useObstacle({ asset, network, underReview }) {
+  const { data: me } = useMe();
+  const { withdrawalsPaused } = useNetworks(asset, network);
+  const isHeld = useSecondsUntil(me?.withdrawalsHeldUntil) > 0;
+
+  if (underReview) return "review";
+  if (me?.frozen) return "frozen";
+  if (isHeld) return "held";
+  return withdrawalsPaused ? "paused" : "queued";
+}
+
 /** Each step has a `name` for its texts, a `mark`, and its `time` if that is known. */
-function stepsOf({ status, underReview, createdAt, updatedAt }) {
+function stepsOf({ status, internal, createdAt, updatedAt }, obstacle) {
   const requested = { name: "requested", mark: "done", time: createdAt };
-  const waiting = (name) => ({ name, mark: "waiting" });
+  const ahead = internal ? ["credited"] : ["sending", "sent"];
 
   if (status === "failed")
     return [requested, { name: "failed", mark: "failed", time: updatedAt }];
   if (status === "completed")
-    return [requested, { name: "sent", mark: "done", time: updatedAt }];
-  if (underReview)
-    return [
-      requested,
-      { name: "review", mark: "current" },
-      waiting("sending"),
-      waiting("sent"),
-    ];
+    return [requested, { name: ahead.at(-1), mark: "done", time: updatedAt }];
 
-  return [requested, { name: "sending", mark: "current" }, waiting("sent")];
+  const names = status === "processing" ? ahead : [obstacle, ...ahead];
+  return [
+    requested,
+    ...names.map((name, index) => ({
+      name,
+      mark: index === 0 ? "current" : "waiting",
+    })),
+  ];
 }
 
 const Step = ({ name, mark, time, isLast }) => {
@@ -60,7 +74,7 @@ const Step = ({ name, mark, time, isLast }) => {
 };
 
 export const WithdrawalProgress = ({ withdrawal }) => {
-  const steps = stepsOf(withdrawal);
+  const steps = stepsOf(withdrawal, useObstacle(withdrawal));
 
   return (
     <Card variant="filled">

@@ -9,7 +9,7 @@ function nextStepOf({ kycStatus, twoFactorEnabled }) {
   if (["none", "rejected"].includes(kycStatus))
     return { label: "verify", route: ROUTES.IDENTITY };
   if (!twoFactorEnabled) return { label: "setUp", route: ROUTES.TWO_FACTOR };
-  if (kycStatus === "pending")
+  if (kycStatus !== "approved")
     return { label: "seeReview", route: ROUTES.IDENTITY };
 
   return { label: "checkDevices", route: ROUTES.DEVICES };
@@ -20,6 +20,15 @@ export const Requirements = ({ me, isHeld }) => {
   const { kycStatus, twoFactorEnabled, withdrawalsHeldUntil } = me;
   const { label, route } = nextStepOf(me);
   const isOnlyHeld = kycStatus === "approved" && twoFactorEnabled;
+
+  if (me.frozen)
+    return (
+      <Hero
+        drawing="security"
+        title={t("frozenTitle")}
+        lead={t("frozenReason")}
+      />
+    );
 
   return (
     <>
@@ -34,7 +43,7 @@ export const Requirements = ({ me, isHeld }) => {
           icon="user"
           isMet={kycStatus === "approved"}
           title={t("identity")}
-          text={t(`identityStatus.${kycStatus}`)}
+          text={t([`identityStatus.${kycStatus}`, "identityStatus.none"])}
         />
         <Requirement
           icon="smartphone"

@@ -45,7 +45,10 @@ export const RouteFields = ({ choices }) => {
 
   return (
     <>
-      <AssetAndSubaccount subaccountLabel={t("from")} />
+      <AssetAndSubaccount
+        subaccountId={choices.subaccountId}
+        subaccountLabel={t("from")}
+      />
       <NetworkChoice choices={choices} />
     </>
   );
