@@ -22,12 +22,15 @@ const testEnvironment = () => ({
   OPERATOR_EMAIL,
 });
 
-/** The real server on a fresh database, with a real SMTP catcher and a clock that the test moves. */
-export async function startExchange({ now, env } = {}) {
+/**
+ * The real server on a fresh database, with a real SMTP catcher and a clock that the test moves. To go on from
+ * earlier data, give `stored: { database, custodyFolder, operatorToken }`.
+ */
+export async function startExchange({ now, env, stored } = {}) {
   const [database, mailCatcher, custodian] = await Promise.all([
-    createMigratedDatabase(),
+    stored?.database ?? createMigratedDatabase(),
     startMailCatcher(),
-    startCustodian(),
+    startCustodian({ directory: stored?.custodyFolder }),
   ]);
   const environment = {
     ...testEnvironment(),
@@ -98,7 +101,8 @@ export async function startExchange({ now, env } = {}) {
   }
 
   exchange.api = exchange.client();
-  exchange.operatorToken = await exchange.context.operators.add("tester");
+  exchange.operatorToken =
+    stored?.operatorToken ?? (await exchange.context.operators.add("tester"));
   exchange.operator = exchange.client(exchange.operatorToken);
   return exchange;
 }

@@ -70,7 +70,7 @@ async function describeUser(user) {
 
 async function keepExchange() {
   const exchange = await startExchange({
-    custodyFolder: keptFile(format, "custodian"),
+    stored: { custodyFolder: keptFile(format, "custodian") },
   });
   const { cast, ...facts } = await playStory(exchange);
   const { DATABASE_URL, TOKEN_SECRET, ENCRYPTION_KEY } = exchange.environment;
