@@ -6,7 +6,7 @@ const BEARER = /^Bearer +/i;
 export function bearerToken(request) {
   const header = request.headers.authorization ?? "";
   if (!BEARER.test(header))
-    throw new Refusal("unauthorized", "Sign in to continue.");
+    throw new Refusal("unauthorized", { case: "no_token" });
   return header.replace(BEARER, "");
 }
 
@@ -14,19 +14,17 @@ export function bearerToken(request) {
 export function requireAccess(caller, access) {
   if ((caller.scopes ?? SESSION_ACCESS).includes(access)) return;
 
-  const reason =
+  throw new Refusal(
+    "forbidden",
     access === "session"
-      ? "An API key cannot do this. Use the app."
-      : `This needs an API key with the ${access} scope.`;
-  throw new Refusal("forbidden", reason);
+      ? { case: "needs_session" }
+      : { case: "needs_scope", scope: access },
+  );
 }
 
 export function requireKeyCovers(caller, subaccountId) {
   if (caller.keyId && caller.subaccountId !== subaccountId) {
-    throw new Refusal(
-      "forbidden",
-      "This API key belongs to another subaccount.",
-    );
+    throw new Refusal("forbidden", { case: "other_subaccount" });
   }
 }
 

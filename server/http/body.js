@@ -1,8 +1,9 @@
 import { promisify } from "node:util";
 import { Refusal } from "@tare/rules";
 import express from "express";
+import { cutOffWhenStalled } from "./pace.js";
 
-const DEFAULT_MAX_BYTES = 64 * 1024;
+export const USUAL_BODY_BYTES = 64 * 1024;
 const MAX_DEPTH = 8;
 
 function isDeeperThan(depth, value) {
@@ -13,7 +14,7 @@ function isDeeperThan(depth, value) {
   );
 }
 
-function createReader(createParser, maxBytes = DEFAULT_MAX_BYTES) {
+function createReader(createParser, maxBytes = USUAL_BODY_BYTES) {
   // Every body is JSON and no cookie carries authority, so the Content-Type header decides nothing.
   const parse = promisify(
     createParser({ limit: maxBytes, inflate: false, type: () => true }),
@@ -21,17 +22,14 @@ function createReader(createParser, maxBytes = DEFAULT_MAX_BYTES) {
 
   function refuse(error) {
     throw error.type === "entity.too.large"
-      ? new Refusal(
-          "too_large",
-          `The request is larger than ${Math.floor(maxBytes / 1024)} KB.`,
-        )
-      : new Refusal(
-          "invalid_request",
-          "The request body must be a JSON object, in UTF-8 and not compressed.",
-        );
+      ? new Refusal("too_large", { limitKb: Math.floor(maxBytes / 1024) })
+      : new Refusal("invalid_request", { case: "not_json" });
   }
 
-  return (request, response) => parse(request, response).catch(refuse);
+  return (request, response) =>
+    parse(request, response)
+      .finally(cutOffWhenStalled(request, response))
+      .catch(refuse);
 }
 
 export function createJsonReader(maxBytes) {
@@ -41,10 +39,10 @@ export function createJsonReader(maxBytes) {
     await read(request, response);
 
     if (isDeeperThan(MAX_DEPTH, request.body)) {
-      throw new Refusal(
-        "invalid_request",
-        `The request is nested more than ${MAX_DEPTH} levels deep.`,
-      );
+      throw new Refusal("invalid_request", {
+        case: "too_deep",
+        limit: MAX_DEPTH,
+      });
     }
     return request.body ?? {};
   };

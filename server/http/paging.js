@@ -33,10 +33,7 @@ export const paging = (position = z.int().min(0)) => ({
     .string()
     .max(256)
     .transform(decodeCursor)
-    .refine(
-      (value) => position.safeParse(value).success,
-      "is not one that this list issued",
-    )
+    .refine((value) => position.safeParse(value).success, "cursor")
     .optional(),
 });
 

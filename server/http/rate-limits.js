@@ -1,5 +1,5 @@
-import ipaddr from "ipaddr.js";
 import { RateLimiterMemory } from "rate-limiter-flexible";
+import { ownerOf } from "./address.js";
 import { TimedRefusal } from "./errors.js";
 
 // `points` requests in `duration` seconds, counted per user once signed in and per address before.
@@ -17,17 +17,6 @@ const REQUEST_LIMITS = {
 
 const SPENT_TOPIC = "requests-counted";
 const SHARE_AFTER_MS = 20;
-const IPV6_NETWORK_PARTS = 4;
-
-/** One IPv6 subscriber has a whole /64 to pick addresses from. Any other key stands for itself. */
-function ownerOf(key) {
-  if (!key?.includes(":") || !ipaddr.IPv6.isValid(key)) return key;
-
-  const address = ipaddr.IPv6.parse(key);
-  return address.isIPv4MappedAddress()
-    ? address.toIPv4Address().toString()
-    : address.parts.slice(0, IPV6_NETWORK_PARTS).join(":");
-}
 
 /**
  * Gateways tell each other what they have let through, so that no request waits for a shared counter. Gives the
@@ -58,11 +47,7 @@ export function createRateLimits({ config, clock, role, bus }) {
   );
 
   function refuse({ msBeforeNext }) {
-    throw new TimedRefusal(
-      "rate_limited",
-      "Too many requests. Wait a moment and try again.",
-      clock.now() + msBeforeNext,
-    );
+    throw new TimedRefusal("rate_limited", {}, clock.now() + msBeforeNext);
   }
 
   const share = role === "gateway" && shareCounts(bus, limiters);

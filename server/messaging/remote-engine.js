@@ -66,7 +66,7 @@ export function createRemoteEngine(context) {
       const answer = await ask({ command, options });
       metrics.noteAnswer(command, startedAtMs);
 
-      if (!answer) throw unavailable("not answering");
+      if (!answer) throw unavailable("silent");
       if (!answer.refusal) return answer.result;
 
       throw Refusal.from(answer.refusal);

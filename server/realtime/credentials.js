@@ -32,10 +32,7 @@ export function createCredentialWatch({ tokens }) {
     return (token) => {
       const caller = tokens.verify(token, () => socket.data.address);
       if (credentialOf(caller) !== credential) {
-        throw new Refusal(
-          "forbidden",
-          "A socket stays with the session or key that it connected with.",
-        );
+        throw new Refusal("forbidden", { case: "socket_owner" });
       }
 
       socket.data.caller = caller;

@@ -2,11 +2,7 @@ import { notFound, Refusal } from "@tare/rules";
 import { requireAccess, toRefusal } from "../http/index.js";
 
 export function callerWith({ data: { caller } }, access) {
-  if (!caller)
-    throw new Refusal(
-      "unauthorized",
-      "This needs an access token in auth.token.",
-    );
+  if (!caller) throw new Refusal("unauthorized", { case: "socket" });
 
   requireAccess(caller, access);
   return caller;

@@ -4,7 +4,7 @@ import { parseInput } from "../http/index.js";
 
 export const MAX_SUBSCRIPTIONS = 100;
 
-const ChannelName = z.string("Name a channel, such as ticker.").max(64);
+const ChannelName = z.string().max(64);
 
 /** `join(channel, socket)` sends the channel's first message and gives the function that leaves it. */
 export function subscriptionHandlers(socket, join) {
@@ -24,10 +24,10 @@ export function subscriptionHandlers(socket, join) {
       // Subscribing again is a way to ask for a new snapshot.
       leave(channel);
       if (leaveByChannel.size >= MAX_SUBSCRIPTIONS) {
-        throw new Refusal(
-          "subscription_limit",
-          `A socket can have ${MAX_SUBSCRIPTIONS} subscriptions at most.`,
-        );
+        throw new Refusal("subscription_limit", {
+          case: "channels",
+          limit: MAX_SUBSCRIPTIONS,
+        });
       }
 
       leaveByChannel.set(channel, join(channel, socket));

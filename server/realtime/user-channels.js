@@ -56,10 +56,11 @@ function createUserChannel(engine, channel, parts) {
   return (socket) => {
     const { userId } = callerWith(socket, "read");
     if (audiences.of(userId).length >= MAX_SOCKETS_PER_USER) {
-      throw new Refusal(
-        "subscription_limit",
-        `${MAX_SOCKETS_PER_USER} of your sockets already follow ${channel}. Close one first.`,
-      );
+      throw new Refusal("subscription_limit", {
+        case: "sockets",
+        limit: MAX_SOCKETS_PER_USER,
+        channel,
+      });
     }
 
     return audiences.join(userId, socket);

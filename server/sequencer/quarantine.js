@@ -5,10 +5,7 @@ import { fingerprintOf } from "./idempotency.js";
 const QUARANTINE_MS = MINUTE_MS;
 
 export const setAsideRefusal = () =>
-  new Refusal(
-    "internal_error",
-    "That request could not be carried out, and nothing was changed. We are looking into it.",
-  );
+  new Refusal("internal_error", { case: "set_aside" });
 
 /** Finds the command or the lane of due work that fails its batches, and keeps it from reloading the engine in a loop. */
 export function createQuarantine({ clock, alertOperator }) {

@@ -13,10 +13,7 @@ const MAX_BATCH_COMMANDS = 500;
 const TAKEOVER_POLL_MS = 250;
 
 export const unavailable = (state) =>
-  new Refusal(
-    "unavailable",
-    `The exchange is ${state}. Try again in a moment.`,
-  );
+  new Refusal("unavailable", { case: state });
 
 /**
  * The only way to the engine. It applies commands in order, stores each batch in one statement, and only then
@@ -113,7 +110,7 @@ export function createSequencer(context) {
     /** Gives the result, or throws the Refusal, once this command and all before it are committed. */
     async submit(command, { idempotency } = {}) {
       if (!epoch || isStopping) throw unavailable("restarting");
-      if (waiting >= MAX_WAITING_COMMANDS) throw unavailable("very busy");
+      if (waiting >= MAX_WAITING_COMMANDS) throw unavailable("busy");
       if (quarantine.holds(command)) throw setAsideRefusal();
       if (command.type === "readFeed") return epoch.readFeed();
       if (command.type === "finishWork") return finishWork();

@@ -24,10 +24,11 @@ export function createAdminApi({ TARE_URL, TARE_OPERATOR_TOKEN }) {
   const request = (method) => async (route, body, headers) => {
     const { isDone, answer } = await send(method, route, body, headers).catch(
       (error) => {
-        throw new Refusal(
-          "unavailable",
-          `No answer from the exchange at ${TARE_URL}: ${error.cause?.code ?? error.message}`,
-        );
+        throw new Refusal("unavailable", {
+          case: "admin",
+          url: TARE_URL,
+          cause: error.cause?.code ?? error.message,
+        });
       },
     );
 

@@ -65,7 +65,7 @@ test("malformed messages get a reason, and an oversized one ends the socket", as
 
   for (const channel of [null, 7, { channel: "ticker" }]) {
     assertHas(await socket.ask("subscribe", channel), {
-      reason: "Name a channel, such as ticker.",
+      code: "invalid_request",
     });
   }
   for (const channel of ["book:SPOT_DOGE_USDT", "book:\0", "constructor"]) {
