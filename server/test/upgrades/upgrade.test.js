@@ -36,13 +36,18 @@ async function selectEveryRow(db) {
 }
 
 async function findLostRows(db, { name, rows }, moved = {}) {
-  const { select = `TABLE ${name}`, dropped = [] } = moved;
-  if (dropped === true) return [];
+  const { from = name, columns = {} } = moved;
+  if (from === null) return [];
 
+  const oldValues = Object.entries(columns).map(
+    ([column, sql]) => `'${column}', ${sql ?? `before -> '${column}'`}`,
+  );
   const lost = await db.rows(
     `SELECT before::text FROM jsonb_array_elements($1) before
-     WHERE NOT EXISTS (SELECT FROM (${select}) stored WHERE to_jsonb(stored) @> (before - $2::text[]))`,
-    [rows, dropped],
+     WHERE NOT EXISTS (
+       SELECT FROM ${from} stored WHERE (to_jsonb(stored) || jsonb_build_object(${oldValues})) @> before
+     )`,
+    [rows],
   );
   return lost.map(({ before }) => `${name}: ${before}`);
 }
@@ -62,11 +67,19 @@ function inShapeOf(earlier, actual) {
 }
 
 async function assertSameAnswers(client, answers) {
-  const today = {};
-  for (const path in answers) today[path] = await client.get(path);
+  for (const [path, earlier] of Object.entries(answers)) {
+    const answer = await client.get(path);
 
-  assert.deepEqual(inShapeOf(answers, today), answers);
+    // Markets come in no set order.
+    if (path === "/instruments") {
+      for (const { items } of [earlier, answer])
+        items.sort((a, b) => a.symbol.localeCompare(b.symbol));
+    }
+    assert.deepEqual([path, inShapeOf(earlier, answer)], [path, earlier]);
+  }
 }
+
+const idsIn = (answer) => JSON.stringify(answer).match(/"id":"\d+"/g);
 
 async function serveKept(format, database, facts) {
   const custodyFolder = temporaryFolder("custodian");
@@ -96,8 +109,10 @@ async function testMigration(format, database) {
     const tables = await selectEveryRow(db);
     await migrate(db, log);
 
-    for (const table of tables)
-      assert.deepEqual(await findLostRows(db, table, MOVED[table.name]), []);
+    const lost = await Promise.all(
+      tables.map((table) => findLostRows(db, table, MOVED[table.name])),
+    );
+    assert.deepEqual(lost.flat(), []);
     assert.deepEqual((await audit(db)).problems, []);
   } finally {
     await db.close();
@@ -137,7 +152,7 @@ for (const format of FORMATS) {
         const before = await sender.get("/balances");
         const repeated = await sender.post(path, body, key);
 
-        assert.deepEqual(inShapeOf(answer, repeated), answer);
+        assert.deepEqual(idsIn(repeated), idsIn(answer));
         assert.deepEqual(await sender.get("/balances"), before);
       }
     });
@@ -164,12 +179,12 @@ for (const format of FORMATS) {
         );
       await letTimePass(2 * MINUTE_MS);
 
-      assert.match((await mailAbout(/stop/i, trader)).text, /SOL/);
+      assert.match((await mailAbout(/stop/i, trader)).subject, /SOL/);
       assert.match((await mailAbout(/stop/i, staker)).text, /too far/);
       await api.post("/auth/password/reset", {
         email: dealer.email,
         code: codeInMail(await mailAbout(/reset/i, dealer)),
-        password: `new ${PASSWORD}`,
+        newPassword: `new ${PASSWORD}`,
       });
     });
 

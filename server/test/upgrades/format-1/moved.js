@@ -1,7 +1,14 @@
 /**
  * By table, what migrations have done with the data of this format:
  *
- * - `select`: reads its rows back in their old form, if they have been moved or rewritten
- * - `dropped`: the columns that held nothing of anyone's and are gone, or `true` for the whole table
+ * - `from`: where its rows are now, as a table or a subquery; null if they held nothing of anyone's and are gone
+ * - `columns`: the expression that gives a column's old value back; null if it is no longer stored
  */
-export const MOVED = {};
+export const MOVED = {
+  cursors: { from: "checkpoints" },
+  idempotency_keys: {
+    columns: { result: `replace(result, '"params":{},', '')` },
+  },
+  // It is made from its code. The test of the API's answers compares it.
+  orders: { columns: { reason: null } },
+};
