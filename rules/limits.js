@@ -1,3 +1,6 @@
+import { DUST_LIMIT_USD, MAX_SUBACCOUNT_NAME_LENGTH } from "./account/index.js";
+import { REFERRAL_DAYS, REFERRAL_SHARE, UNSTAKE_COOLDOWN_MS } from "./tiers.js";
+
 /** For each user, main included. */
 export const MAX_SUBACCOUNTS = 10;
 
@@ -6,3 +9,15 @@ export const MAX_OPEN_ORDERS = 500;
 
 /** In cooldown at one time, for each user. */
 export const MAX_UNSTAKES = 100;
+
+/** What `GET /exchange` states, so that an installed app quotes the server's figures and not those it was built with. */
+export const STATED_LIMITS = {
+  maxSubaccounts: MAX_SUBACCOUNTS,
+  maxSubaccountNameLength: MAX_SUBACCOUNT_NAME_LENGTH,
+  maxOpenOrders: MAX_OPEN_ORDERS,
+  maxUnstakes: MAX_UNSTAKES,
+  unstakeCooldownMs: UNSTAKE_COOLDOWN_MS,
+  referralShare: REFERRAL_SHARE,
+  referralDays: REFERRAL_DAYS,
+  dustLimitUsd: DUST_LIMIT_USD,
+};

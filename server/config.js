@@ -69,6 +69,16 @@ const CONFIG = z.object({
     .regex(/^[!-~]+$/, "must be printable ASCII with no spaces"),
   CUSTODY_WEBHOOK_SECRET: webhookSecret,
 
+  MIN_APP_VERSION: z
+    .string()
+    .regex(/^\d+\.\d+\.\d+$/, "must be a version such as 1.1.0")
+    .default("1.0.0"),
+  APP_STORE_URL: url(/^https$/, "https://apps.apple.com/app/id123").optional(),
+  PLAY_STORE_URL: url(
+    /^https$/,
+    "https://play.google.com/store/apps/details?id=com.example",
+  ).optional(),
+
   NATS_URL: z
     .never(
       "needs `--role gateway` or `--role engine`; one process runs without it",

@@ -5,6 +5,7 @@ import { adminFeature, createOperators } from "./features/admin/index.js";
 import { authFeature } from "./features/auth/index.js";
 import { marketsFeature } from "./features/markets/index.js";
 import { positionsFeature } from "./features/positions/index.js";
+import { serviceFeature } from "./features/service/index.js";
 import { tradeFeature } from "./features/trade/index.js";
 import { stakingFeature } from "./features/staking/index.js";
 import { walletFeature } from "./features/wallet/index.js";
@@ -37,6 +38,7 @@ const FEATURES = [
   accountFeature,
   walletFeature,
   stakingFeature,
+  serviceFeature,
   adminFeature,
 ];
 

@@ -24,7 +24,7 @@ export function createFaults() {
       });
     },
 
-    /** The route does nothing, and says why. */
+    /** The route, or a socket's "handshake", does nothing and says why. */
     refuse(route, { status = 422, ...body }) {
       faults.set(route, () => {
         throw new HttpRefusal(status, body);
@@ -35,6 +35,13 @@ export function createFaults() {
     loseReply(route) {
       faults.set(route, (answer, request) => {
         answer();
+        request.socket.destroy();
+      });
+    },
+
+    /** The connection breaks before the route has heard of the request. */
+    loseRequest(route) {
+      faults.set(route, (answer, request) => {
         request.socket.destroy();
       });
     },

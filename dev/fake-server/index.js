@@ -3,11 +3,12 @@ import express from "express";
 import { createAccounts } from "./accounts.js";
 import { createFaults, HttpRefusal } from "./faults.js";
 import { FIXED_ANSWERS } from "./fixtures/index.js";
+import { createKeys } from "./keys.js";
 import { createOrderRoutes } from "./orders.js";
 import { createSockets } from "./sockets.js";
 
 const PUBLIC_PATH =
-  /^\/(time|health|settings|assets|instruments|tickers|book|trades|candles|auth\/(?!2fa|logout|password\/ch))/;
+  /^\/(time|health|exchange|settings|assets|instruments|tickers|book|trades|candles|auth\/(?!2fa|logout|password\/ch))/;
 
 const fixedRoutes = Object.fromEntries(
   Object.entries(FIXED_ANSWERS).map(([route, answer]) => [route, () => answer]),
@@ -31,12 +32,14 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
 
   const accounts = createAccounts(now);
   const faults = createFaults();
+  const keys = createKeys();
   const app = express().use(express.json({ limit: "20mb" }));
 
   const routes = {
     ...fixedRoutes,
     ...accounts.routes,
     ...createOrderRoutes(),
+    ...keys.routes,
     "GET /time": tellTime,
     "GET /health": tellTime,
     ...ownRoutes,
@@ -54,7 +57,11 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
       calls.push(call);
 
       const user = PUBLIC_PATH.test(path) ? null : accounts.userOf(accessToken);
-      const answer = () => answerTo({ ...call, user }) ?? {};
+      const answer = () =>
+        keys.answerOnce(
+          idempotencyKey,
+          () => answerTo({ ...call, user }) ?? {},
+        );
       response.json(await faults.faultOf(route)(answer, request));
     });
   }
@@ -62,7 +69,9 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
   const httpServer = app.use(sendRefusal).listen(port, "127.0.0.1");
   const sockets = createSockets(httpServer, {
     routes,
-    userOf: accounts.userOf,
+    now,
+    admit: (token) =>
+      faults.faultOf("handshake")(() => token && accounts.userOf(token)),
     log: (call) => calls.push(call),
   });
   await once(httpServer, "listening");

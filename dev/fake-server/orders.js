@@ -1,18 +1,13 @@
 import { ORDER } from "./fixtures/trading.js";
 import { listOf } from "./fixtures/common.js";
 
-/** Orders rest until they are cancelled; nothing matches. A repeated key gives the same order. */
+/** Orders rest until they are cancelled; nothing matches. */
 export function createOrderRoutes() {
   const orders = [];
   const find = (id) => orders.find((order) => order.id === id) ?? { ...ORDER };
 
   return {
     "POST /orders": ({ body, idempotencyKey = null }) => {
-      const earlier =
-        idempotencyKey &&
-        orders.find((order) => order.clientOrderId === idempotencyKey);
-      if (earlier) return earlier;
-
       const { twoFactorCode, ...terms } = body;
       const id = String(orders.length + 1);
       orders.unshift({ ...ORDER, ...terms, id, clientOrderId: idempotencyKey });

@@ -1,5 +1,9 @@
+import { clearInterval, setInterval } from "node:timers";
+import { SECOND_MS } from "@tare/rules";
 import { Server } from "socket.io";
 import { TICK_SCRIPT } from "./fixtures/markets.js";
+
+const HEARTBEAT_MS = 4 * SECOND_MS;
 
 function firstMessageOf(channel, routes) {
   if (channel === "ticker") return routes["GET /tickers"]();
@@ -9,7 +13,7 @@ function firstMessageOf(channel, routes) {
 }
 
 /** `log` is given each subscription and its end, as in `subscribe ticker`. */
-export function createSockets(httpServer, { routes, userOf, log }) {
+export function createSockets(httpServer, { routes, now, admit, log }) {
   let isOpen = true;
   let sendsSnapshots = true;
   let ticksPlayed = 0;
@@ -20,13 +24,21 @@ export function createSockets(httpServer, { routes, userOf, log }) {
     allowRequest: (request, decide) => decide(null, isOpen),
   });
 
+  // The app does not trade on a tick that seems to have been long on its way.
+  function stamp(channel, message) {
+    if (channel !== "ticker") return message;
+
+    const ts = new Date(now()).toISOString();
+    return { items: message.items.map((item) => ({ ...item, ts })) };
+  }
+
   io.use((socket, next) => {
     const { token } = socket.handshake.auth;
     try {
-      if (token) userOf(token);
+      admit(token);
       next();
     } catch (refusal) {
-      next(refusal);
+      next(Object.assign(refusal, { data: refusal.body }));
     }
   });
 
@@ -41,7 +53,8 @@ export function createSockets(httpServer, { routes, userOf, log }) {
       acknowledge?.({ ok: true });
 
       const message = firstMessageOf(channel, routes);
-      if (message && sendsSnapshots) socket.emit(channel, message);
+      if (message && sendsSnapshots)
+        socket.emit(channel, stamp(channel, message));
     });
 
     socket.on("unsubscribe", (channel, acknowledge) => {
@@ -52,8 +65,10 @@ export function createSockets(httpServer, { routes, userOf, log }) {
   });
 
   function emit(channel, message) {
-    io.to(channel).emit(channel, message);
+    io.to(channel).emit(channel, stamp(channel, message));
   }
+
+  const heartbeat = setInterval(emit, HEARTBEAT_MS, "ticker", { items: [] });
 
   const switches = {
     emit,
@@ -80,5 +95,10 @@ export function createSockets(httpServer, { routes, userOf, log }) {
     },
   };
 
-  return { switches, close: () => io.close() };
+  function close() {
+    clearInterval(heartbeat);
+    return io.close();
+  }
+
+  return { switches, close };
 }

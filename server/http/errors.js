@@ -8,6 +8,7 @@ const STATUS_BY_CODE = new Map([
   ["forbidden", 403],
   ["not_found", 404],
   ["idempotency_conflict", 409],
+  ["key_closed", 409],
   ["too_large", 413],
   ["sign_in_locked", 423],
   ["two_factor_locked", 423],

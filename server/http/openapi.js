@@ -43,7 +43,8 @@ const describeRoute = (route) => ({
     params: route.params,
     query: route.query,
     headers:
-      route.idempotent && z.object({ "Idempotency-Key": idempotencyKeySchema }),
+      (route.idempotent || route.keepsAnswer) &&
+      z.object({ "Idempotency-Key": idempotencyKeySchema }),
     body: route.body && { content: json(route.body) },
   },
   responses: {

@@ -25,6 +25,9 @@ function spell(value) {
 export const fingerprintOf = (command, request = command) =>
   digest(command.type + spell(request));
 
+const CLOSING = { type: "closeKey" };
+const CLOSED = fingerprintOf(CLOSING);
+
 const claimOf = (command, { key, request }) => ({
   id: digest(`${command.userId}:${key}`),
   fingerprint: fingerprintOf(command, request),
@@ -51,8 +54,7 @@ async function selectKeys(db, ids) {
 function replay(db, command, claim, stored) {
   if (stored.fingerprint !== claim.fingerprint) {
     throw new Refusal(
-      "idempotency_conflict",
-      "That idempotency key was already used for another request.",
+      stored.fingerprint === CLOSED ? "key_closed" : "idempotency_conflict",
     );
   }
 
@@ -67,6 +69,23 @@ export async function recallResult({ db }, command, idempotency) {
   const stored = (await selectKeys(db, [claim.id])).get(claim.id);
 
   return stored && replay(db, command, claim, stored);
+}
+
+/**
+ * Whether a command was applied under the key. If none was, none can be from now on: the key is spent on a command
+ * that does nothing, which takes its turn and is stored like any other.
+ */
+export async function closeEngineKey({ engine }, userId, key) {
+  try {
+    await engine.submit(
+      { ...CLOSING, userId },
+      { idempotency: { key, request: CLOSING } },
+    );
+    return false;
+  } catch (error) {
+    if (error.code !== "idempotency_conflict") throw error;
+    return true;
+  }
 }
 
 export const toKeyRecord = ({ command, claim, result }, nowMs) => ({

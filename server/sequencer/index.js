@@ -6,7 +6,7 @@ export {
   takeGuard,
   yieldToOtherProcess,
 } from "./checkpoints.js";
-export { recallResult } from "./idempotency.js";
+export { closeEngineKey, recallResult } from "./idempotency.js";
 export { createCommitListeners } from "./listeners.js";
 export { createSequencer, unavailable } from "./sequencer.js";
 

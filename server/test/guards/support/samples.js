@@ -23,6 +23,7 @@ const BY_FIELD = {
   newPassword: PASSWORD,
   code: "123456",
   secret: "unknown",
+  key: "never-sent",
   tickSize: "0.01",
   lotSize: "0.001",
   minNotional: "10",

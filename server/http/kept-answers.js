@@ -1,0 +1,92 @@
+// Idempotency for writes that do not pass through the engine. Their keys share its table, but never an id with it:
+// a row that appeared under the engine's feet would fail a whole batch.
+
+import { hash } from "node:crypto";
+import { Refusal } from "@tare/rules";
+import { presenterOf } from "../records/index.js";
+
+const UUID_DIGITS = 32;
+const CLOSED = "0".repeat(UUID_DIGITS);
+
+const idOf = (caller, key) =>
+  hash("sha256", `answer:${caller?.userId}:${key}`).slice(0, UUID_DIGITS);
+
+const selectKept = (db, id) =>
+  db.row(
+    "SELECT replace(fingerprint::text, '-', '') AS fingerprint, result FROM idempotency_keys WHERE id = $1",
+    [id],
+  );
+
+/** Whether the key was free. It waits for any transaction that is storing the same one. */
+async function insertKept(db, { id, fingerprint, result }, nowMs) {
+  const { rowCount } = await db.query(
+    `INSERT INTO idempotency_keys (id, fingerprint, created_at, result) VALUES ($1, $2, $3, $4)
+     ON CONFLICT DO NOTHING`,
+    [id, fingerprint, new Date(nowMs), result],
+  );
+  return rowCount === 1;
+}
+
+/**
+ * Gives a route's presented answer, and runs its handler unless the call's key has one already. The handler makes its effect in
+ * `call.commit((tx) => answer)`, which stores the answer with it, encrypted, since it may hold a secret.
+ */
+export async function answerOnce(context, route, request, call) {
+  const { db, vault, clock } = context;
+  const present = (answer) => presenterOf(route.response)(answer, context);
+  const handle = (commit) => route.handler({ ...call, commit });
+
+  const key = call.idempotencyKey;
+  if (!key) return present(await handle(db.transaction));
+
+  const id = idOf(call.caller, key);
+  // A body may hold a password. The key, which is stored nowhere, salts it.
+  const fingerprint = vault
+    .digest(JSON.stringify([key, request.method, request.url, request.body]))
+    .toString("hex", 0, UUID_DIGITS / 2);
+  let isKept = false;
+
+  function replay(kept) {
+    if (kept.fingerprint === CLOSED) throw new Refusal("key_closed");
+    if (kept.fingerprint !== fingerprint)
+      throw new Refusal("idempotency_conflict");
+
+    return JSON.parse(vault.decrypt(Buffer.from(kept.result, "base64"), id));
+  }
+
+  const commit = (work) =>
+    db.transaction(async (tx) => {
+      const answer = await work(tx);
+      const json = JSON.stringify(present(answer) ?? {});
+      const result = vault.encrypt(json, id).toString("base64");
+
+      isKept = await insertKept(tx, { id, fingerprint, result }, clock.now());
+      if (!isKept) throw new Refusal("idempotency_conflict");
+      return answer;
+    });
+
+  const earlier = await selectKept(db, id);
+  if (earlier) return replay(earlier);
+
+  try {
+    const answer = await handle(commit);
+
+    // An answer that hides whether anything was done must not be given away by its key.
+    if (!isKept) await commit(() => answer);
+    return present(answer);
+  } catch (error) {
+    // A repeat that ran beside its first try may be refused for the very code which that one has spent.
+    const kept = error instanceof Refusal && (await selectKept(db, id));
+    if (!kept) throw error;
+
+    return replay(kept);
+  }
+}
+
+/** Whether a write was carried out under the key. If none was, none can be from now on. */
+export async function closeAnswerKey({ db, clock }, caller, key) {
+  const id = idOf(caller, key);
+  await insertKept(db, { id, fingerprint: CLOSED, result: "" }, clock.now());
+
+  return (await selectKept(db, id)).fingerprint !== CLOSED;
+}
