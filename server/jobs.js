@@ -1,19 +1,22 @@
 /**
- * Recurring work: `{ name, everyMs, run, besideEngine? }`. A job never overlaps itself, and a failure is logged and
- * tried again at its next turn. Of all an exchange's processes, only the active engine's runs the `besideEngine` ones.
+ * Recurring work: `{ name, everyMs, run(signal), besideEngine? }`. A job never overlaps itself, and a failure is
+ * logged and tried again at its next turn. `signal` fires when the process is stopping. Of all an exchange's
+ * processes, only the active engine's runs the `besideEngine` ones.
  */
 export function createJobRunner(log, isEngineActive) {
   const jobs = new Map();
   let isRunning = false;
+  let stopping;
 
   async function attempt(job) {
     job.waiting = null;
     if (!isRunning || (job.besideEngine && !isEngineActive())) return;
 
     try {
-      await job.run();
+      await job.run(stopping.signal);
     } catch (err) {
-      log.error({ err, job: job.name }, "Job failed");
+      if (err !== stopping.signal.reason)
+        log.error({ err, job: job.name }, "Job failed");
     }
   }
 
@@ -34,6 +37,7 @@ export function createJobRunner(log, isEngineActive) {
 
     start() {
       isRunning = true;
+      stopping = new AbortController();
       for (const job of jobs.values()) {
         job.timer = setInterval(runNow, job.everyMs, job.name);
         runNow(job.name);
@@ -46,6 +50,7 @@ export function createJobRunner(log, isEngineActive) {
 
     async stop() {
       isRunning = false;
+      stopping?.abort();
       for (const job of jobs.values()) clearInterval(job.timer);
       await Promise.all([...jobs.values()].map((job) => job.latest));
     },

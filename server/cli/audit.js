@@ -1,4 +1,5 @@
 import { audit } from "../audit/index.js";
+import { requireCurrentTables } from "../database/version.js";
 import { withDatabase } from "./database.js";
 import { print } from "./print.js";
 
@@ -10,7 +11,10 @@ export function addAuditCommand(program) {
     )
     .option("--json", "print JSON instead of sentences")
     .action(async ({ json }, command) => {
-      const report = await withDatabase(({ db }) => audit(db));
+      const report = await withDatabase(async ({ db }) => {
+        await requireCurrentTables(db);
+        return audit(db);
+      });
 
       if (json) print(report, command);
       else

@@ -1,3 +1,4 @@
+import { requireFitDatabase } from "../database/fitness.js";
 import { openDatabase } from "../database/pool.js";
 import { createLog } from "../log.js";
 import { readDatabaseConfig } from "../config.js";
@@ -17,6 +18,7 @@ export async function withDatabase(work) {
 export async function updateTables({ db, log }) {
   const { migrate } = await import("../database/migrate.js");
 
+  await requireFitDatabase(db);
   return migrate(db, log);
 }
 

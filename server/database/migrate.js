@@ -1,7 +1,20 @@
-import { fileURLToPath } from "node:url";
 import { runner } from "node-pg-migrate";
+import { ENGINE_LOCK, findPendingMigrations, MIGRATIONS } from "./version.js";
 
-const MIGRATIONS = fileURLToPath(new URL("migrations", import.meta.url));
+const TURN_LOCK = ENGINE_LOCK + 1;
+
+async function keepEnginesOut(dbClient) {
+  const { rows } = await dbClient.query(
+    "SELECT pg_try_advisory_lock($1) AS held",
+    [ENGINE_LOCK],
+  );
+
+  if (!rows[0].held) {
+    throw new Error(
+      "An older release is still running on the database at DATABASE_URL. Stop all its processes first.",
+    );
+  }
+}
 
 /** Applies the pending migrations and gives their names. Processes that start together take turns. */
 export async function migrate(db, log) {
@@ -9,17 +22,29 @@ export async function migrate(db, log) {
   const note = (message) => log.debug(message);
 
   try {
-    const applied = await runner({
+    await dbClient.query("SET statement_timeout = 0; SET lock_timeout = 0");
+    await dbClient.query("SELECT pg_advisory_lock($1)", [TURN_LOCK]);
+
+    const pending = await findPendingMigrations(dbClient);
+    if (pending.length === 0) return pending;
+
+    await keepEnginesOut(dbClient);
+    await runner({
       dbClient,
       dir: MIGRATIONS,
       direction: "up",
       migrationsTable: "migrations",
       singleTransaction: true,
-      advisoryLockMode: "wait",
+      checkOrder: false,
+      noLock: true,
       logger: { info: note, warn: note, error: note },
     });
-    return applied.map((migration) => migration.name);
+    return pending;
   } finally {
-    dbClient.release();
+    await dbClient
+      .query(
+        "SELECT pg_advisory_unlock_all(); RESET statement_timeout; RESET lock_timeout",
+      )
+      .then(() => dbClient.release(), dbClient.release);
   }
 }

@@ -1,22 +1,24 @@
 import { SECOND_MS } from "@tare/rules";
 import pg from "pg";
 import { parsers, readRows, toParameter } from "../records/index.js";
+import { isOutage } from "./outages.js";
 
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** How long each end waits for the other. PostgreSQL then frees the locks of a frozen or unreachable process. */
 export const SILENCE_LIMIT_MS = 20 * SECOND_MS;
 
-// SQLSTATE classes for lost connections, exhausted resources and shutdowns, then Node's network errors.
-const OUTAGE_CODE =
-  /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOST|ENET|ENOTFOUND|EAI_AGAIN)/;
-// pg gives its own connection errors no code.
-const OUTAGE_MESSAGE =
-  /^Connection terminated|^Query read timeout|^timeout exceeded when trying to connect|is not queryable$/;
+// What the exchange relies on, whatever the database's defaults. A pooler would refuse these as start-up parameters.
+const SESSION_SETTINGS = `
+  SET DateStyle = 'ISO, MDY';
+  SET IntervalStyle = postgres;
+  SET TimeZone = UTC;
+  SET standard_conforming_strings = on;
+  SET default_transaction_isolation = 'read committed';
+  SET idle_in_transaction_session_timeout = ${SILENCE_LIMIT_MS};
+  SELECT set_config('synchronous_commit', 'on', false) WHERE current_setting('synchronous_commit') = 'off'`;
 
-/** Whether the database was out of reach, so that trying again can help. */
-export const isOutage = (error) =>
-  OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
+export { isOutage };
 
 const queriesOn = (connection) => ({
   query: (statement, values) =>
@@ -34,7 +36,7 @@ export function openDatabase(config, log) {
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: SILENCE_LIMIT_MS,
+    onConnect: (client) => client.query(SESSION_SETTINGS),
     keepAlive: true,
     keepAliveInitialDelayMillis: SILENCE_LIMIT_MS,
     types: parsers,
@@ -63,9 +65,10 @@ export function openDatabase(config, log) {
         );
       client.release();
     } catch (error) {
+      // After an outage the connection is closed, since a new one may reach a server that works.
       await client
         .query("ROLLBACK")
-        .then(() => client.release(), client.release);
+        .then(() => client.release(isOutage(error)), client.release);
       throw error;
     }
 

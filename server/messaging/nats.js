@@ -4,7 +4,7 @@ import { SECOND_MS } from "@tare/rules";
 import { createPartJoiner, splitIntoParts } from "./parts.js";
 
 const RECONNECT_MS = 250;
-const PING_MS = 5 * SECOND_MS;
+const PING_MS = 2 * SECOND_MS;
 const WITHOUT_END = -1;
 const NO_RESPONDERS = 503;
 
@@ -24,6 +24,7 @@ export function createNats({ config, log }) {
   let connection;
   let maxPayloadBytes;
   let isConnected = false;
+  let lostAtMs = 0;
 
   function noteConnected() {
     maxPayloadBytes = connection.info.max_payload;
@@ -36,6 +37,7 @@ export function createNats({ config, log }) {
       if (type === "reconnect") noteConnected();
       if (type === "disconnect") {
         isConnected = false;
+        lostAtMs = performance.now();
         log.warn("NATS connection lost");
         for (const listener of disconnectListeners) listener();
       }
@@ -44,6 +46,7 @@ export function createNats({ config, log }) {
 
   return {
     isConnected: () => isConnected,
+    cutOffForMs: () => (isConnected ? 0 : performance.now() - lostAtMs),
     onDisconnect: (listener) => disconnectListeners.push(listener),
 
     send(subject, message, reply) {

@@ -1,12 +1,19 @@
+import { SECOND_MS } from "@tare/rules";
 import { toRefusal } from "../http/index.js";
 import { createSequencer } from "../sequencer/index.js";
 import { createQuoteWatch } from "./quote-watch.js";
 import { SUBJECTS } from "./subjects.js";
 
+/** Long enough for NATS to restart without costing a reload. */
+const CUT_OFF_LIMIT_MS = 3 * SECOND_MS;
+
 /** A sequencer that also takes the gateways' commands, and sends them its events. */
 export function createSharedEngine(context) {
   const { nats, log } = context;
-  const sequencer = createSequencer(context);
+  const sequencer = createSequencer(
+    context,
+    () => nats.cutOffForMs() < CUT_OFF_LIMIT_MS,
+  );
   const quoteWatch = createQuoteWatch(context, sequencer);
 
   let servedEpoch = null;

@@ -1,8 +1,11 @@
+import { requireCurrentTables } from "../database/version.js";
+
 function readinessChecks({ role, db, nats, engine, markets }, isRunning) {
   return {
     running: isRunning,
-    database: () => db.query("SELECT 1"),
+    database: () => requireCurrentTables(db),
     ...(nats && { nats: nats.isConnected }),
+    ...(role !== "gateway" && { writes: engine.isWriting }),
     ...(role !== "engine" && {
       engine: engine.isReachable,
       markets: markets.isLoaded,
@@ -14,7 +17,7 @@ function readinessChecks({ role, db, nats, engine, markets }, isRunning) {
 export async function findFailingChecks(context, isRunning) {
   const checks = readinessChecks(context, isRunning);
   const outcomes = await Promise.allSettled(
-    Object.values(checks).map(async (check) => check()),
+    Object.values(checks).map(async (check) => (await check()) !== false),
   );
 
   return Object.keys(checks).filter((name, at) => !outcomes[at].value);

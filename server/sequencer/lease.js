@@ -1,11 +1,10 @@
 // The right to write: an advisory lock, the connection that holds it, and the epoch raised under it.
 
 import { SECOND_MS } from "@tare/rules";
-import { isOutage, SILENCE_LIMIT_MS } from "../database/pool.js";
+import { isOutage } from "../database/outages.js";
+import { SILENCE_LIMIT_MS } from "../database/pool.js";
+import { ENGINE_LOCK, requireCurrentTables } from "../database/version.js";
 import { batchStatement, isFencedOut } from "./batch-statement.js";
-
-/** "tare" in ASCII. */
-const ENGINE_LOCK = 0x74617265;
 
 const HEARTBEAT_MS = SECOND_MS / 2;
 
@@ -31,7 +30,8 @@ const shareConnection = (pool) => ({
       values,
     ),
   limitSilence() {},
-  close() {},
+  // If this fails, the lock has gone with its connection.
+  close: () => pool.query("SELECT pg_advisory_unlock_all()").catch(() => {}),
 });
 
 // Raising the epoch waits for a batch that is still committing, so what is loaded afterwards is final.
@@ -43,6 +43,7 @@ async function lockAndRaiseEpoch(connection) {
   if (!lock.rows[0].held) return null;
 
   await connection.limitSilence();
+  await requireCurrentTables(connection);
   const { rows } = await connection.query(
     `UPDATE engine_state SET epoch = epoch + 1
      RETURNING epoch, sequence, next_id AS "nextId"`,

@@ -1,5 +1,6 @@
 import { setTimeout as delay } from "node:timers/promises";
 import { Refusal } from "@tare/rules";
+import { createBackOff } from "./back-off.js";
 import { createBatcher } from "./batcher.js";
 import { createWorkDriver } from "./due-work.js";
 import { loadEpoch } from "./epoch.js";
@@ -18,10 +19,12 @@ export const unavailable = (state) =>
 /**
  * The only way to the engine. It applies commands in order, stores each batch in one statement, and only then
  * answers and announces. Commands, results and events are plain data that `structuredClone` can copy.
+ * While `mayLead()` is false, this process leaves the lease to others.
  */
-export function createSequencer(context) {
+export function createSequencer(context, mayLead = () => true) {
   const { db, clock, log, metrics } = context;
   const quarantine = createQuarantine(context);
+  const backOff = createBackOff(context);
   const listeners = createCommitListeners(log);
 
   /** Null while this process is a standby, or is reloading. */
@@ -32,9 +35,15 @@ export function createSequencer(context) {
   let onDrained = null;
 
   async function tryToTakeOver() {
-    const lease = await takeLease(context);
-    if (!lease) return;
+    if (!mayLead() || backOff.isWaiting()) return;
+    await backOff.requireRoom();
 
+    const lease = await takeLease(context);
+    if (lease) await load(lease);
+    backOff.noteSuccess();
+  }
+
+  async function load(lease) {
     try {
       epoch = await loadEpoch(
         lease,
@@ -58,6 +67,7 @@ export function createSequencer(context) {
 
     while (!epoch && !isStopping) {
       await tryToTakeOver().catch((err) => {
+        backOff.note(err);
         if (err.message !== lastProblem)
           log.error({ err }, "Engine not loaded");
         lastProblem = err.message;
@@ -66,7 +76,17 @@ export function createSequencer(context) {
     }
   }
 
+  function endEpoch() {
+    epoch.end();
+    epoch = null;
+    takingOver = keepTryingToTakeOver();
+  }
+
   async function commit(tasks) {
+    if (epoch && !mayLead()) {
+      log.warn("Cut off from the gateways; giving the lease up");
+      endEpoch();
+    }
     if (!epoch) throw unavailable("restarting");
 
     try {
@@ -78,9 +98,8 @@ export function createSequencer(context) {
       const culprit = epoch.culpritOf(err, commands);
 
       log.error({ err, commands: tasks.length }, "Batch failed; reloading");
-      epoch.end();
-      epoch = null;
-      takingOver = keepTryingToTakeOver();
+      backOff.note(err);
+      endEpoch();
 
       if (isLeaseLost(err)) throw unavailable("restarting");
 
@@ -134,12 +153,15 @@ export function createSequencer(context) {
     /** Whether the active engine is in this process. Work that must be done once is done only there. */
     isActive: () => epoch !== null,
     isReachable: () => epoch !== null,
+    isWriting: () => !backOff.isOn(),
     queueDepth: () => waiting,
 
     /** Resolves as the active engine or, if another process has the lease, as its standby. */
     async start() {
-      await tryToTakeOver();
-      if (!epoch) log.info("Another engine is active; standing by");
+      await tryToTakeOver().catch((error) => {
+        if (!backOff.note(error)) throw error;
+      });
+      if (!epoch) log.info("Standing by");
 
       takingOver = keepTryingToTakeOver();
     },

@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { migrate } from "../../database/migrate.js";
-import { isOutage, openDatabase } from "../../database/pool.js";
+import { isOutage } from "../../database/outages.js";
+import { openDatabase } from "../../database/pool.js";
 import { createLog } from "../../log.js";
 import { createTestDatabase, waitFor } from "../support/index.js";
 
