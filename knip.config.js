@@ -2,22 +2,30 @@
 export default {
   workspaces: {
     ".": {
-      entry: [
-        ".ci/*.js",
-        "bench/*/*.bench.js",
-        "dev/app/{index,config}.js",
-        "dev/app/standIns/*.js",
-        "dev/fake-server/serve.js",
-        "dev/sandbox/preview/panel.js",
-        "dev/scripts/build-app.js",
-        "e2e/**/*.test.js",
-      ],
+      entry: [".ci/*.js"],
       project: ["**/*.{js,cjs}", "!{android,ios}/**"],
+
+      // A packed Tare bundles them, for its two commands.
+      ignoreDependencies: ["@tare/dev", "@tare/server"],
+    },
+
+    bench: { entry: ["run.js", "*/*.bench.js"] },
+
+    dev: {
+      entry: [
+        "sandbox.js",
+        "app/{index,config}.js",
+        "app/standIns/*.js",
+        "fake-server/serve.js",
+        "sandbox/preview/panel.js",
+        "scripts/{build-app,start,test}.js",
+      ],
 
       // The browser build's resolver puts these in place of react-native.
       ignoreDependencies: ["react-dom", "react-native-web"],
     },
 
+    e2e: { entry: ["**/*.test.js", "screenshots/{run,strips}.js"] },
     rules: { entry: ["test/*.test.js"], includeEntryExports: true },
     server: { entry: ["test/**/*.test.js", "test/upgrades/{keep,*/moved}.js"] },
   },

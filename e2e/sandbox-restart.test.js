@@ -44,7 +44,11 @@ async function assertSurvivesKill(sandbox) {
 }
 
 async function start(t, env) {
-  const sandbox = await startSandbox({ now: "2027-01-06T12:00:00Z", env });
+  const sandbox = await startSandbox({
+    now: "2027-01-06T12:00:00Z",
+    ownsDatabase: true,
+    env,
+  });
   t.after(() => sandbox.stop());
   return sandbox;
 }
@@ -79,7 +83,7 @@ test("and in the database that DATABASE_URL names, which no other folder may tak
 
   await sandbox.end("SIGTERM");
   await assert.rejects(
-    startSandbox({ env }),
+    startSandbox({ ownsDatabase: true, env }),
     /this data folder did not set up/,
   );
 });

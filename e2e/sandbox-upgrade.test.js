@@ -35,7 +35,11 @@ for (const format of FORMATS) {
   test(`a sandbox folder of ${format} opens with its logins, tokens and mail, and trades on`, async (t) => {
     const { now, user, mail } = readFacts(format, "sandbox");
     const directory = await restoreFolder(format, now);
-    const sandbox = await startSandbox({ directory, lively: true });
+    const sandbox = await startSandbox({
+      directory,
+      lively: true,
+      ownsDatabase: true,
+    });
     t.after(() => sandbox.stop());
 
     assert.deepEqual(await sandbox.mailTo(user.email), mail);

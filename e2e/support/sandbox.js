@@ -6,6 +6,7 @@ import { createClient } from "../../dev/support/api-client.js";
 import { tieToThisProcess } from "../../dev/support/child-lifetime.js";
 import { codeInMail } from "../../dev/support/customer.js";
 import { temporaryFolder } from "../../dev/support/temporary-folder.js";
+import { createMigratedDatabase } from "../../server/test/support/database.js";
 import { createUser, signInAs } from "./users.js";
 
 /** Runs dev/sandbox.js as an outside program would, in a process group of its own. */
@@ -44,10 +45,14 @@ export async function launchSandbox(args, env) {
   };
 }
 
-/** A sandbox on free ports and a fresh folder. It is empty unless `lively`. */
+/**
+ * A sandbox on free ports and a fresh folder. It is empty unless `lively`. Unless it `ownsDatabase`, it gets one in
+ * the tests' cluster, which is much quicker than making its own.
+ */
 export async function startSandbox({
   lively = false,
   withApp = false,
+  ownsDatabase = false,
   directory = temporaryFolder("sandbox"),
   now,
   env,
@@ -59,7 +64,13 @@ export async function startSandbox({
     !lively && "--empty",
     now && `--now=${now}`,
   ].filter(Boolean);
-  const launch = () => launchSandbox(args, { LOG_LEVEL: "error", ...env });
+  const database = ownsDatabase ? null : await createMigratedDatabase();
+  const launch = () =>
+    launchSandbox(args, {
+      LOG_LEVEL: "error",
+      DATABASE_URL: database?.url ?? "",
+      ...env,
+    });
 
   const sandbox = {
     ...(await launch()),
@@ -95,7 +106,7 @@ export async function startSandbox({
       Object.assign(sandbox, await launch());
     },
 
-    stop: () => sandbox.end("SIGTERM"),
+    stop: () => sandbox.end("SIGTERM").finally(database?.drop),
   };
   return sandbox;
 }
