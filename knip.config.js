@@ -5,15 +5,14 @@ export default {
       entry: [".ci/*.js"],
       project: ["**/*.{js,cjs}", "!{android,ios}/**"],
 
-      // A packed Tare bundles them, for its two commands.
-      ignoreDependencies: ["@tare/dev", "@tare/server"],
+      // A packed Tare needs them for its two commands.
+      ignoreDependencies: ["@tare/dev", "@tare/server", "metro"],
     },
 
-    bench: { entry: ["run.js", "*/*.bench.js"] },
+    bench: { entry: ["*/*.bench.js"] },
 
     dev: {
       entry: [
-        "sandbox.js",
         "app/{index,config}.js",
         "app/standIns/*.js",
         "fake-server/serve.js",
