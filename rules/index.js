@@ -4,6 +4,7 @@ export * from "./decimal.js";
 export * from "./input/amount.js";
 export * from "./input/digits.js";
 export * from "./limits.js";
+export * from "./notices/index.js";
 export * from "./refusal.js";
 export * from "./symbols.js";
 export * from "./texts/index.js";

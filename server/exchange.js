@@ -3,6 +3,7 @@ import { openDatabase } from "./database/pool.js";
 import { accountFeature } from "./features/account/index.js";
 import { adminFeature, createOperators } from "./features/admin/index.js";
 import { authFeature } from "./features/auth/index.js";
+import { inboxFeature } from "./features/inbox/index.js";
 import { marketsFeature } from "./features/markets/index.js";
 import { positionsFeature } from "./features/positions/index.js";
 import { serviceFeature } from "./features/service/index.js";
@@ -10,7 +11,6 @@ import { tradeFeature } from "./features/trade/index.js";
 import { stakingFeature } from "./features/staking/index.js";
 import { walletFeature } from "./features/wallet/index.js";
 import { createCustody } from "./outside/custody.js";
-import { createMail } from "./outside/mail.js";
 import { createRateLimits } from "./http/rate-limits.js";
 import { createHttpServer, drain, listen } from "./http/server.js";
 import { createJobRunner } from "./jobs.js";
@@ -23,7 +23,13 @@ import {
   createSharedEngine,
 } from "./messaging/index.js";
 import { createMetrics, createMonitor } from "./monitoring/index.js";
-import { createNotices } from "./notices.js";
+import {
+  createAlerts,
+  createMail,
+  createNotices,
+  createNotifyUser,
+  noticeJobs,
+} from "./outbox/index.js";
 import { serveRealtime } from "./realtime/index.js";
 import { createVault } from "./secrets.js";
 import { createSequencer, sequencerJobs } from "./sequencer/index.js";
@@ -39,6 +45,7 @@ const FEATURES = [
   walletFeature,
   stakingFeature,
   serviceFeature,
+  inboxFeature,
   adminFeature,
 ];
 
@@ -67,7 +74,9 @@ function createContext({ config, clock, role, logDestination }) {
   context.rateLimits = createRateLimits(context);
   context.tokens = createAccessTokens(context);
   context.operators = createOperators(context);
-  Object.assign(context, createNotices(context));
+  context.notices = createNotices(context);
+  context.notifyUser = createNotifyUser(context);
+  context.alertOperator = createAlerts(context);
   context.engine = (ENGINE_BY_ROLE[role] ?? createSequencer)(context);
   context.markets = createMarketView(context);
   return context;
@@ -96,6 +105,7 @@ export function createExchange(options) {
   [
     ...sequencerJobs(context),
     ...features.flatMap((feature) => feature.jobs ?? []),
+    ...noticeJobs(context),
     mail.job,
   ].forEach(jobs.add);
 

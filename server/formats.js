@@ -1,6 +1,6 @@
 // How values are written for the API and for mail. A missing value is null, in the engine too.
 
-import { formatUnits, splitSymbol } from "@tare/rules";
+import { formatUnits } from "@tare/rules";
 
 // The records of one batch share their time, and making its text is slow.
 let latest = { timeMs: null, text: null };
@@ -18,13 +18,6 @@ export const formatJson = (value) =>
   JSON.stringify(value, (_, part) =>
     typeof part === "bigint" ? formatUnits(part) : part,
   );
-
-/** As mail writes it. */
-export function marketName(symbol) {
-  const { type, base, quote } = splitSymbol(symbol);
-
-  return type === "perp" ? `${base}/${quote} perpetual` : `${base}/${quote}`;
-}
 
 /** The body of a mail. A part that is missing leaves no gap. */
 export const paragraphs = (...texts) => texts.filter(Boolean).join("\n\n");

@@ -5,4 +5,3 @@ export * from "./credentials.js";
 export * from "./identity.js";
 export * from "./key-addresses.js";
 export * from "./names.js";
-export * from "./notifications.js";

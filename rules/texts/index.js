@@ -81,6 +81,7 @@ const FORMATS = {
   time: (value) =>
     `${new Date(value).toISOString().slice(0, 16).replace("T", " ")} UTC`,
   list: (values) => values.join(", "),
+  word: (value, language) => renderText(`words:${value}`, {}, language),
   refusal: renderRefusal,
 };
 

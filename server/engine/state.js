@@ -66,7 +66,7 @@ export class State {
       kind,
       topic,
       screen,
-      details: params,
+      params,
       createdAt: this.now,
     };
 

@@ -44,10 +44,19 @@ export function createMetrics() {
     registers,
   });
   for (const kind of ALERT_KINDS) alerts.inc({ kind }, 0);
+  const droppedMail = new Counter({
+    name: "tare_mail_dropped_total",
+    help: "Mails given up, because the mailbox does not exist or their retries ended",
+    labelNames: ["reason"],
+    registers,
+  });
+  for (const reason of ["no_mailbox", "expired"])
+    droppedMail.inc({ reason }, 0);
 
   return {
     registry,
     noteBatch: (commandCount) => batchSize.observe(commandCount),
+    noteDroppedMail: (reason) => droppedMail.inc({ reason }),
     noteAlert: (kind) => alerts.inc({ kind }),
 
     /** `startedAtMs` is from `performance.now()`. */

@@ -1,4 +1,5 @@
 import { Refusal } from "@tare/rules";
+import { USER_RECORDS } from "../outbox/index.js";
 import { presenterOf, TABLES } from "../records/index.js";
 import { Audiences } from "./audiences.js";
 import { callerWith } from "./requests.js";
@@ -31,15 +32,15 @@ function messageFor(caller, parts, changes) {
   return message;
 }
 
-function createUserChannel(engine, channel, parts) {
+function createUserChannel({ engine, bus }, channel, parts) {
   const audiences = new Audiences();
 
-  engine.onCommit(({ records }) => {
+  function tell(records) {
     if (audiences.isEmpty) return;
 
     const changesByUser = new Map();
     for (const part of parts) {
-      for (const record of records[part.table]) {
+      for (const record of records[part.table] ?? []) {
         if (audiences.has(record.userId))
           addTo(changesByUser, record.userId, { part, record });
       }
@@ -51,7 +52,10 @@ function createUserChannel(engine, channel, parts) {
         if (message) socket.emit(channel, message);
       }
     }
-  });
+  }
+
+  engine.onCommit(({ records }) => tell(records));
+  bus.subscribe(USER_RECORDS, tell);
 
   return (socket) => {
     const { userId } = callerWith(socket, "read");
@@ -71,8 +75,8 @@ function createUserChannel(engine, channel, parts) {
  * Gives, by channel, the function that subscribes a socket to its own user's records. Each feature declares its
  * parts of the messages as `channels: { [channel]: { [name]: part } }`:
  *
- * - `table`: which records the part lists
- * - `present(record)`: their shape, if it is not the one that the table describes
+ * - `table`: which records the part lists, of a batch or of a message on the bus topic `USER_RECORDS`
+ * - `schema` or `present(record)`: their shape, if it is not the one that the table describes
  * - `subaccountOf(record)`: whose API key may see the record; without it, no key may
  * - `single`: the latest record instead of a list
  * - `always`: an empty list instead of nothing
@@ -84,7 +88,7 @@ export function createUserChannels(context, features) {
     Object.entries(feature.channels ?? {}),
   )) {
     for (const [name, part] of Object.entries(parts)) {
-      const presenter = presenterOf(TABLES[part.table].schema);
+      const presenter = presenterOf(part.schema ?? TABLES[part.table].schema);
       const present = (record) => presenter(record, context);
       addTo(partsByChannel, channel, { present, ...part, name });
     }
@@ -93,7 +97,7 @@ export function createUserChannels(context, features) {
   return new Map(
     [...partsByChannel].map(([channel, parts]) => [
       channel,
-      createUserChannel(context.engine, channel, parts),
+      createUserChannel(context, channel, parts),
     ]),
   );
 }

@@ -2,6 +2,7 @@ import { attempt } from "@tare/rules";
 import { candlesOfFills } from "../market-data/candles.js";
 import { createMarketFeed } from "../market-data/feed.js";
 import { dayStartsAt } from "../market-data/rolling-day.js";
+import { createFillNotices } from "../outbox/fill-notices.js";
 import { selectRecords, TABLES } from "../records/index.js";
 import { createSlice } from "./due-work.js";
 import { toKeyRecord } from "./idempotency.js";
@@ -41,6 +42,7 @@ export async function loadEpoch(lease, clock, announce, faults) {
   }
 
   const feed = createMarketFeed(emit);
+  const addFillNotices = createFillNotices();
 
   /** A market may be listed with imported candles. */
   async function addToFeed(instruments) {
@@ -57,6 +59,7 @@ export async function loadEpoch(lease, clock, announce, faults) {
     const { nextId, records, levels, prices } = engine.takeChanges();
     const { settings, instruments, fills } = records;
     const candles = candlesOfFills(fills);
+    addFillNotices(records);
 
     if (instruments.length > 0) await addToFeed(instruments);
     await lease.write({ candles, idempotencyKeys, ...records }, nextId);

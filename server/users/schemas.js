@@ -4,11 +4,13 @@ import {
   normalizeCode,
   normalizeEmail,
   NOTIFICATION_TOPICS,
+  notificationSettings,
   passwordProblem,
 } from "@tare/rules";
 import { countries } from "countries-list";
 import { z } from "zod";
 import { input, output } from "../http/index.js";
+import { derive } from "../records/types.js";
 
 export const fields = {
   email: input.ruled(emailProblem, normalizeEmail),
@@ -51,7 +53,11 @@ export const User = z
     referralCode: z.string(),
     referredBy: output.uuid.nullable(),
     onboardingDone: z.boolean(),
-    notifications: z.record(NotificationTopic, NotificationChannels),
+    notifications: derive(
+      z.record(NotificationTopic, NotificationChannels),
+      ({ notifications }) => notificationSettings(notifications),
+    ),
+    language: z.string(),
     frozen: z.boolean(),
     withdrawalsHeldUntil: output.time.nullable(),
     createdAt: output.time,

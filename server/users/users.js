@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { DEFAULT_NOTIFICATIONS, Refusal } from "@tare/rules";
+import { Refusal } from "@tare/rules";
 import { randomCode } from "../secrets.js";
 
 const REFERRAL_CODE_LENGTH = 8;
@@ -8,7 +8,7 @@ const REFERRAL_CODE_LENGTH = 8;
 export const loadUser = ({ db, clock }, userId) =>
   db.row(
     `SELECT id, email, true AS email_verified, country, kyc_status, two_factor_enabled,
-            referral_code, referred_by, onboarding_done, notifications, created_at,
+            referral_code, referred_by, onboarding_done, notifications, language, created_at,
             EXISTS (SELECT FROM traders WHERE user_id = users.id AND frozen) AS frozen,
             CASE WHEN withdrawals_held_until > $2 THEN withdrawals_held_until END AS withdrawals_held_until,
             (SELECT rejection_reason FROM kyc_submissions
@@ -42,8 +42,8 @@ export async function insertUser(
   { email, passwordHash, country, referredBy },
 ) {
   await db.query(
-    `INSERT INTO users (id, email, password_hash, country, referred_by, referral_code, notifications, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+    `INSERT INTO users (id, email, password_hash, country, referred_by, referral_code, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
      ON CONFLICT DO NOTHING`,
     [
       randomUUID(),
@@ -52,7 +52,6 @@ export async function insertUser(
       country,
       referredBy,
       randomCode(REFERRAL_CODE_LENGTH),
-      DEFAULT_NOTIFICATIONS,
       new Date(clock.now()),
     ],
   );

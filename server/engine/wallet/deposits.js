@@ -50,8 +50,21 @@ function store(state, deposit, account, status) {
     updatedAt: state.now,
   };
   state.changes.put("deposits", record.id, record);
+  if (status === "completed" && record.userId) notifyOfArrival(state, record);
 
   return record;
+}
+
+function notifyOfArrival(state, deposit) {
+  const { id, userId, accountId, asset, amount, network, txHash } = deposit;
+
+  state.notify({
+    userId,
+    kind: "deposit_completed",
+    topic: "funds",
+    screen: "DepositDetail",
+    params: { id, subaccountId: accountId, asset, amount, network, txHash },
+  });
 }
 
 function credit(state, { id, asset, amount }, from, to) {

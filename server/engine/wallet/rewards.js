@@ -15,7 +15,7 @@ export function payRewards(state, { rewards }) {
   const waiting = [];
 
   for (const reward of rewards) {
-    const { id, userId, kind, asset, amount } = reward;
+    const { id, userId, kind, date, asset, amount } = reward;
     const to = state.traders.get(userId)?.main;
 
     if (!to) {
@@ -39,6 +39,13 @@ export function payRewards(state, { rewards }) {
         ...reward,
         status: "paid",
         paidAt: state.now,
+      });
+      state.notify({
+        userId,
+        kind: "reward_paid",
+        topic: "rewards",
+        screen: kind === "referral_rebate" ? "Referral" : "Staking",
+        params: { subaccountId: to.id, rewardKind: kind, date, asset, amount },
       });
     }
   }

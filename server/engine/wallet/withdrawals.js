@@ -157,12 +157,40 @@ function finish(state, withdrawal, ending) {
     returnFreeWithdrawal(state, from.trader, withdrawal);
   }
 
-  return advance(state, withdrawal, {
+  const ended = advance(state, withdrawal, {
     status,
     txHash,
     reasonCode,
     reason,
     underReview: false,
+  });
+  notifyOfWithdrawal(state, ended, `withdrawal_${status}`);
+
+  return ended;
+}
+
+function notifyOfWithdrawal(state, withdrawal, kind) {
+  const { id, userId, subaccountId, asset, amount, fee } = withdrawal;
+  const { network, address, memo, txHash, reasonCode, reason } = withdrawal;
+
+  state.notify({
+    userId,
+    kind,
+    topic: "funds",
+    screen: "WithdrawalDetail",
+    params: {
+      id,
+      subaccountId,
+      asset,
+      amount,
+      fee,
+      network,
+      address,
+      memo,
+      txHash,
+      cause: reasonCode,
+      reason,
+    },
   });
 }
 

@@ -1,3 +1,4 @@
+import { texts } from "@tare/rules";
 import { z } from "zod";
 import {
   loadUser,
@@ -13,12 +14,14 @@ const updatePreferences = (db, userId, changes) =>
       [userId],
     );
     for (const [topic, channels] of Object.entries(changes.notifications)) {
-      Object.assign(notifications[topic], channels);
+      notifications[topic] = { ...notifications[topic], ...channels };
     }
 
     await tx.query(
-      "UPDATE users SET notifications = $2, onboarding_done = coalesce($3, onboarding_done) WHERE id = $1",
-      [userId, notifications, changes.onboardingDone],
+      `UPDATE users SET notifications = $2, onboarding_done = coalesce($3, onboarding_done),
+         language = coalesce($4, language)
+       WHERE id = $1`,
+      [userId, notifications, changes.onboardingDone, changes.language],
     );
   });
 
@@ -35,10 +38,11 @@ export const meRoutes = (context) => [
     method: "PATCH",
     path: "/me",
     summary:
-      "Change notification settings, or dismiss the onboarding checklist",
+      "Change notification settings or the language of mail, or dismiss the onboarding checklist",
     access: "session",
     body: z.strictObject({
       onboardingDone: z.boolean().optional(),
+      language: z.enum(Object.keys(texts.store.data)).optional(),
       notifications: z
         .partialRecord(NotificationTopic, NotificationChannels.partial())
         .default({}),

@@ -2,7 +2,6 @@ import { DAY_MS, MINUTE_MS, symbolOf, TOKEN, utcDay } from "@tare/rules";
 import { ENTRY_MAKERS, priceBeforeTrading } from "./entries.js";
 import { addNewFills } from "./fill-totals.js";
 import { payDueRewards } from "./payment.js";
-import { mailPaidRewards } from "./reward-mail.js";
 
 export const CREDITS_JOB = "daily-credits";
 
@@ -90,6 +89,5 @@ async function reportReviews({ db, alertOperator }) {
 export async function runDailyCredits(context) {
   await enterFinishedDays(context);
   await payDueRewards(context);
-  await mailPaidRewards(context);
   await reportReviews(context);
 }

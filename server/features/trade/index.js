@@ -1,6 +1,5 @@
 import { batchRoute } from "./batches.js";
 import { cancelRoutes } from "./cancelling.js";
-import { fillDigestJob } from "./fill-digests.js";
 import { historyRoutes } from "./history.js";
 import { placeRoutes } from "./placing.js";
 
@@ -13,7 +12,6 @@ export const tradeFeature = (context) => ({
     batchRoute(context),
     ...historyRoutes(context),
   ],
-  jobs: [fillDigestJob(context)],
   channels: {
     orders: {
       orders: { table: "orders", subaccountOf },

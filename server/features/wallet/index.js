@@ -11,7 +11,6 @@ import { webhookRoutes } from "./custody/webhook.js";
 import { depositRoutes } from "./deposits.js";
 import { exportRoutes } from "./exports.js";
 import { portfolioRoutes } from "./portfolio.js";
-import { settlementMailJob } from "./settlement-mail.js";
 import { statementRoutes } from "./statement.js";
 import { subaccountRoutes } from "./subaccounts.js";
 import { transferRoutes } from "./transfers.js";
@@ -40,6 +39,6 @@ const ROUTES = [
 
 export const walletFeature = (context) => ({
   routes: ROUTES.flatMap((createRoutes) => createRoutes(context)),
-  jobs: [...custodyJobs(context), settlementMailJob(context)],
+  jobs: custodyJobs(context),
   channels: { account: ACCOUNT_PARTS },
 });

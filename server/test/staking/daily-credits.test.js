@@ -176,7 +176,7 @@ test("a reward is mailed only to those who ask for that", async () => {
       .filter(({ subject }) => subject === "Your staking reward for 2027-01-06")
       .map(({ text }) => text.trim());
   assert.deepEqual(await rewardMails(ana), [
-    "1 TARE is now in your main subaccount.",
+    "You earned 1 TARE.\n\nSubaccount: Main",
   ]);
   assert.deepEqual(await rewardMails(ben), []);
 });

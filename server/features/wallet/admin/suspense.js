@@ -4,7 +4,6 @@ import { idParams, output, queueRoute } from "../../../http/index.js";
 import { findAsset } from "../assets.js";
 import { takeGuard } from "../../../sequencer/index.js";
 import { destination } from "../schemas.js";
-import { SETTLEMENT_MAIL_JOB } from "../settlement-mail.js";
 import { payeeId } from "./house.js";
 
 const HeldDeposit = z.object({
@@ -35,7 +34,6 @@ async function resolveDeposit(context, depositId, accountId) {
     checkpoint,
   });
 
-  await context.jobs.runNow(SETTLEMENT_MAIL_JOB);
   return credited;
 }
 

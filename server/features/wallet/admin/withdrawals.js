@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { idParams, input, queueRoute } from "../../../http/index.js";
 import { Withdrawal } from "../schemas.js";
-import { SETTLEMENT_MAIL_JOB } from "../settlement-mail.js";
 
 const UnfinishedWithdrawal = Withdrawal.omit({
   subaccountId: true,
@@ -48,7 +47,6 @@ export const withdrawalAdminRoutes = (context) => [
         withdrawalId: id,
         reason,
       });
-      await context.jobs.runNow(SETTLEMENT_MAIL_JOB);
       return rejected;
     },
   },

@@ -1,5 +1,4 @@
 import { MINUTE_MS, SECOND_MS } from "@tare/rules";
-import { SETTLEMENT_MAIL_JOB } from "../settlement-mail.js";
 import { reportHeldDeposits } from "./deposit-events.js";
 import { followFeed } from "./feed.js";
 import { reconcile } from "./reconciliation.js";
@@ -15,7 +14,6 @@ const REPORT_JOB = "waiting-withdrawals";
 
 async function followFeedAndTell(context) {
   await followFeed(context);
-  await context.jobs.runNow(SETTLEMENT_MAIL_JOB);
   await reportHeldDeposits(context);
 }
 

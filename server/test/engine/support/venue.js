@@ -129,11 +129,11 @@ export class Venue {
     return this.balance(HOUSE_ACCOUNT_IDS[name], asset).available;
   }
 
-  /** The details of what the operator, or else the user named, has been told. */
+  /** The params of what the operator, or else the user named, has been told. */
   notices(kind, userId = null) {
     return this.rows("notices")
       .filter((notice) => notice.kind === kind && notice.userId === userId)
-      .map(({ details }) => details);
+      .map(({ params }) => params);
   }
 
   book(instrument = SPOT_SOL) {

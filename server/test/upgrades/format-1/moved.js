@@ -6,6 +6,17 @@
  */
 export const MOVED = {
   cursors: { from: "checkpoints" },
+  // What waited for its mail is now a notice, as notices/upgrade.test.js shows.
+  deposits: { columns: { is_mailed: null } },
+  withdrawals: { columns: { is_mailed: null } },
+  rewards: { columns: { is_mailed: null } },
+  fill_digests: { from: null },
+  mail_outbox: { columns: { bulk: "priority = 3" } },
+  notices: {
+    columns: {
+      details: "params || jsonb_build_object('reasonCode', params -> 'cause')",
+    },
+  },
   idempotency_keys: {
     columns: { result: `replace(result, '"params":{},', '')` },
   },
