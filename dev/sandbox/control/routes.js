@@ -1,10 +1,12 @@
-import { DAY_MS, MINUTE_MS, Refusal } from "@tare/rules";
+import { DAY_MS, MINUTE_MS } from "@tare/rules";
 import { audit } from "@tare/server/audit/index.js";
 import { toList } from "@tare/server/http/index.js";
 import { authenticatorCode } from "../../support/customer.js";
 import { catchUpWithCustody } from "../custody.js";
 import { catchUpWithMail } from "../mail.js";
+import { sandboxRefusal } from "../refusal.js";
 import { createUser } from "../users.js";
+import { crash } from "./crash.js";
 import { readOverview } from "./overview.js";
 import * as schemas from "./schemas.js";
 
@@ -39,14 +41,14 @@ async function setPrices({ market }, prices) {
 async function moveClock({ clock, market }, { now }) {
   const readClock = () => new Date(clock.now()).toISOString();
   if (now < clock.now() - CLOCK_SLACK_MS) {
-    throw new Refusal(
+    throw sandboxRefusal(
       "clock_backwards",
       `The clock only moves forward, and it is ${readClock()} now.`,
       "now",
     );
   }
   if (now > clock.now() + LONGEST_MOVE_DAYS * DAY_MS) {
-    throw new Refusal(
+    throw sandboxRefusal(
       "clock_too_far",
       `One move is at most ${LONGEST_MOVE_DAYS} days, and it is ${readClock()} now.`,
       "now",
@@ -68,9 +70,12 @@ const readCode = ({ clock }, { secret }) => ({
 
 async function findApp({ app }) {
   if (!app)
-    throw new Refusal("not_found", "This sandbox was started with --no-app.");
+    throw sandboxRefusal(
+      "not_found",
+      "This sandbox was started with --no-app.",
+    );
   if (!(await app.isBuilt))
-    throw new Refusal(
+    throw sandboxRefusal(
       "internal_error",
       "The app's build failed. The terminal says why.",
     );
@@ -85,6 +90,7 @@ export const CONTROL_ROUTES = [
   ["post", "/deposits", schemas.Deposit, sendDeposit],
   ["post", "/custody", schemas.Custody, setCustody],
   ["post", "/prices", schemas.Prices, setPrices],
+  ["post", "/crash", schemas.Coin, crash],
   ["post", "/clock", schemas.Time, moveClock],
   ["get", "/audit", schemas.Nothing, runAudit],
   ["post", "/kyc", schemas.Applicant, approveIdentity],

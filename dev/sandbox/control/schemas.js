@@ -51,6 +51,9 @@ const base32 = z
 
 export const Secret = z.object({ secret: base32 });
 export const Prices = amountsOf(COINS, input.positiveDecimal);
+export const Coin = z.object({
+  asset: z.enum(COINS.map(({ asset }) => asset)),
+});
 export const Time = z.object({ now: timeMs });
 export const Applicant = z.object({ email: z.string().min(1) });
 export const Nothing = z.object({});

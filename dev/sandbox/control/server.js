@@ -1,12 +1,13 @@
 import http from "node:http";
 import path from "node:path";
-import { notFound, Refusal } from "@tare/rules";
+import { notFound } from "@tare/rules";
 import { createJsonReader } from "@tare/server/http/body.js";
 import { sendRefusal } from "@tare/server/http/errors.js";
 import { parseInput, toRefusal } from "@tare/server/http/index.js";
 import { listen } from "@tare/server/http/server.js";
 import express from "express";
 import { ROOT } from "../../scripts/run.js";
+import { sandboxRefusal } from "../refusal.js";
 import { CONTROL_ROUTES } from "./routes.js";
 
 const readBody = createJsonReader();
@@ -19,7 +20,7 @@ function refuseOtherSites({ headers, hostname }, response, next) {
     !headers.origin || headers.origin === `http://${headers.host}`;
 
   if (!isLocal || !isOwnPage)
-    throw new Refusal(
+    throw sandboxRefusal(
       "forbidden",
       "The sandbox takes orders only from its own page and from programs on this computer.",
     );

@@ -75,6 +75,7 @@ export async function openMarket(sandbox, isLively) {
     );
     prices.set(newPrices);
     await publish(coins);
+    await sandbox.exchange.context.engine.submit({ type: "finishWork" });
   }
 
   async function moveClock(targetMs) {

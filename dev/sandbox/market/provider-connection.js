@@ -1,5 +1,6 @@
 import { Refusal, SECOND_MS } from "@tare/rules";
 import { openSocket, whenConnected } from "../../support/socket.js";
+import { sandboxRefusal } from "../refusal.js";
 
 const ACK_TIMEOUT_MS = 30 * SECOND_MS;
 
@@ -23,7 +24,7 @@ export function createProviderConnection({ api, exchange }, { key }) {
 
     async send(event, message) {
       if (!socket.connected)
-        throw new Refusal(
+        throw sandboxRefusal(
           "unavailable",
           "A provider has lost its connection. Try again.",
         );

@@ -2,11 +2,14 @@ import {
   formatUnits,
   multiplyDown,
   parseUnits,
+  roundUpTo,
 } from "../../../rules/decimal.js";
 import { readAmount } from "../../../rules/input/amount.js";
 import { MINUTE_MS } from "../../../rules/time.js";
 import { callControl } from "./control.js";
 import { copyButton, row } from "./elements.js";
+
+const CENT = parseUnits("0.01");
 
 function typedAmount({ value }) {
   const { units, problem } = readAmount(value);
@@ -24,6 +27,24 @@ function scaledPrice(asset, price, factor) {
   return formatUnits(multiplyDown(parseUnits(price), parseUnits(factor)));
 }
 
+async function crash(asset) {
+  const { price, liquidations, paidByInsurance } = await callControl("crash", {
+    asset,
+  });
+  const howMany =
+    ["No position was", "One position was"][liquidations] ??
+    `${liquidations} positions were`;
+  const paid = parseUnits(paidByInsurance);
+
+  return [
+    `${asset} crashed to ${price} USDT.`,
+    `${howMany} liquidated.`,
+    paid > 0n
+      ? `Insurance paid ${formatUnits(roundUpTo(paid, CENT))} USDT.`
+      : "",
+  ].join(" ");
+}
+
 /** What each form does, by its id. Each gets its fields, the pressed button's value and the overview, and gives what to show. */
 export const ACTIONS = {
   async deposit(fields) {
@@ -34,10 +55,12 @@ export const ACTIONS = {
     return `Sent ${amount} ${target.asset} to ${email}.`;
   },
 
-  async price(fields, factor, { prices }) {
+  async price(fields, move, { prices }) {
     const asset = fields.asset.value;
-    const price = factor
-      ? scaledPrice(asset, prices[asset], factor)
+    if (move === "crash") return crash(asset);
+
+    const price = move
+      ? scaledPrice(asset, prices[asset], move)
       : typedAmount(fields.price);
 
     await callControl("prices", { [asset]: price });

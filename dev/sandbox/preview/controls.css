@@ -70,6 +70,11 @@ button[aria-pressed="true"] {
   font-size: 13px;
 }
 
+.danger {
+  background: color-mix(in srgb, var(--error) 7%, transparent);
+  color: var(--error);
+}
+
 output {
   color: var(--gold);
   font-weight: 600;

@@ -118,6 +118,7 @@
             <button value="1.02">+2%</button>
             <button value="1.1">+10%</button>
           </div>
+          <button value="crash" class="danger">Crash 20%</button>
           <output></output>
         </form>
 
