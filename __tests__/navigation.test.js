@@ -10,6 +10,7 @@ function mockScreen(name, options) {
   return { name, component: Blank, ...options };
 }
 
+jest.mock("../src/hooks/useExchange", () => ({ useExchange: () => ({}) }));
 jest.mock("../src/features/account", () => ({
   screens: [mockScreen("Account")],
 }));

@@ -1,9 +1,14 @@
 import { DAY_MS, MINUTE_MS } from "@tare/rules";
+import { waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
 import { USERS } from "../../dev/fake-server/fixtures/account";
 import { api, endSession, syncServerTime } from "../../src/services";
 import { renewedAccessToken } from "../../src/services/session/accessToken";
+import {
+  keepSigningOut,
+  restoreSignOuts,
+} from "../../src/services/session/signOuts";
 import { getTokens } from "../../src/services/session/tokens";
 import { store } from "../../src/store";
 import { signIn, waitForCalls, withFakeServer } from "../support/fakeServer";
@@ -38,6 +43,15 @@ test("an error that is not the exchange's own leaves the outcome unknown", async
   await expect(api.post("/orders", {})).rejects.toMatchObject({
     code: "unreachable",
     outcomeUnknown: true,
+  });
+});
+
+test("a proxy's 413 is a refusal that names the size", async () => {
+  server.refuse("POST /kyc", { status: 413, message: "Entity too large" });
+
+  await expect(api.post("/kyc", {})).rejects.toMatchObject({
+    reason: expect.stringMatching("too large to send"),
+    outcomeUnknown: false,
   });
 });
 
@@ -119,6 +133,23 @@ test("a refresh that lands after sign-out does not sign back in", async () => {
   await expect(renewal).rejects.toMatchObject({ code: "session_expired" });
   expect(getTokens()).toBeUndefined();
   await waitForCalls(server, "POST /auth/logout", 1);
+});
+
+test("a sign-out that found no connection ends the session in a later run", async () => {
+  server.loseRequest("POST /auth/logout");
+  await endSession();
+  await waitForCalls(server, "POST /auth/logout", 1);
+
+  server.restore("POST /auth/logout");
+  server.revokeAccessTokens();
+  await restoreSignOuts();
+  keepSigningOut()();
+
+  await waitFor(() =>
+    expect(phone.keychain).not.toHaveProperty(["keychain:tare.signOuts"]),
+  );
+  expect(server.callsTo("POST /auth/refresh")).toHaveLength(1);
+  expect(server.callsTo("POST /auth/logout")).toHaveLength(3);
 });
 
 test("one user's request is never repeated with the next user's token", async () => {

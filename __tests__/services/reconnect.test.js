@@ -54,8 +54,9 @@ async function dropSocket() {
 }
 
 test(
-  "a dropped socket is tried again after 1, 2, 4 … 30 s, and after a success from 1 s",
+  "a dropped socket is tried again after 1, 2, 4 … 30 s, and after a success from 1 s less its jitter",
   whileConnected(async () => {
+    const random = jest.spyOn(Math, "random").mockReturnValue(0);
     await dropSocket();
 
     const waits = [];
@@ -69,8 +70,53 @@ test(
     secondsToNextAttempt();
     await nextEvent("ticker");
 
+    random.mockReturnValue(0.8);
     await dropSocket();
-    expect(secondsToNextAttempt()).toBe(1);
+    random.mockRestore();
+    expect(secondsToNextAttempt()).toBe(0.8);
+  }),
+);
+
+test(
+  "a handshake that a busy server refuses is tried again, with the same token",
+  whileConnected(async () => {
+    server.refuse("handshake", { status: 429, code: "rate_limited" });
+    await dropSocket();
+    server.openSockets();
+
+    secondsToNextAttempt();
+    await nextEvent("connect_error");
+    server.restore("handshake");
+    expect(secondsToNextAttempt()).toBeGreaterThan(1.4);
+
+    await nextEvent("ticker");
+    expect(server.callsTo("POST /auth/refresh")).toEqual([]);
+  }),
+);
+
+test(
+  "a silent link stops trading after 7 s, and is replaced after 15 s",
+  whileConnected(async () => {
+    jest.advanceTimersByTime(6_999);
+    expect(connection().arePricesLive).toBe(true);
+    jest.advanceTimersByTime(1);
+    expect(connection()).toMatchObject({ arePricesLive: false, isLive: true });
+
+    jest.advanceTimersByTime(8_000);
+    expect(connection().isLive).toBe(false);
+  }),
+);
+
+test(
+  "ticks that come 10 s late count as silence",
+  whileConnected(async () => {
+    await syncServerTime();
+    jest.advanceTimersByTime(7_000);
+    server.moveClock(-10_000);
+    server.tick();
+
+    while ((await nextEvent("ticker")).items.length === 0);
+    expect(connection().arePricesLive).toBe(false);
   }),
 );
 
@@ -115,7 +161,10 @@ test(
     server.moveClock(14.5 * MINUTE_MS);
     await syncServerTime();
 
-    jest.advanceTimersByTime(15_000);
+    jest.advanceTimersByTime(10_000);
+    server.tick();
+    await nextEvent("ticker");
+    jest.advanceTimersByTime(5_000);
     await until(() => server.callsTo("authenticate").length === 1);
 
     const [{ accessToken }] = server.callsTo("authenticate");

@@ -5,6 +5,7 @@ import { endSession, queryClient, queryKeys } from "../../src/services";
 import { ApiError } from "../../src/services/api/ApiError";
 import { restoreCache, saveCache } from "../../src/services/query/storedCache";
 import { getTokens } from "../../src/services/session/tokens";
+import { writeStored } from "../../src/services/storage";
 import { signIn, withFakeServer } from "../support/fakeServer";
 
 withFakeServer();
@@ -40,6 +41,27 @@ test("data comes back after a relaunch, even if its last renewal failed", async 
 test("one user's stored data never shows to another", async () => {
   await relaunchAs(USERS[1]);
   expect(queryClient.getQueryCache().getAll()).toEqual([]);
+});
+
+test("of what release 1.0 stored, favourites open and the rest is read afresh", async () => {
+  const queryOf = (queryKey, data) => ({
+    queryKey,
+    queryHash: JSON.stringify(queryKey),
+    state: { data, dataUpdatedAt: 1, status: "success", fetchStatus: "idle" },
+  });
+  queryClient.clear();
+  await writeStored("cache", {
+    userId: USERS[0].id,
+    queries: [
+      queryOf(["favourites"], ["SPOT_SOL_USDT"]),
+      queryOf(BALANCES_KEY, BALANCES),
+    ],
+  });
+
+  await restoreCache(USERS[0].id);
+  expect(queryClient.getQueriesData({})).toEqual([
+    [queryKeys.favourites(), ["SPOT_SOL_USDT"]],
+  ]);
 });
 
 test("signing out erases the data from memory and from storage", async () => {

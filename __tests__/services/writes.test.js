@@ -1,6 +1,7 @@
 import { MINUTE_MS } from "@tare/rules";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { phone } from "../../dev/app/phone";
 import { useWrite } from "../../src/hooks";
 import { api } from "../../src/services";
 import { Button } from "../../src/shared/components";
@@ -21,10 +22,12 @@ const onSuccess = jest.fn();
 
 const BUY = { side: "buy", quantity: "2" };
 const CHECKING = /Checking whether this went through/;
+const MISSED = /This didn’t go through/;
 
 const useOrder = () =>
   useWrite((body, options) => api.post("/orders", body, options), {
     name: "order",
+    describe: ({ quantity }) => `Buy ${quantity} SOL`,
     onSuccess,
   });
 
@@ -35,6 +38,7 @@ const OrderForm = () => {
     <>
       <WriteStatus write={write} />
       <Button label="Buy" onPress={() => write.submit(BUY)} />
+      <Button label="Edit" onPress={write.clearError} />
     </>
   );
 };
@@ -46,11 +50,18 @@ const sentKeys = () =>
 const waitForSuccesses = (count) =>
   waitFor(() => expect(onSuccess).toHaveBeenCalledTimes(count));
 
-async function buyAndLoseReply() {
-  server.loseReply("POST /orders");
+/** `loss` is "loseReply" or "loseRequest". The question is lost too, until `mendLink`. */
+async function buyAnd(loss) {
+  server[loss]("POST /orders");
+  server.loseRequest("POST /outcomes");
   press("Buy");
   await screen.findByText(CHECKING);
+  await waitForCalls(server, "POST /outcomes", 1);
+}
+
+function mendLink() {
   server.restore("POST /orders");
+  server.restore("POST /outcomes");
 }
 
 beforeEach(async () => {
@@ -75,40 +86,67 @@ describe("a form", () => {
     expect(await placedOrders()).toHaveLength(2);
   });
 
-  test("places one order when a reply is lost and the user taps Retry", async () => {
-    await buyAndLoseReply();
+  test("takes no second order while a reply is lost, and then settles by itself", async () => {
+    await buyAnd("loseReply");
     press("Buy");
-    press("Retry");
+    mendLink();
     await waitForSuccesses(1);
 
     const orders = await placedOrders();
     expect(orders).toHaveLength(1);
     expect(sentKeys()).toEqual(Array(2).fill(orders[0].clientOrderId));
     expect(onSuccess).toHaveBeenCalledWith(orders[0], BUY);
+    expect(screen.queryByText(CHECKING)).toBeNull();
   });
 
-  test("is still checking when it is opened again", async () => {
-    await buyAndLoseReply();
+  test("says that a lost request did nothing, and sends the same again only on Retry", async () => {
+    await buyAnd("loseRequest");
     screen.rerender(<OrderForm key="reopened" />);
+    mendLink();
+
+    await screen.findByText(MISSED);
+    expect(screen.getByText("Buy 2 SOL")).toBeVisible();
+    expect(await placedOrders()).toEqual([]);
 
     press("Retry");
     await waitForSuccesses(1);
-    expect(await placedOrders()).toHaveLength(1);
+    expect(await placedOrders()).toMatchObject([BUY]);
   });
 
-  test("does not call a write failed because its retry met a rate limit", async () => {
-    await buyAndLoseReply();
-    server.refuse("POST /orders", {
+  test("offers no Retry of what the form no longer shows", async () => {
+    await buyAnd("loseRequest");
+    press("Edit");
+    mendLink();
+
+    await screen.findByText(MISSED);
+    expect(screen.queryByText("Retry")).toBeNull();
+  });
+
+  test("that was left tells of a lost request in a toast, and again when it is opened", async () => {
+    await buyAnd("loseRequest");
+    screen.rerender(<></>);
+    mendLink();
+
+    await waitFor(() =>
+      expect(phone.toasts).toEqual([
+        "An earlier request didn’t go through\nBuy 2 SOL",
+      ]),
+    );
+    screen.rerender(<OrderForm />);
+    expect(screen.getByText(MISSED)).toBeVisible();
+  });
+
+  test("does not call a write failed because its question met a rate limit", async () => {
+    await buyAnd("loseReply");
+    server.refuse("POST /outcomes", {
       status: 429,
       code: "rate_limited",
       reason: "Slow down.",
     });
+    await waitForCalls(server, "POST /outcomes", 2);
 
-    press("Retry");
-    await screen.findByText(CHECKING);
-
-    expect(sentKeys()).toHaveLength(2);
-    expect(screen.queryByText("Slow down.")).toBeNull();
+    mendLink();
+    await waitForSuccesses(1);
   });
 
   test("shows the server's reason for a refusal", async () => {

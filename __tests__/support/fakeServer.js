@@ -8,7 +8,9 @@ import { CODE, PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
 import { startFakeServer } from "../../dev/fake-server/index";
 import { api, beginSession, queryClient } from "../../src/services";
 import * as config from "../../src/services/config";
+import { restoreSignOuts } from "../../src/services/session/signOuts";
 import { setTokens } from "../../src/services/session/tokens";
+import { writeId, writes } from "../../src/services/writes/writes";
 import {
   connectionChanged,
   preferencesChanged,
@@ -20,6 +22,9 @@ const FIRST_STATE = store.getState();
 
 notifyManager.setNotifyFunction(act);
 
+export const dropWritesFromMemory = () =>
+  writes.all().forEach((write) => writes.set(writeId(write), undefined));
+
 /** Gives each test of the file a fresh fake server, and an app that has never run. */
 export function withFakeServer() {
   const server = {};
@@ -27,6 +32,7 @@ export function withFakeServer() {
   beforeEach(async () => {
     Object.assign(server, await startFakeServer());
     jest.replaceProperty(config, "API_URL", server.url);
+    await restoreSignOuts();
   });
 
   afterEach(async () => {
@@ -37,6 +43,7 @@ export function withFakeServer() {
     store.dispatch(preferencesChanged(FIRST_STATE.preferences));
     store.dispatch(connectionChanged(FIRST_STATE.connection));
     queryClient.clear();
+    dropWritesFromMemory();
     onlineManager.setOnline(true);
 
     await Promise.all([AsyncStorage.clear(), server.stop()]);

@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import XMLHttpRequest from "xhr2";
 
 import { resetPhone } from "../../dev/app/phone";
 import "../../src/locales";
@@ -17,6 +18,8 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("react-native-bootsplash", () => ({ hide: jest.fn(async () => {}) }));
+
+global.XMLHttpRequest = XMLHttpRequest;
 
 // Modules are compiled on first use, which a busy machine can stretch past the default second.
 configure({ asyncUtilTimeout: 15_000 });

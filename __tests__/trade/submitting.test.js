@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
+import { BOOK } from "../../dev/fake-server/fixtures/markets";
 import { ROUTES } from "../../src/routes";
 import { openScreen } from "../../src/routes";
 import {
@@ -8,7 +9,15 @@ import {
   waitForCalls,
   withFakeServer,
 } from "../support/fakeServer";
-import { enter, field, openTrade, sentOrders, submit, tap } from "./steps";
+import {
+  chooseType,
+  enter,
+  field,
+  openTrade,
+  sentOrders,
+  submit,
+  tap,
+} from "./steps";
 
 jest.mock("../../src/routes", () => ({ openScreen: jest.fn() }));
 
@@ -39,8 +48,9 @@ test("a refusal shows the server's reason in the form and keeps what was typed",
   expect(screen.queryByText(reason)).toBeNull();
 });
 
-test("after a lost reply, Retry repeats the key and makes one order", async () => {
+test("an order whose reply is lost settles by itself, as one order", async () => {
   server.loseReply("POST /orders");
+  server.loseRequest("POST /outcomes");
   await openTrade(server);
   enter(QUANTITY, "1");
 
@@ -49,7 +59,7 @@ test("after a lost reply, Retry repeats the key and makes one order", async () =
   expect(screen.queryByText("Confirm order")).toBeNull();
 
   server.restore("POST /orders");
-  await tap("Retry");
+  server.restore("POST /outcomes");
   await sheetClosed();
 
   const [first, second] = server.callsTo("POST /orders");
@@ -64,6 +74,7 @@ test("after a lost reply, Retry repeats the key and makes one order", async () =
 
 test("closing the sheet while an order is being checked keeps the form from sending another", async () => {
   server.loseReply("POST /orders");
+  server.loseRequest("POST /outcomes");
   await openTrade(server);
   enter(QUANTITY, "1");
   await submit();
@@ -75,6 +86,59 @@ test("closing the sheet while an order is being checked keeps the form from send
   expect(screen.getByText("Buy 1 SOL on SOL/USDT in Main")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Retry" })).toBeEnabled();
   expect(screen.getByRole("button", { name: "Buy SOL" })).toBeDisabled();
+});
+
+test("a market order and its Retry carry the limit that was reviewed, though the book has moved", async () => {
+  server.loseRequest("POST /orders");
+  await openTrade(server);
+  await chooseType(/^Market/);
+  enter(QUANTITY, "1");
+  await tap("Buy SOL");
+  await screen.findByLabelText("Price limit (highest): 101.10");
+
+  server.emit("book:SPOT_SOL_USDT", {
+    type: "snapshot",
+    epoch: 1,
+    seq: 11,
+    bids: [],
+    asks: [["104.1", "9"]],
+  });
+  await screen.findByLabelText("Ask 9.000 at 104.10", {
+    includeHiddenElements: true,
+  });
+  await tap("Confirm order");
+
+  await screen.findByText(/^This didn’t go through/);
+  expect(screen.getByText(/at no worse than 101.1$/)).toBeOnTheScreen();
+  server.restore("POST /orders");
+  await tap("Retry");
+  await sheetClosed();
+
+  expect(sentOrders(server).map(({ worstPrice }) => worstPrice)).toEqual([
+    "101.1",
+    "101.1",
+  ]);
+});
+
+test("a market order waits for prices after a drop, and then for a new book", async () => {
+  await openTrade(server);
+  await chooseType(/^Market/);
+  enter(QUANTITY, "1");
+  const buy = () => screen.getByRole("button", { name: "Buy SOL" });
+
+  server.closeSockets();
+  await screen.findByText("Waiting for live prices");
+  expect(buy()).toBeDisabled();
+
+  server.withholdSnapshots();
+  server.openSockets();
+  await waitForCalls(server, "subscribe book:SPOT_SOL_USDT", 2);
+  server.tick();
+  await screen.findByText("Waiting for the order book");
+  expect(buy()).toBeDisabled();
+
+  server.emit("book:SPOT_SOL_USDT", { type: "snapshot", ...BOOK });
+  await waitFor(() => expect(buy()).toBeEnabled());
 });
 
 test("a rooted phone confirms with a 2FA code, and a wrong one is put right on the sheet", async () => {

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@tare/rules";
+import { MINUTE_MS, SECOND_MS } from "@tare/rules";
 import { useCallback } from "react";
 
 import { api, queryKeys } from "../services";
@@ -6,11 +6,14 @@ import { useRead } from "./useRead";
 
 const SELDOM_CHANGES = { staleTime: 10 * MINUTE_MS };
 
+// No channel tells when an asset's deposits or withdrawals are paused or resumed.
+const WATCHED = { staleTime: 10 * SECOND_MS, refetchInterval: 10 * SECOND_MS };
+
 export const useSettings = () =>
   useRead(queryKeys.settings(), () => api.get("/settings"), SELDOM_CHANGES);
 
 export const useAssets = () =>
-  useRead(queryKeys.assets(), () => api.getAll("/assets"), SELDOM_CHANGES);
+  useRead(queryKeys.assets(), () => api.getAll("/assets"), WATCHED);
 
 export const useInstruments = (options) =>
   useRead(queryKeys.instruments(), () => api.getAll("/instruments"), {

@@ -1,21 +1,72 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useEffect, useId, useSyncExternalStore } from "react";
+import { useSelector } from "react-redux";
+import useLatestCallback from "use-latest-callback";
 
 import { queryClient } from "../services";
 import {
-  forgetWrite,
+  dismissWrite,
+  formsInView,
+  isUnsettled,
+  noteEdit,
   retryWrite,
   startWrite,
+  statusesInView,
+  writeId,
   writes,
 } from "../services/writes/writes";
+import { selectUserId } from "../store";
 import { useIsOnline } from "./clientState";
 
+const RETRIED_FROM = ["checking", "missed"];
+
+function useFormInView(id, finish) {
+  const isFocused = useIsFocused();
+  const finishLatest = useLatestCallback(finish);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+
+    formsInView.set(id, finishLatest);
+    return () => {
+      if (formsInView.get(id) === finishLatest) formsInView.delete(id);
+    };
+  }, [id, isFocused, finishLatest]);
+
+  useEffect(
+    () => () => {
+      if (writes.get(id)?.status === "refused") dismissWrite(id);
+    },
+    [id],
+  );
+}
+
+/** For the part that shows what became of a write. An outcome stays until it has been seen there. */
+export function useOutcomeInView({ id, status }) {
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+
+    const view = { id };
+    statusesInView.add(view);
+    return () => {
+      statusesInView.delete(view);
+      if (writes.get(id)?.status === status) dismissWrite(id);
+    };
+  }, [id, status, isFocused]);
+}
+
 /**
- * One confirmed action, with one idempotency key until its outcome is known.
+ * One action, which is applied at most once. If its answer is lost, the server is asked what became of it, and until
+ * then no other write of that `name` can start. `WriteStatus` shows all of this.
  *
- * `send(variables, options)` makes the request and hands `options` on to `api`.
- * With a `name`, a write that is still being checked is found again when its screen reopens. Unless it
- * `isPrivate`, it is also found after a relaunch: its variables are kept on the disk, without the 2FA code.
- * `describe(variables)` words what Retry would send, since by then the form may show something else.
+ * - `send(variables, options)` makes one request and hands `options` on to `api`. What follows belongs in `onSuccess`.
+ * - `recover(variables)` reads the result of a write that was applied, where repeating the request would be costly.
+ * - `describe(variables)` words what was sent, since the form may come to show something else.
+ * - A write with a `name` is found again when its screen reopens and, unless it `isPrivate`, after a relaunch.
+ *
+ * The form calls `clearError` on every edit.
  */
 export function useWrite(send, options = {}) {
   const ownName = useId();
@@ -24,19 +75,17 @@ export function useWrite(send, options = {}) {
     isPrivate,
     invalidates = [],
     describe,
+    recover,
     onSuccess,
   } = options;
 
   const isOnline = useIsOnline();
+  const userId = useSelector(selectUserId);
+  const id = writeId({ userId, name });
   const write = useSyncExternalStore(
-    useCallback((repaint) => writes.listen(name, repaint), [name]),
-    () => writes.get(name),
+    useCallback((repaint) => writes.listen(id, repaint), [id]),
+    () => writes.get(id),
   );
-
-  const clearError = useCallback(() => {
-    if (writes.get(name)?.status === "refused") forgetWrite(name);
-  }, [name]);
-  useEffect(() => clearError, [clearError]);
 
   function finish(result, variables) {
     for (const queryKey of invalidates) {
@@ -44,32 +93,46 @@ export function useWrite(send, options = {}) {
     }
     onSuccess?.(result, variables);
   }
+  useFormInView(id, finish);
 
   async function submit(variables) {
     if (!isOnline) return;
 
-    const isKept = name !== ownName && !isPrivate;
-    await startWrite({ name, isKept, send, variables, onSuccess: finish });
+    await startWrite({
+      userId,
+      name,
+      isKept: name !== ownName && !isPrivate,
+      description: describe?.(variables),
+      send,
+      recover,
+      variables,
+      onSuccess: finish,
+    });
   }
 
-  const isSending = write?.status === "sending";
-  const isChecking = write?.status === "checking";
+  const { status, error, variables, description } = write ?? {};
 
   return {
+    id,
     submit,
-    retry: () => retryWrite({ name, send, onSuccess: finish }),
-    dismiss: () => forgetWrite(name),
-    clearError,
-    canSubmit: isOnline && !isSending && !isChecking,
+    retry: () => retryWrite(id),
+    clearError: useCallback(() => noteEdit(id), [id]),
+    canSubmit: isOnline && !isUnsettled(write),
+    canRetry:
+      isOnline &&
+      RETRIED_FROM.includes(status) &&
+      Boolean(write.send) &&
+      !write.isEdited,
     isOnline,
-    isSending,
-    isChecking,
-    isUnsettled: isSending || isChecking,
-    description: isChecking ? describe?.(write.variables) : undefined,
+    status,
+    isSending: status === "sending",
+    isChecking: status === "checking",
+    isUnsettled: isUnsettled(write),
+    description: description ?? (variables && describe?.(variables)),
     sentAtMs: write?.startedAtMs,
-    error: write?.error,
-    errorOf: (field) =>
-      write?.error?.field === field ? write.error.reason : undefined,
-    variables: write?.variables,
+    progress: write?.progress,
+    error,
+    errorOf: (field) => (error?.field === field ? error.reason : undefined),
+    variables,
   };
 }

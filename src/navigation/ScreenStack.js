@@ -1,15 +1,34 @@
 import { createStackNavigator } from "@react-navigation/stack";
 
+import { ROUTES } from "../routes";
 import { AboveTabBarContext } from "../shared/components";
+import { UpdateGate } from "../shared/status";
 
 const Stack = createStackNavigator();
 
 // A card that may grow with its content would make a list draw every row.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
-const aboveTabBar = ({ children }) => (
-  <AboveTabBarContext value>{children}</AboveTabBarContext>
-);
+/** An app that is too old still lets its user get out of the market, which on a rooted phone needs 2FA, and sign out. */
+const OPEN_WHEN_OUTDATED = [
+  ROUTES.POSITIONS,
+  ROUTES.OPEN_ORDERS,
+  ROUTES.ORDER_DETAIL,
+  ROUTES.ACCOUNT,
+  ROUTES.TWO_FACTOR,
+];
+
+const inTab =
+  (hidesTabBar) =>
+  ({ route, children }) => (
+    <AboveTabBarContext value={!hidesTabBar}>
+      {OPEN_WHEN_OUTDATED.includes(route.name) ? (
+        children
+      ) : (
+        <UpdateGate>{children}</UpdateGate>
+      )}
+    </AboveTabBarContext>
+  );
 
 export const ScreenStack = ({ screens, initialRouteName, isInTab }) => (
   <Stack.Navigator
@@ -21,7 +40,7 @@ export const ScreenStack = ({ screens, initialRouteName, isInTab }) => (
         key={name}
         name={name}
         component={component}
-        layout={isInTab && !hidesTabBar ? aboveTabBar : undefined}
+        layout={isInTab ? inTab(hidesTabBar) : undefined}
       />
     ))}
   </Stack.Navigator>

@@ -68,9 +68,9 @@ export function stayConnected() {
     watchConnection("hasNetwork", (hasNetwork) =>
       hasNetwork ? connect() : reconnectLater(),
     ),
-    // A dead link can look open for minutes; silence on `ticker` gives it away.
-    watchConnection("arePricesStale", (arePricesStale) => {
-      if (arePricesStale && connection().isLive) reconnectLater();
+    // There is no need to sit out the backoff once the server is known to be there.
+    watchConnection("isReachable", (isReachable) => {
+      if (isReachable && !connection().isLive) connect();
     }),
     onNewTokens(({ accessToken }) => {
       authenticate(accessToken);

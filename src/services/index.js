@@ -1,7 +1,9 @@
-export { api } from "./api/client";
 export { serverNow, syncServerTime } from "./api/serverTime";
 export { reportError } from "./crashReports/reporter";
+export { appVersion } from "./device/details";
+export { showToast } from "./device/toast";
 export { queryClient } from "./query/queryClient";
 export { CHANGED_BY_TRADING, queryKeys } from "./query/queryKeys";
+export { api } from "./session/api";
 export { beginSession, endSession, readDeviceToken } from "./session/session";
-export { CODE_FIELD } from "./writes/storedWrites";
+export { CODE_FIELD } from "./writes/writes";

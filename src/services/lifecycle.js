@@ -12,19 +12,22 @@ import { syncServerTime } from "./api/serverTime";
 import { stayConnected, watchConnectivity } from "./connectivity";
 import { readDeviceDetails } from "./device/details";
 import { announce, listenToPush } from "./notices/announcer";
+import { renewEachDay } from "./query/dayChange";
+import { applyInstruments } from "./query/liveUpdates";
 import { keepCacheSaved, restoreCache, saveCache } from "./query/storedCache";
+import { keepSigningOut, restoreSignOuts } from "./session/signOuts";
 import { restoreTokens, setTokens } from "./session/tokens";
 import { followAccount } from "./socket/account";
+import { subscribe } from "./socket/connection";
 import { followTickers, restoreTickers } from "./socket/tickers";
 import { stopAll } from "./stopAll";
 import { readStored, writeStored } from "./storage";
-import { restoreWrites } from "./writes/writes";
+import { keepWritesSettled, restoreWrites } from "./writes/writes";
 
 async function restoreSession({ userId, email }) {
   const [stored] = await Promise.all([
     readStored("selection"),
     restoreCache(userId),
-    restoreWrites(userId),
   ]);
 
   store.dispatch(signedIn({ userId, email, isNewAccount: false }));
@@ -40,6 +43,8 @@ export async function restoreApp() {
     restoreTokens(),
     readDeviceDetails(),
     restoreTickers(),
+    restoreWrites(),
+    restoreSignOuts(),
   ]);
 
   store.dispatch(deviceDescribed(device));
@@ -65,6 +70,8 @@ export function startServices(pushService) {
   return stopAll(
     watchConnectivity(),
     keepCacheSaved(),
+    keepWritesSettled(),
+    keepSigningOut(),
     watch((state) => state.selection, saveSelection),
     watch(
       (state) => state.preferences,
@@ -75,6 +82,8 @@ export function startServices(pushService) {
       stopAll(
         stayConnected(),
         followTickers(),
+        subscribe("instruments", { onMessage: applyInstruments }),
+        renewEachDay(),
         followAccount((message) => announce(message, pushService)),
         // The system may end an app in the background without a word.
         saveCache,

@@ -1,7 +1,7 @@
 import Clipboard from "@react-native-clipboard/clipboard";
 import i18next from "i18next";
 
-import { showToast } from "./components/overlays/showToast";
+import { showToast } from "../services";
 
 export function copyText(text) {
   Clipboard.setString(text);

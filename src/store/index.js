@@ -8,8 +8,10 @@ export {
 } from "./records";
 export {
   selectIsSignedIn,
+  selectUserId,
   sessionExpired,
   signedIn,
   signedOut,
 } from "./session";
+export { sheetChanged, sheetClosed, sheetOpened } from "./sheets";
 export { runWhile, store, watch } from "./store";

@@ -32,6 +32,7 @@ export const connection = createRecord("connection", {
   hasNetwork: true,
   isReachable: true,
   isLive: false,
+  arePricesLive: false,
   arePricesStale: false,
 });
 

@@ -1,8 +1,13 @@
-import { combineSlices, configureStore } from "@reduxjs/toolkit";
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+} from "@reduxjs/toolkit";
 
 import { drafts } from "./drafts";
 import { connection, device, preferences, selection } from "./records";
 import { session } from "./session";
+import { sheets } from "./sheets";
 
 const reduceSlices = combineSlices(
   connection,
@@ -11,6 +16,7 @@ const reduceSlices = combineSlices(
   preferences,
   selection,
   session,
+  sheets,
 );
 
 // What one user chose or typed never reaches the next.
@@ -22,30 +28,36 @@ function reducer(state, action) {
     ...next,
     drafts: drafts.getInitialState(),
     selection: selection.getInitialState(),
+    sheets: sheets.getInitialState(),
   };
 }
 
-export const store = configureStore({ reducer });
+const listeners = createListenerMiddleware({
+  onError(error) {
+    throw error;
+  },
+});
+
+export const store = configureStore({
+  reducer,
+  middleware: (getDefault) =>
+    getDefault({
+      // A sheet may hold amounts in units, and is never serialized.
+      serializableCheck: {
+        ignoredPaths: ["sheets"],
+        ignoredActionPaths: ["payload.values"],
+      },
+    }).prepend(listeners.middleware),
+});
 
 /** Calls `effect` whenever the selected value changes. Returns the function that stops it. */
-export function watch(select, effect) {
-  let last = select(store.getState());
-  let isWatching = true;
-
-  const unsubscribe = store.subscribe(() => {
-    const value = select(store.getState());
-    if (!isWatching || value === last) return;
-
-    last = value;
-    effect(value);
+export const watch = (select, effect) =>
+  listeners.startListening({
+    predicate: (action, state, before) => select(state) !== select(before),
+    effect(action, { getState }) {
+      effect(select(getState()));
+    },
   });
-
-  return () => {
-    // Redux still calls a listener that is removed during a dispatch.
-    isWatching = false;
-    unsubscribe();
-  };
-}
 
 /** Keeps something running for as long as the condition holds. `start` returns its own clean-up. */
 export function runWhile(selectCondition, start) {

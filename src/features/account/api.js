@@ -7,7 +7,8 @@ export const changeNotifications = (notifications) =>
 
 export const closeAccount = (body) => api.delete("/me", { body });
 
-export const submitIdentity = (identity) => api.post("/kyc", identity);
+export const submitIdentity = (identity, options) =>
+  api.post("/kyc", identity, options);
 
 export const beginTwoFactor = () => api.post("/auth/2fa/setup");
 
@@ -22,20 +23,23 @@ export const changePassword = (body) => api.post("/auth/password/change", body);
 
 export const listSessions = () => api.getAll("/sessions");
 
-export const signOutSession = ({ id }) => api.delete(`/sessions/${id}`);
+export const signOutSession = ({ id }, options) =>
+  api.delete(`/sessions/${id}`, options);
 
 export const listApiKeys = () => api.getAll("/api-keys");
 
 export const createApiKey = (body) => api.post("/api-keys", body);
 
-export const deleteApiKey = ({ id }) => api.delete(`/api-keys/${id}`);
+export const deleteApiKey = ({ id }, options) =>
+  api.delete(`/api-keys/${id}`, options);
 
 export const createSubaccount = ({ name }, options) =>
   api.post("/subaccounts", { name }, options);
 
-export const renameSubaccount = ({ id, name }) =>
-  api.patch(`/subaccounts/${id}`, { name });
+export const renameSubaccount = ({ id, name }, options) =>
+  api.patch(`/subaccounts/${id}`, { name }, options);
 
-export const deleteSubaccount = ({ id }) => api.delete(`/subaccounts/${id}`);
+export const deleteSubaccount = ({ id }, options) =>
+  api.delete(`/subaccounts/${id}`, options);
 
 export const readReferral = () => api.get("/referral");

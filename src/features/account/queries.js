@@ -1,6 +1,7 @@
 import { SECOND_MS } from "@tare/rules";
 
-import { useMe, useRead } from "../../hooks";
+import { formatRate } from "../../helpers/formatNumber";
+import { useExchange, useMe, useRead } from "../../hooks";
 import { queryClient, queryKeys } from "../../services";
 import { listApiKeys, listSessions, readReferral } from "./api";
 
@@ -24,6 +25,13 @@ export const useWatchedMe = () =>
   });
 
 export const useReferral = () => useRead(queryKeys.referral(), readReferral);
+
+/** The figures that texts about referrals quote. */
+export function useReferralTerms() {
+  const { referralShare, referralDays } = useExchange().limits;
+
+  return { share: formatRate(referralShare), days: referralDays };
+}
 
 /** Shows at once what the server has confirmed. */
 export async function updateMe(changes) {

@@ -11,7 +11,12 @@ export { useTradeCode } from "./hooks/useTradeCode";
 export { CancelOrderButton } from "./components/orders/CancelButtons";
 export { OrderTags } from "./components/orders/OrderTags";
 export { SideTag } from "./components/orders/SideTag";
-export { describeStopChange, modeName, priceTerms } from "./helpers/orderWords";
+export {
+  describeStopChange,
+  modeName,
+  priceTerms,
+  withPriceLimit,
+} from "./helpers/orderWords";
 export { pnlAt, toRulesPosition } from "./helpers/rulesInput";
 export { orderNotes } from "./helpers/orderNotes";
 

@@ -6,5 +6,5 @@ export const sendTransfer = (body, options) =>
 export const sendWithdrawal = (body, options) =>
   api.post("/withdrawals", body, options);
 
-export const downloadCsv = (path, query) =>
-  api.get(path, query, { asText: true });
+export const downloadCsv = (path, query, onReceive) =>
+  api.get(path, query, { asText: true, onReceive });

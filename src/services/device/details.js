@@ -22,3 +22,5 @@ export const readDeviceDetails = async () => ({
   os: `${DeviceInfo.getSystemName()} ${DeviceInfo.getSystemVersion()}`,
   rooted: await isRooted(),
 });
+
+export const appVersion = () => DeviceInfo.getVersion();

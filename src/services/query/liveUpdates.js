@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@tare/rules";
+import throttle from "lodash/throttle";
 
-import { throttle } from "../throttle";
 import { queryClient } from "./queryClient";
 import { queryKeys } from "./queryKeys";
 
@@ -19,6 +19,7 @@ const DERIVED_FROM = {
   subaccounts: ["subaccounts", "portfolio"],
   rewards: ["rewards", "referral"],
   stake: ["stake", "portfolio"],
+  notices: ["me"],
 };
 
 const outdatedFamilies = new Set();
@@ -94,4 +95,11 @@ export function applyToCache(message) {
   });
 
   refetchDerived(message);
+}
+
+/** Takes a message of the `instruments` channel: a halt, a new listing or changed terms. */
+export function applyInstruments({ items }) {
+  patchList(queryKeys.instruments(), (known) => [
+    ...new Map([...known, ...items].map((row) => [row.symbol, row])).values(),
+  ]);
 }

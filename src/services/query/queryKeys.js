@@ -8,6 +8,7 @@ const family =
  */
 export const queryKeys = {
   me: family("me"),
+  exchange: family("exchange"),
   instruments: family("instruments"),
   assets: family("assets"),
   settings: family("settings"),

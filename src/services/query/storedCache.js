@@ -1,10 +1,14 @@
-import { dehydrate, hydrate } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from "@tanstack/react-query-persist-client";
 import { SECOND_MS } from "@tare/rules";
+import throttle from "lodash/throttle";
 
-import { getTokens } from "../session/tokens";
+import { selectUserId, store } from "../../store";
+import { appVersion } from "../device/details";
 import { stopAll } from "../stopAll";
 import { readStored, writeStored } from "../storage";
-import { throttle } from "../throttle";
 import { queryClient } from "./queryClient";
 import { queryKeys } from "./queryKeys";
 
@@ -13,6 +17,9 @@ const SAVE_INTERVAL_MS = 3 * SECOND_MS;
 
 // Android cannot read back an entry of more than 2 MB.
 const MAX_CHARACTERS = 500_000;
+
+/** What every version of the app stores in the same shape. The rest may lack a field that a screen now needs. */
+const LASTING_FAMILIES = ["favourites"];
 
 const FAMILIES = Object.keys(queryKeys);
 const rankOf = (query) => FAMILIES.indexOf(query.queryKey[0]);
@@ -36,41 +43,66 @@ const withoutFailure = (query) => ({
   },
 });
 
-function queriesToKeep() {
-  const { queries } = dehydrate(queryClient, {
-    shouldDehydrateQuery: (query) =>
-      rankOf(query) >= 0 && query.state.data !== undefined,
-    serializeData: firstPageOnly,
-  });
-
-  const kept = [];
+function mostNeeded(queries) {
   let room = MAX_CHARACTERS;
 
-  for (const query of queries.map(withoutFailure).sort(byNeed)) {
-    room -= JSON.stringify(query).length;
-    if (room < 0) break;
-    kept.push(query);
-  }
-  return kept;
+  return queries.sort(byNeed).filter((query) => {
+    if (room >= 0) room -= JSON.stringify(query).length;
+    return room >= 0;
+  });
 }
+
+/** The library's `buster` is the user's id, so that nobody opens another's data. */
+const persister = {
+  persistClient: ({ buster, clientState }) =>
+    writeStored(STORED_NAME, {
+      version: appVersion(),
+      userId: buster,
+      queries: mostNeeded(clientState.queries.map(withoutFailure)),
+    }),
+
+  async restoreClient() {
+    const stored = await readStored(STORED_NAME);
+    if (!stored) return undefined;
+
+    const queries = stored.queries.filter(
+      ({ queryKey: [family] }) =>
+        stored.version === appVersion() || LASTING_FAMILIES.includes(family),
+    );
+
+    // However old, it is better than nothing offline. Each query knows its own age.
+    const timestamp = Date.now();
+    return { buster: stored.userId, timestamp, clientState: { queries } };
+  },
+
+  removeClient: () => writeStored(STORED_NAME, null),
+};
 
 export async function saveCache() {
-  const userId = getTokens()?.userId;
-  if (!userId) return;
+  const buster = selectUserId(store.getState());
+  if (!buster) return;
 
-  await writeStored(STORED_NAME, { userId, queries: queriesToKeep() });
+  await persistQueryClientSave({
+    queryClient,
+    persister,
+    buster,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        rankOf(query) >= 0 && query.state.data !== undefined,
+      serializeData: firstPageOnly,
+    },
+  });
 }
 
-export async function restoreCache(userId) {
-  const stored = await readStored(STORED_NAME);
-  if (stored?.userId === userId) hydrate(queryClient, stored);
-}
+export const restoreCache = (userId) =>
+  persistQueryClientRestore({ queryClient, persister, buster: userId });
 
 export async function eraseCache() {
   queryClient.removeQueries();
-  await writeStored(STORED_NAME, null);
+  await persister.removeClient();
 }
 
+// The library's own subscription would copy the whole cache at every change.
 export function keepCacheSaved() {
   const saveSoon = throttle(saveCache, SAVE_INTERVAL_MS);
 
@@ -78,5 +110,5 @@ export function keepCacheSaved() {
     if (action?.type === "success") saveSoon();
   });
 
-  return stopAll(unsubscribe, saveSoon.flush);
+  return stopAll(unsubscribe, saveSoon.cancel);
 }

@@ -34,7 +34,7 @@ async function renew(session) {
     // A timeout, a rate limit or an outage says nothing against the session.
     if (error.status !== 401) throw error;
 
-    if (isCurrent()) await expireSession();
+    if (isCurrent()) await expireSession(error.code);
     throw sessionOver();
   }
 }

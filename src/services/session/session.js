@@ -1,11 +1,12 @@
 import { sessionExpired, signedIn, signedOut, store } from "../../store";
-import { send } from "../api/http";
 import { readSecret, writeSecret } from "../device/keychain";
 import { queryClient } from "../query/queryClient";
 import { queryKeys } from "../query/queryKeys";
 import { eraseCache } from "../query/storedCache";
-import { forgetWrites, restoreWrites } from "../writes/writes";
+import { signOutOnServer } from "./signOuts";
 import { getTokens, setTokens } from "./tokens";
+
+const FINAL_ENDINGS = ["account_closed", "account_locked"];
 
 const deviceTokenName = (email) => `device.${email}`;
 
@@ -20,29 +21,25 @@ export async function beginSession(grant, { isNewAccount = false } = {}) {
   await writeSecret(deviceTokenName(email), deviceToken);
   await setTokens({ userId, email, accessToken, refreshToken });
 
-  if (store.getState().session.userId !== userId) await restoreWrites(userId);
   queryClient.removeQueries();
   queryClient.setQueryData(queryKeys.me(), user);
   store.dispatch(signedIn({ userId, email, isNewAccount }));
 }
 
 async function leave(action) {
-  // The tokens go first: without them, nothing that the action stops can save the cache again.
   const erasingTokens = setTokens(undefined);
   store.dispatch(action);
 
   await Promise.all([erasingTokens, eraseCache()]);
 }
 
-/** The server ended the session. The user's place and forms wait for their return. */
-export const expireSession = () => leave(sessionExpired());
+/** The server ended the session, with a refusal's `code`. If the user can return, their place and forms wait. */
+export const expireSession = (code) =>
+  leave(FINAL_ENDINGS.includes(code) ? signedOut(code) : sessionExpired());
 
-/** The user ended the session. Nothing of theirs is kept. */
+/** The user ended the session. Leaving never waits for the network. */
 export async function endSession() {
-  const accessToken = getTokens()?.accessToken;
-  await Promise.all([forgetWrites(), leave(signedOut())]);
+  const tokens = getTokens();
 
-  // Leaving never waits for the network. With its tokens erased, a session that
-  // the server did not hear about is of no use to anyone, and expires by itself.
-  send("POST", "/auth/logout", { accessToken }).catch(() => {});
+  await Promise.all([leave(signedOut()), tokens && signOutOnServer(tokens)]);
 }

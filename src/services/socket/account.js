@@ -19,5 +19,5 @@ export function followAccount(announce) {
     onJoin: () => queryClient.invalidateQueries(),
   });
 
-  return stopAll(leaveOrders, leaveAccount, refetchOutdated.flush);
+  return stopAll(leaveOrders, leaveAccount, refetchOutdated.cancel);
 }

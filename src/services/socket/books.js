@@ -4,7 +4,7 @@ import { createKeyedStore } from "../keyedStore";
 import { resubscribe, subscribe } from "./connection";
 import { createPainter } from "./painter";
 
-/** Each symbol's last painted `{ bids, asks }`: `[price, size]` strings, best first. */
+/** Each symbol's last painted `{ bids, asks, isLive }`. Levels are `[price, size]` strings, best first. */
 export const books = createKeyedStore();
 
 const replicas = new Map();
@@ -14,10 +14,17 @@ const lowestFirst = (a, b) => (a.priceUnits < b.priceUnits ? -1 : 1);
 const levelsOf = (side) =>
   [...side.values()].sort(lowestFirst).map(({ level }) => level);
 
-const paint = createPainter((symbol) => {
-  const { bids, asks } = replicas.get(symbol);
-  books.set(symbol, { bids: levelsOf(bids).reverse(), asks: levelsOf(asks) });
-});
+function paintNow(symbol) {
+  const { bids, asks, isLive } = replicas.get(symbol);
+
+  books.set(symbol, {
+    bids: levelsOf(bids).reverse(),
+    asks: levelsOf(asks),
+    isLive,
+  });
+}
+
+const paint = createPainter(paintNow);
 
 function applyLevels(side, levels) {
   for (const level of levels) {
@@ -39,21 +46,30 @@ function apply(symbol, { seq, bids, asks }) {
 
 export function followBook(symbol) {
   const channel = `book:${symbol}`;
-  let awaitsSnapshot = true;
 
   function onSnapshot(snapshot) {
-    const { epoch } = snapshot;
-    awaitsSnapshot = false;
-    replicas.set(symbol, { epoch, bids: new Map(), asks: new Map() });
+    replicas.set(symbol, {
+      epoch: snapshot.epoch,
+      bids: new Map(),
+      asks: new Map(),
+      isLive: true,
+    });
     apply(symbol, snapshot);
   }
 
+  // The book stays on screen until the next snapshot, but nothing is priced from it.
+  function onLeave() {
+    if (!replicas.has(symbol)) return;
+
+    replicas.get(symbol).isLive = false;
+    paintNow(symbol);
+  }
+
   function onDelta(delta) {
-    if (awaitsSnapshot) return;
-    const { epoch, seq } = replicas.get(symbol);
+    const { epoch, seq, isLive } = replicas.get(symbol) ?? {};
+    if (!isLive) return;
 
     if (delta.epoch !== epoch || delta.seq > seq + 1) {
-      awaitsSnapshot = true;
       resubscribe(channel);
     } else if (delta.seq === seq + 1) {
       apply(symbol, delta);
@@ -61,6 +77,7 @@ export function followBook(symbol) {
   }
 
   return subscribe(channel, {
+    onLeave,
     onMessage: (message) =>
       message.type === "snapshot" ? onSnapshot(message) : onDelta(message),
   });

@@ -7,6 +7,7 @@ import { API_URL } from "../config";
 import { renewedAccessToken, validAccessToken } from "../session/accessToken";
 
 const MAX_BACKOFF_MS = 30 * SECOND_MS;
+const JITTER = 0.25;
 const PASSING_REFUSALS = ["unavailable", "rate_limited"];
 
 const channels = new Map();
@@ -15,29 +16,36 @@ let socket = null;
 let retryTimer = null;
 let failures = 0;
 
-function join(name) {
-  socket.emit("subscribe", name, ({ ok, code }) => {
-    if (ok) channels.get(name)?.onJoin?.();
-    else if (PASSING_REFUSALS.includes(code)) reconnectLater();
+/** Resolves once the server has answered for good. */
+const join = (name) =>
+  new Promise((resolve) => {
+    socket.emit("subscribe", name, ({ ok, code }) => {
+      if (ok) channels.get(name)?.onJoin?.();
+
+      if (PASSING_REFUSALS.includes(code)) reconnectLater();
+      else resolve();
+    });
   });
-}
 
 export function disconnect() {
   clearTimeout(retryTimer);
   socket?.off().offAny().disconnect();
   socket = null;
 
+  channels.forEach((channel) => channel.onLeave?.());
   store.dispatch(connectionChanged({ isLive: false }));
 }
 
-/** Gives up on the socket, if there is one, and tries again after 1, 2, 4 … 30 s. */
+/** Gives up on the socket, if there is one, and tries again within 1, 2, 4 … 30 s. */
 export function reconnectLater() {
   if (!socket) return;
   disconnect();
 
   const delayMs = Math.min(2 ** failures * SECOND_MS, MAX_BACKOFF_MS);
   failures += 1;
-  retryTimer = setTimeout(open, delayMs);
+
+  // Phones that were dropped together must not all come back together.
+  retryTimer = setTimeout(open, delayMs * (1 - JITTER * Math.random()));
 }
 
 function open() {
@@ -62,13 +70,13 @@ function open() {
   }
 
   attempt.on("connect", () => {
-    failures = 0;
-    for (const name of channels.keys()) join(name);
+    // A server that takes the socket and then refuses its channels is still struggling.
+    Promise.all([...channels.keys()].map(join)).then(() => (failures = 0));
     store.dispatch(connectionChanged({ isLive: true }));
   });
 
-  attempt.on("connect_error", () => {
-    const wasTokenRefused = token && !attempt.active;
+  attempt.on("connect_error", ({ data }) => {
+    const wasTokenRefused = token && data?.code === "unauthorized";
     if (wasTokenRefused) renewedAccessToken(token).then(onDrop, onDrop);
     else onDrop();
   });
@@ -92,7 +100,7 @@ export function authenticate(accessToken) {
 
 /**
  * Holds a channel open, across reconnects, until every subscriber has left.
- * Its messages go to one `{ onMessage, onJoin }`, the first subscriber's, so each is applied once.
+ * Its messages go to one `{ onMessage, onJoin, onLeave }`, the first subscriber's, so each is applied once.
  */
 export function subscribe(name, reader) {
   const channel = channels.get(name) ?? { ...reader, subscribers: 0 };
@@ -106,12 +114,14 @@ export function subscribe(name, reader) {
     if (channel.subscribers > 0) return;
 
     channels.delete(name);
+    channel.onLeave?.();
     if (socket?.connected) socket.emit("unsubscribe", name);
   };
 }
 
 /** Asks for a channel's first message again. */
 export function resubscribe(name) {
+  channels.get(name).onLeave?.();
   socket.emit("unsubscribe", name);
   join(name);
 }

@@ -1,4 +1,4 @@
-import { throttle } from "../throttle";
+import throttle from "lodash/throttle";
 
 const PAINT_INTERVAL_MS = 250;
 

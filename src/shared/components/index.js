@@ -60,7 +60,7 @@ export { TabPages } from "./layout/TabPages";
 export { Dialog } from "./overlays/Dialog";
 export { OptionSheet } from "./overlays/OptionSheet";
 export { Sheet } from "./overlays/Sheet";
-export { showToast } from "./overlays/showToast";
+export { showToast } from "../../services";
 
 export { EmptyState } from "./states/EmptyState";
 export { NoMatches } from "./states/NoMatches";

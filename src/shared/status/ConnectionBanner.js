@@ -1,7 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import { useArePricesStale, useIsOnline } from "../../hooks";
-import { Notice } from "../components";
+import { Notice, Text } from "../components";
+
+// Each other reason of `useTradingBlock` lasts, and has a banner or a notice of its own.
+const PASSING_BLOCKS = ["silent", "noBook"];
 
 export const ConnectionBanner = () => {
   const { t } = useTranslation("status");
@@ -11,5 +14,23 @@ export const ConnectionBanner = () => {
   if (isOnline && !isStale) return null;
   return (
     <Notice banner tone="warning" message={t(isStale ? "stale" : "offline")} />
+  );
+};
+
+/** Says beside a button what it is waiting for. */
+export const AwaitedPrices = ({ block }) => {
+  const { t } = useTranslation("status");
+
+  return (
+    PASSING_BLOCKS.includes(block) && (
+      <Text
+        aria-live="polite"
+        variant="caption"
+        color="warningText"
+        align="center"
+      >
+        {t(`blocks.${block}`)}
+      </Text>
+    )
   );
 };

@@ -1,6 +1,11 @@
-export { ConnectionBanner } from "./ConnectionBanner";
+export { AwaitedPrices, ConnectionBanner } from "./ConnectionBanner";
 export { CrashBoundary } from "./CrashBoundary";
-export { OfflineNotice } from "./OfflineNotice";
+export { Download } from "./Progress";
 export { RootedWarning } from "./RootedWarning";
-export { WriteButton } from "./WriteButton";
-export { WriteStatus } from "./WriteStatus";
+export { UpdateGate } from "./UpdateGate";
+export {
+  OfflineNotice,
+  WriteButton,
+  WriteOutcome,
+  WriteStatus,
+} from "./WriteStatus";

@@ -13,7 +13,7 @@ import {
   Text,
   ValueRow,
 } from "../../../shared/components";
-import { REFERRAL_TERMS } from "../helpers/referralTerms";
+import { useReferralTerms } from "../queries";
 import { PointList } from "./PointList";
 
 const STEP_ICONS = { share: "send", join: "user-plus", earn: "gift" };
@@ -70,24 +70,21 @@ const Earnings = ({ referral }) => {
 
 export const ReferralSummary = ({ referral }) => {
   const { t } = useTranslation("account");
+  const terms = useReferralTerms();
 
   return (
     <View style={styles.summary}>
       <Hero
         drawing="referral"
-        title={t("referral.pitch", REFERRAL_TERMS)}
-        lead={t("referral.lead", REFERRAL_TERMS)}
+        title={t("referral.pitch", terms)}
+        lead={t("referral.lead", terms)}
       />
       <View style={styles.cards}>
         <CodeCard code={referral.code} />
         <Earnings referral={referral} />
       </View>
       <Section title={t("referral.how")} gap={8}>
-        <PointList
-          textKey="referral.steps"
-          icons={STEP_ICONS}
-          values={REFERRAL_TERMS}
-        />
+        <PointList textKey="referral.steps" icons={STEP_ICONS} values={terms} />
       </Section>
       <Section title={t("referral.history")} />
     </View>

@@ -1,9 +1,9 @@
-import { DUST_LIMIT_USD, parseUnits } from "@tare/rules";
+import { parseUnits } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatAmount, formatUsd } from "../../../helpers/formatNumber";
-import { useMe, useSavedPassword } from "../../../hooks";
+import { useExchange, useMe, useSavedPassword } from "../../../hooks";
 import { endSession } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { usePortfolio } from "../../../shared/subaccounts";
@@ -21,13 +21,13 @@ const remainsOf = ({ assets, staking }) => ({
 });
 
 /** What is left, in words, if it is so little that the user may give it up. */
-function dustOf({ assets, unpricedAssets, totalUsd }) {
+function dustOf({ assets, unpricedAssets, totalUsd }, { dustLimitUsd }) {
   const held = assets.filter(({ total }) => isAnyHeld(total));
   const isDust =
     held.length > 0 &&
     held.every(({ available, total }) => available === total) &&
     unpricedAssets.length === 0 &&
-    parseUnits(totalUsd) < DUST_LIMIT_USD;
+    parseUnits(totalUsd) < dustLimitUsd;
   if (!isDust) return null;
 
   return {
@@ -41,6 +41,7 @@ function dustOf({ assets, unpricedAssets, totalUsd }) {
 export function useCloseAccount() {
   const { t } = useTranslation("account");
   const { data: me } = useMe();
+  const { limits } = useExchange();
   const portfolio = usePortfolio();
   const savedPassword = useSavedPassword();
   const [isAsking, setIsAsking] = useState(false);
@@ -50,7 +51,7 @@ export function useCloseAccount() {
 
   // Consent is to these amounts, so a deposit that arrives meanwhile withdraws it.
   const [amountsGivenUp, setAmountsGivenUp] = useState(null);
-  const dust = portfolio.data && dustOf(portfolio.data);
+  const dust = portfolio.data && dustOf(portfolio.data, limits);
   const forfeitDust = dust?.amounts === amountsGivenUp;
 
   async function confirm(proof) {

@@ -6,24 +6,15 @@ import { readMe, submitIdentity } from "../api";
 import { BLANK_IDENTITY, readIdentity } from "../helpers/identityForm";
 import { updateMe } from "../queries";
 
-async function send(identity) {
-  try {
-    return await submitIdentity(identity);
-  } catch (error) {
-    // An earlier try arrived, and only its answer was lost.
-    if (error.code === "kyc_already_submitted") return readMe();
-    throw error;
-  }
-}
-
 export function useIdentityForm() {
   const navigation = useNavigation();
   const [draft, changeDraft, clearDraft] = useDraft("identity", BLANK_IDENTITY);
   const [hasTried, setHasTried] = useState(false);
 
-  const write = useWrite(send, {
+  const write = useWrite(submitIdentity, {
     name: "identity",
     isPrivate: true,
+    recover: readMe,
     async onSuccess(me) {
       await updateMe(me);
       if (navigation.isFocused()) navigation.goBack();

@@ -1,39 +1,32 @@
-import { useState } from "react";
-
-import { useWrite } from "../../../hooks";
+import { useSheet, useSheetForm } from "../../../hooks";
 import { showToast } from "../../../shared/components";
 
 /** Asks before `remove(item)`. `item` is the one in question, or null. */
-export function useRemoval(remove, { invalidates, doneMessage }) {
-  const [item, setItem] = useState(null);
-
-  async function send(target) {
+export function useRemoval(remove, { name, invalidates, doneMessage }) {
+  async function send(item, options) {
     try {
-      await remove(target);
+      await remove(item, options);
     } catch (error) {
-      // Gone already, by an earlier try or from another phone.
+      // Gone already, from another phone.
       if (error.status !== 404) throw error;
     }
   }
 
-  const write = useWrite(send, {
-    invalidates,
-    onSuccess() {
-      setItem(null);
-      showToast(doneMessage);
+  const { visible, values, open, close, write } = useSheetForm(
+    useSheet(name),
+    send,
+    {
+      name,
+      invalidates,
+      onSuccess: () => showToast(doneMessage),
     },
-  });
-
-  function cancel() {
-    write.dismiss();
-    setItem(null);
-  }
+  );
 
   return {
-    item,
-    ask: setItem,
-    confirm: () => write.submit(item),
-    cancel,
+    item: visible ? values.item : null,
+    ask: (item) => open({ item }),
+    confirm: () => write.submit(values.item),
+    cancel: close,
     write,
   };
 }

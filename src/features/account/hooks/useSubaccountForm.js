@@ -2,37 +2,36 @@ import { normalizeName, subaccountNameProblem } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useDraft, useWrite } from "../../../hooks";
+import { useSheet, useSheetForm } from "../../../hooks";
 import { queryKeys } from "../../../services";
+import { showToast } from "../../../shared/components";
 import { createSubaccount, renameSubaccount } from "../api";
 
-/** Renames `subaccount`, or creates one if there is none. */
-export function useSubaccountForm(subaccount, onSaved) {
+/** Renames the `subaccount` that its sheet was opened with, or creates one if there is none. */
+export function useSubaccountForm() {
   const { t } = useTranslation("account");
-  const formName = `subaccount:${subaccount?.id ?? "new"}`;
-  const [draft, change, clear] = useDraft(formName, {
-    name: subaccount?.name ?? "",
-  });
+  const sheet = useSheet("subaccountName", { name: "" });
   const [problem, setProblem] = useState(null);
+  if (problem && !sheet.visible) setProblem(null);
 
-  const write = useWrite(subaccount ? renameSubaccount : createSubaccount, {
-    name: formName,
+  const { subaccount, name: typed } = sheet.values;
+  const job = subaccount ? "rename" : "create";
+  const send = subaccount ? renameSubaccount : createSubaccount;
+
+  const { visible, write, change, close } = useSheetForm(sheet, send, {
+    name: `subaccount:${subaccount?.id ?? "new"}`,
     invalidates: [queryKeys.subaccounts(), queryKeys.portfolio()],
     describe: ({ name }) => t("subaccounts.request", { name }),
-    onSuccess() {
-      clear();
-      onSaved();
-    },
+    onSuccess: () => showToast(t(`subaccounts.${job}.done`)),
   });
 
   function onChangeText(name) {
-    write.clearError();
     setProblem(null);
     change({ name });
   }
 
   function submit() {
-    const name = normalizeName(draft.name);
+    const name = normalizeName(typed);
     const found = subaccountNameProblem(name);
 
     setProblem(found);
@@ -42,7 +41,10 @@ export function useSubaccountForm(subaccount, onSaved) {
   const error = write.errorOf("name") ?? problem?.reason;
 
   return {
-    field: { value: draft.name, error, onChangeText },
+    job,
+    visible,
+    close,
+    field: { value: typed, error, onChangeText },
     submit,
     write,
   };

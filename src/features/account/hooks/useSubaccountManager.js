@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useActiveSubaccount, useSubaccounts } from "../../../hooks";
@@ -8,16 +7,14 @@ import { usePortfolio } from "../../../shared/subaccounts";
 import { deleteSubaccount } from "../api";
 import { useRemoval } from "./useRemoval";
 
-const NO_SHEET = { name: null };
-
 export function useSubaccountManager() {
   const { t } = useTranslation("account");
   const subaccounts = useSubaccounts();
   const portfolio = usePortfolio();
   const active = useActiveSubaccount();
-  const [sheet, setSheet] = useState(NO_SHEET);
 
   const removal = useRemoval(deleteSubaccount, {
+    name: "deleteSubaccount",
     invalidates: [queryKeys.subaccounts(), queryKeys.portfolio()],
     doneMessage: t("subaccounts.delete.done"),
   });
@@ -39,8 +36,5 @@ export function useSubaccountManager() {
     activeId: active.subaccountId,
     activate,
     removal,
-    sheet,
-    openSheet: (name, subaccount) => setSheet({ name, subaccount }),
-    closeSheet: () => setSheet(NO_SHEET),
   };
 }

@@ -19,6 +19,7 @@ const ApiKeysScreen = () => {
   const keys = useApiKeys();
 
   const removal = useRemoval(deleteApiKey, {
+    name: "deleteApiKey",
     invalidates: [API_KEYS],
     doneMessage: t("apiKeys.delete.done"),
   });

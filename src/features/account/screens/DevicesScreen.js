@@ -16,6 +16,7 @@ const DevicesScreen = () => {
   const sessions = useSessions();
 
   const removal = useRemoval(signOutSession, {
+    name: "signOutSession",
     invalidates: [SESSIONS],
     doneMessage: t("devices.signOut.done"),
   });

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { useSheet, useSheetOpener } from "../../../hooks";
 import { Button, DetailPage, QueryView } from "../../../shared/components";
 import { CardSkeletons } from "../components/CardSkeletons";
 import { SubaccountCard } from "../components/SubaccountCard";
@@ -11,8 +12,10 @@ import { SubaccountNameSheet } from "../sheets/SubaccountNameSheet";
 
 const SubaccountsScreen = () => {
   const { t } = useTranslation("account");
-  const { sheet, openSheet, closeSheet, removal, ...list } =
-    useSubaccountManager();
+  const { removal, ...list } = useSubaccountManager();
+  const menu = useSheet("subaccountMenu");
+  const openNaming = useSheetOpener("subaccountName");
+  const chosen = menu.values.subaccount;
 
   const renderCard = (subaccount, index) => (
     <SubaccountCard
@@ -22,7 +25,7 @@ const SubaccountsScreen = () => {
       valueUsd={list.valueUsdOf(subaccount)}
       isActive={subaccount.id === list.activeId}
       onActivate={() => list.activate(subaccount)}
-      onMenu={() => openSheet("menu", subaccount)}
+      onMenu={() => menu.open({ subaccount })}
     />
   );
 
@@ -36,7 +39,7 @@ const SubaccountsScreen = () => {
           size="large"
           icon="plus"
           label={t("subaccounts.create.title")}
-          onPress={() => openSheet("name")}
+          onPress={() => openNaming()}
         />
       }
     >
@@ -49,18 +52,14 @@ const SubaccountsScreen = () => {
         )}
       </QueryView>
       <SubaccountMenuSheet
-        visible={sheet.name === "menu"}
-        subaccount={sheet.subaccount}
-        isEmpty={list.valueUsdOf(sheet.subaccount) === "0"}
-        onRename={() => openSheet("name", sheet.subaccount)}
-        onDelete={() => removal.ask(sheet.subaccount)}
-        onClose={closeSheet}
+        visible={menu.visible}
+        subaccount={chosen}
+        isEmpty={list.valueUsdOf(chosen) === "0"}
+        onRename={() => openNaming({ subaccount: chosen, name: chosen.name })}
+        onDelete={() => removal.ask(chosen)}
+        onClose={menu.close}
       />
-      <SubaccountNameSheet
-        visible={sheet.name === "name"}
-        subaccount={sheet.subaccount}
-        onClose={closeSheet}
-      />
+      <SubaccountNameSheet />
       <DeleteSubaccountDialog removal={removal} />
     </DetailPage>
   );

@@ -1,52 +1,36 @@
-import { MAX_SUBACCOUNT_NAME_LENGTH } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { Sheet, showToast, TextField } from "../../../shared/components";
+import { useExchange } from "../../../hooks";
+import { Sheet, TextField } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
 import { useSubaccountForm } from "../hooks/useSubaccountForm";
 
-const NameForm = ({ subaccount, submitLabel, onSaved }) => {
+export const SubaccountNameSheet = () => {
   const { t } = useTranslation("account");
-  const { field, submit, write } = useSubaccountForm(subaccount, onSaved);
-
-  return (
-    <>
-      <TextField
-        autoFocus
-        label={t("name")}
-        placeholder={t("subaccounts.namePlaceholder")}
-        hint={t("subaccounts.nameHint", { length: MAX_SUBACCOUNT_NAME_LENGTH })}
-        autoCapitalize="sentences"
-        onSubmitEditing={submit}
-        {...field}
-      />
-      <WriteStatus write={write} ownFields={["name"]} />
-      <WriteButton write={write} label={submitLabel} onPress={submit} />
-    </>
-  );
-};
-
-/** Renames `subaccount`, or names a new one. */
-export const SubaccountNameSheet = ({ visible, subaccount, onClose }) => {
-  const { t } = useTranslation("account");
-  const job = subaccount ? "rename" : "create";
-
-  function finish() {
-    onClose();
-    showToast(t(`subaccounts.${job}.done`));
-  }
+  const { maxSubaccountNameLength: length } = useExchange().limits;
+  const { job, visible, close, field, submit, write } = useSubaccountForm();
 
   return (
     <Sheet
       visible={visible}
       title={t(`subaccounts.${job}.title`)}
       gap={16}
-      onClose={onClose}
+      onClose={close}
     >
-      <NameForm
-        subaccount={subaccount}
-        submitLabel={t(`subaccounts.${job}.submit`)}
-        onSaved={finish}
+      <TextField
+        autoFocus
+        label={t("name")}
+        placeholder={t("subaccounts.namePlaceholder")}
+        hint={t("subaccounts.nameHint", { length })}
+        autoCapitalize="sentences"
+        onSubmitEditing={submit}
+        {...field}
+      />
+      <WriteStatus write={write} ownFields={["name"]} />
+      <WriteButton
+        write={write}
+        label={t(`subaccounts.${job}.submit`)}
+        onPress={submit}
       />
     </Sheet>
   );

@@ -1,8 +1,9 @@
-import { TIERS, TOKEN } from "@tare/rules";
+import { TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { formatAmount, formatRate } from "../../../helpers/formatNumber";
+import { useExchange } from "../../../hooks";
 import { Drawing, Text } from "../../../shared/components";
 import {
   gutter,
@@ -14,12 +15,12 @@ import {
 
 const PINSTRIPES = Array.from({ length: 24 }, (_, index) => index);
 
-const FIGURES = {
-  stake: formatAmount(TIERS[1].minStake, { asset: TOKEN }),
-  maker: formatRate(TIERS[0].makerFeeRate),
-  taker: formatRate(TIERS[0].takerFeeRate),
-  withdrawals: TIERS.at(-1).freeWithdrawals,
-};
+const figuresOf = (tiers) => ({
+  stake: formatAmount(tiers[1]?.minStake, { asset: TOKEN }),
+  maker: formatRate(tiers[0].makerFeeRate),
+  taker: formatRate(tiers[0].takerFeeRate),
+  withdrawals: tiers.at(-1).freeWithdrawals,
+});
 
 const Pinstripes = () => {
   const { colors } = useTheme();
@@ -40,6 +41,7 @@ export const OnboardingCard = ({ topic }) => {
   const { t } = useTranslation("auth");
   const { colors } = useTheme();
   const isShortPhone = useIsShortPhone();
+  const figures = figuresOf(useExchange().tiers);
 
   return (
     <View
@@ -61,12 +63,12 @@ export const OnboardingCard = ({ topic }) => {
           variant={isShortPhone ? "hero" : "display"}
           weight="bold"
         >
-          {t(`onboarding.${topic}.title`, FIGURES)}
+          {t(`onboarding.${topic}.title`, figures)}
         </Text>
         <View style={styles.art}>
           <Drawing name={topic} width={isShortPhone ? 170 : 300} />
         </View>
-        <Text color="muted">{t(`onboarding.${topic}.text`, FIGURES)}</Text>
+        <Text color="muted">{t(`onboarding.${topic}.text`, figures)}</Text>
       </ScrollView>
     </View>
   );

@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { positiveUnits, wholePercentOf } from "../../../helpers/amounts";
 import { formatAmount } from "../../../helpers/formatNumber";
-import { useBook } from "../../../hooks";
-import { orderNotes, useTradeCode } from "../../trade";
+import { useTradingBlock } from "../../../hooks";
+import { orderNotes, useTradeCode, withPriceLimit } from "../../trade";
 import { closePosition } from "../api";
 import { previewClose } from "../helpers/exits";
 import { useExitContext } from "./useExitContext";
-import { useSheetForm } from "./useSheetForm";
+import { usePositionForm } from "./usePositionForm";
 
 /** The quantity as text and as a percent. 100% stays the whole position, whatever becomes of its size. */
 function sizeOf({ text, percent, isTyped }, size) {
@@ -22,14 +22,16 @@ export function useCloseForm(sheet) {
   const { t } = useTranslation("positions");
   const { position, instrument, visible } = sheet;
 
-  const form = useSheetForm(sheet, {
-    action: "close",
+  const form = usePositionForm(sheet, {
     blank: { percent: 100, text: "", isTyped: false },
     send: closePosition,
     describe: (sent) =>
-      t(sent.quantity ? "close.requestPart" : "close.requestAll", {
-        size: formatAmount(sent.quantity, { asset: instrument.base }),
-      }),
+      withPriceLimit(
+        t(sent.quantity ? "close.requestPart" : "close.requestAll", {
+          size: formatAmount(sent.quantity, { asset: instrument.base }),
+        }),
+        sent,
+      ),
     announce: ({ filledQty, reason }) =>
       t(reason ? "close.doneInPart" : "close.done", {
         size: formatAmount(filledQty, { asset: instrument.base }),
@@ -38,14 +40,14 @@ export function useCloseForm(sheet) {
   });
   const code = useTradeCode(form.write, visible);
   const context = useExitContext(sheet);
-  const hasBook = useBook(context.market?.instrument.symbol, Boolean);
+  const block = useTradingBlock(position.symbol, { needsBook: visible });
 
   const size = parseUnits(position.size);
   const toLots = (units) => roundDownTo(units, parseUnits(instrument.lotSize));
   const { text, percent } = sizeOf(form.draft, size);
   const quantity = positiveUnits(text);
   const { refusal, ...preview } =
-    hasBook && quantity ? previewClose(quantity, context) : {};
+    !block && quantity ? previewClose(quantity, context) : {};
 
   // This phone's copy of the book may be missing or old, and must never keep anyone in a position. So only a
   // bad quantity blocks a close, and the server judges the rest.
@@ -53,6 +55,7 @@ export function useCloseForm(sheet) {
     refusal?.field === "quantity" ? refusal.reason : undefined;
 
   function findWarning() {
+    if (block === "silent") return t("close.unpriced");
     if (refusal === null)
       return orderNotes({ quantity }, preview, instrument).join("\n");
     return quantityProblem || form.write.error ? undefined : refusal?.reason;
@@ -61,7 +64,11 @@ export function useCloseForm(sheet) {
   function submit() {
     // With no quantity the server closes all of it, even if it has grown since.
     const part = quantity < size && { quantity: formatUnits(toLots(quantity)) };
-    form.write.submit({ id: position.id, ...part, ...code.body });
+    const limit = preview.limitPrice && {
+      worstPrice: formatUnits(preview.limitPrice),
+    };
+
+    form.write.submit({ id: position.id, ...part, ...limit, ...code.body });
   }
 
   function changePercent(chosen) {

@@ -1,17 +1,16 @@
-import { TIERS } from "@tare/rules";
-
 import { unitsOrNull } from "../../../helpers/amounts";
-import { useStake } from "../../../hooks";
+import { useExchange, useStake } from "../../../hooks";
 import { useLiveMarket } from "../../trade";
 
 /** What a close or a stop is previewed against. `market` is null while the sheet is closed. */
 export function useExitContext({ position, instrument, visible }) {
   const { data: stake } = useStake();
+  const { tierAt } = useExchange();
   const live = useLiveMarket(visible ? instrument : null);
   const market = live && {
     ...live,
     markPrice: live.markPrice ?? unitsOrNull(position.markPrice),
   };
 
-  return { position, market, tier: TIERS[stake?.tier ?? 0] };
+  return { position, market, tier: tierAt(stake?.tier ?? 0) };
 }

@@ -14,7 +14,7 @@ import { useTicker } from "../../../hooks";
 import { useAvailable } from "../../../shared/subaccounts";
 import { toRulesPosition, useMarkPrice } from "../../trade";
 import { changeMargin } from "../api";
-import { useSheetForm } from "./useSheetForm";
+import { usePositionForm } from "./usePositionForm";
 
 function previewChange(held, change, { tickSize }) {
   const margin = held.margin + change;
@@ -31,8 +31,7 @@ export function useMarginForm(sheet) {
   const { t } = useTranslation("positions");
   const { position, instrument } = sheet;
 
-  const form = useSheetForm(sheet, {
-    action: "margin",
+  const form = usePositionForm(sheet, {
     blank: { direction: "add", text: "" },
     send: changeMargin,
     describe: (sent) =>

@@ -22,7 +22,7 @@ import {
   stopsOf,
 } from "../helpers/exits";
 import { useExitContext } from "./useExitContext";
-import { useSheetForm } from "./useSheetForm";
+import { usePositionForm } from "./usePositionForm";
 
 const REQUESTS = {
   attached: attachStop,
@@ -41,11 +41,10 @@ function describe({ change, triggerPrice, trailDelta }) {
 
 export function useStopForm(sheet) {
   const { t } = useTranslation("positions");
-  const { position, instrument, visible, firstRole = "stop_loss" } = sheet;
+  const { position, instrument, visible } = sheet;
 
-  const form = useSheetForm(sheet, {
-    action: "stops",
-    blank: { role: firstRole },
+  const form = usePositionForm(sheet, {
+    blank: { role: sheet.values.firstRole ?? "stop_loss" },
     send,
     describe,
     announce: (stop, { change }) =>

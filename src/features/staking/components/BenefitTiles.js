@@ -1,8 +1,9 @@
-import { COLLATERAL, parseUnits, roundDownTo, TIERS } from "@tare/rules";
+import { COLLATERAL, parseUnits, roundDownTo } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatAmount, formatRate } from "../../../helpers/formatNumber";
+import { useExchange } from "../../../hooks";
 import { Row, StatTile } from "../../../shared/components";
 
 // A small trade earns a fraction of a cent.
@@ -10,7 +11,7 @@ const REBATE_STEP = parseUnits("0.0001");
 
 export const BenefitTiles = ({ stake }) => {
   const { t } = useTranslation("staking", { keyPrefix: "tiles" });
-  const allowance = TIERS[stake.tier].freeWithdrawals;
+  const allowance = useExchange().tierAt(stake.tier).freeWithdrawals;
   const hasTier = stake.tier > 0;
   const rebates = roundDownTo(parseUnits(stake.rebatesToday), REBATE_STEP);
 

@@ -1,16 +1,17 @@
 import { parseUnits } from "@tare/rules";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useActiveSubaccount, useSheetOpener } from "../../../hooks";
 import { Button, Row } from "../../../shared/components";
 import { StakeSheet } from "../sheets/StakeSheet";
 import { UnstakeSheet } from "../sheets/UnstakeSheet";
 
 export const StakeActions = ({ stake, token }) => {
   const { t } = useTranslation("staking");
-  const [openSheet, setOpenSheet] = useState(null);
-  const close = () => setOpenSheet(null);
+  const { subaccountId } = useActiveSubaccount();
+  const openStake = useSheetOpener("stake");
+  const openUnstake = useSheetOpener("unstake");
 
   return (
     <>
@@ -20,29 +21,22 @@ export const StakeActions = ({ stake, token }) => {
             variant="secondary"
             size="large"
             label={t("unstake.open")}
-            onPress={() => setOpenSheet("unstake")}
+            onPress={() => openUnstake()}
             style={styles.action}
           />
         )}
         <Button
           size="large"
           label={t(token.hasNone ? "buy" : "stake.open")}
-          onPress={token.hasNone ? token.buy : () => setOpenSheet("stake")}
+          onPress={
+            token.hasNone ? token.buy : () => openStake({ subaccountId })
+          }
           style={styles.action}
         />
       </Row>
 
-      <StakeSheet
-        visible={openSheet === "stake"}
-        stake={stake}
-        onBuy={token.buy}
-        onClose={close}
-      />
-      <UnstakeSheet
-        visible={openSheet === "unstake"}
-        stake={stake}
-        onClose={close}
-      />
+      <StakeSheet stake={stake} onBuy={token.buy} />
+      <UnstakeSheet stake={stake} />
     </>
   );
 };

@@ -1,4 +1,4 @@
-import { multiplyDown, parseUnits, TIERS, TOKEN } from "@tare/rules";
+import { multiplyDown, parseUnits, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,6 +7,7 @@ import {
   formatRate,
   formatUsd,
 } from "../../../helpers/formatNumber";
+import { useExchange } from "../../../hooks";
 import {
   BigAmount,
   ProgressBar,
@@ -18,7 +19,7 @@ import { progressToNextTier, tierName } from "../helpers/tiers";
 
 const TierProgress = ({ staked }) => {
   const { t } = useTranslation("staking");
-  const progress = progressToNextTier(staked);
+  const progress = progressToNextTier(staked, useExchange().tiers);
 
   const caption = progress
     ? t(progress.next.level === 1 ? "standing.toFirst" : "standing.toNext", {
@@ -45,7 +46,7 @@ export const StakeSummary = ({ stake, priceUsd }) => {
   const { t } = useTranslation("staking");
   const staked = parseUnits(stake.staked);
   const amount = formatAmount(staked, { asset: TOKEN });
-  const tier = tierName(TIERS[stake.tier]);
+  const tier = tierName({ level: stake.tier });
 
   return (
     <View>

@@ -1,8 +1,8 @@
-import { TIERS } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatAmount, formatRate } from "../../../helpers/formatNumber";
+import { useExchange } from "../../../hooks";
 import { Text } from "../../../shared/components";
 import { BENEFITS } from "../helpers/tiers";
 import { Savings } from "./Savings";
@@ -10,24 +10,25 @@ import { TierTable } from "./TierTable";
 
 const HEADS = ["stake", ...Object.keys(BENEFITS)];
 
-const ROWS = TIERS.map((tier) => ({
+const toRow = (tier) => ({
   level: tier.level,
   caption: `${formatAmount(tier.minStake)}+`,
   cells: Object.values(BENEFITS).map((describe) => describe(tier)),
-}));
+});
 
 export const TierGuide = ({ currentLevel }) => {
   const { t } = useTranslation("staking");
+  const { tiers } = useExchange();
 
   return (
     <View style={styles.guide}>
       <TierTable
         heads={HEADS.map((head) => t(`table.${head}`))}
-        rows={ROWS}
+        rows={tiers.map(toRow)}
         currentLevel={currentLevel}
       />
       <Text variant="caption" color="muted">
-        {t("table.note", { makerFee: formatRate(TIERS[0].makerFeeRate) })}
+        {t("table.note", { makerFee: formatRate(tiers[0].makerFeeRate) })}
       </Text>
 
       <Text role="heading" variant="subtitle" style={styles.heading}>

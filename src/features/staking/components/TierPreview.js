@@ -1,7 +1,8 @@
-import { parseUnits, tierFor, TOKEN } from "@tare/rules";
+import { parseUnits, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { formatAmount, formatRounded } from "../../../helpers/formatNumber";
+import { useExchange } from "../../../hooks";
 import { ValueCard, ValueRow } from "../../../shared/components";
 import { BENEFITS, dailyReward, tierName } from "../helpers/tiers";
 
@@ -10,6 +11,7 @@ const LINES = { tier: tierName, ...BENEFITS };
 /** What the user has now, and what changes once `stakedAfter` units are staked. */
 export const TierPreview = ({ stake, stakedAfter, children }) => {
   const { t } = useTranslation("staking", { keyPrefix: "preview" });
+  const { tierFor } = useExchange();
   const before = tierFor(parseUnits(stake.staked));
   const after = tierFor(stakedAfter);
   const changeColor = after.level > before.level ? "goldText" : "warningText";

@@ -1,10 +1,4 @@
-import {
-  divideDown,
-  multiplyDown,
-  parseUnits,
-  tierFor,
-  TIERS,
-} from "@tare/rules";
+import { divideDown, multiplyDown, parseUnits } from "@tare/rules";
 import i18next from "i18next";
 
 import { wholePercentOf } from "../../../helpers/amounts";
@@ -25,8 +19,8 @@ export const dailyReward = (staked, apr) =>
   divideDown(multiplyDown(staked, parseUnits(apr)), DAYS_A_YEAR);
 
 /** The `next` tier, the units `missing` for it and the `percent` of the way there. Null at the top. */
-export function progressToNextTier(staked) {
-  const next = TIERS[tierFor(staked).level + 1];
+export function progressToNextTier(staked, tiers) {
+  const next = tiers.find(({ minStake }) => minStake > staked);
   if (!next) return null;
 
   return {

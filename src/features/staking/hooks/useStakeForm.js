@@ -2,18 +2,17 @@ import { formatUnits, readAmount, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { formatAmount } from "../../../helpers/formatNumber";
-import { useDraft, useWrite } from "../../../hooks";
+import { useSheetForm } from "../../../hooks";
 import { queryClient, queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { useSubaccountName } from "../../../shared/subaccounts";
 
 /** The form of an `action`, "stake" or "unstake", of at most `limit` units. */
-export function useStakeForm({ action, send, limit, subaccountId, onDone }) {
+export function useStakeForm(sheet, { action, send, limit }) {
   const { t } = useTranslation("staking", { keyPrefix: action });
   const nameOf = useSubaccountName();
-  const [values, change, clear] = useDraft(action, { amount: "" });
 
-  const write = useWrite(send, {
+  const { values, write, change, close } = useSheetForm(sheet, send, {
     name: action,
     invalidates: [queryKeys.balances(), queryKeys.portfolio()],
     describe: (sent) =>
@@ -22,8 +21,6 @@ export function useStakeForm({ action, send, limit, subaccountId, onDone }) {
         from: nameOf(sent.subaccountId),
       }),
     onSuccess(stake, sent) {
-      onDone();
-      clear();
       queryClient.setQueryData(queryKeys.stake(), stake);
       showToast(
         t("done", { amount: formatAmount(sent.amount, { asset: TOKEN }) }),
@@ -35,15 +32,15 @@ export function useStakeForm({ action, send, limit, subaccountId, onDone }) {
   const isTooMuch = typed > limit;
   const limitText = formatAmount(limit, { asset: TOKEN });
 
-  function setText(amount) {
-    write.clearError();
-    change({ amount });
-  }
-
+  const setText = (amount) => change({ amount });
   const fill = (units) => setText(formatUnits(units));
 
   return {
-    amount: typed,
+    visible: sheet.visible,
+    change,
+    close,
+    // While a request is unsettled the stake may already hold its amount, which must not count twice.
+    amount: write.isUnsettled ? 0n : typed,
     field: {
       value: values.amount,
       hint: t("limit", { amount: limitText }),
@@ -57,6 +54,10 @@ export function useStakeForm({ action, send, limit, subaccountId, onDone }) {
     fill,
     write,
     isValid: typed > 0n && typed <= limit,
-    submit: () => write.submit({ amount: formatUnits(typed), subaccountId }),
+    submit: () =>
+      write.submit({
+        amount: formatUnits(typed),
+        subaccountId: values.subaccountId,
+      }),
   };
 }

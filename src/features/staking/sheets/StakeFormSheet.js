@@ -7,10 +7,10 @@ import { WriteButton, WriteStatus } from "../../../shared/status";
 /** The frame that Stake and Unstake share. `source` goes above the amount, and `children` below it. */
 export const StakeFormSheet = ({
   form,
+  title,
   submitLabel,
   source,
   children,
-  ...sheet
 }) => {
   const { t } = useTranslation("staking");
 
@@ -27,7 +27,13 @@ export const StakeFormSheet = ({
   );
 
   return (
-    <Sheet gap={12} footer={footer} {...sheet}>
+    <Sheet
+      visible={form.visible}
+      title={title}
+      gap={12}
+      footer={footer}
+      onClose={form.close}
+    >
       {source}
       <AmountField label={t("amount")} unit={TOKEN} {...form.field} />
       {children}

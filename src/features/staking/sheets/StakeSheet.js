@@ -1,15 +1,8 @@
-import {
-  DAY_MS,
-  parseUnits,
-  TIERS,
-  TOKEN,
-  UNSTAKE_COOLDOWN_MS,
-} from "@tare/rules";
-import { useState } from "react";
+import { DAY_MS, parseUnits, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useActiveSubaccount } from "../../../hooks";
+import { useExchange, useSheet } from "../../../hooks";
 import { Button, Notice, Row, Text } from "../../../shared/components";
 import { SubaccountField, useAvailable } from "../../../shared/subaccounts";
 import { sendStake } from "../api";
@@ -21,7 +14,9 @@ import { StakeFormSheet } from "./StakeFormSheet";
 /** One tap fills in exactly what a higher tier still needs. */
 const TierTargets = ({ staked, onPick }) => {
   const { t } = useTranslation("staking");
-  const targets = TIERS.filter(({ minStake }) => minStake > staked);
+  const targets = useExchange().tiers.filter(
+    ({ minStake }) => minStake > staked,
+  );
 
   if (targets.length === 0) return null;
 
@@ -41,30 +36,23 @@ const TierTargets = ({ staked, onPick }) => {
   );
 };
 
-export const StakeSheet = ({ visible, stake, onBuy, onClose }) => {
+export const StakeSheet = ({ stake, onBuy }) => {
   const { t } = useTranslation("staking");
-  const active = useActiveSubaccount();
-  const [subaccountId = active.subaccountId, setSubaccountId] =
-    useState(undefined);
+  const { limits } = useExchange();
+  const sheet = useSheet("stake", { amount: "" });
+  const { subaccountId } = sheet.values;
 
   const limit = useAvailable(subaccountId, TOKEN);
-  const form = useStakeForm({
-    action: "stake",
-    send: sendStake,
-    limit,
-    subaccountId,
-    onDone: onClose,
-  });
+  const form = useStakeForm(sheet, { action: "stake", send: sendStake, limit });
   const staked = parseUnits(stake.staked);
 
   function buy() {
-    onClose();
+    form.close();
     onBuy();
   }
 
   return (
     <StakeFormSheet
-      visible={visible}
       title={t("stake.title")}
       submitLabel={t("stake.submit")}
       form={form}
@@ -73,10 +61,9 @@ export const StakeSheet = ({ visible, stake, onBuy, onClose }) => {
           label={t("stake.from")}
           value={subaccountId}
           asset={TOKEN}
-          onChange={setSubaccountId}
+          onChange={(id) => form.change({ subaccountId: id })}
         />
       }
-      onClose={onClose}
     >
       {form.field.error && (
         <Notice
@@ -89,7 +76,7 @@ export const StakeSheet = ({ visible, stake, onBuy, onClose }) => {
       <TierTargets staked={staked} onPick={form.fill} />
       <TierPreview stake={stake} stakedAfter={staked + form.amount} />
       <Text variant="caption" color="muted">
-        {t("stake.terms", { days: UNSTAKE_COOLDOWN_MS / DAY_MS })}
+        {t("stake.terms", { days: limits.unstakeCooldownMs / DAY_MS })}
       </Text>
     </StakeFormSheet>
   );

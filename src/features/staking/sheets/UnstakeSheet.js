@@ -1,7 +1,8 @@
-import { max, parseUnits, tierFor, UNSTAKE_COOLDOWN_MS } from "@tare/rules";
+import { max, parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { formatDateTime } from "../../../helpers/formatTime";
+import { useExchange, useSheet } from "../../../hooks";
 import { serverNow } from "../../../services";
 import { Notice, Text, ValueRow } from "../../../shared/components";
 import { sendUnstake } from "../api";
@@ -10,14 +11,14 @@ import { tierName } from "../helpers/tiers";
 import { useStakeForm } from "../hooks/useStakeForm";
 import { StakeFormSheet } from "./StakeFormSheet";
 
-export const UnstakeSheet = ({ visible, stake, onClose }) => {
+export const UnstakeSheet = ({ stake }) => {
   const { t } = useTranslation("staking", { keyPrefix: "unstake" });
   const staked = parseUnits(stake.staked);
-  const form = useStakeForm({
+  const { limits, tierFor } = useExchange();
+  const form = useStakeForm(useSheet("unstake", { amount: "" }), {
     action: "unstake",
     send: sendUnstake,
     limit: staked,
-    onDone: onClose,
   });
 
   const stakedAfter = max(staked - form.amount, 0n);
@@ -27,11 +28,9 @@ export const UnstakeSheet = ({ visible, stake, onClose }) => {
 
   return (
     <StakeFormSheet
-      visible={visible}
       title={t("title")}
       submitLabel={t(drops ? "submitAndDrop" : "submit", { tier })}
       form={form}
-      onClose={onClose}
     >
       {drops && (
         <Notice
@@ -43,7 +42,7 @@ export const UnstakeSheet = ({ visible, stake, onClose }) => {
       <TierPreview stake={stake} stakedAfter={stakedAfter}>
         <ValueRow
           label={t("returns")}
-          value={formatDateTime(serverNow() + UNSTAKE_COOLDOWN_MS)}
+          value={formatDateTime(serverNow() + limits.unstakeCooldownMs)}
         />
       </TierPreview>
       <Text variant="caption" color="muted">

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useTicker } from "../../../hooks";
 import { Notice, PageBody, Skeleton } from "../../../shared/components";
-import { WriteStatus } from "../../../shared/status";
+import { WriteOutcome } from "../../../shared/status";
 import { gutter, TOUCH_TARGET, useIsShortPhone } from "../../../theme";
 import { HaltedNotice, NarrowBook, PerpStats } from "../../markets";
 import { useOrderForm } from "../hooks/useOrderForm";
@@ -51,9 +51,7 @@ export const OrderDesk = ({ instrument, mode, children }) => {
         message={account.error?.reason}
         action={{ label: t("common:retry"), onPress: account.retry }}
       />
-      {submission.write.isChecking && !submission.request && (
-        <WriteStatus write={submission.write} />
-      )}
+      {!submission.visible && <WriteOutcome write={submission.write} />}
       {mode === "perp" && <PerpStats instrument={instrument} />}
 
       <Columns
@@ -71,7 +69,7 @@ export const OrderDesk = ({ instrument, mode, children }) => {
       )}
       {children}
 
-      <ConfirmOrderSheet form={form} />
+      <ConfirmOrderSheet submission={submission} />
     </PageBody>
   );
 };

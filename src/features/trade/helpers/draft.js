@@ -1,6 +1,6 @@
 // A draft is the order form as typed. `desk` is where it is typed: `{ instrument, mode }`.
 
-import { formatUnits, isGiven, maxLeverage, readAmount } from "@tare/rules";
+import { isGiven, maxLeverage, readAmount, toPlainParams } from "@tare/rules";
 
 import { positiveUnits } from "../../../helpers/amounts";
 
@@ -78,11 +78,21 @@ export function requestOf(draft, desk) {
   return { ...termsOf(draft, desk), quantity: positiveUnits(draft.quantity) };
 }
 
-/** A request as the API takes it, with the rounded amounts that its preview showed. */
+/** What holds an order to its preview, however the market moves before it arrives. */
+export const boundsOf = ({ type }, { limitPrice, triggerDirection }) => ({
+  ...(type === "market" && { worstPrice: limitPrice }),
+  ...(type === "stop" && { triggerDirection }),
+});
+
+/** A request as the API takes it, with the rounded amounts and the bounds that its preview showed. */
 export function bodyOf(request, preview) {
   const amounts = ["quantity", "price", "triggerPrice", "trailDelta"]
     .filter((name) => isGiven(request[name]))
-    .map((name) => [name, formatUnits(preview[name])]);
+    .map((name) => [name, preview[name]]);
 
-  return { ...request, ...Object.fromEntries(amounts) };
+  return toPlainParams({
+    ...request,
+    ...Object.fromEntries(amounts),
+    ...boundsOf(request, preview),
+  });
 }

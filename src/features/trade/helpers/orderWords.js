@@ -51,3 +51,12 @@ export function describeStopChange({ triggerPrice, trailDelta }) {
     value: formatAmount(trailDelta ?? triggerPrice),
   });
 }
+
+/** A request's words, with the price that it was held to. */
+export const withPriceLimit = (request, { worstPrice }) =>
+  worstPrice
+    ? i18next.t("trade:confirm.withLimit", {
+        request,
+        limit: formatAmount(worstPrice),
+      })
+    : request;

@@ -1,9 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
+import { previewOrder } from "@tare/rules";
 import { useEffect, useEffectEvent } from "react";
 import useLatestCallback from "use-latest-callback";
 
 import { useDraft, useTicker } from "../../../hooks";
 import { BLANK_DRAFT, NO_SIZE, requestOf, termsOf } from "../helpers/draft";
+import { hasFigures } from "../helpers/estimates";
 import {
   affordablePart,
   sizeOf,
@@ -79,8 +81,13 @@ export function useOrderForm(desk) {
   });
 
   function review() {
-    const current = edit({});
-    submission.review(requestOf(current, desk));
+    // Sized afresh, so that an order for 100% fits the price of this moment.
+    const request = requestOf(edit({}), desk);
+    const preview = request && previewOrder(request, peekMarket(), funds);
+    const { subaccount } = account;
+
+    if (hasFigures(preview))
+      submission.review({ request, preview, instrument, subaccount, funds });
   }
 
   // Until the user sets a price or a size, the form starts from the market's each time that it comes into view.

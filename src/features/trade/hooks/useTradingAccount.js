@@ -1,9 +1,10 @@
-import { holdAsset, TIERS } from "@tare/rules";
+import { holdAsset } from "@tare/rules";
 
 import { availableIn } from "../../../helpers/amounts";
 import {
   useActiveSubaccount,
   useBalances,
+  useExchange,
   useOpenPositions,
   useStake,
   useSubaccounts,
@@ -14,6 +15,7 @@ import { toRulesPosition } from "../helpers/rulesInput";
 export function useTradingAccount(instrument, mode) {
   const subaccounts = useSubaccounts();
   const { subaccount, subaccountId } = useActiveSubaccount();
+  const { tierAt } = useExchange();
   const stake = useStake();
   const balances = useBalances(subaccountId);
   const positions = useOpenPositions(subaccountId);
@@ -23,7 +25,7 @@ export function useTradingAccount(instrument, mode) {
   );
   const failed = missing.filter(({ isError }) => isError);
 
-  const tier = stake.data && TIERS[stake.data.tier];
+  const tier = stake.data && tierAt(stake.data.tier);
   const position = positions.data?.find(
     (open) => open.symbol === instrument.symbol && open.mode === mode,
   );
@@ -35,7 +37,7 @@ export function useTradingAccount(instrument, mode) {
     return {
       asset,
       available: availableIn(balances.data ?? [], asset),
-      tier: tier ?? TIERS[0],
+      tier: tier ?? tierAt(0),
       position: position ? toRulesPosition(position) : null,
     };
   }

@@ -1,87 +1,68 @@
-import { maxQuantity, min, parseUnits, previewOrder } from "@tare/rules";
+import { previewOrder } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
+import { useTradingBlock } from "../../../hooks";
 import { CODE_FIELD } from "../../../services";
 import { Notice, Sheet } from "../../../shared/components";
-import { WriteButton, WriteStatus } from "../../../shared/status";
+import {
+  AwaitedPrices,
+  WriteButton,
+  WriteStatus,
+} from "../../../shared/status";
 import { OrderReview } from "../components/OrderReview";
 import { TradeCodeStep } from "../components/TradeCodeStep";
-import { bodyOf } from "../helpers/draft";
-import { hasFigures } from "../helpers/estimates";
+import { boundsOf } from "../helpers/draft";
 import { useLiveMarket } from "../hooks/useRulesMarket";
 import { useTradeCode } from "../hooks/useTradeCode";
 
-function quantityToShow(
-  { draft, funds, submission: { request, write } },
-  market,
-) {
-  if (write.isUnsettled) return parseUnits(write.variables.quantity);
-  if (draft.sizedBy !== "percent") return request.quantity;
-
-  // Without this, an order for 100% would be refused whenever the price moved against it while the sheet was open.
-  return min(request.quantity, maxQuantity(request, market, funds));
-}
-
-export const ConfirmOrderSheet = ({ form }) => {
+/** The review stands still. Only this follows the market, to warn once it has moved beyond the order's bounds. */
+const Footer = ({ submission: { shown, write, visible, confirm, close } }) => {
   const { t } = useTranslation("trade");
-  const { instrument, account, funds } = form;
-  const { request, write, close } = form.submission;
+  const { request, preview, instrument, funds } = shown;
 
-  const isOpen = request !== null;
-  const code = useTradeCode(write, isOpen);
-  const market = useLiveMarket(isOpen ? instrument : null);
-  const preview =
-    market &&
-    previewOrder(
-      { ...request, quantity: quantityToShow(form, market) },
-      market,
-      funds,
-    );
+  const code = useTradeCode(write, visible);
+  const block = useTradingBlock(instrument.symbol, {
+    needsBook: request.type === "market",
+  });
+  const { refusal } = previewOrder(
+    { ...request, ...boundsOf(request, preview) },
+    useLiveMarket(instrument),
+    funds,
+  );
 
-  function confirm() {
-    write.submit({
-      subaccountId: account.subaccount.id,
-      symbol: instrument.symbol,
-      ...bodyOf(request, preview),
-      ...code.body,
-    });
-  }
-
-  const footer = (
+  return (
     <>
-      {write.canSubmit && (
-        <Notice tone="error" message={preview?.refusal?.reason} />
-      )}
+      {write.canSubmit && <Notice tone="error" message={refusal?.reason} />}
       <WriteStatus write={write} ownFields={[CODE_FIELD]} />
-      {!write.isChecking && (
+      {!write.isChecking && !write.canRetry && (
         <>
+          <AwaitedPrices block={block} />
           <TradeCodeStep code={code} onLeave={close} />
           <WriteButton
             write={write}
-            variant={form.draft.side}
+            variant={request.side}
             label={t("confirm.submit")}
-            disabled={!code.isReady || !hasFigures(preview)}
-            onPress={confirm}
+            disabled={!code.isReady || block !== null}
+            onPress={() => confirm(code.body)}
           />
         </>
       )}
     </>
   );
+};
+
+export const ConfirmOrderSheet = ({ submission }) => {
+  const { t } = useTranslation("trade");
 
   return (
     <Sheet
-      visible={isOpen}
+      visible={submission.visible}
       title={t("confirm.title")}
       gap={10}
-      footer={footer}
-      onClose={close}
+      footer={<Footer submission={submission} />}
+      onClose={submission.close}
     >
-      <OrderReview
-        request={request}
-        preview={preview}
-        instrument={instrument}
-        subaccount={account.subaccount}
-      />
+      <OrderReview {...submission.shown} />
     </Sheet>
   );
 };

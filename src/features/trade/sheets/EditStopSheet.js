@@ -13,8 +13,8 @@ import { useStopEdit } from "../hooks/useStopEdit";
 /** Changes a waiting stop's trigger, or a trailing stop's trail. */
 export const EditStopSheet = (props) => {
   const { t } = useTranslation("trade");
-  const { order, instrument, visible } = props;
-  const { field, write, code, close, ...edit } = useStopEdit(props);
+  const { order, instrument } = props;
+  const { visible, field, write, code, close, ...edit } = useStopEdit(props);
   const isTrailing = field === "trailDelta";
 
   const footer = (

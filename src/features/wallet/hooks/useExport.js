@@ -24,22 +24,21 @@ export const PERIODS = {
   all: () => ({}),
 };
 
-export function useExport(subaccountId, onShared) {
-  const [file, setFile] = useState("statement");
-  const [period, setPeriod] = useState("month");
+export function useExport({ subaccountId, file, period }, onShared) {
+  const [receivedBytes, setReceivedBytes] = useState(0);
 
   const sharing = useMutation({
     async mutationFn() {
       const nowMs = serverNow();
-      const text = await downloadCsv(FILES[file], {
-        subaccountId,
-        ...PERIODS[period](nowMs),
-      });
+      const query = { subaccountId, ...PERIODS[period](nowMs) };
+
+      setReceivedBytes(0);
+      const text = await downloadCsv(FILES[file], query, setReceivedBytes);
 
       await shareCsv(`tare-${file}-${utcDay(nowMs)}`, text);
     },
     onSuccess: onShared,
   });
 
-  return { file, setFile, period, setPeriod, sharing };
+  return { sharing, receivedBytes };
 }

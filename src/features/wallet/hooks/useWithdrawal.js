@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { formatUnits } from "@tare/rules";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatAmount } from "../../../helpers/formatNumber";
-import { useWrite } from "../../../hooks";
+import { useConfirmation } from "../../../hooks";
 import { ROUTES } from "../../../routes";
-import { CODE_FIELD, queryClient, queryKeys } from "../../../services";
+import { queryClient, queryKeys } from "../../../services";
 import { useSubaccountName } from "../../../shared/subaccounts";
 import { sendWithdrawal } from "../api";
 import { useWithdrawalFields } from "./useWithdrawalFields";
@@ -24,10 +24,7 @@ export function useWithdrawal(route, subaccountId) {
   const nameOf = useSubaccountName();
   const navigation = useNavigation();
 
-  // What the user is shown is what is sent, whatever happens to the fee or the balance meanwhile.
-  const [reviewed, setReviewed] = useState(null);
-
-  const write = useWrite(sendWithdrawal, {
+  const confirmation = useConfirmation(sendWithdrawal, {
     name: "withdrawal",
     invalidates: [
       queryKeys.stake(),
@@ -42,35 +39,27 @@ export function useWithdrawal(route, subaccountId) {
       }),
     onSuccess({ id }) {
       fields.clear();
-      setReviewed(null);
       if (navigation.isFocused())
         navigation.replace(ROUTES.WITHDRAWAL_DETAIL, { id });
     },
   });
+  const { write, refusal } = confirmation;
   const fields = useWithdrawalFields(route, write.clearError);
 
   useEffect(() => {
-    if (!write.error || write.error.field === CODE_FIELD) return;
+    if (!refusal) return;
 
-    setReviewed(null);
     for (const queryKey of TERMS) queryClient.invalidateQueries({ queryKey });
-  }, [write.error]);
-
-  function review() {
-    write.clearError();
-    setReviewed({
-      ...fields.request,
-      subaccountId,
-      maxFee: formatUnits(route.fee),
-    });
-  }
+  }, [refusal]);
 
   return {
+    ...confirmation,
     fields,
-    write,
-    reviewed,
-    review,
-    closeReview: () => setReviewed(null),
-    submit: (twoFactorCode) => write.submit({ ...reviewed, twoFactorCode }),
+    review: () =>
+      confirmation.review({
+        ...fields.request,
+        subaccountId,
+        maxFee: formatUnits(route.fee),
+      }),
   };
 }

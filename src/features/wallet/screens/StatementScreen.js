@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useSheetOpener } from "../../../hooks";
 import {
   EmptyState,
   Header,
@@ -18,7 +19,7 @@ import { ExportSheet } from "../sheets/ExportSheet";
 const StatementScreen = () => {
   const { t } = useTranslation("wallet");
   const [scope, setScope] = useState(ALL_SUBACCOUNTS);
-  const [isExporting, setIsExporting] = useState(false);
+  const openExport = useSheetOpener("export");
 
   const subaccountId = scope === ALL_SUBACCOUNTS ? undefined : scope;
   const query = useLedger(subaccountId);
@@ -27,7 +28,7 @@ const StatementScreen = () => {
     <IconButton
       icon="share"
       label={t("export.title")}
-      onPress={() => setIsExporting(true)}
+      onPress={() => openExport({ subaccountId })}
     />
   );
 
@@ -53,11 +54,7 @@ const StatementScreen = () => {
           />
         }
       />
-      <ExportSheet
-        visible={isExporting}
-        subaccountId={subaccountId}
-        onClose={() => setIsExporting(false)}
-      />
+      <ExportSheet />
     </Page>
   );
 };

@@ -60,9 +60,11 @@ const Summary = ({ request }) => {
   );
 };
 
-const CodeStep = ({ withdrawal: { reviewed, write, submit } }) => {
+const CodeStep = ({ withdrawal: { request, write, confirm } }) => {
   const { t } = useTranslation("wallet");
   const [code, setCode] = useState("");
+
+  const submit = (text) => confirm({ [CODE_FIELD]: text });
 
   function changeCode(text) {
     write.clearError();
@@ -73,7 +75,7 @@ const CodeStep = ({ withdrawal: { reviewed, write, submit } }) => {
     <>
       <Text color="muted">
         {t("confirm.codeHint", {
-          amount: formatAmount(reviewed.amount, { asset: reviewed.asset }),
+          amount: formatAmount(request.amount, { asset: request.asset }),
         })}
       </Text>
       <TwoFactorField
@@ -96,21 +98,21 @@ const CodeStep = ({ withdrawal: { reviewed, write, submit } }) => {
 /** The whole request to look over, and then the 2FA code that sends it. */
 export const ConfirmWithdrawalSheet = ({ withdrawal }) => {
   const { t } = useTranslation("wallet");
-  const { reviewed, closeReview } = withdrawal;
+  const { request, visible, close } = withdrawal;
   const [confirmed, setConfirmed] = useState(undefined);
-  const asksCode = confirmed === reviewed;
+  const asksCode = confirmed === request;
 
   const choices = (
     <Row gap={12}>
       <Button
         variant="soft"
         label={t("common:cancel")}
-        onPress={closeReview}
+        onPress={close}
         style={styles.half}
       />
       <Button
         label={t("confirm.continue")}
-        onPress={() => setConfirmed(reviewed)}
+        onPress={() => setConfirmed(request)}
         style={styles.half}
       />
     </Row>
@@ -118,16 +120,16 @@ export const ConfirmWithdrawalSheet = ({ withdrawal }) => {
 
   return (
     <Sheet
-      visible={Boolean(reviewed)}
+      visible={visible}
       title={t(asksCode ? "confirm.codeTitle" : "confirm.title")}
       gap={12}
       footer={!asksCode && choices}
-      onClose={closeReview}
+      onClose={close}
     >
       {asksCode ? (
         <CodeStep withdrawal={withdrawal} />
       ) : (
-        <Summary request={reviewed} />
+        <Summary request={request} />
       )}
     </Sheet>
   );

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useIsOnline } from "../../../hooks";
+import { useIsOnline, useSheet } from "../../../hooks";
 import { Button, Chips, Notice, Sheet, Text } from "../../../shared/components";
-import { OfflineNotice } from "../../../shared/status";
+import { Download, OfflineNotice } from "../../../shared/status";
 import { useSubaccountName } from "../../../shared/subaccounts";
 import { FILES, PERIODS, useExport } from "../hooks/useExport";
 
@@ -24,30 +24,34 @@ const Choice = ({ name, choices, ...chips }) => {
   );
 };
 
-const ExportForm = ({ subaccountId, onDone }) => {
+const ExportForm = ({ sheet: { values, change, close } }) => {
   const { t } = useTranslation("wallet");
   const nameOf = useSubaccountName();
   const isOnline = useIsOnline();
-  const { file, setFile, period, setPeriod, sharing } = useExport(
-    subaccountId,
-    onDone,
-  );
+  const { subaccountId, file, period } = values;
+  const { sharing, receivedBytes } = useExport(values, close);
   const scope = subaccountId ? nameOf(subaccountId) : t("export.everywhere");
 
   return (
     <>
-      <Choice name="file" choices={FILES} value={file} onChange={setFile} />
+      <Choice
+        name="file"
+        choices={FILES}
+        value={file}
+        onChange={(chosen) => change({ file: chosen })}
+      />
       <Choice
         name="period"
         choices={PERIODS}
         value={period}
-        onChange={setPeriod}
+        onChange={(chosen) => change({ period: chosen })}
       />
       <Text variant="label" color="muted">
         {t(`export.about.${file}`, { scope })}
       </Text>
 
       <OfflineNotice />
+      {sharing.isPending && <Download bytes={receivedBytes} />}
       {sharing.isError && (
         <Notice
           tone="error"
@@ -65,17 +69,18 @@ const ExportForm = ({ subaccountId, onDone }) => {
   );
 };
 
-export const ExportSheet = ({ visible, subaccountId, onClose }) => {
+export const ExportSheet = () => {
   const { t } = useTranslation("wallet");
+  const sheet = useSheet("export", { file: "statement", period: "month" });
 
   return (
     <Sheet
-      visible={visible}
+      visible={sheet.visible}
       title={t("export.title")}
       gap={14}
-      onClose={onClose}
+      onClose={sheet.close}
     >
-      <ExportForm subaccountId={subaccountId} onDone={onClose} />
+      <ExportForm sheet={sheet} />
     </Sheet>
   );
 };

@@ -3,10 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { openScreen, ROUTES } from "../../../../routes";
 import { Card, Drawing, Row, Text } from "../../../../shared/components";
-import { REFERRAL_TERMS } from "../../helpers/referralTerms";
+import { useReferralTerms } from "../../queries";
 
 export const ReferralCard = () => {
   const { t } = useTranslation("account");
+  const terms = useReferralTerms();
 
   return (
     <Card
@@ -18,7 +19,7 @@ export const ReferralCard = () => {
         <View style={styles.words}>
           <Text variant="subtitle">{t("home.invite.title")}</Text>
           <Text variant="label" color="muted">
-            {t("home.invite.text", REFERRAL_TERMS)}
+            {t("home.invite.text", terms)}
           </Text>
         </View>
         <Drawing name="referral" width={92} />

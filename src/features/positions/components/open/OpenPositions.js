@@ -1,11 +1,10 @@
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useOpenPositions } from "../../../../hooks";
+import { useOpenPositions, useSheetOpener } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import { EmptyState, QueryList } from "../../../../shared/components";
-import { usePositionSheets } from "../../hooks/usePositionSheets";
-import { ActiveSheet } from "../../sheets/ActiveSheet";
+import { ActiveSheet, positionSheetName } from "../../sheets/ActiveSheet";
 import { EntrySkeleton } from "../EntrySkeleton";
 import { OpenPosition } from "./OpenPosition";
 import { RecentLiquidations } from "./RecentLiquidations";
@@ -14,7 +13,11 @@ import { Summary } from "./Summary";
 export const OpenPositions = ({ subaccountId }) => {
   const { t } = useTranslation("positions");
   const query = useOpenPositions(subaccountId);
-  const { sheet, open } = usePositionSheets(query.data);
+  const openSheet = useSheetOpener(positionSheetName(subaccountId));
+  const open = useCallback(
+    (kind, position, firstRole) => openSheet({ kind, position, firstRole }),
+    [openSheet],
+  );
 
   const renderPosition = useCallback(
     ({ item }) => <OpenPosition position={item} onOpenSheet={open} />,
@@ -51,7 +54,7 @@ export const OpenPositions = ({ subaccountId }) => {
         skeleton={<EntrySkeleton count={3} />}
         empty={empty}
       />
-      {sheet && <ActiveSheet {...sheet} />}
+      <ActiveSheet subaccountId={subaccountId} positions={query.data} />
     </>
   );
 };

@@ -1,15 +1,15 @@
-import { TIERS, TOKEN } from "@tare/rules";
+import { TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { formatAmount, formatRate } from "../../../../helpers/formatNumber";
+import { useExchange } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import { Text, Touchable } from "../../../../shared/components";
-
-const FEE_FREE_STAKE = formatAmount(TIERS[1].minStake, { asset: TOKEN });
 
 export const FeeLine = ({ tier }) => {
   const { t } = useTranslation("trade");
   const { level, takerFeeRate, makerFeeRate } = tier;
+  const feeFree = useExchange().tiers.find((each) => each.takerFeeRate === 0n);
 
   return (
     <Touchable role="link" onPress={() => openScreen(ROUTES.STAKING)}>
@@ -19,11 +19,15 @@ export const FeeLine = ({ tier }) => {
           maker: formatRate(makerFeeRate),
         })}
       </Text>
-      <Text variant="micro" color="goldText" align="center">
-        {level === 0
-          ? t("fees.offer", { stake: FEE_FREE_STAKE })
-          : t("fees.waived", { level })}
-      </Text>
+      {feeFree && (
+        <Text variant="micro" color="goldText" align="center">
+          {level < feeFree.level
+            ? t("fees.offer", {
+                stake: formatAmount(feeFree.minStake, { asset: TOKEN }),
+              })
+            : t("fees.waived", { level })}
+        </Text>
+      )}
     </Touchable>
   );
 };

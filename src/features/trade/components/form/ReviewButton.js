@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 
+import { useTradingBlock } from "../../../../hooks";
 import { FieldError } from "../../../../shared/components";
-import { WriteButton } from "../../../../shared/status";
+import { AwaitedPrices, WriteButton } from "../../../../shared/status";
 import { hasFigures } from "../../helpers/estimates";
 import { sideName } from "../../helpers/orderWords";
 import { useFormPreview } from "../../hooks/useFormPreview";
@@ -14,6 +15,9 @@ export const ReviewButton = ({ form }) => {
   const { t } = useTranslation("trade");
   const { instrument, mode, draft, submission } = form;
   const preview = useFormPreview(form);
+  const block = useTradingBlock(instrument.symbol, {
+    needsBook: draft.type === "market",
+  });
   const refusal = submission.refusal ?? preview?.refusal;
 
   return (
@@ -21,6 +25,7 @@ export const ReviewButton = ({ form }) => {
       {refusal && !TOLD_ABOVE.includes(refusal.code) && (
         <FieldError message={refusal.reason} />
       )}
+      {form.request && <AwaitedPrices block={block} />}
       <WriteButton
         write={submission.write}
         variant={draft.side}
@@ -28,7 +33,7 @@ export const ReviewButton = ({ form }) => {
           side: sideName({ mode, side: draft.side }),
           base: instrument.base,
         })}
-        disabled={!hasFigures(preview)}
+        disabled={!hasFigures(preview) || block !== null}
         onPress={form.review}
       />
     </>

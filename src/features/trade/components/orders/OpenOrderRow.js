@@ -1,12 +1,12 @@
 import { isStopType } from "@tare/rules";
-import { memo, useState } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { formatDateTime } from "../../../../helpers/formatTime";
 import { marketName } from "../../../../helpers/marketName";
-import { useInstrument, useIsOnline } from "../../../../hooks";
+import { useInstrument, useIsOnline, useSheetOpener } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import {
   Button,
@@ -19,6 +19,7 @@ import {
   Touchable,
 } from "../../../../shared/components";
 import { priceTerms } from "../../helpers/orderWords";
+import { stopEditName } from "../../hooks/useStopEdit";
 import { EditStopSheet } from "../../sheets/EditStopSheet";
 import { CancelOrderButton } from "./CancelButtons";
 import { OrderTags } from "./OrderTags";
@@ -29,7 +30,7 @@ const isWaitingStop = ({ type, status }) =>
 const EditStopButton = ({ order, instrument }) => {
   const { t } = useTranslation("trade");
   const isOnline = useIsOnline();
-  const [isOpen, setIsOpen] = useState(false);
+  const open = useSheetOpener(stopEditName(order));
 
   return (
     <>
@@ -38,14 +39,9 @@ const EditStopButton = ({ order, instrument }) => {
         variant="soft"
         label={t("editStop.button")}
         disabled={!isOnline}
-        onPress={() => setIsOpen(true)}
+        onPress={() => open()}
       />
-      <EditStopSheet
-        visible={isOpen}
-        order={order}
-        instrument={instrument}
-        onClose={() => setIsOpen(false)}
-      />
+      <EditStopSheet order={order} instrument={instrument} />
     </>
   );
 };

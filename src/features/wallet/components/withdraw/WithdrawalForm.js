@@ -22,7 +22,7 @@ export const WithdrawalForm = ({ choices, children }) => {
 
   const footer = (
     <>
-      {!withdrawal.reviewed && <WriteStatus write={write} />}
+      {!withdrawal.visible && <WriteStatus write={write} />}
       <View>
         <CostRows
           small

@@ -1,5 +1,5 @@
-import { renewedAccessToken, validAccessToken } from "../session/accessToken";
-import { send } from "./http";
+import { send } from "../api/http";
+import { renewedAccessToken, validAccessToken } from "./accessToken";
 
 async function request(method, path, options) {
   const accessToken = await validAccessToken();
@@ -14,7 +14,7 @@ async function request(method, path, options) {
   }
 }
 
-/** `options` are `query`, `body`, `idempotencyKey` and `asText`. */
+/** Requests in the session's name. `options` are those of `send`. */
 export const api = {
   get: (path, query, options) => request("GET", path, { ...options, query }),
   post: (path, body, options) => request("POST", path, { ...options, body }),

@@ -1,0 +1,20 @@
+import { SECOND_MS, utcDay } from "@tare/rules";
+
+import { serverNow } from "../api/serverTime";
+import { queryClient } from "./queryClient";
+
+// Phones look at different moments, which spreads their requests.
+const LOOK_INTERVAL_MS = 5 * SECOND_MS;
+
+/** Reads everything again after 00:00 UTC, when allowances and the day's figures start afresh. */
+export function renewEachDay() {
+  let day = utcDay(serverNow());
+
+  const timer = setInterval(() => {
+    const today = utcDay(serverNow());
+    if (today !== day) queryClient.invalidateQueries();
+    day = today;
+  }, LOOK_INTERVAL_MS);
+
+  return () => clearInterval(timer);
+}

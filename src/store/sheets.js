@@ -1,0 +1,25 @@
+import { createSlice, nanoid } from "@reduxjs/toolkit";
+
+/** The open sheets by name, each with its `values` and an id that tells this opening from the next. */
+export const sheets = createSlice({
+  name: "sheets",
+  initialState: {},
+  reducers: {
+    sheetOpened: {
+      prepare: (sheet) => ({ payload: { ...sheet, openingId: nanoid() } }),
+      reducer(state, { payload: { name, ...sheet } }) {
+        state[name] = sheet;
+      },
+    },
+    sheetChanged(state, { payload: { name, values } }) {
+      const sheet = state[name];
+      if (sheet) sheet.values = { ...sheet.values, ...values };
+    },
+    sheetClosed(state, { payload: { name, openingId } }) {
+      // A slow request may succeed when its sheet has been opened anew, for something else.
+      if (state[name]?.openingId === openingId) delete state[name];
+    },
+  },
+});
+
+export const { sheetOpened, sheetChanged, sheetClosed } = sheets.actions;
