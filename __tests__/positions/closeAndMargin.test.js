@@ -30,7 +30,9 @@ describe("closing", () => {
     await findLine("Est. fee: 0.0500 USDT");
     await findLine("Price limit (lowest): 97.00");
 
-    expect((await submit(server, "Close position", CLOSE)).body).toEqual({});
+    expect((await submit(server, "Close position", CLOSE)).body).toEqual({
+      worstPrice: "97",
+    });
   });
 
   test("rounds a part down to the lot, and says so", async () => {
@@ -39,19 +41,18 @@ describe("closing", () => {
 
     expect((await submit(server, "Close this part", CLOSE)).body).toEqual({
       quantity: "0.456",
+      worstPrice: "97",
     });
   });
 
-  test("after a lost reply, Retry repeats the same request under the same key", async () => {
-    server.loseReply(CLOSE);
+  test("after a lost request, Retry sends the same again", async () => {
+    server.loseRequest(CLOSE);
     await type("Quantity to close", "0.5");
     await tap("Close this part");
-    await screen.findByText(/^Checking whether this went through/);
-    const { idempotencyKey } = await lastCall(server, CLOSE);
+    await screen.findByText(/^This didn’t go through/);
 
     server.restore(CLOSE);
     expect(await submit(server, "Retry", CLOSE)).toMatchObject({
-      idempotencyKey,
       body: { quantity: "0.5" },
     });
   });
@@ -153,6 +154,7 @@ describe("on a rooted phone", () => {
     await type("2FA code", "123456");
     expect((await submit(server, "Close position", CLOSE)).body).toEqual({
       twoFactorCode: "123456",
+      worstPrice: "97",
     });
   });
 

@@ -19,7 +19,10 @@ import {
   tap,
 } from "./steps";
 
-jest.mock("../../src/routes", () => ({ openScreen: jest.fn() }));
+jest.mock("../../src/routes", () => ({
+  ...jest.requireActual("../../src/routes"),
+  openScreen: jest.fn(),
+}));
 
 const QUANTITY = "Quantity (SOL)";
 

@@ -69,6 +69,7 @@ test("choosing the source as the destination swaps the two", async () => {
 
 test("a transfer that is being checked says what Retry will send, whatever the form shows by then", async () => {
   server.loseReply("POST /transfers");
+  server.loseRequest("POST /outcomes");
   await open(ROUTES.TRANSFER);
   await type("Amount", "100");
   await submit();

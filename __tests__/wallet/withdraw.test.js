@@ -5,11 +5,7 @@ import { phone } from "../../dev/app/phone";
 import { CODE, USERS } from "../../dev/fake-server/fixtures/account";
 import { ROUTES } from "../../src/routes";
 import { button, choose, tap, type } from "../support/controls";
-import {
-  setNetwork,
-  waitForCalls,
-  withFakeServer,
-} from "../support/fakeServer";
+import { setNetwork, withFakeServer } from "../support/fakeServer";
 import { changeAnswer, chooseAsset, holdInMain, open } from "./steps";
 
 const server = withFakeServer();
@@ -277,15 +273,17 @@ describe("sending", () => {
     ]);
   });
 
-  test("after a lost reply, Retry sends the same key", async () => {
+  test("after a lost reply no second withdrawal can be sent, and the first opens by itself", async () => {
     await openForm();
     await fillIn();
     server.loseReply("POST /withdrawals");
+    server.loseRequest("POST /outcomes");
     await confirm();
-    await waitForCalls(server, "POST /withdrawals", 1);
+    await screen.findByText(/^Checking whether/);
+    expect(button("Send withdrawal")).toBeDisabled();
 
     server.restore("POST /withdrawals");
-    await tap("Retry");
+    server.restore("POST /outcomes");
 
     await screen.findByText("Withdrawal details");
     expect(sent()).toHaveLength(2);

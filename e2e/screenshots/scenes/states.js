@@ -131,7 +131,7 @@ export const stateScenes = {
       await page.route("**/orders", (route) => route.abort());
       await type("2FA code", "123456");
       await tap("Confirm order");
-      await see("Checking whether");
+      await see("didn’t go through");
       await shot("lost-reply");
     },
   },
