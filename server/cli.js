@@ -8,6 +8,7 @@ import { addAuditCommand } from "./cli/audit.js";
 import { addMigrateCommand } from "./cli/database.js";
 import { addOperatorCommands } from "./cli/operators.js";
 import { addServeCommand } from "./cli/serve.js";
+import { loadEnvironmentFile } from "./environment/file.js";
 
 const program = new Command("tare")
   .description("Run and operate a Tare exchange")
@@ -20,6 +21,7 @@ addOperatorCommands(program);
 addAdminCommands(program);
 
 try {
+  loadEnvironmentFile(process.env);
   await program.parseAsync();
 } catch (error) {
   // Failing to reach any of a host's addresses gives an error with a code and no message.

@@ -1,7 +1,17 @@
 import { z } from "zod";
+import {
+  databaseUrl,
+  isLoopback,
+  natsUrls,
+  pageUrl,
+  serviceUrl,
+  smtpUrl,
+  webUrl,
+} from "./environment/urls.js";
 
-const url = (protocol, example) =>
-  z.url({ protocol, error: `must be an address such as ${example}` });
+const LAST_PORT = 65_535;
+const ADMIN_PORT_OFFSET = 1000;
+const CENTURY_DAYS = 36_500;
 
 const wholeNumber = (min, max) =>
   z.coerce
@@ -13,9 +23,14 @@ const wholeNumber = (min, max) =>
 const oneOf = (...values) =>
   z.enum(values, `must be one of ${values.join(", ")}`);
 
-const secret = z
+const longText = z
   .string()
   .min(32, "needs 32 characters or more; make one with `openssl rand -hex 32`");
+const secret = longText.refine(
+  (text) => text === text.trim(),
+  "has a space or a line break at one end",
+);
+const previousSecret = longText.optional();
 
 const webhookSecret = z
   .string()
@@ -35,35 +50,48 @@ const listOf = (item) =>
     .pipe(z.array(item));
 
 const origins = listOf(
-  url(/^https?$/, "https://app.example.com").transform(
-    (text) => new URL(text).origin,
-  ),
+  webUrl("https://app.example.com").transform(({ origin }) => origin),
 );
 
-const port = wholeNumber(0, 65_535);
+const email = z.email("must be an email address");
+const port = wholeNumber(0, LAST_PORT);
 
 const CONFIG = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: port.default(8080),
-  PROXY_HOPS: wholeNumber(0, 10).default(0),
+  PROXY_HOPS: wholeNumber(0, 10).optional(),
+  MAX_CONNECTIONS: wholeNumber(10, 1_000_000).default(25_000),
   CORS_ORIGINS: origins.default([]),
   RATE_LIMITS: oneOf("on", "off").default("on"),
   LOG_LEVEL: oneOf("debug", "info", "warn", "error", "silent").default("info"),
 
+  ADMIN_HOST: z.string().default("127.0.0.1"),
+  ADMIN_PORT: port.optional(),
   METRICS_HOST: z.string().default("127.0.0.1"),
   METRICS_PORT: port.optional(),
 
-  DATABASE_URL: url(/^postgres(ql)?$/, "postgres://user:password@host/tare"),
+  DATABASE_URL: databaseUrl,
   DATABASE_POOL_SIZE: wholeNumber(1, 500).default(10),
 
   TOKEN_SECRET: secret,
   ENCRYPTION_KEY: secret,
+  PREVIOUS_TOKEN_SECRET: previousSecret,
+  PREVIOUS_ENCRYPTION_KEY: previousSecret,
 
-  SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.com"),
-  MAIL_FROM: z.email("must be an email address"),
-  OPERATOR_EMAIL: z.email("must be an email address"),
+  // An idempotency key names its order for a day.
+  ORDER_RETENTION_DAYS: wholeNumber(2, CENTURY_DAYS).optional(),
+  IDENTITY_RETENTION_DAYS: wholeNumber(0, CENTURY_DAYS).optional(),
 
-  CUSTODY_URL: url(/^https?$/, "https://bridge.example.com"),
+  OPERATOR_NAME: z.string().default("Tare"),
+  SUPPORT_EMAIL: email.optional(),
+  TERMS_URL: pageUrl("https://example.com/terms"),
+  PRIVACY_URL: pageUrl("https://example.com/privacy"),
+
+  SMTP_URL: smtpUrl,
+  MAIL_FROM: email,
+  OPERATOR_EMAIL: email,
+
+  CUSTODY_URL: serviceUrl("https://bridge.example.com"),
   CUSTODY_TOKEN: z
     .string()
     .regex(/^[!-~]+$/, "must be printable ASCII with no spaces"),
@@ -73,11 +101,10 @@ const CONFIG = z.object({
     .string()
     .regex(/^\d+\.\d+\.\d+$/, "must be a version such as 1.1.0")
     .default("1.0.0"),
-  APP_STORE_URL: url(/^https$/, "https://apps.apple.com/app/id123").optional(),
-  PLAY_STORE_URL: url(
-    /^https$/,
+  APP_STORE_URL: pageUrl("https://apps.apple.com/app/id123"),
+  PLAY_STORE_URL: pageUrl(
     "https://play.google.com/store/apps/details?id=com.example",
-  ).optional(),
+  ),
 
   NATS_URL: z
     .never(
@@ -87,8 +114,29 @@ const CONFIG = z.object({
 });
 
 const ROLE_CONFIG = CONFIG.extend({
-  NATS_URL: listOf(url(/^(nats|tls)$/, "nats://user:password@host:4222")),
+  NATS_URL: natsUrls,
 });
+
+/** Checked also when another variable is wrong, so that all are named at once. */
+const rule = (name, isKept, error) =>
+  z.refine(isKept, { path: [name], error, when: () => true });
+
+const LISTENER_RULES = [
+  rule(
+    "PROXY_HOPS",
+    ({ HOST, PROXY_HOPS }) => PROXY_HOPS !== undefined || isLoopback(HOST),
+    "is needed when HOST is open to other machines: the number of your proxies in front, such as 1",
+  ),
+  rule(
+    "ADMIN_PORT",
+    ({ PORT, ADMIN_PORT }) => !ADMIN_PORT || ADMIN_PORT !== PORT,
+    "must differ from PORT",
+  ),
+];
+
+/** By default it follows PORT, so that several processes on one machine need no second setting. */
+const adminPortOf = ({ PORT, ADMIN_PORT }) =>
+  ADMIN_PORT ?? (PORT && Math.min(PORT + ADMIN_PORT_OFFSET, LAST_PORT));
 
 export const CONFIG_NAMES = Object.keys(CONFIG.shape);
 
@@ -102,8 +150,8 @@ function read(schema, environment) {
   if (!error) return data;
 
   const problems = error.issues.map(
-    ({ path: [name], message }) =>
-      `  ${name} ${given[name] === undefined ? "is not set" : message}`,
+    ({ path: [name], code, message }) =>
+      `  ${name} ${given[name] === undefined && code !== "custom" ? "is not set" : message}`,
   );
   throw new Error(
     ["These variables are missing or wrong:", ...new Set(problems)].join("\n"),
@@ -111,7 +159,16 @@ function read(schema, environment) {
 }
 
 export const readConfig = (environment, role) =>
-  read(role ? ROLE_CONFIG : CONFIG, environment);
+  read(
+    (role ? ROLE_CONFIG : CONFIG)
+      .check(...LISTENER_RULES)
+      .transform((config) => ({
+        SUPPORT_EMAIL: config.MAIL_FROM,
+        ...config,
+        ADMIN_PORT: adminPortOf(config),
+      })),
+    environment,
+  );
 
 /** For the commands that touch nothing but the database. */
 export const readDatabaseConfig = (environment) =>
@@ -125,11 +182,14 @@ export const readDatabaseConfig = (environment) =>
   );
 
 /** For `tare admin`, which talks to a running exchange. */
-export const readAdminConfig = (environment) =>
-  read(
-    z.object({
-      TARE_URL: url(/^https?$/, "https://api.example.com"),
+export function readAdminConfig(environment) {
+  const config = read(
+    CONFIG.pick({ PORT: true, ADMIN_PORT: true }).extend({
+      TARE_URL: serviceUrl("http://127.0.0.1:9080").optional(),
       TARE_OPERATOR_TOKEN: z.string().trim(),
     }),
     environment,
   );
+
+  return { TARE_URL: `http://127.0.0.1:${adminPortOf(config)}`, ...config };
+}

@@ -8,7 +8,7 @@ const PING_MS = 2 * SECOND_MS;
 const WITHOUT_END = -1;
 const NO_RESPONDERS = 503;
 
-// The client takes nothing but the host and port from an address.
+// The client ignores the login in an address, and takes digits at the start of its password for the port.
 function securityOf({ protocol, username, password }) {
   const [user, pass] = [username, password].map(decodeURIComponent);
 
@@ -87,8 +87,8 @@ export function createNats({ config, log }) {
     async start() {
       connection = await connect({
         name: "tare",
-        servers: config.NATS_URL,
-        ...securityOf(new URL(config.NATS_URL[0])),
+        servers: config.NATS_URL.map(({ host }) => host),
+        ...securityOf(config.NATS_URL[0]),
         noEcho: true,
         pingInterval: PING_MS,
         reconnectTimeWait: RECONNECT_MS,

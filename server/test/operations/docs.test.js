@@ -6,6 +6,7 @@ import { ROOT } from "../../../dev/scripts/run.js";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import { addAdminCommands } from "../../cli/admin/index.js";
 import { CONFIG_NAMES, readConfig } from "../../config.js";
+import { REQUIRED_CONFIG } from "../support/config.js";
 import { createTestDatabase, waitFor } from "../support/index.js";
 import { startLoad } from "../support/load.js";
 import { startServer } from "../support/processes.js";
@@ -15,24 +16,13 @@ import { codeUnder, readProjectFile, run, runShell } from "./manual.js";
 test(".env.example lists every setting, and shows the true defaults", () => {
   const example = readProjectFile(".env.example");
   const uncommented = parseEnv(example.replace(/^# (?=[A-Z_]+=)/gm, ""));
-  const required = {
-    DATABASE_URL: "postgres://127.0.0.1/tare",
-    TOKEN_SECRET: "a".repeat(32),
-    ENCRYPTION_KEY: "b".repeat(32),
-    SMTP_URL: "smtp://127.0.0.1",
-    MAIL_FROM: "exchange@example.com",
-    OPERATOR_EMAIL: "operator@example.com",
-    CUSTODY_URL: "http://127.0.0.1",
-    CUSTODY_TOKEN: "c",
-    CUSTODY_WEBHOOK_SECRET: "d".repeat(32),
-  };
   const namesIn = (config) => Object.keys(config).sort();
 
   assert.deepEqual(namesIn(uncommented), CONFIG_NAMES.toSorted());
-  assert.deepEqual(namesIn(parseEnv(example)), namesIn(required));
+  assert.deepEqual(namesIn(parseEnv(example)), namesIn(REQUIRED_CONFIG));
   assert.deepEqual(
-    readConfig({ ...uncommented, ...required }),
-    readConfig(required),
+    readConfig({ ...uncommented, ...REQUIRED_CONFIG }),
+    readConfig(REQUIRED_CONFIG),
   );
 });
 
