@@ -3,6 +3,7 @@
 import { hash } from "node:crypto";
 import { DAY_MS, Refusal } from "@tare/rules";
 import { SILENCE_LIMIT_MS } from "../database/pool.js";
+import { deleteInSteps } from "../database/pruning.js";
 import { createBatcher } from "./batcher.js";
 import { resultForm } from "./stored-results.js";
 
@@ -138,8 +139,10 @@ export function createKeyGate(db, enqueue) {
     answerInTurn(command, claimOf(command, idempotency));
 }
 
-export async function pruneKeys({ db, clock }) {
-  await db.query("DELETE FROM idempotency_keys WHERE created_at < $1", [
-    new Date(clock.now() - DAY_MS),
-  ]);
-}
+export const pruneKeys = ({ db, clock }, signal) =>
+  deleteInSteps(db, {
+    table: "idempotency_keys",
+    where: "created_at < $1",
+    values: [new Date(clock.now() - DAY_MS)],
+    signal,
+  });

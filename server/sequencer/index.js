@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from "@tare/rules";
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from "@tare/rules";
 import { pruneKeys } from "./idempotency.js";
 
 export {
@@ -27,9 +27,9 @@ export function sequencerJobs(context) {
     },
     {
       name: "prune-idempotency-keys",
-      everyMs: HOUR_MS,
+      everyMs: MINUTE_MS,
       besideEngine: true,
-      run: () => pruneKeys(context),
+      run: (signal) => pruneKeys(context, signal),
     },
   ];
 }

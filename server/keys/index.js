@@ -1,0 +1,2 @@
+export { resealingJob } from "./resealing.js";
+export { createVault } from "./vault.js";
