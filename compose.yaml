@@ -6,7 +6,6 @@ services:
     env_file: .env
     environment:
       DATABASE_URL: postgres://tare:${POSTGRES_PASSWORD}@postgres/tare
-      TARE_URL: http://127.0.0.1:8080
     ports:
       - 127.0.0.1:8080:8080
       - 127.0.0.1:9464:9464

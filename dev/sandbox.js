@@ -14,15 +14,15 @@ async function main() {
   const options = readOptions(process.argv.slice(2));
   if (options.help) return console.log(USAGE);
 
-  const { api, control } = await startSandbox(options, shutdown);
+  const urls = await startSandbox(options, shutdown);
   for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"])
     process.on(signal, () => exit(0));
 
   // Programs read this line, so everything meant for people goes to stderr.
-  console.log(JSON.stringify({ api, control }));
+  console.log(JSON.stringify(urls));
   if (options.withApp)
     console.error(
-      `\nTare is running. Open the preview at ${control}\nCtrl-C stops it.\n`,
+      `\nTare is running. Open the preview at ${urls.control}\nCtrl-C stops it.\n`,
     );
 }
 

@@ -201,6 +201,6 @@ test("a second sandbox on the same folder, or a wrong option, is refused with th
 test("SIGTERM ends it cleanly, and all that it printed is one line", async () => {
   assert.equal(await sandbox.end("SIGTERM"), 0);
   assert.deepEqual(sandbox.printed.lines, [
-    `{"api":"${sandbox.urls.api}","control":"${sandbox.urls.control}"}`,
+    `{"api":"${sandbox.urls.api}","control":"${sandbox.urls.control}","admin":"${sandbox.urls.admin}"}`,
   ]);
 });

@@ -1,3 +1,5 @@
+import { createCheckedClock } from "./clock.js";
+import { requireFitDatabase } from "./database/fitness.js";
 import { migrate } from "./database/migrate.js";
 import { openDatabase } from "./database/pool.js";
 import { accountFeature } from "./features/account/index.js";
@@ -12,8 +14,14 @@ import { stakingFeature } from "./features/staking/index.js";
 import { walletFeature } from "./features/wallet/index.js";
 import { createCustody } from "./outside/custody.js";
 import { createRateLimits } from "./http/rate-limits.js";
-import { createHttpServer, drain, listen } from "./http/server.js";
+import {
+  createAdminServer,
+  createApiServer,
+  drain,
+  listen,
+} from "./http/server.js";
 import { createJobRunner } from "./jobs.js";
+import { createVault, resealingJob } from "./keys/index.js";
 import { createLog } from "./log.js";
 import { createMarketView } from "./market-data/view.js";
 import {
@@ -31,7 +39,7 @@ import {
   noticeJobs,
 } from "./outbox/index.js";
 import { serveRealtime } from "./realtime/index.js";
-import { createVault } from "./secrets.js";
+import { retentionJobs } from "./retention.js";
 import { createSequencer, sequencerJobs } from "./sequencer/index.js";
 import { createAccessTokens } from "./users/index.js";
 
@@ -58,17 +66,17 @@ function createContext({ config, clock, role, logDestination }) {
   const log = createLog(config, logDestination);
   const context = {
     config,
-    clock,
     role,
     log,
     metrics: createMetrics(),
     db: openDatabase(config, log),
     nats: role && createNats({ config, log }),
     jobs: createJobRunner(log, () => context.engine.isActive()),
-    vault: createVault(config.ENCRYPTION_KEY),
     custody: createCustody(config),
   };
 
+  context.clock = clock ?? createCheckedClock(context);
+  context.vault = createVault(context);
   context.bus = createBus(context);
   context.mail = createMail(context);
   context.rateLimits = createRateLimits(context);
@@ -83,18 +91,19 @@ function createContext({ config, clock, role, logDestination }) {
 }
 
 /**
- * Takes `{ config, clock, role?, logDestination? }`. `clock.now()` gives milliseconds and is the exchange's only
- * source of time. Without a role, this process is the whole exchange.
+ * Takes `{ config, clock?, role?, logDestination? }`. `clock.now()` gives milliseconds and is the exchange's only
+ * source of time; by default it is the machine's, checked. Without a role, this process is the whole exchange.
  */
 export function createExchange(options) {
   const context = createContext(options);
-  const { config, role, log, db, nats, bus } = context;
+  const { config, clock, role, log, db, vault, nats, bus } = context;
   const { engine, jobs, mail, markets, tokens } = context;
   let isRunning = false;
 
   const features = FEATURES.map((createFeature) => createFeature(context));
   const routes = features.flatMap((feature) => feature.routes);
-  const server = createHttpServer(routes, context);
+  const server = createApiServer(routes, context);
+  const adminServer = createAdminServer(routes, context);
   const realtime = serveRealtime(server, context, features);
   const monitor = createMonitor(context, {
     isRunning: () => isRunning,
@@ -103,7 +112,10 @@ export function createExchange(options) {
 
   // Mail goes last, so that a round of due work also sends what that work queued.
   [
+    ...(clock.jobs ?? []),
     ...sequencerJobs(context),
+    ...retentionJobs(context),
+    resealingJob(context),
     ...features.flatMap((feature) => feature.jobs ?? []),
     ...noticeJobs(context),
     mail.job,
@@ -113,6 +125,7 @@ export function createExchange(options) {
     context,
     routes,
     url: undefined,
+    adminUrl: undefined,
     metricsUrl: undefined,
     runDueWork: jobs.runAll,
 
@@ -121,24 +134,33 @@ export function createExchange(options) {
       if (config.METRICS_PORT !== undefined)
         exchange.metricsUrl = await monitor.start();
 
+      await requireFitDatabase(db);
+      await clock.start?.();
       await migrate(db, log);
+      await vault.open();
       await nats?.start();
       bus.start();
       await tokens.loadEnded();
       await engine.start();
       if (engine.isActive()) await markets.load();
-      if (role !== "engine")
+      if (role !== "engine") {
         exchange.url = await listen(server, config.HOST, config.PORT);
+        exchange.adminUrl = await listen(
+          adminServer,
+          config.ADMIN_HOST,
+          config.ADMIN_PORT,
+        );
+      }
       jobs.start();
       isRunning = true;
 
-      const { url, metricsUrl } = exchange;
-      log.info({ role, url, metricsUrl }, "Exchange started");
+      const { url, adminUrl, metricsUrl } = exchange;
+      log.info({ role, url, adminUrl, metricsUrl }, "Exchange started");
     },
 
     async stop() {
       isRunning = false;
-      await Promise.all([drain(server), realtime.stop()]);
+      await Promise.all([drain(server), drain(adminServer), realtime.stop()]);
       await jobs.stop();
       await engine.stop();
       await Promise.all([nats?.stop(), monitor.stop()]);

@@ -4,6 +4,7 @@ import { createClient } from "../support/api-client.js";
 
 const DEFAULTS = {
   LOG_LEVEL: "warn",
+  PROXY_HOPS: "0",
   MAIL_FROM: "tare@example.com",
   OPERATOR_EMAIL: "operator@example.com",
 };
@@ -19,6 +20,8 @@ export async function openExchange(services, overrides, shutdown) {
     ...custodian.environment,
     SMTP_URL: mail.url,
     HOST: "127.0.0.1",
+    ADMIN_HOST: "127.0.0.1",
+    ADMIN_PORT: 0,
     ...overrides,
   });
 
@@ -45,7 +48,7 @@ export async function openExchange(services, overrides, shutdown) {
     log,
     api: createClient(() => exchange.url),
     operator: createClient(
-      () => exchange.url,
+      () => exchange.adminUrl,
       () => memory.saved.operatorToken,
     ),
   };

@@ -3,7 +3,13 @@ import { parseArgs } from "node:util";
 import { parseInput } from "@tare/server/http/index.js";
 import { z } from "zod";
 
-const USUAL_PORTS = { api: 4000, control: 4001, app: 4002, metro: 8081 };
+const USUAL_PORTS = {
+  api: 4000,
+  control: 4001,
+  app: 4002,
+  admin: 4003,
+  metro: 8081,
+};
 
 export const USAGE = `Usage: tare-sandbox [options]
 
@@ -33,7 +39,13 @@ const port = z
 
 function portsBeside(api) {
   if (api === USUAL_PORTS.api) return USUAL_PORTS;
-  return { api, control: 0, app: 0, metro: api === 0 ? 0 : USUAL_PORTS.metro };
+  return {
+    api,
+    control: 0,
+    app: 0,
+    admin: 0,
+    metro: api === 0 ? 0 : USUAL_PORTS.metro,
+  };
 }
 
 export function readOptions(args) {

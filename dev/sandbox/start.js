@@ -54,7 +54,7 @@ async function requireOwnDatabase({ exchange, memory }) {
     });
 }
 
-/** Starts every part, hands each to `shutdown`, and gives the two addresses. */
+/** Starts every part, hands each to `shutdown`, and gives their addresses. */
 export async function startSandbox(options, shutdown) {
   const { ports, startMs, isLively, withApp } = options;
 
@@ -62,7 +62,11 @@ export async function startSandbox(options, shutdown) {
   await seed(services, options);
   if (startMs !== undefined) setClock(services.clock, startMs);
 
-  const sandbox = await openExchange(services, { PORT: ports.api }, shutdown);
+  const sandbox = await openExchange(
+    services,
+    { PORT: ports.api, ADMIN_PORT: ports.admin },
+    shutdown,
+  );
   await requireOwnDatabase(sandbox);
 
   const market = shutdown.add(await openMarket(sandbox, isLively));
@@ -73,5 +77,6 @@ export async function startSandbox(options, shutdown) {
     await startControl({ ...sandbox, market, app }, ports.control),
   );
 
-  return { api: sandbox.exchange.url, control: control.url };
+  const { url, adminUrl } = sandbox.exchange;
+  return { api: url, control: control.url, admin: adminUrl };
 }

@@ -20,6 +20,11 @@ const PROGRAMS = {
     apt: "nats-server",
     brew: "nats-server",
   },
+  PgBouncer: {
+    find: () => findProgram("pgbouncer"),
+    apt: "pgbouncer",
+    brew: "pgbouncer",
+  },
 };
 
 function installCommands(names) {

@@ -121,7 +121,7 @@ export const STAGES = {
   },
   server: {
     jobs: () => nodeTests(/^(server|dev)\//, withCluster()),
-    needs: ["PostgreSQL", "NATS"],
+    needs: ["PostgreSQL", "NATS", "PgBouncer"],
   },
   rules: { jobs: () => nodeTests(/^rules\//) },
 };

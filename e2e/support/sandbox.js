@@ -78,7 +78,7 @@ export async function startSandbox({
     api: createClient(() => sandbox.urls.api),
     control: createClient(() => sandbox.urls.control),
     operator: createClient(
-      () => sandbox.urls.api,
+      () => sandbox.urls.admin,
       async () => (await sandbox.control.get("/overview")).operatorToken,
     ),
 

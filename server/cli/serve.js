@@ -6,7 +6,6 @@ async function serve({ role }) {
   const { createExchange } = await import("../exchange.js");
   const exchange = createExchange({
     config: readConfig(process.env, role),
-    clock: Date,
     role,
   });
   const askedToStop = Promise.race([

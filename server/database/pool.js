@@ -18,8 +18,6 @@ const SESSION_SETTINGS = `
   SET idle_in_transaction_session_timeout = ${SILENCE_LIMIT_MS};
   SELECT set_config('synchronous_commit', 'on', false) WHERE current_setting('synchronous_commit') = 'off'`;
 
-export { isOutage };
-
 const queriesOn = (connection) => ({
   query: (statement, values) =>
     connection.query(statement, toParameter(values)),

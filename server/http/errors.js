@@ -1,10 +1,12 @@
 import { Refusal, SECOND_MS } from "@tare/rules";
-import { isOutage } from "../database/pool.js";
+import { isOutage } from "../database/outages.js";
 
 const STATUS_BY_CODE = new Map([
   ["invalid_request", 400],
   ["unauthorized", 401],
   ["invalid_credentials", 401],
+  ["account_locked", 401],
+  ["account_closed", 401],
   ["forbidden", 403],
   ["not_found", 404],
   ["idempotency_conflict", 409],
@@ -13,6 +15,7 @@ const STATUS_BY_CODE = new Map([
   ["sign_in_locked", 423],
   ["two_factor_locked", 423],
   ["rate_limited", 429],
+  ["too_many_at_once", 429],
   ["too_many_mails", 429],
   ["internal_error", 500],
   ["unavailable", 503],

@@ -1,6 +1,6 @@
 // A gauge's `read` gives its samples, each a `value` beside its labels. Amounts are floats here, fit only for graphs.
 
-import { SECOND_MS } from "@tare/rules";
+import { formatUnits, SECOND_MS } from "@tare/rules";
 import { Gauge } from "prom-client";
 import { selectHouseBalances } from "../features/wallet/index.js";
 
@@ -100,7 +100,10 @@ function addGauge({ metrics, log }, { read, ...description }) {
       this.reset();
       this.remove({});
       for (const { value, ...labels } of samples)
-        this.set(labels, Number(value));
+        this.set(
+          labels,
+          Number(typeof value === "bigint" ? formatUnits(value) : value),
+        );
     },
   });
 }

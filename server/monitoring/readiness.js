@@ -1,9 +1,13 @@
 import { requireCurrentTables } from "../database/version.js";
 
-function readinessChecks({ role, db, nats, engine, markets }, isRunning) {
+function readinessChecks(
+  { role, db, vault, nats, engine, markets },
+  isRunning,
+) {
   return {
     running: isRunning,
     database: () => requireCurrentTables(db),
+    encryptionKey: vault.isCurrent,
     ...(nats && { nats: nats.isConnected }),
     ...(role !== "gateway" && { writes: engine.isWriting }),
     ...(role !== "engine" && {

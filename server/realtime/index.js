@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@tare/rules";
 import { Server } from "socket.io";
-import { toRefusal } from "../http/index.js";
+import { createAdmission } from "./admission.js";
 import { parser } from "./broadcast.js";
 import { createCredentialWatch } from "./credentials.js";
 import { createMarketChannels } from "./market-channels.js";
@@ -28,7 +28,8 @@ function cutOffIfSlow(connection) {
 
 /** Serves socket.io on the HTTP server's port. */
 export function serveRealtime(httpServer, context, features) {
-  const { log, markets, rateLimits, tokens } = context;
+  const { markets } = context;
+  const admission = createAdmission(context);
   let isStopping = false;
 
   const io = new Server(httpServer, {
@@ -38,7 +39,11 @@ export function serveRealtime(httpServer, context, features) {
     connectTimeout: HANDSHAKE_TIMEOUT_MS,
     parser,
     // A socket that opened after the others were closed would keep the server from ever stopping.
-    allowRequest: (request, decide) => decide(null, !isStopping),
+    allowRequest: (request, decide) =>
+      decide(
+        null,
+        !isStopping && admission.hasRoom(request, io.engine.clientsCount),
+      ),
   });
 
   const watchCredential = createCredentialWatch(context);
@@ -48,22 +53,8 @@ export function serveRealtime(httpServer, context, features) {
   const join = (channel, socket) =>
     userChannels.get(channel)?.(socket) ?? marketChannels.join(channel, socket);
 
-  async function admit({ data, handshake, request }) {
-    data.address = request.ip;
-    await rateLimits.spend("address", data.address);
-
-    if (handshake.auth.token)
-      data.caller = tokens.verify(handshake.auth.token, () => data.address);
-  }
-
-  io.engine.on("connection", cutOffIfSlow);
-
-  io.use((socket, next) =>
-    admit(socket).then(next, (error) => {
-      const data = toRefusal(error, log).toJSON();
-      next(Object.assign(new Error(data.reason), { data }));
-    }),
-  );
+  io.engine.on("connection", cutOffIfSlow).on("connection", admission.onOpened);
+  io.use(admission.middleware);
 
   io.on("connection", (socket) => {
     const rateLimit = isProvider(socket.data.caller)
@@ -75,6 +66,7 @@ export function serveRealtime(httpServer, context, features) {
       ...providerHandlers(context, socket),
       authenticate: watchCredential(socket),
     });
+    socket.on("disconnect", () => socket.conn.close());
   });
 
   const connections = () => Object.values(io.engine.clients);

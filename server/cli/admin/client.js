@@ -8,7 +8,7 @@ export const path = (parts, ...values) =>
 
 export function createAdminApi({ TARE_URL, TARE_OPERATOR_TOKEN }) {
   async function send(method, route, body, headers) {
-    const response = await fetch(`${TARE_URL.replace(/\/$/, "")}${route}`, {
+    const response = await fetch(`${TARE_URL}${route}`, {
       method,
       body: JSON.stringify(body),
       headers: {

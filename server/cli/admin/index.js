@@ -13,7 +13,7 @@ import { addWithdrawalCommands } from "./withdrawals.js";
 
 const CONFIG_HELP = `
 Environment:
-  TARE_URL             the address of the running exchange
+  TARE_URL             the exchange's admin port; by default, the one on this machine
   TARE_OPERATOR_TOKEN  your token, from \`tare operators add\``;
 
 export function addAdminCommands(program) {

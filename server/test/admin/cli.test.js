@@ -7,6 +7,7 @@ import { after, test } from "node:test";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import {
   CLI_PATH,
+  EMPTY_FOLDER,
   createTestDatabase,
   IDENTITY,
   PHOTO,
@@ -37,13 +38,14 @@ test("from an empty database: migrate, add an operator, serve, act, and stop on 
   );
 
   const server = spawn(process.execPath, [CLI_PATH, "serve"], {
+    cwd: EMPTY_FOLDER,
     env: { ...exchange.environment, ...env, LOG_LEVEL: "info" },
   });
   t.after(() => server.kill("SIGKILL"));
   let logged = "";
   server.stdout.on("data", (chunk) => (logged += chunk));
   const [, url] = await waitFor(() =>
-    logged.match(/"url":"([^"]+)".*Exchange started/),
+    logged.match(/"adminUrl":"([^"]+)".*Exchange started/),
   );
 
   const { stdout } = await runTare(["admin", "log"], {
@@ -66,7 +68,7 @@ test("a refusal or a missing setting is printed plainly, with exit code 1", asyn
     exitCode: 1,
     stdout: "",
     stderr:
-      "These variables are missing or wrong:\n  TARE_URL is not set\n  TARE_OPERATOR_TOKEN is not set\n",
+      "These variables are missing or wrong:\n  TARE_OPERATOR_TOKEN is not set\n",
   });
 });
 

@@ -4,6 +4,7 @@ import assert from "node:assert/strict";
 import { afterEach, test } from "node:test";
 import { inspect } from "node:util";
 import { Random } from "../engine/support/random.js";
+import { urlAt } from "../support/api-client.js";
 import { connectSocket } from "../support/sockets.js";
 import { SPOT } from "../support/trading.js";
 import { createCustomer, openVenue } from "./support/customers.js";
@@ -124,7 +125,7 @@ async function assertWithstands(operation) {
   const failures = [];
 
   for (const body of input.body ? BROKEN_BODIES : []) {
-    const response = await fetch(exchange.url + urlOf(operation, input), {
+    const response = await fetch(urlAt(exchange, urlOf(operation, input)), {
       method,
       body,
       headers: { Authorization: `Bearer ${token}` },

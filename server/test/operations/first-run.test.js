@@ -44,12 +44,10 @@ async function install(t) {
     ...custodian.environment,
   };
   const server = await startServer(t, env);
+  env.ADMIN_PORT = new URL(server.adminUrl).port;
   custodian.sendWebhooksTo(server.url);
 
-  const setUp = codeUnder("operating.md", "First set-up").replace(
-    "http://127.0.0.1:8080",
-    server.url,
-  );
+  const setUp = codeUnder("operating.md", "First set-up");
   const printed = await runShell(`${setUp} env`, { env });
   const exported = parseEnv(printed.match(/^TARE_.*$/gm).join("\n"));
   const shell = (line) => runShell(line, { env: { ...env, ...exported } });

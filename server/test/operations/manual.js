@@ -6,6 +6,7 @@ import path from "node:path";
 import { promisify } from "node:util";
 import { findPostgres } from "../../../dev/postgres.js";
 import { ROOT } from "../../../dev/scripts/run.js";
+import { EMPTY_FOLDER } from "../support/index.js";
 
 export const run = promisify(execFile);
 
@@ -24,7 +25,7 @@ export function codeUnder(page, heading) {
 }
 
 /** Gives what the script printed, and fails if any of its commands does. */
-export async function runShell(script, { env, cwd }) {
+export async function runShell(script, { env, cwd = EMPTY_FOLDER }) {
   const PATH = [
     path.join(ROOT, "node_modules/.bin"),
     findPostgres(),

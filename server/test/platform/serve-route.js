@@ -1,13 +1,14 @@
 import { z } from "zod";
 import { callApi } from "../../../dev/support/api-client.js";
 import { createRateLimits } from "../../http/rate-limits.js";
-import { createHttpServer, drain, listen } from "../../http/server.js";
+import { createApiServer, drain, listen } from "../../http/server.js";
 import { createLog } from "../../log.js";
 import { createTestClock } from "../support/index.js";
 
 const CALLERS = {
   ana: { userId: "ana", sessionId: "phone" },
   bo: { userId: "bo", sessionId: "tablet" },
+  cy: { userId: "cy", sessionId: "watch" },
   readKey: { userId: "ana", keyId: "key", subaccountId: 7, scopes: ["read"] },
 };
 
@@ -34,7 +35,7 @@ export async function serve(t, declaration, changedConfig) {
     tokens: { verify: (name) => CALLERS[name] },
   };
 
-  const server = createHttpServer([route], {
+  const server = createApiServer([route], {
     ...context,
     rateLimits: createRateLimits(context),
   });
@@ -44,5 +45,5 @@ export async function serve(t, declaration, changedConfig) {
   const send = ({ path = "/it", as, ...options } = {}) =>
     callApi(url + path, { method: route.method, token: as, ...options });
 
-  return { send, server };
+  return { send, server, url };
 }

@@ -5,6 +5,10 @@ import { output } from "../../http/index.js";
 const matchesPath = (route, pathname) =>
   new RegExp(`^${route.path.replace(/\{\w+\}/g, "[^/]+")}$`).test(pathname);
 
+/** On the port that serves the path. */
+export const urlAt = ({ url, adminUrl }, path) =>
+  new URL(path, path.startsWith("/admin/") ? adminUrl : url);
+
 function assertFits(schema, body, label) {
   const { data, error } = schema.safeParse(body);
   assert.ok(
@@ -25,7 +29,7 @@ function assertFits(schema, body, label) {
  */
 export function createApiClient(exchange, token) {
   async function request(method, path, json, options) {
-    const url = new URL(path, exchange.url);
+    const url = urlAt(exchange, path);
     const answer = await callApi(url, {
       ...options,
       method,

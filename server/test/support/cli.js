@@ -1,15 +1,19 @@
 import { execFile } from "node:child_process";
 import { fileURLToPath } from "node:url";
+import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 
 export const CLI_PATH = fileURLToPath(new URL("../../cli.js", import.meta.url));
 
+/** Where `tare` finds no developer's .env. */
+export const EMPTY_FOLDER = temporaryFolder("empty");
+
 /** Runs `tare` with nothing but `env` in its environment. */
-export const runTare = (options, env) =>
+export const runTare = (options, env, cwd = EMPTY_FOLDER) =>
   new Promise((resolve) => {
     execFile(
       process.execPath,
       [CLI_PATH, ...options],
-      { env },
+      { env, cwd },
       (error, stdout, stderr) =>
         resolve({ exitCode: error?.code ?? 0, stdout, stderr }),
     );
@@ -17,6 +21,6 @@ export const runTare = (options, env) =>
 
 export const runAdmin = (exchange, ...options) =>
   runTare(["admin", ...options], {
-    TARE_URL: exchange.url,
+    TARE_URL: exchange.adminUrl,
     TARE_OPERATOR_TOKEN: exchange.operatorToken,
   });

@@ -68,7 +68,7 @@ async function migratedTemplate() {
   return name;
 }
 
-export const createTestDatabase = () => copyOf("template1");
+export const createTestDatabase = (template = "template1") => copyOf(template);
 
 export const createMigratedDatabase = async () =>
   copyOf(await migratedTemplate());

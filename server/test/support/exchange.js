@@ -47,9 +47,10 @@ export async function startExchange({ now, env, stored } = {}) {
     await server.start();
     custodian.sendWebhooksTo(server.url);
 
-    const { url, metricsUrl, routes, context, runDueWork } = server;
+    const { url, adminUrl, metricsUrl, routes, context, runDueWork } = server;
     Object.assign(exchange, {
       url,
+      adminUrl,
       metricsUrl,
       routes,
       context,

@@ -1,5 +1,5 @@
 export { PHOTO, TWO_FACTOR_STEP_MS } from "../../../dev/support/customer.js";
-export { CLI_PATH, runAdmin, runTare } from "./cli.js";
+export { CLI_PATH, EMPTY_FOLDER, runAdmin, runTare } from "./cli.js";
 export { createTestClock } from "./clock.js";
 export { createTestDatabase } from "./database.js";
 export { OPERATOR_EMAIL, startExchange } from "./exchange.js";

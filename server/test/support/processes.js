@@ -5,13 +5,19 @@ import { once } from "node:events";
 import { tieToThisProcess } from "../../../dev/support/child-lifetime.js";
 import { freePort } from "../../../dev/support/free-port.js";
 import { randomToken } from "../../secrets.js";
-import { CLI_PATH } from "./cli.js";
+import { CLI_PATH, EMPTY_FOLDER } from "./cli.js";
 import { startTrading } from "./trading.js";
 import { waitFor } from "./wait.js";
 
 const KEPT_OUTPUT_CHARACTERS = 100_000;
 
-async function supervise(t, { program, options, env, startedLine }) {
+// Debian keeps servers off an ordinary user's PATH.
+const WITH_SERVERS = { PATH: `${process.env.PATH}:/usr/sbin` };
+
+export async function supervise(
+  t,
+  { program, options, env = WITH_SERVERS, startedLine },
+) {
   let child;
   let exited;
   let printed;
@@ -38,7 +44,10 @@ async function supervise(t, { program, options, env, startedLine }) {
 
     async start() {
       printed = "";
-      child = tieToThisProcess(spawn(program, options, { env }), "KILL");
+      child = tieToThisProcess(
+        spawn(program, options, { env, cwd: EMPTY_FOLDER }),
+        "KILL",
+      );
       exited = once(child, "close");
 
       await started();
@@ -64,7 +73,6 @@ export async function startNats(t, options = []) {
   const server = await supervise(t, {
     program: "nats-server",
     options: ["--addr", "127.0.0.1", "--port", port, ...login, ...options],
-    env: { PATH: `${process.env.PATH}:/usr/sbin` },
     startedLine: "Server is ready",
   });
 
@@ -86,7 +94,9 @@ export async function readMetrics(metricsUrl) {
 
 /** Resolves once the process has started, as a standby too. `ready()` waits until it can do its job. */
 export async function startServer(t, environment, role) {
-  const [port, metricsPort] = await Promise.all([freePort(), freePort()]);
+  const [port, adminPort, metricsPort] = await Promise.all(
+    [1, 2, 3].map(freePort),
+  );
   const metricsUrl = `http://127.0.0.1:${metricsPort}`;
 
   const server = await supervise(t, {
@@ -95,6 +105,7 @@ export async function startServer(t, environment, role) {
     env: {
       ...environment,
       PORT: port,
+      ADMIN_PORT: adminPort,
       METRICS_PORT: metricsPort,
       LOG_LEVEL: "info",
     },
@@ -105,6 +116,7 @@ export async function startServer(t, environment, role) {
   return {
     ...server,
     url: `http://127.0.0.1:${port}`,
+    adminUrl: `http://127.0.0.1:${adminPort}`,
     isReady,
     ready: () => waitFor(isReady, "the server to be ready"),
     metrics: () => readMetrics(metricsUrl),
@@ -143,6 +155,7 @@ export async function startCluster(t, env) {
 
   await Promise.all(gateways.map((gateway) => gateway.ready()));
   exchange.url = gateways[0].url;
+  exchange.adminUrl = gateways[0].adminUrl;
   exchange.custodian.sendWebhooksTo(exchange.url);
 
   async function findActive() {

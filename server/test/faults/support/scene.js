@@ -58,6 +58,7 @@ export async function startScene(t, env) {
   const urls = [server.url];
   const broadcasts = [];
   exchange.url = server.url;
+  exchange.adminUrl = server.adminUrl;
   const providers = [
     provider,
     await exchange.createApiKey(ana, { grant: ["index"] }),

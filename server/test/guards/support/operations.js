@@ -1,8 +1,10 @@
-// Reads the operations off the OpenAPI document, and builds requests for them.
+// Reads the operations off the OpenAPI documents, and builds requests for them.
 
 /** `{ name, method, path, access, schemas }`, with the JSON schemas of its `path`, `query` and `body`. */
 export async function listOperations(exchange) {
-  const { paths } = await exchange.api.get("/openapi.json");
+  const paths = {};
+  for (const url of [exchange.adminUrl, exchange.url])
+    Object.assign(paths, (await exchange.api.get(`${url}/openapi.json`)).paths);
 
   return Object.entries(paths).flatMap(([path, byMethod]) =>
     Object.entries(byMethod).map(([verb, described]) => ({

@@ -1,0 +1,41 @@
+import { USUAL_BODY_BYTES } from "./body.js";
+import { createPlaces, tooManyAtOnce } from "./places.js";
+
+// Work that takes much memory or time. A route names its kind as `atOnce`.
+const KINDS = {
+  uploads: {
+    inAll: 4,
+    each: 2,
+    isSlight: ({ headers }) => headers["content-length"] <= USUAL_BODY_BYTES,
+  },
+  exports: { inAll: 4, each: 2 },
+};
+
+function hangUpSignal(response) {
+  const controller = new AbortController();
+
+  response.once("close", () => response.writableFinished || controller.abort());
+  return controller.signal;
+}
+
+function createGate(clock, name, { isSlight, ...room }) {
+  const places = createPlaces(room);
+
+  return async (caller, request, response, serve) => {
+    const run = () => serve(caller, request, response, hangUpSignal(response));
+    if (isSlight?.(request)) return run();
+    if (places.isFullFor(caller.userId)) throw tooManyAtOnce(clock, name);
+
+    // The place is held until the work ends, so that hanging up does not make room for more of it.
+    return run().finally(places.take(caller.userId));
+  };
+}
+
+/** By kind, a function that serves a request if there is room for it, and otherwise refuses. */
+export const createGates = ({ clock }) =>
+  new Map(
+    Object.entries(KINDS).map(([name, kind]) => [
+      name,
+      createGate(clock, name, kind),
+    ]),
+  );
