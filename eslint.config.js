@@ -34,6 +34,25 @@ const ENGINE_ZONE = {
   message: ENGINE_ALONE,
 };
 
+/** The app's folders, lowest first. Each may import only those before it. */
+const APP_LAYERS = {
+  src: "theme helpers locales routes store services hooks shared features navigation",
+  "src/services": "crashReports device api query session writes socket notices",
+  "src/shared": "components status subaccounts",
+  "src/shared/components":
+    "basics drawings controls layout display fields states overlays choosers",
+};
+
+const LAYER_ZONES = Object.entries(APP_LAYERS).flatMap(([root, names]) => {
+  const layers = names.split(" ").map((name) => `${root}/${name}`);
+
+  return layers.slice(0, -1).map((target, index) => ({
+    target,
+    from: layers.slice(index + 1),
+    message: `Imports in ${root}/ run one way: ${names}, lowest first.`,
+  }));
+});
+
 function featureZones(root) {
   const areas = readdirSync(new URL(root, import.meta.url));
 
@@ -68,6 +87,7 @@ export default defineConfig([
         {
           zones: [
             ENGINE_ZONE,
+            ...LAYER_ZONES,
             ...featureZones("src/features"),
             ...featureZones("server/features"),
           ],

@@ -1,6 +1,7 @@
 import {
   directionColor,
   formatAmount,
+  formatBrief,
   formatCompact,
   formatPrice,
   formatQuantity,
@@ -90,4 +91,18 @@ test("times show on the phone's clock, and a plain day stays that day", () => {
   expect(formatTime(evening)).toBe("18:09:04");
   expect(formatDateTime(evening)).toBe("7 Jan 2027, 18:09");
   expect(formatDate("2027-01-01")).toBe("1 Jan 2027");
+});
+
+test.each([
+  ["22281.10702069", "USDT", "22,281.10 USDT"],
+  ["108.52860473", "USDT", "108.52 USDT"],
+  ["0.00400001", "USDT", "0.00400001 USDT"],
+  ["1000", "USDT", "1,000 USDT"],
+  ["0.12345678", "BTC", "0.123456 BTC"],
+  ["0.00000001", "BTC", "0.00000001 BTC"],
+  ["-9.99999999", "SOL", "−9.99999 SOL"],
+  ["1799.99999999", "TARE", "1,799.99 TARE"],
+  ["123456789.129", "XRP", "123,456,789.12 XRP"],
+])("%s %s is %s in brief", (value, asset, brief) => {
+  expect(formatBrief(value, { asset })).toBe(brief);
 });

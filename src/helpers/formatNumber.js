@@ -1,13 +1,17 @@
 import {
   abs,
+  COLLATERAL,
   formatUnits,
   isGiven,
+  min,
   ONE,
   parseUnits,
   renderText,
   roundToDecimals,
   writeNumber,
 } from "@tare/rules";
+
+import { CENT } from "./amounts";
 
 // Each formatter takes a decimal string or BigInt units, and shows a dash for a value that is not known.
 
@@ -20,6 +24,8 @@ const COMPACT_STEPS = [
   { suffix: "B", size: 1_000_000_000n },
   { suffix: "T", size: 1_000_000_000_000n },
 ];
+
+const BRIEF_DIGITS = 6;
 
 const toUnits = (value) =>
   typeof value === "bigint" ? value : parseUnits(value);
@@ -48,6 +54,22 @@ export const formatQuantity = (value, instrument) =>
 /** Every digit and no trailing zeros: `1,800`, or `+0.00000012 BTC` with `{ asset, signed }`. */
 export const formatAmount = formatter((units, { asset, signed } = {}) => {
   const amount = writeNumber(units, { signed });
+  return asset ? `${amount} ${asset}` : amount;
+});
+
+/**
+ * As a person would write it: `22,281.10 USDT`, `0.123456 BTC`. It keeps the cents and, but for dollars, six digits.
+ * The rest is cut, never rounded up, so what it shows can be spent. Takes `{ asset, signed }`.
+ */
+export const formatBrief = formatter((units, { asset, signed } = {}) => {
+  const digits = String(abs(units)).length;
+  const step =
+    asset === COLLATERAL && abs(units) >= ONE
+      ? CENT
+      : min(CENT, BigInt("1".padEnd(digits - BRIEF_DIGITS + 1, "0")));
+  if (units % step === 0n) return formatAmount(units, { asset, signed });
+
+  const amount = fixed(units - (units % step), decimalsOf(step), { signed });
   return asset ? `${amount} ${asset}` : amount;
 });
 

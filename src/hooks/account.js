@@ -15,6 +15,12 @@ export const useStake = () =>
 export const useSubaccounts = () =>
   useRead(queryKeys.subaccounts(), () => api.getAll("/subaccounts"));
 
+/** Deleted ones too. */
+export const useEverySubaccount = () =>
+  useRead(queryKeys.subaccounts("every"), () =>
+    api.getAll("/subaccounts", { deleted: true }),
+  );
+
 /** Main stands in when none is chosen, or the chosen one has been deleted. */
 export function useActiveSubaccount() {
   const dispatch = useDispatch();

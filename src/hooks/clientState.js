@@ -9,6 +9,8 @@ import {
   selectionChanged,
 } from "../store";
 
+const MASK = "••••";
+
 export const useIsOnline = () => useSelector(selectIsOnline);
 
 export const useArePricesStale = () =>
@@ -26,6 +28,12 @@ export function usePreference(name) {
     [dispatch, name],
   );
   return [value, setValue];
+}
+
+/** Gives a function that covers a figure while balances are hidden. It is for all that tells what the user owns. */
+export function useMask() {
+  const [hideBalances] = usePreference("hideBalances");
+  return (text) => (hideBalances ? MASK : text);
 }
 
 /** The instrument and mode of the Trade tab. */

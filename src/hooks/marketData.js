@@ -43,6 +43,9 @@ function useChannel(follow, symbol) {
 export const useTicker = (symbol, select) =>
   useLiveValue(tickers, symbol, select);
 
+export const useIsIndexStale = (symbol) =>
+  useTicker(symbol, (ticker) => !ticker.indexFresh);
+
 /** Every ticker by symbol, renewed every few seconds: for sorting and totals. */
 export const useAllTickers = () =>
   useLiveValue(tickers, ALL_SYMBOLS) ?? NO_TICKERS;

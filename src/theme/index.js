@@ -1,5 +1,4 @@
 export * from "./metrics";
+export * from "./room";
 export * from "./ThemeProvider";
 export * from "./typography";
-export * from "./useIsCramped";
-export * from "./useIsShortPhone";

@@ -3,11 +3,14 @@ export { Row } from "./basics/Row";
 export { Text } from "./basics/Text";
 export { Touchable } from "./basics/Touchable";
 
+export { Dropdown, OptionDropdown } from "./choosers/Dropdown";
+export { OptionSheet } from "./choosers/OptionSheet";
+export { SelectField } from "./choosers/SelectField";
+
 export { Button } from "./controls/Button";
 export { Checkbox } from "./controls/Checkbox";
 export { Chips } from "./controls/Chips";
 export { CopyButton } from "./controls/CopyButton";
-export { Dropdown, OptionDropdown } from "./controls/Dropdown";
 export { IconButton } from "./controls/IconButton";
 export { Slider } from "./controls/Slider";
 export { Switch } from "./controls/Switch";
@@ -17,12 +20,10 @@ export { TextTabs } from "./controls/TextTabs";
 export { AmountRow } from "./display/AmountRow";
 export { Avatar } from "./display/Avatar";
 export { BigAmount } from "./display/BigAmount";
-export { ChangeTag } from "./display/ChangeTag";
 export { CoinIcon } from "./display/CoinIcon";
 export { Figure, FigureRow } from "./display/Figure";
 export { Hero } from "./display/Hero";
-export { IconDisc } from "./display/IconDisc";
-export { Logo } from "./display/Logo";
+export { IconDisc, Logo } from "./display/IconDisc";
 export { MenuRow } from "./display/MenuRow";
 export { Notice } from "./display/Notice";
 export { Point } from "./display/Point";
@@ -44,7 +45,6 @@ export { CodeField } from "./fields/CodeField";
 export { FieldError } from "./fields/FieldError";
 export { FieldFrame, useFieldBox } from "./fields/FieldFrame";
 export { SearchField } from "./fields/SearchField";
-export { SelectField } from "./fields/SelectField";
 export { TextField } from "./fields/TextField";
 
 export { Card } from "./layout/Card";
@@ -58,7 +58,6 @@ export { Section } from "./layout/Section";
 export { TabPages } from "./layout/TabPages";
 
 export { Dialog } from "./overlays/Dialog";
-export { OptionSheet } from "./overlays/OptionSheet";
 export { Sheet } from "./overlays/Sheet";
 export { showToast } from "../../services";
 

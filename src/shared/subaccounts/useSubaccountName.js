@@ -1,17 +1,20 @@
 import { useTranslation } from "react-i18next";
 
-import { useSubaccounts } from "../../hooks";
+import { useEverySubaccount, useSubaccounts } from "../../hooks";
 
 /** Gives a function from id to name. History outlives a deleted subaccount. */
 export function useSubaccountName() {
   const { t } = useTranslation();
-  const { data: subaccounts } = useSubaccounts();
+  const { data: live } = useSubaccounts();
+  const { data: every = [] } = useEverySubaccount();
 
   return (subaccountId) => {
-    if (!subaccounts) return "";
-    return (
-      subaccounts.find(({ id }) => id === subaccountId)?.name ??
-      t("subaccount.deleted")
-    );
+    const nameIn = (list) => list.find(({ id }) => id === subaccountId)?.name;
+
+    if (!live) return "";
+    if (nameIn(live)) return nameIn(live);
+
+    const name = nameIn(every);
+    return t(name ? "subaccount.deletedNamed" : "subaccount.deleted", { name });
   };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatUsd } from "../../../helpers/formatNumber";
+import { useMask } from "../../../hooks";
 import {
   Card,
   IconButton,
@@ -22,6 +23,7 @@ export const SubaccountCard = ({
   onMenu,
 }) => {
   const { t } = useTranslation("account");
+  const mask = useMask();
   const { colors } = useTheme();
   const { name, isMain } = subaccount;
   const mainLabel = t("subaccounts.main");
@@ -52,7 +54,7 @@ export const SubaccountCard = ({
           <Row gap={6}>
             <SeriesDot index={index} />
             <Text color="muted" weight="medium" style={styles.shrinking}>
-              {formatUsd(valueUsd)}
+              {mask(formatUsd(valueUsd))}
             </Text>
           </Row>
         </View>

@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 
 import { positiveUnits } from "../../../helpers/amounts";
 import { formatAmount, formatQuote } from "../../../helpers/formatNumber";
-import { useTicker } from "../../../hooks";
+import { useIsIndexStale } from "../../../hooks";
 import { useAvailable } from "../../../shared/subaccounts";
 import { toRulesPosition, useMarkPrice } from "../../trade";
 import { changeMargin } from "../api";
@@ -43,10 +43,7 @@ export function useMarginForm(sheet) {
   });
   const available = useAvailable(position.subaccountId, COLLATERAL);
   const markPrice = useMarkPrice(position);
-  const isIndexStale = useTicker(
-    position.symbol,
-    (ticker) => !ticker.indexFresh,
-  );
+  const isIndexStale = useIsIndexStale(position.symbol);
 
   const { direction, text } = form.draft;
   const isAdding = direction === "add";

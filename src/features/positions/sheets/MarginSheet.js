@@ -1,7 +1,8 @@
 import { COLLATERAL } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { formatAmount, formatRounded } from "../../../helpers/formatNumber";
+import { formatBrief, formatRounded } from "../../../helpers/formatNumber";
+import { useMask } from "../../../hooks";
 import {
   AmountField,
   Text,
@@ -36,6 +37,7 @@ const Changes = ({ position, preview, instrument }) => {
 
 export const MarginSheet = (sheet) => {
   const { t } = useTranslation("positions");
+  const mask = useMask();
   const { position, instrument } = sheet;
   const form = useMarginForm(sheet);
   const { direction, text } = form.draft;
@@ -64,7 +66,7 @@ export const MarginSheet = (sheet) => {
         value={text}
         error={form.error}
         hint={t(`margin.${direction}.most`, {
-          most: formatAmount(form.most, { asset: COLLATERAL }),
+          most: mask(formatBrief(form.most, { asset: COLLATERAL })),
         })}
         readOnly={form.isLocked}
         onChangeText={(typed) => form.edit({ text: typed })}

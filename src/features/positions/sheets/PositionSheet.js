@@ -1,5 +1,7 @@
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useIsIndexStale } from "../../../hooks";
 import { CODE_FIELD } from "../../../services";
 import { Button, Notice, Row, Sheet } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
@@ -50,9 +52,11 @@ const Footer = ({ form, field, warning, submit, secondary }) => {
  */
 export const PositionSheet = ({ sheet, form, title, children, ...footer }) => {
   const { position, instrument, visible } = sheet;
+  const { t } = useTranslation("positions");
+  const isIndexStale = useIsIndexStale(position.symbol);
 
   // News of the user's own close may come a moment before its reply.
-  const hasEnded = sheet.hasEnded && !form.write.isSending;
+  const hasEnded = sheet.hasEnded && !form.write.isUnsettled;
 
   return (
     <Sheet
@@ -67,6 +71,9 @@ export const PositionSheet = ({ sheet, form, title, children, ...footer }) => {
         <LiveMark as={Headline} position={position} instrument={instrument} />
       </TitleRow>
       <HaltedNotice instrument={instrument} />
+      {isIndexStale && (
+        <Notice tone="warning" icon="clock" message={t("staleIndex")} />
+      )}
 
       {hasEnded ? (
         <EndedPosition position={position} onClose={form.close} />

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useTicker } from "../../../hooks";
+import { useIsIndexStale } from "../../../hooks";
 import { Notice, PageBody, Skeleton } from "../../../shared/components";
 import { WriteOutcome } from "../../../shared/status";
 import { gutter, TOUCH_TARGET, useIsShortPhone } from "../../../theme";
@@ -24,7 +24,7 @@ const Columns = ({ book, form }) => (
 
 const StaleIndexNotice = ({ symbol }) => {
   const { t } = useTranslation("trade");
-  const isStale = useTicker(symbol, (ticker) => !ticker.indexFresh);
+  const isStale = useIsIndexStale(symbol);
 
   return (
     isStale && <Notice tone="warning" icon="clock" message={t("staleIndex")} />

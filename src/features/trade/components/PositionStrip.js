@@ -7,17 +7,19 @@ import {
   formatPrice,
   formatQuote,
 } from "../../../helpers/formatNumber";
+import { useMask } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
 import { Card, Icon, Text } from "../../../shared/components";
 import { pnlAt } from "../helpers/rulesInput";
 import { useMarkPrice } from "../hooks/useMarkPrice";
 
 const LivePnl = ({ position, instrument }) => {
+  const mask = useMask();
   const pnl = pnlAt(position, useMarkPrice(position));
 
   return (
     <Text variant="label" weight="semibold" color={directionColor(pnl)}>
-      {formatQuote(pnl, instrument, { signed: true })}
+      {mask(formatQuote(pnl, instrument, { signed: true }))}
     </Text>
   );
 };
@@ -25,6 +27,7 @@ const LivePnl = ({ position, instrument }) => {
 /** The position that the form's orders would add to or reduce. */
 export const PositionStrip = ({ position, instrument }) => {
   const { t } = useTranslation("trade");
+  const mask = useMask();
 
   return (
     <Card
@@ -36,7 +39,7 @@ export const PositionStrip = ({ position, instrument }) => {
       <View style={styles.words}>
         <Text weight="semibold">
           {t(`position.${position.side}`, {
-            size: formatAmount(position.size, { asset: instrument.base }),
+            size: mask(formatAmount(position.size, { asset: instrument.base })),
           })}
         </Text>
         <Text variant="caption" color="muted">

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import Mark from "../../../../assets/images/logo.svg";
 import { radius, useTheme } from "../../../theme";
 import { Icon } from "../basics/Icon";
 
@@ -28,6 +29,12 @@ export const IconDisc = ({ icon, size = 40, fill, color }) => (
       size={Math.max(SMALLEST_ICON, Math.round(size * 0.46))}
       color={color}
     />
+  </Disc>
+);
+
+export const Logo = ({ size = 44 }) => (
+  <Disc size={size}>
+    <Mark width={size} height={size} />
   </Disc>
 );
 

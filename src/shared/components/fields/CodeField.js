@@ -1,3 +1,4 @@
+import { asciiDigits } from "@tare/rules";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -33,7 +34,7 @@ export const CodeField = ({
   const nextIndex = Math.min(value.length, CODE_LENGTH - 1);
 
   const change = (text) => {
-    const code = text.replace(/\D/g, "").slice(0, CODE_LENGTH);
+    const code = asciiDigits(text).replace(/\D/g, "").slice(0, CODE_LENGTH);
     if (code === value) return;
 
     onChangeText(code);

@@ -6,6 +6,7 @@ import {
   formatPrice,
   formatQuantity,
 } from "../../../../helpers/formatNumber";
+import { useMask } from "../../../../hooks";
 import { formatDateTime } from "../../../../helpers/formatTime";
 import { Figure, FigureRow, Notice, Text } from "../../../../shared/components";
 import { netPnl } from "../../helpers/figures";
@@ -18,6 +19,7 @@ import { Headline, TitleRow } from "../TitleRow";
 
 export const ClosedPositionRow = ({ item: position, instrument }) => {
   const { t } = useTranslation("positions");
+  const mask = useMask();
   const net = netPnl(position);
 
   return (
@@ -26,7 +28,7 @@ export const ClosedPositionRow = ({ item: position, instrument }) => {
         <PositionTitle position={position} instrument={instrument} />
         <Headline
           label={t("closed.net", { unit: instrument.quote })}
-          value={formatPnl(net)}
+          value={mask(formatPnl(net))}
           color={directionColor(net)}
         />
       </TitleRow>
@@ -49,7 +51,7 @@ export const ClosedPositionRow = ({ item: position, instrument }) => {
       <FigureRow>
         <Figure
           label={t("closed.pnl")}
-          value={formatPnl(parseUnits(position.realizedPnl))}
+          value={mask(formatPnl(parseUnits(position.realizedPnl)))}
         />
         <CostFigure label={t("closed.fees")} paid={position.feesPaid} />
         <CarryFigure position={position} align="right" />

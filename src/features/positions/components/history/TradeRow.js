@@ -7,6 +7,7 @@ import {
   formatPrice,
   formatQuantity,
 } from "../../../../helpers/formatNumber";
+import { useMask } from "../../../../hooks";
 import {
   Figure,
   FigureRow,
@@ -23,6 +24,7 @@ import { RowHead } from "./RowHead";
 /** What the trade earned or lost: PnL if it reduced a position, or a staker's rebate. */
 const Result = ({ fill: { realizedPnl, rebate } }) => {
   const { t } = useTranslation("positions");
+  const mask = useMask();
 
   if (realizedPnl !== "0") {
     return (
@@ -32,7 +34,7 @@ const Result = ({ fill: { realizedPnl, rebate } }) => {
         color={directionColor(realizedPnl)}
       >
         {t("fill.pnl", {
-          amount: formatPnl(parseUnits(realizedPnl)),
+          amount: mask(formatPnl(parseUnits(realizedPnl))),
         })}
       </Text>
     );

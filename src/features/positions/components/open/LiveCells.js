@@ -10,6 +10,7 @@ import {
   formatRounded,
   formatSignedPercent,
 } from "../../../../helpers/formatNumber";
+import { useIsIndexStale, useMask } from "../../../../hooks";
 import {
   Figure,
   Icon,
@@ -30,6 +31,7 @@ const RISK_COLORS = {
 
 export const LivePnl = ({ position }) => {
   const { t } = useTranslation("positions");
+  const mask = useMask();
   const pnl = pnlAt(position, useMarkPrice(position));
   const percent = formatSignedPercent(
     percentOfMargin(pnl, parseUnits(position.margin)),
@@ -38,7 +40,7 @@ export const LivePnl = ({ position }) => {
   return (
     <Headline
       label={t("card.pnl", { percent })}
-      value={formatPnl(pnl)}
+      value={mask(formatPnl(pnl))}
       note={percent}
       color={directionColor(pnl)}
       noteColor={directionColor(pnl)}
@@ -50,10 +52,12 @@ export const LivePnl = ({ position }) => {
 export const LiveMark = ({ position, instrument, as: Cell = Figure }) => {
   const { t } = useTranslation("positions");
   const markPrice = useMarkPrice(position);
+  const isStale = useIsIndexStale(position.symbol);
 
   return (
     <Cell
-      label={t("figures.mark")}
+      label={t(isStale ? "figures.staleMark" : "figures.mark")}
+      color={isStale ? "warningText" : undefined}
       value={formatPrice(markPrice, instrument)}
       align="right"
     />

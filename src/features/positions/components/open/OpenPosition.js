@@ -7,7 +7,7 @@ import {
   formatQuantity,
   formatRounded,
 } from "../../../../helpers/formatNumber";
-import { useIsOnline } from "../../../../hooks";
+import { useIsOnline, useMask } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import {
   Button,
@@ -29,6 +29,7 @@ const ACTIONS = ["margin", "stops", "close"];
 
 const Figures = ({ position, instrument }) => {
   const { t } = useTranslation("positions");
+  const mask = useMask();
   const { size, entryPrice, margin } = position;
 
   return (
@@ -36,7 +37,7 @@ const Figures = ({ position, instrument }) => {
       <FigureRow>
         <Figure
           label={t("figures.size", { unit: instrument.base })}
-          value={formatQuantity(size, instrument)}
+          value={mask(formatQuantity(size, instrument))}
         />
         <Figure
           label={t("figures.entry")}
@@ -46,7 +47,10 @@ const Figures = ({ position, instrument }) => {
       </FigureRow>
 
       <FigureRow>
-        <Figure label={t("figures.margin")} value={formatRounded(margin)} />
+        <Figure
+          label={t("figures.margin")}
+          value={mask(formatRounded(margin))}
+        />
         <CarryFigure position={position} />
         <Figure
           label={t("figures.liquidation")}

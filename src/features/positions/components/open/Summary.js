@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { directionColor } from "../../../../helpers/formatNumber";
-import { useOpenOrders } from "../../../../hooks";
+import { useOpenOrders, useMask } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import { Button, Row, Text } from "../../../../shared/components";
 import { formatPnl } from "../../helpers/format";
@@ -12,9 +12,10 @@ import { Entry } from "../Entry";
 
 const TotalPnl = ({ positions }) => {
   const { t } = useTranslation("positions");
+  const mask = useMask();
   const total = useTotalPnl(positions);
   const label = t("totalPnl", { unit: COLLATERAL });
-  const value = formatPnl(total);
+  const value = mask(formatPnl(total));
 
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>

@@ -7,6 +7,7 @@ import {
   formatQuote,
   UNKNOWN,
 } from "../../../../helpers/formatNumber";
+import { useMask } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import {
   Icon,
@@ -29,9 +30,10 @@ function formatAvailable({ account, funds: { asset, available }, instrument }) {
 /** The balance that the order would spend. A tap offers the ways to add to it. */
 export const AvailableRow = ({ form }) => {
   const { t } = useTranslation("trade");
+  const mask = useMask();
   const [isOpen, setIsOpen] = useState(false);
   const { asset } = form.funds;
-  const amount = formatAvailable(form);
+  const amount = mask(formatAvailable(form));
 
   const ways = {
     deposit: [ROUTES.DEPOSIT, { asset }],

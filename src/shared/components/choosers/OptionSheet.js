@@ -11,7 +11,7 @@ import { IconDisc } from "../display/IconDisc";
 import { SearchField } from "../fields/SearchField";
 import { ListCell } from "../layout/ListCell";
 import { NoMatches } from "../states/NoMatches";
-import { Sheet } from "./Sheet";
+import { Sheet } from "../overlays/Sheet";
 
 const OptionRow = ({ option, isChosen, onPress }) => (
   <Touchable

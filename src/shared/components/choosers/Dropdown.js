@@ -6,7 +6,7 @@ import { Icon } from "../basics/Icon";
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";
-import { OptionSheet } from "../overlays/OptionSheet";
+import { OptionSheet } from "./OptionSheet";
 
 const FILLS = { field: "field", chip: "soft" };
 

@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 import { Icon } from "../basics/Icon";
 import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";
-import { OptionSheet } from "../overlays/OptionSheet";
-import { FieldFrame, useFieldBox } from "./FieldFrame";
+import { OptionSheet } from "./OptionSheet";
+import { FieldFrame, useFieldBox } from "../fields/FieldFrame";
 
 /** Shows which of `options` is chosen, and opens a sheet of them all. */
 export const SelectField = ({
