@@ -85,6 +85,13 @@ export function releaseNextUnstake(state) {
     ...unstaked,
     releasedAt: state.now,
   });
+  state.notify({
+    userId,
+    kind: "unstake_returned",
+    topic: "funds",
+    screen: "Staking",
+    params: { subaccountId: trader.main.id, asset: TOKEN, amount },
+  });
 
   return true;
 }

@@ -15,13 +15,7 @@ const NEXT_STATUSES = {
 
 /** Holds the amount and the fee until the withdrawal has ended. */
 export function requestWithdrawal(state, command) {
-  const {
-    userId,
-    subaccountId,
-    asset,
-    amount,
-    custodyId = String(state.nextId),
-  } = command;
+  const { userId, subaccountId, asset, amount, custodyId } = command;
   const { network, address, memo = null, internal = false } = command;
   const { free, fee, valueUsd, underReview } = checkWithdrawal(state, command);
   const subaccount = state.subaccounts.get(subaccountId);
@@ -29,7 +23,7 @@ export function requestWithdrawal(state, command) {
   lock(state, subaccount.balanceOf(asset), amount + fee);
   countWithdrawal(state, subaccount.trader, { free, valueUsd });
 
-  return store(state, {
+  const withdrawal = store(state, {
     id: state.newId(),
     custodyId,
     userId,
@@ -50,6 +44,9 @@ export function requestWithdrawal(state, command) {
     reason: null,
     createdAt: state.now,
   });
+  notifyOfWithdrawal(state, withdrawal, "withdrawal_requested", "security");
+
+  return withdrawal;
 }
 
 export function releaseWithdrawal(state, { withdrawalId }) {
@@ -164,19 +161,19 @@ function finish(state, withdrawal, ending) {
     reason,
     underReview: false,
   });
-  notifyOfWithdrawal(state, ended, `withdrawal_${status}`);
+  notifyOfWithdrawal(state, ended, `withdrawal_${status}`, "funds");
 
   return ended;
 }
 
-function notifyOfWithdrawal(state, withdrawal, kind) {
+function notifyOfWithdrawal(state, withdrawal, kind, topic) {
   const { id, userId, subaccountId, asset, amount, fee } = withdrawal;
   const { network, address, memo, txHash, reasonCode, reason } = withdrawal;
 
   state.notify({
     userId,
     kind,
-    topic: "funds",
+    topic,
     screen: "WithdrawalDetail",
     params: {
       id,

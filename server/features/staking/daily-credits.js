@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS, symbolOf, TOKEN, utcDay } from "@tare/rules";
 import { ENTRY_MAKERS, priceBeforeTrading } from "./entries.js";
 import { addNewFills } from "./fill-totals.js";
 import { payDueRewards } from "./payment.js";
+import { reviewNotice } from "./rewards.js";
 
 export const CREDITS_JOB = "daily-credits";
 
@@ -19,7 +20,7 @@ const NEXT_DAY = `coalesce(
 )`;
 
 /** Entries and progress are committed together, under the progress row's lock. False once no day is left. */
-const enterNextDays = ({ db, markets }, kind, lastFinishedDay) =>
+const enterNextDays = ({ db, markets, notices }, kind, lastFinishedDay) =>
   db.transaction(async (tx) => {
     const due = await tx.row(
       `SELECT ${NEXT_DAY} AS first_day, least($1, ${NEXT_DAY} + $3::int - 1) AS last_day
@@ -29,6 +30,15 @@ const enterNextDays = ({ db, markets }, kind, lastFinishedDay) =>
     if (!due) return false;
 
     await ENTRY_MAKERS[kind](tx, [due.firstDay, due.lastDay], markets);
+    const held = await tx.rows(
+      "SELECT * FROM rewards WHERE status = 'under_review' AND kind = $1 AND date >= $2",
+      [kind, due.firstDay],
+    );
+    await notices.send(
+      held.map((rebate) => reviewNotice("rebate_held", rebate)),
+      tx,
+    );
+
     await tx.query(
       "UPDATE reward_progress SET last_date = $2 WHERE kind = $1",
       [kind, due.lastDay],

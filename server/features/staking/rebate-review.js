@@ -2,7 +2,7 @@ import { notFound } from "@tare/rules";
 import { z } from "zod";
 import { idParams, output, queueRoute } from "../../http/index.js";
 import { CREDITS_JOB } from "./daily-credits.js";
-import { RewardEntry } from "./rewards.js";
+import { reviewNotice, RewardEntry } from "./rewards.js";
 
 const RebateUnderReview = RewardEntry.pick({
   id: true,
@@ -19,7 +19,7 @@ const RebateUnderReview = RewardEntry.pick({
 });
 
 export function rebateReviewRoutes(context) {
-  const { db, jobs } = context;
+  const { db, jobs, notices } = context;
 
   const decide = (status) => ({
     method: "POST",
@@ -27,11 +27,15 @@ export function rebateReviewRoutes(context) {
     params: idParams,
     response: RewardEntry,
     async handler({ params: { id } }) {
-      const { rowCount } = await db.query(
-        "UPDATE rewards SET status = $2 WHERE id = $1 AND status = 'under_review'",
-        [id, status],
-      );
-      if (rowCount === 0) throw notFound("rebate under review");
+      await db.transaction(async (tx) => {
+        const rebate = await tx.row(
+          "UPDATE rewards SET status = $2 WHERE id = $1 AND status = 'under_review' RETURNING *",
+          [id, status],
+        );
+        if (!rebate) throw notFound("rebate under review");
+        if (status === "refused")
+          await notices.send(reviewNotice("rebate_refused", rebate), tx);
+      });
 
       if (status === "due") await jobs.runNow(CREDITS_JOB);
       return db.row("SELECT * FROM rewards WHERE id = $1", [id]);

@@ -14,6 +14,18 @@ const rewardKind = RewardEntry.shape.kind;
 /** In the order in which they are paid. */
 export const REWARD_KINDS = rewardKind.options;
 
+/** The notice of a step in a rebate's review. */
+export const reviewNotice = (
+  kind,
+  { userId, date, asset, amount, reviewReason },
+) => ({
+  userId,
+  kind,
+  topic: "funds",
+  screen: "Staking",
+  params: { rewardKind: "trade_rebate", date, asset, amount, reviewReason },
+});
+
 async function listRewards(db, userId, { kind, cursor = [], limit }) {
   const [beforeDate, beforeKind] = cursor;
   const rewards = await db.rows(

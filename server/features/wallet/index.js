@@ -1,3 +1,5 @@
+import { addressBookRoutes } from "./address-book/addresses.js";
+import { allowlistRoutes } from "./address-book/allowlist.js";
 import { assetAdminRoutes } from "./admin/assets.js";
 import { custodyAdminRoutes } from "./admin/custody.js";
 import { houseRoutes } from "./admin/house.js";
@@ -17,7 +19,6 @@ import { transferRoutes } from "./transfers.js";
 import { withdrawalRoutes } from "./withdrawals.js";
 
 export { selectHouseBalances } from "./admin/house.js";
-export { findLiveSubaccounts } from "./subaccounts.js";
 
 const ROUTES = [
   balanceRoutes,
@@ -27,6 +28,8 @@ const ROUTES = [
   transferRoutes,
   depositRoutes,
   withdrawalRoutes,
+  addressBookRoutes,
+  allowlistRoutes,
   statementRoutes,
   exportRoutes,
   webhookRoutes,

@@ -77,5 +77,3 @@ export function subaccountRoutes(context) {
     },
   ];
 }
-
-export { findLiveSubaccounts };

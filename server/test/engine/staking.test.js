@@ -110,6 +110,17 @@ test("nobody can stake or unstake nothing, or more than they have", () => {
   }
 });
 
+test("the owner is told when unstaked tokens are back", () => {
+  const { venue, ana } = openVenue();
+  ana.stake("100");
+  ana.send("unstake", { amount: "40" });
+  venue.wait(5 * DAY_MS);
+
+  assert.deepEqual(venue.notices("unstake_returned", ana.userId), [
+    { subaccountId: ana.subaccountId, asset: "TARE", amount: "40" },
+  ]);
+});
+
 test("the number of unstakes in cooldown is limited", () => {
   const { venue, ana } = openVenue();
   const unstakeOne = () => ana.send("unstake", { amount: "1" });

@@ -154,6 +154,15 @@ test("a user's day above 2,000 TARE waits for the operator, who pays it once or 
   ]);
   assert.deepEqual(await balanceOf(buyers[1], "TARE"), ["2001.000008", "0"]);
   assert.deepEqual(await balanceOf(buyers[2], "TARE"), ["1", "0"]);
+  assert.deepEqual(
+    (await exchange.mailTo(buyers[2].email))
+      .map(({ subject }) => subject)
+      .filter((subject) => subject.includes("rebate")),
+    [
+      "Your trade rebate for 2027-01-06 was refused",
+      "Your trade rebate for 2027-01-06 is under review",
+    ],
+  );
 });
 
 test("a rebate above 0.1% of the stake waits for review if most of it was earned with other fee-free customers", async () => {

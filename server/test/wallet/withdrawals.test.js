@@ -288,3 +288,16 @@ test("amounts, ids, days and limits may be written in any script's digits", asyn
   ]);
   assert.match(await ana.get("/ledger/export?from=٢٠٢٧-٠١-٠١"), /deposit/);
 });
+
+test("a requested withdrawal is mailed with its tag, whatever the user's settings", async () => {
+  const ana = await createWithdrawer(exchange, { XRP: "100" });
+  await ana.patch("/me", { notifications: { funds: { mail: false } } });
+  const { id } = await withdraw(ana, "5", { asset: "XRP", memo: "0" });
+
+  const { text } = (await exchange.mailTo(ana.email)).find(
+    ({ subject }) => subject === "A withdrawal of 5 XRP was requested",
+  );
+  const [[kind, params]] = await listed(ana, "/notices", "kind", "params");
+  assert.match(text, /XRP Ledger[^]*Destination tag: 0/);
+  assert.deepEqual([kind, params.id], ["withdrawal_requested", id]);
+});

@@ -7,9 +7,10 @@ const UnfinishedWithdrawal = Withdrawal.omit({
   fee: true,
   free: true,
   txHash: true,
+  reasonCode: true,
   reason: true,
   updatedAt: true,
-}).extend({ email: z.string() });
+}).extend({ custodyId: z.string(), email: z.string() });
 
 export const withdrawalAdminRoutes = (context) => [
   queueRoute(context, {
@@ -26,12 +27,11 @@ export const withdrawalAdminRoutes = (context) => [
     access: "operator",
     params: idParams,
     response: Withdrawal,
-    async handler({ params: { id } }) {
-      return context.engine.submit({
+    handler: ({ params: { id } }) =>
+      context.engine.submit({
         type: "releaseWithdrawal",
         withdrawalId: id,
-      });
-    },
+      }),
   },
   {
     method: "POST",
@@ -41,13 +41,11 @@ export const withdrawalAdminRoutes = (context) => [
     params: idParams,
     body: z.object({ reason: input.text(500).trim().min(1) }),
     response: Withdrawal,
-    async handler({ params: { id }, body: { reason } }) {
-      const rejected = await context.engine.submit({
+    handler: ({ params: { id }, body: { reason } }) =>
+      context.engine.submit({
         type: "rejectWithdrawal",
         withdrawalId: id,
         reason,
-      });
-      return rejected;
-    },
+      }),
   },
 ];

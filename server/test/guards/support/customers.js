@@ -5,6 +5,7 @@ import {
   setIndex,
 } from "../../support/trading.js";
 import {
+  ADDRESSES,
   createWithdrawer,
   openExchange,
   withdraw,
@@ -48,7 +49,14 @@ export async function createCustomer(exchange) {
     type: "stop",
     triggerPrice: "120",
   });
+  const saved = await user.post("/address-book", {
+    name: "Saved",
+    network: "bitcoin",
+    address: ADDRESSES.bitcoin,
+    twoFactorCode: user.recoveryCodes.pop(),
+  });
   const ids = {
+    "/address-book": saved.id,
     "/orders": stop.id,
     "/positions": await newestIn("/positions"),
     "/deposits": await newestIn("/deposits"),
