@@ -14,10 +14,11 @@ export const localPushService = {
       if (type === EventType.PRESS) callback(detail.notification);
     }),
 
-  async showLocal(title, body) {
+  async showLocal(title, body, data = {}) {
     await notifee.displayNotification({
       title,
       body,
+      data,
       android: { channelId: CHANNEL.id, pressAction: { id: "default" } },
     });
   },

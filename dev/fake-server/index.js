@@ -4,6 +4,7 @@ import { createAccounts } from "./accounts.js";
 import { createFaults, HttpRefusal } from "./faults.js";
 import { FIXED_ANSWERS } from "./fixtures/index.js";
 import { createKeys } from "./keys.js";
+import { createInbox } from "./notices.js";
 import { createOrderRoutes } from "./orders.js";
 import { createSockets } from "./sockets.js";
 
@@ -31,6 +32,7 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
   const tellTime = () => ({ now: new Date(now()).toISOString() });
 
   const accounts = createAccounts(now);
+  const inbox = createInbox();
   const faults = createFaults();
   const keys = createKeys();
   const app = express().use(express.json({ limit: "20mb" }));
@@ -38,6 +40,7 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
   const routes = {
     ...fixedRoutes,
     ...accounts.routes,
+    ...inbox.routes,
     ...createOrderRoutes(),
     ...keys.routes,
     "GET /time": tellTime,
@@ -80,6 +83,7 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
     url: `http://127.0.0.1:${httpServer.address().port}`,
     ...accounts.switches,
     ...faults.switches,
+    ...inbox.switches,
     ...sockets.switches,
 
     moveClock(byMs) {

@@ -70,7 +70,10 @@ export function createFillNotices() {
       countsBySubaccount.set(fill.subaccountId, count + 1);
       if (count < FILL_NOTICES_A_MINUTE)
         told.set(order.id, { order, fills: [fill] });
-      else overflows.push(noticeAt(fill, "many_fills", "Positions"));
+      else
+        overflows.push(
+          noticeAt(fill, "many_fills", "Positions", { tab: "trades" }),
+        );
     }
 
     for (const each of told.values()) notices.push(noticeOfOrder(each));

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { screens as accountScreens } from "../features/account";
 import { signedInScreens as authScreens } from "../features/auth";
+import { screens as inboxScreens } from "../features/inbox";
 import { screens as marketsScreens } from "../features/markets";
 import { screens as positionsScreens } from "../features/positions";
 import { screens as stakingScreens } from "../features/staking";
@@ -21,6 +22,7 @@ const BAR_HEIGHT = 54;
 const SCREENS = [
   ...accountScreens,
   ...authScreens,
+  ...inboxScreens,
   ...marketsScreens,
   ...positionsScreens,
   ...stakingScreens,

@@ -30,6 +30,8 @@ export const ROUTES = {
 
   STAKING: "Staking",
 
+  INBOX: "Inbox",
+
   ACCOUNT: "Account",
   IDENTITY: "Identity",
   IDENTITY_FORM: "IdentityForm",

@@ -2,6 +2,8 @@ export { serverNow, syncServerTime } from "./api/serverTime";
 export { reportError } from "./crashReports/reporter";
 export { appVersion } from "./device/details";
 export { showToast } from "./device/toast";
+export { markRead, openNotice } from "./notices/reading";
+export { wordNotice } from "./notices/wording";
 export { queryClient } from "./query/queryClient";
 export { CHANGED_BY_TRADING, queryKeys } from "./query/queryKeys";
 export { api } from "./session/api";

@@ -11,7 +11,7 @@ import {
 import { syncServerTime } from "./api/serverTime";
 import { stayConnected, watchConnectivity } from "./connectivity";
 import { readDeviceDetails } from "./device/details";
-import { announce, listenToPush } from "./notices/announcer";
+import { createAnnouncer, listenToPush } from "./notices/announcer";
 import { renewEachDay } from "./query/dayChange";
 import { applyInstruments } from "./query/liveUpdates";
 import { keepCacheSaved, restoreCache, saveCache } from "./query/storedCache";
@@ -84,7 +84,7 @@ export function startServices(pushService) {
         followTickers(),
         subscribe("instruments", { onMessage: applyInstruments }),
         renewEachDay(),
-        followAccount((message) => announce(message, pushService)),
+        followAccount(createAnnouncer(pushService)),
         // The system may end an app in the background without a word.
         saveCache,
       ),

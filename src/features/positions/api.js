@@ -14,12 +14,3 @@ export const changeMargin = ({ id, ...body }, options) =>
 
 export const attachStop = ({ id, ...body }, options) =>
   api.post(`/positions/${id}/stops`, body, options);
-
-export async function readLatestClosed(subaccountId) {
-  const { items } = await api.get("/positions", {
-    subaccountId,
-    state: "closed",
-    limit: 3,
-  });
-  return items;
-}

@@ -1,11 +1,6 @@
 import { usePagedList, useRead } from "../../hooks";
 import { queryKeys } from "../../services";
-import {
-  readLatestClosed,
-  readLiquidation,
-  readOrder,
-  readPosition,
-} from "./api";
+import { readLiquidation, readOrder, readPosition } from "./api";
 
 const NEVER_CHANGES = { staleTime: "static" };
 
@@ -29,11 +24,6 @@ export const useOrderFills = (orderId) =>
 
 export const useOrder = (orderId) =>
   useRead(queryKeys.order(orderId), () => readOrder(orderId));
-
-export const useLatestClosed = (subaccountId) =>
-  useRead(queryKeys.closedPositions(subaccountId, "latest"), () =>
-    readLatestClosed(subaccountId),
-  );
 
 export const useEndedPosition = (positionId) =>
   useRead(["endedPosition", positionId], () => readPosition(positionId));

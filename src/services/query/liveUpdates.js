@@ -12,14 +12,15 @@ const DERIVED_FROM = {
   orders: ["closedOrders", "order"],
   fills: ["fills"],
   balances: ["portfolio", "ledger"],
-  positions: ["portfolio", "closedPositions"],
+  positions: ["portfolio", "closedPositions", "marginWarnings"],
   deposits: ["deposits"],
   withdrawals: ["withdrawals", "stake"],
   transfers: ["transfers"],
   subaccounts: ["subaccounts", "portfolio"],
   rewards: ["rewards", "referral"],
+  notices: ["notices", "unreadNotices", "me"],
+  unreadNotices: ["notices", "unreadNotices"],
   stake: ["stake", "portfolio"],
-  notices: ["me"],
 };
 
 const outdatedFamilies = new Set();

@@ -19,6 +19,9 @@ export const queryKeys = {
   balances: family("balances"), // subaccountId
   openPositions: family("openPositions"), // subaccountId
   openOrders: family("openOrders"), // subaccountId
+  marginWarnings: family("marginWarnings"),
+  unreadNotices: family("unreadNotices"),
+  notices: family("notices"), // filter
   closedPositions: family("closedPositions"), // subaccountId
   closedOrders: family("closedOrders"), // subaccountId
   fills: family("fills"), // subaccountId

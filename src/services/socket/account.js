@@ -4,19 +4,22 @@ import { stopAll } from "../stopAll";
 import { settleWritesBy } from "../writes/writes";
 import { subscribe } from "./connection";
 
-/** Follows the user's own two channels, and hands each message to `announce` once it is applied. */
-export function followAccount(announce) {
+/** Follows the user's own two channels, and hands their notices to the announcer. */
+export function followAccount({ announce, catchUp }) {
   function onMessage(message) {
     applyToCache(message);
     settleWritesBy(message.orders ?? []);
-    announce(message);
+    if (message.notices) announce(message.notices);
   }
 
   const leaveOrders = subscribe("orders", { onMessage });
   const leaveAccount = subscribe("account", {
     onMessage,
     // Anything may have changed while nobody was listening.
-    onJoin: () => queryClient.invalidateQueries(),
+    onJoin() {
+      queryClient.invalidateQueries();
+      catchUp();
+    },
   });
 
   return stopAll(leaveOrders, leaveAccount, refetchOutdated.cancel);

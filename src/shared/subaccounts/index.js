@@ -9,3 +9,4 @@ export { ALL_SUBACCOUNTS, SubaccountChips } from "./SubaccountChips";
 export { SubaccountField } from "./SubaccountField";
 export { SubaccountSheet } from "./SubaccountSheet";
 export { useSubaccountName } from "./useSubaccountName";
+export { useSubaccountsAtRisk } from "./useSubaccountsAtRisk";

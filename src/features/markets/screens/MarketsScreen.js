@@ -1,6 +1,7 @@
 import { openScreen, ROUTES } from "../../../routes";
 import { Page } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
+import { Bell } from "../../inbox";
 import { Checklist } from "../components/Checklist";
 import { MarketBrowser } from "../components/list/MarketBrowser";
 import { useChecklist } from "../hooks/useChecklist";
@@ -13,6 +14,7 @@ const MarketsScreen = () => {
   return (
     <Page header={<ConnectionBanner />}>
       <MarketBrowser
+        beside={<Bell />}
         intro={checklist && <Checklist {...checklist} />}
         onSelect={openMarket}
       />

@@ -1,22 +1,17 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DetailPage, QueryView } from "../../../shared/components";
+import { useMarkLiquidationRead } from "../../inbox";
 import { EntrySkeleton } from "../components/EntrySkeleton";
 import { Receipt } from "../components/receipt/Receipt";
 import { WithInstrument } from "../components/WithInstrument";
-import { useSeenReceipts } from "../hooks/useSeenReceipts";
 import { useLiquidation } from "../queries";
 
 const LiquidationReceiptScreen = ({ route }) => {
   const { t } = useTranslation("positions");
   const { positionId } = route.params;
   const query = useLiquidation(positionId);
-
-  const [, markSeen] = useSeenReceipts();
-  useEffect(() => {
-    markSeen({ [positionId]: true });
-  }, [markSeen, positionId]);
+  useMarkLiquidationRead(positionId);
 
   return (
     <DetailPage title={t("receipt.title")} gap={12}>

@@ -17,6 +17,7 @@ import {
 } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
 import { gutter } from "../../../theme";
+import { Bell } from "../../inbox";
 import { SubaccountPicker } from "../../trade";
 import { EntrySkeleton } from "../components/EntrySkeleton";
 import {
@@ -33,9 +34,9 @@ const LISTS = {
   trades: PastTrades,
 };
 
-const Lists = () => {
+const Lists = ({ firstTab = "open" }) => {
   const { t } = useTranslation("positions");
-  const [tab, setTab] = useState("open");
+  const [tab, setTab] = useState(firstTab);
   const { subaccountId } = useActiveSubaccount();
   const { data: positions = [] } = useOpenPositions(subaccountId);
 
@@ -48,12 +49,13 @@ const Lists = () => {
   return <TabPages small pages={pages} value={tab} onChange={setTab} />;
 };
 
-const PositionsScreen = () => {
+// A notice leads here with params, and the lists then start over at the one that it is about.
+const PositionsScreen = ({ route: { params } = {} }) => {
   const { t } = useTranslation();
   const subaccounts = useSubaccounts();
 
   const header = (
-    <Header back={false}>
+    <Header back={false} right={<Bell />}>
       <Row spread gap={16} style={styles.title}>
         <Text role="heading" variant="hero" style={styles.heading}>
           {t("tabs.positions")}
@@ -73,14 +75,14 @@ const PositionsScreen = () => {
     <Page header={header}>
       <ConnectionBanner />
       <QueryView query={subaccounts} skeleton={skeleton}>
-        {() => <Lists />}
+        {() => <Lists key={JSON.stringify(params)} firstTab={params?.tab} />}
       </QueryView>
     </Page>
   );
 };
 
 const styles = StyleSheet.create({
-  title: { flex: 1, paddingRight: gutter.trade },
+  title: { flex: 1 },
   heading: { flexShrink: 0 },
   skeleton: { paddingHorizontal: gutter.list },
 });

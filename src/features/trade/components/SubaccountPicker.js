@@ -6,13 +6,17 @@ import { StyleSheet } from "react-native";
 import { useActiveSubaccount } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
 import { Button, Dropdown } from "../../../shared/components";
-import { SubaccountSheet } from "../../../shared/subaccounts";
+import {
+  SubaccountSheet,
+  useSubaccountsAtRisk,
+} from "../../../shared/subaccounts";
 
 /** Shows the active subaccount, and switches it. */
 export const SubaccountPicker = () => {
   const { t } = useTranslation("trade");
   const { subaccount, activate } = useActiveSubaccount();
   const [isOpen, setIsOpen] = useState(false);
+  const isAnyAtRisk = useSubaccountsAtRisk().length > 0;
   if (!subaccount) return null;
 
   function manage() {
@@ -25,6 +29,7 @@ export const SubaccountPicker = () => {
       <Dropdown
         variant="chip"
         icon="user"
+        {...(isAnyAtRisk && { icon: "alert-triangle", iconColor: "downText" })}
         label={t("common:subaccount.label")}
         value={subaccount.name}
         onPress={() => setIsOpen(true)}

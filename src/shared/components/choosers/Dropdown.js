@@ -15,6 +15,7 @@ export const Dropdown = ({
   label,
   value,
   icon,
+  iconColor = "muted",
   variant = "field",
   style,
   onPress,
@@ -27,7 +28,7 @@ export const Dropdown = ({
         gap={4}
         style={[styles[variant], { backgroundColor: colors[FILLS[variant]] }]}
       >
-        {icon && <Icon name={icon} size={13} color="muted" />}
+        {icon && <Icon name={icon} size={13} color={iconColor} />}
         <Text
           variant={variant === "chip" ? "caption" : "label"}
           weight="semibold"

@@ -10,6 +10,7 @@ import {
   Tag,
   Text,
 } from "../../../../shared/components";
+import { Bell } from "../../../inbox";
 import { shortId } from "../../helpers/shortId";
 
 const AVATAR_SIZE = 56;
@@ -62,6 +63,7 @@ export const ProfileHead = ({ me }) => {
           />
         </Row>
       </View>
+      <Bell style={styles.bell} />
     </Row>
   );
 };
@@ -80,6 +82,7 @@ export const ProfileHeadSkeleton = () => (
 const styles = StyleSheet.create({
   head: { minHeight: 72 },
   words: { flex: 1, gap: 4 },
+  bell: { alignSelf: "flex-start", marginTop: -10, marginHorizontal: -12 },
   bones: { gap: 8 },
   // The copy button keeps its full target without spreading the lines.
   id: { marginVertical: -14, zIndex: 1 },

@@ -6,6 +6,7 @@ import {
   EmptyState,
   NoMatches,
   QueryList,
+  Row,
   SearchField,
   SkeletonRows,
 } from "../../../../shared/components";
@@ -41,7 +42,12 @@ const NoMarkets = ({ list: { search, filter, foundUnder, setFilter } }) => {
 };
 
 /** Every market, with search, filters and sorting. The filters are pinned unless they follow an `intro`. */
-export const MarketBrowser = ({ initialFilter = "spot", intro, onSelect }) => {
+export const MarketBrowser = ({
+  initialFilter = "spot",
+  intro,
+  beside,
+  onSelect,
+}) => {
   const { t } = useTranslation("markets");
   const list = useMarketList(initialFilter);
   const showsIntro = Boolean(intro) && list.search === "";
@@ -66,12 +72,15 @@ export const MarketBrowser = ({ initialFilter = "spot", intro, onSelect }) => {
 
   return (
     <>
-      <SearchField
-        placeholder={t("list.search")}
-        value={list.search}
-        onChangeText={list.setSearch}
-        style={styles.search}
-      />
+      <Row gap={4} style={[styles.top, beside && styles.topWithButton]}>
+        <SearchField
+          placeholder={t("list.search")}
+          value={list.search}
+          onChangeText={list.setSearch}
+          style={styles.search}
+        />
+        {beside}
+      </Row>
       {!showsIntro && controls}
 
       <QueryList
@@ -98,6 +107,8 @@ export const MarketBrowser = ({ initialFilter = "spot", intro, onSelect }) => {
 };
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: gutter.list, marginTop: 8, marginBottom: 4 },
+  top: { marginHorizontal: gutter.list, marginTop: 8, marginBottom: 4 },
+  topWithButton: { marginRight: 4 },
+  search: { flex: 1 },
   skeleton: { paddingHorizontal: gutter.list },
 });

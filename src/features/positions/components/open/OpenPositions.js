@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { useOpenPositions, useSheetOpener } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import { EmptyState, QueryList } from "../../../../shared/components";
+import { LiquidationBanners } from "../../../inbox";
 import { ActiveSheet, positionSheetName } from "../../sheets/ActiveSheet";
 import { EntrySkeleton } from "../EntrySkeleton";
 import { OpenPosition } from "./OpenPosition";
-import { RecentLiquidations } from "./RecentLiquidations";
 import { Summary } from "./Summary";
 
 export const OpenPositions = ({ subaccountId }) => {
@@ -26,7 +26,7 @@ export const OpenPositions = ({ subaccountId }) => {
 
   const header = (
     <>
-      <RecentLiquidations subaccountId={subaccountId} />
+      <LiquidationBanners subaccountId={subaccountId} />
       {query.data?.length > 0 && (
         <Summary subaccountId={subaccountId} positions={query.data} />
       )}

@@ -18,6 +18,7 @@ import {
   Skeleton,
   Text,
 } from "../../../../shared/components";
+import { Bell } from "../../../inbox";
 import { useMask } from "../../hooks/useMask";
 
 const OpenPnl = ({ subaccounts }) => {
@@ -97,6 +98,7 @@ export const TotalValue = ({ query }) => {
           label={t("history.title")}
           onPress={() => openScreen(ROUTES.WALLET_HISTORY)}
         />
+        <Bell />
       </Row>
 
       {query.data && <Figures portfolio={query.data} />}

@@ -1,0 +1,29 @@
+import { useEffect } from "react";
+
+import { usePagedList, useRead } from "../../hooks";
+import { api, markRead, queryKeys } from "../../services";
+
+/** `filter` may hold `unread`, `topic` and `kind`. */
+export const useNotices = (filter) =>
+  usePagedList(queryKeys.notices(filter), "/notices", filter);
+
+export const useUnreadCount = () =>
+  useRead(queryKeys.unreadNotices(), () => api.get("/notices/unread")).data
+    ?.count ?? 0;
+
+export function useUnreadLiquidations() {
+  const { data = [] } = useNotices({ unread: true, kind: "liquidation" });
+
+  return data.filter(({ read }) => !read);
+}
+
+/** Whichever way led to a receipt, its notice has then been read. */
+export function useMarkLiquidationRead(positionId) {
+  const id = useUnreadLiquidations().find(
+    ({ params }) => params.positionId === positionId,
+  )?.id;
+
+  useEffect(() => {
+    if (id) markRead({ ids: [id] });
+  }, [id]);
+}
