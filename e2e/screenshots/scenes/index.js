@@ -1,6 +1,7 @@
 import { accountScenes } from "./account.js";
 import { authScenes } from "./auth.js";
 import { extremeScenes } from "./extremes.js";
+import { inboxScenes } from "./inbox.js";
 import { positionScenes } from "./positions.js";
 import { stateScenes } from "./states.js";
 import { tradingScenes } from "./trading.js";
@@ -16,6 +17,7 @@ export const SCENES = {
   ...positionScenes,
   ...walletScenes,
   ...accountScenes,
+  ...inboxScenes,
   ...stateScenes,
   ...extremeScenes,
 };
