@@ -107,11 +107,10 @@ export function refusalOfFill(order, fill, { instrument, markPrice }) {
   if (!fill.opened) return null;
 
   const position = positionAfter(order, fill);
-  const { maxPositionSize: most, base, tickSize } = instrument;
-
-  if (most !== null && position.size > most)
-    return new Refusal("position_too_large", { most, asset: base }, "quantity");
-  if (markPrice !== null && isLiquidatableAt(position, markPrice, tickSize))
+  if (
+    markPrice !== null &&
+    isLiquidatableAt(position, markPrice, instrument.tickSize)
+  )
     return new Refusal("would_liquidate", {}, "price");
 
   return null;

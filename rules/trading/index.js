@@ -1,6 +1,7 @@
 export * from "./fills.js";
 export * from "./funding.js";
 export * from "./holds.js";
+export * from "./market-status.js";
 export * from "./modes.js";
 export * from "./order-plan.js";
 export * from "./order-preview.js";

@@ -8,6 +8,7 @@ import {
 import { Refusal } from "../refusal.js";
 import { refusalOfFill, workOutFill } from "./fills.js";
 import { holdFor, loanHoldFor } from "./holds.js";
+import { barToOpening } from "./market-status.js";
 import { MODES } from "./modes.js";
 import { priceOrder } from "./order-pricing.js";
 import {
@@ -25,10 +26,6 @@ export const isReduceOnly = ({ mode, side, reduceOnly }, position) =>
 
 const isRiskChecked = ({ mode, isQuote }) =>
   MODES[mode].hasPositions && !isQuote;
-
-/** Whether a stale index keeps the order from opening a position. */
-export const awaitsIndex = (request, market) =>
-  isRiskChecked(request) && !market.indexFresh;
 
 export const staleIndexRefusal = () => new Refusal("index_stale");
 
@@ -50,8 +47,9 @@ export function planOrder(request, market, tier, position) {
   const opening = quantity - min(quantity, closable);
 
   // Several orders that each only close a position could together open one.
-  const reduceOnly = isExit || awaitsIndex(request, market);
-  if (reduceOnly && opening > 0n) throw staleIndexRefusal();
+  const bar = barToOpening(request, market);
+  const reduceOnly = isExit || bar !== null;
+  if (bar && opening > 0n) throw new Refusal(bar);
 
   const { price, limitPrice, expectedPrice, holdPrice, trigger } = priceOrder(
     request,

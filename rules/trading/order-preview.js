@@ -6,8 +6,9 @@ import { max, min, ratioDown, roundDownTo } from "../decimal.js";
 import { attempt, shortfall } from "../refusal.js";
 import { positionAfter, refusalOfFill, workOutFill } from "./fills.js";
 import { holdAsset, holdFor, holdsBaseAsset } from "./holds.js";
+import { barToOpening, overCapRefusal, positionCap } from "./market-status.js";
 import { MODES } from "./modes.js";
-import { awaitsIndex, isReduceOnly, planOrder } from "./order-plan.js";
+import { isReduceOnly, planOrder } from "./order-plan.js";
 import { priceOrder } from "./order-pricing.js";
 import { checkOrderFields, isImmediate } from "./order-terms.js";
 import {
@@ -40,12 +41,9 @@ export function previewOrder(request, market, account) {
   const { reached, ...outcome } = playOut(plan, market, opposing);
 
   return {
-    refusal: shortfall(
-      hold,
-      available,
-      holdAsset(plan, instrument),
-      "quantity",
-    ),
+    refusal:
+      refusalOverCap(plan, market) ??
+      shortfall(hold, available, holdAsset(plan, instrument), "quantity"),
     quantity: plan.remaining,
     price,
     limitPrice,
@@ -65,6 +63,17 @@ export function previewOrder(request, market, account) {
     ),
     madeReduceOnly: madeReduceOnly(opposing, request, outcome.position),
   };
+}
+
+/** The engine also counts the user's other subaccounts and open orders. */
+function refusalOverCap({ mode, side, remaining, position }, market) {
+  const closable = closableSize(position, side);
+  if (!MODES[mode].hasPositions || remaining <= closable) return null;
+
+  const cap = positionCap(market, market.markPrice);
+  const size = remaining + (closable > 0n ? -closable : (position?.size ?? 0n));
+
+  return size > cap ? overCapRefusal(cap, market.instrument) : null;
 }
 
 /** The liquidity that an order would meet, as `[price, size, feeRate]`. */
@@ -131,10 +140,10 @@ function playOut(plan, market, opposing) {
 
 /** The quantity at 100% on the slider: the most that the account can pay for. Zero while there is no price. */
 export function maxQuantity(request, market, { tier, position, available }) {
-  const { lotSize, maxPositionSize } = market.instrument;
+  const { lotSize } = market.instrument;
   const closable = closableSize(position, request.side);
 
-  if (isReduceOnly(request, position) || awaitsIndex(request, market))
+  if (isReduceOnly(request, position) || barToOpening(request, market))
     return closable;
   if (holdsBaseAsset(request)) return roundDownTo(available, lotSize);
 
@@ -150,11 +159,11 @@ export function maxQuantity(request, market, { tier, position, available }) {
   const affordable =
     largestWhere(isAffordable) * lotSize +
     (isImmediate(request) ? closable : 0n);
-  if (!MODES[request.mode].hasPositions || maxPositionSize === null)
-    return affordable;
+  if (!MODES[request.mode].hasPositions) return affordable;
 
   const alreadyOpen = (position?.size ?? 0n) - closable;
-  const room = roundDownTo(max(0n, maxPositionSize - alreadyOpen), lotSize);
+  const cap = positionCap(market, market.markPrice);
+  const room = roundDownTo(max(0n, cap - alreadyOpen), lotSize);
 
   return min(affordable, closable + room);
 }

@@ -1,4 +1,5 @@
 import { Refusal } from "../refusal.js";
+import { statusOf } from "./market-status.js";
 import { maxLeverage, tradesIn } from "./modes.js";
 import { ORDER_TYPES, TIMES_IN_FORCE } from "./order-types.js";
 
@@ -50,7 +51,8 @@ export function checkOrderFitsInstrument(
   instrument,
   reduced,
 ) {
-  if (instrument.status === "halted") throw new Refusal("market_halted");
+  const { refusesAll } = statusOf(instrument);
+  if (refusesAll) throw new Refusal(refusesAll);
 
   checkLeverage(leverage ?? 1, maxLeverage(mode, instrument));
 

@@ -1,4 +1,5 @@
-import { parseUnits } from "../decimal.js";
+import { ONE, parseUnits } from "../decimal.js";
+import { SECOND_MS } from "../time.js";
 
 const setting = (initial, least, most, meaning) => ({
   initial: parseUnits(initial),
@@ -57,6 +58,30 @@ export const RULE_SETTINGS = {
     "100000000",
     "The USDT size at which the funding premium is measured",
   ),
+  insuranceBudgetRate: setting(
+    "0.1",
+    "0",
+    "1",
+    "The share of the insurance fund that one market may cost it in 24 hours",
+  ),
+  positionCapUsd: setting(
+    "1000000",
+    "0",
+    "1000000000000",
+    "USDT of positions and their orders that a user may have in a market with no cap of its own",
+  ),
+  deleverageDelaySeconds: setting(
+    "10",
+    "0",
+    "3600",
+    "How long the book has to take a liquidated perpetual before deleveraging",
+  ),
+  reopeningSeconds: setting(
+    "5",
+    "0",
+    "60",
+    "The longest that stops and the fund's sales wait for an emptied book to refill",
+  ),
   stakingApr: setting("0.05", "0", "1", "Yearly reward on staked TARE"),
   userRebateReview: setting(
     "2000",
@@ -87,3 +112,7 @@ export const RULE_SETTINGS = {
 export const DEFAULT_SETTINGS = Object.fromEntries(
   Object.entries(RULE_SETTINGS).map(([name, { initial }]) => [name, initial]),
 );
+
+/** For a setting that is in seconds. */
+export const settingMs = (seconds) =>
+  Number((seconds * BigInt(SECOND_MS)) / ONE);

@@ -14,7 +14,8 @@ export const POSITION_CHECKS = [
   },
   {
     sql: `SELECT * FROM
-            (SELECT coalesce(sum(available), 0) AS balance FROM balances WHERE account_id = $1) clearing,
+            (SELECT coalesce(sum(available), 0) - (SELECT coalesce(sum(funding_in_clearing), 0) FROM market_risks) AS balance
+             FROM balances WHERE account_id = $1) clearing,
             (SELECT coalesce(sum(CASE side WHEN 'short' THEN cost ELSE -cost END), 0) AS net_cost
              FROM positions WHERE mode = 'perp' AND status = 'open') costs
           WHERE balance <> net_cost`,

@@ -5,8 +5,11 @@ import {
   renameSubaccount,
 } from "./accounts/subaccounts.js";
 import { freezeUser, openAccount } from "./accounts/users.js";
+import { delistMarket, keepMarket } from "./markets/delisting.js";
+import { haltMarket, resumeMarket } from "./markets/halting.js";
 import { readMarkets, saveInstrument, saveSetting } from "./markets/listing.js";
 import { publishIndex, tick } from "./markets/price-updates.js";
+import { reopenMarkets } from "./markets/reopening.js";
 import { batchOrders } from "./orders/batches.js";
 import {
   cancelAllOrders,
@@ -16,6 +19,7 @@ import {
 import { endQuotes, replaceQuotes } from "./orders/quotes.js";
 import { closePosition } from "./positions/closing.js";
 import { changeMargin } from "./positions/margin.js";
+import { setPositionCap } from "./risk/exposure.js";
 import { suspendLane, work } from "./scheduler.js";
 import { attachStop, editStop } from "./stops/editing.js";
 import {
@@ -77,12 +81,18 @@ export const HANDLERS = {
   payRewards,
 
   saveInstrument,
+  haltMarket,
+  resumeMarket,
+  delistMarket,
+  keepMarket,
+  setPositionCap,
   saveSetting,
   moveHouseFunds,
 
   tick,
   work,
   suspendLane,
+  reopenMarkets,
   nextSlice: () => null,
   readMarkets,
   moveCheckpoint: () => null,

@@ -1,7 +1,9 @@
 import { Refusal } from "@tare/rules";
 import { HANDLERS } from "./commands.js";
 import { STEPS_PER_SLICE } from "./lanes.js";
+import { takeChangedLevels } from "./markets/levels.js";
 import { Restorer } from "./restore.js";
+import { recordFundBalance } from "./risk/fund.js";
 import { advanceClock } from "./timed-work.js";
 
 /**
@@ -17,7 +19,7 @@ export class Engine {
     this.state.wakeAll();
   }
 
-  /** Whether a `work` command may find anything to do. No other command does that work. */
+  /** Whether a `work` command may find anything to do. */
   get hasDueWork() {
     return this.state.awake.size > 0;
   }
@@ -37,10 +39,7 @@ export class Engine {
       checkpoint &&
       (state.checkpoints.get(checkpoint.name) ?? null) !== checkpoint.from
     ) {
-      throw new Refusal(
-        "checkpoint_moved",
-        "That was changed in the meantime. Please try again.",
-      );
+      throw new Refusal("checkpoint_moved");
     }
 
     state.stepsLeft = command.steps ?? STEPS_PER_SLICE;
@@ -58,11 +57,12 @@ export class Engine {
     const prices = [];
 
     for (const market of markets.values()) {
-      if (market.book.hasChanges)
-        levels.push(market.describeLevels(market.book.takeChanges()));
+      const changedLevels = takeChangedLevels(market);
+      if (changedLevels) levels.push(changedLevels);
       if (market.pricesChanged) prices.push(market.describePrices());
       market.pricesChanged = false;
     }
+    recordFundBalance(this.state);
 
     return { nextId, records: changes.take(), levels, prices };
   }

@@ -3,6 +3,7 @@
 import { addSubaccount } from "./accounts/subaccounts.js";
 import { Trader } from "./accounts/trader.js";
 import { addMarket } from "./markets/listing.js";
+import { startNewBook } from "./markets/refitting.js";
 import {
   restoreBooks,
   restoreOrder,
@@ -15,10 +16,12 @@ import { startCooldown } from "./wallet/staking.js";
 /** Orders may follow the snapshot a page at a time, so that a million records need not be in memory at once. */
 export class Restorer {
   #state;
+  #instruments;
   #resting = [];
 
   constructor(snapshot) {
     this.#state = stateWithoutOrders(snapshot);
+    this.#instruments = snapshot.instruments;
     this.addOrders(snapshot.orders);
   }
 
@@ -32,6 +35,12 @@ export class Restorer {
   /** Queues the orders, which takes all of them: a stop that has fired stands behind later orders. */
   finish() {
     restoreBooks(this.#resting.splice(0));
+
+    for (const instrument of this.#instruments) {
+      const market = this.#state.markets.get(instrument.symbol);
+      if (market.risk.isRefitting) startNewBook(market);
+      market.instrument = instrument;
+    }
 
     return this.#state;
   }
@@ -53,12 +62,22 @@ function stateWithoutOrders(snapshot) {
   return state;
 }
 
-function restoreMarkets(state, { instruments, marketPrices }) {
+function restoreMarkets(state, { instruments, marketPrices, marketRisks }) {
   for (const instrument of instruments) addMarket(state, instrument);
 
   for (const { symbol, indexPrice, ...prices } of marketPrices) {
     const market = Object.assign(state.markets.get(symbol), prices);
     market.index.price ??= indexPrice;
+  }
+
+  for (const record of marketRisks) {
+    const market = state.markets.get(record.symbol);
+    const { formerTickSize: tickSize, formerLotSize: lotSize } = record;
+    market.risk.restore(record);
+
+    // Its orders all still fit the terms that they were being moved from, so that move starts again.
+    if (market.risk.isRefitting)
+      market.instrument = { ...market.instrument, tickSize, lotSize };
   }
 }
 
@@ -69,6 +88,10 @@ function restoreAccounts(state, snapshot) {
     const trader = new Trader(record);
     state.traders.set(trader.userId, trader);
     accounts.push(trader.stakeAccount);
+  }
+
+  for (const { userId, cap } of snapshot.positionCaps) {
+    if (state.traders.has(userId)) state.traders.get(userId).positionCap = cap;
   }
 
   for (const unstaked of snapshot.stakeChanges) startCooldown(state, unstaked);

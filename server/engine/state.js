@@ -13,6 +13,7 @@ export class State {
 
   markets = new Map();
   indexes = new Map();
+  closingMarkets = new Set();
 
   house = createHouseAccounts();
   traders = new Map();

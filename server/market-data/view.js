@@ -20,10 +20,7 @@ export function createMarketView({ engine, log }) {
   function current() {
     if (state) return state;
 
-    throw new Refusal(
-      "unavailable",
-      "Market data is loading. Try again in a moment.",
-    );
+    throw new Refusal("unavailable", { case: "market_data" });
   }
 
   function find(symbol) {

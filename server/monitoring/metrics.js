@@ -18,6 +18,7 @@ export const ALERT_KINDS = [
   "rewards_short",
   "withdrawal_review",
   "withdrawal_stuck",
+  "work_failed",
 ];
 
 /** The figures that are counted as things happen. Those that are read at each scrape are in gauges.js. */

@@ -1,5 +1,5 @@
 import { notFound } from "@tare/rules";
-import { Book, Trade } from "../features/markets/index.js";
+import { Book, Instrument, Trade } from "../features/markets/index.js";
 import { isPublicTrade } from "../market-data/candles.js";
 import { PUBLISHED_DEPTH } from "../market-data/depth.js";
 import { presenterOf } from "../records/index.js";
@@ -14,8 +14,11 @@ const OF_ONE_MARKET = /^(book|trades):(\w+)$/;
 
 const presentBook = presenterOf(Book);
 const presentTrade = presenterOf(Trade);
+const presentInstruments = (instruments) => ({
+  items: instruments.map(presenterOf(Instrument)),
+});
 
-/** The public channels: `ticker`, `book:{symbol}` and `trades:{symbol}`. */
+/** The public channels: `ticker`, `instruments`, `book:{symbol}` and `trades:{symbol}`. */
 export function createMarketChannels(context, io) {
   const { engine, markets } = context;
   const audiences = new Audiences();
@@ -42,6 +45,8 @@ export function createMarketChannels(context, io) {
   markets.onUpdate((update, epoch) => {
     if (audiences.isEmpty) return;
     if (audiences.has("ticker")) tickerNews.note(update);
+    if (audiences.has("instruments") && update.instruments.length > 0)
+      publish("instruments", presentInstruments(update.instruments));
 
     for (const delta of update.books) {
       const channel = `book:${delta.symbol}`;
@@ -69,6 +74,8 @@ export function createMarketChannels(context, io) {
 
   function firstMessage(channel) {
     if (channel === "ticker") return tickerNews.snapshot();
+    if (channel === "instruments")
+      return presentInstruments(markets.all().map((each) => each.instrument));
 
     const [, kind, symbol] = OF_ONE_MARKET.exec(channel) ?? [];
     if (!markets.prices(symbol)) throw notFound("channel");

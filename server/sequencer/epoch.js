@@ -94,6 +94,8 @@ export async function loadEpoch(lease, clock, announce, faults) {
   // No due work is done here, where its fault would keep the engine from loading.
   for (const fault of faults)
     engine.apply({ type: "suspendLane", ...fault }, clock.now());
+  engine.apply({ type: "reopenMarkets" }, clock.now());
+
   const markets = engine.apply({ type: "readMarkets" }, clock.now());
   await addToFeed(markets.instruments);
   const { records, candles } = await storeChanges([]);

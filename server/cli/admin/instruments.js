@@ -13,7 +13,10 @@ const withTerms = (command) =>
       "1 for none; up to 5 on spot and 20 on a perpetual",
       Number,
     )
-    .option("--max-position-size <quantity>", 'the largest position, or "none"')
+    .option(
+      "--max-position-size <quantity>",
+      'the most that one user may hold, or "none" for the usual cap',
+    )
     .option(
       "--listing-price <price>",
       'its price before any trade or index, or "none"',
@@ -27,12 +30,13 @@ const termsOf = (options) =>
 const STATUS_CHANGES = {
   halt: "stop trading in a market; its orders stay and can be cancelled",
   resume: "resume a halted market",
+  keep: "call off an announced delisting",
 };
 
 export function addInstrumentCommands(admin) {
   const instruments = admin
     .command("instruments")
-    .description("list, change and halt markets");
+    .description("list, change, halt and delist markets");
 
   instruments
     .command("list")
@@ -60,11 +64,24 @@ export function addInstrumentCommands(admin) {
 
   withTerms(instruments.command("change <symbol>"))
     .description(
-      "change the terms given; tick and lot only while the market is empty",
+      "change the terms given; a new tick or lot cancels the orders that do not fit it",
     )
     .action(
       callExchange((api, symbol, options) =>
         api.patch(path`/admin/instruments/${symbol}`, termsOf(options)),
+      ),
+    );
+
+  instruments
+    .command("delist <symbol>")
+    .description(
+      "announce a market's end, when its positions are settled at the index",
+    )
+    .option("--at <time>", "such as 2027-03-01T08:00:00Z; in 7 days by default")
+    .option("--now", "settle at once, at the last index")
+    .action(
+      callExchange((api, symbol, options) =>
+        api.post(path`/admin/instruments/${symbol}/delist`, options),
       ),
     );
 

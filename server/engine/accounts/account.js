@@ -67,6 +67,9 @@ export class Subaccount extends Account {
   positions = new Map();
   ladders = new Map();
 
+  /** By market, `{ buy, sell }`: the quantities of its orders that can add to a position. */
+  ordered = new Map();
+
   deletedAt = null;
   changed = false;
 

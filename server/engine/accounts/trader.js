@@ -9,6 +9,9 @@ export class Trader {
   /** Those in cooldown, oldest first. */
   unstakes = [];
 
+  /** In USDT, if the operator has raised it. */
+  positionCap = null;
+
   closedAt = null;
   changed = false;
 

@@ -5,19 +5,22 @@ import {
   Refusal,
   TOKEN,
   compare,
-  formatUnits,
   maxLeverage,
+  notFound,
+  positionModeOf,
   symbolOf,
 } from "@tare/rules";
 import { findMarket } from "../lookup.js";
-import { endLaddersWhere } from "../orders/quotes.js";
+import { allLevels } from "./levels.js";
 import { Market } from "./market.js";
+import { updateMark } from "./marks.js";
 import { PriceIndex } from "./price-index.js";
-import { updateMark } from "./price-updates.js";
+import { startRefitting } from "./refitting.js";
+import { setInstrument, transition } from "./status.js";
 
 const bySymbol = (a, b) => compare(a.symbol, b.symbol);
 
-/** Markets take turns at the insurance account, so their order must not depend on how they were loaded. */
+/** Markets take turns, so their order must not depend on how they were loaded. */
 export function addMarket(state, instrument) {
   const index =
     state.indexes.get(instrument.base) ?? new PriceIndex(instrument.base);
@@ -25,96 +28,93 @@ export function addMarket(state, instrument) {
   const markets = [...state.markets.values(), market].sort(bySymbol);
 
   state.markets = new Map(markets.map((each) => [each.symbol, each]));
+  if (instrument.status === "closing") state.closingMarkets.add(market);
   state.indexes.set(index.asset, index);
   index.markets = markets.filter((each) => each.index === index);
 
   return market;
 }
 
-/** Lists an instrument, or changes the given fields of a listed one. Halting is a change of `status`. */
+const NOT_ENDING = { delistAt: null, settlementPrice: null };
+
+/** Lists an instrument, which takes its `type`, or changes the given terms of a listed one. */
 export function saveInstrument(state, command) {
   const { symbol, type } = command.instrument;
   const listed = type ? state.markets.get(symbol) : findMarket(state, symbol);
   const instrument = {
-    status: "trading",
     maxPositionSize: null,
     listingPrice: null,
+    ...NOT_ENDING,
     ...listed?.instrument,
     ...command.instrument,
+    status: listed?.instrument.status ?? "trading",
   };
   checkInstrument(instrument);
-  if (listed) checkChange(listed, instrument);
 
   const market = listed ?? addMarket(state, instrument);
-  market.instrument = instrument;
-  state.changes.put("instruments", symbol, instrument);
+  const isRelisted = Boolean(type) && market.isDelisted;
+  const hasNewSteps =
+    instrument.tickSize !== market.instrument.tickSize ||
+    instrument.lotSize !== market.instrument.lotSize;
+  if (isRelisted || hasNewSteps) checkChange(market, instrument);
 
-  if (instrument.status === "halted")
-    endLaddersWhere(state, (ladder) => ladder.market === market);
+  if (hasNewSteps) startRefitting(state, market);
+  setInstrument(state, market, instrument);
+  if (isRelisted) transition(state, market, "list", NOT_ENDING);
   updateMark(state, market);
 
-  return instrument;
+  return market.instrument;
 }
 
-function demand(condition, reason, field) {
-  if (!condition) throw new Refusal("invalid_instrument", reason, field);
+function demand(condition, field, params) {
+  if (!condition) throw new Refusal("invalid_instrument", params, field);
 }
 
 function checkInstrument(instrument) {
   const { symbol, type, base, quote, tickSize, lotSize } = instrument;
   const ownSymbol = symbolOf(type, base, quote);
-  const leverage = maxLeverage(type === "perp" ? "perp" : "margin", instrument);
+  const most = maxLeverage(positionModeOf(instrument), instrument);
 
-  demand(symbol === ownSymbol, `The symbol must be ${ownSymbol}.`, "symbol");
-  demand(
-    quote === COLLATERAL && base !== quote,
-    `Markets trade another asset against ${COLLATERAL}.`,
-    "quote",
-  );
+  demand(symbol === ownSymbol, "symbol", { case: "symbol", symbol: ownSymbol });
+  demand(quote === COLLATERAL && base !== quote, "quote", {
+    case: "quote",
+    asset: COLLATERAL,
+  });
   demand(
     tickSize > 0n && lotSize > 0n && (tickSize * lotSize) % ONE === 0n,
-    "Tick × lot must be above zero and exact at 8 decimals.",
     "lotSize",
+    { case: "steps" },
   );
-  demand(
-    leverage === instrument.maxLeverage,
-    `Leverage can be ${leverage}x at most.`,
-    "maxLeverage",
-  );
-  demand(
-    base !== TOKEN || (type === "spot" && leverage === 1),
-    `${TOKEN} has no outside index, and so no leverage.`,
-    "maxLeverage",
-  );
+  demand(most === instrument.maxLeverage, "maxLeverage", {
+    case: "leverage",
+    most,
+  });
+  demand(base !== TOKEN || (type === "spot" && most === 1), "maxLeverage", {
+    case: "token",
+    asset: TOKEN,
+  });
 }
 
-/** Orders, positions and unsent book changes are counted in the ticks and lots that they were made with. */
-function checkChange(market, { tickSize, lotSize }) {
-  const { instrument, book, positions, stopsOnMark, stopsOnLastPrice } = market;
-  if (tickSize === instrument.tickSize && lotSize === instrument.lotSize)
-    return;
+function checkChange({ instrument, positions, former, risk }, { lotSize }) {
+  demand(former === null && !risk.isWindingUp, "symbol", { case: "busy" });
+  if (instrument.lotSize % lotSize === 0n) return;
 
-  const isBookIdle = !book.bids.best && !book.asks.best && !book.hasChanges;
-  demand(
-    isBookIdle &&
-      positions.size + stopsOnMark.size + stopsOnLastPrice.size === 0,
-    "Tick and lot can change only while the market has no orders and no positions.",
-    "tickSize",
-  );
+  // No order could close the odd part of a position.
+  for (const { size } of positions) {
+    demand(size % lotSize === 0n, "lotSize", {
+      case: "positions",
+      size,
+      asset: instrument.base,
+    });
+  }
 }
 
 export function saveSetting(state, { name, value }) {
-  if (!Object.hasOwn(RULE_SETTINGS, name))
-    throw new Refusal("not_found", "There is no such setting.", "name");
+  if (!Object.hasOwn(RULE_SETTINGS, name)) throw notFound("setting", "name");
 
   const { least, most } = RULE_SETTINGS[name];
-  if (value < least || value > most) {
-    throw new Refusal(
-      "invalid_setting",
-      `${name} must be between ${formatUnits(least)} and ${formatUnits(most)}.`,
-      "value",
-    );
-  }
+  if (value < least || value > most)
+    throw new Refusal("invalid_setting", { name, least, most }, "value");
 
   state.settings[name] = value;
   state.changes.put("settings", name, { name, value });
@@ -125,10 +125,6 @@ export function saveSetting(state, { name, value }) {
 /** All that a view of the markets starts from. Later changes repeat whole levels, so overlap does no harm. */
 export function readMarkets(state) {
   const markets = [...state.markets.values()];
-  const wholeBook = ({ book }) => ({
-    bids: book.bids.levels(),
-    asks: book.asks.levels(),
-  });
 
   return {
     settings: Object.entries(state.settings).map(([name, value]) => ({
@@ -137,6 +133,6 @@ export function readMarkets(state) {
     })),
     instruments: markets.map((market) => market.instrument),
     prices: markets.map((market) => market.describePrices()),
-    levels: markets.map((market) => market.describeLevels(wholeBook(market))),
+    levels: markets.map(allLevels),
   };
 }

@@ -2,21 +2,31 @@ import {
   MODES,
   SECOND_MS,
   fundingRate,
+  isBeyond,
   nextFundingAt,
+  positionModeOf,
+  statusOf,
   valuationPrice,
 } from "@tare/rules";
 import { Book } from "../book/book.js";
 import { Line } from "../orders/line.js";
 import { MarketRisk } from "../risk/market-risk.js";
+import { Takeovers } from "../risk/takeovers.js";
 import { StopWatch } from "../stops/stop-watch.js";
+import { inUnits } from "./levels.js";
 import { MovingAverage } from "./moving-average.js";
 import { PriceWatch } from "./price-watch.js";
+import { hasDepth } from "./reopening.js";
 
 const BASIS_WINDOW_MS = 150 * SECOND_MS;
+
+/** How far into a book a sample looks. */
+const MEASURED_LEVELS = 1000;
 
 /** One instrument's book and prices, and all that waits on them. It is also the `market` of the trading rules. */
 export class Market {
   book = new Book();
+  ladders = new Set();
 
   lastPrice = null;
   markPrice = null;
@@ -37,8 +47,20 @@ export class Market {
   liquidations = new PriceWatch();
   marginWarnings = new PriceWatch();
 
-  /** The margin positions that insurance has taken over, by side. */
-  takeovers = new Map();
+  takeovers = { long: new Takeovers("long"), short: new Takeovers("short") };
+
+  // Where sliced work has got to. `risk` holds all that a reload needs to find these places again.
+  spared = { positions: [], by: null };
+  uncharged = null;
+  deleverageQueues = null;
+  jobs = new Map();
+
+  /** The `{ book, instrument }` that the orders are being moved from, after a change of tick or lot. */
+  former = null;
+
+  hasProviders = false;
+  hasLostQuotes = false;
+  unreportedLoss = 0n;
 
   pricesChanged = false;
   changed = false;
@@ -49,19 +71,56 @@ export class Market {
     this.#state = state;
     this.settings = state.settings;
     this.symbol = instrument.symbol;
-    this.isPerp = instrument.type === "perp";
+    this.positionMode = positionModeOf(instrument);
+    this.paysFunding = MODES[this.positionMode].paysFunding;
     this.instrument = instrument;
     this.index = index;
     this.risk = new MarketRisk(instrument.symbol);
   }
 
+  get isOpen() {
+    return statusOf(this.instrument).refusesAll === null;
+  }
+
+  get isDelisted() {
+    return this.instrument.status === "delisted";
+  }
+
   get takesOrders() {
-    return this.instrument.status !== "halted";
+    return this.isOpen && !this.risk.isRefitting;
+  }
+
+  /** Whether a new order in the book may let some work go on. */
+  get awaitsOrders() {
+    const { line, risk, takeovers } = this;
+
+    return (
+      line.size + takeovers.long.count + takeovers.short.count > 0 ||
+      risk.reopensAt !== null
+    );
+  }
+
+  /** Whether its mark sets off liquidations, warnings and stops. */
+  get followsMark() {
+    return this.indexFresh && this.isOpen;
   }
 
   /** Whether the exchange may now send an order of this side and quantity into the book. */
-  takesStops() {
-    return this.takesOrders;
+  takesStops(side, quantity) {
+    return (
+      this.takesOrders &&
+      (this.risk.reopensAt === null || hasDepth(this, side, quantity))
+    );
+  }
+
+  /** Whether an order on this side would find a provider's quote within its limit. */
+  hasQuoteWithin(side, limit) {
+    const isWithin = (quote) =>
+      quote.isResting &&
+      quote.side !== side &&
+      !isBeyond(quote.limitPrice, limit, side);
+
+    return [...this.ladders].some(({ levels }) => levels.some(isWithin));
   }
 
   get indexFresh() {
@@ -83,6 +142,11 @@ export class Market {
     return fundingRate(meanPremium, this.settings.fundingCapRate);
   }
 
+  forgetPremiums() {
+    this.premiumSum = 0n;
+    this.premiumSamples = 0;
+  }
+
   stopsFor(mode) {
     return MODES[mode].stopsWatch === "last"
       ? this.stopsOnLastPrice
@@ -97,23 +161,20 @@ export class Market {
     return Number(quantity / this.instrument.lotSize);
   }
 
-  /** A book level as `[price, size]`. */
-  inUnits({ priceTicks, lots }) {
-    const { tickSize, lotSize } = this.instrument;
+  /** The best levels of one side of its book, as `[price, size]`. */
+  *depth(bookSide) {
+    let count = 0;
 
-    return [BigInt(priceTicks) * tickSize, BigInt(lots) * lotSize];
-  }
+    for (const level of bookSide.bestFirst()) {
+      yield inUnits(level, this.instrument);
 
-  describeLevels({ bids, asks }) {
-    return {
-      symbol: this.symbol,
-      bids: bids.map((level) => this.inUnits(level)),
-      asks: asks.map((level) => this.inUnits(level)),
-    };
+      count += 1;
+      if (count === MEASURED_LEVELS) return;
+    }
   }
 
   describePrices() {
-    const { symbol, isPerp, lastPrice, markPrice, indexFresh } = this;
+    const { symbol, paysFunding, lastPrice, markPrice, indexFresh } = this;
 
     return {
       symbol,
@@ -122,9 +183,9 @@ export class Market {
       indexPrice: this.index.price,
       indexFresh,
       indexUpdatedAt: this.index.updatedAt,
-      valuationPrice: isPerp ? null : valuationPrice(this),
-      fundingRate: isPerp ? this.fundingRate : null,
-      nextFundingAt: isPerp ? nextFundingAt(this.#state.now) : null,
+      valuationPrice: paysFunding ? null : valuationPrice(this),
+      fundingRate: paysFunding ? this.fundingRate : null,
+      nextFundingAt: paysFunding ? nextFundingAt(this.#state.now) : null,
     };
   }
 

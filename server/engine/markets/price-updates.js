@@ -1,21 +1,16 @@
-import {
-  MINUTE_MS,
-  Refusal,
-  TOKEN,
-  clamp,
-  fundingPremium,
-  multiplyDown,
-  parseUnits,
-  periodStart,
-} from "@tare/rules";
+import { Refusal, TOKEN } from "@tare/rules";
+import { inLane } from "../lanes.js";
 import { requireNotFrozen } from "../lookup.js";
-import {
-  liquidateDuePositions,
-  warnOfLosses,
-} from "../positions/liquidation.js";
-import { offerTakeovers } from "../positions/takeover.js";
+import { sumIndex } from "./delisting.js";
+import { sampleBook, updateMark } from "./marks.js";
+import { reopen } from "./reopening.js";
 
-const MAX_MARK_OFFSET_RATE = parseUnits("0.005");
+/** One command serves many markets, so a fault in one must name it, and must not come again once it is suspended. */
+function inEachLane(markets, action) {
+  for (const market of markets) {
+    if (!market.risk.isSuspended) inLane(market.symbol, () => action(market));
+  }
+}
 
 /** A provider's outside prices, by asset. A provider is a user, however many keys it has. */
 export function publishIndex(state, { userId, prices }) {
@@ -26,116 +21,59 @@ export function publishIndex(state, { userId, prices }) {
 
   for (const [asset, price] of reports) {
     if (!state.indexes.has(asset))
-      throw new Refusal(
-        "unknown_asset",
-        `${asset} has no market here.`,
-        "prices",
-      );
+      throw new Refusal("unknown_asset", { case: "market", asset }, "prices");
     if (price <= 0n)
-      throw new Refusal(
-        "invalid_price",
-        `The price of ${asset} must be above zero.`,
-        "prices",
-      );
+      throw new Refusal("invalid_price", { case: "index", asset }, "prices");
   }
 
-  for (const [asset, price] of reports) {
-    const index = state.indexes.get(asset);
-
-    // The books have not seen the new price yet, so they are measured against the old one.
-    for (const market of index.markets) sampleBook(state, market);
-    if (!index.publish(userId, price, state.now, state.settings)) continue;
-
-    for (const market of index.markets) updateMark(state, market);
-  }
+  for (const [asset, price] of reports)
+    report(state, state.indexes.get(asset), userId, price);
 
   return null;
+}
+
+function report(state, index, userId, price) {
+  const wasFresh = index.isFreshAt(state.now);
+
+  // The books have not seen the new price yet, so they are measured against the old one.
+  inEachLane(index.markets, (market) => {
+    sampleBook(state, market);
+    sumIndex(state, market);
+  });
+  if (!index.publish(userId, price, state.now, state.settings)) return;
+
+  inEachLane(index.markets, (market) => {
+    const isBack = !wasFresh && market.markPrice !== null;
+
+    updateMark(state, market);
+    if (isBack) reopen(state, market);
+  });
 }
 
 /** Sent every second, so that marks, samples and timed work go on when nothing else happens. */
 export function tick(state) {
   state.wakeAll();
 
-  for (const market of state.markets.values()) {
-    if (!market.indexFresh) continue;
+  inEachLane(state.markets.values(), (market) => {
+    if (!market.indexFresh) return;
 
     sampleBook(state, market);
     updateMark(state, market);
-  }
+  });
+  alertOfStaleIndexes(state);
 
+  return null;
+}
+
+function alertOfStaleIndexes(state) {
   const goneStale = [...state.indexes.values()].filter((index) =>
     index.takeStaleAlert(state.now),
   );
   for (const market of goneStale.flatMap((index) => index.markets))
     market.pricesChanged = true;
-  if (goneStale.length > 0)
-    state.alertOperator("index_stale", {
-      assets: goneStale.map(({ asset }) => asset),
-    });
 
-  return null;
-}
-
-export function updateMark(state, market) {
-  market.pricesChanged = true;
-  if (!market.indexFresh) return;
-
-  const { price } = market.index;
-  const reach = multiplyDown(price, MAX_MARK_OFFSET_RATE);
-  const followsBook = market.isPerp && midPrice(market) !== null;
-
-  if (market.markPrice === null) state.changes.touch(market);
-  market.markPrice = followsBook
-    ? price + clamp(market.basis.value, -reach, reach)
-    : price;
-  actOnMark(state, market);
-}
-
-/** Stops are only queued here, so that all liquidations finish before any of them fires. */
-export function actOnMark(state, market) {
-  if (!market.indexFresh || market.instrument.status === "halted") return;
-
-  liquidateDuePositions(state, market);
-  offerTakeovers(state, market);
-  warnOfLosses(state, market);
-
-  market.stopsOnMark.observe(state, market.markPrice);
-  state.wake(market);
-}
-
-function midPrice({ bestBid, bestAsk }) {
-  return bestBid === null || bestAsk === null ? null : (bestBid + bestAsk) / 2n;
-}
-
-/** Feeds the mark's average and, once a minute, samples the funding premium and stores the prices. */
-function sampleBook(state, market) {
-  const { index, isPerp, indexFresh } = market;
-
-  if (isPerp) {
-    const mid = indexFresh ? midPrice(market) : null;
-    market.basis.sample(mid === null ? 0n : mid - index.price, state.now);
-  }
-
-  const minute = periodStart(state.now, MINUTE_MS);
-  if (!indexFresh || market.sampledAt >= minute) return;
-
-  market.sampledAt = minute;
-  state.changes.touch(market);
-
-  // A halted book stands still while the index moves, which is no premium.
-  if (isPerp && market.instrument.status !== "halted") samplePremium(market);
-}
-
-function* depthOf(market, side) {
-  for (const level of side.levels()) yield market.inUnits(level);
-}
-
-function samplePremium(market) {
-  market.premiumSamples += 1;
-  market.premiumSum += fundingPremium({
-    bids: depthOf(market, market.book.bids),
-    asks: depthOf(market, market.book.asks),
-    indexPrice: market.index.price,
-    impactNotional: market.settings.impactNotional,
-  });
+  const assets = goneStale
+    .filter(({ markets }) => markets.some((market) => !market.isDelisted))
+    .map(({ asset }) => asset);
+  if (assets.length > 0) state.alertOperator("index_stale", { assets });
 }

@@ -41,19 +41,19 @@ export class PriceWatch {
     this.#nodes.delete(item);
   }
 
-  /** Takes out, one at a time, what `price` has reached, so the caller may change the watch in between. */
-  *takeDue(price) {
-    for (let item = this.firstDue(price); item; item = this.firstDue(price)) {
-      this.delete(item);
-      yield item;
-    }
+  /** Of those that wait in this direction, the one that `price` has passed furthest, or null. */
+  firstReached(direction, price) {
+    const isRising = direction === "rising";
+    const { first } = isRising ? this.#rising : this.#falling;
+
+    return first && first.key <= (isRising ? price : -price)
+      ? first.item
+      : null;
   }
 
   firstDue(price) {
-    const falling = this.#falling.first;
-    if (falling && falling.key <= -price) return falling.item;
-
-    const rising = this.#rising.first;
-    return rising && rising.key <= price ? rising.item : null;
+    return (
+      this.firstReached("falling", price) ?? this.firstReached("rising", price)
+    );
   }
 }

@@ -2,11 +2,14 @@
 
 import { holdFor, loanHoldFor, min, ratioDown, stopKind } from "@tare/rules";
 import { lock, lockForQuote } from "../accounts/ledger.js";
+import { recountExposure } from "../risk/exposure.js";
 
 export function touchOrder(state, order) {
   order.updatedAt = state.now;
+  if (order.isQuote) return;
 
-  if (!order.isQuote) state.changes.touchOrder(order);
+  state.changes.touchOrder(order);
+  recountExposure(order);
 }
 
 /** The lending account's balance of what a margin order on this side borrows. */
@@ -50,6 +53,7 @@ export function listOrder(state, order) {
   order.isListed = true;
   state.orders.add(order);
   order.subaccount.orders.add(order);
+  recountExposure(order);
 }
 
 function unlistOrder(state, order) {

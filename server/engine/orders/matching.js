@@ -6,6 +6,7 @@ import {
   workOutFill,
 } from "@tare/rules";
 import { fitExits } from "../positions/exits.js";
+import { catchUp, refusalOfOpening } from "../risk/guards.js";
 import { fireNextStop } from "../stops/firing.js";
 import {
   cancelBecause,
@@ -95,6 +96,12 @@ function meet(state, maker, taker) {
   if (market.misfits.length > 0) refitLoadedHold(state, maker);
   if (!maker.isOpen) return null;
 
+  const takerBreach = catchUp(state, taker);
+  if (takerBreach) return takerBreach;
+
+  const makerBreach = catchUp(state, maker);
+  if (makerBreach) return dismiss(state, maker, makerBreach);
+
   const price = maker.limitPrice;
   const quantity = min(maker.remaining, taker.remaining);
 
@@ -104,12 +111,8 @@ function meet(state, maker, taker) {
     quantity,
     maker.tier.makerFeeRate,
   );
-  const makerRefusal = refusalOfFill(maker, makerFill, market);
-  if (makerRefusal) {
-    endOrder(state, maker, "cancelled", makerRefusal);
-    notifyOfOrder(state, maker, "order_cancelled");
-    return null;
-  }
+  const makerRefusal = refusalOf(maker, makerFill);
+  if (makerRefusal) return dismiss(state, maker, makerRefusal);
 
   const takerFill = workOutFill(
     taker,
@@ -117,12 +120,20 @@ function meet(state, maker, taker) {
     quantity,
     isForced ? 0n : taker.tier.takerFeeRate,
   );
-  const takerRefusal = isForced
-    ? null
-    : refusalOfFill(taker, takerFill, market);
+  const takerRefusal = isForced ? null : refusalOf(taker, takerFill);
   if (takerRefusal) return takerRefusal;
 
   settleTrade(state, maker, makerFill, taker, takerFill);
+
+  return null;
+}
+
+const refusalOf = (order, fill) =>
+  refusalOfOpening(order, fill) ?? refusalOfFill(order, fill, order.market);
+
+function dismiss(state, maker, refusal) {
+  endOrder(state, maker, "cancelled", refusal);
+  notifyOfOrder(state, maker, "order_cancelled");
 
   return null;
 }
@@ -136,5 +147,5 @@ function rest(state, order) {
   order.market.book.add(order);
   listOrder(state, order);
   if (order.reduceOnly) fitExits(state, order.position);
-  if (order.market.line.size > 0) state.wake(order.market);
+  if (order.market.awaitsOrders) state.wake(order.market);
 }

@@ -51,6 +51,9 @@ export class Order extends BookEntry {
     this.hold = 0n;
     this.loanHold = 0n;
 
+    /** The quantity with which it counts towards its owner's position cap. */
+    this.exposed = 0n;
+
     this.status = "new";
     this.isOpen = true;
     this.endReason = null;

@@ -8,6 +8,7 @@ import {
   planOrder,
 } from "@tare/rules";
 import { requireAvailable } from "../accounts/ledger.js";
+import { admitOrder } from "../risk/guards.js";
 import { lendableBalance } from "./lifecycle.js";
 import { positionIn } from "./order.js";
 
@@ -23,6 +24,7 @@ export function planFundedOrder(state, subaccount, market, request) {
   const plan = planOrder(request, market, subaccount.trader.tier, position);
   const balance = subaccount.balanceOf(holdAsset(plan, instrument));
 
+  admitOrder(subaccount, market, plan, request);
   requireAvailable(balance, plan.hold, "quantity");
   if (plan.loanHold > 0n)
     requireLoan(

@@ -3,12 +3,15 @@
 import {
   Refusal,
   attempt,
+  bandEdge,
+  isBeyond,
   planOrder,
   roundDownTo,
   roundPrice,
 } from "@tare/rules";
 import { requireFunds } from "../accounts/ledger.js";
 import { findMarket, findSubaccount, requireNotFrozen } from "../lookup.js";
+import { admitOrder } from "../risk/guards.js";
 import { endOrder } from "./lifecycle.js";
 import { executeOrder } from "./matching.js";
 import { NO_ID, Order } from "./order.js";
@@ -20,6 +23,7 @@ export function replaceQuotes(state, command) {
   const ladder =
     subaccount.ladders.get(market) ?? addLadder(state, subaccount, market);
 
+  const hadLevels = ladder.levels.length > 0;
   const requests = levelRequests(command, market);
   const newRequests = dropChangedLevels(state, ladder, requests);
 
@@ -29,6 +33,12 @@ export function replaceQuotes(state, command) {
   if (refusal) {
     // Prices that the provider has tried to withdraw must not stay in the book.
     endLadder(state, ladder);
+
+    // It may just be ahead of the index.
+    if (hadLevels && refusal.code === "price_out_of_band") {
+      market.hasLostQuotes = true;
+      state.wake(market);
+    }
     throw refusal;
   }
 
@@ -69,6 +79,28 @@ export function endLaddersWhere(state, shouldEnd) {
   }
 }
 
+export function endLaddersIn(state, market) {
+  for (const ladder of market.ladders) endLadder(state, ladder);
+}
+
+/** Ends the ladders that a new mark has left with a level outside the band. Says whether there were any. */
+export function endLaddersOutOfBand(state, market) {
+  const { ladders, markPrice } = market;
+  const countBefore = ladders.size;
+  const edges = {
+    buy: bandEdge(market, markPrice, "buy"),
+    sell: bandEdge(market, markPrice, "sell"),
+  };
+  const isOutside = ({ isOpen, limitPrice, side }) =>
+    isOpen && isBeyond(limitPrice, edges[side], side);
+
+  for (const ladder of ladders) {
+    if (ladder.levels.some(isOutside)) endLadder(state, ladder);
+  }
+
+  return ladders.size < countBefore;
+}
+
 function addLadder(state, subaccount, market) {
   const ladder = {
     subaccount,
@@ -79,6 +111,8 @@ function addLadder(state, subaccount, market) {
   };
 
   subaccount.ladders.set(market, ladder);
+  market.ladders.add(ladder);
+  market.hasProviders = true;
   state.ladders.add(ladder);
 
   return ladder;
@@ -87,6 +121,7 @@ function addLadder(state, subaccount, market) {
 function endLadder(state, ladder) {
   dropChangedLevels(state, ladder, []);
   ladder.subaccount.ladders.delete(ladder.market);
+  ladder.market.ladders.delete(ladder);
   state.ladders.delete(ladder);
 }
 
@@ -140,6 +175,7 @@ function planLevels(state, { subaccount, market }, requests, newRequests) {
     const { asset } = level.heldBalance;
 
     level.isQuote = true;
+    admitOrder(subaccount, market, plan, request);
     requireCountable(market, plan);
     needed.set(asset, (needed.get(asset) ?? 0n) + plan.hold);
 
@@ -156,6 +192,6 @@ function requireUncrossed(requests) {
   const asks = requests.filter(({ side }) => side === "sell");
 
   if (bids.some((bid) => asks.some((ask) => ask.price <= bid.price))) {
-    throw new Refusal("crossed_quote", "Every bid must be below every ask.");
+    throw new Refusal("crossed_quote");
   }
 }

@@ -10,6 +10,7 @@ import {
   tighterLimit,
 } from "@tare/rules";
 import { makeReduceOnly } from "../positions/exits.js";
+import { recountExposure } from "../risk/exposure.js";
 import { armStop, fireNextStop, markTriggered } from "../stops/firing.js";
 import { keepTrying, keepsTrying } from "../stops/retrying.js";
 import {
@@ -107,6 +108,7 @@ function tellOfDelay(state, stop, refusal) {
 function beginTurn(state, order) {
   order.market.line.delete(order);
   setHolds(state, order, NO_HOLDS);
+  recountExposure(order);
 
   if (!order.reduceOnly && isReduceOnly(order, order.position))
     makeReduceOnly(state, order.position, [order]);

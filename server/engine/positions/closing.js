@@ -6,6 +6,7 @@ import {
   requireRoomForOrder,
 } from "../orders/planning.js";
 import { sendOrder } from "../orders/turns.js";
+import { admitOrder } from "../risk/guards.js";
 
 /** Plans an order that closes the whole position, unless `terms` has a quantity. It needs no funds. */
 export function planClose(position, terms) {
@@ -18,12 +19,11 @@ export function planClose(position, terms) {
     usesWholeBand: true,
   };
 
-  return planOrder(
-    request,
-    position.market,
-    position.subaccount.trader.tier,
-    position,
-  );
+  const { subaccount, market } = position;
+  const plan = planOrder(request, market, subaccount.trader.tier, position);
+  admitOrder(subaccount, market, plan, request);
+
+  return plan;
 }
 
 export function closingOrder(state, position, plan, origin) {

@@ -9,6 +9,8 @@ import {
 import { requireFunds } from "../accounts/ledger.js";
 import { findOpenPosition, requireNotFrozen } from "../lookup.js";
 import { requireLoan } from "../orders/planning.js";
+import { payCharges } from "../risk/carry.js";
+import { requireNotBreached } from "../risk/guards.js";
 import { renewWarning } from "./position.js";
 import { payIn, positionChanged } from "./settlement.js";
 
@@ -16,12 +18,14 @@ import { payIn, positionChanged } from "./settlement.js";
 export function changeMargin(state, command) {
   const { amount } = command;
   const position = findOpenPosition(state, command);
+  requireNotBreached(position);
 
   if (amount === 0n)
     throw new Refusal("invalid_amount", { case: "zero" }, "amount");
   if (amount > 0n) requireFunds(position.subaccount, COLLATERAL, amount);
   else checkRemoval(state, position, -amount);
 
+  payCharges(state, position);
   position.margin += amount;
   renewWarning(position);
   payIn(

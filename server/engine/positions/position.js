@@ -3,7 +3,6 @@ import {
   isTriggeredAt,
   liquidationLevel,
   lossDirection,
-  positionModeOf,
   warningLevel,
 } from "@tare/rules";
 import { Account } from "../accounts/account.js";
@@ -31,6 +30,16 @@ export class Position extends Account {
   warned = false;
   status = "open";
   closingSequence = null;
+
+  /** The last hour whose funding or interest it has paid. */
+  carriedTo = null;
+
+  /** The engine's counter at its last change. Only a later mark can liquidate it. */
+  changedSequence = 0;
+
+  /** Of the fund's positions: whether the mark had passed the bankruptcy price when it was taken over. */
+  afterGap = false;
+
   createdAt = 0;
   updatedAt = 0;
 
@@ -44,7 +53,7 @@ export class Position extends Account {
     super(id);
     this.subaccount = subaccount;
     this.market = market;
-    this.mode = positionModeOf(market.instrument);
+    this.mode = market.positionMode;
     this.side = side;
     Object.assign(this, figures);
   }
@@ -83,6 +92,9 @@ export class Position extends Account {
       warned: this.warned,
       status: this.status,
       closingSequence: this.closingSequence,
+      carriedTo: this.carriedTo,
+      changedSequence: this.changedSequence,
+      afterGap: this.afterGap,
       createdAt: this.createdAt,
       updatedAt: this.updatedAt,
     };
@@ -94,8 +106,7 @@ export function addPosition(state, subaccount, market, record) {
 
   state.positions.set(position.id, position);
   market.positions.add(position);
-  if (position.isTakenOver) market.takeovers.set(position.side, position);
-  else subaccount.positions.set(market, position);
+  if (!position.isTakenOver) subaccount.positions.set(market, position);
 
   return position;
 }
@@ -114,13 +125,17 @@ export function removePosition(state, position) {
   market.positions.delete(position);
   market.liquidations.delete(position);
   market.marginWarnings.delete(position);
-  if (position.isTakenOver) market.takeovers.delete(position.side);
+  if (position.isTakenOver) market.takeovers[position.side].delete(position);
   else position.subaccount.positions.delete(market);
 }
 
-/** Sets the marks at which the owner is warned and the position is liquidated. */
+/** Sets the marks at which the owner is warned and the position is liquidated, or what the fund asks for it. */
 export function watchPosition(position) {
-  if (position.isTakenOver || position.size === 0n) return;
+  if (position.size === 0n) return;
+  if (position.isTakenOver) {
+    position.market.takeovers[position.side].set(position);
+    return;
+  }
 
   const { liquidations, marginWarnings, instrument } = position.market;
   const direction = lossDirection(closingSide(position));

@@ -7,11 +7,11 @@ import {
   leverageOf,
   loanFor,
   max,
-  min,
   ratioDown,
   sideOpenedBy,
 } from "@tare/rules";
 import { move } from "../accounts/ledger.js";
+import { settleWithFund } from "../risk/fund.js";
 import { reviewRetries } from "../stops/retrying.js";
 import { adoptOppositeOrders, fitExits } from "./exits.js";
 import {
@@ -32,9 +32,6 @@ export function payIn(state, position, from, amount, cause) {
     referenceId: position.id,
   });
 }
-
-export const insuranceCover = (state) =>
-  max(0n, state.house.insurance.balanceOf(COLLATERAL).available);
 
 export function addToPosition(position, { quantity, cost, margin }) {
   position.size += quantity;
@@ -85,7 +82,7 @@ export function reducePosition(state, order, closed) {
 
   const ownersShare = isLiquidation ? 0n : max(0n, closed.returned);
   payIn(state, position, position.subaccount, -ownersShare, "position_closed");
-  settleWithInsurance(state, position, closed.returned - ownersShare);
+  settleWithFund(state, position, closed.returned - ownersShare);
 
   const realizedPnl = ownersShare - (marginBefore - position.margin);
   position.realizedPnl += realizedPnl;
@@ -98,26 +95,13 @@ export function reducePosition(state, order, closed) {
   return realizedPnl;
 }
 
-/**
- * Insurance takes a surplus and pays a shortfall. For a perp it pays even below zero, since the other side must
- * be paid. What it cannot pay of a margin position's stays in the position, as a debt.
- */
-function settleWithInsurance(state, position, surplus) {
-  const owed = -surplus;
-  const paid = MODES[position.mode].borrows
-    ? min(owed, insuranceCover(state))
-    : owed;
-
-  payIn(state, position, state.house.insurance, paid, "liquidation");
-  position.margin -= owed - paid;
-}
-
 /** Follows every change of size or margin. */
 export function positionChanged(state, position) {
   if (MODES[position.mode].borrows) setLoan(state, position, loanFor(position));
 
   watchPosition(position);
   reviewRetries(state, position);
+  position.changedSequence = state.nextId;
   position.updatedAt = state.now;
   state.changes.touch(position);
 }
@@ -142,38 +126,36 @@ export function endPosition(state, position, status) {
 const loanAsset = ({ side, market }) =>
   side === "long" ? COLLATERAL : market.instrument.base;
 
-function lend(state, position, amount, cause) {
-  const asset = loanAsset(position);
+function setLoan(state, position, loan) {
+  move(state, {
+    from: state.house.lending,
+    to: position,
+    asset: loanAsset(position),
+    amount: loan - position.loan,
+    cause: loan > position.loan ? "loan" : "loan_repayment",
+    referenceId: position.id,
+  });
+  position.loan = loan;
+}
 
+function writeOffLoan(state, position) {
+  writeOff(state, position, loanAsset(position), position.loan);
+  setLoan(state, position, 0n);
+}
+
+/** The lending account gives the position what it lacks and is paid with it, so the ledger shows the loss. */
+export function writeOff(state, position, asset, amount) {
   move(state, {
     from: state.house.lending,
     to: position,
     asset,
     amount,
-    cause,
+    cause: "loan_write_off",
     referenceId: position.id,
   });
-}
-
-function setLoan(state, position, loan) {
-  lend(
-    state,
-    position,
-    loan - position.loan,
-    loan > position.loan ? "loan" : "loan_repayment",
-  );
-  position.loan = loan;
-}
-
-/** The lending account gives the position what it lacks and is repaid with it, so the ledger shows the loss. */
-function writeOffLoan(state, position) {
-  const { loan, market } = position;
-
-  lend(state, position, loan, "loan_write_off");
-  setLoan(state, position, 0n);
   state.alertOperator("loan_written_off", {
-    symbol: market.symbol,
-    asset: loanAsset(position),
-    amount: loan,
+    symbol: position.market.symbol,
+    asset,
+    amount,
   });
 }

@@ -29,6 +29,9 @@ export class MarketRisk {
   /** `{ at, amount }` for each hour in which the fund paid. */
   losses = [];
 
+  /** Until when stops and the fund wait for the book to refill, or null. */
+  reopensAt = null;
+
   /** The index, summed over each millisecond of a closing market's last half hour. */
   indexSum = 0n;
   indexSummedTo = null;
@@ -37,7 +40,10 @@ export class MarketRisk {
   announcement = null;
   announcedTo = 0;
 
-  isRefitting = false;
+  /** The tick and lot that the orders are still being moved from. */
+  formerTickSize = null;
+  formerLotSize = null;
+
   isWindingUp = false;
 
   /** After a fault, none of the market's work runs until the operator resumes it. */
@@ -52,6 +58,10 @@ export class MarketRisk {
   /** Whether some position may be due for liquidation, or owe a charge. */
   get isBehind() {
     return this.breaches.length + this.charges.length > 0;
+  }
+
+  get isRefitting() {
+    return this.formerTickSize !== null;
   }
 
   restore(record) {

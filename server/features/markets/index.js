@@ -1,10 +1,11 @@
 import { favouriteRoutes } from "./favourites.js";
 import { historyRoutes } from "./history.js";
 import { instrumentRoutes } from "./instruments.js";
+import { insuranceRoutes } from "./insurance.js";
 import { liveRoutes } from "./live.js";
 import { ruleSettingRoutes } from "./rule-settings.js";
 
-export { Book, PriceTick, symbolInput, Trade } from "./schemas.js";
+export { Book, Instrument, PriceTick, symbolInput, Trade } from "./schemas.js";
 export { allTickers, figuresOf, stampTickers } from "./tickers.js";
 
 export const marketsFeature = (context) => ({
@@ -13,6 +14,7 @@ export const marketsFeature = (context) => ({
     ...historyRoutes(context),
     ...favouriteRoutes(context),
     ...instrumentRoutes(context),
+    ...insuranceRoutes(context),
     ...ruleSettingRoutes(context),
   ],
 });

@@ -13,29 +13,35 @@ const Terms = z.strictObject({
 });
 
 const Listing = Terms.extend({
-  symbol: symbolInput.regex(
-    SYMBOL_PATTERN,
-    "must be of the form SPOT_BTC_USDT or PERP_BTC_USDT",
-  ),
+  symbol: symbolInput.regex(SYMBOL_PATTERN, "new_symbol"),
 });
 
+const Delisting = z
+  .strictObject({
+    at: z.iso
+      .datetime({ offset: true, error: "time" })
+      .transform(Date.parse)
+      .optional()
+      .describe("At least 30 minutes from now; in 7 days if left out"),
+    now: z.boolean().optional().describe("Settle at once, at the last index"),
+  })
+  .refine(({ at, now }) => !(at && now), "delist_when");
+
 export function instrumentRoutes({ engine, markets }) {
+  const send = (type, { symbol }, fields) =>
+    engine.submit({ type, symbol, ...fields });
   const save = (instrument) =>
     engine.submit({ type: "saveInstrument", instrument });
 
+  /** A delisted market may be listed again. */
   function add({ symbol, ...terms }) {
-    if (markets.prices(symbol))
-      throw new Refusal(
-        "instrument_exists",
-        `${symbol} is already listed.`,
-        "symbol",
-      );
+    const isListed = ({ instrument }) =>
+      instrument.symbol === symbol && instrument.status !== "delisted";
+    if (markets.all().some(isListed))
+      throw new Refusal("instrument_exists", { symbol }, "symbol");
 
     return save({ symbol, ...splitSymbol(symbol), maxLeverage: 1, ...terms });
   }
-
-  const change = ({ symbol }, fields) =>
-    save({ symbol: markets.find(symbol).instrument.symbol, ...fields });
 
   const list = {
     method: "GET",
@@ -74,21 +80,37 @@ export function instrumentRoutes({ engine, markets }) {
       path: "/admin/instruments/{symbol}",
       summary: "Change an instrument's terms",
       body: Terms.partial(),
-      handler: ({ params, body }) => change(params, body),
+      handler: ({ params, body }) => save({ ...params, ...body }),
     },
     {
       ...aboutOne,
       method: "POST",
       path: "/admin/instruments/{symbol}/halt",
       summary: "Halt a market; its orders stay and can be cancelled",
-      handler: ({ params }) => change(params, { status: "halted" }),
+      handler: ({ params }) => send("haltMarket", params),
     },
     {
       ...aboutOne,
       method: "POST",
       path: "/admin/instruments/{symbol}/resume",
       summary: "Resume a halted market",
-      handler: ({ params }) => change(params, { status: "trading" }),
+      handler: ({ params }) => send("resumeMarket", params),
+    },
+    {
+      ...aboutOne,
+      method: "POST",
+      path: "/admin/instruments/{symbol}/delist",
+      summary:
+        "End a market: at its time, orders are cancelled and positions settled",
+      body: Delisting,
+      handler: ({ params, body }) => send("delistMarket", params, body),
+    },
+    {
+      ...aboutOne,
+      method: "POST",
+      path: "/admin/instruments/{symbol}/keep",
+      summary: "Call off an announced delisting",
+      handler: ({ params }) => send("keepMarket", params),
     },
   ];
 }

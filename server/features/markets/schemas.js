@@ -8,7 +8,7 @@ export const symbolInput = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^\w{1,40}$/, "must be a market such as SPOT_BTC_USDT");
+  .regex(/^\w{1,40}$/, "symbol");
 
 export const symbolParams = z.object({ symbol: symbolInput });
 
@@ -19,6 +19,7 @@ export const Funding = TABLES.fundings.schema;
 export const PriceTick = z
   .object({
     symbol: z.string(),
+    status: Instrument.shape.status,
     last: decimal
       .nullable()
       .describe("Before the first trade, the index or the listing price"),

@@ -15,6 +15,7 @@ export function figuresOf({ instrument, prices, day }) {
 
   return {
     symbol: instrument.symbol,
+    status: instrument.status,
     last,
     change24h: percentChange(day.open, last),
     volume24h: day.quoteVolume,

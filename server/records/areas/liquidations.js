@@ -1,6 +1,17 @@
 import { z } from "zod";
 import { describeTable } from "../table.js";
-import { amount, id, json, time } from "../types.js";
+import {
+  amount,
+  day,
+  flag,
+  id,
+  integer,
+  json,
+  text,
+  time,
+  uuid,
+  word,
+} from "../types.js";
 
 export const liquidations = describeTable("liquidations", {
   shown: {
@@ -15,8 +26,43 @@ export const liquidations = describeTable("liquidations", {
     indexSources: json(z.array(z.object({ price: amount, publishedAt: time }))),
     tradingLoss: amount,
     toInsurance: amount.describe("Negative if insurance paid a shortfall"),
-    takenOverSize: amount,
+    takenOverSize: amount.describe(
+      "What passed to the fund without a fill: zero since release 1.1",
+    ),
     takenOverMargin: amount,
     createdAt: time,
   },
+});
+
+export const marketRisks = describeTable("marketRisks", {
+  key: ["symbol"],
+  live: "true",
+  kept: {
+    symbol: text,
+    breaches: json(),
+    charges: json(),
+    fundingInClearing: amount,
+    losses: json(),
+    reopensAt: time,
+    indexSum: amount,
+    indexSummedTo: time,
+    announcement: word,
+    announcedTo: integer,
+    formerTickSize: amount,
+    formerLotSize: amount,
+    isWindingUp: flag,
+    isSuspended: flag,
+  },
+});
+
+export const positionCaps = describeTable("positionCaps", {
+  title: "PositionCap",
+  key: ["userId"],
+  live: "cap IS NOT NULL",
+  shown: { userId: uuid, cap: amount.nullable().describe("In USDT") },
+});
+
+export const insuranceDays = describeTable("insuranceDays", {
+  key: ["date"],
+  shown: { date: day, balance: amount },
 });

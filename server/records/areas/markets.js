@@ -1,3 +1,4 @@
+import { MARKET_STATUSES } from "@tare/rules";
 import { describeTable } from "../table.js";
 import { amount, id, integer, oneOf, text, time } from "../types.js";
 
@@ -14,9 +15,15 @@ export const instruments = describeTable("instruments", {
     lotSize: amount,
     minNotional: amount,
     maxLeverage: integer,
-    maxPositionSize: amount.nullable(),
+    maxPositionSize: amount
+      .nullable()
+      .describe(
+        "The most that one user may hold. If null, positionCapUsd at the mark",
+      ),
     listingPrice: amount.nullable(),
-    status: oneOf(["trading", "halted"]),
+    status: oneOf(Object.keys(MARKET_STATUSES)),
+    delistAt: time.nullable().describe("When the market ends, or ended"),
+    settlementPrice: amount.nullable(),
   },
 });
 

@@ -24,7 +24,14 @@ import {
 
 const mode = oneOf(MODE_NAMES);
 const side = oneOf(["buy", "sell"]);
-const origin = oneOf(["user", "close", "quote", "liquidation", "deleverage"]);
+const origin = oneOf([
+  "user",
+  "close",
+  "quote",
+  "liquidation",
+  "deleverage",
+  "settlement",
+]);
 
 const reasonOf = ({ reasonCode: code, reasonParams: params }) =>
   code && renderRefusal({ code, params, reason: code });
@@ -113,7 +120,13 @@ export const fills = describeTable("fills", {
     symbol: text,
     mode,
     side,
-    liquidity: oneOf(["maker", "taker", "deleverage"]),
+    liquidity: oneOf([
+      "maker",
+      "taker",
+      "takeover",
+      "deleverage",
+      "settlement",
+    ]),
     origin: origin.describe("That of its order"),
     price: amount,
     qty: amount,

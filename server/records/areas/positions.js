@@ -54,6 +54,9 @@ export const positions = describeTable("positions", {
     closedNotional: amount,
     warned: flag,
     closingSequence: integer,
+    carriedTo: time,
+    changedSequence: integer,
+    afterGap: flag,
   },
   derived: {
     markPrice: derive(amount.nullable(), markOf),

@@ -127,9 +127,7 @@ test("a period with no samples pays nothing, and none is paid twice", () => {
 test("a halted book gives no premium", () => {
   const { venue, dealer } = openVenue();
   dealer.perp(1).buy("50", { price: "100" });
-  venue.send("saveInstrument", {
-    instrument: { symbol: PERP_SOL.symbol, status: "halted" },
-  });
+  venue.send("haltMarket", { symbol: PERP_SOL.symbol });
 
   venue.wait(60_000);
   venue.setIndex("90");

@@ -37,7 +37,11 @@ test("a price takes out just what it has reached, the first reached first and th
     const due = [...reached("falling", price), ...reached("rising", price)];
     due.forEach((item) => waiting.delete(item));
 
-    assert.deepEqual([...watch.takeDue(BigInt(price))], due);
+    for (const item of due) {
+      assert.equal(watch.firstDue(BigInt(price)), item);
+      watch.delete(item);
+    }
+    assert.equal(watch.firstDue(BigInt(price)), null);
     assert.equal(watch.size, waiting.size);
   }
 });

@@ -83,6 +83,7 @@ for (const [code, ladder] of Object.entries(REFUSED_LADDERS)) {
   test(`the old ladder goes even if the new one is refused with ${code}`, () => {
     const { venue, ana } = openVenue();
     ana.quote(LADDER);
+    venue.finishesWork = false;
 
     venue.refuses(code, () => ana.quote(ladder));
 

@@ -24,15 +24,14 @@ test("a liquidated margin long is sold in the book and its loan repaid", () => {
     [ana.available(), venue.house("lending"), venue.house("insurance")],
     ["979.95", "10000", "1000.3"],
   );
-  assert.deepEqual(takeoversOf(venue), []);
 });
 
-test("what the book cannot take passes to insurance, with its loan", () => {
+test("what the book cannot take stays with insurance, with its loan", () => {
   const { venue, dealer, ana } = openVenue();
   ana.margin(5).buyFromDealer("4", "100");
   dealer.spot.buy("1", { price: "79" });
 
-  venue.setIndex("80");
+  venue.setIndex("79");
 
   assertHas(ana.position, {
     status: "liquidated",
@@ -41,17 +40,14 @@ test("what the book cannot take passes to insurance, with its loan", () => {
   });
   assertHas(venue.rows("liquidations")[0], {
     margin: "80",
-    tradingLoss: "21",
-    toInsurance: "-1",
-    takenOverSize: "3",
-    takenOverMargin: "60",
+    tradingLoss: "80",
   });
   assert.deepEqual(columns(takeoversOf(venue), "size", "margin", "loan"), [
-    ["3", "60", "240"],
+    ["3", "0", "240"],
   ]);
 });
 
-test("takeovers are pooled, pay no interest, survive a restart and are offered at each index update", () => {
+test("takeovers pay no interest, survive a restart and are offered at each index update", () => {
   const { venue, dealer, ana, ben } = openVenue();
   ana.margin(5).sellToDealer("1", "100");
   ben.margin(5).sellToDealer("1", "100");
@@ -59,23 +55,29 @@ test("takeovers are pooled, pay no interest, survive a restart and are offered a
 
   venue.wait(3 * HOUR_MS);
   venue.restart();
-  dealer.spot.sell("2", { price: "126" });
+  dealer.spot.sell("2", { price: "125.5" });
   assert.deepEqual(
     columns(takeoversOf(venue), "status", "size", "interestPaid"),
-    [["open", "2", "0"]],
+    [
+      ["open", "1", "0"],
+      ["open", "1", "0"],
+    ],
   );
 
   venue.setIndex("125");
-  assert.deepEqual(columns(takeoversOf(venue), "status"), [["liquidated"]]);
+  assert.deepEqual(columns(takeoversOf(venue), "status"), [
+    ["liquidated"],
+    ["liquidated"],
+  ]);
   assert.deepEqual(
     [venue.house("insurance"), venue.house("lending", "SOL")],
-    ["988", "100"],
+    ["989", "100"],
   );
   assert.deepEqual(writeOffs(venue), []);
 });
 
-test("the lending account writes off the USDT that insurance cannot repay of a long", () => {
-  const { venue, dealer, ana } = openVenue({ insurance: "3" });
+test("the lending account writes off the USDT that the fund's budget cannot repay of a long", () => {
+  const { venue, dealer, ana } = openVenue({ insurance: "30" });
   ana.margin(5).buyFromDealer("1", "100");
   dealer.spot.buy("1", { price: "70" });
 
@@ -83,7 +85,7 @@ test("the lending account writes off the USDT that insurance cannot repay of a l
 
   assert.deepEqual(
     [ana.available(), venue.house("insurance"), venue.house("lending")],
-    ["979.95", "0", "9993"],
+    ["979.95", "27", "9993"],
   );
   assert.deepEqual(writeOffs(venue), [["7", "USDT"]]);
 });

@@ -136,10 +136,15 @@ test("a liquidation is warned of, announced, recorded and mailed once", async (t
   assertHas(receipt, {
     markPrice: "95.5",
     margin: "5",
-    tradingLoss: "4.8",
-    toInsurance: "0.2",
+    tradingLoss: "5",
+    toInsurance: "0",
   });
-  assertHas(receipt.fills[0], { price: "95.2", qty: "1", fee: "0" });
+  assertHas(receipt.fills[0], {
+    liquidity: "takeover",
+    price: "95",
+    qty: "1",
+    fee: "0",
+  });
   assertHas(await ben.refused.get(`${path}/liquidation`), { status: 404 });
 
   const mails = await mailAbout(
@@ -155,6 +160,7 @@ test("a liquidation is warned of, announced, recorded and mailed once", async (t
 test("with an empty book the other side is deleveraged and told", async (t) => {
   const { exchange, ben } = await startLong(t);
   await setIndex(exchange, { SOL: "90" });
+  exchange.clock.advance(10_000);
 
   const [mail] = await mailAbout(
     exchange,

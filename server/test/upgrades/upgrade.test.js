@@ -21,6 +21,8 @@ import { assertHas, place, setIndex } from "../support/trading.js";
 import { balanceOf, fundHouse, listed } from "../wallet/support.js";
 import { FORMATS, keptFile, readFacts, restoreDump } from "./dumps.js";
 
+const REOPENING_MS = 5000;
+
 async function selectEveryRow(db) {
   const tables = await db.rows(
     "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'",
@@ -141,6 +143,9 @@ for (const format of FORMATS) {
     }
 
     await t.test("gives the answers that it gave then", async () => {
+      clock.advance(REOPENING_MS);
+      await exchange.context.engine.submit({ type: "tick" });
+
       await assertSameAnswers(exchange.operator, facts.answers);
       for (const user of Object.values(cast))
         await assertSameAnswers(user, user.answers);

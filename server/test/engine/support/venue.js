@@ -102,6 +102,7 @@ export class Venue {
 
   restart() {
     this.#engine = new Engine(this.#tables.snapshot());
+    this.send("reopenMarkets");
     this.send("tick");
   }
 
@@ -144,6 +145,10 @@ export class Venue {
 
   prices(instrument = SPOT_SOL) {
     return this.#marketPart("prices", instrument);
+  }
+
+  instrument(instrument) {
+    return this.#marketPart("instruments", instrument);
   }
 
   #marketPart(part, instrument) {

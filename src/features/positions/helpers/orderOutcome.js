@@ -10,9 +10,10 @@ const TONES = {
   rejected: "error",
   liquidation: "error",
   deleverage: "warning",
+  settlement: "info",
 };
 
-const FORCED_ORIGINS = ["liquidation", "deleverage"];
+const FORCED_ORIGINS = ["liquidation", "deleverage", "settlement"];
 const FINAL_STATUSES = ["filled", "cancelled", "rejected"];
 
 /** Whether the exchange placed the order, not its owner. */

@@ -94,11 +94,12 @@ const PriceSources = ({ receipt, instrument }) => {
 
 const Closing = ({ receipt: { fills, takenOverSize }, instrument }) => {
   const { t } = useTranslation("positions", { keyPrefix: "receipt.closing" });
-  const isDeleverage = ({ liquidity }) => liquidity === "deleverage";
+  const hasFill = (kind) => fills.some(({ liquidity }) => liquidity === kind);
 
   const sentences = [
-    !fills.every(isDeleverage) && t("book"),
-    fills.some(isDeleverage) && t("deleverage"),
+    hasFill("takeover") && t("fund"),
+    hasFill("taker") && t("book"),
+    hasFill("deleverage") && t("deleverage"),
     takenOverSize !== "0" &&
       t("takeover", {
         size: formatAmount(takenOverSize, { asset: instrument.base }),

@@ -1,0 +1,111 @@
+// A charge is fixed at its hour, in one step, and then taken from the market's positions one at a time.
+
+import { COLLATERAL, FUNDING_PERIOD_MS, periodStart } from "@tare/rules";
+import { move } from "../accounts/ledger.js";
+import { owesCharges } from "./carry.js";
+import { chargeUnlessBreached } from "./guards.js";
+import { liquidate } from "./liquidation.js";
+import { changeRisk } from "./market-risk.js";
+
+/** Fixes what the market's positions owe for these full hours. */
+export function fixCharge(state, market, firstHour, lastHour) {
+  const charge = market.paysFunding
+    ? takeFunding(state, market, firstHour, lastHour)
+    : interestCharge(market, firstHour, lastHour);
+  if (charge === null) return;
+
+  changeRisk(state, market, {
+    charges: [
+      ...market.risk.charges,
+      { ...charge, markPrice: market.markPrice, id: null },
+    ],
+  });
+  market.uncharged = null;
+}
+
+function interestCharge(
+  { positions, settings, isDelisted },
+  firstHour,
+  lastHour,
+) {
+  if (positions.size === 0 || isDelisted) return null;
+
+  return { firstHour, lastHour, rate: settings.hourlyInterestRate };
+}
+
+/** Of several funding times, only the first can have samples. */
+function takeFunding(state, market, firstHour, lastHour) {
+  const hour =
+    periodStart(firstHour - 1, FUNDING_PERIOD_MS) + FUNDING_PERIOD_MS;
+  if (hour > lastHour || market.premiumSamples === 0) return null;
+
+  const rate = market.fundingRate;
+  market.forgetPremiums();
+  state.changes.touch(market);
+
+  return { firstHour: hour, lastHour: hour, rate };
+}
+
+export function chargeNext(state, market) {
+  const { charges } = market.risk;
+  if (charges.length === 0) return false;
+
+  if (market.paysFunding) recordFundings(state, market);
+
+  const position = nextToCharge(market);
+  if (position) bringUpToDate(state, position);
+  else endCharges(state, market);
+
+  return true;
+}
+
+function recordFundings(state, { symbol, risk }) {
+  for (const charge of risk.charges.filter(({ id }) => id === null)) {
+    charge.id = state.newId();
+    state.changes.touch(risk);
+
+    const { id, rate, markPrice, lastHour: fundedAt } = charge;
+    state.changes.records.fundings.push({
+      id,
+      symbol,
+      rate,
+      markPrice,
+      fundedAt,
+    });
+  }
+}
+
+// A Set's iterator stays valid while positions come and go, and leaving the loop does not end it.
+function nextToCharge(market) {
+  market.uncharged ??= market.positions.values();
+
+  for (const position of market.uncharged) {
+    if (owesCharges(position)) return position;
+  }
+
+  return null;
+}
+
+/** Funding leaves the clearing account as it was: the fund gets what rounding has left there. */
+function endCharges(state, market) {
+  const { charges, fundingInClearing } = market.risk;
+
+  move(state, {
+    from: state.house.clearing,
+    to: state.house.insurance,
+    asset: COLLATERAL,
+    amount: fundingInClearing,
+    cause: "funding",
+    referenceId: charges.at(-1).id,
+  });
+  changeRisk(state, market, { charges: [], fundingInClearing: 0n });
+  market.uncharged = null;
+}
+
+/** Does to one position all that is due. Says whether it is still open. */
+export function bringUpToDate(state, position) {
+  const breach = chargeUnlessBreached(state, position);
+  if (breach) liquidate(state, position, breach);
+
+  return breach === null;
+}

@@ -1,0 +1,47 @@
+// What trading asks of the risk layer before it changes a position.
+
+import { Refusal, barToOpening } from "@tare/rules";
+import { breachOf, noteBreaches } from "./breaches.js";
+import { owesCharges, payCharges } from "./carry.js";
+import { refusalOverCap, requireWithinCap } from "./exposure.js";
+
+export function requireNotBreached(position) {
+  if (breachOf(position)) throw new Refusal("liquidating");
+}
+
+/** Refuses a planned order for what the rules alone cannot know. */
+export function admitOrder(subaccount, market, plan, { isQuote }) {
+  if (market.risk.isRefitting) throw new Refusal("market_halted");
+  if (plan.position !== null) requireNotBreached(plan.position);
+  if (plan.mode === market.positionMode && plan.hold > 0n && !isQuote)
+    requireWithinCap(subaccount, market, plan);
+}
+
+/** Charges a position what it owes, unless it is due for liquidation already. Gives the breach that it is then in. */
+export function chargeUnlessBreached(state, position) {
+  if (owesCharges(position) && !breachOf(position)) {
+    payCharges(state, position);
+    noteBreaches(state, position.market);
+  }
+
+  return breachOf(position);
+}
+
+/** Comes before a fill is worked out. Gives the reason why the order's position may trade no more, or null. */
+export function catchUp(state, order) {
+  if (!order.market.risk.isBehind || order.position === null) return null;
+
+  return (
+    chargeUnlessBreached(state, order.position) && new Refusal("liquidation")
+  );
+}
+
+/** Why a fill may not open what it would, or null. The order may have rested since before that was so. */
+export function refusalOfOpening(order, fill) {
+  if (fill.closed?.quantity === fill.quantity) return null;
+
+  const bar = barToOpening(order, order.market);
+  if (bar) return new Refusal(bar);
+
+  return fill.opened && refusalOverCap(order, fill);
+}
