@@ -48,7 +48,13 @@ export function createMail({ config, clock, log, db, jobs, metrics }) {
   });
 
   const sendNow = ({ to, subject, text }) =>
-    transport.sendMail({ from, to: { address: to }, subject, text });
+    transport.sendMail({
+      from,
+      replyTo: config.SUPPORT_EMAIL,
+      to: { address: to },
+      subject,
+      text,
+    });
 
   /**
    * A letter is `{ to, subject, text, priority?, dueAt?, digestLines? }`. Digest lines join those of a waiting letter

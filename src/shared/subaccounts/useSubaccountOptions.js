@@ -1,14 +1,17 @@
 import { useTranslation } from "react-i18next";
 
-import { formatAmount } from "../../helpers/formatNumber";
-import { useSubaccounts } from "../../hooks";
+import { formatBrief } from "../../helpers/formatNumber";
+import { useMask, useSubaccounts } from "../../hooks";
 import { SeriesDot, Tag, Text } from "../components";
 import { useAvailable } from "./holdings";
 import { useSubaccountsAtRisk } from "./useSubaccountsAtRisk";
 
 const Available = ({ subaccountId, asset }) => {
   const { t } = useTranslation();
-  const amount = formatAmount(useAvailable(subaccountId, asset), { asset });
+  const mask = useMask();
+  const amount = mask(
+    formatBrief(useAvailable(subaccountId, asset), { asset }),
+  );
 
   return (
     <Text variant="caption" color="muted">
