@@ -22,7 +22,7 @@ async function mailNextPage(context) {
   );
   if (notices.length === 0) return;
 
-  const forOperator = notices.filter(({ userId }) => userId === null);
+  const forOperator = notices.filter(({ topic }) => topic === "operator");
   for (const alert of alertsOf(forOperator)) await alertOperator(alert);
 
   const letters = await lettersOf(context, db, notices);

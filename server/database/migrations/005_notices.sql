@@ -50,9 +50,11 @@ UPDATE notices SET
   END
 WHERE user_id IS NOT NULL;
 
+UPDATE notices SET topic = 'operator' WHERE user_id IS NULL;
+ALTER TABLE notices ALTER topic SET NOT NULL;
+
 -- These have their reason as a sentence, and no figures to say more with.
 UPDATE notices SET params = (params - 'reasonCode') || jsonb_build_object('cause', params -> 'reasonCode') || CASE
-  WHEN kind <> 'stop_triggered' THEN '{}'
   WHEN params ->> 'status' = 'rejected' THEN '{"stopKind": "stop", "outcome": "rejected"}'
   ELSE '{"stopKind": "stop"}'
 END::jsonb

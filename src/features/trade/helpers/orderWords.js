@@ -1,4 +1,4 @@
-import { isGiven } from "@tare/rules";
+import { isGiven, stopKind } from "@tare/rules";
 import i18next from "i18next";
 
 import { formatAmount, formatPrice } from "../../../helpers/formatNumber";
@@ -11,10 +11,12 @@ export function sideName({ mode, side, reduceOnly }) {
   return i18next.t(`trade:sides.${kind}.${side}`);
 }
 
-export function orderTypeName({ type, price }) {
-  return i18next.t(
-    type === "stop" && price ? "trade:stopLimit" : `trade:types.${type}.name`,
-  );
+export function orderTypeName(order) {
+  const kind = stopKind(order);
+
+  return kind === "stop" && order.price
+    ? i18next.t("trade:stopLimit")
+    : i18next.t(`trade:types.${order.type}.name`, { context: kind });
 }
 
 /** `Spot`, `Margin 5x` or `Perp 20x`. */
