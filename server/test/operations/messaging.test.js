@@ -12,7 +12,8 @@ import { startNats } from "../support/processes.js";
 
 const log = createLog({ LOG_LEVEL: "silent" });
 
-const natsAt = (url) => createNats({ config: { NATS_URL: [url] }, log });
+const natsAt = (url) =>
+  createNats({ config: { NATS_URL: [new URL(url)] }, log });
 
 /** `listen(receiver)` has taken effect by the time that this gives the sender. */
 async function connectSender(t, listen) {

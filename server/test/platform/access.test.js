@@ -60,6 +60,9 @@ test("a forwarded address counts only as far as our own proxies vouch for it", a
     [{ PROXY_HOPS: 0 }, (index) => `192.0.2.${index}`, limited],
     [{ PROXY_HOPS: 1 }, (index) => `192.0.2.${index}`, { 200: 21 }],
     [{ PROXY_HOPS: 1 }, (index) => `192.0.2.${index}, 198.51.100.1`, limited],
+    [{ PROXY_HOPS: 1 }, (index) => `192.0.2.1:${5000 + index}`, limited],
+    [{ PROXY_HOPS: 1 }, (index) => `[2001:db8::1]:${5000 + index}`, limited],
+    [{ PROXY_HOPS: undefined }, (index) => `192.0.2.${index}`, limited],
     [{ RATE_LIMITS: "off" }, () => "192.0.2.1", { 200: 21 }],
   ];
 
@@ -72,6 +75,28 @@ test("a forwarded address counts only as far as our own proxies vouch for it", a
       outcomes,
     );
   }
+});
+
+test("a proxy that PROXY_HOPS does not tell of is alerted", async (t) => {
+  const { send, alerts } = await serve(
+    t,
+    { rateLimit: "heavy" },
+    { PROXY_HOPS: undefined },
+  );
+  await send();
+  assert.deepEqual([...alerts], []);
+
+  await send({ headers: { "X-Forwarded-For": "192.0.2.1" } });
+  assert.deepEqual([...alerts], ["proxy_unset"]);
+});
+
+test("the public port neither serves nor describes an operator's route", async (t) => {
+  const { send } = await serve(t, { path: "/admin/it", access: "operator" });
+  const { status, body } = await send({ path: "/admin/it", as: "operator" });
+  const described = await send({ method: "GET", path: "/openapi.json" });
+
+  assert.deepEqual([status, body.params], [404, { case: "admin_port" }]);
+  assert.deepEqual(Object.keys(described.body.paths), ["/openapi.json"]);
 });
 
 test("only the origins in the config may call from a browser", async (t) => {

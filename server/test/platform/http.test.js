@@ -113,6 +113,22 @@ test("a malformed id in a path is not found", async (t) => {
   }
 });
 
+test("an unknown query parameter is refused by name, but for the one that React Native adds", async (t) => {
+  for (const query of [undefined, z.object(paging()), z.strictObject({})]) {
+    const { send } = await serve(t, { query });
+    assert.equal(await outcomeOf(send({ path: "/it?_=1799236800" })), "200");
+
+    for (const name of ["symbl", "constructor", "__proto__"]) {
+      const { status, body } = await send({ path: `/it?_=1&${name}=SOL` });
+
+      assert.deepEqual(
+        [status, body.params, body.field],
+        [400, { case: "unknown_parameter", name }, name],
+      );
+    }
+  }
+});
+
 test("a history takes only cursors that we issued, and at most 200 rows", async (t) => {
   const { send } = await serve(t, {
     query: z.object(paging()),

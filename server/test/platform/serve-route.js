@@ -28,10 +28,12 @@ export async function serve(t, declaration, changedConfig) {
     LOG_LEVEL: "silent",
     ...changedConfig,
   };
+  const alerts = new Set();
   const context = {
     config,
     clock: createTestClock(),
     log: createLog(config),
+    alertOperator: ({ kind }) => alerts.add(kind),
     tokens: { verify: (name) => CALLERS[name] },
   };
 
@@ -45,5 +47,5 @@ export async function serve(t, declaration, changedConfig) {
   const send = ({ path = "/it", as, ...options } = {}) =>
     callApi(url + path, { method: route.method, token: as, ...options });
 
-  return { send, server, url };
+  return { send, server, url, alerts };
 }

@@ -1,10 +1,13 @@
 import { execFile } from "node:child_process";
-import { readdirSync, readFileSync } from "node:fs";
+import { cpSync, readdirSync, readFileSync } from "node:fs";
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { promisify } from "node:util";
 import { gunzipSync, gzipSync } from "node:zlib";
 import pg from "pg";
+import { findPostgres } from "../../../dev/postgres.js";
+import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
+import { startExchange } from "../support/index.js";
 
 const MAX_DUMP_BYTES = 20 * 1024 * 1024;
 const PSQL_COMMAND = /^\\(un)?restrict .*$/gm;
@@ -23,7 +26,7 @@ export const readFacts = (format, name) =>
 /** Plain statements, so that restoring needs neither psql nor the PostgreSQL version that made them. */
 export async function saveDump(format, name, databaseUrl, options = []) {
   const { stdout } = await promisify(execFile)(
-    "pg_dump",
+    path.join(findPostgres(), "pg_dump"),
     ["--no-owner", "--rows-per-insert=1000", ...options, databaseUrl],
     { maxBuffer: MAX_DUMP_BYTES },
   );
@@ -40,4 +43,17 @@ export async function restoreDump(format, name, databaseUrl) {
 
   await client.connect();
   await client.query(dump.toString()).finally(() => client.end());
+}
+
+/** Today's server on a restored database, with the secrets, the time and the custodian that it was left with. */
+export function serveKept(format, database, env) {
+  const { now, secrets, operatorToken } = readFacts(format, "exchange");
+  const custodyFolder = temporaryFolder("custodian");
+  cpSync(keptFile(format, "custodian"), custodyFolder, { recursive: true });
+
+  return startExchange({
+    now,
+    env: { ...secrets, ...env },
+    stored: { database, custodyFolder, operatorToken },
+  });
 }

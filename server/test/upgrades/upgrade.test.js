@@ -1,25 +1,24 @@
 import assert from "node:assert/strict";
-import { cpSync } from "node:fs";
 import { test } from "node:test";
 import { DAY_MS, MINUTE_MS } from "@tare/rules";
 import {
   authenticatorCode,
   codeInMail,
 } from "../../../dev/support/customer.js";
-import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import { audit } from "../../audit/index.js";
 import { migrate } from "../../database/migrate.js";
 import { openDatabase } from "../../database/pool.js";
 import { createLog } from "../../log.js";
-import {
-  createTestDatabase,
-  PASSWORD,
-  startExchange,
-  waitFor,
-} from "../support/index.js";
+import { createTestDatabase, PASSWORD, waitFor } from "../support/index.js";
 import { assertHas, place, setIndex } from "../support/trading.js";
 import { balanceOf, fundHouse, listed } from "../wallet/support.js";
-import { FORMATS, keptFile, readFacts, restoreDump } from "./dumps.js";
+import {
+  FORMATS,
+  keptFile,
+  readFacts,
+  restoreDump,
+  serveKept,
+} from "./dumps.js";
 
 const REOPENING_MS = 5000;
 
@@ -83,15 +82,7 @@ async function assertSameAnswers(client, answers) {
 
 const idsIn = (answer) => JSON.stringify(answer).match(/"id":"\d+"/g);
 
-async function serveKept(format, database, facts) {
-  const custodyFolder = temporaryFolder("custodian");
-  cpSync(keptFile(format, "custodian"), custodyFolder, { recursive: true });
-
-  const exchange = await startExchange({
-    now: facts.now,
-    env: facts.secrets,
-    stored: { database, custodyFolder, operatorToken: facts.operatorToken },
-  });
+function castOf(exchange, facts) {
   const { tokens } = exchange.context;
 
   const cast = {};
@@ -99,7 +90,7 @@ async function serveKept(format, database, facts) {
     const caller = tokens.verify(user.accessToken);
     cast[name] = { ...user, ...exchange.client(() => tokens.issue(caller)) };
   }
-  return { exchange, cast };
+  return cast;
 }
 
 async function testMigration(format, database) {
@@ -131,7 +122,8 @@ for (const format of FORMATS) {
       testMigration(format, database),
     );
 
-    const { exchange, cast } = await serveKept(format, database, facts);
+    const exchange = await serveKept(format, database);
+    const cast = castOf(exchange, facts);
     const { api, clock, custodian } = exchange;
     const { staker, trader, dealer } = cast;
     t.after(() => exchange.stop());

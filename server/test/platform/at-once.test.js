@@ -1,0 +1,123 @@
+import assert from "node:assert/strict";
+import { once } from "node:events";
+import http from "node:http";
+import { test } from "node:test";
+import { z } from "zod";
+import { PACE_CHECK_MS } from "../../http/pace.js";
+import { outcomeOf, waitFor } from "../support/index.js";
+import { serve } from "./serve-route.js";
+
+const MB = 1024 * 1024;
+const REFUSED = "429 too_many_at_once";
+
+/** A request that the test keeps open. */
+function begin(url, as, headers) {
+  const request = http
+    .request(`${url}/it`, {
+      method: "POST",
+      headers: { Authorization: `Bearer ${as}`, ...headers },
+    })
+    .on("error", () => {})
+    .on("response", () => {});
+
+  request.flushHeaders();
+  return request;
+}
+
+test("four exports run at once, two of them for one user, and a place is free when its work has ended", async (t) => {
+  const running = [];
+  const { send, url } = await serve(t, {
+    access: "read",
+    atOnce: "exports",
+    handler: ({ signal }) =>
+      new Promise((finish) => running.push({ signal, finish })),
+  });
+  async function start(as) {
+    const count = running.length;
+    const request = begin(url, as).end();
+
+    await waitFor(() => running.length > count);
+    return request;
+  }
+
+  const first = await start("ana");
+  await start("readKey");
+  assert.equal(await outcomeOf(send({ as: "ana" })), REFUSED);
+
+  await start("bo");
+  await start("bo");
+  first.destroy();
+  await waitFor(() => running[0].signal.aborted);
+
+  const answer = await send({ as: "cy" });
+  assert.deepEqual(
+    [await outcomeOf(answer), answer.headers.get("Retry-After")],
+    [REFUSED, "5"],
+  );
+
+  running[0].finish();
+  await start("cy");
+  for (const { finish } of running) finish();
+});
+
+test("an upload is refused before its body is sent, and one that stalls loses its place", async (t) => {
+  const { send, url, server } = await serve(t, {
+    access: "session",
+    atOnce: "uploads",
+    maxBodyBytes: 2 * MB,
+    body: z.object({}),
+  });
+  const large = { as: "ana", json: { photo: "x".repeat(MB) } };
+  const beginUpload = () => begin(url, "ana", { "Content-Length": MB });
+  t.mock.timers.enable({ apis: ["setInterval"] });
+
+  const stalled = beginUpload();
+  await once(server, "request");
+  const slow = beginUpload();
+  const [{ socket }] = await once(server, "request");
+
+  const [refusal] = await once(beginUpload(), "response");
+  assert.equal(refusal.destroy().statusCode, 429);
+  assert.equal(await outcomeOf(send(large)), REFUSED);
+  assert.equal(await outcomeOf(send({ as: "ana", json: {} })), "200");
+
+  slow.write("{".padEnd(MB / 2));
+  await waitFor(() => socket.bytesRead > MB / 2);
+  t.mock.timers.tick(PACE_CHECK_MS);
+  await once(stalled, "error");
+
+  assert.equal(await outcomeOf(send(large)), "200");
+  const [answer] = await once(slow.end("}".padEnd(MB / 2)), "response");
+  assert.equal(answer.statusCode, 200);
+});
+
+test("an export that nobody reads is ended, and its rows are no longer made", async (t) => {
+  let isEnded = false;
+
+  async function* endlessRows() {
+    try {
+      while (true) yield { text: "x".repeat(MB) };
+    } finally {
+      isEnded = true;
+    }
+  }
+  const { url } = await serve(t, {
+    access: "read",
+    atOnce: "exports",
+    csv: true,
+    handler: () => ({
+      filename: "all.csv",
+      columns: ["text"],
+      rows: endlessRows(),
+    }),
+  });
+  t.mock.timers.enable({ apis: ["setInterval"] });
+
+  const [unread] = await once(begin(url, "ana").end(), "response");
+  await waitFor(() => {
+    t.mock.timers.tick(PACE_CHECK_MS);
+    return isEnded;
+  });
+
+  await assert.rejects(unread.toArray(), { code: "ECONNRESET" });
+});
