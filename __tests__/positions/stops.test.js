@@ -64,11 +64,25 @@ test("a trail above 10% is refused", async () => {
   expect(button("Set trailing stop")).toBeDisabled();
 });
 
+test("a trailing stop's trigger follows its peak without a word from the socket", async () => {
+  const stop = { ...TRADING_ANSWERS[ATTACH], triggerDirection: "falling" };
+  server.emit("orders", { orders: [stop], fills: [] });
+  await screen.findByLabelText("Trailing stop: 2% · ≤ 98.00");
+
+  const raised = { ...stop, peakPrice: "110", triggerPrice: "107.8" };
+  server.routes["GET /orders"] = { items: [raised], next: null };
+
+  expect(
+    await screen.findByLabelText("Trailing stop: 2% · ≤ 107.80"),
+  ).toBeOnTheScreen();
+});
+
 test("an edited trailing stop is previewed from the peak that it keeps", async () => {
   const stop = {
     ...TRADING_ANSWERS[ATTACH],
     id: "7",
     triggerDirection: "falling",
+    peakPrice: "110",
     triggerPrice: "107.8",
   };
   tick(server, { markPrice: "108" });

@@ -1,3 +1,4 @@
+import { SECOND_MS } from "@tare/rules";
 import { useDispatch, useSelector } from "react-redux";
 
 import { api, queryKeys } from "../services";
@@ -5,6 +6,12 @@ import { selectionChanged } from "../store";
 import { useRead } from "./useRead";
 
 const OPEN = { state: "open", limit: 200 };
+
+// The socket does not tell of a trailing stop's new peak.
+const FOLLOWS_TRAILS = {
+  refetchInterval: ({ state }) =>
+    state.data?.some(({ trailDelta }) => trailDelta) ? 2 * SECOND_MS : false,
+};
 
 export const useMe = (options) =>
   useRead(queryKeys.me(), () => api.get("/me"), options);
@@ -38,16 +45,22 @@ export function useActiveSubaccount() {
   };
 }
 
-const useSubaccountList = (keyOf, path, query) =>
+const useSubaccountList = (keyOf, path, query, options) =>
   useRead(keyOf(query.subaccountId), () => api.getAll(path, query), {
     enabled: Boolean(query.subaccountId),
+    ...options,
   });
 
 export const useBalances = (subaccountId) =>
   useSubaccountList(queryKeys.balances, "/balances", { subaccountId });
 
 export const useOpenOrders = (subaccountId) =>
-  useSubaccountList(queryKeys.openOrders, "/orders", { subaccountId, ...OPEN });
+  useSubaccountList(
+    queryKeys.openOrders,
+    "/orders",
+    { subaccountId, ...OPEN },
+    FOLLOWS_TRAILS,
+  );
 
 export const useOpenPositions = (subaccountId) =>
   useSubaccountList(queryKeys.openPositions, "/positions", {

@@ -8,9 +8,7 @@ import {
   ONE,
   parseUnits,
   previewOrder,
-  ratioDown,
   stopRole,
-  trailingTrigger,
 } from "@tare/rules";
 
 import { toRulesPosition } from "../../trade";
@@ -89,18 +87,11 @@ export function previewClose(quantity, context) {
   };
 }
 
-// An edited trailing stop keeps the best price so far, which the API gives only through its trigger.
-const peakOf = ({ triggerPrice, trailDelta, side }) =>
-  ratioDown(
-    parseUnits(triggerPrice),
-    trailingTrigger(ONE, parseUnits(trailDelta), side),
-  );
-
 /** The rules' preview of a stop with this trail or trigger price. `existing` is the stop that it would change. */
 export function previewStop(units, { role, existing, ...context }) {
   const { position, market } = context;
   const terms = { ...stopKind(position, role), [stopField(role)]: units };
-  if (existing?.trailDelta) terms.peakPrice = peakOf(existing);
+  if (existing?.trailDelta) terms.peakPrice = parseUnits(existing.peakPrice);
 
   const preview = previewExit(terms, context);
   if (preview.refusal) return preview;
