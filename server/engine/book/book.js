@@ -11,6 +11,9 @@ export class BookEntry {
     /** Its place among those at its price: the lower goes first. */
     this.priority = id;
 
+    /** A level of a provider's ladder: in the book, but never stored. */
+    this.isQuote = false;
+
     this.level = null;
     this.previous = null;
     this.next = null;
@@ -42,10 +45,10 @@ export class Book {
     const side = this.sideOf(entry.isBuy);
     const level = side.addLots(entry.priceTicks, entry.remainingLots);
 
-    // Only an order that had to wait for its turn passes any.
+    // An order that had to wait for its turn passes the quotes that came meanwhile.
     let previous = level.last;
     let next = null;
-    while (previous !== null && previous.priority > entry.priority) {
+    while (previous?.isQuote && previous.priority > entry.priority) {
       next = previous;
       previous = previous.previous;
     }

@@ -15,7 +15,11 @@ export function offerTo(market, side) {
 
 const listsBySide = () => ({ buy: new WaitingList(), sell: new WaitingList() });
 
-const earlierOf = (a, b) => (a === null || b?.priority < a.priority ? b : a);
+const placeOf = ({ stage, priority }) =>
+  stage === "trading" ? -priority : priority;
+
+const earlierOf = (a, b) =>
+  a === null || (b !== null && placeOf(b) < placeOf(a)) ? b : a;
 
 /**
  * The orders that wait to trade in one market. They are outside the book, which therefore never crosses. Each has a
@@ -49,14 +53,14 @@ export class Line {
   add(order, stage, need = NOTHING) {
     this.delete(order);
     order.stage = stage;
-    this.#listOf(order).add(order, order.priority, need);
+    this.#listOf(order).add(order, placeOf(order), need);
     this.size += 1;
   }
 
   delete(order) {
     if (order.stage === null) return;
 
-    this.#listOf(order).delete(order.priority);
+    this.#listOf(order).delete(placeOf(order));
     order.stage = null;
     this.size -= 1;
   }
@@ -77,8 +81,11 @@ export class Line {
     );
   }
 
-  #listOf({ stage, mode, side }) {
-    return this.#orders[stage] ?? this.#stops[MODES[mode].stopsWatch][side];
+  /** Stops are kept apart by what they may have to wait for: a fresh index, and depth on their side. */
+  #listOf({ trigger, stage, mode, side }) {
+    return trigger === null
+      ? this.#orders[stage]
+      : this.#stops[MODES[mode].stopsWatch][side];
   }
 
   #nextStop({ buy, sell }) {

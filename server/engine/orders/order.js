@@ -70,9 +70,6 @@ export class Order extends BookEntry {
     this.older = null;
     this.newer = null;
 
-    /** A level of a provider's ladder: in the book, but never stored. */
-    this.isQuote = false;
-
     /** Null unless it waits in its market's line. */
     this.stage = null;
 

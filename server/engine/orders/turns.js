@@ -50,6 +50,9 @@ export function continueTrading(state, market) {
   else if (order.isWaitingStop && !order.isAtTrigger) armStop(state, order);
   else giveStopItsTurn(state, order);
 
+  // A reload must find it behind those that had their turn before it.
+  if (order.isResting) order.priority = state.newId();
+
   return true;
 }
 
@@ -77,7 +80,9 @@ function giveStopItsTurn(state, stop) {
 
   if (isUnfinished && keepsTrying(stop, refusal)) {
     setHolds(state, stop, NO_HOLDS);
-    keepTrying(stop, { wasInVain: stop.filledQty === filledQty });
+    keepTrying(stop, {
+      wasInVain: stage !== "trading" && stop.filledQty === filledQty,
+    });
     if (stage !== "retrying") tellOfDelay(state, stop, refusal);
     return;
   }
@@ -85,8 +90,6 @@ function giveStopItsTurn(state, stop) {
   if (planRefusal && filledQty === 0n) {
     endOrder(state, stop, "rejected", planRefusal);
   } else {
-    // It has let later orders pass, and so rests behind them.
-    if (stage === "retrying" && isUnfinished) stop.priority = state.newId();
     endTurn(state, stop, refusal);
   }
 

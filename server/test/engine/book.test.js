@@ -92,7 +92,7 @@ class FastBook {
 
   depth(isBuy) {
     return Array.from(
-      this.book.sideOf(isBuy).levels(),
+      this.book.sideOf(isBuy).bestFirst(),
       ({ priceTicks, lots }) => [priceTicks, lots],
     );
   }

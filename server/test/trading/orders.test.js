@@ -85,6 +85,106 @@ test("cancel-all takes one market or all of them", async (t) => {
   assert.deepEqual(idsOf(await ana.get(all)), []);
 });
 
+test("a repeated cancel-all, edit or cancel acts once", async (t) => {
+  const { ana } = await startTrading(t);
+  const stopAt = (triggerPrice) =>
+    place(ana, "sell", "1", undefined, { type: "stop", triggerPrice });
+  const all = `/orders?subaccountId=${ana.subaccountId}`;
+  const cancelAll = () => ana.delete(all, undefined, { idempotencyKey: "all" });
+
+  const old = await stopAt("95");
+  const answer = await cancelAll();
+  const { id } = await stopAt("94");
+  assert.deepEqual(idsOf(answer), [old.id]);
+  assert.deepEqual(await cancelAll(), answer);
+  assert.deepEqual(idsOf(await ana.get(all)), [id]);
+
+  const moveTo = (triggerPrice) =>
+    ana.patch(
+      `/orders/${id}`,
+      { triggerPrice },
+      { idempotencyKey: triggerPrice },
+    );
+  await moveTo("96");
+  await moveTo("97");
+  assert.equal((await moveTo("96")).triggerPrice, "97");
+
+  assertHas(
+    await ana.refused.delete(`/orders/${id}`, undefined, {
+      idempotencyKey: "all",
+    }),
+    { status: 409 },
+  );
+});
+
+test("orders and closes keep to the limit and the direction that were confirmed", async (t) => {
+  const { ana, ben } = await startTrading(t);
+  const perp = { mode: "perp" };
+  await place(ben, "sell", "1", "100", perp);
+  await place(ben, "buy", "1", "99", perp);
+  const refused = (side, terms) =>
+    ana.refused.post(
+      "/orders",
+      orderOf(ana, side, "1", undefined, { ...perp, ...terms }),
+    );
+
+  assertHas(await refused("buy", { worstPrice: "99.99" }), {
+    status: 422,
+    code: "no_liquidity",
+  });
+  assertHas(
+    await refused("sell", {
+      type: "stop",
+      triggerPrice: "101",
+      triggerDirection: "falling",
+    }),
+    { status: 422, code: "would_trigger" },
+  );
+
+  await place(ana, "buy", "1", undefined, { ...perp, worstPrice: "100" });
+  const [id] = idsOf(
+    await ana.get(`/positions?subaccountId=${ana.subaccountId}`),
+  );
+  const close = `/positions/${id}/close`;
+
+  assertHas(await ana.refused.post(close, { worstPrice: "99.01" }), {
+    code: "no_liquidity",
+  });
+  assertHas(await ana.post(close, { worstPrice: "99" }), {
+    status: "filled",
+    worstPrice: "99",
+  });
+});
+
+test("a sweep that takes several slices is answered when it has ended", async (t) => {
+  const { ana, ben } = await startTrading(t);
+  const asks = Array(20).fill(orderOf(ben, "sell", "0.1", "100"));
+  for (let count = 0; count < 25; count += 1)
+    await ben.post("/orders/batch", { place: asks });
+
+  assertHas(await place(ana, "buy", "50"), {
+    status: "filled",
+    stage: null,
+    fee: "2.5",
+  });
+});
+
+test("closed orders are listed by when they ended", async (t) => {
+  const { exchange, ana } = await startTrading(t);
+  const ids = [];
+  for (const price of ["97", "98", "99"])
+    ids.push((await place(ana, "buy", "1", price)).id);
+
+  await ana.post("/orders/batch", { cancel: ids.slice(1) });
+  exchange.clock.advance(1);
+  await ana.delete(`/orders/${ids[0]}`);
+
+  const query = `/orders?subaccountId=${ana.subaccountId}&state=closed&limit=2`;
+  const first = await ana.get(query);
+  const second = await ana.get(`${query}&cursor=${first.next}`);
+  assert.deepEqual([first, second].map(idsOf), [[ids[0], ids[2]], [ids[1]]]);
+});
+
 test("histories page newest first and hold only their own subaccount's rows", async (t) => {
   const { ana, ben } = await startTrading(t);
   const orderIds = [];

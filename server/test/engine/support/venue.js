@@ -13,6 +13,9 @@ export class Venue {
   /** Turned off, due work waits for the test's own `work` commands. */
   finishesWork = true;
 
+  /** In place of the engine's own number. */
+  stepsPerCommand;
+
   #tables = new Tables();
   #engine = new Engine(this.#tables.snapshot());
   #batches = [];
@@ -33,7 +36,12 @@ export class Venue {
   }
 
   send(type, { checkpoint, ...fields } = {}) {
-    const command = { type, checkpoint, ...toUnits(fields) };
+    const command = {
+      type,
+      checkpoint,
+      steps: this.stepsPerCommand,
+      ...toUnits(fields),
+    };
     const { result, refusal } = attempt(() =>
       this.#engine.apply(command, this.nowMs),
     );
@@ -100,10 +108,20 @@ export class Venue {
     this.wait(30_001);
   }
 
-  restart() {
+  /** Makes the engine anew from its tables, and no more. */
+  reload() {
     this.#engine = new Engine(this.#tables.snapshot());
+  }
+
+  restart() {
+    this.reload();
     this.send("reopenMarkets");
     this.send("tick");
+  }
+
+  /** What the last command stored. */
+  get lastRecords() {
+    return toDecimals(this.#batches.at(-1));
   }
 
   /** A table's rows, oldest first, each in its latest state. */
