@@ -21,13 +21,18 @@ export function freezeUser(state, { userId, frozen }) {
   trader.frozen = frozen;
   state.changes.touch(trader);
 
-  const orders = trader.subaccounts.flatMap((subaccount) =>
-    subaccount.openOrdersAndQuotes(),
-  );
-  for (const order of orders) {
-    if (frozen && !order.reduceOnly)
-      cancelBecause(state, order, "account_frozen", { case: "order" });
-  }
+  if (frozen) cancelFrozenOrders(state, trader);
 
   return trader.toRecord();
+}
+
+function cancelFrozenOrders(state, { userId, subaccounts }) {
+  const orders = subaccounts
+    .flatMap((subaccount) => subaccount.openOrdersAndQuotes())
+    .filter(({ reduceOnly }) => !reduceOnly);
+  for (const order of orders)
+    cancelBecause(state, order, "account_frozen", { case: "order" });
+
+  if (orders.some(({ isQuote }) => !isQuote))
+    state.notify({ userId, kind: "orders_frozen", topic: "risk", params: {} });
 }

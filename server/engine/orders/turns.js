@@ -6,6 +6,7 @@ import {
   firedStopLimit,
   isImmediate,
   isReduceOnly,
+  roundPrice,
   slippageLimit,
   tighterLimit,
 } from "@tare/rules";
@@ -26,6 +27,9 @@ import { planFundedOrder } from "./planning.js";
 
 /** More than its own turn will cost, so that a line shrinks however fast orders come. */
 const STEPS_FOR_JOINING = 4;
+
+/** Storing and sending a notice costs about as much as this many fills. */
+const STEPS_PER_NOTICE = 2;
 
 /** Trades a new order or, if it has to queue, moves the line on a little. */
 export function sendOrder(state, order, plan) {
@@ -93,15 +97,18 @@ function giveStopItsTurn(state, stop) {
     endTurn(state, stop, refusal);
   }
 
-  if (stop.stage === "trading") return;
-  notifyOfOrder(state, stop, "stop_triggered", {
-    outcome: stop.isOpen ? "resting" : stop.status,
-  });
+  if (stop.stage !== "trading")
+    tellOwner(state, stop, { outcome: stop.isOpen ? "resting" : stop.status });
+}
+
+function tellOwner(state, stop, details) {
+  state.stepsLeft -= STEPS_PER_NOTICE;
+  notifyOfOrder(state, stop, "stop_triggered", details);
 }
 
 function tellOfDelay(state, stop, refusal) {
   touchOrder(state, stop);
-  notifyOfOrder(state, stop, "stop_triggered", {
+  tellOwner(state, stop, {
     outcome: stop.isWaitingStop ? "waiting" : "retrying",
     reasonCode: refusal?.code ?? "no_liquidity",
     reasonParams: refusal?.params ?? null,
@@ -117,8 +124,8 @@ function beginTurn(state, order) {
     makeReduceOnly(state, order.position, [order]);
 }
 
-/** Plans the limit or market order that is left of it. */
-const replan = (state, order, acceptedLimit) =>
+/** Plans the limit or market order that is left of it. The tick may have changed since `limit` was set. */
+const replan = (state, order, limit) =>
   attempt(() =>
     planFundedOrder(state, order.subaccount, order.market, {
       mode: order.mode,
@@ -130,7 +137,11 @@ const replan = (state, order, acceptedLimit) =>
       reduceOnly: order.reduceOnly,
       timeInForce: order.timeInForce,
       isQuote: order.isQuote,
-      acceptedLimit,
+      acceptedLimit: roundPrice(
+        limit,
+        order.side,
+        order.market.instrument.tickSize,
+      ),
     }),
   );
 

@@ -156,3 +156,14 @@ test("the owner of a stop that is rejected is told why", () => {
 
   assert.deepEqual(told(ana), [["stop_loss", "rejected", "no_liquidity"]]);
 });
+
+test("a user is told, once, that a freeze has cancelled their stops", () => {
+  const { venue, ana, ben } = openVenue();
+  for (const triggerPrice of ["98", "99"]) ana.spot.sell("1", { triggerPrice });
+
+  for (const { userId } of [ana, ben])
+    venue.send("freezeUser", { userId, frozen: true });
+
+  assert.equal(ana.notices("orders_frozen").length, 1);
+  assert.equal(ben.notices("orders_frozen").length, 0);
+});

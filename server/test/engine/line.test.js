@@ -180,6 +180,7 @@ for (const reloads of [false, true]) {
     if (reloads) venue.reload();
     venue.setIndex("100");
     finishWork(venue);
+    venue.wait(5000);
 
     assert.deepEqual(columns(ana.rows("orders"), "status").flat(), [
       "triggered",
