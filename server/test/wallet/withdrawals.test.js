@@ -293,6 +293,7 @@ test("a requested withdrawal is mailed with its tag, whatever the user's setting
   const ana = await createWithdrawer(exchange, { XRP: "100" });
   await ana.patch("/me", { notifications: { funds: { mail: false } } });
   const { id } = await withdraw(ana, "5", { asset: "XRP", memo: "0" });
+  await exchange.runDueWork();
 
   const { text } = (await exchange.mailTo(ana.email)).find(
     ({ subject }) => subject === "A withdrawal of 5 XRP was requested",

@@ -63,7 +63,7 @@ export async function createCustomer(exchange) {
     // TARE has no price here, so this one waits for review.
     "/withdrawals": (await withdraw(user, "50", { asset: "TARE" })).id,
     "/subaccounts": (await user.post("/subaccounts", { name: "Spare" })).id,
-    "/sessions": await newestIn("/sessions"),
+    "/sessions": (await user.get("/sessions")).items[0].id,
     "/api-keys": (await exchange.createApiKey(user)).id,
   };
 
