@@ -7,6 +7,7 @@ export { SubaccountPicker } from "./components/SubaccountPicker";
 export { TradeCodeStep } from "./components/TradeCodeStep";
 export { useMarkPrice } from "./hooks/useMarkPrice";
 export { useLiveMarket } from "./hooks/useRulesMarket";
+export { useSpotMarket } from "./hooks/useSpotMarket";
 export { useTradeCode } from "./hooks/useTradeCode";
 export { CancelOrderButton } from "./components/orders/CancelButtons";
 export { OrderTags } from "./components/orders/OrderTags";

@@ -18,7 +18,7 @@ const DERIVED_FROM = {
   transfers: ["transfers"],
   subaccounts: ["subaccounts", "portfolio"],
   rewards: ["rewards", "referral"],
-  notices: ["notices", "unreadNotices", "me"],
+  notices: ["notices", "unreadNotices", "me", "addressBook", "rewards"],
   unreadNotices: ["notices", "unreadNotices"],
   stake: ["stake", "portfolio"],
 };

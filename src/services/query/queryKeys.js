@@ -28,6 +28,7 @@ export const queryKeys = {
   ledger: family("ledger"), // subaccountId
   deposits: family("deposits"),
   withdrawals: family("withdrawals"),
+  addressBook: family("addressBook"),
   transfers: family("transfers"),
   rewards: family("rewards"),
   referral: family("referral"),

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatAmount, formatRate } from "../../../helpers/formatNumber";
-import { useExchange } from "../../../hooks";
+import { useExchange, useMask } from "../../../hooks";
 import { Row, StatTile } from "../../../shared/components";
 
 // A small trade earns a fraction of a cent.
@@ -11,6 +11,7 @@ const REBATE_STEP = parseUnits("0.0001");
 
 export const BenefitTiles = ({ stake }) => {
   const { t } = useTranslation("staking", { keyPrefix: "tiles" });
+  const mask = useMask();
   const allowance = useExchange().tierAt(stake.tier).freeWithdrawals;
   const hasTier = stake.tier > 0;
   const rebates = roundDownTo(parseUnits(stake.rebatesToday), REBATE_STEP);
@@ -31,7 +32,7 @@ export const BenefitTiles = ({ stake }) => {
       <Row>
         <StatTile
           label={t("rebatesToday")}
-          value={formatAmount(rebates, { asset: COLLATERAL })}
+          value={mask(formatAmount(rebates, { asset: COLLATERAL }))}
         />
         <StatTile
           label={t("freeWithdrawals")}

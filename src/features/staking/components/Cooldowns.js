@@ -4,10 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import { formatAmount } from "../../../helpers/formatNumber";
 import { formatDateTime } from "../../../helpers/formatTime";
+import { useMask } from "../../../hooks";
 import { Card, IconDisc, Row, Text } from "../../../shared/components";
 
 export const Cooldowns = ({ unstakes }) => {
   const { t } = useTranslation("staking");
+  const mask = useMask();
 
   if (unstakes.length === 0) return null;
 
@@ -19,7 +21,7 @@ export const Cooldowns = ({ unstakes }) => {
           <View style={styles.words}>
             <Text weight="semibold">
               {t("cooldown.amount", {
-                amount: formatAmount(amount, { asset: TOKEN }),
+                amount: mask(formatAmount(amount, { asset: TOKEN })),
               })}
             </Text>
             <Text variant="caption" color="muted">

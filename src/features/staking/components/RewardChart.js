@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { formatAmount } from "../../../helpers/formatNumber";
 import { formatDate } from "../../../helpers/formatTime";
+import { useMask } from "../../../hooks";
+import { Amount } from "../../../shared/Amount";
 import { Row, Text } from "../../../shared/components";
 import { radius, useTheme } from "../../../theme";
 
@@ -32,6 +34,7 @@ function daysOf(rewards) {
 export const RewardChart = ({ rewards, total }) => {
   const { t } = useTranslation("staking", { keyPrefix: "rewards" });
   const { colors } = useTheme();
+  const mask = useMask();
 
   const days = daysOf(rewards);
   const best = days.map(({ amount }) => amount).reduce(max);
@@ -40,11 +43,11 @@ export const RewardChart = ({ rewards, total }) => {
 
   return (
     <View style={styles.chart}>
-      <View accessible>
+      <View>
         <Text variant="caption" color="muted">
           {t("total")}
         </Text>
-        <Text variant="title">{formatAmount(total, { asset: TOKEN })}</Text>
+        <Amount variant="title" value={total} asset={TOKEN} />
       </View>
 
       <Row
@@ -52,7 +55,7 @@ export const RewardChart = ({ rewards, total }) => {
         role="img"
         aria-label={t("chart", {
           days: DAYS,
-          best: formatAmount(best, { asset: TOKEN }),
+          best: mask(formatAmount(best, { asset: TOKEN })),
         })}
         gap={6}
         style={styles.bars}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { formatUsd } from "../../../helpers/formatNumber";
+import { useMask } from "../../../hooks";
 import {
   Card,
   Notice,
@@ -26,6 +27,7 @@ const feesOf = (outcome) =>
 
 const Outcome = ({ outcome, isCurrent }) => {
   const { t } = useTranslation("staking", { keyPrefix: "savings" });
+  const mask = useMask();
 
   return (
     <Card style={styles.card}>
@@ -38,14 +40,14 @@ const Outcome = ({ outcome, isCurrent }) => {
           align="right"
           style={styles.saved}
         >
-          {t("saved", { value: formatUsd(outcome.savedUsd) })}
+          {t("saved", { value: mask(formatUsd(outcome.savedUsd)) })}
         </Text>
       </Row>
-      <ValueRow small label={t("fees")} value={feesOf(outcome)} />
+      <ValueRow small label={t("fees")} value={mask(feesOf(outcome))} />
       <ValueRow
         small
         label={t("rebates")}
-        value={formatUsd(outcome.rebatesUsd)}
+        value={mask(formatUsd(outcome.rebatesUsd))}
       />
       <ValueRow
         small
@@ -59,6 +61,7 @@ const Outcome = ({ outcome, isCurrent }) => {
 /** The user's own recent trades and withdrawals, priced again at each tier. */
 export const Savings = ({ currentLevel }) => {
   const { t } = useTranslation("staking", { keyPrefix: "savings" });
+  const mask = useMask();
 
   return (
     <QueryView
@@ -73,9 +76,9 @@ export const Savings = ({ currentLevel }) => {
           <Text variant="label" color="muted">
             {t("basis", {
               days,
-              volume: formatUsd(volumeUsd),
+              volume: mask(formatUsd(volumeUsd)),
               count: withdrawalCount,
-              fees: feesOf(unstaked),
+              fees: mask(feesOf(unstaked)),
             })}
           </Text>
           {staked.map((outcome) => (

@@ -1,17 +1,19 @@
-import { parseUnits } from "@tare/rules";
+import { parseUnits, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useActiveSubaccount, useSheetOpener } from "../../../hooks";
+import { useSheetOpener } from "../../../hooks";
 import { Button, Row } from "../../../shared/components";
+import { useHolderOf } from "../../../shared/subaccounts";
 import { StakeSheet } from "../sheets/StakeSheet";
 import { UnstakeSheet } from "../sheets/UnstakeSheet";
 
 export const StakeActions = ({ stake, token }) => {
   const { t } = useTranslation("staking");
-  const { subaccountId } = useActiveSubaccount();
+  const holderOf = useHolderOf();
   const openStake = useSheetOpener("stake");
   const openUnstake = useSheetOpener("unstake");
+  const mustBuy = token.hasNone && token.buy;
 
   return (
     <>
@@ -27,9 +29,9 @@ export const StakeActions = ({ stake, token }) => {
         )}
         <Button
           size="large"
-          label={t(token.hasNone ? "buy" : "stake.open")}
-          onPress={
-            token.hasNone ? token.buy : () => openStake({ subaccountId })
+          label={t(mustBuy ? "buy" : "stake.open")}
+          onPress={() =>
+            mustBuy ? token.buy() : openStake({ subaccountId: holderOf(TOKEN) })
           }
           style={styles.action}
         />

@@ -1,13 +1,15 @@
-import { multiplyDown, parseUnits, TOKEN } from "@tare/rules";
+import { multiplyDown, parseUnits, roundUpTo, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { CENT } from "../../../helpers/amounts";
 import {
   formatAmount,
   formatRate,
   formatUsd,
 } from "../../../helpers/formatNumber";
-import { useExchange } from "../../../hooks";
+import { useExchange, useMask } from "../../../hooks";
+import { Amount } from "../../../shared/Amount";
 import {
   BigAmount,
   ProgressBar,
@@ -19,11 +21,14 @@ import { progressToNextTier, tierName } from "../helpers/tiers";
 
 const TierProgress = ({ staked }) => {
   const { t } = useTranslation("staking");
+  const mask = useMask();
   const progress = progressToNextTier(staked, useExchange().tiers);
 
   const caption = progress
     ? t(progress.next.level === 1 ? "standing.toFirst" : "standing.toNext", {
-        amount: formatAmount(progress.missing, { asset: TOKEN }),
+        amount: mask(
+          formatAmount(roundUpTo(progress.missing, CENT), { asset: TOKEN }),
+        ),
         tier: tierName(progress.next),
         rebate: formatRate(progress.next.rebateRate),
       })
@@ -44,8 +49,9 @@ const TierProgress = ({ staked }) => {
 
 export const StakeSummary = ({ stake, priceUsd }) => {
   const { t } = useTranslation("staking");
+  const mask = useMask();
   const staked = parseUnits(stake.staked);
-  const amount = formatAmount(staked, { asset: TOKEN });
+  const amount = mask(formatAmount(staked, { asset: TOKEN }));
   const tier = tierName({ level: stake.tier });
 
   return (
@@ -66,10 +72,12 @@ export const StakeSummary = ({ stake, priceUsd }) => {
             style={styles.tier}
           />
         </Row>
-        <BigAmount value={amount} />
+        <Amount value={staked} asset={TOKEN}>
+          {(text) => <BigAmount value={text} />}
+        </Amount>
         {staked > 0n && priceUsd && (
           <Text color="muted">
-            {formatUsd(multiplyDown(staked, parseUnits(priceUsd)))}
+            {mask(formatUsd(multiplyDown(staked, parseUnits(priceUsd))))}
           </Text>
         )}
       </View>

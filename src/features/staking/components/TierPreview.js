@@ -1,17 +1,18 @@
 import { parseUnits, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { formatAmount, formatRounded } from "../../../helpers/formatNumber";
-import { useExchange } from "../../../hooks";
+import { formatBrief, formatRounded } from "../../../helpers/formatNumber";
+import { useExchange, useMask } from "../../../hooks";
 import { ValueCard, ValueRow } from "../../../shared/components";
 import { BENEFITS, dailyReward, tierName } from "../helpers/tiers";
 
 const LINES = { tier: tierName, ...BENEFITS };
 
 /** What the user has now, and what changes once `stakedAfter` units are staked. */
-export const TierPreview = ({ stake, stakedAfter, children }) => {
+export const TierPreview = ({ stake, stakedAfter }) => {
   const { t } = useTranslation("staking", { keyPrefix: "preview" });
   const { tierFor } = useExchange();
+  const mask = useMask();
   const before = tierFor(parseUnits(stake.staked));
   const after = tierFor(stakedAfter);
   const changeColor = after.level > before.level ? "goldText" : "warningText";
@@ -23,7 +24,7 @@ export const TierPreview = ({ stake, stakedAfter, children }) => {
     <ValueCard>
       <ValueRow
         label={t("staked")}
-        value={formatAmount(stakedAfter, { asset: TOKEN })}
+        value={mask(formatBrief(stakedAfter, { asset: TOKEN }))}
       />
 
       {Object.entries(LINES).map(([name, describe]) => {
@@ -41,8 +42,7 @@ export const TierPreview = ({ stake, stakedAfter, children }) => {
         );
       })}
 
-      <ValueRow label={t("reward")} value={`≈ ${reward} ${TOKEN}`} />
-      {children}
+      <ValueRow label={t("reward")} value={mask(`≈ ${reward} ${TOKEN}`)} />
     </ValueCard>
   );
 };

@@ -1,8 +1,8 @@
 import { formatUnits, readAmount, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { formatAmount } from "../../../helpers/formatNumber";
-import { useSheetForm } from "../../../hooks";
+import { formatAmount, formatBrief } from "../../../helpers/formatNumber";
+import { useMask, useSheetForm } from "../../../hooks";
 import { queryClient, queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { useSubaccountName } from "../../../shared/subaccounts";
@@ -10,6 +10,7 @@ import { useSubaccountName } from "../../../shared/subaccounts";
 /** The form of an `action`, "stake" or "unstake", of at most `limit` units. */
 export function useStakeForm(sheet, { action, send, limit }) {
   const { t } = useTranslation("staking", { keyPrefix: action });
+  const mask = useMask();
   const nameOf = useSubaccountName();
 
   const { values, write, change, close } = useSheetForm(sheet, send, {
@@ -30,7 +31,7 @@ export function useStakeForm(sheet, { action, send, limit }) {
 
   const { units: typed = 0n } = readAmount(values.amount);
   const isTooMuch = typed > limit;
-  const limitText = formatAmount(limit, { asset: TOKEN });
+  const limitText = mask(formatBrief(limit, { asset: TOKEN }));
 
   const setText = (amount) => change({ amount });
   const fill = (units) => setText(formatUnits(units));

@@ -1,4 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useFocusEffect, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 
 import { useStake } from "../../../hooks";
@@ -18,8 +18,9 @@ export function useStaking() {
   const stake = useStake();
   const totals = useRewardTotals();
 
+  const isAboutRebate = useRoute().params?.rewardKind === "trade_rebate";
+  const [chosenTab, setTab] = useState(isAboutRebate ? "rebates" : undefined);
   // Someone with no stake has come to see what it would bring.
-  const [chosenTab, setTab] = useState(undefined);
   const tab = chosenTab ?? (stake.data?.staked === "0" ? "tiers" : "rewards");
 
   const showsRebates = tab === "rebates";

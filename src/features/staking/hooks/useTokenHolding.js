@@ -1,9 +1,9 @@
 import { parseUnits, TOKEN } from "@tare/rules";
 
 import { usePortfolio } from "../../../shared/subaccounts";
-import { useSpotMarket } from "../../../shared/useSpotMarket";
+import { useSpotMarket } from "../../trade";
 
-/** Whether the user has no TARE to stake in any subaccount, its price, and the way to buy some. */
+/** Whether the user has no TARE to stake in any subaccount, its price, and the way to buy some if there is one. */
 export function useTokenHolding() {
   const market = useSpotMarket(TOKEN);
   const { data: portfolio } = usePortfolio();
@@ -12,6 +12,6 @@ export function useTokenHolding() {
   return {
     hasNone: Boolean(portfolio) && parseUnits(holding?.available ?? "0") === 0n,
     priceUsd: holding?.priceUsd,
-    buy: market.open,
+    buy: market.isListed ? market.openToBuy : undefined,
   };
 }

@@ -1,14 +1,18 @@
 import { TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { AmountField, Sheet } from "../../../shared/components";
+import { AmountField, Sheet, Text } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
 
-/** The frame that Stake and Unstake share. `source` goes above the amount, and `children` below it. */
+/**
+ * The frame that Stake and Unstake share. `source` goes above the amount, and `children` below it. The `terms` stay
+ * beside the button, so that it cannot be pressed without them in view.
+ */
 export const StakeFormSheet = ({
   form,
   title,
   submitLabel,
+  terms,
   source,
   children,
 }) => {
@@ -16,6 +20,9 @@ export const StakeFormSheet = ({
 
   const footer = (
     <>
+      <Text variant="caption" color="muted">
+        {terms}
+      </Text>
       <WriteStatus write={form.write} />
       <WriteButton
         write={form.write}

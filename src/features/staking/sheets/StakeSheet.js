@@ -2,9 +2,15 @@ import { DAY_MS, parseUnits, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useExchange, useSheet } from "../../../hooks";
-import { Button, Notice, Row, Text } from "../../../shared/components";
-import { SubaccountField, useAvailable } from "../../../shared/subaccounts";
+import { formatAmount } from "../../../helpers/formatNumber";
+import { useExchange, useMask, useSheet } from "../../../hooks";
+import { Button, Notice, Row } from "../../../shared/components";
+import {
+  StopWarning,
+  SubaccountField,
+  useAvailable,
+  useLiveSubaccount,
+} from "../../../shared/subaccounts";
 import { sendStake } from "../api";
 import { TierPreview } from "../components/TierPreview";
 import { tierName } from "../helpers/tiers";
@@ -38,9 +44,10 @@ const TierTargets = ({ staked, onPick }) => {
 
 export const StakeSheet = ({ stake, onBuy }) => {
   const { t } = useTranslation("staking");
+  const mask = useMask();
   const { limits } = useExchange();
   const sheet = useSheet("stake", { amount: "" });
-  const { subaccountId } = sheet.values;
+  const subaccountId = useLiveSubaccount(sheet.values.subaccountId)?.id;
 
   const limit = useAvailable(subaccountId, TOKEN);
   const form = useStakeForm(sheet, { action: "stake", send: sendStake, limit });
@@ -48,13 +55,14 @@ export const StakeSheet = ({ stake, onBuy }) => {
 
   function buy() {
     form.close();
-    onBuy();
+    onBuy({ subaccountId, quantity: form.amount - limit });
   }
 
   return (
     <StakeFormSheet
       title={t("stake.title")}
       submitLabel={t("stake.submit")}
+      terms={t("stake.terms", { days: limits.unstakeCooldownMs / DAY_MS })}
       form={form}
       source={
         <SubaccountField
@@ -69,15 +77,19 @@ export const StakeSheet = ({ stake, onBuy }) => {
         <Notice
           tone="gold"
           icon="shopping-cart"
-          message={t("stake.buyMore")}
-          action={{ label: t("buy"), onPress: buy }}
+          message={t("stake.missing", {
+            amount: mask(formatAmount(form.amount - limit, { asset: TOKEN })),
+          })}
+          action={onBuy && { label: t("buy"), onPress: buy }}
         />
       )}
+      <StopWarning
+        subaccountId={subaccountId}
+        asset={TOKEN}
+        amount={form.amount}
+      />
       <TierTargets staked={staked} onPick={form.fill} />
       <TierPreview stake={stake} stakedAfter={staked + form.amount} />
-      <Text variant="caption" color="muted">
-        {t("stake.terms", { days: limits.unstakeCooldownMs / DAY_MS })}
-      </Text>
     </StakeFormSheet>
   );
 };

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { formatDateTime } from "../../../helpers/formatTime";
 import { useExchange, useSheet } from "../../../hooks";
 import { serverNow } from "../../../services";
-import { Notice, Text, ValueRow } from "../../../shared/components";
+import { Notice, Text } from "../../../shared/components";
 import { sendUnstake } from "../api";
 import { TierPreview } from "../components/TierPreview";
 import { tierName } from "../helpers/tiers";
@@ -30,6 +30,9 @@ export const UnstakeSheet = ({ stake }) => {
     <StakeFormSheet
       title={t("title")}
       submitLabel={t(drops ? "submitAndDrop" : "submit", { tier })}
+      terms={t("terms", {
+        time: formatDateTime(serverNow() + limits.unstakeCooldownMs),
+      })}
       form={form}
     >
       {drops && (
@@ -39,14 +42,9 @@ export const UnstakeSheet = ({ stake }) => {
           message={t(after.level === 0 ? "feesReturn" : "benefitsShrink")}
         />
       )}
-      <TierPreview stake={stake} stakedAfter={stakedAfter}>
-        <ValueRow
-          label={t("returns")}
-          value={formatDateTime(serverNow() + limits.unstakeCooldownMs)}
-        />
-      </TierPreview>
+      <TierPreview stake={stake} stakedAfter={stakedAfter} />
       <Text variant="caption" color="muted">
-        {t("terms")}
+        {t("meanwhile")}
       </Text>
     </StakeFormSheet>
   );

@@ -18,13 +18,13 @@ import { useTradingAccount } from "./useTradingAccount";
 
 const SIZE_FIELDS = ["quantity", "total", "percent"];
 
+export const useOrderDraft = (symbol, mode) =>
+  useDraft(`order:${symbol}:${mode}`, BLANK_DRAFT);
+
 /** The order form's state. It looks at the market only when the user acts, so no tick or delta renders it. */
 export function useOrderForm(desk) {
   const { instrument, mode } = desk;
-  const [draft, changeDraft] = useDraft(
-    `order:${instrument.symbol}:${mode}`,
-    BLANK_DRAFT,
-  );
+  const [draft, changeDraft] = useOrderDraft(instrument.symbol, mode);
   const account = useTradingAccount(instrument, mode);
   const peekMarket = usePeekMarket(instrument);
   const submission = useOrderSubmission({

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatAmount, formatUsd } from "../../../helpers/formatNumber";
+import { useMask } from "../../../hooks";
 import { openScreen } from "../../../routes";
 import {
   Button,
@@ -13,19 +14,18 @@ import {
   ValueRow,
 } from "../../../shared/components";
 import { useHolderOf, useSubaccountName } from "../../../shared/subaccounts";
-import { useSpotMarket } from "../../../shared/useSpotMarket";
+import { useSpotMarket } from "../../trade";
 import { Shortcuts } from "../components/overview/Shortcuts";
-import { useMask } from "../hooks/useMask";
 
 const ALWAYS_SHOWN = ["available", "locked"];
 
-const TradeButton = ({ asset, onLeave }) => {
+const TradeButton = ({ asset, subaccountId, onLeave }) => {
   const { t } = useTranslation("wallet");
   const market = useSpotMarket(asset);
 
   function trade() {
     onLeave();
-    market.open();
+    market.open(subaccountId);
   }
 
   return (
@@ -87,7 +87,7 @@ const Holding = ({
       </View>
 
       <Shortcuts withStaking={asset === TOKEN} onOpen={open} />
-      <TradeButton asset={asset} onLeave={onClose} />
+      <TradeButton asset={asset} subaccountId={holderId} onLeave={onClose} />
     </>
   );
 };

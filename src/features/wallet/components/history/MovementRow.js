@@ -3,21 +3,31 @@ import { useTranslation } from "react-i18next";
 
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { formatDate, formatDateTime } from "../../../../helpers/formatTime";
+import { useMask } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import { AmountRow, CoinIcon } from "../../../../shared/components";
 import { useSubaccountName } from "../../../../shared/subaccounts";
 import { depositTag, withdrawalTag } from "../../helpers/statusTags";
 import { useNetworks } from "../../hooks/useNetworks";
 
-const CoinRow = ({ movement: { asset, status, createdAt }, ...row }) => (
-  <AmountRow
-    left={<CoinIcon asset={asset} />}
-    title={asset}
-    caption={formatDateTime(createdAt)}
-    color={status === "failed" ? "muted" : "text"}
-    {...row}
-  />
-);
+const CoinRow = ({
+  movement: { asset, status, createdAt },
+  amount,
+  ...row
+}) => {
+  const mask = useMask();
+
+  return (
+    <AmountRow
+      left={<CoinIcon asset={asset} />}
+      title={asset}
+      caption={formatDateTime(createdAt)}
+      amount={mask(amount)}
+      color={status === "failed" ? "muted" : "text"}
+      {...row}
+    />
+  );
+};
 
 const DepositRow = ({ movement }) => {
   const { terms } = useNetworks(movement.asset, movement.network);

@@ -4,12 +4,14 @@ import { StyleSheet, View } from "react-native";
 
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { formatDate, formatTime } from "../../../../helpers/formatTime";
+import { useMask } from "../../../../hooks";
 import { AmountRow, CoinIcon, Text } from "../../../../shared/components";
 import { useSubaccountName } from "../../../../shared/subaccounts";
 
 /** One change of a balance, under its date if it is the first after the `newer` entry's day. */
 export const StatementRow = ({ entry, newer }) => {
   const { t } = useTranslation("wallet");
+  const mask = useMask();
   const nameOf = useSubaccountName();
   const { subaccountId, asset, amount, cause, createdAt } = entry;
 
@@ -34,7 +36,7 @@ export const StatementRow = ({ entry, newer }) => {
         left={<CoinIcon asset={asset} />}
         title={t([`causes.${cause}`, "causes.other"], { context })}
         caption={`${formatTime(createdAt)} · ${nameOf(subaccountId)}`}
-        amount={formatAmount(amount, { signed: true })}
+        amount={mask(formatAmount(amount, { signed: true }))}
         note={asset}
       />
     </View>

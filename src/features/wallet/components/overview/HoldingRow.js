@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { formatAmount, formatUsd } from "../../../../helpers/formatNumber";
+import { formatBrief, formatUsd } from "../../../../helpers/formatNumber";
+import { useMask } from "../../../../hooks";
 import { AmountRow, CoinIcon } from "../../../../shared/components";
-import { useMask } from "../../hooks/useMask";
 
 export const HoldingRow = ({
   holding: { asset, name, total, valueUsd },
@@ -16,7 +16,7 @@ export const HoldingRow = ({
       left={<CoinIcon asset={asset} />}
       title={asset}
       caption={name}
-      amount={mask(formatAmount(total))}
+      amount={mask(formatBrief(total))}
       color={total === 0n ? "muted" : "text"}
       note={mask(formatUsd(valueUsd))}
       tag={

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import { formatAmount } from "../../../../helpers/formatNumber";
+import { useMask } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import { Notice } from "../../../../shared/components";
-import { useMask } from "../../hooks/useMask";
 import { useMovements } from "../../queries";
 
 /** Coins that the network has shown, and that no balance holds yet. */

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { percentOf } from "../../../../helpers/amounts";
-import { formatAmount, formatUsd } from "../../../../helpers/formatNumber";
-import { useActiveSubaccount } from "../../../../hooks";
+import { formatBrief, formatUsd } from "../../../../helpers/formatNumber";
+import { useActiveSubaccount, useMask } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import {
   AmountRow,
@@ -13,7 +13,6 @@ import {
   SeriesDot,
 } from "../../../../shared/components";
 import { formatShare } from "../../helpers/format";
-import { useMask } from "../../hooks/useMask";
 
 const ShareRow = ({ mark, valueUsd, totalUsd, ...row }) => {
   const mask = useMask();
@@ -73,7 +72,7 @@ export const SubaccountBreakdown = ({
         <ShareRow
           mark={<Icon name="award" size={16} color="goldText" />}
           title={t("staking:title")}
-          caption={mask(formatAmount(tokens, { asset: TOKEN }))}
+          caption={mask(formatBrief(tokens, { asset: TOKEN }))}
           valueUsd={staking.valueUsd}
           totalUsd={totalUsd}
           onPress={() => openScreen(ROUTES.STAKING)}

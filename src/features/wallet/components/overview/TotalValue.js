@@ -8,7 +8,7 @@ import {
   formatUsd,
   UNKNOWN,
 } from "../../../../helpers/formatNumber";
-import { usePreference } from "../../../../hooks";
+import { useMask, usePreference } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import {
   BigAmount,
@@ -19,7 +19,6 @@ import {
   Text,
 } from "../../../../shared/components";
 import { Bell } from "../../../inbox";
-import { useMask } from "../../hooks/useMask";
 
 const OpenPnl = ({ subaccounts }) => {
   const { t } = useTranslation("wallet");
