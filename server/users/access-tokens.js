@@ -1,4 +1,4 @@
-import { MINUTE_MS, Refusal, SECOND_MS } from "@tare/rules";
+import { keyAddressTest, MINUTE_MS, Refusal, SECOND_MS } from "@tare/rules";
 import { createSigner, createVerifier } from "fast-jwt";
 
 const LIFETIME_MS = 15 * MINUTE_MS;
@@ -10,6 +10,20 @@ const ENDED_TOPIC = "credentials-ended";
 
 export const sessionOver = () =>
   new Refusal("unauthorized", { case: "session_over" });
+
+const addressTests = new WeakMap();
+
+/** Refuses a key that lists addresses, unless `readAddress()` is among them. */
+export function requireListedAddress({ addresses }, readAddress) {
+  if (!addresses?.length) return;
+
+  if (!addressTests.has(addresses))
+    addressTests.set(addresses, keyAddressTest(addresses));
+
+  const address = readAddress();
+  if (!addressTests.get(addresses)(address))
+    throw new Refusal("forbidden", { case: "key_address", address });
+}
 
 // fast-jwt's own cache hashes the token at every use, which is a twelfth of an order's cost. That would hide nothing
 // here: whoever can read this memory finds the signing key in it.
@@ -35,7 +49,7 @@ function createClaimsReader(key) {
 
 /**
  * A token carries its caller, so checking one needs no SQL: `{ userId, sessionId, rooted }` for a session,
- * `{ userId, keyId, subaccountId, scopes }` for an API key. Each process remembers the sessions and keys
+ * `{ userId, keyId, subaccountId, scopes, addresses }` for an API key. Each process remembers the sessions and keys
  * that have ended for as long as their tokens could live.
  */
 export function createAccessTokens({ config, clock, db, bus }) {
@@ -67,7 +81,7 @@ export function createAccessTokens({ config, clock, db, bus }) {
       });
     },
 
-    verify(token) {
+    verify(token, readAddress) {
       let claims;
       try {
         claims = readClaims(token);
@@ -81,6 +95,8 @@ export function createAccessTokens({ config, clock, db, bus }) {
         endedAtMs.has(caller.sessionId ?? caller.keyId)
       )
         throw sessionOver();
+
+      requireListedAddress(caller, readAddress);
       return caller;
     },
 

@@ -4,17 +4,21 @@ import { TimedRefusal } from "../http/index.js";
 const MAX_WRONG_GUESSES = 5;
 const LOCK_MS = 15 * MINUTE_MS;
 const FORGET_GUESSES_MS = DAY_MS;
-const MAX_MAILS_AN_HOUR = 5;
 
-const REFUSAL_CODES = {
+// Each mail brings a code that can be guessed at, so the day's limit is what makes guessing hopeless.
+const MAIL_LIMITS = [
+  { kind: "mail", most: 5, periodMs: HOUR_MS },
+  { kind: "daily_mail", most: 15, periodMs: DAY_MS },
+];
+
+const LOCK_CODES = {
   password: "sign_in_locked",
   two_factor: "two_factor_locked",
-  mail: "too_many_mails",
 };
 
-function tooMany(kind, untilMs, nowMs) {
+function tooMany(code, untilMs, nowMs) {
   const minutes = Math.ceil((untilMs - nowMs) / MINUTE_MS);
-  return new TimedRefusal(REFUSAL_CODES[kind], { minutes }, untilMs);
+  return new TimedRefusal(code, { minutes }, untilMs);
 }
 
 /** Holds the counter's row until the transaction ends, so that parallel attempts take turns. */
@@ -62,16 +66,22 @@ export async function limitGuesses({ db, clock }, counter, judge) {
     return { verdict, lockedUntilMs };
   });
 
-  if (lockedUntilMs) throw tooMany(counter.kind, lockedUntilMs, nowMs);
+  if (lockedUntilMs)
+    throw tooMany(LOCK_CODES[counter.kind], lockedUntilMs, nowMs);
   return verdict;
 }
 
-/** Requests count whether or not a mail follows, or the limit would show which addresses have accounts. */
-export async function countMailRequest({ clock }, tx, email) {
+/**
+ * `subject` is an address or, for a signed-in user, their id, so that no stranger can use up their share.
+ * Requests count whether or not a mail follows, or the limit would show which addresses have accounts.
+ */
+export async function countMailRequest({ clock }, tx, subject) {
   const nowMs = clock.now();
-  const counter = { kind: "mail", subject: email };
 
-  const { count, untilMs } = await lockCounter(tx, counter, nowMs);
-  if (count >= MAX_MAILS_AN_HOUR) throw tooMany("mail", untilMs, nowMs);
-  await countOneMore(tx, counter, count === 0 ? nowMs + HOUR_MS : untilMs);
+  for (const { kind, most, periodMs } of MAIL_LIMITS) {
+    const counter = { kind, subject };
+    const { count, untilMs } = await lockCounter(tx, counter, nowMs);
+    if (count >= most) throw tooMany("too_many_mails", untilMs, nowMs);
+    await countOneMore(tx, counter, count === 0 ? nowMs + periodMs : untilMs);
+  }
 }

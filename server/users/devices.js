@@ -1,3 +1,6 @@
+// A trusted device has signed in before, with every proof that the account then asked for. It needs no 2FA code, and
+// is not reported as new.
+
 import { DAY_MS } from "@tare/rules";
 import { hashToken } from "../secrets.js";
 

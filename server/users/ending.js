@@ -1,9 +1,9 @@
-// Each function ends what matches all the filters given, and resolves with how many that was.
+// Each function ends what matches all the filters given, and resolves with those.
 // Their tokens have stopped by the time that the transaction resolves.
 
 async function announce({ tokens }, tx, ended) {
   await tx.afterCommit(() => tokens.announceEnded(ended.map(({ id }) => id)));
-  return ended.length;
+  return ended;
 }
 
 export async function endSessions(
@@ -25,7 +25,7 @@ export async function endApiKeys(context, tx, { userId, keyId, subaccountId }) {
     `UPDATE api_keys SET ended_at = $4
      WHERE user_id = $1 AND ended_at IS NULL
        AND id = coalesce($2, id) AND subaccount_id = coalesce($3, subaccount_id)
-     RETURNING id`,
+     RETURNING id, name`,
     [userId, keyId, subaccountId, new Date(context.clock.now())],
   );
   return announce(context, tx, ended);

@@ -1,21 +1,36 @@
 // Users and their credentials, as features other than sign-in need them.
 
-export { createAccessTokens } from "./access-tokens.js";
+export { createAccessTokens, requireListedAddress } from "./access-tokens.js";
+export {
+  ApiKey,
+  deleteApiKey,
+  KEY_COLUMNS,
+  listApiKeys,
+  OWNER_SCOPES,
+  PROVIDER_SCOPES,
+} from "./api-keys.js";
+export { changeAccount } from "./changes.js";
 export { endApiKeys, endSessions, endSubaccountKeys } from "./ending.js";
-export { sendSecurityMail } from "./mails.js";
+
 export { confirmOwner, confirmPassword } from "./passwords.js";
-export { requireWithdrawalsAllowed, turnOffTwoFactor } from "./safeguards.js";
+export {
+  lockAccount,
+  replaceEmail,
+  requireWithdrawalsAllowed,
+  turnOffTwoFactor,
+  unlockAccount,
+} from "./safeguards.js";
 export {
   fields,
   NotificationChannels,
   NotificationTopic,
   User,
 } from "./schemas.js";
-export { logSecurityEvent } from "./security-log.js";
-export { findLiveSubaccounts, findSubaccounts } from "./subaccounts.js";
+export { logSecurityEvent, reportSecurityEvent } from "./security-log.js";
 export {
   confirmRootedTrade,
   spendTwoFactorCode,
   spendTwoFactorCodeIfOn,
 } from "./two-factor-codes.js";
 export { loadUser } from "./users.js";
+export { findLiveSubaccounts, findSubaccounts } from "./subaccounts.js";

@@ -1,29 +1,60 @@
+// A mailed code is `{ email, purpose, code, about?, field? }`. With `about`, it proves nothing about anything else.
+
 import { CODE_LENGTH, MINUTE_MS, Refusal } from "@tare/rules";
 import { randomCode } from "../secrets.js";
+import { findLogin } from "./users.js";
 
-export const CODE_LIFETIME_MINUTES = 10;
+const LIFETIME_MINUTES = 10;
 const MAX_TRIES = 5;
 
 // One answer for wrong, expired, used and never sent, so that it says nothing about the address.
-export const codeInvalid = () => new Refusal("code_invalid", {}, "code");
+export const codeInvalid = (field = "code") =>
+  new Refusal("code_invalid", {}, field);
 
-const digestOf = (vault, { email, code }) => vault.digest(`${email}:${code}`);
+const digestOf = (vault, { email, code, about }) =>
+  vault.digest(`${email}:${code}${about ? `:${about}` : ""}`);
 
 /** Replaces any earlier code for that address and purpose. */
-export async function issueCode({ clock, vault }, tx, { email, purpose }) {
+async function issueCode({ clock, vault }, tx, wanted) {
   const code = randomCode(CODE_LENGTH, "0123456789");
 
   await tx.query(
     `INSERT INTO mailed_codes (email, purpose, code_digest, tries, expires_at) VALUES ($1, $2, $3, 0, $4)
      ON CONFLICT (email, purpose) DO UPDATE SET code_digest = $3, tries = 0, expires_at = $4`,
     [
-      email,
-      purpose,
-      digestOf(vault, { email, code }),
-      new Date(clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS),
+      wanted.email,
+      wanted.purpose,
+      digestOf(vault, { ...wanted, code }),
+      new Date(clock.now() + LIFETIME_MINUTES * MINUTE_MS),
     ],
   );
   return code;
+}
+
+/** The purpose is also the kind of the mail, whose text may use `params`. */
+export async function mailCode(context, tx, { params, ...wanted }) {
+  const code = await issueCode(context, tx, wanted);
+
+  await context.notices.mailTo(
+    {
+      email: wanted.email,
+      kind: wanted.purpose,
+      params: { ...params, code, minutes: LIFETIME_MINUTES },
+    },
+    tx,
+  );
+}
+
+/** An address that has an account goes through the same steps. Only the mail differs, and only its owner sees that. */
+export async function mailCodeToNewAddress(context, tx, wanted) {
+  if (!(await findLogin(tx, wanted.email)))
+    return mailCode(context, tx, wanted);
+
+  await issueCode(context, tx, wanted);
+  return context.notices.mailTo(
+    { email: wanted.email, kind: "address_in_use", params: {} },
+    tx,
+  );
 }
 
 export async function hasLiveCode({ db, clock }, { email, purpose }) {
@@ -48,7 +79,7 @@ export async function checkCode({ db, clock, vault }, mailed) {
       MAX_TRIES,
     ],
   );
-  if (!attempt?.isRight) throw codeInvalid();
+  if (!attempt?.isRight) throw codeInvalid(mailed.field);
 }
 
 export async function consumeCode({ vault }, tx, mailed) {
@@ -56,5 +87,5 @@ export async function consumeCode({ vault }, tx, mailed) {
     "DELETE FROM mailed_codes WHERE email = $1 AND purpose = $2 AND code_digest = $3",
     [mailed.email, mailed.purpose, digestOf(vault, mailed)],
   );
-  if (rowCount === 0) throw codeInvalid();
+  if (rowCount === 0) throw codeInvalid(mailed.field);
 }

@@ -8,25 +8,16 @@ import { spendTwoFactorCodeIfOn } from "./two-factor-codes.js";
 export const hashPassword = (password) =>
   hash(password.normalize(), { algorithm: Algorithm.Argon2id });
 
-export const matchesHash = (passwordHash, password) =>
-  verify(passwordHash, password.normalize());
-
 export const passwordCounter = (email) => ({
   kind: "password",
   subject: email,
 });
 
-/** Counts towards the address's lock. Without a hash it is a wrong guess that takes as long as any other. */
-export async function tryPassword(context, { email, passwordHash, password }) {
-  const isRight = passwordHash
-    ? await matchesHash(passwordHash, password)
-    : await hashPassword(password).then(() => false);
-
-  await limitGuesses(context, passwordCounter(email), () =>
-    isRight ? "right" : "wrong",
-  );
-  return isRight;
-}
+/** Without a hash it is a wrong guess that takes as long as any other. */
+export const isRightPassword = (passwordHash, password) =>
+  passwordHash
+    ? verify(passwordHash, password.normalize())
+    : hashPassword(password).then(() => false);
 
 /** For a signed-in user. The refusal is no 401, which a client would take for an expired token. */
 export async function confirmPassword(
@@ -39,16 +30,23 @@ export async function confirmPassword(
     [userId],
   );
 
-  const isRight = await tryPassword(context, { ...user, password });
+  const isRight = await isRightPassword(user.passwordHash, password);
+  await limitGuesses(context, passwordCounter(user.email), () =>
+    isRight ? "right" : "wrong",
+  );
   if (!isRight) throw new Refusal("password_wrong", {}, field);
 }
 
 /** Makes a signed-in user prove who they are: the password, and a code if 2FA is on. */
 export async function confirmOwner(
   context,
-  { userId, password, twoFactorCode },
+  { userId, sessionId, password, twoFactorCode },
   passwordField,
 ) {
   await confirmPassword(context, { userId, password }, passwordField);
-  await spendTwoFactorCodeIfOn(context, { userId, code: twoFactorCode });
+  await spendTwoFactorCodeIfOn(context, {
+    userId,
+    sessionId,
+    code: twoFactorCode,
+  });
 }

@@ -1,5 +1,6 @@
 import { RECOVERY_CODE_LENGTH } from "@tare/rules";
 import { randomCode } from "../secrets.js";
+import { reportSecurityEvent } from "./security-log.js";
 
 const RECOVERY_CODE_COUNT = 10;
 
@@ -26,10 +27,13 @@ export async function issueRecoveryCodes({ vault }, tx, userId) {
 }
 
 /** Says whether the user had that code. */
-export async function takeRecoveryCode(tx, userId, codeDigest) {
-  const { rowCount } = await tx.query(
-    "DELETE FROM recovery_codes WHERE user_id = $1 AND code_digest = $2",
-    [userId, codeDigest],
+export async function takeRecoveryCode(context, tx, actor, codeDigest) {
+  const taken = await tx.row(
+    `DELETE FROM recovery_codes WHERE user_id = $1 AND code_digest = $2
+     RETURNING (SELECT count(*) - 1 FROM recovery_codes WHERE user_id = $1) AS codes_left`,
+    [actor.userId, codeDigest],
   );
-  return rowCount > 0;
+  if (taken)
+    await reportSecurityEvent(context, tx, actor, "recovery_code_used", taken);
+  return Boolean(taken);
 }

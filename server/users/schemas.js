@@ -50,6 +50,7 @@ export const User = z
     kycStatus: z.enum(["none", "pending", "approved", "rejected"]),
     kycRejectionReason: z.string().nullable(),
     twoFactorEnabled: z.boolean(),
+    hasAntiPhishingPhrase: z.boolean(),
     referralCode: z.string(),
     referredBy: output.uuid.nullable(),
     onboardingDone: z.boolean(),

@@ -26,3 +26,18 @@ export const logSecurityEvent = ({ clock }, tx, actor, kind, params = {}) =>
       new Date(clock.now()),
     ],
   );
+
+/** Logs an event, and tells the user of it by a notice of the same kind. */
+export async function reportSecurityEvent(context, tx, actor, kind, params) {
+  await logSecurityEvent(context, tx, actor, kind, params);
+  await context.notices.send(
+    {
+      userId: actor.userId,
+      kind,
+      topic: "security",
+      screen: "SecurityLog",
+      params,
+    },
+    tx,
+  );
+}

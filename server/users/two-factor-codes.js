@@ -1,3 +1,5 @@
+// A use of a code is `{ userId, code }`, with whatever else the security log should know of its actor.
+
 import {
   codeProblem,
   MINUTE_MS,
@@ -55,7 +57,8 @@ async function judgeCode(context, tx, use) {
   }
 
   const isRight =
-    stepOffset !== null || (await takeRecoveryCode(tx, userId, codeDigest));
+    stepOffset !== null ||
+    (await takeRecoveryCode(context, tx, use, codeDigest));
   if (!isRight) return "wrong";
 
   await tx.query(
@@ -94,26 +97,26 @@ async function requireCode(context, use) {
 /** For actions that need 2FA to be on. The same `idempotencyKey` and `request` may repeat their code. */
 export function spendTwoFactorCode(
   context,
-  { userId, code, idempotencyKey, request },
+  { idempotencyKey, request, ...use },
 ) {
   const described = JSON.stringify([idempotencyKey, request], (_, value) =>
     typeof value === "bigint" ? String(value) : value,
   );
   const requestDigest = idempotencyKey && context.vault.digest(described);
-  return requireCode(context, { userId, code, requestDigest });
+  return requireCode(context, { ...use, requestDigest });
 }
 
 /** For actions that users without 2FA may take too. */
-export async function spendTwoFactorCodeIfOn(context, { userId, code }) {
-  const { isOn, sealedSecret } = await loadTwoFactor(context.db, userId);
-  if (isOn) await spendCode(context, { userId, code, sealedSecret });
+export async function spendTwoFactorCodeIfOn(context, use) {
+  const { isOn, sealedSecret } = await loadTwoFactor(context.db, use.userId);
+  if (isOn) await spendCode(context, { ...use, sealedSecret });
 }
 
 /** A session on a rooted device confirms every trade, with a code that serves until its time step ends. */
 export async function confirmRootedTrade(context, caller, code) {
   if (caller.rooted)
     await requireCode(context, {
-      userId: caller.userId,
+      ...caller,
       code,
       servesWholeStep: true,
     });

@@ -5,10 +5,11 @@ import { randomCode } from "../secrets.js";
 const REFERRAL_CODE_LENGTH = 8;
 
 /** The User of the API. An account exists only once its email is verified. */
-export const loadUser = ({ db, clock }, userId) =>
-  db.row(
+export const loadUser = ({ db, clock }, userId, tx = db) =>
+  tx.row(
     `SELECT id, email, true AS email_verified, country, kyc_status, two_factor_enabled,
-            referral_code, referred_by, onboarding_done, notifications, language, created_at,
+            referral_code, referred_by, onboarding_done, notifications, language, created_at, locked_at, closed_at,
+            anti_phishing_phrase IS NOT NULL AS has_anti_phishing_phrase, accepted_terms,
             EXISTS (SELECT FROM traders WHERE user_id = users.id AND frozen) AS frozen,
             CASE WHEN withdrawals_held_until > $2 THEN withdrawals_held_until END AS withdrawals_held_until,
             (SELECT rejection_reason FROM kyc_submissions
@@ -19,7 +20,7 @@ export const loadUser = ({ db, clock }, userId) =>
 
 export const findLogin = (db, email) =>
   db.row(
-    "SELECT id, password_hash, two_factor_enabled FROM users WHERE email = $1 AND closed_at IS NULL",
+    "SELECT id, password_hash, two_factor_enabled, locked_at FROM users WHERE email = $1 AND closed_at IS NULL",
     [email],
   );
 
@@ -39,11 +40,11 @@ export async function findReferrerId(db, referralCode) {
 /** Safe to repeat. Gives the new user's login, or nothing if the address belongs to another account. */
 export async function insertUser(
   { db, clock },
-  { email, passwordHash, country, referredBy },
+  { email, passwordHash, country, referredBy, acceptedTerms },
 ) {
   await db.query(
-    `INSERT INTO users (id, email, password_hash, country, referred_by, referral_code, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
+    `INSERT INTO users (id, email, password_hash, country, referred_by, referral_code, created_at, accepted_terms)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
      ON CONFLICT DO NOTHING`,
     [
       randomUUID(),
@@ -53,6 +54,7 @@ export async function insertUser(
       referredBy,
       randomCode(REFERRAL_CODE_LENGTH),
       new Date(clock.now()),
+      acceptedTerms,
     ],
   );
 

@@ -1,11 +1,11 @@
 import {
+  asciiDigits,
   dateOfBirthProblem,
   DOCUMENT_PHOTOS,
   legalNameProblem,
   MAX_PHOTO_BYTES,
   normalizeName,
   photoProblem,
-  photoType,
   Refusal,
 } from "@tare/rules";
 import { z } from "zod";
@@ -18,17 +18,16 @@ const MAX_BODY_BYTES = 4 * MAX_PHOTO_BYTES + 1024 * 1024;
 // Some encoders break base64 into lines.
 const photo = input.ruled(photoProblem, (base64) => base64.replace(/\s/g, ""));
 
-async function submitIdentity(
-  { db, clock, vault },
-  userId,
-  { documentType, photos, ...person },
-) {
+async function submitIdentity(context, { caller: { userId }, body, commit }) {
+  const { clock, vault } = context;
+  const { documentType, photos, ...person } = body;
+
   const kinds = DOCUMENT_PHOTOS[documentType];
   if (kinds.includes("back") && !photos.back) {
     throw new Refusal("invalid_request", { case: "back_photo" }, "photos.back");
   }
 
-  await db.transaction(async (tx) => {
+  return commit(async (tx) => {
     const { rowCount } = await tx.query(
       "UPDATE users SET kyc_status = 'pending' WHERE id = $1 AND kyc_status IN ('none', 'rejected')",
       [userId],
@@ -53,25 +52,8 @@ async function submitIdentity(
         [submission.id, kind, image],
       );
     }
+    return loadUser(context, userId, tx);
   });
-}
-
-/** Decrypts a submission, for an operator's review. */
-export async function openSubmission({ db, vault }, submissionId) {
-  const { userId, person } = await db.row(
-    "SELECT user_id, person FROM kyc_submissions WHERE id = $1",
-    [submissionId],
-  );
-  const stored = await db.rows(
-    "SELECT kind, image FROM kyc_photos WHERE submission_id = $1 ORDER BY kind",
-    [submissionId],
-  );
-
-  const photos = stored.map(({ kind, image }) => {
-    const base64 = vault.decrypt(image, userId).toString("base64");
-    return { kind, type: photoType(base64), base64 };
-  });
-  return { ...JSON.parse(vault.decrypt(person, userId)), photos };
 }
 
 export const kycRoutes = (context) => [
@@ -82,19 +64,19 @@ export const kycRoutes = (context) => [
       "Send identity details and photos (JPEG or PNG, in base64) for review",
     access: "session",
     rateLimit: "heavy",
+    atOnce: "uploads",
+    keepsAnswer: true,
     maxBodyBytes: MAX_BODY_BYTES,
     body: z.object({
       legalName: input.ruled(legalNameProblem, normalizeName),
-      dateOfBirth: input.ruled((date) =>
-        dateOfBirthProblem(date, context.clock.now()),
+      dateOfBirth: input.ruled(
+        (date) => dateOfBirthProblem(date, context.clock.now()),
+        (typed) => asciiDigits(typed).trim(),
       ),
       documentType: z.enum(Object.keys(DOCUMENT_PHOTOS)),
       photos: z.object({ front: photo, back: photo.nullish(), selfie: photo }),
     }),
     response: User,
-    async handler({ caller: { userId }, body }) {
-      await submitIdentity(context, userId, body);
-      return loadUser(context, userId);
-    },
+    handler: (call) => submitIdentity(context, call),
   },
 ];

@@ -4,9 +4,21 @@ import { input, output } from "../../http/index.js";
 import {
   ApiKey,
   deleteApiKey,
-  grantScopes,
+  KEY_COLUMNS,
   PROVIDER_SCOPES,
-} from "../account/index.js";
+} from "../../users/index.js";
+
+/** The key's next token carries the new scopes. */
+async function grantScopes(db, keyId, scopes) {
+  const key = await db.row(
+    `UPDATE api_keys SET scopes = ARRAY(SELECT DISTINCT unnest(scopes || $2::text[]) ORDER BY 1)
+     WHERE id = $1 AND ended_at IS NULL
+     RETURNING ${KEY_COLUMNS}`,
+    [keyId, scopes],
+  );
+  if (!key) throw notFound("API key");
+  return key;
+}
 
 async function revokeKey(context, keyId) {
   const key = await context.db.row(
@@ -14,7 +26,9 @@ async function revokeKey(context, keyId) {
     [keyId],
   );
   if (!key) throw notFound("API key");
-  await deleteApiKey(context, { userId: key.userId, keyId });
+
+  const actor = { userId: key.userId, byOperator: true };
+  await context.db.transaction((tx) => deleteApiKey(context, tx, actor, keyId));
 }
 
 export const apiKeyRoutes = (context) => [

@@ -1,7 +1,7 @@
-import { notFound, Refusal } from "@tare/rules";
+import { notFound, photoType, Refusal } from "@tare/rules";
 import { z } from "zod";
 import { input, output, paging, toPage } from "../../http/index.js";
-import { openSubmission } from "../account/index.js";
+
 import { findUserId, UserPath } from "./users.js";
 
 const Status = z.enum(["pending", "approved", "rejected"]);
@@ -34,17 +34,6 @@ const SELECT_SUBMISSIONS = `
          rejection_reason, submitted_at, reviewed_by, reviewed_at
   FROM kyc_submissions kyc JOIN users ON users.id = user_id`;
 
-const VERDICT_MAILS = {
-  approved: () => ({
-    subject: "Your identity is verified",
-    text: "We have verified your identity. With two-factor authentication on, you can now withdraw.",
-  }),
-  rejected: (reason) => ({
-    subject: "We could not verify your identity",
-    text: `${reason}\n\nYou can try again in the app, under Account.`,
-  }),
-};
-
 async function listSubmissions(db, { status, limit, cursor = 0 }) {
   const rows = await db.rows(
     `${SELECT_SUBMISSIONS} WHERE status = $1 AND kyc.id > $2 ORDER BY kyc.id LIMIT $3`,
@@ -64,8 +53,25 @@ async function latestSubmission(db, user) {
   return submission;
 }
 
+async function openSubmission({ db, vault }, submissionId) {
+  const { userId, person } = await db.row(
+    "SELECT user_id, person FROM kyc_submissions WHERE id = $1",
+    [submissionId],
+  );
+  const stored = await db.rows(
+    "SELECT kind, image FROM kyc_photos WHERE submission_id = $1 ORDER BY kind",
+    [submissionId],
+  );
+
+  const photos = stored.map(({ kind, image }) => {
+    const base64 = vault.decrypt(image, userId).toString("base64");
+    return { kind, type: photoType(base64), base64 };
+  });
+  return { ...JSON.parse(vault.decrypt(person, userId)), photos };
+}
+
 async function review(
-  { db, clock, notifyUser },
+  { db, clock, notices },
   user,
   { operator, status, reason },
 ) {
@@ -83,8 +89,14 @@ async function review(
       userId,
       status,
     ]);
-    await notifyUser(
-      { userId, topic: "security", ...VERDICT_MAILS[status](reason) },
+    await notices.send(
+      {
+        userId,
+        kind: `identity_${status}`,
+        topic: "security",
+        screen: "Identity",
+        params: { explanation: reason },
+      },
       tx,
     );
   });

@@ -1,8 +1,17 @@
 import { notFound } from "@tare/rules";
 import { z } from "zod";
 import { input, output } from "../../http/index.js";
-import { ApiKey, listApiKeys } from "../account/index.js";
-import { fields, loadUser, turnOffTwoFactor, User } from "../../users/index.js";
+import {
+  ApiKey,
+  fields,
+  listApiKeys,
+  loadUser,
+  lockAccount,
+  replaceEmail,
+  turnOffTwoFactor,
+  unlockAccount,
+  User,
+} from "../../users/index.js";
 
 export const UserPath = z.object({
   user: z
@@ -11,6 +20,15 @@ export const UserPath = z.object({
 });
 
 const UserDetail = User.extend({
+  acceptedTerms: z
+    .object({
+      termsUrl: z.string().nullable(),
+      privacyUrl: z.string().nullable(),
+      address: z.string(),
+      acceptedAt: z.iso.datetime(),
+    })
+    .nullable(),
+  lockedAt: output.time.nullable(),
   closedAt: output.time.nullable(),
   subaccounts: z.array(z.object({ id: output.id, name: z.string() })),
   apiKeys: z.array(ApiKey),
@@ -30,17 +48,14 @@ export async function findUserId(db, idOrEmail) {
 
 async function describeUser(context, userId) {
   const { db } = context;
-  const standing = await db.row("SELECT closed_at FROM users WHERE id = $1", [
-    userId,
-  ]);
   const subaccounts = await db.rows(
-    "SELECT id, name FROM subaccounts WHERE user_id = $1 AND deleted_at IS NULL ORDER BY subaccounts.id",
+    "SELECT id, name FROM subaccounts WHERE user_id = $1 AND deleted_at IS NULL ORDER BY id",
     [userId],
   );
 
   return {
     ...(await loadUser(context, userId)),
-    ...standing,
+
     subaccounts,
     apiKeys: await listApiKeys(db, userId),
   };
@@ -51,15 +66,20 @@ export function userRoutes(context) {
     access: "operator",
     params: UserPath,
     response: UserDetail,
-    async handler({ params }) {
+    async handler({ params, body }) {
       const userId = await findUserId(context.db, params.user);
-      await act?.(userId);
+      await act?.(userId, body);
       return describeUser(context, userId);
     },
   });
 
   const setFrozen = (frozen) => (userId) =>
     context.engine.submit({ type: "freezeUser", userId, frozen });
+
+  const changeAsOperator = (change) => (userId, body) =>
+    context.db.transaction((tx) =>
+      change(context, tx, { userId, byOperator: true }, body),
+    );
 
   return [
     {
@@ -85,7 +105,27 @@ export function userRoutes(context) {
       path: "/admin/users/{user}/reset-2fa",
       summary:
         "Turn a user's 2FA off, end their sessions and hold their withdrawals",
-      ...onUser((userId) => turnOffTwoFactor(context, { userId })),
+      ...onUser(changeAsOperator(turnOffTwoFactor)),
+    },
+    {
+      method: "POST",
+      path: "/admin/users/{user}/change-email",
+      summary:
+        "Give a user who has lost their mailbox another address, end their sessions and hold their withdrawals",
+      body: z.object({ newEmail: fields.email }),
+      ...onUser(changeAsOperator(replaceEmail)),
+    },
+    {
+      method: "POST",
+      path: "/admin/users/{user}/lock",
+      summary: "Lock an account for a user who cannot get in to do it",
+      ...onUser(changeAsOperator(lockAccount)),
+    },
+    {
+      method: "POST",
+      path: "/admin/users/{user}/unlock",
+      summary: "Let a locked user sign in again, with their withdrawals held",
+      ...onUser(changeAsOperator(unlockAccount)),
     },
   ];
 }

@@ -6,6 +6,7 @@ const EXPIRING_TABLES = [
   "signups",
   "spent_two_factor_codes",
   "trusted_devices",
+  "two_factor_setups",
 ];
 
 export async function deleteExpired({ db, clock }) {

@@ -1,5 +1,6 @@
 import { HOUR_MS, SECOND_MS } from "@tare/rules";
 import { deleteExpired } from "./clean-up.js";
+import { emailRoutes } from "./email-change.js";
 import { passwordRoutes } from "./password-changes.js";
 import { signInRoutes } from "./sign-in.js";
 import { signUpRoutes } from "./sign-up.js";
@@ -10,6 +11,7 @@ export const authFeature = (context) => ({
     ...signUpRoutes(context),
     ...signInRoutes(context),
     ...passwordRoutes(context),
+    ...emailRoutes(context),
     ...twoFactorRoutes(context),
   ],
   jobs: [

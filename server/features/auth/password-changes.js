@@ -1,13 +1,16 @@
+import { passwordChangeProblem } from "@tare/rules";
 import { z } from "zod";
 import { input, output } from "../../http/index.js";
 import { clearGuesses, countMailRequest } from "../../users/attempts.js";
+import { changeAccount } from "../../users/changes.js";
+import { endApiKeys } from "../../users/ending.js";
 import {
   checkCode,
   codeInvalid,
   consumeCode,
-  issueCode,
+  mailCode,
 } from "../../users/mailed-codes.js";
-import { resetPasswordMail } from "../../users/mails.js";
+
 import {
   confirmOwner,
   confirmPassword,
@@ -21,72 +24,57 @@ import { findLogin } from "../../users/users.js";
 
 const PURPOSE = "reset_password";
 
-async function replacePassword(
-  context,
-  tx,
-  { userId, exceptSessionId, passwordHash },
-) {
-  await tx.query("UPDATE users SET password_hash = $2 WHERE id = $1", [
+const storePassword = (tx, userId, passwordHash) =>
+  tx.query("UPDATE users SET password_hash = $2 WHERE id = $1", [
     userId,
     passwordHash,
   ]);
-  await safeguardAccount(context, tx, {
-    userId,
-    exceptSessionId,
-    change: "Your password was changed",
-  });
-}
 
-const mailResetCode = (context, email) =>
-  context.db.transaction(async (tx) => {
+const mailResetCode = (context, { body: { email }, commit }) =>
+  commit(async (tx) => {
     await countMailRequest(context, tx, email);
-    if (!(await findLogin(tx, email))) return;
-
-    const code = await issueCode(context, tx, { email, purpose: PURPOSE });
-    await context.mail.queue({ to: email, ...resetPasswordMail(code) }, tx);
+    if (await findLogin(tx, email))
+      await mailCode(context, tx, { email, purpose: PURPOSE });
   });
 
-async function resetPassword(
-  context,
-  { email, code, newPassword, twoFactorCode },
-) {
+/** What someone does who fears an intruder, so it also ends the API keys. */
+async function resetPassword(context, { body, address, commit }) {
+  const { email, code, newPassword, twoFactorCode } = body;
   const mailed = { email, code, purpose: PURPOSE };
   await checkCode(context, mailed);
 
   const login = await findLogin(context.db, email);
   if (!login) throw codeInvalid();
-  await spendTwoFactorCodeIfOn(context, {
-    userId: login.id,
-    code: twoFactorCode,
-  });
+
+  const actor = { userId: login.id, address };
+  await spendTwoFactorCodeIfOn(context, { ...actor, code: twoFactorCode });
 
   const passwordHash = await hashPassword(newPassword);
-  await context.db.transaction(async (tx) => {
+  await commit(async (tx) => {
     await consumeCode(context, tx, mailed);
     await clearGuesses(tx, passwordCounter(email));
-    await replacePassword(context, tx, { userId: login.id, passwordHash });
+    await storePassword(tx, login.id, passwordHash);
+    await endApiKeys(context, tx, { userId: login.id });
+    await safeguardAccount(context, tx, actor, "password_reset");
   });
 }
 
-async function changePassword(
-  context,
-  { userId, sessionId },
-  { currentPassword, newPassword, twoFactorCode },
-) {
+async function changePassword(context, call) {
+  const { currentPassword, newPassword, twoFactorCode } = call.body;
+  const problem = passwordChangeProblem(call.body);
+  if (problem) throw problem;
+
   await confirmOwner(
     context,
-    { userId, password: currentPassword, twoFactorCode },
+    { ...call.caller, password: currentPassword, twoFactorCode },
     "currentPassword",
   );
 
   const passwordHash = await hashPassword(newPassword);
-  await context.db.transaction((tx) =>
-    replacePassword(context, tx, {
-      userId,
-      exceptSessionId: sessionId,
-      passwordHash,
-    }),
-  );
+  await changeAccount(call, async (tx, actor) => {
+    await storePassword(tx, actor.userId, passwordHash);
+    await safeguardAccount(context, tx, actor, "password_changed");
+  });
 }
 
 export const passwordRoutes = (context) => [
@@ -96,16 +84,19 @@ export const passwordRoutes = (context) => [
     summary: "Get a password reset code by mail",
     access: "public",
     rateLimit: "signIn",
+    keepsAnswer: true,
     body: z.object({ email: fields.email }),
     response: output.nothing,
-    handler: ({ body }) => mailResetCode(context, body.email),
+    handler: (call) => mailResetCode(context, call),
   },
   {
     method: "POST",
     path: "/auth/password/reset",
-    summary: "Choose a new password with the mailed code",
+    summary:
+      "Choose a new password with the mailed code, and end all sessions and API keys",
     access: "public",
     rateLimit: "signIn",
+    keepsAnswer: true,
     body: z.object({
       email: fields.email,
       code: fields.code,
@@ -113,7 +104,7 @@ export const passwordRoutes = (context) => [
       twoFactorCode: input.optionalCode,
     }),
     response: output.nothing,
-    handler: ({ body }) => resetPassword(context, body),
+    handler: (call) => resetPassword(context, call),
   },
   {
     method: "POST",
@@ -121,13 +112,14 @@ export const passwordRoutes = (context) => [
     summary: "Change the password",
     access: "session",
     rateLimit: "heavy",
+    keepsAnswer: true,
     body: z.object({
       currentPassword: fields.password,
       newPassword: fields.newPassword,
       twoFactorCode: input.optionalCode,
     }),
     response: output.nothing,
-    handler: ({ caller, body }) => changePassword(context, caller, body),
+    handler: (call) => changePassword(context, call),
   },
   {
     method: "POST",
@@ -135,6 +127,7 @@ export const passwordRoutes = (context) => [
     summary: "Check the password, before a device saves it",
     access: "session",
     rateLimit: "heavy",
+    keepsAnswer: true,
     body: z.object({ password: fields.password }),
     response: output.nothing,
     handler: ({ caller, body }) =>

@@ -1,13 +1,13 @@
 import { createHmac, randomUUID, timingSafeEqual } from "node:crypto";
-import { DAY_MS, MINUTE_MS, Refusal } from "@tare/rules";
+import { DAY_MS, Refusal } from "@tare/rules";
 import { hashToken, randomToken } from "../../secrets.js";
 import { sessionOver } from "../../users/access-tokens.js";
 import { trustSessionDevice } from "../../users/devices.js";
 import { endSessions } from "../../users/ending.js";
+import { accountLocked } from "../../users/safeguards.js";
 import { loadUser } from "../../users/users.js";
 
 export const REFRESH_LIFETIME_MS = 30 * DAY_MS;
-const PREVIOUS_TOKEN_GRACE_MS = MINUTE_MS;
 
 export const invalidCredentials = () => new Refusal("invalid_credentials");
 
@@ -37,6 +37,7 @@ const issueTokens = ({ config, tokens }, caller, generation) => ({
 /** For a login whose password, and 2FA code if one was due, have been checked. */
 export async function startSession(
   context,
+  tx,
   login,
   { device, address, deviceToken = randomToken() },
 ) {
@@ -46,66 +47,78 @@ export async function startSession(
     rooted: device.rooted,
   };
 
-  await context.db.transaction(async (tx) => {
-    // The lock and conditions keep a sign-in from slipping past a password change that ends all sessions.
-    const { rowCount } = await tx.query(
-      `INSERT INTO sessions
-         (id, user_id, device_name, device_os, rooted, device_token_hash, address, refreshed_at, created_at)
-       SELECT $3, id, $4, $5, $6, $7, $8, $9, $9
-       FROM users WHERE id = $1 AND password_hash = $2 AND closed_at IS NULL FOR SHARE`,
-      [
-        login.id,
-        login.passwordHash,
-        caller.sessionId,
-        device.name,
-        device.os,
-        device.rooted,
-        hashToken(deviceToken),
-        address,
-        new Date(context.clock.now()),
-      ],
-    );
-    if (rowCount === 0) throw invalidCredentials();
+  // The row lock and conditions keep a sign-in from slipping past a change that would have stopped it.
+  const { rowCount } = await tx.query(
+    `INSERT INTO sessions
+       (id, user_id, device_name, device_os, rooted, device_token_hash, address, refreshed_at, created_at)
+     SELECT $4, id, $5, $6, $7, $8, $9, $10, $10
+     FROM users
+     WHERE id = $1 AND password_hash = $2 AND two_factor_enabled = $3 AND locked_at IS NULL AND closed_at IS NULL
+     FOR SHARE`,
+    [
+      login.id,
+      login.passwordHash,
+      login.twoFactorEnabled,
+      caller.sessionId,
+      device.name,
+      device.os,
+      device.rooted,
+      hashToken(deviceToken),
+      address,
+      new Date(context.clock.now()),
+    ],
+  );
+  if (rowCount === 0) throw invalidCredentials();
 
-    if (login.twoFactorEnabled)
-      await trustSessionDevice(context, tx, caller.sessionId);
-  });
-
+  await trustSessionDevice(context, tx, caller.sessionId);
   return {
     ...issueTokens(context, caller, 0),
     deviceToken,
-    user: await loadUser(context, login.id),
+    user: await loadUser(context, login.id, tx),
   };
 }
 
+/**
+ * An answer can be lost, so a token works until one of its successors is used. Each use gives another successor, and
+ * using one ends the rest. Two parties who share a token therefore cannot both go on, and the second ends the session.
+ */
 export async function refreshSession(context, { refreshToken, address }) {
   const { db, clock, config } = context;
   const { sessionId, generation } = readRefreshToken(config, refreshToken);
-  const oldestRefresh = new Date(clock.now() - REFRESH_LIFETIME_MS);
-
-  await db.query(
-    `UPDATE sessions SET refresh_generation = $2 + 1, refreshed_at = $4, address = $5
-     WHERE id = $1 AND refresh_generation = $2 AND refreshed_at > $3 AND ended_at IS NULL`,
-    [sessionId, generation, oldestRefresh, new Date(clock.now()), address],
-  );
 
   const session = await db.row(
-    "SELECT user_id, rooted, refresh_generation, refreshed_at FROM sessions WHERE id = $1 AND ended_at IS NULL",
+    `UPDATE sessions
+     SET first_successor = CASE used_generation WHEN $2 THEN first_successor ELSE refresh_generation + 1 END,
+         used_generation = $2, refresh_generation = refresh_generation + 1, refreshed_at = $4, address = $5
+     WHERE id = $1 AND ($2 = used_generation OR $2 BETWEEN first_successor AND refresh_generation)
+       AND refreshed_at > $3 AND ended_at IS NULL
+     RETURNING user_id, rooted, refresh_generation`,
+    [
+      sessionId,
+      generation,
+      new Date(clock.now() - REFRESH_LIFETIME_MS),
+      new Date(clock.now()),
+      address,
+    ],
+  );
+  if (!session) throw await endWithCause(context, sessionId);
+
+  const caller = { userId: session.userId, sessionId, rooted: session.rooted };
+  return issueTokens(context, caller, session.refreshGeneration);
+}
+
+/** Gives the refusal that says why the session cannot go on. */
+async function endWithCause(context, sessionId) {
+  const owner = await context.db.row(
+    "SELECT user_id, locked_at, closed_at FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1",
     [sessionId],
   );
-  if (!session) throw sessionOver();
+  if (owner?.closedAt) return new Refusal("account_closed");
+  if (owner?.lockedAt) return accountLocked(context);
 
-  // The token is now the previous one, whether this call rotated it or one whose reply was lost.
-  // Anything else has expired, or is in the hands of two parties.
-  const caller = { userId: session.userId, sessionId, rooted: session.rooted };
-  const isPrevious = session.refreshGeneration === generation + 1;
-  const isInGrace =
-    clock.now() - session.refreshedAt <= PREVIOUS_TOKEN_GRACE_MS;
-  if (isPrevious && isInGrace)
-    return issueTokens(context, caller, session.refreshGeneration);
-
-  await endSessions(context, db, caller);
-  throw sessionOver();
+  if (owner)
+    await endSessions(context, context.db, { userId: owner.userId, sessionId });
+  return sessionOver();
 }
 
 export const listSessions = ({ db, clock }, { userId, sessionId }) =>

@@ -1,4 +1,4 @@
-import { DAY_MS } from "@tare/rules";
+import { DAY_MS, Refusal } from "@tare/rules";
 import { z } from "zod";
 import { input, output } from "../../http/index.js";
 import { clearGuesses, countMailRequest } from "../../users/attempts.js";
@@ -7,15 +7,16 @@ import {
   codeInvalid,
   consumeCode,
   hasLiveCode,
-  issueCode,
+  mailCodeToNewAddress,
 } from "../../users/mailed-codes.js";
-import { ALREADY_SIGNED_UP_MAIL, verifyEmailMail } from "../../users/mails.js";
+
 import {
   hashPassword,
-  matchesHash,
+  isRightPassword,
   passwordCounter,
 } from "../../users/passwords.js";
 import { fields, SignedIn } from "../../users/schemas.js";
+import { logSecurityEvent } from "../../users/security-log.js";
 import { invalidCredentials, startSession } from "./sessions.js";
 import {
   ensureMainSubaccount,
@@ -34,57 +35,74 @@ const SignupForm = z.object({
   password: fields.newPassword,
   country: fields.country,
   referralCode: input.optionalCode,
+  acceptTerms: z
+    .boolean()
+    .optional()
+    .describe(
+      "Records that the user has accepted the terms and privacy policy that GET /exchange links to",
+    ),
 });
 
 const listSignups = ({ db, clock }, email) =>
   db.rows(
-    `SELECT email, password_hash, country, referred_by FROM signups
+    `SELECT email, password_hash, country, referred_by, accepted_terms FROM signups
      WHERE email = $1 AND expires_at > $2 ORDER BY id DESC LIMIT $3`,
     [email, new Date(clock.now()), MAX_SIGNUPS_TRIED],
   );
 
 export async function findSignup(context, { email, password }) {
   for (const signup of await listSignups(context, email)) {
-    if (await matchesHash(signup.passwordHash, password)) return signup;
+    if (await isRightPassword(signup.passwordHash, password)) return signup;
   }
   return undefined;
 }
 
-// An address that has an account goes through the same steps. Only the mail differs, and only its owner sees that.
-async function mailCode(context, tx, email) {
-  const code = await issueCode(context, tx, { email, purpose: PURPOSE });
-  const mail = (await findLogin(tx, email))
-    ? ALREADY_SIGNED_UP_MAIL
-    : verifyEmailMail(code);
-  await context.mail.queue({ to: email, ...mail }, tx);
+function describeAcceptance({ config, clock }, { acceptTerms }, address) {
+  if (acceptTerms === false)
+    throw new Refusal("terms_not_accepted", {}, "acceptTerms");
+  if (!acceptTerms) return null;
+
+  return {
+    termsUrl: config.TERMS_URL ?? null,
+    privacyUrl: config.PRIVACY_URL ?? null,
+    address,
+    acceptedAt: new Date(clock.now()),
+  };
 }
 
-async function signUp(context, { email, password, country, referralCode }) {
+async function signUp(context, { body, address, commit }) {
+  const { email, password, country, referralCode } = body;
+  const acceptedTerms = describeAcceptance(context, body, address);
   const referredBy = await findReferrerId(context.db, referralCode);
   const passwordHash = await hashPassword(password);
 
-  await context.db.transaction(async (tx) => {
+  await commit(async (tx) => {
     await countMailRequest(context, tx, email);
     await tx.query(
-      "INSERT INTO signups (email, password_hash, country, referred_by, expires_at) VALUES ($1, $2, $3, $4, $5)",
+      `INSERT INTO signups (email, password_hash, country, referred_by, accepted_terms, expires_at)
+       VALUES ($1, $2, $3, $4, $5, $6)`,
       [
         email,
         passwordHash,
         country,
         referredBy,
+        acceptedTerms,
         new Date(context.clock.now() + SIGNUP_LIFETIME_MS),
       ],
     );
-    await mailCode(context, tx, email);
+    await mailCodeToNewAddress(context, tx, { email, purpose: PURPOSE });
   });
 }
 
-async function resendCode(context, email) {
+/** Someone whose sign-up has gone through is told so, in place of a code. */
+async function resendCode(context, email, commit = context.db.transaction) {
   const signups = await listSignups(context, email);
+  const isKnown = signups.length > 0 || (await findLogin(context.db, email));
 
-  await context.db.transaction(async (tx) => {
+  await commit(async (tx) => {
     await countMailRequest(context, tx, email);
-    if (signups.length > 0) await mailCode(context, tx, email);
+    if (isKnown)
+      await mailCodeToNewAddress(context, tx, { email, purpose: PURPOSE });
   });
 }
 
@@ -93,11 +111,8 @@ export async function resendCodeIfExpired(context, email) {
     await resendCode(context, email);
 }
 
-async function verifyEmail(
-  context,
-  { email, code, password, device },
-  address,
-) {
+async function verifyEmail(context, { body, address, commit }) {
+  const { email, code, password, device } = body;
   const mailed = { email, code, purpose: PURPOSE };
   await checkCode(context, mailed);
 
@@ -109,12 +124,15 @@ async function verifyEmail(
   await ensureMainSubaccount(context, login.id);
 
   // The code goes last, so that the same request can be sent again if the engine was unavailable.
-  await context.db.transaction(async (tx) => {
+  return commit(async (tx) => {
+    const actor = { userId: login.id, device, address };
+
     await consumeCode(context, tx, mailed);
     await tx.query("DELETE FROM signups WHERE email = $1", [email]);
     await clearGuesses(tx, passwordCounter(email));
+    await logSecurityEvent(context, tx, actor, "signed_in");
+    return startSession(context, tx, login, actor);
   });
-  return startSession(context, login, { device, address });
 }
 
 export const signUpRoutes = (context) => [
@@ -124,9 +142,10 @@ export const signUpRoutes = (context) => [
     summary: "Start signing up, and get a code by mail",
     access: "public",
     rateLimit: "signIn",
+    keepsAnswer: true,
     body: SignupForm,
     response: output.nothing,
-    handler: ({ body }) => signUp(context, body),
+    handler: (call) => signUp(context, call),
   },
   {
     method: "POST",
@@ -134,9 +153,10 @@ export const signUpRoutes = (context) => [
     summary: "Get a new sign-up code by mail",
     access: "public",
     rateLimit: "signIn",
+    keepsAnswer: true,
     body: z.object({ email: fields.email }),
     response: output.nothing,
-    handler: ({ body }) => resendCode(context, body.email),
+    handler: ({ body, commit }) => resendCode(context, body.email, commit),
   },
   {
     method: "POST",
@@ -144,6 +164,7 @@ export const signUpRoutes = (context) => [
     summary: "Finish signing up with the mailed code",
     access: "public",
     rateLimit: "signIn",
+    keepsAnswer: true,
     body: z.object({
       email: fields.email,
       code: fields.code,
@@ -151,6 +172,6 @@ export const signUpRoutes = (context) => [
       device: fields.device,
     }),
     response: SignedIn,
-    handler: ({ body, address }) => verifyEmail(context, body, address),
+    handler: (call) => verifyEmail(context, call),
   },
 ];
