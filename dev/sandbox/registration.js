@@ -18,5 +18,7 @@ export async function registerUser(context, { email, password, referralCode }) {
   if (!login) throw new Refusal("email_taken", {}, "email");
 
   await ensureMainSubaccount(context, login.id);
-  return startSession(context, login, { device: { rooted: false } });
+  return context.db.transaction((tx) =>
+    startSession(context, tx, login, { device: { rooted: false } }),
+  );
 }

@@ -1,8 +1,8 @@
 import { randomBytes } from "node:crypto";
 import {
+  addAuthenticator,
   authenticatorCode,
   IDENTITY,
-  turnOnTwoFactor,
 } from "../support/customer.js";
 import { clientWithToken } from "./clients.js";
 import { fund } from "./custody.js";
@@ -42,7 +42,7 @@ export async function createUser(
     await operator.post(`/admin/kyc/${user.id}/approve`);
   }
   const authenticator =
-    twoFactor && (await turnOnTwoFactor(api, sandbox.clock));
+    twoFactor && (await addAuthenticator(exchange.context, accessToken));
 
   return {
     id: user.id,

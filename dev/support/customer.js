@@ -1,7 +1,8 @@
 // What a customer brings from outside the app: an authenticator, an identity document and their mail.
 
 import { SECOND_MS } from "@tare/rules";
-import { TOTP } from "otpauth";
+import { turnOnTwoFactor } from "@tare/server/features/auth/two-factor-setup.js";
+import { Secret, TOTP } from "otpauth";
 
 export const TWO_FACTOR_STEP_MS = 30 * SECOND_MS;
 
@@ -21,15 +22,14 @@ export const codeInMail = ({ text }) => text.match(/\b\d{6}\b/)[0];
 export const authenticatorCode = (secret, timeMs) =>
   new TOTP({ secret }).generate({ timestamp: timeMs });
 
-/** It shows the previous step's code, which is still good, so that the current one stays unspent. */
-export async function turnOnTwoFactor(api, clock) {
-  const { secret } = await api.post("/auth/2fa/setup");
-  const verify = () =>
-    api.post("/auth/2fa/verify", {
-      code: authenticatorCode(secret, clock.now() - TWO_FACTOR_STEP_MS),
-    });
+/** Turns 2FA on from inside the exchange, which waits for no mail and spends no code. */
+export async function addAuthenticator(context, accessToken) {
+  const caller = context.tokens.verify(accessToken);
+  const secret = new Secret().base32;
+  const sealedSecret = context.vault.encrypt(secret, caller.userId);
 
-  // The first try fails if a step ends while its request is on the way.
-  const { recoveryCodes } = await verify().catch(verify);
+  const { recoveryCodes } = await context.db.transaction((tx) =>
+    turnOnTwoFactor(context, tx, caller, sealedSecret),
+  );
   return { secret, recoveryCodes };
 }

@@ -4,6 +4,9 @@ import {
   codeProblem,
   dateOfBirthProblem,
   emailProblem,
+  keyAddressesProblem,
+  keyAddressProblem,
+  keyAddressTest,
   MAX_PHOTO_BYTES,
   normalizeCode,
   normalizeEmail,
@@ -11,6 +14,8 @@ import {
   passwordChecks,
   passwordProblem,
   photoProblem,
+  phraseProblem,
+  readKeyAddresses,
   subaccountNameProblem,
   twoFactorCodeProblem,
 } from "../index.js";
@@ -23,6 +28,23 @@ function assertCodes(findProblem, cases) {
 
 test("emails ignore letter case and outer spaces", () => {
   assert.equal(normalizeEmail(" Ana@Example.COM "), "ana@example.com");
+});
+
+test("an international domain is the same address as its punycode", () => {
+  const spellings = [
+    "info@bücher.example",
+    "Info@BU\u0308CHER.example",
+    "\u200Finfo＠bücher。example",
+    "info@xn--bcher-kva.example",
+  ];
+
+  for (const typed of spellings)
+    assert.equal(normalizeEmail(typed), "info@xn--bcher-kva.example");
+  assert.equal(emailProblem(normalizeEmail("ivan@пример.рф")), null);
+  assert.equal(
+    emailProblem(normalizeEmail("a@b€.example")).code,
+    "email_invalid",
+  );
 });
 
 test("an email is one mailbox at one domain", () => {
@@ -61,6 +83,11 @@ test("codes ignore spaces, hyphens and letter case", () => {
   assert.equal(normalizeCode("abcde-fg234"), "ABCDEFG234");
 });
 
+test("a code may be in the digits of any script", () => {
+  for (const typed of ["١٢٣٤٥٦", "\u200F۱۲۳ ۴۵۶", "１２３－４５６"])
+    assert.equal(normalizeCode(typed), "123456");
+});
+
 test("a 2FA field takes a recovery code, and a mailed code's field does not", () => {
   assertCodes(codeProblem, [
     ["012345", null],
@@ -83,6 +110,87 @@ test("a subaccount's name has 1 to 24 printable characters", () => {
     ["a\0b", "name_unprintable"],
     ["a\ud800", "name_unprintable"],
   ]);
+});
+
+test("a name hides nothing, but keeps the joiners that its spelling needs", () => {
+  const hiding = [
+    "\u200B",
+    "Main\u200B",
+    "Ma\u200Din",
+    "Main\uFE0F",
+    "M\u00ADain",
+    "\u2060",
+    "\u3164",
+    "\u2800",
+    "\u202Eniam",
+  ];
+  const spelled = [
+    "پس\u200Cانداز",
+    "ශ්\u200Dරී",
+    "👩🏽\u200D🚀",
+    "❤\uFE0F\u200D🔥",
+    "1\uFE0F\u20E3",
+  ];
+
+  assertCodes(subaccountNameProblem, [
+    ...hiding.map((name) => [name, "name_unprintable"]),
+    ...spelled.map((name) => [name, null]),
+  ]);
+  assert.equal(normalizeName("E\u0301pargne"), "Épargne");
+});
+
+test("an anti-phishing phrase has 4 to 32 printable characters", () => {
+  assertCodes(phraseProblem, [
+    ["Blue", null],
+    ["Red", "phrase_length"],
+    ["x".repeat(33), "phrase_length"],
+    ["\u200B".repeat(4), "phrase_unprintable"],
+  ]);
+});
+
+test("a key's addresses are read as people list them, and only in their plain forms", () => {
+  assert.deepEqual(readKeyAddresses(" 10.0.0.1, 10.0.0.1;\n2001:DB8::/32 "), [
+    "10.0.0.1",
+    "2001:db8::/32",
+  ]);
+  assert.deepEqual(readKeyAddresses(" "), []);
+
+  const wrong = [
+    "10.1",
+    "010.0.0.1",
+    "10.0.0.256",
+    "10.0.0.0/33",
+    "0.0.0.0/0",
+    "fe80::1%eth0",
+    "example.com",
+    "",
+  ];
+  assertCodes(
+    keyAddressProblem,
+    wrong.map((text) => [text, "ip_address_invalid"]),
+  );
+  assert.equal(
+    keyAddressesProblem(Array(21).fill("::1")).code,
+    "too_many_ip_addresses",
+  );
+});
+
+test("a caller is on a key's list by address or range, also behind an IPv6 socket", () => {
+  const isListed = keyAddressTest([
+    "203.0.113.7",
+    "10.2.0.0/16",
+    "2001:db8::/32",
+  ]);
+  const listed = ["203.0.113.7", "::ffff:10.2.9.9", "2001:db8:1::5"];
+  const others = [
+    "203.0.113.8",
+    "10.3.0.0",
+    "2001:db9::",
+    "nonsense",
+    undefined,
+  ];
+
+  assert.deepEqual([...listed, ...others].filter(isListed), listed);
 });
 
 test("a user comes of age on their eighteenth birthday", () => {

@@ -55,6 +55,22 @@ export async function beginSetUp(context, call) {
   });
 }
 
+/** Other devices must show a code at their next sign-in. */
+export async function turnOnTwoFactor(context, tx, actor, sealedSecret) {
+  const { userId, sessionId } = actor;
+  const { rowCount } = await tx.query(
+    "UPDATE users SET two_factor_enabled = true, two_factor_secret = $2 WHERE id = $1 AND NOT two_factor_enabled",
+    [userId, sealedSecret],
+  );
+  if (rowCount === 0) throw new Refusal("two_factor_already_on");
+
+  await tx.query("DELETE FROM two_factor_setups WHERE user_id = $1", [userId]);
+  await distrustDevices(tx, { userId });
+  await trustSessionDevice(context, tx, sessionId);
+  await reportSecurityEvent(context, tx, actor, "two_factor_on");
+  return { recoveryCodes: await issueRecoveryCodes(context, tx, userId) };
+}
+
 export async function finishSetUp(context, call) {
   const { userId, sessionId } = call.caller;
   const { code, emailCode } = call.body;
@@ -78,18 +94,6 @@ export async function finishSetUp(context, call) {
 
   return changeAccount(call, async (tx, actor) => {
     await consumeCode(context, tx, mailed);
-    const { rowCount } = await tx.query(
-      "UPDATE users SET two_factor_enabled = true, two_factor_secret = $2 WHERE id = $1 AND NOT two_factor_enabled",
-      [userId, setUp.sealedSecret],
-    );
-    if (rowCount === 0) throw new Refusal("two_factor_already_on");
-
-    await tx.query("DELETE FROM two_factor_setups WHERE user_id = $1", [
-      userId,
-    ]);
-    await distrustDevices(tx, { userId });
-    await trustSessionDevice(context, tx, sessionId);
-    await reportSecurityEvent(context, tx, actor, "two_factor_on");
-    return { recoveryCodes: await issueRecoveryCodes(context, tx, userId) };
+    return turnOnTwoFactor(context, tx, actor, setUp.sealedSecret);
   });
 }

@@ -46,24 +46,31 @@ test("altered tokens are refused, and leave the session as it was", async () => 
   assert.equal(await outcomeOf(refresh(ana.refreshToken)), "200");
 });
 
-test("the previous refresh token works for 60 seconds, and using it later ends the session", async () => {
+test("a refresh token works until its successor is used, however long after its answer was lost", async () => {
   const ana = await exchange.createUser();
-  const { body: rotated } = await refresh(ana.refreshToken);
-  assert.notEqual(rotated.refreshToken, ana.refreshToken);
+  await refresh(ana.refreshToken);
 
-  exchange.clock.advance(MINUTE_MS);
-  assert.equal(
-    (await refresh(ana.refreshToken)).body.refreshToken,
-    rotated.refreshToken,
-  );
+  exchange.clock.advance(20 * DAY_MS);
+  const { body: successor } = await refresh(ana.refreshToken);
+  assert.equal(await use(successor.accessToken), "200");
+  assert.equal(await outcomeOf(refresh(successor.refreshToken)), "200");
+});
 
-  exchange.clock.advance(1000);
-  assert.equal(await outcomeOf(refresh(ana.refreshToken)), "401 unauthorized");
+test("of two parties who share a refresh token, the second to go on ends the session", async () => {
+  const ana = await exchange.createUser();
+  const { body: thief } = await refresh(ana.refreshToken);
+  const { body: owner } = await refresh(ana.refreshToken);
+  const { body: thiefLater } = await refresh(thief.refreshToken);
+
   assert.equal(
-    await outcomeOf(refresh(rotated.refreshToken)),
+    await outcomeOf(refresh(owner.refreshToken)),
     "401 unauthorized",
   );
-  assert.equal(await use(rotated.accessToken), "401 unauthorized");
+  assert.equal(await use(thiefLater.accessToken), "401 unauthorized");
+  assert.equal(
+    await outcomeOf(refresh(thiefLater.refreshToken)),
+    "401 unauthorized",
+  );
 });
 
 test("a refresh token older than the previous one ends the session at once", async () => {

@@ -102,9 +102,17 @@ test("the manual leads from an empty database to a first trade and withdrawal", 
   await seller.post("/kyc", IDENTITY);
   await site.shell(`tare admin kyc approve ${seller.email}`);
 
-  const { secret } = await seller.post("/auth/2fa/setup");
+  const { secret } = await seller.post("/auth/2fa/setup", {
+    password: PASSWORD,
+  });
+  const confirmation = await waitFor(() =>
+    site.mail
+      .messages(seller.email)
+      .find(({ subject }) => subject.includes("authenticator")),
+  );
   await seller.post("/auth/2fa/verify", {
     code: authenticatorCode(secret, Date.now()),
+    emailCode: codeInMail(confirmation),
   });
 
   const { id } = await seller.post("/withdrawals", {

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import {
+  addAuthenticator,
   authenticatorCode,
   codeInMail,
   IDENTITY,
-  turnOnTwoFactor,
   TWO_FACTOR_STEP_MS,
 } from "../../../dev/support/customer.js";
 
@@ -19,8 +19,11 @@ export async function mailedCode(exchange, email) {
   return codeInMail(newest);
 }
 
-async function addAuthenticator({ clock }, user) {
-  const { secret, recoveryCodes } = await turnOnTwoFactor(user, clock);
+async function turnOnTwoFactor({ context, clock }, user) {
+  const { secret, recoveryCodes } = await addAuthenticator(
+    context,
+    user.accessToken,
+  );
   const currentCode = () => authenticatorCode(secret, clock.now());
 
   function nextCode() {
@@ -72,7 +75,7 @@ export async function createUser(
     freshToken,
   };
 
-  if (twoFactor) Object.assign(user, await addAuthenticator(exchange, user));
+  if (twoFactor) Object.assign(user, await turnOnTwoFactor(exchange, user));
   if (kyc) {
     await user.post("/kyc", IDENTITY);
     await exchange.operator.post(`/admin/kyc/${user.id}/approve`);

@@ -1,7 +1,12 @@
 // What makes a request valid, beyond what its schema can say.
 
 import { authenticatorCode } from "../../../../dev/support/customer.js";
-import { IDENTITY, PASSWORD } from "../../support/index.js";
+import {
+  IDENTITY,
+  mailedCode,
+  newEmail,
+  PASSWORD,
+} from "../../support/index.js";
 import { SPOT } from "../../support/trading.js";
 import { ADDRESSES } from "../../wallet/support.js";
 import { buildInput } from "./operations.js";
@@ -20,7 +25,9 @@ const BY_FIELD = {
   country: "PT",
   password: PASSWORD,
   currentPassword: PASSWORD,
-  newPassword: PASSWORD,
+  newPassword: "another horse 43",
+  phrase: "Blue kettle",
+  emailCode: "123456",
   code: "123456",
   secret: "unknown",
   key: "never-sent",
@@ -54,6 +61,7 @@ export function validInput(operation, user) {
     id: ids[collection] ?? "1",
     user: user.id,
     email: user.email,
+    newEmail: newEmail(),
     refreshToken: user.refreshToken,
     subaccountId: user.subaccountId,
     fromSubaccountId: user.subaccountId,
@@ -75,9 +83,21 @@ export const NEWCOMERS = {
 
   async "POST /auth/2fa/verify"(exchange) {
     const user = await exchange.createUser();
-    const { secret } = await user.post("/auth/2fa/setup");
+    const { secret } = await user.post("/auth/2fa/setup", {
+      password: PASSWORD,
+    });
     const code = authenticatorCode(secret, exchange.clock.now());
+    const emailCode = await mailedCode(exchange, user.email);
 
-    return { ...user, values: { code } };
+    return { ...user, values: { code, emailCode } };
+  },
+
+  async "POST /auth/email/change"(exchange) {
+    const user = await exchange.createUser({ twoFactor: true });
+    const wanted = { newEmail: newEmail() };
+    await user.post("/auth/email/request", { ...wanted, password: PASSWORD });
+    const code = await mailedCode(exchange, wanted.newEmail);
+
+    return { ...user, values: { ...wanted, code } };
   },
 };
