@@ -37,8 +37,7 @@ export async function mailCode(context, tx, { params, ...wanted }) {
 
   await context.notices.mailTo(
     {
-      email: wanted.email,
-      kind: wanted.purpose,
+      to: wanted.email, kind: wanted.purpose,
       params: { ...params, code, minutes: LIFETIME_MINUTES },
     },
     tx,
@@ -52,7 +51,7 @@ export async function mailCodeToNewAddress(context, tx, wanted) {
 
   await issueCode(context, tx, wanted);
   return context.notices.mailTo(
-    { email: wanted.email, kind: "address_in_use", params: {} },
+    { to: wanted.email, kind: "address_in_use" },
     tx,
   );
 }

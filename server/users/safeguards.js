@@ -60,11 +60,7 @@ export async function replaceEmail(context, tx, actor, { newEmail }) {
   );
   const params = { oldEmail, newEmail, hours: WITHDRAWAL_HOLD_HOURS };
 
-  // First, while the old address is still the user's, so that this mail has their phrase and language.
-  await context.notices.mailTo(
-    { email: oldEmail, kind: "email_replaced", params },
-    tx,
-  );
+  await context.notices.mailTo({ to: oldEmail, userId: actor.userId, kind: "email_replaced", params }, tx);
   await tx.query("UPDATE users SET email = $2 WHERE id = $1", [
     actor.userId,
     newEmail,

@@ -1,5 +1,5 @@
 import { formatUnits, ONE, RECOVERY_CODE_LENGTH } from "@tare/rules";
-import { digestOfCode } from "../../../features/auth/recovery-codes.js";
+import { digestOfCode } from "../../../users/recovery-codes.js";
 import { randomCode } from "../../../secrets.js";
 import { waitFor } from "../../support/index.js";
 import { nthOrder } from "../../support/load.js";
