@@ -1,3 +1,4 @@
+import { deleteInSteps } from "../../database/pruning.js";
 import { REFRESH_LIFETIME_MS } from "./sessions.js";
 
 const EXPIRING_TABLES = [
@@ -9,13 +10,20 @@ const EXPIRING_TABLES = [
   "two_factor_setups",
 ];
 
-export async function deleteExpired({ db, clock }) {
-  for (const table of EXPIRING_TABLES) {
-    await db.query(`DELETE FROM ${table} WHERE expires_at < $1`, [
-      new Date(clock.now()),
-    ]);
-  }
-  await db.query("DELETE FROM sessions WHERE refreshed_at < $1", [
-    new Date(clock.now() - REFRESH_LIFETIME_MS),
-  ]);
+export async function deleteExpired({ db, clock }, signal) {
+  const deleteBefore = (table, column, timeMs) =>
+    deleteInSteps(db, {
+      table,
+      where: `${column} < $1`,
+      values: [new Date(timeMs)],
+      signal,
+    });
+
+  for (const table of EXPIRING_TABLES)
+    await deleteBefore(table, "expires_at", clock.now());
+  await deleteBefore(
+    "sessions",
+    "refreshed_at",
+    clock.now() - REFRESH_LIFETIME_MS,
+  );
 }

@@ -23,7 +23,7 @@ export const authFeature = (context) => ({
     {
       name: "delete-expired-credentials",
       everyMs: HOUR_MS,
-      run: () => deleteExpired(context),
+      run: (signal) => deleteExpired(context, signal),
     },
   ],
 });

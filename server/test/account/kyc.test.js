@@ -1,15 +1,18 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { MAX_PHOTO_BYTES } from "@tare/rules";
+import { DAY_MS, MAX_PHOTO_BYTES } from "@tare/rules";
 import {
   assertHas,
   IDENTITY,
   inParallel,
+  PASSWORD,
   PHOTO,
   startExchange,
 } from "../support/index.js";
 
-const exchange = await startExchange();
+const exchange = await startExchange({
+  env: { IDENTITY_RETENTION_DAYS: "30" },
+});
 after(() => exchange.stop());
 
 const { operator } = exchange;
@@ -137,4 +140,34 @@ test("three photos of the largest size are stored encrypted, and an operator rea
   );
   assert.equal(person.includes(IDENTITY.legalName), false);
   assert.equal(image.includes(Buffer.from(jpegOf(30), "base64")), false);
+});
+
+test("a birth date may be in any script's digits", async () => {
+  const ana = await exchange.createUser();
+  await ana.post("/kyc", { ...IDENTITY, dateOfBirth: "١٩٩٠-٠٥-١٧" });
+
+  assert.equal(
+    (await exchange.operator.get(`/admin/kyc/${ana.id}`)).dateOfBirth,
+    "1990-05-17",
+  );
+});
+
+test("a closed account's photos go after the operator's retention time, and nobody else's", async () => {
+  const users = [
+    await exchange.createUser({ kyc: true }),
+    await exchange.createUser({ kyc: true }),
+  ];
+  await users[0].delete("/me", { password: PASSWORD });
+
+  async function photosAfter(timeMs) {
+    exchange.clock.advance(timeMs);
+    await exchange.context.jobs.runNow("delete-old-photos");
+
+    const opened = await Promise.all(
+      users.map(({ id }) => exchange.operator.get(`/admin/kyc/${id}`)),
+    );
+    return opened.map(({ photos }) => photos.length);
+  }
+  assert.deepEqual(await photosAfter(30 * DAY_MS - 1), [2, 2]);
+  assert.deepEqual(await photosAfter(1), [0, 2]);
 });

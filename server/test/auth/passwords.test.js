@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
-import { DAY_MS } from "@tare/rules";
+import { DAY_MS, HOUR_MS } from "@tare/rules";
 import { requireWithdrawalsAllowed } from "../../users/index.js";
 import {
   inParallel,
@@ -162,19 +162,30 @@ test("a session cannot be used to guess the password without limit", async () =>
 
 test("the current password is no new one", async () => {
   const ana = await exchange.createUser();
-  const { code, field } = await ana.refused.post("/auth/password/change", { currentPassword: PASSWORD, newPassword: PASSWORD });
+  const { code, field } = await ana.refused.post("/auth/password/change", {
+    currentPassword: PASSWORD,
+    newPassword: PASSWORD,
+  });
 
   assert.deepEqual([code, field], ["password_unchanged", "newPassword"]);
   assert.equal((await ana.get("/me")).withdrawalsHeldUntil, null);
 });
 
 test("an address gets 15 codes a day, however patiently they are asked for", async () => {
-  const forgot = () => exchange.api.request("POST", "/auth/password/forgot", { email: "patient@example.com" });
+  const forgot = () =>
+    exchange.api.request("POST", "/auth/password/forgot", {
+      email: "patient@example.com",
+    });
   const hourly = [];
 
   while (hourly.length < 4) {
     hourly.push(await inParallel(5, forgot));
     exchange.clock.advance(HOUR_MS);
   }
-  assert.deepEqual(hourly, [{ 200: 5 }, { 200: 5 }, { 200: 5 }, { "429 too_many_mails": 5 }]);
+  assert.deepEqual(hourly, [
+    { 200: 5 },
+    { 200: 5 },
+    { 200: 5 },
+    { "429 too_many_mails": 5 },
+  ]);
 });

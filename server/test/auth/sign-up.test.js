@@ -15,7 +15,9 @@ import {
   startExchange,
 } from "../support/index.js";
 
-const exchange = await startExchange({ env: { TERMS_URL: "https://example.com/terms/2" } });
+const exchange = await startExchange({
+  env: { TERMS_URL: "https://example.com/terms/2" },
+});
 after(() => exchange.stop());
 
 const post = (path, body) => exchange.api.request("POST", path, body);
@@ -54,6 +56,8 @@ test("signing up works with the email, country and codes as people type them", a
     onboardingDone: false,
     notifications: DEFAULT_NOTIFICATIONS,
     frozen: false,
+    language: "en",
+    hasAntiPhishingPhrase: false,
     withdrawalsHeldUntil: null,
     createdAt: new Date(exchange.clock.now()).toISOString(),
   });
@@ -225,30 +229,68 @@ test("the right password before the email code never locks sign-in", async () =>
   const form = { email: newEmail(), password: PASSWORD, country: "PT" };
   await exchange.api.post("/auth/signup", form);
 
-  assert.deepEqual(await inParallel(7, () => exchange.api.request("POST", "/auth/login", form)), { "422 email_not_verified": 7 });
+  assert.deepEqual(
+    await inParallel(7, () =>
+      exchange.api.request("POST", "/auth/login", form),
+    ),
+    { "422 email_not_verified": 7 },
+  );
 });
 
 test("an international domain and its punycode are one account, and its code may be in Persian digits", async () => {
   const [typed, ascii] = ["info@bücher.example", "info@xn--bcher-kva.example"];
-  await exchange.api.post("/auth/signup", { email: typed, password: PASSWORD, country: "DE" });
-  const code = (await mailedCode(exchange, ascii)).replace(/\d/g, (digit) => "۰۱۲۳۴۵۶۷۸۹"[digit]);
+  await exchange.api.post("/auth/signup", {
+    email: typed,
+    password: PASSWORD,
+    country: "DE",
+  });
+  const code = (await mailedCode(exchange, ascii)).replace(
+    /\d/g,
+    (digit) => "۰۱۲۳۴۵۶۷۸۹"[digit],
+  );
 
-  const { user } = await exchange.api.post("/auth/verify-email", { email: ascii, password: PASSWORD, code });
-  const again = await exchange.api.post("/auth/login", { email: typed, password: PASSWORD });
+  const { user } = await exchange.api.post("/auth/verify-email", {
+    email: ascii,
+    password: PASSWORD,
+    code,
+  });
+  const again = await exchange.api.post("/auth/login", {
+    email: typed,
+    password: PASSWORD,
+  });
   assert.equal(again.user.id, user.id);
 });
 
 test("the acceptance of the operator's terms is recorded with the documents, the time and the address", async () => {
   const form = { email: newEmail(), password: PASSWORD, country: "PT" };
-  const documents = { termsUrl: "https://example.com/terms/2", privacyUrl: null };
-  assert.deepEqual((await exchange.api.get("/exchange")).operator, { name: "Tare", supportEmail: "exchange@example.com", ...documents });
+  const documents = {
+    termsUrl: "https://example.com/terms/2",
+    privacyUrl: null,
+  };
+  assert.deepEqual((await exchange.api.get("/exchange")).operator, {
+    name: "Tare",
+    supportEmail: "exchange@example.com",
+    ...documents,
+  });
 
-  const declined = await exchange.api.refused.post("/auth/signup", { ...form, acceptTerms: false });
+  const declined = await exchange.api.refused.post("/auth/signup", {
+    ...form,
+    acceptTerms: false,
+  });
   assert.equal(declined.code, "terms_not_accepted");
 
   await exchange.api.post("/auth/signup", { ...form, acceptTerms: true });
-  await exchange.api.post("/auth/verify-email", { ...form, code: await mailedCode(exchange, form.email) });
+  await exchange.api.post("/auth/verify-email", {
+    ...form,
+    code: await mailedCode(exchange, form.email),
+  });
 
-  const { acceptedTerms } = await exchange.operator.get(`/admin/users/${form.email}`);
-  assert.deepEqual(acceptedTerms, { ...documents, address: "127.0.0.1", acceptedAt: new Date(exchange.clock.now()).toISOString() });
+  const { acceptedTerms } = await exchange.operator.get(
+    `/admin/users/${form.email}`,
+  );
+  assert.deepEqual(acceptedTerms, {
+    ...documents,
+    address: "127.0.0.1",
+    acceptedAt: new Date(exchange.clock.now()).toISOString(),
+  });
 });
