@@ -5,21 +5,40 @@ export const readMe = () => api.get("/me");
 export const changeNotifications = (notifications) =>
   api.patch("/me", { notifications });
 
-export const closeAccount = (body) => api.delete("/me", { body });
+export const readIncoming = () => api.get("/me/incoming");
+
+export const closeAccount = (body, options) =>
+  api.delete("/me", { ...options, body });
+
+export const lockAccount = (body, options) =>
+  api.post("/me/lock", body, options);
+
+export const setPhrase = (body, options) =>
+  api.put("/me/anti-phishing-phrase", body, options);
+
+export const requestEmailChange = (body, options) =>
+  api.post("/auth/email/request", body, options);
+
+export const changeEmail = (body, options) =>
+  api.post("/auth/email/change", body, options);
 
 export const submitIdentity = (identity, options) =>
   api.post("/kyc", identity, options);
 
-export const beginTwoFactor = () => api.post("/auth/2fa/setup");
+export const beginTwoFactor = (proof, options) =>
+  api.post("/auth/2fa/setup", proof, options);
 
-export const turnOnTwoFactor = (code) => api.post("/auth/2fa/verify", { code });
+export const turnOnTwoFactor = (codes, options) =>
+  api.post("/auth/2fa/verify", codes, options);
 
-export const renewRecoveryCodes = (proof) =>
-  api.post("/auth/2fa/recovery-codes", proof);
+export const renewRecoveryCodes = (proof, options) =>
+  api.post("/auth/2fa/recovery-codes", proof, options);
 
-export const turnOffTwoFactor = (proof) => api.post("/auth/2fa/disable", proof);
+export const turnOffTwoFactor = (proof, options) =>
+  api.post("/auth/2fa/disable", proof, options);
 
-export const changePassword = (body) => api.post("/auth/password/change", body);
+export const changePassword = (body, options) =>
+  api.post("/auth/password/change", body, options);
 
 export const listSessions = () => api.getAll("/sessions");
 
@@ -28,7 +47,8 @@ export const signOutSession = ({ id }, options) =>
 
 export const listApiKeys = () => api.getAll("/api-keys");
 
-export const createApiKey = (body) => api.post("/api-keys", body);
+export const createApiKey = (body, options) =>
+  api.post("/api-keys", body, options);
 
 export const deleteApiKey = ({ id }, options) =>
   api.delete(`/api-keys/${id}`, options);

@@ -1,14 +1,14 @@
 import { SECOND_MS } from "@tare/rules";
 
 import { formatRate } from "../../helpers/formatNumber";
-import { useExchange, useMe, useRead } from "../../hooks";
+import { useExchange, useMe, usePagedList, useRead } from "../../hooks";
 import { queryClient, queryKeys } from "../../services";
-import { listApiKeys, listSessions, readReferral } from "./api";
+import { listApiKeys, listSessions, readIncoming, readReferral } from "./api";
 
 export const SESSIONS = ["sessions"];
 export const API_KEYS = ["apiKeys"];
 
-const REVIEW_POLL_MS = 5 * SECOND_MS;
+const POLL_MS = 5 * SECOND_MS;
 
 // Someone who checks for an intruder must see the present, and no socket reports these.
 const ALWAYS_FRESH = { staleTime: 0 };
@@ -17,11 +17,25 @@ export const useSessions = () => useRead(SESSIONS, listSessions, ALWAYS_FRESH);
 
 export const useApiKeys = () => useRead(API_KEYS, listApiKeys, ALWAYS_FRESH);
 
+export const useSecurityLog = (group) =>
+  usePagedList(
+    ["securityLog", group],
+    "/security-log",
+    { group },
+    ALWAYS_FRESH,
+  );
+
+export const useIncoming = () =>
+  useRead(["incoming"], readIncoming, {
+    ...ALWAYS_FRESH,
+    refetchInterval: POLL_MS,
+  });
+
 /** `useMe`, asked again while an identity review is under way so that its verdict shows by itself. */
 export const useWatchedMe = () =>
   useMe({
     refetchInterval: ({ state }) =>
-      state.data?.kycStatus === "pending" && REVIEW_POLL_MS,
+      state.data?.kycStatus === "pending" && POLL_MS,
   });
 
 export const useReferral = () => useRead(queryKeys.referral(), readReferral);
@@ -41,7 +55,4 @@ export async function updateMe(changes) {
 }
 
 /** A new password, or 2FA turned off, also holds withdrawals and signs other devices out. */
-export function refreshSafeguards() {
-  queryClient.invalidateQueries({ queryKey: queryKeys.me() });
-  queryClient.invalidateQueries({ queryKey: SESSIONS });
-}
+export const CHANGED_BY_SAFEGUARDS = [queryKeys.me(), SESSIONS];

@@ -1,6 +1,7 @@
 import { ROUTES } from "../../routes";
 import EmailCodeScreen from "./screens/EmailCodeScreen";
 import ForgotPasswordScreen from "./screens/ForgotPasswordScreen";
+import HelpScreen from "./screens/HelpScreen";
 import OnboardingScreen from "./screens/OnboardingScreen";
 import ResetPasswordScreen from "./screens/ResetPasswordScreen";
 import SignInCodeScreen from "./screens/SignInCodeScreen";
@@ -8,11 +9,20 @@ import SignInScreen from "./screens/SignInScreen";
 import SignUpScreen from "./screens/SignUpScreen";
 import WelcomeScreen from "./screens/WelcomeScreen";
 
-export { NewPasswordField } from "./components/NewPasswordField";
+export { AppLock } from "./components/AppLock";
+export { AppLockRow } from "./components/AppLockRow";
+export { EmailField } from "./components/EmailField";
+export { MailedCodeField } from "./components/MailedCodeField";
+export { NewPasswordField, PasswordField } from "./components/PasswordField";
 export { SavedPasswordRow } from "./components/SavedPasswordRow";
 export { SubmitButton } from "./components/SubmitButton";
 export { TwoFactorField } from "./components/TwoFactorField";
-export { NEW_PASSWORD, PASSWORD, TWO_FACTOR_CODE } from "./helpers/fields";
+export {
+  EMAIL,
+  MAILED_CODE,
+  PASSWORD,
+  TWO_FACTOR_CODE,
+} from "./helpers/fields";
 export { useAuthForm } from "./hooks/useAuthForm";
 
 export const screens = [
@@ -23,8 +33,10 @@ export const screens = [
   { name: ROUTES.SIGN_IN_CODE, component: SignInCodeScreen },
   { name: ROUTES.FORGOT_PASSWORD, component: ForgotPasswordScreen },
   { name: ROUTES.RESET_PASSWORD, component: ResetPasswordScreen },
+  { name: ROUTES.HELP, component: HelpScreen },
 ];
 
 export const signedInScreens = [
   { name: ROUTES.WELCOME, component: WelcomeScreen, hidesTabBar: true },
+  { name: ROUTES.HELP, component: HelpScreen, hidesTabBar: true },
 ];

@@ -32,6 +32,10 @@ export async function savePassword({ email, password }) {
   return Boolean(saved);
 }
 
+export function movePassword(oldEmail, newEmail) {
+  if (owner() === oldEmail) rememberOwner(newEmail);
+}
+
 /** Removes the saved password if it belongs to `email`. */
 export async function forgetPassword(email) {
   if (owner() !== email) return;
@@ -48,7 +52,7 @@ export async function unlockPassword() {
       accessControl: Keychain.ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
       authenticationPrompt: promptFor("unlock"),
     });
-    if (entry) return { email: entry.username, password: entry.password };
+    if (entry) return { email: owner(), password: entry.password };
   } catch (error) {
     if (error.code !== Keychain.ERROR_CODE.AUTH_INVALIDATED) return null;
   }

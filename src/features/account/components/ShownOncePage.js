@@ -10,16 +10,21 @@ import {
 } from "../../../shared/components";
 
 /** Holds a secret that can never be shown again, so it cannot be left until the user says that it is saved. */
-export const ShownOncePage = ({ title, savedLabel, children }) => {
+export const ShownOncePage = ({ title, savedLabel, onSaved, children }) => {
   const { t } = useTranslation("account");
   const navigation = useNavigation();
   const [isSaved, setIsSaved] = useState(false);
 
   usePreventRemove(!isSaved, () => showToast(t("shownOnce.saveFirst")));
 
+  function tick(isTicked) {
+    setIsSaved(isTicked);
+    onSaved();
+  }
+
   const footer = (
     <>
-      <Checkbox label={savedLabel} checked={isSaved} onChange={setIsSaved} />
+      <Checkbox label={savedLabel} checked={isSaved} onChange={tick} />
       <Button
         size="large"
         label={t("done")}

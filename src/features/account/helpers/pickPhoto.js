@@ -4,7 +4,7 @@ import ImagePicker from "react-native-image-crop-picker";
 
 import { reportError } from "../../../services";
 
-// Small print stays readable, and three photos still upload within a request's time limit.
+// Small print stays readable, and three photos are a short upload.
 const LONGEST_SIDE_PX = 1600;
 
 const OPTIONS = {

@@ -1,45 +1,65 @@
-import { apiKeyNameProblem, normalizeName } from "@tare/rules";
+import {
+  apiKeyNameProblem,
+  keyAddressesProblem,
+  normalizeName,
+  readKeyAddresses,
+} from "@tare/rules";
+import { useTranslation } from "react-i18next";
 
 import { useActiveSubaccount, useDraft } from "../../../hooks";
 import { TWO_FACTOR_CODE, useAuthForm } from "../../auth";
 import { createApiKey } from "../api";
-
-const BLANK_KEY = { name: "", subaccountId: "", canTrade: false };
+import { API_KEYS } from "../queries";
 
 const FIELDS = {
   name: { read: normalizeName, problemOf: apiKeyNameProblem },
+  addresses: { read: readKeyAddresses, problemOf: keyAddressesProblem },
   twoFactorCode: TWO_FACTOR_CODE,
 };
 
 export function useApiKeyForm(subaccounts, onCreated) {
-  const [draft, change, clear] = useDraft("apiKey", BLANK_KEY);
-  const active = useActiveSubaccount();
-  const subaccount =
-    subaccounts.find(({ id }) => id === draft.subaccountId) ??
-    active.subaccount;
-
-  async function send(values) {
-    const scopes = draft.canTrade ? ["read", "trade"] : ["read"];
-    const key = await createApiKey({
-      ...values,
-      subaccountId: subaccount.id,
-      scopes,
-    });
-
-    clear();
-    onCreated(key);
-  }
-
-  const form = useAuthForm({
-    fields: FIELDS,
-    initialTexts: { name: draft.name },
-    send,
+  const { t } = useTranslation("account");
+  const [draft, changeDraft, clear] = useDraft("apiKey", {
+    name: "",
+    addresses: "",
+    subaccountId: useActiveSubaccount().subaccountId,
+    canTrade: false,
   });
 
-  function changeName(name) {
-    form.field("name").onChangeText(name);
-    change({ name });
+  // A choice that has been deleted since is not replaced by another.
+  const subaccount = subaccounts.find(({ id }) => id === draft.subaccountId);
+
+  const form = useAuthForm({
+    name: "apiKey",
+    isPrivate: false,
+    describe: ({ name }) => t("apiKeys.request", { name }),
+    fields: FIELDS,
+    fixed: {
+      subaccountId: subaccount?.id,
+      scopes: draft.canTrade ? ["read", "trade"] : ["read"],
+    },
+    initialTexts: draft,
+    send: createApiKey,
+    invalidates: [API_KEYS],
+    onSuccess(key) {
+      clear();
+      onCreated(key);
+    },
+  });
+
+  function change(changes) {
+    form.write.clearError();
+    changeDraft(changes);
   }
 
-  return { form, subaccount, canTrade: draft.canTrade, change, changeName };
+  /** A field whose text, unlike a code, outlives the screen. */
+  const draftField = (name) => ({
+    ...form.field(name),
+    onChangeText(text) {
+      form.field(name).onChangeText(text);
+      changeDraft({ [name]: text });
+    },
+  });
+
+  return { form, subaccount, canTrade: draft.canTrade, change, draftField };
 }

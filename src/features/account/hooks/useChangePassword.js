@@ -1,16 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
+import { passwordChangeProblem, passwordProblem } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { useSavedPassword } from "../../../hooks";
 import { showToast } from "../../../shared/components";
-import {
-  NEW_PASSWORD,
-  PASSWORD,
-  TWO_FACTOR_CODE,
-  useAuthForm,
-} from "../../auth";
+import { PASSWORD, TWO_FACTOR_CODE, useAuthForm } from "../../auth";
 import { changePassword } from "../api";
-import { refreshSafeguards } from "../queries";
+import { CHANGED_BY_SAFEGUARDS } from "../queries";
+
+const NEW_PASSWORD = {
+  problemOf: (password, form) =>
+    passwordProblem(password) ?? passwordChangeProblem(form),
+};
 
 export function useChangePassword({ email, twoFactorEnabled }) {
   const { t } = useTranslation("account");
@@ -23,10 +24,8 @@ export function useChangePassword({ email, twoFactorEnabled }) {
     if (!isReplaced) await saved.forget(email);
   }
 
-  async function send(values) {
-    await changePassword(values);
-    refreshSafeguards();
-    if (saved.email === email) await replaceSavedPassword(values.newPassword);
+  async function finish(_, { newPassword }) {
+    if (saved.email === email) await replaceSavedPassword(newPassword);
 
     showToast(t("password.done"));
     if (navigation.isFocused()) navigation.goBack();
@@ -38,6 +37,9 @@ export function useChangePassword({ email, twoFactorEnabled }) {
       newPassword: NEW_PASSWORD,
       ...(twoFactorEnabled && { twoFactorCode: TWO_FACTOR_CODE }),
     },
-    send,
+    name: "changePassword",
+    send: changePassword,
+    invalidates: CHANGED_BY_SAFEGUARDS,
+    onSuccess: finish,
   });
 }

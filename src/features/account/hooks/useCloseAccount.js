@@ -1,13 +1,11 @@
 import { parseUnits } from "@tare/rules";
-import { useState } from "react";
-import { useTranslation } from "react-i18next";
 
 import { formatAmount, formatUsd } from "../../../helpers/formatNumber";
-import { useExchange, useMe, useSavedPassword } from "../../../hooks";
-import { endSession } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { useDraft, useExchange, useSheet } from "../../../hooks";
+import { expireSession } from "../../../services";
 import { usePortfolio } from "../../../shared/subaccounts";
 import { closeAccount } from "../api";
+import { useIncoming } from "../queries";
 
 const isAnyHeld = (...amounts) => amounts.some((amount) => amount !== "0");
 
@@ -38,42 +36,55 @@ function dustOf({ assets, unpricedAssets, totalUsd }, { dustLimitUsd }) {
   };
 }
 
+const inWords = (amounts = []) =>
+  amounts
+    .map(({ amount, asset }) => formatAmount(amount, { asset }))
+    .join(", ");
+
+/** Consent is to these amounts, so money that arrives meanwhile withdraws it. */
+function useConsent(name, amounts) {
+  const [{ agreed }, change] = useDraft(name, { agreed: null });
+
+  return {
+    checked: amounts === agreed,
+    onChange: (isTicked) => change({ agreed: isTicked ? amounts : null }),
+  };
+}
+
 export function useCloseAccount() {
-  const { t } = useTranslation("account");
-  const { data: me } = useMe();
   const { limits } = useExchange();
   const portfolio = usePortfolio();
-  const savedPassword = useSavedPassword();
-  const [isAsking, setIsAsking] = useState(false);
+  const { data: incoming } = useIncoming();
 
   const remains = portfolio.data && remainsOf(portfolio.data);
   const isEmpty = remains?.assets.length === 0 && !remains.hasStake;
+  const deposits = inWords(incoming?.confirmingDeposits);
 
-  // Consent is to these amounts, so a deposit that arrives meanwhile withdraws it.
-  const [amountsGivenUp, setAmountsGivenUp] = useState(null);
   const dust = portfolio.data && dustOf(portfolio.data, limits);
-  const forfeitDust = dust?.amounts === amountsGivenUp;
-
-  async function confirm(proof) {
-    await closeAccount({ ...proof, ...(forfeitDust && { forfeitDust }) });
-
-    await endSession();
-    await savedPassword.forget(me.email);
-    showToast(t("close.done"));
-  }
+  const rewards = inWords(incoming?.unpaidRewards);
+  const dustConsent = useConsent("giveUpDust", dust?.amounts);
+  const rewardsConsent = useConsent("giveUpRewards", rewards);
 
   return {
     portfolio,
-    remains,
+    remains: { ...remains, deposits },
     dust,
-    forfeitDust,
-    setForfeitDust: (isTicked) =>
-      setAmountsGivenUp(isTicked ? dust.amounts : null),
-    isPossible: (isEmpty || forfeitDust) && me !== undefined,
-    needsCode: me?.twoFactorEnabled,
-    isAsking,
-    ask: () => setIsAsking(true),
-    cancel: () => setIsAsking(false),
-    confirm,
+    dustConsent,
+    rewards,
+    rewardsConsent,
+    isPossible:
+      !deposits &&
+      (isEmpty || dustConsent.checked) &&
+      (!rewards || rewardsConsent.checked),
+    sheet: useSheet("closeAccount"),
+    write: {
+      name: "closeAccount",
+      send: closeAccount,
+      fixed: {
+        ...(dustConsent.checked && { forfeitDust: true }),
+        ...(rewardsConsent.checked && { forfeitRewards: true }),
+      },
+      onSuccess: () => expireSession("account_closed"),
+    },
   };
 }

@@ -1,9 +1,13 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { queryClient } from "../../../services";
-import { Page, QueryView } from "../../../shared/components";
+import { openScreen, ROUTES } from "../../../routes";
+import { followEmail, queryClient } from "../../../services";
+import { MenuRow, Page, QueryView } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
 import { LeavingMenu } from "../components/home/LeavingMenu";
+import { MenuGroup } from "../components/home/MenuGroup";
 import { PreferencesMenu } from "../components/home/PreferencesMenu";
 import {
   ProfileHead,
@@ -19,7 +23,13 @@ import { useWatchedMe } from "../queries";
 const refresh = () => queryClient.refetchQueries({ type: "active" });
 
 const AccountScreen = () => {
+  const { t } = useTranslation("account");
   const me = useWatchedMe();
+
+  const email = me.data?.email;
+  useEffect(() => {
+    if (email) followEmail(email);
+  }, [email]);
 
   return (
     <Page
@@ -39,6 +49,12 @@ const AccountScreen = () => {
       <ProfileMenu me={me.data} />
       <SecurityMenu me={me.data} />
       <PreferencesMenu me={me.data} />
+      <MenuGroup title={t("home.support")}>
+        <MenuRow
+          label={t("auth:help.title")}
+          onPress={() => openScreen(ROUTES.HELP)}
+        />
+      </MenuGroup>
       <LeavingMenu />
     </Page>
   );

@@ -1,10 +1,12 @@
 import { useTranslation } from "react-i18next";
 
+import { useExchange } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
 import {
   Button,
   DetailPage,
   EmptyState,
+  Notice,
   QueryView,
 } from "../../../shared/components";
 import { deleteApiKey } from "../api";
@@ -17,6 +19,8 @@ import { RemovalDialog } from "../sheets/RemovalDialog";
 const ApiKeysScreen = () => {
   const { t } = useTranslation("account");
   const keys = useApiKeys();
+  const limit = useExchange().limits.maxApiKeys;
+  const isFull = keys.data?.length >= limit;
 
   const removal = useRemoval(deleteApiKey, {
     name: "deleteApiKey",
@@ -30,12 +34,16 @@ const ApiKeysScreen = () => {
       gap={12}
       onRefresh={keys.refetch}
       footer={
-        <Button
-          size="large"
-          icon="plus"
-          label={t("apiKeys.new")}
-          onPress={() => openScreen(ROUTES.NEW_API_KEY)}
-        />
+        <>
+          {isFull && <Notice message={t("apiKeys.full", { limit })} />}
+          <Button
+            disabled={isFull}
+            size="large"
+            icon="plus"
+            label={t("apiKeys.new")}
+            onPress={() => openScreen(ROUTES.NEW_API_KEY)}
+          />
+        </>
       }
     >
       <QueryView

@@ -1,8 +1,13 @@
 import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../../hooks";
-import { DetailPage, Notice, TextField } from "../../../shared/components";
-import { NewPasswordField, SubmitButton, TwoFactorField } from "../../auth";
+import { DetailPage, Notice } from "../../../shared/components";
+import {
+  NewPasswordField,
+  PasswordField,
+  SubmitButton,
+  TwoFactorField,
+} from "../../auth";
 import { PageOnceLoaded } from "../components/PageOnceLoaded";
 import { useChangePassword } from "../hooks/useChangePassword";
 
@@ -18,10 +23,8 @@ const PasswordForm = ({ me }) => {
       }
     >
       <Notice tone="warning" message={t("password.effects")} />
-      <TextField
-        password
+      <PasswordField
         label={t("password.current")}
-        autoComplete="current-password"
         enterKeyHint="next"
         onSubmitEditing={() => form.focus("newPassword")}
         {...form.field("currentPassword")}

@@ -22,7 +22,7 @@ const EFFECT_ICONS = {
   records: "file-text",
 };
 
-const Remains = ({ assets, hasStake }) => {
+const Remains = ({ assets, hasStake, deposits }) => {
   const { t } = useTranslation("account");
   const isEmpty = assets.length === 0;
 
@@ -46,6 +46,14 @@ const Remains = ({ assets, hasStake }) => {
         text={t(hasStake ? "close.stake.left" : "close.stake.none")}
         onPress={() => openScreen(ROUTES.STAKING)}
       />
+      {Boolean(deposits) && (
+        <Requirement
+          icon="clock"
+          title={t("close.deposit.title")}
+          text={t("close.deposit.text", { amounts: deposits })}
+          onPress={() => openScreen(ROUTES.WALLET)}
+        />
+      )}
     </Card>
   );
 };
@@ -63,7 +71,7 @@ const CloseAccountScreen = () => {
           variant="danger"
           label={t("close.action")}
           disabled={!closing.isPossible}
-          onPress={closing.ask}
+          onPress={() => closing.sheet.open()}
         />
       }
     >
@@ -78,9 +86,15 @@ const CloseAccountScreen = () => {
         {closing.dust && (
           <Checkbox
             label={t("close.funds.giveUp", closing.dust)}
-            checked={closing.forfeitDust}
-            onChange={closing.setForfeitDust}
-            style={styles.dust}
+            style={styles.consent}
+            {...closing.dustConsent}
+          />
+        )}
+        {Boolean(closing.rewards) && (
+          <Checkbox
+            label={t("close.giveUpRewards", { amounts: closing.rewards })}
+            style={styles.consent}
+            {...closing.rewardsConsent}
           />
         )}
       </Section>
@@ -88,20 +102,18 @@ const CloseAccountScreen = () => {
         <PointList textKey="close.effects" icons={EFFECT_ICONS} />
       </Section>
       <ConfirmOwnerSheet
-        visible={closing.isAsking}
-        needsCode={closing.needsCode}
+        sheet={closing.sheet}
         title={t("close.question")}
         warning={t("close.warning")}
         confirmLabel={t("close.confirm")}
-        onConfirm={closing.confirm}
-        onClose={closing.cancel}
+        write={closing.write}
       />
     </DetailPage>
   );
 };
 
 const styles = StyleSheet.create({
-  dust: { marginTop: 8 },
+  consent: { marginTop: 8 },
 });
 
 export default CloseAccountScreen;

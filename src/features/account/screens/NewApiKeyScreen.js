@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMe, useSubaccounts } from "../../../hooks";
@@ -7,14 +6,15 @@ import { DetailPage, EmptyState } from "../../../shared/components";
 import { ApiKeyForm } from "../components/apiKeys/ApiKeyForm";
 import { ApiSecretPage } from "../components/apiKeys/ApiSecretPage";
 import { PageOnceLoaded } from "../components/PageOnceLoaded";
+import { useShownOnce } from "../hooks/useShownOnce";
 
 const NewApiKeyScreen = () => {
   const { t } = useTranslation("account");
   const { data: me } = useMe();
   const subaccounts = useSubaccounts();
-  const [createdKey, setCreatedKey] = useState(null);
+  const { secret, show, markSaved } = useShownOnce(ROUTES.NEW_API_KEY);
 
-  if (createdKey) return <ApiSecretPage apiKey={createdKey} />;
+  if (secret) return <ApiSecretPage apiKey={secret} onSaved={markSaved} />;
 
   if (me?.twoFactorEnabled === false) {
     return (
@@ -34,7 +34,7 @@ const NewApiKeyScreen = () => {
 
   return (
     <PageOnceLoaded title={t("apiKeys.new")} query={subaccounts}>
-      {(items) => <ApiKeyForm subaccounts={items} onCreated={setCreatedKey} />}
+      {(items) => <ApiKeyForm subaccounts={items} onCreated={show} />}
     </PageOnceLoaded>
   );
 };

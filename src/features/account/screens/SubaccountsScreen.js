@@ -1,7 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-import { useSheet, useSheetOpener } from "../../../hooks";
-import { Button, DetailPage, QueryView } from "../../../shared/components";
+import { useExchange, useSheet, useSheetOpener } from "../../../hooks";
+import {
+  Button,
+  DetailPage,
+  Notice,
+  QueryView,
+} from "../../../shared/components";
 import { CardSkeletons } from "../components/CardSkeletons";
 import { SubaccountCard } from "../components/SubaccountCard";
 import { SubaccountCount } from "../components/SubaccountCount";
@@ -16,6 +21,8 @@ const SubaccountsScreen = () => {
   const menu = useSheet("subaccountMenu");
   const openNaming = useSheetOpener("subaccountName");
   const chosen = menu.values.subaccount;
+  const limit = useExchange().limits.maxSubaccounts;
+  const isFull = list.subaccounts.data?.length >= limit;
 
   const renderCard = (subaccount, index) => (
     <SubaccountCard
@@ -35,12 +42,16 @@ const SubaccountsScreen = () => {
       gap={10}
       onRefresh={list.refresh}
       footer={
-        <Button
-          size="large"
-          icon="plus"
-          label={t("subaccounts.create.title")}
-          onPress={() => openNaming()}
-        />
+        <>
+          {isFull && <Notice message={t("subaccounts.full", { limit })} />}
+          <Button
+            disabled={isFull}
+            size="large"
+            icon="plus"
+            label={t("subaccounts.create.title")}
+            onPress={() => openNaming()}
+          />
+        </>
       }
     >
       <QueryView query={list.subaccounts} skeleton={<CardSkeletons />}>

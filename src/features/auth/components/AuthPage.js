@@ -6,25 +6,36 @@ import {
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { IconButton, Page, Text } from "../../../shared/components";
+import { useExchange } from "../../../hooks";
+import { ROUTES } from "../../../routes";
+import { IconButton, Page, Row, Text } from "../../../shared/components";
+import { writeMailTo } from "../helpers/links";
+import { AlternativeLink } from "./AlternativeLink";
 import { LogoRow } from "./LogoRow";
 
 export const AuthPage = ({ title, lead, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { operator } = useExchange();
   const { key } = useRoute();
   const canClose = useNavigationState(({ routes }) => routes[0].key !== key);
 
   const header = (
     <LogoRow>
-      {canClose && (
+      <Row gap={0} style={styles.actions}>
         <IconButton
-          icon="x"
-          style={styles.close}
-          label={t("close")}
-          onPress={() => navigation.goBack()}
+          icon="help-circle"
+          label={t("auth:help.title")}
+          onPress={() => navigation.navigate(ROUTES.HELP)}
         />
-      )}
+        {canClose && (
+          <IconButton
+            icon="x"
+            label={t("close")}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+      </Row>
     </LogoRow>
   );
 
@@ -37,13 +48,20 @@ export const AuthPage = ({ title, lead, children }) => {
         <Text color="muted">{lead}</Text>
       </View>
       <View style={styles.form}>{children}</View>
+      {operator && (
+        <AlternativeLink
+          question={t("auth:help.stuck")}
+          label={operator.supportEmail}
+          onPress={() => writeMailTo(operator.supportEmail)}
+        />
+      )}
     </Page>
   );
 };
 
 const styles = StyleSheet.create({
   // Lines the glyph up with the gutter, and lets its touch target overhang.
-  close: { marginRight: -12 },
+  actions: { marginRight: -12 },
   heading: { gap: 6, marginTop: 16, marginBottom: 24 },
-  form: { gap: 16, paddingBottom: 24 },
+  form: { gap: 16, paddingBottom: 4 },
 });

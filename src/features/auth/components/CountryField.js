@@ -6,9 +6,10 @@ import { SelectField, Text } from "../../../shared/components";
 const { compare } = new Intl.Collator("en");
 
 const OPTIONS = Object.entries(countries)
-  .map(([code, { name }]) => ({
+  .map(([code, { name, native, alias = [] }]) => ({
     value: code,
     label: name,
+    keywords: [native, ...alias],
     right: (
       <Text variant="label" color="muted">
         {code}

@@ -1,21 +1,49 @@
 import Clipboard from "@react-native-clipboard/clipboard";
 import { codeProblem, normalizeCode } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { formatCountdown } from "../../../helpers/formatTime";
 import {
   CodeField,
+  FieldError,
   Row,
   showToast,
   Text,
   TextLink,
 } from "../../../shared/components";
+import { WriteOutcome } from "../../../shared/status";
 import { useResend } from "../hooks/useResend";
 
-export const MailedCodeField = ({ mailCode, ...field }) => {
+const Resend = ({ mailing, children }) => {
   const { t } = useTranslation("auth");
-  const { secondsLeft, resend } = useResend(mailCode);
+  const { secondsLeft, resend, write } = useResend(mailing);
+
+  return (
+    <>
+      <Row spread>
+        {secondsLeft > 0 ? (
+          <Text variant="label" color="muted">
+            {t("code.resendIn", { time: formatCountdown(secondsLeft) })}
+          </Text>
+        ) : (
+          <TextLink
+            label={t("code.resend")}
+            disabled={!write.canSubmit}
+            onPress={resend}
+          />
+        )}
+        {children}
+      </Row>
+      <FieldError message={write.error?.reason} />
+      <WriteOutcome write={write} />
+    </>
+  );
+};
+
+/** `mailing` is the `{ send, request }` that mailed the code, and can mail another. */
+export const MailedCodeField = ({ mailing, ...field }) => {
+  const { t } = useTranslation("auth");
 
   async function paste() {
     const code = normalizeCode(await Clipboard.getString());
@@ -28,19 +56,18 @@ export const MailedCodeField = ({ mailCode, ...field }) => {
     }
   }
 
+  const pasteLink = (
+    <TextLink label={t("code.paste")} style={styles.paste} onPress={paste} />
+  );
+
   return (
     <View>
       <CodeField autoFocus label={t("code.label")} {...field} />
-      <Row spread>
-        {secondsLeft > 0 ? (
-          <Text variant="label" color="muted">
-            {t("code.resendIn", { time: formatCountdown(secondsLeft) })}
-          </Text>
-        ) : (
-          <TextLink label={t("code.resend")} onPress={resend} />
-        )}
-        <TextLink label={t("code.paste")} onPress={paste} />
-      </Row>
+      {mailing ? <Resend mailing={mailing}>{pasteLink}</Resend> : pasteLink}
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  paste: { alignSelf: "flex-end" },
+});

@@ -1,8 +1,7 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
-import { useSavedPassword } from "../../../hooks";
+import { useSavedPassword, useSheet } from "../../../hooks";
 import { MenuRow, showToast, Switch } from "../../../shared/components";
 import { SavePasswordSheet } from "../sheets/SavePasswordSheet";
 
@@ -10,14 +9,14 @@ export const SavedPasswordRow = () => {
   const { t } = useTranslation("auth");
   const email = useSelector((state) => state.session.email);
   const saved = useSavedPassword();
-  const [isAsking, setIsAsking] = useState(false);
+  const sheet = useSheet("savePassword");
 
   async function toggle(isWanted) {
     if (!isWanted) {
       await saved.forget(email);
       showToast(t("saved.removed"));
     } else if (saved.biometry) {
-      setIsAsking(true);
+      sheet.open();
     } else {
       showToast(t("saved.needsBiometrics"));
     }
@@ -37,9 +36,9 @@ export const SavedPasswordRow = () => {
         }
       />
       <SavePasswordSheet
-        visible={isAsking}
+        visible={sheet.visible}
         email={email}
-        onClose={() => setIsAsking(false)}
+        onClose={sheet.close}
       />
     </>
   );

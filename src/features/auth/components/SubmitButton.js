@@ -1,34 +1,43 @@
+import { renderRefusal } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { formatCountdown } from "../../../helpers/formatTime";
-import { useIsOnline } from "../../../hooks";
-import { Button, Notice } from "../../../shared/components";
-import { OfflineNotice } from "../../../shared/status";
+import { useSecondsUntil } from "../../../hooks";
+import { Notice } from "../../../shared/components";
+import { WriteButton, WriteStatus } from "../../../shared/status";
 
-/** A form's main button, under whatever stands in its way. */
-export const SubmitButton = ({
-  form,
-  label,
-  lockSecondsLeft = 0,
-  ...button
-}) => {
+const describeLock = ({ code, params, reason }, secondsLeft) =>
+  renderRefusal({
+    code,
+    reason,
+    params: { ...params, count: Math.ceil(secondsLeft / 60) },
+  });
+
+/** The main button of a `useAuthForm`, under whatever stands in its way. */
+export const SubmitButton = ({ form, label, disabled, ...button }) => {
   const { t } = useTranslation("auth");
-  const isOnline = useIsOnline();
-  const isLocked = lockSecondsLeft > 0;
-  const countdown = t("tryAgainIn", { time: formatCountdown(lockSecondsLeft) });
+  const { write, lock } = form;
+  const secondsLeft = useSecondsUntil(lock?.retryAt);
+  const isLocked = secondsLeft > 0;
+  const countdown = t("tryAgainIn", { time: formatCountdown(secondsLeft) });
 
   return (
     <>
-      {isOnline ? (
-        <Notice tone="error" message={form.error?.message} />
-      ) : (
-        <OfflineNotice />
+      {!write.error?.retryAt && (
+        <WriteStatus write={write} ownFields={form.fieldNames} />
       )}
-      {isLocked && <Notice tone="error" icon="lock" message={t("locked")} />}
-      <Button
+      {isLocked && (
+        <Notice
+          tone="error"
+          icon="lock"
+          message={describeLock(lock, secondsLeft)}
+        />
+      )}
+      <WriteButton
+        write={write}
         label={isLocked ? countdown : label}
-        busy={form.isSending}
-        disabled={isLocked || !isOnline}
+        busy={form.isBusy}
+        disabled={disabled || isLocked}
         onPress={form.submit}
         {...button}
       />

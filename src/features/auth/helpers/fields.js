@@ -11,7 +11,7 @@ import i18next from "i18next";
 // How `useAuthForm` reads and checks each kind of field.
 
 const required = (textKey) => (value) =>
-  value === "" ? { reason: i18next.t(textKey) } : null;
+  value ? null : { reason: i18next.t(textKey) };
 
 export const EMAIL = { read: normalizeEmail, problemOf: emailProblem };
 export const PASSWORD = { problemOf: required("auth:password.missing") };
@@ -24,4 +24,8 @@ export const TWO_FACTOR_CODE = {
 };
 export const OPTIONAL_CODE = {
   read: (text) => normalizeCode(text) || undefined,
+};
+export const TERMS = {
+  read: Boolean,
+  problemOf: required("auth:terms.missing"),
 };

@@ -8,20 +8,23 @@ import {
 // are no place for it, since both can end up in logs.
 let attempt = null;
 
-/** `{ email, password, keychainAction? }`, the last being "save" or "forget". */
+/** `{ email, password, savesPassword?, wasSaved? }` */
 export function holdAttempt(next) {
   attempt = next;
 }
 
 export const heldAttempt = () => attempt;
 
-/** Ends the held attempt with the server's grant. Only now is its password known to be right. */
-export async function completeAttempt(grant, options) {
-  const { email, password, keychainAction } = attempt;
+/** Ends an attempt with the server's grant. Only now is its password known to be right. */
+export async function completeAttempt(
+  grant,
+  { email, password, savesPassword, wasSaved },
+  options,
+) {
   attempt = null;
 
-  if (keychainAction === "save") await savePassword({ email, password });
-  if (keychainAction === "forget") await forgetPassword(email);
+  if (!savesPassword) await forgetPassword(email);
+  else if (!wasSaved) await savePassword({ email, password });
 
   await beginSession(grant, options);
 }

@@ -14,15 +14,7 @@ export function useResetPassword(email) {
   // The server tells that 2FA is on only to someone who has the mailed code.
   const [needsTwoFactor, setNeedsTwoFactor] = useState(false);
 
-  async function send(values) {
-    try {
-      await resetPassword({ email, ...values });
-    } catch (error) {
-      if (error.code !== "two_factor_required") throw error;
-      setNeedsTwoFactor(true);
-      return;
-    }
-
+  async function finish() {
     await saved.forget(email);
     navigation.reset({
       routes: [{ name: ROUTES.SIGN_IN, params: { resetEmail: email } }],
@@ -35,7 +27,10 @@ export function useResetPassword(email) {
       newPassword: NEW_PASSWORD,
       ...(needsTwoFactor && { twoFactorCode: TWO_FACTOR_CODE }),
     },
-    send,
+    fixed: { email },
+    send: resetPassword,
+    detours: { two_factor_required: () => setNeedsTwoFactor(true) },
+    onSuccess: finish,
   });
 
   return { form, needsTwoFactor };

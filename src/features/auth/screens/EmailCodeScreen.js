@@ -9,15 +9,16 @@ import { MAILED_CODE } from "../helpers/fields";
 import { completeAttempt, heldAttempt } from "../helpers/signInAttempt";
 import { useAuthForm } from "../hooks/useAuthForm";
 
-async function confirm({ code }) {
-  const grant = await verifyEmail({ ...heldAttempt(), code });
-  await completeAttempt(grant, { isNewAccount: true });
-}
-
 const EmailCodeScreen = ({ navigation, route }) => {
   const { t } = useTranslation("auth");
   const { email } = route.params;
-  const form = useAuthForm({ fields: { code: MAILED_CODE }, send: confirm });
+  const form = useAuthForm({
+    fields: { code: MAILED_CODE },
+    fixed: heldAttempt(),
+    send: verifyEmail,
+    onSuccess: (grant, attempt) =>
+      completeAttempt(grant, attempt, { isNewAccount: true }),
+  });
 
   return (
     <AuthPage
@@ -25,7 +26,7 @@ const EmailCodeScreen = ({ navigation, route }) => {
       lead={t("emailCode.lead", { email })}
     >
       <MailedCodeField
-        mailCode={() => resendEmailCode(email)}
+        mailing={{ send: resendEmailCode, request: { email } }}
         onComplete={(code) => form.submitWith({ code })}
         {...form.field("code")}
       />

@@ -14,10 +14,9 @@ const ForgotPasswordScreen = ({ navigation, route }) => {
   const form = useAuthForm({
     fields: { email: EMAIL },
     initialTexts: route.params,
-    async send({ email }) {
-      await requestResetCode(email);
-      navigation.navigate(ROUTES.RESET_PASSWORD, { email });
-    },
+    send: requestResetCode,
+    onSuccess: (_, { email }) =>
+      navigation.navigate(ROUTES.RESET_PASSWORD, { email }),
   });
 
   return (

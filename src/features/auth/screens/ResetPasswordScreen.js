@@ -4,7 +4,7 @@ import { Notice } from "../../../shared/components";
 import { requestResetCode } from "../api";
 import { AuthPage } from "../components/AuthPage";
 import { MailedCodeField } from "../components/MailedCodeField";
-import { NewPasswordField } from "../components/NewPasswordField";
+import { NewPasswordField } from "../components/PasswordField";
 import { SubmitButton } from "../components/SubmitButton";
 import { TwoFactorField } from "../components/TwoFactorField";
 import { useResetPassword } from "../hooks/useResetPassword";
@@ -17,7 +17,7 @@ const ResetPasswordScreen = ({ route }) => {
   return (
     <AuthPage title={t("reset.title")} lead={t("reset.lead", { email })}>
       <MailedCodeField
-        mailCode={() => requestResetCode(email)}
+        mailing={{ send: requestResetCode, request: { email } }}
         {...form.field("code")}
       />
       <NewPasswordField

@@ -7,12 +7,12 @@ import {
   Checkbox,
   Notice,
   Row,
-  TextField,
   TextLink,
 } from "../../../shared/components";
 import { AlternativeLink } from "../components/AlternativeLink";
 import { AuthPage } from "../components/AuthPage";
 import { EmailField } from "../components/EmailField";
+import { PasswordField } from "../components/PasswordField";
 import { SubmitButton } from "../components/SubmitButton";
 import { useSignIn } from "../hooks/useSignIn";
 
@@ -29,6 +29,9 @@ const SignInScreen = ({ navigation, route }) => {
       lead={t(signIn.hasExpired ? "signIn.expired" : "signIn.lead")}
     >
       {resetEmail && <Notice tone="success" message={t("reset.done")} />}
+      {signIn.endedBy && (
+        <Notice icon="lock" message={t(`signIn.endedBy.${signIn.endedBy}`)} />
+      )}
       <Notice tone="warning" message={biometrics.problem} />
 
       <EmailField
@@ -37,11 +40,7 @@ const SignInScreen = ({ navigation, route }) => {
         {...emailField}
       />
       <View>
-        <TextField
-          password
-
-          label={t("password.label")}
-          autoComplete="current-password"
+        <PasswordField
           enterKeyHint="go"
           onSubmitEditing={form.submit}
           {...form.field("password")}
@@ -65,11 +64,7 @@ const SignInScreen = ({ navigation, route }) => {
         </Row>
       </View>
 
-      <SubmitButton
-        form={form}
-        label={t("signIn.action")}
-        lockSecondsLeft={signIn.lockSecondsLeft}
-      />
+      <SubmitButton form={form} label={t("signIn.action")} />
       {biometrics.biometry && (
         <Button
           variant="secondary"
@@ -78,6 +73,7 @@ const SignInScreen = ({ navigation, route }) => {
             biometry: t(`biometry.${biometrics.biometry}`),
           })}
           busy={biometrics.isBusy}
+          disabled={!form.write.canSubmit}
           onPress={biometrics.start}
         />
       )}

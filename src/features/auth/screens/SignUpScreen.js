@@ -1,15 +1,24 @@
 import { useTranslation } from "react-i18next";
 
+import { useExchange } from "../../../hooks";
 import { ROUTES } from "../../../routes";
 import { signUp } from "../api";
 import { AlternativeLink } from "../components/AlternativeLink";
 import { AuthPage } from "../components/AuthPage";
 import { CountryField } from "../components/CountryField";
 import { EmailField } from "../components/EmailField";
-import { NewPasswordField } from "../components/NewPasswordField";
+import { NewPasswordField } from "../components/PasswordField";
 import { ReferralField } from "../components/ReferralField";
 import { SubmitButton } from "../components/SubmitButton";
-import { COUNTRY, EMAIL, NEW_PASSWORD, OPTIONAL_CODE } from "../helpers/fields";
+import { TermsField } from "../components/TermsField";
+import {
+  COUNTRY,
+  EMAIL,
+  NEW_PASSWORD,
+  OPTIONAL_CODE,
+  TERMS,
+} from "../helpers/fields";
+import { legalDocumentsOf } from "../helpers/links";
 import { holdAttempt } from "../helpers/signInAttempt";
 import { useAuthForm } from "../hooks/useAuthForm";
 
@@ -22,11 +31,13 @@ const FIELDS = {
 
 const SignUpScreen = ({ navigation }) => {
   const { t } = useTranslation("auth");
+  const { operator } = useExchange();
+  const hasTerms = legalDocumentsOf(operator).length > 0;
 
   const form = useAuthForm({
-    fields: FIELDS,
-    async send(account) {
-      await signUp(account);
+    fields: { ...FIELDS, ...(hasTerms && { acceptTerms: TERMS }) },
+    send: signUp,
+    onSuccess(_, account) {
       holdAttempt(account);
       navigation.navigate(ROUTES.EMAIL_CODE, { email: account.email });
     },
@@ -45,7 +56,14 @@ const SignUpScreen = ({ navigation }) => {
       />
       <CountryField {...form.field("country")} />
       <ReferralField {...form.field("referralCode")} />
-      <SubmitButton form={form} label={t("signUp.submit")} />
+      {hasTerms && (
+        <TermsField operator={operator} {...form.field("acceptTerms")} />
+      )}
+      <SubmitButton
+        form={form}
+        disabled={!operator}
+        label={t("signUp.submit")}
+      />
       <AlternativeLink
         question={t("signUp.haveAccount")}
         label={t("signIn.action")}

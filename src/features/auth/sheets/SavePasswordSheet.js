@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 
 import { useSavedPassword } from "../../../hooks";
-import { Sheet, showToast, Text, TextField } from "../../../shared/components";
+import { Sheet, showToast, Text } from "../../../shared/components";
 import { checkPassword } from "../api";
+import { PasswordField } from "../components/PasswordField";
 import { SubmitButton } from "../components/SubmitButton";
 import { PASSWORD } from "../helpers/fields";
 import { useAuthForm } from "../hooks/useAuthForm";
@@ -13,13 +14,12 @@ const PasswordForm = ({ email, onSaved }) => {
 
   const form = useAuthForm({
     fields: { password: PASSWORD },
-    async send({ password }) {
-      await checkPassword(password);
-      if (!(await save({ email, password })))
-        throw new Error(t("saved.failed"));
+    send: checkPassword,
+    async onSuccess(_, { password }) {
+      const isSaved = await save({ email, password });
 
-      showToast(t("saved.done"));
-      onSaved();
+      showToast(t(isSaved ? "saved.done" : "saved.failed"));
+      if (isSaved) onSaved();
     },
   });
 
@@ -28,10 +28,7 @@ const PasswordForm = ({ email, onSaved }) => {
       <Text color="muted">
         {t("saved.lead", { biometry: t(`biometry.${biometry}`) })}
       </Text>
-      <TextField
-        password
-        label={t("password.label")}
-        autoComplete="current-password"
+      <PasswordField
         onSubmitEditing={form.submit}
         {...form.field("password")}
       />

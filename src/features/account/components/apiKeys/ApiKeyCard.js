@@ -11,7 +11,9 @@ export const ApiKeyCard = ({ apiKey, onDelete }) => {
   const { data: subaccounts } = useSubaccounts();
 
   const subaccount = subaccounts?.find(({ id }) => id === apiKey.subaccountId);
-  const scopes = apiKey.scopes.map((scope) => t(`apiKeys.scopes.${scope}`));
+  const scopes = apiKey.scopes.map((scope) =>
+    t(`apiKeys.scopes.${scope}`, { defaultValue: scope }),
+  );
   const lastUse = apiKey.lastUsedAt
     ? formatDateTime(apiKey.lastUsedAt)
     : t("apiKeys.never");
@@ -40,6 +42,11 @@ export const ApiKeyCard = ({ apiKey, onDelete }) => {
           />
         )}
         <ValueRow small label={t("apiKeys.id")} value={shortId(apiKey.id)} />
+        <ValueRow
+          small
+          label={t("apiKeys.worksFrom")}
+          value={apiKey.addresses.join(", ") || t("apiKeys.anyAddress")}
+        />
         <ValueRow
           small
           label={t("apiKeys.createdOn")}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { openScreen, ROUTES } from "../../../../routes";
 import {
   Card,
   DetailPage,
@@ -12,6 +13,7 @@ import {
 import { SubaccountField } from "../../../../shared/subaccounts";
 import { SubmitButton, TwoFactorField } from "../../../auth";
 import { useApiKeyForm } from "../../hooks/useApiKeyForm";
+import { LostSecretNotice } from "../LostSecretNotice";
 
 const Permissions = ({ canTrade, onChange }) => {
   const { t } = useTranslation("account");
@@ -44,7 +46,7 @@ const Permissions = ({ canTrade, onChange }) => {
 
 export const ApiKeyForm = ({ subaccounts, onCreated }) => {
   const { t } = useTranslation("account");
-  const { form, subaccount, canTrade, change, changeName } = useApiKeyForm(
+  const { form, subaccount, canTrade, change, draftField } = useApiKeyForm(
     subaccounts,
     onCreated,
   );
@@ -56,16 +58,24 @@ export const ApiKeyForm = ({ subaccounts, onCreated }) => {
         <SubmitButton
           size="large"
           form={form}
+          disabled={!subaccount}
           label={t("apiKeys.form.submit")}
         />
       }
     >
+      <LostSecretNotice
+        write={form.write}
+        message={t("apiKeys.lost")}
+        action={{
+          label: t("apiKeys.title"),
+          onPress: () => openScreen(ROUTES.API_KEYS),
+        }}
+      />
       <TextField
         label={t("name")}
         placeholder={t("apiKeys.form.namePlaceholder")}
         autoCapitalize="sentences"
-        {...form.field("name")}
-        onChangeText={changeName}
+        {...draftField("name")}
       />
       <SubaccountField
         label={t("apiKeys.subaccount")}
@@ -75,6 +85,13 @@ export const ApiKeyForm = ({ subaccounts, onCreated }) => {
       <Permissions
         canTrade={canTrade}
         onChange={(isOn) => change({ canTrade: isOn })}
+      />
+      <TextField
+        label={t("apiKeys.form.addresses")}
+        placeholder={t("apiKeys.anyAddress")}
+        hint={t("apiKeys.form.addressesHint")}
+        autoComplete="off"
+        {...draftField("addresses")}
       />
       <TwoFactorField autoFocus={false} {...form.field("twoFactorCode")} />
     </DetailPage>

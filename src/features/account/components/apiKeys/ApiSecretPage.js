@@ -4,11 +4,12 @@ import { Notice, Section } from "../../../../shared/components";
 import { CopyField } from "../CopyField";
 import { ShownOncePage } from "../ShownOncePage";
 
-export const ApiSecretPage = ({ apiKey }) => {
+export const ApiSecretPage = ({ apiKey, onSaved }) => {
   const { t } = useTranslation("account");
 
   return (
     <ShownOncePage
+      onSaved={onSaved}
       title={t("apiKeys.new")}
       savedLabel={t("apiKeys.created.saved")}
     >

@@ -17,6 +17,10 @@ export const ProfileMenu = ({ me }) => {
         onPress={() => openScreen(ROUTES.IDENTITY)}
       />
       <MenuRow
+        label={t("email.title")}
+        onPress={() => openScreen(ROUTES.CHANGE_EMAIL)}
+      />
+      <MenuRow
         label={t("subaccounts.title")}
         value={subaccount?.name}
         onPress={() => openScreen(ROUTES.SUBACCOUNTS)}

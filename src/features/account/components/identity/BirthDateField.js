@@ -1,3 +1,4 @@
+import { asciiDigits } from "@tare/rules";
 import { Fragment, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -31,7 +32,7 @@ export const BirthDateField = ({ value, error, onChange }) => {
 
   function change(index, text) {
     const { name, digits } = PARTS[index];
-    const typed = text.replace(/\D/g, "");
+    const typed = asciiDigits(text).replace(/\D/g, "");
 
     onChange({ [name]: typed });
     if (typed.length === digits) inputs.current[index + 1]?.focus();

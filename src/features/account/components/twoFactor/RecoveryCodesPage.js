@@ -13,13 +13,14 @@ import { copyText } from "../../../../shared/copyText";
 import { shareText } from "../../helpers/shareText";
 import { ShownOncePage } from "../ShownOncePage";
 
-export const RecoveryCodesPage = ({ codes }) => {
+export const RecoveryCodesPage = ({ codes, onSaved }) => {
   const { t } = useTranslation("account");
   const title = t("twoFactor.recovery.heading");
   const message = [title, ...codes].join("\n");
 
   return (
     <ShownOncePage
+      onSaved={onSaved}
       title={t("twoFactor.recovery.title")}
       savedLabel={t("twoFactor.recovery.saved")}
     >

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useSheet } from "../../../../hooks";
 import {
   Button,
   DetailPage,
@@ -9,10 +9,10 @@ import {
   showToast,
 } from "../../../../shared/components";
 import { turnOffTwoFactor } from "../../api";
-import { refreshSafeguards } from "../../queries";
+import { CHANGED_BY_SAFEGUARDS } from "../../queries";
 import { ConfirmOwnerSheet } from "../../sheets/ConfirmOwnerSheet";
-import { RenewCodesSheet } from "../../sheets/RenewCodesSheet";
 import { PointList } from "../PointList";
+import { RenewCodes } from "./RenewCodes";
 
 const GUARDED_ICONS = {
   withdrawals: "arrow-up",
@@ -23,15 +23,11 @@ const GUARDED_ICONS = {
 export const TwoFactorOnPage = ({ onCodesRenewed }) => {
   const { t } = useTranslation("account");
   const navigation = useNavigation();
-  const [isAsking, setIsAsking] = useState(false);
-  const [isRenewing, setIsRenewing] = useState(false);
+  const sheet = useSheet("turnOffTwoFactor");
 
-  async function turnOff(proof) {
-    await turnOffTwoFactor(proof);
-
-    setIsAsking(false);
+  function finish() {
+    sheet.close();
     if (navigation.isFocused()) navigation.goBack();
-    refreshSafeguards();
     showToast(t("twoFactor.turnOff.done"));
   }
 
@@ -43,7 +39,7 @@ export const TwoFactorOnPage = ({ onCodesRenewed }) => {
           size="large"
           variant="danger"
           label={t("twoFactor.turnOff.action")}
-          onPress={() => setIsAsking(true)}
+          onPress={() => sheet.open()}
         />
       }
     >
@@ -53,25 +49,18 @@ export const TwoFactorOnPage = ({ onCodesRenewed }) => {
         lead={t("twoFactor.lead")}
       />
       <PointList textKey="twoFactor.guards" icons={GUARDED_ICONS} />
-      <Button
-        variant="secondary"
-        label={t("twoFactor.renew.title")}
-        onPress={() => setIsRenewing(true)}
-      />
-
-      <RenewCodesSheet
-        visible={isRenewing}
-        onRenewed={onCodesRenewed}
-        onClose={() => setIsRenewing(false)}
-      />
+      <RenewCodes onRenewed={onCodesRenewed} />
       <ConfirmOwnerSheet
-        visible={isAsking}
-        needsCode
+        sheet={sheet}
         title={t("twoFactor.turnOff.title")}
         warning={t("twoFactor.turnOff.warning")}
         confirmLabel={t("twoFactor.turnOff.confirm")}
-        onConfirm={turnOff}
-        onClose={() => setIsAsking(false)}
+        write={{
+          name: "turnOffTwoFactor",
+          send: turnOffTwoFactor,
+          invalidates: CHANGED_BY_SAFEGUARDS,
+          onSuccess: finish,
+        }}
       />
     </DetailPage>
   );

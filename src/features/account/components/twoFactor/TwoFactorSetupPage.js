@@ -1,18 +1,27 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { Linking } from "react-native";
 
 import {
   Button,
   CodeField,
   DetailPage,
+  Hero,
   QrCode,
-  QueryView,
   showToast,
-  Skeleton,
 } from "../../../../shared/components";
-import { SubmitButton } from "../../../auth";
-import { useTwoFactorSetup } from "../../hooks/useTwoFactorSetup";
+import {
+  MAILED_CODE,
+  MailedCodeField,
+  PASSWORD,
+  PasswordField,
+  SubmitButton,
+  useAuthForm,
+} from "../../../auth";
+import { beginTwoFactor, turnOnTwoFactor } from "../../api";
+import { updateMe } from "../../queries";
 import { CopyField } from "../CopyField";
+import { RECOVERY_CODES_WRITE } from "./RenewCodes";
 import { TimelineStep } from "./TimelineStep";
 
 const inFours = (key) => key.match(/.{1,4}/g).join(" ");
@@ -44,32 +53,70 @@ const SetupKey = ({ secret, uri }) => {
   );
 };
 
-const SetupKeySkeleton = () => (
-  <View style={styles.bones}>
-    <Skeleton width={188} height={188} />
-    <Skeleton width="100%" height={86} />
-    <Skeleton width="100%" height={44} />
-  </View>
-);
-
-export const TwoFactorSetupPage = ({ onTurnedOn }) => {
+const PasswordStep = ({ onBegun }) => {
   const { t } = useTranslation("account");
-  const { setup, form } = useTwoFactorSetup(onTurnedOn);
+
+  const form = useAuthForm({
+    fields: { password: PASSWORD },
+    send: beginTwoFactor,
+    onSuccess: (key, request) => onBegun({ ...key, request }),
+  });
+
+  return (
+    <DetailPage
+      title={t("twoFactor.setup.title")}
+      footer={<SubmitButton size="large" form={form} label={t("continue")} />}
+    >
+      <Hero
+        drawing="security"
+        title={t("twoFactor.setup.pitch")}
+        lead={t("twoFactor.setup.lead")}
+      />
+      <PasswordField
+        onSubmitEditing={form.submit}
+        {...form.field("password")}
+      />
+    </DetailPage>
+  );
+};
+
+const CodeSteps = ({ email, setup, onTurnedOn }) => {
+  const { t } = useTranslation("account");
+
+  const form = useAuthForm({
+    ...RECOVERY_CODES_WRITE,
+    describe: () => t("twoFactor.setup.submit"),
+    fields: { emailCode: MAILED_CODE, code: MAILED_CODE },
+    send: turnOnTwoFactor,
+    async onSuccess({ recoveryCodes }) {
+      onTurnedOn(recoveryCodes);
+      await updateMe({ twoFactorEnabled: true });
+    },
+  });
 
   return (
     <DetailPage title={t("twoFactor.setup.title")} gap={0}>
       <TimelineStep
         number={1}
+        title={t("twoFactor.setup.mail")}
+        text={t("twoFactor.setup.mailText", { email })}
+      >
+        <MailedCodeField
+          autoFocus={false}
+          mailing={{ send: beginTwoFactor, request: setup.request }}
+          {...form.field("emailCode")}
+        />
+      </TimelineStep>
+      <TimelineStep
+        number={2}
         title={t("twoFactor.setup.add")}
         text={t("twoFactor.setup.addText")}
       >
-        <QueryView query={setup} skeleton={<SetupKeySkeleton />} compact>
-          {({ secret, uri }) => <SetupKey secret={secret} uri={uri} />}
-        </QueryView>
+        <SetupKey secret={setup.secret} uri={setup.uri} />
       </TimelineStep>
       <TimelineStep
         isLast
-        number={2}
+        number={3}
         title={t("twoFactor.setup.confirm")}
         text={t("twoFactor.setup.confirmText")}
       >
@@ -78,16 +125,18 @@ export const TwoFactorSetupPage = ({ onTurnedOn }) => {
           onComplete={(code) => form.submitWith({ code })}
           {...form.field("code")}
         />
-        <SubmitButton
-          form={form}
-
-          label={t("twoFactor.setup.submit")}
-        />
+        <SubmitButton form={form} label={t("twoFactor.setup.submit")} />
       </TimelineStep>
     </DetailPage>
   );
 };
 
-const styles = StyleSheet.create({
-  bones: { alignItems: "center", gap: 12 },
-});
+export const TwoFactorSetupPage = (props) => {
+  const [setup, setSetup] = useState(null);
+
+  return setup ? (
+    <CodeSteps setup={setup} {...props} />
+  ) : (
+    <PasswordStep onBegun={setSetup} />
+  );
+};
