@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { normalizeEmail } from "@tare/rules";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
@@ -13,7 +14,11 @@ export async function startMailCatcher({
   async function keep(stream, { envelope }) {
     const { subject, text } = await simpleParser(stream);
     messages.unshift(
-      ...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text })),
+      ...envelope.rcptTo.map(({ address }) => ({
+        to: normalizeEmail(address),
+        subject,
+        text,
+      })),
     );
     messages.splice(KEPT_MESSAGES);
     onMessage?.(messages[0]);

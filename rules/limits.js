@@ -4,6 +4,8 @@ import { REFERRAL_DAYS, REFERRAL_SHARE, UNSTAKE_COOLDOWN_MS } from "./tiers.js";
 /** For each user, main included. */
 export const MAX_SUBACCOUNTS = 10;
 
+export const MAX_API_KEYS = 20;
+
 /** For each subaccount, waiting stops included. */
 export const MAX_OPEN_ORDERS = 500;
 
@@ -14,6 +16,7 @@ export const MAX_UNSTAKES = 100;
 export const STATED_LIMITS = {
   maxSubaccounts: MAX_SUBACCOUNTS,
   maxSubaccountNameLength: MAX_SUBACCOUNT_NAME_LENGTH,
+  maxApiKeys: MAX_API_KEYS,
   maxOpenOrders: MAX_OPEN_ORDERS,
   maxUnstakes: MAX_UNSTAKES,
   unstakeCooldownMs: UNSTAKE_COOLDOWN_MS,

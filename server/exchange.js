@@ -35,7 +35,6 @@ import {
   createAlerts,
   createMail,
   createNotices,
-  createNotifyUser,
   noticeJobs,
 } from "./outbox/index.js";
 import { serveRealtime } from "./realtime/index.js";
@@ -83,7 +82,6 @@ function createContext({ config, clock, role, logDestination }) {
   context.tokens = createAccessTokens(context);
   context.operators = createOperators(context);
   context.notices = createNotices(context);
-  context.notifyUser = createNotifyUser(context);
   context.alertOperator = createAlerts(context);
   context.engine = (ENGINE_BY_ROLE[role] ?? createSequencer)(context);
   context.markets = createMarketView(context);

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider, useSelector } from "react-redux";
 
+import { AppLock } from "./features/auth";
 import { usePreference } from "./hooks";
 import { ROUTES } from "./routes";
 import RootNavigator from "./navigation/RootNavigator";
@@ -69,10 +70,12 @@ const Launch = ({ pushService }) => {
 
   return (
     <ThemeProvider preference={theme}>
-      <CrashBoundary>
-        <Screens />
-      </CrashBoundary>
-      <RootedWarning />
+      <AppLock>
+        <CrashBoundary>
+          <Screens />
+        </CrashBoundary>
+        <RootedWarning />
+      </AppLock>
     </ThemeProvider>
   );
 };

@@ -7,6 +7,10 @@ const DEFAULTS = {
   PROXY_HOPS: "0",
   MAIL_FROM: "tare@example.com",
   OPERATOR_EMAIL: "operator@example.com",
+  OPERATOR_NAME: "Tare Sandbox",
+  SUPPORT_EMAIL: "support@example.com",
+  TERMS_URL: "https://example.com/terms",
+  PRIVACY_URL: "https://example.com/privacy",
 };
 
 /** Starts the real server on the simulated services. The result is the `sandbox` that the other files take. */

@@ -1,6 +1,6 @@
 import { toPlainParams } from "@tare/rules";
 import { formatJson } from "../formats.js";
-import { letterOf, lettersOf, selectReaders } from "./letters.js";
+import { letterOf, lettersOf } from "./letters.js";
 import { PRIORITY } from "./mail.js";
 
 export { createAlerts } from "./alerts.js";
@@ -55,10 +55,3 @@ export function createNotices(context) {
 
   return { send, mailTo };
 }
-
-export const createNotifyUser =
-  ({ db, mail }) =>
-  async ({ userId, subject, text }, tx = db) => {
-    const [{ email }] = await selectReaders(tx, [userId]);
-    await mail.queue({ to: email, subject, text }, tx);
-  };

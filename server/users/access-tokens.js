@@ -1,5 +1,6 @@
 import { keyAddressTest, MINUTE_MS, Refusal, SECOND_MS } from "@tare/rules";
 import { createSigner, createVerifier } from "fast-jwt";
+import { tokenSecretsOf } from "../secrets.js";
 
 const LIFETIME_MS = 15 * MINUTE_MS;
 // Covers a token issued while its session was ending, and clocks that differ between machines.
@@ -27,17 +28,24 @@ export function requireListedAddress({ addresses }, readAddress) {
 
 // fast-jwt's own cache hashes the token at every use, which is a twelfth of an order's cost. That would hide nothing
 // here: whoever can read this memory finds the signing key in it.
-function createClaimsReader(key) {
+function createClaimsReader(keys) {
   const claimsByToken = new Map();
   // Expiry is judged at each use, by our clock.
-  const verify = createVerifier({
-    key,
-    algorithms: ["HS256"],
-    ignoreExpiration: true,
-  });
+  const [verify, verifyPrevious] = keys.map((key) =>
+    createVerifier({ key, algorithms: ["HS256"], ignoreExpiration: true }),
+  );
+
+  function verifyByEither(token) {
+    try {
+      return verify(token);
+    } catch (error) {
+      if (!verifyPrevious) throw error;
+      return verifyPrevious(token);
+    }
+  }
 
   function verifyAndKeep(token) {
-    const claims = verify(token);
+    const claims = verifyByEither(token);
 
     if (claimsByToken.size >= CACHED_TOKENS) claimsByToken.clear();
     claimsByToken.set(token, claims);
@@ -53,9 +61,9 @@ function createClaimsReader(key) {
  * that have ended for as long as their tokens could live.
  */
 export function createAccessTokens({ config, clock, db, bus }) {
-  const key = config.TOKEN_SECRET;
-  const sign = createSigner({ key, algorithm: "HS256" });
-  const readClaims = createClaimsReader(key);
+  const keys = tokenSecretsOf(config);
+  const sign = createSigner({ key: keys[0], algorithm: "HS256" });
+  const readClaims = createClaimsReader(keys);
 
   const endedAtMs = new Map();
   const listeners = [];

@@ -18,7 +18,7 @@ const LOCK_CODES = {
 
 function tooMany(code, untilMs, nowMs) {
   const minutes = Math.ceil((untilMs - nowMs) / MINUTE_MS);
-  return new TimedRefusal(code, { minutes }, untilMs);
+  return new TimedRefusal(code, { count: minutes }, untilMs);
 }
 
 /** Holds the counter's row until the transaction ends, so that parallel attempts take turns. */

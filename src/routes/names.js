@@ -7,6 +7,7 @@ export const ROUTES = {
   FORGOT_PASSWORD: "ForgotPassword",
   RESET_PASSWORD: "ResetPassword",
   WELCOME: "Welcome",
+  HELP: "Help",
 
   MARKETS: "Markets",
   MARKET_DETAIL: "MarketDetail",
@@ -37,6 +38,10 @@ export const ROUTES = {
   IDENTITY_FORM: "IdentityForm",
   TWO_FACTOR: "TwoFactor",
   CHANGE_PASSWORD: "ChangePassword",
+  CHANGE_EMAIL: "ChangeEmail",
+  PHRASE: "Phrase",
+  SECURITY_LOG: "SecurityLog",
+  LOCK_ACCOUNT: "LockAccount",
   DEVICES: "Devices",
   API_KEYS: "ApiKeys",
   NEW_API_KEY: "NewApiKey",

@@ -7,5 +7,11 @@ export { wordNotice } from "./notices/wording";
 export { queryClient } from "./query/queryClient";
 export { CHANGED_BY_TRADING, queryKeys } from "./query/queryKeys";
 export { api } from "./session/api";
-export { beginSession, endSession, readDeviceToken } from "./session/session";
+export {
+  beginSession,
+  endSession,
+  expireSession,
+  followEmail,
+  readDeviceToken,
+} from "./session/session";
 export { CODE_FIELD } from "./writes/writes";

@@ -17,6 +17,7 @@ export const preferences = createRecord("preferences", {
   hideBalances: false,
   hideZeroBalances: false,
   onboardingSeen: false,
+  appLock: false,
   // Whose password the keychain holds. Reading the entry itself would ask for biometrics.
   savedPasswordEmail: null,
 });

@@ -10,6 +10,7 @@ export const ACCESSIBLE = {
 
 export const ACCESS_CONTROL = {
   BIOMETRY_ANY: "BiometryAny",
+  BIOMETRY_ANY_OR_DEVICE_PASSCODE: "BiometryAnyOrDevicePasscode",
   BIOMETRY_CURRENT_SET: "BiometryCurrentSet",
 };
 
@@ -41,6 +42,9 @@ const keyOf = (service = "") => `keychain:${service}`;
 
 export const getSupportedBiometryType = async () =>
   phone.biometrics === "absent" ? null : BIOMETRY_TYPE.FACE_ID;
+
+export const isPasscodeAuthAvailable = async () =>
+  phone.biometrics !== "absent";
 
 export async function setGenericPassword(
   username,

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import {
   apiKeyNameProblem,
   keyAddressProblem,
+  MAX_API_KEYS,
   MAX_KEY_ADDRESSES,
   normalizeKeyAddress,
   normalizeName,
@@ -24,14 +25,12 @@ import {
   spendTwoFactorCode,
 } from "../../users/index.js";
 
-const MAX_KEYS = 20;
-
 async function requireRoomForKey(db, userId, subaccountId) {
   await findLiveSubaccounts(db, userId, subaccountId);
 
   const keys = await listApiKeys(db, userId);
-  if (keys.length >= MAX_KEYS) {
-    throw new Refusal("api_key_limit", { max: MAX_KEYS });
+  if (keys.length >= MAX_API_KEYS) {
+    throw new Refusal("api_key_limit", { max: MAX_API_KEYS });
   }
 }
 

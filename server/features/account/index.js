@@ -1,7 +1,6 @@
-import { HOUR_MS } from "@tare/rules";
 import { apiKeyRoutes } from "./api-keys.js";
 import { closingRoutes } from "./closing.js";
-import { deleteOldPhotos, kycRoutes } from "./kyc.js";
+import { kycRoutes } from "./kyc.js";
 import { meRoutes } from "./me.js";
 import { protectionRoutes } from "./protection.js";
 import { statusRoutes } from "./status.js";
@@ -14,12 +13,5 @@ export const accountFeature = (context) => ({
     ...closingRoutes(context),
     ...apiKeyRoutes(context),
     ...kycRoutes(context),
-  ],
-  jobs: [
-    {
-      name: "delete-old-photos",
-      everyMs: HOUR_MS,
-      run: (signal) => deleteOldPhotos(context, signal),
-    },
   ],
 });

@@ -1,7 +1,6 @@
 import {
   asciiDigits,
   dateOfBirthProblem,
-  DAY_MS,
   DOCUMENT_PHOTOS,
   legalNameProblem,
   MAX_PHOTO_BYTES,
@@ -10,14 +9,12 @@ import {
   Refusal,
 } from "@tare/rules";
 import { z } from "zod";
-import { deleteInSteps } from "../../database/pruning.js";
+
 import { input } from "../../http/index.js";
 import { loadUser, User } from "../../users/index.js";
 
 // Three photos, each a third larger in base64, and room for the rest of the form.
 const MAX_BODY_BYTES = 4 * MAX_PHOTO_BYTES + 1024 * 1024;
-
-const PHOTOS_PER_STEP = 20;
 
 // Some encoders break base64 into lines.
 const photo = input.ruled(photoProblem, (base64) => base64.replace(/\s/g, ""));
@@ -57,22 +54,6 @@ async function submitIdentity(context, { caller: { userId }, body, commit }) {
       );
     }
     return loadUser(context, userId, tx);
-  });
-}
-
-/** Laws differ on how long these must be kept, so nothing goes until the operator names a time. */
-export async function deleteOldPhotos({ db, clock, config }, signal) {
-  const days = config.IDENTITY_RETENTION_DAYS;
-  if (days === undefined) return;
-
-  await deleteInSteps(db, {
-    table: "kyc_photos",
-    where: `submission_id IN (
-      SELECT kyc.id FROM kyc_submissions kyc JOIN users ON users.id = user_id WHERE closed_at <= $1
-    )`,
-    values: [new Date(clock.now() - days * DAY_MS)],
-    rowsPerStep: PHOTOS_PER_STEP,
-    signal,
   });
 }
 

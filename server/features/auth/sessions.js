@@ -1,6 +1,6 @@
 import { createHmac, randomUUID, timingSafeEqual } from "node:crypto";
 import { DAY_MS, Refusal } from "@tare/rules";
-import { hashToken, randomToken } from "../../secrets.js";
+import { hashToken, randomToken, tokenSecretsOf } from "../../secrets.js";
 import { sessionOver } from "../../users/access-tokens.js";
 import { trustSessionDevice } from "../../users/devices.js";
 import { endSessions } from "../../users/ending.js";
@@ -12,9 +12,9 @@ export const REFRESH_LIFETIME_MS = 30 * DAY_MS;
 export const invalidCredentials = () => new Refusal("invalid_credentials");
 
 // A refresh token is a signed session id and generation. None is stored, yet any old one is recognised.
-function signRefreshToken({ TOKEN_SECRET }, sessionId, generation) {
+function signRefreshToken(secret, sessionId, generation) {
   const claim = `${sessionId}.${generation}`;
-  const signature = createHmac("sha256", TOKEN_SECRET)
+  const signature = createHmac("sha256", secret)
     .update(`refresh ${claim}`)
     .digest("base64url");
   return `${claim}.${signature}`;
@@ -22,16 +22,23 @@ function signRefreshToken({ TOKEN_SECRET }, sessionId, generation) {
 
 function readRefreshToken(config, token) {
   const [sessionId, generation] = token.split(".");
-  const genuine = signRefreshToken(config, sessionId, generation);
+  const isSignedWith = (secret) =>
+    timingSafeEqual(
+      hashToken(token),
+      hashToken(signRefreshToken(secret, sessionId, generation)),
+    );
 
-  if (!timingSafeEqual(hashToken(token), hashToken(genuine)))
-    throw sessionOver();
+  if (!tokenSecretsOf(config).some(isSignedWith)) throw sessionOver();
   return { sessionId, generation: Number(generation) };
 }
 
 const issueTokens = ({ config, tokens }, caller, generation) => ({
   accessToken: tokens.issue(caller),
-  refreshToken: signRefreshToken(config, caller.sessionId, generation),
+  refreshToken: signRefreshToken(
+    config.TOKEN_SECRET,
+    caller.sessionId,
+    generation,
+  ),
 });
 
 /** For a login whose password, and 2FA code if one was due, have been checked. */

@@ -28,13 +28,32 @@ const App = z.object({
   androidUrl: z.url().nullable(),
 });
 
+const Operator = z.object({
+  name: z.string(),
+  supportEmail: z.string(),
+  termsUrl: z.url().nullable(),
+  privacyUrl: z.url().nullable(),
+});
+
 export const exchangeRoute = ({ config }) => ({
   method: "GET",
   path: "/exchange",
-  summary: "Show the fee tiers, the limits and the oldest app that may be used",
+  summary:
+    "Show the operator, the fee tiers, the limits and the oldest app that may be used",
   access: "public",
-  response: z.object({ tiers: z.array(Tier), limits: Limits, app: App }),
+  response: z.object({
+    tiers: z.array(Tier),
+    limits: Limits,
+    app: App,
+    operator: Operator,
+  }),
   handler: () => ({
+    operator: {
+      name: config.OPERATOR_NAME,
+      supportEmail: config.SUPPORT_EMAIL,
+      termsUrl: config.TERMS_URL ?? null,
+      privacyUrl: config.PRIVACY_URL ?? null,
+    },
     tiers: TIERS,
     limits: STATED_LIMITS,
     app: {

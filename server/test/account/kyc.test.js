@@ -161,7 +161,7 @@ test("a closed account's photos go after the operator's retention time, and nobo
 
   async function photosAfter(timeMs) {
     exchange.clock.advance(timeMs);
-    await exchange.context.jobs.runNow("delete-old-photos");
+    await exchange.context.jobs.runNow("prune-photos");
 
     const opened = await Promise.all(
       users.map(({ id }) => exchange.operator.get(`/admin/kyc/${id}`)),

@@ -161,3 +161,20 @@ test("expired sessions, sign-ups, codes and counts are deleted", async () => {
     );
   }
 });
+
+test("a new token secret signs nobody out while the previous one is set", async () => {
+  const [ana, bo] = [await exchange.createUser(), await exchange.createUser()];
+  const { environment } = exchange;
+
+  environment.PREVIOUS_TOKEN_SECRET = environment.TOKEN_SECRET;
+  environment.TOKEN_SECRET = "n".repeat(32);
+  await exchange.restart();
+  assert.equal(await use(ana.accessToken), "200");
+  const { body: renewed } = await refresh(ana.refreshToken);
+
+  delete environment.PREVIOUS_TOKEN_SECRET;
+  await exchange.restart();
+  assert.equal(await outcomeOf(refresh(renewed.refreshToken)), "200");
+  assert.equal(await use(bo.accessToken), "401 unauthorized");
+  assert.equal(await outcomeOf(refresh(bo.refreshToken)), "401 unauthorized");
+});

@@ -28,8 +28,9 @@ test("the fifth wrong password locks sign-in for 15 minutes, which further tries
   await guess(ana.email, 1);
   assert.deepEqual((await signIn(ana.email)).body, {
     code: "sign_in_locked",
-    params: { minutes: 1 },
-    reason: "Too many wrong passwords. Try again in 1 min.",
+    params: { count: 1 },
+    reason:
+      "Too many wrong passwords, so sign-in is locked for one more minute.",
     retryAt,
   });
 

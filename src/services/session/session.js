@@ -1,5 +1,6 @@
 import { sessionExpired, signedIn, signedOut, store } from "../../store";
 import { readSecret, writeSecret } from "../device/keychain";
+import { forgetPassword, movePassword } from "../device/savedPassword";
 import { queryClient } from "../query/queryClient";
 import { queryKeys } from "../query/queryKeys";
 import { eraseCache } from "../query/storedCache";
@@ -26,6 +27,19 @@ export async function beginSession(grant, { isNewAccount = false } = {}) {
   store.dispatch(signedIn({ userId, email, isNewAccount }));
 }
 
+/** What this phone keeps under the user's address moves with it. */
+export async function followEmail(email) {
+  const { userId, email: oldEmail } = getTokens() ?? {};
+  if (!userId || email === oldEmail) return;
+
+  store.dispatch(signedIn({ userId, email }));
+  movePassword(oldEmail, email);
+  await setTokens({ ...getTokens(), email });
+
+  const deviceToken = await readDeviceToken(oldEmail);
+  if (deviceToken) await writeSecret(deviceTokenName(email), deviceToken);
+}
+
 async function leave(action) {
   const erasingTokens = setTokens(undefined);
   store.dispatch(action);
@@ -34,8 +48,14 @@ async function leave(action) {
 }
 
 /** The server ended the session, with a refusal's `code`. If the user can return, their place and forms wait. */
-export const expireSession = (code) =>
-  leave(FINAL_ENDINGS.includes(code) ? signedOut(code) : sessionExpired());
+export async function expireSession(code) {
+  const { email } = store.getState().session;
+
+  await leave(
+    FINAL_ENDINGS.includes(code) ? signedOut(code) : sessionExpired(),
+  );
+  if (code === "account_closed") await forgetPassword(email);
+}
 
 /** The user ended the session. Leaving never waits for the network. */
 export async function endSession() {

@@ -58,6 +58,7 @@ export { Section } from "./layout/Section";
 export { TabPages } from "./layout/TabPages";
 
 export { Dialog } from "./overlays/Dialog";
+export { OverlaysHiddenContext } from "./overlays/OverlayTurn";
 export { Sheet } from "./overlays/Sheet";
 export { showToast } from "../../services";
 

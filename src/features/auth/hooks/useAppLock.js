@@ -13,9 +13,12 @@ const selectIsGuarded = (state) =>
 
 /** The phone's clock can be set back, and the steady one stops while the phone sleeps. */
 function startStopwatch() {
-  const [wallMs, steadyMs] = [Date.now(), performance.now()];
+  const [wallMs, steadyMs] = [Date.now(), globalThis.performance.now()];
   return () =>
-    Math.max(Math.abs(Date.now() - wallMs), performance.now() - steadyMs);
+    Math.max(
+      Math.abs(Date.now() - wallMs),
+      globalThis.performance.now() - steadyMs,
+    );
 }
 
 function onLongAbsence(listener) {

@@ -75,6 +75,8 @@ export function useAuthForm({
   useEffect(() => inputs.current[refusedField]?.focus(), [refusedField]);
 
   function change(name, text) {
+    if (write.isUnsettled) return;
+
     setTexts((others) => ({ ...others, [name]: text }));
     setProblems((others) => ({ ...others, [name]: undefined }));
     write.clearError();

@@ -34,6 +34,9 @@ function createQueue() {
 
 const QueueContext = createContext(createQueue());
 
+/** Overlays have windows of their own, which nothing in the app can cover. */
+export const OverlaysHiddenContext = createContext(false);
+
 /** True from the start of this overlay's turn to the end of its closing animation. */
 function useTurn(visible) {
   const queue = useContext(QueueContext);
@@ -77,6 +80,7 @@ function useTurn(visible) {
  * it closes it keeps its last content, so its owner may clear the data at once.
  */
 export const OverlayTurn = ({ visible, children }) => {
+  const isHidden = useContext(OverlaysHiddenContext);
   const hasTurn = useTurn(visible);
   const [innerQueue] = useState(createQueue);
   const lastShown = useRef(children);
@@ -85,7 +89,7 @@ export const OverlayTurn = ({ visible, children }) => {
     if (visible) lastShown.current = children;
   });
 
-  if (!hasTurn) return null;
+  if (!hasTurn || isHidden) return null;
 
   return (
     <QueueContext value={innerQueue}>
