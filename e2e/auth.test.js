@@ -59,6 +59,8 @@ test("sign-up explains each refusal, keeps the form, and stays signed in", async
   await tap("Create account");
   await see("A password needs at least one digit.");
   await see("Choose the country where you live.");
+  await see("Tick this box to create an account.");
+  await control("checkbox", /^I accept the terms/).click();
 
   await type("Password", account.password);
   await tap("Country, Where you live");
@@ -85,6 +87,11 @@ test("sign-up explains each refusal, keeps the form, and stays signed in", async
   const { user } = await sandbox.api.post("/auth/login", account);
   assert.equal(user.country, "PT");
   assert.equal(user.referredBy, friend.id);
+
+  const { acceptedTerms } = await sandbox.operator.get(
+    `/admin/users/${user.id}`,
+  );
+  assert.equal(acceptedTerms.termsUrl, "https://example.com/terms");
 });
 
 test("acceptance 2: after a relaunch, biometrics sign in with the saved password", async (t) => {

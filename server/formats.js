@@ -18,6 +18,3 @@ export const formatJson = (value) =>
   JSON.stringify(value, (_, part) =>
     typeof part === "bigint" ? formatUnits(part) : part,
   );
-
-/** The body of a mail. A part that is missing leaves no gap. */
-export const paragraphs = (...texts) => texts.filter(Boolean).join("\n\n");

@@ -63,8 +63,15 @@ test("a refused password change keeps the saved password", async () => {
   expect(await unlockPassword()).toEqual({ email, password: PASSWORD });
 });
 
+async function beginTwoFactor() {
+  const stack = await openAccountScreen(ROUTES.TWO_FACTOR);
+  await type("Password", PASSWORD);
+  await tap("Continue");
+  return stack;
+}
+
 test("the 2FA key stays the same when a reconnect refetches everything", async () => {
-  await openAccountScreen(ROUTES.TWO_FACTOR);
+  await beginTwoFactor();
   await screen.findByText(/^JBSW Y3DP/);
 
   await act(() => queryClient.invalidateQueries());
@@ -73,7 +80,8 @@ test("the 2FA key stays the same when a reconnect refetches everything", async (
 });
 
 test("recovery codes can be shared, and cannot be left before they are saved", async () => {
-  const { goBack } = await openAccountScreen(ROUTES.TWO_FACTOR);
+  const { goBack } = await beginTwoFactor();
+  await type("Email code", CODE);
   await type("2FA code", CODE);
 
   await tap("Share");
@@ -102,6 +110,7 @@ test("without 2FA, a new API key leads to setting it up", async () => {
 test("a new API key can only read, unless trading is switched on", async () => {
   await openAccountScreen(ROUTES.NEW_API_KEY, GUARDED_USER);
   await type("Name", " Tax  tool ");
+  await type("Allowed IP addresses", "203.0.113.7, 10.0.0.0/8");
   await type("2FA code", CODE);
 
   await tap("Create key");
@@ -111,6 +120,7 @@ test("a new API key can only read, unless trading is switched on", async () => {
     name: "Tax tool",
     subaccountId: "1",
     scopes: ["read"],
+    addresses: ["203.0.113.7", "10.0.0.0/8"],
     twoFactorCode: CODE,
   });
 });

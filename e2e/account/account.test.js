@@ -53,7 +53,7 @@ test("2FA is turned on with the copied key, and off with a recovery code", async
   const user = await sandbox.createUser();
   const page = await open(t, user, "Two-factor authentication");
 
-  const { recoveryCodes } = await setUpTwoFactor(page, sandbox);
+  const { recoveryCodes } = await setUpTwoFactor(page, sandbox, user);
   assert.equal(new Set(recoveryCodes).size, 10);
 
   await tap(page, "Two-factor authentication On");

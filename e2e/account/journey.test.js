@@ -38,7 +38,7 @@ test("a new user verifies, sets up 2FA, transfers and withdraws, and a failed wi
   await shown(page, "You’re verified").waitFor();
 
   await tap(page, /^Turn on 2FA/);
-  const { secret } = await setUpTwoFactor(page, sandbox);
+  const { secret } = await setUpTwoFactor(page, sandbox, user);
   await shown(page, "You’re verified").waitFor();
   await tap(page, "Back");
 

@@ -35,6 +35,7 @@ async function installAndSignUp(t, { email, referralCode }) {
   await control(page, "radio", /Portugal/).click();
   await button(page, "Invited by a friend?").click();
   await field(page, "Referral code").fill(referralCode);
+  await page.getByRole("checkbox", { name: /^I accept/ }).click();
   await button(page, "Create account").click();
 
   await field(page, "Email code").waitFor();

@@ -13,7 +13,7 @@ const DIGEST_MS = { fills: 5 * MINUTE_MS };
 
 const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);
 
-export const selectReaders = (db, userIds) =>
+const selectReaders = (db, userIds) =>
   db.rows(
     "SELECT id, email, language, anti_phishing_phrase, notifications FROM users WHERE id = ANY($1)",
     [userIds],

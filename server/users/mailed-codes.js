@@ -37,7 +37,8 @@ export async function mailCode(context, tx, { params, ...wanted }) {
 
   await context.notices.mailTo(
     {
-      to: wanted.email, kind: wanted.purpose,
+      to: wanted.email,
+      kind: wanted.purpose,
       params: { ...params, code, minutes: LIFETIME_MINUTES },
     },
     tx,

@@ -60,7 +60,10 @@ export async function replaceEmail(context, tx, actor, { newEmail }) {
   );
   const params = { oldEmail, newEmail, hours: WITHDRAWAL_HOLD_HOURS };
 
-  await context.notices.mailTo({ to: oldEmail, userId: actor.userId, kind: "email_replaced", params }, tx);
+  await context.notices.mailTo(
+    { to: oldEmail, userId: actor.userId, kind: "email_replaced", params },
+    tx,
+  );
   await tx.query("UPDATE users SET email = $2 WHERE id = $1", [
     actor.userId,
     newEmail,

@@ -30,8 +30,12 @@ export const codeOf = async (sandbox, secret) =>
   (await sandbox.control.post("/two-factor-code", { secret })).code;
 
 /** Goes from the 2FA set-up page to its end. */
-export async function setUpTwoFactor(page, sandbox) {
+export async function setUpTwoFactor(page, sandbox, { email, password }) {
+  await fill(page, "Password", password);
+  await tap(page, "Continue");
+
   const secret = await copyWith(page, "Copy setup key");
+  await fill(page, "Email code", await sandbox.mailedCode(email));
   await fill(page, "2FA code", await codeOf(sandbox, secret));
 
   const copied = await copyWith(page, "Copy");

@@ -32,6 +32,7 @@ test("a key's secret is shown once, and buys a token for its subaccount and scop
     keyId: id,
     subaccountId: Number(ana.subaccountId),
     scopes: ["read", "trade"],
+    addresses: [],
   });
 
   const now = new Date(exchange.clock.now()).toISOString();

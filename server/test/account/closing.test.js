@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { audit } from "../../audit/index.js";
 import { HOUSE_ACCOUNT_IDS } from "../../engine/index.js";
-import { assertHas, PASSWORD, startExchange } from "../support/index.js";
+import { assertHas } from "../support/assertions.js";
+import { PASSWORD, startExchange } from "../support/index.js";
 import { fund, listSolMarkets, setIndex } from "../support/trading.js";
 
 // With one connection, any code that waits for a second while it holds the first would hang.

@@ -3,7 +3,12 @@ import { test } from "node:test";
 import { utcDay } from "@tare/rules";
 import { assertHas } from "../support/assertions.js";
 import { PASSWORD } from "../support/index.js";
-import { balanceOf, depositAddress, openExchange, syncCustody } from "../wallet/support.js";
+import {
+  balanceOf,
+  depositAddress,
+  openExchange,
+  syncCustody,
+} from "../wallet/support.js";
 
 const exchange = await openExchange();
 const PROOF = { password: PASSWORD };
@@ -11,14 +16,25 @@ const PROOF = { password: PASSWORD };
 test("an account does not close while a deposit confirms, whatever is given up", async () => {
   const ana = await exchange.createUser();
   const incoming = { asset: "USDT", amount: "250" };
-  exchange.custodian.deposit({ ...(await depositAddress(ana, "USDT")), ...incoming, blocksToConfirm: 1 });
+  exchange.custodian.deposit({
+    ...(await depositAddress(ana, "USDT")),
+    ...incoming,
+    blocksToConfirm: 1,
+  });
   await syncCustody(exchange);
 
   assertHas(await ana.get("/me/incoming"), { confirmingDeposits: [incoming] });
-  assertHas(await ana.refused.delete("/me", { ...PROOF, forfeitDust: true, forfeitRewards: true }), {
-    code: "deposit_confirming",
-    params: incoming,
-  });
+  assertHas(
+    await ana.refused.delete("/me", {
+      ...PROOF,
+      forfeitDust: true,
+      forfeitRewards: true,
+    }),
+    {
+      code: "deposit_confirming",
+      params: incoming,
+    },
+  );
 
   exchange.custodian.mineBlock();
   await syncCustody(exchange);
@@ -43,9 +59,20 @@ test("unpaid rebates, today's from friends included, are named before they are g
   assertHas(await ana.refused.delete("/me", proof), {
     code: "rewards_unpaid",
     field: "forfeitRewards",
-    params: { case: "two_assets", asset: "TARE", amount: "812.5", otherAsset: "USDT", otherAmount: "2" },
+    params: {
+      case: "two_assets",
+      asset: "TARE",
+      amount: "812.5",
+      otherAsset: "USDT",
+      otherAmount: "2",
+    },
   });
   await ana.delete("/me", { ...proof, forfeitRewards: true });
 
-  assertHas(await exchange.api.refused.post("/auth/refresh", { refreshToken: ana.refreshToken }), { status: 401, code: "account_closed" });
+  assertHas(
+    await exchange.api.refused.post("/auth/refresh", {
+      refreshToken: ana.refreshToken,
+    }),
+    { status: 401, code: "account_closed" },
+  );
 });

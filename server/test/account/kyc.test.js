@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { DAY_MS, MAX_PHOTO_BYTES } from "@tare/rules";
+import { assertHas } from "../support/assertions.js";
 import {
-  assertHas,
   IDENTITY,
   inParallel,
   PASSWORD,

@@ -41,11 +41,11 @@ test("a reset clears the lock, ends every session and mails the user", async () 
     await outcomeOf(signIn(ana, PASSWORD)),
     "401 invalid_credentials",
   );
-  assert.equal(await outcomeOf(signIn(ana, newPassword)), "200");
   assert.equal(
     (await exchange.mailTo(ana.email))[0].subject,
-    "Your password was changed",
+    "Your password was reset",
   );
+  assert.equal(await outcomeOf(signIn(ana, newPassword)), "200");
 });
 
 test("a reset still asks for 2FA, and the mailed code survives the question", async () => {

@@ -84,6 +84,10 @@ test("a stranger's sign-up for the address cannot clear the count", async () => 
   await guess(ana.email, 4);
   assert.equal(
     await outcomeOf(signIn(ana.email, password)),
+    "422 email_not_verified",
+  );
+  assert.equal(
+    await outcomeOf(signIn(ana.email, "a fifth guess")),
     "423 sign_in_locked",
   );
 });

@@ -29,6 +29,8 @@ const BY_FIELD = {
   phrase: "Blue kettle",
   emailCode: "123456",
   code: "123456",
+  ids: ["1"],
+  enabled: true,
   secret: "unknown",
   key: "never-sent",
   tickSize: "0.01",

@@ -44,8 +44,9 @@ const OptionRow = ({ option, isChosen, onPress }) => (
 
 const SearchableOptions = ({ options, renderOption }) => {
   const [search, setSearch] = useState("");
-  const matches = options.filter(({ value, label, description }) =>
-    matchesSearch(search, label, description, value),
+  const matches = options.filter(
+    ({ value, label, description, keywords = [] }) =>
+      matchesSearch(search, label, description, value, ...keywords),
   );
 
   return (
