@@ -18,6 +18,7 @@ const NotificationsScreen = () => {
           <NotificationTable saved={notifications} disabled={!isOnline} />
         )}
       </QueryView>
+      <Notice icon="bell" message={t("inbox:keepsAll")} />
       <Notice icon="shield" message={t("notifications.security")} />
     </DetailPage>
   );

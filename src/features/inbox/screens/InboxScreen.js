@@ -27,10 +27,10 @@ const FILTERS = {
   all: {},
   unread: { unread: true },
   risk: { topic: "risk" },
+  security: { topic: "security" },
   fills: { topic: "fills" },
   funds: { topic: "funds" },
   rewards: { topic: "rewards" },
-  security: { topic: "security" },
 };
 
 const renderNotice = ({ item }) => <NoticeCard notice={item} />;
