@@ -47,7 +47,7 @@ export function useCloseForm(sheet) {
   const { text, percent } = sizeOf(form.draft, size);
   const quantity = positiveUnits(text);
   const { refusal, ...preview } =
-    !block && quantity ? previewClose(quantity, context) : {};
+    visible && !block && quantity ? previewClose(quantity, context) : {};
 
   // This phone's copy of the book may be missing or old, and must never keep anyone in a position. So only a
   // bad quantity blocks a close, and the server judges the rest.
