@@ -6,7 +6,6 @@ import { groupBy } from "../group-by.js";
 import { PRIORITY } from "./mail.js";
 
 const PARTS = ["title", "subject", "body", "facts", "mail", "footer"];
-const LETTERS_A_TURN = 10;
 
 /** The notices of these topics wait so long for others, and go as one mail. */
 const DIGEST_MS = { fills: 5 * MINUTE_MS };
@@ -125,7 +124,7 @@ export async function lettersOf(context, db, notices) {
         ? digestOf(context, entries)
         : letterOf(context, entries[0]),
     );
-    if (letters.length % LETTERS_A_TURN === 0) await letOthersRun();
+    await letOthersRun();
   }
   return letters;
 }

@@ -4,6 +4,7 @@ import { Engine, HOUSE_ACCOUNT_IDS } from "../../../engine/index.js";
 import { Customer } from "./customer.js";
 import { toDecimals, toUnits } from "./decimals.js";
 import { PERP_SOL, SPOT_SOL, SPOT_TARE } from "./instruments.js";
+import { assertReadsWell } from "./notice-texts.js";
 import { Tables } from "./tables.js";
 
 /** An engine with SOL and TARE listed, seen only through its commands and records. */
@@ -52,6 +53,7 @@ export class Venue {
     const changes = this.#engine.takeChanges();
     this.#tables.store(changes);
     this.#batches.push(changes.records);
+    changes.records.notices.forEach(assertReadsWell);
     if (refusal) throw refusal;
 
     return toDecimals(result);
