@@ -1,5 +1,6 @@
 import { createCheckedClock } from "./clock.js";
 import { requireFitDatabase } from "./database/fitness.js";
+import { identifyDatabase } from "./database/identity.js";
 import { migrate } from "./database/migrate.js";
 import { openDatabase } from "./database/pool.js";
 import { accountFeature } from "./features/account/index.js";
@@ -136,7 +137,7 @@ export function createExchange(options) {
       await clock.start?.();
       await migrate(db, log);
       await vault.open();
-      await nats?.start();
+      await nats?.start(await identifyDatabase(db));
       bus.start();
       await tokens.loadEnded();
       await engine.start();

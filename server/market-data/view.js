@@ -5,6 +5,9 @@ import { Depth } from "./depth.js";
 /** A delta that is this late is not coming: the engine is reloading. */
 const DELTA_PATIENCE_MS = 1000;
 
+/** How long the last books and tickers are shown without an engine. */
+const STALE_AFTER_MS = 5000;
+
 /**
  * This process's copy of the market feed. A market is `{ instrument, prices, day }`, in the engine's units.
  * After a missed event or a new epoch it loads everything afresh.
@@ -16,6 +19,7 @@ export function createMarketView({ engine, log }) {
   let state = null;
   let loading = null;
   let patience = null;
+  let heardAtMs = 0;
 
   function current() {
     if (state) return state;
@@ -59,6 +63,8 @@ export function createMarketView({ engine, log }) {
   }
 
   function follow(event) {
+    heardAtMs = performance.now();
+
     if (loading) {
       heldEvents.push(event);
     } else if (
@@ -104,6 +110,14 @@ export function createMarketView({ engine, log }) {
     all: () => [...current().markets.values()],
     settings: () => current().settings,
     prices: (symbol) => current().markets.get(symbol)?.prices,
+
+    requireLive() {
+      if (
+        performance.now() - heardAtMs > STALE_AFTER_MS &&
+        !engine.isReachable()
+      )
+        throw new Refusal("unavailable", { case: "market_data" });
+    },
 
     /** The book as of its latest delta. */
     book(symbol, levelCount) {

@@ -22,6 +22,7 @@ function securityOf({ protocol, username, password }) {
 export function createNats({ config, log }) {
   const disconnectListeners = [];
   let connection;
+  let prefix;
   let maxPayloadBytes;
   let isConnected = false;
   let lostAtMs = 0;
@@ -54,7 +55,10 @@ export function createNats({ config, log }) {
 
       const parts = splitIntoParts(serialize(message), maxPayloadBytes);
       for (const { data, headers } of parts)
-        connection.publish(subject, data, { headers, reply });
+        connection.publish(prefix + subject, data, {
+          headers,
+          reply: reply && prefix + reply,
+        });
     },
 
     /**
@@ -65,13 +69,18 @@ export function createNats({ config, log }) {
       const join = createPartJoiner();
 
       function receive(part) {
-        if (part.headers?.code === NO_RESPONDERS) return listener(null, part);
+        const envelope = {
+          subject: part.subject.slice(prefix.length),
+          reply: part.reply?.slice(prefix.length),
+        };
+        if (part.headers?.code === NO_RESPONDERS)
+          return listener(null, envelope);
 
         const bytes = join(part);
-        return bytes && listener(deserialize(bytes), part);
+        return bytes && listener(deserialize(bytes), envelope);
       }
 
-      const subscription = connection.subscribe(subject, {
+      const subscription = connection.subscribe(prefix + subject, {
         async callback(error, part) {
           try {
             if (error) throw error;
@@ -84,7 +93,9 @@ export function createNats({ config, log }) {
       return () => subscription.unsubscribe();
     },
 
-    async start() {
+    /** Only processes with the same `exchangeId` hear each other, so a staging copy cannot command the live engine. */
+    async start(exchangeId) {
+      prefix = `tare.${exchangeId}.`;
       connection = await connect({
         name: "tare",
         servers: config.NATS_URL.map(({ host }) => host),

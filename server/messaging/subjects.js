@@ -1,9 +1,10 @@
+// Each comes after the exchange's own prefix.
 export const SUBJECTS = {
-  bus: "tare.bus",
-  events: "tare.events",
+  bus: "bus",
+  events: "events",
 
   /** An engine that has been replaced, and does not know it yet, hears no more commands. */
-  commands: (epoch) => `tare.commands.${epoch}`,
+  commands: (epoch) => `commands.${epoch}`,
 
-  answers: (gatewayId, requestId) => `tare.answers.${gatewayId}.${requestId}`,
+  answers: (gatewayId, requestId) => `answers.${gatewayId}.${requestId}`,
 };

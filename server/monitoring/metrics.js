@@ -5,14 +5,18 @@ const ORDER_COMMANDS = new Set(["placeOrder", "cancelOrder", "batchOrders"]);
 
 // Prometheus sees no increase in a series that first appears at 1, so each of these starts at 0.
 export const ALERT_KINDS = [
+  "clock_wrong",
   "command_set_aside",
   "custody_event_unusable",
   "custody_shortfall",
   "custody_unchecked",
+  "database_refusing",
   "deposit_held",
+  "engine_down",
   "index_stale",
   "insurance_loss",
   "loan_written_off",
+  "proxy_unset",
   "rebate_review",
   "rebates_unpriced",
   "rewards_short",

@@ -90,6 +90,8 @@ export function createMarketChannels(context, io) {
 
   return {
     join(channel, socket) {
+      markets.requireLive();
+
       const message = firstMessage(channel);
       if (message) socket.emit(channel, message);
 

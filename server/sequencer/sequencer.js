@@ -63,15 +63,8 @@ export function createSequencer(context, mayLead = () => true) {
   }
 
   async function keepTryingToTakeOver() {
-    let lastProblem;
-
     while (!epoch && !isStopping) {
-      await tryToTakeOver().catch((err) => {
-        backOff.note(err);
-        if (err.message !== lastProblem)
-          log.error({ err }, "Engine not loaded");
-        lastProblem = err.message;
-      });
+      await tryToTakeOver().catch(backOff.noteFailedLoad);
       if (!epoch) await delay(TAKEOVER_POLL_MS);
     }
   }

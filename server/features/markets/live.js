@@ -13,7 +13,11 @@ export const liveRoutes = (context) => [
     summary: "List every market's prices and its last 24 hours",
     access: "public",
     response: output.list(PriceTick),
-    handler: () => toList(allTickers(context)),
+    handler() {
+      context.markets.requireLive();
+
+      return toList(allTickers(context));
+    },
   },
   {
     method: "GET",
@@ -31,6 +35,7 @@ export const liveRoutes = (context) => [
     }),
     response: Book,
     async handler({ params: { symbol }, query }) {
+      context.markets.requireLive();
       await context.markets.bookCaughtUp(symbol);
 
       return context.markets.book(symbol, query.depth);

@@ -20,7 +20,7 @@ async function connectSender(t, listen) {
   const { url } = await startNats(t);
   const [sender, receiver] = [natsAt(url), natsAt(url)];
   t.after(() => Promise.all([sender.stop(), receiver.stop()]));
-  await Promise.all([sender.start(), receiver.start()]);
+  await Promise.all([sender.start("live"), receiver.start("live")]);
 
   let isHeard = false;
   listen(receiver);
@@ -30,8 +30,24 @@ async function connectSender(t, listen) {
     return isHeard;
   });
 
-  return sender;
+  return { ...sender, url };
 }
+
+test("two exchanges on one NATS do not hear each other", async (t) => {
+  const received = [];
+  const sender = await connectSender(t, (nats) =>
+    nats.listen("news", (message) => received.push(message)),
+  );
+
+  const stranger = natsAt(sender.url);
+  await stranger.start("staging");
+  stranger.send("news", "theirs");
+  await stranger.stop();
+  sender.send("news", "ours");
+
+  await waitFor(() => received.length > 0);
+  assert.deepEqual(received, ["ours"]);
+});
 
 test("a message far over NATS's limit arrives whole and in its turn", async (t) => {
   const received = [];

@@ -98,7 +98,7 @@ test("NATS_URL", async (t) => {
 
   await assertEachConnects("NATS_URL", `nats://${listen}`, (config) => {
     const nats = createNats({ config, log });
-    return nats.start().finally(nats.stop);
+    return nats.start("live").finally(nats.stop);
   });
 });
 

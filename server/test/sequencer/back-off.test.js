@@ -33,3 +33,23 @@ test("reloads wait longer after each refusal of the database, until an engine ha
     [0, 500],
   );
 });
+
+test("an engine that cannot load for 30 s is alerted, without the database", (t) => {
+  const alerts = [];
+  const now = t.mock.method(performance, "now");
+  const backOff = createBackOff({
+    log: { error() {} },
+    alertOperator: ({ kind, direct }) =>
+      alerts.push([performance.now(), kind, direct]),
+  });
+
+  function failAt(timeMs) {
+    now.mock.mockImplementation(() => timeMs);
+    backOff.noteFailedLoad({ code: "ECONNREFUSED" });
+  }
+
+  failAt(0);
+  backOff.noteSuccess();
+  [40_000, 69_999, 70_000].forEach(failAt);
+  assert.deepEqual(alerts, [[70_000, "engine_down", true]]);
+});

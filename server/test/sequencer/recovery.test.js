@@ -171,6 +171,7 @@ test("a second process stands by, and takes over when the first stops", async (t
     clock: exchange.clock,
   });
   await standby.start();
+  const formerUrl = exchange.url;
   exchange.url = standby.url;
 
   try {
@@ -188,6 +189,14 @@ test("a second process stands by, and takes over when the first stops", async (t
       epoch: 2,
       bids: [["99", "3"]],
     });
+
+    const laterMs = performance.now() + 6000;
+    t.mock.method(performance, "now", () => laterMs);
+    for (const path of [`/book/${SPOT}`, "/tickers"])
+      assertHas(await exchange.api.refused.get(formerUrl + path), {
+        status: 503,
+      });
+    t.mock.restoreAll();
   } finally {
     await standby.stop();
   }
