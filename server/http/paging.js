@@ -21,8 +21,14 @@ function decodeCursor(cursor) {
   }
 }
 
-/** The `limit` and `cursor` of a history's query. The cursor parses to the position given to `toPage`. */
-export const paging = (position = z.int().min(0)) => ({
+/**
+ * The `limit` and `cursor` of a history's query. The cursor parses to the position given to `toPage` and, for the
+ * first page, to `start`. Unless told otherwise, that is an id, and the newest come first.
+ */
+export const paging = ({
+  position = z.int().min(0),
+  start = Number.MAX_SAFE_INTEGER,
+} = {}) => ({
   limit: z
     .preprocess(
       (typed) => Number(asciiDigits(String(typed))),
@@ -34,7 +40,8 @@ export const paging = (position = z.int().min(0)) => ({
     .max(256)
     .transform(decodeCursor)
     .refine((value) => position.safeParse(value).success, "cursor")
-    .optional(),
+    .optional()
+    .transform((given) => given ?? start),
 });
 
 /** Makes a page of rows that were selected with `LIMIT limit + 1`. */

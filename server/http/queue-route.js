@@ -8,9 +8,9 @@ export const queueRoute = ({ db }, { path, summary, schema, select }) => ({
   path,
   summary,
   access: "operator",
-  query: z.object(paging()),
+  query: z.object(paging({ start: 0 })),
   response: output.list(schema),
-  async handler({ query: { cursor = 0, limit } }) {
+  async handler({ query: { cursor, limit } }) {
     const rows = await db.rows(
       `SELECT * FROM (${select}) AS waiting WHERE id > $1 ORDER BY id LIMIT $2`,
       [cursor, limit + 1],

@@ -4,7 +4,6 @@ import { onlineManager, useInfiniteQuery } from "@tanstack/react-query";
 import { api, queryClient } from "../services";
 import { firstPageOnly } from "../services/query/storedCache";
 
-const PAGE_SIZE = 50;
 const MOST_LIVE_PAGES = 3;
 
 const itemsOf = ({ pages }) => pages.flatMap((page) => page.items);
@@ -21,8 +20,7 @@ export function usePagedList(queryKey, path, query, options) {
 
   const history = useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam: cursor }) =>
-      api.get(path, { limit: PAGE_SIZE, ...query, cursor }),
+    queryFn: ({ pageParam: cursor }) => api.get(path, { ...query, cursor }),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     select: itemsOf,

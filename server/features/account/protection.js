@@ -26,7 +26,7 @@ const SecurityEvent = z
 async function listEvents(db, userId, { group, limit, cursor }) {
   const rows = await db.rows(
     `SELECT id, kind, params, device, address, by_operator, created_at FROM security_events
-     WHERE user_id = $1 AND ($2::boolean IS NULL OR is_sign_in = $2) AND ($3::bigint IS NULL OR id < $3)
+     WHERE user_id = $1 AND ($2::boolean IS NULL OR is_sign_in = $2) AND id < $3
      ORDER BY id DESC LIMIT $4`,
     [userId, group && group === "sign_ins", cursor, limit + 1],
   );

@@ -17,7 +17,7 @@ const OperatorAction = z
 async function listActions(db, { operator, limit, cursor }) {
   const rows = await db.rows(
     `SELECT id, operator, action, input, outcome, created_at FROM operator_actions
-     WHERE ($1::text IS NULL OR operator = $1) AND ($2::bigint IS NULL OR id < $2)
+     WHERE ($1::text IS NULL OR operator = $1) AND id < $2
      ORDER BY operator_actions.id DESC LIMIT $3`,
     [operator, cursor, limit + 1],
   );

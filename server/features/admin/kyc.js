@@ -34,7 +34,7 @@ const SELECT_SUBMISSIONS = `
          rejection_reason, submitted_at, reviewed_by, reviewed_at
   FROM kyc_submissions kyc JOIN users ON users.id = user_id`;
 
-async function listSubmissions(db, { status, limit, cursor = 0 }) {
+async function listSubmissions(db, { status, limit, cursor }) {
   const rows = await db.rows(
     `${SELECT_SUBMISSIONS} WHERE status = $1 AND kyc.id > $2 ORDER BY kyc.id LIMIT $3`,
     [status, cursor, limit + 1],
@@ -109,7 +109,10 @@ export const kycRoutes = (context) => [
     path: "/admin/kyc",
     summary: "List identity submissions, oldest first",
     access: "operator",
-    query: z.object({ status: Status.default("pending"), ...paging() }),
+    query: z.object({
+      status: Status.default("pending"),
+      ...paging({ start: 0 }),
+    }),
     response: output.list(Submission),
     handler: ({ query }) => listSubmissions(context.db, query),
   },

@@ -23,7 +23,7 @@ const READ_UP_TO = "(SELECT notices_read_up_to FROM users WHERE id = $1)";
 const IS_UNREAD = `(position > ${READ_UP_TO} AND NOT is_read)`;
 
 async function listNotices(db, userId, query) {
-  const { limit, cursor = Number.MAX_SAFE_INTEGER, topic, kind } = query;
+  const { limit, cursor, topic, kind } = query;
 
   const notices = await db.rows(
     `SELECT *, NOT ${IS_UNREAD} AS read FROM notices

@@ -6,7 +6,7 @@ import { CANDLE_RANGES } from "../../market-data/candles.js";
 import { selectRecords } from "../../records/index.js";
 import { Candle, Funding, Trade, symbolParams } from "./schemas.js";
 
-async function listTrades({ db }, symbol, { limit, cursor = ["infinity", 0] }) {
+async function listTrades({ db }, symbol, { limit, cursor }) {
   const fills = await selectRecords(
     db,
     "fills",
@@ -56,11 +56,7 @@ async function listCandles({ db, clock }, symbol, { range }) {
   return toList(candles);
 }
 
-async function listFundings(
-  { db },
-  symbol,
-  { limit, cursor = Number.MAX_SAFE_INTEGER },
-) {
+async function listFundings({ db }, symbol, { limit, cursor }) {
   const fundings = await selectRecords(
     db,
     "fundings",
@@ -89,12 +85,13 @@ export function historyRoutes(context) {
       path: "/trades/{symbol}",
       summary: "List a market's trades, newest first",
       query: z.object(
-        paging(
-          z.tuple([
+        paging({
+          start: ["infinity", 0],
+          position: z.tuple([
             output.time.refine((time) => Date.parse(time) >= 0),
             z.int(),
           ]),
-        ),
+        }),
       ),
       ...listOf(Trade, listTrades),
     },

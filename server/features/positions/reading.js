@@ -19,10 +19,7 @@ async function listOpen(db, { subaccountId }) {
   return toList(positions);
 }
 
-async function listClosed(
-  db,
-  { subaccountId, limit, cursor = Number.MAX_SAFE_INTEGER },
-) {
+async function listClosed(db, { subaccountId, limit, cursor }) {
   const positions = await selectRecords(
     db,
     "positions",

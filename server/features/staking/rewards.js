@@ -26,11 +26,11 @@ export const reviewNotice = (
   params: { rewardKind: "trade_rebate", date, asset, amount, reviewReason },
 });
 
-async function listRewards(db, userId, { kind, cursor = [], limit }) {
+async function listRewards(db, userId, { kind, cursor, limit }) {
   const [beforeDate, beforeKind] = cursor;
   const rewards = await db.rows(
     `SELECT * FROM rewards
-     WHERE user_id = $1 AND ($2::text IS NULL OR kind = $2) AND ($3::date IS NULL OR (date, kind) < ($3, $4))
+     WHERE user_id = $1 AND ($2::text IS NULL OR kind = $2) AND (date, kind) < ($3, $4)
      ORDER BY date DESC, kind DESC LIMIT $5`,
     [userId, kind, beforeDate, beforeKind, limit + 1],
   );
@@ -65,7 +65,10 @@ export const rewardRoutes = (context) => [
     access: "session",
     query: z.object({
       kind: rewardKind.optional(),
-      ...paging(z.tuple([z.iso.date().regex(/^[1-9]/), rewardKind])),
+      ...paging({
+        start: ["infinity", ""],
+        position: z.tuple([z.iso.date().regex(/^[1-9]/), rewardKind]),
+      }),
     }),
     response: output.list(RewardEntry),
     handler: ({ caller, query }) =>

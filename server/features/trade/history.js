@@ -30,12 +30,12 @@ async function listOpenOrders(db, { subaccountId }) {
 }
 
 // The cursor is the id of the last order shown.
-async function listClosedOrders(db, { subaccountId, limit, cursor = null }) {
+async function listClosedOrders(db, { subaccountId, limit, cursor }) {
   const orders = await selectRecords(
     db,
     "orders",
     `WHERE NOT is_open AND subaccount_id = $1
-       AND ($2::bigint IS NULL OR (updated_at, id) < ((SELECT updated_at FROM orders WHERE id = $2), $2))
+       AND (updated_at, id) < (coalesce((SELECT updated_at FROM orders WHERE id = $2), 'infinity'), $2)
      ORDER BY updated_at DESC, id DESC LIMIT $3`,
     [subaccountId, cursor, limit + 1],
   );
@@ -44,12 +44,7 @@ async function listClosedOrders(db, { subaccountId, limit, cursor = null }) {
 }
 
 async function listFills(context, { caller, query }) {
-  const {
-    subaccountId,
-    orderId,
-    limit,
-    cursor = Number.MAX_SAFE_INTEGER,
-  } = query;
+  const { subaccountId, orderId, limit, cursor } = query;
 
   if (!subaccountId && !orderId)
     throw new Refusal(

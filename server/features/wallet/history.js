@@ -36,7 +36,7 @@ export const historyRoute = (context, { table, subaccountColumns }) => ({
        WHERE user_id = $1
          AND ($2::bigint IS NULL OR $2 IN (${subaccountColumns}))
          AND ($3::text IS NULL OR asset = $3)
-         AND ($4::bigint IS NULL OR id < $4)
+         AND id < $4
        ORDER BY id DESC LIMIT $5`,
       [caller.userId, subaccountId, asset, cursor, limit + 1],
     );
