@@ -17,11 +17,10 @@ export const toPlainParams = (params) =>
 export class Refusal extends Error {
   #sentReason;
 
-  constructor(code, params = {}, field) {
+  constructor(code, params, field) {
     super();
     this.code = code;
-    if (typeof params === "string") [this.#sentReason, params] = [params, null];
-    this.params = params ? toPlainParams(params) : { case: "unconverted" };
+    this.params = toPlainParams(params ?? {});
     this.field = field;
   }
 

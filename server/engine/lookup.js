@@ -24,7 +24,7 @@ function checkOwner(subaccount, { userId, keySubaccountId }, what) {
   if (!subaccount || subaccount.customerId !== userId) throw notFound(what);
 
   if (keySubaccountId && keySubaccountId !== subaccount.id) {
-    throw new Refusal("forbidden", "This API key is for another subaccount.");
+    throw new Refusal("forbidden", { case: "other_subaccount" });
   }
 }
 

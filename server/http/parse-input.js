@@ -36,14 +36,6 @@ export function parseInput(schema, value) {
   const { error } = schema.safeParse(value, { error: caseOf });
   const [{ code, path, message, params, ...issue }] = error.issues;
   const field = path.join(".") || undefined;
-  if (message.includes(" "))
-    throw new Refusal(
-      "invalid_request",
-      /^[A-Z]/.test(message)
-        ? message
-        : `${field ?? "The request"} ${message}.`,
-      field,
-    );
 
   throw new Refusal(
     "invalid_request",

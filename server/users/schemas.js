@@ -22,10 +22,7 @@ export const fields = {
     .string()
     .trim()
     .toUpperCase()
-    .refine(
-      (code) => Object.hasOwn(countries, code),
-      "must be a two-letter country code such as PT",
-    ),
+    .refine((code) => Object.hasOwn(countries, code), "country"),
   device: z
     .object({
       name: input.text(200).nullish(),

@@ -40,14 +40,7 @@ export const NewUser = z.object({
 const base32 = z
   .string()
   .transform(normalizeCode)
-  .pipe(
-    z
-      .string()
-      .regex(
-        /^[A-Z2-7]{16,}=*$/,
-        "must be the key that the app shows: 16 or more of A to Z and 2 to 7",
-      ),
-  );
+  .pipe(z.string().regex(/^[A-Z2-7]{16,}=*$/));
 
 export const Secret = z.object({ secret: base32 });
 export const Prices = amountsOf(COINS, input.positiveDecimal);

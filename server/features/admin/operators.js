@@ -23,11 +23,7 @@ export const createOperators = ({ db, clock }) => ({
       "INSERT INTO operators (name, token_hash, created_at) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING",
       [name, hashToken(token), new Date(clock.now())],
     );
-    if (rowCount === 0)
-      throw new Refusal(
-        "operator_exists",
-        `There is already an operator named ${name}.`,
-      );
+    if (rowCount === 0) throw new Refusal("operator_exists", { name });
     return token;
   },
 

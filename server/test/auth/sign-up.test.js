@@ -217,7 +217,7 @@ test("an address gets five codes an hour", async () => {
 test("a verification that finds the engine unavailable can be sent again", async (t) => {
   const { email, code } = await startSignUp();
   const submit = t.mock.method(exchange.context.engine, "submit", async () => {
-    throw new Refusal("unavailable", "Try again.");
+    throw new Refusal("unavailable");
   });
   assert.equal(await outcomeOf(verify(email, code)), "503 unavailable");
 

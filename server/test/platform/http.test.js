@@ -166,8 +166,8 @@ test("a refusal's code sets the status, an outage is a 503 and a fault gives not
   const handler = t.mock.fn();
   const { send } = await serve(t, { handler });
   const cases = [
-    [new Refusal("idempotency_conflict", "No."), "409 idempotency_conflict"],
-    [new Refusal("insufficient_funds", "No."), "422 insufficient_funds"],
+    [new Refusal("idempotency_conflict"), "409 idempotency_conflict"],
+    [new Refusal("insufficient_funds"), "422 insufficient_funds"],
     [
       Object.assign(new Error("secret"), { code: "ECONNREFUSED" }),
       "503 unavailable",

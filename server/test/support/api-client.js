@@ -22,6 +22,13 @@ function assertFits(schema, body, label) {
   );
 }
 
+function assertHasText({ code, params, reason }) {
+  assert.ok(
+    reason !== code && !/\{\{|undefined/.test(reason),
+    `${code} ${JSON.stringify(params)} has no whole text: ${reason}`,
+  );
+}
+
 /**
  * `get(path)`, `post(path, body, { idempotencyKey, headers })` and so on give the body of a success and
  * fail on anything else. The same methods under `refused` give `{ status, code, reason, field }` and fail
@@ -43,6 +50,7 @@ export function createApiClient(exchange, token) {
     const schema = answer.status === 200 ? route?.response : output.error;
     if (schema)
       assertFits(schema, answer.body, `The answer to ${method} ${path}`);
+    if (answer.status !== 200) assertHasText(answer.body);
     return answer;
   }
 
