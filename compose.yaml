@@ -3,6 +3,7 @@
 services:
   tare:
     build: .
+    # It needs PROXY_HOPS, since the container listens beyond loopback.
     env_file: .env
     environment:
       DATABASE_URL: postgres://tare:${POSTGRES_PASSWORD}@postgres/tare
