@@ -10,6 +10,7 @@ const UNCOMPILED_PACKAGES = [
   "@scure",
   "@reduxjs",
   "immer",
+  "otpauth",
   "react-error-boundary",
   "react-redux",
   "standard-navigation",

@@ -3,6 +3,9 @@ import { waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
 import { USERS } from "../../dev/fake-server/fixtures/account";
+import { EXCHANGE } from "../../dev/fake-server/fixtures/exchange";
+import { startBadLink } from "../../dev/support/bad-link";
+import * as config from "../../src/services/config";
 import { api, endSession, syncServerTime } from "../../src/services";
 import { renewedAccessToken } from "../../src/services/session/accessToken";
 import {
@@ -70,6 +73,24 @@ test(
       outcomeUnknown: true,
     });
     expect(Date.now() - sentAtMs).toBe(15_000);
+  }),
+);
+
+test(
+  "a download goes on for as long as it moves",
+  withFakeTime(async () => {
+    const link = await startBadLink(server.url);
+    jest.replaceProperty(config, "API_URL", link.url);
+    link.delay(20);
+    link.throttle(1_500);
+    const sentAtMs = Date.now();
+
+    const onReceive = () => jest.advanceTimersByTime(14_000);
+    const exchange = await api.get("/exchange", {}, { onReceive });
+    await link.stop();
+
+    expect(exchange).toEqual(EXCHANGE);
+    expect(Date.now() - sentAtMs).toBeGreaterThan(15_000);
   }),
 );
 

@@ -1,9 +1,10 @@
-import { MINUTE_MS } from "@tare/rules";
+import { DAY_MS, MINUTE_MS } from "@tare/rules";
 import { io } from "socket.io-client";
 
-import { syncServerTime } from "../../src/services";
+import { queryClient, queryKeys, syncServerTime } from "../../src/services";
 import { startServices } from "../../src/services/lifecycle";
 import { NO_PUSH_SERVICE } from "../../src/services/notices/PushService";
+import { renewEachDay } from "../../src/services/query/dayChange";
 import { getTokens } from "../../src/services/session/tokens";
 import { store } from "../../src/store";
 import {
@@ -184,5 +185,23 @@ test(
     await until(() => !getTokens());
 
     expect(store.getState().session.status).toBe("expired");
+  }),
+);
+
+test(
+  "what was read is out of date once the server's day has turned",
+  withFakeTime(async () => {
+    server.moveClock(DAY_MS - (Date.now() % DAY_MS) - MINUTE_MS);
+    await syncServerTime();
+    queryClient.setQueryData(queryKeys.stake(), { rebatesToday: "1" });
+    const isOutdated = () =>
+      queryClient.getQueryState(queryKeys.stake()).isInvalidated;
+    const stop = renewEachDay();
+
+    jest.advanceTimersByTime(55_000);
+    expect(isOutdated()).toBe(false);
+    jest.advanceTimersByTime(5_000);
+    expect(isOutdated()).toBe(true);
+    stop();
   }),
 );

@@ -25,6 +25,21 @@ notifyManager.setNotifyFunction(act);
 export const dropWritesFromMemory = () =>
   writes.all().forEach((write) => writes.set(writeId(write), undefined));
 
+/** Leaves an app that has never run. */
+export async function resetApp() {
+  await cleanup();
+  await setTokens(undefined);
+
+  store.dispatch(signedOut());
+  store.dispatch(preferencesChanged(FIRST_STATE.preferences));
+  store.dispatch(connectionChanged(FIRST_STATE.connection));
+  queryClient.clear();
+  dropWritesFromMemory();
+  onlineManager.setOnline(true);
+
+  await AsyncStorage.clear();
+}
+
 /** Gives each test of the file a fresh fake server, and an app that has never run. */
 export function withFakeServer() {
   const server = {};
@@ -35,19 +50,7 @@ export function withFakeServer() {
     await restoreSignOuts();
   });
 
-  afterEach(async () => {
-    cleanup();
-    await setTokens(undefined);
-
-    store.dispatch(signedOut());
-    store.dispatch(preferencesChanged(FIRST_STATE.preferences));
-    store.dispatch(connectionChanged(FIRST_STATE.connection));
-    queryClient.clear();
-    dropWritesFromMemory();
-    onlineManager.setOnline(true);
-
-    await Promise.all([AsyncStorage.clear(), server.stop()]);
-  });
+  afterEach(() => resetApp().then(server.stop));
 
   return server;
 }

@@ -2,7 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { TICKERS } from "../../dev/fake-server/fixtures/markets";
 import { OrderForm } from "../../src/features/trade/components/form/OrderForm";
-import { queryClient } from "../../src/services";
+import { queryClient, queryKeys } from "../../src/services";
 import { lightColors } from "../../src/theme/colors";
 import { withFakeServer } from "../support/fakeServer";
 import { enter, openTrade, slideUp, tap } from "./steps";
@@ -83,4 +83,18 @@ test("a stale index stops orders that open a position, and lets through those th
 
   await tap("Short", "radio");
   expect(screen.getByRole("button", { name: "Short SOL" })).toBeEnabled();
+});
+
+test("a halt and its end reach an open form", async () => {
+  await openTrade(server);
+  enter("Quantity (SOL)", "1");
+  const buy = () => screen.getByRole("button", { name: "Buy SOL" });
+  const [, sol] = queryClient.getQueryData(queryKeys.instruments());
+
+  server.emit("instruments", { items: [{ ...sol, status: "halted" }] });
+  await screen.findByText(/^Trading in this market is paused/);
+  expect(buy()).toBeDisabled();
+
+  server.emit("instruments", { items: [sol] });
+  await waitFor(() => expect(buy()).toBeEnabled());
 });

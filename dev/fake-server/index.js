@@ -28,6 +28,7 @@ function sendRefusal(error, request, response, next) {
 export async function startFakeServer({ port = 0, ownRoutes } = {}) {
   const calls = [];
   let clockOffsetMs = 0;
+  let rewrite = (answer) => answer;
   const now = () => Date.now() + clockOffsetMs;
   const tellTime = () => ({ now: new Date(now()).toISOString() });
 
@@ -57,7 +58,7 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
       const idempotencyKey = request.get("Idempotency-Key");
 
       const call = { route, params, query, body, accessToken, idempotencyKey };
-      calls.push(call);
+      calls.push({ ...call, appVersion: request.get("Tare-App-Version") });
 
       const user = PUBLIC_PATH.test(path) ? null : accounts.userOf(accessToken);
       const answer = () =>
@@ -65,7 +66,9 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
           idempotencyKey,
           () => answerTo({ ...call, user }) ?? {},
         );
-      response.json(await faults.faultOf(route)(answer, request));
+      response.json(
+        rewrite((await faults.faultOf(route)(answer, request)) ?? {}),
+      );
     });
   }
 
@@ -85,6 +88,11 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
     ...faults.switches,
     ...inbox.switches,
     ...sockets.switches,
+
+    /** Every answer passes through `change` from now on. */
+    rewriteAnswers(change) {
+      rewrite = change;
+    },
 
     moveClock(byMs) {
       clockOffsetMs += byMs;

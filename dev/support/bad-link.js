@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import net from "node:net";
+import { text } from "node:stream/consumers";
 import { pipeline } from "node:stream/promises";
 import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND_MS } from "@tare/rules";
@@ -82,6 +83,13 @@ export async function startBadLink(serverUrl) {
       };
     });
 
+  function sendLate(request) {
+    const server = net.connect({ host, port });
+    server.write(String(request).replace(/keep-alive/i, "close"));
+
+    return text(server);
+  }
+
   const proxy = net.createServer({ noDelay: true }, relay);
   await once(proxy.listen(0, "127.0.0.1"), "listening");
 
@@ -96,8 +104,12 @@ export async function startBadLink(serverUrl) {
     delay: (delayMs) => (state = { ...state, delayMs }),
     throttle: (bytesASecond) => (state = { ...state, bytesASecond }),
 
-    /** The server never hears the request. */
-    loseRequest: (pattern) => cutAt("onRequest", pattern),
+    /** The server does not hear the request until `deliver`, which gives its answer. */
+    async loseRequest(pattern) {
+      const request = await cutAt("onRequest", pattern);
+
+      return { deliver: () => sendLate(request) };
+    },
 
     /** The server does the work, and the phone never hears of it. */
     loseReply: (pattern) => cutAt("onReply", pattern),

@@ -2,17 +2,29 @@
 import "intl-pluralrules";
 import { texts, toResources } from "@tare/rules";
 import i18next from "i18next";
+import lowerCase from "lodash/lowerCase";
+import upperFirst from "lodash/upperFirst";
 import { initReactI18next } from "react-i18next";
 
 import { formatDateTime } from "../helpers/formatTime";
 
 const read = require.context(".", true, /\.json$/);
 
+/** A newer server may send a status or a kind that has no text here. In a known set, `on_hold` reads "On hold". */
+function nameUnknown(key, defaultValue) {
+  const [, set, member] = key.match(/^(.+)\.([^.]+)$/) ?? [];
+  const isOfKnownSet = set && i18next.exists(set, { returnObjects: true });
+
+  return defaultValue ?? (isOfKnownSet ? upperFirst(lowerCase(member)) : key);
+}
+
 i18next.use(initReactI18next).init({
   lng: "en",
   fallbackLng: "en",
   defaultNS: "common",
   resources: toResources(read.keys().map((path) => [path, read(path)])),
+  appendNamespaceToMissingKey: true,
+  parseMissingKeyHandler: nameUnknown,
   // Native text is never read as markup.
   interpolation: { escapeValue: false },
 });

@@ -2,6 +2,7 @@ import { accountScenes } from "./account.js";
 import { authScenes } from "./auth.js";
 import { extremeScenes } from "./extremes.js";
 import { inboxScenes } from "./inbox.js";
+import { linkScenes } from "./link.js";
 import { positionScenes } from "./positions.js";
 import { stateScenes } from "./states.js";
 import { tradingScenes } from "./trading.js";
@@ -19,5 +20,6 @@ export const SCENES = {
   ...accountScenes,
   ...inboxScenes,
   ...stateScenes,
+  ...linkScenes,
   ...extremeScenes,
 };

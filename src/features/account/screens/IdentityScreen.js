@@ -19,7 +19,8 @@ const PAGES = {
 const IdentityScreen = () => {
   const { t } = useTranslation("account");
   const query = useWatchedMe();
-  const StatusPage = PAGES[query.data?.kycStatus];
+  // A status that this release does not know is some further step of the review.
+  const StatusPage = PAGES[query.data?.kycStatus] ?? IdentityPending;
 
   return (
     <PageOnceLoaded title={t("identity.title")} query={query}>
