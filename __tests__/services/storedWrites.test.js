@@ -84,6 +84,7 @@ test("a write that was still on its way is asked about after a relaunch, and nev
 
   await expectOutcome({ status: "applied", description: "Buy 2 SOL" });
   expect(sentOrders()).toHaveLength(1);
+  expect(await readStored("writes")).toBeNull();
 });
 
 test("a write that release 1.0 left unsettled is named and settled", async () => {

@@ -17,6 +17,7 @@ const TIMEOUT_CHECK_MS = 5 * SECOND_MS;
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
 const DRAIN_SWEEP_MS = 20;
+const MAX_VERSION_LENGTH = 20;
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
 // A flood of requests must not become a flood of log lines.
@@ -35,8 +36,12 @@ function answerError(context, error, request, response) {
   const refusal = toRefusal(error, log);
   if (!UNLOGGED_CODES.includes(refusal.code)) {
     const ip = addressOf(context, request);
+    const app = request.headers["tare-app-version"]?.slice(
+      0,
+      MAX_VERSION_LENGTH,
+    );
     log.info(
-      { code: refusal.code, method, route: route?.path, ip },
+      { code: refusal.code, method, route: route?.path, ip, app },
       "Request refused",
     );
   }

@@ -1,11 +1,10 @@
-import { SECOND_MS } from "@tare/rules";
+import { isOpenOrder, SECOND_MS } from "@tare/rules";
 import throttle from "lodash/throttle";
 
 import { queryClient } from "./queryClient";
 import { queryKeys } from "./queryKeys";
 
 const REFETCH_INTERVAL_MS = 2 * SECOND_MS;
-const OPEN_ORDER_STATUSES = ["new", "partially_filled", "triggered"];
 
 /** What the server works out from each part of a message, and so must be asked for again. */
 const DERIVED_FROM = {
@@ -84,7 +83,7 @@ export function applyToCache(message) {
 
   putRows(queryKeys.openOrders, orders, {
     idField: "id",
-    belongs: (order) => OPEN_ORDER_STATUSES.includes(order.status),
+    belongs: isOpenOrder,
   });
   putRows(queryKeys.openPositions, positions, {
     idField: "id",

@@ -5,7 +5,7 @@ const STORED_NAME = "writes";
 /** Keeps what is needed to ask about each write and to name it, in case the app is killed. */
 export function storeWrites(writes) {
   const items = writes
-    .filter(({ isKept, status }) => isKept && status !== "refused")
+    .filter(({ isKept }) => isKept)
     .map(({ userId, name, description, idempotencyKey, startedAtMs }) => ({
       userId,
       name,

@@ -55,9 +55,11 @@ function stillOpen({ idempotencyKey, ...owner }) {
     : undefined;
 }
 
+const storeUnsettled = () => storeWrites(writes.all().filter(isUnsettled));
+
 function setWrite(id, write) {
   writes.set(id, write);
-  return storeWrites(writes.all());
+  return storeUnsettled();
 }
 
 function update(sent, changes) {
@@ -83,6 +85,7 @@ function conclude(write, status) {
     status,
     ...(!write.isKept && !formsInView.has(id) && NO_REQUEST),
   });
+  storeUnsettled();
   if ([...statusesInView].some((view) => view.id === id)) return;
 
   const news = i18next.t(`status:write.news.${status}`);
@@ -212,7 +215,7 @@ function keepOnlyKeys() {
       write.isKept && isUnsettled(write) ? key : undefined,
     );
   }
-  storeWrites(writes.all());
+  storeUnsettled();
 }
 
 /** Asks about every write without an answer until it has one. Returns the function that stops it. */

@@ -1,8 +1,8 @@
 import { maxLeverage } from "@tare/rules";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useSheet } from "../../../../hooks";
 import {
   Dropdown,
   IconDisc,
@@ -22,11 +22,11 @@ const TYPE_ICONS = {
 const LeveragePicker = ({ form }) => {
   const { t } = useTranslation("trade");
   const leverage = leverageOf(form.draft, form);
-  const [tried, setTried] = useState(null);
+  const sheet = useSheet("leverage", { leverage });
 
   function confirm() {
-    form.edit({ leverage: tried });
-    setTried(null);
+    form.edit(sheet.values);
+    sheet.close();
   }
 
   return (
@@ -34,16 +34,16 @@ const LeveragePicker = ({ form }) => {
       <Dropdown
         label={t("leverage.title")}
         value={t("leverage.value", { leverage })}
-        onPress={() => setTried(leverage)}
+        onPress={() => sheet.open()}
       />
       <LeverageSheet
-        visible={tried !== null}
-        leverage={tried ?? leverage}
+        visible={sheet.visible}
+        leverage={sheet.values.leverage}
         limit={maxLeverage(form.mode, form.instrument)}
         mode={form.mode}
-        onChange={setTried}
+        onChange={(tried) => sheet.change({ leverage: tried })}
         onConfirm={confirm}
-        onClose={() => setTried(null)}
+        onClose={sheet.close}
       />
     </>
   );

@@ -18,6 +18,7 @@ const CancelButton = ({ kind, id, send, message, variant }) => {
   const write = useWrite(send, {
     name: `${kind}:${id}`,
     invalidates: [queryKeys.openOrders(), queryKeys.balances()],
+    describe: () => t(`${kind}.confirm`),
     onSuccess() {
       setIsAsking(false);
       showToast(t(`${kind}.done`));
