@@ -59,6 +59,24 @@ export class Account {
   }
 }
 
+const NO_OTHERS = [];
+
+/** What a subaccount has in one market, as far as it counts towards its owner's position cap. */
+class Holding {
+  position = null;
+
+  /** The quantities of its orders that can add to a position. */
+  buy = 0n;
+  sell = 0n;
+
+  /** Those of its owner's other subaccounts. */
+  others = NO_OTHERS;
+
+  constructor(market) {
+    this.market = market;
+  }
+}
+
 export class Subaccount extends Account {
   /** Resting orders and waiting stops. */
   orders = new OrderList();
@@ -67,8 +85,8 @@ export class Subaccount extends Account {
   positions = new Map();
   ladders = new Map();
 
-  /** By market, `{ buy, sell }`: the quantities of its orders that can add to a position. */
-  ordered = new Map();
+  #holdings = new Map();
+  #lastHolding = null;
 
   deletedAt = null;
   changed = false;
@@ -80,6 +98,36 @@ export class Subaccount extends Account {
     this.name = name;
     this.isMain = isMain;
     this.createdAt = createdAt;
+  }
+
+  /** Each order asks several times, so the last answer is kept. */
+  holdingIn(market) {
+    if (this.#lastHolding?.market !== market)
+      this.#lastHolding =
+        this.#holdings.get(market) ?? this.#addHolding(market);
+
+    return this.#lastHolding;
+  }
+
+  #addHolding(market) {
+    const holding = new Holding(market);
+    this.#holdings.set(market, holding);
+
+    const all = this.trader.subaccounts.flatMap(
+      (each) => each.#holdings.get(market) ?? [],
+    );
+    if (all.length > 1) {
+      for (const each of all)
+        each.others = all.filter((other) => other !== each);
+    }
+
+    return holding;
+  }
+
+  setPosition(market, position) {
+    this.holdingIn(market).position = position;
+    if (position) this.positions.set(market, position);
+    else this.positions.delete(market);
   }
 
   /** Its orders and the levels of its quotes. */

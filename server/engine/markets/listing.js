@@ -118,6 +118,7 @@ export function saveSetting(state, { name, value }) {
 
   state.settings[name] = value;
   state.changes.put("settings", name, { name, value });
+  for (const market of state.markets.values()) market.renewPositionCap();
 
   return { name, value };
 }

@@ -4,6 +4,7 @@ import {
   fundingRate,
   isBeyond,
   nextFundingAt,
+  positionCap,
   positionModeOf,
   statusOf,
   valuationPrice,
@@ -30,6 +31,10 @@ export class Market {
 
   lastPrice = null;
   markPrice = null;
+
+  /** The usual cap at the mark, which nearly every order is far below. Zero while there is no mark. */
+  positionCap = 0n;
+
   basis = new MovingAverage(BASIS_WINDOW_MS);
 
   premiumSum = 0n;
@@ -113,14 +118,17 @@ export class Market {
     );
   }
 
-  /** Whether an order on this side would find a provider's quote within its limit. */
-  hasQuoteWithin(side, limit) {
-    const isWithin = (quote) =>
-      quote.isResting &&
-      quote.side !== side &&
-      !isBeyond(quote.limitPrice, limit, side);
+  /** The best provider's quote that an order on this side could take within its limit, or null. */
+  bestQuoteWithin(side, limit) {
+    let best = null;
 
-    return [...this.ladders].some(({ levels }) => levels.some(isWithin));
+    for (const quote of [...this.ladders].flatMap(({ levels }) => levels)) {
+      if (!quote.isResting || quote.side === side) continue;
+      if (best === null || isBeyond(best.limitPrice, quote.limitPrice, side))
+        best = quote;
+    }
+
+    return best && !isBeyond(best.limitPrice, limit, side) ? best : null;
   }
 
   get indexFresh() {
@@ -140,6 +148,12 @@ export class Market {
     const meanPremium = this.premiumSum / BigInt(this.premiumSamples || 1);
 
     return fundingRate(meanPremium, this.settings.fundingCapRate);
+  }
+
+  /** Follows each change of the mark, the instrument or a setting. */
+  renewPositionCap() {
+    if (this.markPrice !== null)
+      this.positionCap = positionCap(this, this.markPrice);
   }
 
   forgetPremiums() {

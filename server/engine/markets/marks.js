@@ -29,6 +29,7 @@ export function updateMark(state, market) {
 
   const { index, basis, markPrice: before } = market;
   market.markPrice = index.price + clampBasis(basis.value, index.price);
+  market.renewPositionCap();
 
   if (before === null) state.changes.touch(market);
   else if (market.hasProviders && market.markPrice !== before)

@@ -22,6 +22,8 @@ export class PriceWatch {
     const watched = this.#nodes.get(item);
 
     if (watched?.heap === heap) {
+      if (watched.key === key) return;
+
       watched.key = key;
       heap.update(watched);
       return;

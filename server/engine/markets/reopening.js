@@ -76,7 +76,7 @@ export function hasDepth(market, side, quantity = Infinity) {
   if (centre === null) return true;
 
   const limit = limitBeyond(centre, NEAR_RATE, side, instrument.tickSize);
-  if (market.hasQuoteWithin(side, limit)) return true;
+  if (market.bestQuoteWithin(side, limit)) return true;
 
   let found = 0n;
   for (const [price, size] of market.depth(book.sideOf(side === "sell"))) {

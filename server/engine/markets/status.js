@@ -40,6 +40,7 @@ const TRANSITIONS = {
 export function setInstrument(state, market, fields) {
   market.instrument = { ...market.instrument, ...fields };
   market.pricesChanged = true;
+  market.renewPositionCap();
   state.changes.put("instruments", market.symbol, market.instrument);
   state.wake(market);
 }

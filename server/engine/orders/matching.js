@@ -83,7 +83,7 @@ export function match(state, taker) {
 }
 
 /** The two trade, or the maker is cancelled, or the taker's refusal is given. */
-function meet(state, maker, taker) {
+export function meet(state, maker, taker, takerLiquidity = "taker") {
   const { market } = taker;
   const isForced = taker.origin === "liquidation";
 
@@ -123,7 +123,7 @@ function meet(state, maker, taker) {
   const takerRefusal = isForced ? null : refusalOf(taker, takerFill);
   if (takerRefusal) return takerRefusal;
 
-  settleTrade(state, maker, makerFill, taker, takerFill);
+  settleTrade(state, maker, makerFill, taker, takerFill, takerLiquidity);
 
   return null;
 }

@@ -162,4 +162,4 @@ export class Order extends BookEntry {
 }
 
 export const positionIn = (subaccount, market, mode) =>
-  MODES[mode].hasPositions ? (subaccount.positions.get(market) ?? null) : null;
+  MODES[mode].hasPositions ? subaccount.holdingIn(market).position : null;

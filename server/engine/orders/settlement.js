@@ -6,10 +6,18 @@ import { growPosition, reducePosition } from "../positions/settlement.js";
 import { endOrder, setHolds, touchOrder } from "./lifecycle.js";
 import { Order } from "./order.js";
 
-export function settleTrade(state, maker, makerFill, taker, takerFill) {
+/** Only a trade whose `liquidity` is `taker` is public. */
+export function settleTrade(
+  state,
+  maker,
+  makerFill,
+  taker,
+  takerFill,
+  liquidity,
+) {
   const { market } = taker;
   const makerSide = bookFill(state, maker, makerFill, "maker");
-  const takerSide = bookFill(state, taker, takerFill, "taker");
+  const takerSide = bookFill(state, taker, takerFill, liquidity);
 
   if (MODES[taker.mode].delivers) {
     if (taker.isBuy) swapAssets(state, market, takerFill, takerSide, makerSide);
@@ -19,6 +27,7 @@ export function settleTrade(state, maker, makerFill, taker, takerFill) {
   // Last, because a seller pays it from the proceeds.
   chargeFee(state, maker, makerFill, makerSide.orderId);
   chargeFee(state, taker, takerFill, takerSide.orderId);
+  if (liquidity !== "taker") return;
 
   market.lastPrice = takerFill.price;
   market.pricesChanged = true;

@@ -106,7 +106,7 @@ export function addPosition(state, subaccount, market, record) {
 
   state.positions.set(position.id, position);
   market.positions.add(position);
-  if (!position.isTakenOver) subaccount.positions.set(market, position);
+  if (!position.isTakenOver) subaccount.setPosition(market, position);
 
   return position;
 }
@@ -126,7 +126,7 @@ export function removePosition(state, position) {
   market.liquidations.delete(position);
   market.marginWarnings.delete(position);
   if (position.isTakenOver) market.takeovers[position.side].delete(position);
-  else position.subaccount.positions.delete(market);
+  else position.subaccount.setPosition(market, null);
 }
 
 /** Sets the marks at which the owner is warned and the position is liquidated, or what the fund asks for it. */

@@ -3,8 +3,6 @@
 import { max, overCapRefusal, positionCap, ratioDown } from "@tare/rules";
 import { findTrader } from "../lookup.js";
 
-const NO_ORDERS = { buy: 0n, sell: 0n };
-
 /** Raises a user's cap in every market to `cap` USDT. Null returns it to the usual one. */
 export function setPositionCap(state, { userId, cap }) {
   findTrader(state, userId).positionCap = cap;
@@ -21,32 +19,28 @@ export function recountExposure(order) {
   const quantity = order.isListed && order.hold > 0n ? order.remaining : 0n;
   if (quantity === order.exposed) return;
 
-  let ordered = subaccount.ordered.get(market);
-  if (ordered === undefined) {
-    ordered = { buy: 0n, sell: 0n };
-    subaccount.ordered.set(market, ordered);
-  }
-
-  if (order.isBuy) ordered.buy += quantity - order.exposed;
-  else ordered.sell += quantity - order.exposed;
+  const holding = subaccount.holdingIn(market);
+  if (order.isBuy) holding.buy += quantity - order.exposed;
+  else holding.sell += quantity - order.exposed;
   order.exposed = quantity;
 }
 
-function refusalAbove(total, { positionCap: raised }, market, price) {
-  const markPrice = market.markPrice ?? price;
-  const usual = positionCap(market, markPrice);
-  if (total <= usual) return null;
+function refusalAbove(total, subaccount, market, price) {
+  if (total <= market.positionCap) return null;
 
-  const cap = max(usual, ratioDown(raised ?? 0n, markPrice));
+  const markPrice = market.markPrice ?? price;
+  const cap = max(
+    positionCap(market, markPrice),
+    ratioDown(subaccount.trader.positionCap ?? 0n, markPrice),
+  );
+
   return total <= cap ? null : overCapRefusal(cap, market.instrument);
 }
 
-/** The size of the position, on this order side, that a subaccount would have if all those orders filled. */
-function reach(subaccount, market, isBuy) {
-  const { buy, sell } = subaccount.ordered.get(market) ?? NO_ORDERS;
-  const position = subaccount.positions.get(market);
+/** The size of the position on that side, if all these buys, or all these sells, filled. */
+function reach({ buy, sell, position }, isBuy) {
   const ordered = isBuy ? buy : sell;
-  if (position === undefined) return ordered;
+  if (position === null) return ordered;
 
   return isBuy === (position.side === "long")
     ? ordered + position.size
@@ -54,26 +48,28 @@ function reach(subaccount, market, isBuy) {
 }
 
 export function requireWithinCap(subaccount, market, plan) {
-  const { trader } = subaccount;
-  let total = reach(subaccount, market, plan.side === "buy") + plan.remaining;
+  const holding = subaccount.holdingIn(market);
+  let total = reach(holding, plan.side === "buy") + plan.remaining;
   if (total <= 0n) return;
 
-  for (const other of trader.subaccounts) {
-    if (other !== subaccount)
-      total += max(reach(other, market, true), reach(other, market, false));
-  }
+  for (const other of holding.others)
+    total += max(reach(other, true), reach(other, false));
 
-  const refusal = refusalAbove(total, trader, market, plan.limitPrice);
+  const refusal = refusalAbove(total, subaccount, market, plan.limitPrice);
   if (refusal) throw refusal;
 }
 
+const sizeOf = ({ position }) => position?.size ?? 0n;
+
 /** Fills are checked as well: quotes are not counted beforehand, and the cap may have fallen under a resting order. */
-export function refusalOverCap({ subaccount, market }, fill) {
-  const { trader } = subaccount;
-  let total = fill.opened.quantity - (fill.closed?.quantity ?? 0n);
+export function refusalOverCap(
+  { subaccount, market },
+  { opened, closed, price },
+) {
+  const holding = subaccount.holdingIn(market);
+  let total = closed ? opened.quantity : opened.quantity + sizeOf(holding);
 
-  for (const { positions } of trader.subaccounts)
-    total += positions.get(market)?.size ?? 0n;
+  for (const other of holding.others) total += sizeOf(other);
 
-  return refusalAbove(total, trader, market, fill.price);
+  return refusalAbove(total, subaccount, market, price);
 }

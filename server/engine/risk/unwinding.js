@@ -14,7 +14,7 @@ import {
   settingMs,
 } from "@tare/rules";
 import { cancelBecause } from "../orders/lifecycle.js";
-import { match } from "../orders/matching.js";
+import { meet } from "../orders/matching.js";
 import { forcedOrder } from "../positions/closing.js";
 import { endPosition, payIn } from "../positions/settlement.js";
 import { payCharges } from "./carry.js";
@@ -59,30 +59,35 @@ function isOverdue(state, { market, side, createdAt }) {
   return state.now >= since + settingMs(state.settings.deleverageDelaySeconds);
 }
 
-/** Offers the best resting order the oldest position or, failing that, one whose loss its price covers. */
+/**
+ * Offers the best resting order the oldest position, or else one whose loss its price covers. If the fund may not
+ * lose to that order, it turns to the providers behind it.
+ */
 function offer(state, takeovers) {
   const { oldest } = takeovers;
   const { market } = oldest;
   const side = closingSide(oldest);
-  const maker = market.book.sideOf(side === "sell").best?.first;
+  const best = market.book.sideOf(side === "sell").best?.first;
 
   // Nothing trades until the stops of the last trade have fired.
-  if (!maker || market.stopsOnLastPrice.isBehind) return false;
+  if (!best || market.stopsOnLastPrice.isBehind) return false;
+  if (offerTo(state, oldest, best, "taker")) return true;
 
+  const covered = takeovers.coveredAt(best.limitPrice);
+  if (covered && offerTo(state, covered, best, "taker")) return true;
+
+  const quote = willingQuote(oldest);
+  return quote !== null && offerTo(state, oldest, quote, "takeover");
+}
+
+function offerTo(state, position, maker, liquidity) {
+  const { market, mode } = position;
+  const side = closingSide(position);
   const price = maker.limitPrice;
   if (isBeyond(price, bandEdge(market, market.markPrice, side), side))
     return false;
 
-  return [oldest, takeovers.coveredAt(price)].some(
-    (position) => position !== null && offerTo(state, position, maker),
-  );
-}
-
-function offerTo(state, position, maker) {
-  const { market, mode, side } = position;
-  const price = maker.limitPrice;
   payCharges(state, position);
-
   const isLoss = unitLoss(position, price) > 0n;
   if (isLoss && !mayLoseTo(state, position, maker)) return false;
 
@@ -91,35 +96,45 @@ function offerTo(state, position, maker) {
 
   const quantity = min(size, maker.remaining);
   const order = forcedOrder(state, position, "liquidation", price, quantity);
-  match(state, order);
-  if (order.isOpen) cancelBecause(state, order, "no_liquidity");
+  meet(state, maker, order, liquidity);
 
-  if (maker.isQuote && order.filledQty > 0n)
-    market.takeovers[side].offeredSince = state.now;
+  if (order.isOpen) cancelBecause(state, order, "no_liquidity");
+  else if (maker.isQuote)
+    market.takeovers[position.side].offeredSince = state.now;
 
   return true;
 }
 
+function lossLimit(position) {
+  const { markPrice, instrument } = position.market;
+
+  return limitBeyond(
+    markPrice,
+    LOSS_REACH_RATE,
+    closingSide(position),
+    instrument.tickSize,
+  );
+}
+
+const willingQuote = (position) =>
+  position.market.bestQuoteWithin(closingSide(position), lossLimit(position));
+
 /**
- * The fund pays for gaps. Without one, a customer could be paid just for standing behind the providers with a bid
- * for their own liquidation. So it then loses only to a provider or, before the last resort, to whoever outbids one.
+ * The fund pays for gaps. Without one it loses to providers alone, or a customer could be paid just for bidding on
+ * their own liquidation. Only a loan, which has no last resort, goes to anyone once the mark has left it uncovered.
  */
 function mayLoseTo(state, position, maker) {
   const { market, mode, afterGap } = position;
-  const side = closingSide(position);
-  const limit = limitBeyond(
-    market.markPrice,
-    LOSS_REACH_RATE,
-    side,
-    market.instrument.tickSize,
-  );
 
-  if (isBeyond(maker.limitPrice, limit, side)) return false;
+  if (isBeyond(maker.limitPrice, lossLimit(position), closingSide(position)))
+    return false;
   if (afterGap || maker.isQuote) return true;
 
   return (
+    MODES[mode].borrows &&
     isOverdue(state, position) &&
-    (MODES[mode].borrows || market.hasQuoteWithin(side, limit))
+    unitLoss(position, market.markPrice) > 0n &&
+    willingQuote(position) === null
   );
 }
 

@@ -58,19 +58,20 @@ test("without a gap the fund loses nothing to a customer's bid, however near the
   assert.equal(venue.house("insurance"), "1000");
 });
 
-test("without a gap the fund still pays a provider, or in the end whoever outbids one, rather than deleverage", () => {
+test("without a gap the fund still pays a provider, past any customer's bid, rather than deleverage", () => {
   const { venue, dealer, ben } = withPair("2");
   for (const index of ["97.5", "95.5", "94.8"]) venue.setIndex(index);
 
   dealer.quote({ symbol, bids: [["94.7", "1"]] });
   assert.equal(venue.house("insurance"), "999.7");
 
-  venue.customer().perp(1).buy("1", { price: "94.75" });
-  dealer.quote({ symbol, bids: [["94.7", "1"]], ttlMs: 20_000 });
-  assert.equal(venue.house("insurance"), "999.7");
-
+  const bid = ben.perp(1).buy("1", { price: "94.75" });
+  dealer.quote({ symbol, bids: [["94.6", "1"]] });
   venue.wait(10_000);
-  assert.equal(venue.house("insurance"), "999.45");
+
+  assert.equal(venue.house("insurance"), "999.3");
+  assert.equal(venue.latest(bid).filledQty, "0");
+  assert.equal(venue.prices(PERP_SOL).lastPrice, "94.7");
   assert.deepEqual(deleveraged(ben), []);
 });
 

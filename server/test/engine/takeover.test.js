@@ -107,3 +107,16 @@ test("the lending account writes off the coins that insurance cannot buy back fo
   );
   assert.deepEqual(writeOffs(venue), [["0.143", "SOL"]]);
 });
+
+test("without a gap or a provider, a loan is sold at a loss only after 10 seconds and under water", () => {
+  const { venue, dealer, ana } = openVenue();
+  ana.margin(5).buyFromDealer("1", "100");
+  dealer.spot.buy("1", { price: "79.9" });
+
+  venue.setIndex("80.1");
+  venue.wait(10_000);
+  assert.equal(venue.house("insurance"), "1000");
+
+  venue.setIndex("79.95");
+  assert.equal(venue.house("insurance"), "999.9");
+});
