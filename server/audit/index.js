@@ -1,9 +1,10 @@
 import { formatJson } from "../formats.js";
 import { LEDGER_CHECKS } from "./ledger-checks.js";
+import { MARKET_CHECKS } from "./market-checks.js";
 import { POSITION_CHECKS } from "./position-checks.js";
 
 /** Each check's `sql` selects what is wrong, and `describe(row)` says it, given amounts as decimal strings. */
-const CHECKS = [...LEDGER_CHECKS, ...POSITION_CHECKS];
+const CHECKS = [...LEDGER_CHECKS, ...POSITION_CHECKS, ...MARKET_CHECKS];
 const MAX_PROBLEMS_PER_CHECK = 100;
 
 /** Checks the tables against each other. They are read in one snapshot, so trading may go on meanwhile. */

@@ -6,6 +6,7 @@ import { addInstrumentCommands } from "./instruments.js";
 import { addKeyCommands } from "./keys.js";
 import { addKycCommands } from "./kyc.js";
 import { addLogCommand } from "./log.js";
+import { addCapCommands } from "./position-caps.js";
 import { addRebateCommands } from "./rebates.js";
 import { addSettingCommands } from "./rule-settings.js";
 import { addUserCommands } from "./users.js";
@@ -30,6 +31,7 @@ export function addAdminCommands(program) {
   addUserCommands(admin);
   addKycCommands(admin);
   addKeyCommands(admin);
+  addCapCommands(admin);
   addAssetCommands(admin);
   addHouseCommands(admin);
   addDepositCommands(admin);

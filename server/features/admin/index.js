@@ -1,6 +1,7 @@
 import { actionLogRoutes } from "./action-log.js";
 import { apiKeyRoutes } from "./api-keys.js";
 import { kycRoutes } from "./kyc.js";
+import { positionCapRoutes } from "./position-caps.js";
 import { userRoutes } from "./users.js";
 
 export { createOperators } from "./operators.js";
@@ -10,6 +11,7 @@ export const adminFeature = (context) => ({
     ...userRoutes(context),
     ...kycRoutes(context),
     ...apiKeyRoutes(context),
+    ...positionCapRoutes(context),
     ...actionLogRoutes(context),
   ],
 });

@@ -9,6 +9,7 @@ import {
   SPOT,
   assertHas,
   fund,
+  orderOf,
   place,
   setIndex,
   startTrading,
@@ -130,4 +131,44 @@ test("anyone can read the insurance fund's balance on each day", async (t) => {
   exchange.clock.advance(400 * DAY_MS);
   const { balance, history } = await exchange.api.get("/insurance");
   assert.deepEqual([balance, history.length], ["10000.5", 365]);
+});
+
+test("an operator raises one provider's position cap", async (t) => {
+  const { exchange, ana } = await startTrading(t);
+  await exchange.operator.put("/admin/settings/positionCapUsd", {
+    value: "100",
+  });
+  const order = orderOf(ana, "buy", "2", "99", AT_20X);
+  assertHas(await ana.refused.post("/orders", order), {
+    code: "position_too_large",
+  });
+
+  await runAdmin(exchange, "caps", "raise", ana.email, "200");
+
+  assertHas(await ana.post("/orders", order), { status: "new" });
+  assert.deepEqual(
+    (await exchange.operator.get("/admin/position-caps")).items,
+    [{ userId: ana.id, cap: "200", email: ana.email }],
+  );
+});
+
+test("the audit finds a market whose state does not match its orders, its funding or the fund", async (t) => {
+  const { exchange, ana } = await withPositions(t);
+  const { db, context, operator } = exchange;
+  const { id } = await place(ana, "buy", "1", "99.5");
+  await operator.post(`/admin/instruments/${PERP}/halt`);
+  await context.jobs.stop();
+
+  await db.query(`
+    UPDATE market_risks SET funding_in_clearing = 2;
+    UPDATE instruments SET status = 'delisted' WHERE type = 'perp';
+    UPDATE instruments SET tick_size = 1;
+    UPDATE insurance_days SET balance = 5`);
+
+  assert.deepEqual((await audit(db)).problems.slice(1), [
+    `${PERP} has no funding under way, but 2 USDT of it in clearing.`,
+    `${PERP} is delisted, but still has orders or positions.`,
+    `Order ${id} does not fit the tick and lot of ${SPOT}.`,
+    "The insurance fund has 10000 USDT, but 5 is published.",
+  ]);
 });
