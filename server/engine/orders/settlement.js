@@ -37,7 +37,7 @@ export function settleTrade(
 
 /**
  * Books one order's side of a trade. Gives the id under which the order is stored, and the account that pays and
- * receives for it: the subaccount, or the position. `liquidity` is `maker`, `taker` or `deleverage`.
+ * receives for it: the subaccount, or the position.
  */
 export function bookFill(state, order, fill, liquidity) {
   const stored = order.isQuote ? filledCopyOfQuote(state, order, fill) : order;

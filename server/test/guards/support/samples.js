@@ -17,6 +17,7 @@ const BY_FIELD = {
   quantity: "0.5",
   price: "99",
   amount: "20",
+  cap: "5000000",
   asset: "USDT",
   network: "tron",
   address: ADDRESSES.tron,
