@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
+import { ORDER } from "../../dev/fake-server/fixtures/trading";
 import { ROUTES } from "../../src/routes";
 import { button, choose, tap, type } from "../support/controls";
 import { waitForCalls, withFakeServer } from "../support/fakeServer";
@@ -81,4 +82,47 @@ test("a transfer that is being checked says what Retry will send, whatever the f
   expect(
     screen.getByText("Move 100 USDT from Main to Savings"),
   ).toBeOnTheScreen();
+});
+
+test("when the destination is deleted elsewhere, the form picks no other", async () => {
+  const [main, savings] = FIXED_ANSWERS["GET /subaccounts"].items;
+  await open(ROUTES.TRANSFER);
+  await type("Amount", "5");
+  await waitForCalls(server, "subscribe account", 1);
+
+  changeAnswer("GET /subaccounts", {
+    items: [main, { ...savings, id: "3", name: "Hedge" }],
+  });
+  server.emit("account", { subaccounts: [savings] });
+
+  await screen.findByText("That subaccount was deleted. Choose another.");
+  expect(button("To, Choose")).toBeOnTheScreen();
+  expect(button("Confirm transfer")).toBeDisabled();
+});
+
+test("it warns once a transfer leaves too little for the spot stops that one move would fire", async () => {
+  const stop = (id, triggerDirection, triggerPrice) => ({
+    ...ORDER,
+    id,
+    mode: "spot",
+    side: "buy",
+    type: "stop",
+    quantity: "2",
+    price: null,
+    triggerDirection,
+    triggerPrice,
+  });
+  jest.spyOn(server.routes, "GET /orders").mockReturnValue({
+    items: [
+      stop("1", "rising", "110"),
+      stop("2", "rising", "140"),
+      stop("3", "falling", "90"),
+    ],
+  });
+  await open(ROUTES.TRANSFER);
+
+  await type("Amount", "500.01");
+  await screen.findByText(/^Your stop orders here need 500 USDT/);
+  await type("Amount", "500");
+  expect(screen.queryByText(/^Your stop orders/)).toBeNull();
 });

@@ -65,6 +65,7 @@ function readRequestedAmount({ token, amount, atomicAmount }, chosen) {
  * Reads a scanned or pasted address or payment URI for `chosen`: `{ asset, network, tokens }`, where
  * `tokens` are the listed `{ asset, network, contract, decimals }`. The answer is
  * `{ address, amount, memo }`, with null for what the request leaves open, or `{ problem, refusal }`.
+ * With no `asset`, only the destination is read.
  */
 export function readPaymentRequest(input, chosen) {
   const format = formatOf(chosen);
@@ -75,7 +76,9 @@ export function readPaymentRequest(input, chosen) {
   const recipient = readAddress(parts.recipient, chosen);
   if (recipient.problem) return recipient;
 
-  const amount = readRequestedAmount(parts, chosen);
+  const amount = chosen.asset
+    ? readRequestedAmount(parts, chosen)
+    : { amount: null };
   if (amount.problem) return explain(amount, format);
 
   const memo = readMemo(parts.memo ?? null, chosen);

@@ -27,15 +27,22 @@ export const logSecurityEvent = ({ clock }, tx, actor, kind, params = {}) =>
     ],
   );
 
-/** Logs an event, and tells the user of it by a notice of the same kind. */
-export async function reportSecurityEvent(context, tx, actor, kind, params) {
+/** Logs an event, and tells the user of it by a notice of the same kind, which opens `screen`. */
+export async function reportSecurityEvent(
+  context,
+  tx,
+  actor,
+  kind,
+  params,
+  screen = "SecurityLog",
+) {
   await logSecurityEvent(context, tx, actor, kind, params);
   await context.notices.send(
     {
       userId: actor.userId,
       kind,
       topic: "security",
-      screen: "SecurityLog",
+      screen,
       params,
     },
     tx,

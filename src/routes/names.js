@@ -24,6 +24,8 @@ export const ROUTES = {
   WITHDRAW: "Withdraw",
   DEPOSIT_DETAIL: "DepositDetail",
   WITHDRAWAL_DETAIL: "WithdrawalDetail",
+  ADDRESS_BOOK: "AddressBook",
+  NEW_ADDRESS: "NewAddress",
   TRANSFER: "Transfer",
   TRANSFER_DETAIL: "TransferDetail",
   WALLET_HISTORY: "WalletHistory",

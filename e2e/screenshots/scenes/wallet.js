@@ -1,5 +1,10 @@
 import { fillWithdrawal } from "../../support/steps/wallet.js";
-import { staker, trader } from "./cast.js";
+import { staker, trader, verifiedUser } from "./cast.js";
+
+const SMART_WALLET = "4BJXYkfvg37zEmBbsacZjeQDpTNx91KppxFJxRqrz48e";
+const XRP_ADDRESS = "rDTXLQ7ZKZVKz33zJbHjgVShjsBnqMBhmN";
+
+const withdrawer = verifiedUser({ SOL: "2000" });
 
 export const walletScenes = {
   wallet: {
@@ -57,10 +62,11 @@ export const walletScenes = {
       await tap("Withdraw");
       await fillWithdrawal(page, "120");
       await shot("form");
-      await tap("Recent addresses");
+      await tap("Address book");
       await shot("recent-addresses");
       await dismiss();
       await tap("Review withdrawal");
+      await see("Confirm withdrawal");
       await shot("confirm");
       await tap("Confirm");
       await shot("code");
@@ -73,6 +79,64 @@ export const walletScenes = {
       await tap(/^Tron/);
       await tap("Scan a QR code");
       await shot("scanner");
+    },
+  },
+
+  addresses: {
+    cast: withdrawer,
+    async play({ shot, tap, tab, pick, type, see, page, user }) {
+      async function save(name, network, address, tag) {
+        await tap("Add address");
+        await type("Name", name);
+        await tap(/^Network/);
+        await pick(network);
+        await type("Address", address);
+        if (tag) await type("Destination tag", tag);
+        if (tag) await shot("form");
+        await tap("Review address");
+        if (!tag) await shot("confirm");
+        await type("2FA code", await user.nextCode());
+        await see(name);
+      }
+
+      await tab("Account");
+      await tap("Address book");
+      await shot("empty");
+      await save("Team multisig", "Solana", SMART_WALLET);
+      await page.getByRole("switch", { name: "Allowlist" }).click();
+      await shot("allowlist-on");
+      await tap("Turn on");
+      await save("My other exchange", "XRP Ledger", XRP_ADDRESS, "481516");
+      await page.getByRole("switch", { name: "Allowlist" }).click();
+      await type("2FA code", await user.nextCode());
+      await see("Keep it on");
+      await shot("list");
+      await tap("Manage Team multisig");
+      await shot("edit");
+    },
+  },
+
+  "withdraw-doubts": {
+    cast: withdrawer,
+    async play({ shot, tap, tab, pick, type, see, user }) {
+      await tab("Wallet");
+      await tap("Withdraw");
+      await tap("Asset, USDT");
+      await pick(/^SOL/);
+      await type("Address", SMART_WALLET);
+      await type("Amount", "1500");
+      await tap("Review withdrawal");
+      await see("Confirm withdrawal");
+      await shot("confirm");
+      await tap("Confirm");
+      await shot("again");
+      await tap("It’s right");
+      await type("2FA code", await user.nextCode());
+      await see("Withdrawal details");
+      await shot("under-review");
+      await tap("Cancel withdrawal");
+      await see("Cancelled");
+      await shot("cancelled");
     },
   },
 

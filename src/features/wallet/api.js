@@ -6,5 +6,20 @@ export const sendTransfer = (body, options) =>
 export const sendWithdrawal = (body, options) =>
   api.post("/withdrawals", body, options);
 
+export const cancelWithdrawal = ({ id }, options) =>
+  api.delete(`/withdrawals/${id}`, options);
+
+export const saveAddress = (body, options) =>
+  api.post("/address-book", body, options);
+
+export const renameAddress = ({ id, name }, options) =>
+  api.patch(`/address-book/${id}`, { name }, options);
+
+export const removeAddress = ({ id }, options) =>
+  api.delete(`/address-book/${id}`, options);
+
+export const setAllowlist = (body, options) =>
+  api.put("/allowlist", body, options);
+
 export const downloadCsv = (path, query, onReceive) =>
   api.get(path, query, { asText: true, onReceive });

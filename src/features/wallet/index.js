@@ -1,7 +1,9 @@
 import { ROUTES } from "../../routes";
+import AddressBookScreen from "./screens/AddressBookScreen";
 import DepositDetailScreen from "./screens/DepositDetailScreen";
 import DepositScreen from "./screens/DepositScreen";
 import HistoryScreen from "./screens/HistoryScreen";
+import NewAddressScreen from "./screens/NewAddressScreen";
 import StatementScreen from "./screens/StatementScreen";
 import TransferDetailScreen from "./screens/TransferDetailScreen";
 import TransferScreen from "./screens/TransferScreen";
@@ -15,6 +17,12 @@ export const screens = [
   { name: ROUTES.DEPOSIT_DETAIL, component: DepositDetailScreen },
   { name: ROUTES.WITHDRAW, component: WithdrawScreen, hidesTabBar: true },
   { name: ROUTES.WITHDRAWAL_DETAIL, component: WithdrawalDetailScreen },
+  {
+    name: ROUTES.ADDRESS_BOOK,
+    component: AddressBookScreen,
+    hidesTabBar: true,
+  },
+  { name: ROUTES.NEW_ADDRESS, component: NewAddressScreen, hidesTabBar: true },
   { name: ROUTES.TRANSFER, component: TransferScreen, hidesTabBar: true },
   { name: ROUTES.TRANSFER_DETAIL, component: TransferDetailScreen },
   { name: ROUTES.WALLET_HISTORY, component: HistoryScreen },

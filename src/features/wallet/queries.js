@@ -1,7 +1,14 @@
+import { useMutation } from "@tanstack/react-query";
 import { MINUTE_MS } from "@tare/rules";
 
 import { usePagedList, useRead } from "../../hooks";
 import { api, queryKeys } from "../../services";
+
+export const CHANGED_BY_WITHDRAWING = [
+  queryKeys.stake(),
+  queryKeys.balances(),
+  queryKeys.withdrawals(),
+];
 
 /** `kind` is "deposits", "withdrawals" or "transfers". */
 export const useMovements = (kind, filter = {}) =>
@@ -29,3 +36,34 @@ export const useRecentAddresses = (network) =>
   useRead(queryKeys.withdrawals("addresses", network), () =>
     api.getAll("/withdrawal-addresses", { network }),
   );
+
+/** All of it, or its addresses on one `network`. */
+export const useAddressBook = (network) =>
+  useRead(
+    queryKeys.addressBook("addresses"),
+    () => api.getAll("/address-book"),
+    {
+      select: (book) =>
+        book.filter((saved) => !network || saved.network === network),
+    },
+  );
+
+export const useAllowlist = () =>
+  useRead(queryKeys.addressBook("allowlist"), () => api.get("/allowlist"));
+
+/** What only the server knows of a well-formed `destination`, or its refusal. It is asked afresh each time. */
+export const useDestinationCheck = (asset, destination) =>
+  useRead(
+    ["destination", asset, destination],
+    () => api.post("/withdrawals/destination", { asset, ...destination }),
+    {
+      enabled: Boolean(destination),
+      staleTime: 0,
+      gcTime: 0,
+    },
+  );
+
+export const useWithdrawalPreview = () =>
+  useMutation({
+    mutationFn: (payment) => api.post("/withdrawals/preview", payment),
+  });

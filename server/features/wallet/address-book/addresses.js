@@ -8,11 +8,10 @@ import {
 } from "@tare/rules";
 import { z } from "zod";
 import { idParams, input, output, toList } from "../../../http/index.js";
-import { spendTwoFactorCode } from "../../../users/index.js";
+import { changeAccount, spendTwoFactorCode } from "../../../users/index.js";
 import { findSavedAddress, readDestination } from "../destinations.js";
 import { knownNetwork, place, typedPlace } from "../schemas.js";
-import { readAllowlist } from "./allowlist.js";
-import { reportChange } from "./changes.js";
+import { readAllowlist, reportChange } from "./allowlist.js";
 
 const SavedAddress = z
   .object({
@@ -56,10 +55,7 @@ async function saveAddress(context, call) {
   await requireRoomFor(context.db, userId, destination);
   await spendTwoFactorCode(context, { userId, code });
 
-  return call.commit(async (tx) => {
-    await tx.query("SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE", [
-      userId,
-    ]);
+  return changeAccount(call, async (tx, actor) => {
     await requireRoomFor(tx, userId, destination);
 
     const nowMs = context.clock.now();
@@ -78,7 +74,7 @@ async function saveAddress(context, call) {
       ],
     );
 
-    await reportChange(context, tx, call, "address_added", factsOf(saved));
+    await reportChange(context, tx, actor, "address_added", factsOf(saved));
     return saved;
   });
 }
@@ -130,7 +126,7 @@ export const addressBookRoutes = (context) => [
     params: idParams,
     body: Naming,
     handler: (call) =>
-      call.commit((tx) =>
+      changeAccount(call, (tx) =>
         changeOwn(
           tx,
           call,
@@ -146,7 +142,7 @@ export const addressBookRoutes = (context) => [
     summary: "Remove a saved address",
     params: idParams,
     handler: (call) =>
-      call.commit(async (tx) => {
+      changeAccount(call, async (tx, actor) => {
         const removed = await changeOwn(
           tx,
           call,
@@ -155,7 +151,7 @@ export const addressBookRoutes = (context) => [
         await reportChange(
           context,
           tx,
-          call,
+          actor,
           "address_removed",
           factsOf(removed),
         );

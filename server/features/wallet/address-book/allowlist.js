@@ -4,8 +4,11 @@
 import { ALLOWLIST_DELAY_MS } from "@tare/rules";
 import { z } from "zod";
 import { input, output } from "../../../http/index.js";
-import { spendTwoFactorCodeIfOn } from "../../../users/index.js";
-import { reportChange } from "./changes.js";
+import {
+  changeAccount,
+  reportSecurityEvent,
+  spendTwoFactorCodeIfOn,
+} from "../../../users/index.js";
 
 const Allowlist = z
   .object({
@@ -13,6 +16,9 @@ const Allowlist = z
     endsAt: output.time.nullable().describe("Once it has been turned off"),
   })
   .meta({ id: "Allowlist" });
+
+export const reportChange = (context, tx, actor, kind, params) =>
+  reportSecurityEvent(context, tx, actor, kind, params, "AddressBook");
 
 export async function readAllowlist({ db, clock }, userId, tx = db) {
   const row = await tx.row(
@@ -23,28 +29,28 @@ export async function readAllowlist({ db, clock }, userId, tx = db) {
   return { enabled: Boolean(row), endsAt: row?.endsAt ?? null };
 }
 
-async function turnOn(context, tx, call) {
+async function turnOn(context, tx, actor) {
   const changed = await tx.row(
     `INSERT INTO allowlists (user_id) VALUES ($1)
      ON CONFLICT (user_id) DO UPDATE SET ends_at = NULL WHERE allowlists.ends_at IS NOT NULL
      RETURNING user_id`,
-    [call.caller.userId],
+    [actor.userId],
   );
 
-  if (changed) await reportChange(context, tx, call, "allowlist_on");
+  if (changed) await reportChange(context, tx, actor, "allowlist_on");
 }
 
-async function turnOff(context, tx, call) {
+async function turnOff(context, tx, actor) {
   const endsAt = new Date(
     context.clock.now() + ALLOWLIST_DELAY_MS,
   ).toISOString();
   const changed = await tx.row(
     "UPDATE allowlists SET ends_at = $2 WHERE user_id = $1 AND ends_at IS NULL RETURNING user_id",
-    [call.caller.userId, endsAt],
+    [actor.userId, endsAt],
   );
 
   if (changed)
-    await reportChange(context, tx, call, "allowlist_off", { endsAt });
+    await reportChange(context, tx, actor, "allowlist_off", { endsAt });
 }
 
 export const allowlistRoutes = (context) => [
@@ -70,8 +76,8 @@ export const allowlistRoutes = (context) => [
       const { enabled, twoFactorCode: code } = call.body;
       if (!enabled) await spendTwoFactorCodeIfOn(context, { userId, code });
 
-      return call.commit(async (tx) => {
-        await (enabled ? turnOn : turnOff)(context, tx, call);
+      return changeAccount(call, async (tx, actor) => {
+        await (enabled ? turnOn : turnOff)(context, tx, actor);
         return readAllowlist(context, userId, tx);
       });
     },

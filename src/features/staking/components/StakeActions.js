@@ -10,7 +10,7 @@ import { UnstakeSheet } from "../sheets/UnstakeSheet";
 
 export const StakeActions = ({ stake, token }) => {
   const { t } = useTranslation("staking");
-  const holderOf = useHolderOf();
+  const subaccountId = useHolderOf()(TOKEN);
   const openStake = useSheetOpener("stake");
   const openUnstake = useSheetOpener("unstake");
   const mustBuy = token.hasNone && token.buy;
@@ -29,10 +29,9 @@ export const StakeActions = ({ stake, token }) => {
         )}
         <Button
           size="large"
+          disabled={!subaccountId}
           label={t(mustBuy ? "buy" : "stake.open")}
-          onPress={() =>
-            mustBuy ? token.buy() : openStake({ subaccountId: holderOf(TOKEN) })
-          }
+          onPress={() => (mustBuy ? token.buy() : openStake({ subaccountId }))}
           style={styles.action}
         />
       </Row>

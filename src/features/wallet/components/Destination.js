@@ -1,5 +1,7 @@
+import { describeNetwork } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
+import { Notice } from "../../../shared/components";
 import { CodeCard } from "./CodeCard";
 
 export const MemoCard = ({ payment: { network, memo }, copyable }) => {
@@ -38,5 +40,20 @@ export const Destination = ({ payment, copyable }) => {
         />
       )}
     </>
+  );
+};
+
+/** Says that a typing mistake in an address would not have been noticed, and why. */
+export const DoubtNotice = ({ doubt, terms }) => {
+  const { t } = useTranslation("wallet");
+  const { name } = describeNetwork(terms);
+
+  return (
+    doubt && (
+      <Notice
+        tone="warning"
+        message={t("noChecksum", { context: doubt, name })}
+      />
+    )
   );
 };

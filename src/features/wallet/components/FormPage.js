@@ -4,8 +4,14 @@ import { StyleSheet } from "react-native";
 import { openScreen, ROUTES } from "../../../routes";
 import { DetailPage, IconButton } from "../../../shared/components";
 
+const TITLES = {
+  deposits: "deposit.title",
+  withdrawals: "withdraw.title",
+  transfers: "transfer.title",
+};
+
 /** The page of a form that moves money. Its header leads to the history of that `kind`. */
-export const FormPage = ({ title, kind, ...page }) => {
+export const FormPage = ({ kind, ...page }) => {
   const { t } = useTranslation("wallet");
 
   const history = (
@@ -18,7 +24,7 @@ export const FormPage = ({ title, kind, ...page }) => {
 
   return (
     <DetailPage
-      title={title}
+      title={t(TITLES[kind])}
       right={history}
       gap={14}
       contentStyle={styles.content}

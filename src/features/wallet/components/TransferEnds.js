@@ -13,12 +13,14 @@ import {
 import { SubaccountSheet } from "../../../shared/subaccounts";
 
 const End = ({ label, subaccount, asset, onChange }) => {
+  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const name = subaccount?.name ?? t("subaccount.choose");
 
   return (
     <>
       <Touchable
-        label={`${label}, ${subaccount.name}`}
+        label={`${label}, ${name}`}
         onPress={() => setIsOpen(true)}
         style={styles.end}
       >
@@ -28,10 +30,11 @@ const End = ({ label, subaccount, asset, onChange }) => {
         <Text
           variant="row"
           weight="semibold"
+          color={subaccount ? "text" : "downText"}
           numberOfLines={1}
           style={styles.fill}
         >
-          {subaccount.name}
+          {name}
         </Text>
         <Icon name="chevron-down" size={18} color="muted" />
       </Touchable>
@@ -39,7 +42,7 @@ const End = ({ label, subaccount, asset, onChange }) => {
         visible={isOpen}
         title={label}
         asset={asset}
-        value={subaccount.id}
+        value={subaccount?.id}
         onSelect={onChange}
         onClose={() => setIsOpen(false)}
       />

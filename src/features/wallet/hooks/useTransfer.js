@@ -2,31 +2,39 @@ import { formatUnits, readAmount, shortfall } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { formatAmount } from "../../../helpers/formatNumber";
-import { useDraft, useWrite } from "../../../hooks";
+import { useActiveSubaccount, useDraft, useWrite } from "../../../hooks";
 import { queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { useAvailable, useSubaccountName } from "../../../shared/subaccounts";
 import { sendTransfer } from "../api";
-import { useWalletParams } from "./useWalletParams";
+import { useSubaccountParam, useWalletParams } from "./useWalletParams";
 
-/** Picks two different subaccounts. If the same one is wanted for both ends, it becomes the destination. */
-function settleEnds(subaccounts, { subaccountId, toSubaccountId }) {
-  const pick = (wantedId, takenId) => {
-    const free = subaccounts.filter(({ id }) => id !== takenId);
-    return free.find(({ id }) => id === wantedId) ?? free[0];
+/** Either end is undefined once its subaccount has been deleted. */
+function useEnds(subaccounts) {
+  const { subaccountId, toSubaccountId } = useWalletParams();
+  const { subaccount: active } = useActiveSubaccount();
+  const otherThan = (takenId) =>
+    [active, ...subaccounts].find(({ id }) => id !== takenId)?.id;
+
+  const fromId = subaccountId ?? otherThan(toSubaccountId);
+  return {
+    from: useSubaccountParam("subaccountId", fromId),
+    to: useSubaccountParam("toSubaccountId", otherThan(fromId)),
   };
-
-  const from = pick(subaccountId, toSubaccountId);
-  return { from, to: pick(toSubaccountId, from.id) };
 }
 
 export function useTransfer(subaccounts) {
   const { t } = useTranslation("wallet");
   const nameOf = useSubaccountName();
-  const { asset, choose, ...wanted } = useWalletParams();
-  const { from, to } = settleEnds(subaccounts, wanted);
+  const {
+    asset,
+    subaccountId: fromId,
+    toSubaccountId: toId,
+    choose,
+  } = useWalletParams();
+  const { from, to } = useEnds(subaccounts);
 
-  const available = useAvailable(from.id, asset);
+  const available = useAvailable(from?.id, asset);
   const [values, change, clear] = useDraft(`transfer:${asset}`, { amount: "" });
 
   const write = useWrite(sendTransfer, {
@@ -81,13 +89,13 @@ export function useTransfer(subaccounts) {
     // The socket may lower the balance before the transfer's own answer arrives.
     problem: write.isUnsettled ? undefined : problem,
     write,
-    isValid: isKnown && !problem,
+    isValid: isKnown && !problem && Boolean(to),
     setAmount,
     fillMax: () => setAmount(formatUnits(available ?? 0n)),
     setAsset: (next) => setChoices({ asset: next }),
-    setFrom: (id) => setEnds(id, id === to.id ? from.id : to.id),
-    setTo: (id) => setEnds(id === from.id ? to.id : from.id, id),
-    swap: () => setEnds(to.id, from.id),
+    setFrom: (id) => setEnds(id, id === toId ? fromId : toId),
+    setTo: (id) => setEnds(id === fromId ? toId : fromId, id),
+    swap: () => setEnds(toId, fromId),
     submit: () =>
       write.submit({
         fromSubaccountId: from.id,

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatUnits } from "@tare/rules";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,6 +8,7 @@ import { ROUTES } from "../../../routes";
 import { queryClient, queryKeys } from "../../../services";
 import { useSubaccountName } from "../../../shared/subaccounts";
 import { sendWithdrawal } from "../api";
+import { CHANGED_BY_WITHDRAWING, useWithdrawalPreview } from "../queries";
 import { useWithdrawalFields } from "./useWithdrawalFields";
 
 // The form checks what the server checks, so a refusal means that one of these has changed.
@@ -26,11 +26,7 @@ export function useWithdrawal(route, subaccountId) {
 
   const confirmation = useConfirmation(sendWithdrawal, {
     name: "withdrawal",
-    invalidates: [
-      queryKeys.stake(),
-      queryKeys.balances(),
-      queryKeys.withdrawals(),
-    ],
+    invalidates: CHANGED_BY_WITHDRAWING,
     describe: (sent) =>
       t("withdraw.request", {
         amount: formatAmount(sent.amount, { asset: sent.asset }),
@@ -43,8 +39,15 @@ export function useWithdrawal(route, subaccountId) {
         navigation.replace(ROUTES.WITHDRAWAL_DETAIL, { id });
     },
   });
-  const { write, refusal } = confirmation;
-  const fields = useWithdrawalFields(route, write.clearError);
+  const { write } = confirmation;
+  const preview = useWithdrawalPreview();
+  const refusal = confirmation.refusal ?? preview.error;
+
+  const fields = useWithdrawalFields(route, () => {
+    write.clearError();
+    // An answer that is still on its way is about the form as it was.
+    preview.reset();
+  });
 
   useEffect(() => {
     if (!refusal) return;
@@ -52,14 +55,14 @@ export function useWithdrawal(route, subaccountId) {
     for (const queryKey of TERMS) queryClient.invalidateQueries({ queryKey });
   }, [refusal]);
 
-  return {
-    ...confirmation,
-    fields,
-    review: () =>
-      confirmation.review({
-        ...fields.request,
-        subaccountId,
-        maxFee: formatUnits(route.fee),
-      }),
-  };
+  const review = () =>
+    preview.mutate(
+      { subaccountId, ...fields.payment },
+      {
+        onSuccess: (shown, payment) =>
+          confirmation.review({ ...payment, maxFee: shown.fee }, shown),
+      },
+    );
+
+  return { ...confirmation, fields, preview, review };
 }

@@ -1,61 +1,80 @@
-import { formatUnits, readPaymentRequest } from "@tare/rules";
-import { useState } from "react";
+import {
+  formatUnits,
+  largestWithdrawal,
+  max,
+  readAmount,
+  withdrawalAmountProblem,
+  withdrawalShortfall,
+} from "@tare/rules";
 
 import { useDraft } from "../../../hooks";
-import { largestWithdrawal, readWithdrawal } from "../helpers/withdrawalForm";
+import { useDestinationCheck } from "../queries";
+import {
+  BLANK_DESTINATION,
+  useDestinationFields,
+} from "./useDestinationFields";
 
-const BLANK = { address: "", memo: "", hasNoTag: false, amount: "" };
+const BLANK = { ...BLANK_DESTINATION, amount: "" };
 
-/** Each network has a draft of its own, so an address never carries over to another. */
+/**
+ * The form's fields with their `problems` and, once all are good, the `payment` to preview.
+ * Each network has a draft of its own, so an address never carries over to another.
+ */
 export function useWithdrawalFields(route, onEdit) {
+  const { asset, network } = route;
   const [values, changeDraft, clear] = useDraft(
-    `withdraw:${route.asset}:${route.network}`,
+    `withdraw:${asset}:${network}`,
     BLANK,
   );
-  const [pasteProblem, setPasteProblem] = useState(undefined);
 
   function change(changes) {
-    setPasteProblem(undefined);
     onEdit();
     changeDraft(changes);
   }
 
-  function fill({ address, memo, amount, hasNoTag = false }) {
-    // A new address replaces the old one's tag. A tag that was typed before any address stays.
-    const keepsMemo = memo === null && values.address === "" && !hasNoTag;
+  const { destination, ...fields } = useDestinationFields(
+    values,
+    change,
+    route,
+  );
+  const { data: known, error } = useDestinationCheck(asset, destination);
+  const problemOf = (field) =>
+    fields.problems[field] ??
+    (error?.field === field ? error.reason : undefined);
 
-    change({
-      address,
-      ...(!keepsMemo && { memo: memo ?? "", hasNoTag }),
-      ...(amount && { amount: formatUnits(amount) }),
-    });
-  }
+  const terms = known?.internal ? { ...route, fee: 0n } : route;
+  const { units: amount } = readAmount(values.amount);
+  const amountProblem =
+    amount === undefined
+      ? null
+      : (withdrawalAmountProblem(amount, terms) ??
+        withdrawalShortfall(amount, terms));
 
-  function paste(text) {
-    const payment = readPaymentRequest(text, route);
-
-    if (payment.problem) setPasteProblem(payment.refusal.reason);
-    else fill(payment);
-  }
-
-  function typeAddress(text) {
-    const payment = readPaymentRequest(text, route);
-
-    if (payment.problem) change({ address: text });
-    else fill(payment);
-  }
-
-  const { problems, request } = readWithdrawal(values, route);
+  const problems = {
+    address: problemOf("address"),
+    memo: problemOf("memo"),
+    amount: amountProblem?.reason,
+  };
+  const isValid =
+    destination && amount > 0n && !Object.values(problems).some(Boolean);
+  const typeAmount = (text) => change({ amount: text });
 
   return {
-    values,
-    problems: { ...problems, address: pasteProblem ?? problems.address },
-    request: pasteProblem ? undefined : request,
-    change,
-    fill,
-    paste,
-    typeAddress,
-    fillMax: () => change({ amount: formatUnits(largestWithdrawal(route)) }),
+    ...fields,
+    amountText: values.amount,
+    amount,
+    fee: terms.fee,
+    known,
+    problems,
+    payment: isValid
+      ? { asset, ...destination, amount: formatUnits(amount) }
+      : undefined,
+    typeAmount,
+    // With too little for any withdrawal, the smallest one shows what is missing.
+    fillMax: () =>
+      typeAmount(
+        formatUnits(max(largestWithdrawal(terms), terms.minWithdrawal)),
+      ),
     clear,
   };
 }

@@ -1,14 +1,9 @@
 import { parseUnits } from "@tare/rules";
 
-import { useAssets, useStake } from "../../../hooks";
+import { useStake } from "../../../hooks";
 import { useAvailable } from "../../../shared/subaccounts";
-import { useNetworks } from "./useNetworks";
+import { useNetwork, useNetworks } from "./useNetworks";
 import { useChosenSubaccountId, useWalletParams } from "./useWalletParams";
-
-const tokensOf = (assets) =>
-  assets.flatMap(({ asset, networks }) =>
-    networks.map((terms) => ({ asset, ...terms })),
-  );
 
 /** What is withdrawn, from where and at what cost. There is a `route` once the network is chosen. */
 export function useWithdrawalRoute() {
@@ -16,13 +11,14 @@ export function useWithdrawalRoute() {
   const subaccountId = useChosenSubaccountId();
   const { networks, terms, withdrawalsPaused } = useNetworks(asset, network);
   const available = useAvailable(subaccountId, asset);
-  const { data: assets = [] } = useAssets();
-  const freeLeft = useStake().data?.freeWithdrawalsLeft ?? 0;
+  const { tokens } = useNetwork(terms?.network);
+  const { freeWithdrawalsLeft: freeLeft = 0, tier } = useStake().data ?? {};
 
   const route = terms && {
     ...terms,
     asset,
-    tokens: tokensOf(assets),
+    tokens,
+    minWithdrawal: parseUnits(terms.minWithdrawal),
     fee: freeLeft > 0 ? 0n : parseUnits(terms.withdrawalFee),
     available: available ?? 0n,
   };
@@ -34,6 +30,7 @@ export function useWithdrawalRoute() {
     withdrawalsPaused,
     available,
     freeLeft,
+    hasAllowance: tier > 0,
     route,
     choose,
   };

@@ -60,11 +60,10 @@ const DepositSteps = () => {
 };
 
 const DepositScreen = () => {
-  const { t } = useTranslation("wallet");
   const query = firstUnready(useAssets(), useSubaccounts());
 
   return (
-    <FormPage title={t("deposit.title")} kind="deposits">
+    <FormPage kind="deposits">
       <QueryView query={query}>{() => <DepositSteps />}</QueryView>
     </FormPage>
   );

@@ -1,10 +1,17 @@
 import { useTranslation } from "react-i18next";
 
-import { formatAmount } from "../../../helpers/formatNumber";
-import { useAssets, useSubaccounts } from "../../../hooks";
+import { positiveUnits } from "../../../helpers/amounts";
+import { formatBrief } from "../../../helpers/formatNumber";
+import { useAssets, useMask, useSubaccounts } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
-import { AmountField, EmptyState, QueryView } from "../../../shared/components";
+import {
+  AmountField,
+  EmptyState,
+  FieldError,
+  QueryView,
+} from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
+import { StopWarning } from "../../../shared/subaccounts";
 import { AssetField } from "../components/AssetField";
 import { FormPage } from "../components/FormPage";
 import { RecentMovements } from "../components/history/RecentMovements";
@@ -12,15 +19,11 @@ import { TransferEnds } from "../components/TransferEnds";
 import { firstUnready } from "../helpers/firstUnready";
 import { useTransfer } from "../hooks/useTransfer";
 
-const TransferPage = (page) => {
-  const { t } = useTranslation("wallet");
-  return <FormPage title={t("transfer.title")} kind="transfers" {...page} />;
-};
-
 const TransferForm = ({ subaccounts }) => {
   const { t } = useTranslation("wallet");
+  const mask = useMask();
   const transfer = useTransfer(subaccounts);
-  const { asset, available, write } = transfer;
+  const { asset, from, to, available, write } = transfer;
 
   const footer = (
     <>
@@ -36,11 +39,14 @@ const TransferForm = ({ subaccounts }) => {
   );
 
   return (
-    <TransferPage footer={footer}>
+    <FormPage kind="transfers" footer={footer}>
       <TransferEnds transfer={transfer} />
+      <FieldError
+        message={from && to ? undefined : t("common:subaccount.gone")}
+      />
       <AssetField
         value={asset}
-        subaccountId={transfer.from.id}
+        subaccountId={from?.id}
         onChange={transfer.setAsset}
       />
       <AmountField
@@ -49,13 +55,20 @@ const TransferForm = ({ subaccounts }) => {
         value={transfer.amount}
         error={transfer.problem}
         hint={t("transfer.hint", {
-          amount: formatAmount(available, { asset }),
+          amount: mask(formatBrief(available, { asset })),
         })}
         onChangeText={transfer.setAmount}
         onMax={transfer.fillMax}
       />
+      {!write.isUnsettled && (
+        <StopWarning
+          subaccountId={from?.id}
+          asset={asset}
+          amount={positiveUnits(transfer.amount)}
+        />
+      )}
       <RecentMovements kind="transfers" asset={asset} />
-    </TransferPage>
+    </FormPage>
   );
 };
 
@@ -66,7 +79,7 @@ const TransferScreen = () => {
   if (query.data?.length > 1) return <TransferForm subaccounts={query.data} />;
 
   return (
-    <TransferPage>
+    <FormPage kind="transfers">
       <QueryView query={query}>
         {() => (
           <EmptyState
@@ -80,7 +93,7 @@ const TransferScreen = () => {
           />
         )}
       </QueryView>
-    </TransferPage>
+    </FormPage>
   );
 };
 

@@ -6,10 +6,10 @@ import {
   useSubaccounts,
 } from "../../../hooks";
 import { QueryView } from "../../../shared/components";
+import { FormPage } from "../components/FormPage";
 import { Requirements } from "../components/withdraw/Requirements";
 import { RouteFields } from "../components/withdraw/RouteFields";
 import { WithdrawalForm } from "../components/withdraw/WithdrawalForm";
-import { WithdrawPage } from "../components/withdraw/WithdrawPage";
 import { firstUnready } from "../helpers/firstUnready";
 import { useWithdrawalRoute } from "../hooks/useWithdrawalRoute";
 
@@ -18,7 +18,7 @@ const WithdrawSteps = () => {
   const routeFields = <RouteFields choices={choices} />;
 
   if (!choices.route || choices.withdrawalsPaused)
-    return <WithdrawPage>{routeFields}</WithdrawPage>;
+    return <FormPage kind="withdrawals">{routeFields}</FormPage>;
 
   return (
     <WithdrawalForm
@@ -49,11 +49,11 @@ const WithdrawScreen = () => {
     return <WithdrawSteps />;
 
   return (
-    <WithdrawPage>
+    <FormPage kind="withdrawals">
       <QueryView query={query}>
         {() => <Requirements me={me} isHeld={isHeld} />}
       </QueryView>
-    </WithdrawPage>
+    </FormPage>
   );
 };
 

@@ -1,7 +1,8 @@
-import { parseUnits } from "@tare/rules";
+import { parseUnits, renderRefusal } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useMask } from "../../../hooks";
 import {
   DetailPage,
   Notice,
@@ -11,18 +12,27 @@ import {
 import { useSubaccountName } from "../../../shared/subaccounts";
 import { Destination } from "../components/Destination";
 import { DetailHeadline } from "../components/history/DetailHeadline";
+import {
+  CancelWithdrawal,
+  OfferToSave,
+} from "../components/history/WithdrawalActions";
 import { WithdrawalProgress } from "../components/history/WithdrawalProgress";
 import { CostRows } from "../components/withdraw/CostRows";
 import { formatNetwork } from "../helpers/format";
-import { withdrawalTag } from "../helpers/statusTags";
+import { isCancelled, withdrawalTag } from "../helpers/statusTags";
 import { useNetworks } from "../hooks/useNetworks";
 import { useMovement } from "../queries";
 
 const Details = ({ withdrawal }) => {
   const { t } = useTranslation("wallet");
+  const mask = useMask();
   const nameOf = useSubaccountName();
-  const { subaccountId, asset, network, amount, fee, free, status, reason } =
+  const { subaccountId, asset, network, amount, fee, free, status } =
     withdrawal;
+  const reason = renderRefusal({
+    code: withdrawal.reasonCode,
+    reason: withdrawal.reason,
+  });
   const { terms } = useNetworks(asset, network);
   const hasFailed = status === "failed";
 
@@ -31,12 +41,13 @@ const Details = ({ withdrawal }) => {
       <DetailHeadline movement={withdrawal} tag={withdrawalTag(withdrawal)} />
       {hasFailed && (
         <Notice
-          tone="error"
+          tone={isCancelled(withdrawal) ? "info" : "error"}
           title={reason}
           message={t(free ? "withdraw.refundedFree" : "withdraw.refunded")}
         />
       )}
       <WithdrawalProgress withdrawal={withdrawal} />
+      <CancelWithdrawal withdrawal={withdrawal} />
 
       <View>
         <ValueRow
@@ -48,11 +59,13 @@ const Details = ({ withdrawal }) => {
           asset={asset}
           amount={parseUnits(amount)}
           fee={parseUnits(fee)}
-          freeLabel={free && t("withdraw.free")}
+          freeLabel={fee === "0" && t("withdraw.free")}
+          mask={mask}
           totalLabel={hasFailed ? t("withdraw.returned") : undefined}
         />
       </View>
       <Destination copyable payment={withdrawal} />
+      {status === "completed" && <OfferToSave withdrawal={withdrawal} />}
     </>
   );
 };

@@ -1,118 +1,38 @@
-import { parseUnits } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { formatAmount } from "../../../helpers/formatNumber";
-import { CODE_FIELD } from "../../../services";
-import {
-  BigAmount,
-  Button,
-  Notice,
-  Row,
-  Sheet,
-  Text,
-  ValueRow,
-} from "../../../shared/components";
-import { WriteButton, WriteStatus } from "../../../shared/status";
-import { useSubaccountName } from "../../../shared/subaccounts";
-import { TwoFactorField } from "../../auth";
+import { Button, Notice, Row, Sheet, Text } from "../../../shared/components";
 import { Destination } from "../components/Destination";
-import { CostRows } from "../components/withdraw/CostRows";
-import { formatNetwork } from "../helpers/format";
-import { useNetworks } from "../hooks/useNetworks";
+import { WithdrawalSummary } from "../components/withdraw/WithdrawalSummary";
+import { SendStep } from "./ConfirmSheet";
 
-const Summary = ({ request }) => {
-  const { t } = useTranslation("wallet");
-  const nameOf = useSubaccountName();
-  const { subaccountId, asset, network, memo, amount, maxFee } = request;
-  const { terms } = useNetworks(asset, network);
+const stepsFor = (preview) =>
+  preview?.doubt === "off_curve"
+    ? ["summary", "again", "code"]
+    : ["summary", "code"];
 
-  return (
-    <>
-      <View accessible>
-        <Text variant="label" color="muted" align="center">
-          {t("confirm.receives")}
-        </Text>
-        <BigAmount value={formatAmount(amount, { asset })} align="center" />
-      </View>
-
-      <Destination payment={request} />
-      <View>
-        {terms.needsMemo && !memo && (
-          <ValueRow
-            label={t("memo", { context: network })}
-            value={t("confirm.none")}
-            color="warningText"
-          />
-        )}
-        <ValueRow label={t("network")} value={formatNetwork(terms)} />
-        <ValueRow label={t("from")} value={nameOf(subaccountId)} />
-        <CostRows
-          asset={asset}
-          amount={parseUnits(amount)}
-          fee={parseUnits(maxFee)}
-          freeLabel={maxFee === "0" && t("withdraw.free")}
-        />
-      </View>
-      <Notice tone="warning" message={t("confirm.warning")} />
-    </>
-  );
-};
-
-const CodeStep = ({ withdrawal: { request, write, confirm } }) => {
-  const { t } = useTranslation("wallet");
-  const [code, setCode] = useState("");
-
-  const submit = (text) => confirm({ [CODE_FIELD]: text });
-
-  function changeCode(text) {
-    write.clearError();
-    setCode(text);
-  }
-
-  return (
-    <>
-      <Text color="muted">
-        {t("confirm.codeHint", {
-          amount: formatAmount(request.amount, { asset: request.asset }),
-        })}
-      </Text>
-      <TwoFactorField
-        value={code}
-        error={write.errorOf(CODE_FIELD)}
-        onChangeText={changeCode}
-        onComplete={submit}
-      />
-      <WriteStatus write={write} ownFields={[CODE_FIELD]} />
-      <WriteButton
-        write={write}
-        label={t("confirm.send")}
-        disabled={!code || !write.canSubmit}
-        onPress={() => submit(code)}
-      />
-    </>
-  );
-};
-
-/** The whole request to look over, and then the 2FA code that sends it. */
+/** The whole request to look over, a second look at an address that no wallet has, and then the 2FA code. */
 export const ConfirmWithdrawalSheet = ({ withdrawal }) => {
-  const { t } = useTranslation("wallet");
-  const { request, visible, close } = withdrawal;
-  const [confirmed, setConfirmed] = useState(undefined);
-  const asksCode = confirmed === request;
+  const { t } = useTranslation("wallet", { keyPrefix: "confirm" });
+  const { request, shown: preview, visible, close } = withdrawal;
 
-  const choices = (
+  const [passed, setPassed] = useState({ count: 0 });
+  const count = passed.request === request ? passed.count : 0;
+  const step = stepsFor(preview)[count];
+
+  const choices = step !== "code" && (
     <Row gap={12}>
       <Button
         variant="soft"
-        label={t("common:cancel")}
+        label={t(`${step}.back`)}
         onPress={close}
         style={styles.half}
       />
       <Button
-        label={t("confirm.continue")}
-        onPress={() => setConfirmed(request)}
+        label={t(`${step}.next`)}
+        onPress={() => setPassed({ request, count: count + 1 })}
         style={styles.half}
       />
     </Row>
@@ -121,15 +41,33 @@ export const ConfirmWithdrawalSheet = ({ withdrawal }) => {
   return (
     <Sheet
       visible={visible}
-      title={t(asksCode ? "confirm.codeTitle" : "confirm.title")}
+      title={t(`${step}.title`)}
       gap={12}
-      footer={!asksCode && choices}
+      footer={choices}
       onClose={close}
     >
-      {asksCode ? (
-        <CodeStep withdrawal={withdrawal} />
-      ) : (
-        <Summary request={request} />
+      {step === "summary" && (
+        <WithdrawalSummary request={request} preview={preview} />
+      )}
+      {step === "again" && (
+        <>
+          <Notice tone="error" message={t("again.warning")} />
+          <Destination payment={request} />
+        </>
+      )}
+      {step === "code" && (
+        <>
+          <Text color="muted">
+            {t("code.hint", {
+              amount: formatAmount(request.amount, { asset: request.asset }),
+            })}
+          </Text>
+          <SendStep
+            needsCode
+            confirmation={withdrawal}
+            submitLabel={t("code.send")}
+          />
+        </>
       )}
     </Sheet>
   );

@@ -27,6 +27,10 @@ export const SecurityMenu = ({ me }) => {
           value={me && t(me.hasAntiPhishingPhrase ? "on" : "off")}
           onPress={() => openScreen(ROUTES.PHRASE)}
         />
+        <MenuRow
+          label={t("wallet:addressBook.title")}
+          onPress={() => openScreen(ROUTES.ADDRESS_BOOK)}
+        />
         <SavedPasswordRow />
         <AppLockRow />
       </MenuGroup>

@@ -11,6 +11,7 @@ export const CostRows = ({
   freeLabel,
   totalLabel,
   small,
+  mask = String,
 }) => {
   const { t } = useTranslation("wallet");
 
@@ -25,7 +26,7 @@ export const CostRows = ({
       <ValueRow
         small={small}
         label={totalLabel ?? t("withdraw.total")}
-        value={formatAmount(amount ? amount + fee : null, { asset })}
+        value={mask(formatAmount(amount ? amount + fee : null, { asset }))}
       />
     </>
   );

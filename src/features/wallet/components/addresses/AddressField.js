@@ -1,12 +1,10 @@
 import Clipboard from "@react-native-clipboard/clipboard";
-import { clamp } from "@tare/rules";
+import { clamp, describeNetwork } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton, Row, TextField } from "../../../../shared/components";
-import { formatNetwork } from "../../helpers/format";
 import { ScanSheet } from "../../sheets/ScanSheet";
-import { RecentAddresses } from "./RecentAddresses";
 
 const ROW_CHARACTERS = 22;
 const MOST_ROWS = 4;
@@ -14,7 +12,7 @@ const MOST_ROWS = 4;
 const rowsFor = (text) =>
   clamp(Math.ceil(text.length / ROW_CHARACTERS), 1, MOST_ROWS);
 
-export const AddressField = ({ route, fields }) => {
+export const AddressField = ({ terms, fields, hint }) => {
   const { t } = useTranslation("wallet");
   const [isScanning, setIsScanning] = useState(false);
   const { address } = fields.values;
@@ -27,7 +25,7 @@ export const AddressField = ({ route, fields }) => {
       label={t("withdraw.clearAddress")}
       size={18}
       color="muted"
-      onPress={() => fields.change({ address: "", memo: "", hasNoTag: false })}
+      onPress={() => fields.typeAddress("")}
     />
   ) : (
     <Row gap={0}>
@@ -52,10 +50,11 @@ export const AddressField = ({ route, fields }) => {
         multiline
         label={t("address")}
         placeholder={t("withdraw.addressOn", {
-          network: formatNetwork({ network: route.network }),
+          network: describeNetwork(terms).name,
         })}
         value={address}
         error={fields.problems.address}
+        hint={hint}
         onChangeText={fields.typeAddress}
         right={actions}
         rows={rowsFor(address)}
@@ -63,12 +62,10 @@ export const AddressField = ({ route, fields }) => {
         spellCheck={false}
         submitBehavior="blurAndSubmit"
       />
-      <RecentAddresses route={route} onPick={fields.fill} />
-
       <ScanSheet
         visible={isScanning}
-        route={route}
-        onRead={fields.fill}
+        route={terms}
+        onRead={fields.fillRequest}
         onPaste={paste}
         onClose={() => setIsScanning(false)}
       />

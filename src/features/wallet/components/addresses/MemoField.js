@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { Checkbox, TextField } from "../../../../shared/components";
 
 /** On a network where a missing tag loses the coins, the user must tick a box to send without one. */
-export const MemoField = ({ route: { network, needsMemo }, fields }) => {
+export const MemoField = ({ terms: { network, needsMemo }, fields }) => {
   const { t } = useTranslation("wallet");
-  const { values, problems, change } = fields;
+  const { values, problems } = fields;
 
   return (
     <View>
@@ -15,17 +15,17 @@ export const MemoField = ({ route: { network, needsMemo }, fields }) => {
         placeholder={t(
           needsMemo ? "withdraw.tagPlaceholder" : "withdraw.optional",
         )}
-        inputMode={needsMemo ? "numeric" : "text"}
+        inputMode={network === "xrp" ? "numeric" : "text"}
         autoComplete="off"
         value={values.memo}
         error={problems.memo}
-        onChangeText={(memo) => change({ memo, hasNoTag: false })}
+        onChangeText={fields.typeMemo}
       />
       {needsMemo && (
         <Checkbox
           label={t("withdraw.noTag")}
           checked={values.hasNoTag}
-          onChange={(hasNoTag) => change({ hasNoTag, memo: "" })}
+          onChange={fields.sayNoTag}
           style={styles.noTag}
         />
       )}
