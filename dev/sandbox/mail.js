@@ -12,6 +12,8 @@ export function startMail(directory) {
 /** Resolves once the mail that the exchange has queued so far has arrived. */
 export async function catchUpWithMail({ clock, exchange }) {
   const { db, jobs } = exchange.context;
+  await jobs.runNow("mail-notices");
+
   const askedAt = new Date(clock.now());
   const findWaiting = () =>
     db.row("SELECT id FROM mail_outbox WHERE due_at <= $1 LIMIT 1", [askedAt]);

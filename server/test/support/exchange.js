@@ -70,6 +70,8 @@ export async function startExchange({ now, env, stored } = {}) {
 
     /** All mail to an address, newest first, once what is queued for it has arrived. */
     async mailTo(address) {
+      await exchange.context.jobs.runNow("mail-notices");
+
       const queued = () =>
         exchange.db.row("SELECT id FROM mail_outbox WHERE recipient = $1", [
           address,
