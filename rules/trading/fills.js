@@ -52,7 +52,10 @@ function chargeSpotFill(fill, order, feeRate) {
 function chargePositionFill(fill, order, feeRate) {
   const { position } = order;
   const closing = min(fill.quantity, closableSize(position, order.side));
-  const closingNotional = multiplyDown(closing, fill.price);
+  const closingNotional =
+    closing === fill.quantity
+      ? fill.notional
+      : multiplyDown(closing, fill.price);
 
   if (closing > 0n) {
     const fullFee = feeFor(closingNotional, feeRate);

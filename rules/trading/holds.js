@@ -1,8 +1,10 @@
-import { multiplyDown, multiplyUp } from "../decimal.js";
+import { ONE, multiplyDown } from "../decimal.js";
 import { MODES } from "./modes.js";
 import { marginFor } from "./positions.js";
 
-export const feeFor = (notional, feeRate) => multiplyUp(notional, feeRate);
+/** Rounded up. Not by `multiplyUp`: V8 uses machine integers only in code that never meets more than 64 bits. */
+export const feeFor = (notional, feeRate) =>
+  (notional * feeRate + ONE - 1n) / ONE;
 
 export const holdsBaseAsset = ({ mode, side }) =>
   side === "sell" && !MODES[mode].hasPositions;

@@ -1,10 +1,4 @@
-import {
-  min,
-  multiplyDown,
-  ratioUp,
-  roundDownTo,
-  roundUpTo,
-} from "../decimal.js";
+import { ONE, min, ratioUp, roundDownTo, roundUpTo } from "../decimal.js";
 import { Refusal } from "../refusal.js";
 import { refusalOfFill, workOutFill } from "./fills.js";
 import { holdFor, loanHoldFor } from "./holds.js";
@@ -105,7 +99,7 @@ function orderQuantity(request, { lotSize, base }, reduceOnly, closable) {
 }
 
 function checkNotional(quantity, price, { minNotional, quote, lotSize }) {
-  if (multiplyDown(quantity, price) >= minNotional) return;
+  if (quantity * price >= minNotional * ONE) return;
 
   const leastQuantity = roundUpTo(ratioUp(minNotional, price), lotSize);
   throw new Refusal(

@@ -28,8 +28,16 @@ export const closingSide = (position) =>
 export const closableSize = (position, orderSide) =>
   position && closingSide(position) === orderSide ? position.size : 0n;
 
-export const marginFor = (notional, leverage) =>
-  leverage === 1 ? notional : divideUp(notional, BigInt(leverage));
+/** Making a BigInt of a Number costs more than dividing by it. */
+const leverageDivisors = [];
+
+/** Rounded up, and written out for the reason that `feeFor` is. */
+export function marginFor(notional, leverage) {
+  if (leverage === 1) return notional;
+
+  const divisor = (leverageDivisors[leverage] ??= BigInt(leverage));
+  return (notional + divisor - 1n) / divisor;
+}
 
 export const entryPrice = ({ cost, size }) => ratioDown(cost, size);
 
@@ -51,11 +59,11 @@ export const unrealizedPnl = ({ side, size, cost }, markPrice) =>
  * and a short's down, and may be zero or less.
  */
 function priceAtLoss({ side, size, cost }, cushion, keptRate, tickSize) {
-  const loss = cushion * ONE - cost * keptRate;
+  const kept = cost * keptRate;
   const ticks =
     side === "long"
-      ? divideUp(cost * ONE - loss, size * tickSize)
-      : divideDown(cost * ONE + loss, size * tickSize);
+      ? divideUp((cost - cushion) * ONE + kept, size * tickSize)
+      : divideDown((cost + cushion) * ONE - kept, size * tickSize);
 
   return ticks * tickSize;
 }

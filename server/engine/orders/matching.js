@@ -26,15 +26,15 @@ export function executeOrder(state, order, plan) {
   setHolds(state, order, plan);
   touchOrder(state, order);
 
-  if (mustQueue(order)) joinLine(state, order, "queued");
-  else endTurn(state, order, match(state, order));
-}
-
-/** A quote that takes nothing passes the line, since those in it need its liquidity. */
-function mustQueue(order) {
   const { line, book } = order.market;
+  const takes = book.nextMatch(order) !== null;
 
-  return line.isBusy && !(order.isQuote && book.nextMatch(order) === null);
+  // A quote that takes nothing passes the line, since those in it need its liquidity.
+  if (line.isBusy && (takes || !order.isQuote))
+    joinLine(state, order, "queued");
+  else if (!takes && TIMES_IN_FORCE[order.timeInForce].rests)
+    rest(state, order);
+  else endTurn(state, order, match(state, order));
 }
 
 function joinLine(state, order, stage) {
@@ -55,7 +55,7 @@ export function endTurn(state, order, refusal) {
 
   if (refusal) endOrder(state, order, "cancelled", refusal);
   else if (isCutShort(state, order)) joinLine(state, order, "trading");
-  else if (TIMES_IN_FORCE[order.timeInForce].rests) rest(state, order);
+  else if (TIMES_IN_FORCE[order.timeInForce].rests) restAfterTurn(state, order);
   else cancelBecause(state, order, "no_liquidity");
 }
 
@@ -138,11 +138,15 @@ function dismiss(state, maker, refusal) {
   return null;
 }
 
-function rest(state, order) {
+function restAfterTurn(state, order) {
   // A short was held at the bids that it met; at rest it can only fill at its limit.
   if (MODES[order.mode].hasPositions)
     setHolds(state, order, restingHolds(order));
 
+  rest(state, order);
+}
+
+function rest(state, order) {
   if (order.priority === NO_ID) order.priority = state.nextId;
   order.market.book.add(order);
   listOrder(state, order);

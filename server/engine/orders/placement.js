@@ -9,6 +9,7 @@ import { endOrder } from "./lifecycle.js";
 import { Order } from "./order.js";
 import {
   planFundedOrder,
+  requireCountable,
   requireCounterparty,
   requireRoomForOrder,
 } from "./planning.js";
@@ -23,7 +24,11 @@ export function placeOrder(state, command, request = command.order) {
   requireRoomForOrder(subaccount, market, plan);
   requireCounterparty(subaccount, market, plan, request.worstPrice);
 
-  const order = new Order(state.newId(), subaccount, market, plan, state.now);
+  const order = new Order(state.nextId, subaccount, market, plan, state.now);
+  requireCountable(order);
+
+  // Only now, since a refusal must not even use up an id.
+  state.newId();
   order.clientOrderId = request.clientOrderId ?? null;
 
   if (plan.trigger === null) sendOrder(state, order, plan);

@@ -1,9 +1,11 @@
 import {
   MAX_OPEN_ORDERS,
   Refusal,
+  TIMES_IN_FORCE,
   holdAsset,
   isBeyond,
   isGiven,
+  isImmediate,
   nothingWithin,
   planOrder,
 } from "@tare/rules";
@@ -31,7 +33,6 @@ export function planFundedOrder(state, subaccount, market, request) {
       lendableBalance(state, instrument, plan.side === "buy"),
       plan.loanHold,
     );
-  requireCountable(market, plan);
 
   return plan;
 }
@@ -43,25 +44,22 @@ export function requireLoan({ available, asset }, amount) {
 }
 
 /** The book counts what rests in it in Numbers, which are exact only so far. */
-export function requireCountable(market, plan) {
-  if (plan.timeInForce === "ioc") return;
+export function requireCountable(order) {
+  const { market, isBuy, priceTicks, remainingLots } = order;
+  if (!TIMES_IN_FORCE[order.timeInForce].rests) return;
 
-  const priceTicks = market.toTicks(plan.limitPrice);
   const levelLots =
-    market.book.sideOf(plan.side === "buy").lotsAt(priceTicks) +
-    market.toLots(plan.remaining);
-
-  if (Math.max(priceTicks, levelLots) > Number.MAX_SAFE_INTEGER) {
+    market.book.sideOf(isBuy).lotsAt(priceTicks) + remainingLots;
+  if (Math.max(priceTicks, levelLots) > Number.MAX_SAFE_INTEGER)
     throw new Refusal("order_too_large");
-  }
 }
 
 export function requireRoomForOrder({ orders }, market, plan) {
   if (orders.size < MAX_OPEN_ORDERS) return;
 
-  const isImmediate = plan.trigger === null && plan.timeInForce === "ioc";
+  const endsAtItsTurn = plan.trigger === null && isImmediate(plan);
   const mayQueue = orders.size < MAX_OPEN_ORDERS + SPARE_PLACES_IN_LINE;
-  if (isImmediate && (mayQueue || !market.line.isBusy)) return;
+  if (endsAtItsTurn && (mayQueue || !market.line.isBusy)) return;
 
   throw new Refusal("open_order_limit", { most: MAX_OPEN_ORDERS });
 }

@@ -176,7 +176,7 @@ function planLevels(state, { subaccount, market }, requests, newRequests) {
 
     level.isQuote = true;
     admitOrder(subaccount, market, plan, request);
-    requireCountable(market, plan);
+    requireCountable(level);
     needed.set(asset, (needed.get(asset) ?? 0n) + plan.hold);
 
     return { level, plan };

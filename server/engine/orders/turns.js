@@ -23,7 +23,7 @@ import {
   touchOrder,
 } from "./lifecycle.js";
 import { endTurn, executeOrder, isCutShort, match } from "./matching.js";
-import { planFundedOrder } from "./planning.js";
+import { planFundedOrder, requireCountable } from "./planning.js";
 
 /** More than its own turn will cost, so that a line shrinks however fast orders come. */
 const STEPS_FOR_JOINING = 4;
@@ -177,5 +177,5 @@ function trade(state, order, plan) {
   setHolds(state, order, plan);
   touchOrder(state, order);
 
-  return match(state, order);
+  return attempt(() => requireCountable(order)).refusal ?? match(state, order);
 }
