@@ -100,6 +100,32 @@ test("a lost reply ends as a success, with no second upload", async () => {
   expect(server.callsTo("POST /kyc")).toHaveLength(1);
 });
 
+test("a birth date may be typed in Arabic digits", async () => {
+  await openAccountScreen(ROUTES.IDENTITY_FORM);
+  await type("Day of birth", "٣");
+  await type("Month of birth", "٤");
+  await type("Year of birth", "١٩٩٠");
+
+  expect(screen.getByText("Born on 3 Apr 1990")).toBeOnTheScreen();
+});
+
+test("a name corrected after a failed upload is the one that is sent", async () => {
+  await fillInPassport();
+  server.loseRequest("POST /kyc");
+  await tap("Send for review");
+  await screen.findByText("Retry");
+
+  server.restore("POST /kyc");
+  await type("Legal name", "Ana Maria Costa");
+  expect(screen.queryByText("Retry")).toBeNull();
+  await tap("Send for review");
+  await findStart();
+
+  expect(server.callsTo("POST /kyc").at(-1).body.legalName).toBe(
+    "Ana Maria Costa",
+  );
+});
+
 test("a denied camera says so, and the gallery still works", async () => {
   await openAccountScreen(ROUTES.IDENTITY_FORM);
   phone.photos = "deny";

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
 import {
@@ -8,7 +8,7 @@ import {
   USERS,
 } from "../../dev/fake-server/fixtures/account";
 import { ROUTES } from "../../src/routes";
-import { queryClient } from "../../src/services";
+import { queryClient, readDeviceToken } from "../../src/services";
 import {
   savePassword,
   unlockPassword,
@@ -115,6 +115,7 @@ test("a new API key can only read, unless trading is switched on", async () => {
 
   await tap("Create key");
   await screen.findByText("not-a-real-secret");
+  fireEvent.press(screen.getByRole("checkbox"));
 
   expect(server.callsTo("POST /api-keys")[0].body).toEqual({
     name: "Tax tool",
@@ -123,4 +124,52 @@ test("a new API key can only read, unless trading is switched on", async () => {
     addresses: ["203.0.113.7", "10.0.0.0/8"],
     twoFactorCode: CODE,
   });
+});
+
+test("a key's secret is shown even if its answer comes after Back", async () => {
+  await openAccountScreen(ROUTES.NEW_API_KEY, GUARDED_USER);
+  await type("Name", "Grid bot");
+  await type("2FA code", CODE);
+  server.loseReply("POST /api-keys");
+  server.loseRequest("POST /outcomes");
+  await tap("Create key");
+  await screen.findByText("Create the API key “Grid bot”");
+
+  await tap("Back");
+  await findStart();
+  server.restore("POST /api-keys");
+  server.restore("POST /outcomes");
+
+  expect(await screen.findByText("not-a-real-secret")).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole("checkbox"));
+});
+
+test("the current password is not sent as the new one", async () => {
+  await openAccountScreen(ROUTES.CHANGE_PASSWORD);
+  await type("Current password", PASSWORD);
+  await type("New password", PASSWORD);
+  await tap("Save new password");
+
+  await screen.findByText("That is your current password. Choose another.");
+  expect(server.callsTo("POST /auth/password/change")).toEqual([]);
+});
+
+test("the saved password and this phone's trust follow a new email", async () => {
+  const moved = "moved@example.com";
+  await savePassword({ email, password: PASSWORD });
+  await openAccountScreen(ROUTES.ACCOUNT);
+  await tap("Change email");
+  await type("New email", moved);
+  await type("Password", PASSWORD);
+  await tap("Continue");
+
+  await type("Code sent to your new email", CODE);
+  await type("Code sent to your current email", CODE);
+  server.answer("GET /me", { ...USERS[0], email: moved });
+  await tap("Save new email");
+
+  await waitFor(async () =>
+    expect(await readDeviceToken(moved)).toBe(await readDeviceToken(email)),
+  );
+  expect(await unlockPassword()).toEqual({ email: moved, password: PASSWORD });
 });

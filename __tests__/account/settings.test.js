@@ -108,3 +108,29 @@ test("deleting a key that is already gone counts as done", async () => {
 
   await waitFor(() => expect(phone.toasts).toEqual(["API key deleted"]));
 });
+
+test("at ten subaccounts, the limit is named before a name is asked for", async () => {
+  const items = Array.from({ length: 10 }, (_, index) => ({
+    id: String(index + 1),
+    name: `Desk ${index}`,
+    isMain: index === 0,
+  }));
+  server.answer("GET /subaccounts", { items, next: null });
+  await openAccountScreen(ROUTES.SUBACCOUNTS);
+
+  await screen.findByText(/at most 10 subaccounts/);
+  expect(screen.getByRole("button", { name: "New subaccount" })).toBeDisabled();
+});
+
+test("closing waits for a deposit, and names the rewards that would be given up", async () => {
+  server.answer("GET /me/incoming", {
+    confirmingDeposits: [{ asset: "BTC", amount: "0.5" }],
+    unpaidRewards: [{ asset: "TARE", amount: "1812.5" }],
+  });
+  await openAccountScreen(ROUTES.CLOSE_ACCOUNT);
+
+  await screen.findByText("Still confirming: 0.5 BTC");
+  expect(
+    screen.getByRole("checkbox", { name: /of 1,812.5 TARE/ }),
+  ).not.toBeChecked();
+});

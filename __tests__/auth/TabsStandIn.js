@@ -1,4 +1,8 @@
-import { SavedPasswordRow, signedInScreens } from "../../src/features/auth";
+import {
+  AppLockRow,
+  SavedPasswordRow,
+  signedInScreens,
+} from "../../src/features/auth";
 import { useDraft } from "../../src/hooks";
 import { ROUTES } from "../../src/routes";
 import { ScreenStack } from "../../src/navigation/ScreenStack";
@@ -13,6 +17,7 @@ const Home = ({ navigation }) => (
     />
     <Button label="Sign out" onPress={endSession} />
     <SavedPasswordRow />
+    <AppLockRow />
   </>
 );
 

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
 import { PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
+import { expireSession } from "../../src/services";
 import { type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
 import { findHome, openSignIn, press, submitSignIn } from "./steps";
@@ -12,6 +13,7 @@ const server = withFakeServer();
 
 const ENTRY_NAME = "keychain:tare.password";
 const UNLOCK = "Unlock with Face ID";
+const TOGGLE = { name: "Saved password" };
 const SAVED = {
   username: USERS[0].email,
   password: PASSWORD,
@@ -72,19 +74,40 @@ describe("a password saved at sign-in", () => {
     expect(screen.queryByText(UNLOCK)).toBeNull();
   });
 
+  test("is removed if its box is unticked before unlocking", async () => {
+    await press("Save password");
+    await press(UNLOCK);
+    await findHome();
+
+    expect(savedEntry()).toBeNull();
+  });
+
+  test("is not offered to someone else whose session has ended", async () => {
+    await submitSignIn(USERS[1]);
+    await findHome();
+    await act(() => expireSession("unauthorized"));
+
+    await screen.findByText("Save password");
+    expect(screen.queryByText(UNLOCK)).toBeNull();
+    expect(screen.getByLabelText("Email")).toHaveDisplayValue(USERS[1].email);
+    expect(server.callsTo("POST /auth/login")).toHaveLength(2);
+  });
+
   test("is left alone when someone else signs in", async () => {
     await submitSignIn(USERS[1]);
     await findHome();
 
     expect(savedEntry()).toEqual(SAVED);
-    expect(screen.getByRole("switch")).not.toBeChecked();
+    expect(screen.getByRole("switch", TOGGLE)).not.toBeChecked();
   });
 });
 
 test("the toggle saves only a password that the server accepts, and removes it", async () => {
   await openSignIn();
   await submitSignIn();
-  fireEvent.press(await screen.findByRole("switch", { disabled: false }));
+  fireEvent.press(
+    await screen.findByRole("switch", { ...TOGGLE, disabled: false }),
+  );
 
   server.refuse("POST /auth/password/check", {
     code: "password_wrong",
@@ -99,7 +122,10 @@ test("the toggle saves only a password that the server accepts, and removes it",
   server.restore("POST /auth/password/check");
   await type("Password", PASSWORD);
   await press("Save password");
-  const toggle = await screen.findByRole("switch", { checked: true });
+  const toggle = await screen.findByRole("switch", {
+    ...TOGGLE,
+    checked: true,
+  });
   expect(savedEntry()).toEqual(SAVED);
 
   fireEvent.press(toggle);

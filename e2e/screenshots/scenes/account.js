@@ -73,7 +73,12 @@ export const accountScenes = {
       await shot("approved");
 
       await tap(/^Turn on 2FA/);
+      await shot("two-factor-password");
+      await type("Password", user.password);
+      await tap("Continue");
+      await see("Setup key");
       await shot("two-factor-setup");
+      await type("Email code", await sandbox.mailedCode(user.email));
       const secret = await copyWith(page, "Copy setup key");
       await type("2FA code", await codeOf(sandbox, secret));
       await see("Save these codes now");
@@ -98,6 +103,75 @@ export const accountScenes = {
       await shot("list");
       await tap("Delete");
       await shot("delete");
+    },
+  },
+
+  protection: {
+    cast: (sandbox) => sandbox.createUser(),
+    phone: { biometrics: "ask" },
+    async play({
+      shot,
+      tap,
+      tab,
+      type,
+      see,
+      find,
+      back,
+      scroll,
+      page,
+      sandbox,
+      user,
+    }) {
+      const device = { name: "Pixel 9" };
+      const { email, password } = user;
+      await sandbox.api
+        .post("/auth/login", { email, password: "a guess", device })
+        .catch(() => {});
+      await sandbox.api.post("/auth/login", { email, password, device });
+
+      await tab("Account");
+      await find("switch", "App lock").click();
+      await tap("Matching face");
+      await see("Tare now locks");
+      await page.reload();
+      await tap("Cancel");
+      await shot("app-lock");
+      await tap("Unlock");
+      await tap("Matching face");
+
+      await tab("Account");
+      await scroll(520);
+      await shot("menu");
+      await tap(/^Anti-phishing/);
+      await type("Your phrase", "Green teapot");
+      await shot("phrase");
+      await tap("Save phrase");
+      await type("Password", password);
+      await shot("confirm-phrase");
+      await tap("Save phrase");
+
+      await tap("Change email");
+      await type("New email", "ana.costa@example.com");
+      await type("Password", password);
+      await shot("email");
+      await tap("Continue");
+      await see("We sent one code");
+      await shot("email-codes");
+      await back();
+
+      await tap("Security log");
+      await shot("sign-ins");
+      await tab("Changes");
+      await shot("changes");
+      await back();
+
+      await tap("Lock my account");
+      await shot("lock");
+      await tap("Lock my account");
+      await shot("lock-question");
+      await tap("Lock now");
+      await see("To get back in");
+      await shot("locked");
     },
   },
 

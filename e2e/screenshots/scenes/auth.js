@@ -2,7 +2,7 @@ const PASSWORD = "correct horse 42";
 
 export const authScenes = {
   "sign-up": {
-    async play({ shot, tap, follow, pick, type, see, sandbox }) {
+    async play({ shot, tap, follow, pick, tick, type, see, sandbox }) {
       const email = "first.visit@example.com";
 
       await see("trade for free");
@@ -23,6 +23,7 @@ export const authScenes = {
       await type("Search", "portu");
       await pick(/Portugal/);
       await type("Password", PASSWORD);
+      await tick(/^I accept/);
       await tap("Create account");
 
       await see("Check your email");
@@ -57,6 +58,9 @@ export const authScenes = {
       await tap("Send code");
       await see("Set a new password");
       await shot("reset-password");
+      await tap("Help");
+      await tap("I’ve lost my authenticator");
+      await shot("help");
     },
   },
 };
