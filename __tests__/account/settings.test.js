@@ -118,8 +118,11 @@ test("at ten subaccounts, the limit is named before a name is asked for", async 
   server.answer("GET /subaccounts", { items, next: null });
   await openAccountScreen(ROUTES.SUBACCOUNTS);
 
-  await screen.findByText(/at most 10 subaccounts/);
-  expect(screen.getByRole("button", { name: "New subaccount" })).toBeDisabled();
+  await screen.findByText("10 of 10");
+  await tap("New subaccount");
+
+  await screen.findByText(/limit of 10 subaccounts/);
+  expect(screen.queryByLabelText("Name")).toBeNull();
 });
 
 test("closing waits for a deposit, and names the rewards that would be given up", async () => {

@@ -43,7 +43,7 @@ test("acceptance 8: an eleventh subaccount is refused with a limit message", asy
 
   await create(page, "Tenth");
   await shown(page, "10 of 10").waitFor();
-  await create(page, "Eleventh");
+  await tap(page, "New subaccount");
 
   await shown(
     page,

@@ -2,14 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import { useExchange } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
-import {
-  Button,
-  DetailPage,
-  EmptyState,
-  Notice,
-  QueryView,
-} from "../../../shared/components";
+import { DetailPage, EmptyState, QueryView } from "../../../shared/components";
 import { deleteApiKey } from "../api";
+import { AddButton } from "../components/AddButton";
 import { ApiKeyCard } from "../components/apiKeys/ApiKeyCard";
 import { CardSkeletons } from "../components/CardSkeletons";
 import { useRemoval } from "../hooks/useRemoval";
@@ -20,7 +15,6 @@ const ApiKeysScreen = () => {
   const { t } = useTranslation("account");
   const keys = useApiKeys();
   const limit = useExchange().limits.maxApiKeys;
-  const isFull = keys.data?.length >= limit;
 
   const removal = useRemoval(deleteApiKey, {
     name: "deleteApiKey",
@@ -34,16 +28,12 @@ const ApiKeysScreen = () => {
       gap={12}
       onRefresh={keys.refetch}
       footer={
-        <>
-          {isFull && <Notice message={t("apiKeys.full", { limit })} />}
-          <Button
-            disabled={isFull}
-            size="large"
-            icon="plus"
-            label={t("apiKeys.new")}
-            onPress={() => openScreen(ROUTES.NEW_API_KEY)}
-          />
-        </>
+        <AddButton
+          label={t("apiKeys.new")}
+          isFull={keys.data?.length >= limit}
+          limitMessage={t("apiKeys.full", { limit })}
+          onAdd={() => openScreen(ROUTES.NEW_API_KEY)}
+        />
       }
     >
       <QueryView

@@ -1,12 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useExchange, useSheet, useSheetOpener } from "../../../hooks";
-import {
-  Button,
-  DetailPage,
-  Notice,
-  QueryView,
-} from "../../../shared/components";
+import { DetailPage, QueryView } from "../../../shared/components";
+import { AddButton } from "../components/AddButton";
 import { CardSkeletons } from "../components/CardSkeletons";
 import { SubaccountCard } from "../components/SubaccountCard";
 import { SubaccountCount } from "../components/SubaccountCount";
@@ -22,7 +18,6 @@ const SubaccountsScreen = () => {
   const openNaming = useSheetOpener("subaccountName");
   const chosen = menu.values.subaccount;
   const limit = useExchange().limits.maxSubaccounts;
-  const isFull = list.subaccounts.data?.length >= limit;
 
   const renderCard = (subaccount, index) => (
     <SubaccountCard
@@ -42,16 +37,12 @@ const SubaccountsScreen = () => {
       gap={10}
       onRefresh={list.refresh}
       footer={
-        <>
-          {isFull && <Notice message={t("subaccounts.full", { limit })} />}
-          <Button
-            disabled={isFull}
-            size="large"
-            icon="plus"
-            label={t("subaccounts.create.title")}
-            onPress={() => openNaming()}
-          />
-        </>
+        <AddButton
+          label={t("subaccounts.create.title")}
+          isFull={list.subaccounts.data?.length >= limit}
+          limitMessage={t("subaccounts.full", { limit })}
+          onAdd={openNaming}
+        />
       }
     >
       <QueryView query={list.subaccounts} skeleton={<CardSkeletons />}>
