@@ -24,6 +24,11 @@ export function createFaults() {
       });
     },
 
+    /** The route does nothing, and gives this answer. */
+    answer(route, body) {
+      faults.set(route, () => body);
+    },
+
     /** The route, or a socket's "handshake", does nothing and says why. */
     refuse(route, { status = 422, ...body }) {
       faults.set(route, () => {

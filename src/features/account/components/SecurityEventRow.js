@@ -42,6 +42,6 @@ export const SecurityEventRow = ({ event }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 10 },
+  row: { paddingVertical: 12 },
   words: { flex: 1, gap: 2 },
 });

@@ -9,7 +9,6 @@ import {
   SkeletonRows,
   TabPages,
 } from "../../../shared/components";
-import { gutter } from "../../../theme";
 import { SecurityEventRow } from "../components/SecurityEventRow";
 import { useSecurityLog } from "../queries";
 
@@ -21,7 +20,7 @@ const EventList = ({ group }) => {
   return (
     <QueryList
       query={useSecurityLog(group)}
-      inset={gutter.form}
+
       renderItem={({ item }) => <SecurityEventRow event={item} />}
       skeleton={<SkeletonRows disc />}
       empty={

@@ -30,7 +30,11 @@ const SignInScreen = ({ navigation, route }) => {
     >
       {resetEmail && <Notice tone="success" message={t("reset.done")} />}
       {signIn.endedBy && (
-        <Notice icon="lock" message={t(`signIn.endedBy.${signIn.endedBy}`)} />
+        <Notice
+          tone="warning"
+          icon="lock"
+          message={t(`signIn.endedBy.${signIn.endedBy}`)}
+        />
       )}
       <Notice tone="warning" message={biometrics.problem} />
 
