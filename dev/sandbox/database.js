@@ -1,5 +1,7 @@
 import { existsSync, rmSync } from "node:fs";
 import path from "node:path";
+import { openDatabase } from "@tare/server/database/pool.js";
+import { hashToken } from "@tare/server/secrets.js";
 import { findPostgres, startPostgres } from "../postgres.js";
 
 async function startPglite(directory) {
@@ -36,6 +38,34 @@ async function startCluster(directory) {
 
   const { url, stop } = await startPostgres({ directory });
   return { environment: { DATABASE_URL: url }, stop };
+}
+
+async function selectOperators(db) {
+  const { hasTables } = await db.row(
+    "SELECT to_regclass('operators') IS NOT NULL AS has_tables",
+  );
+
+  return hasTables ? db.rows("SELECT token_hash FROM operators") : [];
+}
+
+/** Asked before the server starts, which would migrate a database that is not the sandbox's. */
+export async function requireOwnDatabase({ database, memory }) {
+  const { operatorToken } = memory.saved;
+  const { DATABASE_URL } = { ...process.env, ...database.environment };
+  const db = openDatabase({ DATABASE_URL }, console);
+  const operators = await selectOperators(db).finally(db.close);
+  const isOwn = ({ tokenHash }) => tokenHash.equals(hashToken(operatorToken));
+
+  if (!operatorToken && operators.length > 0) {
+    throw new Error(
+      "DATABASE_URL names a database that this data folder did not set up. Use that database's own folder, or an empty database.",
+    );
+  }
+  if (operatorToken && !operators.some(isOwn)) {
+    throw new Error(
+      "This data folder was set up with another database. Set DATABASE_URL as it was then, or name a new folder with --data.",
+    );
+  }
 }
 
 /** `DATABASE_URL` if it is set, else a private PostgreSQL cluster, else PGlite. A folder stays with the kind it began with. */

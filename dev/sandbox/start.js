@@ -4,7 +4,7 @@ import { startCustodian } from "../custodian/index.js";
 import { startApp } from "./app.js";
 import { createClock } from "./clock.js";
 import { startControl } from "./control/server.js";
-import { startDatabase } from "./database.js";
+import { requireOwnDatabase, startDatabase } from "./database.js";
 import { openExchange } from "./exchange.js";
 import { lockFolder } from "./folder-lock.js";
 import { openStateFolder } from "./folder.js";
@@ -43,22 +43,12 @@ function setClock(clock, startMs) {
   }
 }
 
-async function requireOwnDatabase({ exchange, memory }) {
-  await exchange.context.operators
-    .identify(memory.saved.operatorToken)
-    .catch((cause) => {
-      throw new Error(
-        "This data folder was set up with another database. Set DATABASE_URL as it was then, or name a new folder with --data.",
-        { cause },
-      );
-    });
-}
-
 /** Starts every part, hands each to `shutdown`, and gives their addresses. */
 export async function startSandbox(options, shutdown) {
   const { ports, startMs, isLively, withApp } = options;
 
   const services = await startServices(options, shutdown);
+  await requireOwnDatabase(services);
   await seed(services, options);
   if (startMs !== undefined) setClock(services.clock, startMs);
 
@@ -67,7 +57,6 @@ export async function startSandbox(options, shutdown) {
     { PORT: ports.api, ADMIN_PORT: ports.admin },
     shutdown,
   );
-  await requireOwnDatabase(sandbox);
 
   const market = shutdown.add(await openMarket(sandbox, isLively));
   await market.start();

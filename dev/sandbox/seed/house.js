@@ -53,14 +53,7 @@ async function addProviders(sandbox) {
 
 /** What an operator does with an empty database, through the same admin routes. */
 export async function openForBusiness(sandbox) {
-  const { api, exchange, memory, operator } = sandbox;
-
-  const listed = await api.get("/assets");
-  if (listed.items.length > 0) {
-    throw new Error(
-      "DATABASE_URL names a database that this data folder did not set up. Use that database's own folder, or an empty database.",
-    );
-  }
+  const { exchange, memory, operator } = sandbox;
 
   memory.save({
     operatorToken: await exchange.context.operators.add("sandbox"),
