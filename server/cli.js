@@ -3,6 +3,7 @@
 // The commands that need the server's code import it when they run, so that `tare admin` starts quickly.
 
 import { Command } from "commander";
+import { addAbandonKeyCommand } from "./cli/abandon-key.js";
 import { addAdminCommands } from "./cli/admin/index.js";
 import { addAuditCommand } from "./cli/audit.js";
 import { addMigrateCommand } from "./cli/database.js";
@@ -19,6 +20,7 @@ addMigrateCommand(program);
 addAuditCommand(program);
 addOperatorCommands(program);
 addAdminCommands(program);
+addAbandonKeyCommand(program);
 
 try {
   loadEnvironmentFile(process.env);

@@ -181,6 +181,9 @@ export const readDatabaseConfig = (environment) =>
     environment,
   );
 
+export const readKeyConfig = (environment) =>
+  read(CONFIG.pick({ ENCRYPTION_KEY: true }), environment);
+
 /** For `tare admin`, which talks to a running exchange. */
 export function readAdminConfig(environment) {
   const config = read(

@@ -17,6 +17,11 @@ const wrongKey = () =>
     "ENCRYPTION_KEY is not the key of this database. To change the key, give the one in use as PREVIOUS_ENCRYPTION_KEY.",
   );
 
+const newKeyring = (masterKey) => ({
+  digestKey: deriveKey(masterKey, "digest"),
+  cipherKeys: [cipherKeyOf(masterKey)],
+});
+
 const pack = ({ digestKey, cipherKeys }) =>
   seal(cipherKeys[0], Buffer.concat([digestKey, ...cipherKeys]), OWNER);
 
@@ -30,6 +35,9 @@ function unpack(sealed, masterKey) {
   );
   return { digestKey, cipherKeys };
 }
+
+export const selectKeyring = async (db) =>
+  (await db.row("SELECT sealed FROM keyring"))?.sealed;
 
 /** A database of format 1 has no keyring, so its secrets must show which key is its own. */
 async function findKeyInUse(db, masterKeys) {
@@ -55,13 +63,9 @@ async function storeFirstKeyring(
   );
   if (!masterKey) throw wrongKey();
 
-  const keyring = {
-    digestKey: deriveKey(masterKey, "digest"),
-    cipherKeys: [cipherKeyOf(masterKey)],
-  };
   await db.query(
     "INSERT INTO keyring (sealed) VALUES ($1) ON CONFLICT DO NOTHING",
-    [pack(keyring)],
+    [pack(newKeyring(masterKey))],
   );
 }
 
@@ -78,11 +82,24 @@ async function rotate(db, { ENCRYPTION_KEY, PREVIOUS_ENCRYPTION_KEY }, sealed) {
 
 /** Gives `{ digestKey, cipherKeys, sealed }`, with the newest cipher key first. */
 export async function openKeyring(db, config) {
-  const { sealed } = (await db.row("SELECT sealed FROM keyring")) ?? {};
+  const sealed = await selectKeyring(db);
   const keyring = sealed && unpack(sealed, config.ENCRYPTION_KEY);
   if (keyring) return { ...keyring, sealed };
 
   // Another process may be doing the same, so what counts is what is stored afterwards.
   await (sealed ? rotate(db, config, sealed) : storeFirstKeyring(db, config));
   return openKeyring(db, config);
+}
+
+/** What the lost key has sealed stays stored, and unreadable. */
+export async function abandonLostKey(db, masterKey) {
+  const sealed = await selectKeyring(db);
+  if (sealed && unpack(sealed, masterKey))
+    throw new Error("ENCRYPTION_KEY is this database's key, so none is lost.");
+
+  await db.query(
+    `INSERT INTO keyring (sealed) VALUES ($1)
+     ON CONFLICT (only_row) DO UPDATE SET sealed = $1, needs_resealing = false`,
+    [pack(newKeyring(masterKey))],
+  );
 }

@@ -1,5 +1,5 @@
 import { createHmac } from "node:crypto";
-import { openKeyring } from "./keyring.js";
+import { openKeyring, selectKeyring } from "./keyring.js";
 import { seal, unseal } from "./sealing.js";
 
 /** Protects what is stored, so that a copy of the database alone gives nothing away. */
@@ -12,10 +12,7 @@ export function createVault({ config, db }) {
     },
 
     /** False once another process has changed the key. */
-    async isCurrent() {
-      const { sealed } = await db.row("SELECT sealed FROM keyring");
-      return sealed.equals(keyring.sealed);
-    },
+    isCurrent: async () => keyring.sealed.equals(await selectKeyring(db)),
 
     /** The stored form of a code that is short enough to guess from a plain hash. */
     digest: (text) =>

@@ -125,4 +125,24 @@ test("the secrets of an exchange from release 1.0", async (t) => {
       });
     },
   );
+
+  await t.test(
+    "an exchange whose key is lost can go on, and 2FA stays shut until it is reset",
+    async () => {
+      const abandon = () =>
+        runTare(["abandon-key", "--lose-secrets"], environment);
+      assert.match((await abandon()).stderr, /none is lost/);
+
+      Object.assign(environment, {
+        ENCRYPTION_KEY: randomToken(),
+        PREVIOUS_ENCRYPTION_KEY: "",
+      });
+      await abandon();
+      await exchange.restart();
+
+      await api.refused.post("/auth/login", { email, password });
+      await exchange.operator.post(`/admin/users/${email}/reset-2fa`);
+      await api.post("/auth/login", { email, password });
+    },
+  );
 });
