@@ -13,7 +13,7 @@ import { renderRefusal, renderText, texts } from "../texts/index.js";
 const english = (key) => texts.getResource("en", "notices", key);
 
 /** A notice's params, and what its texts may name besides. */
-export function noticeValues(params, language) {
+function noticeValues(params, language) {
   const { symbol, network, reasonCode, reasonParams, reason } = params;
   const values = { ...params, reason: reason ?? "" };
 

@@ -61,6 +61,25 @@ test("two gateways act as one exchange", async (t) => {
     },
   );
 
+  await t.test(
+    "a notice made at one reaches the sockets of the other",
+    async () => {
+      const socket = await connectSocket(second, ben);
+      await socket.subscribe("account");
+
+      await exchange.createApiKey(ben);
+
+      const { notices } = await socket.next("account", (each) => each.notices);
+      assertHas(notices[0], { topic: "security", read: false });
+
+      await ben.post("/notices/read");
+      assert.deepEqual(
+        await socket.next("account", (each) => each.unreadNotices),
+        { unreadNotices: { count: 0 } },
+      );
+    },
+  );
+
   await t.test("the engine's refusal arrives whole", async () => {
     assertHas(
       await ana.refused.post("/orders", orderOf(ana, "sell", "101", "100")),
