@@ -41,7 +41,11 @@ function unwind(state, takeovers) {
   if (oldest === null) return false;
 
   const { market, mode, size } = oldest;
-  const isBookReady = market.takesStops(closingSide(oldest), size);
+
+  // Nothing trades until the stops of the last trade have fired.
+  const isBookReady =
+    !market.stopsOnLastPrice.isBehind &&
+    market.takesStops(closingSide(oldest), size);
   if (isBookReady && offer(state, takeovers)) return true;
   if (MODES[mode].borrows) return false;
 
@@ -69,8 +73,7 @@ function offer(state, takeovers) {
   const side = closingSide(oldest);
   const best = market.book.sideOf(side === "sell").best?.first;
 
-  // Nothing trades until the stops of the last trade have fired.
-  if (!best || market.stopsOnLastPrice.isBehind) return false;
+  if (!best) return false;
   if (offerTo(state, oldest, best, "taker")) return true;
 
   const covered = takeovers.coveredAt(best.limitPrice);
