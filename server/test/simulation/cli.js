@@ -1,5 +1,9 @@
+import { once } from "node:events";
+import { Worker } from "node:worker_threads";
 import { InvalidArgumentError, program } from "commander";
-import { simulate } from "./simulate.js";
+import { noCounts } from "./counts.js";
+
+const WORKER = new URL("worker.js", import.meta.url);
 
 function wholeNumber(text) {
   if (!/^[1-9]\d*$/.test(text))
@@ -24,12 +28,38 @@ const options = program
     "--reload-every <steps>",
     "how often to compare with a reloaded engine, the slowest check",
     wholeNumber,
-    1,
+    20,
   )
+  .option("--threads <count>", "how many runs to make at once", wholeNumber, 1)
   .parse()
   .opts();
 
-const counts = simulate(options);
+const { seed, steps, threads, reloadEvery } = options;
 
-console.table(counts);
-console.log(`No rule was broken. It took ${Math.round(process.uptime())} s.`);
+async function simulateShare(_, thread) {
+  const worker = new Worker(WORKER, {
+    workerData: {
+      seed: seed + thread,
+      seedStep: threads,
+      steps: steps / threads,
+      reloadEvery,
+    },
+    resourceLimits: { maxYoungGenerationSizeMb: 192 },
+  });
+  const [counts] = await once(worker, "message");
+
+  return counts;
+}
+
+const totals = noCounts();
+for (const counts of await Promise.all(
+  Array.from({ length: threads }, simulateShare),
+)) {
+  for (const name in totals) totals[name] += counts[name];
+}
+
+const { user, system } = process.cpuUsage();
+console.table(totals);
+console.log(
+  `No rule was broken. It took ${Math.round((user + system) / 1e6)} s of CPU time.`,
+);

@@ -1,7 +1,5 @@
 const NOTICE_COUNTS = {
-  liquidation: "liquidations",
   deleverage: "deleveragings",
-  insurance_loss: "insuranceLosses",
   loan_written_off: "writeOffs",
   margin_warning: "marginWarnings",
   stop_triggered: "stopsFired",
@@ -11,15 +9,25 @@ const NOTICE_COUNTS = {
 
 const NAMES = [
   "steps",
+  "slices",
   "refusals",
   "trades",
-  "takeovers",
+  "fillsUnderConfirmedLimit",
+  "batchesCompared",
+  "liquidations",
+  "liquidationsWithoutGap",
+  "commandsWhileDue",
+  "insuranceLosses",
   ...Object.values(NOTICE_COUNTS),
+  "stopsStillTrying",
   "fundings",
+  "changesWhileCharging",
+  "delistings",
   "deposits",
   "withdrawals",
   "rewards",
   "restarts",
+  "restartsAmidWork",
   "reloadsCompared",
   "twinSteps",
 ];
@@ -29,19 +37,13 @@ export const noCounts = () =>
   Object.fromEntries(NAMES.map((name) => [name, 0]));
 
 export function countRecords(counts, records) {
-  const howMany = (rows, status) =>
-    rows.filter((row) => row.status === status).length;
-
-  counts.trades += records.fills.filter(
-    ({ liquidity }) => liquidity === "taker",
-  ).length;
-  counts.takeovers += records.liquidations.filter(
-    ({ takenOverSize }) => takenOverSize > 0n,
-  ).length;
+  counts.liquidations += records.liquidations.length;
   counts.fundings += records.fundings.length;
-  counts.deposits += howMany(records.deposits, "completed");
-  counts.withdrawals += howMany(records.withdrawals, "completed");
-  counts.rewards += howMany(records.rewards, "paid");
 
-  for (const { kind } of records.notices) counts[NOTICE_COUNTS[kind]] += 1;
+  for (const { liquidity } of records.fills) {
+    if (liquidity === "taker") counts.trades += 1;
+  }
+  for (const { kind } of records.notices) {
+    if (kind in NOTICE_COUNTS) counts[NOTICE_COUNTS[kind]] += 1;
+  }
 }

@@ -1,6 +1,15 @@
+import * as operator from "./actions/operator.js";
 import * as surroundings from "./actions/surroundings.js";
 import * as trading from "./actions/trading.js";
 import * as wallet from "./actions/wallet.js";
+import {
+  dodgeTheFunding,
+  lastMomentEscape,
+  outlastTheMarket,
+} from "./schemes/between-slices.js";
+import { lateOrder, pushTheMark, stopHunt } from "./schemes/far-orders.js";
+import { hedgedPair } from "./schemes/hedged-pair.js";
+import { lapseAtTheTop, upset } from "./schemes/upsets.js";
 
 const USUAL_WEIGHTS = [
   [trading.placeOddOrder, 15],
@@ -27,12 +36,30 @@ const USUAL_WEIGHTS = [
   [surroundings.tick, 25],
   [surroundings.pause, 1],
   [surroundings.nearBoundary, 2],
-  [surroundings.changeInstrument, 3],
-  [surroundings.changeSetting, 1],
-  [surroundings.freezeUser, 3],
+  [operator.changeInstrument, 3],
+  [operator.changeSetting, 1],
+  [operator.haltOrResume, 3],
+  [operator.delistOrKeep, 1],
+  [operator.freezeUser, 3],
   [surroundings.repeatRequest, 25],
   [surroundings.restart, 1],
+  [surroundings.raiseTheFees, 1],
   [surroundings.startTwin, 1],
+];
+
+/** Attempts to profit from the exchange's own mechanisms. Each yields wherever others may act in between. */
+export const SCHEMES = [
+  hedgedPair,
+  hedgedPair,
+  upset,
+  upset,
+  lapseAtTheTop,
+  lateOrder,
+  stopHunt,
+  pushTheMark,
+  lastMomentEscape,
+  dodgeTheFunding,
+  outlastTheMarket,
 ];
 
 /**

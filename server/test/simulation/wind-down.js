@@ -1,9 +1,16 @@
-import { DAY_MS, DEFAULT_SETTINGS, roundDownTo } from "@tare/rules";
+import {
+  DAY_MS,
+  DEFAULT_SETTINGS,
+  MINUTE_MS,
+  roundDownTo,
+  SECOND_MS,
+} from "@tare/rules";
 import { HOUSE_ACCOUNT_IDS, OPERATOR_ACCOUNTS } from "../../engine/index.js";
+import { keepListed, liftPositionCap } from "./actions/operator.js";
 import { publishEverywhere } from "./actions/surroundings.js";
 import { fund, withdrawalRequest } from "./actions/wallet.js";
 import { ensure } from "./checks/violation.js";
-import { ASSETS, INSTRUMENTS, QUOTERS, worth } from "./world.js";
+import { ASSETS, CONNECTIONS, INSTRUMENTS, worth } from "./world.js";
 
 const LAST_RESORT = "last-resort";
 const MAY_KEEP_FUNDS = ["custody", ...OPERATOR_ACCOUNTS].map(
@@ -14,6 +21,7 @@ const rowsOf = ({ tables }, table) => [...tables[table].values()];
 
 /** Everyone leaves, by the commands that users have. Whatever was stuck or double-counted shows here. */
 export function windDown(run) {
+  run.haste = 0;
   liftRestrictions(run);
   cancelEverything(run);
   closeEverything(run);
@@ -51,16 +59,19 @@ function liftRestrictions(run) {
   for (const { userId, frozen } of rowsOf(run, "traders")) {
     if (frozen) run.demand({ type: "freezeUser", userId, frozen: false });
   }
-  for (const { symbol } of INSTRUMENTS) {
+  run.demand({ type: "tick" });
+  for (const instrument of INSTRUMENTS) {
+    keepListed(run, instrument);
+    run.demand({ type: "resumeMarket", symbol: instrument.symbol });
     run.demand({
       type: "saveInstrument",
-      instrument: { symbol, status: "trading", maxPositionSize: null },
+      instrument: { ...instrument, maxPositionSize: null },
     });
   }
 }
 
 function cancelEverything(run) {
-  for (const connectionId of QUOTERS)
+  for (const connectionId of CONNECTIONS)
     run.demand({ type: "endQuotes", connectionId });
   for (const { id, userId } of rowsOf(run, "subaccounts")) {
     run.demand({ type: "cancelAllOrders", userId, subaccountId: id });
@@ -72,6 +83,8 @@ function closeEverything(run) {
   const provider = { userId: LAST_RESORT, connectionId: LAST_RESORT };
   const { id: subaccountId } = run.demand({ type: "openAccount", ...provider });
   for (const asset of ASSETS) fund(run, subaccountId, asset, worth(1e9, asset));
+  liftPositionCap(run, LAST_RESORT);
+  fund(run, HOUSE_ACCOUNT_IDS.insurance, "USDT", worth(1e9, "USDT"));
   publishEverywhere(run);
 
   for (const { symbol, base, tickSize } of INSTRUMENTS) {
@@ -83,19 +96,20 @@ function closeEverything(run) {
       ...provider,
       subaccountId,
       symbol,
-      ttlMs: 1000,
+      ttlMs: MINUTE_MS,
       bids: [[bid, size]],
       asks: [[bid + tickSize, size]],
     });
   }
 
+  // The fund sells what it has taken over, at the latest when its wait ends.
+  run.nowMs += 15 * SECOND_MS;
+  run.demand({ type: "tick" });
+
   for (const { id, userId } of rowsOf(run, "positions")) {
-    if (userId !== null)
+    if (![null, LAST_RESORT].includes(userId) && run.tables.positions.has(id))
       run.demand({ type: "closePosition", userId, positionId: id });
   }
-
-  // Insurance offers what it has taken over.
-  publishEverywhere(run);
 }
 
 function withdrawEverything(run) {

@@ -34,6 +34,12 @@ export const INDEX_PROVIDERS = ["index-1", "index-2", "index-3"];
 /** The users who also quote. Each has one connection, named after them. */
 export const QUOTERS = ["user-0", "user-1"];
 
+export const PROVIDER = "provider";
+export const CONNECTIONS = [...QUOTERS, PROVIDER];
+
+/** Fee-free accounts that act together. Between their schemes they are users like any other. */
+export const HEDGERS = ["hedger-1", "hedger-2", "hedger-3"];
+
 /** How much of an asset was worth this many USDT at the start. */
 export const worth = (usdt, asset) =>
   (BigInt(usdt) * 10n ** 16n) / FIRST_PRICES[asset];

@@ -47,19 +47,15 @@ const ROUND_TRIPS = {
 /** Gives a record as it would be loaded: its described columns, and nothing else. */
 function createReloader({ columns }) {
   const blank = Object.fromEntries(columns.map(({ field }) => [field, null]));
-  const reloaded = new WeakMap();
 
   return (record) => {
-    if (!reloaded.has(record)) {
-      const row = { ...blank };
-      for (const { field, sentAs } of columns) {
-        const value = record[field] ?? null;
-        if (value !== null) row[field] = (ROUND_TRIPS[sentAs] ?? String)(value);
-      }
-      reloaded.set(record, row);
+    const row = { ...blank };
+    for (const { field, sentAs } of columns) {
+      const value = record[field] ?? null;
+      if (value !== null) row[field] = (ROUND_TRIPS[sentAs] ?? String)(value);
     }
 
-    return { ...reloaded.get(record) };
+    return row;
   };
 }
 

@@ -18,7 +18,7 @@ export class Tables {
     this.nextId = nextId;
 
     for (const { name, keyOf, isLive } of KEYED_TABLES) {
-      for (const row of records[name]) {
+      for (const row of records[name] ?? []) {
         if (isLive(row)) this[name].set(keyOf(row), row);
         else this[name].delete(keyOf(row));
       }
@@ -53,14 +53,22 @@ export class Tables {
     return rows;
   }
 
-  /** What the sequencer would load. A field that its table does not describe is lost. */
-  snapshot() {
+  /**
+   * What the sequencer would load. A field that its table does not describe is lost. Snapshots that are given one
+   * `rowsByRecord` share the rows that have not changed, which is faster.
+   */
+  snapshot(rowsByRecord = new Map()) {
     const snapshot = { nextId: this.nextId };
 
     for (const { name, inKeyOrder, reload } of LIVE_TABLES) {
-      const rows =
+      const records =
         name === "balances" ? this.allBalances() : [...this[name].values()];
-      snapshot[name] = rows.sort(inKeyOrder).map(reload);
+
+      snapshot[name] = records.sort(inKeyOrder).map((record) => {
+        if (!rowsByRecord.has(record)) rowsByRecord.set(record, reload(record));
+
+        return rowsByRecord.get(record);
+      });
     }
 
     return snapshot;

@@ -1,22 +1,18 @@
-// What happens to traders: prices, time, the operator, lost replies and restarts.
+// What happens to traders: prices, time, lost replies and restarts.
 
-import { DAY_MS, HOUR_MS, MINUTE_MS, RULE_SETTINGS, clamp } from "@tare/rules";
-import {
-  COINS,
-  FIRST_PRICES,
-  INDEX_PROVIDERS,
-  INSTRUMENTS,
-  QUOTERS,
-} from "../world.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS, clamp, multiplyDown } from "@tare/rules";
+import { COINS, CONNECTIONS, FIRST_PRICES, INDEX_PROVIDERS } from "../world.js";
 
-function publish(run, userId) {
-  const { SOL, XRP } = run.outsidePrices;
-
-  run.demand({ type: "publishIndex", userId, prices: { SOL, XRP } });
+export function indexReports({ outsidePrices: { SOL, XRP } }) {
+  return INDEX_PROVIDERS.map((userId) => ({
+    type: "publishIndex",
+    userId,
+    prices: { SOL, XRP },
+  }));
 }
 
 export function publishEverywhere(run) {
-  for (const userId of INDEX_PROVIDERS) publish(run, userId);
+  for (const report of indexReports(run)) run.demand(report);
 }
 
 function moveOutsidePrice({ random, outsidePrices }, percent) {
@@ -36,7 +32,7 @@ function moveOutsidePrice({ random, outsidePrices }, percent) {
 
 export function drift(run) {
   moveOutsidePrice(run, run.random.pick([0, 0, 1]));
-  publish(run, run.random.pick(INDEX_PROVIDERS));
+  run.demand(run.random.pick(indexReports(run)));
 }
 
 export function gap(run) {
@@ -60,48 +56,14 @@ export function pause(run) {
   ]);
 }
 
-/** Stops just short of an hour, a funding time or midnight, so that it passes with a fresh index. */
-export function nearBoundary(run) {
-  const periodMs = run.random.pick([HOUR_MS, 8 * HOUR_MS, DAY_MS]);
-
+/** Stops a second before a period ends, so that it does so with a fresh index. */
+export function goJustShortOf(run, periodMs) {
   run.nowMs += periodMs - ((run.nowMs + 1000) % periodMs);
   publishEverywhere(run);
 }
 
-export function changeInstrument(run) {
-  const { random } = run;
-  const { symbol, maxLeverage } = random.pick(INSTRUMENTS);
-
-  run.demand({
-    type: "saveInstrument",
-    instrument: {
-      symbol,
-      status: random.chance(0.15) ? "halted" : "trading",
-      maxLeverage: random.chance(0.1) ? 1 : maxLeverage,
-    },
-  });
-}
-
-export function changeSetting(run) {
-  const [name, { least, most, initial }] = run.random.pick(
-    Object.entries(RULE_SETTINGS).filter(
-      ([each]) => each !== "indexMinSources",
-    ),
-  );
-
-  run.demand({
-    type: "saveSetting",
-    name,
-    value: run.random.pick([least, most, initial]),
-  });
-}
-
-export function freezeUser(run) {
-  run.demand({
-    type: "freezeUser",
-    userId: run.anyRow("traders").userId,
-    frozen: run.random.chance(0.2),
-  });
+export function nearBoundary(run) {
+  goJustShortOf(run, run.random.pick([HOUR_MS, 8 * HOUR_MS, DAY_MS]));
 }
 
 export function repeatRequest(run) {
@@ -112,11 +74,41 @@ export function restart(run) {
   run.restart();
 }
 
+/** Restarts on tables as a release without fees would have left them: no resting buy holds one. */
+export function raiseTheFees(run) {
+  const { tables } = run;
+
+  for (const order of tables.orders.values()) {
+    const notional = multiplyDown(
+      order.quantity - order.filledQty,
+      order.price ?? 0n,
+    );
+    if (order.mode !== "spot" || order.side !== "buy" || order.hold <= notional)
+      continue;
+
+    const fee = order.hold - notional;
+    const balance = tables.balance(order.subaccountId, "USDT");
+    run.exchange.rewrite({
+      orders: [{ ...order, hold: notional }],
+      balances: [
+        {
+          ...balance,
+          available: balance.available + fee,
+          locked: balance.locked - fee,
+        },
+      ],
+    });
+  }
+  run.restart();
+}
+
 /** Lets all that is never stored run out (quotes, reports, the mark's average), so that a twin must act the same. */
 export function startTwin(run) {
-  for (const connectionId of QUOTERS)
+  for (const connectionId of CONNECTIONS)
     run.demand({ type: "endQuotes", connectionId });
   run.nowMs += 3 * MINUTE_MS;
+  run.demand({ type: "tick" });
+  run.finishWork();
 
   run.startTwin();
   publishEverywhere(run);

@@ -1,5 +1,7 @@
 import { ONE } from "@tare/rules";
+import { closingSide } from "../checks/arithmetic.js";
 import { INSTRUMENTS, QUOTERS } from "../world.js";
+import { ladderOf } from "./provider.js";
 
 const ORDER_TYPES = [
   "limit",
@@ -43,6 +45,22 @@ function trigger({ random, outsidePrices, tables }, symbol, type) {
     : { trailDelta: random.percentOf(ONE, 5, 600) };
 }
 
+/** The limit that the app would show for a market order: 1% beyond the best price. */
+export function confirmedLimit({ exchange }, symbol, side) {
+  const best = exchange.markets.get(symbol).levelsFor(side)[0]?.price;
+
+  return best && (best * (side === "buy" ? 101n : 99n)) / 100n;
+}
+
+/** As confirmed against a book that may since have moved. */
+function someLimit(run, symbol, side) {
+  const limit = confirmedLimit(run, symbol, side);
+
+  return limit && run.random.chance(0.5)
+    ? run.random.percentOf(limit, 98.5, 101.5)
+    : undefined;
+}
+
 function orderRequest(run, subaccountId) {
   const { random } = run;
   const instrument = random.pick(INSTRUMENTS);
@@ -67,6 +85,11 @@ function orderRequest(run, subaccountId) {
       : undefined,
     triggerPrice: stop.triggerPrice,
     trailDelta: stop.trailDelta,
+    triggerDirection:
+      type === "stop" && random.chance(0.2)
+        ? random.pick(["rising", "falling"])
+        : undefined,
+    worstPrice: type === "market" ? someLimit(run, symbol, side) : undefined,
     leverage: random.pick(LEVERAGES[mode]),
     reduceOnly: mode !== "spot" && random.chance(0.15),
   };
@@ -120,14 +143,16 @@ export function batchOrders(run) {
   const order = run.anyRow("orders");
   if (!order) return;
 
-  run.send({
-    type: "batchOrders",
+  const batch = {
     userId: order.userId,
     cancel: [order.id, run.anyRow("orders").id],
     place: Array.from({ length: 3 }, () =>
       orderRequest(run, order.subaccountId),
     ),
-  });
+  };
+
+  if (run.random.chance(0.1)) run.sendBatch(batch);
+  else run.send({ type: "batchOrders", ...batch });
 }
 
 export function editStop(run) {
@@ -157,12 +182,12 @@ const onPosition = (type, fieldsFor) => (run) => {
   });
 };
 
-export const closePosition = onPosition(
-  "closePosition",
-  ({ random }, { size }) => ({
-    quantity: random.chance(0.5) ? random.percentOf(size, 10, 120) : undefined,
-  }),
-);
+export const closePosition = onPosition("closePosition", (run, position) => ({
+  quantity: run.random.chance(0.5)
+    ? run.random.percentOf(position.size, 10, 120)
+    : undefined,
+  worstPrice: someLimit(run, position.symbol, closingSide(position)),
+}));
 
 export const changeMargin = onPosition(
   "changeMargin",
@@ -178,25 +203,15 @@ export const attachStop = onPosition("attachStop", (run, { symbol }) => {
 });
 
 export function replaceQuotes(run) {
-  const { random, outsidePrices } = run;
-  const userId = random.pick(QUOTERS);
-  const { symbol, base } = random.pick(INSTRUMENTS);
-  const price = outsidePrices[base];
-  const size = (random.pick([150n, 1500n]) * ONE * ONE) / price;
-  const levelsAt = (permilles) =>
-    permilles.map((permille) => [(price * permille) / 1000n, size]);
-
-  run.send({
-    type: "replaceQuotes",
-    userId,
-    subaccountId: run.mainIds.get(userId),
-    connectionId: userId,
-    symbol,
+  const { random } = run;
+  const { symbol, type } = random.pick(INSTRUMENTS);
+  const ladder = ladderOf(run, random.pick(QUOTERS), symbol, {
+    usdt: random.pick([150, 1500]),
+    permilles: [1n, 5n, 25n],
     ttlMs: random.pick([2000, 60_000, 600_000]),
-    leverage: symbol.startsWith("PERP") ? random.pick(LEVERAGES.perp) : 1,
-    bids: levelsAt([999n, 995n, 975n]),
-    asks: levelsAt([1001n, 1005n, 1025n]),
   });
+
+  run.send({ ...ladder, leverage: random.pick(LEVERAGES[type]) });
 }
 
 export function endQuotes(run) {

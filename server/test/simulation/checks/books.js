@@ -1,98 +1,71 @@
+import { isBetter } from "../observer.js";
 import { ensure } from "./violation.js";
 
 const PRIORITY = "fills respect price and time";
 
-export const isResting = ({ type, price, triggeredAt }) =>
-  price !== null && (type === "limit" || triggeredAt !== null);
+/** A customer's position passes to the fund, which has no fill for it. */
+export const isTakeover = ({ liquidity, userId }) =>
+  liquidity === "takeover" && userId !== null;
 
-const isBetter = (side, price, other) =>
-  side === "buy" ? price > other : price < other;
-const sideName = (side) => (side === "buy" ? "bids" : "asks");
+const hasTwoSides = ({ fill }) =>
+  !isTakeover(fill) && fill.liquidity !== "settlement";
 
-/** Follows the books as a subscriber does, from the announced levels. Quotes show only there. */
-export function booksCheck() {
-  const books = new Map();
+export const isResting = ({ type, price, triggeredAt, stage }) =>
+  price !== null && !stage && (type === "limit" || triggeredAt !== null);
 
-  return ({ records, levels, isFirstAfterStart }) => {
-    if (isFirstAfterStart) books.clear();
+export const booksCheck =
+  ({ markets }) =>
+  ({ levels, trades }) => {
+    for (const { symbol } of levels) {
+      const { buy, sell } = markets.get(symbol).levels;
 
-    for (const changed of levels) {
-      const { symbol } = changed;
-      if (!books.has(symbol)) books.set(symbol, { bids: [], asks: [] });
-      const book = books.get(symbol);
+      ensure(!(buy[0]?.price >= sell[0]?.price), "no book is crossed", {
+        buy,
+        sell,
+      });
+    }
 
-      for (const side of ["buy", "sell"]) {
-        const name = sideName(side);
-        const untouched = book[name].filter(
-          (price) => !changed[name].some((level) => level[0] === price),
+    // A better level may be there after a fill only if it came in the same command.
+    for (const [at, { fill, market }] of trades.entries()) {
+      if (trades[at + 1]?.fill.liquidity !== "taker") continue;
+
+      for (const { price } of market.levels[fill.side]) {
+        if (!isBetter(fill.side, price, fill.price)) break;
+
+        const { bids, asks } = levels.find(
+          ({ symbol }) => symbol === fill.symbol,
         );
-        checkNoLevelSkipped(records.fills, symbol, side, untouched);
-
-        book[name] = untouched;
-        for (const [price, size] of changed[name])
-          if (size > 0n) untouched.push(price);
+        ensure(
+          [...bids, ...asks].some(([changed]) => changed === price),
+          PRIORITY,
+          fill,
+        );
       }
-
-      const bestBid = book.bids.reduce(
-        (best, price) => (price > best ? price : best),
-        0n,
-      );
-      ensure(
-        book.asks.every((price) => price > bestBid),
-        "no book is crossed",
-        book,
-      );
     }
   };
-}
 
-function checkNoLevelSkipped(fills, symbol, side, untouchedPrices) {
-  for (const fill of fills) {
-    if (
-      fill.liquidity !== "maker" ||
-      fill.symbol !== symbol ||
-      fill.side !== side
-    )
-      continue;
+export const tradesCheck =
+  () =>
+  ({ trades, earlier }) => {
+    const sides = trades.filter(hasTwoSides);
 
-    ensure(
-      !untouchedPrices.some((price) => isBetter(side, price, fill.price)),
-      PRIORITY,
-      fill,
-    );
-  }
-}
-
-export function tradesCheck(tables) {
-  /** The step in which each order came to rest. */
-  const restedAt = new Map();
-
-  return ({ records, step }) => {
-    const { fills, orders } = records;
-
-    for (const order of orders) {
-      if (isResting(order) && !restedAt.has(order.id))
-        restedAt.set(order.id, step);
-    }
-
-    for (let at = 0; at < fills.length; at += 2) {
-      const pair = [fills[at], fills[at + 1]];
-      const [maker, taker] = pair.map((fill) =>
-        orders.find(({ id }) => id === fill?.orderId),
-      );
+    for (let at = 0; at < sides.length; at += 2) {
+      const [maker, taker] = [sides[at], sides[at + 1]];
 
       ensure(
-        maker && taker && areOpposite(...pair),
+        maker.order && taker?.order && areOpposite(maker.fill, taker.fill),
         "a trade has two equal sides",
-        pair,
+        [maker.fill, taker?.fill],
       );
-      if (pair[0].liquidity === "deleverage") continue;
+      if (maker.fill.liquidity === "deleverage") continue;
 
-      checkTrade(pair[0], maker, taker);
-      checkQueue(tables, restedAt, maker, pair[0].id);
+      checkTrade(maker.fill, maker.order, taker.order);
+
+      // Without a gap the fund passes over customers, and trades with a provider off the tape.
+      if (taker.fill.liquidity === "taker") checkQueue(maker, earlier);
+      else ensure(maker.order.origin === "quote", PRIORITY, maker.order);
     }
   };
-}
 
 const areOpposite = (a, b) =>
   a.symbol === b.symbol &&
@@ -118,20 +91,15 @@ function checkTrade({ price }, maker, taker) {
 }
 
 /** Nothing that was ahead of the maker at the time of its fill may still be resting. */
-function checkQueue(tables, restedAt, maker, fillId) {
-  for (const other of tables.orders.values()) {
-    const wasInQueue =
-      other.symbol === maker.symbol &&
-      other.side === maker.side &&
-      isResting(other) &&
-      other.priority < fillId;
-    if (!wasInQueue) continue;
+function checkQueue({ order: maker, market }, earlier) {
+  for (const other of market.orders.values()) {
+    if (other.side !== maker.side || !isResting(other)) continue;
+
+    const before = earlier.has(other.id) ? earlier.get(other.id) : other;
+    if (!before || !isResting(before)) continue;
 
     // A quote is stored only when it fills, so its age is unknown.
-    const lead =
-      restedAt.get(maker.id) - restedAt.get(other.id) ||
-      maker.priority - other.priority;
-    const isOlder = maker.origin !== "quote" && lead > 0;
+    const isOlder = maker.origin !== "quote" && ageOf(other) < ageOf(maker);
     const isAhead =
       other.price === maker.price
         ? isOlder
@@ -140,3 +108,6 @@ function checkQueue(tables, restedAt, maker, fillId) {
     ensure(!isAhead, PRIORITY, { maker, other });
   }
 }
+
+/** A stop takes its place when it fires. */
+const ageOf = ({ type, id, priority }) => (type === "limit" ? id : priority);

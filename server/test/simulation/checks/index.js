@@ -1,12 +1,21 @@
 import { balancesCheck, holdsCheck, stakesCheck } from "./balances.js";
 import { booksCheck, tradesCheck } from "./books.js";
+import { budgetCheck } from "./budget.js";
+import { carryCheck } from "./carry.js";
+import { salesCheck } from "./fund-sales.js";
+import { liquidationsCheck } from "./liquidations.js";
+import { delistingCheck, markCheck, openingCheck } from "./markets.js";
+import { feesCheck, limitsCheck } from "./orders.js";
 import { backingCheck, exitsCheck, lossesCheck } from "./positions.js";
+import { protectionCheck } from "./protection.js";
 import { settlementsCheck } from "./settlements.js";
 import { triggersCheck } from "./triggers.js";
+import { boundedWorkCheck } from "./work.js";
 
-/** Functions to call after each step, with what that step stored and announced. Each throws a Violation. */
-export const createChecks = (tables) =>
+/** Functions to call after each command and slice, with what it stored and announced. Each throws a Violation. */
+export const createChecks = (exchange, counts) =>
   [
+    feesCheck,
     balancesCheck,
     holdsCheck,
     stakesCheck,
@@ -15,6 +24,16 @@ export const createChecks = (tables) =>
     backingCheck,
     lossesCheck,
     exitsCheck,
-    triggersCheck,
     settlementsCheck,
-  ].map((create) => create(tables));
+    limitsCheck,
+    triggersCheck,
+    protectionCheck,
+    liquidationsCheck,
+    salesCheck,
+    budgetCheck,
+    carryCheck,
+    markCheck,
+    openingCheck,
+    delistingCheck,
+    boundedWorkCheck,
+  ].map((create) => create(exchange, counts));

@@ -1,41 +1,61 @@
 import { HOUSE_ACCOUNT_IDS as HOUSE } from "../../../engine/index.js";
-import { Sums, UNIT, ceiling } from "./arithmetic.js";
+import { Sums, UNIT, ceiling, signed } from "./arithmetic.js";
 import { isResting } from "./books.js";
 import { ensure } from "./violation.js";
 
 const LOANS = "loans equal what was lent";
 const CLEARING = "clearing equals open cost";
 
-const signed = ({ side }, amount) =>
-  side === "long" || side === "buy" ? amount : -amount;
+export function backingCheck({ tables }) {
+  /** Each rule is a running sum that must come to zero. */
+  const gaps = new Sums();
 
-export function backingCheck(tables) {
-  const lent = new Sums();
+  function count(position, sign) {
+    const { symbol, mode, side, size, cost, loan } = position;
 
-  return ({ records }) => {
+    if (mode === "perp") {
+      gaps.add(
+        "perp longs equal shorts",
+        symbol,
+        sign * signed(position, size),
+      );
+      gaps.add(CLEARING, "USDT", sign * signed(position, cost));
+    } else {
+      const asset =
+        side === "long" ? "USDT" : tables.instruments.get(symbol).base;
+      gaps.add(LOANS, asset, -sign * loan);
+    }
+  }
+
+  let fundingInClearing = 0n;
+
+  return ({ records, earlier, isIdle }) => {
+    for (const {
+      cause,
+      asset,
+      amount,
+      fromAccountId,
+      toAccountId,
+    } of records.ledger) {
+      if (cause === "loan") gaps.add(LOANS, asset, amount);
+      if (cause === "loan_repayment") gaps.add(LOANS, asset, -amount);
+      if (fromAccountId !== HOUSE.clearing && toAccountId !== HOUSE.clearing)
+        continue;
+
+      const cleared = toAccountId === HOUSE.clearing ? amount : -amount;
+      if (cause === "funding") fundingInClearing += cleared;
+      else gaps.add(CLEARING, asset, cleared);
+    }
+    ensure(
+      !isIdle || fundingInClearing === 0n,
+      "funding only passes through",
+      fundingInClearing,
+    );
     if (records.ledger.length + records.positions.length === 0) return;
 
-    for (const { cause, asset, amount } of records.ledger) {
-      if (cause === "loan") lent.add(LOANS, asset, amount);
-      if (cause === "loan_repayment") lent.add(LOANS, asset, -amount);
-    }
-
-    // Each rule is a sum that must come to zero.
-    const gaps = new Sums();
-    lent.forEach((rule, asset, amount) => gaps.add(rule, asset, amount));
-    gaps.add(CLEARING, "USDT", tables.total(HOUSE.clearing, "USDT"));
-
-    for (const position of tables.positions.values()) {
-      const { symbol, mode, side, size, cost, loan } = position;
-
-      if (mode === "perp") {
-        gaps.add("perp longs equal shorts", symbol, signed(position, size));
-        gaps.add(CLEARING, "USDT", signed(position, cost));
-      } else {
-        const asset =
-          side === "long" ? "USDT" : tables.instruments.get(symbol).base;
-        gaps.add(LOANS, asset, -loan);
-      }
+    for (const position of records.positions) {
+      if (earlier.get(position.id)) count(earlier.get(position.id), -1n);
+      count(position, 1n);
     }
     gaps.forEach((rule, subject, gap) =>
       ensure(gap === 0n, rule, { subject, gap }),
@@ -79,10 +99,12 @@ function checkHoldings(tables, position) {
 /** Ledger causes by which a user moves their own USDT. Every other debit must be explained by a fill. */
 const OWN_DOING = ["transfer", "withdrawal", "withdrawal_fee", "margin_added"];
 
-export function lossesCheck(tables) {
+export function lossesCheck({ tables }) {
   const paid = new Sums();
 
-  return ({ records }) => {
+  return ({ records, trades }) => {
+    if (records.ledger.length + records.positions.length === 0) return;
+
     const unexplained = new Sums();
 
     for (const {
@@ -100,8 +122,7 @@ export function lossesCheck(tables) {
         unexplained.add(asset, to, -amount);
       }
     }
-    for (const fill of records.fills) {
-      const order = records.orders.find(({ id }) => id === fill.orderId);
+    for (const { fill, order } of trades) {
       unexplained.add("USDT", fill.subaccountId, -greatestCost(fill, order));
     }
 
@@ -143,45 +164,52 @@ function greatestCost(fill, { reduceOnly, leverage }) {
 }
 
 export const exitsCheck =
-  (tables) =>
+  ({ markets }) =>
   ({ records }) => {
-    if (
-      records.positions.length === 0 &&
-      !records.orders.some((order) => order.reduceOnly)
-    )
-      return;
-
-    const sizes = new Sums();
-    for (const position of tables.positions.values()) {
-      const { symbol, subaccountId, userId, size } = position;
-
-      ensure(
-        userId === null || sizes.get(symbol, subaccountId) === 0n,
-        "a subaccount has one position in a market",
-        position,
-      );
-      sizes.add(symbol, subaccountId, signed(position, size));
-    }
-
-    const offered = new Sums();
-    for (const order of tables.orders.values()) {
-      if (!order.reduceOnly) continue;
-
-      const { symbol, subaccountId, positionId } = order;
-      const closable = -signed(order, sizes.get(symbol, subaccountId));
-      const unfilled = order.quantity - order.filledQty;
-      if (isResting(order)) offered.add(symbol, subaccountId, unfilled);
-
-      ensure(
-        unfilled <= closable && offered.get(symbol, subaccountId) <= closable,
-        "reduce-only orders fit their position",
-        order,
-      );
-      ensure(
-        positionId === null ||
-          (tables.positions.has(positionId) && unfilled === closable),
-        "a position's stop covers all of it",
-        order,
-      );
+    for (const row of records.positions)
+      checkExits(markets.get(row.symbol), row);
+    for (const row of records.orders) {
+      if (row.reduceOnly) checkExits(markets.get(row.symbol), row);
     }
   };
+
+/** Checks one subaccount's position in a market, and the orders that would close it. */
+function checkExits(market, { subaccountId, userId }) {
+  if (userId === null) return;
+
+  let position = null;
+  for (const held of market.positions.values()) {
+    if (held.subaccountId !== subaccountId) continue;
+
+    ensure(
+      position === null,
+      "a subaccount has one position in a market",
+      held,
+    );
+    position = held;
+  }
+
+  let offered = 0n;
+  for (const order of market.orders.values()) {
+    if (!order.reduceOnly || order.subaccountId !== subaccountId) continue;
+
+    const closable = position
+      ? -signed(order, signed(position, position.size))
+      : 0n;
+    const unfilled = order.quantity - order.filledQty;
+    if (isResting(order)) offered += unfilled;
+
+    ensure(
+      unfilled <= closable && offered <= closable,
+      "reduce-only orders fit their position",
+      order,
+    );
+    ensure(
+      order.positionId === null ||
+        (order.positionId === position.id &&
+          (unfilled === closable || order.origin === "close")),
+      "a position's stop covers all of it",
+      order,
+    );
+  }
+}

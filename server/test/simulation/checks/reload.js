@@ -1,22 +1,32 @@
 import { Engine } from "../../../engine/index.js";
 import { Violation } from "./violation.js";
 
-const sizeOf = (value) => (Array.isArray(value) ? value.length : 0);
+const valuesOf = (value) =>
+  Array.isArray(value) ? value : Object.values(value);
 
-/**
- * Where two plain values first differ, or null. A field that is missing counts as null. Node's own comparison is too
- * slow to run on every step.
- */
+/** Whether two plain values are the same, with their fields in the same order. Node's own comparison is too slow. */
+function isSame(left, right) {
+  if (!(left instanceof Object && right instanceof Object))
+    return left === right;
+
+  const [lefts, rights] = [valuesOf(left), valuesOf(right)];
+  if (lefts.length !== rights.length) return false;
+
+  for (let at = 0; at < lefts.length; at += 1) {
+    if (lefts[at] !== rights[at] && !isSame(lefts[at], rights[at]))
+      return false;
+  }
+
+  return true;
+}
+
+/** Where two plain values first differ, or null. A field that is missing counts as null. */
 function difference(left = null, right = null) {
-  if (left === right) return null;
+  if (isSame(left, right)) return null;
+  if (!(left instanceof Object && right instanceof Object))
+    return { path: [], left, right };
 
-  const areAlike =
-    left instanceof Object &&
-    right instanceof Object &&
-    sizeOf(left) === sizeOf(right);
-  if (!areAlike) return { path: [], left, right };
-
-  for (const key of Array.isArray(left) ? left.keys() : Object.keys(left)) {
+  for (const key of new Set([...Object.keys(left), ...Object.keys(right)])) {
     const found = difference(left[key], right[key]);
     if (found) return { ...found, path: [key, ...found.path] };
   }
@@ -60,21 +70,23 @@ function describeQueues(bookSide) {
   return queue;
 }
 
-const describeMarket = (market) => ({
-  instrument: market.instrument,
-  lastPrice: market.lastPrice,
-  premium: [market.premiumSum, market.premiumSamples, market.sampledAt],
-  bids: describeQueues(market.book.bids),
-  asks: describeQueues(market.book.asks),
-  watched: [
-    market.stopsOnMark,
-    market.stopsOnLastPrice,
-    market.liquidations,
-    market.marginWarnings,
-  ].map(({ size }) => size),
-  retryingStops: sortedIds(market.retryingStops),
-  takeovers: sortedIds(market.takeovers.values()),
-});
+function describeMarket(market) {
+  const { risk, stopsOnMark, stopsOnLastPrice, liquidations, marginWarnings } =
+    market;
+
+  return {
+    instrument: market.instrument,
+    lastPrice: market.lastPrice,
+    premium: [market.premiumSum, market.premiumSamples, market.sampledAt],
+    risk: risk.toRecord(),
+    // Work that is under way may keep these elsewhere.
+    queues:
+      !risk.isRefitting &&
+      [market.book.bids, market.book.asks].map(describeQueues),
+    liquidations: !risk.isBehind && liquidations.size,
+    watched: [stopsOnMark.size, stopsOnLastPrice.size, marginWarnings.size],
+  };
+}
 
 /** All of an engine's memory but quotes and live prices. */
 function describe({ state }, { traders, balances }) {
@@ -92,7 +104,7 @@ function describe({ state }, { traders, balances }) {
     subaccounts: trader.subaccounts.map(describeSubaccount),
   });
   const describePosition = (position) => ({
-    record: position.toRecord(),
+    record: !position.market.risk.isRefitting && position.toRecord(),
     balances: describeBalances(position, assets),
     exits: sortedIds(position.exits),
   });
@@ -119,10 +131,12 @@ function describe({ state }, { traders, balances }) {
   };
 }
 
+const SHARED_ROWS = new WeakMap();
+
 export function checkReload(engine, tables) {
   ensureSame(
     describe(engine, tables),
-    describe(new Engine(tables.snapshot()), tables),
+    describe(new Engine(tables.snapshot(SHARED_ROWS)), tables),
     "a reloaded engine equals the one in memory",
   );
 }

@@ -24,17 +24,19 @@ const KINDS = [
 ];
 
 /** A row that reaches a paying status has one ledger entry for its amount, and never reaches that status again. */
-export function settlementsCheck() {
+export function settlementsCheck(exchange, counts) {
   const settled = new Set();
 
   return ({ records }) => {
     for (const { table, key, statuses, causes } of KINDS) {
+      const isPayment = ({ cause }) => causes.includes(cause);
+      if (records[table].length === 0 && !records.ledger.some(isPayment))
+        continue;
+
       const rows = records[table].filter(({ status }) =>
         statuses.includes(status),
       );
-      const entries = records.ledger.filter(({ cause }) =>
-        causes.includes(cause),
-      );
+      const entries = records.ledger.filter(isPayment);
       ensure(entries.length === rows.length, RULE, { rows, entries });
 
       for (const row of rows) {
@@ -49,6 +51,7 @@ export function settlementsCheck() {
           row,
         );
         settled.add(name);
+        counts[table] += 1;
       }
     }
   };

@@ -1,114 +1,110 @@
-import { UNIT } from "./arithmetic.js";
+// Follows each waiting stop through every price that it watches, and so knows when it is to fire.
+
+import { isBetter } from "../observer.js";
+import { ceiling, UNIT } from "./arithmetic.js";
 import { ensure } from "./violation.js";
 
-export const triggersCheck =
-  (tables) =>
-  ({ records, latestPrices, nowMs }) => {
-    const marks = new Map();
-    for (const { symbol, markPrice, indexUpdatedAt } of latestPrices.values()) {
-      const isFresh =
-        indexUpdatedAt !== null && nowMs - indexUpdatedAt <= 30_000;
+const WHOLE = 100n * UNIT;
 
-      if (isFresh && tables.instruments.get(symbol).status === "trading")
-        marks.set(symbol, markPrice);
+export const isWaiting = ({ triggerPrice, triggeredAt, stage }) =>
+  triggerPrice !== null && triggeredAt === null && !stage;
+
+function triggerOf({ order: { triggerPrice, trailDelta, side }, peak }) {
+  if (trailDelta === null) return triggerPrice;
+
+  return side === "sell"
+    ? (peak * (WHOLE - trailDelta)) / WHOLE
+    : ceiling(peak * (WHOLE + trailDelta), WHOLE);
+}
+
+/** `sequence` places the price among the ids, for the stops that were placed in the same command. */
+function observe(stops, price, sequence = Infinity) {
+  for (const stop of stops.values()) {
+    const { id, side, triggerDirection } = stop.order;
+
+    if (
+      stop.peak !== null &&
+      (id > sequence || isBetter(side, stop.peak, price))
+    )
+      stop.peak = price;
+    if (id > sequence) continue;
+
+    const trigger = triggerOf(stop);
+    stop.isTouched ||=
+      triggerDirection === "rising" ? price >= trigger : price <= trigger;
+  }
+}
+
+export function triggersCheck(exchange) {
+  /** By market: the waiting stops that watch its last price, and those that watch its mark. */
+  const watches = new Map();
+  const unsettled = new Set();
+
+  function stopsOf(market) {
+    if (!watches.has(market))
+      watches.set(market, { last: new Map(), mark: new Map() });
+
+    return watches.get(market);
+  }
+  const watchOf = ({ symbol, mode }) =>
+    stopsOf(exchange.markets.get(symbol))[mode === "spot" ? "last" : "mark"];
+
+  function checkNoneLeft(market) {
+    const { last, mark } = stopsOf(market);
+    const active = [market.trades && last, market.mark && mark].filter(Boolean);
+
+    for (const stops of active) {
+      for (const stop of stops.values())
+        ensure(
+          !stop.isTouched,
+          "a stop fires when its price is touched, and only then",
+          stop,
+        );
+    }
+  }
+
+  return ({ records, earlier, trades, remarked, isIdle }) => {
+    const changed = records.orders.filter(
+      ({ triggerPrice }) => triggerPrice !== null,
+    );
+
+    for (const order of changed) {
+      if (!earlier.get(order.id))
+        watchOf(order).set(order.id, {
+          order,
+          peak: order.peakPrice,
+          isTouched: false,
+        });
     }
 
-    for (const order of tables.orders.values()) {
-      if (order.triggerPrice === null || order.triggeredAt !== null) continue;
-
-      const { mode, symbol } = order;
-      const price =
-        mode === "spot"
-          ? latestPrices.get(symbol).lastPrice
-          : marks.get(symbol);
-      if (price) checkWaitingStop(order, price);
+    for (const { market } of remarked) {
+      if (market.mark) observe(stopsOf(market).mark, market.mark);
+      unsettled.add(market);
+    }
+    for (const { fill, market } of trades) {
+      if (fill.liquidity === "taker")
+        observe(stopsOf(market).last, fill.price, fill.id);
+      unsettled.add(market);
     }
 
-    for (const position of tables.positions.values()) {
-      const mark = marks.get(position.symbol);
+    for (const order of changed) {
+      const stop = watchOf(order).get(order.id);
+      if (!stop) continue;
 
       ensure(
-        !mark || !isReached(position, mark),
-        "no liquidation is left waiting",
-        position,
+        isWaiting(order) || stop.isTouched,
+        "a stop fires when its price is touched, and only then",
+        { stop, order },
       );
+      // An edit sets a stop anew.
+      if (order.priority !== stop.order.priority) stop.isTouched = false;
+      stop.order = order;
+      if (!isWaiting(order) || !exchange.tables.orders.has(order.id))
+        watchOf(order).delete(order.id);
     }
 
-    for (const position of records.positions) {
-      if (position.status === "open" && position.userId !== null)
-        checkLiquidationPrice(tables, position);
-    }
-
-    for (const {
-      positionId,
-      liquidationPrice,
-      markPrice,
-    } of records.liquidations) {
-      const { side } = records.positions.find(({ id }) => id === positionId);
-
-      // A short with no liquidation price has nothing left at any price.
-      const wasDue =
-        liquidationPrice === null
-          ? side === "short"
-          : isReached({ side, liquidationPrice }, markPrice);
-      ensure(wasDue, "nobody is liquidated early", {
-        positionId,
-        liquidationPrice,
-        markPrice,
-      });
-    }
+    if (!isIdle || unsettled.size === 0) return;
+    unsettled.forEach(checkNoneLeft);
+    unsettled.clear();
   };
-
-function checkWaitingStop(stop, price) {
-  const { side, triggerDirection, triggerPrice, peakPrice } = stop;
-
-  ensure(
-    triggerDirection === "rising" ? price < triggerPrice : price > triggerPrice,
-    "no crossed stop is left waiting",
-    stop,
-  );
-  ensure(
-    peakPrice === null ||
-      (side === "sell" ? peakPrice >= price : peakPrice <= price),
-    "a trailing stop follows the best price",
-    stop,
-  );
-}
-
-const isReached = ({ side, liquidationPrice }, mark) =>
-  liquidationPrice !== null &&
-  (side === "long" ? mark <= liquidationPrice : mark >= liquidationPrice);
-
-/** Equity less 0.5% of the cost, scaled up so that nothing is rounded. */
-function spareEquity({ side, size, cost, margin }, price) {
-  const longsGain = size * price - cost * UNIT;
-
-  return (
-    200n * (margin * UNIT + (side === "long" ? longsGain : -longsGain)) -
-    cost * UNIT
-  );
-}
-
-function checkLiquidationPrice(tables, position) {
-  const { tickSize } = tables.instruments.get(position.symbol);
-  const { side, liquidationPrice: price } = position;
-  const rule =
-    "the liquidation price is the last tick with the maintenance margin";
-
-  if (price === null) {
-    ensure(
-      side === "long"
-        ? spareEquity(position, 0n) >= 0n
-        : spareEquity(position, tickSize) < 0n,
-      rule,
-      position,
-    );
-  } else {
-    const beyond = side === "long" ? price - tickSize : price + tickSize;
-    ensure(
-      spareEquity(position, price) >= 0n && spareEquity(position, beyond) < 0n,
-      rule,
-      position,
-    );
-  }
 }

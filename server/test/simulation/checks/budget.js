@@ -1,0 +1,178 @@
+// Who pays for a gap: the fund as far as its budget goes, and only then the other side.
+
+import { HOUSE_ACCOUNT_IDS as HOUSE } from "../../../engine/index.js";
+import { isBetter } from "../observer.js";
+import {
+  bankruptcyPrice,
+  closingSide,
+  signed,
+  sumOf,
+  UNIT,
+} from "./arithmetic.js";
+import { isResting, isTakeover } from "./books.js";
+import { breakEvenOf, fundsLimit, fundsPositions } from "./fund.js";
+import { ensure } from "./violation.js";
+
+const HOUR_MS = 3_600_000;
+
+/** Whether a provider quotes within half a percent of the mark. A level's quotes are what no stored order explains. */
+function isProviderWilling(market, side) {
+  const limit = fundsLimit(side, market.mark, market.mark);
+  const restingAt = (price) =>
+    sumOf([...market.orders.values()], (order) =>
+      order.price === price && order.side !== side && isResting(order)
+        ? order.quantity - order.filledQty
+        : 0n,
+    );
+
+  return market
+    .levelsFor(side)
+    .some(
+      ({ price, size }) =>
+        isBetter(side, limit, price) && size > restingAt(price),
+    );
+}
+
+/** The most that the book could cost the fund for all that it has held in a market during one command. */
+function worstLossIn(market, commit) {
+  const markPrice =
+    market.instrument.settlementPrice ?? market.prices.markPrice;
+  const lossAtLimit = (side, size, breakEven) =>
+    (signed({ side }, fundsLimit(side, breakEven, markPrice) - breakEven) *
+      size) /
+    UNIT;
+  const closings = commit.trades.filter(
+    ({ fill }) => fill.symbol === market.symbol && !isTakeover(fill),
+  );
+
+  return (
+    sumOf(fundsPositions(market), (held) =>
+      lossAtLimit(closingSide(held), held.size, bankruptcyPrice(held)),
+    ) +
+    sumOf(closings, ({ fill, order }) =>
+      order.origin === "liquidation"
+        ? lossAtLimit(fill.side, fill.qty, breakEvenOf(order, commit))
+        : 0n,
+    )
+  );
+}
+
+export function budgetCheck(exchange, counts) {
+  const losses = [];
+  let balance = 0n;
+
+  /** By position, and by market, since when providers have had the chance to take it. */
+  const offeredSince = new Map();
+
+  /** A market's share of the balance that the fund would have without its losses since then, less those losses. */
+  function budgetLeft(symbol, sinceMs, ofBalance) {
+    const lost = sumOf(losses, (loss) =>
+      loss.symbol === symbol && loss.timeMs > sinceMs ? loss.amount : 0n,
+    );
+
+    return (
+      ((ofBalance + lost) * exchange.setting("insuranceBudgetRate")) / UNIT -
+      lost
+    );
+  }
+
+  function checkLoss(entry, { records, trades, nowMs }) {
+    const payee = records.positions.find(({ id }) => id === entry.toAccountId);
+    ensure(
+      payee && entry.asset === "USDT",
+      "the fund pays only for positions",
+      entry,
+    );
+
+    const { symbol } = payee;
+    losses.push({ symbol, amount: entry.amount, timeMs: nowMs });
+    counts.insuranceLosses += 1;
+
+    const left = budgetLeft(symbol, nowMs - 24 * HOUR_MS, balance);
+    const isForDeleveraged = trades.some(
+      ({ order }) =>
+        order.origin === "deleverage" && order.positionId === payee.id,
+    );
+    ensure(left >= 0n, "a market never costs the fund more than its budget", {
+      isForDeleveraged,
+      entry,
+      left,
+      balance,
+      payee,
+    });
+
+    ensure(
+      records.notices.some(
+        ({ kind, params }) =>
+          kind === "insurance_loss" && params.symbol === symbol,
+      ),
+      "every loss of the fund is alerted",
+      entry,
+    );
+  }
+
+  function checkLastResort({ fill, order, market }, commit, lowestBalance) {
+    const { nowMs } = commit;
+
+    // The engine may count its day in whole hours.
+    const left = budgetLeft(market.symbol, nowMs - 25 * HOUR_MS, lowestBalance);
+    const worstLoss = worstLossIn(market, commit);
+    const waitedMs =
+      nowMs -
+      Math.max(
+        offeredSince.get(order.positionId) ?? nowMs,
+        offeredSince.get(market),
+      );
+    const hasWaited = waitedMs >= exchange.settingMs("deleverageDelaySeconds");
+
+    ensure(
+      worstLoss > left ||
+        (market.mark && hasWaited && !isProviderWilling(market, fill.side)),
+      "nobody is deleveraged while a provider is willing and the fund can pay",
+      {
+        fill,
+        worstLoss,
+        left,
+        waitedMs,
+        mark: market.mark,
+        levels: market.levelsFor(fill.side),
+      },
+    );
+  }
+
+  return (commit) => {
+    const { records, earlier, trades, remarked, nowMs } = commit;
+    let lowestBalance = balance;
+    let lastIncome = 0n;
+
+    for (const { market, markBefore } of remarked) {
+      if (markBefore === null) offeredSince.set(market, nowMs);
+    }
+    for (const { id, userId } of records.positions) {
+      if (userId === null && !earlier.get(id)) offeredSince.set(id, nowMs);
+    }
+
+    for (const entry of records.ledger) {
+      const amount = entry.asset === "USDT" ? entry.amount : 0n;
+      if (entry.toAccountId === HOUSE.insurance) {
+        balance += amount;
+        lastIncome = amount;
+      }
+      if (entry.fromAccountId !== HOUSE.insurance) continue;
+
+      balance -= amount;
+      lowestBalance -= amount;
+
+      // What a liquidation leaves over goes on with the position.
+      const isPassedOn = entry.cause === "takeover" && amount <= lastIncome;
+      if (entry.cause !== "house_transfer" && !isPassedOn)
+        checkLoss(entry, commit);
+    }
+
+    // The fund's side of each pair comes first. Its own long and short may be closed against each other at any time.
+    trades.forEach(({ fill, order }, at) => {
+      if (order.origin === "deleverage" && fill.userId !== null)
+        checkLastResort(trades[at - 1], commit, lowestBalance);
+    });
+  };
+}

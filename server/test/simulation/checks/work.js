@@ -1,0 +1,32 @@
+import { ensure } from "./violation.js";
+
+/** A slice, like the pause after each order of a batch, gives its steps to each kind of work that is due. */
+const KINDS_OF_WORK = 4;
+
+/** An order that joins a market's line first helps it along. */
+const STEPS_FOR_JOINING = 4;
+
+function mostSteps({ type, steps, place }) {
+  if (type === "work") return steps * KINDS_OF_WORK;
+
+  const ofOneOrder = steps + STEPS_FOR_JOINING;
+  return place
+    ? place.length * (ofOneOrder + steps * KINDS_OF_WORK)
+    : ofOneOrder;
+}
+
+/** A step is one fill, liquidation, stop or payment. They are counted by their users, two at most for each. */
+export const boundedWorkCheck =
+  () =>
+  ({ command, records: { orders, positions } }) => {
+    const most = 1 + 2 * mostSteps(command);
+    if (orders.length + positions.length <= most) return;
+
+    const users = new Set(
+      [...orders, ...positions].map(({ userId }) => userId),
+    );
+    ensure(users.size <= most, "a command does no more than a slice of work", {
+      users,
+      most,
+    });
+  };
