@@ -17,6 +17,7 @@ const NEAR_RATE = parseUnits("0.01");
 export function reopen(state, market) {
   if (!market.isOpen) return;
 
+  market.deleverageQueues = null;
   market.takeovers.long.offeredSince = state.now;
   market.takeovers.short.offeredSince = state.now;
 

@@ -57,6 +57,7 @@ function* deleverageOverBudget(state, market, price) {
     oldest !== null &&
     deleverageNext(state, oldest, sizeOverBudget(state, oldest, price), price);
 
+  market.deleverageQueues = null;
   while (Object.values(market.takeovers).some(step)) yield;
 }
 

@@ -49,7 +49,10 @@ export function liquidate(state, position, prices) {
   const { side, size, cost, entryPrice, liquidationPrice } = position;
 
   for (const order of position.subaccount.openOrdersAndQuotes()) {
-    if (order.position === position) cancelBecause(state, order, "liquidation");
+    if (order.position !== position) continue;
+
+    cancelBecause(state, order, "liquidation");
+    state.stepsLeft -= 1;
   }
   payCharges(state, position);
 

@@ -12,6 +12,8 @@ export function closeOffBook(state, position, liquidity, { price, size }) {
   const origin = goesToFund ? "liquidation" : liquidity;
   const order = forcedOrder(state, position, origin, price, size);
 
+  // Each of these is trimmed or cancelled.
+  state.stepsLeft -= position.exits.size;
   bookFill(state, order, workOutFill(order, price, size, 0n), liquidity);
 
   return order;

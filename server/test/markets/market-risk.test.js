@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@tare/rules";
 import { audit } from "../../audit/index.js";
+import { Takeovers } from "../../engine/risk/takeovers.js";
 import { OPERATOR_EMAIL, runAdmin, waitFor } from "../support/index.js";
 import { connectSocket } from "../support/sockets.js";
 import {
@@ -26,6 +27,9 @@ async function perpOf({ api }) {
   return items.find(({ symbol }) => symbol === PERP);
 }
 
+const whenHalted = (exchange) =>
+  waitFor(async () => (await perpOf(exchange)).status === "halted", "the halt");
+
 /** Ana is long 1 at 100 against Ben. */
 async function withPositions(t) {
   const scene = await startTrading(t);
@@ -43,17 +47,13 @@ async function withPositions(t) {
 
 test("funding that cannot be written halts its market alone, alerts, and is paid once it is resumed", async (t) => {
   const { exchange, ana, position } = await withPositions(t);
-  const { db, clock, context } = exchange;
+  const { db, clock } = exchange;
   await exchange.runDueWork();
   await db.query("ALTER TABLE fundings ADD CONSTRAINT stand_in CHECK (false)");
 
   clock.moveTo("2027-01-06T16:00:00Z");
   await exchange.runDueWork();
-  await waitFor(
-    async () =>
-      context.engine.isActive() && (await perpOf(exchange)).status === "halted",
-    "the halt",
-  );
+  await whenHalted(exchange);
 
   assertHas(await place(ana, "buy", "1", "99"), {
     symbol: SPOT,
@@ -72,6 +72,32 @@ test("funding that cannot be written halts its market alone, alerts, and is paid
   await exchange.operator.post(`/admin/instruments/${PERP}/resume`);
   assertHas(await position(), { fundingPaid: "0.01" });
   await assertSound(exchange);
+});
+
+test("a liquidation that throws halts its market after one reload, and the index goes on", async (t) => {
+  const { exchange, ana, position } = await withPositions(t);
+  const bug = t.mock.method(Takeovers.prototype, "set", () => {
+    throw new Error("A planted bug");
+  });
+
+  await assert.rejects(setIndex(exchange, { SOL: "95.5" }), {
+    code: "unavailable",
+  });
+  await whenHalted(exchange);
+  await setIndex(exchange, { SOL: "95.5" });
+
+  assertHas(
+    await place(ana, "buy", "1", "95", { mode: "margin", leverage: 2 }),
+    { status: "new" },
+  );
+  assertHas(await position(), { status: "open" });
+  assertHas(await exchange.db.row("SELECT epoch FROM engine_state"), {
+    epoch: 2,
+  });
+
+  bug.mock.restore();
+  await exchange.operator.post(`/admin/instruments/${PERP}/resume`);
+  assertHas(await position(), { status: "liquidated" });
 });
 
 test("an operator delists a market, and clients see each state as it comes", async (t) => {

@@ -10,7 +10,13 @@ import { migrate } from "../../database/migrate.js";
 import { openDatabase } from "../../database/pool.js";
 import { createLog } from "../../log.js";
 import { createTestDatabase, PASSWORD, waitFor } from "../support/index.js";
-import { assertHas, place, setIndex } from "../support/trading.js";
+import {
+  assertHas,
+  orderOf,
+  PERP,
+  place,
+  setIndex,
+} from "../support/trading.js";
 import { balanceOf, fundHouse, listed } from "../wallet/support.js";
 import {
   FORMATS,
@@ -259,3 +265,38 @@ for (const format of FORMATS) {
     });
   });
 }
+
+test("a market that release 1.0 had halted, with a position above its cap, resumes and lets it shrink", async (t) => {
+  const [format] = FORMATS;
+  const database = await createTestDatabase();
+  await restoreDump(format, "exchange", database.url);
+
+  const db = openDatabase(
+    { DATABASE_URL: database.url },
+    createLog({ LOG_LEVEL: "silent" }),
+  );
+  await db.query(
+    "UPDATE instruments SET status = 'halted', max_position_size = 5 WHERE type = 'perp'",
+  );
+  await db.close();
+
+  const exchange = await serveKept(format, database);
+  t.after(() => exchange.stop());
+
+  const { dealer, staker } = castOf(exchange, readFacts(format, "exchange"));
+  const sell = () =>
+    dealer.refused.post(
+      "/orders",
+      orderOf(dealer, "sell", "1", "81", { mode: "perp" }),
+    );
+  await setIndex(exchange, { SOL: "80" });
+  assertHas(await sell(), { code: "market_halted" });
+
+  await exchange.operator.post(`/admin/instruments/${PERP}/resume`);
+  await place(staker, "sell", "1", "80", { mode: "perp" });
+
+  assertHas(await sell(), { code: "position_too_large" });
+  assertHas(await place(dealer, "buy", "1", "80", { mode: "perp" }), {
+    status: "filled",
+  });
+});
