@@ -28,8 +28,13 @@ const RESOLVER_OVERRIDES = {
   },
 };
 
-const APP_SETTINGS = inProject("src/services/config.js");
-const BROWSER_SETTINGS = inProject("dev/app/config.js");
+const FILE_SWAPS = new Map([
+  [inProject("src/services/config.js"), inProject("dev/app/config.js")],
+  [
+    require.resolve("react-native-web/dist/exports/BackHandler"),
+    inProject("dev/app/standIns/backHandler.js"),
+  ],
+]);
 
 // A replacement may build on its original, so its own import of it is left alone.
 function resolveRequest(context, name, platform) {
@@ -42,9 +47,9 @@ function resolveRequest(context, name, platform) {
     platform,
   );
 
-  return resolved.filePath === APP_SETTINGS
-    ? { ...resolved, filePath: BROWSER_SETTINGS }
-    : resolved;
+  const filePath = FILE_SWAPS.get(resolved.filePath);
+
+  return filePath ? { ...resolved, filePath } : resolved;
 }
 
 module.exports = mergeConfig(appConfig, {
