@@ -12,12 +12,16 @@ export const MAX_OPEN_ORDERS = 500;
 /** In cooldown at one time, for each user. */
 export const MAX_UNSTAKES = 100;
 
+/** In each user's address book. */
+export const MAX_SAVED_ADDRESSES = 200;
+
 /** What `GET /exchange` states, so that an installed app quotes the server's figures and not those it was built with. */
 export const STATED_LIMITS = {
   maxSubaccounts: MAX_SUBACCOUNTS,
   maxSubaccountNameLength: MAX_SUBACCOUNT_NAME_LENGTH,
   maxApiKeys: MAX_API_KEYS,
   maxOpenOrders: MAX_OPEN_ORDERS,
+  maxSavedAddresses: MAX_SAVED_ADDRESSES,
   maxUnstakes: MAX_UNSTAKES,
   unstakeCooldownMs: UNSTAKE_COOLDOWN_MS,
   referralShare: REFERRAL_SHARE,

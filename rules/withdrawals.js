@@ -5,7 +5,6 @@ import { DECIMALS, max, roundDownTo } from "./decimal.js";
 import { Refusal, shortfall } from "./refusal.js";
 import { DAY_MS } from "./time.js";
 
-export const MAX_SAVED_ADDRESSES = 200;
 const MAX_ADDRESS_NAME_LENGTH = 40;
 
 /** How long a new address waits while the allowlist is on, and how long turning it off takes. */

@@ -306,6 +306,8 @@ describe("sending", () => {
 
     await tap("Confirm");
     expect(screen.queryByLabelText("2FA code")).toBeNull();
+    expect(button("It’s right")).toBeDisabled();
+    await choose("checkbox", "The recipient uses a smart wallet");
     await tap("It’s right");
     expect(field("2FA code")).toBeOnTheScreen();
   });

@@ -43,7 +43,12 @@ const WRITES = {
 };
 
 /** These are posted, but only ask. */
-const QUESTIONS = ["checkPassword", "readDepositAddress"];
+const QUESTIONS = [
+  "checkDestination",
+  "checkPassword",
+  "previewWithdrawal",
+  "readDepositAddress",
+];
 
 /** What the services send by themselves, and simply send again. */
 const BY_SERVICES = ["an outcome's question", "read notices", "the language"];

@@ -99,3 +99,15 @@ test("someone with no TARE is led to its market", async (t) => {
 
   await button(page, "TARE/USDT, change market").waitFor();
 });
+
+test("Buy TARE opens the buy form with what a stake lacks", async (t) => {
+  const user = await sandbox.createUser({ balances: { TARE: "1000" } });
+  const page = await openPage(t, sandbox, { user });
+
+  await openWallet(page, "Staking");
+  await button(page, "Stake").click();
+  await button(page, "Reach Tier 1").click();
+  await button(page, "Buy TARE").click();
+
+  assert.equal(await field(page, /^Quantity/).inputValue(), "800");
+});

@@ -100,11 +100,71 @@ test("failed withdrawals return the amount, the fee and the free withdrawal", as
   await line(page, "Network fee: Free (1 left today)").waitFor();
 });
 
-test("a large withdrawal shows that it is under review", async (t) => {
+test("a large withdrawal says what it waits for, and can be cancelled meanwhile", async (t) => {
   const { user, page } = await openWithdraw(t, { usdt: "70000" });
   await fillWithdrawal(page, "60000");
   await sendWithdrawal(page, user);
 
   await text(page, "Under review").waitFor();
   assert.deepEqual(await usdtOf(user), { available: "9999", locked: "60001" });
+
+  const { items } = await user.get("/withdrawals");
+  const setPaused = (withdrawalsPaused) =>
+    sandbox.operator.patch("/admin/assets/USDT", { withdrawalsPaused });
+  t.after(() => setPaused(false));
+  await setPaused(true);
+  await sandbox.operator.post(`/admin/withdrawals/${items[0].id}/release`);
+  await text(page, "Waiting for a pause to end").waitFor();
+
+  await button(page, "Cancel withdrawal").click();
+  await text(page, "Cancelled").waitFor();
+  assert.deepEqual(await usdtOf(user), { available: "70000", locked: "0" });
+});
+
+test("a withdrawal whose answer is lost opens by itself, and is made once", async (t) => {
+  const { user, page } = await openWithdraw(t);
+  await page.route(
+    "**/withdrawals",
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  const loss = page.waitForEvent(
+    "requestfailed",
+    (request) => request.method() === "POST",
+  );
+
+  await fillWithdrawal(page, "100");
+  await sendWithdrawal(page, user);
+  await loss;
+
+  assert.deepEqual(await usdtOf(user), { available: "399", locked: "101" });
+});
+
+test("with the allowlist on, a stranger's address is refused at once and a saved Tare address is paid for free", async (t) => {
+  const { user, page } = await openWithdraw(t);
+  const friend = await sandbox.createUser();
+  const { network, address } = await friend.post("/deposit-addresses", {
+    subaccountId: friend.subaccountId,
+    asset: "USDT",
+    network: "tron",
+  });
+  await user.post("/address-book", {
+    name: "Friend",
+    network,
+    address,
+    twoFactorCode: await user.nextCode(),
+  });
+  await user.put("/allowlist", { enabled: true });
+
+  await fillWithdrawal(page, "100");
+  await text(page, /this destination is not in your address book/).waitFor();
+
+  await button(page, "Address book").click();
+  await button(page, /^Friend/).click();
+  await line(page, "Network fee: Free").waitFor();
+  await button(page, "MAX").click();
+  await sendWithdrawal(page, user, address);
+
+  await text(page, "Completed").waitFor();
+  assert.deepEqual(await usdtOf(friend), { available: "500", locked: "0" });
 });

@@ -2,7 +2,7 @@
 
 import { formatUnits, SECOND_MS } from "@tare/rules";
 import { Gauge } from "prom-client";
-import { selectHouseBalances } from "../features/wallet/index.js";
+import { selectHouseBalances } from "../audit/house-balances.js";
 
 const one = (value) => [{ value }];
 

@@ -118,7 +118,7 @@ export const walletScenes = {
 
   "withdraw-doubts": {
     cast: withdrawer,
-    async play({ shot, tap, tab, pick, type, see, user }) {
+    async play({ shot, tap, tab, pick, type, see, page, user }) {
       await tab("Wallet");
       await tap("Withdraw");
       await tap("Asset, USDT");
@@ -130,6 +130,7 @@ export const walletScenes = {
       await shot("confirm");
       await tap("Confirm");
       await shot("again");
+      await page.getByRole("checkbox").click();
       await tap("It’s right");
       await type("2FA code", await user.nextCode());
       await see("Withdrawal details");

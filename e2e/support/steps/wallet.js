@@ -16,9 +16,9 @@ export async function fillWithdrawal(page, amount) {
 }
 
 /** Confirms a filled-in withdrawal, and ends on its status page. */
-export async function sendWithdrawal(page, user) {
+export async function sendWithdrawal(page, user, address = TRON_ADDRESS) {
   await button(page, "Review withdrawal").click();
-  await line(page, `Address: ${TRON_ADDRESS}`).waitFor();
+  await line(page, `Address: ${address}`).waitFor();
   await button(page, "Confirm").click();
   await field(page, "2FA code").fill(await user.nextCode());
   await page.getByRole("heading", { name: "Withdrawal details" }).waitFor();

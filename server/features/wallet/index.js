@@ -18,8 +18,6 @@ import { subaccountRoutes } from "./subaccounts.js";
 import { transferRoutes } from "./transfers.js";
 import { withdrawalRoutes } from "./withdrawals.js";
 
-export { selectHouseBalances } from "./admin/house.js";
-
 const ROUTES = [
   balanceRoutes,
   portfolioRoutes,

@@ -21,5 +21,14 @@ export const removeAddress = ({ id }, options) =>
 export const setAllowlist = (body, options) =>
   api.put("/allowlist", body, options);
 
+export const readDepositAddress = (place) =>
+  api.post("/deposit-addresses", place);
+
+export const checkDestination = (route) =>
+  api.post("/withdrawals/destination", route);
+
+export const previewWithdrawal = (payment) =>
+  api.post("/withdrawals/preview", payment);
+
 export const downloadCsv = (path, query, onReceive) =>
   api.get(path, query, { asText: true, onReceive });

@@ -1,8 +1,8 @@
-import { useMutation } from "@tanstack/react-query";
 import { MINUTE_MS } from "@tare/rules";
 
 import { usePagedList, useRead } from "../../hooks";
 import { api, queryKeys } from "../../services";
+import { checkDestination, readDepositAddress } from "./api";
 
 export const CHANGED_BY_WITHDRAWING = [
   queryKeys.stake(),
@@ -24,13 +24,9 @@ export const useLedger = (subaccountId) =>
 
 /** `place` is `{ subaccountId, asset, network }`. Asking again gives the same address. */
 export const useDepositAddress = (place) =>
-  useRead(
-    ["depositAddress", place],
-    () => api.post("/deposit-addresses", place),
-    {
-      staleTime: 10 * MINUTE_MS,
-    },
-  );
+  useRead(["depositAddress", place], () => readDepositAddress(place), {
+    staleTime: 10 * MINUTE_MS,
+  });
 
 export const useRecentAddresses = (network) =>
   useRead(queryKeys.withdrawals("addresses", network), () =>
@@ -55,7 +51,7 @@ export const useAllowlist = () =>
 export const useDestinationCheck = (asset, destination) =>
   useRead(
     ["destination", asset, destination],
-    () => api.post("/withdrawals/destination", { asset, ...destination }),
+    () => checkDestination({ asset, ...destination }),
     {
       enabled: Boolean(destination),
       staleTime: 0,
@@ -63,7 +59,13 @@ export const useDestinationCheck = (asset, destination) =>
     },
   );
 
-export const useWithdrawalPreview = () =>
-  useMutation({
-    mutationFn: (payment) => api.post("/withdrawals/preview", payment),
-  });
+/** The address book's entry for a canonical destination: null if it has none, undefined until that is known. */
+export function useSavedAddress({ network, address, memo }) {
+  const { data: book } = useAddressBook(network);
+
+  return (
+    book &&
+    (book.find((saved) => saved.address === address && saved.memo === memo) ??
+      null)
+  );
+}

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { selectHouseBalances } from "../../../audit/house-balances.js";
 import { HOUSE_ACCOUNT_IDS, OPERATOR_ACCOUNTS } from "../../../engine/index.js";
 import { input, output, toList } from "../../../http/index.js";
 import { depositAddressOf } from "../deposit-addresses.js";
@@ -18,14 +19,6 @@ const HouseBalance = z.object({
   available: output.decimal,
   locked: output.decimal,
 });
-
-export const selectHouseBalances = (db) =>
-  db.rows(
-    `SELECT key AS account, asset, available, locked
-     FROM jsonb_each_text($1) JOIN balances ON account_id = value::bigint
-     ORDER BY account_id, asset`,
-    [HOUSE_ACCOUNT_IDS],
-  );
 
 export const houseRoutes = (context) => [
   {

@@ -2,14 +2,15 @@ import { compare } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { availableIn } from "../../../helpers/amounts";
-import { formatAmount } from "../../../helpers/formatNumber";
-import { useAssets, useBalances } from "../../../hooks";
+import { formatBrief } from "../../../helpers/formatNumber";
+import { useAssets, useBalances, useMask } from "../../../hooks";
 import { CoinIcon, SelectField, Text } from "../../../shared/components";
 
 const heldFirst = (a, b) =>
   compare(b.available > 0n, a.available > 0n) || compare(a.asset, b.asset);
 
 function useAssetOptions(subaccountId) {
+  const mask = useMask();
   const { data: assets = [] } = useAssets();
   const { data: balances = [] } = useBalances(subaccountId);
 
@@ -26,7 +27,7 @@ function useAssetOptions(subaccountId) {
       description: name,
       left: <CoinIcon asset={asset} />,
       right: available > 0n && (
-        <Text weight="medium">{formatAmount(available)}</Text>
+        <Text weight="medium">{mask(formatBrief(available))}</Text>
       ),
     }));
 }

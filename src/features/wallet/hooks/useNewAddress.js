@@ -1,5 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { addressNameProblem, doubtAbout, normalizeName } from "@tare/rules";
+import {
+  addressNameProblem,
+  doubtAbout,
+  normalizeName,
+  readAddress,
+  Refusal,
+} from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { useConfirmation, useDraft } from "../../../hooks";
@@ -7,6 +13,7 @@ import { openScreen, ROUTES } from "../../../routes";
 import { queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { saveAddress } from "../api";
+import { useSavedAddress } from "../queries";
 import {
   BLANK_DESTINATION,
   useDestinationFields,
@@ -58,6 +65,10 @@ export function useNewAddress() {
   const fields = useDestinationFields(values, change, terms);
   const name = normalizeName(values.name);
   const nameProblem = addressNameProblem(name);
+  const saved = useSavedAddress({
+    ...fields.destination,
+    address: readAddress(values.address, terms).address,
+  });
 
   return {
     values,
@@ -65,7 +76,10 @@ export function useNewAddress() {
     fields,
     saving,
     nameProblem: name || fields.destination ? nameProblem?.reason : undefined,
-    isValid: Boolean(fields.destination) && !nameProblem,
+    duplicateProblem:
+      saved &&
+      new Refusal("address_already_saved", { name: saved.name }).reason,
+    isValid: Boolean(fields.destination) && !nameProblem && !saved,
     setName: (text) => change({ name: text }),
     setNetwork(network) {
       if (network !== values.network)

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,8 +8,8 @@ import { useConfirmation } from "../../../hooks";
 import { ROUTES } from "../../../routes";
 import { queryClient, queryKeys } from "../../../services";
 import { useSubaccountName } from "../../../shared/subaccounts";
-import { sendWithdrawal } from "../api";
-import { CHANGED_BY_WITHDRAWING, useWithdrawalPreview } from "../queries";
+import { previewWithdrawal, sendWithdrawal } from "../api";
+import { CHANGED_BY_WITHDRAWING } from "../queries";
 import { useWithdrawalFields } from "./useWithdrawalFields";
 
 // The form checks what the server checks, so a refusal means that one of these has changed.
@@ -40,7 +41,7 @@ export function useWithdrawal(route, subaccountId) {
     },
   });
   const { write } = confirmation;
-  const preview = useWithdrawalPreview();
+  const preview = useMutation({ mutationFn: previewWithdrawal });
   const refusal = confirmation.refusal ?? preview.error;
 
   const fields = useWithdrawalFields(route, () => {

@@ -1,6 +1,7 @@
+import { Refusal } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { useConfirmation, useSheet } from "../../../hooks";
+import { useConfirmation, useExchange, useSheet } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
 import { queryKeys } from "../../../services";
 import {
@@ -8,6 +9,7 @@ import {
   EmptyState,
   Header,
   IconButton,
+  Notice,
   Page,
   QueryList,
   showToast,
@@ -40,8 +42,14 @@ const AddressBookScreen = () => {
     onSuccess: () => showToast(t("remove.done")),
   });
 
+  const limit = useExchange().limits.maxSavedAddresses;
+  const isFull = book.data?.length >= limit;
+
   const footer = (
     <>
+      {isFull && (
+        <Notice message={new Refusal("address_book_full", { limit }).reason} />
+      )}
       {!removal.visible && removal.write.status && (
         <WriteStatus write={removal.write} />
       )}
@@ -49,6 +57,7 @@ const AddressBookScreen = () => {
         size="large"
         icon="plus"
         label={t("add")}
+        disabled={isFull}
         onPress={() => openScreen(ROUTES.NEW_ADDRESS)}
       />
     </>

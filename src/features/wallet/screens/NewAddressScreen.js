@@ -32,6 +32,7 @@ const AddressForm = () => {
   const footer = (
     <>
       {!saving.visible && <WriteStatus write={write} />}
+      <Notice tone="error" message={form.duplicateProblem} />
       <WriteButton
         write={write}
         size="large"

@@ -10,6 +10,7 @@ import { TwoFactorField } from "../../auth";
 export const SendStep = ({
   confirmation: { write, confirm },
   needsCode,
+  autoFocus = false,
   submitLabel,
 }) => {
   const [code, setCode] = useState("");
@@ -26,6 +27,7 @@ export const SendStep = ({
     <>
       {asksCode && (
         <TwoFactorField
+          autoFocus={autoFocus}
           value={code}
           error={write.errorOf(CODE_FIELD)}
           onChangeText={changeCode}

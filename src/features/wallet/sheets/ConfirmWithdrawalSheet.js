@@ -3,7 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { formatAmount } from "../../../helpers/formatNumber";
-import { Button, Notice, Row, Sheet, Text } from "../../../shared/components";
+import {
+  Button,
+  Checkbox,
+  Notice,
+  Row,
+  Sheet,
+  Text,
+} from "../../../shared/components";
 import { Destination } from "../components/Destination";
 import { WithdrawalSummary } from "../components/withdraw/WithdrawalSummary";
 import { SendStep } from "./ConfirmSheet";
@@ -32,6 +39,7 @@ export const ConfirmWithdrawalSheet = ({ withdrawal }) => {
       />
       <Button
         label={t(`${step}.next`)}
+        disabled={step === "again" && !passed.isSure}
         onPress={() => setPassed({ request, count: count + 1 })}
         style={styles.half}
       />
@@ -53,6 +61,11 @@ export const ConfirmWithdrawalSheet = ({ withdrawal }) => {
         <>
           <Notice tone="error" message={t("again.warning")} />
           <Destination payment={request} />
+          <Checkbox
+            label={t("again.sure")}
+            checked={Boolean(passed.isSure)}
+            onChange={(isSure) => setPassed({ ...passed, isSure })}
+          />
         </>
       )}
       {step === "code" && (
@@ -64,6 +77,7 @@ export const ConfirmWithdrawalSheet = ({ withdrawal }) => {
           </Text>
           <SendStep
             needsCode
+            autoFocus
             confirmation={withdrawal}
             submitLabel={t("code.send")}
           />

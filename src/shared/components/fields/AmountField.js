@@ -18,7 +18,7 @@ export function useAmountProblem(text) {
 }
 
 /** `value` is the text as typed, such as `0,`. The form reads it with `readAmount`. */
-export const AmountField = ({ value, unit, onMax, error, ...props }) => {
+export const AmountField = ({ value, unit, onMax, error, hint, ...props }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const problem = useAmountProblem(value);
@@ -47,6 +47,8 @@ export const AmountField = ({ value, unit, onMax, error, ...props }) => {
     <TextField
       value={value}
       error={problem ?? error}
+      // A zero is no error yet: it may be the start of 0.05.
+      hint={readAmount(value).units === 0n ? t("amount.aboveZero") : hint}
       right={right}
       inputMode="decimal"
       autoComplete="off"

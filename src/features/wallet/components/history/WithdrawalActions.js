@@ -7,7 +7,7 @@ import { Button } from "../../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../../shared/status";
 import { cancelWithdrawal } from "../../api";
 import { useOfferToSave } from "../../hooks/useNewAddress";
-import { CHANGED_BY_WITHDRAWING, useAddressBook } from "../../queries";
+import { CHANGED_BY_WITHDRAWING, useSavedAddress } from "../../queries";
 
 /** It asks nothing first: there may be little time, and cancelling loses nothing. */
 export const CancelWithdrawal = ({
@@ -41,12 +41,8 @@ export const CancelWithdrawal = ({
 
 export const OfferToSave = ({ withdrawal }) => {
   const { t } = useTranslation("wallet");
-  const { data: book } = useAddressBook(withdrawal.network);
+  const isNew = useSavedAddress(withdrawal) === null;
   const offer = useOfferToSave();
-  const isNew = book?.every(
-    ({ address, memo }) =>
-      address !== withdrawal.address || memo !== withdrawal.memo,
-  );
 
   return (
     isNew && (

@@ -25,6 +25,12 @@ export const WithdrawalSummary = ({ request, preview }) => {
   const { terms = request } = useNetworks(asset, network);
   const { name, internal, isFirst, doubt, underReview } = preview;
 
+  const marks = [
+    isFirst && { label: t("confirm.first"), tone: "warning" },
+    internal && { label: t("confirm.internal"), tone: "gold" },
+    underReview && { label: t("confirm.reviewed") },
+  ].filter(Boolean);
+
   return (
     <>
       <View accessible>
@@ -33,26 +39,25 @@ export const WithdrawalSummary = ({ request, preview }) => {
         </Text>
         <BigAmount value={formatAmount(amount, { asset })} align="center" />
       </View>
-      {(isFirst || internal) && (
+      {marks.length > 0 && (
         <Row gap={6} style={styles.marks}>
-          {isFirst && <Tag tone="warning" label={t("confirm.first")} />}
-          {internal && <Tag tone="gold" label={t("confirm.internal")} />}
+          {marks.map((mark) => (
+            <Tag key={mark.label} {...mark} />
+          ))}
         </Row>
       )}
 
       <Destination payment={request} />
-      <DoubtNotice doubt={doubt} terms={terms} />
-      {underReview && (
-        <Notice icon="clock" message={t("confirm.underReview")} />
+      {describeNetwork(terms).takesMemo && !memo && (
+        <ValueRow
+          label={t("memo", { context: network })}
+          value={t("confirm.none")}
+          color="warningText"
+          style={styles.noMemo}
+        />
       )}
+      <DoubtNotice doubt={doubt} terms={terms} />
       <View>
-        {describeNetwork(terms).takesMemo && !memo && (
-          <ValueRow
-            label={t("memo", { context: network })}
-            value={t("confirm.none")}
-            color="warningText"
-          />
-        )}
         <ValueRow label={t("network")} value={formatNetwork(terms)} />
         <ValueRow label={t("from")} value={nameOf(subaccountId)} />
         <CostRows
@@ -62,6 +67,9 @@ export const WithdrawalSummary = ({ request, preview }) => {
           freeLabel={maxFee === "0" && t("withdraw.free")}
         />
       </View>
+      {underReview && (
+        <Notice icon="clock" message={t("confirm.underReview")} />
+      )}
       <Text variant="caption" color="muted">
         {t("confirm.warning")}
       </Text>
@@ -70,5 +78,6 @@ export const WithdrawalSummary = ({ request, preview }) => {
 };
 
 const styles = StyleSheet.create({
+  noMemo: { marginVertical: -6 },
   marks: { flexWrap: "wrap", justifyContent: "center", marginTop: -4 },
 });
