@@ -8,6 +8,7 @@ import { startExchange } from "../server/test/support/index.js";
 // These serve other programs. The app never calls them.
 const NOT_FOR_THE_APP = [
   "/auth/token",
+  "/insurance",
   "/orders/batch",
   "/openapi.json",
   "/webhooks/custody",

@@ -1,13 +1,15 @@
+import { useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Linking, Platform, StyleSheet, View } from "react-native";
 
 import { useExchange } from "../../hooks";
-import { openScreen, ROUTES } from "../../routes";
+import { openScreen, ROUTES, tabWithRoot } from "../../routes";
 import { appVersion, reportError } from "../../services";
-import { Button, EmptyState, Page, Text } from "../components";
+import { Button, EmptyState, Header, Page } from "../components";
 
 const UpdatePage = ({ minVersion, iosUrl, androidUrl }) => {
   const { t } = useTranslation("status", { keyPrefix: "update" });
+  const isInnerScreen = !tabWithRoot(useRoute().name);
   const storeUrl = Platform.OS === "ios" ? iosUrl : androidUrl;
 
   const footer = (
@@ -33,12 +35,18 @@ const UpdatePage = ({ minVersion, iosUrl, androidUrl }) => {
   );
 
   return (
-    <Page scroll gutter="form" footer={footer}>
+    <Page
+      header={isInnerScreen && <Header />}
+      scroll
+      gutter="form"
+      footer={footer}
+    >
       <View style={styles.middle}>
-        <EmptyState drawing="error" title={t("title")} hint={t("hint")} />
-        <Text variant="caption" color="muted" align="center">
-          {t("versions", { version: appVersion(), minVersion })}
-        </Text>
+        <EmptyState
+          drawing="error"
+          title={t("title")}
+          hint={t("hint", { version: appVersion(), minVersion })}
+        />
       </View>
     </Page>
   );

@@ -1,16 +1,17 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
+import { useMask } from "../../../hooks";
 import { Figure } from "../../../shared/components";
 import { formatCharge } from "../helpers/format";
 
 /** What was `paid` shows with a minus, and what was received with a plus. */
-export const CostFigure = ({ paid, ...figure }) => (
-  <Figure
-    value={formatCharge(-parseUnits(paid), { signed: true })}
-    {...figure}
-  />
-);
+export const CostFigure = ({ paid, ...figure }) => {
+  const mask = useMask();
+  const cost = formatCharge(-parseUnits(paid), { signed: true });
+
+  return <Figure value={mask(cost)} {...figure} />;
+};
 
 /** The cost of keeping a position open: a perp's funding, or the interest on a margin loan. */
 export const CarryFigure = ({ position, align }) => {
