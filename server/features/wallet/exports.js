@@ -7,6 +7,7 @@ import { findSubaccounts } from "../../users/index.js";
 import { LedgerEntry, selectEntries } from "./statement.js";
 
 const ROWS_PER_QUERY = 1000;
+const PAST_EVERY_ID = Number.MAX_SAFE_INTEGER;
 
 const day = input.day.optional();
 
@@ -23,7 +24,7 @@ const selectFills = (db, { subaccounts, beforeId, limit }) =>
      FROM unnest($1::bigint[]) AS owned_id,
        LATERAL (
          SELECT * FROM fills
-         WHERE subaccount_id = owned_id AND ($2::bigint IS NULL OR id < $2)
+         WHERE subaccount_id = owned_id AND id < $2
          ORDER BY id DESC LIMIT $3
        ) AS fill
      ORDER BY id DESC LIMIT $3`,
@@ -60,7 +61,7 @@ const EXPORTS = [
 ];
 
 /**
- * The id of the first row at or after `timeMs`, if there is one. Ids rise with time, so halving finds it in a few
+ * The id of the first row at or after `timeMs`. Ids rise with time, so halving finds it in a few
  * dozen one-row queries, and the busiest tables need no index on time.
  */
 async function findFirstIdFrom(select, timeMs) {
@@ -70,7 +71,9 @@ async function findFirstIdFrom(select, timeMs) {
   };
 
   let lowest = 0;
-  let lateId = await lateIdBelow(undefined);
+  let lateId = await lateIdBelow(PAST_EVERY_ID);
+  if (!lateId) return PAST_EVERY_ID;
+
   while (lowest < lateId) {
     const middle = Math.ceil((lowest + lateId) / 2);
     const found = await lateIdBelow(middle);
@@ -89,7 +92,9 @@ async function* streamRows(db, source, { subaccounts, from, to }) {
   const select = (range) => source.select(db, { subaccounts, ...range });
   const startMs = from ? Date.parse(from) : -Infinity;
 
-  let beforeId = to && (await findFirstIdFrom(select, Date.parse(to) + DAY_MS));
+  let beforeId = to
+    ? await findFirstIdFrom(select, Date.parse(to) + DAY_MS)
+    : PAST_EVERY_ID;
   do {
     const page = await select({ beforeId, limit: ROWS_PER_QUERY });
 

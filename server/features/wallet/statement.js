@@ -24,11 +24,11 @@ export const selectEntries = (db, { subaccounts, beforeId, limit }) =>
      FROM unnest($1::bigint[]) AS subaccount_id,
        LATERAL (
          (SELECT *, 2 * id AS entry_id, -amount AS change FROM ledger
-          WHERE from_account_id = subaccount_id AND ($2::bigint IS NULL OR id < ($2 + 1) / 2)
+          WHERE from_account_id = subaccount_id AND id < ($2::bigint + 1) / 2
           ORDER BY id DESC LIMIT $3)
          UNION ALL
          (SELECT *, 2 * id + 1, amount FROM ledger
-          WHERE to_account_id = subaccount_id AND ($2 IS NULL OR id < $2 / 2)
+          WHERE to_account_id = subaccount_id AND id < $2 / 2
           ORDER BY id DESC LIMIT $3)
        ) AS entries
      ORDER BY entry_id DESC LIMIT $3`,
