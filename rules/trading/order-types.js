@@ -23,7 +23,7 @@ export const TIMES_IN_FORCE = {
   post_only: { rests: true, takes: false },
 };
 
-export const OPEN_ORDER_STATUSES = ["new", "triggered", "partially_filled"];
+const OPEN_ORDER_STATUSES = ["new", "triggered", "partially_filled"];
 
 export const ORDER_STATUSES = [
   ...OPEN_ORDER_STATUSES,

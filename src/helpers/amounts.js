@@ -1,5 +1,4 @@
 import {
-  DECIMALS,
   isGiven,
   min,
   ONE,
@@ -9,10 +8,6 @@ import {
 } from "@tare/rules";
 
 export const CENT = ONE / 100n;
-
-/** The smallest amount that has this many decimals, in units. */
-export const stepOf = (decimals) =>
-  BigInt("1".padEnd(DECIMALS - decimals + 1, "0"));
 
 /** The units of a typed amount, or undefined unless it is above zero. */
 export const positiveUnits = (text) => readAmount(text).units || undefined;
