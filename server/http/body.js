@@ -26,10 +26,16 @@ function createReader(createParser, maxBytes = USUAL_BODY_BYTES) {
       : new Refusal("invalid_request", { case: "not_json" });
   }
 
-  return (request, response) =>
-    parse(request, response)
-      .finally(cutOffWhenStalled(request, response))
-      .catch(refuse);
+  return (request, response) => {
+    // Nearly every body comes with its headers, and a timer for each would show in an order's cost.
+    const hasArrived =
+      request.readableLength >= request.headers["content-length"];
+    const reading = parse(request, response).catch(refuse);
+
+    return hasArrived
+      ? reading
+      : reading.finally(cutOffWhenStalled(request, response));
+  };
 }
 
 export function createJsonReader(maxBytes) {
