@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import { pipeline } from "node:stream/promises";
 import { stringify } from "csv-stringify";
 import { isDecimal } from "@tare/rules";
@@ -24,11 +25,21 @@ const defuseFormula = (cell) =>
   FORMULA_START.test(cell) && !isDecimal(cell) ? `'${cell}` : cell;
 
 /** Streams `rows`, an async iterable of objects, at the pace of the reader. */
-export async function sendCsv(response, { filename, columns, rows }) {
+export async function sendCsv(
+  response,
+  { filename, columns, rows },
+  signal = new AbortController().signal,
+) {
+  signal.throwIfAborted();
   response.attachment(filename).set(PRIVATE);
-  await pipeline(
+
+  const sent = pipeline(
     rows,
     stringify({ header: true, columns, cast: { string: defuseFormula } }),
     response,
+    { signal },
   );
+
+  // An answer that waits behind another on a dead connection never closes, and its pipeline never ends.
+  await Promise.race([sent, once(signal, "abort")]);
 }

@@ -11,18 +11,23 @@ const KINDS = {
   exports: { inAll: 4, each: 2 },
 };
 
-function hangUpSignal(response) {
+// It listens to the connection, since an answer that waits behind another on it hears nothing of a hang-up.
+function untilHungUp({ socket }, work) {
   const controller = new AbortController();
+  const abort = () => controller.abort();
 
-  response.once("close", () => response.writableFinished || controller.abort());
-  return controller.signal;
+  socket.once("close", abort);
+  return work(controller.signal).finally(() => socket.off("close", abort));
 }
 
 function createGate(clock, name, { isSlight, ...room }) {
   const places = createPlaces(room);
 
   return async (caller, request, response, serve) => {
-    const run = () => serve(caller, request, response, hangUpSignal(response));
+    const run = () =>
+      untilHungUp(request, (signal) =>
+        serve(caller, request, response, signal),
+      );
     if (isSlight?.(request)) return run();
     if (places.isFullFor(caller.userId)) throw tooManyAtOnce(clock, name);
 

@@ -122,7 +122,9 @@ export function serveRoute(route, context, gates) {
       ? await operators.record(caller, request, () => route.handler(call))
       : await route.handler(call);
     return route.csv
-      ? sendCsv(response, answer).finally(cutOffWhenStalled(request, response))
+      ? sendCsv(response, answer, signal).finally(
+          cutOffWhenStalled(request, response),
+        )
       : sendJson(response, present(answer, context));
   }
 

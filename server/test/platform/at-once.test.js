@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import http from "node:http";
+import net from "node:net";
 import { test } from "node:test";
 import { z } from "zod";
 import { PACE_CHECK_MS } from "../../http/pace.js";
@@ -120,4 +121,36 @@ test("an export that nobody reads is ended, and its rows are no longer made", as
   });
 
   await assert.rejects(unread.toArray(), { code: "ECONNRESET" });
+});
+
+test("no place is lost to a caller who hangs up before the answers begin", async (t) => {
+  const held = [];
+  const file = {
+    filename: "all.csv",
+    columns: ["text"],
+    rows: [{ text: "x".repeat(MB) }],
+  };
+  const { send, server } = await serve(t, {
+    access: "read",
+    atOnce: "exports",
+    csv: true,
+    handler: ({ signal }) => new Promise((give) => held.push({ signal, give })),
+  });
+  const giveFiles = () => held.splice(0).forEach(({ give }) => give(file));
+
+  const connection = net.connect(server.address().port, "127.0.0.1");
+  connection.write(
+    "POST /it HTTP/1.1\r\nHost: tare\r\nAuthorization: Bearer ana\r\n\r\n".repeat(
+      2,
+    ),
+  );
+  await waitFor(() => held.length === 2);
+  connection.destroy();
+  await waitFor(() => held.every(({ signal }) => signal.aborted));
+  giveFiles();
+
+  const outcomes = [1, 2].map(() => outcomeOf(send({ as: "ana" })));
+  await waitFor(() => held.length === 2);
+  giveFiles();
+  assert.deepEqual(await Promise.all(outcomes), ["200", "200"]);
 });
