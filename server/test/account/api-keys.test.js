@@ -43,6 +43,7 @@ test("a key's secret is shown once, and buys a token for its subaccount and scop
       name: "Grid bot",
       scopes: ["read", "trade"],
       createdAt: now,
+      addresses: [],
       lastUsedAt: now,
     },
   ]);

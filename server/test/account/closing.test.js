@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { parseUnits } from "@tare/rules";
 import { audit } from "../../audit/index.js";
 import { HOUSE_ACCOUNT_IDS } from "../../engine/index.js";
 import { assertHas } from "../support/assertions.js";
@@ -70,8 +71,16 @@ test("the refusal offers to forfeit dust, and the same 2FA code then closes the 
       "SELECT to_account_id, asset, amount FROM ledger WHERE cause = 'dust_forfeited' ORDER BY id",
     ),
     [
-      { toAccountId: HOUSE_ACCOUNT_IDS.fees, asset: "SOL", amount: "0.0004" },
-      { toAccountId: HOUSE_ACCOUNT_IDS.fees, asset: "USDT", amount: "3.2" },
+      {
+        toAccountId: HOUSE_ACCOUNT_IDS.fees,
+        asset: "SOL",
+        amount: parseUnits("0.0004"),
+      },
+      {
+        toAccountId: HOUSE_ACCOUNT_IDS.fees,
+        asset: "USDT",
+        amount: parseUnits("3.2"),
+      },
     ],
   );
   assert.deepEqual(await audit(exchange.db), { ok: true, problems: [] });

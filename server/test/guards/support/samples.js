@@ -28,6 +28,7 @@ const BY_FIELD = {
   currentPassword: PASSWORD,
   newPassword: "another horse 43",
   phrase: "Blue kettle",
+  addresses: ["203.0.113.0/24"],
   emailCode: "123456",
   code: "123456",
   ids: ["1"],
