@@ -26,9 +26,12 @@ export const readFacts = (format, name) =>
 /** Plain statements, so that restoring needs neither psql nor the PostgreSQL version that made them. */
 export async function saveDump(format, name, databaseUrl, options = []) {
   const { stdout } = await promisify(execFile)(
-    path.join(findPostgres(), "pg_dump"),
+    "pg_dump",
     ["--no-owner", "--rows-per-insert=1000", ...options, databaseUrl],
-    { maxBuffer: MAX_DUMP_BYTES },
+    {
+      maxBuffer: MAX_DUMP_BYTES,
+      env: { PATH: findPostgres() + path.delimiter + process.env.PATH },
+    },
   );
 
   await writeFile(

@@ -94,7 +94,7 @@ async function keepExchange() {
 
 /** A cluster's files are large and tied to one PostgreSQL, so it is kept as a dump, less its month of drawn candles. */
 async function keepSandbox() {
-  const sandbox = await startSandbox({ lively: true });
+  const sandbox = await startSandbox({ lively: true, ownsDatabase: true });
   const user = await sandbox.control.post("/users", {
     balances: { USDT: "500" },
   });
