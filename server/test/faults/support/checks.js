@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { formatUnits } from "@tare/rules";
+import { parseUnits } from "@tare/rules";
 import { HOUSE_ACCOUNT_IDS } from "../../../engine/index.js";
 import { waitFor } from "../../support/index.js";
 import { assertNothingLostOrDoubled } from "../../support/load.js";
@@ -44,11 +44,15 @@ async function assertCustodySettlesOnce({ exchange, deposits }) {
 
   const sent = custodian
     .withdrawals()
-    .map(({ id, amount, txHash }) => ({ id, amount, txHash }))
-    .sort((a, b) => a.id - b.id);
+    .map(({ id, amount, txHash }) => ({
+      id,
+      amount: parseUnits(amount),
+      txHash,
+    }))
+    .sort((a, b) => (a.id < b.id ? -1 : 1));
   assert.deepEqual(
     await db.rows(
-      "SELECT id::text, amount, tx_hash FROM withdrawals ORDER BY withdrawals.id",
+      `SELECT custody_id AS id, amount, tx_hash FROM withdrawals ORDER BY custody_id COLLATE "C"`,
     ),
     sent,
   );
@@ -58,7 +62,7 @@ async function assertCustodySettlesOnce({ exchange, deposits }) {
     [HOUSE_ACCOUNT_IDS.custody],
   );
   const { balances } = await context.custody.getBalances();
-  assert.equal(owed, formatUnits(balances.USDT));
+  assert.equal(owed, balances.USDT);
 }
 
 /** The subjects of all mail that has arrived or is sure to. */
