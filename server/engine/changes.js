@@ -12,7 +12,7 @@ const noRecords = () => ({
   ledger: [],
   orders: [],
   trailingPeaks: [],
-  stopWatches: [],
+  pendingPrices: [],
   fills: [],
   positions: [],
   liquidations: [],

@@ -50,14 +50,15 @@ CREATE TABLE trailing_peaks (
   PRIMARY KEY (symbol, watch, side, depth)
 ) WITH (fillfactor = 50);
 
--- A price that has set off stops which have yet to fire: those with a priority below `due_sequence`.
-CREATE TABLE stop_watches (
+-- The prices that stops with a priority below `sequence` have yet to act on. A row is emptied, and used again.
+CREATE TABLE pending_prices (
   symbol text NOT NULL,
   watch text NOT NULL,
-  due_price amount,
-  due_sequence bigint,
-  PRIMARY KEY (symbol, watch)
-);
+  place integer NOT NULL,
+  sequence bigint NOT NULL,
+  price amount,
+  PRIMARY KEY (symbol, watch, place)
+) WITH (fillfactor = 50);
 
 ALTER TABLE fills ADD COLUMN origin text NOT NULL DEFAULT 'user';
 

@@ -6,7 +6,7 @@ import { listOrder, restingHolds } from "./lifecycle.js";
 import { Order } from "./order.js";
 
 /** Comes before the stops themselves. */
-export function restoreStopWatches(state, { trailingPeaks, stopWatches }) {
+export function restoreStopWatches(state, { trailingPeaks, pendingPrices }) {
   function watchOf({ symbol, watch }) {
     const { stopsOnLastPrice, stopsOnMark } = state.markets.get(symbol);
 
@@ -14,7 +14,8 @@ export function restoreStopWatches(state, { trailingPeaks, stopWatches }) {
   }
 
   for (const record of trailingPeaks) watchOf(record).restorePeak(record);
-  for (const record of stopWatches) watchOf(record).restore(record);
+  for (const record of pendingPrices)
+    watchOf(record).restorePendingPrice(record);
 }
 
 /** Gives the order if it belongs in the book, which it can join only when all are known. */

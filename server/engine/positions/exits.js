@@ -18,8 +18,11 @@ function nearestFirst(a, b) {
   return priceGap || a.priority - b.priority;
 }
 
-/** Stops on the position follow its size. Resting orders share it, and the furthest are trimmed first. */
-export function fitExits(state, { exits, size }) {
+/**
+ * Stops on the position follow its size. Resting orders share it, and the furthest are trimmed first. The owner is
+ * told of a stop that gives way to other orders, and of any `newExits`, which were placed as something else.
+ */
+export function fitExits(state, { exits, size }, newExits) {
   if (exits.size === 0) return;
 
   const resting = [];
@@ -34,15 +37,28 @@ export function fitExits(state, { exits, size }) {
       );
   }
 
+  const toTell = new Set(newExits);
   let uncovered = size;
   for (const exit of resting.sort(nearestFirst)) {
     const share = min(exit.remaining, uncovered);
     uncovered -= share;
 
+    if (exit.trigger !== null && share < min(exit.remaining, size))
+      toTell.add(exit);
     if (share === 0n)
       cancelBecause(state, exit, "nothing_to_reduce", { case: "covered" });
     else resizeOrder(state, exit, share);
   }
+
+  for (const exit of toTell) notifyOfCut(state, exit);
+}
+
+function notifyOfCut(state, order) {
+  const kind = order.isOpen ? "order_reduced" : "order_cancelled";
+  const originalQuantity =
+    order.originalQuantity ?? order.filledQty + order.remaining;
+
+  notifyOfOrder(state, order, kind, { originalQuantity });
 }
 
 /** An order against a position that cannot turn around is reduce-only, also one that rested before it opened. */
@@ -57,7 +73,6 @@ export function adoptOppositeOrders(state, position) {
   makeReduceOnly(state, position, opposite);
 }
 
-/** Their owner asked for something else, and so is told. */
 export function makeReduceOnly(state, position, orders) {
   for (const order of orders) {
     order.reduceOnly = true;
@@ -67,13 +82,5 @@ export function makeReduceOnly(state, position, orders) {
     position.exits.add(order);
   }
 
-  fitExits(state, position);
-
-  for (const order of orders) {
-    const kind = order.isOpen ? "order_reduced" : "order_cancelled";
-    const originalQuantity =
-      order.originalQuantity ?? order.filledQty + order.remaining;
-
-    notifyOfOrder(state, order, kind, { originalQuantity });
-  }
+  fitExits(state, position, orders);
 }

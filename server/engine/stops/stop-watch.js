@@ -1,28 +1,29 @@
 import { abs } from "@tare/rules";
 import { PriceWatch } from "../markets/price-watch.js";
+import { NOTHING, WaitingList } from "../orders/waiting-list.js";
 import { TrailingStops } from "./trailing-stops.js";
 
 /**
  * The waiting stops that follow one price of one market.
  *
- * A price may set off more stops than one command can fire. The watch then stays at that price, and stores it,
- * until they have all fired. Later prices and stops are taken in afterwards, in the order in which they came.
+ * A price may set off more stops than one command can fire. The watch then stays at that price until they have
+ * all fired. Later prices and stops are taken in afterwards, in the order in which they came.
  */
 export class StopWatch {
-  changed = false;
-
   #market;
   #watch;
-  #stops = new Set();
+
+  /** Each with the priority that it was armed with. */
+  #stops = new Map();
   #fixed = new PriceWatch();
   #trailing = {
     buy: new TrailingStops("buy"),
     sell: new TrailingStops("sell"),
   };
 
-  /** Like each price in `#later`, it is `{ price, sequence }`: it counts for the stops armed before that sequence. */
-  #due = null;
-  #later = new Set();
+  /** They are stored. Each is `{ place, price, sequence }`, and counts for the stops armed before its sequence. */
+  #pendingPrices = [];
+  #newcomers = new WaitingList();
 
   /** `watch` names the price: `last` or `mark`. */
   constructor(market, watch) {
@@ -35,22 +36,25 @@ export class StopWatch {
   }
 
   get isBehind() {
-    return this.#due !== null || this.#later.size > 0;
+    return this.#pendingPrices.length > 0 || !this.#newcomers.isEmpty;
   }
 
   set(stop) {
+    const { priority } = stop;
     this.delete(stop);
-    this.#stops.add(stop);
+    this.#stops.set(stop, priority);
 
-    if (this.isBehind && stop.priority >= (this.#due?.sequence ?? 0))
-      this.#later.add(stop);
+    if (this.isBehind && priority >= (this.#pendingPrices[0]?.sequence ?? 0))
+      this.#newcomers.add(stop, priority, NOTHING);
     else this.#admit(stop);
   }
 
   delete(stop) {
+    if (!this.#stops.has(stop)) return;
+
     this.followPeak(stop);
+    this.#newcomers.delete(this.#stops.get(stop));
     this.#stops.delete(stop);
-    this.#later.delete(stop);
     this.#fixed.delete(stop);
     this.#trailing[stop.side].delete(stop);
   }
@@ -64,42 +68,43 @@ export class StopWatch {
   observe(state, price) {
     if (this.size === 0) return;
 
-    const seen = { price, sequence: state.nextId };
-    if (this.isBehind) this.#later.add(seen);
-    else this.#takeIn(state, seen);
+    const sequence = state.nextId;
+    if (!this.isBehind && this.#takeIn(state, price, sequence) === null) return;
+
+    const place = (this.#pendingPrices.at(-1)?.place ?? -1) + 1;
+    this.#pendingPrices.push({ place, price, sequence });
+    this.#store(state, "pendingPrices", { place }, { price, sequence });
+    state.wake(this.#market);
   }
 
   /** One step of catching up. Gives the stop that fires next, or null if the step was another. */
   advance(state) {
-    if (this.#due !== null) return this.#takeDue(state);
+    const [{ place, price, sequence = Infinity } = {}] = this.#pendingPrices;
 
-    const [next] = this.#later;
-    this.#later.delete(next);
-    if (this.#stops.has(next)) this.#admit(next);
-    else this.#takeIn(state, next);
+    const newcomer = this.#newcomers.firstMetBy(NOTHING);
+    if (newcomer?.priority < sequence) {
+      this.#newcomers.delete(newcomer.priority);
+      this.#admit(newcomer);
+      return null;
+    }
 
-    return null;
+    const stop = this.#takeIn(state, price, sequence);
+    if (stop !== null) this.delete(stop);
+
+    if (this.#firstDue(price) === null) {
+      this.#pendingPrices.shift();
+      this.#store(state, "pendingPrices", { place }, { price: null, sequence });
+    }
+
+    return stop;
   }
 
   restorePeak(record) {
     this.#trailing[record.side].restorePeak(record);
   }
 
-  restore({ duePrice: price, dueSequence: sequence }) {
-    this.#due = { price, sequence };
-  }
-
-  get table() {
-    return "stopWatches";
-  }
-
-  toRecord() {
-    return {
-      symbol: this.#market.symbol,
-      watch: this.#watch,
-      duePrice: this.#due?.price ?? null,
-      dueSequence: this.#due?.sequence ?? null,
-    };
+  restorePendingPrice({ place, price, sequence }) {
+    this.#pendingPrices.push({ place, price, sequence });
   }
 
   #admit(stop) {
@@ -110,42 +115,22 @@ export class StopWatch {
     else this.#trailing[stop.side].add(stop);
   }
 
-  #takeIn(state, seen) {
-    this.#raisePeaks(state, "buy", seen);
-    this.#raisePeaks(state, "sell", seen);
-    if (this.#firstDue(seen.price) === null) return;
-
-    this.#due = seen;
-    state.changes.touch(this);
-    state.wake(this.#market);
-  }
-
-  #raisePeaks(state, side, seen) {
-    const depth = this.#trailing[side].raisePeaks(seen);
-    if (depth === null) return;
-
-    const { symbol } = this.#market;
-    const watch = this.#watch;
-    state.changes.put("trailingPeaks", `${symbol}:${watch}:${side}:${depth}`, {
-      symbol,
-      watch,
-      side,
-      depth,
-      ...seen,
-    });
-  }
-
-  #takeDue(state) {
-    const { price } = this.#due;
-    const stop = this.#firstDue(price);
-    if (stop !== null) this.delete(stop);
-
-    if (this.#firstDue(price) === null) {
-      this.#due = null;
-      state.changes.touch(this);
+  /** Gives the first stop that the price sets off, or null. */
+  #takeIn(state, price, sequence) {
+    for (const side of ["buy", "sell"]) {
+      const peak = { price, sequence };
+      const depth = this.#trailing[side].raisePeaks(peak);
+      if (depth !== null)
+        this.#store(state, "trailingPeaks", { side, depth }, peak);
     }
 
-    return stop;
+    return this.#firstDue(price);
+  }
+
+  #store(state, table, ownKey, fields) {
+    const key = { symbol: this.#market.symbol, watch: this.#watch, ...ownKey };
+
+    state.changes.put(table, Object.values(key).join(), { ...key, ...fields });
   }
 
   /** The stop whose trigger a move to `price` passes first, and among equals the oldest. */

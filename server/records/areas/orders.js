@@ -105,10 +105,16 @@ export const trailingPeaks = describeTable("trailingPeaks", {
   },
 });
 
-export const stopWatches = describeTable("stopWatches", {
-  key: ["symbol", "watch"],
-  live: "due_price IS NOT NULL",
-  kept: { symbol: text, watch: word, duePrice: amount, dueSequence: integer },
+export const pendingPrices = describeTable("pendingPrices", {
+  key: ["symbol", "watch", "place"],
+  live: "price IS NOT NULL",
+  kept: {
+    symbol: text,
+    watch: word,
+    place: integer,
+    sequence: integer,
+    price: amount,
+  },
 });
 
 export const fills = describeTable("fills", {

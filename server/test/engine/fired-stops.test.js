@@ -167,3 +167,45 @@ test("a user is told, once, that a freeze has cancelled their stops", () => {
   assert.equal(ana.notices("orders_frozen").length, 1);
   assert.equal(ben.notices("orders_frozen").length, 0);
 });
+
+test("the owner of a resting stop is told when it gives way to their nearer orders", () => {
+  const { venue, ana } = withLong();
+  const exit = (quantity, terms) =>
+    ana.perp(5).sell(quantity, { reduceOnly: true, ...terms });
+  const stop = exit("1", { triggerPrice: "95", price: "97" });
+  venue.setIndex("95");
+
+  exit("0.4", { price: "96" });
+  exit("0.6", { price: "96" });
+
+  assert.deepEqual(
+    columns(ana.notices("order_reduced"), "orderId", "quantity"),
+    [[stop.id, "0.6"]],
+  );
+  assert.deepEqual(
+    columns(ana.notices("order_cancelled"), "orderId", "reasonCode"),
+    [[stop.id, "nothing_to_reduce"]],
+  );
+});
+
+test("a stop that a restart catches half way waits for the providers to come back", () => {
+  const { venue, dealer, ana, ben } = openVenue();
+  const stop = ana.spot.sell("2", { triggerPrice: "99.9" });
+  dealer.quote({
+    bids: [
+      ["99.8", "1"],
+      ["99.7", "1"],
+    ],
+  });
+  venue.finishesWork = false;
+  ben.spot.sellToDealer("1", "99.9");
+  venue.send("work", { steps: 1 });
+  venue.send("work", { steps: 1 });
+  assertHas(venue.latest(stop), { stage: "trading", filledQty: "1" });
+
+  venue.finishesWork = true;
+  venue.restart();
+  dealer.quote({ bids: [["99.7", "1"]] });
+
+  assertHas(venue.latest(stop), { status: "filled", filledNotional: "199.5" });
+});

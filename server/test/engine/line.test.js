@@ -169,14 +169,13 @@ test("one trade's stops fire a few at a time, nearest and oldest first, whatever
 for (const reloads of [false, true]) {
   test(`a touched stop fires though the mark recovers${reloads ? " and the engine reloads" : ""}, and a later one does not`, () => {
     const { venue, ana } = openVenue();
-    const stop = () =>
-      ana.perp(20).sell("1", { triggerPrice: "98", price: "110" });
-    times(3, stop);
+    const stopAt = (triggerPrice) =>
+      ana.perp(20).sell("1", { triggerPrice, price: "110" });
+    ["98", "98", "96"].forEach((price) => stopAt(price));
 
     venue.finishesWork = false;
-    venue.setIndex("97");
-    venue.setIndex("100");
-    stop();
+    for (const price of ["97", "96", "100"]) venue.setIndex(price);
+    stopAt("98");
     if (reloads) venue.reload();
     venue.setIndex("100");
     finishWork(venue);
