@@ -48,3 +48,16 @@ test("a one-sided book has no spread, and an empty one no ratio", () => {
     bidPercent: null,
   });
 });
+
+test("bids below the first step show the lowest of their prices, never zero", () => {
+  const bids = [
+    ["12", "1"],
+    ["7", "2"],
+    ["5", "3"],
+  ];
+
+  expect(depthOf({ bids, asks: [] }, "10", 5).bids).toMatchObject([
+    { price: "10", size: "1" },
+    { price: "5", size: "5" },
+  ]);
+});

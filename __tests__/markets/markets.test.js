@@ -42,6 +42,18 @@ test("search and the chips narrow the list together", async () => {
   expect(listedMarkets()).toEqual(["BTC/USDT"]);
 });
 
+test.each(["sol perp", "PERP sol", "SOL-PERP"])(
+  "“%s” under Spot leads to the perpetual",
+  async (words) => {
+    await openMarkets();
+
+    fireEvent.changeText(screen.getByLabelText("Search markets"), words);
+    await userEvent.press(screen.getByRole("button", { name: "Search Perp" }));
+
+    expect(listedMarkets()).toEqual(["SOL/USDT Perp"]);
+  },
+);
+
 test("a tick changes its own market's price, volume and change", async () => {
   await openMarkets();
 

@@ -9,6 +9,7 @@ import {
   lastCall,
   openPositions,
   POSITION,
+  STOP_LOSS,
   submit,
   tick,
 } from "./steps";
@@ -115,13 +116,39 @@ describe("margin", () => {
   test("can be removed as far as the leverage and the unrealized loss allow", async () => {
     tick(server, { markPrice: "98" });
     await choose("tab", "Remove");
-    await screen.findByText("Most you can remove: 3 USDT");
+    await screen.findByText("Most you can remove: 2.8 USDT");
 
-    await tap("MAX");
+    await type("Amount", "3.01");
+    expect(button("Remove margin")).toBeDisabled();
+    await type("Amount", "3");
     await findLine("Liq. price: 90.50 → 93.50");
     expect((await submit(server, "Remove margin", MARGIN)).body).toEqual({
       amount: "-3",
     });
+  });
+
+  test("MAX can still be removed when the mark has drifted", async () => {
+    await choose("tab", "Remove");
+    await tap("MAX");
+    tick(server, { markPrice: "99.85" });
+    await screen.findAllByLabelText("Mark price: 99.85");
+
+    expect((await submit(server, "Remove margin", MARGIN)).body).toEqual({
+      amount: "-4.8",
+    });
+  });
+
+  test("warns when removing it would put a stop-loss beyond liquidation", async () => {
+    server.emit("orders", {
+      orders: [{ ...STOP_LOSS, triggerPrice: "93" }],
+      fills: [],
+    });
+    await choose("tab", "Remove");
+    await type("Amount", "4");
+
+    expect(
+      await screen.findByText(/liquidated at 94.50, before .* stop at 93.00/),
+    ).toBeOnTheScreen();
   });
 
   test("cannot be removed while the index is stale", async () => {

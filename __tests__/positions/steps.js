@@ -12,6 +12,14 @@ import { renderWithServices } from "../support/services";
 /** Long 1 SOL at 100 and 20x. */
 export const POSITION = TRADING_ANSWERS["GET /positions/:id"];
 
+export const STOP_LOSS = {
+  ...TRADING_ANSWERS["POST /positions/:id/stops"],
+  type: "stop",
+  trailDelta: null,
+  peakPrice: null,
+  triggerDirection: "falling",
+};
+
 const TICKER = TICKERS.find(({ symbol }) => symbol === POSITION.symbol);
 
 export const findLine = (label) => screen.findByLabelText(label);

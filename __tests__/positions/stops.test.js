@@ -3,7 +3,15 @@ import { screen } from "@testing-library/react-native";
 import { TRADING_ANSWERS } from "../../dev/fake-server/fixtures/trading";
 import { button, choose, tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
-import { findLine, submit, openPositions, POSITION, tick } from "./steps";
+import {
+  findLine,
+  lastCall,
+  submit,
+  openPositions,
+  POSITION,
+  STOP_LOSS,
+  tick,
+} from "./steps";
 
 const ATTACH = "POST /positions/:id/stops";
 
@@ -97,5 +105,26 @@ test("an edited trailing stop is previewed from the peak that it keeps", async (
   expect(await submit(server, "Save", "PATCH /orders/:id")).toMatchObject({
     params: { id: "7" },
     body: { trailDelta: "5" },
+  });
+});
+
+test("a stop-loss that was typed before saving a take-profit comes up next", async () => {
+  server.rewriteAnswers((answer) =>
+    answer === TRADING_ANSWERS[ATTACH]
+      ? { ...STOP_LOSS, triggerDirection: "rising" }
+      : answer,
+  );
+  await tap("Stops");
+  await type("Trigger price", "98");
+  await choose("tab", "Take-profit");
+  await type("Trigger price", "105");
+  await screen.findByText(/^The stop-loss that you typed isn’t saved yet/);
+
+  await tap("Set take-profit");
+  await tap("Set stop-loss");
+
+  expect((await lastCall(server, ATTACH, 2)).body).toMatchObject({
+    triggerDirection: "falling",
+    triggerPrice: "98",
   });
 });

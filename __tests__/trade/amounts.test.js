@@ -7,8 +7,10 @@ import {
   chooseType,
   enter,
   field,
+  moveBook,
   openTrade,
   sentOrders,
+  setBalance,
   slideUp,
   submit,
   tap,
@@ -91,11 +93,7 @@ test("selling 100% of 0.29 at a lot of 0.01 sends all of it", async () => {
       all.map((each) => ({ ...each, lotSize: "0.01" })),
     );
   });
-  server.emit("account", {
-    balances: [
-      { subaccountId: "1", asset: "SOL", available: "0.29", locked: "0" },
-    ],
-  });
+  setBalance(server, "SOL", "0.29");
   await tap("Sell", "radio");
   await screen.findByText("0.29 SOL");
 
@@ -122,13 +120,7 @@ test("a market order for 100% is sent as it was reviewed when the price rises un
   await tap("Buy SOL");
   await screen.findByLabelText("Quantity: 9.886 SOL");
 
-  server.emit("book:SPOT_SOL_USDT", {
-    type: "delta",
-    epoch: 1,
-    seq: 11,
-    bids: [],
-    asks: [["100.1", "0"]],
-  });
+  moveBook(server, { asks: [["100.1", "0"]] });
   await waitFor(() => expect(peekBook("SPOT_SOL_USDT").asks).toHaveLength(1));
   await tap("Confirm order");
 
@@ -186,4 +178,71 @@ test("the confirm sheet tells what rounding did, and sends what it shows", async
     price: "99.55",
     quantity: "1.234",
   });
+});
+
+test("100% follows the balance, so the form and the review agree", async () => {
+  await openTrade(server);
+  setBalance(server, "SOL", "10");
+  await tap("Sell", "radio");
+  await screen.findByText("10 SOL");
+  slideUp("Percent of available", 20);
+
+  setBalance(server, "SOL", "30");
+  await screen.findByDisplayValue("30");
+  await tap("Sell SOL");
+
+  expect(await screen.findByLabelText("Quantity: 30 SOL")).toBeOnTheScreen();
+});
+
+test("a market buy for 100% shrinks as the price rises, and stays affordable", async () => {
+  await openTrade(server);
+  await chooseType("Market");
+  slideUp("Percent of available", 20);
+
+  moveBook(server, { asks: [["100.1", "0"]] });
+
+  await screen.findByDisplayValue("9.876");
+  expect(screen.queryByRole("alert")).toBeNull();
+});
+
+test("a market buy that the balance only just covers gets the limit that it can pay", async () => {
+  await openTrade(server);
+  await chooseType("Market");
+
+  enter(TOTAL, "1001");
+  await screen.findByText("Not enough USDT: you have 1,000 USDT available.");
+  enter(TOTAL, "996");
+  expect(screen.queryByRole("alert")).toBeNull();
+  await submit();
+
+  expect(await sentOrder()).toMatchObject({
+    quantity: "9.95",
+    worstPrice: "100.45",
+  });
+});
+
+test("a total that is too small names the smallest that works", async () => {
+  await openTrade(server);
+  enter(PRICE, "64");
+
+  for (const total of ["10", "0.05"]) {
+    enter(TOTAL, total);
+    await screen.findByText(
+      "The smallest order is 0.157 SOL, a total of 10.05 USDT.",
+    );
+  }
+  enter(TOTAL, "10.05");
+
+  expect(screen.queryByRole("alert")).toBeNull();
+});
+
+test("a zero in any field is named", async () => {
+  await openTrade(server);
+
+  for (const label of [QUANTITY, TOTAL, PRICE]) {
+    enter(label, "0");
+    expect(screen.getByRole("alert")).toHaveTextContent(
+      `${label.split(" ")[0]} must be more than zero.`,
+    );
+  }
 });

@@ -3,10 +3,13 @@ import {
   fireEvent,
   screen,
   userEvent,
+  waitFor,
 } from "@testing-library/react-native";
 
 import { USERS } from "../../dev/fake-server/fixtures/account";
+import { ORDER } from "../../dev/fake-server/fixtures/trading";
 import TradeScreen from "../../src/features/trade/screens/TradeScreen";
+import { queryClient } from "../../src/services";
 import { deviceDescribed, selectionChanged, store } from "../../src/store";
 import { signIn, waitForCalls } from "../support/fakeServer";
 import { renderWithServices } from "../support/services";
@@ -71,3 +74,33 @@ export function slideUp(label, times) {
 
 export const sentOrders = (server) =>
   server.callsTo("POST /orders").map(({ body }) => body);
+
+export const setBalance = (server, asset, available) =>
+  server.emit("account", {
+    balances: [{ subaccountId: "1", asset, available, locked: "0" }],
+  });
+
+/** The first change to the book that the form was opened with. */
+export const moveBook = (server, changes, symbol = "SPOT_SOL_USDT") =>
+  server.emit(`book:${symbol}`, {
+    type: "delta",
+    epoch: 1,
+    seq: 11,
+    bids: [],
+    asks: [],
+    ...changes,
+  });
+
+/** Gives the user open orders, once no read is under way that would replace them. */
+export async function restOrders(server, ...orders) {
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  server.emit("orders", {
+    orders: orders.map((order, index) => ({
+      ...ORDER,
+      id: `7${index}`,
+      ...order,
+    })),
+    fills: [],
+  });
+  await screen.findByText(/^Open orders \(/);
+}

@@ -39,6 +39,9 @@ export function previewOrder(request, market, account) {
   const { price, limitPrice, reduceOnly, hold, trigger } = plan;
   const opposing = opposingOrders(openOrders, instrument.symbol, plan.side);
   const { reached, ...outcome } = playOut(plan, market, opposing);
+  const selfTrades = opposing.filter(
+    (order) => !trigger && !isBeyond(order.price, reached, plan.side),
+  );
 
   return {
     refusal:
@@ -58,10 +61,12 @@ export function previewOrder(request, market, account) {
     liquidationPrice:
       outcome.position &&
       liquidationPrice(outcome.position, instrument.tickSize),
-    selfTrades: opposing.filter(
-      (order) => !trigger && !isBeyond(order.price, reached, plan.side),
+    selfTrades,
+    madeReduceOnly: madeReduceOnly(
+      opposing.slice(selfTrades.length),
+      request,
+      outcome.position,
     ),
-    madeReduceOnly: madeReduceOnly(opposing, request, outcome.position),
   };
 }
 

@@ -3,6 +3,7 @@
 import { compare, min } from "../decimal.js";
 import { MODES } from "./modes.js";
 import { isRestingOrder } from "./order-types.js";
+import { closingSide } from "./positions.js";
 
 const remainingOf = ({ quantity, filledQty }) => quantity - filledQty;
 
@@ -42,6 +43,7 @@ export function madeReduceOnly(opposing, { mode, subaccountId }, position) {
       (order) =>
         order.mode === mode &&
         order.subaccountId === subaccountId &&
+        order.side === closingSide(position) &&
         !order.reduceOnly,
     )
     .map((order) => {

@@ -1,4 +1,4 @@
-import { parseUnits } from "../decimal.js";
+import { parseUnits, roundDownTo } from "../decimal.js";
 import { Refusal } from "../refusal.js";
 import { holdsBaseAsset } from "./holds.js";
 import { isStopType } from "./order-types.js";
@@ -56,7 +56,7 @@ export function planTrigger(stop, market) {
   ) {
     throw new Refusal(
       "would_trigger",
-      { price: reference },
+      { price: roundDownTo(reference, market.instrument.tickSize) },
       isTrailing ? "trailDelta" : "triggerPrice",
     );
   }

@@ -1,4 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import { SECOND_MS } from "@tare/rules";
+import { useQueries } from "@tanstack/react-query";
+import { useCallback } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { api, queryKeys } from "../services";
@@ -61,6 +64,26 @@ export const useOpenOrders = (subaccountId) =>
     { subaccountId, ...OPEN },
     FOLLOWS_TRAILS,
   );
+
+/** The user's open orders in one market, from all their subaccounts. */
+export function useOpenOrdersIn(symbol) {
+  const { data: subaccounts = [] } = useSubaccounts();
+
+  return useQueries({
+    queries: subaccounts.map(({ id }) => ({
+      queryKey: queryKeys.openOrders(id),
+      queryFn: () => api.getAll("/orders", { subaccountId: id, ...OPEN }),
+    })),
+    subscribed: useIsFocused(),
+    combine: useCallback(
+      (lists) =>
+        lists.flatMap(({ data = [] }) =>
+          data.filter((order) => order.symbol === symbol),
+        ),
+      [symbol],
+    ),
+  });
+}
 
 export const useOpenPositions = (subaccountId) =>
   useSubaccountList(queryKeys.openPositions, "/positions", {

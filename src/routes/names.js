@@ -18,6 +18,7 @@ export const ROUTES = {
   POSITIONS: "Positions",
   ORDER_DETAIL: "OrderDetail",
   LIQUIDATION_RECEIPT: "LiquidationReceipt",
+  DELETED_SUBACCOUNTS: "DeletedSubaccounts",
 
   WALLET: "Wallet",
   DEPOSIT: "Deposit",

@@ -3,10 +3,10 @@ import MarketDetailScreen from "./screens/MarketDetailScreen";
 import MarketsScreen from "./screens/MarketsScreen";
 
 export { NarrowBook } from "./components/book/NarrowBook";
-export { HaltedNotice } from "./components/HaltedNotice";
 export { LiveChange } from "./components/ticker/LiveChange";
 export { MarketPicker } from "./components/MarketPicker";
 export { PerpStats } from "./components/ticker/PerpStats";
+export { describeStatus, isAfterEnd, isOnOffer } from "./helpers/marketStatus";
 export { SIDE_COLORS } from "./helpers/sideColors";
 
 export const screens = [

@@ -5,21 +5,26 @@ import TradeScreen from "./screens/TradeScreen";
 export { cancelOrder, editStop } from "./api";
 export { SubaccountPicker } from "./components/SubaccountPicker";
 export { TradeCodeStep } from "./components/TradeCodeStep";
-export { useMarkPrice } from "./hooks/useMarkPrice";
-export { useLiveMarket } from "./hooks/useRulesMarket";
+export { useLiveMarket, useMarkPrice } from "./hooks/useRulesMarket";
 export { useSpotMarket } from "./hooks/useSpotMarket";
 export { useTradeCode } from "./hooks/useTradeCode";
+export { useOwnOrders } from "./hooks/useTradingAccount";
 export { CancelOrderButton } from "./components/orders/CancelButtons";
-export { OrderTags } from "./components/orders/OrderTags";
-export { SideTag } from "./components/orders/SideTag";
+export { OrderTags, SideTag } from "./components/orders/OrderTags";
 export {
   describeStopChange,
+  endReason,
   modeName,
   priceTerms,
   withPriceLimit,
 } from "./helpers/orderWords";
 export { pnlAt, toRulesPosition } from "./helpers/rulesInput";
-export { orderNotes } from "./helpers/orderNotes";
+export { orderNotes, triggerNote } from "./helpers/orderNotes";
+export {
+  lateStopWarning,
+  restingOrderWarnings,
+  waitingStops,
+} from "./helpers/warnings";
 
 export const screens = [
   { name: ROUTES.TRADE, component: TradeScreen },

@@ -4,6 +4,7 @@ import { availableIn } from "../../helpers/amounts";
 import {
   useActiveSubaccount,
   useBalances,
+  useEverySubaccount,
   useRead,
   useSubaccounts,
 } from "../../hooks";
@@ -25,6 +26,15 @@ export function useAvailable(subaccountId, asset) {
 /** Undefined once it has been deleted. */
 export const useLiveSubaccount = (subaccountId) =>
   useSubaccounts().data?.find(({ id }) => id === subaccountId);
+
+export function useDeletedSubaccounts() {
+  const live = useSubaccounts();
+  const every = useEverySubaccount();
+  if (!live.data) return live;
+
+  const isDeleted = ({ id }) => !live.data.some((each) => each.id === id);
+  return { ...every, data: every.data?.filter(isDeleted) };
+}
 
 /** Gives a function from an asset to where it is best spent from: the active subaccount if that has any, else the one with most. */
 export function useHolderOf() {

@@ -1,5 +1,6 @@
 export {
   useAvailable,
+  useDeletedSubaccounts,
   useHolderOf,
   useLiveSubaccount,
   usePortfolio,

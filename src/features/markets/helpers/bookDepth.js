@@ -8,11 +8,15 @@ function groupLevels(levels, side, step, count) {
   let total = 0n;
 
   for (const [exactPrice, sizeText] of levels) {
-    const price = roundPrice(parseUnits(exactPrice), side, step);
-    if (price !== rows.at(-1)?.price) {
+    const price = parseUnits(exactPrice);
+    const group = roundPrice(price, side, step);
+    if (group !== rows.at(-1)?.group) {
       if (rows.length === count) break;
-      rows.push({ price, size: 0n });
+      rows.push({ group, size: 0n });
     }
+
+    // Bids below the first step go by the lowest of them, since nobody bids zero.
+    rows.at(-1).price = group || price;
 
     const size = parseUnits(sizeText);
     total += size;

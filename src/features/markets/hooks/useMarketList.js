@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, useState } from "react";
 import { marketName } from "../../../helpers/marketName";
 import { matchesSearch } from "../../../helpers/matchesSearch";
 import { useAllTickers, useAssets, useInstruments } from "../../../hooks";
+import { isOnOffer } from "../helpers/marketStatus";
 import { MOST_TRADED_FIRST, sortMarkets } from "../helpers/sortMarkets";
 import { useFavourites } from "../queries";
 
@@ -30,11 +31,23 @@ export function useMarketList(initialFilter) {
       filter === "favourites"
         ? favourites.data?.includes(symbol)
         : type === filter;
-    const isFound = ({ symbol, base }) =>
-      matchesSearch(search, marketName(symbol), assetNames.get(base));
+    const words = search.split(/\s+/);
+    const isFound = ({ symbol, base, type }) =>
+      words.every((word) =>
+        matchesSearch(
+          word,
+          marketName(symbol),
+          assetNames.get(base),
+          base + type,
+        ),
+      );
 
-    const listed = instruments.data ?? [];
-    const found = search === "" ? listed : listed.filter(isFound);
+    // A market that has closed shows only to someone who looks for it, or has starred it.
+    const isShown = (instrument) =>
+      filter === "favourites" || isOnOffer(instrument);
+    const found = (instruments.data ?? []).filter(
+      search === "" ? isShown : isFound,
+    );
 
     return { matches: found.filter(isInFilter), foundUnder: found[0]?.type };
   }, [instruments.data, favourites.data, assetNames, filter, search]);

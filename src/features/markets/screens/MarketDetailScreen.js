@@ -1,3 +1,4 @@
+import { MODES, modesOf } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,6 +10,7 @@ import {
   Button,
   EmptyState,
   Header,
+  Notice,
   Page,
   QueryView,
   TextTabs,
@@ -19,11 +21,11 @@ import { WideBook } from "../components/book/WideBook";
 import { ChartSkeleton } from "../components/chart/ChartSkeleton";
 import { PriceChart } from "../components/chart/PriceChart";
 import { FavouriteStar } from "../components/FavouriteStar";
-import { HaltedNotice } from "../components/HaltedNotice";
 import { MarketPicker } from "../components/MarketPicker";
 import { RecentTrades } from "../components/RecentTrades";
 import { DayStats } from "../components/ticker/DayStats";
 import { PerpStats } from "../components/ticker/PerpStats";
+import { describeStatus, isOnOffer } from "../helpers/marketStatus";
 
 const PANELS = { book: WideBook, trades: RecentTrades };
 
@@ -55,9 +57,11 @@ const Activity = ({ instrument }) => {
 const MarketBody = ({ instrument }) => (
   <>
     <View style={styles.stats}>
-      <HaltedNotice instrument={instrument} />
+      <Notice {...describeStatus(instrument)} />
       <DayStats instrument={instrument} />
-      {instrument.type === "perp" && <PerpStats instrument={instrument} />}
+      {modesOf(instrument).some((mode) => MODES[mode].paysFunding) && (
+        <PerpStats instrument={instrument} />
+      )}
     </View>
 
     <PriceChart instrument={instrument} />
@@ -65,15 +69,18 @@ const MarketBody = ({ instrument }) => (
   </>
 );
 
+/** A position opens it with its `mode`, which Trade then takes. */
 const MarketDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation("markets");
-  const { symbol } = route.params;
-  const { selectMarket } = useSelectedMarket();
+  const { selectMarket, ...selected } = useSelectedMarket();
+  const { symbol, mode = selected.mode } = route.params;
   const query = useInstrument(symbol);
   const instrument = query.data;
 
   function trade() {
-    selectMarket({ symbol });
+    selectMarket({ symbol, mode });
+    // Or this tab would reopen on the chart, which has no tab bar.
+    navigation.goBack();
     openScreen(ROUTES.TRADE);
   }
 
@@ -99,7 +106,8 @@ const MarketDetailScreen = ({ navigation, route }) => {
       scroll
       header={header}
       footer={
-        instrument && (
+        instrument &&
+        isOnOffer(instrument) && (
           <Button size="large" label={t("detail.trade")} onPress={trade} />
         )
       }

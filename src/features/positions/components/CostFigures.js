@@ -1,4 +1,4 @@
-import { parseUnits } from "@tare/rules";
+import { MODES, parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { useMask } from "../../../hooks";
@@ -17,7 +17,7 @@ export const CostFigure = ({ paid, ...figure }) => {
 export const CarryFigure = ({ position, align }) => {
   const { t } = useTranslation("positions");
 
-  return position.mode === "perp" ? (
+  return MODES[position.mode]?.paysFunding ? (
     <CostFigure
       label={t("figures.funding")}
       paid={position.fundingPaid}

@@ -8,11 +8,13 @@ import {
   formatQuote,
 } from "../../../helpers/formatNumber";
 import { formatExactTime } from "../../../helpers/formatTime";
+import { useMask } from "../../../hooks";
 import { Row, Text } from "../../../shared/components";
 
 /** One fill, under its order or liquidation. */
 export const FillLine = ({ fill, instrument }) => {
   const { t } = useTranslation("positions");
+  const mask = useMask();
   const { qty, price, fee, feeAsset, liquidity, ts } = fill;
 
   return (
@@ -20,14 +22,16 @@ export const FillLine = ({ fill, instrument }) => {
       <Row spread style={styles.line}>
         <Text weight="semibold">
           {t("fill.sizeAtPrice", {
-            size: formatAmount(qty, { asset: instrument.base }),
+            size: mask(formatAmount(qty, { asset: instrument.base })),
             price: formatPrice(price, instrument),
           })}
         </Text>
         <Text weight="medium">
-          {formatQuote(
-            multiplyDown(parseUnits(qty), parseUnits(price)),
-            instrument,
+          {mask(
+            formatQuote(
+              multiplyDown(parseUnits(qty), parseUnits(price)),
+              instrument,
+            ),
           )}
         </Text>
       </Row>
@@ -39,7 +43,7 @@ export const FillLine = ({ fill, instrument }) => {
         <Text variant="caption" color="muted">
           {t(fee === "0" ? "fill.free" : "fill.charged", {
             liquidity: t(`fill.liquidity.${liquidity}`),
-            fee: formatAmount(fee, { asset: feeAsset }),
+            fee: mask(formatAmount(fee, { asset: feeAsset })),
           })}
         </Text>
       </Row>

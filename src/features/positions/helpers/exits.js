@@ -60,7 +60,7 @@ export function stopAtDistance(percent, { position, role, market }) {
   );
 }
 
-function previewExit(terms, { position, market, tier }) {
+function previewExit(terms, { position, market, tier, openOrders }) {
   const held = toRulesPosition(position);
   const request = {
     mode: held.mode,
@@ -71,7 +71,12 @@ function previewExit(terms, { position, market, tier }) {
     ...terms,
   };
 
-  return previewOrder(request, market, { tier, position: held, available: 0n });
+  return previewOrder(request, market, {
+    tier,
+    openOrders,
+    position: held,
+    available: 0n,
+  });
 }
 
 /** The rules' preview, with the `payout` that would reach the subaccount. */
@@ -105,7 +110,6 @@ export function previewStop(units, { role, existing, ...context }) {
 
   return {
     ...preview,
-    isBeyondLiquidation,
     realizedPnl: isBeyondLiquidation ? -held.margin : preview.realizedPnl,
   };
 }

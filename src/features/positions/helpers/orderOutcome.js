@@ -14,12 +14,9 @@ const TONES = {
 };
 
 const FORCED_ORIGINS = ["liquidation", "deleverage", "settlement"];
-const FINAL_STATUSES = ["filled", "cancelled", "rejected"];
 
 /** Whether the exchange placed the order, not its owner. */
 export const isForced = ({ origin }) => FORCED_ORIGINS.includes(origin);
-
-export const hasEnded = ({ status }) => FINAL_STATUSES.includes(status);
 
 function outcomeOf(order) {
   if (isForced(order)) return order.origin;

@@ -3,8 +3,14 @@ import { useTranslation } from "react-i18next";
 
 import { positiveUnits, wholePercentOf } from "../../../helpers/amounts";
 import { formatAmount } from "../../../helpers/formatNumber";
-import { useTradingBlock } from "../../../hooks";
-import { orderNotes, useTradeCode, withPriceLimit } from "../../trade";
+import { useMask, useTradingBlock } from "../../../hooks";
+import {
+  endReason,
+  orderNotes,
+  restingOrderWarnings,
+  useTradeCode,
+  withPriceLimit,
+} from "../../trade";
 import { closePosition } from "../api";
 import { previewClose } from "../helpers/exits";
 import { useExitContext } from "./useExitContext";
@@ -21,6 +27,7 @@ function sizeOf({ text, percent, isTyped }, size) {
 export function useCloseForm(sheet) {
   const { t } = useTranslation("positions");
   const { position, instrument, visible } = sheet;
+  const mask = useMask();
 
   const form = usePositionForm(sheet, {
     blank: { percent: 100, text: "", isTyped: false },
@@ -32,10 +39,10 @@ export function useCloseForm(sheet) {
         }),
         sent,
       ),
-    announce: ({ filledQty, reason }) =>
-      t(reason ? "close.doneInPart" : "close.done", {
-        size: formatAmount(filledQty, { asset: instrument.base }),
-        reason,
+    announce: (order) =>
+      t(order.reason ? "close.doneInPart" : "close.done", {
+        size: mask(formatAmount(order.filledQty, { asset: instrument.base })),
+        reason: endReason(order),
       }),
   });
   const code = useTradeCode(form.write, visible);
@@ -57,7 +64,10 @@ export function useCloseForm(sheet) {
   function findWarning() {
     if (block === "silent") return t("close.unpriced");
     if (refusal === null)
-      return orderNotes({ quantity }, preview, instrument).join("\n");
+      return [
+        ...orderNotes({ quantity }, preview, instrument),
+        ...restingOrderWarnings(preview, instrument),
+      ].join("\n");
     return quantityProblem || form.write.error ? undefined : refusal?.reason;
   }
 

@@ -1,4 +1,4 @@
-import { formatUnits, stopRole } from "@tare/rules";
+import { closingSide, formatUnits, stopRole } from "@tare/rules";
 import i18next from "i18next";
 import { useTranslation } from "react-i18next";
 
@@ -9,13 +9,16 @@ import {
   cancelOrder,
   describeStopChange,
   editStop,
-  orderNotes,
+  lateStopWarning,
+  toRulesPosition,
+  triggerNote,
   useTradeCode,
 } from "../../trade";
 import { attachStop } from "../api";
 import {
   triggerDirectionOf,
   previewStop,
+  STOP_ROLES,
   stopAtDistance,
   stopField,
   stopKind,
@@ -39,9 +42,21 @@ function describe({ change, triggerPrice, trailDelta }) {
   return describeStopChange({ triggerPrice, trailDelta });
 }
 
+/** A role other than `shown` under which something has been typed and not saved. */
+const unsavedRole = (typed, stops, shown) =>
+  STOP_ROLES.find(
+    (role) =>
+      role !== shown &&
+      typed[role]?.trim() &&
+      typed[role] !== stops[role]?.[stopField(role)],
+  );
+
+/** One stop is saved at a time. The sheet then goes on to any other that was typed, and closes after the last. */
 export function useStopForm(sheet) {
   const { t } = useTranslation("positions");
   const { position, instrument, visible } = sheet;
+  const { data: orders } = useOpenOrders(position.subaccountId);
+  const stops = stopsOf(position, orders);
 
   const form = usePositionForm(sheet, {
     blank: { role: sheet.values.firstRole ?? "stop_loss" },
@@ -49,13 +64,20 @@ export function useStopForm(sheet) {
     describe,
     announce: (stop, { change }) =>
       t(`stops.done.${change}`, { name: t(`stops.${stopRole(stop)}.name`) }),
+    onSuccess(stop) {
+      const saved = stopRole(stop);
+      const next = unsavedRole(sheet.values, stops, saved);
+      if (!next) return;
+
+      sheet.open({ ...sheet.values, role: next, [saved]: undefined });
+      code.field.onChangeText("");
+    },
   });
   const code = useTradeCode(form.write, visible);
-  const { data: orders } = useOpenOrders(position.subaccountId);
 
   const { role } = form.draft;
   const field = stopField(role);
-  const existing = stopsOf(position, orders)[role];
+  const existing = stops[role];
   const context = { ...useExitContext(sheet), role, existing };
   const markPrice = context.market?.markPrice;
 
@@ -72,6 +94,16 @@ export function useStopForm(sheet) {
     return t(`stops.${role}.wrongSide.${triggerDirectionOf(position, role)}`, {
       mark: formatPrice(markPrice, instrument),
     });
+  }
+
+  function findWarnings() {
+    const unsaved = unsavedRole(form.draft, stops, role);
+    const stop = { ...preview, side: closingSide(position) };
+
+    return [
+      isValid && lateStopWarning([stop], toRulesPosition(position), instrument),
+      unsaved && t(`stops.${unsaved}.unsaved`),
+    ].filter(Boolean);
   }
 
   function submit() {
@@ -100,13 +132,8 @@ export function useStopForm(sheet) {
     submit,
     changeText,
     error: form.write.errorOf(field) ?? explainRefusal(),
-    notes: isValid
-      ? orderNotes(
-          { quantity: preview.quantity, [field]: units },
-          preview,
-          instrument,
-        )
-      : [],
+    note: isValid ? triggerNote({ [field]: units }, preview, instrument) : null,
+    warning: findWarnings().join("\n"),
     canPickDistance: Boolean(markPrice) && !form.isLocked,
     pickDistance: (percent) =>
       changeText(formatUnits(stopAtDistance(percent, context))),

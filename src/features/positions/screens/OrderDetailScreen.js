@@ -1,3 +1,4 @@
+import { isOpenOrder } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,7 +18,6 @@ import { EntrySkeleton } from "../components/EntrySkeleton";
 import { FillLine } from "../components/FillLine";
 import { OrderFacts } from "../components/history/OrderFacts";
 import { WithInstrument } from "../components/WithInstrument";
-import { hasEnded } from "../helpers/orderOutcome";
 import { useOrder, useOrderFills } from "../queries";
 
 const OrderWithFills = ({ order, instrument, onRefresh }) => {
@@ -42,7 +42,7 @@ const OrderWithFills = ({ order, instrument, onRefresh }) => {
       skeleton={<SkeletonRows count={2} />}
       empty={
         <Text variant="label" color="muted" style={styles.noFills}>
-          {t(hasEnded(order) ? "order.neverFilled" : "order.notYetFilled")}
+          {t(isOpenOrder(order) ? "order.notYetFilled" : "order.neverFilled")}
         </Text>
       }
       onRefresh={() => Promise.all([onRefresh(), fills.refetch()])}
@@ -52,7 +52,7 @@ const OrderWithFills = ({ order, instrument, onRefresh }) => {
 
 const Cancel = ({ order }) => {
   const { data: instrument } = useInstrument(order.symbol);
-  if (!instrument || hasEnded(order)) return null;
+  if (!instrument || !isOpenOrder(order)) return null;
 
   return (
     <View style={styles.cancel}>

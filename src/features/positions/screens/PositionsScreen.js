@@ -20,19 +20,10 @@ import { gutter } from "../../../theme";
 import { Bell } from "../../inbox";
 import { SubaccountPicker } from "../../trade";
 import { EntrySkeleton } from "../components/EntrySkeleton";
-import {
-  PastOrders,
-  PastPositions,
-  PastTrades,
-} from "../components/history/Histories";
+import { HISTORIES } from "../components/history/Histories";
 import { OpenPositions } from "../components/open/OpenPositions";
 
-const LISTS = {
-  open: OpenPositions,
-  closed: PastPositions,
-  orders: PastOrders,
-  trades: PastTrades,
-};
+const LISTS = { open: OpenPositions, ...HISTORIES };
 
 const Lists = ({ firstTab = "open" }) => {
   const { t } = useTranslation("positions");

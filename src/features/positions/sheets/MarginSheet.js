@@ -18,6 +18,7 @@ const DIRECTIONS = ["add", "remove"];
 
 const Changes = ({ position, preview, instrument }) => {
   const { t } = useTranslation("positions");
+  const mask = useMask();
   const states = preview ? [position, preview] : [position];
   const beforeAndAfter = (format) => states.map(format).join(" → ");
 
@@ -25,7 +26,7 @@ const Changes = ({ position, preview, instrument }) => {
     <ValueCard>
       <ValueRow
         label={t("figures.margin")}
-        value={beforeAndAfter(({ margin }) => formatRounded(margin))}
+        value={mask(beforeAndAfter(({ margin }) => formatRounded(margin)))}
       />
       <ValueRow
         label={t("figures.liquidation")}
@@ -48,6 +49,7 @@ export const MarginSheet = (sheet) => {
       form={form}
       title={t("margin.title")}
       field="amount"
+      warning={form.warning}
       submit={{ label: t(`margin.${direction}.submit`) }}
     >
       <TextTabs

@@ -5,7 +5,7 @@ import { useIsIndexStale } from "../../../hooks";
 import { CODE_FIELD } from "../../../services";
 import { Button, Notice, Row, Sheet } from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
-import { HaltedNotice } from "../../markets";
+import { describeStatus } from "../../markets";
 import { TradeCodeStep } from "../../trade";
 import { EndedPosition } from "../components/open/EndedPosition";
 import { LiveMark } from "../components/open/LiveCells";
@@ -70,7 +70,7 @@ export const PositionSheet = ({ sheet, form, title, children, ...footer }) => {
         <PositionTitle position={position} instrument={instrument} />
         <LiveMark as={Headline} position={position} instrument={instrument} />
       </TitleRow>
-      <HaltedNotice instrument={instrument} />
+      <Notice {...describeStatus(instrument)} />
       {isIndexStale && (
         <Notice tone="warning" icon="clock" message={t("staleIndex")} />
       )}

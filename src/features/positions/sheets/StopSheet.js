@@ -32,7 +32,7 @@ const TriggerField = ({ form, position, instrument }) => {
 
   const hint = isTrailing
     ? t(`trade:trailHint.${closingSide(position)}`, {
-        watched: t("trade:watchedPrice.perp"),
+        watched: t(`trade:watchedPrice.${position.mode}`),
       })
     : t(`stops.hint.${way}`);
 
@@ -43,7 +43,7 @@ const TriggerField = ({ form, position, instrument }) => {
         unit={isTrailing ? "%" : instrument.quote}
         value={form.text}
         error={form.error}
-        hint={form.notes[0] ?? hint}
+        hint={form.note ?? hint}
         readOnly={form.isLocked}
         onChangeText={form.changeText}
       />
@@ -116,12 +116,7 @@ export const StopSheet = (sheet) => {
       form={form}
       title={t("stops.title")}
       field={form.field}
-      warning={
-        form.preview.isBeyondLiquidation &&
-        t("stops.beyondLiquidation", {
-          price: formatLiquidation(position, instrument),
-        })
-      }
+      warning={form.warning}
       submit={{ label: t(existing ? "stops.save" : `stops.${role}.submit`) }}
       secondary={existing && { label: t("stops.remove"), onPress: form.remove }}
     >

@@ -1,3 +1,4 @@
+import { MODES, statusOf } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -5,15 +6,16 @@ import { useIsIndexStale } from "../../../hooks";
 import { Notice, PageBody, Skeleton } from "../../../shared/components";
 import { WriteOutcome } from "../../../shared/status";
 import { gutter, TOUCH_TARGET, useIsShortPhone } from "../../../theme";
-import { HaltedNotice, NarrowBook, PerpStats } from "../../markets";
+import { describeStatus, NarrowBook, PerpStats } from "../../markets";
+import { priceFields } from "../helpers/draft";
 import { useOrderForm } from "../hooks/useOrderForm";
 import { ConfirmOrderSheet } from "../sheets/ConfirmOrderSheet";
 import { OrderForm } from "./form/OrderForm";
 import { ReviewButton } from "./form/ReviewButton";
 import { PositionStrip } from "./PositionStrip";
 
-// Enough to stand as high as each mode's form.
-const BOOK_LEVELS = { spot: 7, margin: 8, perp: 8 };
+// Enough to stand as high as the form, which is longer with leverage.
+const BOOK_LEVELS = { plain: 7, leveraged: 8 };
 
 const Columns = ({ book, form }) => (
   <View style={styles.columns}>
@@ -36,29 +38,32 @@ export const OrderDesk = ({ instrument, mode, children }) => {
   const { t } = useTranslation("trade");
   const form = useOrderForm({ instrument, mode });
   const { account, submission } = form;
+  const { hasPositions, paysFunding } = MODES[mode];
 
   // The button leaves the form wherever the form's end would be out of sight.
-  const isLongForm = mode !== "spot" && form.draft.type === "stop";
+  const isLongForm = hasPositions && priceFields(form.draft.type).length > 1;
   const pinsButton = useIsShortPhone() || isLongForm;
   const button = <ReviewButton form={form} />;
 
   return (
     <PageBody scroll gutter="trade" gap={4} footer={pinsButton && button}>
-      <HaltedNotice instrument={instrument} />
-      {mode !== "spot" && <StaleIndexNotice symbol={instrument.symbol} />}
+      <Notice {...describeStatus(instrument)} />
+      {hasPositions && !statusOf(instrument).refusesAll && (
+        <StaleIndexNotice symbol={instrument.symbol} />
+      )}
       <Notice
         tone="error"
         message={account.error?.reason}
         action={{ label: t("common:retry"), onPress: account.retry }}
       />
       {!submission.visible && <WriteOutcome write={submission.write} />}
-      {mode === "perp" && <PerpStats instrument={instrument} />}
+      {paysFunding && <PerpStats instrument={instrument} />}
 
       <Columns
         book={
           <NarrowBook
             instrument={instrument}
-            levelsPerSide={BOOK_LEVELS[mode]}
+            levelsPerSide={BOOK_LEVELS[hasPositions ? "leveraged" : "plain"]}
             onPick={form.pickLevel}
           />
         }

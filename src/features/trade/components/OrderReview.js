@@ -1,3 +1,4 @@
+import { isStopType, MODES } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -8,6 +9,7 @@ import {
   formatQuote,
 } from "../../../helpers/formatNumber";
 import { marketName } from "../../../helpers/marketName";
+import { useMask } from "../../../hooks";
 import {
   CoinIcon,
   Notice,
@@ -16,15 +18,18 @@ import {
   ValueCard,
   ValueRow,
 } from "../../../shared/components";
-import { hasFigures } from "../helpers/estimates";
+import { StopWarning } from "../../../shared/subaccounts";
+import { isPricedFromBook } from "../helpers/draft";
 import { orderNotes } from "../helpers/orderNotes";
-import { priceTerms } from "../helpers/orderWords";
+import { orderWarnings } from "../helpers/warnings";
 import { EstimateRows } from "./form/EstimateRows";
 import { OrderTags } from "./orders/OrderTags";
+import { PriceRows } from "./orders/PriceRows";
 
 const PositionAfter = ({ preview: { position, realizedPnl }, instrument }) => {
   const { t } = useTranslation("trade");
-  const size = formatAmount(position?.size, { asset: instrument.base });
+  const mask = useMask();
+  const size = mask(formatAmount(position?.size, { asset: instrument.base }));
 
   return (
     <>
@@ -43,8 +48,9 @@ const PositionAfter = ({ preview: { position, realizedPnl }, instrument }) => {
   );
 };
 
-export const OrderReview = ({ request, preview, instrument, subaccount }) => {
+export const OrderReview = (shown) => {
   const { t } = useTranslation("trade");
+  const { request, preview, instrument, subaccount, funds } = shown;
   const order = { ...request, ...preview };
 
   return (
@@ -56,8 +62,14 @@ export const OrderReview = ({ request, preview, instrument, subaccount }) => {
           <OrderTags order={order} />
         </View>
       </Row>
-      {hasFigures(preview) && (
-        <Notice message={orderNotes(request, preview, instrument).join("\n")} />
+      <Notice message={orderNotes(request, preview, instrument).join("\n")} />
+      <Notice tone="warning" message={orderWarnings(shown).join("\n")} />
+      {!isStopType(order.type) && (
+        <StopWarning
+          subaccountId={subaccount.id}
+          asset={funds.asset}
+          amount={preview.hold}
+        />
       )}
 
       <View>
@@ -65,10 +77,8 @@ export const OrderReview = ({ request, preview, instrument, subaccount }) => {
           label={t("terms.quantity")}
           value={formatAmount(order.quantity, { asset: instrument.base })}
         />
-        {priceTerms(order, instrument).map(({ name, value }) => (
-          <ValueRow key={name} label={t(`terms.${name}`)} value={value} />
-        ))}
-        {order.type === "market" && (
+        <PriceRows order={order} instrument={instrument} />
+        {isPricedFromBook(order) && (
           <ValueRow
             label={t(`confirm.priceLimit.${order.side}`)}
             value={formatPrice(order.limitPrice, instrument)}
@@ -82,7 +92,7 @@ export const OrderReview = ({ request, preview, instrument, subaccount }) => {
 
       <ValueCard>
         <EstimateRows order={order} preview={preview} instrument={instrument} />
-        {order.mode !== "spot" && hasFigures(preview) && (
+        {MODES[order.mode].hasPositions && (
           <PositionAfter preview={preview} instrument={instrument} />
         )}
       </ValueCard>

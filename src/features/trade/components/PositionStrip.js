@@ -11,7 +11,7 @@ import { useMask } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
 import { Card, Icon, Text } from "../../../shared/components";
 import { pnlAt } from "../helpers/rulesInput";
-import { useMarkPrice } from "../hooks/useMarkPrice";
+import { useMarkPrice } from "../hooks/useRulesMarket";
 
 const LivePnl = ({ position, instrument }) => {
   const mask = useMask();

@@ -5,9 +5,10 @@ import { StyleSheet } from "react-native";
 
 import { useActiveSubaccount } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
-import { Button, Dropdown } from "../../../shared/components";
+import { Button, Dropdown, TextLink } from "../../../shared/components";
 import {
   SubaccountSheet,
+  useDeletedSubaccounts,
   useSubaccountsAtRisk,
 } from "../../../shared/subaccounts";
 
@@ -17,11 +18,12 @@ export const SubaccountPicker = () => {
   const { subaccount, activate } = useActiveSubaccount();
   const [isOpen, setIsOpen] = useState(false);
   const isAnyAtRisk = useSubaccountsAtRisk().length > 0;
+  const hasDeleted = useDeletedSubaccounts().data?.length > 0;
   if (!subaccount) return null;
 
-  function manage() {
+  function leaveFor(route) {
     setIsOpen(false);
-    openScreen(ROUTES.SUBACCOUNTS);
+    openScreen(route);
   }
 
   return (
@@ -40,11 +42,19 @@ export const SubaccountPicker = () => {
         asset={COLLATERAL}
         value={subaccount.id}
         footer={
-          <Button
-            variant="secondary"
-            label={t("manageSubaccounts")}
-            onPress={manage}
-          />
+          <>
+            {hasDeleted && (
+              <TextLink
+                label={t("deletedSubaccounts")}
+                onPress={() => leaveFor(ROUTES.DELETED_SUBACCOUNTS)}
+              />
+            )}
+            <Button
+              variant="secondary"
+              label={t("manageSubaccounts")}
+              onPress={() => leaveFor(ROUTES.SUBACCOUNTS)}
+            />
+          </>
         }
         onSelect={activate}
         onClose={() => setIsOpen(false)}

@@ -1,6 +1,13 @@
-// A draft is the order form as typed. `desk` is where it is typed: `{ instrument, mode }`.
+// A draft is the order form as typed. `desk` is where it is typed: `{ instrument, mode, subaccountId }`.
 
-import { isGiven, maxLeverage, readAmount, toPlainParams } from "@tare/rules";
+import {
+  isGiven,
+  maxLeverage,
+  MODES,
+  ORDER_TYPES,
+  readAmount,
+  toPlainParams,
+} from "@tare/rules";
 
 import { positiveUnits } from "../../../helpers/amounts";
 
@@ -25,25 +32,41 @@ export const BLANK_DRAFT = {
   reduceOnly: false,
 };
 
-/** The typed prices that the order's type uses, by their names in a request. */
-function typedPrices({
-  type,
-  price,
-  triggerPrice,
-  stopLimitPrice,
-  trailDelta,
-}) {
-  const hasStopLimit = readAmount(stopLimitPrice).problem !== "empty";
+const TYPED_PRICES = ["price", "triggerPrice", "trailDelta"];
 
-  return {
-    limit: { price },
-    market: {},
-    stop: hasStopLimit
-      ? { triggerPrice, price: stopLimitPrice }
-      : { triggerPrice },
-    trailing_stop: { trailDelta },
-  }[type];
-}
+/** Whether an order of this type can have the field. */
+export const takes = (type, field) => Boolean(ORDER_TYPES[type]?.fields[field]);
+
+export const isPricedFromBook = ({ type }) => takes(type, "worstPrice");
+
+/** The prices to type for an order: each one's `name` in a request, and its `field` in a draft. */
+export const priceFields = (type) =>
+  Object.entries(ORDER_TYPES[type].fields)
+    .filter(([name]) => TYPED_PRICES.includes(name))
+    .map(([name, rule]) => {
+      // A limit that may be left out has a field of its own, so that the form never fills it in.
+      const isOptional = rule === "optional";
+      return { name, field: isOptional ? "stopLimitPrice" : name, isOptional };
+    });
+
+/** The typed prices that the order uses, by their names in a request. */
+const typedPrices = (draft) =>
+  Object.fromEntries(
+    priceFields(draft.type)
+      .filter(
+        ({ field, isOptional }) =>
+          !isOptional || readAmount(draft[field]).problem !== "empty",
+      )
+      .map(({ name, field }) => [name, draft[field]]),
+  );
+
+/** The first field in which the user has typed a zero, if any. */
+export const zeroField = (draft) =>
+  [
+    ...priceFields(draft.type).map(({ field }) => field),
+    "quantity",
+    "total",
+  ].find((field) => readAmount(draft[field]).units === 0n);
 
 export const takesTimeInForce = (draft) => "price" in typedPrices(draft);
 
@@ -58,12 +81,13 @@ export function termsOf(draft, desk) {
   ]);
 
   return {
+    subaccountId: desk.subaccountId,
     mode: desk.mode,
     side: draft.side,
     type: draft.type,
     ...Object.fromEntries(prices),
     ...(takesTimeInForce(draft) && { timeInForce: draft.timeInForce }),
-    ...(desk.mode !== "spot" && {
+    ...(MODES[desk.mode].hasPositions && {
       leverage: leverageOf(draft, desk),
       reduceOnly: draft.reduceOnly,
     }),
@@ -80,8 +104,8 @@ export function requestOf(draft, desk) {
 
 /** What holds an order to its preview, however the market moves before it arrives. */
 export const boundsOf = ({ type }, { limitPrice, triggerDirection }) => ({
-  ...(type === "market" && { worstPrice: limitPrice }),
-  ...(type === "stop" && { triggerDirection }),
+  ...(takes(type, "worstPrice") && { worstPrice: limitPrice }),
+  ...(takes(type, "triggerDirection") && { triggerDirection }),
 });
 
 /** A request as the API takes it, with the rounded amounts and the bounds that its preview showed. */

@@ -1,13 +1,39 @@
+import { MODES, previewOrder, roundDownTo } from "@tare/rules";
+
 import {
   formatPrice,
   formatQuote,
   UNKNOWN,
 } from "../../../helpers/formatNumber";
+import { isPricedFromBook } from "./draft";
 
 const FEE_DECIMALS = 4;
 
 /** A preview has no figures when its order would be refused whatever the balance. */
 export const hasFigures = (preview) => preview?.quantity !== undefined;
+
+/**
+ * The rules' preview. A market buy must be able to pay its price limit, so where the balance covers the book's prices
+ * but not the usual limit, it gets the highest limit that the balance does cover.
+ */
+export function previewWithinFunds(request, market, funds) {
+  const usual = previewOrder(request, market, funds);
+  if (
+    !isPricedFromBook(request) ||
+    usual.refusal?.code !== "insufficient_funds"
+  )
+    return usual;
+
+  const worstPrice = roundDownTo(
+    (usual.limitPrice * funds.available) / usual.hold,
+    market.instrument.tickSize,
+  );
+  const tighter = previewOrder({ ...request, worstPrice }, market, funds);
+
+  return !tighter.refusal && tighter.filledQty === usual.filledQty
+    ? tighter
+    : usual;
+}
 
 const ESTIMATES = {
   margin: ({ margin }, instrument) => formatQuote(margin, instrument),
@@ -24,7 +50,8 @@ const ESTIMATES = {
 };
 
 function namesFor({ mode, side }) {
-  if (mode !== "spot") return ["margin", "fee", "leveragedCost", "liquidation"];
+  if (MODES[mode].hasPositions)
+    return ["margin", "fee", "leveragedCost", "liquidation"];
   return ["fee", side === "buy" ? "spotCost" : "proceeds"];
 }
 

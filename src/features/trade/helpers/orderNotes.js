@@ -14,9 +14,9 @@ function changeNote(name, typed, used, asset) {
 }
 
 function quantityChange(request, preview, { lotSize }) {
-  if (preview.quantity === roundDownTo(request.quantity, parseUnits(lotSize)))
-    return "quantityRounded";
-  return preview.reduceOnly ? "quantityToPosition" : "quantityToBalance";
+  return preview.quantity === roundDownTo(request.quantity, parseUnits(lotSize))
+    ? "quantityRounded"
+    : "quantityToPosition";
 }
 
 function unfilledNote({ quantity, filledQty }, asset) {
@@ -26,17 +26,15 @@ function unfilledNote({ quantity, filledQty }, asset) {
     : note("partFill", { filled: formatAmount(filledQty, { asset }) });
 }
 
+export const triggerNote = (typed, used, { quote }) =>
+  changeNote("triggerRounded", typed.triggerPrice, used.triggerPrice, quote);
+
 /** Sentences on how the order that will be sent differs from the one that was typed. */
 export function orderNotes(request, preview, instrument) {
   const { base, quote } = instrument;
 
   return [
-    changeNote(
-      "triggerRounded",
-      request.triggerPrice,
-      preview.triggerPrice,
-      quote,
-    ),
+    triggerNote(request, preview, instrument),
     changeNote("priceRounded", request.price, preview.price, quote),
     changeNote(
       quantityChange(request, preview, instrument),

@@ -1,13 +1,19 @@
-import { isGiven, stopKind } from "@tare/rules";
+import { isGiven, MODES, renderRefusal, stopKind } from "@tare/rules";
 import i18next from "i18next";
+import lowerCase from "lodash/lowerCase";
+import upperFirst from "lodash/upperFirst";
 
-import { formatAmount, formatPrice } from "../../../helpers/formatNumber";
+import {
+  formatAmount,
+  formatBrief,
+  formatPrice,
+} from "../../../helpers/formatNumber";
 
 const TRIGGER_SIGNS = { rising: "≥", falling: "≤" };
 
 /** Long or Short for an order that may open a position, else Buy or Sell. */
 export function sideName({ mode, side, reduceOnly }) {
-  const kind = mode === "spot" || reduceOnly ? "plain" : "leveraged";
+  const kind = MODES[mode]?.hasPositions && !reduceOnly ? "leveraged" : "plain";
   return i18next.t(`trade:sides.${kind}.${side}`);
 }
 
@@ -16,7 +22,10 @@ export function orderTypeName(order) {
 
   return kind === "stop" && order.price
     ? i18next.t("trade:stopLimit")
-    : i18next.t(`trade:types.${order.type}.name`, { context: kind });
+    : i18next.t(`trade:types.${order.type}.name`, {
+        context: kind,
+        defaultValue: upperFirst(lowerCase(order.type)),
+      });
 }
 
 /** `Spot`, `Margin 5x` or `Perp 20x`. */
@@ -44,6 +53,21 @@ export function priceTerms(order, instrument) {
   };
 
   return [trail, trigger, limit].filter(Boolean);
+}
+
+/** Why the exchange ended an order, in the app's language, or null. */
+export const endReason = ({ reasonCode, reasonParams, reason }) =>
+  renderRefusal({ code: reasonCode, params: reasonParams, reason });
+
+/** A refusal's sentence. A balance in it reads as it does on the form, and is hidden with it. */
+export function wordRefusal(refusal, mask) {
+  if (!isGiven(refusal?.params?.available)) return refusal?.reason;
+
+  const { asset, available } = refusal.params;
+  return i18next.t("trade:problems.funds", {
+    asset,
+    available: mask(formatBrief(available, { asset })),
+  });
 }
 
 export function describeStopChange({ triggerPrice, trailDelta }) {

@@ -13,6 +13,8 @@ const INSTRUMENT_AMOUNTS = [
 ];
 const POSITION_AMOUNTS = ["size", "cost", "margin", "postedMargin"];
 
+const ORDER_AMOUNTS = ["price", "triggerPrice", "quantity", "filledQty"];
+
 const inUnits = (record, fields) => ({
   ...record,
   ...Object.fromEntries(
@@ -34,6 +36,8 @@ function levelsInUnits(levels = []) {
 export const toRulesPosition = (position) =>
   inUnits(position, POSITION_AMOUNTS);
 
+export const toRulesOrder = (order) => inUnits(order, ORDER_AMOUNTS);
+
 /** A position's unrealized PnL, or null without a mark price. */
 export const pnlAt = (position, markPrice) =>
   markPrice
@@ -53,7 +57,10 @@ export function toRulesMarket({
     instrument: inUnits(instrument, INSTRUMENT_AMOUNTS),
     settings: {
       ...DEFAULT_SETTINGS,
-      ...inUnits(settings, Object.keys(settings)),
+      ...inUnits(
+        settings,
+        Object.keys(settings).filter((name) => name in DEFAULT_SETTINGS),
+      ),
     },
     bids,
     asks,

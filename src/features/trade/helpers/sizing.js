@@ -7,14 +7,17 @@ import {
   min,
   MIN_TRAIL_DELTA,
   multiplyDown,
+  multiplyUp,
   parseUnits,
   ratioDown,
   ratioUp,
   roundDownTo,
   roundUpTo,
+  slippageLimit,
 } from "@tare/rules";
 
 import { CENT, positiveUnits, wholePercentOf } from "../../../helpers/amounts";
+import { isPricedFromBook } from "./draft";
 
 export const toCents = (units) => roundDownTo(units, CENT);
 
@@ -23,9 +26,19 @@ const toText = (units) => (units > 0n ? formatUnits(units) : "");
 /** The price that turns a quantity into a total, or null if there is none yet. */
 function sizingPrice({ type, side, price, triggerPrice }, market) {
   const best = side === "buy" ? market.bestAsk : market.bestBid;
-  const expected = type === "market" ? best : (price ?? triggerPrice);
+  const expected = isPricedFromBook({ type }) ? best : (price ?? triggerPrice);
 
   return expected ?? market.lastPrice;
+}
+
+/** A short at market posts margin at the best bid, which no limit keeps from rising. So it leaves room for that. */
+function mostAffordable(terms, market, funds) {
+  const bestBid =
+    isPricedFromBook(terms) && market.bestBid
+      ? slippageLimit(market, market.bestBid, "buy")
+      : market.bestBid;
+
+  return maxQuantity(terms, { ...market, bestBid }, funds);
 }
 
 function quantityOf(draft, price, most, lotSize) {
@@ -40,7 +53,7 @@ function quantityOf(draft, price, most, lotSize) {
 /** Quantity, total and percent. The one that the user set last stays as it is, and the other two follow it. */
 export function sizeOf(draft, terms, market, funds) {
   const price = sizingPrice(terms, market);
-  const most = maxQuantity(terms, market, funds);
+  const most = mostAffordable(terms, market, funds);
   const quantity = quantityOf(draft, price, most, market.instrument.lotSize);
 
   return {
@@ -55,13 +68,17 @@ export function sizeOf(draft, terms, market, funds) {
 export const startingPrice = ({ lastPrice, instrument }) =>
   toText(roundDownTo(lastPrice ?? 0n, instrument.tickSize));
 
-function leastQuantity(terms, market) {
+/** The least `quantity` that the market takes, and the least `total` in cents that comes to it. */
+export function smallestOrder(terms, market) {
   const { lotSize, minNotional } = market.instrument;
   const price = sizingPrice(terms, market);
+  if (!price) return { quantity: lotSize, total: minNotional };
 
-  return price
-    ? max(lotSize, roundUpTo(ratioUp(minNotional, price), lotSize))
-    : lotSize;
+  const quantity = max(
+    lotSize,
+    roundUpTo(ratioUp(minNotional, price), lotSize),
+  );
+  return { quantity, total: roundUpTo(multiplyUp(quantity, price), CENT) };
 }
 
 const nextMultiple = (value, step, isUp) =>
@@ -78,7 +95,7 @@ export function textAfterStep({ field, text, isUp }, terms, market) {
   }
   if (field === "quantity") {
     if (value) return toText(nextMultiple(value, lotSize, isUp));
-    return isUp ? toText(leastQuantity(terms, market)) : "";
+    return isUp ? toText(smallestOrder(terms, market).quantity) : "";
   }
 
   return value

@@ -1,13 +1,19 @@
-import { useLivePreview } from "../hooks/useRulesMarket";
+import { previewWithinFunds } from "../helpers/estimates";
+import { useRepaintWith } from "./useRulesMarket";
 
-/** What the order as typed would do. Only the parts that show it follow the market, never the whole form. */
-export function useFormPreview({
-  instrument,
-  request,
-  account,
-  funds,
-  submission,
-}) {
-  const canPreview = account.isLoaded && submission.write.isOnline;
-  return useLivePreview(instrument, canPreview ? request : null, funds);
+const asText = (preview) =>
+  JSON.stringify(preview, (name, value) =>
+    typeof value === "bigint" ? String(value) : value,
+  );
+
+/** What the order as typed would do, or null. Only the parts that show it follow the market, never the whole form. */
+export function useFormPreview(form) {
+  const { instrument, request, account, funds, submission, peekMarket } = form;
+  const canPreview = request && account.isLoaded && submission.write.isOnline;
+  const preview = () =>
+    canPreview ? previewWithinFunds(request, peekMarket(), funds) : null;
+
+  useRepaintWith(instrument, () => asText(preview()));
+
+  return preview();
 }

@@ -1,11 +1,16 @@
 import { useIsFocused } from "@react-navigation/native";
-import { previewOrder } from "@tare/rules";
 import { useEffect, useEffectEvent } from "react";
 import useLatestCallback from "use-latest-callback";
 
 import { useDraft, useTicker } from "../../../hooks";
-import { BLANK_DRAFT, NO_SIZE, requestOf, termsOf } from "../helpers/draft";
-import { hasFigures } from "../helpers/estimates";
+import {
+  BLANK_DRAFT,
+  NO_SIZE,
+  requestOf,
+  takes,
+  termsOf,
+} from "../helpers/draft";
+import { hasFigures, previewWithinFunds } from "../helpers/estimates";
 import {
   affordablePart,
   sizeOf,
@@ -13,7 +18,7 @@ import {
   textAfterStep,
 } from "../helpers/sizing";
 import { useOrderSubmission } from "./useOrderSubmission";
-import { usePeekMarket } from "./useRulesMarket";
+import { usePeekMarket, useRepaintWith } from "./useRulesMarket";
 import { useTradingAccount } from "./useTradingAccount";
 
 const SIZE_FIELDS = ["quantity", "total", "percent"];
@@ -21,29 +26,27 @@ const SIZE_FIELDS = ["quantity", "total", "percent"];
 export const useOrderDraft = (symbol, mode) =>
   useDraft(`order:${symbol}:${mode}`, BLANK_DRAFT);
 
-/** The order form's state. It looks at the market only when the user acts, so no tick or delta renders it. */
-export function useOrderForm(desk) {
-  const { instrument, mode } = desk;
-  const [draft, changeDraft] = useOrderDraft(instrument.symbol, mode);
+/** The order form's state. The market renders it only by changing a quantity that follows a total or a percent. */
+export function useOrderForm({ instrument, mode }) {
+  const [typed, changeDraft] = useOrderDraft(instrument.symbol, mode);
   const account = useTradingAccount(instrument, mode);
   const peekMarket = usePeekMarket(instrument);
   const submission = useOrderSubmission({
-    onPlaced: () => changeDraft({ ...NO_SIZE, keepsPrice: false }),
+    onPlaced: () =>
+      changeDraft({ ...NO_SIZE, keepsPrice: false, reduceOnly: false }),
   });
-  const funds = account.fundsFor(draft.side);
 
-  function update(changes) {
-    const edited = { ...draft, ...changes };
-    const size = sizeOf(
-      edited,
-      termsOf(edited, desk),
-      peekMarket(),
-      account.fundsFor(edited.side),
-    );
+  const desk = { instrument, mode, subaccountId: account.subaccount?.id };
+  const funds = account.fundsFor(typed.side);
+  const terms = termsOf(typed, desk);
+  const size = () => sizeOf(typed, terms, peekMarket(), funds);
+  useRepaintWith(
+    instrument,
+    () => typed.sizedBy !== "quantity" && size().quantity,
+  );
 
-    changeDraft({ ...changes, ...size });
-    return { ...edited, ...size };
-  }
+  const draft = { ...typed, ...size() };
+  const request = requestOf(draft, desk);
 
   function edit(changes) {
     const sizedBy =
@@ -52,38 +55,36 @@ export function useOrderForm(desk) {
       draft.keepsPrice || "price" in changes || sizedBy in changes;
 
     submission.write.clearError();
-    return update({ ...changes, sizedBy, keepsPrice });
+    changeDraft({ ...changes, sizedBy, keepsPrice });
   }
 
   function step(field, isUp) {
     edit({
       [field]: textAfterStep(
         { field, text: draft[field], isUp },
-        termsOf(draft, desk),
+        terms,
         peekMarket(),
       ),
     });
   }
 
   // It keeps its identity, so that typing does not repaint the book.
-  const pickLevel = useLatestCallback(({ price, size }) => {
-    const priced =
-      draft.type === "stop"
-        ? { triggerPrice: price }
-        : { type: "limit", price };
+  const pickLevel = useLatestCallback((level) => {
+    const { price } = level;
+    const priced = takes(draft.type, "triggerPrice")
+      ? { triggerPrice: price }
+      : { type: "limit", price };
     if (draft.quantity !== "") return edit(priced);
 
-    const terms = termsOf({ ...draft, ...priced }, desk);
+    const picked = termsOf({ ...draft, ...priced }, desk);
     return edit({
       ...priced,
-      quantity: affordablePart(size, terms, peekMarket(), funds),
+      quantity: affordablePart(level.size, picked, peekMarket(), funds),
     });
   });
 
   function review() {
-    // Sized afresh, so that an order for 100% fits the price of this moment.
-    const request = requestOf(edit({}), desk);
-    const preview = request && previewOrder(request, peekMarket(), funds);
+    const preview = request && previewWithinFunds(request, peekMarket(), funds);
     const { subaccount } = account;
 
     if (hasFigures(preview))
@@ -93,9 +94,9 @@ export function useOrderForm(desk) {
   // Until the user sets a price or a size, the form starts from the market's each time that it comes into view.
   const isFocused = useIsFocused();
   const hasPrice = useTicker(instrument.symbol, ({ last }) => last !== null);
-  const refresh = useEffectEvent(() =>
-    update(draft.keepsPrice ? {} : { price: startingPrice(peekMarket()) }),
-  );
+  const refresh = useEffectEvent(() => {
+    if (!draft.keepsPrice) changeDraft({ price: startingPrice(peekMarket()) });
+  });
 
   useEffect(() => {
     if (isFocused && hasPrice) refresh();
@@ -104,7 +105,9 @@ export function useOrderForm(desk) {
   return {
     ...desk,
     draft,
-    request: requestOf(draft, desk),
+    terms,
+    request,
+    peekMarket,
     account,
     funds,
     submission,

@@ -9,7 +9,7 @@ import { showToast } from "../../../shared/components";
 import { useSubaccountName } from "../../../shared/subaccounts";
 import { placeOrder } from "../api";
 import { bodyOf } from "../helpers/draft";
-import { sideName, withPriceLimit } from "../helpers/orderWords";
+import { endReason, sideName, withPriceLimit } from "../helpers/orderWords";
 
 /** An order's way from the form, through its review, to the server. */
 export function useOrderSubmission({ onPlaced }) {
@@ -29,11 +29,13 @@ export function useOrderSubmission({ onPlaced }) {
     return withPriceLimit(words, order);
   }
 
-  function announce({ status, reason }) {
+  function announce(order) {
+    const { status } = order;
     const hasOwnToast = status === "filled" && me?.notifications.fills.inApp;
     if (!hasOwnToast)
       showToast(
-        reason ?? t(status === "filled" ? "placed.filled" : "placed.open"),
+        endReason(order) ??
+          t(status === "filled" ? "placed.filled" : "placed.open"),
       );
   }
 
@@ -48,9 +50,8 @@ export function useOrderSubmission({ onPlaced }) {
   });
 
   function review(shown) {
-    const { request, preview, instrument, subaccount } = shown;
+    const { request, preview, instrument } = shown;
     const body = {
-      subaccountId: subaccount.id,
       symbol: instrument.symbol,
       ...bodyOf(request, preview),
     };

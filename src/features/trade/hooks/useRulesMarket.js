@@ -1,5 +1,3 @@
-import { previewOrder } from "@tare/rules";
-
 import {
   peekBook,
   peekTicker,
@@ -37,19 +35,14 @@ export function usePeekMarket(instrument) {
     });
 }
 
-const asText = (preview) =>
-  JSON.stringify(preview, (name, value) =>
-    typeof value === "bigint" ? String(value) : value,
-  );
+const markOf = (ticker) => ticker.markPrice;
 
-/** What `request` would do, or null without one. Its caller repaints only when the market changes the answer. */
-export function useLivePreview(instrument, request, funds) {
-  const peekMarket = usePeekMarket(instrument);
-  const preview = () => request && previewOrder(request, peekMarket(), funds);
-  const summary = () => asText(preview());
+/** The live mark, or the one that came with the position until a ticker has arrived. Null if the market has none. */
+export const useMarkPrice = (position) =>
+  useTicker(position.symbol, markOf) ?? position.markPrice;
 
-  useTicker(instrument.symbol, summary);
-  useBook(instrument.symbol, summary);
-
-  return preview();
+/** Repaints its caller only when a tick or a book delta changes what `summarize()` gives. */
+export function useRepaintWith({ symbol }, summarize) {
+  useTicker(symbol, summarize);
+  useBook(symbol, summarize);
 }

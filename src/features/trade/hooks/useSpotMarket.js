@@ -6,6 +6,7 @@ import {
   useSelectedMarket,
 } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
+import { isOnOffer } from "../../markets";
 import { BLANK_DRAFT } from "../helpers/draft";
 import { useOrderDraft } from "./useOrderForm";
 
@@ -36,5 +37,9 @@ export function useSpotMarket(asset) {
     open(subaccountId);
   }
 
-  return { isListed: Boolean(instrument), open, openToBuy };
+  return {
+    isListed: Boolean(instrument) && isOnOffer(instrument),
+    open,
+    openToBuy,
+  };
 }

@@ -2,11 +2,15 @@ import { attempt, formatUnits, planTrigger, stopReference } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { positiveUnits } from "../../../helpers/amounts";
-import { useSheet, useSheetForm } from "../../../hooks";
+import { useOpenPositions, useSheet, useSheetForm } from "../../../hooks";
 import { queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
 import { editStop } from "../api";
+import { takes } from "../helpers/draft";
+import { triggerNote } from "../helpers/orderNotes";
 import { describeStopChange } from "../helpers/orderWords";
+import { toRulesPosition } from "../helpers/rulesInput";
+import { lateStopWarning } from "../helpers/warnings";
 import { useLiveMarket } from "./useRulesMarket";
 import { useTradeCode } from "./useTradeCode";
 
@@ -15,7 +19,7 @@ export const stopEditName = (order) => `editStop:${order.id}`;
 export function useStopEdit({ order, instrument }) {
   const { t } = useTranslation("trade");
   const { id, type, mode, side, triggerDirection } = order;
-  const field = type === "trailing_stop" ? "trailDelta" : "triggerPrice";
+  const field = takes(type, "trailDelta") ? "trailDelta" : "triggerPrice";
   const name = stopEditName(order);
 
   const sheet = useSheet(name, { text: order[field] });
@@ -31,10 +35,14 @@ export function useStopEdit({ order, instrument }) {
   );
   const code = useTradeCode(write, visible);
   const market = useLiveMarket(visible ? instrument : null);
+  const { data: positions } = useOpenPositions(order.subaccountId);
+  const position = positions?.find(
+    (open) => open.symbol === order.symbol && open.mode === mode,
+  );
 
   const units = positiveUnits(values.text);
   const edited = { type, mode, side, triggerDirection, [field]: units };
-  const { refusal } =
+  const { refusal, result: planned } =
     market && units ? attempt(() => planTrigger(edited, market)) : {};
 
   return {
@@ -46,8 +54,18 @@ export function useStopEdit({ order, instrument }) {
     close,
     watchedPrice: market && stopReference(market, mode),
     error: write.errorOf(field) ?? refusal?.reason,
-    canSave: code.isReady && Boolean(units) && !refusal,
-    save: () => write.submit({ id, [field]: formatUnits(units), ...code.body }),
+    note: planned && triggerNote(edited, planned, instrument),
+    warning:
+      planned &&
+      position &&
+      lateStopWarning(
+        [{ side, ...planned }],
+        toRulesPosition(position),
+        instrument,
+      ),
+    canSave: code.isReady && Boolean(planned),
+    save: () =>
+      write.submit({ id, [field]: formatUnits(planned[field]), ...code.body }),
     changeText: (text) => change({ text }),
   };
 }

@@ -1,13 +1,10 @@
-import { modesOf, parseUnits } from "@tare/rules";
+import { MODE_NAMES, modesOf, parseUnits, tradesIn } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { marketName } from "../../../helpers/marketName";
 import { peekTicker, useInstruments, useSelectedMarket } from "../../../hooks";
 import { showToast } from "../../../shared/components";
-
-const MODES = ["spot", "margin", "perp"];
-
-const tradesIn = (mode) => (instrument) => modesOf(instrument).includes(mode);
+import { isOnOffer } from "../../markets";
 
 const volumeOf = ({ symbol }) =>
   parseUnits(peekTicker(symbol)?.volume24h ?? "0");
@@ -23,13 +20,19 @@ export function useTradeMarket() {
   const { symbol, mode: chosenMode, selectMarket } = useSelectedMarket();
   const query = useInstruments();
 
-  const instruments = query.data ?? [];
+  const instruments = (query.data ?? []).filter(
+    (each) => modesOf(each).length > 0,
+  );
+  const offered = instruments.filter(isOnOffer);
+  const offeredIn = (mode) => offered.filter((each) => tradesIn(each, mode));
+
+  // A market that closes under the form stays, to say so.
   const instrument =
-    instruments.find((listed) => listed.symbol === symbol) ?? instruments[0];
-  const ownModes = instrument ? modesOf(instrument) : MODES;
+    instruments.find((listed) => listed.symbol === symbol) ?? offered[0];
+  const ownModes = instrument ? modesOf(instrument) : MODE_NAMES;
 
   function changeMode(mode) {
-    const candidates = instruments.filter(tradesIn(mode));
+    const candidates = ownModes.includes(mode) ? [instrument] : offeredIn(mode);
     const next =
       candidates.find(({ base }) => base === instrument.base) ??
       mostTraded(candidates);
@@ -50,7 +53,9 @@ export function useTradeMarket() {
     query,
     instrument,
     mode: ownModes.includes(chosenMode) ? chosenMode : ownModes[0],
-    modes: MODES.filter((mode) => instruments.some(tradesIn(mode))),
+    modes: MODE_NAMES.filter(
+      (mode) => ownModes.includes(mode) || offeredIn(mode).length > 0,
+    ),
     changeMode,
     changeSymbol: (chosen) => selectMarket({ symbol: chosen }),
   };

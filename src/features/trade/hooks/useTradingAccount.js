@@ -1,15 +1,24 @@
 import { holdAsset } from "@tare/rules";
+import { useMemo } from "react";
 
 import { availableIn } from "../../../helpers/amounts";
 import {
   useActiveSubaccount,
   useBalances,
   useExchange,
+  useOpenOrdersIn,
   useOpenPositions,
   useStake,
   useSubaccounts,
 } from "../../../hooks";
-import { toRulesPosition } from "../helpers/rulesInput";
+import { toRulesOrder, toRulesPosition } from "../helpers/rulesInput";
+
+/** The rules' `openOrders`. */
+export function useOwnOrders({ symbol }) {
+  const orders = useOpenOrdersIn(symbol);
+
+  return useMemo(() => orders.map(toRulesOrder), [orders]);
+}
 
 /** What the active subaccount brings to an order in this market and mode. */
 export function useTradingAccount(instrument, mode) {
@@ -19,6 +28,7 @@ export function useTradingAccount(instrument, mode) {
   const stake = useStake();
   const balances = useBalances(subaccountId);
   const positions = useOpenPositions(subaccountId);
+  const openOrders = useOwnOrders(instrument);
 
   const missing = [subaccounts, stake, balances, positions].filter(
     ({ data }) => data === undefined,
@@ -39,6 +49,7 @@ export function useTradingAccount(instrument, mode) {
       available: availableIn(balances.data ?? [], asset),
       tier: tier ?? tierAt(0),
       position: position ? toRulesPosition(position) : null,
+      openOrders,
     };
   }
 

@@ -1,7 +1,7 @@
 import { previewOrder } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { useTradingBlock } from "../../../hooks";
+import { useMask, useTradingBlock } from "../../../hooks";
 import { CODE_FIELD } from "../../../services";
 import { Notice, Sheet } from "../../../shared/components";
 import {
@@ -11,7 +11,8 @@ import {
 } from "../../../shared/status";
 import { OrderReview } from "../components/OrderReview";
 import { TradeCodeStep } from "../components/TradeCodeStep";
-import { boundsOf } from "../helpers/draft";
+import { boundsOf, isPricedFromBook } from "../helpers/draft";
+import { wordRefusal } from "../helpers/orderWords";
 import { useLiveMarket } from "../hooks/useRulesMarket";
 import { useTradeCode } from "../hooks/useTradeCode";
 
@@ -20,9 +21,10 @@ const Footer = ({ submission: { shown, write, visible, confirm, close } }) => {
   const { t } = useTranslation("trade");
   const { request, preview, instrument, funds } = shown;
 
+  const mask = useMask();
   const code = useTradeCode(write, visible);
   const block = useTradingBlock(instrument.symbol, {
-    needsBook: request.type === "market",
+    needsBook: isPricedFromBook(request),
   });
   const { refusal } = previewOrder(
     { ...request, ...boundsOf(request, preview) },
@@ -32,7 +34,9 @@ const Footer = ({ submission: { shown, write, visible, confirm, close } }) => {
 
   return (
     <>
-      {write.canSubmit && <Notice tone="error" message={refusal?.reason} />}
+      {write.canSubmit && (
+        <Notice tone="error" message={wordRefusal(refusal, mask)} />
+      )}
       <WriteStatus write={write} ownFields={[CODE_FIELD]} />
       {!write.isChecking && !write.canRetry && (
         <>

@@ -4,10 +4,15 @@ import { View } from "react-native";
 import { formatPrice } from "../../../helpers/formatNumber";
 import { marketName } from "../../../helpers/marketName";
 import { CODE_FIELD } from "../../../services";
-import { AmountField, Sheet, ValueRow } from "../../../shared/components";
+import {
+  AmountField,
+  Notice,
+  Sheet,
+  ValueRow,
+} from "../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../shared/status";
+import { PriceRows } from "../components/orders/PriceRows";
 import { TradeCodeStep } from "../components/TradeCodeStep";
-import { priceTerms } from "../helpers/orderWords";
 import { useStopEdit } from "../hooks/useStopEdit";
 
 /** Changes a waiting stop's trigger, or a trailing stop's trail. */
@@ -20,6 +25,7 @@ export const EditStopSheet = (props) => {
   const footer = (
     <>
       <WriteStatus write={write} ownFields={[field, CODE_FIELD]} />
+      <Notice tone="warning" message={edit.warning} />
       <WriteButton
         write={write}
         label={t("editStop.save")}
@@ -46,9 +52,7 @@ export const EditStopSheet = (props) => {
           label={t(`editStop.watched.${order.mode}`)}
           value={formatPrice(edit.watchedPrice, instrument)}
         />
-        {priceTerms(order, instrument).map(({ name, value }) => (
-          <ValueRow key={name} label={t(`terms.${name}`)} value={value} />
-        ))}
+        <PriceRows order={order} instrument={instrument} />
       </View>
 
       <AmountField
@@ -57,10 +61,11 @@ export const EditStopSheet = (props) => {
         value={edit.text}
         error={edit.error}
         hint={
-          isTrailing &&
-          t(`trailHint.${order.side}`, {
-            watched: t(`watchedPrice.${order.mode}`),
-          })
+          isTrailing
+            ? t(`trailHint.${order.side}`, {
+                watched: t(`watchedPrice.${order.mode}`),
+              })
+            : edit.note
         }
         onChangeText={edit.changeText}
       />

@@ -1,4 +1,4 @@
-import { MAINTENANCE_MARGIN_RATE, marginFor, ONE } from "@tare/rules";
+import { MAINTENANCE_MARGIN_RATE, marginFor, MODES, ONE } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -91,7 +91,7 @@ export const LeverageSheet = ({
           label={t("leverage.marginShare")}
           value={formatShare(marginShare)}
         />
-        {mode === "margin" && (
+        {MODES[mode].borrows && (
           <ValueRow
             label={t("leverage.interest")}
             value={formatRate(settings?.hourlyInterestRate)}

@@ -14,6 +14,7 @@ import {
   Text,
 } from "../../../../shared/components";
 import { gutter, useIsShortPhone } from "../../../../theme";
+import { isOnOffer } from "../../helpers/marketStatus";
 import { MOST_TRADED_FIRST, sortMarkets } from "../../helpers/sortMarkets";
 import { useSetFavourites } from "../../hooks/useSetFavourites";
 import { TickerText } from "../ticker/TickerText";
@@ -24,7 +25,9 @@ function useMostTraded(count) {
   const tickers = useAllTickers();
 
   const [mostTraded] = useState(() => {
-    const spot = instruments.filter(({ type }) => type === "spot");
+    const spot = instruments
+      .filter(isOnOffer)
+      .filter(({ type }) => type === "spot");
     return sortMarkets(spot, tickers, MOST_TRADED_FIRST);
   });
   return mostTraded.slice(0, count);

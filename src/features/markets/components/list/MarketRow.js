@@ -6,6 +6,7 @@ import { formatCompact, formatPrice } from "../../../../helpers/formatNumber";
 import { useArePricesStale } from "../../../../hooks";
 import { CoinIcon, Row, Text, Touchable } from "../../../../shared/components";
 import { gutter, useIsCramped } from "../../../../theme";
+import { describeStatus } from "../../helpers/marketStatus";
 import { FavouriteStar } from "../FavouriteStar";
 import { LiveChange } from "../ticker/LiveChange";
 import { TickerText } from "../ticker/TickerText";
@@ -14,9 +15,9 @@ export const MarketRow = memo(({ instrument, assetName, onPress }) => {
   const { t } = useTranslation("markets");
   const isCramped = useIsCramped();
   const isStale = useArePricesStale();
-  const { symbol, type, base, quote, status } = instrument;
-  const isHalted = status === "halted";
-  const note = isHalted ? t("list.paused") : assetName;
+  const { symbol, type, base, quote } = instrument;
+  const status = describeStatus(instrument);
+  const note = status?.label ?? assetName;
 
   return (
     <Row gap={0} style={styles.row}>
@@ -34,8 +35,8 @@ export const MarketRow = memo(({ instrument, assetName, onPress }) => {
           </Text>
           <Text
             variant="caption"
-            color={isHalted ? "warningText" : "muted"}
-            numberOfLines={1}
+            color={status ? "warningText" : "muted"}
+            numberOfLines={status ? undefined : 1}
           >
             {type === "perp" ? t("list.perp", { note }) : note}
           </Text>

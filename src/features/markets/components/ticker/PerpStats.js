@@ -4,9 +4,10 @@ import { StyleSheet } from "react-native";
 
 import { formatRounded } from "../../../../helpers/formatNumber";
 import { formatCountdown } from "../../../../helpers/formatTime";
-import { useSecondsUntil, useTicker } from "../../../../hooks";
+import { useIsIndexStale, useSecondsUntil, useTicker } from "../../../../hooks";
 import { Row } from "../../../../shared/components";
 import { radius, useTheme } from "../../../../theme";
+import { isOnOffer } from "../../helpers/marketStatus";
 import { Stat } from "./Stat";
 
 const Funding = ({ instrument }) => {
@@ -41,13 +42,19 @@ const Funding = ({ instrument }) => {
 export const PerpStats = ({ instrument }) => {
   const { t } = useTranslation("markets");
   const { colors } = useTheme();
+  const isStale = useIsIndexStale(instrument.symbol);
+  if (!isOnOffer(instrument)) return null;
 
   return (
     <Row spread style={[styles.strip, { backgroundColor: colors.card }]}>
-      <Stat instrument={instrument} label={t("stats.mark")} field="markPrice" />
       <Stat
         instrument={instrument}
-        label={t("stats.index")}
+        label={t(isStale ? "stats.staleMark" : "stats.mark")}
+        field="markPrice"
+      />
+      <Stat
+        instrument={instrument}
+        label={t(isStale ? "stats.staleIndex" : "stats.index")}
         field="indexPrice"
       />
       <Funding instrument={instrument} />

@@ -9,6 +9,7 @@ import {
 import { useMask } from "../../../../hooks";
 import { formatDateTime } from "../../../../helpers/formatTime";
 import { Figure, FigureRow, Notice, Text } from "../../../../shared/components";
+import { isAfterEnd } from "../../../markets";
 import { netPnl } from "../../helpers/figures";
 import { formatPnl } from "../../helpers/format";
 import { openReceipt } from "../../helpers/links";
@@ -36,7 +37,7 @@ export const ClosedPositionRow = ({ item: position, instrument }) => {
       <FigureRow>
         <Figure
           label={t("figures.size", { unit: instrument.base })}
-          value={formatQuantity(position.closedSize, instrument)}
+          value={mask(formatQuantity(position.closedSize, instrument))}
         />
         <Figure
           label={t("figures.entry")}
@@ -63,6 +64,14 @@ export const ClosedPositionRow = ({ item: position, instrument }) => {
           closed: formatDateTime(position.updatedAt),
         })}
       </Text>
+      {position.status === "closed" &&
+        isAfterEnd(position.updatedAt, instrument) && (
+          <Notice
+            message={t("closed.settled", {
+              price: formatPrice(instrument.settlementPrice, instrument),
+            })}
+          />
+        )}
       {position.status === "liquidated" && (
         <Notice
           tone="error"

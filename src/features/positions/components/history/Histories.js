@@ -37,7 +37,7 @@ const History = ({ name, ...list }) => {
   );
 };
 
-export const PastPositions = ({ subaccountId }) => (
+const PastPositions = ({ subaccountId }) => (
   <History
     name="closed"
     renderItem={renderClosedPosition}
@@ -45,7 +45,7 @@ export const PastPositions = ({ subaccountId }) => (
   />
 );
 
-export const PastOrders = ({ subaccountId }) => (
+const PastOrders = ({ subaccountId }) => (
   <History
     name="orders"
     renderItem={renderOrder}
@@ -53,10 +53,17 @@ export const PastOrders = ({ subaccountId }) => (
   />
 );
 
-export const PastTrades = ({ subaccountId }) => (
+const PastTrades = ({ subaccountId }) => (
   <History
     name="trades"
     renderItem={renderTrade}
     query={useFills(subaccountId)}
   />
 );
+
+/** A subaccount's histories, by the names of their tabs. */
+export const HISTORIES = {
+  closed: PastPositions,
+  orders: PastOrders,
+  trades: PastTrades,
+};

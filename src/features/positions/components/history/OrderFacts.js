@@ -1,9 +1,11 @@
+import { isOpenOrder } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatAmount, formatPrice } from "../../../../helpers/formatNumber";
 import { formatExactTime } from "../../../../helpers/formatTime";
 import { marketName } from "../../../../helpers/marketName";
+import { useMask } from "../../../../hooks";
 import {
   CoinIcon,
   CopyButton,
@@ -13,13 +15,14 @@ import {
   Text,
   ValueRow,
 } from "../../../../shared/components";
-import { OrderTags, priceTerms } from "../../../trade";
+import { useSubaccountName } from "../../../../shared/subaccounts";
+import { endReason, OrderTags, priceTerms } from "../../../trade";
 import { openReceipt } from "../../helpers/links";
-import { hasEnded, isForced, outcomeTag } from "../../helpers/orderOutcome";
+import { isForced, outcomeTag } from "../../helpers/orderOutcome";
 
 const Explanation = ({ order }) => {
   const { t } = useTranslation("positions");
-  const { origin, status, reason, positionId } = order;
+  const { origin, status, positionId } = order;
 
   if (isForced(order)) {
     const receipt = origin === "liquidation" && {
@@ -39,33 +42,47 @@ const Explanation = ({ order }) => {
   return (
     <Notice
       tone={status === "rejected" ? "error" : "info"}
-      message={reason ?? ownCancel}
+      message={endReason(order) ?? ownCancel}
     />
   );
 };
 
 const Amounts = ({ order, instrument }) => {
   const { t } = useTranslation("positions");
+  const mask = useMask();
   const { base, quote } = instrument;
+  const owned = (amount, asset) => mask(formatAmount(amount, { asset }));
 
   // A trailing stop's trigger no longer moves once the order has ended.
   const labelOf = (term) =>
     t(
-      `trade:terms.${term === "currentTrigger" && hasEnded(order) ? "trigger" : term}`,
+      `trade:terms.${term === "currentTrigger" && !isOpenOrder(order) ? "trigger" : term}`,
     );
 
   return (
     <View>
       <ValueRow
         label={labelOf("quantity")}
-        value={formatAmount(order.quantity, { asset: base })}
+        value={owned(order.quantity, base)}
       />
+      {order.originalQuantity && (
+        <ValueRow
+          label={t("order.originalQuantity")}
+          value={owned(order.originalQuantity, base)}
+        />
+      )}
       {priceTerms(order, instrument).map(({ name, value }) => (
         <ValueRow key={name} label={labelOf(name)} value={value} />
       ))}
+      {order.worstPrice && !isForced(order) && (
+        <ValueRow
+          label={t(`trade:confirm.priceLimit.${order.side}`)}
+          value={formatPrice(order.worstPrice, instrument)}
+        />
+      )}
       <ValueRow
         label={labelOf("filled")}
-        value={formatAmount(order.filledQty, { asset: base })}
+        value={owned(order.filledQty, base)}
       />
 
       {order.averagePrice !== null && (
@@ -74,10 +91,7 @@ const Amounts = ({ order, instrument }) => {
             label={t("order.averagePrice")}
             value={formatPrice(order.averagePrice, instrument)}
           />
-          <ValueRow
-            label={t("order.fee")}
-            value={formatAmount(order.fee, { asset: quote })}
-          />
+          <ValueRow label={t("order.fee")} value={owned(order.fee, quote)} />
         </>
       )}
     </View>
@@ -86,9 +100,14 @@ const Amounts = ({ order, instrument }) => {
 
 const Record = ({ order }) => {
   const { t } = useTranslation("positions");
+  const nameOf = useSubaccountName();
 
   return (
     <View>
+      <ValueRow
+        label={t("common:subaccount.label")}
+        value={nameOf(order.subaccountId)}
+      />
       <ValueRow
         label={t("order.placed")}
         value={formatExactTime(order.createdAt)}
@@ -99,7 +118,7 @@ const Record = ({ order }) => {
           value={formatExactTime(order.triggeredAt)}
         />
       )}
-      {hasEnded(order) && (
+      {!isOpenOrder(order) && (
         <ValueRow
           label={t("order.ended")}
           value={formatExactTime(order.updatedAt)}

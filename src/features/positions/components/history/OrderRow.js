@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { formatPrice, formatQuantity } from "../../../../helpers/formatNumber";
+import { useMask } from "../../../../hooks";
 import { Figure, FigureRow, Tag } from "../../../../shared/components";
 import { OrderTags } from "../../../trade";
 import { openOrder } from "../../helpers/links";
@@ -10,6 +11,7 @@ import { RowHead } from "./RowHead";
 
 export const OrderRow = ({ item: order, instrument }) => {
   const { t } = useTranslation("positions");
+  const mask = useMask();
   const { averagePrice, price, triggerPrice } = order;
 
   function mainPrice() {
@@ -25,7 +27,7 @@ export const OrderRow = ({ item: order, instrument }) => {
     <Entry onPress={() => openOrder(order.id)}>
       <RowHead
         symbol={order.symbol}
-        time={order.createdAt}
+        time={order.updatedAt}
         right={<Tag {...outcomeTag(order)} />}
       >
         <OrderTags order={order} />
@@ -34,11 +36,11 @@ export const OrderRow = ({ item: order, instrument }) => {
       <FigureRow>
         <Figure
           label={t("figures.quantity", { unit: instrument.base })}
-          value={formatQuantity(order.quantity, instrument)}
+          value={mask(formatQuantity(order.quantity, instrument))}
         />
         <Figure
           label={t("trade:terms.filled")}
-          value={formatQuantity(order.filledQty, instrument)}
+          value={mask(formatQuantity(order.filledQty, instrument))}
         />
         <Figure
           label={label}

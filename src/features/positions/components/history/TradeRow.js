@@ -44,7 +44,7 @@ const Result = ({ fill: { realizedPnl, rebate } }) => {
     rebate !== "0" && (
       <Text variant="label" weight="semibold" color="goldText">
         {t("fill.rebate", {
-          amount: formatCharge(parseUnits(rebate), { signed: true }),
+          amount: mask(formatCharge(parseUnits(rebate), { signed: true })),
         })}
       </Text>
     )
@@ -53,6 +53,7 @@ const Result = ({ fill: { realizedPnl, rebate } }) => {
 
 export const TradeRow = ({ item: fill, instrument }) => {
   const { t } = useTranslation("positions");
+  const mask = useMask();
 
   return (
     <Entry onPress={() => openOrder(fill.orderId)}>
@@ -74,7 +75,7 @@ export const TradeRow = ({ item: fill, instrument }) => {
       <FigureRow>
         <Figure
           label={t("figures.quantity", { unit: instrument.base })}
-          value={formatQuantity(fill.qty, instrument)}
+          value={mask(formatQuantity(fill.qty, instrument))}
         />
         <Figure
           label={t("trade:terms.price")}
@@ -82,7 +83,7 @@ export const TradeRow = ({ item: fill, instrument }) => {
         />
         <Figure
           label={t("fill.feeIn", { unit: fill.feeAsset })}
-          value={formatCharge(parseUnits(fill.fee))}
+          value={mask(formatCharge(parseUnits(fill.fee)))}
           align="right"
         />
       </FigureRow>

@@ -13,9 +13,11 @@ import {
   Button,
   Figure,
   FigureRow,
+  Notice,
   Row,
   Touchable,
 } from "../../../../shared/components";
+import { describeStatus } from "../../../markets";
 import { formatLiquidation } from "../../helpers/format";
 import { CarryFigure } from "../CostFigures";
 import { Entry } from "../Entry";
@@ -91,13 +93,17 @@ export const OpenPosition = memo(({ position, onOpenSheet }) => (
           <Touchable
             role="link"
             onPress={() =>
-              openScreen(ROUTES.MARKET_DETAIL, { symbol: position.symbol })
+              openScreen(ROUTES.MARKET_DETAIL, {
+                symbol: position.symbol,
+                mode: position.mode,
+              })
             }
           >
             <PositionTitle position={position} instrument={instrument} />
           </Touchable>
           <LivePnl position={position} />
         </TitleRow>
+        <Notice {...describeStatus(instrument)} />
 
         <Figures position={position} instrument={instrument} />
         {position.liquidationPrice !== null && (

@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatAmount } from "../../../../helpers/formatNumber";
+import { useMask } from "../../../../hooks";
 import {
   Divider,
   Section,
   ValueCard,
   ValueRow,
 } from "../../../../shared/components";
-
-const inCollateral = (amount) => formatAmount(amount, { asset: COLLATERAL });
 
 function insuranceRole(toInsurance) {
   if (toInsurance === 0n) return "even";
@@ -20,6 +19,10 @@ function insuranceRole(toInsurance) {
 /** Shows every digit, so that the lines add up to the margin exactly. */
 export const MarginSplit = ({ receipt }) => {
   const { t } = useTranslation("positions", { keyPrefix: "receipt.margin" });
+  const mask = useMask();
+  const inCollateral = (amount) =>
+    mask(formatAmount(amount, { asset: COLLATERAL }));
+
   const toInsurance = parseUnits(receipt.toInsurance);
   const role = insuranceRole(toInsurance);
   const wasTakenOver = receipt.takenOverSize !== "0";

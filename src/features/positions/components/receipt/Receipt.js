@@ -7,14 +7,17 @@ import {
   formatQuote,
 } from "../../../../helpers/formatNumber";
 import { formatExactTime, formatTime } from "../../../../helpers/formatTime";
+import { useMask } from "../../../../hooks";
 import { Card, Section, Text, ValueRow } from "../../../../shared/components";
+import { isAfterEnd } from "../../../markets";
 import { FillLine } from "../FillLine";
 import { PositionTitle } from "../PositionTitle";
 import { MarginSplit } from "./MarginSplit";
 
 const Loss = ({ receipt, instrument }) => {
   const { t } = useTranslation("positions");
-  const lost = formatQuote(receipt.margin, instrument);
+  const mask = useMask();
+  const lost = mask(formatQuote(receipt.margin, instrument));
 
   return (
     <Card variant="filled" gap={12}>
@@ -39,6 +42,7 @@ const Loss = ({ receipt, instrument }) => {
 
 const Cause = ({ receipt, instrument }) => {
   const { t } = useTranslation("positions");
+  const mask = useMask();
 
   return (
     <Section
@@ -51,7 +55,7 @@ const Cause = ({ receipt, instrument }) => {
       />
       <ValueRow
         label={t("receipt.cause.size")}
-        value={formatAmount(receipt.size, { asset: instrument.base })}
+        value={mask(formatAmount(receipt.size, { asset: instrument.base }))}
       />
       <ValueRow
         label={t("figures.entry")}
@@ -71,9 +75,12 @@ const Cause = ({ receipt, instrument }) => {
 
 const PriceSources = ({ receipt, instrument }) => {
   const { t } = useTranslation("positions", { keyPrefix: "receipt.prices" });
+  const source = isAfterEnd(receipt.createdAt, instrument)
+    ? "settlement"
+    : receipt.mode;
 
   return (
-    <Section title={t("title")} explanation={t(receipt.mode)}>
+    <Section title={t("title")} explanation={t(source)}>
       <ValueRow
         label={t("index")}
         value={formatPrice(receipt.indexPrice, instrument)}
@@ -94,6 +101,7 @@ const PriceSources = ({ receipt, instrument }) => {
 
 const Closing = ({ receipt: { fills, takenOverSize }, instrument }) => {
   const { t } = useTranslation("positions", { keyPrefix: "receipt.closing" });
+  const mask = useMask();
   const hasFill = (kind) => fills.some(({ liquidity }) => liquidity === kind);
 
   const sentences = [
@@ -102,7 +110,7 @@ const Closing = ({ receipt: { fills, takenOverSize }, instrument }) => {
     hasFill("deleverage") && t("deleverage"),
     takenOverSize !== "0" &&
       t("takeover", {
-        size: formatAmount(takenOverSize, { asset: instrument.base }),
+        size: mask(formatAmount(takenOverSize, { asset: instrument.base })),
       }),
   ];
 

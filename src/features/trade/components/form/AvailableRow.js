@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import {
-  formatAmount,
+  formatBrief,
   formatQuote,
   UNKNOWN,
 } from "../../../../helpers/formatNumber";
@@ -24,7 +24,7 @@ function formatAvailable({ account, funds: { asset, available }, instrument }) {
 
   return asset === instrument.quote
     ? formatQuote(toCents(available), instrument)
-    : formatAmount(available, { asset });
+    : formatBrief(available, { asset });
 }
 
 /** The balance that the order would spend. A tap offers the ways to add to it. */

@@ -1,11 +1,14 @@
+import { isStopType } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Slider, Text } from "../../../../shared/components";
 import { radius, TOUCH_TARGET, useTheme } from "../../../../theme";
+import { isPricedFromBook, priceFields, takes } from "../../helpers/draft";
+import { useFormPreview } from "../../hooks/useFormPreview";
 import { AvailableRow } from "./AvailableRow";
+import { EstimateRows } from "./EstimateRows";
 import { FeeLine } from "./FeeLine";
-import { OrderEstimates } from "./OrderEstimates";
 import { OrderOptions } from "./OrderOptions";
 import { SideSwitch } from "./SideSwitch";
 import { StepperField } from "./StepperField";
@@ -15,11 +18,12 @@ const PERCENT_MARKS = [0, 25, 50, 75, 100];
 
 const DraftField = ({ form, field, ...fieldProps }) => {
   const { t } = useTranslation("trade");
+  const { base, quote } = form.instrument;
 
   return (
     <StepperField
       name={t(`fields.${field}`)}
-      unit={form.instrument.quote}
+      unit={{ quantity: base, trailDelta: "%" }[field] ?? quote}
       value={form.draft[field]}
       isRefused={form.submission.refusal?.field === field}
       onChangeText={(text) => form.edit({ [field]: text })}
@@ -46,36 +50,44 @@ const PriceFields = ({ form }) => {
   const { t } = useTranslation("trade");
   const { type, side } = form.draft;
 
-  if (type === "market") return <BestPrice />;
-  if (type === "limit") return <DraftField form={form} field="price" />;
+  if (isPricedFromBook({ type })) return <BestPrice />;
 
-  const isTrailing = type === "trailing_stop";
   const watched = t(`watchedPrice.${form.mode}`);
 
   return (
     <>
-      {isTrailing ? (
-        <DraftField form={form} field="trailDelta" unit="%" />
-      ) : (
-        <>
-          <DraftField form={form} field="triggerPrice" />
-          <DraftField
-            form={form}
-            field="stopLimitPrice"
-            placeholder={t("types.market.name")}
-          />
-        </>
+      {priceFields(type).map(({ field, isOptional }) => (
+        <DraftField
+          key={field}
+          form={form}
+          field={field}
+          placeholder={isOptional ? t("types.market.name") : undefined}
+        />
+      ))}
+      {isStopType(type) && (
+        <Text variant="micro" weight="regular" color="muted">
+          {t(
+            takes(type, "trailDelta") ? `trailHint.${side}` : "form.stopHint",
+            { watched },
+          )}
+        </Text>
       )}
-      <Text variant="micro" weight="regular" color="muted">
-        {t(isTrailing ? `trailHint.${side}` : "form.stopHint", { watched })}
-      </Text>
     </>
   );
 };
 
+const OrderEstimates = ({ form }) => (
+  <EstimateRows
+    small
+    order={form.terms}
+    preview={useFormPreview(form)}
+    instrument={form.instrument}
+  />
+);
+
 export const OrderForm = ({ form, button }) => {
   const { t } = useTranslation("trade");
-  const { instrument, mode, draft, account, edit } = form;
+  const { mode, draft, account, edit } = form;
 
   return (
     <>
@@ -89,7 +101,7 @@ export const OrderForm = ({ form, button }) => {
         <PriceFields form={form} />
 
         <View>
-          <DraftField form={form} field="quantity" unit={instrument.base} />
+          <DraftField form={form} field="quantity" />
           <Slider
             label={t("form.percent")}
             value={draft.percent}

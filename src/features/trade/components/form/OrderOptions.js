@@ -1,3 +1,4 @@
+import { MODES, TIMES_IN_FORCE } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -9,14 +10,13 @@ import {
 } from "../../../../shared/components";
 import { takesTimeInForce } from "../../helpers/draft";
 
-const TIMES_IN_FORCE = ["gtc", "post_only", "ioc"];
-
 /** Reduce-only and time in force, each where the order can have it. */
 export const OrderOptions = ({ form: { mode, draft, edit } }) => {
   const { t } = useTranslation("trade");
-  if (mode === "spot" && !takesTimeInForce(draft)) return null;
+  const { hasPositions } = MODES[mode];
+  if (!hasPositions && !takesTimeInForce(draft)) return null;
 
-  const options = TIMES_IN_FORCE.map((value) => ({
+  const options = Object.keys(TIMES_IN_FORCE).map((value) => ({
     value,
     label: t(`timeInForce.${value}.name`),
     shortLabel: t(`timeInForce.${value}.short`),
@@ -25,7 +25,7 @@ export const OrderOptions = ({ form: { mode, draft, edit } }) => {
 
   return (
     <Row spread gap={4} style={styles.row}>
-      {mode === "spot" ? (
+      {!hasPositions ? (
         <Text variant="caption" color="muted">
           {t("form.timeInForce")}
         </Text>

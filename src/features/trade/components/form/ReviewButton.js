@@ -1,36 +1,65 @@
+import { isReduceOnly, statusOf } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { useTradingBlock } from "../../../../hooks";
+import { positiveUnits } from "../../../../helpers/amounts";
+import { formatAmount, formatQuote } from "../../../../helpers/formatNumber";
+import { useMask, useTradingBlock } from "../../../../hooks";
 import { FieldError } from "../../../../shared/components";
 import { AwaitedPrices, WriteButton } from "../../../../shared/status";
+import { isPricedFromBook, zeroField } from "../../helpers/draft";
 import { hasFigures } from "../../helpers/estimates";
-import { sideName } from "../../helpers/orderWords";
+import { sideName, wordRefusal } from "../../helpers/orderWords";
+import { smallestOrder } from "../../helpers/sizing";
 import { useFormPreview } from "../../hooks/useFormPreview";
 
-// Each of these has a notice of its own above the form.
-const TOLD_ABOVE = ["market_halted", "index_stale"];
+/** Why the order cannot go as it is typed, unless a notice above the form says so. */
+const Problem = ({ form, refusal }) => {
+  const { t } = useTranslation("trade");
+  const mask = useMask();
+  const { instrument, draft, terms, peekMarket } = form;
+
+  function findProblem() {
+    const zero = zeroField(draft);
+    if (zero) return t("problems.zero", { name: t(`fields.${zero}`) });
+
+    const least = smallestOrder(terms, peekMarket());
+    const comesToNothing =
+      draft.quantity === "" && positiveUnits(draft.total) < least.total;
+    if (comesToNothing || refusal?.code === "below_min_notional") {
+      return t("problems.tooSmall", {
+        quantity: formatAmount(least.quantity, { asset: instrument.base }),
+        total: formatQuote(least.total, instrument),
+      });
+    }
+
+    const toldAbove = [statusOf(instrument).refusesAll, "index_stale"];
+    return toldAbove.includes(refusal?.code)
+      ? undefined
+      : wordRefusal(refusal, mask);
+  }
+
+  return <FieldError message={findProblem()} />;
+};
 
 /** Goes on to the confirm sheet, or says why the order would be refused. */
 export const ReviewButton = ({ form }) => {
   const { t } = useTranslation("trade");
-  const { instrument, mode, draft, submission } = form;
+  const { instrument, terms, funds, submission } = form;
   const preview = useFormPreview(form);
   const block = useTradingBlock(instrument.symbol, {
-    needsBook: draft.type === "market",
+    needsBook: isPricedFromBook(terms),
   });
-  const refusal = submission.refusal ?? preview?.refusal;
+  const reduceOnly = isReduceOnly(terms, funds.position);
 
   return (
     <>
-      {refusal && !TOLD_ABOVE.includes(refusal.code) && (
-        <FieldError message={refusal.reason} />
-      )}
+      <Problem form={form} refusal={submission.refusal ?? preview?.refusal} />
       {form.request && <AwaitedPrices block={block} />}
       <WriteButton
         write={submission.write}
-        variant={draft.side}
+        variant={terms.side}
         label={t("form.submit", {
-          side: sideName({ mode, side: draft.side }),
+          side: sideName({ ...terms, reduceOnly }),
           base: instrument.base,
         })}
         disabled={!hasFigures(preview) || block !== null}

@@ -1,4 +1,4 @@
-import { maxLeverage } from "@tare/rules";
+import { maxLeverage, MODES, ORDER_TYPES } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -52,11 +52,18 @@ const LeveragePicker = ({ form }) => {
 export const TypeRow = ({ form }) => {
   const { t } = useTranslation("trade");
 
-  const options = Object.entries(TYPE_ICONS).map(([value, icon]) => ({
+  const options = Object.keys(ORDER_TYPES).map((value) => ({
     value,
     label: t(`types.${value}.name`),
     description: t(`types.${value}.explanation`),
-    left: <IconDisc icon={icon} size={34} fill="primary" color="onPrimary" />,
+    left: (
+      <IconDisc
+        icon={TYPE_ICONS[value]}
+        size={34}
+        fill="primary"
+        color="onPrimary"
+      />
+    ),
   }));
 
   return (
@@ -68,7 +75,7 @@ export const TypeRow = ({ form }) => {
         onChange={(type) => form.edit({ type })}
         style={styles.type}
       />
-      {form.mode !== "spot" && <LeveragePicker form={form} />}
+      {MODES[form.mode].hasPositions && <LeveragePicker form={form} />}
     </Row>
   );
 };

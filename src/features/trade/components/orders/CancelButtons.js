@@ -1,3 +1,4 @@
+import { parseUnits } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,7 +9,7 @@ import { queryKeys } from "../../../../services";
 import { Button, Dialog, showToast } from "../../../../shared/components";
 import { WriteStatus } from "../../../../shared/status";
 import { cancelAllOrders, cancelOrder } from "../../api";
-import { sideName } from "../../helpers/orderWords";
+import { priceTerms, sideName } from "../../helpers/orderWords";
 
 /** A button that asks first. `kind` names its texts, and `id` is what `send` cancels. */
 const CancelButton = ({ kind, id, send, message, variant }) => {
@@ -59,11 +60,21 @@ const CancelButton = ({ kind, id, send, message, variant }) => {
 
 export const CancelOrderButton = ({ order, instrument }) => {
   const { t } = useTranslation("trade");
-  const message = t("cancelOne.message", {
-    side: sideName(order),
-    quantity: formatAmount(order.quantity, { asset: instrument.base }),
-    market: marketName(order.symbol),
-  });
+  const inBase = (units) => formatAmount(units, { asset: instrument.base });
+  const filled = parseUnits(order.filledQty);
+
+  const message = t(
+    filled > 0n ? "cancelOne.partlyFilled" : "cancelOne.message",
+    {
+      side: sideName(order),
+      quantity: inBase(parseUnits(order.quantity) - filled),
+      filled: inBase(filled),
+      market: marketName(order.symbol),
+      prices: priceTerms(order, instrument)
+        .map(({ name, value }) => `${t(`terms.${name}`)}: ${value}`)
+        .join(" · "),
+    },
+  );
 
   return (
     <CancelButton

@@ -1,4 +1,3 @@
-import { isStopType } from "@tare/rules";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,7 +5,12 @@ import { StyleSheet, View } from "react-native";
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { formatDateTime } from "../../../../helpers/formatTime";
 import { marketName } from "../../../../helpers/marketName";
-import { useInstrument, useIsOnline, useSheetOpener } from "../../../../hooks";
+import {
+  useInstrument,
+  useIsOnline,
+  useMask,
+  useSheetOpener,
+} from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import {
   Button,
@@ -19,13 +23,11 @@ import {
   Touchable,
 } from "../../../../shared/components";
 import { priceTerms } from "../../helpers/orderWords";
+import { isWaitingStop } from "../../helpers/warnings";
 import { stopEditName } from "../../hooks/useStopEdit";
 import { EditStopSheet } from "../../sheets/EditStopSheet";
 import { CancelOrderButton } from "./CancelButtons";
 import { OrderTags } from "./OrderTags";
-
-const isWaitingStop = ({ type, status }) =>
-  isStopType(type) && status === "new";
 
 const EditStopButton = ({ order, instrument }) => {
   const { t } = useTranslation("trade");
@@ -48,9 +50,10 @@ const EditStopButton = ({ order, instrument }) => {
 
 const Terms = ({ order, instrument }) => {
   const { t } = useTranslation("trade");
+  const mask = useMask();
   const amountOf = (name, amount) => ({
     name,
-    value: formatAmount(amount, { asset: instrument.base }),
+    value: mask(formatAmount(amount, { asset: instrument.base })),
   });
 
   const terms = [

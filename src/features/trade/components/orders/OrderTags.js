@@ -4,12 +4,18 @@ import { StyleSheet } from "react-native";
 
 import { Row, Tag } from "../../../../shared/components";
 import { modeName, orderTypeName, sideName } from "../../helpers/orderWords";
-import { SideTag } from "./SideTag";
+
+export const SideTag = ({ side, label }) => (
+  <Tag
+    label={label}
+    tone={["buy", "long"].includes(side) ? "success" : "error"}
+  />
+);
 
 /** An order's side, type and mode, and whatever sets it apart from a plain one. */
 export const OrderTags = ({ order }) => {
   const { t } = useTranslation("trade");
-  const { side, price, timeInForce, reduceOnly } = order;
+  const { side, price, timeInForce, reduceOnly, stage } = order;
 
   return (
     <Row gap={4} style={styles.tags}>
@@ -20,6 +26,7 @@ export const OrderTags = ({ order }) => {
       {isGiven(price) && timeInForce !== "gtc" && (
         <Tag label={t(`timeInForce.${timeInForce}.short`)} />
       )}
+      {stage && <Tag tone="gold" label={t(`stages.${stage}`)} />}
     </Row>
   );
 };

@@ -1,0 +1,123 @@
+// What must hold on Markets, the chart, Trade and Positions alike.
+
+import { act, render, screen, waitFor } from "@testing-library/react-native";
+
+import { phone } from "../../dev/app/phone";
+import App from "../../src/App";
+import { navigationRef, openScreen, ROUTES } from "../../src/routes";
+import { queryClient, queryKeys } from "../../src/services";
+import { writeStored } from "../../src/services/storage";
+import { selectionChanged, store } from "../../src/store";
+import { POSITION } from "../positions/steps";
+import { choose, tap, type } from "../support/controls";
+import { signIn, waitForCalls, withFakeServer } from "../support/fakeServer";
+
+const symbol = "SPOT_SOL_USDT";
+const PARAMS = { symbol, orderId: "1", positionId: "2" };
+
+const server = withFakeServer();
+
+const loaded = () => waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
+async function visit(route) {
+  await act(async () => openScreen(route, PARAMS));
+  await loaded();
+}
+
+/** With a margin position in SOL. */
+async function openApp(preferences) {
+  server.rewriteAnswers((answer) =>
+    answer.items?.[0] === POSITION
+      ? { ...answer, items: [{ ...POSITION, symbol, mode: "margin" }] }
+      : answer,
+  );
+  await signIn();
+  await writeStored("preferences", { onboardingSeen: true, ...preferences });
+  render(<App />);
+  await waitForCalls(server, "subscribe account", 1);
+  await waitForCalls(server, "subscribe instruments", 1);
+  await loaded();
+}
+
+function setStatus(status) {
+  const instrument = queryClient
+    .getQueryData(queryKeys.instruments())
+    .find((each) => each.symbol === symbol);
+
+  server.emit("instruments", {
+    items: [{ ...instrument, status, delistAt: "2027-01-15T12:00:00.000Z" }],
+  });
+}
+
+test("each screen follows a market's state as it changes", async () => {
+  await openApp();
+  act(() => store.dispatch(selectionChanged({ symbol })));
+
+  for (const [status, label] of Object.entries({
+    halted: "Paused",
+    reopening: "Reopening",
+    closing: /^Closes 15 Jan 2027/,
+  })) {
+    setStatus(status);
+    await screen.findByText(label);
+  }
+  setStatus("delisted");
+  await waitFor(() =>
+    expect(screen.queryByLabelText("Favourite SOL/USDT")).toBeNull(),
+  );
+  await type("Search markets", "sol");
+  await screen.findByText("Closed");
+
+  for (const route of [ROUTES.MARKET_DETAIL, ROUTES.TRADE, ROUTES.POSITIONS]) {
+    await visit(route);
+
+    for (const [status, words] of Object.entries({
+      halted: /^Trading in this market is paused/,
+      reopening: /^This market is reopening/,
+      closing: /^This market closes on 15 Jan 2027/,
+      delisted: /^This market closed on 15 Jan 2027/,
+    })) {
+      setStatus(status);
+      await screen.findByText(words);
+    }
+  }
+});
+
+test("a margin position's chart leads to Trade in Margin, and its tab reopens on Positions", async () => {
+  await openApp();
+  await visit(ROUTES.POSITIONS);
+  await choose("link", /SOL\/USDT/);
+  await screen.findByText("Order book");
+  await tap("Trade");
+
+  await screen.findByRole("tab", { name: "Margin", selected: true });
+  await act(async () => navigationRef.navigate("positions"));
+  expect(navigationRef.getCurrentRoute().name).toBe(ROUTES.POSITIONS);
+});
+
+test("Hide balances covers sizes, fees and results, in notices too, and leaves prices", async () => {
+  await openApp({ hideBalances: true });
+
+  await visit(ROUTES.POSITIONS);
+  await screen.findByLabelText("Interest: ••••");
+  await screen.findByLabelText("Entry price: 100.00");
+
+  await visit(ROUTES.ORDER_DETAIL);
+  await screen.findByLabelText("Quantity: ••••");
+
+  await visit(ROUTES.LIQUIDATION_RECEIPT);
+  await screen.findByLabelText("Margin lost: ••••");
+  expect(screen.queryAllByText(/\d (USDT|SOL)/)).toEqual([]);
+
+  const body = "Bought •••• SOL at 100 on SOL/USDT";
+  server.emit("account", {
+    notices: server.addNotices({
+      kind: "order_filled",
+      topic: "fills",
+      params: { symbol, side: "buy", quantity: "3", averagePrice: "100" },
+    }),
+  });
+  await waitFor(() => expect(JSON.stringify(phone.toasts)).toContain(body));
+  await visit(ROUTES.INBOX);
+  await screen.findByText(body);
+});

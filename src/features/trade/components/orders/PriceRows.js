@@ -1,0 +1,13 @@
+import { useTranslation } from "react-i18next";
+
+import { ValueRow } from "../../../../shared/components";
+import { priceTerms } from "../../helpers/orderWords";
+
+/** A line for each price that an order has. */
+export const PriceRows = ({ order, instrument }) => {
+  const { t } = useTranslation("trade");
+
+  return priceTerms(order, instrument).map(({ name, value }) => (
+    <ValueRow key={name} label={t(`terms.${name}`)} value={value} />
+  ));
+};
