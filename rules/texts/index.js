@@ -70,6 +70,9 @@ const toUnits = (value) => parseUnits(String(value));
 /** What a placeholder may name after its comma, as in `{{needed, amount}}`. */
 const FORMATS = {
   amount: (value, language) => writeNumber(toUnits(value), { language }),
+  // An amount that tells what the reader owns. The app hides it with a `mask` among the params.
+  owned: (value, language, { mask = String }) =>
+    mask(FORMATS.amount(value, language)),
   cents: (value, language) =>
     writeNumber(roundToDecimals(toUnits(value), 2), { language, decimals: 2 }),
   rate: (value, language) =>

@@ -7,9 +7,8 @@ import {
   preferencesChanged,
   selectIsOnline,
   selectionChanged,
+  selectMask,
 } from "../store";
-
-const MASK = "••••";
 
 export const useIsOnline = () => useSelector(selectIsOnline);
 
@@ -31,10 +30,7 @@ export function usePreference(name) {
 }
 
 /** Gives a function that covers a figure while balances are hidden. It is for all that tells what the user owns. */
-export function useMask() {
-  const [hideBalances] = usePreference("hideBalances");
-  return (text) => (hideBalances ? MASK : text);
-}
+export const useMask = () => useSelector(selectMask);
 
 /** The instrument and mode of the Trade tab. */
 export function useSelectedMarket() {

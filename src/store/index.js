@@ -5,6 +5,7 @@ export {
   preferencesChanged,
   selectIsOnline,
   selectionChanged,
+  selectMask,
 } from "./records";
 export {
   selectIsSignedIn,

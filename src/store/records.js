@@ -52,3 +52,9 @@ export function selectIsOnline(state) {
   const { hasNetwork, isReachable, isLive } = state.connection;
   return hasNetwork && (isReachable || isLive);
 }
+
+const cover = () => "••••";
+const leave = (text) => text;
+
+export const selectMask = (state) =>
+  state.preferences.hideBalances ? cover : leave;

@@ -2,7 +2,7 @@ import { isWanted } from "@tare/rules";
 import i18next from "i18next";
 
 import { openScreen, ROUTES } from "../../routes";
-import { store } from "../../store";
+import { selectMask, store } from "../../store";
 import { api } from "../session/api";
 import { reportError } from "../crashReports/reporter";
 import { queryClient } from "../query/queryClient";
@@ -22,7 +22,7 @@ const REMEMBERED_IDS = 2 * CATCH_UP_SIZE;
 const isUrgent = ({ topic }) => ["risk", "security"].includes(topic);
 
 function messageOf(notice, { wasMissed }) {
-  const words = wordNotice(notice);
+  const words = wordNotice(notice, selectMask(store.getState()));
   const subaccounts = queryClient.getQueryData(queryKeys.subaccounts()) ?? [];
   const subaccount = subaccounts.find(
     ({ id }) => id === notice.params.subaccountId,

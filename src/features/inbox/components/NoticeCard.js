@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatDateTime } from "../../../helpers/formatTime";
+import { useMask } from "../../../hooks";
 import { openNotice, wordNotice } from "../../../services";
 import { Card, IconDisc, Row, Tag, Text } from "../../../shared/components";
 import { useSubaccountName } from "../../../shared/subaccounts";
@@ -20,7 +21,7 @@ export const NoticeCard = memo(({ notice }) => {
   const { t } = useTranslation("inbox");
   const { colors } = useTheme();
   const nameOf = useSubaccountName();
-  const { title, body } = wordNotice(notice);
+  const { title, body } = wordNotice(notice, useMask());
   const { subaccountId } = notice.params;
   const subaccount = subaccountId && nameOf(subaccountId);
 
