@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { TRADING_ANSWERS } from "../../dev/fake-server/fixtures/trading";
+import { api } from "../../src/services";
 import { button, choose, tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
 import {
@@ -78,7 +79,7 @@ test("a trailing stop's trigger follows its peak without a word from the socket"
   await screen.findByLabelText("Trailing stop: 2% · ≤ 98.00");
 
   const raised = { ...stop, peakPrice: "110", triggerPrice: "107.8" };
-  server.routes["GET /orders"] = { items: [raised], next: null };
+  jest.spyOn(api, "getAll").mockResolvedValueOnce([raised]);
 
   expect(
     await screen.findByLabelText("Trailing stop: 2% · ≤ 107.80"),
