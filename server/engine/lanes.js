@@ -3,8 +3,11 @@
 /** The lane of all that belongs to no market. A market's lane is named by its symbol. */
 export const HOUSEKEEPING = "housekeeping";
 
-/** A step is about one fill, cancel, charge or liquidation. */
+/** A step is about one fill, cancel or charge. */
 export const STEPS_PER_SLICE = 200;
+
+/** What a forced close spends besides, since it writes an order, a fill, positions and their accounts. */
+export const STEPS_PER_FORCED_CLOSE = 3;
 
 /** A bug that was met in one lane, and need not stop the others. */
 export class LaneFault extends Error {

@@ -1,5 +1,6 @@
 import { COLLATERAL, workOutFill } from "@tare/rules";
 import { move } from "../accounts/ledger.js";
+import { STEPS_PER_FORCED_CLOSE } from "../lanes.js";
 import { bookFill } from "../orders/settlement.js";
 import { forcedOrder } from "../positions/closing.js";
 
@@ -12,8 +13,8 @@ export function closeOffBook(state, position, liquidity, { price, size }) {
   const origin = goesToFund ? "liquidation" : liquidity;
   const order = forcedOrder(state, position, origin, price, size);
 
-  // Each of these is trimmed or cancelled.
-  state.stepsLeft -= position.exits.size;
+  // Each exit is trimmed or cancelled.
+  state.stepsLeft -= STEPS_PER_FORCED_CLOSE + position.exits.size;
   bookFill(state, order, workOutFill(order, price, size, 0n), liquidity);
 
   return order;

@@ -13,6 +13,7 @@ import {
   roundDownTo,
   settingMs,
 } from "@tare/rules";
+import { STEPS_PER_FORCED_CLOSE } from "../lanes.js";
 import { cancelBecause } from "../orders/lifecycle.js";
 import { meet } from "../orders/matching.js";
 import { forcedOrder } from "../positions/closing.js";
@@ -99,6 +100,7 @@ function offerTo(state, position, maker, liquidity) {
 
   const quantity = min(size, maker.remaining);
   const order = forcedOrder(state, position, "liquidation", price, quantity);
+  state.stepsLeft -= STEPS_PER_FORCED_CLOSE;
   meet(state, maker, order, liquidity);
 
   if (order.isOpen) cancelBecause(state, order, "no_liquidity");

@@ -45,7 +45,7 @@ test("a slice is bounded, and a small market is not kept waiting behind a large 
 
   assert.deepEqual(lanes, [symbol, SPOT_SOL.symbol]);
   assert.equal(ana.position.status, "liquidated");
-  assert.equal(venue.rows("liquidations").length, 33);
+  assert.equal(venue.rows("liquidations").length, 9);
 });
 
 test("a position that waits for its liquidation takes no margin, no order and no fill", () => {

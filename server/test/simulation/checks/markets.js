@@ -110,7 +110,7 @@ export const openingCheck =
     for (const { fill, market } of trades)
       ensure(
         market.trades ||
-          (["settlement", "takeover"].includes(fill.liquidity) &&
+          (["settlement", "takeover", "deleverage"].includes(fill.liquidity) &&
             market.instrument.status === "delisted"),
         "a halted market does not trade",
         fill,
