@@ -63,7 +63,7 @@ test("a position whose market has no mark price shows dashes, and its sheets sti
   changePosition({ markPrice: null });
   tick(server, { markPrice: null, indexPrice: null, indexFresh: false });
 
-  await findLine("Mark price: –");
+  await findLine("Mark (stale): –");
   await findLine("Unrealized PnL (USDT): –");
 
   await tap("Stops");

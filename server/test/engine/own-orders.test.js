@@ -4,8 +4,8 @@ import { DEFAULT_SETTINGS, TIERS, previewOrder } from "@tare/rules";
 import { toDecimals, toUnits } from "./support/decimals.js";
 import { SPOT_SOL, assertHas, columns, openVenue } from "./support/index.js";
 
-/** What the form would show for a market buy, from a customer without a position. */
-function previewBuy(venue, { userId, subaccountId }, terms) {
+/** What the form would show for a market buy. */
+function previewBuy(venue, { userId, subaccountId }, terms, position = null) {
   const { bids, asks } = venue.book();
   const market = {
     ...venue.prices(),
@@ -18,7 +18,7 @@ function previewBuy(venue, { userId, subaccountId }, terms) {
   };
   const account = {
     tier: TIERS[0],
-    position: null,
+    position,
     available: "1000",
     openOrders: venue.rows("orders").filter((row) => row.userId === userId),
   };
@@ -93,4 +93,26 @@ test("a resting margin short that a long cuts down is foretold, told, and keeps 
     columns(ana.notices("order_cancelled"), "orderId", "reasonCode"),
     [[further.id, "nothing_to_reduce"]],
   );
+});
+
+test("reducing a margin short foretells no change to an order that would add to it", () => {
+  const { venue, dealer, ana } = openVenue();
+  ana.margin(5).sell("1", { price: "110" });
+  dealer.spot.sell("1", { price: "100" });
+  const short = {
+    side: "short",
+    size: "2",
+    cost: "200",
+    margin: "40",
+    postedMargin: "40",
+  };
+
+  const preview = previewBuy(
+    venue,
+    ana,
+    { mode: "margin", quantity: "1" },
+    short,
+  );
+
+  assertHas(preview, { reduceOnly: true, madeReduceOnly: [] });
 });

@@ -53,7 +53,7 @@ export function restingOrderWarnings(
 ) {
   const inBase = (units) => formatAmount(units, { asset: instrument.base });
   const nameOf = ({ side, quantity, filledQty, price }) =>
-    warning(`order.${side}`, {
+    i18next.t(`trade:warnings.order.${side}`, {
       quantity: inBase(quantity - filledQty),
       price: formatPrice(price, instrument),
     });
