@@ -26,6 +26,9 @@ export default {
 
     e2e: { entry: ["**/*.test.js", "screenshots/{run,strips}.js"] },
     rules: { entry: ["test/*.test.js"], includeEntryExports: true },
-    server: { entry: ["test/**/*.test.js", "test/upgrades/{keep,*/moved}.js"] },
+    server: {
+      entry: ["test/**/*.test.js", "test/upgrades/{keep,*/moved}.js"],
+      ignoreBinaries: ["pg_restore"],
+    },
   },
 };

@@ -99,3 +99,13 @@ test("a tier, reward kind or status that the app does not know is still shown", 
   expect(await screen.findByText("Reward")).toBeOnTheScreen();
   expect(screen.getByText("Tier 7")).toBeOnTheScreen();
 });
+
+test("hidden balances stay hidden in Staking and its form", async () => {
+  await open(ROUTES.WALLET);
+  await tap("Hide balances");
+  await tap("Staking");
+  await tap("Stake");
+  await screen.findByText("•••• available");
+
+  expect(screen.queryAllByText(/\$|\d (TARE|USDT)/)).toEqual([]);
+});

@@ -1,8 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
 import { ORDER } from "../../dev/fake-server/fixtures/trading";
 import { ROUTES } from "../../src/routes";
+import { queryClient } from "../../src/services";
 import { button, choose, tap, type } from "../support/controls";
 import { waitForCalls, withFakeServer } from "../support/fakeServer";
 import { changeAnswer, chooseAsset, holdInMain, open } from "./steps";
@@ -112,14 +113,16 @@ test("it warns once a transfer leaves too little for the spot stops that one mov
     triggerDirection,
     triggerPrice,
   });
-  jest.spyOn(server.routes, "GET /orders").mockReturnValue({
-    items: [
-      stop("1", "rising", "110"),
-      stop("2", "rising", "140"),
-      stop("3", "falling", "90"),
-    ],
-  });
+  const orders = [
+    stop("1", "rising", "110"),
+    stop("2", "rising", "140"),
+    stop("3", "falling", "90"),
+  ];
   await open(ROUTES.TRANSFER);
+  await waitForCalls(server, "subscribe orders", 1);
+  await screen.findByText(/^1,000 USDT available/);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  server.emit("orders", { orders, fills: [] });
 
   await type("Amount", "500.01");
   await screen.findByText(/^Your stop orders here need 500 USDT/);
