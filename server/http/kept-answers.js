@@ -6,10 +6,17 @@ import { Refusal } from "@tare/rules";
 import { presenterOf } from "../records/index.js";
 
 const UUID_DIGITS = 32;
+const COMPARED_CHARACTERS = 64 * 1024;
 const CLOSED = "0".repeat(UUID_DIGITS);
 
 const idOf = (caller, key) =>
   hash("sha256", `answer:${caller?.userId}:${key}`).slice(0, UUID_DIGITS);
+
+// Reading every byte of three photos would double the time for which an upload holds up other callers.
+const abridge = (_, value) =>
+  typeof value === "string" && value.length > COMPARED_CHARACTERS
+    ? [value.length, value.slice(-COMPARED_CHARACTERS)]
+    : value;
 
 const selectKept = (db, id) =>
   db.row(
@@ -42,7 +49,9 @@ export async function answerOnce(context, route, request, call) {
   const id = idOf(call.caller, key);
   // A body may hold a password. The key, which is stored nowhere, salts it.
   const fingerprint = vault
-    .digest(JSON.stringify([key, request.method, request.url, request.body]))
+    .digest(
+      JSON.stringify([key, request.method, request.url, request.body], abridge),
+    )
     .toString("hex", 0, UUID_DIGITS / 2);
   let isKept = false;
 

@@ -26,7 +26,7 @@ export {
   NotificationTopic,
   User,
 } from "./schemas.js";
-export { logSecurityEvent, reportSecurityEvent } from "./security-log.js";
+export { reportSecurityEvent } from "./security-log.js";
 export {
   confirmRootedTrade,
   spendTwoFactorCode,
