@@ -39,15 +39,16 @@ export const OrderDesk = ({ instrument, mode, children }) => {
   const form = useOrderForm({ instrument, mode });
   const { account, submission } = form;
   const { hasPositions, paysFunding } = MODES[mode];
+  const status = describeStatus(instrument);
 
   // The button leaves the form wherever the form's end would be out of sight.
   const isLongForm = hasPositions && priceFields(form.draft.type).length > 1;
-  const pinsButton = useIsShortPhone() || isLongForm;
+  const pinsButton = useIsShortPhone() || isLongForm || status !== null;
   const button = <ReviewButton form={form} />;
 
   return (
     <PageBody scroll gutter="trade" gap={4} footer={pinsButton && button}>
-      <Notice {...describeStatus(instrument)} />
+      <Notice {...status} />
       {hasPositions && !statusOf(instrument).refusesAll && (
         <StaleIndexNotice symbol={instrument.symbol} />
       )}
