@@ -35,6 +35,77 @@ export const positionScenes = {
     },
   },
 
+  "positions-closing-market": {
+    cast: verifiedUser({ USDT: "500" }),
+    async play({ shot, tap, tab, follow, see, sandbox, user }) {
+      const symbol = "PERP_LINK_USDT";
+      const path = `/admin/instruments/${symbol}/delist`;
+      await user.order({ symbol, side: "buy", quantity: "10", leverage: 5 });
+      await sandbox.operator.post(path, {});
+
+      try {
+        await tab("Perp");
+        await see("Closes");
+        await shot("markets");
+        await tab("Positions");
+        await shot("positions");
+        await follow(/LINK/);
+        await shot("chart");
+        await tap("Trade");
+        await shot("trade");
+      } finally {
+        await sandbox.operator.post(`/admin/instruments/${symbol}/keep`);
+      }
+    },
+  },
+
+  "positions-warnings": {
+    cast: verifiedUser({ USDT: "5000" }),
+    async play({ shot, tap, tab, type, follow, dismiss, user }) {
+      const symbol = "SPOT_BTC_USDT";
+      const { id } = await user.post("/subaccounts", { name: "Hedge" });
+      await user.delete(`/subaccounts/${id}`);
+      await user.order({
+        symbol,
+        mode: "margin",
+        side: "sell",
+        quantity: "0.02",
+        price: "90000",
+        leverage: 3,
+      });
+      await user.order({
+        symbol: "PERP_BTC_USDT",
+        side: "buy",
+        quantity: "0.01",
+        leverage: 20,
+      });
+
+      await tab("Trade");
+      await tab("Margin");
+      await type("Total (USDT)", "10");
+      await shot("too-small");
+      await type("Total (USDT)", "100");
+      await tap("Long BTC");
+      await shot("review");
+      await dismiss();
+      await tap("Cancel");
+      await shot("cancel");
+      await dismiss("Keep it");
+
+      await tab("Positions");
+      await tap("Stops");
+      await tap("−2%");
+      await tab("Take-profit");
+      await tap("+5%");
+      await shot("two-stops");
+      await dismiss();
+      await tap(/^Subaccount/);
+      await shot("picker");
+      await follow("History of deleted subaccounts");
+      await shot("deleted");
+    },
+  },
+
   liquidation: {
     cast: verifiedUser({ USDT: "500" }),
     async play({ shot, tap, tab, see, scroll, sandbox, user }) {
