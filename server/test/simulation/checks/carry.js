@@ -21,8 +21,10 @@ export function carryCheck(exchange, counts) {
     const rate = exchange.setting("hourlyInterestRate");
 
     hours.push({ untilMs: nowMs, positions });
-    for (const { id, userId, side, loan, cost, margin } of positions) {
+    for (const { id, userId, symbol, side, loan, cost, margin } of positions) {
       if (userId === null || loan === 0n || rate === 0n) continue;
+      if (exchange.markets.get(symbol).instrument.status === "delisted")
+        continue;
 
       // At least this much. A short's loan is valued at a mark, and it pays only from what it holds.
       add(

@@ -62,6 +62,9 @@ function checkOwnerKnows(stop, { command, records }) {
 export function protectionCheck(exchange, counts) {
   /** By market, after the exchange has emptied its book: until when stops wait, and the sides that still lack depth. */
   const reopenings = new Map();
+
+  /** The markets that have had a mark since their listing. A first one reopens nothing. */
+  const marked = new Set();
   const unsettled = new Set();
 
   const bestInBand = (market, side) => {
@@ -72,12 +75,16 @@ export function protectionCheck(exchange, counts) {
       : null;
   };
 
-  function noteReopenings({ remarked, nowMs }) {
+  function noteReopenings({ records, remarked, nowMs }) {
     for (const { market, markBefore } of remarked) {
-      if (markBefore === null) {
+      if (markBefore === null && marked.has(market)) {
         const untilMs = nowMs + exchange.settingMs("reopeningSeconds");
         reopenings.set(market, { untilMs, sides: ["buy", "sell"] });
       }
+      marked.add(market);
+    }
+    for (const { symbol, status } of records.instruments) {
+      if (status === "delisted") marked.delete(exchange.markets.get(symbol));
     }
     for (const [market, reopening] of reopenings) {
       if (nowMs >= reopening.untilMs || !market.mark) reopenings.delete(market);
@@ -88,7 +95,7 @@ export function protectionCheck(exchange, counts) {
     }
   }
 
-  function checkGaveUpRightly(stop) {
+  function checkGaveUpRightly(stop, { records }) {
     if (!FOR_WANT_OF_A_PRICE.includes(stop.reasonCode)) return;
 
     const wasMeantToTryOnce = stop.price !== null && stop.timeInForce === "ioc";
@@ -97,8 +104,14 @@ export function protectionCheck(exchange, counts) {
       "a reduce-only stop keeps trying",
       stop,
     );
+
+    // Depth may have come and gone within the command.
+    const metAnOrder = records.orders.some(
+      ({ symbol, side }) => symbol === stop.symbol && side !== stop.side,
+    );
     ensure(
       stop.filledQty > 0n ||
+        metAnOrder ||
         !reopenings
           .get(exchange.markets.get(stop.symbol))
           ?.sides.includes(stop.side),
@@ -160,7 +173,7 @@ export function protectionCheck(exchange, counts) {
         order.triggerPrice !== null &&
         ["cancelled", "rejected"].includes(order.status)
       ) {
-        checkGaveUpRightly(order);
+        checkGaveUpRightly(order, commit);
 
         // The end of a market has a check of its own.
         if (order.reasonCode !== "market_delisted")

@@ -1,15 +1,17 @@
 import { Engine } from "../../../engine/index.js";
 import { Violation } from "./violation.js";
 
+const isObject = (value) => typeof value === "object" && value !== null;
+
 const valuesOf = (value) =>
   Array.isArray(value) ? value : Object.values(value);
 
 /** Whether two plain values are the same, with their fields in the same order. Node's own comparison is too slow. */
 function isSame(left, right) {
-  if (!(left instanceof Object && right instanceof Object))
-    return left === right;
+  if (!isObject(left) || !isObject(right)) return left === right;
 
-  const [lefts, rights] = [valuesOf(left), valuesOf(right)];
+  const lefts = valuesOf(left);
+  const rights = valuesOf(right);
   if (lefts.length !== rights.length) return false;
 
   for (let at = 0; at < lefts.length; at += 1) {
@@ -23,8 +25,7 @@ function isSame(left, right) {
 /** Where two plain values first differ, or null. A field that is missing counts as null. */
 function difference(left = null, right = null) {
   if (isSame(left, right)) return null;
-  if (!(left instanceof Object && right instanceof Object))
-    return { path: [], left, right };
+  if (!isObject(left) || !isObject(right)) return { path: [], left, right };
 
   for (const key of new Set([...Object.keys(left), ...Object.keys(right)])) {
     const found = difference(left[key], right[key]);
