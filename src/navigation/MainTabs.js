@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { screens as accountScreens } from "../features/account";
 import { signedInScreens as authScreens } from "../features/auth";
 import { screens as inboxScreens } from "../features/inbox";
+import { screens as marketDetailScreens } from "../features/marketDetail";
 import { screens as marketsScreens } from "../features/markets";
 import { screens as positionsScreens } from "../features/positions";
 import { screens as stakingScreens } from "../features/staking";
@@ -23,6 +24,7 @@ const SCREENS = [
   ...accountScreens,
   ...authScreens,
   ...inboxScreens,
+  ...marketDetailScreens,
   ...marketsScreens,
   ...positionsScreens,
   ...stakingScreens,

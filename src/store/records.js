@@ -16,6 +16,9 @@ export const preferences = createRecord("preferences", {
   theme: "system",
   hideBalances: false,
   hideZeroBalances: false,
+  // What the user has changed from the chart's defaults.
+  chart: {},
+  chartOnTrade: false,
   onboardingSeen: false,
   appLock: false,
   // Whose password the keychain holds. Reading the entry itself would ask for biometrics.

@@ -1,19 +1,17 @@
 import { ROUTES } from "../../routes";
-import MarketDetailScreen from "./screens/MarketDetailScreen";
 import MarketsScreen from "./screens/MarketsScreen";
 
 export { NarrowBook } from "./components/book/NarrowBook";
+export { WideBook } from "./components/book/WideBook";
+export { ChartSkeleton } from "./components/chart/ChartSkeleton";
+export { PriceChart } from "./components/chart/PriceChart";
+export { FavouriteStar } from "./components/FavouriteStar";
+export { RecentTrades } from "./components/RecentTrades";
+export { DayStats } from "./components/ticker/DayStats";
 export { LiveChange } from "./components/ticker/LiveChange";
 export { MarketPicker } from "./components/MarketPicker";
 export { PerpStats } from "./components/ticker/PerpStats";
 export { describeStatus, isAfterEnd, isOnOffer } from "./helpers/marketStatus";
 export { SIDE_COLORS } from "./helpers/sideColors";
 
-export const screens = [
-  { name: ROUTES.MARKETS, component: MarketsScreen },
-  {
-    name: ROUTES.MARKET_DETAIL,
-    component: MarketDetailScreen,
-    hidesTabBar: true,
-  },
-];
+export const screens = [{ name: ROUTES.MARKETS, component: MarketsScreen }];

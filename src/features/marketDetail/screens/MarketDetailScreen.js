@@ -17,15 +17,18 @@ import {
 } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
 import { gutter } from "../../../theme";
-import { WideBook } from "../components/book/WideBook";
-import { ChartSkeleton } from "../components/chart/ChartSkeleton";
-import { PriceChart } from "../components/chart/PriceChart";
-import { FavouriteStar } from "../components/FavouriteStar";
-import { MarketPicker } from "../components/MarketPicker";
-import { RecentTrades } from "../components/RecentTrades";
-import { DayStats } from "../components/ticker/DayStats";
-import { PerpStats } from "../components/ticker/PerpStats";
-import { describeStatus, isOnOffer } from "../helpers/marketStatus";
+import {
+  ChartSkeleton,
+  DayStats,
+  describeStatus,
+  FavouriteStar,
+  isOnOffer,
+  MarketPicker,
+  PerpStats,
+  PriceChart,
+  RecentTrades,
+  WideBook,
+} from "../../markets";
 
 const PANELS = { book: WideBook, trades: RecentTrades };
 
