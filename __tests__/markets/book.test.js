@@ -1,5 +1,6 @@
 import { parseUnits } from "@tare/rules";
 
+import { ORDER } from "../../dev/fake-server/fixtures/trading";
 import {
   depthOf,
   spreadOf,
@@ -31,6 +32,17 @@ test("a price step merges bids downward and asks upward, and both sides share on
     ],
     bidPercent: 20,
   });
+});
+
+test("a level is marked if one of the user's orders rests in it, which a waiting stop does not", () => {
+  const { bids, asks } = depthOf(BOOK, "0.1", 3, [
+    { ...ORDER, price: "99.85" },
+    { ...ORDER, price: "100.01", side: "sell" },
+    { ...ORDER, price: "99.7", type: "stop", triggerPrice: "101" },
+  ]);
+  const marked = [...bids, ...asks].filter(({ isOwn }) => isOwn);
+
+  expect(marked.map(({ price }) => price)).toEqual(["99.8", "100.1"]);
 });
 
 test("the spread is exact", () => {

@@ -1,4 +1,10 @@
-import { formatUnits, max, parseUnits, roundPrice } from "@tare/rules";
+import {
+  formatUnits,
+  isRestingOrder,
+  max,
+  parseUnits,
+  roundPrice,
+} from "@tare/rules";
 
 import { percentOf } from "../../../helpers/amounts";
 
@@ -30,22 +36,37 @@ function groupLevels(levels, side, step, count) {
 const nearestPercentOf = (part, whole) =>
   Number((part * 100n + whole / 2n) / whole);
 
-/** A book as it is drawn. Both sides' bars share one scale, so that the thinner side looks thinner. */
-export function depthOf(book, priceStep, count) {
+const groupsOf = (orders, side, step) =>
+  new Set(
+    orders
+      .filter((order) => order.side === side && isRestingOrder(order))
+      .map(({ price }) => roundPrice(parseUnits(price), side, step)),
+  );
+
+/**
+ * A book as it is drawn. Both sides' bars share one scale, so that the thinner side looks thinner. A level `isOwn` if
+ * one of `ownOrders` rests in it.
+ */
+export function depthOf(book, priceStep, count, ownOrders = []) {
   const step = parseUnits(priceStep);
   const bids = groupLevels(book.bids, "buy", step, count);
   const asks = groupLevels(book.asks, "sell", step, count);
   const deepest = max(bids.total, asks.total);
 
-  const toLevel = ({ price, size, total }) => ({
-    price: formatUnits(price),
-    size: formatUnits(size),
-    depthPercent: nearestPercentOf(total, deepest),
-  });
+  function levelsOf({ rows }, side) {
+    const ownGroups = groupsOf(ownOrders, side, step);
+
+    return rows.map(({ group, price, size, total }) => ({
+      price: formatUnits(price),
+      size: formatUnits(size),
+      depthPercent: nearestPercentOf(total, deepest),
+      ...(ownGroups.has(group) && { isOwn: true }),
+    }));
+  }
 
   return {
-    bids: bids.rows.map(toLevel),
-    asks: asks.rows.map(toLevel),
+    bids: levelsOf(bids, "buy"),
+    asks: levelsOf(asks, "sell"),
     bidPercent:
       deepest > 0n
         ? nearestPercentOf(bids.total, bids.total + asks.total)

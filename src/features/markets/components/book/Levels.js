@@ -8,18 +8,34 @@ import {
   formatQuantity,
 } from "../../../../helpers/formatNumber";
 import { Row, Skeleton, Text, Touchable } from "../../../../shared/components";
-import { useTheme } from "../../../../theme";
+import { radius, useTheme } from "../../../../theme";
 import { SIDE_COLORS } from "../../helpers/sideColors";
 
 export const LEVEL_HEIGHT = 26;
 
 const BAR_COLORS = { buy: "upTint", sell: "downTint" };
+const OWN_MARK_SIZE = 6;
 const FIVE_WHOLE_DIGITS = /^[\d,]{6}/;
 
 function formatSize(size, instrument) {
   const exact = formatQuantity(size, instrument);
   return FIVE_WHOLE_DIGITS.test(exact) ? formatCompact(size) : exact;
 }
+
+/** It stands in the page's gutter, opposite the bar, and so takes no room from the figures. */
+const OwnMark = ({ barEdge }) => {
+  const { colors } = useTheme();
+  const edge = barEdge === "right" ? "left" : "right";
+
+  return (
+    <View
+      style={[
+        styles.ownMark,
+        { [edge]: -1.5 * OWN_MARK_SIZE, backgroundColor: colors.goldText },
+      ]}
+    />
+  );
+};
 
 /** One price of a book over its depth bar, which grows from the `barEdge`. `mirrored` puts the price at the right. */
 const Level = memo(
@@ -29,6 +45,7 @@ const Level = memo(
     price,
     size,
     depthPercent,
+    isOwn,
     barEdge = "right",
     mirrored,
     variant = "caption",
@@ -46,7 +63,10 @@ const Level = memo(
       <Line
         accessible
         role={onPress ? "button" : "group"}
-        aria-label={t(`book.level.${side}`, shown)}
+        aria-label={t(`book.level.${side}`, {
+          ...shown,
+          context: isOwn && "own",
+        })}
         onPress={onPress && (() => onPress({ price, size }))}
         style={[styles.level, mirrored && styles.mirrored]}
       >
@@ -60,6 +80,7 @@ const Level = memo(
             },
           ]}
         />
+        {isOwn && <OwnMark barEdge={barEdge} />}
         <Text
           variant={variant}
           weight="semibold"
@@ -107,6 +128,13 @@ const styles = StyleSheet.create({
   },
   mirrored: { flexDirection: "row-reverse" },
   bar: { position: "absolute", top: 0, bottom: 0 },
+  ownMark: {
+    position: "absolute",
+    top: (LEVEL_HEIGHT - OWN_MARK_SIZE) / 2,
+    width: OWN_MARK_SIZE,
+    height: OWN_MARK_SIZE,
+    borderRadius: radius.pill,
+  },
   left: { left: 0 },
   right: { right: 0 },
   inset: { marginHorizontal: 4 },

@@ -2,7 +2,7 @@ import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useBook, useIsOnline } from "../../../../hooks";
+import { useBook, useIsOnline, useOpenOrdersIn } from "../../../../hooks";
 import { Row, Text } from "../../../../shared/components";
 import { TOUCH_TARGET, useIsCramped } from "../../../../theme";
 import { depthOf } from "../../helpers/bookDepth";
@@ -45,7 +45,8 @@ export const NarrowBook = memo(({ instrument, levelsPerSide, onPick }) => {
 
   const count = view === "both" ? levelsPerSide : 2 * levelsPerSide;
   const book = useBook(instrument.symbol);
-  const depth = book && depthOf(book, step, count);
+  const ownOrders = useOpenOrdersIn(instrument.symbol);
+  const depth = book && depthOf(book, step, count, ownOrders);
 
   const sideOf = (side, levels) => (
     <View

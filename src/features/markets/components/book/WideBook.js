@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatPrice, formatRounded } from "../../../../helpers/formatNumber";
-import { useBook, useIsOnline } from "../../../../hooks";
+import { useBook, useIsOnline, useOpenOrdersIn } from "../../../../hooks";
 import {
   EmptyState,
   QueryView,
@@ -75,6 +75,7 @@ export const WideBook = ({ instrument }) => {
   const { t } = useTranslation("markets");
   const [step, setStep] = useState(instrument.tickSize);
   const book = useBook(instrument.symbol);
+  const ownOrders = useOpenOrdersIn(instrument.symbol);
   const isOnline = useIsOnline();
 
   return (
@@ -99,7 +100,7 @@ export const WideBook = ({ instrument }) => {
       >
         {() => (
           <Sides
-            depth={depthOf(book, step, LEVELS_PER_SIDE)}
+            depth={depthOf(book, step, LEVELS_PER_SIDE, ownOrders)}
             instrument={instrument}
           />
         )}
