@@ -23,6 +23,7 @@ module.exports = {
   testMatch: ["**/*.test.js"],
   testTimeout: 60_000,
   setupFiles: [
+    "<rootDir>/__tests__/support/deliveries.js",
     "<rootDir>/__tests__/support/requireContext.js",
     "react-native-gesture-handler/jestSetup",
     "@shopify/flash-list/jestSetup",

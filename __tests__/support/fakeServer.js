@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
-import { notifyManager, onlineManager } from "@tanstack/react-query";
+import { onlineManager } from "@tanstack/react-query";
 import { act, cleanup, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
@@ -19,8 +19,6 @@ import {
 } from "../../src/store";
 
 const FIRST_STATE = store.getState();
-
-notifyManager.setNotifyFunction(act);
 
 export const dropWritesFromMemory = () =>
   writes.all().forEach((write) => writes.set(writeId(write), undefined));

@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import { format } from "node:util";
 import XMLHttpRequest from "xhr2";
 
 import { resetPhone } from "../../dev/app/phone";
@@ -31,9 +32,15 @@ console.warn = (message, ...details) => {
     warn(message, ...details);
 };
 
-beforeEach(() => {
-  // Real sockets and timers update the screen at times of their own, which no `act` can enclose.
-  global.IS_REACT_ACT_ENVIRONMENT = false;
+// React and the app would catch an error that was thrown from here, so it waits for the test's end.
+const errors = [];
+console.error = (...parts) => errors.push(new Error(format(...parts)));
 
-  resetPhone();
-});
+function failOnErrors() {
+  const [first] = errors.splice(0);
+  if (first) throw first;
+}
+
+beforeEach(resetPhone);
+afterEach(failOnErrors);
+afterAll(failOnErrors);

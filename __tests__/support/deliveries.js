@@ -1,0 +1,44 @@
+// Real sockets and timers update screens at times of their own. Here each way in which they reach React gets its `act`,
+// so a warning that remains is about an update that a test did not wait for.
+
+import { act } from "react";
+
+const inAct =
+  (deliver) =>
+  (...values) => {
+    // Testing Library turns this off while it waits.
+    const wasOn = global.IS_REACT_ACT_ENVIRONMENT;
+    global.IS_REACT_ACT_ENVIRONMENT = true;
+
+    try {
+      act(() => {
+        deliver(...values);
+      });
+    } finally {
+      global.IS_REACT_ACT_ENVIRONMENT = wasOn;
+    }
+  };
+
+// This comes before React's scheduler loads, which keeps the timers that it finds.
+for (const name of ["setTimeout", "setInterval", "setImmediate"]) {
+  const start = global[name];
+  global[name] = (callback, ...rest) => start(inAct(callback), ...rest);
+}
+
+jest.doMock("../../src/services/keyedStore", () => ({
+  createKeyedStore() {
+    const values = jest
+      .requireActual("../../src/services/keyedStore")
+      .createKeyedStore();
+
+    return { ...values, set: inAct(values.set) };
+  },
+}));
+
+jest.doMock("../../src/store/store", () => {
+  const actual = jest.requireActual("../../src/store/store");
+  const { subscribe } = actual.store;
+  actual.store.subscribe = (listener) => subscribe(inAct(listener));
+
+  return actual;
+});
