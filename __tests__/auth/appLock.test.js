@@ -1,12 +1,12 @@
 import { MINUTE_MS } from "@tare/rules";
-import { act, render, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { render, screen } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
 import App from "../../src/App";
 import { store } from "../../src/store";
 import { choose, tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
+import { leaveFor } from "../support/native/events";
 import { findHome, openSignIn, press, submitSignIn } from "./steps";
 
 jest.mock("../../src/navigation/MainTabs", () => require("./TabsStandIn"));
@@ -15,22 +15,7 @@ withFakeServer();
 
 const LOCKED = "Tare is locked";
 
-const tellListeners = (appState) =>
-  act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener(appState),
-    ),
-  );
-
-async function leaveFor(timeMs) {
-  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() - timeMs);
-  await tellListeners("background");
-  clock.mockRestore();
-  await tellListeners("active");
-}
-
 beforeEach(async () => {
-  AppState.addEventListener.mockClear();
   await openSignIn();
   await submitSignIn();
   await choose("switch", "App lock");
@@ -42,10 +27,10 @@ test("a minute away hides the app until its owner returns to the form as it was"
   await press("Open the form");
   await type("Amount", "12");
 
-  await leaveFor(MINUTE_MS / 4);
+  leaveFor(MINUTE_MS / 4);
   expect(screen.queryByText(LOCKED)).toBeNull();
 
-  await leaveFor(MINUTE_MS);
+  leaveFor(MINUTE_MS);
   await tap("Unlock");
   await screen.findByRole("button", { name: "Unlock", disabled: false });
   expect(screen.queryByLabelText("Amount")).toBeNull();
@@ -59,7 +44,7 @@ test("an open sheet is hidden too", async () => {
   await choose("switch", "Saved password");
   await screen.findByText("Save your password");
 
-  await leaveFor(MINUTE_MS);
+  leaveFor(MINUTE_MS);
 
   await screen.findByText(LOCKED);
   expect(screen.queryByText("Save your password", { hidden: true })).toBeNull();
@@ -79,14 +64,14 @@ test("it starts locked, and the password is a way in", async () => {
 test("removing the phone's screen lock signs the user out rather than opening the app", async () => {
   delete phone.keychain["keychain:tare.appLock"];
 
-  await leaveFor(MINUTE_MS);
+  leaveFor(MINUTE_MS);
 
   expect(await screen.findByText("Welcome back")).toBeVisible();
 });
 
 test("only the phone's owner turns it off", async () => {
   await choose("switch", "App lock");
-  await leaveFor(0);
+  leaveFor(0);
   expect(store.getState().preferences.appLock).toBe(true);
 
   phone.biometrics = "succeed";

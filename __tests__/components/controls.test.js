@@ -1,4 +1,3 @@
-import Clipboard from "@react-native-clipboard/clipboard";
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
@@ -85,6 +84,6 @@ test("copying fills the clipboard and says so", async () => {
 
   await userEvent.press(screen.getByLabelText("Copy code"));
 
-  expect(Clipboard.setString).toHaveBeenCalledWith("TARE42");
+  expect(phone.clipboard).toBe("TARE42");
   expect(phone.toasts).toEqual(["Copied"]);
 });

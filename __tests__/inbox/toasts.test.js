@@ -1,10 +1,12 @@
+import { MINUTE_MS } from "@tare/rules";
 import { waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
 import { USERS } from "../../dev/fake-server/fixtures/account";
 import { Bell } from "../../src/features/inbox";
 import { queryClient, queryKeys } from "../../src/services";
-import { setAppState, withFakeServer } from "../support/fakeServer";
+import { withFakeServer } from "../support/fakeServer";
+import { leaveFor } from "../support/native/events";
 import { fill, liquidation, openSignedIn, push } from "./steps";
 
 const server = withFakeServer();
@@ -80,9 +82,7 @@ test("what happened in the background is told on return, and nothing twice", asy
   push(server, fill());
   await expectTitles(["Buy order filled"]);
 
-  setAppState("background");
-  server.addNotices(fill({ side: "sell" }), { ...fill(), read: true });
-  setAppState("active");
+  leaveFor(MINUTE_MS, () =>   server.addNotices(fill({ side: "sell" }), { ...fill(), read: true }));
 
   await expectTitles([
     "Buy order filled",

@@ -1,5 +1,5 @@
 import Bugsnag from "@bugsnag/react-native";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Text } from "react-native";
 
 import { phone } from "../../dev/app/phone";
@@ -64,7 +64,7 @@ test("nothing is reported without a key", () => {
   expect(phone.crashReports).toEqual([]);
 });
 
-test("a report's message and breadcrumbs are redacted", () => {
+test("a report's message and breadcrumbs are redacted", async () => {
   startWithKey();
   Bugsnag.leaveBreadcrumb("Typed 123456", {
     url: `https://api.example.com/withdrawals?to=${ETHEREUM_ADDRESS}`,
@@ -73,6 +73,7 @@ test("a report's message and breadcrumbs are redacted", () => {
 
   reportError(new Error(`No route to ${ETHEREUM_ADDRESS}`));
 
+  await waitFor(() => expect(phone.crashReports).toHaveLength(1));
   expect(phone.crashReports).toMatchObject([
     {
       errors: [{ errorMessage: "No route to [REDACTED]" }],
@@ -89,7 +90,7 @@ test("a report's message and breadcrumbs are redacted", () => {
   ]);
 });
 
-test("a crashed screen is reported, and the user can carry on", () => {
+test("a crashed screen is reported, and the user can carry on", async () => {
   let isBroken = true;
   const Markets = () => {
     if (isBroken) throw new Error("Broken");
@@ -102,6 +103,7 @@ test("a crashed screen is reported, and the user can carry on", () => {
       <Markets />
     </CrashBoundary>,
   );
+  await waitFor(() => expect(phone.crashReports).toHaveLength(1));
   expect(phone.crashReports).toMatchObject([
     { errors: [{ errorMessage: "Broken" }] },
   ]);

@@ -1,8 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import NetInfo from "@react-native-community/netinfo";
 import { onlineManager } from "@tanstack/react-query";
 import { act, cleanup, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
 import { CODE, PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
 import { startFakeServer } from "../../dev/fake-server/index";
@@ -17,6 +15,8 @@ import {
   signedOut,
   store,
 } from "../../src/store";
+
+export { setAppState, setNetwork } from "./native/events";
 
 const FIRST_STATE = store.getState();
 
@@ -65,13 +65,3 @@ export async function signIn({ email } = USERS[0]) {
 
 export const waitForCalls = (server, route, count) =>
   waitFor(() => expect(server.callsTo(route)).toHaveLength(count));
-
-export function setNetwork(isConnected) {
-  const [listener] = NetInfo.addEventListener.mock.lastCall;
-  act(() => listener({ isConnected, isInternetReachable: isConnected }));
-}
-
-export function setAppState(appState) {
-  const [, listener] = AppState.addEventListener.mock.lastCall;
-  act(() => listener(appState));
-}

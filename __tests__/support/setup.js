@@ -4,21 +4,12 @@ import XMLHttpRequest from "xhr2";
 
 import { resetPhone } from "../../dev/app/phone";
 import "../../src/locales";
+import { setAppState } from "./native/events";
 
-jest.mock("@react-native-async-storage/async-storage", () =>
-  require("@react-native-async-storage/async-storage/jest"),
-);
-jest.mock("@react-native-clipboard/clipboard", () =>
-  require("@react-native-clipboard/clipboard/jest/clipboard-mock"),
-);
-jest.mock("@react-native-community/netinfo", () =>
-  require("@react-native-community/netinfo/jest/netinfo-mock"),
-);
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("react-native-bootsplash", () => ({ hide: jest.fn(async () => {}) }));
 
 global.XMLHttpRequest = XMLHttpRequest;
 
@@ -41,6 +32,9 @@ function failOnErrors() {
   if (first) throw first;
 }
 
-beforeEach(resetPhone);
+beforeEach(() => {
+  resetPhone();
+  setAppState("active");
+});
 afterEach(failOnErrors);
 afterAll(failOnErrors);

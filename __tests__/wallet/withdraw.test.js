@@ -1,4 +1,3 @@
-import Clipboard from "@react-native-clipboard/clipboard";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
@@ -126,9 +125,7 @@ describe("QR codes", () => {
     "with the camera set to %s, paste is the way",
     async (camera, explanation) => {
       phone.camera = camera;
-      Clipboard.getString.mockResolvedValueOnce(
-        ` ${RECIPIENT.toLowerCase()}\n`,
-      );
+      phone.clipboard = ` ${RECIPIENT.toLowerCase()}\n`;
       await openForm();
 
       await tap("Scan a QR code");

@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Appearance } from "react-native";
 import { phone } from "./phone";
 
 const FLASH_MS = 3500;
@@ -32,6 +33,10 @@ function flash(textContent) {
   document.body.append(toast);
   setTimeout(() => toast.remove(), FLASH_MS);
 }
+
+// react-native-web lacks these two.
+AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
+Appearance.setColorScheme = (colorScheme) => Object.assign(phone, { colorScheme });
 
 // A test may have put its own settings in `window.phone` before the page loaded.
 window.phone = Object.assign(

@@ -5,16 +5,22 @@ const factoryState = () => ({
   photos: "pick", // or "cancel", "deny", "ask"
   rooted: false,
   emulator: false,
+  languages: ["en-GB"],
+  network: { isConnected: true },
 
   // What it holds.
   cameraPermission: "not-determined",
   keychain: {},
+  clipboard: "",
+  files: new Set(),
 
   // What the app has asked of it.
   toasts: [],
   shares: [],
   notifications: [],
   crashReports: [],
+  breadcrumbs: [],
+  colorScheme: "unspecified",
 
   /** Shows a QR code's text to the camera. It is null while no camera is running. */
   scan: null,

@@ -9,10 +9,20 @@ export const localPushService = {
     await notifee.createChannel(CHANNEL);
   },
 
-  onMessage: (callback) =>
-    notifee.onForegroundEvent(({ type, detail }) => {
+  onMessage(callback) {
+    async function onEvent({ type, detail }) {
       if (type === EventType.PRESS) callback(detail.notification);
-    }),
+    }
+
+    // A tap that brings the app back is a background event. Their one handler can only be replaced.
+    notifee.onBackgroundEvent(onEvent);
+    const stop = notifee.onForegroundEvent(onEvent);
+
+    return () => {
+      stop();
+      notifee.onBackgroundEvent(async () => {});
+    };
+  },
 
   async showLocal(title, body, data = {}) {
     await notifee.displayNotification({

@@ -1,8 +1,9 @@
 const standIn = (name) => require.resolve(`../app/standIns/${name}.js`);
 
-/** Libraries that need a phone, and the files that replace them in the browser and in Jest. */
+/** Libraries that need a phone, and the files that replace them in the browser. */
 module.exports = {
   "@bugsnag/react-native": standIn("bugsnag"),
+  "@dr.pogodin/react-native-fs": standIn("files"),
   "@notifee/react-native": standIn("notifee"),
   "jail-monkey": standIn("jailMonkey"),
   "react-native-device-info": standIn("deviceInfo"),

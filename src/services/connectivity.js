@@ -1,10 +1,10 @@
 import NetInfo from "@react-native-community/netinfo";
-import { focusManager, onlineManager } from "@tanstack/react-query";
-import { AppState } from "react-native";
+import { onlineManager } from "@tanstack/react-query";
+import { MINUTE_MS, SECOND_MS } from "@tare/rules";
 
-import { connectionChanged, selectIsOnline, store, watch } from "../store";
+import { runWhile, selectIsOnline, setConnection, store, watch } from "../store";
+import { send } from "./api/http";
 import { syncServerTime } from "./api/serverTime";
-import { API_URL } from "./config";
 import { keepTokenValid } from "./session/accessToken";
 import { onNewTokens } from "./session/tokens";
 import {
@@ -15,48 +15,54 @@ import {
 } from "./socket/connection";
 import { stopAll } from "./stopAll";
 
-const connection = () => store.getState().connection;
-
-function onNetworkChange({ isConnected, isInternetReachable }) {
-  const hasNetwork = isConnected !== false;
-
-  // While a check is under way, the last answer stands.
-  const isReachable = isInternetReachable ?? connection().isReachable;
-  store.dispatch(connectionChanged({ hasNetwork, isReachable }));
-}
-
-// "inactive" is a system prompt or the app switcher lying over a screen that still shows.
-function onAppStateChange(appState) {
-  const isForeground = appState !== "background";
-  store.dispatch(connectionChanged({ isForeground }));
-  focusManager.setFocused(isForeground);
-}
-
-/** Keeps the store and react-query told of the network and of whether the app is on screen. */
-export function watchConnectivity() {
-  NetInfo.configure({
-    reachabilityUrl: `${API_URL}/health`,
-    reachabilityTest: async (response) => response.ok,
-    useNativeReachability: false,
-  });
-
-  const appState = AppState.addEventListener("change", onAppStateChange);
-
-  return stopAll(
-    () => appState.remove(),
-    watch(selectIsOnline, (isOnline) => onlineManager.setOnline(isOnline)),
-    NetInfo.addEventListener(onNetworkChange),
-  );
-}
-
 const watchConnection = (field, effect) =>
   watch((state) => state.connection[field], effect);
 
-function onLiveChange(isLive) {
-  if (isLive) syncServerTime();
+/** Asks the exchange itself: Android's verdict on "the internet" is wrong on some VPNs, and NetInfo prefers it to a probe. */
+function keepProbing() {
+  let latest;
+  let timer;
+
+  function abandon() {
+    latest = undefined;
+    clearTimeout(timer);
+  }
+
+  async function probe() {
+    abandon();
+    const asking = send("GET", "/health").then(
+      () => true,
+      () => false,
+    );
+    latest = asking;
+
+    const isReachable = await asking;
+    if (latest !== asking) return;
+
+    timer = setTimeout(probe, isReachable ? MINUTE_MS : 5 * SECOND_MS);
+    setConnection("isReachable", isReachable);
+  }
+
+  probe();
 
   // The socket is the first to know that the server has gone or come back.
-  NetInfo.refresh();
+  return stopAll(watchConnection("isLive", probe), abandon);
+}
+
+/** Keeps the store and react-query told of whether the exchange can be reached. */
+export function watchConnectivity() {
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return stopAll(
+    watch(selectIsOnline, (isOnline) => onlineManager.setOnline(isOnline)),
+    NetInfo.addEventListener(({ isConnected }) =>
+      setConnection("hasNetwork", isConnected !== false),
+    ),
+    runWhile(
+      ({ connection }) => connection.hasNetwork && connection.isForeground,
+      keepProbing,
+    ),
+  );
 }
 
 /** Keeps a socket open with the current token. */
@@ -64,13 +70,13 @@ export function stayConnected() {
   connect();
 
   return stopAll(
-    watchConnection("isLive", onLiveChange),
+    watchConnection("isLive", (isLive) => isLive && syncServerTime()),
     watchConnection("hasNetwork", (hasNetwork) =>
       hasNetwork ? connect() : reconnectLater(),
     ),
     // There is no need to sit out the backoff once the server is known to be there.
     watchConnection("isReachable", (isReachable) => {
-      if (isReachable && !connection().isLive) connect();
+      if (isReachable && !store.getState().connection.isLive) connect();
     }),
     onNewTokens(({ accessToken }) => {
       authenticate(accessToken);

@@ -12,9 +12,11 @@ import { syncServerTime } from "./api/serverTime";
 import { stayConnected, watchConnectivity } from "./connectivity";
 import { readDeviceDetails } from "./device/details";
 import { createAnnouncer, listenToPush } from "./notices/announcer";
+import { watchPresence } from "./presence";
 import { renewEachDay } from "./query/dayChange";
 import { applyInstruments } from "./query/liveUpdates";
 import { keepCacheSaved, restoreCache, saveCache } from "./query/storedCache";
+import { keepLanguageShared } from "./session/language";
 import { keepSigningOut, restoreSignOuts } from "./session/signOuts";
 import { restoreTokens, setTokens } from "./session/tokens";
 import { followAccount } from "./socket/account";
@@ -68,10 +70,12 @@ export function startServices(pushService) {
   syncServerTime();
 
   return stopAll(
+    watchPresence(),
     watchConnectivity(),
     keepCacheSaved(),
     keepWritesSettled(),
     keepSigningOut(),
+    keepLanguageShared(),
     watch((state) => state.selection, saveSelection),
     watch(
       (state) => state.preferences,

@@ -15,4 +15,4 @@ export {
   signedOut,
 } from "./session";
 export { sheetChanged, sheetClosed, sheetOpened } from "./sheets";
-export { runWhile, store, watch } from "./store";
+export { runWhile, setConnection, store, watch } from "./store";

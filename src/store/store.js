@@ -5,7 +5,7 @@ import {
 } from "@reduxjs/toolkit";
 
 import { drafts } from "./drafts";
-import { connection, device, preferences, selection } from "./records";
+import { connection, connectionChanged, device, preferences, selection } from "./records";
 import { session } from "./session";
 import { sheets } from "./sheets";
 
@@ -49,6 +49,12 @@ export const store = configureStore({
       },
     }).prepend(listeners.middleware),
 });
+
+export function setConnection(field, value) {
+  // Even an action that changes nothing would run through every reducer.
+  if (store.getState().connection[field] !== value)
+    store.dispatch(connectionChanged({ [field]: value }));
+}
 
 /** Calls `effect` whenever the selected value changes. Returns the function that stops it. */
 export const watch = (select, effect) =>

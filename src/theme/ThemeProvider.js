@@ -1,5 +1,5 @@
-import { createContext, useContext } from "react";
-import { useColorScheme } from "react-native";
+import { createContext, useContext, useEffect } from "react";
+import { Appearance, useColorScheme } from "react-native";
 
 import { darkColors, lightColors } from "./colors";
 
@@ -12,6 +12,11 @@ const ThemeContext = createContext(LIGHT);
 export const ThemeProvider = ({ preference, children }) => {
   const systemScheme = useColorScheme();
   const scheme = preference === "system" ? systemScheme : preference;
+
+  // The system draws the navigation bar, share sheets and prompts.
+  useEffect(() => {
+    Appearance.setColorScheme(preference === "system" ? "unspecified" : preference);
+  }, [preference]);
 
   return (
     <ThemeContext value={scheme === "dark" ? DARK : LIGHT}>

@@ -4,23 +4,26 @@ import { outcomeOf, phone } from "../phone";
 
 const BACK_CAMERA = { id: "0", position: "back" };
 
-export const useCameraDevice = () =>
-  phone.camera === "absent" ? undefined : BACK_CAMERA;
+/** A test may make `phone.camera` a promise, for a phone that is slow to list its cameras. */
+export const getDefaultCameraDevice = async () =>
+  (await phone.camera) === "absent" ? undefined : BACK_CAMERA;
+
+export async function askForCamera() {
+  if (phone.cameraPermission !== "not-determined") return;
+
+  const outcome = await outcomeOf("camera", "Let Tare use the camera?", {
+    grant: "Allow",
+    deny: "Don’t allow",
+  });
+  phone.cameraPermission = outcome === "deny" ? "denied" : "authorized";
+}
 
 export function useCameraPermission() {
   const [status, setStatus] = useState(phone.cameraPermission);
 
   const requestPermission = useCallback(async () => {
-    if (phone.cameraPermission === "not-determined") {
-      const outcome = await outcomeOf("camera", "Let Tare use the camera?", {
-        grant: "Allow",
-        deny: "Don’t allow",
-      });
-      phone.cameraPermission = outcome === "deny" ? "denied" : "authorized";
-    }
-
+    await askForCamera();
     setStatus(phone.cameraPermission);
-    return phone.cameraPermission === "authorized";
   }, []);
 
   return {

@@ -22,6 +22,8 @@ export default {
     return notification.id ?? String(count);
   },
 
+  onBackgroundEvent() {},
+
   onForegroundEvent(observer) {
     observers.add(observer);
     return () => observers.delete(observer);

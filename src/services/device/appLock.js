@@ -2,6 +2,7 @@ import i18next from "i18next";
 import * as Keychain from "react-native-keychain";
 
 import { preferencesChanged, store } from "../../store";
+import { eraseEntry, readEntry, writeEntry } from "./keychain";
 
 // The lock is a keychain entry that holds nothing of worth: reading it makes the system ask for the phone's owner.
 const entryOptions = () => ({
@@ -19,7 +20,7 @@ const remember = (appLock) => store.dispatch(preferencesChanged({ appLock }));
 /** Resolves with "owner", "refused", or "gone" once the phone's own screen lock has been removed. */
 export async function askForOwner() {
   try {
-    const entry = await Keychain.getGenericPassword(entryOptions());
+    const entry = await readEntry(entryOptions());
     return entry ? "owner" : "gone";
   } catch ({ code }) {
     return code === Keychain.ERROR_CODE.AUTH_INVALIDATED ? "gone" : "refused";
@@ -33,11 +34,7 @@ export const canLockApp = async () =>
 
 /** Resolves with whether it is on. It is tried first, so that nobody is shut out by a lock that does not open. */
 export async function turnOnAppLock() {
-  const isStored = await Keychain.setGenericPassword(
-    "appLock",
-    "on",
-    entryOptions(),
-  ).catch(() => false);
+  const isStored = await writeEntry(entryOptions(), "appLock", "on").catch(() => false);
 
   const isOn = Boolean(isStored) && (await askForOwner()) === "owner";
   remember(isOn);
@@ -46,5 +43,5 @@ export async function turnOnAppLock() {
 
 export async function turnOffAppLock() {
   remember(false);
-  await Keychain.resetGenericPassword(entryOptions());
+  await eraseEntry(entryOptions());
 }

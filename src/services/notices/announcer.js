@@ -57,15 +57,6 @@ function messagesOf(notices, circumstances) {
   return messages;
 }
 
-/** So that mail is in the app's language. A failure is made up for at the next connection. */
-function shareLanguage() {
-  const { resolvedLanguage: language } = i18next;
-  const known = queryClient.getQueryData(queryKeys.me())?.language;
-
-  if (known && known !== language)
-    api.patch("/me", { language }).catch(() => {});
-}
-
 /** Tells the signed-in user of each notice once, as far as their settings allow. */
 export function createAnnouncer(pushService) {
   const { userId } = store.getState().session;
@@ -104,7 +95,6 @@ export function createAnnouncer(pushService) {
 
     /** Says what happened while the app was closed, in the background or cut off. */
     async catchUp() {
-      shareLanguage();
       await restored;
       const isFirstTime = knownIds === null;
 

@@ -1,6 +1,7 @@
 import { sessionExpired, signedIn, signedOut, store } from "../../store";
 import { readSecret, writeSecret } from "../device/keychain";
 import { forgetPassword, movePassword } from "../device/savedPassword";
+import { eraseSharedFiles } from "../device/sharedFiles";
 import { queryClient } from "../query/queryClient";
 import { queryKeys } from "../query/queryKeys";
 import { eraseCache } from "../query/storedCache";
@@ -44,7 +45,7 @@ async function leave(action) {
   const erasingTokens = setTokens(undefined);
   store.dispatch(action);
 
-  await Promise.all([erasingTokens, eraseCache()]);
+  await Promise.all([erasingTokens, eraseCache(), eraseSharedFiles()]);
 }
 
 /** The server ended the session, with a refusal's `code`. If the user can return, their place and forms wait. */

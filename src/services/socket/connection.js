@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@tare/rules";
 import { io } from "socket.io-client";
 
-import { connectionChanged, store } from "../../store";
+import { setConnection } from "../../store";
 import { TIMEOUT_MS } from "../api/http";
 import { API_URL } from "../config";
 import { renewedAccessToken, validAccessToken } from "../session/accessToken";
@@ -11,6 +11,7 @@ const JITTER = 0.25;
 const PASSING_REFUSALS = ["unavailable", "rate_limited"];
 
 const channels = new Map();
+const messageListeners = new Set();
 
 let socket = null;
 let retryTimer = null;
@@ -33,7 +34,7 @@ export function disconnect() {
   socket = null;
 
   channels.forEach((channel) => channel.onLeave?.());
-  store.dispatch(connectionChanged({ isLive: false }));
+  setConnection("isLive", false);
 }
 
 /** Gives up on the socket, if there is one, and tries again within 1, 2, 4 … 30 s. */
@@ -72,7 +73,7 @@ function open() {
   attempt.on("connect", () => {
     // A server that takes the socket and then refuses its channels is still struggling.
     Promise.all([...channels.keys()].map(join)).then(() => (failures = 0));
-    store.dispatch(connectionChanged({ isLive: true }));
+    setConnection("isLive", true);
   });
 
   attempt.on("connect_error", ({ data }) => {
@@ -82,7 +83,10 @@ function open() {
   });
 
   attempt.on("disconnect", onDrop);
-  attempt.onAny((name, message) => channels.get(name)?.onMessage(message));
+  attempt.onAny((name, message) => {
+    channels.get(name)?.onMessage(message);
+    messageListeners.forEach((listener) => listener());
+  });
   socket = attempt;
 }
 
@@ -124,4 +128,9 @@ export function resubscribe(name) {
   channels.get(name).onLeave?.();
   socket.emit("unsubscribe", name);
   join(name);
+}
+
+export function onAnyMessage(listener) {
+  messageListeners.add(listener);
+  return () => messageListeners.delete(listener);
 }

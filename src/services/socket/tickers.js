@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@tare/rules";
 import throttle from "lodash/throttle";
 
-import { connectionChanged, store } from "../../store";
+import { setConnection } from "../../store";
 import { serverNow, syncServerTime } from "../api/serverTime";
 import { createKeyedStore } from "../keyedStore";
 import { readStored, writeStored } from "../storage";
@@ -48,12 +48,6 @@ const syncServerTimeSoon = throttle(syncServerTime, SECOND_MS, {
 function accept(items) {
   for (const item of items) latest.set(item.symbol, item);
   paint(items.map((item) => item.symbol));
-}
-
-function setConnection(field, value) {
-  // Even an action that changes nothing would run through every reducer.
-  if (store.getState().connection[field] === value) return;
-  store.dispatch(connectionChanged({ [field]: value }));
 }
 
 const markSilent = () => setConnection("arePricesLive", false);

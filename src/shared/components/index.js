@@ -2,6 +2,7 @@ export { Icon } from "./basics/Icon";
 export { Row } from "./basics/Row";
 export { Text } from "./basics/Text";
 export { Touchable } from "./basics/Touchable";
+export { useSpoken } from "./basics/useSpoken";
 
 export { Dropdown, OptionDropdown } from "./choosers/Dropdown";
 export { OptionSheet } from "./choosers/OptionSheet";

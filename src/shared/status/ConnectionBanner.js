@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useArePricesStale, useIsOnline } from "../../hooks";
-import { Notice, Text } from "../components";
+import { Notice, Text, useSpoken } from "../components";
 
 // Each other reason of `useTradingBlock` lasts, and has a banner or a notice of its own.
 const PASSING_BLOCKS = ["silent", "noBook"];
@@ -20,16 +20,17 @@ export const ConnectionBanner = () => {
 /** Says beside a button what it is waiting for. */
 export const AwaitedPrices = ({ block }) => {
   const { t } = useTranslation("status");
+  const message = PASSING_BLOCKS.includes(block) && t(`blocks.${block}`);
+  useSpoken(message);
 
   return (
-    PASSING_BLOCKS.includes(block) && (
+    message && (
       <Text
-        aria-live="polite"
         variant="caption"
         color="warningText"
         align="center"
       >
-        {t(`blocks.${block}`)}
+        {message}
       </Text>
     )
   );

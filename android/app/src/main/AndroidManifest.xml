@@ -4,6 +4,9 @@
   <uses-permission android:name="android.permission.INTERNET" />
   <uses-permission android:name="android.permission.CAMERA" />
 
+  <!-- The photo picker needs this up to Android 10. react-native-fs would ask for it on every version. -->
+  <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="29" />
+
   <!-- NetInfo asks for this only to report the Wi-Fi network's name and strength. -->
   <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
 

@@ -1,27 +1,18 @@
-import Clipboard from "@react-native-clipboard/clipboard";
-import { codeProblem, normalizeCode } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { formatCountdown } from "../../../helpers/formatTime";
-import {
-  CodeField,
-  FieldError,
-  Row,
-  showToast,
-  Text,
-  TextLink,
-} from "../../../shared/components";
+import { CodeField, FieldError, Text, TextLink } from "../../../shared/components";
 import { WriteOutcome } from "../../../shared/status";
 import { useResend } from "../hooks/useResend";
 
-const Resend = ({ mailing, children }) => {
+const WithResend = ({ mailing, ...field }) => {
   const { t } = useTranslation("auth");
   const { secondsLeft, resend, write } = useResend(mailing);
 
   return (
-    <>
-      <Row spread>
+    <View>
+      <CodeField {...field}>
         {secondsLeft > 0 ? (
           <Text variant="label" color="muted">
             {t("code.resendIn", { time: formatCountdown(secondsLeft) })}
@@ -33,41 +24,17 @@ const Resend = ({ mailing, children }) => {
             onPress={resend}
           />
         )}
-        {children}
-      </Row>
+      </CodeField>
       <FieldError message={write.error?.reason} />
       <WriteOutcome write={write} />
-    </>
-  );
-};
-
-/** `mailing` is the `{ send, request }` that mailed the code, and can mail another. */
-export const MailedCodeField = ({ mailing, ...field }) => {
-  const { t } = useTranslation("auth");
-
-  async function paste() {
-    const code = normalizeCode(await Clipboard.getString());
-
-    if (codeProblem(code)) {
-      showToast(t("code.nothingToPaste"));
-    } else {
-      field.onChangeText(code);
-      field.onComplete?.(code);
-    }
-  }
-
-  const pasteLink = (
-    <TextLink label={t("code.paste")} style={styles.paste} onPress={paste} />
-  );
-
-  return (
-    <View>
-      <CodeField autoFocus label={t("code.label")} {...field} />
-      {mailing ? <Resend mailing={mailing}>{pasteLink}</Resend> : pasteLink}
     </View>
   );
 };
 
-const styles = StyleSheet.create({
-  paste: { alignSelf: "flex-end" },
-});
+/** `mailing` is the `{ send, request }` that mailed the code, and can mail another. */
+export const MailedCodeField = ({ mailing, ...props }) => {
+  const { t } = useTranslation("auth");
+  const field = { autoFocus: true, label: t("code.label"), ...props };
+
+  return mailing ? <WithResend mailing={mailing} {...field} /> : <CodeField {...field} />;
+};

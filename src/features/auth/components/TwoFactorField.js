@@ -19,31 +19,28 @@ export const TwoFactorField = ({ onComplete, ...field }) => {
     setUsesRecovery(!usesRecovery);
   }
 
-  return (
+  const switchLink = (
+    <TextLink
+      underline
+      label={t(usesRecovery ? "twoFactor.useApp" : "twoFactor.useRecovery")}
+      onPress={switchKind}
+    />
+  );
+
+  return usesRecovery ? (
     <View>
-      {usesRecovery ? (
-        <TextField
-          autoFocus
-          label={t("twoFactor.recoveryLabel")}
-          hint={t("twoFactor.recoveryHint")}
-          autoCapitalize="characters"
-          {...field}
-        />
-      ) : (
-        <CodeField
-          autoFocus
-          label={t("twoFactor.label")}
-          onComplete={onComplete}
-          {...field}
-        />
-      )}
-      <Row>
-        <TextLink
-          underline
-          label={t(usesRecovery ? "twoFactor.useApp" : "twoFactor.useRecovery")}
-          onPress={switchKind}
-        />
-      </Row>
+      <TextField
+        autoFocus
+        label={t("twoFactor.recoveryLabel")}
+        hint={t("twoFactor.recoveryHint")}
+        autoCapitalize="characters"
+        {...field}
+      />
+      <Row>{switchLink}</Row>
     </View>
+  ) : (
+    <CodeField autoFocus label={t("twoFactor.label")} onComplete={onComplete} {...field}>
+      {switchLink}
+    </CodeField>
   );
 };

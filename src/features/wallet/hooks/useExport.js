@@ -2,9 +2,8 @@ import { useMutation } from "@tanstack/react-query";
 import { DAY_MS, utcDay } from "@tare/rules";
 import { useState } from "react";
 
-import { serverNow } from "../../../services";
+import { serverNow, shareCsv } from "../../../services";
 import { downloadCsv } from "../api";
-import { shareCsv } from "../helpers/shareCsv";
 
 const lastDays = (count) => (nowMs) => ({
   from: utcDay(nowMs - (count - 1) * DAY_MS),

@@ -1,17 +1,27 @@
+import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import {
-  useCameraDevice,
+  getDefaultCameraDevice,
   useCameraPermission,
 } from "react-native-vision-camera";
 
 import { Button, EmptyState, Sheet } from "../../../shared/components";
-import { Viewfinder } from "../components/withdraw/Viewfinder";
+import { Viewfinder, ViewfinderSkeleton } from "../components/withdraw/Viewfinder";
+
+// The library's `useCameraDevice` gives the same answer for "none" and for "not known yet".
+const BACK_CAMERA = {
+  queryKey: ["camera"],
+  queryFn: async () => (await getDefaultCameraDevice("back")) ?? null,
+  networkMode: "always",
+  staleTime: "static",
+  gcTime: 0,
+};
 
 const Scanner = (viewfinder) => {
   const { t } = useTranslation("wallet");
-  const device = useCameraDevice("back");
+  const { data: device, isPending } = useQuery(BACK_CAMERA);
   const { hasPermission, canRequestPermission, requestPermission } =
     useCameraPermission();
   const shouldAsk = Boolean(device) && canRequestPermission;
@@ -20,6 +30,7 @@ const Scanner = (viewfinder) => {
     if (shouldAsk) requestPermission();
   }, [shouldAsk, requestPermission]);
 
+  if (isPending) return <ViewfinderSkeleton />;
   if (!device) {
     return (
       <EmptyState

@@ -4,6 +4,7 @@ import { gutter, radius, useTheme } from "../../../theme";
 import { Icon } from "../basics/Icon";
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";
+import { useSpoken } from "../basics/useSpoken";
 import { TextLink } from "../controls/TextLink";
 import { TONES } from "./tones";
 
@@ -14,6 +15,9 @@ const ICONS = {
   warning: "alert-triangle",
   error: "alert-circle",
 };
+
+// The others are a page's standing advice.
+const NEWS_TONES = ["success", "warning", "error"];
 
 /** A message in a tinted box, or across the whole screen as a `banner`. Draws nothing without a message. */
 export const Notice = ({
@@ -28,6 +32,8 @@ export const Notice = ({
   const { colors } = useTheme();
   const { fill, ink } = TONES[tone];
   const isUrgent = tone === "error" || banner;
+  const isNews = message && NEWS_TONES.includes(tone);
+  useSpoken(isNews && [title, message].filter(Boolean).join("\n"));
 
   if (!message) return null;
 
@@ -42,7 +48,6 @@ export const Notice = ({
       <View
         accessible
         role={isUrgent ? "alert" : "note"}
-        aria-live="polite"
         style={styles.message}
       >
         <Icon name={icon} size={16} color={ink} style={styles.icon} />

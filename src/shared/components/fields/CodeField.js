@@ -1,9 +1,13 @@
-import { asciiDigits } from "@tare/rules";
+import Clipboard from "@react-native-clipboard/clipboard";
+import { asciiDigits, codeProblem, normalizeCode } from "@tare/rules";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { showToast } from "../../../services";
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";
+import { TextLink } from "../controls/TextLink";
 import { BareInput } from "./BareInput";
 import { FieldFrame, useFieldBox } from "./FieldFrame";
 
@@ -21,15 +25,20 @@ const DigitBox = ({ digit, isFocused, error }) => {
   );
 };
 
-/** One unseen input lies over the six boxes, so paste, autofill and screen readers meet a single field. */
+/**
+ * One unseen input lies over the six boxes, so paste, autofill and screen readers meet a single field. `children`
+ * stand beside its Paste.
+ */
 export const CodeField = ({
   label,
   value,
   onChangeText,
   onComplete,
   error,
+  children,
   ...inputProps
 }) => {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const nextIndex = Math.min(value.length, CODE_LENGTH - 1);
 
@@ -41,8 +50,15 @@ export const CodeField = ({
     if (code.length === CODE_LENGTH) onComplete?.(code);
   };
 
+  async function paste() {
+    const code = normalizeCode(await Clipboard.getString());
+
+    if (codeProblem(code)) showToast(t("code.nothingToPaste"));
+    else change(code);
+  }
+
   return (
-    <FieldFrame label={label} error={error}>
+    <View><FieldFrame label={label} error={error}>
       <View>
         <Row aria-hidden spread>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
@@ -63,17 +79,21 @@ export const CodeField = ({
           onBlur={() => setIsFocused(false)}
           inputMode="numeric"
           autoComplete="one-time-code"
-          caretHidden
+          // `caretHidden` would take away Android's paste menu.
+          selectionColor="transparent"
           style={[StyleSheet.absoluteFill, styles.unseen]}
           {...inputProps}
         />
       </View>
     </FieldFrame>
+
+<Row>{children}<TextLink label={t("code.paste")} disabled={inputProps.editable === false} onPress={paste} style={styles.paste} /></Row></View>
   );
 };
 
 const styles = StyleSheet.create({
   digit: { flex: 1, maxWidth: 52, justifyContent: "center", borderWidth: 1.5 },
+  paste: { marginLeft: "auto" },
   // iOS sends no touches to a view that is fully transparent.
   unseen: { opacity: 0.02, color: "transparent" },
 });

@@ -3,7 +3,7 @@ import { PageFrame } from "./PageFrame";
 
 /** The shell of a screen. `header` and `footer` stay put. */
 export const Page = ({ header, background, ...body }) => (
-  <PageFrame background={background} scroll={body.scroll}>
+  <PageFrame background={background}>
     {header}
     <PageBody {...body} />
   </PageFrame>

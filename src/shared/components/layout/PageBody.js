@@ -1,9 +1,9 @@
-import { KeyboardAwareScrollView } from "@codler/react-native-keyboard-aware-scroll-view";
-import { createContext, useContext, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { createContext, useContext, useEffect, useRef, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { gutter as gutters, HAIRLINE, useTheme } from "../../../theme";
+import { FieldHost } from "../basics/FieldHost";
 import { Divider } from "./Divider";
 import { usePullToRefresh } from "./usePullToRefresh";
 
@@ -12,24 +12,52 @@ export const AboveTabBarContext = createContext(false);
 
 const END_SPACE = 24;
 
+// For its error or hint.
+const SPACE_UNDER_FIELD = 48;
+
+/** Scrolls the field that is being typed in out from under the footer, which has moved up with the keyboard. */
+function useFieldInView(offset) {
+  const { field } = useContext(FieldHost);
+  const [height, setHeight] = useState(0);
+  const ref = useRef(null);
+  const innerViewRef = useRef(null);
+
+  useEffect(() => {
+    if (!field || !height) return;
+
+    field.measureLayout(innerViewRef.current, (left, top, width, own) => {
+      const y = Math.min(top, top + own + SPACE_UNDER_FIELD - height);
+      if (y > offset.current) ref.current.scrollTo({ y });
+    });
+  }, [field, height, offset]);
+
+  const onLayout = ({ nativeEvent }) => setHeight(nativeEvent.layout.height);
+  return { ref, innerViewRef, onLayout };
+}
+
 /** Once scrolled, it draws the edge that its content passes under. */
 const ScrollingBody = ({ onRefresh, style, children }) => {
   const [isScrolled, setIsScrolled] = useState(false);
+  const offset = useRef(0);
+
+  function onScroll({ nativeEvent }) {
+    offset.current = nativeEvent.contentOffset.y;
+    setIsScrolled(offset.current > 0);
+  }
 
   return (
     <View style={styles.fill}>
-      <KeyboardAwareScrollView
-        enableResetScrollToCoords={false}
+      <ScrollView
+        {...useFieldInView(offset)}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(onRefresh)}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > 0)
-        }
+        onScroll={onScroll}
+scrollEventThrottle={16}
         contentContainerStyle={[styles.scrollContent, style]}
       >
         {children}
-      </KeyboardAwareScrollView>
+      </ScrollView>
 
       {isScrolled && <Divider style={styles.edge} />}
     </View>

@@ -1,4 +1,6 @@
+import { useEffect, useMemo, useState } from "react";
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   StatusBar,
@@ -7,24 +9,42 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "../../../theme";
+import { FieldHost } from "../basics/FieldHost";
 
-/** The outer half of a `Page`: its ground, clear of the status bar. `scroll` says whether its body scrolls. */
-export const PageFrame = ({ background = "page", scroll, children }) => {
+/** Knows the field of this page that has raised the keyboard. Android's activity makes room by itself. */
+function useFieldHost() {
+  const [field, setField] = useState(null);
+
+  useEffect(() => {
+    const hiding = Keyboard.addListener("keyboardDidHide", () =>
+      setField((input) => (input?.isFocused() ? input : null)),
+    );
+    return () => hiding.remove();
+  }, []);
+
+  return useMemo(
+    () => (Platform.OS === "ios" ? { field, onFieldFocus: setField } : {}),
+    [field],
+  );
+}
+
+/** The outer half of a `Page`: its ground, clear of the status bar and of the keyboard. */
+export const PageFrame = ({ background = "page", children }) => {
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  const host = useFieldHost();
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // A scrolling body makes room for the keyboard by itself, and so does the Android activity.
-      enabled={Platform.OS === "ios" && !scroll}
+      enabled={Boolean(host.field)}
       style={[
         styles.frame,
         { paddingTop: insets.top, backgroundColor: colors[background] },
       ]}
     >
       <StatusBar barStyle={isDark ? "light-content" : "dark-content"} />
-      {children}
+      <FieldHost value={host}>{children}</FieldHost>
     </KeyboardAvoidingView>
   );
 };

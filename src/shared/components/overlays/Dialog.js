@@ -20,6 +20,7 @@ const DialogModal = ({
   confirmLabel,
   cancelLabel,
   onConfirm,
+  onShow,
   onClose,
   busy,
   disabled,
@@ -51,6 +52,7 @@ const DialogModal = ({
           style={[styles.scrim, { backgroundColor: colors.scrim }]}
         />
       }
+      onShow={onShow}
       onBackButtonPress={close}
       statusBarTranslucent
       navigationBarTranslucent

@@ -10,6 +10,7 @@ import {
 import { Keyboard } from "react-native";
 
 import { MOTION_MS } from "../../../theme";
+import { FieldHost } from "../basics/FieldHost";
 
 // iOS drops a modal that is presented while its sibling is still up, or in the frame in which that one goes.
 const HANDOVER_MS = 50;
@@ -75,6 +76,20 @@ function useTurn(visible) {
   return hasTurn;
 }
 
+/** Lives as long as the overlay's own window, which tells it when it shows. */
+const OverlayWindow = ({ visible, children }) => {
+  const [innerQueue] = useState(createQueue);
+  const [host, setHost] = useState({ isOpening: true });
+
+  return (
+    <QueueContext value={innerQueue}>
+      <FieldHost value={host}>
+        {cloneElement(children, { visible, onShow: () => setHost({}) })}
+      </FieldHost>
+    </QueueContext>
+  );
+};
+
 /**
  * Mounts a sheet or dialog when its siblings have closed; one nested inside another opens on top of it. While
  * it closes it keeps its last content, so its owner may clear the data at once.
@@ -82,7 +97,6 @@ function useTurn(visible) {
 export const OverlayTurn = ({ visible, children }) => {
   const isHidden = useContext(OverlaysHiddenContext);
   const hasTurn = useTurn(visible);
-  const [innerQueue] = useState(createQueue);
   const lastShown = useRef(children);
 
   useLayoutEffect(() => {
@@ -92,8 +106,6 @@ export const OverlayTurn = ({ visible, children }) => {
   if (!hasTurn || isHidden) return null;
 
   return (
-    <QueueContext value={innerQueue}>
-      {cloneElement(visible ? children : lastShown.current, { visible })}
-    </QueueContext>
+    <OverlayWindow visible={visible}>{visible ? children : lastShown.current}</OverlayWindow>
   );
 };

@@ -46,6 +46,7 @@ const SheetHeader = ({ title, drag, onClose }) => {
 
 const SheetModal = ({
   visible,
+  onShow,
   onClose,
   title,
   tall,
@@ -64,6 +65,7 @@ const SheetModal = ({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={onShow}
       onRequestClose={close}
     >
       <GestureHandlerRootView style={styles.fill}>

@@ -2,13 +2,14 @@ import { StyleSheet, View } from "react-native";
 
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { useMask } from "../../../../hooks";
-import { BigAmount, CoinIcon, Tag } from "../../../../shared/components";
+import { BigAmount, CoinIcon, Tag, useSpoken } from "../../../../shared/components";
 
 export const DetailHeadline = ({ movement: { asset, amount }, tag }) => {
   const mask = useMask();
+  useSpoken(tag.label);
 
   return (
-    <View accessible aria-live="polite" style={styles.headline}>
+    <View accessible style={styles.headline}>
       <CoinIcon asset={asset} size={44} />
       <BigAmount value={mask(formatAmount(amount, { asset }))} align="center" />
       <Tag large {...tag} style={styles.tag} />

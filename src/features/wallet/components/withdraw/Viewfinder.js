@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Camera } from "react-native-vision-camera";
 
-import { Notice, Text } from "../../../../shared/components";
+import { Notice, Skeleton, Text } from "../../../../shared/components";
 import { radius, useTheme } from "../../../../theme";
 import { useQrOutput } from "../../hooks/useQrOutput";
 
@@ -51,6 +51,17 @@ export const Viewfinder = ({ device, route, onRead }) => {
           {t("scan.hint")}
         </Text>
       )}
+    </>
+  );
+};
+
+export const ViewfinderSkeleton = () => {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <Skeleton height="auto" style={styles.window} />
+      <Text color="muted" align="center">{t("loading")}</Text>
     </>
   );
 };
