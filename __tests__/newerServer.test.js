@@ -1,23 +1,13 @@
 // An installed app outlives the server that it was built for.
 
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-} from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { EXCHANGE } from "../dev/fake-server/fixtures/exchange";
-import { FIXED_ANSWERS } from "../dev/fake-server/fixtures/index";
-import App from "../src/App";
-import { screens as signedOutScreens } from "../src/features/auth";
-import { navigationRef, openScreen, ROUTES } from "../src/routes";
-import { queryClient } from "../src/services";
-import { writeStored } from "../src/services/storage";
+import { ROUTES } from "../src/routes";
 import { tap } from "./support/controls";
-import { signIn, waitForCalls, withFakeServer } from "./support/fakeServer";
+import { waitForCalls, withFakeServer } from "./support/fakeServer";
+import { openApp, visit, walkScreens } from "./support/walk";
 
 const server = withFakeServer();
 
@@ -41,32 +31,6 @@ const toNewer = (answer) =>
     (name, value) => NEWER_VALUES[name] ?? value,
   );
 
-const PARAMS = {
-  id: "1",
-  orderId: "1",
-  positionId: "1",
-  symbol: "SPOT_SOL_USDT",
-  transfer: FIXED_ANSWERS["GET /transfers"].items[0],
-};
-
-const SIGNED_IN_ROUTES = Object.values(ROUTES).filter(
-  (route) => !signedOutScreens.some(({ name }) => name === route),
-);
-
-const loaded = () => waitFor(() => expect(queryClient.isFetching()).toBe(0));
-
-async function openApp() {
-  await signIn();
-  await writeStored("preferences", { onboardingSeen: true });
-  render(<App />);
-  await waitForCalls(server, "subscribe account", 1);
-}
-
-async function visit(route) {
-  await act(async () => openScreen(route, PARAMS));
-  await loaded();
-}
-
 const stateExchange = (changes) =>
   server.rewriteAnswers((answer) =>
     answer === EXCHANGE ? { ...EXCHANGE, ...changes } : answer,
@@ -74,7 +38,7 @@ const stateExchange = (changes) =>
 
 test("an unknown network, status, tier or kind crashes no screen, and shows no text key", async () => {
   server.rewriteAnswers(toNewer);
-  await openApp();
+  await openApp(server);
   server.emit("account", {
     notices: server.addNotices({ kind: "novel", topic: "novel" }),
   });
@@ -87,19 +51,7 @@ test("an unknown network, status, tier or kind crashes no screen, and shows no t
       throw new Error(`${route} crashed`);
   }
 
-  for (const route of SIGNED_IN_ROUTES) {
-    await visit(route);
-    look(route);
-
-    for (const tab of screen.queryAllByRole("tab", { selected: false })) {
-      fireEvent.press(tab);
-      await loaded();
-      look(route);
-    }
-    await act(async () =>
-      navigationRef.resetRoot({ routes: [{ name: "account" }] }),
-    );
-  }
+  await walkScreens(look);
 
   expect([...flaws]).toEqual([]);
 }, 180_000);
@@ -113,7 +65,7 @@ test("tiers and limits are the server's", async () => {
     ],
     limits: { maxSubaccounts: 12, aLimitToCome: "soon" },
   });
-  await openApp();
+  await openApp(server);
 
   await visit(ROUTES.TRADE);
   await screen.findByText(/0.07% taker/);
@@ -127,7 +79,7 @@ test("an app below the minimum asks for an update, and still closes a position",
   const iosUrl = "https://apps.example.com/tare";
   stateExchange({ app: { minVersion: "1.10.0", iosUrl, androidUrl: null } });
   Linking.openURL.mockResolvedValue();
-  await openApp();
+  await openApp(server);
 
   await screen.findByText("Update Tare to carry on");
   await tap("Update");

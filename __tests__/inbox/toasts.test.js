@@ -82,7 +82,9 @@ test("what happened in the background is told on return, and nothing twice", asy
   push(server, fill());
   await expectTitles(["Buy order filled"]);
 
-  leaveFor(MINUTE_MS, () =>   server.addNotices(fill({ side: "sell" }), { ...fill(), read: true }));
+  leaveFor(MINUTE_MS, () =>
+    server.addNotices(fill({ side: "sell" }), { ...fill(), read: true }),
+  );
 
   await expectTitles([
     "Buy order filled",

@@ -36,7 +36,8 @@ function flash(textContent) {
 
 // react-native-web lacks these two.
 AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
-Appearance.setColorScheme = (colorScheme) => Object.assign(phone, { colorScheme });
+Appearance.setColorScheme = (colorScheme) =>
+  Object.assign(phone, { colorScheme });
 
 // A test may have put its own settings in `window.phone` before the page loaded.
 window.phone = Object.assign(

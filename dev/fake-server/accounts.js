@@ -129,6 +129,7 @@ export function createAccounts(now) {
     "PATCH /me": ({ user, body }) =>
       Object.assign(user, {
         onboardingDone: body.onboardingDone ?? user.onboardingDone,
+        language: body.language ?? user.language,
       }),
   };
 

@@ -52,12 +52,13 @@ const countJestTests = (count) => ({
   failed: count(/^Tests:.*?(\d+) failed/m),
 });
 
-function tool(commandLine, countTests) {
+function tool(commandLine, countTests, env) {
   const [program, ...args] = commandLine.split(" ");
 
   return {
     name: commandLine,
-    run: () => runNode([`node_modules/.bin/${program}`, ...args], countTests),
+    run: () =>
+      runNode([`node_modules/.bin/${program}`, ...args], countTests, env),
   };
 }
 
@@ -95,13 +96,21 @@ function browserTests() {
   ];
 }
 
-const appTests = () =>
-  Array.from({ length: JEST_SHARDS }, (_, index) =>
+// Every test runs as iOS. These differ by platform or reach a native library, and run as Android too.
+const ANDROID_TESTS =
+  "__tests__/(phone/|account/identity|auth/appLock|components/overlays|services/crashReports)";
+
+const appTests = () => [
+  tool(`jest --runInBand ${ANDROID_TESTS}`, countJestTests, {
+    PHONE: "android",
+  }),
+  ...Array.from({ length: JEST_SHARDS }, (_, index) =>
     tool(
       `jest --runInBand --shard=${index + 1}/${JEST_SHARDS}`,
       countJestTests,
     ),
-  );
+  ),
+];
 
 /** Earlier stages have the longer jobs, and get free cores first. Between them, they cover every test file. */
 export const STAGES = {

@@ -174,3 +174,18 @@ test("an iOS release allows no plain HTTP, and stops without an https server", a
   }
   await assert.doesNotReject(check("Release", "https://api.tare.example"));
 });
+
+test("both apps keep their screens out of the app switcher", () => {
+  const activity = read(`${ANDROID}/java/exchange/tare/app/MainActivity.kt`);
+  const scene = read("ios/Tare/SceneDelegate.swift");
+  const [, cover] = scene.match(/cover = UIStoryboard\(name: "(\w+)"/);
+
+  assert.match(activity, /setRecentsScreenshotEnabled\(false\)/);
+  assert.match(activity, /onPause[^}]+addFlags\(FLAG_SECURE/);
+  assert.match(activity, /onResume[^}]+clearFlags\(FLAG_SECURE/);
+  assert.match(
+    scene,
+    /sceneWillResignActive[^]+addSubview[^]+sceneDidBecomeActive[^]+removeFromSuperview/,
+  );
+  assert.match(read(`ios/Tare/${cover}.storyboard`), /initialViewController=/);
+});

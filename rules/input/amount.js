@@ -28,10 +28,10 @@ function toAmount(whole, fraction) {
  * Reads an amount as people type or paste it. The answer is `{ units }`, or a `problem`: `empty`,
  * `not_a_number`, `too_large`, `too_precise`, or `ambiguous` with both `readings`.
  *
- * A lone point is always the decimal mark, as it is everywhere in the app. A lone comma before three digits
- * ("1,800") could be either mark, and is never guessed.
+ * `point` is the language's decimal mark, and alone it is always that. The other mark, alone before three digits
+ * ("1,800" in English), could be either, and is never guessed.
  */
-export function readAmount(input) {
+export function readAmount(input, { point = "." } = {}) {
   const text = toAscii(input).replace(SPACING, "");
   if (/^[.,]?$/.test(text)) return { problem: "empty" };
 
@@ -55,14 +55,16 @@ export function readAmount(input) {
     return toAmount(text.split(mark).join(""), "");
   }
 
-  if (mark === "," && isGrouped(text, mark)) {
+  if (mark !== toAscii(point) && isGrouped(text, mark)) {
     const readings = [
       toAmount(whole, fraction),
       toAmount(whole + fraction, ""),
     ];
     return {
       problem: "ambiguous",
-      readings: readings.map(({ units }) => formatUnits(units)),
+      readings: readings.map(({ units }) =>
+        formatUnits(units).replace(".", point),
+      ),
     };
   }
 

@@ -38,20 +38,25 @@ export function roundToDecimals(units, decimals) {
   return units < 0n ? -magnitude : magnitude;
 }
 
-/** Every digit, and at least `decimals` of them after the point, with the language's separators. */
+/** The `group` and `point` of a language's numbers. */
+export const separatorsOf = (language = texts.language) =>
+  texts.store.data[language]?.numbers ?? texts.store.data.en.numbers;
+
+/** Every digit, and at least `decimals` of them after the point, with the language's separators. `unit` names a text of numbers.json. */
 export function writeNumber(units, options = {}) {
-  const { decimals = 0, signed = false, symbol = "" } = options;
-  const { group, point } =
-    texts.store.data[options.language ?? texts.language]?.numbers ??
-    texts.store.data.en.numbers;
+  const { decimals = 0, signed = false, unit, language } = options;
+  const { group, point } = separatorsOf(language);
 
   const [whole, fraction = ""] = formatUnits(abs(units)).split(".");
   const grouped = whole.replace(/\B(?=(\d{3})+$)/g, group);
   const padded = fraction.padEnd(decimals, "0");
   const digits = padded ? grouped + point + padded : grouped;
+  const number = unit
+    ? renderText(`numbers:${unit}`, { number: digits }, language)
+    : digits;
 
-  if (units < 0n) return `${MINUS}${symbol}${digits}`;
-  return signed && units > 0n ? `+${symbol}${digits}` : `${symbol}${digits}`;
+  if (units < 0n) return MINUS + number;
+  return signed && units > 0n ? `+${number}` : number;
 }
 
 /** Params go in as `replace`, so that one named like an option of i18next stays a value. */
@@ -76,13 +81,11 @@ const FORMATS = {
   cents: (value, language) =>
     writeNumber(roundToDecimals(toUnits(value), 2), { language, decimals: 2 }),
   rate: (value, language) =>
-    renderText(
-      "numbers:percent",
-      { number: writeNumber(toUnits(value) * 100n, { language }) },
-      language,
-    ),
-  time: (value) =>
-    `${new Date(value).toISOString().slice(0, 16).replace("T", " ")} UTC`,
+    writeNumber(toUnits(value) * 100n, { language, unit: "percent" }),
+  time(value, language) {
+    const time = new Date(value).toISOString().slice(0, 16).replace("T", " ");
+    return renderText("numbers:utc", { time }, language);
+  },
   list: (values) => values.join(", "),
   word: (value, language) => renderText(`words:${value}`, {}, language),
   refusal: renderRefusal,

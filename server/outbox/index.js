@@ -38,8 +38,9 @@ export function createNotices(context) {
   /**
    * For codes, which a stolen session must not be able to read: mail alone, ahead of all other. It has the language
    * and anti-phishing phrase of the user whom `userId` names, or else of the one whose address it is.
+   * `language` is for a reader who has no account yet.
    */
-  async function mailTo({ to, userId, kind, params = {} }, tx = db) {
+  async function mailTo({ to, userId, language, kind, params = {} }, tx = db) {
     const user = await tx.row(
       `SELECT language, anti_phishing_phrase FROM users
        WHERE ${userId ? "id = $1" : "email = $1 AND closed_at IS NULL"}`,
@@ -47,7 +48,7 @@ export function createNotices(context) {
     );
     const letter = letterOf(context, {
       notice: { kind, params: toPlainParams(params) },
-      reader: { ...user, email: to },
+      reader: { language, ...user, email: to },
     });
 
     await mail.queue({ ...letter, priority: PRIORITY.code }, tx);

@@ -38,6 +38,7 @@ export async function mailCode(context, tx, { params, ...wanted }) {
   await context.notices.mailTo(
     {
       to: wanted.email,
+      language: wanted.language,
       kind: wanted.purpose,
       params: { ...params, code, minutes: LIFETIME_MINUTES },
     },

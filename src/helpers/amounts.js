@@ -1,16 +1,28 @@
 import {
+  formatUnits,
   isGiven,
   min,
   ONE,
   parseUnits,
   ratioDown,
   readAmount,
+  separatorsOf,
 } from "@tare/rules";
 
 export const CENT = ONE / 100n;
 
+/** Reads an amount field, in the app's language. */
+export const readTyped = (text) => readAmount(text, separatorsOf());
+
+/** What to put in an amount field, for units or a decimal string. */
+export const toTyped = (value) =>
+  (typeof value === "bigint" ? formatUnits(value) : value)?.replace(
+    ".",
+    separatorsOf().point,
+  );
+
 /** The units of a typed amount, or undefined unless it is above zero. */
-export const positiveUnits = (text) => readAmount(text).units || undefined;
+export const positiveUnits = (text) => readTyped(text).units || undefined;
 
 /** The units of a decimal string that the API may leave null. */
 export const unitsOrNull = (text) => (isGiven(text) ? parseUnits(text) : null);

@@ -6,7 +6,6 @@ import {
   min,
   ONE,
   parseUnits,
-  renderText,
   roundToDecimals,
   writeNumber,
 } from "@tare/rules";
@@ -18,11 +17,11 @@ import { CENT } from "./amounts";
 export const UNKNOWN = "–";
 
 const COMPACT_STEPS = [
-  { suffix: "", size: 1n },
-  { suffix: "K", size: 1_000n },
-  { suffix: "M", size: 1_000_000n },
-  { suffix: "B", size: 1_000_000_000n },
-  { suffix: "T", size: 1_000_000_000_000n },
+  { size: 1n },
+  { unit: "thousands", size: 1_000n },
+  { unit: "millions", size: 1_000_000n },
+  { unit: "billions", size: 1_000_000_000n },
+  { unit: "trillions", size: 1_000_000_000_000n },
 ];
 
 const BRIEF_DIGITS = 6;
@@ -39,7 +38,7 @@ const decimalsOf = (step) =>
 const fixed = (units, decimals, options) =>
   writeNumber(roundToDecimals(units, decimals), { ...options, decimals });
 
-const percent = (number) => renderText("numbers:percent", { number });
+const withAsset = (amount, asset) => (asset ? `${amount} ${asset}` : amount);
 
 const atStep = formatter((units, step) => fixed(units, decimalsOf(step)));
 
@@ -52,10 +51,9 @@ export const formatQuantity = (value, instrument) =>
   atStep(value, instrument.lotSize);
 
 /** Every digit and no trailing zeros: `1,800`, or `+0.00000012 BTC` with `{ asset, signed }`. */
-export const formatAmount = formatter((units, { asset, signed } = {}) => {
-  const amount = writeNumber(units, { signed });
-  return asset ? `${amount} ${asset}` : amount;
-});
+export const formatAmount = formatter((units, { asset, signed } = {}) =>
+  withAsset(writeNumber(units, { signed }), asset),
+);
 
 /**
  * As a person would write it: `22,281.10 USDT`, `0.123456 BTC`. It keeps the cents and, but for dollars, six digits.
@@ -70,7 +68,7 @@ export const formatBrief = formatter((units, { asset, signed } = {}) => {
   if (units % step === 0n) return formatAmount(units, { asset, signed });
 
   const amount = fixed(units - (units % step), decimalsOf(step), { signed });
-  return asset ? `${amount} ${asset}` : amount;
+  return withAsset(amount, asset);
 });
 
 /** `1,234.50`, for estimates and PnL. Takes `{ decimals, signed }`. */
@@ -84,26 +82,26 @@ export const formatQuote = (value, { quote }, options) =>
 
 /** `$12,480.55`. Takes `{ signed }`. */
 export const formatUsd = formatter((units, { signed } = {}) =>
-  fixed(units, 2, { signed, symbol: "$" }),
+  fixed(units, 2, { signed, unit: "dollars" }),
 );
 
 /** A value that is already a percent: 1.25 is `+1.25%`. */
 export const formatSignedPercent = formatter((units) =>
-  percent(fixed(units, 2, { signed: true })),
+  fixed(units, 2, { signed: true, unit: "percent" }),
 );
 
 /** A fraction as a percent with every digit: 0.0005 is `0.05%`. */
 export const formatRate = formatter((units) =>
-  percent(writeNumber(units * 100n)),
+  writeNumber(units * 100n, { unit: "percent" }),
 );
 
 /** `1.25M` */
 export const formatCompact = formatter((units) => {
   const fits = ({ size }) =>
     abs(roundToDecimals(units / size, 2)) < 1000n * ONE;
-  const { size, suffix } = COMPACT_STEPS.find(fits) ?? COMPACT_STEPS.at(-1);
+  const { size, unit } = COMPACT_STEPS.find(fits) ?? COMPACT_STEPS.at(-1);
 
-  return `${fixed(units / size, 2)}${suffix}`;
+  return fixed(units / size, 2, { unit });
 });
 
 /** The theme's text colour for a gain, a loss or neither. */

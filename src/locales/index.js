@@ -4,11 +4,18 @@ import { texts, toResources } from "@tare/rules";
 import i18next from "i18next";
 import lowerCase from "lodash/lowerCase";
 import upperFirst from "lodash/upperFirst";
+import moment from "moment";
 import { initReactI18next } from "react-i18next";
+import { findBestLanguageTag } from "react-native-localize";
 
 import { formatDateTime } from "../helpers/formatTime";
 
 const read = require.context(".", true, /\.json$/);
+const resources = toResources(read.keys().map((path) => [path, read(path)]));
+
+/** The first of the phone's languages that has a folder here. */
+export const phoneLanguage = () =>
+  findBestLanguageTag(Object.keys(resources))?.languageTag ?? "en";
 
 /** A newer server may send a status or a kind that has no text here. In a known set, `on_hold` reads "On hold". */
 function nameUnknown(key, defaultValue) {
@@ -18,17 +25,25 @@ function nameUnknown(key, defaultValue) {
   return defaultValue ?? (isOfKnownSet ? upperFirst(lowerCase(member)) : key);
 }
 
+// What the server says follows the app's language, and the phone's time zone.
+texts.services.formatter.add("time", formatDateTime);
+
+i18next.on("languageChanged", (language) => {
+  texts.changeLanguage(language);
+
+  // Moment's own locales are code, which each language would have to import.
+  moment.updateLocale("en", {
+    monthsShort: i18next.t("dates:months").split(" "),
+  });
+});
+
 i18next.use(initReactI18next).init({
-  lng: "en",
+  lng: phoneLanguage(),
   fallbackLng: "en",
   defaultNS: "common",
-  resources: toResources(read.keys().map((path) => [path, read(path)])),
+  resources,
   appendNamespaceToMissingKey: true,
   parseMissingKeyHandler: nameUnknown,
   // Native text is never read as markup.
   interpolation: { escapeValue: false },
 });
-
-// What the server says follows the app's language, and the phone's time zone.
-i18next.on("languageChanged", (language) => texts.changeLanguage(language));
-texts.services.formatter.add("time", formatDateTime);

@@ -2,7 +2,13 @@ import NetInfo from "@react-native-community/netinfo";
 import { onlineManager } from "@tanstack/react-query";
 import { MINUTE_MS, SECOND_MS } from "@tare/rules";
 
-import { runWhile, selectIsOnline, setConnection, store, watch } from "../store";
+import {
+  runWhile,
+  selectIsOnline,
+  setConnection,
+  store,
+  watch,
+} from "../store";
 import { send } from "./api/http";
 import { syncServerTime } from "./api/serverTime";
 import { keepTokenValid } from "./session/accessToken";

@@ -5,7 +5,13 @@ import {
 } from "@reduxjs/toolkit";
 
 import { drafts } from "./drafts";
-import { connection, connectionChanged, device, preferences, selection } from "./records";
+import {
+  connection,
+  connectionChanged,
+  device,
+  preferences,
+  selection,
+} from "./records";
 import { session } from "./session";
 import { sheets } from "./sheets";
 

@@ -15,7 +15,9 @@ export const ThemeProvider = ({ preference, children }) => {
 
   // The system draws the navigation bar, share sheets and prompts.
   useEffect(() => {
-    Appearance.setColorScheme(preference === "system" ? "unspecified" : preference);
+    Appearance.setColorScheme(
+      preference === "system" ? "unspecified" : preference,
+    );
   }, [preference]);
 
   return (

@@ -11,6 +11,9 @@ import * as keychain from "../../../dev/app/standIns/keychain";
 import share from "../../../dev/app/standIns/share";
 import toast from "../../../dev/app/standIns/toast";
 
+jest.unmock("react-native/Libraries/AppState/AppState");
+jest.unmock("react-native/Libraries/Utilities/useColorScheme");
+
 const nothing = async () => {};
 const EMITTER = { addListener() {}, removeListeners() {} };
 

@@ -30,11 +30,20 @@ const SIGNUP_LIFETIME_MS = 7 * DAY_MS;
 // Each costs one password hash to try.
 const MAX_SIGNUPS_TRIED = 5;
 
+const mailLanguage = z
+  .string()
+  .regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,3}$/, "language")
+  .optional()
+  .describe(
+    "The language of the mailed code, such as en. One that the exchange lacks gives English",
+  );
+
 const SignupForm = z.object({
   email: fields.email,
   password: fields.newPassword,
   country: fields.country,
   referralCode: input.optionalCode,
+  language: mailLanguage,
   acceptTerms: z
     .boolean()
     .optional()
@@ -71,7 +80,7 @@ function describeAcceptance({ config, clock }, { acceptTerms }, address) {
 }
 
 async function signUp(context, { body, address, commit }) {
-  const { email, password, country, referralCode } = body;
+  const { email, password, country, referralCode, language } = body;
   const acceptedTerms = describeAcceptance(context, body, address);
   const referredBy = await findReferrerId(context.db, referralCode);
   const passwordHash = await hashPassword(password);
@@ -90,25 +99,37 @@ async function signUp(context, { body, address, commit }) {
         new Date(context.clock.now() + SIGNUP_LIFETIME_MS),
       ],
     );
-    await mailCodeToNewAddress(context, tx, { email, purpose: PURPOSE });
+    await mailCodeToNewAddress(context, tx, {
+      email,
+      language,
+      purpose: PURPOSE,
+    });
   });
 }
 
 /** Someone whose sign-up has gone through is told so, in place of a code. */
-async function resendCode(context, email, commit = context.db.transaction) {
+async function resendCode(
+  context,
+  { email, language },
+  commit = context.db.transaction,
+) {
   const signups = await listSignups(context, email);
   const isKnown = signups.length > 0 || (await findLogin(context.db, email));
 
   await commit(async (tx) => {
     await countMailRequest(context, tx, email);
     if (isKnown)
-      await mailCodeToNewAddress(context, tx, { email, purpose: PURPOSE });
+      await mailCodeToNewAddress(context, tx, {
+        email,
+        language,
+        purpose: PURPOSE,
+      });
   });
 }
 
 export async function resendCodeIfExpired(context, email) {
   if (!(await hasLiveCode(context, { email, purpose: PURPOSE })))
-    await resendCode(context, email);
+    await resendCode(context, { email });
 }
 
 async function verifyEmail(context, { body, address, commit }) {
@@ -154,9 +175,9 @@ export const signUpRoutes = (context) => [
     access: "public",
     rateLimit: "signIn",
     keepsAnswer: true,
-    body: z.object({ email: fields.email }),
+    body: z.object({ email: fields.email, language: mailLanguage }),
     response: output.nothing,
-    handler: ({ body, commit }) => resendCode(context, body.email, commit),
+    handler: ({ body, commit }) => resendCode(context, body, commit),
   },
   {
     method: "POST",

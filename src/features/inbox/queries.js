@@ -1,3 +1,4 @@
+import { MAX_UNREAD_COUNT } from "@tare/rules";
 import { useEffect } from "react";
 
 import { usePagedList, useRead } from "../../hooks";
@@ -7,9 +8,15 @@ import { api, markRead, queryKeys } from "../../services";
 export const useNotices = (filter) =>
   usePagedList(queryKeys.notices(filter), "/notices", filter);
 
-export const useUnreadCount = () =>
-  useRead(queryKeys.unreadNotices(), () => api.get("/notices/unread")).data
-    ?.count ?? 0;
+/** The options of a text that counts them: `count`, and a `context` where counting has stopped. */
+export function useUnread() {
+  const { data } = useRead(queryKeys.unreadNotices(), () =>
+    api.get("/notices/unread"),
+  );
+  const count = data?.count ?? 0;
+
+  return { count, context: count < MAX_UNREAD_COUNT ? "" : "capped" };
+}
 
 export function useUnreadLiquidations() {
   const { data = [] } = useNotices({ unread: true, kind: "liquidation" });

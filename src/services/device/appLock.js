@@ -34,7 +34,9 @@ export const canLockApp = async () =>
 
 /** Resolves with whether it is on. It is tried first, so that nobody is shut out by a lock that does not open. */
 export async function turnOnAppLock() {
-  const isStored = await writeEntry(entryOptions(), "appLock", "on").catch(() => false);
+  const isStored = await writeEntry(entryOptions(), "appLock", "on").catch(
+    () => false,
+  );
 
   const isOn = Boolean(isStored) && (await askForOwner()) === "owner";
   remember(isOn);

@@ -30,7 +30,9 @@ export const findBiometry = () => Keychain.getSupportedBiometryType();
 
 /** Resolves with whether it was saved: Android asks for biometrics here, and the user may decline. */
 export async function savePassword({ email, password }) {
-  const saved = await writeEntry(guardedEntry("save"), email, password).catch(() => false);
+  const saved = await writeEntry(guardedEntry("save"), email, password).catch(
+    () => false,
+  );
 
   if (saved) rememberOwner(email);
   return Boolean(saved);

@@ -25,11 +25,7 @@ export const AwaitedPrices = ({ block }) => {
 
   return (
     message && (
-      <Text
-        variant="caption"
-        color="warningText"
-        align="center"
-      >
+      <Text variant="caption" color="warningText" align="center">
         {message}
       </Text>
     )

@@ -2,7 +2,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { formatCountdown } from "../../../helpers/formatTime";
-import { CodeField, FieldError, Text, TextLink } from "../../../shared/components";
+import {
+  CodeField,
+  FieldError,
+  Text,
+  TextLink,
+} from "../../../shared/components";
 import { WriteOutcome } from "../../../shared/status";
 import { useResend } from "../hooks/useResend";
 
@@ -36,5 +41,9 @@ export const MailedCodeField = ({ mailing, ...props }) => {
   const { t } = useTranslation("auth");
   const field = { autoFocus: true, label: t("code.label"), ...props };
 
-  return mailing ? <WithResend mailing={mailing} {...field} /> : <CodeField {...field} />;
+  return mailing ? (
+    <WithResend mailing={mailing} {...field} />
+  ) : (
+    <CodeField {...field} />
+  );
 };

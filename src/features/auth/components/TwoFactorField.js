@@ -39,7 +39,12 @@ export const TwoFactorField = ({ onComplete, ...field }) => {
       <Row>{switchLink}</Row>
     </View>
   ) : (
-    <CodeField autoFocus label={t("twoFactor.label")} onComplete={onComplete} {...field}>
+    <CodeField
+      autoFocus
+      label={t("twoFactor.label")}
+      onComplete={onComplete}
+      {...field}
+    >
       {switchLink}
     </CodeField>
   );

@@ -1,26 +1,24 @@
-import { MAX_UNREAD_COUNT } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { openScreen, ROUTES } from "../../../routes";
 import { Icon, Text, Touchable } from "../../../shared/components";
 import { radius, useTheme } from "../../../theme";
-import { useUnreadCount } from "../queries";
+import { useUnread } from "../queries";
 
 export const Bell = ({ style }) => {
   const { t } = useTranslation("inbox");
   const { colors } = useTheme();
-  const count = useUnreadCount();
-  const counted = { count, context: count < MAX_UNREAD_COUNT ? "" : "capped" };
+  const unread = useUnread();
 
   return (
     <Touchable
-      label={t("bell", counted)}
+      label={t("bell", unread)}
       onPress={() => openScreen(ROUTES.INBOX)}
       style={[styles.bell, style]}
     >
       <Icon name="bell" />
-      {count > 0 && (
+      {unread.count > 0 && (
         <View
           style={[
             styles.badge,
@@ -34,7 +32,7 @@ export const Bell = ({ style }) => {
             align="center"
             allowFontScaling={false}
           >
-            {t("badge", counted)}
+            {t("badge", unread)}
           </Text>
         </View>
       )}

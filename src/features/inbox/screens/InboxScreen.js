@@ -1,4 +1,3 @@
-import { MAX_UNREAD_COUNT } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -21,7 +20,7 @@ import {
 import { OfflineNotice } from "../../../shared/status";
 import { gutter } from "../../../theme";
 import { NoticeCard } from "../components/NoticeCard";
-import { useNotices, useUnreadCount } from "../queries";
+import { useNotices, useUnread } from "../queries";
 
 const FILTERS = {
   all: {},
@@ -38,7 +37,7 @@ const renderNotice = ({ item }) => <NoticeCard notice={item} />;
 /** Marks up to `newest`, so a notice that is still on its way here stays unread. */
 const UnreadSummary = ({ newest }) => {
   const { t } = useTranslation("inbox");
-  const count = useUnreadCount();
+  const unread = useUnread();
 
   async function markAll() {
     if (!(await markRead({ upTo: newest.id }))) showToast(t("notMarked"));
@@ -47,12 +46,9 @@ const UnreadSummary = ({ newest }) => {
   return (
     <Row spread style={styles.summary}>
       <Text variant="label" color="muted">
-        {t("unread", {
-          count,
-          context: count < MAX_UNREAD_COUNT ? "" : "capped",
-        })}
+        {t("unread", unread)}
       </Text>
-      {count > 0 && <TextLink label={t("markAll")} onPress={markAll} />}
+      {unread.count > 0 && <TextLink label={t("markAll")} onPress={markAll} />}
     </Row>
   );
 };

@@ -1,9 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@tare/rules";
 
+import { formatDayOfYear, formatMinute } from "../../../helpers/formatTime";
+
 /** How each range of the chart marks its time axis. */
 export const RANGES = {
-  "1H": { markEveryMs: 15 * MINUTE_MS, markFormat: "HH:mm" },
-  "1D": { markEveryMs: 6 * HOUR_MS, markFormat: "HH:mm" },
-  "1W": { markEveryMs: 2 * DAY_MS, markFormat: "D MMM" },
-  "1M": { markEveryMs: 7 * DAY_MS, markFormat: "D MMM" },
+  "1H": { markEveryMs: 15 * MINUTE_MS, formatMark: formatMinute },
+  "1D": { markEveryMs: 6 * HOUR_MS, formatMark: formatMinute },
+  "1W": { markEveryMs: 2 * DAY_MS, formatMark: formatDayOfYear },
+  "1M": { markEveryMs: 7 * DAY_MS, formatMark: formatDayOfYear },
 };

@@ -1,7 +1,11 @@
 import { formatUnits, parseUnits, roundDownTo } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { positiveUnits, wholePercentOf } from "../../../helpers/amounts";
+import {
+  positiveUnits,
+  wholePercentOf,
+  toTyped,
+} from "../../../helpers/amounts";
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useMask, useTradingBlock } from "../../../hooks";
 import {
@@ -19,7 +23,7 @@ import { usePositionForm } from "./usePositionForm";
 /** The quantity as text and as a percent. 100% stays the whole position, whatever becomes of its size. */
 function sizeOf({ text, percent, isTyped }, size) {
   if (!isTyped)
-    return { text: percent === 100 ? formatUnits(size) : text, percent };
+    return { text: percent === 100 ? toTyped(size) : text, percent };
 
   return { text, percent: wholePercentOf(positiveUnits(text) ?? 0n, size) };
 }
@@ -83,7 +87,7 @@ export function useCloseForm(sheet) {
 
   function changePercent(chosen) {
     const part = toLots((size * BigInt(chosen)) / 100n);
-    form.edit({ percent: chosen, text: formatUnits(part), isTyped: false });
+    form.edit({ percent: chosen, text: toTyped(part), isTyped: false });
   }
 
   return {

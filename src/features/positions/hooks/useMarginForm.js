@@ -11,7 +11,7 @@ import {
 } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { CENT, positiveUnits } from "../../../helpers/amounts";
+import { CENT, positiveUnits, toTyped } from "../../../helpers/amounts";
 import {
   formatAmount,
   formatBrief,
@@ -110,7 +110,7 @@ export function useMarginForm(sheet) {
     error: form.isLocked
       ? undefined
       : (form.write.errorOf("amount") ?? problem),
-    fillMost: () => form.edit({ text: formatUnits(most ?? 0n) }),
+    fillMost: () => form.edit({ text: toTyped(most ?? 0n) }),
     submit: () =>
       form.write.submit({ id: position.id, amount: formatUnits(change) }),
   };

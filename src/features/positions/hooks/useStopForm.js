@@ -2,7 +2,7 @@ import { closingSide, formatUnits, stopRole } from "@tare/rules";
 import i18next from "i18next";
 import { useTranslation } from "react-i18next";
 
-import { positiveUnits } from "../../../helpers/amounts";
+import { positiveUnits, toTyped } from "../../../helpers/amounts";
 import { formatPrice } from "../../../helpers/formatNumber";
 import { useOpenOrders } from "../../../hooks";
 import {
@@ -48,7 +48,7 @@ const unsavedRole = (typed, stops, shown) =>
     (role) =>
       role !== shown &&
       typed[role]?.trim() &&
-      typed[role] !== stops[role]?.[stopField(role)],
+      typed[role] !== toTyped(stops[role]?.[stopField(role)]),
   );
 
 /** One stop is saved at a time. The sheet then goes on to any other that was typed, and closes after the last. */
@@ -81,7 +81,7 @@ export function useStopForm(sheet) {
   const context = { ...useExitContext(sheet), role, existing };
   const markPrice = context.market?.markPrice;
 
-  const text = form.draft[role] ?? existing?.[field] ?? "";
+  const text = form.draft[role] ?? toTyped(existing?.[field]) ?? "";
   const units = positiveUnits(text);
   const { refusal, ...preview } =
     context.market && units ? previewStop(units, context) : {};
@@ -136,7 +136,7 @@ export function useStopForm(sheet) {
     warning: findWarnings().join("\n"),
     canPickDistance: Boolean(markPrice) && !form.isLocked,
     pickDistance: (percent) =>
-      changeText(formatUnits(stopAtDistance(percent, context))),
+      changeText(toTyped(stopAtDistance(percent, context))),
     remove: () => form.write.submit({ change: "removed", id: existing.id }),
   };
 }

@@ -1,6 +1,7 @@
-import { formatUnits, readAmount, TOKEN } from "@tare/rules";
+import { formatUnits, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
+import { readTyped, toTyped } from "../../../helpers/amounts";
 import { formatAmount, formatBrief } from "../../../helpers/formatNumber";
 import { useMask, useSheetForm } from "../../../hooks";
 import { queryClient, queryKeys } from "../../../services";
@@ -29,12 +30,12 @@ export function useStakeForm(sheet, { action, send, limit }) {
     },
   });
 
-  const { units: typed = 0n } = readAmount(values.amount);
+  const { units: typed = 0n } = readTyped(values.amount);
   const isTooMuch = typed > limit;
   const limitText = mask(formatBrief(limit, { asset: TOKEN }));
 
   const setText = (amount) => change({ amount });
-  const fill = (units) => setText(formatUnits(units));
+  const fill = (units) => setText(toTyped(units));
 
   return {
     visible: sheet.visible,

@@ -5,11 +5,10 @@ import {
   maxLeverage,
   MODES,
   ORDER_TYPES,
-  readAmount,
   toPlainParams,
 } from "@tare/rules";
 
-import { positiveUnits } from "../../../helpers/amounts";
+import { positiveUnits, readTyped } from "../../../helpers/amounts";
 
 export const NO_SIZE = {
   quantity: "",
@@ -55,7 +54,7 @@ const typedPrices = (draft) =>
     priceFields(draft.type)
       .filter(
         ({ field, isOptional }) =>
-          !isOptional || readAmount(draft[field]).problem !== "empty",
+          !isOptional || readTyped(draft[field]).problem !== "empty",
       )
       .map(({ name, field }) => [name, draft[field]]),
   );
@@ -66,7 +65,7 @@ export const zeroField = (draft) =>
     ...priceFields(draft.type).map(({ field }) => field),
     "quantity",
     "total",
-  ].find((field) => readAmount(draft[field]).units === 0n);
+  ].find((field) => readTyped(draft[field]).units === 0n);
 
 export const takesTimeInForce = (draft) => "price" in typedPrices(draft);
 

@@ -1,6 +1,5 @@
 import {
   clamp,
-  formatUnits,
   max,
   MAX_TRAIL_DELTA,
   maxQuantity,
@@ -16,12 +15,17 @@ import {
   slippageLimit,
 } from "@tare/rules";
 
-import { CENT, positiveUnits, wholePercentOf } from "../../../helpers/amounts";
+import {
+  CENT,
+  positiveUnits,
+  wholePercentOf,
+  toTyped,
+} from "../../../helpers/amounts";
 import { isPricedFromBook } from "./draft";
 
 export const toCents = (units) => roundDownTo(units, CENT);
 
-const toText = (units) => (units > 0n ? formatUnits(units) : "");
+const toText = (units) => (units > 0n ? toTyped(units) : "");
 
 /** The price that turns a quantity into a total, or null if there is none yet. */
 function sizingPrice({ type, side, price, triggerPrice }, market) {

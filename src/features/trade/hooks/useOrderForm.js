@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import useLatestCallback from "use-latest-callback";
 
+import { toTyped } from "../../../helpers/amounts";
 import { useDraft, useTicker } from "../../../hooks";
 import {
   BLANK_DRAFT,
@@ -70,7 +71,7 @@ export function useOrderForm({ instrument, mode }) {
 
   // It keeps its identity, so that typing does not repaint the book.
   const pickLevel = useLatestCallback((level) => {
-    const { price } = level;
+    const price = toTyped(level.price);
     const priced = takes(draft.type, "triggerPrice")
       ? { triggerPrice: price }
       : { type: "limit", price };

@@ -1,5 +1,6 @@
-import { formatUnits, parseUnits, roundUpTo, symbolOf } from "@tare/rules";
+import { parseUnits, roundUpTo, symbolOf } from "@tare/rules";
 
+import { toTyped } from "../../../helpers/amounts";
 import {
   useActiveSubaccount,
   useInstrument,
@@ -28,9 +29,7 @@ export function useSpotMarket(asset) {
   function openToBuy({ subaccountId, quantity } = {}) {
     const size = quantity && {
       type: "market",
-      quantity: formatUnits(
-        roundUpTo(quantity, parseUnits(instrument.lotSize)),
-      ),
+      quantity: toTyped(roundUpTo(quantity, parseUnits(instrument.lotSize))),
     };
 
     changeDraft({ ...BLANK_DRAFT, ...size });

@@ -1,7 +1,7 @@
 import { attempt, formatUnits, planTrigger, stopReference } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { positiveUnits } from "../../../helpers/amounts";
+import { positiveUnits, toTyped } from "../../../helpers/amounts";
 import { useOpenPositions, useSheet, useSheetForm } from "../../../hooks";
 import { queryKeys } from "../../../services";
 import { showToast } from "../../../shared/components";
@@ -22,7 +22,7 @@ export function useStopEdit({ order, instrument }) {
   const field = takes(type, "trailDelta") ? "trailDelta" : "triggerPrice";
   const name = stopEditName(order);
 
-  const sheet = useSheet(name, { text: order[field] });
+  const sheet = useSheet(name, { text: toTyped(order[field]) });
   const { visible, values, write, change, close } = useSheetForm(
     sheet,
     editStop,

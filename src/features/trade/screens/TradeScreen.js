@@ -13,7 +13,7 @@ const TradeScreen = () => {
   const { instrument, mode } = market;
 
   return (
-    <PageFrame scroll>
+    <PageFrame>
       <ConnectionBanner />
       {instrument && <TradeHeader {...market} />}
 

@@ -1,10 +1,7 @@
-import {
-  formatUnits,
-  readAddress,
-  readMemo,
-  readPaymentRequest,
-} from "@tare/rules";
+import { readAddress, readMemo, readPaymentRequest } from "@tare/rules";
 import { useState } from "react";
+
+import { toTyped } from "../../../helpers/amounts";
 
 const NO_MEMO = { memo: "", hasNoTag: false, memoFor: null };
 
@@ -45,7 +42,7 @@ export function useDestinationFields(values, changeValues, terms) {
         memo: payment.memo,
         memoFor: payment.address,
       }),
-      ...(payment.amount && { amount: formatUnits(payment.amount) }),
+      ...(payment.amount && { amount: toTyped(payment.amount) }),
     });
 
   function enter(text, onProblem) {

@@ -1,6 +1,7 @@
-import { formatUnits, readAmount, shortfall } from "@tare/rules";
+import { formatUnits, shortfall } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
+import { readTyped, toTyped } from "../../../helpers/amounts";
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useActiveSubaccount, useDraft, useWrite } from "../../../hooks";
 import { queryKeys } from "../../../services";
@@ -61,7 +62,7 @@ export function useTransfer(subaccounts) {
     },
   });
 
-  const { units: amount } = readAmount(values.amount);
+  const { units: amount } = readTyped(values.amount);
   const isKnown = amount > 0n && available !== undefined;
   const problem = isKnown
     ? shortfall(amount, available, asset)?.reason
@@ -91,7 +92,7 @@ export function useTransfer(subaccounts) {
     write,
     isValid: isKnown && !problem && Boolean(to),
     setAmount,
-    fillMax: () => setAmount(formatUnits(available ?? 0n)),
+    fillMax: () => setAmount(toTyped(available ?? 0n)),
     setAsset: (next) => setChoices({ asset: next }),
     setFrom: (id) => setEnds(id, id === toId ? fromId : toId),
     setTo: (id) => setEnds(id === fromId ? toId : fromId, id),

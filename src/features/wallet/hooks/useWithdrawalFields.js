@@ -2,11 +2,11 @@ import {
   formatUnits,
   largestWithdrawal,
   max,
-  readAmount,
   withdrawalAmountProblem,
   withdrawalShortfall,
 } from "@tare/rules";
 
+import { readTyped, toTyped } from "../../../helpers/amounts";
 import { useDraft } from "../../../hooks";
 import { useDestinationCheck } from "../queries";
 import {
@@ -43,7 +43,7 @@ export function useWithdrawalFields(route, onEdit) {
     (error?.field === field ? error.reason : undefined);
 
   const terms = known?.internal ? { ...route, fee: 0n } : route;
-  const { units: amount } = readAmount(values.amount);
+  const { units: amount } = readTyped(values.amount);
   const amountProblem =
     amount === undefined
       ? null
@@ -72,9 +72,7 @@ export function useWithdrawalFields(route, onEdit) {
     typeAmount,
     // With too little for any withdrawal, the smallest one shows what is missing.
     fillMax: () =>
-      typeAmount(
-        formatUnits(max(largestWithdrawal(terms), terms.minWithdrawal)),
-      ),
+      typeAmount(toTyped(max(largestWithdrawal(terms), terms.minWithdrawal))),
     clear,
   };
 }

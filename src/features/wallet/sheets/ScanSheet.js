@@ -8,7 +8,10 @@ import {
 } from "react-native-vision-camera";
 
 import { Button, EmptyState, Sheet } from "../../../shared/components";
-import { Viewfinder, ViewfinderSkeleton } from "../components/withdraw/Viewfinder";
+import {
+  Viewfinder,
+  ViewfinderSkeleton,
+} from "../components/withdraw/Viewfinder";
 
 // The library's `useCameraDevice` gives the same answer for "none" and for "not known yet".
 const BACK_CAMERA = {

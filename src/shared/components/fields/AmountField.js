@@ -1,7 +1,7 @@
-import { readAmount } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { readTyped } from "../../../helpers/amounts";
 import { HAIRLINE, useTheme } from "../../../theme";
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";
@@ -11,13 +11,13 @@ import { TextField } from "./TextField";
 /** Why typed text is not an amount, in words. Nothing for a good amount or an empty field. */
 export function useAmountProblem(text) {
   const { t } = useTranslation();
-  const { problem, readings: [small, large] = [] } = readAmount(text);
+  const { problem, readings: [small, large] = [] } = readTyped(text);
 
   if (!problem || problem === "empty") return undefined;
   return t(`amount.problems.${problem}`, { small, large });
 }
 
-/** `value` is the text as typed, such as `0,`. The form reads it with `readAmount`. */
+/** `value` is the text as typed, such as `0,`. The form reads it with `readTyped`. */
 export const AmountField = ({ value, unit, onMax, error, hint, ...props }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -48,7 +48,7 @@ export const AmountField = ({ value, unit, onMax, error, hint, ...props }) => {
       value={value}
       error={problem ?? error}
       // A zero is no error yet: it may be the start of 0.05.
-      hint={readAmount(value).units === 0n ? t("amount.aboveZero") : hint}
+      hint={readTyped(value).units === 0n ? t("amount.aboveZero") : hint}
       right={right}
       inputMode="decimal"
       autoComplete="off"

@@ -5,7 +5,14 @@ import { fonts, MAX_FONT_SCALE, useTheme } from "../../../theme";
 import { FieldHost } from "../basics/FieldHost";
 
 /** A text input in the theme's type and colours that fills the row around it. */
-export const BareInput = ({ ref, label, autoFocus, onFocus, style, ...props }) => {
+export const BareInput = ({
+  ref,
+  label,
+  autoFocus,
+  onFocus,
+  style,
+  ...props
+}) => {
   const { colors, isDark } = useTheme();
   const { isOpening, onFieldFocus } = useContext(FieldHost);
   const input = useRef(null);

@@ -58,36 +58,46 @@ export const CodeField = ({
   }
 
   return (
-    <View><FieldFrame label={label} error={error}>
-      <View>
-        <Row aria-hidden spread>
-          {Array.from({ length: CODE_LENGTH }, (_, index) => (
-            <DigitBox
-              key={index}
-              digit={value[index]}
-              isFocused={isFocused && index === nextIndex}
-              error={error}
-            />
-          ))}
-        </Row>
+    <View>
+      <FieldFrame label={label} error={error}>
+        <View>
+          <Row aria-hidden spread>
+            {Array.from({ length: CODE_LENGTH }, (_, index) => (
+              <DigitBox
+                key={index}
+                digit={value[index]}
+                isFocused={isFocused && index === nextIndex}
+                error={error}
+              />
+            ))}
+          </Row>
 
-        <BareInput
-          label={label}
-          value={value}
-          onChangeText={change}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          // `caretHidden` would take away Android's paste menu.
-          selectionColor="transparent"
-          style={[StyleSheet.absoluteFill, styles.unseen]}
-          {...inputProps}
+          <BareInput
+            label={label}
+            value={value}
+            onChangeText={change}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            inputMode="numeric"
+            autoComplete="one-time-code"
+            // `caretHidden` would take away Android's paste menu.
+            selectionColor="transparent"
+            style={[StyleSheet.absoluteFill, styles.unseen]}
+            {...inputProps}
+          />
+        </View>
+      </FieldFrame>
+
+      <Row>
+        {children}
+        <TextLink
+          label={t("code.paste")}
+          disabled={inputProps.editable === false}
+          onPress={paste}
+          style={styles.paste}
         />
-      </View>
-    </FieldFrame>
-
-<Row>{children}<TextLink label={t("code.paste")} disabled={inputProps.editable === false} onPress={paste} style={styles.paste} /></Row></View>
+      </Row>
+    </View>
   );
 };
 

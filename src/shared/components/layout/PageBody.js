@@ -53,7 +53,7 @@ const ScrollingBody = ({ onRefresh, style, children }) => {
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(onRefresh)}
         onScroll={onScroll}
-scrollEventThrottle={16}
+        scrollEventThrottle={16}
         contentContainerStyle={[styles.scrollContent, style]}
       >
         {children}

@@ -106,6 +106,8 @@ export const OverlayTurn = ({ visible, children }) => {
   if (!hasTurn || isHidden) return null;
 
   return (
-    <OverlayWindow visible={visible}>{visible ? children : lastShown.current}</OverlayWindow>
+    <OverlayWindow visible={visible}>
+      {visible ? children : lastShown.current}
+    </OverlayWindow>
   );
 };

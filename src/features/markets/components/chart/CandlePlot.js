@@ -1,4 +1,3 @@
-import moment from "moment";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
@@ -10,14 +9,14 @@ import { RANGES } from "../../helpers/chartRanges";
 
 const TIME_LABEL_WIDTH = 44;
 
-function timeMarks(candles, { xOf }, { markEveryMs, markFormat }) {
+function timeMarks(candles, { xOf }, { markEveryMs, formatMark }) {
   return candles
     .map(({ time }, index) => ({ time, x: xOf(index) }))
     .filter(
       ({ time, x }) =>
         Date.parse(time) % markEveryMs === 0 && x > TIME_LABEL_WIDTH / 2,
     )
-    .map(({ time, x }) => ({ x, text: moment(time).format(markFormat) }));
+    .map(({ time, x }) => ({ x, text: formatMark(time) }));
 }
 
 /** Candles and volume on their grid, with the time axis and a line at the last price. */

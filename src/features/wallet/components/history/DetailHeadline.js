@@ -2,7 +2,12 @@ import { StyleSheet, View } from "react-native";
 
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { useMask } from "../../../../hooks";
-import { BigAmount, CoinIcon, Tag, useSpoken } from "../../../../shared/components";
+import {
+  BigAmount,
+  CoinIcon,
+  Tag,
+  useSpoken,
+} from "../../../../shared/components";
 
 export const DetailHeadline = ({ movement: { asset, amount }, tag }) => {
   const mask = useMask();

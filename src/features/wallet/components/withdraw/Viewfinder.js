@@ -61,7 +61,9 @@ export const ViewfinderSkeleton = () => {
   return (
     <>
       <Skeleton height="auto" style={styles.window} />
-      <Text color="muted" align="center">{t("loading")}</Text>
+      <Text color="muted" align="center">
+        {t("loading")}
+      </Text>
     </>
   );
 };

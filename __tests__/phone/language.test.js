@@ -1,0 +1,144 @@
+// A new language is text files alone. This is also each platform's walk through every screen.
+
+import { render, screen } from "@testing-library/react-native";
+import { parseUnits } from "@tare/rules";
+import i18next from "i18next";
+
+import { phone } from "../../dev/app/phone";
+import { USERS } from "../../dev/fake-server/fixtures/account";
+import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
+import {
+  addPseudoLanguage,
+  bypassesTexts,
+  PSEUDO,
+} from "../../dev/support/pseudo-language";
+import App from "../../src/App";
+import { readTyped, toTyped } from "../../src/helpers/amounts";
+import { formatCompact, formatUsd } from "../../src/helpers/formatNumber";
+import { formatDate } from "../../src/helpers/formatTime";
+import { phoneLanguage } from "../../src/locales";
+import { api } from "../../src/services";
+import { fill, liquidation } from "../inbox/steps";
+import { waitForCalls, withFakeServer } from "../support/fakeServer";
+import {
+  openApp,
+  SIGNED_OUT_ROUTES,
+  visit,
+  walkScreens,
+} from "../support/walk";
+
+const server = withFakeServer();
+
+/** The fields in which the server sends what people and chains have named. */
+const NAMING_FIELD =
+  /^(asset|base|quote|name|os|code|address|memo|txHash|link)$|(Name|[eE]mail|Code)$/;
+
+const NAMES = new Set(["Tare"]);
+JSON.stringify([FIXED_ANSWERS, USERS], (field, value) => {
+  if (NAMING_FIELD.test(field) && typeof value === "string") NAMES.add(value);
+  return value;
+});
+
+const SPOKEN_PROPS = [
+  "aria-label",
+  "accessibilityLabel",
+  "accessibilityHint",
+  "aria-valuetext",
+  "placeholder",
+];
+
+function textsIn({ props, children }) {
+  const parts = children ?? [];
+  const isText = (part) => typeof part === "string";
+
+  return [
+    parts.filter(isText).join(""),
+    ...SPOKEN_PROPS.map((name) => props[name] ?? ""),
+    ...parts.filter((part) => !isText(part)).flatMap(textsIn),
+  ];
+}
+
+const firstSeenAt = new Map();
+
+function look(route) {
+  for (const text of [screen.toJSON()].flat().flatMap(textsIn))
+    if (!firstSeenAt.has(text)) firstSeenAt.set(text, route);
+
+  if (firstSeenAt.has(i18next.t("status:crash.hint")))
+    throw new Error(`${route} crashed`);
+}
+
+const flaws = () =>
+  [...firstSeenAt]
+    .filter(([text]) => bypassesTexts(text, NAMES))
+    .map(([text, route]) => `${route}: ${text}`);
+
+beforeAll(() => {
+  addPseudoLanguage();
+  addPseudoLanguage(i18next);
+});
+
+beforeEach(async () => {
+  firstSeenAt.clear();
+  phone.languages = ["is-IS", `${PSEUDO}-IS`, "en-GB"];
+  await i18next.changeLanguage(phoneLanguage());
+});
+
+test("the app takes the first of the phone's languages that it has, or else English", () => {
+  expect(i18next.language).toBe(PSEUDO);
+
+  phone.languages = ["is-IS"];
+  expect(phoneLanguage()).toBe("en");
+});
+
+test("dates, dollars and compact numbers follow it", () => {
+  expect(formatDate("2027-01-07")).toBe("7 Ｊａｎ 27");
+  expect(formatUsd("-1234.5")).toBe("−＄1．234，50");
+  expect(formatCompact("1250000")).toBe("1，25Ｍ");
+});
+
+test("an amount field is filled with its decimal mark, and never takes its thousands for decimals", () => {
+  const units = parseUnits("1.825");
+
+  expect(toTyped(units)).toBe("1，825");
+  expect(readTyped(toTyped(units))).toEqual({ units });
+  expect(readTyped("1.825")).toEqual({
+    problem: "ambiguous",
+    readings: ["1，825", "1825"],
+  });
+});
+
+test("the server's refusal is worded by the app", async () => {
+  server.refuse("GET /time", {
+    code: "insufficient_funds",
+    params: { asset: "USDT", needed: "10054.5", available: "9990" },
+    reason: "Not enough.",
+  });
+  const { reason } = await api.get("/time").catch((error) => error);
+
+  expect(reason).toContain("10．054，5");
+  expect(bypassesTexts(reason, NAMES)).toBe(false);
+});
+
+test("no text or number bypasses it before sign-in", async () => {
+  render(<App />);
+  await screen.findAllByRole("button");
+
+  for (const route of SIGNED_OUT_ROUTES) {
+    await visit(route);
+    look(route);
+  }
+  expect(flaws()).toEqual([]);
+});
+
+test("nor after, and the server is told it for mail", async () => {
+  server.addNotices(fill(), liquidation("1"));
+  await openApp(server);
+  await waitForCalls(server, "PATCH /me", 1);
+  expect(server.callsTo("PATCH /me")[0].body).toEqual({ language: PSEUDO });
+
+  await walkScreens(look);
+
+  expect(firstSeenAt.size).toBeGreaterThan(400);
+  expect(flaws()).toEqual([]);
+}, 300_000);
