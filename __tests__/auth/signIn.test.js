@@ -25,7 +25,7 @@ test("an email is read as people type it, and the device is described", async ()
   expect(lastLogin()).toEqual({
     email: "trader@example.com",
     password: PASSWORD,
-    device: { name: "Simulated phone", os: "Browser 1.0", rooted: false },
+    device: { name: "Simulated phone", os: "iOS 1.0", rooted: false },
   });
 });
 

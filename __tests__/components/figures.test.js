@@ -17,7 +17,7 @@ import {
   renderWithServices,
 } from "../support/services";
 
-const server = withFakeServer();
+withFakeServer({ "GET /ledger/export": () => "x".repeat(1_234_000) });
 
 test("an amount shows every digit at a tap, unless balances are hidden", async () => {
   renderWithServices(<Amount value="22281.10987654" asset="USDT" />);
@@ -64,7 +64,6 @@ test("a deleted subaccount keeps its name", async () => {
 
 test("an export counts what has come", async () => {
   await signIn();
-  server.answer("GET /ledger/export", "x".repeat(1_234_000));
   const { result } = renderHookWithServices(() =>
     useExport({ file: "statement", period: "all" }),
   );

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from "@tare/rules";
+import { MINUTE_MS } from "@tare/rules";
 import { screen, waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 

@@ -17,7 +17,7 @@ import { readTyped, toTyped } from "../../src/helpers/amounts";
 import { formatCompact, formatUsd } from "../../src/helpers/formatNumber";
 import { formatDate } from "../../src/helpers/formatTime";
 import { phoneLanguage } from "../../src/locales";
-import { api } from "../../src/services";
+import { api, appVersion } from "../../src/services";
 import { fill, liquidation } from "../inbox/steps";
 import { waitForCalls, withFakeServer } from "../support/fakeServer";
 import {
@@ -31,11 +31,12 @@ const server = withFakeServer();
 
 /** The fields in which the server sends what people and chains have named. */
 const NAMING_FIELD =
-  /^(asset|base|quote|name|os|code|address|memo|txHash|link)$|(Name|[eE]mail|Code)$/;
+  /^(id|asset|base|quote|name|os|code|address|memo|txHash|link)$|(Name|[eE]mail|Code)$/;
 
-const NAMES = new Set(["Tare"]);
+const INITIALS = USERS[0].email.slice(0, 2).toUpperCase();
+const NAMES = new Set(["Tare", "Tron", "TRC-20", INITIALS, appVersion()]);
 JSON.stringify([FIXED_ANSWERS, USERS], (field, value) => {
-  if (NAMING_FIELD.test(field) && typeof value === "string") NAMES.add(value);
+  if (NAMING_FIELD.test(field) && /[a-z-]/i.test(value ?? "")) NAMES.add(value);
   return value;
 });
 
@@ -68,9 +69,17 @@ function look(route) {
     throw new Error(`${route} crashed`);
 }
 
+/** Addresses, hashes and ids are shown in pieces. */
+const codePiecesIn = (text) =>
+  (text.match(/\w{4,}/g) ?? []).filter((piece) =>
+    [...NAMES].some(
+      (name) => /^[\w-]{25,}$/.test(name) && name.includes(piece),
+    ),
+  );
+
 const flaws = () =>
   [...firstSeenAt]
-    .filter(([text]) => bypassesTexts(text, NAMES))
+    .filter(([text]) => bypassesTexts(text, [...NAMES, ...codePiecesIn(text)]))
     .map(([text, route]) => `${route}: ${text}`);
 
 beforeAll(() => {

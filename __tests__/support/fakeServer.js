@@ -39,11 +39,11 @@ export async function resetApp() {
 }
 
 /** Gives each test of the file a fresh fake server, and an app that has never run. */
-export function withFakeServer() {
+export function withFakeServer(ownRoutes) {
   const server = {};
 
   beforeEach(async () => {
-    Object.assign(server, await startFakeServer());
+    Object.assign(server, await startFakeServer({ ownRoutes }));
     jest.replaceProperty(config, "API_URL", server.url);
     await restoreSignOuts();
   });

@@ -1,11 +1,13 @@
 import {
   abs,
   COLLATERAL,
+  DECIMALS,
   formatUnits,
   isGiven,
   min,
   ONE,
   parseUnits,
+  renderText,
   roundToDecimals,
   writeNumber,
 } from "@tare/rules";
@@ -27,7 +29,7 @@ const COMPACT_STEPS = [
 const BRIEF_DIGITS = 6;
 
 const toUnits = (value) =>
-  typeof value === "bigint" ? value : parseUnits(value);
+  typeof value === "bigint" ? value : parseUnits(String(value));
 
 const formatter = (format) => (value, option) =>
   isGiven(value) ? format(toUnits(value), option) : UNKNOWN;
@@ -85,15 +87,25 @@ export const formatUsd = formatter((units, { signed } = {}) =>
   fixed(units, 2, { signed, unit: "dollars" }),
 );
 
-/** A value that is already a percent: 1.25 is `+1.25%`. */
-export const formatSignedPercent = formatter((units) =>
-  fixed(units, 2, { signed: true, unit: "percent" }),
+/** A value that is already a percent, which may be a whole JavaScript number. It keeps every digit, unless given `decimals`. */
+export const formatPercent = formatter((units, { decimals, signed } = {}) =>
+  writeNumber(roundToDecimals(units, decimals ?? DECIMALS), {
+    decimals,
+    signed,
+    unit: "percent",
+  }),
 );
 
+/** 1.25 is `+1.25%`. */
+export const formatSignedPercent = (value) =>
+  formatPercent(value, { decimals: 2, signed: true });
+
+/** For a field's unit. */
+export const percentSign = () =>
+  renderText("numbers:percent", { number: "" }).trim();
+
 /** A fraction as a percent with every digit: 0.0005 is `0.05%`. */
-export const formatRate = formatter((units) =>
-  writeNumber(units * 100n, { unit: "percent" }),
-);
+export const formatRate = formatter((units) => formatPercent(units * 100n));
 
 /** `1.25M` */
 export const formatCompact = formatter((units) => {

@@ -86,7 +86,12 @@ export const MainTabs = () => {
           key={name}
           name={name}
           component={TabStack}
-          options={{ title: t(`tabs.${name}`), tabBarIcon }}
+          options={{
+            title: t(`tabs.${name}`),
+            // The library's own, on iOS, is in English.
+            tabBarAccessibilityLabel: t(`tabs.${name}`),
+            tabBarIcon,
+          }}
         />
       ))}
     </Tab.Navigator>

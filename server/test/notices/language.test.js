@@ -18,13 +18,13 @@ const DAY = "2027-01-07";
 const MINUTE = "18:49";
 
 const REFUSAL = { code: "internal_error" };
-const NAMES = [NAME, "BTC", "USDT", "Tron", DAY, MINUTE];
+const NAMES = [NAME, "BTC", "USDT", "Tron", "XRP Ledger", DAY, MINUTE];
 
 /** Only these may go into a text as they are. An amount, a time or a word of ours needs a format. */
 const VERBATIM = {
   // What users, operators, chains and the API call things.
   [NAME]: `address asset base cause channel character code detail explanation field id memo name network
-    newEmail oldEmail otherAsset otherName quote reported scope status supportEmail symbol text txHash url`,
+    networkName newEmail oldEmail otherAsset otherName quote reported scope status supportEmail symbol text txHash url`,
   [DAY]: "date",
   // Whole numbers below a thousand, or that are written without separators.
   7: "age bound chainId codesLeft count decimals digits hours limit max maxLength maxTag megabytes min minutes most",
@@ -39,6 +39,7 @@ const DERIVED = {
 
 const BY_FORMAT = {
   amount: "12345.678",
+  owned: "12345.678",
   cents: "12345.678",
   rate: "0.0125",
   time: `${DAY}T${MINUTE}Z`,

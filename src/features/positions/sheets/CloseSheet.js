@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import {
   directionColor,
+  formatPercent,
   formatPrice,
   formatQuote,
   UNKNOWN,
@@ -86,7 +87,7 @@ export const CloseSheet = (sheet) => {
           label={t("close.percent")}
           value={form.percent}
           marks={QUARTERS}
-          formatValue={(percent) => `${percent}%`}
+          formatValue={formatPercent}
           onChange={form.changePercent}
         />
       </View>

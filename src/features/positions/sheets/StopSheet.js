@@ -7,6 +7,7 @@ import {
   formatPrice,
   formatQuote,
   formatSignedPercent,
+  percentSign,
   UNKNOWN,
 } from "../../../helpers/formatNumber";
 import {
@@ -40,7 +41,7 @@ const TriggerField = ({ form, position, instrument }) => {
     <View style={styles.trigger}>
       <AmountField
         label={t(`stops.${form.field}`)}
-        unit={isTrailing ? "%" : instrument.quote}
+        unit={isTrailing ? percentSign() : instrument.quote}
         value={form.text}
         error={form.error}
         hint={form.note ?? hint}

@@ -6,6 +6,7 @@ import upperFirst from "lodash/upperFirst";
 import {
   formatAmount,
   formatBrief,
+  formatPercent,
   formatPrice,
 } from "../../../helpers/formatNumber";
 
@@ -39,7 +40,7 @@ export function priceTerms(order, instrument) {
 
   const trail = isTrailing && {
     name: "trail",
-    value: `${formatAmount(trailDelta)}%`,
+    value: formatPercent(trailDelta),
   };
   const trigger = triggerDirection && {
     name: isTrailing ? "currentTrigger" : "trigger",

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatPrice } from "../../../helpers/formatNumber";
+import { formatPrice, percentSign } from "../../../helpers/formatNumber";
 import { marketName } from "../../../helpers/marketName";
 import { CODE_FIELD } from "../../../services";
 import {
@@ -57,7 +57,7 @@ export const EditStopSheet = (props) => {
 
       <AmountField
         label={t(`editStop.${field}`)}
-        unit={isTrailing ? "%" : instrument.quote}
+        unit={isTrailing ? percentSign() : instrument.quote}
         value={edit.text}
         error={edit.error}
         hint={

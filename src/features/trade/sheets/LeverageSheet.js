@@ -2,7 +2,7 @@ import { MAINTENANCE_MARGIN_RATE, marginFor, MODES, ONE } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { formatRate, formatRounded } from "../../../helpers/formatNumber";
+import { formatPercent, formatRate } from "../../../helpers/formatNumber";
 import { useSettings } from "../../../hooks";
 import {
   Button,
@@ -19,8 +19,7 @@ import { radius, useTheme } from "../../../theme";
 const MARK_EVERY = 5;
 const RISKY_FROM = 10;
 
-const formatShare = (share) =>
-  `${formatRounded(share * 100n, { decimals: 1 })}%`;
+const formatShare = (share) => formatPercent(share * 100n, { decimals: 1 });
 
 function marksUpTo(limit) {
   const all = Array.from({ length: limit }, (_, index) => index + 1);

@@ -1,14 +1,14 @@
 import { describeNetwork, parseUnits } from "@tare/rules";
 import i18next from "i18next";
 
-import { formatRounded } from "../../../helpers/formatNumber";
+import { formatPercent } from "../../../helpers/formatNumber";
 
 const SMALLEST_SHARE = parseUnits("0.1");
 
 export const formatShare = (percent) =>
   percent > 0n && percent < SMALLEST_SHARE
-    ? "<0.1%"
-    : `${formatRounded(percent, { decimals: 1 })}%`;
+    ? `<${formatPercent(SMALLEST_SHARE)}`
+    : formatPercent(percent, { decimals: 1 });
 
 /** `Tron`, or `Tron (TRC-20)` for a token with a `contract` there. */
 export function formatNetwork(terms) {

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { formatPercent } from "../../../../helpers/formatNumber";
 import { Row, Text } from "../../../../shared/components";
 import { radius, useTheme } from "../../../../theme";
 
@@ -20,7 +21,7 @@ export const RatioBar = ({ bidPercent }) => {
       gap={2}
     >
       <Text variant="micro" color="upText" style={styles.share}>
-        {bidPercent}%
+        {formatPercent(bidPercent)}
       </Text>
       <View
         style={[styles.bar, { flex: bidPercent, backgroundColor: colors.up }]}
@@ -29,7 +30,7 @@ export const RatioBar = ({ bidPercent }) => {
         style={[styles.bar, { flex: askPercent, backgroundColor: colors.down }]}
       />
       <Text variant="micro" color="downText" align="right" style={styles.share}>
-        {askPercent}%
+        {formatPercent(askPercent)}
       </Text>
     </Row>
   );

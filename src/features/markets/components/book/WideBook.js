@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { formatPrice, formatRounded } from "../../../../helpers/formatNumber";
+import { formatPercent, formatPrice } from "../../../../helpers/formatNumber";
 import { useBook, useIsOnline, useOpenOrdersIn } from "../../../../hooks";
 import {
   EmptyState,
@@ -27,7 +27,7 @@ const Spread = ({ book, instrument }) => {
       {t("book.spread")}{" "}
       <Text variant="caption" weight="semibold">
         {formatPrice(spread?.amount, instrument)}
-        {spread && ` (${formatRounded(spread.percent, { decimals: 4 })}%)`}
+        {spread && ` (${formatPercent(spread.percent, { decimals: 4 })})`}
       </Text>
     </Text>
   );

@@ -2,7 +2,7 @@ import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { formatRounded } from "../../../../helpers/formatNumber";
+import { formatPercent } from "../../../../helpers/formatNumber";
 import { formatCountdown } from "../../../../helpers/formatTime";
 import { useIsIndexStale, useSecondsUntil, useTicker } from "../../../../hooks";
 import { Row } from "../../../../shared/components";
@@ -19,13 +19,13 @@ const Funding = ({ instrument }) => {
   const secondsLeft = useSecondsUntil(fundingAt);
 
   function format(rate) {
-    const percent = formatRounded(rate && parseUnits(rate) * 100n, {
+    const percent = formatPercent(rate && parseUnits(rate) * 100n, {
       decimals: 4,
       signed: true,
     });
     const countdown = formatCountdown(secondsLeft, { withHours: true });
 
-    return rate ? `${percent}% / ${countdown}` : percent;
+    return rate ? `${percent} / ${countdown}` : percent;
   }
 
   return (

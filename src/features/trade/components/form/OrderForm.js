@@ -2,6 +2,7 @@ import { isStopType } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { formatPercent, percentSign } from "../../../../helpers/formatNumber";
 import { Slider, Text } from "../../../../shared/components";
 import { radius, TOUCH_TARGET, useTheme } from "../../../../theme";
 import { isPricedFromBook, priceFields, takes } from "../../helpers/draft";
@@ -23,7 +24,7 @@ const DraftField = ({ form, field, ...fieldProps }) => {
   return (
     <StepperField
       name={t(`fields.${field}`)}
-      unit={{ quantity: base, trailDelta: "%" }[field] ?? quote}
+      unit={{ quantity: base, trailDelta: percentSign() }[field] ?? quote}
       value={form.draft[field]}
       isRefused={form.submission.refusal?.field === field}
       onChangeText={(text) => form.edit({ [field]: text })}
@@ -106,7 +107,7 @@ export const OrderForm = ({ form, button }) => {
             label={t("form.percent")}
             value={draft.percent}
             marks={PERCENT_MARKS}
-            formatValue={(percent) => `${percent}%`}
+            formatValue={formatPercent}
             color={draft.side === "buy" ? "up" : "down"}
             onChange={(percent) => edit({ percent })}
           />
