@@ -34,6 +34,8 @@ const ENGINE_ZONE = {
   message: ENGINE_ALONE,
 };
 
+const areasOf = (root) => readdirSync(new URL(root, import.meta.url));
+
 /** The app's folders, lowest first. Each may import only those before it. */
 const APP_LAYERS = {
   src: "theme helpers locales routes store services hooks shared features navigation",
@@ -41,6 +43,12 @@ const APP_LAYERS = {
   "src/shared": "components status subaccounts",
   "src/shared/components":
     "basics drawings controls layout display fields states overlays choosers",
+  ...Object.fromEntries(
+    areasOf("src/features").map((area) => [
+      `src/features/${area}`,
+      "helpers hooks components sheets screens",
+    ]),
+  ),
 };
 
 const LAYER_ZONES = Object.entries(APP_LAYERS).flatMap(([root, names]) => {
@@ -54,7 +62,7 @@ const LAYER_ZONES = Object.entries(APP_LAYERS).flatMap(([root, names]) => {
 });
 
 function featureZones(root) {
-  const areas = readdirSync(new URL(root, import.meta.url));
+  const areas = areasOf(root);
 
   return areas.map((area) => ({
     target: `${root}/${area}`,
@@ -106,6 +114,19 @@ export default defineConfig([
             ["parent", "sibling", "index"],
           ],
           "newlines-between": "always",
+        },
+      ],
+    },
+  },
+  {
+    files: ["src/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "JSXText[value=/[a-z%$]/i], JSXAttribute[name.name=/^(title|hint|message|placeholder)$|label$/i] > Literal[value=/[a-z]/i]",
+          message: "Words come from src/locales.",
         },
       ],
     },

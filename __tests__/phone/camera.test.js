@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
-import { ScanSheet } from "../../src/features/wallet/sheets/ScanSheet";
+import { ScanSheet } from "../../src/features/wallet/components/addresses/ScanSheet";
 import { withFakeServer } from "../support/fakeServer";
 import { renderWithServices } from "../support/services";
 

@@ -14,7 +14,7 @@ import {
 import { CardSkeletons } from "../components/CardSkeletons";
 import { PointList } from "../components/PointList";
 import { useCloseAccount } from "../hooks/useCloseAccount";
-import { ConfirmOwnerSheet } from "../sheets/ConfirmOwnerSheet";
+import { ConfirmOwnerSheet } from "../components/ConfirmOwnerSheet";
 
 const EFFECT_ICONS = {
   access: "log-out",

@@ -22,7 +22,7 @@ import { setPhrase } from "../api";
 import { PageOnceLoaded } from "../components/PageOnceLoaded";
 import { SampleMail } from "../components/SampleMail";
 import { updateMe } from "../queries";
-import { ConfirmOwnerSheet } from "../sheets/ConfirmOwnerSheet";
+import { ConfirmOwnerSheet } from "../components/ConfirmOwnerSheet";
 
 const LENGTHS = { min: MIN_PHRASE_LENGTH, max: MAX_PHRASE_LENGTH };
 

@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 
 import { useSavedPassword, useSheet } from "../../../hooks";
 import { MenuRow, showToast, Switch } from "../../../shared/components";
-import { SavePasswordSheet } from "../sheets/SavePasswordSheet";
+import { SavePasswordSheet } from "./SavePasswordSheet";
 
 export const SavedPasswordRow = () => {
   const { t } = useTranslation("auth");

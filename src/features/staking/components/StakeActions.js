@@ -5,8 +5,8 @@ import { StyleSheet } from "react-native";
 import { useSheetOpener } from "../../../hooks";
 import { Button, Row } from "../../../shared/components";
 import { useHolderOf } from "../../../shared/subaccounts";
-import { StakeSheet } from "../sheets/StakeSheet";
-import { UnstakeSheet } from "../sheets/UnstakeSheet";
+import { StakeSheet } from "./StakeSheet";
+import { UnstakeSheet } from "./UnstakeSheet";
 
 export const StakeActions = ({ stake, token }) => {
   const { t } = useTranslation("staking");

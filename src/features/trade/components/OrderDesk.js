@@ -9,7 +9,7 @@ import { gutter, TOUCH_TARGET, useIsShortPhone } from "../../../theme";
 import { describeStatus, NarrowBook, PerpStats } from "../../markets";
 import { priceFields } from "../helpers/draft";
 import { useOrderForm } from "../hooks/useOrderForm";
-import { ConfirmOrderSheet } from "../sheets/ConfirmOrderSheet";
+import { ConfirmOrderSheet } from "./ConfirmOrderSheet";
 import { OrderForm } from "./form/OrderForm";
 import { ReviewButton } from "./form/ReviewButton";
 import { PositionStrip } from "./PositionStrip";

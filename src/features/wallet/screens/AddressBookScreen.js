@@ -22,7 +22,7 @@ import { AddressCard } from "../components/addresses/AddressCard";
 import { AllowlistCard } from "../components/addresses/AllowlistCard";
 import { firstUnready } from "../helpers/firstUnready";
 import { useAddressBook, useAllowlist } from "../queries";
-import { ConfirmSheet } from "../sheets/ConfirmSheet";
+import { ConfirmSheet } from "../components/ConfirmSheet";
 import { SavedAddressSheet } from "../sheets/SavedAddressSheet";
 
 const AddressBookScreen = () => {

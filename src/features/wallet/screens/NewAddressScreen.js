@@ -20,7 +20,7 @@ import { formatNetwork } from "../helpers/format";
 import { useAllNetworks } from "../hooks/useNetworks";
 import { useNewAddress } from "../hooks/useNewAddress";
 import { useAllowlist } from "../queries";
-import { ConfirmSheet } from "../sheets/ConfirmSheet";
+import { ConfirmSheet } from "../components/ConfirmSheet";
 
 const AddressForm = () => {
   const { t } = useTranslation("wallet");

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { FieldFrame } from "../../../../shared/components";
-import { PhotoSourceSheet } from "../../sheets/PhotoSourceSheet";
+import { PhotoSourceSheet } from "./PhotoSourceSheet";
 import { PhotoTile } from "./PhotoTile";
 
 export const DocumentPhotos = ({

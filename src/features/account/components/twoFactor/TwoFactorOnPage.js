@@ -10,7 +10,7 @@ import {
 } from "../../../../shared/components";
 import { turnOffTwoFactor } from "../../api";
 import { CHANGED_BY_SAFEGUARDS } from "../../queries";
-import { ConfirmOwnerSheet } from "../../sheets/ConfirmOwnerSheet";
+import { ConfirmOwnerSheet } from "../ConfirmOwnerSheet";
 import { PointList } from "../PointList";
 import { RenewCodes } from "./RenewCodes";
 

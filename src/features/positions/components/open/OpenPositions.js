@@ -5,7 +5,7 @@ import { useOpenPositions, useSheetOpener } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import { EmptyState, QueryList } from "../../../../shared/components";
 import { LiquidationBanners } from "../../../inbox";
-import { ActiveSheet, positionSheetName } from "../../sheets/ActiveSheet";
+import { ActiveSheet, positionSheetName } from "./ActiveSheet";
 import { EntrySkeleton } from "../EntrySkeleton";
 import { OpenPosition } from "./OpenPosition";
 import { Summary } from "./Summary";

@@ -10,7 +10,7 @@ import {
   Row,
 } from "../../../../shared/components";
 import { leverageOf } from "../../helpers/draft";
-import { LeverageSheet } from "../../sheets/LeverageSheet";
+import { LeverageSheet } from "./LeverageSheet";
 
 const TYPE_ICONS = {
   limit: "target",

@@ -25,7 +25,7 @@ import {
 import { priceTerms } from "../../helpers/orderWords";
 import { isWaitingStop } from "../../helpers/warnings";
 import { stopEditName } from "../../hooks/useStopEdit";
-import { EditStopSheet } from "../../sheets/EditStopSheet";
+import { EditStopSheet } from "./EditStopSheet";
 import { CancelOrderButton } from "./CancelButtons";
 import { OrderTags } from "./OrderTags";
 

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { IconButton, Row, TextField } from "../../../../shared/components";
-import { ScanSheet } from "../../sheets/ScanSheet";
+import { ScanSheet } from "./ScanSheet";
 
 const ROW_CHARACTERS = 22;
 const MOST_ROWS = 4;

@@ -13,7 +13,7 @@ import {
 } from "../../../../shared/components";
 import { WriteStatus } from "../../../../shared/status";
 import { setAllowlist } from "../../api";
-import { ConfirmSheet } from "../../sheets/ConfirmSheet";
+import { ConfirmSheet } from "../ConfirmSheet";
 
 export const AllowlistCard = ({
   allowlist: { enabled, endsAt },

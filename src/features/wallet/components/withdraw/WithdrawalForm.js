@@ -8,7 +8,7 @@ import { WriteButton, WriteStatus } from "../../../../shared/status";
 import { StopWarning } from "../../../../shared/subaccounts";
 import { useWithdrawal } from "../../hooks/useWithdrawal";
 import { useAllowlist } from "../../queries";
-import { ConfirmWithdrawalSheet } from "../../sheets/ConfirmWithdrawalSheet";
+import { ConfirmWithdrawalSheet } from "./ConfirmWithdrawalSheet";
 import { DestinationFields } from "../addresses/DestinationFields";
 import { FormPage } from "../FormPage";
 import { AddressPicker } from "./AddressPicker";

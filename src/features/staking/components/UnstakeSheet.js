@@ -6,7 +6,7 @@ import { useExchange, useSheet } from "../../../hooks";
 import { serverNow } from "../../../services";
 import { Notice, Text } from "../../../shared/components";
 import { sendUnstake } from "../api";
-import { TierPreview } from "../components/TierPreview";
+import { TierPreview } from "./TierPreview";
 import { tierName } from "../helpers/tiers";
 import { useStakeForm } from "../hooks/useStakeForm";
 import { StakeFormSheet } from "./StakeFormSheet";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { formatAmount } from "../../../helpers/formatNumber";
+import { formatAmount } from "../../../../helpers/formatNumber";
 import {
   Button,
   Checkbox,
@@ -10,10 +10,10 @@ import {
   Row,
   Sheet,
   Text,
-} from "../../../shared/components";
-import { Destination } from "../components/Destination";
-import { WithdrawalSummary } from "../components/withdraw/WithdrawalSummary";
-import { SendStep } from "./ConfirmSheet";
+} from "../../../../shared/components";
+import { Destination } from "../Destination";
+import { WithdrawalSummary } from "./WithdrawalSummary";
+import { SendStep } from "../ConfirmSheet";
 
 const stepsFor = (preview) =>
   preview?.doubt === "off_curve"

@@ -1,17 +1,17 @@
 import { COLLATERAL } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { formatBrief, formatRounded } from "../../../helpers/formatNumber";
-import { useMask } from "../../../hooks";
+import { formatBrief, formatRounded } from "../../../../helpers/formatNumber";
+import { useMask } from "../../../../hooks";
 import {
   AmountField,
   Text,
   TextTabs,
   ValueCard,
   ValueRow,
-} from "../../../shared/components";
-import { formatLiquidation } from "../helpers/format";
-import { useMarginForm } from "../hooks/useMarginForm";
+} from "../../../../shared/components";
+import { formatLiquidation } from "../../helpers/format";
+import { useMarginForm } from "../../hooks/useMarginForm";
 import { PositionSheet } from "./PositionSheet";
 
 const DIRECTIONS = ["add", "remove"];

@@ -8,15 +8,15 @@ import {
   formatPrice,
   formatQuote,
   UNKNOWN,
-} from "../../../helpers/formatNumber";
+} from "../../../../helpers/formatNumber";
 import {
   AmountField,
   Slider,
   ValueCard,
   ValueRow,
-} from "../../../shared/components";
-import { formatCharge } from "../helpers/format";
-import { useCloseForm } from "../hooks/useCloseForm";
+} from "../../../../shared/components";
+import { formatCharge } from "../../helpers/format";
+import { useCloseForm } from "../../hooks/useCloseForm";
 import { PositionSheet } from "./PositionSheet";
 
 const QUARTERS = [0, 25, 50, 75, 100];

@@ -1,19 +1,19 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { formatPrice, percentSign } from "../../../helpers/formatNumber";
-import { marketName } from "../../../helpers/marketName";
-import { CODE_FIELD } from "../../../services";
+import { formatPrice, percentSign } from "../../../../helpers/formatNumber";
+import { marketName } from "../../../../helpers/marketName";
+import { CODE_FIELD } from "../../../../services";
 import {
   AmountField,
   Notice,
   Sheet,
   ValueRow,
-} from "../../../shared/components";
-import { WriteButton, WriteStatus } from "../../../shared/status";
-import { PriceRows } from "../components/orders/PriceRows";
-import { TradeCodeStep } from "../components/TradeCodeStep";
-import { useStopEdit } from "../hooks/useStopEdit";
+} from "../../../../shared/components";
+import { WriteButton, WriteStatus } from "../../../../shared/status";
+import { PriceRows } from "./PriceRows";
+import { TradeCodeStep } from "../TradeCodeStep";
+import { useStopEdit } from "../../hooks/useStopEdit";
 
 /** Changes a waiting stop's trigger, or a trailing stop's trail. */
 export const EditStopSheet = (props) => {

@@ -12,7 +12,7 @@ import {
   useLiveSubaccount,
 } from "../../../shared/subaccounts";
 import { sendStake } from "../api";
-import { TierPreview } from "../components/TierPreview";
+import { TierPreview } from "./TierPreview";
 import { tierName } from "../helpers/tiers";
 import { useStakeForm } from "../hooks/useStakeForm";
 import { StakeFormSheet } from "./StakeFormSheet";

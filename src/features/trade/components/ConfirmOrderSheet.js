@@ -9,8 +9,8 @@ import {
   WriteButton,
   WriteStatus,
 } from "../../../shared/status";
-import { OrderReview } from "../components/OrderReview";
-import { TradeCodeStep } from "../components/TradeCodeStep";
+import { OrderReview } from "./OrderReview";
+import { TradeCodeStep } from "./TradeCodeStep";
 import { boundsOf, isPricedFromBook } from "../helpers/draft";
 import { wordRefusal } from "../helpers/orderWords";
 import { useLiveMarket } from "../hooks/useRulesMarket";

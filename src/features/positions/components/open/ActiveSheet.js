@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useInstrument, useSheet } from "../../../hooks";
+import { useInstrument, useSheet } from "../../../../hooks";
 import { CloseSheet } from "./CloseSheet";
 import { MarginSheet } from "./MarginSheet";
 import { StopSheet } from "./StopSheet";

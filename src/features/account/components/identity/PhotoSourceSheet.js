@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
-import { Button, Notice, Sheet, Text } from "../../../shared/components";
-import { pickPhoto } from "../helpers/pickPhoto";
+import { Button, Notice, Sheet, Text } from "../../../../shared/components";
+import { pickPhoto } from "../../helpers/pickPhoto";
 
 const Sources = ({ kind, onPicked }) => {
   const { t } = useTranslation("account");

@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useIsIndexStale } from "../../../hooks";
-import { CODE_FIELD } from "../../../services";
-import { Button, Notice, Row, Sheet } from "../../../shared/components";
-import { WriteButton, WriteStatus } from "../../../shared/status";
-import { describeStatus } from "../../markets";
-import { TradeCodeStep } from "../../trade";
-import { EndedPosition } from "../components/open/EndedPosition";
-import { LiveMark } from "../components/open/LiveCells";
-import { PositionTitle } from "../components/PositionTitle";
-import { Headline, TitleRow } from "../components/TitleRow";
+import { useIsIndexStale } from "../../../../hooks";
+import { CODE_FIELD } from "../../../../services";
+import { Button, Notice, Row, Sheet } from "../../../../shared/components";
+import { WriteButton, WriteStatus } from "../../../../shared/status";
+import { describeStatus } from "../../../markets";
+import { TradeCodeStep } from "../../../trade";
+import { EndedPosition } from "./EndedPosition";
+import { LiveMark } from "./LiveCells";
+import { PositionTitle } from "../PositionTitle";
+import { Headline, TitleRow } from "../TitleRow";
 
 const Footer = ({ form, field, warning, submit, secondary }) => {
   const { write, code, isValid } = form;

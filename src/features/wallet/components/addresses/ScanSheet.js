@@ -7,11 +7,8 @@ import {
   useCameraPermission,
 } from "react-native-vision-camera";
 
-import { Button, EmptyState, Sheet } from "../../../shared/components";
-import {
-  Viewfinder,
-  ViewfinderSkeleton,
-} from "../components/withdraw/Viewfinder";
+import { Button, EmptyState, Sheet } from "../../../../shared/components";
+import { Viewfinder, ViewfinderSkeleton } from "./Viewfinder";
 
 // The library's `useCameraDevice` gives the same answer for "none" and for "not known yet".
 const BACK_CAMERA = {

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useSavedPassword } from "../../../hooks";
 import { Sheet, showToast, Text } from "../../../shared/components";
 import { checkPassword } from "../api";
-import { PasswordField } from "../components/PasswordField";
-import { SubmitButton } from "../components/SubmitButton";
+import { PasswordField } from "./PasswordField";
+import { SubmitButton } from "./SubmitButton";
 import { PASSWORD } from "../helpers/fields";
 import { useAuthForm } from "../hooks/useAuthForm";
 

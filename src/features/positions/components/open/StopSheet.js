@@ -9,7 +9,7 @@ import {
   formatSignedPercent,
   percentSign,
   UNKNOWN,
-} from "../../../helpers/formatNumber";
+} from "../../../../helpers/formatNumber";
 import {
   AmountField,
   Button,
@@ -17,11 +17,11 @@ import {
   TextTabs,
   ValueCard,
   ValueRow,
-} from "../../../shared/components";
-import { triggerDirectionOf, STOP_ROLES } from "../helpers/exits";
-import { percentOfMargin } from "../helpers/figures";
-import { formatLiquidation } from "../helpers/format";
-import { useStopForm } from "../hooks/useStopForm";
+} from "../../../../shared/components";
+import { triggerDirectionOf, STOP_ROLES } from "../../helpers/exits";
+import { percentOfMargin } from "../../helpers/figures";
+import { formatLiquidation } from "../../helpers/format";
+import { useStopForm } from "../../hooks/useStopForm";
 import { PositionSheet } from "./PositionSheet";
 
 const DISTANCE_PERCENTS = [1, 2, 3, 5];

@@ -2,8 +2,8 @@ import { MAINTENANCE_MARGIN_RATE, marginFor, MODES, ONE } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { formatPercent, formatRate } from "../../../helpers/formatNumber";
-import { useSettings } from "../../../hooks";
+import { formatPercent, formatRate } from "../../../../helpers/formatNumber";
+import { useSettings } from "../../../../hooks";
 import {
   Button,
   IconButton,
@@ -13,8 +13,8 @@ import {
   Slider,
   Text,
   ValueRow,
-} from "../../../shared/components";
-import { radius, useTheme } from "../../../theme";
+} from "../../../../shared/components";
+import { radius, useTheme } from "../../../../theme";
 
 const MARK_EVERY = 5;
 const RISKY_FROM = 10;
