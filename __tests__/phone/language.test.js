@@ -31,7 +31,7 @@ const server = withFakeServer();
 
 /** The fields in which the server sends what people and chains have named. */
 const NAMING_FIELD =
-  /^(id|asset|base|quote|name|os|code|address|memo|txHash|link)$|(Name|[eE]mail|Code)$/;
+  /^(id|ip|asset|base|quote|name|os|code|address|memo|txHash|link)$|(Name|[eE]mail|Code)$/;
 
 const INITIALS = USERS[0].email.slice(0, 2).toUpperCase();
 const NAMES = new Set(["Tare", "Tron", "TRC-20", INITIALS, appVersion()]);

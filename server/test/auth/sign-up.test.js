@@ -7,6 +7,10 @@ import {
   Refusal,
 } from "@tare/rules";
 import {
+  addPseudoLanguage,
+  PSEUDO,
+} from "../../../dev/support/pseudo-language.js";
+import {
   inParallel,
   mailedCode,
   newEmail,
@@ -34,6 +38,21 @@ async function startSignUp() {
   await signUp(email);
   return { email, code: await mailedCode(exchange, email) };
 }
+
+test("the code is mailed in the app's language, or in English if the exchange lacks it", async () => {
+  addPseudoLanguage();
+
+  for (const [language, isEnglish] of [
+    [PSEUDO, false],
+    ["pt-BR", true],
+  ]) {
+    const email = newEmail();
+    await signUp(email, { language });
+    const [{ subject }] = await exchange.mailTo(email);
+
+    assert.equal(/[a-z]/.test(subject), isEnglish);
+  }
+});
 
 test("signing up works with the email, country and codes as people type them", async () => {
   const referrer = await exchange.createUser();
