@@ -19,10 +19,10 @@ jest.mock("../src/features/auth", () => ({
   signedInScreens: [],
 }));
 jest.mock("../src/features/markets", () => ({
-  screens: [
-    mockScreen("Markets"),
-    mockScreen("MarketDetail", { hidesTabBar: true }),
-  ],
+  screens: [mockScreen("Markets")],
+}));
+jest.mock("../src/features/marketDetail", () => ({
+  screens: [mockScreen("MarketDetail", { hidesTabBar: true })],
 }));
 jest.mock("../src/features/positions", () => ({
   screens: [mockScreen("Positions")],

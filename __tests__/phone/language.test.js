@@ -31,12 +31,12 @@ const server = withFakeServer();
 
 /** The fields in which the server sends what people and chains have named. */
 const NAMING_FIELD =
-  /^(id|ip|asset|base|quote|name|os|code|address|memo|txHash|link)$|(Name|[eE]mail|Code)$/;
+  /^(id|asset|base|quote|name|os|code|address|memo|txHash|link)$|(Name|[eE]mail|Code)$/;
 
 const INITIALS = USERS[0].email.slice(0, 2).toUpperCase();
 const NAMES = new Set(["Tare", "Tron", "TRC-20", INITIALS, appVersion()]);
 JSON.stringify([FIXED_ANSWERS, USERS], (field, value) => {
-  if (NAMING_FIELD.test(field) && /[a-z-]/i.test(value ?? "")) NAMES.add(value);
+  if (NAMING_FIELD.test(field) && /\D/.test(value ?? "")) NAMES.add(value);
   return value;
 });
 
