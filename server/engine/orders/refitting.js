@@ -8,8 +8,21 @@ import {
   touchOrder,
 } from "./lifecycle.js";
 
-/** Cancels the order if its owner cannot cover the difference. `reasonParams` say why the fee rose. */
-export function refitHold(state, order, reasonParams = null) {
+/** For after a change of tier. */
+export function refitHoldsOf(state, { subaccounts }) {
+  const orders = subaccounts.flatMap((each) => each.openOrdersAndQuotes());
+
+  // The oldest has the first claim on the balance.
+  for (const order of orders.reverse()) {
+    order.market.misfits.push(order);
+    state.wake(order.market);
+  }
+}
+
+/** Cancels the order if its owner cannot cover the difference. */
+export function refitLoadedHold(state, order) {
+  if (!order.isResting) return;
+
   const holds = restingHolds(order);
   if (holds.hold === order.hold) return;
 
@@ -17,13 +30,16 @@ export function refitHold(state, order, reasonParams = null) {
     setHolds(state, order, holds);
     touchOrder(state, order);
   } else {
-    cancelBecause(state, order, "fee_not_covered", reasonParams);
+    const hasUnstaked = order.subaccount.trader.unstakes.length > 0;
+
+    cancelBecause(
+      state,
+      order,
+      "fee_not_covered",
+      hasUnstaked ? null : { case: "raised" },
+    );
     notifyOfOrder(state, order, "order_cancelled");
   }
-}
-
-export function refitLoadedHold(state, order) {
-  if (order.isResting) refitHold(state, order, { case: "raised" });
 }
 
 /** A duty. */

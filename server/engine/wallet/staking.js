@@ -7,7 +7,7 @@ import {
 } from "@tare/rules";
 import { move, requirePositive, requireSpendable } from "../accounts/ledger.js";
 import { findSubaccount, findTrader, requireNotFrozen } from "../lookup.js";
-import { refitHold } from "../orders/refitting.js";
+import { refitHoldsOf } from "../orders/refitting.js";
 
 export function stake(state, command) {
   const { amount, subaccountId } = command;
@@ -102,7 +102,7 @@ function changeStake(state, trader, { kind, amount, availableAt }) {
   trader.staked += kind === "stake" ? amount : -amount;
   trader.tier = tierFor(trader.staked);
   state.changes.touch(trader);
-  if (trader.tier.takerFeeRate !== feeRateBefore) refitHolds(state, trader);
+  if (trader.tier.takerFeeRate !== feeRateBefore) refitHoldsOf(state, trader);
 
   const change = {
     id: state.newId(),
@@ -117,13 +117,4 @@ function changeStake(state, trader, { kind, amount, availableAt }) {
   state.changes.put("stakeChanges", change.id, change);
 
   return change;
-}
-
-/** Resting orders hold their fee, so they follow the tier. */
-function refitHolds(state, trader) {
-  const orders = trader.subaccounts.flatMap((subaccount) =>
-    subaccount.openOrdersAndQuotes(),
-  );
-
-  for (const order of orders) if (order.isResting) refitHold(state, order);
 }
