@@ -4,7 +4,7 @@ import { STEPS_PER_SLICE } from "./lanes.js";
 import { takeChangedLevels } from "./markets/levels.js";
 import { Restorer } from "./restore.js";
 import { recordFundBalance } from "./risk/fund.js";
-import { advanceClock } from "./timed-work.js";
+import { noteWhatIsDue } from "./timed-work.js";
 
 /**
  * Owns every balance, order and position. It runs one command at a time, has no clock or I/O and decides nothing by
@@ -34,7 +34,11 @@ export class Engine {
     const { state } = this;
     const { checkpoint } = command;
 
-    if (nowMs > state.now) advanceClock(state, nowMs);
+    if (nowMs > state.now) state.now = nowMs;
+
+    // A lane is suspended first, since its fault may lie in what has fallen due.
+    if (state.now > state.notedTo && command.type !== "suspendLane")
+      noteWhatIsDue(state);
     if (
       checkpoint &&
       (state.checkpoints.get(checkpoint.name) ?? null) !== checkpoint.from

@@ -9,6 +9,9 @@ export const STEPS_PER_SLICE = 200;
 /** What a forced close spends besides, since it writes an order, a fill, positions and their accounts. */
 export const STEPS_PER_FORCED_CLOSE = 3;
 
+/** How many subaccounts, orders or positions a step may only look at. */
+export const LOOKS_PER_STEP = 256;
+
 /** A bug that was met in one lane, and need not stop the others. */
 export class LaneFault extends Error {
   constructor(lane, cause) {
@@ -22,6 +25,13 @@ export function inLane(lane, action) {
     return action();
   } catch (error) {
     throw new LaneFault(lane, error);
+  }
+}
+
+/** One command serves many markets, so a fault in one must name it, and must not come again once it is suspended. */
+export function inEachLane(markets, action) {
+  for (const market of markets) {
+    if (!market.risk.isSuspended) inLane(market.symbol, () => action(market));
   }
 }
 

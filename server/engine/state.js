@@ -7,6 +7,10 @@ import { HOUSEKEEPING } from "./lanes.js";
 /** Everything that is live in the exchange. History is only in the database. */
 export class State {
   now = 0;
+
+  /** The time up to which all that has fallen due is noted. */
+  notedTo = 0;
+
   changes = new Changes();
   settings = { ...DEFAULT_SETTINGS };
   checkpoints = new Map();

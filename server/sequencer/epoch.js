@@ -1,4 +1,5 @@
 import { attempt } from "@tare/rules";
+import { LaneFault } from "../engine/index.js";
 import { candlesOfFills } from "../market-data/candles.js";
 import { createMarketFeed } from "../market-data/feed.js";
 import { dayStartsAt } from "../market-data/rolling-day.js";
@@ -25,13 +26,31 @@ const selectDayOfCandles = (db, instruments, nowMs) =>
     [instruments.map(({ symbol }) => symbol), new Date(dayStartsAt(nowMs))],
   );
 
+/** No due work is done here, where its fault would keep the engine from loading. It is only noted. */
+async function startEngine(lease, clock, faults) {
+  const engine = await loadEngine(lease, lease.firstId);
+  for (const fault of faults)
+    engine.apply({ type: "suspendLane", ...fault }, clock.now());
+
+  try {
+    engine.apply({ type: "reopenMarkets" }, clock.now());
+  } catch (error) {
+    if (!(error instanceof LaneFault)) throw error;
+
+    const fault = { lane: error.lane, problem: error.message };
+    return startEngine(lease, clock, [...faults, fault]);
+  }
+
+  return engine;
+}
+
 /**
  * One life of the engine, from its loading to the first doubt. `announce` gets its events, numbered from 1.
  * `faults` are the `{ lane, problem }` that ended the last life.
  */
 export async function loadEpoch(lease, clock, announce, faults) {
   const { epoch } = lease;
-  const engine = await loadEngine(lease, lease.firstId);
+  const engine = await startEngine(lease, clock, faults);
   let sequence = 0;
   let slice = null;
   let isWorkLeft = true;
@@ -90,11 +109,6 @@ export async function loadEpoch(lease, clock, announce, faults) {
     isWorkLeft = engine.hasDueWork;
     emit(feed.absorb(changes, nowMs), changes.records);
   }
-
-  // No due work is done here, where its fault would keep the engine from loading.
-  for (const fault of faults)
-    engine.apply({ type: "suspendLane", ...fault }, clock.now());
-  engine.apply({ type: "reopenMarkets" }, clock.now());
 
   const markets = engine.apply({ type: "readMarkets" }, clock.now());
   await addToFeed(markets.instruments);

@@ -19,7 +19,7 @@ CREATE TABLE market_risks (
   former_tick_size amount,
   former_lot_size amount,
   is_winding_up boolean NOT NULL,
-  is_suspended boolean NOT NULL
+  suspended_from timestamptz
 );
 
 ALTER TABLE positions

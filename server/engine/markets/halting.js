@@ -1,6 +1,8 @@
 import { findMarket } from "../lookup.js";
 import { endLaddersIn } from "../orders/quotes.js";
+import { firstUnchargedHour, fixCharge } from "../risk/charging.js";
 import { changeRisk } from "../risk/market-risk.js";
+import { endIfDue } from "./ending.js";
 import { updateMark } from "./marks.js";
 import { reopen } from "./reopening.js";
 import { transition } from "./status.js";
@@ -21,7 +23,17 @@ export function haltMarket(state, { symbol }) {
 
 export function suspendMarket(state, market) {
   if (!market.isDelisted) halt(state, market);
-  changeRisk(state, market, { isSuspended: true });
+  if (!market.risk.isSuspended)
+    changeRisk(state, market, { suspendedFrom: firstUnchargedHour(state) });
+}
+
+function endSuspension(state, market) {
+  const { suspendedFrom } = market.risk;
+  if (suspendedFrom === null) return;
+
+  changeRisk(state, market, { suspendedFrom: null });
+  fixCharge(state, market, suspendedFrom);
+  state.wake(market);
 }
 
 /** Takes a market out of its halt, if it is in one, by way of this event. */
@@ -30,7 +42,8 @@ export function leaveHalt(state, market, event, fields) {
   transition(state, market, event, fields);
   if (wasOpen) return;
 
-  changeRisk(state, market, { isSuspended: false });
+  endSuspension(state, market);
+  endIfDue(state, market);
   reopen(state, market);
   updateMark(state, market);
 }
@@ -38,12 +51,10 @@ export function leaveHalt(state, market, event, fields) {
 export function resumeMarket(state, { symbol }) {
   const market = findMarket(state, symbol);
 
-  if (market.isDelisted && market.risk.isSuspended) {
-    changeRisk(state, market, { isSuspended: false });
-    state.wake(market);
-  } else {
+  if (market.isDelisted && market.risk.isSuspended)
+    endSuspension(state, market);
+  else
     leaveHalt(state, market, market.instrument.delistAt ? "close" : "resume");
-  }
 
   return market.instrument;
 }

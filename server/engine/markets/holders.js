@@ -1,11 +1,8 @@
 // Walks over all who have something in a market, in steps. Only a delisting or a change of terms needs to, so
 // trading keeps no list of them.
 
-import { dutyOfSteps } from "../lanes.js";
+import { LOOKS_PER_STEP, dutyOfSteps } from "../lanes.js";
 import { changeRisk } from "../risk/market-risk.js";
-
-/** Subaccounts and orders that are only looked at in one step. */
-const LOOKS_PER_STEP = 256;
 
 function* eachSubaccount(state, stepsFor) {
   let looks = 0;

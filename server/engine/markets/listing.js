@@ -15,7 +15,7 @@ import { allLevels } from "./levels.js";
 import { Market } from "./market.js";
 import { updateMark } from "./marks.js";
 import { PriceIndex } from "./price-index.js";
-import { startRefitting } from "./refitting.js";
+import { findOddPosition, startRefitting } from "./refitting.js";
 import { setInstrument, transition } from "./status.js";
 
 const bySymbol = (a, b) => compare(a.symbol, b.symbol);
@@ -95,18 +95,13 @@ function checkInstrument(instrument) {
   });
 }
 
-function checkChange({ instrument, positions, former, risk }, { lotSize }) {
+/** It takes one step of the search, which in a large market goes on in slices. */
+function checkChange(market, { lotSize, base }) {
+  const { former, risk } = market;
   demand(former === null && !risk.isWindingUp, "symbol", { case: "busy" });
-  if (instrument.lotSize % lotSize === 0n) return;
 
-  // No order could close the odd part of a position.
-  for (const { size } of positions) {
-    demand(size % lotSize === 0n, "lotSize", {
-      case: "positions",
-      size,
-      asset: instrument.base,
-    });
-  }
+  const odd = findOddPosition(market, lotSize).next().value;
+  demand(!odd, "lotSize", { case: "positions", size: odd?.size, asset: base });
 }
 
 export function saveSetting(state, { name, value }) {

@@ -6,13 +6,15 @@ import {
   nextFundingAt,
   positionCap,
   positionModeOf,
+  sideOpenedBy,
   statusOf,
   valuationPrice,
 } from "@tare/rules";
 import { Book } from "../book/book.js";
 import { Line } from "../orders/line.js";
 import { MarketRisk } from "../risk/market-risk.js";
-import { Takeovers } from "../risk/takeovers.js";
+import { hasOpenGap } from "../risk/shortfall.js";
+import { SIDES, Takeovers } from "../risk/takeovers.js";
 import { StopWatch } from "../stops/stop-watch.js";
 import { inUnits } from "./levels.js";
 import { MovingAverage } from "./moving-average.js";
@@ -45,7 +47,7 @@ export class Market {
   stopsOnMark = new StopWatch(this, "mark");
   line = new Line(this);
 
-  /** The orders that were loaded with a hold for other fees than today's. */
+  /** The orders whose hold may be for another fee than their owner pays now. */
   misfits = [];
 
   positions = new Set();
@@ -55,7 +57,7 @@ export class Market {
   takeovers = { long: new Takeovers("long"), short: new Takeovers("short") };
 
   // Where sliced work has got to. `risk` holds all that a reload needs to find these places again.
-  spared = { positions: [], by: null };
+  spared = { positions: new PriceWatch(), by: null };
   uncharged = null;
   deleverageQueues = null;
   jobs = new Map();
@@ -95,13 +97,39 @@ export class Market {
     return this.isOpen && !this.risk.isRefitting;
   }
 
-  /** Whether a new order in the book may let some work go on. */
-  get awaitsOrders() {
-    const { line, risk, takeovers } = this;
+  /** Whether any position waits for its liquidation, or is the fund's. */
+  get isLiquidating() {
+    const { risk, takeovers } = this;
 
     return (
-      line.size + takeovers.long.count + takeovers.short.count > 0 ||
-      risk.reopensAt !== null
+      risk.breaches.length + takeovers.long.count + takeovers.short.count > 0
+    );
+  }
+
+  /** Whether a new order in the book may let some work go on. */
+  get awaitsOrders() {
+    return (
+      this.line.size > 0 || this.isLiquidating || this.risk.reopensAt !== null
+    );
+  }
+
+  /** Every order asks, and a fresh mark that has reached nobody is the quick answer. */
+  hasOpenGap(side) {
+    return (
+      this.paysFunding &&
+      this.markPrice !== null &&
+      (this.isLiquidating || !this.indexFresh) &&
+      hasOpenGap(this.#state, this, side)
+    );
+  }
+
+  /** Whether such an order must wait, since it or its counterparty could open a position against an open gap. */
+  holdsBack({ side, reduceOnly }) {
+    const opened = sideOpenedBy(side);
+
+    return (
+      this.hasOpenGap(opened) ||
+      (!reduceOnly && this.hasOpenGap(SIDES[opened].opposite))
     );
   }
 

@@ -37,6 +37,10 @@ export function updateMark(state, market) {
 
   if (!market.followsMark) return;
   noteBreaches(state, market);
+
+  // A reload must find a gap as open as it was.
+  if (market.isLiquidating && market.markPrice !== before)
+    state.changes.touch(market);
   market.stopsOnMark.observe(state, market.markPrice);
   state.wake(market);
 }

@@ -1,16 +1,9 @@
 import { Refusal, TOKEN } from "@tare/rules";
-import { inLane } from "../lanes.js";
+import { inEachLane } from "../lanes.js";
 import { requireNotFrozen } from "../lookup.js";
-import { sumIndex } from "./delisting.js";
+import { sumIndex } from "./ending.js";
 import { sampleBook, updateMark } from "./marks.js";
 import { reopen } from "./reopening.js";
-
-/** One command serves many markets, so a fault in one must name it, and must not come again once it is suspended. */
-function inEachLane(markets, action) {
-  for (const market of markets) {
-    if (!market.risk.isSuspended) inLane(market.symbol, () => action(market));
-  }
-}
 
 /** A provider's outside prices, by asset. A provider is a user, however many keys it has. */
 export function publishIndex(state, { userId, prices }) {

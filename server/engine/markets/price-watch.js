@@ -53,6 +53,14 @@ export class PriceWatch {
       : null;
   }
 
+  /** The price that a move in this direction reaches first, or null. */
+  nearestPrice(direction) {
+    const isRising = direction === "rising";
+    const { first } = isRising ? this.#rising : this.#falling;
+
+    return first && (isRising ? first.key : -first.key);
+  }
+
   firstDue(price) {
     return (
       this.firstReached("falling", price) ?? this.firstReached("rising", price)

@@ -3,7 +3,7 @@
 
 import { roundPrice } from "@tare/rules";
 import { Book } from "../book/book.js";
-import { dutyOfSteps } from "../lanes.js";
+import { LOOKS_PER_STEP, dutyOfSteps } from "../lanes.js";
 import { cancelBecause, notifyOfOrder } from "../orders/lifecycle.js";
 import { endLaddersIn } from "../orders/quotes.js";
 import { positionChanged } from "../positions/settlement.js";
@@ -12,6 +12,7 @@ import { changeRisk } from "../risk/market-risk.js";
 import { eachOrder } from "./holders.js";
 import { updateMark } from "./marks.js";
 import { reopen } from "./reopening.js";
+import { setInstrument } from "./status.js";
 
 /** Comes before the instrument changes. */
 export function startRefitting(state, market) {
@@ -32,8 +33,32 @@ export function startNewBook(market) {
 
 export const refitNext = dutyOfSteps(({ risk }) => risk.isRefitting, refit);
 
+/** Steps that end with a position whose odd part no order could close, or with null. */
+export function* findOddPosition({ positions }, lotSize) {
+  let looks = 0;
+
+  for (const position of positions) {
+    if (position.size % lotSize !== 0n) return position;
+
+    looks += 1;
+    if (looks % LOOKS_PER_STEP === 0) yield null;
+  }
+
+  return null;
+}
+
+function takeBack(state, market, { size }) {
+  const { symbol, tickSize, lotSize, base } = market.former.instrument;
+
+  setInstrument(state, market, { tickSize, lotSize });
+  state.alertOperator("lot_refused", { symbol, size, asset: base });
+}
+
 function* refit(state, market) {
   const { bids, asks } = market.former.book;
+
+  const odd = yield* findOddPosition(market, market.instrument.lotSize);
+  if (odd) takeBack(state, market, odd);
 
   for (const side of [bids, asks]) {
     while (side.best !== null) yield refitResting(state, side.best.first);

@@ -8,6 +8,7 @@ import {
   settingMs,
   valuationPrice,
 } from "@tare/rules";
+import { inEachLane } from "../lanes.js";
 import { changeRisk } from "../risk/market-risk.js";
 import { transition } from "./status.js";
 
@@ -38,7 +39,7 @@ export function reopenAfterJump(state, market) {
 
 /** The first command of a loaded engine, which has no quotes. */
 export function reopenMarkets(state) {
-  for (const market of state.markets.values()) reopen(state, market);
+  inEachLane(state.markets.values(), (market) => reopen(state, market));
 
   return null;
 }

@@ -5,10 +5,11 @@ import { dutyOfSteps } from "../lanes.js";
 import { cancelBecause } from "../orders/lifecycle.js";
 import { notifyOfPosition } from "../positions/position.js";
 import { writeOff } from "../positions/settlement.js";
-import { deleverageNext, sizeOverBudget } from "../risk/deleverage.js";
+import { deleverageOverBudget } from "../risk/deleverage.js";
 import { liquidate } from "../risk/liquidation.js";
 import { changeRisk } from "../risk/market-risk.js";
 import { closeOffBook, deliver, sellCoins } from "../risk/off-book.js";
+import { SIDES } from "../risk/takeovers.js";
 import { eachOrder } from "./holders.js";
 
 // Holders are told first, while their orders and positions still show who they are.
@@ -30,7 +31,7 @@ function* windUp(state, market) {
   yield* liquidateBankrupt(state, market, price);
 
   if (market.paysFunding) {
-    yield* deleverageOverBudget(state, market, price);
+    yield* keepToBudget(state, market, price);
     yield* settleInPairs(state, market, price);
   } else {
     for (const position of market.positions)
@@ -52,10 +53,8 @@ function* liquidateBankrupt(state, market, price) {
   }
 }
 
-function* deleverageOverBudget(state, market, price) {
-  const step = ({ oldest }) =>
-    oldest !== null &&
-    deleverageNext(state, oldest, sizeOverBudget(state, oldest, price), price);
+function* keepToBudget(state, market, price) {
+  const step = (takeovers) => deleverageOverBudget(state, takeovers, price);
 
   market.deleverageQueues = null;
   while (Object.values(market.takeovers).some(step)) yield;
@@ -74,7 +73,10 @@ function* settleInPairs(state, market, price) {
   const waiting = [];
 
   for (const position of market.positions) {
-    while (position.size > 0n && waiting.at(-1)?.side === otherSide(position)) {
+    while (
+      position.size > 0n &&
+      waiting.at(-1)?.side === SIDES[position.side].opposite
+    ) {
       const other = waiting.at(-1);
       const size = min(position.size, other.size);
 
@@ -87,8 +89,6 @@ function* settleInPairs(state, market, price) {
     if (position.size > 0n) yield waiting.push(position);
   }
 }
-
-const otherSide = ({ side }) => (side === "long" ? "short" : "long");
 
 /** The lending account takes the other side. What it cannot pay for of a long's coins, the owner gets as coins. */
 function settleWithLender(state, position, price) {

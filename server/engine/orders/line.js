@@ -13,13 +13,30 @@ export function offerTo(market, side) {
   return worthTo(side, best);
 }
 
-const listsBySide = () => ({ buy: new WaitingList(), sell: new WaitingList() });
+/** Orders are kept apart by what they may have to wait for: a gap, a fresh index, and depth on their side. */
+const newGroup = (side, reduceOnly) => ({
+  side,
+  reduceOnly,
+  trading: new WaitingList(),
+  queued: new WaitingList(),
+  last: new WaitingList(),
+  mark: new WaitingList(),
+});
+
+function roundOf({ trigger, stage }) {
+  if (trigger !== null) return 2;
+
+  return stage === "trading" ? 1 : 3;
+}
 
 const placeOf = ({ stage, priority }) =>
   stage === "trading" ? -priority : priority;
 
-const earlierOf = (a, b) =>
-  a === null || (b !== null && placeOf(b) < placeOf(a)) ? b : a;
+function earlierOf(a, b) {
+  if (a === null || b === null) return a ?? b;
+
+  return (roundOf(a) - roundOf(b) || placeOf(a) - placeOf(b)) < 0 ? a : b;
+}
 
 /**
  * The orders that wait to trade in one market. They are outside the book, which therefore never crosses. Each has a
@@ -28,13 +45,17 @@ const earlierOf = (a, b) =>
  * 1. `trading`: the order that has begun, and ran out of steps
  * 2. `fired`: stops that have not tried yet, and `retrying`: those that wait for a price that they can take
  * 3. `queued`: orders that came while others had their turn
+ *
+ * Those that the market holds back are passed over.
  */
 export class Line {
   size = 0;
 
   #market;
-  #orders = { trading: new WaitingList(), queued: new WaitingList() };
-  #stops = { last: listsBySide(), mark: listsBySide() };
+  #groups = ["buy", "sell"].flatMap((side) => [
+    newGroup(side, true),
+    newGroup(side, false),
+  ]);
 
   constructor(market) {
     this.#market = market;
@@ -42,10 +63,14 @@ export class Line {
 
   /** Whether a new order must wait. */
   get isBusy() {
-    const { stopsOnLastPrice, stopsOnMark } = this.#market;
+    const market = this.#market;
 
     return (
-      stopsOnLastPrice.isBehind || stopsOnMark.isBehind || this.next() !== null
+      market.stopsOnLastPrice.isBehind ||
+      market.stopsOnMark.isBehind ||
+      market.hasOpenGap("long") ||
+      market.hasOpenGap("short") ||
+      this.next() !== null
     );
   }
 
@@ -69,30 +94,36 @@ export class Line {
   next() {
     if (this.size === 0) return null;
 
-    const { last, mark } = this.#stops;
+    let first = null;
+    for (const group of this.#groups) {
+      const order = this.#nextOf(group);
+      if (order && !this.#market.holdsBack(group))
+        first = earlierOf(first, order);
+    }
 
+    return first;
+  }
+
+  #listOf({ trigger, stage, mode, side, reduceOnly }) {
+    const group = this.#groups.find(
+      (each) => each.side === side && each.reduceOnly === reduceOnly,
+    );
+
+    return group[trigger === null ? stage : MODES[mode].stopsWatch];
+  }
+
+  #nextOf({ side, trading, queued, last, mark }) {
     return (
-      this.#orders.trading.firstMetBy(NOTHING) ??
+      trading.firstMetBy(NOTHING) ??
       earlierOf(
-        this.#nextStop(last),
-        this.#market.indexFresh ? this.#nextStop(mark) : null,
+        this.#nextStop(side, last),
+        this.#market.indexFresh ? this.#nextStop(side, mark) : null,
       ) ??
-      this.#orders.queued.firstMetBy(NOTHING)
+      queued.firstMetBy(NOTHING)
     );
   }
 
-  /** Stops are kept apart by what they may have to wait for: a fresh index, and depth on their side. */
-  #listOf({ trigger, stage, mode, side }) {
-    return trigger === null
-      ? this.#orders[stage]
-      : this.#stops[MODES[mode].stopsWatch][side];
-  }
-
-  #nextStop({ buy, sell }) {
-    return earlierOf(this.#nextOn("buy", buy), this.#nextOn("sell", sell));
-  }
-
-  #nextOn(side, list) {
+  #nextStop(side, list) {
     if (list.isEmpty) return null;
 
     const stop = list.firstMetBy(offerTo(this.#market, side));

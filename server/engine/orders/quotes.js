@@ -10,6 +10,7 @@ import {
   roundPrice,
 } from "@tare/rules";
 import { requireFunds } from "../accounts/ledger.js";
+import { inLane } from "../lanes.js";
 import { findMarket, findSubaccount, requireNotFrozen } from "../lookup.js";
 import { admitOrder } from "../risk/guards.js";
 import { endOrder } from "./lifecycle.js";
@@ -70,7 +71,8 @@ export function endLaddersWhere(state, shouldEnd) {
   state.nextQuoteExpiryAt = Infinity;
 
   for (const ladder of state.ladders) {
-    if (shouldEnd(ladder)) endLadder(state, ladder);
+    if (shouldEnd(ladder))
+      inLane(ladder.market.symbol, () => endLadder(state, ladder));
     else
       state.nextQuoteExpiryAt = Math.min(
         state.nextQuoteExpiryAt,

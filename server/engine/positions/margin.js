@@ -8,6 +8,7 @@ import {
 } from "@tare/rules";
 import { requireFunds } from "../accounts/ledger.js";
 import { findOpenPosition, requireNotFrozen } from "../lookup.js";
+import { requireNotSettling } from "../markets/ending.js";
 import { requireLoan } from "../orders/planning.js";
 import { payCharges } from "../risk/carry.js";
 import { requireNotBreached } from "../risk/guards.js";
@@ -43,6 +44,7 @@ export function changeMargin(state, command) {
 function checkRemoval(state, position, amount) {
   const { market, mode, side, size, cost, margin } = position;
   requireNotFrozen(position.subaccount.trader);
+  requireNotSettling(state, market);
   if (!market.indexFresh) throw staleIndexRefusal();
 
   const removable = removableMargin(position, market.markPrice);

@@ -5,12 +5,13 @@ import { isTriggeredAt } from "@tare/rules";
 import { watchPosition } from "../positions/position.js";
 import { changeRisk } from "./market-risk.js";
 
-const NEVER_REACHED = -1n;
-
 const directionOf = ({ ofLongs }) => (ofLongs ? "falling" : "rising");
 
 const reaches = (breach, price) =>
   isTriggeredAt(breach.markPrice, price, directionOf(breach));
+
+const firstReachedBy = (breach, watch) =>
+  watch.firstReached(directionOf(breach), breach.markPrice);
 
 export function noteBreaches(state, market) {
   if (!market.followsMark) return;
@@ -21,11 +22,8 @@ export function noteBreaches(state, market) {
 
 function noteBreach(state, market, ofLongs) {
   const { liquidations, spared, markPrice, index, risk } = market;
-  const reached = liquidations.firstReached(
-    directionOf({ ofLongs }),
-    markPrice,
-  );
-  if (reached === null && spared.positions.length === 0) return;
+  const reached = firstReachedBy({ ofLongs, markPrice }, liquidations);
+  if (reached === null && spared.positions.size === 0) return;
 
   const breach = {
     ofLongs,
@@ -64,23 +62,27 @@ export function nextBreached(state, market) {
   const { liquidations, spared, risk } = market;
   const [breach] = risk.breaches;
 
-  if (spared.positions.length > 0 && spared.by !== breach) {
-    watchPosition(spared.positions.pop());
+  if (spared.positions.size > 0 && spared.by !== breach) {
+    const position = firstReachedBy(spared.by, spared.positions);
+
+    spared.positions.delete(position);
+    watchPosition(position);
     return null;
   }
 
-  const position = liquidations.firstReached(
-    directionOf(breach),
-    breach.markPrice,
-  );
+  const position = firstReachedBy(breach, liquidations);
   if (position === null) {
     changeRisk(state, market, { breaches: risk.breaches.slice(1) });
     return null;
   }
   if (breachOf(position)) return position;
 
-  liquidations.set(position, "falling", NEVER_REACHED);
-  spared.positions.push(position);
+  liquidations.delete(position);
+  spared.positions.set(
+    position,
+    directionOf(breach),
+    position.liquidationPrice ?? 0n,
+  );
   spared.by = breach;
 
   return null;

@@ -1,14 +1,44 @@
 // A charge is fixed at its hour, in one step, and then taken from the market's positions one at a time.
 
-import { COLLATERAL, FUNDING_PERIOD_MS, periodStart } from "@tare/rules";
+import {
+  COLLATERAL,
+  FUNDING_PERIOD_MS,
+  HOUR_MS,
+  periodStart,
+} from "@tare/rules";
 import { move } from "../accounts/ledger.js";
+import { inEachLane } from "../lanes.js";
 import { owesCharges } from "./carry.js";
 import { chargeUnlessBreached } from "./guards.js";
 import { liquidate } from "./liquidation.js";
 import { changeRisk } from "./market-risk.js";
 
-/** Fixes what the market's positions owe for these full hours. */
-export function fixCharge(state, market, firstHour, lastHour) {
+/** The last settled hour is stored with its charges, so missed hours are caught up and none is charged twice. */
+const SETTLED_HOUR = "settled_hour";
+
+export function firstUnchargedHour({ checkpoints, now }) {
+  return checkpoints.has(SETTLED_HOUR)
+    ? Number(checkpoints.get(SETTLED_HOUR)) + HOUR_MS
+    : periodStart(now, HOUR_MS);
+}
+
+export function fixCharges(state) {
+  const firstHour = firstUnchargedHour(state);
+  if (firstHour > state.now) return;
+
+  inEachLane(state.markets.values(), (market) =>
+    fixCharge(state, market, firstHour),
+  );
+  state.setCheckpoint(SETTLED_HOUR, String(periodStart(state.now, HOUR_MS)));
+  state.wakeAll();
+}
+
+/** Fixes what the market's positions owe for the full hours from `firstHour` until now. */
+export function fixCharge(state, market, firstHour) {
+  const lastHour = periodStart(state.now, HOUR_MS);
+  if (firstHour > lastHour) return;
+
+  market.pricesChanged = true;
   const charge = market.paysFunding
     ? takeFunding(state, market, firstHour, lastHour)
     : interestCharge(market, firstHour, lastHour);

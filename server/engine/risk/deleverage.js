@@ -1,135 +1,96 @@
 // The last resort: closes a perpetual that the fund holds against the positions on the other side.
 
 import {
-  ONE,
-  max,
+  abs,
+  closingSide,
   min,
-  multiplyDown,
+  priceAfterLosing,
   ratioUp,
+  roundPrice,
   roundUpTo,
-  unrealizedPnl,
+  tighterLimit,
 } from "@tare/rules";
-import { Heap } from "../heap.js";
 import { notifyOfPosition } from "../positions/position.js";
 import { payCharges } from "./carry.js";
 import { bringUpToDate } from "./charging.js";
-import { budgetLeft } from "./fund.js";
+import { nextCounterparty } from "./deleverage-queue.js";
 import { closeOffBook } from "./off-book.js";
-import { bankruptcyPrice, unitLoss } from "./takeovers.js";
+import { lossOverBudget } from "./shortfall.js";
+import { bankruptcyPrice } from "./takeovers.js";
 
-const RANKED_PER_STEP = 64;
+/** One step for the part of the fund's longs, or shorts, that the budget does not cover. Says whether there is any. */
+export function deleverageOverBudget(state, takeovers, markPrice) {
+  const takeover = takeovers.deepestAt(markPrice);
+  if (takeover === null) return false;
 
-/** Profit ratio × effective leverage. A position with no equity left counts as having the least possible. */
-function score(position, markPrice) {
-  const pnl = unrealizedPnl(position, markPrice);
-  const value = multiplyDown(position.size, markPrice);
-  const equity = max(1n, position.margin + pnl);
+  const { market } = takeover;
+  const excess = lossOverBudget(state, market, markPrice);
+  if (excess <= 0n) return false;
 
-  return (pnl * value * ONE) / (max(1n, position.cost) * equity);
-}
+  deleverage(state, takeover, markPrice, (counterparty) => {
+    const price = priceFor(
+      takeover,
+      markPrice,
+      counterparty,
+      counterparty.margin,
+    );
+    if (price === markPrice) return { price, size: takeover.size };
 
-/** The fund's own positions go first. Last go those that `price` would cost more than their margin, at its expense. */
-function groupOf(position, price) {
-  if (position.margin + unrealizedPnl(position, price) < 0n) return 2;
-
-  return position.isTakenOver ? 0 : 1;
-}
-
-/** The positions against one of the fund's, in the order of their turn. A reduction leaves a score as it was. */
-class DeleverageQueue extends Heap {
-  #unranked;
-  #against;
-  #markPrice;
-  #price;
-
-  constructor(takeover, markPrice) {
-    super();
-    this.#unranked = takeover.market.positions.values();
-    this.#against = takeover.side;
-    this.#markPrice = markPrice;
-    this.#price = bankruptcyPrice(takeover);
-  }
-
-  comesFirst(a, b) {
-    if (a.group !== b.group) return a.group < b.group;
-
-    return a.score === b.score
-      ? a.position.id < b.position.id
-      : a.score > b.score;
-  }
-
-  get isUsedUp() {
-    return this.#unranked === null && this.first === null;
-  }
-
-  /** One step. Gives the position whose turn it is, or null if the step went on finding it. */
-  next() {
-    if (this.#unranked !== null) this.#rankSome();
-    if (this.#unranked !== null || this.first === null) return null;
-    if (this.first.position.size > 0n) return this.first.position;
-
-    this.remove(this.first);
-    return null;
-  }
-
-  #rankSome() {
-    for (let count = 0; count < RANKED_PER_STEP; count += 1) {
-      const { value: position, done } = this.#unranked.next();
-      if (done) {
-        this.#unranked = null;
-        return;
-      }
-      if (position.side === this.#against) continue;
-
-      this.add({
-        position,
-        group: groupOf(position, this.#price),
-        score: score(position, this.#markPrice),
-        place: 0,
-      });
-    }
-  }
+    const size = ratioUp(excess, abs(price - markPrice));
+    return { price, size: roundUpTo(size, market.instrument.lotSize) };
+  });
+  return true;
 }
 
 /**
- * How much of a position must go so that the budget covers, at the mark, all that the fund holds. That part cannot
- * wait for the book: the winners would leave meanwhile, and its loss would fall on whoever came after them.
+ * One step for a position that the budget covers, but the book has not taken. After a gap the fund would have paid
+ * any bidder, so it takes only profit.
  */
-export function sizeOverBudget(state, takeover, markPrice) {
-  const { market, size } = takeover;
-  const { takeovers, instrument } = market;
-  const loss = unitLoss(takeover, markPrice);
-  const excess =
-    takeovers.long.shortfallAt(markPrice) +
-    takeovers.short.shortfallAt(markPrice) -
-    budgetLeft(state, market);
-  if (loss <= 0n || excess <= 0n) return 0n;
+export function deleverageOverdue(state, takeover) {
+  const { afterGap, size, market } = takeover;
 
-  return min(size, roundUpTo(ratioUp(excess, loss), instrument.lotSize));
+  deleverage(state, takeover, market.markPrice, (counterparty) => {
+    const { margin } = counterparty;
+    const loss = afterGap ? min(0n, margin) : margin;
+
+    return {
+      price: priceFor(takeover, market.markPrice, counterparty, loss),
+      size,
+    };
+  });
 }
 
-/** One step towards closing `dueSize` of the fund's position. Says whether there was any to take. */
-export function deleverageNext(state, takeover, dueSize, markPrice) {
-  if (dueSize === 0n) return false;
+/** The fund's bankruptcy price or, if that would cost the counterparty more than `loss`, one nearer to the mark. */
+function priceFor(takeover, markPrice, counterparty, loss) {
+  const { tickSize } = takeover.market.instrument;
+  const fundsSide = closingSide(takeover);
+  const counterpartysLimit = tighterLimit(
+    priceAfterLosing(counterparty, loss, tickSize),
+    roundPrice(markPrice, fundsSide, tickSize),
+    fundsSide,
+  );
 
-  const { market, side } = takeover;
-  const queues = (market.deleverageQueues ??= {});
-  if (!queues[side] || queues[side].isUsedUp)
-    queues[side] = new DeleverageQueue(takeover, markPrice);
+  return tighterLimit(
+    bankruptcyPrice(takeover),
+    counterpartysLimit,
+    closingSide(counterparty),
+  );
+}
 
-  const counterparty = queues[side].next();
-  if (counterparty === null || !bringUpToDate(state, counterparty)) return true;
+/** The step may go on finding the counterparty. `termsFor` gives the price, and the most that is to be closed. */
+function deleverage(state, takeover, markPrice, termsFor) {
+  const counterparty = nextCounterparty(takeover, markPrice);
+  if (counterparty === null || !bringUpToDate(state, counterparty)) return;
 
   payCharges(state, takeover);
+  const { price, size } = termsFor(counterparty);
   const terms = {
-    size: min(dueSize, counterparty.size),
-    price: bankruptcyPrice(takeover),
+    price,
+    size: min(size, min(takeover.size, counterparty.size)),
   };
 
   closeOffBook(state, takeover, "deleverage", terms);
   closeOffBook(state, counterparty, "deleverage", terms);
   if (!counterparty.isTakenOver)
     notifyOfPosition(state, counterparty, "deleverage", terms);
-
-  return true;
 }

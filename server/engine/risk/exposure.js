@@ -25,10 +25,10 @@ export function recountExposure(order) {
   order.exposed = quantity;
 }
 
-function refusalAbove(total, subaccount, market, price) {
+function refusalAbove(total, subaccount, market) {
   if (total <= market.positionCap) return null;
 
-  const markPrice = market.markPrice ?? price;
+  const { markPrice } = market;
   const cap = max(
     positionCap(market, markPrice),
     ratioDown(subaccount.trader.positionCap ?? 0n, markPrice),
@@ -55,21 +55,18 @@ export function requireWithinCap(subaccount, market, plan) {
   for (const other of holding.others)
     total += max(reach(other, true), reach(other, false));
 
-  const refusal = refusalAbove(total, subaccount, market, plan.limitPrice);
+  const refusal = refusalAbove(total, subaccount, market);
   if (refusal) throw refusal;
 }
 
 const sizeOf = ({ position }) => position?.size ?? 0n;
 
 /** Fills are checked as well: quotes are not counted beforehand, and the cap may have fallen under a resting order. */
-export function refusalOverCap(
-  { subaccount, market },
-  { opened, closed, price },
-) {
+export function refusalOverCap({ subaccount, market }, { opened, closed }) {
   const holding = subaccount.holdingIn(market);
   let total = closed ? opened.quantity : opened.quantity + sizeOf(holding);
 
   for (const other of holding.others) total += sizeOf(other);
 
-  return refusalAbove(total, subaccount, market, price);
+  return refusalAbove(total, subaccount, market);
 }

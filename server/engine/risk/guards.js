@@ -1,6 +1,6 @@
 // What trading asks of the risk layer before it changes a position.
 
-import { Refusal, barToOpening } from "@tare/rules";
+import { Refusal, barToOpening, staleIndexRefusal } from "@tare/rules";
 import { breachOf, noteBreaches } from "./breaches.js";
 import { owesCharges, payCharges } from "./carry.js";
 import { refusalOverCap, requireWithinCap } from "./exposure.js";
@@ -43,5 +43,10 @@ export function refusalOfOpening(order, fill) {
   const bar = barToOpening(order, order.market);
   if (bar) return new Refusal(bar);
 
-  return fill.opened && refusalOverCap(order, fill);
+  if (!fill.opened) return null;
+
+  // Without a mark there is no band, and two providers could bankrupt each other at the fund's cost.
+  return order.market.markPrice === null
+    ? staleIndexRefusal()
+    : refusalOverCap(order, fill);
 }

@@ -14,7 +14,7 @@ import { closeOffBook, deliver } from "./off-book.js";
 import { bankruptcyPrice, unitLoss } from "./takeovers.js";
 
 export function liquidateNext(state, market) {
-  if (market.risk.breaches.length + market.spared.positions.length === 0)
+  if (market.risk.breaches.length + market.spared.positions.size === 0)
     return false;
 
   const position = nextBreached(state, market);

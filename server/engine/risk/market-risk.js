@@ -46,8 +46,8 @@ export class MarketRisk {
 
   isWindingUp = false;
 
-  /** After a fault, none of the market's work runs until the operator resumes it. */
-  isSuspended = false;
+  /** After a fault, none of the market's work runs until the operator resumes it. This is the first hour to charge then. */
+  suspendedFrom = null;
 
   changed = false;
 
@@ -58,6 +58,10 @@ export class MarketRisk {
   /** Whether some position may be due for liquidation, or owe a charge. */
   get isBehind() {
     return this.breaches.length + this.charges.length > 0;
+  }
+
+  get isSuspended() {
+    return this.suspendedFrom !== null;
   }
 
   get isRefitting() {

@@ -1,5 +1,12 @@
-import { max, multiplyDown, priceAfterLosing } from "@tare/rules";
+import { ONE, divideUp, max, priceAfterLosing } from "@tare/rules";
 import { PriceWatch } from "../markets/price-watch.js";
+import { SizesByPrice } from "./sizes-by-price.js";
+
+/** By a position's side: the sign of what a rise earns it, and the moves by which it `gains` and `loses`. */
+export const SIDES = {
+  long: { sign: 1n, gains: "rising", loses: "falling", opposite: "short" },
+  short: { sign: -1n, gains: "falling", loses: "rising", opposite: "long" },
+};
 
 /** The price at which a position's margin is gone. Rounding to the tick leaves a little of it. */
 export function bankruptcyPrice(position) {
@@ -9,25 +16,25 @@ export function bankruptcyPrice(position) {
   return max(least, priceAfterLosing(position, position.margin, tickSize));
 }
 
-const NOTHING = { size: 0n, value: 0n };
-
 /** The longs, or the shorts, that the insurance fund has taken over in one market and not yet closed. */
 export class Takeovers {
-  /** Since when the book has had its chance: the market's reopening, or the last sale to a provider. */
+  /** Since when the book has had its chance: a reopening, the end of a gap, or the last sale to a provider. */
   offeredSince = 0;
 
-  #isLong;
+  /** Both by their bankruptcy prices. */
+  byLoss = new PriceWatch();
+  #byGain = new PriceWatch();
+
+  #side;
   #byAge = [];
   #closedCount = 0;
-  #byPrice = new PriceWatch();
 
-  /** Each position's size and its value at its bankruptcy price, and their sums. */
+  /** The bankruptcy price and the size with which each position is in the sums. */
   #counted = new Map();
-  #size = 0n;
-  #value = 0n;
+  #sums = new SizesByPrice();
 
   constructor(side) {
-    this.#isLong = side === "long";
+    this.#side = SIDES[side];
   }
 
   get count() {
@@ -42,59 +49,57 @@ export class Takeovers {
 
   /** For a new position, and after each change of one. */
   set(position) {
-    const { size, cost, margin } = position;
-    const figures = {
-      size,
-      value: this.#isLong ? cost - margin : cost + margin,
-    };
+    const { size } = position;
+    const price = bankruptcyPrice(position);
 
-    if (!this.#counted.has(position)) this.#byAge.push(position);
-    this.#recount(position, figures);
-    this.#counted.set(position, figures);
-    this.#byPrice.set(position, this.#gainDirection, bankruptcyPrice(position));
+    if (this.#counted.has(position)) this.#uncount(position);
+    else this.#byAge.push(position);
+
+    this.#counted.set(position, { price, size });
+    this.#sums.add(price, size);
+    this.byLoss.set(position, this.#side.loses, price);
+    this.#byGain.set(position, this.#side.gains, price);
   }
 
   delete(position) {
-    this.#recount(position, NOTHING);
+    this.#uncount(position);
     this.#counted.delete(position);
-    this.#byPrice.delete(position);
+    this.byLoss.delete(position);
+    this.#byGain.delete(position);
 
     if (this.count > 0) return;
     this.#byAge = [];
     this.#closedCount = 0;
   }
 
-  values() {
-    return this.#counted.keys();
-  }
-
   /** One that can be closed at `price` without a loss, or null. */
   coveredAt(price) {
-    return this.#byPrice.firstReached(this.#gainDirection, price);
+    return this.#byGain.firstReached(this.#side.gains, price);
   }
 
-  /** What it would cost the fund to close them all at `price`. */
+  /** The one that loses most on each unit at `price`, or null if none loses. */
+  deepestAt(price) {
+    return this.byLoss.firstReached(this.#side.loses, price + this.#side.sign);
+  }
+
+  /** What the fund would pay to close them all at `price`. A gain makes up for nothing, as in the budget. */
   shortfallAt(price) {
-    const longsLoss = this.#value - multiplyDown(this.#size, price);
+    if (this.deepestAt(price) === null) return 0n;
 
-    return max(0n, this.#isLong ? longsLoss : -longsLoss);
+    const { sign } = this.#side;
+    const { size, worth } =
+      sign > 0n ? this.#sums.from(price) : this.#sums.below(price);
+
+    return divideUp(sign * (worth - size * price), ONE);
   }
 
-  get #gainDirection() {
-    return this.#isLong ? "rising" : "falling";
-  }
+  #uncount(position) {
+    const { price, size } = this.#counted.get(position);
 
-  #recount(position, { size, value }) {
-    const before = this.#counted.get(position) ?? NOTHING;
-
-    this.#size += size - before.size;
-    this.#value += value - before.value;
+    this.#sums.add(price, -size);
   }
 }
 
 /** What the fund loses on each unit of a position that it closes at `price`. Negative for a gain. */
-export function unitLoss(position, price) {
-  const longsLoss = bankruptcyPrice(position) - price;
-
-  return position.side === "long" ? longsLoss : -longsLoss;
-}
+export const unitLoss = (position, price) =>
+  SIDES[position.side].sign * (bankruptcyPrice(position) - price);

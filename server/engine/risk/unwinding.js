@@ -7,6 +7,7 @@ import {
   closingSide,
   isBeyond,
   limitBeyond,
+  max,
   min,
   parseUnits,
   ratioDown,
@@ -19,8 +20,9 @@ import { meet } from "../orders/matching.js";
 import { forcedOrder } from "../positions/closing.js";
 import { endPosition, payIn } from "../positions/settlement.js";
 import { payCharges } from "./carry.js";
-import { deleverageNext, sizeOverBudget } from "./deleverage.js";
+import { deleverageOverBudget, deleverageOverdue } from "./deleverage.js";
 import { budgetLeft } from "./fund.js";
+import { reserveOf, unitReserveOf } from "./shortfall.js";
 import { unitLoss } from "./takeovers.js";
 
 /** How far beyond the mark the fund goes when it closes at a loss. */
@@ -42,20 +44,24 @@ function unwind(state, takeovers) {
   if (oldest === null) return false;
 
   const { market, mode, size } = oldest;
+  const side = closingSide(oldest);
+
+  // Customers' bids do not reach the book meanwhile.
+  if (market.hasOpenGap(oldest.side)) takeovers.offeredSince = state.now;
 
   // Nothing trades until the stops of the last trade have fired.
   const isBookReady =
     !market.stopsOnLastPrice.isBehind &&
-    market.takesStops(closingSide(oldest), size);
+    !market.holdsBack({ side, reduceOnly: true }) &&
+    market.takesStops(side, size);
   if (isBookReady && offer(state, takeovers)) return true;
   if (MODES[mode].borrows) return false;
 
-  const dueSize =
-    isBookReady && isOverdue(state, oldest)
-      ? size
-      : sizeOverBudget(state, oldest, market.markPrice);
+  if (deleverageOverBudget(state, takeovers, market.markPrice)) return true;
+  if (!isBookReady || !isOverdue(state, oldest)) return false;
 
-  return deleverageNext(state, oldest, dueSize, market.markPrice);
+  deleverageOverdue(state, oldest);
+  return true;
 }
 
 function isOverdue(state, { market, side, createdAt }) {
@@ -153,10 +159,17 @@ function affordableSize(state, position, price) {
       roundDownTo(ratioDown(funds, unitCost), market.instrument.lotSize),
     );
 
-  if (!MODES[mode].borrows) return sizeFor(budget, unitLoss(position, price));
-  if (side === "long") return size;
+  if (MODES[mode].borrows) {
+    return side === "long"
+      ? size
+      : sizeFor(position.balanceOf(COLLATERAL).available + budget, price);
+  }
 
-  return sizeFor(position.balanceOf(COLLATERAL).available + budget, price);
+  const loss = unitLoss(position, price);
+  const unreservedLoss = loss - unitReserveOf(position);
+  if (unreservedLoss <= 0n) return sizeFor(budget, loss);
+
+  return sizeFor(max(0n, budget - reserveOf(market)), unreservedLoss);
 }
 
 /** The lending account gets the change that is left, and writes off the coins that are still owed. */

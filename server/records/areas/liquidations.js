@@ -51,7 +51,7 @@ export const marketRisks = describeTable("marketRisks", {
     formerTickSize: amount,
     formerLotSize: amount,
     isWindingUp: flag,
-    isSuspended: flag,
+    suspendedFrom: time,
   },
 });
 

@@ -107,6 +107,29 @@ test("a delisting needs half an hour's notice, outlasts a halt, and can be calle
   venue.refuses("not_closing", () => venue.send("keepMarket", { symbol }));
 });
 
+test("added margin cannot be taken back once the settlement price is being averaged", () => {
+  const { venue, ana } = withClosingMarket();
+  ana.changeMargin("20");
+
+  venue.wait(30 * MINUTE_MS - 1);
+  venue.setIndex("100");
+  ana.changeMargin("-10");
+
+  venue.wait(1);
+  venue.refuses("market_closing", () => ana.changeMargin("-10"));
+});
+
+test("a market that is resumed after its end is settled, and no later mark liquidates anyone", () => {
+  const { venue, ana } = withClosingMarket();
+  venue.send("haltMarket", { symbol });
+  venue.wait(2 * HOUR_MS);
+  venue.setIndex("40");
+
+  venue.send("resumeMarket", { symbol });
+
+  assertHas(ana.position, { status: "closed", realizedPnl: "0" });
+});
+
 test("a halted market is settled now at the last index, within the fund's budget, and can be listed again", () => {
   const { venue, dealer, ana } = openVenue();
   ana.perp(20).buyFromDealer("100", "100");

@@ -11,7 +11,7 @@ import {
 
 const { symbol } = PERP_SOL;
 
-/** So many customers are long 1 at 100 and 20x. From then on, due work waits for `step`. */
+/** So many customers are long 1 at 100 and 20x. From then on, due work waits for `venue.step()`. */
 function withLongs(count) {
   const scene = openVenue();
   const { venue } = scene;
@@ -19,17 +19,7 @@ function withLongs(count) {
   for (const long of longs) long.perp(20).buyFromDealer("1", "100");
   venue.finishesWork = false;
 
-  function finish() {
-    venue.finishesWork = true;
-    venue.send("work");
-  }
-
-  return {
-    ...scene,
-    longs,
-    finish,
-    step: () => venue.send("work", { steps: 1 }),
-  };
+  return { ...scene, longs };
 }
 
 const statusesOf = (customers) =>
@@ -49,7 +39,7 @@ test("a slice is bounded, and a small market is not kept waiting behind a large 
 });
 
 test("a position that waits for its liquidation takes no margin, no order and no fill", () => {
-  const { venue, dealer, longs, finish } = withLongs(1);
+  const { venue, dealer, longs } = withLongs(1);
   const [long] = longs;
   const ask = long.perp(20).sell("1", { price: "97" });
   dealer.perp(1).buy("1", { price: "95.4" });
@@ -59,22 +49,22 @@ test("a position that waits for its liquidation takes no margin, no order and no
   venue.refuses("liquidating", () => long.close());
   venue.refuses("liquidating", () => long.perp(1).buy("1", { price: "95" }));
   dealer.perp(1).buy("1", { price: "97", timeInForce: "ioc" });
-  finish();
+  venue.finishWork();
 
   assert.equal(venue.latest(ask).reasonCode, "liquidation");
   assertHas(long.position, { status: "liquidated", realizedPnl: "-5" });
 });
 
 test("neither a price that comes back nor a restart saves it, and a newer position is left alone", () => {
-  const { venue, ana, longs, step, finish } = withLongs(3);
+  const { venue, ana, longs } = withLongs(3);
   venue.setIndex("95.2");
-  step();
+  venue.step();
 
   venue.setIndex("101");
   ana.perp(20).buyFromDealer("1", "101");
   venue.restart();
   assert.deepEqual(statusesOf(longs), ["liquidated", "open", "open"]);
-  finish();
+  venue.finishWork();
 
   assert.deepEqual(columns(venue.rows("liquidations"), "markPrice"), [
     ["95.2"],
@@ -88,13 +78,13 @@ test("neither a price that comes back nor a restart saves it, and a newer positi
 });
 
 test("a newer position that a later mark touches during the same backlog is liquidated too", () => {
-  const { venue, ana, longs, step, finish } = withLongs(2);
+  const { venue, ana, longs } = withLongs(2);
   for (const index of ["95", "101"]) venue.setIndex(index);
   ana.perp(20).buyFromDealer("1", "101");
-  step();
+  venue.step();
 
   for (const index of ["96.4", "101"]) venue.setIndex(index);
-  finish();
+  venue.finishWork();
 
   assert.deepEqual(statusesOf([...longs, ana]), [
     "liquidated",
@@ -104,30 +94,30 @@ test("a newer position that a later mark touches during the same backlog is liqu
 });
 
 test("a halt calls off the liquidations that are still waiting", () => {
-  const { venue, longs, step, finish } = withLongs(2);
+  const { venue, longs } = withLongs(2);
   venue.setIndex("95.5");
-  step();
+  venue.step();
 
   venue.send("haltMarket", { symbol });
   venue.setIndex("100");
   venue.send("resumeMarket", { symbol });
-  finish();
+  venue.finishWork();
 
   assert.deepEqual(statusesOf(longs), ["liquidated", "open"]);
 });
 
 test("each position pays funding once, on its size at the funding time, across trades and a restart", () => {
-  const { venue, dealer, ana, longs, step, finish } = withLongs(4);
+  const { venue, dealer, ana, longs } = withLongs(4);
   venue.waitUntil("2027-01-06T16:00");
   venue.setIndex("100");
-  step();
-  step();
+  venue.step();
+  venue.step();
 
   longs[1].perp(20).sellToDealer("1", "100");
   longs[2].perp(20).buyFromDealer("5", "100");
   ana.perp(20).buyFromDealer("1", "100");
   venue.restart();
-  finish();
+  venue.finishWork();
 
   assert.deepEqual(
     [...longs, ana, dealer].map(({ position }) => position.fundingPaid),
@@ -141,26 +131,26 @@ test("each position pays funding once, on its size at the funding time, across t
 });
 
 test("a loan that is repaid before its slice still pays for the hours that it was owed", () => {
-  const { venue, ana, finish } = withLongs(0);
+  const { venue, ana } = withLongs(0);
   ana.margin(5).buyFromDealer("1", "100");
   venue.wait(2 * HOUR_MS);
 
   ana.changeMargin("100");
-  finish();
+  venue.finishWork();
 
   assertHas(ana.position, { loan: "0", interestPaid: "0.00160001" });
 });
 
 test("a delisting that is restarted after every step tells and settles each holder once", () => {
-  const { venue, longs, step, finish } = withLongs(3);
+  const { venue, longs } = withLongs(3);
   venue.setIndex("102");
   venue.send("delistMarket", { symbol, now: true });
 
   for (let round = 0; round < 12; round += 1) {
-    for (let steps = 0; steps <= round; steps += 1) step();
+    for (let steps = 0; steps <= round; steps += 1) venue.step();
     venue.restart();
   }
-  finish();
+  venue.finishWork();
 
   for (const long of longs) {
     assert.equal(long.available(), "1001.95");
@@ -170,9 +160,9 @@ test("a delisting that is restarted after every step tells and settles each hold
 });
 
 test("a suspended market does no work until it is resumed, while the others go on", () => {
-  const { venue, ana, longs, finish } = withLongs(1);
+  const { venue, ana, longs } = withLongs(1);
   ana.margin(5).buyFromDealer("1", "100");
-  finish();
+  venue.finishWork();
 
   venue.send("suspendLane", { lane: symbol, problem: "A bug" });
   venue.waitUntil("2027-01-06T16:00");
@@ -184,4 +174,32 @@ test("a suspended market does no work until it is resumed, while the others go o
 
   venue.send("resumeMarket", { symbol });
   assert.equal(longs[0].position.fundingPaid, "0.01");
+});
+
+test("a change of tier refits the holds of its owner's orders a slice at a time, the oldest first", () => {
+  const { venue, ana } = withLongs(0);
+  for (const price of ["98", "99"]) ana.spot.buy("1", { price });
+
+  ana.stake("1800");
+  venue.step();
+
+  assert.deepEqual(columns(ana.rows("orders"), "hold"), [["98"], ["99.0495"]]);
+});
+
+test("a lot is taken back if the position that it does not fit is found only in a later slice", () => {
+  const { venue, ana } = withLongs(256);
+  ana.perp(20).buyFromDealer("0.5", "100");
+  venue.customer().perp(20).buyFromDealer("0.5", "100");
+  const bid = ana.perp(20).buy("0.5", { price: "99.01" });
+
+  venue.send("saveInstrument", {
+    instrument: { symbol, tickSize: "0.1", lotSize: "1" },
+  });
+  venue.step();
+  venue.restart();
+  venue.finishWork();
+
+  assertHas(venue.instrument(PERP_SOL), { tickSize: "0.01", lotSize: "0.001" });
+  assert.deepEqual(columns(venue.notices("lot_refused"), "size"), [["0.5"]]);
+  assert.deepEqual(venue.book(PERP_SOL).bids, [[bid.price, "0.5"]]);
 });

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@tare/rules";
 import { audit } from "../../audit/index.js";
+import { Market } from "../../engine/markets/market.js";
 import { Takeovers } from "../../engine/risk/takeovers.js";
 import { OPERATOR_EMAIL, runAdmin, waitFor } from "../support/index.js";
 import { connectSocket } from "../support/sockets.js";
@@ -72,6 +73,24 @@ test("funding that cannot be written halts its market alone, alerts, and is paid
   await exchange.operator.post(`/admin/instruments/${PERP}/resume`);
   assertHas(await position(), { fundingPaid: "0.01" });
   await assertSound(exchange);
+});
+
+test("a bug in fixing the hour's funding halts its market alone, also when a loading engine meets it", async (t) => {
+  const { exchange, ana, position } = await withPositions(t);
+  await exchange.runDueWork();
+  const bug = t.mock.method(Market.prototype, "forgetPremiums", () => {
+    throw new Error("A planted bug");
+  });
+
+  await exchange.context.engine.stop();
+  exchange.clock.moveTo("2027-01-06T16:00:00Z");
+  await exchange.restart();
+  await whenHalted(exchange);
+  assertHas(await place(ana, "buy", "1", "99"), { status: "new" });
+
+  bug.mock.restore();
+  await exchange.operator.post(`/admin/instruments/${PERP}/resume`);
+  assertHas(await position(), { fundingPaid: "0.01" });
 });
 
 test("a liquidation that throws halts its market after one reload, and the index goes on", async (t) => {

@@ -59,6 +59,16 @@ export class Venue {
     return toDecimals(result);
   }
 
+  /** One step of each kind of due work. */
+  step() {
+    this.send("work", { steps: 1 });
+  }
+
+  finishWork() {
+    this.finishesWork = true;
+    this.send("work");
+  }
+
   /** Asserts that the action is refused with this code and stores nothing. Gives the refusal. */
   refuses(code, action) {
     const before = this.#tables.snapshot();
