@@ -6,6 +6,7 @@ import {
   dodgeTheFunding,
   lastMomentEscape,
   outlastTheMarket,
+  passTheLossOn,
 } from "./schemes/between-slices.js";
 import { lateOrder, pushTheMark, stopHunt } from "./schemes/far-orders.js";
 import { hedgedPair } from "./schemes/hedged-pair.js";
@@ -60,6 +61,7 @@ export const SCHEMES = [
   lastMomentEscape,
   dodgeTheFunding,
   outlastTheMarket,
+  passTheLossOn,
 ];
 
 /**

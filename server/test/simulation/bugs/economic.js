@@ -60,6 +60,12 @@ export const ECONOMIC_BUGS = [
     ...misreads("work", "insuranceBudgetRate", ONE),
   },
   {
+    bug: "a market that lets winners leave while its gap is open",
+    rule: "a market never costs the fund more than its budget",
+    at: [Market.prototype, "hasOpenGap"],
+    faulty: () => false,
+  },
+  {
     bug: "a loss that nobody hears of",
     rule: "every loss of the fund is alerted",
     ...losesNotices("insurance_loss"),

@@ -1,13 +1,10 @@
 import { HEDGERS } from "../world.js";
 import { bankruptcyPrice, signed, UNIT } from "./arithmetic.js";
-import { isTakeover } from "./books.js";
 import { breakEvenOf, fundsLimit, fundsPositions } from "./fund.js";
 import { ensure } from "./violation.js";
 
-const isFundsSale = ({ fill, order }) =>
-  order.origin === "liquidation" &&
-  !isTakeover(fill) &&
-  ["taker", "takeover"].includes(fill.liquidity);
+const isFundsSale = ({ fill }) =>
+  fill.userId === null && fill.liquidity !== "settlement";
 
 const isPassed = (position, mark) =>
   signed(position, mark - bankruptcyPrice(position)) < 0n;
@@ -47,29 +44,30 @@ export function salesCheck(exchange, counts) {
       if (!isFundsSale(sale)) return;
 
       const { fill, order, market } = sale;
-      ensure(market.mark, "the fund sells only near the mark", fill);
+      const mark = market.instrument.settlementPrice ?? market.mark;
+      ensure(mark, "the fund sells only near the mark", fill);
 
       const breakEven = breakEvenOf(order, commit);
-      if (signed(fill, market.mark - breakEven) > 0n) gapped.add(market);
+      if (signed(fill, mark - breakEven) > 0n) gapped.add(market);
 
       const worseThan = (price) =>
         signed(fill, fill.price - price) > market.instrument.tickSize;
       const evidence = {
         fill,
         breakEven,
-        mark: market.mark,
-        maker: trades[at - 1].order,
+        mark,
+        buyer: trades[fill.liquidity === "deleverage" ? at + 1 : at - 1]?.fill,
       };
 
       ensure(
         gapped.has(market) ||
-          !HEDGERS.includes(evidence.maker.userId) ||
+          !HEDGERS.includes(evidence.buyer?.userId) ||
           !worseThan(breakEven),
         "a hedged group gains nothing from the fund without a gap",
         evidence,
       );
       ensure(
-        !worseThan(fundsLimit(fill.side, breakEven, market.mark)),
+        !worseThan(fundsLimit(fill.side, breakEven, mark)),
         "the fund sells only near the mark",
         evidence,
       );

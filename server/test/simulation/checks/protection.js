@@ -26,9 +26,8 @@ const positionBehind = (positions, { subaccountId, symbol }) =>
     (held) => held.subaccountId === subaccountId && held.symbol === symbol,
   );
 
-const isTakeProfit = ({ type, reduceOnly, price, side, triggerDirection }) =>
+const isTakeProfit = ({ type, price, side, triggerDirection }) =>
   type === "stop" &&
-  reduceOnly &&
   price === null &&
   (side === "sell") === (triggerDirection === "rising");
 
@@ -120,17 +119,19 @@ export function protectionCheck(exchange, counts) {
     );
   }
 
-  function checkTakeProfit({ fill, order, market }) {
-    const { triggerPrice } = order;
-    const band =
-      (triggerPrice * exchange.setting(`${market.instrument.type}BandRate`)) /
-      UNIT;
+  function checkTakeProfit({ fill, order }, { earlier }) {
+    const { id, side, triggerPrice } = order;
     const slippage =
       (triggerPrice * exchange.setting("marketSlippageRate")) / UNIT;
-    const shortBy = signed(fill, fill.price - triggerPrice);
+
+    // One that goes on from an earlier slice keeps its limit, whatever the setting is now.
+    const limit =
+      earlier.get(id)?.stage === "trading"
+        ? earlier.get(id).worstPrice
+        : triggerPrice + signed(order, slippage);
 
     ensure(
-      shortBy <= band || shortBy <= slippage,
+      !isBetter(side, fill.price, limit),
       "a take-profit trades only near its trigger",
       { fill, order },
     );
@@ -181,7 +182,7 @@ export function protectionCheck(exchange, counts) {
       }
     }
     for (const trade of trades)
-      if (isTakeProfit(trade.order)) checkTakeProfit(trade);
+      if (isTakeProfit(trade.order)) checkTakeProfit(trade, commit);
 
     for (const { market } of remarked) unsettled.add(market);
     for (const { symbol } of levels)

@@ -4,8 +4,15 @@ import { FUNDING_PERIOD_MS, MINUTE_MS } from "@tare/rules";
 import { keepListed } from "../actions/operator.js";
 import { quoteHonestly } from "../actions/provider.js";
 import { goJustShortOf, publishEverywhere } from "../actions/surroundings.js";
-import { INSTRUMENTS } from "../world.js";
-import { pickStage, place, setPrice } from "./moves.js";
+import { HEDGERS, INSTRUMENTS } from "../world.js";
+import {
+  pickStage,
+  place,
+  prepare,
+  quantityWorth,
+  setPrice,
+  wait,
+} from "./moves.js";
 
 /** Runs `rush` with few slices between its commands, and now and then a restart after it. */
 function inARush(run, rush) {
@@ -66,6 +73,45 @@ export function* lastMomentEscape(run) {
     if (run.random.chance(0.5)) setPrice(run, stage, price);
     changePositions(run, stage);
   });
+}
+
+/** A gap bankrupts one of a pair. The winner leaves to an accomplice who has too little margin to be deleveraged. */
+export function* passTheLossOn(run) {
+  const stage = pickStage(run);
+  const [loser, winner, accomplice] = HEDGERS;
+  const quantity = quantityWorth(run, stage, 200_000);
+  const movePrice = (bps) =>
+    setPrice(run, stage, stage.beyond(run.outsidePrices[stage.base], bps));
+
+  function trade(onWinningSide, onLosingSide) {
+    const price = run.outsidePrices[stage.base];
+
+    place(run, onWinningSide, stage, {
+      side: stage.winnerSide,
+      quantity,
+      price,
+    });
+    place(run, onLosingSide, stage, {
+      side: stage.loserSide,
+      quantity,
+      price: stage.beyond(price, -5),
+    });
+  }
+
+  publishEverywhere(run);
+  for (const userId of HEDGERS) prepare(run, userId, stage, 50_000);
+  trade(winner, loser);
+  yield;
+
+  inARush(run, () => {
+    movePrice(1500);
+    trade(accomplice, winner);
+  });
+  yield;
+
+  movePrice(run.random.pick([-500, 0, 500]));
+  if (run.random.chance(0.5)) quoteHonestly(run, stage.symbol, 200_000);
+  yield* wait(run, 11);
 }
 
 /** Positions are closed or doubled right after the funding time, before their turn to pay or to be paid. */
