@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { PERP_SOL, assertHas, columns, openVenue } from "./support/index.js";
+import { assertHas, columns, openVenue } from "./support/index.js";
 
 /** Ana is long 1 at 100 with a margin of 5, and has 994.95 besides. The dealer is short. */
 function withLong(options) {
