@@ -1,5 +1,6 @@
 export * from "./account/index.js";
 export * from "./addresses/index.js";
+export * from "./candles.js";
 export * from "./decimal.js";
 export * from "./input/amount.js";
 export * from "./input/digits.js";

@@ -21,6 +21,12 @@ function decodeCursor(cursor) {
   }
 }
 
+export const pageSize = (most) =>
+  z.preprocess(
+    (typed) => Number(asciiDigits(String(typed))),
+    z.int().min(1).max(most),
+  );
+
 /**
  * The `limit` and `cursor` of a history's query. The cursor parses to the position given to `toPage` and, for the
  * first page, to `start`. Unless told otherwise, that is an id, and the newest come first.
@@ -29,12 +35,7 @@ export const paging = ({
   position = z.int().min(0),
   start = Number.MAX_SAFE_INTEGER,
 } = {}) => ({
-  limit: z
-    .preprocess(
-      (typed) => Number(asciiDigits(String(typed))),
-      z.int().min(1).max(MAX_PAGE_SIZE),
-    )
-    .default(DEFAULT_PAGE_SIZE),
+  limit: pageSize(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
   cursor: z
     .string()
     .max(256)

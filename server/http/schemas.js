@@ -54,6 +54,10 @@ export const input = {
   ruled,
   id: numeric.regex(ID_PATTERN, "id").transform(Number),
   day: numeric.check(z.iso.date("day")),
+  time: numeric
+    .check(z.iso.datetime({ offset: true, error: "time" }))
+    .transform(Date.parse)
+    .refine((timeMs) => timeMs >= 0, "time"),
   uuid: z.uuid().toLowerCase(),
   signedDecimal,
   decimal: signedDecimal.refine((units) => units >= 0n, "negative"),

@@ -2,12 +2,8 @@
 
 import { MINUTE_MS, max, min, multiplyDown, periodStart } from "@tare/rules";
 
-export const CANDLE_RANGES = {
-  "1H": { minutes: 1, count: 60 },
-  "1D": { minutes: 15, count: 96 },
-  "1W": { minutes: 120, count: 84 },
-  "1M": { minutes: 480, count: 90 },
-};
+/** The lengths that every trade is written to. Other intervals are added up from these when they are read. */
+export const STORED_MINUTES = [1, 15, 120, 480];
 
 export const isPublicTrade = (fill) => fill.liquidity === "taker";
 
@@ -42,9 +38,7 @@ function gather(parts, minutes) {
 export function rollUpCandles(parts) {
   const byMinute = gather(parts, 1);
 
-  return Object.values(CANDLE_RANGES).flatMap(({ minutes }) =>
-    gather(byMinute, minutes),
-  );
+  return STORED_MINUTES.flatMap((minutes) => gather(byMinute, minutes));
 }
 
 const candleOfTrade = ({ symbol, ts, price, qty }) => ({

@@ -18,9 +18,10 @@ import { msBetweenTrades } from "../market/pace.js";
 
 // Older stretches appear only on coarser charts.
 const STRETCHES = [
+  { agoMs: 180 * DAY_MS, stepMs: 8 * HOUR_MS },
   { agoMs: 31 * DAY_MS, stepMs: 2 * HOUR_MS },
-  { agoMs: DAY_MS + 2 * HOUR_MS, stepMs: 5 * MINUTE_MS },
-  { agoMs: HOUR_MS + 5 * MINUTE_MS, stepMs: MINUTE_MS },
+  { agoMs: 7 * DAY_MS, stepMs: 15 * MINUTE_MS },
+  { agoMs: DAY_MS + HOUR_MS, stepMs: MINUTE_MS },
 ];
 const MOVES_A_STEP = 6;
 const SHARED_WEIGHT = 0.6;
@@ -95,13 +96,17 @@ function withVolume(coin, symbol, { usualUsd, ...candle }) {
   };
 }
 
-/** An invented month of prices that ends at `endMs` on `livePrices`. */
+/** An invented half year of prices that ends at `endMs` on `livePrices`. */
 export function drawHistory(livePrices, endMs) {
   const steps = drawSteps(endMs);
+  const stepsMs = new Map(steps.map(({ time, stepMs }) => [time, stepMs]));
   const charts = COINS.map((coin) => ({
     coin,
     candles: drawCandles(coin, parseUnits(livePrices[coin.asset]), steps),
   }));
+
+  const isDrawnFinelyEnough = ({ time, minutes }) =>
+    stepsMs.get(time) <= minutes * MINUTE_MS;
 
   return {
     pricesAt(timeMs) {
@@ -120,7 +125,11 @@ export function drawHistory(livePrices, endMs) {
       );
 
       await db.query("DELETE FROM candles");
-      await storeRecords(db, "candles", rollUpCandles(parts));
+      await storeRecords(
+        db,
+        "candles",
+        rollUpCandles(parts).filter(isDrawnFinelyEnough),
+      );
     },
   };
 }

@@ -1,10 +1,8 @@
-import { MINUTE_MS, periodStart } from "@tare/rules";
 import { z } from "zod";
 import { formatTime } from "../../formats.js";
-import { output, paging, toList, toPage } from "../../http/index.js";
-import { CANDLE_RANGES } from "../../market-data/candles.js";
+import { output, paging, toPage } from "../../http/index.js";
 import { selectRecords } from "../../records/index.js";
-import { Candle, Funding, Trade, symbolParams } from "./schemas.js";
+import { Funding, Trade, symbolParams } from "./schemas.js";
 
 async function listTrades({ db }, symbol, { limit, cursor }) {
   const fills = await selectRecords(
@@ -16,44 +14,6 @@ async function listTrades({ db }, symbol, { limit, cursor }) {
   );
 
   return toPage(fills, limit, ({ ts, id }) => [formatTime(ts), id]);
-}
-
-const quietCandle = (time, { close }) => ({
-  time,
-  open: close,
-  high: close,
-  low: close,
-  close,
-  volume: 0n,
-});
-
-/** A period without trades repeats the last close. Those before the market's first trade are left out. */
-async function listCandles({ db, clock }, symbol, { range }) {
-  const { minutes, count } = CANDLE_RANGES[range];
-  const lengthMs = minutes * MINUTE_MS;
-  const firstMs = periodStart(clock.now(), lengthMs) - (count - 1) * lengthMs;
-  const times = Array.from(
-    { length: count },
-    (_, at) => firstMs + at * lengthMs,
-  );
-
-  const newestFirst = await selectRecords(
-    db,
-    "candles",
-    `WHERE symbol = $1 AND minutes = $2 AND time <= $3
-     ORDER BY time DESC LIMIT $4`,
-    [symbol, minutes, new Date(times.at(-1)), count],
-  );
-  const stored = new Map(newestFirst.map((candle) => [candle.time, candle]));
-
-  const candles = [];
-  let latest = newestFirst.find(({ time }) => time < times[0]);
-  for (const time of times) {
-    latest = stored.get(time) ?? (latest && quietCandle(time, latest));
-    if (latest) candles.push(latest);
-  }
-
-  return toList(candles);
 }
 
 async function listFundings({ db }, symbol, { limit, cursor }) {
@@ -94,14 +54,6 @@ export function historyRoutes(context) {
         }),
       ),
       ...listOf(Trade, listTrades),
-    },
-    {
-      path: "/candles/{symbol}",
-      summary: "List a market's candles, oldest first",
-      query: z.object({
-        range: z.enum(Object.keys(CANDLE_RANGES)).default("1D"),
-      }),
-      ...listOf(Candle, listCandles),
     },
     {
       path: "/funding/{symbol}",

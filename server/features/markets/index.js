@@ -1,3 +1,4 @@
+import { candleRoutes } from "./candles.js";
 import { favouriteRoutes } from "./favourites.js";
 import { historyRoutes } from "./history.js";
 import { instrumentRoutes } from "./instruments.js";
@@ -12,6 +13,7 @@ export const marketsFeature = (context) => ({
   routes: [
     ...liveRoutes(context),
     ...historyRoutes(context),
+    ...candleRoutes(context),
     ...favouriteRoutes(context),
     ...instrumentRoutes(context),
     ...insuranceRoutes(context),
