@@ -15,6 +15,7 @@ const UNCOMPILED_PACKAGES = [
   "react-error-boundary",
   "react-redux",
   "standard-navigation",
+  "trading-signals",
 ];
 
 module.exports = {

@@ -58,6 +58,14 @@ export const lightColors = {
   warningText: "#9A5406",
   warningTint: "#FFF5EA",
 
+  // An indicator's line, and its figure in the legend.
+  plotAmber: "#A66000",
+  plotPink: "#C2298A",
+  plotViolet: "#6D4AE0",
+  plotBlue: "#1D6FD8",
+  plotTeal: "#0B7F86",
+  plotSlate: "#5B6B7F",
+
   artLine: "#1F2024",
   artFace: "#FFFFFF",
   artShade: "#E6E8EC",
@@ -96,6 +104,13 @@ export const darkColors = {
   onDirection: "#0B0B0C",
   warningText: "#F5B04B",
   warningTint: "#2A2418",
+
+  plotAmber: "#F0B44C",
+  plotPink: "#F078C0",
+  plotViolet: "#A58BFF",
+  plotBlue: "#5AA7FF",
+  plotTeal: "#3CC6CE",
+  plotSlate: "#A3B1C2",
 
   artLine: "#DEDEE3",
   artFace: "#303035",
