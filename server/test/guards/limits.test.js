@@ -1,26 +1,33 @@
 // The figures of docs/reliability.md, written out. That page says where the other limits are tested.
 
 import assert from "node:assert/strict";
-import { test } from "node:test";
+import { after, test } from "node:test";
 import { IDENTITY, newEmail, outcomeOf } from "../support/index.js";
 import { connectSocket } from "../support/sockets.js";
 import { orderOf, place, startTrading } from "../support/trading.js";
 import { times } from "../wallet/support.js";
 
 const KB = 1024;
-const BEHIND_A_PROXY = { env: { RATE_LIMITS: "on", PROXY_HOPS: "1" } };
+
+const { exchange, ana, ben } = await startTrading(
+  { after },
+  { env: { RATE_LIMITS: "on", PROXY_HOPS: "1" } },
+);
 
 // Addresses that are reserved for examples. They only ever appear in a header.
-const CALLER = "192.0.2.1";
-const NEIGHBOUR = "192.0.2.2";
+let addressCount = 0;
+const newAddress = () => `192.0.2.${(addressCount += 1)}`;
+const NEIGHBOUR = newAddress();
 
 const from = (...addresses) => ({
   headers: { "X-Forwarded-For": addresses.join(", ") },
 });
 
 /** Counted directly, since a slow machine could not send that many within one window. */
-const spendAllButOne = ({ context }, name, key, limit) =>
-  Promise.all(times(limit - 1, () => context.rateLimits.spend(name, key)));
+const spendAllButOne = (name, key, limit) =>
+  Promise.all(
+    times(limit - 1, () => exchange.context.rateLimits.spend(name, key)),
+  );
 
 function padTo(bytes, body) {
   const used = JSON.stringify({ ...body, padding: "" }).length;
@@ -28,8 +35,7 @@ function padTo(bytes, body) {
   return { ...body, padding: "x".repeat(bytes - used) };
 }
 
-test("a body may have 64 KB, and identity photos 17 MB", async (t) => {
-  const { ana } = await startTrading(t);
+test("a body may have 64 KB, and identity photos 17 MB", async () => {
   const cases = [
     ["/subaccounts", { name: "Savings" }, 64 * KB],
     ["/kyc", IDENTITY, 17 * KB * KB],
@@ -48,15 +54,15 @@ for (const [name, limit, request] of [
   ["address", 1000, ["GET", "/time", undefined]],
   ["signIn", 300, ["POST", "/auth/resend-code", { email: newEmail() }]],
 ]) {
-  test(`an address behind a proxy has ${limit} requests like ${request[1]}, whatever it claims to be`, async (t) => {
-    const { exchange } = await startTrading(t, BEHIND_A_PROXY);
+  test(`an address behind a proxy has ${limit} requests like ${request[1]}, whatever it claims to be`, async () => {
+    const caller = newAddress();
     const sendFrom = (...addresses) =>
       outcomeOf(exchange.api.request(...request, from(...addresses)));
-    await spendAllButOne(exchange, name, CALLER, limit);
+    await spendAllButOne(name, caller, limit);
 
-    assert.equal(await sendFrom(CALLER), "200");
-    assert.equal(await sendFrom(CALLER), "429 rate_limited");
-    assert.equal(await sendFrom(NEIGHBOUR, CALLER), "429 rate_limited");
+    assert.equal(await sendFrom(caller), "200");
+    assert.equal(await sendFrom(caller), "429 rate_limited");
+    assert.equal(await sendFrom(NEIGHBOUR, caller), "429 rate_limited");
     assert.equal(await sendFrom(NEIGHBOUR), "200");
   });
 }
@@ -65,12 +71,12 @@ for (const [name, limit, path] of [
   ["user", 600, "/balances"],
   ["heavy", 20, "/ledger/export"],
 ]) {
-  test(`a user has ${limit} requests like ${path}, from any address`, async (t) => {
-    const { exchange, ben } = await startTrading(t, BEHIND_A_PROXY);
+  test(`a user has ${limit} requests like ${path}, from any address`, async () => {
+    const caller = newAddress();
     const user = await exchange.createUser();
-    await spendAllButOne(exchange, name, user.id, limit);
+    await spendAllButOne(name, user.id, limit);
 
-    await user.get(path, undefined, from(CALLER));
+    await user.get(path, undefined, from(caller));
     const { status, headers } = await user.request(
       "GET",
       path,
@@ -80,22 +86,22 @@ for (const [name, limit, path] of [
 
     assert.equal(status, 429);
     assert.match(headers.get("Retry-After"), /^[1-9]\d?$/);
-    await ben.get(path, undefined, from(CALLER));
+    await ben.get(path, undefined, from(caller));
   });
 }
 
-test("a user's sockets have 1,000 messages, and a provider's 10,000", async (t) => {
-  const { exchange, ana, ben } = await startTrading(t, BEHIND_A_PROXY);
+test("a user's sockets have 1,000 messages, and a provider's 10,000", async () => {
+  const user = await exchange.createUser();
   const provider = await exchange.createApiKey(ben, { grant: ["quote"] });
 
   for (const [name, limit, owner, userId] of [
-    ["socketMessages", 1000, ana, ana.id],
+    ["socketMessages", 1000, user, user.id],
     ["providerMessages", 10_000, provider, ben.id],
   ]) {
     const [first, second] = await Promise.all(
       times(2, () => connectSocket(exchange, owner)),
     );
-    await spendAllButOne(exchange, name, userId, limit);
+    await spendAllButOne(name, userId, limit);
 
     await first.subscribe("ticker");
     assert.equal(
@@ -105,22 +111,21 @@ test("a user's sockets have 1,000 messages, and a provider's 10,000", async (t) 
   }
 });
 
-test("a socket counts against its own address behind a proxy", async (t) => {
-  const { exchange } = await startTrading(t, BEHIND_A_PROXY);
+test("a socket counts against its own address behind a proxy", async () => {
+  const caller = newAddress();
   const connectFrom = (address) =>
     connectSocket(exchange, undefined, from(address));
-  await spendAllButOne(exchange, "address", CALLER, 1000);
+  await spendAllButOne("address", caller, 1000);
 
-  await connectFrom(CALLER);
+  await connectFrom(caller);
   await assert.rejects(
-    connectFrom(CALLER),
+    connectFrom(caller),
     ({ data }) => data.code === "rate_limited",
   );
   await connectFrom(NEIGHBOUR);
 });
 
-test("100 of a user's sockets can follow a private channel", async (t) => {
-  const { exchange, ana, ben } = await startTrading(t);
+test("100 of a user's sockets can follow a private channel", async () => {
   const [spare, ...sockets] = await Promise.all(
     times(101, () => connectSocket(exchange, ana)),
   );
@@ -136,8 +141,7 @@ test("100 of a user's sockets can follow a private channel", async (t) => {
   await spare.subscribe("orders");
 });
 
-test("a subaccount has 500 open orders, placed 20 at a time", async (t) => {
-  const { ana, ben } = await startTrading(t);
+test("a subaccount has 500 open orders, placed 20 at a time", async () => {
   const order = orderOf(ana, "buy", "0.11", "99");
   const batchOf = (count) => ({ place: times(count, () => order) });
 

@@ -7,10 +7,10 @@ import { Random } from "../engine/support/random.js";
 import { urlAt } from "../support/api-client.js";
 import { connectSocket } from "../support/sockets.js";
 import { SPOT } from "../support/trading.js";
-import { createCustomer, openVenue } from "./support/customers.js";
+import { createCustomer, openVenue, ownerFor } from "./support/customers.js";
 import { spoil } from "./support/malformed.js";
 import { listOperations, send, urlOf } from "./support/operations.js";
-import { NEWCOMERS, validInput } from "./support/samples.js";
+import { validInput } from "./support/samples.js";
 
 const choice = {
   random: new Random(Number(process.env.MALFORMED_SEED ?? 1)),
@@ -116,7 +116,7 @@ async function assertWithstands(operation) {
   const { name, method, access } = operation;
   const isForUsers = !["public", "operator"].includes(access);
   const user = isForUsers
-    ? await (NEWCOMERS[name] ?? createCustomer)(exchange)
+    ? await ownerFor(exchange, operation, passerBy)
     : passerBy;
   const token =
     access === "operator" ? exchange.operatorToken : user.freshToken();

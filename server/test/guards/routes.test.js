@@ -3,7 +3,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { outcomeOf } from "../support/index.js";
-import { createCustomer, openVenue } from "./support/customers.js";
+import { createCustomer, openVenue, ownerFor } from "./support/customers.js";
 import {
   isId,
   listOperations,
@@ -12,7 +12,7 @@ import {
   trailsIn,
   valueAt,
 } from "./support/operations.js";
-import { NEWCOMERS, validInput } from "./support/samples.js";
+import { validInput } from "./support/samples.js";
 
 /** Written out, so that no route can be opened to everyone, or to keys, by a slip. */
 const OPEN_TO_ALL =
@@ -24,6 +24,7 @@ const OPEN_TO_KEYS = {
 
 const exchange = await openVenue();
 const operations = await listOperations(exchange);
+const reader = await createCustomer(exchange);
 const stranger = await createCustomer(exchange);
 // An export names a subaccount instead of giving its id, so "Main" must be the owner's alone.
 await stranger.patch(`/subaccounts/${stranger.subaccountId}`, {
@@ -80,10 +81,9 @@ async function assertHiddenFromOtherKeys(operation, input, owner) {
   const hiddenIds = [owner.subaccountId, ...Object.values(others)];
   const namesAnId = trailsIn(input).some((trail) => isId(trail.at(-1)));
 
-  for (const key of [
-    strangersKey,
-    await exchange.createApiKey(owner, { subaccountId }),
-  ]) {
+  owner.spareKey ??= await exchange.createApiKey(owner, { subaccountId });
+
+  for (const key of [strangersKey, owner.spareKey]) {
     const answer = await send(key, operation, input);
     if (namesAnId)
       assert.match(String(refusalsIn(answer)), /^(forbidden|not_found)$/);
@@ -101,7 +101,7 @@ async function assertHiddenFromOtherKeys(operation, input, owner) {
 
 async function assertGuardsUserRoute(operation) {
   const { name, access } = operation;
-  const owner = await (NEWCOMERS[name] ?? createCustomer)(exchange);
+  const owner = await ownerFor(exchange, operation, reader);
   const input = validInput(operation, owner);
 
   await assertOutcomes(operation, input, "401 unauthorized", {

@@ -32,9 +32,15 @@ test("the manual lists every admin command", () => {
   const manual = readProjectFile("docs/operating.md");
 
   for (const group of program.commands[0].commands) {
-    const commands = group.commands.map((each) => each.name()).join(" ");
+    const row = RegExp(`^\\| \`${group.name()}\` +\\|(.*?)\\|`, "m").exec(
+      manual,
+    );
+    assert.ok(row, `The manual has no row for ${group.name()}`);
 
-    assert.match(manual, RegExp(`\`${group.name()}\` +\\| \`?${commands}`));
+    assert.deepEqual(
+      new Set(row[1].match(/[\w-]+/g)),
+      new Set(group.commands.map((each) => each.name())),
+    );
   }
 });
 

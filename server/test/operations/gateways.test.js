@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { createApiClient } from "../support/api-client.js";
 import { outcomeOf, waitFor } from "../support/index.js";
@@ -108,6 +109,29 @@ test("two gateways act as one exchange", async (t) => {
       assert.equal(outcome, "503 unavailable");
       assert.equal(await outcomeOf(send(atSecond(ana))), "200");
       assert.deepEqual((await bookAtFirst()).bids.at(-1), ["98", "1"]);
+    },
+  );
+
+  await t.test(
+    "what one says of a key's outcome holds at the other",
+    async () => {
+      const wasApplied = async (key) =>
+        (await atSecond(ben).post("/outcomes", { key })).applied;
+      const writes = [
+        ["POST", "/orders", orderOf(ben, "sell", "1", "102")],
+        ["PUT", "/allowlist", { enabled: true }],
+      ];
+
+      for (const write of writes) {
+        const [sent, late] = [randomUUID(), randomUUID()];
+        const send = (idempotencyKey) =>
+          outcomeOf(ben.request(...write, { idempotencyKey }));
+
+        assert.equal(await send(sent), "200");
+        assert.equal(await wasApplied(sent), true);
+        assert.equal(await wasApplied(late), false);
+        assert.equal(await send(late), "409 key_closed");
+      }
     },
   );
 

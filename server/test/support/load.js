@@ -8,6 +8,11 @@ import { waitFor } from "./wait.js";
 
 const TIMEOUT_MS = 15_000;
 const RETRY_MS = 25;
+/** The pauses grow, or a long outage would keep a core busy with refusals. */
+const TRIES_PER_PACE = 20;
+// While a test waits for something else, such as a process to start, traffic at full speed would only slow that down.
+const FULL_SPEED_MS = 1000;
+const IDLE_PAUSE_MS = 400;
 const SIDES = ["buy", "sell"];
 const PRICES = ["99.98", "100.01", "100", "99.99", "100.02"];
 
@@ -43,9 +48,11 @@ async function tryToSend(url, { user, key, path, body }) {
 }
 
 /**
- * Clients that send what `nextRequest(number)` gives, `{ user, key, path, body, givesUp? }`, without pause. While an
- * outcome is unknown they repeat the request under its key, at the next of `urls`, unless it `givesUp`. Each request
- * gains its `tries`, their `statuses`, its `answer` and its `outcome`: "accepted", "refused" or "unknown".
+ * Clients that send what `nextRequest(number)` gives, `{ user, key, path, body, givesUp? }`, at full speed during an
+ * `accepts` and just after it. While an outcome is unknown they repeat the request under its key, at the next of
+ * `urls`, unless it `givesUp`.
+ *
+ * Each request gains its `tries`, their `statuses`, its `answer` and its `outcome`: "accepted", "refused" or "unknown".
  */
 export function startLoad(
   t,
@@ -62,6 +69,7 @@ export function startLoad(
   let acceptedCount = 0;
   let isSending = true;
   let isRetrying = true;
+  let wantedAtMs = performance.now();
 
   async function sendUntilKnown(request, number) {
     while (isRetrying) {
@@ -75,7 +83,7 @@ export function startLoad(
         request.outcome = status === 200 ? "accepted" : "refused";
       }
       if (request.answer || request.givesUp) return;
-      await delay(RETRY_MS);
+      await delay(RETRY_MS * Math.ceil(request.tries / TRIES_PER_PACE));
     }
   }
 
@@ -95,7 +103,11 @@ export function startLoad(
   }
 
   const running = Array.from({ length: clients }, async () => {
-    while (isSending) await sendNext();
+    while (isSending) {
+      await sendNext();
+      if (performance.now() - wantedAtMs > FULL_SPEED_MS)
+        await delay(IDLE_PAUSE_MS);
+    }
   });
 
   /** Leaves the unknown outcomes unknown. */
@@ -116,7 +128,10 @@ export function startLoad(
     accepts(count) {
       const target = acceptedCount + count;
 
-      return waitFor(() => acceptedCount >= target, "requests to be accepted");
+      return waitFor(() => {
+        wantedAtMs = performance.now();
+        return acceptedCount >= target;
+      }, "requests to be accepted");
     },
 
     /** Sends nothing new, and waits until every outcome is known or given up. */

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
-import { parseUnits } from "@tare/rules";
+import { formatUnits, parseUnits } from "@tare/rules";
 import { HOUSE_ACCOUNT_IDS } from "../../../engine/index.js";
+import { formatTime } from "../../../formats.js";
 import { waitFor } from "../../support/index.js";
 import { assertNothingLostOrDoubled } from "../../support/load.js";
 
@@ -15,10 +16,21 @@ const STORED_BY_MESSAGE_PART = {
   positions: "SELECT id::text, symbol, created_at FROM positions",
 };
 
+// Ids are selected as text, so each number is a time.
+const FORMATS = { bigint: formatUnits, number: formatTime };
+
+const asBroadcast = (row) =>
+  Object.fromEntries(
+    Object.entries(row).map(([name, value]) => [
+      name,
+      FORMATS[typeof value]?.(value) ?? value,
+    ]),
+  );
+
 async function assertBroadcastsWereCommitted({ exchange, broadcasts }) {
   for (const [part, select] of Object.entries(STORED_BY_MESSAGE_PART)) {
     const rows = await exchange.db.rows(select);
-    const rowsById = new Map(rows.map((row) => [row.id, row]));
+    const rowsById = new Map(rows.map((row) => [row.id, asBroadcast(row)]));
     const heard = broadcasts.flatMap((message) => message[part] ?? []);
     assert.notEqual(heard.length, 0, `No ${part} were broadcast`);
 
@@ -65,12 +77,14 @@ async function assertCustodySettlesOnce({ exchange, deposits }) {
   assert.equal(owed, balances.USDT);
 }
 
-/** The subjects of all mail that has arrived or is sure to. */
+/** The subjects of all mail that has arrived or is sure to, without the commas that group digits. */
 export async function mailSubjects({ db, mailCatcher }) {
   const queued = await db.rows("SELECT subject FROM mail_outbox");
 
   return new Set(
-    [...queued, ...mailCatcher.messages()].map(({ subject }) => subject),
+    [...queued, ...mailCatcher.messages()].map(({ subject }) =>
+      subject.replaceAll(",", ""),
+    ),
   );
 }
 

@@ -23,6 +23,8 @@ export async function startLink(t, databaseUrl) {
       noDelay: true,
     });
     let sprung = null;
+    // A large one comes in several pieces.
+    let statement = "";
 
     function cut() {
       client.destroy();
@@ -33,9 +35,9 @@ export async function startLink(t, databaseUrl) {
     database.on("end", () => client.end());
 
     client.on("data", (bytes) => {
-      if (sprung) return;
-      if (trap?.pattern.test(bytes)) {
-        sprung = Object.assign(trap, { statement: String(bytes), cut });
+      statement += bytes;
+      if (!sprung && trap?.pattern.test(statement)) {
+        sprung = Object.assign(trap, { statement, cut });
         trap = null;
       }
 
@@ -44,6 +46,7 @@ export async function startLink(t, databaseUrl) {
     });
 
     database.on("data", (bytes) => {
+      statement = "";
       if (!sprung) client.write(bytes);
       else if (bytes.includes(COMMITTED)) sprung.isHeld = true;
     });

@@ -10,6 +10,7 @@ import {
   openExchange,
   withdraw,
 } from "../../wallet/support.js";
+import { NEWCOMERS } from "./samples.js";
 
 const RISKY = { mode: "perp", leverage: 20 };
 const SAFE = { mode: "perp", leverage: 2 };
@@ -69,3 +70,7 @@ export async function createCustomer(exchange) {
 
   return { ...user, ids, liquidatedId };
 }
+
+/** Someone who can carry an operation out. A read changes nothing, so `reader` does them all. */
+export const ownerFor = (exchange, { name, method }, reader) =>
+  method === "GET" ? reader : (NEWCOMERS[name] ?? createCustomer)(exchange);
