@@ -10,9 +10,12 @@ async function move(api, amount, asset, { key = randomUUID(), ...accounts }) {
       { "Idempotency-Key": key },
     );
   } catch (error) {
-    if (error.code === "unavailable")
-      error.message += `\nThe money may have moved. To move it only once, repeat with --key ${key}`;
-    throw error;
+    if (error.code !== "unavailable") throw error;
+
+    throw new Error(
+      `${error.reason}\nThe money may have moved. To move it only once, repeat with --key ${key}`,
+      { cause: error },
+    );
   }
 }
 
