@@ -5,6 +5,10 @@ const MAX_WRONG_GUESSES = 5;
 const LOCK_MS = 15 * MINUTE_MS;
 const FORGET_GUESSES_MS = DAY_MS;
 
+const SHORT_LOCKS = 3;
+const LONG_LOCK_MS = DAY_MS;
+const FORGET_LOCKS_MS = 30 * DAY_MS;
+
 // Each mail brings a code that can be guessed at, so the day's limit is what makes guessing hopeless.
 const MAIL_LIMITS = [
   { kind: "mail", most: 5, periodMs: HOUR_MS },
@@ -17,8 +21,12 @@ const LOCK_CODES = {
 };
 
 function tooMany(code, untilMs, nowMs) {
-  const minutes = Math.ceil((untilMs - nowMs) / MINUTE_MS);
-  return new TimedRefusal(code, { count: minutes }, untilMs);
+  const params =
+    untilMs - nowMs > HOUR_MS
+      ? { case: "long", until: new Date(untilMs) }
+      : { count: Math.ceil((untilMs - nowMs) / MINUTE_MS) };
+
+  return new TimedRefusal(code, params, untilMs);
 }
 
 /** Holds the counter's row until the transaction ends, so that parallel attempts take turns. */
@@ -39,17 +47,32 @@ const countOneMore = (tx, { kind, subject }, untilMs) =>
     [kind, subject, new Date(untilMs)],
   );
 
-export const clearGuesses = (tx, { kind, subject }) =>
-  tx.query("UPDATE attempts SET count = 0 WHERE kind = $1 AND subject = $2", [
-    kind,
-    subject,
-  ]);
+const locksOf = ({ kind, subject }) => ({ kind: `${kind}_locks`, subject });
+
+export const clearGuesses = (tx, counter) =>
+  tx.query(
+    "UPDATE attempts SET count = 0 WHERE kind IN ($1, $2) AND subject = $3",
+    [counter.kind, locksOf(counter).kind, counter.subject],
+  );
+
+/** For a secret that months of patient guessing would find. Counts a lock, and gives its length in milliseconds. */
+export async function countLock({ clock }, tx, counter) {
+  const { count } = await lockCounter(tx, locksOf(counter), clock.now());
+  await countOneMore(tx, locksOf(counter), clock.now() + FORGET_LOCKS_MS);
+
+  return count < SHORT_LOCKS ? LOCK_MS : LONG_LOCK_MS;
+}
 
 /**
  * Gives the verdict of `judge(tx)`, unless the subject is locked. "right" clears the count, and the fifth
- * "wrong" in a row starts the lock. Any other verdict leaves the count as it is.
+ * "wrong" in a row starts a lock, whose length `beginLock(tx)` gives. Any other verdict leaves the count as it is.
  */
-export async function limitGuesses({ db, clock }, counter, judge) {
+export async function limitGuesses(
+  { db, clock },
+  counter,
+  judge,
+  beginLock = () => LOCK_MS,
+) {
   const nowMs = clock.now();
 
   const { verdict, lockedUntilMs } = await db.transaction(async (tx) => {
@@ -61,7 +84,9 @@ export async function limitGuesses({ db, clock }, counter, judge) {
     if (verdict !== "wrong") return { verdict };
 
     const lockedUntilMs =
-      count + 1 === MAX_WRONG_GUESSES ? nowMs + LOCK_MS : undefined;
+      count + 1 === MAX_WRONG_GUESSES
+        ? nowMs + (await beginLock(tx))
+        : undefined;
     await countOneMore(tx, counter, lockedUntilMs ?? nowMs + FORGET_GUESSES_MS);
     return { verdict, lockedUntilMs };
   });

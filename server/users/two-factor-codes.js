@@ -7,8 +7,9 @@ import {
   Refusal,
 } from "@tare/rules";
 import { TOTP } from "otpauth";
-import { limitGuesses } from "./attempts.js";
+import { countLock, limitGuesses } from "./attempts.js";
 import { digestOfCode, takeRecoveryCode } from "./recovery-codes.js";
+import { reportSecurityEvent } from "./security-log.js";
 
 // Longer than any code stays valid. It is also how long a retry may repeat one.
 const REMEMBER_SPENT_MS = 10 * MINUTE_MS;
@@ -69,6 +70,12 @@ async function judgeCode(context, tx, use) {
   return "right";
 }
 
+/** Only someone with a session, the password or the mailbox is asked for a code, so the owner must hear of this. */
+async function beginLock(context, tx, actor) {
+  await reportSecurityEvent(context, tx, actor, "two_factor_locked");
+  return countLock(context, tx, twoFactorCounter(actor.userId));
+}
+
 /** One user's codes are judged one at a time, which is what makes a code work only once. */
 export async function spendCode(context, use, field = "twoFactorCode") {
   if (!use.code) throw new Refusal("two_factor_required", {}, field);
@@ -77,6 +84,7 @@ export async function spendCode(context, use, field = "twoFactorCode") {
     context,
     twoFactorCounter(use.userId),
     (tx) => judgeCode(context, tx, use),
+    (tx) => beginLock(context, tx, use),
   );
   if (verdict === "right" || verdict === "repeated") return;
 

@@ -90,7 +90,7 @@ export async function finishSetUp(context, call) {
     field: "emailCode",
   };
   await checkCode(context, mailed);
-  await spendCode(context, { ...setUp, userId, code }, "code");
+  await spendCode(context, { ...setUp, userId, sessionId, code }, "code");
 
   return changeAccount(call, async (tx, actor) => {
     await consumeCode(context, tx, mailed);

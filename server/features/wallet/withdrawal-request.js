@@ -71,14 +71,12 @@ export async function previewWithdrawal(context, userId, request) {
 }
 
 /** The 2FA code is spent last, so that a request refused for anything else leaves it good. */
-async function submitWithdrawal(
-  context,
-  { userId, request, code, idempotencyKey },
-) {
+async function submitWithdrawal(context, attempt) {
   const { engine } = context;
+  const { userId, request, idempotencyKey } = attempt;
   const withdrawal = await prepare(context, userId, request);
   await engine.submit({ type: "checkWithdrawal", ...withdrawal });
-  await spendTwoFactorCode(context, { userId, code, idempotencyKey, request });
+  await spendTwoFactorCode(context, attempt);
 
   return engine.submit(
     {

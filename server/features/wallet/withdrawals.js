@@ -76,10 +76,11 @@ export const withdrawalRoutes = (context) => [
     idempotent: true,
     body: WithdrawalRequest,
     response: Withdrawal,
-    async handler({ caller: { userId }, body, idempotencyKey }) {
+    async handler({ caller: { userId, sessionId }, body, idempotencyKey }) {
       const { twoFactorCode: code, ...request } = body;
       return requestWithdrawal(context, {
         userId,
+        sessionId,
         request,
         code,
         idempotencyKey,

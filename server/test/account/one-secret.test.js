@@ -2,12 +2,13 @@
 
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY_MS } from "@tare/rules";
+import { DAY_MS, MINUTE_MS } from "@tare/rules";
 import { authenticatorCode } from "../../../dev/support/customer.js";
 import { mailedCode, newEmail, outcomeOf, PASSWORD } from "../support/index.js";
 import {
   balanceOf,
   createWithdrawer,
+  deposit,
   openExchange,
   withdrawalOf,
 } from "../wallet/support.js";
@@ -112,6 +113,44 @@ for (const twoFactor of [false, true]) {
     await assertNothingLeft(owner);
   });
 }
+
+test("a session that goes on guessing 2FA codes is left five a day, and the owner hears of each lock", async () => {
+  const owner = await createOwner(true);
+
+  async function guessUntilLocked() {
+    let refusal;
+    for (let guess = 0; guess < 5; guess += 1)
+      ({ body: refusal } = await owner.request(...withdrawal(owner)));
+
+    const lockMs = Date.parse(refusal.retryAt) - exchange.clock.now();
+    exchange.clock.advance(lockMs - 1);
+    await assertOutcomes(owner, [
+      ["423 two_factor_locked", ...withdrawal(owner, owner.currentCode())],
+    ]);
+    exchange.clock.advance(1);
+    return lockMs / MINUTE_MS;
+  }
+
+  for (const minutes of [15, 15, 15, 1440, 1440])
+    assert.equal(await guessUntilLocked(), minutes);
+
+  const mails = await exchange.mailTo(owner.email);
+  assert.deepEqual(
+    mails.slice(0, 5).map(({ subject }) => subject),
+    Array(5).fill("Too many wrong 2FA codes were entered"),
+  );
+  const [event] = (await owner.get("/security-log")).items;
+  assert.deepEqual(
+    [event.kind, event.address],
+    ["two_factor_locked", "127.0.0.1"],
+  );
+
+  await assertOutcomes(owner, [
+    ["200", ...withdrawal(owner, owner.currentCode())],
+  ]);
+  await deposit(exchange, owner, { USDT: "1000" });
+  assert.equal(await guessUntilLocked(), 15);
+});
 
 test("a session cannot read a mailed code, or finish a 2FA set-up that its owner began", async () => {
   const owner = await createOwner(false);

@@ -53,7 +53,7 @@ async function saveAddress(context, call) {
   const { name, twoFactorCode: code, ...typed } = call.body;
   const destination = await readDestination(context.db, typed);
   await requireRoomFor(context.db, userId, destination);
-  await spendTwoFactorCode(context, { userId, code });
+  await spendTwoFactorCode(context, { ...call.caller, code });
 
   return changeAccount(call, async (tx, actor) => {
     await requireRoomFor(tx, userId, destination);

@@ -72,13 +72,13 @@ export const allowlistRoutes = (context) => [
     body: z.object({ enabled: z.boolean(), twoFactorCode: input.optionalCode }),
     response: Allowlist,
     async handler(call) {
-      const { userId } = call.caller;
       const { enabled, twoFactorCode: code } = call.body;
-      if (!enabled) await spendTwoFactorCodeIfOn(context, { userId, code });
+      if (!enabled)
+        await spendTwoFactorCodeIfOn(context, { ...call.caller, code });
 
       return changeAccount(call, async (tx, actor) => {
         await (enabled ? turnOn : turnOff)(context, tx, actor);
-        return readAllowlist(context, userId, tx);
+        return readAllowlist(context, actor.userId, tx);
       });
     },
   },

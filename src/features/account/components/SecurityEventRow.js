@@ -11,6 +11,7 @@ const DISCS = {
   new_device: { icon: "smartphone" },
   wrong_password: REFUSED,
   wrong_two_factor_code: REFUSED,
+  two_factor_locked: REFUSED,
 };
 
 export const SecurityEventRow = ({ event }) => {

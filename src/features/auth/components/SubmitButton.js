@@ -1,4 +1,4 @@
-import { renderRefusal } from "@tare/rules";
+import { HOUR_MS, renderRefusal, SECOND_MS } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { formatCountdown } from "../../../helpers/formatTime";
@@ -19,6 +19,8 @@ export const SubmitButton = ({ form, label, disabled, ...button }) => {
   const { write, lock } = form;
   const secondsLeft = useSecondsUntil(lock?.retryAt);
   const isLocked = secondsLeft > 0;
+  // The refusal of a longer lock names the time at which it ends.
+  const showsCountdown = isLocked && secondsLeft * SECOND_MS < HOUR_MS;
   const countdown = t("tryAgainIn", { time: formatCountdown(secondsLeft) });
 
   return (
@@ -35,7 +37,7 @@ export const SubmitButton = ({ form, label, disabled, ...button }) => {
       )}
       <WriteButton
         write={write}
-        label={isLocked ? countdown : label}
+        label={showsCountdown ? countdown : label}
         busy={form.isBusy}
         disabled={disabled || isLocked}
         onPress={form.submit}
