@@ -9,6 +9,9 @@ const UUID_DIGITS = 32;
 const COMPARED_CHARACTERS = 64 * 1024;
 const CLOSED = "0".repeat(UUID_DIGITS);
 
+// Whoever learns a key could otherwise guess at its request's password or code, past the locks on those.
+const MAX_MISMATCHES = 5;
+
 const idOf = (caller, key) =>
   hash("sha256", `answer:${caller?.userId}:${key}`).slice(0, UUID_DIGITS);
 
@@ -18,11 +21,25 @@ const abridge = (_, value) =>
     ? [value.length, value.slice(-COMPARED_CHARACTERS)]
     : value;
 
-const selectKept = (db, id) =>
-  db.row(
-    "SELECT replace(fingerprint::text, '-', '') AS fingerprint, result FROM idempotency_keys WHERE id = $1",
-    [id],
+/** The answer to this very request, or undefined if its key is free. */
+async function recall({ db, vault }, { id, fingerprint }) {
+  const kept = await db.row(
+    `WITH kept AS (SELECT * FROM idempotency_keys WHERE id = $1),
+     mismatches AS (
+       INSERT INTO attempts (kind, subject, count, expires_at)
+       SELECT 'repeat', id, (fingerprint <> $2)::int, created_at + interval '2 days' FROM kept
+       ON CONFLICT (kind, subject) DO UPDATE SET count = attempts.count + excluded.count
+       RETURNING count
+     )
+     SELECT fingerprint = $2 AND count < $3 AS is_repeat, fingerprint = $4 AS is_closed, result FROM kept, mismatches`,
+    [id, fingerprint, MAX_MISMATCHES, CLOSED],
   );
+  if (!kept) return undefined;
+  if (kept.isClosed) throw new Refusal("key_closed");
+  if (!kept.isRepeat) throw new Refusal("idempotency_conflict");
+
+  return JSON.parse(vault.decrypt(Buffer.from(kept.result, "base64"), id));
+}
 
 /** Whether the key was free. It waits for any transaction that is storing the same one. */
 async function insertKept(db, { id, fingerprint, result }, nowMs) {
@@ -55,14 +72,6 @@ export async function answerOnce(context, route, request, call) {
     .toString("hex", 0, UUID_DIGITS / 2);
   let isKept = false;
 
-  function replay(kept) {
-    if (kept.fingerprint === CLOSED) throw new Refusal("key_closed");
-    if (kept.fingerprint !== fingerprint)
-      throw new Refusal("idempotency_conflict");
-
-    return JSON.parse(vault.decrypt(Buffer.from(kept.result, "base64"), id));
-  }
-
   const commit = (work) =>
     db.transaction(async (tx) => {
       const answer = await work(tx);
@@ -74,8 +83,8 @@ export async function answerOnce(context, route, request, call) {
       return answer;
     });
 
-  const earlier = await selectKept(db, id);
-  if (earlier) return replay(earlier);
+  const earlier = await recall(context, { id, fingerprint });
+  if (earlier) return earlier;
 
   try {
     const answer = await handle(commit);
@@ -85,10 +94,11 @@ export async function answerOnce(context, route, request, call) {
     return present(answer);
   } catch (error) {
     // A repeat that ran beside its first try may be refused for the very code which that one has spent.
-    const kept = error instanceof Refusal && (await selectKept(db, id));
+    const kept =
+      error instanceof Refusal && (await recall(context, { id, fingerprint }));
     if (!kept) throw error;
 
-    return replay(kept);
+    return kept;
   }
 }
 
@@ -97,5 +107,9 @@ export async function closeAnswerKey({ db, clock }, caller, key) {
   const id = idOf(caller, key);
   await insertKept(db, { id, fingerprint: CLOSED, result: "" }, clock.now());
 
-  return (await selectKept(db, id)).fingerprint !== CLOSED;
+  const { rowCount } = await db.query(
+    "SELECT FROM idempotency_keys WHERE id = $1 AND fingerprint <> $2",
+    [id, CLOSED],
+  );
+  return rowCount === 1;
 }

@@ -114,7 +114,7 @@ export const closingRoutes = (context) => [
     summary: "Close an account that is empty, or holds only dust",
     access: "session",
     rateLimit: "heavy",
-    keepsAnswer: "afterSession",
+    keepsAnswer: true,
     body: z.object({
       password: fields.password,
       twoFactorCode: input.optionalCode,

@@ -91,7 +91,7 @@ export const protectionRoutes = (context) => [
       "End all sessions and API keys and stop withdrawals, until an operator unlocks the account",
     access: "session",
     rateLimit: "lock",
-    keepsAnswer: "afterSession",
+    keepsAnswer: true,
     response: output.nothing,
     handler: (call) =>
       changeAccount(call, (tx, actor) => lockAccount(context, tx, actor)),

@@ -8,6 +8,8 @@ import {
   IDENTITY,
   mailedCode,
   newEmail,
+  outcomeOf,
+  PASSWORD,
   startExchange,
 } from "../support/index.js";
 
@@ -113,5 +115,25 @@ test("from sign-up to a reset, a repeated step gets its first answer and acts on
       "recovery_codes_renewed",
       "two_factor_on",
     ],
+  );
+});
+
+test("the key of someone's sign-in buys five guesses at their password, and no more", async () => {
+  const { email } = await exchange.createUser();
+  const options = { idempotencyKey: randomUUID() };
+  const signIn = (password) =>
+    outcomeOf(
+      exchange.api.request("POST", "/auth/login", { email, password }, options),
+    );
+
+  for (let guess = 0; guess < 5; guess += 1) {
+    assert.equal(await signIn(PASSWORD), "200");
+    assert.equal(await signIn(`guess ${guess}`), "409 idempotency_conflict");
+  }
+
+  assert.equal(await signIn(PASSWORD), "409 idempotency_conflict");
+  assert.deepEqual(
+    await exchange.api.post("/auth/outcomes", { key: options.idempotencyKey }),
+    { applied: true },
   );
 });

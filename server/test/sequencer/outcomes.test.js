@@ -103,6 +103,16 @@ test("repeats of a write outside the engine get its one answer, which is stored 
   assert.deepEqual(rows.filter(showsSecret), []);
 });
 
+test("a value as large as a photo is a repeat only with the same length and end", async () => {
+  const key = randomUUID();
+  const photo = "x".repeat(100_000);
+  const first = await star(key, `${photo}a`);
+
+  assert.deepEqual(await star(key, `${photo}a`), first);
+  for (const other of [`${photo}b`, `x${photo}a`])
+    await assert.rejects(star(key, other), { code: "idempotency_conflict" });
+});
+
 test("a write outside the engine is undone if the question overtakes it", async () => {
   const key = randomUUID();
   const ask = async () => assert.equal(await wasApplied(ben, key), false);
