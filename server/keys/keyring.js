@@ -8,7 +8,7 @@ import { seal, unseal } from "./sealing.js";
 const KEY_BYTES = 32;
 const OWNER = "keyring";
 
-const deriveKey = (masterKey, purpose) =>
+export const deriveKey = (masterKey, purpose) =>
   Buffer.from(hkdfSync("sha256", masterKey, "", purpose, KEY_BYTES));
 const cipherKeyOf = (masterKey) => deriveKey(masterKey, "encrypt");
 

@@ -15,11 +15,14 @@ export async function issueRecoveryCodes({ vault }, tx, userId) {
   const codes = Array.from({ length: RECOVERY_CODE_COUNT }, () =>
     randomCode(RECOVERY_CODE_LENGTH),
   );
+  const digests = codes.map((code) =>
+    vault.formsOf(digestOfCode(vault, userId, code)).at(-1),
+  );
 
   await deleteRecoveryCodes(tx, userId);
   await tx.query(
-    "INSERT INTO recovery_codes (user_id, code_digest) SELECT $1, unnest($2::bytea[])",
-    [userId, codes.map((code) => digestOfCode(vault, userId, code))],
+    "INSERT INTO recovery_codes (user_id, code_digest, key_count) SELECT $1, unnest($2::bytea[]), $3",
+    [userId, digests, vault.keyCount()],
   );
 
   const half = RECOVERY_CODE_LENGTH / 2;
@@ -29,9 +32,9 @@ export async function issueRecoveryCodes({ vault }, tx, userId) {
 /** Says whether the user had that code. */
 export async function takeRecoveryCode(context, tx, actor, codeDigest) {
   const taken = await tx.row(
-    `DELETE FROM recovery_codes WHERE user_id = $1 AND code_digest = $2
+    `DELETE FROM recovery_codes WHERE user_id = $1 AND code_digest = ANY($2)
      RETURNING (SELECT count(*) - 1 FROM recovery_codes WHERE user_id = $1) AS codes_left`,
-    [actor.userId, codeDigest],
+    [actor.userId, context.vault.formsOf(codeDigest)],
   );
   if (taken)
     await reportSecurityEvent(context, tx, actor, "recovery_code_used", taken);

@@ -6,5 +6,7 @@ CREATE TABLE keyring (
   needs_resealing boolean NOT NULL DEFAULT false
 );
 
+-- How many of the keyring's keys the digest has been through.
+ALTER TABLE recovery_codes ADD COLUMN key_count smallint NOT NULL DEFAULT 1;
+
 CREATE INDEX idempotency_keys_by_age ON idempotency_keys (created_at);
-CREATE INDEX closed_users ON users (closed_at) WHERE closed_at IS NOT NULL;

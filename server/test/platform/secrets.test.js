@@ -72,6 +72,12 @@ test("the secrets of an exchange from release 1.0", async (t) => {
           [oldKey, newKey].map((key) => countOpenedBy(key, exchange.db)),
         );
 
+      const readDigests = async () =>
+        (
+          await exchange.db.rows("SELECT code_digest::text FROM recovery_codes")
+        ).map(({ codeDigest }) => codeDigest);
+      const oldDigests = await readDigests();
+
       const leftBehind = await fetch(`${exchange.metricsUrl}/ready`);
       assert.deepEqual((await leftBehind.json()).failing, ["encryptionKey"]);
       assert.deepEqual(await counts(), [10, 0]);
@@ -79,6 +85,10 @@ test("the secrets of an exchange from release 1.0", async (t) => {
       await restartWith({ ENCRYPTION_KEY: change.ENCRYPTION_KEY });
       await exchange.context.jobs.runNow("reseal");
       assert.deepEqual(await counts(), [0, 10]);
+      assert.deepEqual(
+        (await readDigests()).map((digest) => oldDigests.includes(digest)),
+        oldDigests.map(() => false),
+      );
       await assertRefused(secrets.ENCRYPTION_KEY);
     },
   );
@@ -91,11 +101,17 @@ test("the secrets of an exchange from release 1.0", async (t) => {
         PREVIOUS_ENCRYPTION_KEY: environment.ENCRYPTION_KEY,
       });
 
-      for (const twoFactorCode of [
+      const signIn = (twoFactorCode) =>
+        api.post("/auth/login", { email, password, twoFactorCode });
+      const { accessToken } = await signIn(
         authenticatorCode(twoFactorSecret, exchange.clock.now()),
-        recoveryCodes[0],
-      ])
-        await api.post("/auth/login", { email, password, twoFactorCode });
+      );
+
+      await exchange.context.jobs.runNow("reseal");
+      const renewed = await exchange
+        .client(accessToken)
+        .post("/auth/2fa/recovery-codes", { twoFactorCode: recoveryCodes[0] });
+      await signIn(renewed.recoveryCodes[0]);
 
       const { photos } = await exchange.operator.get(`/admin/kyc/${email}`);
       assert.equal(photos[0].base64, PHOTO);
