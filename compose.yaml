@@ -6,7 +6,8 @@ services:
     # It needs PROXY_HOPS, since the container listens beyond loopback.
     env_file: .env
     environment:
-      DATABASE_URL: postgres://tare:${POSTGRES_PASSWORD}@postgres/tare
+      # The two containers have their network to themselves.
+      DATABASE_URL: postgres://tare:${POSTGRES_PASSWORD}@postgres/tare?sslmode=disable
     ports:
       - 127.0.0.1:8080:8080
       - 127.0.0.1:9464:9464

@@ -121,6 +121,15 @@ const ROLE_CONFIG = CONFIG.extend({
 const rule = (name, isKept, error) =>
   z.refine(isKept, { path: [name], error, when: () => true });
 
+/** By default it follows PORT, so that several processes on one machine need no second setting. */
+const adminPortOf = ({ PORT, ADMIN_PORT }) =>
+  ADMIN_PORT ?? (PORT && Math.min(PORT + ADMIN_PORT_OFFSET, LAST_PORT));
+
+function hasOwnAdminPort(config) {
+  const adminPort = adminPortOf(config);
+  return !adminPort || ![config.PORT, config.METRICS_PORT].includes(adminPort);
+}
+
 const LISTENER_RULES = [
   rule(
     "PROXY_HOPS",
@@ -129,14 +138,10 @@ const LISTENER_RULES = [
   ),
   rule(
     "ADMIN_PORT",
-    ({ PORT, ADMIN_PORT }) => !ADMIN_PORT || ADMIN_PORT !== PORT,
-    "must differ from PORT",
+    hasOwnAdminPort,
+    `must differ from PORT and METRICS_PORT; by default it is PORT + ${ADMIN_PORT_OFFSET}`,
   ),
 ];
-
-/** By default it follows PORT, so that several processes on one machine need no second setting. */
-const adminPortOf = ({ PORT, ADMIN_PORT }) =>
-  ADMIN_PORT ?? (PORT && Math.min(PORT + ADMIN_PORT_OFFSET, LAST_PORT));
 
 export const CONFIG_NAMES = Object.keys(CONFIG.shape);
 

@@ -62,10 +62,25 @@ export const serviceUrl = (example) =>
     )
     .transform(({ href }) => href.replace(/\/$/, ""));
 
+/** With no host, pg goes to this machine. One that is a path names the folder of a Unix socket. */
+function isLocalDatabase({ hostname, searchParams }) {
+  const host = searchParams.get("host") || hostname;
+  return /^($|\/|%2f)/i.test(host) || isLoopback(host);
+}
+
+// Unlike libpq, pg never tries TLS unless it is told to.
+const statesTls = ({ searchParams }) =>
+  Boolean(searchParams.get("sslmode") || searchParams.get("ssl"));
+
 export const databaseUrl = url(
   ["postgres:", "postgresql:"],
   "postgres://user:password@host/tare",
-).transform(String);
+)
+  .refine(
+    (server) => statesTls(server) || isLocalDatabase(server),
+    "must end with ?sslmode=verify-full unless it is on this machine; or with ?sslmode=disable, if nobody else can reach the network between them",
+  )
+  .transform(String);
 
 // Left to itself, the mail client goes on without TLS if the server, or anyone on the way, does not offer it.
 const insistsOnTls = ({ protocol, searchParams }) =>

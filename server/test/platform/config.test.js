@@ -57,6 +57,8 @@ test("what would be unsafe is refused by name", () => {
     ["CUSTODY_URL", "https://tare:k7Qz@bridge.example.com"],
     ["SMTP_URL", "smtp://mail.example.com:587"],
     ["SMTP_URL", "smtp://mail.example.com?requireTLS=false"],
+    ["DATABASE_URL", "postgres://db.example.com/tare"],
+    ["DATABASE_URL", "postgres://localhost/tare?host=db.example.com"],
     ["ADMIN_PORT", "8080"],
     ["ENCRYPTION_KEY", `${REQUIRED_CONFIG.ENCRYPTION_KEY}\r`],
   ]) {
@@ -66,6 +68,9 @@ test("what would be unsafe is refused by name", () => {
   assert.deepEqual(namesRefusedIn({ HOST: "0.0.0.0", SMTP_URL: "" }), [
     "SMTP_URL",
     "PROXY_HOPS",
+  ]);
+  assert.deepEqual(namesRefusedIn({ PORT: "8090", METRICS_PORT: "9090" }), [
+    "ADMIN_PORT",
   ]);
 });
 
@@ -77,7 +82,12 @@ test("the safe forms are taken, and loopback needs nothing more", () => {
     { CUSTODY_URL: "http://[::1]:7000" },
     { SMTP_URL: "smtps://me@example.com:k7Qz@mail.example.com" },
     { SMTP_URL: "smtp://mail.example.com:587?requireTLS=true" },
-    { DATABASE_URL: "postgres://db.example.com:5432/tare?user=me@example.com" },
+    {
+      DATABASE_URL:
+        "postgres://db.example.com:5432/tare?sslmode=verify-full&user=me@example.com",
+    },
+    { DATABASE_URL: "postgres://postgres/tare?sslmode=disable" },
+    { DATABASE_URL: "postgres://%2Frun%2Fpostgresql/tare" },
     { HOST: "0.0.0.0", PROXY_HOPS: "0" },
     { HOST: "::1" },
     { PREVIOUS_ENCRYPTION_KEY: `${REQUIRED_CONFIG.ENCRYPTION_KEY}\n` },
