@@ -66,10 +66,8 @@ const Balances = z.object({
 
 /** The custodian's bridge, as docs/custody.md describes it. A call that throws may still have taken effect. */
 export function createCustody({ CUSTODY_URL, CUSTODY_TOKEN }) {
-  const baseUrl = CUSTODY_URL.replace(/\/$/, "");
-
   async function call(method, path, answerSchema, body) {
-    const response = await fetch(`${baseUrl}${path}`, {
+    const response = await fetch(`${CUSTODY_URL}${path}`, {
       method,
       body: formatJson(body),
       headers: {

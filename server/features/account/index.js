@@ -3,11 +3,9 @@ import { closingRoutes } from "./closing.js";
 import { kycRoutes } from "./kyc.js";
 import { meRoutes } from "./me.js";
 import { protectionRoutes } from "./protection.js";
-import { statusRoutes } from "./status.js";
 
 export const accountFeature = (context) => ({
   routes: [
-    ...statusRoutes(context),
     ...meRoutes(context),
     ...protectionRoutes(context),
     ...closingRoutes(context),

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import {
   asciiDigits,
   dateOfBirthProblem,
@@ -9,8 +10,7 @@ import {
   Refusal,
 } from "@tare/rules";
 import { z } from "zod";
-
-import { input } from "../../http/index.js";
+import { input, parseInput } from "../../http/index.js";
 import { loadUser, User } from "../../users/index.js";
 
 // Three photos, each a third larger in base64, and room for the rest of the form.
@@ -19,14 +19,25 @@ const MAX_BODY_BYTES = 4 * MAX_PHOTO_BYTES + 1024 * 1024;
 // Some encoders break base64 into lines.
 const photo = input.ruled(photoProblem, (base64) => base64.replace(/\s/g, ""));
 
+/** Each in a turn of its own, since every other caller waits while megabytes are checked. */
+async function readPhotos(photos, kinds) {
+  if (kinds.includes("back") && !photos.back)
+    throw new Refusal("invalid_request", { case: "back_photo" }, "photos.back");
+
+  const checked = {};
+  for (const kind of kinds) {
+    await letOthersRun();
+
+    const schema = z.object({ photos: z.object({ [kind]: photo }) });
+    Object.assign(checked, parseInput(schema, { photos }).photos);
+  }
+  return checked;
+}
+
 async function submitIdentity(context, { caller: { userId }, body, commit }) {
   const { clock, vault } = context;
-  const { documentType, photos, ...person } = body;
-
-  const kinds = DOCUMENT_PHOTOS[documentType];
-  if (kinds.includes("back") && !photos.back) {
-    throw new Refusal("invalid_request", { case: "back_photo" }, "photos.back");
-  }
+  const { documentType, photos: sent, ...person } = body;
+  const photos = await readPhotos(sent, DOCUMENT_PHOTOS[documentType]);
 
   return commit(async (tx) => {
     const { rowCount } = await tx.query(
@@ -46,8 +57,8 @@ async function submitIdentity(context, { caller: { userId }, body, commit }) {
       ],
     );
 
-    for (const kind of kinds) {
-      const image = vault.encrypt(Buffer.from(photos[kind], "base64"), userId);
+    for (const [kind, base64] of Object.entries(photos)) {
+      const image = vault.encrypt(Buffer.from(base64, "base64"), userId);
       await tx.query(
         "INSERT INTO kyc_photos (submission_id, kind, image) VALUES ($1, $2, $3)",
         [submission.id, kind, image],
@@ -75,7 +86,11 @@ export const kycRoutes = (context) => [
         (typed) => asciiDigits(typed).trim(),
       ),
       documentType: z.enum(Object.keys(DOCUMENT_PHOTOS)),
-      photos: z.object({ front: photo, back: photo.nullish(), selfie: photo }),
+      photos: z.object({
+        front: z.string(),
+        back: z.string().nullish(),
+        selfie: z.string(),
+      }),
     }),
     response: User,
     handler: (call) => submitIdentity(context, call),

@@ -1,7 +1,6 @@
 import { notFound, photoType, Refusal } from "@tare/rules";
 import { z } from "zod";
 import { input, output, paging, toPage } from "../../http/index.js";
-
 import { findUserId, UserPath } from "./users.js";
 
 const Status = z.enum(["pending", "approved", "rejected"]);

@@ -55,7 +55,6 @@ async function describeUser(context, userId) {
 
   return {
     ...(await loadUser(context, userId)),
-
     subaccounts,
     apiKeys: await listApiKeys(db, userId),
   };

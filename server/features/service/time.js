@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { output } from "../../http/index.js";
 
-export function statusRoutes({ clock }) {
+export function timeRoutes({ clock }) {
   const tellTime = {
     method: "GET",
     access: "public",
