@@ -113,7 +113,7 @@ const unusedTrails = ({ schemas }, input) =>
   );
 
 async function assertWithstands(operation) {
-  const { name, method, access } = operation;
+  const { method, access } = operation;
   const isForUsers = !["public", "operator"].includes(access);
   const user = isForUsers
     ? await ownerFor(exchange, operation, passerBy)
