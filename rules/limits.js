@@ -15,6 +15,12 @@ export const MAX_UNSTAKES = 100;
 /** In each user's address book. */
 export const MAX_SAVED_ADDRESSES = 200;
 
+/** Waiting, for each user. */
+export const MAX_PRICE_ALERTS = 100;
+
+/** How many levels of each side of a book are published. */
+export const PUBLISHED_DEPTH = 200;
+
 /** What `GET /exchange` states, so that an installed app quotes the server's figures and not those it was built with. */
 export const STATED_LIMITS = {
   maxSubaccounts: MAX_SUBACCOUNTS,
@@ -22,6 +28,8 @@ export const STATED_LIMITS = {
   maxApiKeys: MAX_API_KEYS,
   maxOpenOrders: MAX_OPEN_ORDERS,
   maxSavedAddresses: MAX_SAVED_ADDRESSES,
+  maxPriceAlerts: MAX_PRICE_ALERTS,
+  bookLevels: PUBLISHED_DEPTH,
   maxUnstakes: MAX_UNSTAKES,
   unstakeCooldownMs: UNSTAKE_COOLDOWN_MS,
   referralShare: REFERRAL_SHARE,

@@ -5,6 +5,7 @@ import { migrate } from "./database/migrate.js";
 import { openDatabase } from "./database/pool.js";
 import { accountFeature } from "./features/account/index.js";
 import { adminFeature, createOperators } from "./features/admin/index.js";
+import { alertsFeature } from "./features/alerts/index.js";
 import { authFeature } from "./features/auth/index.js";
 import { inboxFeature } from "./features/inbox/index.js";
 import { marketsFeature } from "./features/markets/index.js";
@@ -54,6 +55,7 @@ const FEATURES = [
   stakingFeature,
   serviceFeature,
   inboxFeature,
+  alertsFeature,
   adminFeature,
 ];
 

@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import express from "express";
 import { createAccounts } from "./accounts.js";
+import { createPriceAlerts } from "./alerts.js";
 import { createFaults, HttpRefusal } from "./faults.js";
 import { FIXED_ANSWERS } from "./fixtures/index.js";
 import { createKeys } from "./keys.js";
@@ -9,7 +10,7 @@ import { createOrderRoutes } from "./orders.js";
 import { createSockets } from "./sockets.js";
 
 const PUBLIC_PATH =
-  /^\/(time|health|exchange|settings|assets|instruments|tickers|book|trades|candles|auth\/(?!2fa|logout|password\/ch))/;
+  /^\/(time|health|exchange|settings|assets|instruments|tickers|book|trades|candles|funding|index|auth\/(?!2fa|logout|password\/ch))/;
 
 const fixedRoutes = Object.fromEntries(
   Object.entries(FIXED_ANSWERS).map(([route, answer]) => [route, () => answer]),
@@ -34,6 +35,7 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
 
   const accounts = createAccounts(now);
   const inbox = createInbox();
+  const alerts = createPriceAlerts();
   const faults = createFaults();
   const keys = createKeys();
   const app = express().use(express.json({ limit: "20mb" }));
@@ -42,6 +44,7 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
     ...fixedRoutes,
     ...accounts.routes,
     ...inbox.routes,
+    ...alerts.routes,
     ...createOrderRoutes(),
     ...keys.routes,
     "GET /time": tellTime,
@@ -85,6 +88,7 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
   return {
     url: `http://127.0.0.1:${httpServer.address().port}`,
     ...accounts.switches,
+    ...alerts.switches,
     ...faults.switches,
     ...inbox.switches,
     ...sockets.switches,

@@ -1,3 +1,4 @@
+export * from "./price-alerts.js";
 export * from "./rendering.js";
 export * from "./topics.js";
 

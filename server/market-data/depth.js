@@ -1,8 +1,5 @@
 // A level is `[price, size]`. In a change, a size of zero removes the level.
 
-/** How many levels of each side are published. */
-export const PUBLISHED_DEPTH = 200;
-
 const IS_BETTER = { bids: (a, b) => a > b, asks: (a, b) => a < b };
 const SIDES = Object.keys(IS_BETTER);
 

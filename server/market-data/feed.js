@@ -1,4 +1,5 @@
-import { Depth, PUBLISHED_DEPTH, changesBetween } from "./depth.js";
+import { PUBLISHED_DEPTH } from "@tare/rules";
+import { Depth, changesBetween } from "./depth.js";
 import { RollingDay, dayStartsAt } from "./rolling-day.js";
 
 // A little over a tenth of a second, since a timer may fire a millisecond early.

@@ -3,7 +3,14 @@ import nodemailer from "nodemailer";
 import { groupBy } from "../group-by.js";
 import { hasNoMailbox, isAboutOneMail } from "./smtp-failures.js";
 
-export const PRIORITY = { code: 0, security: 1, risk: 2, routine: 3 };
+/** Price alerts go last, since one trade can set off a great many. */
+export const PRIORITY = {
+  code: 0,
+  security: 1,
+  risk: 2,
+  routine: 3,
+  prices: 4,
+};
 
 const JOB_NAME = "mail";
 const BATCH_SIZE = 5;

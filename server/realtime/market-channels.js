@@ -1,7 +1,6 @@
-import { notFound } from "@tare/rules";
+import { notFound, PUBLISHED_DEPTH } from "@tare/rules";
 import { Book, Instrument, Trade } from "../features/markets/index.js";
 import { isPublicTrade } from "../market-data/candles.js";
-import { PUBLISHED_DEPTH } from "../market-data/depth.js";
 import { presenterOf } from "../records/index.js";
 import { Audiences } from "./audiences.js";
 import { createBroadcaster } from "./broadcast.js";

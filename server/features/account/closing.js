@@ -71,6 +71,7 @@ async function closeLogin(context, tx, actor) {
   ]);
   await endSessions(context, tx, { userId });
   await endApiKeys(context, tx, { userId });
+  await tx.query("DELETE FROM price_alerts WHERE user_id = $1", [userId]);
   await reportSecurityEvent(context, tx, actor, "account_closed");
   return loadUser(context, userId, tx);
 }

@@ -1,8 +1,8 @@
 // Routes that are answered from memory.
 
+import { PUBLISHED_DEPTH } from "@tare/rules";
 import { z } from "zod";
 import { output, toList } from "../../http/index.js";
-import { PUBLISHED_DEPTH } from "../../market-data/depth.js";
 import { Book, PriceTick, symbolParams } from "./schemas.js";
 import { allTickers } from "./tickers.js";
 

@@ -3,6 +3,7 @@ import {
   listSolMarkets,
   place,
   setIndex,
+  SPOT,
 } from "../../support/trading.js";
 import {
   ADDRESSES,
@@ -56,7 +57,9 @@ export async function createCustomer(exchange) {
     address: ADDRESSES.bitcoin,
     twoFactorCode: user.recoveryCodes.pop(),
   });
+  const alert = await user.post("/alerts", { symbol: SPOT, price: "500" });
   const ids = {
+    "/alerts": alert.id,
     "/address-book": saved.id,
     "/orders": stop.id,
     "/positions": await newestIn("/positions"),
