@@ -1,5 +1,6 @@
 import { ONE, min, ratioUp, roundDownTo, roundUpTo } from "../decimal.js";
 import { Refusal } from "../refusal.js";
+import { hasBracket, planBracket } from "./brackets.js";
 import { refusalOfFill, workOutFill } from "./fills.js";
 import { holdFor, loanHoldFor } from "./holds.js";
 import { barToOpening } from "./market-status.js";
@@ -8,15 +9,13 @@ import { priceOrder } from "./order-pricing.js";
 import {
   checkOrderFields,
   checkOrderFitsInstrument,
+  isFillOrKill,
   isGiven,
   isImmediate,
+  isReduceOnly,
 } from "./order-terms.js";
+import { refusalOfLimits } from "./personal-limits.js";
 import { closableSize } from "./positions.js";
-
-/** Where positions do not turn around, an order against one can only reduce it. */
-export const isReduceOnly = ({ mode, side, reduceOnly }, position) =>
-  reduceOnly === true ||
-  (closableSize(position, side) > 0n && !MODES[mode].turnsAround);
 
 const isRiskChecked = ({ mode, isQuote }) =>
   MODES[mode].hasPositions && !isQuote;
@@ -27,10 +26,11 @@ export const staleIndexRefusal = () => new Refusal("index_stale");
  * Rounds and checks an order, and works out what it must hold. Throws a Refusal for anything but a lack of
  * funds. The engine and the order form both go by this.
  *
- * `position` is the subaccount's position in this market and mode, or null. An order that was accepted earlier is
- * planned again at its turn, with an `acceptedLimit`: that is then its limit, and no minimum applies.
+ * `position` is the subaccount's position in this market and mode, or null, and `limits` are its personal ones, if
+ * any. An order that was accepted earlier is planned again at its turn, with an `acceptedLimit`: that is then its
+ * limit, and no minimum applies. An edited order's `filledQty` counts towards the minimum.
  */
-export function planOrder(request, market, tier, position) {
+export function planOrder(request, market, tier, position, limits) {
   const { instrument } = market;
   const isExit = isReduceOnly(request, position);
   checkOrderFields(request);
@@ -41,16 +41,20 @@ export function planOrder(request, market, tier, position) {
   const opening = quantity - min(quantity, closable);
 
   // Several orders that each only close a position could together open one.
-  const bar = barToOpening(request, market);
+  const bar = isExit ? null : refusalToOpen(request, market, limits);
   const reduceOnly = isExit || bar !== null;
-  if (bar && opening > 0n) throw new Refusal(bar);
+  if (bar && opening > 0n) throw bar;
 
   const { price, limitPrice, expectedPrice, holdPrice, trigger } = priceOrder(
     request,
     market,
   );
   if (quantity !== closable && !isGiven(request.acceptedLimit))
-    checkNotional(quantity, price ?? expectedPrice, instrument);
+    checkNotional(
+      request.filledQty ? quantity + request.filledQty : quantity,
+      price ?? expectedPrice,
+      instrument,
+    );
 
   // An order that may rest can outlive the position that it would have closed.
   const immediate = isImmediate(request);
@@ -60,12 +64,16 @@ export function planOrder(request, market, tier, position) {
     mode: request.mode,
     side: request.side,
     type: request.type,
-    timeInForce: immediate ? "ioc" : (request.timeInForce ?? "gtc"),
+    timeInForce:
+      immediate && !isFillOrKill(request)
+        ? "ioc"
+        : (request.timeInForce ?? "gtc"),
     leverage: request.leverage ?? 1,
     reduceOnly,
     price,
     limitPrice,
     trigger,
+    bracket: null,
     remaining: quantity,
     heldQuantity,
     hold: 0n,
@@ -78,8 +86,16 @@ export function planOrder(request, market, tier, position) {
 
   if (isRiskChecked(request) && trigger === null)
     checkRisk(plan, expectedPrice, market);
+  if (hasBracket(request))
+    plan.bracket = planBracket(request, plan, expectedPrice, market);
 
   return plan;
+}
+
+function refusalToOpen(request, market, limits) {
+  const bar = barToOpening(request, market);
+
+  return bar === null ? refusalOfLimits(request, limits) : new Refusal(bar);
 }
 
 function orderQuantity(request, { lotSize, base }, reduceOnly, closable) {
@@ -98,7 +114,11 @@ function orderQuantity(request, { lotSize, base }, reduceOnly, closable) {
   return reduceOnly ? min(quantity, closable) : quantity;
 }
 
-function checkNotional(quantity, price, { minNotional, quote, lotSize }) {
+export function checkNotional(
+  quantity,
+  price,
+  { minNotional, quote, lotSize },
+) {
   if (quantity * price >= minNotional * ONE) return;
 
   const leastQuantity = roundUpTo(ratioUp(minNotional, price), lotSize);

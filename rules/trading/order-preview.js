@@ -1,6 +1,6 @@
-// What the order form shows. `account` is `{ tier, position, available, openOrders? }`: `available` is the balance
-// of the order's `holdAsset`, and `openOrders` are the user's in all their subaccounts. The market also has `bids`
-// and `asks`: `[price, size]` levels, best first.
+// What the order form shows. `account` is `{ tier, position, available, openOrders?, limits? }`: `available` is the
+// balance of the order's `holdAsset`, and `openOrders` are the user's in all their subaccounts. The market also has
+// `bids` and `asks`: `[price, size]` levels, best first.
 
 import { max, min, ratioDown, roundDownTo } from "../decimal.js";
 import { attempt, shortfall } from "../refusal.js";
@@ -8,16 +8,28 @@ import { positionAfter, refusalOfFill, workOutFill } from "./fills.js";
 import { holdAsset, holdFor, holdsBaseAsset } from "./holds.js";
 import { barToOpening, overCapRefusal, positionCap } from "./market-status.js";
 import { MODES } from "./modes.js";
-import { isReduceOnly, planOrder } from "./order-plan.js";
-import { priceOrder } from "./order-pricing.js";
-import { checkOrderFields, isImmediate } from "./order-terms.js";
+import { planOrder } from "./order-plan.js";
+import { cannotFillWhole, priceOrder } from "./order-pricing.js";
+import {
+  checkOrderFields,
+  isFillOrKill,
+  isImmediate,
+  isReduceOnly,
+} from "./order-terms.js";
 import {
   madeReduceOnly,
   opposingOrders,
   withoutOwnOrders,
 } from "./own-orders.js";
-import { closableSize, leverageOf, liquidationPrice } from "./positions.js";
+import {
+  closableSize,
+  leverageOf,
+  liquidationPrice,
+  sideOpenedBy,
+} from "./positions.js";
 import { isBeyond } from "./prices.js";
+import { resultAt } from "./results.js";
+import { planReversal, returnedBy } from "./reversal.js";
 
 /**
  * What an order would do if it were sent now and all that it leaves in the book filled later.
@@ -27,18 +39,24 @@ import { isBeyond } from "./prices.js";
  *
  * Of the user's own orders, it would cancel the `selfTrades`, and `madeReduceOnly` lists `{ order, quantity }` for
  * those that its position would cut down to closing that quantity.
+ *
+ * `stake` is what its stops would cover, or null, and `bracket` what they would `gain` and lose at their triggers.
  */
 export function previewOrder(request, market, account) {
-  const { tier, position, available, openOrders = [] } = account;
+  const { tier, position, available, limits, openOrders = [] } = account;
   const { result: plan, refusal } = attempt(() =>
-    planOrder(request, market, tier, position),
+    planOrder(request, market, tier, position, limits),
   );
   if (refusal) return { refusal };
 
   const { instrument } = market;
   const { price, limitPrice, reduceOnly, hold, trigger } = plan;
   const opposing = opposingOrders(openOrders, instrument.symbol, plan.side);
-  const { reached, ...outcome } = playOut(plan, market, opposing);
+  const { reached, returned, stake, ...outcome } = playOut(
+    plan,
+    market,
+    opposing,
+  );
   const selfTrades = opposing.filter(
     (order) => !trigger && !isBeyond(order.price, reached, plan.side),
   );
@@ -46,7 +64,8 @@ export function previewOrder(request, market, account) {
   return {
     refusal:
       refusalOverCap(plan, market) ??
-      shortfall(hold, available, holdAsset(plan, instrument), "quantity"),
+      shortfall(hold, available, holdAsset(plan, instrument), "quantity") ??
+      refusalOfPart(plan, outcome),
     quantity: plan.remaining,
     price,
     limitPrice,
@@ -54,13 +73,8 @@ export function previewOrder(request, market, account) {
     hold,
     ...trigger,
     ...outcome,
-    averagePrice:
-      outcome.filledQty > 0n
-        ? ratioDown(outcome.notional, outcome.filledQty)
-        : null,
-    liquidationPrice:
-      outcome.position &&
-      liquidationPrice(outcome.position, instrument.tickSize),
+    stake,
+    bracket: plan.bracket && bracketOutcome(plan, stake),
     selfTrades,
     madeReduceOnly: madeReduceOnly(
       opposing.slice(selfTrades.length),
@@ -68,6 +82,45 @@ export function previewOrder(request, market, account) {
       outcome.position,
     ),
   };
+}
+
+/** What reversing a position would do now. `terms` are `{ leverage?, worstPrice? }`. */
+export function previewReversal(position, terms, market, account) {
+  const { result, refusal } = attempt(() =>
+    planReversal(position, terms, market, account),
+  );
+  if (refusal) return { refusal };
+
+  const { whole: plan } = result;
+  const { available, openOrders = [] } = account;
+  const { symbol, quote } = market.instrument;
+  const opposing = opposingOrders(openOrders, symbol, plan.side);
+  const { reached, returned, stake, ...outcome } = playOut(
+    plan,
+    market,
+    opposing,
+  );
+
+  return {
+    refusal:
+      refusalOverCap(plan, market) ??
+      refusalOfPart(plan, outcome) ??
+      shortfall(plan.hold, available + returned, quote),
+    limitPrice: plan.limitPrice,
+    ...outcome,
+  };
+}
+
+const refusalOfPart = (plan, { filledQty }) =>
+  isFillOrKill(plan) && filledQty < plan.remaining ? cannotFillWhole() : null;
+
+function bracketOutcome({ bracket, tier }, stake) {
+  const { takeProfit, stopLoss } = bracket;
+  const gain = stake && takeProfit && resultAt(stake, takeProfit, tier);
+  const loss = stake && stopLoss && -resultAt(stake, stopLoss, tier);
+  const ratio = gain > 0n && loss > 0n ? ratioDown(gain, loss) : null;
+
+  return { takeProfit, stopLoss, gain, loss, ratio };
 }
 
 /** The engine also counts the user's other subaccounts and open orders. */
@@ -112,6 +165,7 @@ function playOut(plan, market, opposing) {
     rebate: 0n,
     margin: 0n,
     realizedPnl: 0n,
+    returned: 0n,
     reached: plan.limitPrice,
   };
 
@@ -125,6 +179,7 @@ function playOut(plan, market, opposing) {
     totals.rebate += fill.rebate;
     totals.margin += fill.opened?.margin ?? 0n;
     totals.realizedPnl += fill.closed?.pnl ?? 0n;
+    totals.returned += returnedBy(fill);
 
     order.position = positionAfter(order, fill);
     order.remaining -= fill.quantity;
@@ -140,7 +195,28 @@ function playOut(plan, market, opposing) {
     leverage: leverageOf({ ...order.position, mode: plan.mode }),
   };
 
-  return { ...totals, position };
+  return {
+    ...totals,
+    position,
+    stake: stakeOf(plan, position, totals),
+    averagePrice:
+      totals.filledQty > 0n
+        ? ratioDown(totals.notional, totals.filledQty)
+        : null,
+    liquidationPrice:
+      position && liquidationPrice(position, market.instrument.tickSize),
+  };
+}
+
+/** The coins that a spot buy gets, or the whole position that an order opens or adds to. */
+function stakeOf(plan, position, { filledQty, notional, fee: paid }) {
+  if (filledQty === 0n || holdsBaseAsset(plan)) return null;
+  if (!MODES[plan.mode].hasPositions)
+    return { side: "long", size: filledQty, cost: notional, paid };
+  if (position?.side !== sideOpenedBy(plan.side)) return null;
+
+  const { side, size, cost } = position;
+  return { side, size, cost, paid };
 }
 
 /** The quantity at 100% on the slider: the most that the account can pay for. Zero while there is no price. */
@@ -173,7 +249,7 @@ export function maxQuantity(request, market, { tier, position, available }) {
   return min(affordable, closable + room);
 }
 
-function largestWhere(isSmallEnough) {
+export function largestWhere(isSmallEnough) {
   let step = 1n;
   while (isSmallEnough(step)) step *= 2n;
 

@@ -101,3 +101,6 @@ const noLiquidity = (side) => new Refusal("no_liquidity", { case: side });
 
 export const nothingWithin = (worstPrice) =>
   new Refusal("no_liquidity", { case: "worst_price", worstPrice });
+
+export const cannotFillWhole = () =>
+  new Refusal("no_liquidity", { case: "whole" });

@@ -1,17 +1,26 @@
 import { Refusal } from "../refusal.js";
 import { statusOf } from "./market-status.js";
-import { maxLeverage, tradesIn } from "./modes.js";
+import { MODES, maxLeverage, tradesIn } from "./modes.js";
 import { ORDER_TYPES, TIMES_IN_FORCE } from "./order-types.js";
+import { closableSize } from "./positions.js";
 
 export const isGiven = (value) => value !== undefined && value !== null;
 
 export const mayTake = ({ timeInForce }) =>
   !isGiven(timeInForce) || TIMES_IN_FORCE[timeInForce].takes;
 
+export const mayRest = ({ timeInForce }) =>
+  !isGiven(timeInForce) || TIMES_IN_FORCE[timeInForce].rests;
+
 /** Whether what it cannot trade at once is cancelled. */
-export const isImmediate = ({ price, timeInForce }) =>
-  !isGiven(price) ||
-  (isGiven(timeInForce) && !TIMES_IN_FORCE[timeInForce].rests);
+export const isImmediate = (order) => !isGiven(order.price) || !mayRest(order);
+
+export const isFillOrKill = ({ timeInForce }) => timeInForce === "fok";
+
+/** Where positions do not turn around, an order against one can only reduce it. */
+export const isReduceOnly = ({ mode, side, reduceOnly }, position) =>
+  reduceOnly === true ||
+  (closableSize(position, side) > 0n && !MODES[mode].turnsAround);
 
 function checkField(field, value, rule) {
   if (isGiven(value) ? rule !== undefined : rule !== "needed") return;
@@ -22,7 +31,7 @@ function checkField(field, value, rule) {
 
 /** A stray field is refused, since whoever sent it believes that it protects them. */
 export function checkOrderFields(order) {
-  const { fields } = ORDER_TYPES[order.type];
+  const { fields, isStop } = ORDER_TYPES[order.type];
 
   checkField("price", order.price, fields.price);
   checkField("triggerPrice", order.triggerPrice, fields.triggerPrice);
@@ -36,6 +45,8 @@ export function checkOrderFields(order) {
 
   if (!mayTake(order) && !isGiven(order.price))
     throw new Refusal("invalid_request", { case: "post_only" }, "timeInForce");
+  if (isStop && isFillOrKill(order))
+    throw new Refusal("invalid_request", { case: "fok" }, "timeInForce");
 }
 
 function checkLeverage(leverage, most) {

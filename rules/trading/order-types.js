@@ -20,6 +20,7 @@ export const ORDER_TYPES = {
 export const TIMES_IN_FORCE = {
   gtc: { rests: true, takes: true },
   ioc: { rests: false, takes: true },
+  fok: { rests: false, takes: true },
   post_only: { rests: true, takes: false },
 };
 

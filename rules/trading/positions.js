@@ -126,3 +126,12 @@ export function reduction(position, quantity, notional, fullFee) {
 
   return { quantity, notional, cost, margin, postedMargin, pnl, returned, fee };
 }
+
+/** Who is deleveraged first: profit ratio × effective leverage. No equity left counts as the least possible. */
+export function deleverageScore(position, markPrice) {
+  const pnl = unrealizedPnl(position, markPrice);
+  const value = multiplyDown(position.size, markPrice);
+  const equity = max(1n, position.margin + pnl);
+
+  return (pnl * value * ONE) / (max(1n, position.cost) * equity);
+}

@@ -24,6 +24,13 @@ export const roundPrice = (price, side, tickSize) =>
 export const isBeyond = (price, limit, side) =>
   side === "buy" ? price > limit : price < limit;
 
+/** Whether an order would trade at once. */
+export function crossesBook({ side, limitPrice }, market) {
+  const best = side === "buy" ? market.bestAsk : market.bestBid;
+
+  return best !== null && !isBeyond(best, limitPrice, side);
+}
+
 export const tighterLimit = (a, b, side) =>
   side === "buy" ? min(a, b) : max(a, b);
 

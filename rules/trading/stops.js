@@ -2,6 +2,7 @@ import { parseUnits, roundDownTo } from "../decimal.js";
 import { Refusal } from "../refusal.js";
 import { holdsBaseAsset } from "./holds.js";
 import { isStopType } from "./order-types.js";
+import { closableSize } from "./positions.js";
 import {
   bandCentre,
   bandEdge,
@@ -38,42 +39,67 @@ export function stopKind(order) {
   return order.reduceOnly || holdsBaseAsset(order) ? stopRole(order) : "stop";
 }
 
+/** Whether an order is a stop that would sell coins or close `position`, the one in its market and mode. */
+export const isProtectiveStop = (order, position) =>
+  isStopType(order.type) &&
+  (order.reduceOnly ||
+    holdsBaseAsset(order) ||
+    closableSize(position, order.side) > 0n);
+
 /**
  * The trigger of a new or edited stop. A `triggerDirection` that it brings is kept, so a stop that the price has
  * passed on its way here is refused rather than turned around. An edited one also keeps its `peakPrice`.
  */
 export function planTrigger(stop, market) {
-  const reference = stopReference(market, stop.mode);
-  if (reference === null) throw new Refusal("no_reference_price");
-
+  const reference = requireReference(market, stop.mode);
   const isTrailing = stop.type === "trailing_stop";
   const trigger = isTrailing
     ? planTrailingTrigger(stop, reference)
-    : planFixedTrigger(stop, reference, market.instrument);
+    : planFixedTrigger(stop, reference, market);
 
-  if (
-    isTriggeredAt(reference, trigger.triggerPrice, trigger.triggerDirection)
-  ) {
-    throw new Refusal(
-      "would_trigger",
-      { price: roundDownTo(reference, market.instrument.tickSize) },
-      isTrailing ? "trailDelta" : "triggerPrice",
-    );
-  }
+  const field = isTrailing ? "trailDelta" : "triggerPrice";
+  requireUntriggered(trigger, stop.mode, market, field);
 
   return trigger;
 }
 
-function planFixedTrigger(stop, reference, { tickSize }) {
-  const triggerPrice = roundPrice(stop.triggerPrice, stop.side, tickSize);
-  if (triggerPrice <= 0n) {
-    throw new Refusal(
-      "invalid_price",
-      { case: "trigger", least: tickSize },
-      "triggerPrice",
-    );
-  }
+function requireReference(market, mode) {
+  const reference = stopReference(market, mode);
+  if (reference === null) throw new Refusal("no_reference_price");
 
+  return reference;
+}
+
+export function requireUntriggered(trigger, mode, market, field) {
+  const reference = requireReference(market, mode);
+  if (!isTriggeredAt(reference, trigger.triggerPrice, trigger.triggerDirection))
+    return;
+
+  throw new Refusal(
+    "would_trigger",
+    { price: roundDownTo(reference, market.instrument.tickSize) },
+    field,
+  );
+}
+
+export function roundTrigger(price, side, { instrument: { tickSize } }, field) {
+  const triggerPrice = roundPrice(price, side, tickSize);
+  if (triggerPrice > 0n) return triggerPrice;
+
+  throw new Refusal(
+    "invalid_price",
+    { case: "trigger", least: tickSize },
+    field,
+  );
+}
+
+function planFixedTrigger(stop, reference, market) {
+  const triggerPrice = roundTrigger(
+    stop.triggerPrice,
+    stop.side,
+    market,
+    "triggerPrice",
+  );
   const direction = triggerPrice > reference ? "rising" : "falling";
 
   return {

@@ -8,6 +8,8 @@ const noRecords = () => ({
   fundings: [],
   traders: [],
   subaccounts: [],
+  personalLimits: [],
+  closedResults: [],
   balances: [],
   ledger: [],
   orders: [],

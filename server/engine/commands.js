@@ -5,12 +5,14 @@ import {
   renameSubaccount,
 } from "./accounts/subaccounts.js";
 import { freezeUser, openAccount } from "./accounts/users.js";
+import { readLimits, setLimits } from "./limits/setting.js";
 import { delistMarket, keepMarket } from "./markets/delisting.js";
 import { haltMarket, resumeMarket } from "./markets/halting.js";
 import { readMarkets, saveInstrument, saveSetting } from "./markets/listing.js";
 import { publishIndex, tick } from "./markets/price-updates.js";
 import { reopenMarkets } from "./markets/reopening.js";
-import { batchOrders } from "./orders/batches.js";
+import { amendOrder } from "./orders/amending.js";
+import { batchOrders, closePositions } from "./orders/batches.js";
 import {
   cancelAllOrders,
   cancelOrder,
@@ -19,9 +21,10 @@ import {
 import { endQuotes, replaceQuotes } from "./orders/quotes.js";
 import { closePosition } from "./positions/closing.js";
 import { changeMargin } from "./positions/margin.js";
+import { reversePosition } from "./positions/reversing.js";
 import { setPositionCap } from "./risk/exposure.js";
 import { suspendLane, work } from "./scheduler.js";
-import { attachStop, editStop } from "./stops/editing.js";
+import { attachStop, setStops } from "./stops/editing.js";
 import {
   dropDeposit,
   recordDeposit,
@@ -49,16 +52,21 @@ export const HANDLERS = {
   createSubaccount,
   renameSubaccount,
   deleteSubaccount,
+  readLimits,
+  setLimits,
 
   placeOrder,
   cancelOrder,
   cancelAllOrders,
   batchOrders,
-  editStop,
+  amendOrder,
 
   closePosition,
+  closePositions,
+  reversePosition,
   changeMargin,
   attachStop,
+  setStops,
 
   replaceQuotes,
   endQuotes,

@@ -1,5 +1,6 @@
 // A duty is `(state, market)`. It does one bounded step of what is due, and says whether there was any.
 
+import { reviewNextDue, reviewNextLoss } from "./limits/reviews.js";
 import { announceNext } from "./markets/holders.js";
 import { refitNext } from "./markets/refitting.js";
 import { reviewReopening } from "./markets/reopening.js";
@@ -17,6 +18,7 @@ export const MARKET_DUTIES = [
   chargeNext,
   liquidateNext,
   unwindNext,
+  reviewNextLoss,
   continueTrading,
   warnNext,
   refitNextHold,
@@ -26,4 +28,4 @@ export const MARKET_DUTIES = [
   reportLosses,
 ];
 
-export const HOUSEKEEPING_DUTIES = [releaseNextUnstake];
+export const HOUSEKEEPING_DUTIES = [releaseNextUnstake, reviewNextDue];

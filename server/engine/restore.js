@@ -2,6 +2,7 @@
 
 import { addSubaccount } from "./accounts/subaccounts.js";
 import { Trader } from "./accounts/trader.js";
+import { restoreLimits } from "./limits/limits.js";
 import { addMarket } from "./markets/listing.js";
 import { startNewBook } from "./markets/refitting.js";
 import {
@@ -57,6 +58,7 @@ function stateWithoutOrders(snapshot) {
 
   restoreMarkets(state, snapshot);
   restoreAccounts(state, snapshot);
+  restoreLimits(state, snapshot);
   restoreStopWatches(state, snapshot);
 
   return state;

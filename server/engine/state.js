@@ -3,6 +3,7 @@ import { createHouseAccounts } from "./accounts/house.js";
 import { IdTable } from "./book/id-table.js";
 import { Changes } from "./changes.js";
 import { HOUSEKEEPING } from "./lanes.js";
+import { LimitReviews } from "./limits/limits.js";
 
 /** Everything that is live in the exchange. History is only in the database. */
 export class State {
@@ -22,10 +23,14 @@ export class State {
   house = createHouseAccounts();
   traders = new Map();
   subaccounts = new Map();
+  limitReviews = new LimitReviews();
 
   orders = new IdTable();
   ladders = new Set();
   nextQuoteExpiryAt = Infinity;
+
+  /** By the id of the spot order that armed them. */
+  spotStops = new Map();
 
   positions = new Map();
   withdrawals = new Map();

@@ -58,6 +58,11 @@ export const input = {
     .check(z.iso.datetime({ offset: true, error: "time" }))
     .transform(Date.parse)
     .refine((timeMs) => timeMs >= 0, "time"),
+  symbol: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^\w{1,40}$/, "symbol"),
   uuid: z.uuid().toLowerCase(),
   signedDecimal,
   decimal: signedDecimal.refine((units) => units >= 0n, "negative"),

@@ -1,6 +1,5 @@
 import { MINUTE_MS, attempt } from "@tare/rules";
 import { z } from "zod";
-import { symbolInput } from "../features/markets/index.js";
 import { formatTime } from "../formats.js";
 import { input, parseInput } from "../http/index.js";
 import { callerWith } from "./requests.js";
@@ -14,7 +13,7 @@ const levels = z
   .max(MAX_LEVELS);
 
 const Quote = z.strictObject({
-  symbol: symbolInput,
+  symbol: input.symbol,
   ttlMs: z.int().min(MIN_TTL_MS).max(MAX_TTL_MS),
   bids: levels,
   asks: levels,
@@ -49,7 +48,7 @@ export function providerHandlers({ engine, log }, socket) {
       );
       if (refusal) {
         // The provider meant to withdraw the old prices, whatever is wrong with the new ones.
-        const { data: symbol } = symbolInput.safeParse(message?.symbol);
+        const { data: symbol } = input.symbol.safeParse(message?.symbol);
         if (symbol) await endQuotes(symbol);
         throw refusal;
       }

@@ -14,24 +14,33 @@ const rowsOf = (table) => ({
   unpack: (ids, db) => selectByIds(db, table, JSON.parse(ids)),
 });
 
-const orderOutcomes = {
-  pack({ cancel, place }) {
-    const shorten = (outcome) => outcome.order?.id ?? outcome;
+const shorten = (outcomes) =>
+  outcomes.map((outcome) => outcome.order?.id ?? outcome);
 
-    return JSON.stringify([cancel.map(shorten), place.map(shorten)]);
-  },
+async function restore(outcomes, db) {
+  const ids = outcomes.filter(Number.isInteger);
+  const orders = await selectByIds(db, "orders", ids);
+
+  return outcomes.map((kept) =>
+    kept.error ? kept : { order: orders.find(({ id }) => id === kept) },
+  );
+}
+
+const orderOutcomes = {
+  pack: (outcomes) => JSON.stringify(shorten(outcomes)),
+  unpack: (text, db) => restore(JSON.parse(text), db),
+};
+
+const batchOutcomes = {
+  pack: ({ cancel, place }) => JSON.stringify([cancel, place].map(shorten)),
 
   async unpack(text, db) {
     const [cancel, place] = JSON.parse(text);
-    const orders = await selectByIds(
-      db,
-      "orders",
-      [...cancel, ...place].filter(Number.isInteger),
-    );
-    const restore = (kept) =>
-      kept.error ? kept : { order: orders.find(({ id }) => id === kept) };
 
-    return { cancel: cancel.map(restore), place: place.map(restore) };
+    return {
+      cancel: await restore(cancel, db),
+      place: await restore(place, db),
+    };
   },
 };
 
@@ -44,10 +53,13 @@ const FORMS = {
   placeOrder: rowOf("orders"),
   closePosition: rowOf("orders"),
   attachStop: rowOf("orders"),
-  editStop: rowOf("orders"),
+  setStops: rowsOf("orders"),
+  amendOrder: rowOf("orders"),
   cancelOrder: rowOf("orders"),
   cancelAllOrders: rowsOf("orders"),
-  batchOrders: orderOutcomes,
+  batchOrders: batchOutcomes,
+  closePositions: orderOutcomes,
+  reversePosition: rowsOf("orders"),
   changeMargin: rowOf("positions"),
   requestWithdrawal: rowOf("withdrawals"),
 };

@@ -95,3 +95,12 @@ export function upToDate(context, order) {
 
   return withLatestPeaks(context.db, [order]).then(([stop]) => stop);
 }
+
+export const outcomesUpToDate = (context, outcomes) =>
+  Promise.all(
+    outcomes.map(async (outcome) =>
+      outcome.order
+        ? { order: await upToDate(context, outcome.order) }
+        : outcome,
+    ),
+  );

@@ -1,11 +1,13 @@
 // What the routes of orders and of positions share.
 
-export { upToDate, withLatestPeaks } from "./answers.js";
+export { outcomesUpToDate, upToDate, withLatestPeaks } from "./answers.js";
 export { ifNotLive, submitAsCaller, submitTrade } from "./commands.js";
+export { historyQuery, matching, pageOfHistory } from "./histories.js";
 export { loadOwn, requireOwnSubaccount } from "./ownership.js";
 export {
   Fill,
   Order,
+  Outcome,
   confirmedFields,
   rootedFields,
   stateQuery,

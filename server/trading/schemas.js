@@ -1,19 +1,27 @@
 import { TRIGGER_DIRECTIONS } from "@tare/rules";
 import { z } from "zod";
-import { input, paging } from "../http/index.js";
+import { input, output } from "../http/index.js";
 import { TABLES } from "../records/index.js";
+import { historyQuery } from "./histories.js";
 
 export const Order = TABLES.orders.schema;
 export const Fill = TABLES.fills.schema;
 
-export const stateQuery = z.object({
-  subaccountId: input.id,
-  state: z
-    .enum(["open", "closed"])
-    .default("open")
-    .describe("The open ones come in one page"),
-  ...paging(),
-});
+/** For each of several requests, the order that came of it or its refusal. */
+export const Outcome = z.union([
+  z.object({ order: Order }),
+  z.object({ error: output.error }),
+]);
+
+export const stateQuery = (table) =>
+  z.object({
+    subaccountId: input.id,
+    state: z
+      .enum(["open", "closed"])
+      .default("open")
+      .describe("The open ones come in one page"),
+    ...historyQuery(table),
+  });
 
 export const rootedFields = { twoFactorCode: input.optionalCode };
 

@@ -88,6 +88,12 @@ export class Subaccount extends Account {
   #holdings = new Map();
   #lastHolding = null;
 
+  /** Null unless its owner has set any. */
+  limits = null;
+
+  /** The `{ day, result }` of the last day on which one of its positions ended. */
+  closedResult = null;
+
   deletedAt = null;
   changed = false;
 

@@ -1,4 +1,5 @@
 import { MAX_SUBACCOUNTS, Refusal } from "@tare/rules";
+import { dropLimits } from "../limits/limits.js";
 import { findSubaccount, findTrader } from "../lookup.js";
 import { Subaccount } from "./account.js";
 
@@ -61,6 +62,7 @@ export function removeSubaccount(state, subaccount) {
     (other) => other !== subaccount,
   );
   state.subaccounts.delete(subaccount.id);
+  dropLimits(state, subaccount);
   subaccount.deletedAt = state.now;
   state.changes.touch(subaccount);
 }

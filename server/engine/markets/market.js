@@ -53,6 +53,7 @@ export class Market {
   positions = new Set();
   liquidations = new PriceWatch();
   marginWarnings = new PriceWatch();
+  lossWatch = new PriceWatch();
 
   takeovers = { long: new Takeovers("long"), short: new Takeovers("short") };
 

@@ -1,4 +1,5 @@
 import { attempt } from "@tare/rules";
+import { closePosition } from "../positions/closing.js";
 import { workOn } from "../scheduler.js";
 import { cancelOrder, placeOrder } from "./placement.js";
 
@@ -29,3 +30,11 @@ export const batchOrders = (state, command) => ({
     outcomeOf(() => placeInTurn(state, command, request)),
   ),
 });
+
+/** The positions are named, so a request that comes late closes none that was opened since. */
+export const closePositions = (state, command) =>
+  command.positions.map(({ id, worstPrice }) =>
+    outcomeOf(() =>
+      closePosition(state, { ...command, positionId: id, worstPrice }),
+    ),
+  );

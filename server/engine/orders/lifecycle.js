@@ -54,6 +54,16 @@ export function listOrder(state, order) {
   state.orders.add(order);
   order.subaccount.orders.add(order);
   recountExposure(order);
+  if (order.isSpotStopOfEntry) relistSpotStops(state, order);
+}
+
+function relistSpotStops({ spotStops }, stop) {
+  const stops = [...(spotStops.get(stop.entryId) ?? []), stop].filter(
+    ({ isListed }) => isListed,
+  );
+
+  if (stops.length > 0) spotStops.set(stop.entryId, stops);
+  else spotStops.delete(stop.entryId);
 }
 
 function unlistOrder(state, order) {
@@ -63,13 +73,14 @@ function unlistOrder(state, order) {
 
   if (order.reduceOnly) order.position.exits.delete(order);
   if (order.trigger !== null) order.market.stopsFor(order.mode).delete(order);
+  if (order.isSpotStopOfEntry) relistSpotStops(state, order);
 }
 
 /** Only a stop that is not in the book may grow. */
 export function resizeOrder(state, order, remaining) {
   if (remaining === order.remaining) return;
 
-  if (!order.isPositionStop)
+  if (!order.followsAnother)
     order.originalQuantity ??= order.filledQty + order.remaining;
 
   const { market } = order;

@@ -1,10 +1,12 @@
 import {
   MODES,
   TIMES_IN_FORCE,
+  isFillOrKill,
   min,
   refusalOfFill,
   workOutFill,
 } from "@tare/rules";
+import { refusalAtLimit } from "../limits/limits.js";
 import { fitExits } from "../positions/exits.js";
 import { catchUp, refusalOfOpening } from "../risk/guards.js";
 import { fireNextStop } from "../stops/firing.js";
@@ -61,10 +63,11 @@ export function endTurn(state, order, refusal) {
 
 /**
  * Trades with the book as far as the taker's limit, or until the steps run out. Gives the refusal that stopped it
- * early, or null.
+ * early, or null. A fill-or-kill order stops for nothing.
  */
 export function match(state, taker) {
   const { book, stopsOnLastPrice } = taker.market;
+  const isWhole = isFillOrKill(taker);
 
   do {
     const maker = book.nextMatch(taker);
@@ -72,12 +75,12 @@ export function match(state, taker) {
 
     state.stepsLeft -= 1;
 
-    // The last price stays until all its stops have fired, so that a reload can miss none.
-    if (fireNextStop(state, stopsOnLastPrice)) continue;
+    // The stops of one last price fire before the next is made.
+    if (!isWhole && fireNextStop(state, stopsOnLastPrice)) continue;
 
     const refusal = meet(state, maker, taker);
     if (refusal) return refusal;
-  } while (taker.isOpen && state.stepsLeft > 0);
+  } while (taker.isOpen && (isWhole || state.stepsLeft > 0));
 
   return null;
 }
@@ -111,7 +114,8 @@ export function meet(state, maker, taker, takerLiquidity = "taker") {
     quantity,
     maker.tier.makerFeeRate,
   );
-  const makerRefusal = refusalOf(maker, makerFill);
+  const makerRefusal =
+    refusalOf(maker, makerFill) ?? refusalAtLimit(state, maker, makerFill);
   if (makerRefusal) return dismiss(state, maker, makerRefusal);
 
   const takerFill = workOutFill(

@@ -11,6 +11,17 @@ import { BookEntry } from "../book/book.js";
 export const NO_ID = 0;
 
 /**
+ * An entry has the triggers of its stops, and the position that it last gave them to. Each of those stops has the
+ * entry's id.
+ */
+export const bracketOf = ({
+  takeProfit = null,
+  stopLoss = null,
+  armedPositionId = null,
+  entryId = null,
+}) => ({ takeProfit, stopLoss, armedPositionId, entryId });
+
+/**
  * An order, from its plan to its end. It is also the `order` that the rules work fills out for.
  *
  * `origin` is `user`, `close`, `quote`, `liquidation` or `deleverage`.
@@ -35,6 +46,7 @@ export class Order extends BookEntry {
     this.price = plan.price;
     this.limitPrice = plan.limitPrice;
     this.trigger = plan.trigger;
+    this.bracket = plan.bracket ? bracketOf(plan.bracket) : null;
 
     /** The limit that it was sent to the book with, where that is not its price. */
     this.worstPrice =
@@ -96,6 +108,19 @@ export class Order extends BookEntry {
     return this.attachedTo !== null && isStopType(this.type);
   }
 
+  get entryId() {
+    return this.bracket && this.bracket.entryId;
+  }
+
+  get isSpotStopOfEntry() {
+    return this.entryId !== null && this.attachedTo === null;
+  }
+
+  /** Whether it is a stop whose quantity is that of a position or an entry. */
+  get followsAnother() {
+    return this.isPositionStop || this.entryId !== null;
+  }
+
   get isWaitingStop() {
     return this.trigger !== null && this.triggeredAt === null;
   }
@@ -118,8 +143,16 @@ export class Order extends BookEntry {
     return this.level !== null;
   }
 
+  /** For an order that is planned anew, while it is out of the book. */
+  takeLimit({ price, limitPrice, heldQuantity }) {
+    this.limitPrice = limitPrice;
+    this.worstPrice = limitPrice === price ? null : limitPrice;
+    this.priceTicks = this.market.toTicks(limitPrice);
+    this.heldQuantity = heldQuantity;
+  }
+
   toRecord() {
-    const { subaccount, trigger, endReason } = this;
+    const { subaccount, trigger, bracket, endReason } = this;
     if (trigger !== null) this.market.stopsFor(this.mode).followPeak(this);
 
     return {
@@ -139,6 +172,10 @@ export class Order extends BookEntry {
       triggerDirection: trigger && trigger.triggerDirection,
       trailDelta: trigger && trigger.trailDelta,
       peakPrice: trigger && trigger.peakPrice,
+      takeProfit: bracket && bracket.takeProfit,
+      stopLoss: bracket && bracket.stopLoss,
+      armedPositionId: bracket && bracket.armedPositionId,
+      entryId: bracket && bracket.entryId,
       quantity: this.filledQty + this.remaining,
       originalQuantity: this.originalQuantity,
       filledQty: this.filledQty,
@@ -163,3 +200,19 @@ export class Order extends BookEntry {
 
 export const positionIn = (subaccount, market, mode) =>
   MODES[mode].hasPositions ? subaccount.holdingIn(market).position : null;
+
+export function closingOrder(state, position, plan, origin) {
+  const order = new Order(
+    state.newId(),
+    position.subaccount,
+    position.market,
+    plan,
+    state.now,
+  );
+
+  order.attachedTo = position;
+  order.leverage = position.leverage;
+  order.origin = origin;
+
+  return order;
+}

@@ -1,10 +1,13 @@
+import { holdsBaseAsset, isProtectiveStop } from "@tare/rules";
 import {
   findMarket,
   findOpenOrder,
   findSubaccount,
   requireNotFrozen,
 } from "../lookup.js";
+import { protectCoins } from "../stops/arming.js";
 import { armStop } from "../stops/firing.js";
+import { followCancel } from "../stops/pairs.js";
 import { endOrder } from "./lifecycle.js";
 import { Order } from "./order.js";
 import {
@@ -34,6 +37,9 @@ export function placeOrder(state, command, request = command.order) {
   if (plan.trigger === null) sendOrder(state, order, plan);
   else armStop(state, order);
 
+  if (order.bracket !== null && order.isOpen && holdsBaseAsset(order))
+    protectCoins(state, order, order.remaining);
+
   return state.changes.answerWith(order);
 }
 
@@ -43,8 +49,12 @@ function cancel(state, order) {
   return state.changes.answerWith(order);
 }
 
-export const cancelOrder = (state, command, orderId = command.orderId) =>
-  cancel(state, findOpenOrder(state, command, orderId));
+export function cancelOrder(state, command, orderId = command.orderId) {
+  const order = findOpenOrder(state, command, orderId);
+  if (order.bracket !== null) followCancel(state, order);
+
+  return cancel(state, order);
+}
 
 /** It needs no slices, since a subaccount's orders are limited. */
 export function cancelAllOrders(state, command) {
@@ -53,5 +63,9 @@ export function cancelAllOrders(state, command) {
 
   return [...orders]
     .filter(({ market }) => onlyMarket === null || market === onlyMarket)
+    .filter(
+      (order) =>
+        !(command.keepStops && isProtectiveStop(order, order.position)),
+    )
     .map((order) => cancel(state, order));
 }

@@ -3,15 +3,17 @@ import {
   Refusal,
   TIMES_IN_FORCE,
   holdAsset,
-  isBeyond,
+  isFillOrKill,
   isGiven,
   isImmediate,
   nothingWithin,
   planOrder,
 } from "@tare/rules";
 import { requireAvailable } from "../accounts/ledger.js";
+import { limitsOn } from "../limits/limits.js";
 import { admitOrder } from "../risk/guards.js";
-import { lendableBalance } from "./lifecycle.js";
+import { makersWithin, requireWholeFill } from "./fill-or-kill.js";
+import { NO_HOLDS, lendableBalance } from "./lifecycle.js";
 import { positionIn } from "./order.js";
 
 /** A subaccount with all the open orders that it may have can still close and take, also when that means queueing. */
@@ -19,22 +21,44 @@ const SPARE_PLACES_IN_LINE = 20;
 
 /** Plans an order by the rules, and checks that the user and the lending account can pay for it. */
 export function planFundedOrder(state, subaccount, market, request) {
-  const { instrument } = market;
   const position = request.isQuote
     ? null
     : positionIn(subaccount, market, request.mode);
-  const plan = planOrder(request, market, subaccount.trader.tier, position);
-  const balance = subaccount.balanceOf(holdAsset(plan, instrument));
+  const { tier } = subaccount.trader;
+  const limits = limitsOn(state, subaccount);
+  const plan = planOrder(request, market, tier, position, limits);
 
   admitOrder(subaccount, market, plan, request);
-  requireAvailable(balance, plan.hold, "quantity");
-  if (plan.loanHold > 0n)
-    requireLoan(
-      lendableBalance(state, instrument, plan.side === "buy"),
-      plan.loanHold,
-    );
+  requireCovered(state, subaccount, market, plan);
+  if (isFillOrKill(plan)) requireWholeFill(state, subaccount, market, plan);
 
   return plan;
+}
+
+/** `freed` has the `hold` and `loanHold` that will be given back first. */
+export function requireCovered(
+  state,
+  subaccount,
+  { instrument },
+  plan,
+  freed = NO_HOLDS,
+  field = "quantity",
+) {
+  const { asset, available } = subaccount.balanceOf(
+    holdAsset(plan, instrument),
+  );
+
+  if (plan.hold > available)
+    requireAvailable(
+      { asset, available: available + freed.hold },
+      plan.hold,
+      field,
+    );
+  if (plan.loanHold > freed.loanHold)
+    requireLoan(
+      lendableBalance(state, instrument, plan.side === "buy"),
+      plan.loanHold - freed.loanHold,
+    );
 }
 
 export function requireLoan({ available, asset }, amount) {
@@ -54,10 +78,15 @@ export function requireCountable(order) {
     throw new Refusal("order_too_large");
 }
 
+/** An entry needs room for its stops too. They are armed even if that room has gone by then. */
 export function requireRoomForOrder({ orders }, market, plan) {
-  if (orders.size < MAX_OPEN_ORDERS) return;
+  const stops = plan.bracket
+    ? Object.values(plan.bracket).filter(isGiven).length
+    : 0;
+  if (orders.size + stops < MAX_OPEN_ORDERS) return;
 
-  const endsAtItsTurn = plan.trigger === null && isImmediate(plan);
+  const endsAtItsTurn =
+    stops === 0 && plan.trigger === null && isImmediate(plan);
   const mayQueue = orders.size < MAX_OPEN_ORDERS + SPARE_PLACES_IN_LINE;
   if (endsAtItsTurn && (mayQueue || !market.line.isBusy)) return;
 
@@ -65,15 +94,11 @@ export function requireRoomForOrder({ orders }, market, plan) {
 }
 
 /** An order with a confirmed limit changes nothing unless it can trade, and its owner's orders do not count. */
-export function requireCounterparty({ trader }, { book }, plan, worstPrice) {
+export function requireCounterparty({ trader }, market, plan, worstPrice) {
   if (!isGiven(worstPrice)) return;
 
-  for (const { first } of book.sideOf(plan.side === "sell").bestFirst()) {
-    if (isBeyond(first.limitPrice, plan.limitPrice, plan.side)) break;
-
-    for (let maker = first; maker !== null; maker = maker.next) {
-      if (maker.subaccount.trader !== trader) return;
-    }
+  for (const maker of makersWithin(market, plan)) {
+    if (maker.subaccount.trader !== trader) return;
   }
 
   throw nothingWithin(worstPrice);

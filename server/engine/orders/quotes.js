@@ -11,6 +11,7 @@ import {
 } from "@tare/rules";
 import { requireFunds } from "../accounts/ledger.js";
 import { inLane } from "../lanes.js";
+import { limitsOn } from "../limits/limits.js";
 import { findMarket, findSubaccount, requireNotFrozen } from "../lookup.js";
 import { admitOrder } from "../risk/guards.js";
 import { endOrder } from "./lifecycle.js";
@@ -170,9 +171,11 @@ function planLevels(state, { subaccount, market }, requests, newRequests) {
   requireNotFrozen(subaccount.trader);
   requireUncrossed(requests);
 
+  const { tier } = subaccount.trader;
+  const limits = limitsOn(state, subaccount);
   const needed = new Map();
   const planned = newRequests.map((request) => {
-    const plan = planOrder(request, market, subaccount.trader.tier, null);
+    const plan = planOrder(request, market, tier, null, limits);
     const level = new Order(NO_ID, subaccount, market, plan, state.now);
     const { asset } = level.heldBalance;
 

@@ -1,6 +1,6 @@
 // Rebuilds orders, and all that stops watch, from stored records.
 
-import { isStopType } from "@tare/rules";
+import { hasBracket, isStopType } from "@tare/rules";
 import { keepTrying } from "../stops/retrying.js";
 import { listOrder, restingHolds } from "./lifecycle.js";
 import { Order } from "./order.js";
@@ -58,6 +58,7 @@ function orderFrom(state, record) {
     trigger: isStopType(type)
       ? { triggerPrice, triggerDirection, trailDelta, peakPrice }
       : null,
+    bracket: hasBracket(record) || record.entryId ? record : null,
     remaining,
     heldQuantity: reduceOnly ? 0n : remaining,
   };

@@ -3,6 +3,7 @@
 import { MODES } from "@tare/rules";
 import { move } from "../accounts/ledger.js";
 import { growPosition, reducePosition } from "../positions/settlement.js";
+import { followFill } from "../stops/arming.js";
 import { endOrder, setHolds, touchOrder } from "./lifecycle.js";
 import { Order } from "./order.js";
 
@@ -27,12 +28,17 @@ export function settleTrade(
   // Last, because a seller pays it from the proceeds.
   chargeFee(state, maker, makerFill, makerSide.orderId);
   chargeFee(state, taker, takerFill, takerSide.orderId);
-  if (liquidity !== "taker") return;
 
-  market.lastPrice = takerFill.price;
+  if (liquidity === "taker") setLastPrice(state, market, takerFill.price);
+  if (maker.bracket !== null) followFill(state, maker, makerFill);
+  if (taker.bracket !== null) followFill(state, taker, takerFill);
+}
+
+function setLastPrice(state, market, price) {
+  market.lastPrice = price;
   market.pricesChanged = true;
   state.changes.touch(market);
-  market.stopsOnLastPrice.observe(state, market.lastPrice);
+  market.stopsOnLastPrice.observe(state, price);
 }
 
 /**

@@ -6,6 +6,7 @@ import {
   firedStopLimit,
   isImmediate,
   isReduceOnly,
+  roundDownTo,
   roundPrice,
   slippageLimit,
   tighterLimit,
@@ -74,6 +75,7 @@ function giveOrderItsTurn(state, order) {
 function giveStopItsTurn(state, stop) {
   const { stage, filledQty } = stop;
   beginTurn(state, stop);
+  if (stop.isSpotStopOfEntry) fitToCoins(state, stop);
 
   const { result: plan, refusal: planRefusal } =
     stage === "trading"
@@ -99,6 +101,14 @@ function giveStopItsTurn(state, stop) {
 
   if (stop.stage !== "trading")
     tellOwner(state, stop, { outcome: stop.isOpen ? "resting" : stop.status });
+}
+
+/** Its owner may have spent some of what the entry bought, and the rest still wants protecting. */
+function fitToCoins(state, stop) {
+  const { lotSize } = stop.market.instrument;
+  const coins = roundDownTo(stop.heldBalance.available, lotSize);
+
+  if (coins > 0n && coins < stop.remaining) resizeOrder(state, stop, coins);
 }
 
 function tellOwner(state, stop, details) {
@@ -169,10 +179,7 @@ function trade(state, order, plan) {
   if (plan.reduceOnly && !order.reduceOnly)
     makeReduceOnly(state, order.position, [order]);
 
-  order.limitPrice = plan.limitPrice;
-  order.worstPrice = plan.limitPrice === plan.price ? null : plan.limitPrice;
-  order.priceTicks = order.market.toTicks(plan.limitPrice);
-  order.heldQuantity = plan.heldQuantity;
+  order.takeLimit(plan);
   resizeOrder(state, order, plan.remaining);
   setHolds(state, order, plan);
   touchOrder(state, order);

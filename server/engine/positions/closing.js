@@ -1,7 +1,8 @@
-import { closingSide, planOrder } from "@tare/rules";
+import { closingSide, isGiven, planOrder } from "@tare/rules";
 import { findOpenPosition } from "../lookup.js";
-import { Order } from "../orders/order.js";
+import { NO_ID, Order, closingOrder } from "../orders/order.js";
 import {
+  requireCountable,
   requireCounterparty,
   requireRoomForOrder,
 } from "../orders/planning.js";
@@ -26,22 +27,6 @@ export function planClose(position, terms) {
   return plan;
 }
 
-export function closingOrder(state, position, plan, origin) {
-  const order = new Order(
-    state.newId(),
-    position.subaccount,
-    position.market,
-    plan,
-    state.now,
-  );
-
-  order.attachedTo = position;
-  order.leverage = position.leverage;
-  order.origin = origin;
-
-  return order;
-}
-
 /** An order that the exchange itself makes to close a position. No rule can refuse it. */
 export function forcedOrder(state, position, origin, limitPrice, quantity) {
   const plan = {
@@ -61,14 +46,17 @@ export function forcedOrder(state, position, origin, limitPrice, quantity) {
   return closingOrder(state, position, plan, origin);
 }
 
+/** At market or, with a `price`, by a limit order that rests. */
 export function closePosition(state, command) {
   const position = findOpenPosition(state, command);
   const { subaccount, market } = position;
-  const { quantity, worstPrice } = command;
+  const { quantity, price, worstPrice } = command;
 
-  const plan = planClose(position, { type: "market", quantity, worstPrice });
+  const type = isGiven(price) ? "limit" : "market";
+  const plan = planClose(position, { type, quantity, price, worstPrice });
   requireRoomForOrder(subaccount, market, plan);
   requireCounterparty(subaccount, market, plan, worstPrice);
+  requireCountable(new Order(NO_ID, subaccount, market, plan, state.now));
 
   const order = closingOrder(state, position, plan, "close");
   order.clientOrderId = command.clientOrderId ?? null;

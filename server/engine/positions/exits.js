@@ -1,6 +1,6 @@
 // Keeps the orders that close a position in step with it.
 
-import { closingSide, min } from "@tare/rules";
+import { closingSide, min, stopRole } from "@tare/rules";
 import {
   NO_HOLDS,
   cancelBecause,
@@ -9,6 +9,11 @@ import {
   setHolds,
   touchOrder,
 } from "../orders/lifecycle.js";
+
+export const stopInRole = ({ exits }, role) =>
+  [...exits].find(
+    (exit) => exit.isPositionStop && stopRole(exit.terms) === role,
+  );
 
 function nearestFirst(a, b) {
   const priceGap = a.isBuy
@@ -75,7 +80,14 @@ export function adoptOppositeOrders(state, position) {
 
 export function makeReduceOnly(state, position, orders) {
   for (const order of orders) {
+    const { market, stage } = order;
+
+    // The line files an order by whether it only reduces.
+    market.line.delete(order);
     order.reduceOnly = true;
+    if (stage !== null) market.line.add(order, stage);
+
+    order.bracket = null;
     order.heldQuantity = 0n;
     setHolds(state, order, NO_HOLDS);
     touchOrder(state, order);

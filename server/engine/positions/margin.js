@@ -2,11 +2,14 @@ import {
   COLLATERAL,
   MODES,
   Refusal,
+  leverageOf,
   loanFor,
+  refusalOfLimits,
   removableMargin,
   staleIndexRefusal,
 } from "@tare/rules";
 import { requireFunds } from "../accounts/ledger.js";
+import { limitsOn } from "../limits/limits.js";
 import { findOpenPosition, requireNotFrozen } from "../lookup.js";
 import { requireNotSettling } from "../markets/ending.js";
 import { requireLoan } from "../orders/planning.js";
@@ -55,6 +58,13 @@ function checkRemoval(state, position, amount) {
       "amount",
     );
   }
+
+  const leverage = leverageOf({ mode, cost, postedMargin: margin - amount });
+  const refusal = refusalOfLimits(
+    { mode, leverage },
+    limitsOn(state, position.subaccount),
+  );
+  if (refusal) throw new Refusal(refusal.code, refusal.params, "amount");
 
   if (MODES[mode].borrows) {
     const loan = loanFor({ side, size, cost, margin: margin - amount });

@@ -3,6 +3,7 @@ import {
   isTriggeredAt,
   liquidationLevel,
   lossDirection,
+  netResult,
   warningLevel,
 } from "@tare/rules";
 import { Account } from "../accounts/account.js";
@@ -31,6 +32,10 @@ export class Position extends Account {
   status = "open";
   closingSequence = null;
 
+  /** Its net result before the day of `updatedAt`, and as of `updatedAt`. */
+  earlierResult = null;
+  countedResult = 0n;
+
   /** The last hour whose funding or interest it has paid. */
   carriedTo = null;
 
@@ -56,6 +61,7 @@ export class Position extends Account {
     this.mode = market.positionMode;
     this.side = side;
     Object.assign(this, figures);
+    this.countedResult = netResult(this);
   }
 
   get isTakenOver() {
@@ -89,6 +95,7 @@ export class Position extends Account {
       feesPaid: this.feesPaid,
       fundingPaid: this.fundingPaid,
       interestPaid: this.interestPaid,
+      earlierResult: this.earlierResult,
       warned: this.warned,
       status: this.status,
       closingSequence: this.closingSequence,

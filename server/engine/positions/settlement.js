@@ -11,6 +11,8 @@ import {
   sideOpenedBy,
 } from "@tare/rules";
 import { move } from "../accounts/ledger.js";
+import { countResult, keepClosedResult } from "../limits/day-loss.js";
+import { reviewSoon } from "../limits/reviews.js";
 import { settleWithFund } from "../risk/fund.js";
 import { reviewRetries } from "../stops/retrying.js";
 import { adoptOppositeOrders, fitExits } from "./exits.js";
@@ -101,6 +103,8 @@ export function positionChanged(state, position) {
 
   watchPosition(position);
   reviewRetries(state, position);
+  countResult(state, position);
+  if (position.subaccount.limits !== null) reviewSoon(state, position);
   position.changedSequence = state.nextId;
   position.updatedAt = state.now;
   state.changes.touch(position);
@@ -121,6 +125,7 @@ export function endPosition(state, position, status) {
 
   removePosition(state, position);
   positionChanged(state, position);
+  if (!position.isTakenOver) keepClosedResult(state, position);
 }
 
 const loanAsset = ({ side, market }) =>

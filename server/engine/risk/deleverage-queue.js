@@ -1,17 +1,8 @@
-import { ONE, max, multiplyDown, unrealizedPnl } from "@tare/rules";
+import { deleverageScore, unrealizedPnl } from "@tare/rules";
 import { Heap } from "../heap.js";
 import { bankruptcyPrice } from "./takeovers.js";
 
 const RANKED_PER_STEP = 64;
-
-/** Profit ratio × effective leverage. A position with no equity left counts as having the least possible. */
-function score(position, markPrice) {
-  const pnl = unrealizedPnl(position, markPrice);
-  const value = multiplyDown(position.size, markPrice);
-  const equity = max(1n, position.margin + pnl);
-
-  return (pnl * value * ONE) / (max(1n, position.cost) * equity);
-}
 
 /** The fund's own positions go first, then those that `price` leaves a profit, then those with margin for the loss. */
 function groupOf(position, price) {
@@ -70,7 +61,7 @@ class DeleverageQueue extends Heap {
       this.add({
         position,
         group: groupOf(position, this.#price),
-        score: score(position, this.#markPrice),
+        score: deleverageScore(position, this.#markPrice),
         place: 0,
       });
     }

@@ -1,49 +1,88 @@
-import { Refusal, checkOrderFields, planTrigger, stopRole } from "@tare/rules";
-import { findOpenOrder, findOpenPosition } from "../lookup.js";
+import {
+  Refusal,
+  attempt,
+  planAmendment,
+  positionStopTerms,
+  stopRole,
+  STOP_ROLES,
+} from "@tare/rules";
+import { findOpenPosition } from "../lookup.js";
+import { endOrder } from "../orders/lifecycle.js";
+import { closingOrder } from "../orders/order.js";
 import { requireRoomForOrder } from "../orders/planning.js";
-import { closingOrder, planClose } from "../positions/closing.js";
+import { planClose } from "../positions/closing.js";
+import { stopInRole } from "../positions/exits.js";
 import { armStop } from "./firing.js";
+import { tellEntry } from "./pairs.js";
 
-/**
- * A position has one stop of each role, so attaching a second changes the first. Naming the `triggerDirection`
- * keeps a stop-loss that the price has passed meanwhile from being taken for a take-profit.
- */
 export function attachStop(state, command) {
   const position = findOpenPosition(state, command);
-  const { type, triggerPrice, triggerDirection, trailDelta } = command.stop;
-  const plan = planClose(position, {
-    type,
-    triggerPrice,
-    triggerDirection,
-    trailDelta,
-  });
+  const change = planStop(position, command.stop);
 
-  const role = stopRole({ ...plan, ...plan.trigger });
-  const existing = [...position.exits].find(
-    (exit) => exit.isPositionStop && stopRole(exit.terms) === role,
-  );
-  if (existing) return retrigger(state, existing, command.stop);
+  return applyStop(state, position, change, command).toRecord();
+}
+
+/** Sets, or with null removes, several of a position's stops: all of them or none. Gives those that it then has. */
+export function setStops(state, command) {
+  const position = findOpenPosition(state, command);
+  const stopIn = (field) => stopInRole(position, STOP_ROLES[field]);
+  const fields = Object.keys(STOP_ROLES);
+
+  const changes = fields
+    .filter((field) => command[field])
+    .map((field) => {
+      const terms = positionStopTerms(position, field, command[field]);
+      const { result, refusal } = attempt(() => planStop(position, terms));
+      if (refusal) throw new Refusal(refusal.code, refusal.params, field);
+
+      return result;
+    });
+
+  for (const field of fields) {
+    if (command[field] === null && stopIn(field))
+      endOrder(state, stopIn(field), "cancelled");
+  }
+  for (const change of changes) applyStop(state, position, change, command);
+
+  return fields.flatMap((field) => stopIn(field)?.toRecord() ?? []);
+}
+
+/**
+ * A position has one stop of each role, so a second changes the first. Naming the `triggerDirection` keeps a
+ * stop-loss that the price has passed meanwhile from being taken for a take-profit.
+ */
+function planStop(
+  position,
+  { type, triggerPrice, triggerDirection, trailDelta },
+) {
+  const terms = { type, triggerPrice, triggerDirection, trailDelta };
+  const plan = planClose(position, terms);
+  const existing = stopInRole(position, stopRole({ ...plan, ...plan.trigger }));
+  if (existing)
+    return {
+      existing,
+      ...planAmendment(existing.toRecord(), terms, position.market),
+    };
 
   requireRoomForOrder(position.subaccount, position.market, plan);
+  return { plan };
+}
+
+function applyStop(state, position, { existing, trigger, plan }, command) {
+  if (existing) {
+    moveStop(state, existing, trigger);
+    return existing;
+  }
+
   const stop = closingOrder(state, position, plan, "user");
   stop.clientOrderId = command.clientOrderId ?? null;
   armStop(state, stop);
 
-  return stop.toRecord();
+  return stop;
 }
 
-export const editStop = (state, command) =>
-  retrigger(state, findOpenOrder(state, command, command.orderId), command);
-
-function retrigger(state, stop, { triggerPrice, trailDelta }) {
-  if (!stop.isWaitingStop) throw new Refusal("not_editable");
-
-  stop.market.stopsFor(stop.mode).followPeak(stop);
-  const edited = { ...stop.terms, triggerPrice, trailDelta };
-  checkOrderFields(edited);
-
-  stop.trigger = planTrigger(edited, stop.market);
+export function moveStop(state, stop, trigger) {
+  stop.trigger = trigger;
   armStop(state, stop);
-
-  return stop.toRecord();
+  tellEntry(state, stop, trigger.triggerPrice);
 }

@@ -1,4 +1,5 @@
 import { listOrder, touchOrder } from "../orders/lifecycle.js";
+import { endWhatItOverrules } from "./pairs.js";
 
 /** Has a new or changed stop wait for its trigger. Only prices from now on count. */
 export function armStop(state, stop) {
@@ -20,6 +21,7 @@ export function fireNextStop(state, watch) {
     markTriggered(state, stop);
     stop.priority = state.newId();
     stop.market.line.add(stop, "fired");
+    endWhatItOverrules(state, stop);
   }
 
   return true;

@@ -17,7 +17,8 @@ const isTakeProfit = (stop) => stopRole(stop.terms) === "take_profit";
 
 /** Of a stop that is still open after its turn, and the refusal that ended that turn, if any. */
 export function keepsTrying(stop, refusal) {
-  const isProtective = stop.reduceOnly || isTakeProfit(stop);
+  const isProtective =
+    stop.reduceOnly || stop.isSpotStopOfEntry || isTakeProfit(stop);
   if (refusal) return isProtective && PASSING_REFUSALS.includes(refusal.code);
 
   // A limit beyond the band cannot rest yet.
@@ -30,7 +31,7 @@ export function keepsTrying(stop, refusal) {
 function needOf(stop) {
   const { market, side, position } = stop;
   const ownLimit = ownStopLimit(stop.terms, market);
-  if (!stop.reduceOnly) return worthTo(side, ownLimit);
+  if (!stop.reduceOnly) return worthTo(side, ownLimit ?? 0n);
 
   const { tickSize } = market.instrument;
   const bankruptcy = priceAfterLosing(position, position.margin, tickSize);

@@ -6,7 +6,7 @@ import { insuranceRoutes } from "./insurance.js";
 import { liveRoutes } from "./live.js";
 import { ruleSettingRoutes } from "./rule-settings.js";
 
-export { Book, Instrument, PriceTick, symbolInput, Trade } from "./schemas.js";
+export { Book, Instrument, PriceTick, Trade } from "./schemas.js";
 export { allTickers, figuresOf, stampTickers } from "./tickers.js";
 
 export const marketsFeature = (context) => ({

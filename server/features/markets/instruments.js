@@ -1,7 +1,7 @@
 import { Refusal, splitSymbol, SYMBOL_PATTERN } from "@tare/rules";
 import { z } from "zod";
 import { input, output, toList } from "../../http/index.js";
-import { Instrument, symbolInput, symbolParams } from "./schemas.js";
+import { Instrument, symbolParams } from "./schemas.js";
 
 const Terms = z.strictObject({
   tickSize: input.positiveDecimal,
@@ -13,7 +13,7 @@ const Terms = z.strictObject({
 });
 
 const Listing = Terms.extend({
-  symbol: symbolInput.regex(SYMBOL_PATTERN, "new_symbol"),
+  symbol: input.symbol.regex(SYMBOL_PATTERN, "new_symbol"),
 });
 
 const Delisting = z

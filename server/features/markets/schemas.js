@@ -1,16 +1,10 @@
 import { z } from "zod";
-import { output } from "../../http/index.js";
+import { input, output } from "../../http/index.js";
 import { TABLES } from "../../records/index.js";
 
 const { decimal, time } = output;
 
-export const symbolInput = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .regex(/^\w{1,40}$/, "symbol");
-
-export const symbolParams = z.object({ symbol: symbolInput });
+export const symbolParams = z.object({ symbol: input.symbol });
 
 export const Instrument = TABLES.instruments.schema;
 export const Candle = TABLES.candles.schema;

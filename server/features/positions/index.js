@@ -1,8 +1,13 @@
+import { deleveragingRoute } from "./deleveraging-queue.js";
 import { manageRoutes } from "./managing.js";
 import { readRoutes } from "./reading.js";
 
 export const positionsFeature = (context) => ({
-  routes: [...readRoutes(context), ...manageRoutes(context)],
+  routes: [
+    ...readRoutes(context),
+    deleveragingRoute(context),
+    ...manageRoutes(context),
+  ],
   channels: {
     account: {
       positions: {

@@ -1,34 +1,39 @@
-import { idParams, output, toList, toPage } from "../../http/index.js";
+import { z } from "zod";
+import { idParams, output, paging, toList, toPage } from "../../http/index.js";
 import { selectRecords } from "../../records/index.js";
 import {
   loadOwn,
+  matching,
+  pageOfHistory,
   requireOwnSubaccount,
   stateQuery,
 } from "../../trading/index.js";
 import { loadReceipt } from "./receipt.js";
-import { Liquidation, Position } from "./schemas.js";
+import { FundingPayment, Liquidation, Position } from "./schemas.js";
 
-async function listOpen(db, { subaccountId }) {
-  const positions = await selectRecords(
+export const selectOpenPositions = (db, subaccountId) =>
+  selectRecords(
     db,
     "positions",
     "WHERE subaccount_id = $1 AND closing_sequence IS NULL ORDER BY id DESC",
     [subaccountId],
   );
 
-  return toList(positions);
+async function listOpen(db, query) {
+  const positions = await selectOpenPositions(db, query.subaccountId);
+
+  return toList(positions.filter(matching(query)));
 }
 
-async function listClosed(db, { subaccountId, limit, cursor }) {
-  const positions = await selectRecords(
-    db,
-    "positions",
-    `WHERE subaccount_id = $1 AND closing_sequence < $2
-     ORDER BY closing_sequence DESC LIMIT $3`,
-    [subaccountId, cursor, limit + 1],
+async function listFunding(db, positionId, { limit, cursor }) {
+  const payments = await db.rows(
+    `SELECT id, created_at, CASE from_account_id WHEN $1 THEN amount ELSE -amount END AS paid FROM ledger
+     WHERE cause = 'funding' AND reference_id = $1 AND id < $2
+     ORDER BY id DESC LIMIT $3`,
+    [positionId, cursor, limit + 1],
   );
 
-  return toPage(positions, limit, (position) => position.closingSequence);
+  return toPage(payments, limit);
 }
 
 export const readRoutes = (context) => [
@@ -38,13 +43,14 @@ export const readRoutes = (context) => [
     summary:
       "List a subaccount's open positions, or its closed and liquidated ones",
     access: "read",
-    query: stateQuery,
+    query: stateQuery("positions"),
     response: output.list(Position),
     async handler({ caller, query }) {
       await requireOwnSubaccount(context, caller, query.subaccountId);
 
-      const list = query.state === "open" ? listOpen : listClosed;
-      return list(context.db, query);
+      return query.state === "open"
+        ? listOpen(context.db, query)
+        : pageOfHistory(context.db, "positions", query);
     },
   },
   {
@@ -56,6 +62,20 @@ export const readRoutes = (context) => [
     response: Position,
     handler: ({ caller, params }) =>
       loadOwn(context, caller, "position", params.id),
+  },
+  {
+    method: "GET",
+    path: "/positions/{id}/funding",
+    summary: "List a position's funding payments, newest first",
+    access: "read",
+    params: idParams,
+    query: z.object(paging()),
+    response: output.list(FundingPayment),
+    async handler({ caller, params, query }) {
+      const { id } = await loadOwn(context, caller, "position", params.id);
+
+      return listFunding(context.db, id, query);
+    },
   },
   {
     method: "GET",

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { output } from "../../http/index.js";
 import { TABLES } from "../../records/index.js";
 
 export const Position = TABLES.positions.schema;
@@ -11,3 +12,11 @@ export const Liquidation = TABLES.liquidations.schema
     id: "Liquidation",
     description: "margin = tradingLoss + toInsurance + takenOverMargin",
   });
+
+export const FundingPayment = z
+  .object({
+    id: output.id,
+    paid: output.decimal.describe("In USDT. Negative if it was received"),
+    createdAt: output.time,
+  })
+  .meta({ id: "FundingPayment" });

@@ -1,12 +1,12 @@
 import { Refusal } from "@tare/rules";
 import { z } from "zod";
-import { input, output } from "../../http/index.js";
+import { input } from "../../http/index.js";
 import {
-  Order,
+  Outcome,
+  outcomesUpToDate,
   rootedFields,
   submitAsCaller,
   submitTrade,
-  upToDate,
 } from "../../trading/index.js";
 import { loadCancelled } from "./cancelling.js";
 import { NewOrder, orderRequest } from "./placing.js";
@@ -26,9 +26,7 @@ const Batch = z
     { error: "batch_size", params: { most: MAX_BATCH_ITEMS } },
   );
 
-const Outcomes = z.array(
-  z.union([z.object({ order: Order }), z.object({ error: output.error })]),
-);
+const Outcomes = z.array(Outcome);
 
 async function outcomeOfEnded(context, caller, orderId) {
   try {
@@ -56,13 +54,7 @@ async function runBatch(context, call) {
         : outcome,
     ),
   );
-  const placed = await Promise.all(
-    outcomes.place.map(async (outcome) =>
-      outcome.order
-        ? { order: await upToDate(context, outcome.order) }
-        : outcome,
-    ),
-  );
+  const placed = await outcomesUpToDate(context, outcomes.place);
 
   return { cancel: cancelled, place: placed };
 }

@@ -7,7 +7,6 @@ import {
   loadOwn,
   submitAsCaller,
 } from "../../trading/index.js";
-import { symbolInput } from "../markets/index.js";
 
 export const orderEnded = ({ status }) =>
   new Refusal("order_not_open", { case: status });
@@ -44,7 +43,11 @@ export const cancelRoutes = (context) => [
     idempotent: true,
     query: z.strictObject({
       subaccountId: input.id,
-      symbol: symbolInput.optional(),
+      symbol: input.symbol.optional(),
+      keepStops: z
+        .stringbool()
+        .optional()
+        .describe("Spares the stops that protect a holding or a position"),
     }),
     response: output.list(Order),
     async handler(call) {

@@ -1,50 +1,32 @@
 import { Refusal } from "@tare/rules";
 import { z } from "zod";
-import {
-  idParams,
-  input,
-  output,
-  paging,
-  toList,
-  toPage,
-} from "../../http/index.js";
+import { idParams, input, output, toList } from "../../http/index.js";
 import { selectRecords } from "../../records/index.js";
 import {
   Fill,
   Order,
+  historyQuery,
   loadOwn,
+  matching,
+  pageOfHistory,
   requireOwnSubaccount,
   stateQuery,
   withLatestPeaks,
 } from "../../trading/index.js";
 
-async function listOpenOrders(db, { subaccountId }) {
+async function listOpenOrders(db, query) {
   const orders = await selectRecords(
     db,
     "orders",
     "WHERE subaccount_id = $1 AND is_open ORDER BY id DESC",
-    [subaccountId],
+    [query.subaccountId],
   );
 
-  return toList(await withLatestPeaks(db, orders));
-}
-
-// The cursor is the id of the last order shown.
-async function listClosedOrders(db, { subaccountId, limit, cursor }) {
-  const orders = await selectRecords(
-    db,
-    "orders",
-    `WHERE NOT is_open AND subaccount_id = $1
-       AND (updated_at, id) < (coalesce((SELECT updated_at FROM orders WHERE id = $2), 'infinity'), $2)
-     ORDER BY updated_at DESC, id DESC LIMIT $3`,
-    [subaccountId, cursor, limit + 1],
-  );
-
-  return toPage(orders, limit);
+  return toList(await withLatestPeaks(db, orders.filter(matching(query))));
 }
 
 async function listFills(context, { caller, query }) {
-  const { subaccountId, orderId, limit, cursor } = query;
+  const { subaccountId, orderId } = query;
 
   if (!subaccountId && !orderId)
     throw new Refusal(
@@ -55,15 +37,7 @@ async function listFills(context, { caller, query }) {
   if (subaccountId) await requireOwnSubaccount(context, caller, subaccountId);
   if (orderId) await loadOwn(context, caller, "order", orderId);
 
-  const fills = await selectRecords(
-    context.db,
-    "fills",
-    `WHERE ${orderId ? "order_id" : "subaccount_id"} = $1 AND id < $2
-     ORDER BY id DESC LIMIT $3`,
-    [orderId ?? subaccountId, cursor, limit + 1],
-  );
-
-  return toPage(fills, limit);
+  return pageOfHistory(context.db, "fills", query);
 }
 
 export const historyRoutes = (context) => [
@@ -73,13 +47,14 @@ export const historyRoutes = (context) => [
     summary:
       "List a subaccount's open orders, newest first, or its closed ones, the last to end first",
     access: "read",
-    query: stateQuery,
+    query: stateQuery("orders"),
     response: output.list(Order),
     async handler({ caller, query }) {
       await requireOwnSubaccount(context, caller, query.subaccountId);
 
-      const list = query.state === "open" ? listOpenOrders : listClosedOrders;
-      return list(context.db, query);
+      return query.state === "open"
+        ? listOpenOrders(context.db, query)
+        : pageOfHistory(context.db, "orders", query);
     },
   },
   {
@@ -103,7 +78,7 @@ export const historyRoutes = (context) => [
     query: z.object({
       subaccountId: input.id.optional(),
       orderId: input.id.optional(),
-      ...paging(),
+      ...historyQuery("fills"),
     }),
     response: output.list(Fill),
     handler: (call) => listFills(context, call),

@@ -1,6 +1,7 @@
 import { batchRoute } from "./batches.js";
 import { cancelRoutes } from "./cancelling.js";
 import { historyRoutes } from "./history.js";
+import { limitRoutes } from "./limits.js";
 import { placeRoutes } from "./placing.js";
 
 const subaccountOf = (record) => record.subaccountId;
@@ -11,6 +12,7 @@ export const tradeFeature = (context) => ({
     ...cancelRoutes(context),
     batchRoute(context),
     ...historyRoutes(context),
+    ...limitRoutes(context),
   ],
   channels: {
     orders: {

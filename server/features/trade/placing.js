@@ -10,13 +10,12 @@ import {
   triggerFields,
   upToDate,
 } from "../../trading/index.js";
-import { symbolInput } from "../markets/index.js";
 import { orderEnded } from "./cancelling.js";
 
 // Strict, because a misspelt `reduceOnly` would otherwise open a position.
 export const NewOrder = z.strictObject({
   subaccountId: input.id,
-  symbol: symbolInput,
+  symbol: input.symbol,
   mode: Order.shape.mode,
   side: Order.shape.side,
   type: Order.shape.type,
@@ -24,6 +23,8 @@ export const NewOrder = z.strictObject({
   price: input.positiveDecimal.nullish(),
   ...triggerFields,
   ...confirmedFields,
+  takeProfit: input.positiveDecimal.nullish().describe("A trigger price"),
+  stopLoss: input.positiveDecimal.nullish().describe("A trigger price"),
   leverage: z.int().min(1).optional(),
   reduceOnly: z.boolean().optional(),
   timeInForce: Order.shape.timeInForce.optional(),
@@ -45,18 +46,17 @@ async function placeOrder(context, call) {
   );
 }
 
-function editStop(context, call) {
-  const { triggerPrice, trailDelta } = call.body;
+function amendOrder(context, call) {
+  const { twoFactorCode, ...changes } = call.body;
   const orderId = call.params.id;
 
   async function refuseEnded() {
     throw orderEnded(await loadOwn(context, call.caller, "order", orderId));
   }
 
-  return submitTrade(context, call, "editStop", {
+  return submitTrade(context, call, "amendOrder", {
     orderId,
-    triggerPrice,
-    trailDelta,
+    ...changes,
   }).catch(ifNotLive(refuseEnded));
 }
 
@@ -74,12 +74,19 @@ export const placeRoutes = (context) => [
   {
     method: "PATCH",
     path: "/orders/{id}",
-    summary: "Change a waiting stop's trigger or trail",
+    summary: "Change an open order's price, quantity, trigger or trail",
     access: "trade",
     idempotent: true,
     params: idParams,
-    body: z.strictObject({ ...triggerFields, ...rootedFields }),
+    body: z.strictObject({
+      price: input.positiveDecimal.nullish(),
+      quantity: input.positiveDecimal
+        .nullish()
+        .describe("The new total, with what is filled"),
+      ...triggerFields,
+      ...rootedFields,
+    }),
     response: Order,
-    handler: (call) => editStop(context, call),
+    handler: (call) => amendOrder(context, call),
   },
 ];

@@ -41,6 +41,26 @@ export const subaccounts = describeTable("subaccounts", {
   kept: { deletedAt: time },
 });
 
+export const personalLimits = describeTable("personalLimits", {
+  key: ["subaccountId"],
+  live: "daily_loss IS NOT NULL OR max_leverage IS NOT NULL",
+  kept: {
+    subaccountId: id,
+    dailyLoss: amount,
+    maxLeverage: integer,
+    wantedDailyLoss: amount,
+    wantedMaxLeverage: integer,
+    loosensAt: time,
+    lockedUntil: time,
+  },
+});
+
+export const closedResults = describeTable("closedResults", {
+  key: ["subaccountId"],
+  live: "true",
+  kept: { subaccountId: id, day: time, result: amount },
+});
+
 export const balances = describeTable("balances", {
   title: "Balance",
   key: ["accountId", "asset"],

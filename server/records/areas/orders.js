@@ -46,6 +46,9 @@ export const orders = describeTable("orders", {
     positionId: id
       .nullable()
       .describe("The position that it was made to close"),
+    entryId: id
+      .nullable()
+      .describe("The order whose take-profit or stop-loss it is"),
     symbol: text,
     mode,
     side,
@@ -61,6 +64,8 @@ export const orders = describeTable("orders", {
     peakPrice: amount
       .nullable()
       .describe("The best price that a trailing stop has seen"),
+    takeProfit: amount.nullable(),
+    stopLoss: amount.nullable(),
     quantity: amount,
     originalQuantity: amount
       .nullable()
@@ -85,6 +90,7 @@ export const orders = describeTable("orders", {
     filledNotional: amount,
     hold: amount,
     loanHold: amount,
+    armedPositionId: id,
   },
   derived: {
     averagePrice: averagePrice("filledNotional", "filledQty"),

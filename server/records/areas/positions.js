@@ -1,4 +1,4 @@
-import { POSITION_MODES, unrealizedPnl } from "@tare/rules";
+import { POSITION_MODES, fundingPayment, unrealizedPnl } from "@tare/rules";
 import { describeTable } from "../table.js";
 import {
   amount,
@@ -18,6 +18,14 @@ function pnlAtMark(position, context) {
   const markPrice = markOf(position, context);
 
   return markPrice === null ? 0n : unrealizedPnl(position, markPrice);
+}
+
+function nextFunding(position, { markets }) {
+  const { markPrice, fundingRate } = markets.prices(position.symbol);
+  if (position.size === 0n || markPrice === null || fundingRate === null)
+    return null;
+
+  return fundingPayment(position, markPrice, fundingRate);
 }
 
 export const positions = describeTable("positions", {
@@ -52,6 +60,7 @@ export const positions = describeTable("positions", {
   kept: {
     openedCost: amount,
     closedNotional: amount,
+    earlierResult: amount,
     warned: flag,
     closingSequence: integer,
     carriedTo: time,
@@ -61,6 +70,12 @@ export const positions = describeTable("positions", {
   derived: {
     markPrice: derive(amount.nullable(), markOf),
     unrealizedPnl: derive(amount, pnlAtMark),
+    nextFundingPayment: derive(
+      amount
+        .nullable()
+        .describe("At the present rate. Negative if it will be received"),
+      nextFunding,
+    ),
     exitPrice: averagePrice("closedNotional", "closedSize"),
   },
 });

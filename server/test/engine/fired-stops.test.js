@@ -83,7 +83,7 @@ test("a spot take-profit that waits again holds nothing, and can be moved", () =
   ben.spot.sellToDealer("1", "104");
   assert.equal(ana.locked("SOL"), "0");
 
-  ana.send("editStop", { orderId: stop.id, triggerPrice: "104.5" });
+  ana.send("amendOrder", { orderId: stop.id, triggerPrice: "104.5" });
   dealer.spot.buy("1", { price: "104" });
   assertHas(venue.latest(stop), { filledQty: "1", stage: null });
 });

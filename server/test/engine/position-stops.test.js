@@ -63,9 +63,9 @@ test("the peak survives a restart and is kept when the trail is edited", () => {
   venue.setIndex("108");
 
   venue.refuses("would_trigger", () =>
-    ana.send("editStop", { orderId, trailDelta: "1" }),
+    ana.send("amendOrder", { orderId, trailDelta: "1" }),
   );
-  assertHas(ana.send("editStop", { orderId, trailDelta: "3" }), {
+  assertHas(ana.send("amendOrder", { orderId, trailDelta: "3" }), {
     peakPrice: "110",
     triggerPrice: "106.7",
   });

@@ -181,7 +181,7 @@ test("an edit moves a waiting stop's trigger but never its direction", () => {
   const { venue, ana } = openVenue();
   const stop = ana.perp(5).sell("1", { triggerPrice: "95", price: "99" });
   const moveTo = (triggerPrice) =>
-    ana.send("editStop", { orderId: stop.id, triggerPrice });
+    ana.send("amendOrder", { orderId: stop.id, triggerPrice });
 
   venue.refuses("would_trigger", () => moveTo("105"));
   assert.equal(moveTo("98").triggerPrice, "98");

@@ -1,4 +1,5 @@
 import * as operator from "./actions/operator.js";
+import * as riskFirst from "./actions/risk-first.js";
 import * as surroundings from "./actions/surroundings.js";
 import * as trading from "./actions/trading.js";
 import * as wallet from "./actions/wallet.js";
@@ -23,6 +24,14 @@ const USUAL_WEIGHTS = [
   [trading.attachStop, 25],
   [trading.replaceQuotes, 50],
   [trading.endQuotes, 4],
+  [riskFirst.placeBracket, 100],
+  [riskFirst.placeFillOrKill, 30],
+  [riskFirst.amendOrder, 40],
+  [riskFirst.closeAtLimit, 8],
+  [riskFirst.closePositions, 3],
+  [riskFirst.reversePosition, 10],
+  [riskFirst.setStops, 6],
+  [riskFirst.setLimits, 8],
   [wallet.deposit, 15],
   [wallet.transfer, 12],
   [wallet.requestWithdrawal, 6],

@@ -5,6 +5,7 @@ import { test } from "node:test";
 import { TABLES } from "../../records/index.js";
 import { BOOKKEEPING_BUGS } from "./bugs/bookkeeping.js";
 import { ECONOMIC_BUGS } from "./bugs/economic.js";
+import { RISK_FIRST_BUGS } from "./bugs/risk-first.js";
 import { simulate } from "./simulate.js";
 
 /** A bug may break several rules, so runs go on until this one is the first to break. */
@@ -30,6 +31,7 @@ function assertBreaks(rule, reloadEvery = Infinity) {
 for (const { bug, rule, at, faulty, reloadEvery } of [
   ...BOOKKEEPING_BUGS,
   ...ECONOMIC_BUGS,
+  ...RISK_FIRST_BUGS,
 ]) {
   test(`the checker catches ${bug}`, (context) => {
     const [owner, name] = at;

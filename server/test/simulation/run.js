@@ -140,6 +140,12 @@ export class Run {
 
   /** For a while, a second engine made from the tables and what providers have said gets every command too. */
   startTwin() {
+    // The twin reviews all limits as it starts, which decides at what prices it will look at them again.
+    for (const { id, userId } of this.tables.subaccounts.values()) {
+      if (this.tables.personalLimits.has(id))
+        this.demand({ type: "setLimits", userId, subaccountId: id });
+    }
+
     const snapshot = this.tables.snapshot();
     const marketPrices = snapshot.marketPrices.map((stored) => {
       const { markPrice, indexPrice } = this.exchange.markets.get(

@@ -47,6 +47,9 @@ const BY_FIELD = {
 const BY_OPERATION = {
   "PATCH /orders/{id}": () => ({ triggerPrice: "121" }),
   "POST /orders/batch": ({ ids }) => ({ cancel: [ids["/orders"]] }),
+  "POST /positions/close": ({ ids }) => ({
+    positions: [{ id: ids["/positions"] }],
+  }),
   "POST /positions/{id}/stops": () => ({ triggerPrice: "90" }),
   "GET /positions/{id}/liquidation": ({ liquidatedId }) => ({
     id: liquidatedId,

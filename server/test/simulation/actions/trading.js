@@ -53,7 +53,7 @@ export function confirmedLimit({ exchange }, symbol, side) {
 }
 
 /** As confirmed against a book that may since have moved. */
-function someLimit(run, symbol, side) {
+export function someLimit(run, symbol, side) {
   const limit = confirmedLimit(run, symbol, side);
 
   return limit && run.random.chance(0.5)
@@ -61,7 +61,7 @@ function someLimit(run, symbol, side) {
     : undefined;
 }
 
-function orderRequest(run, subaccountId) {
+export function orderRequest(run, subaccountId) {
   const { random } = run;
   const instrument = random.pick(INSTRUMENTS);
   const { symbol } = instrument;
@@ -136,7 +136,12 @@ export function cancelOrder(run) {
 export function cancelAllOrders(run) {
   const { id, userId } = run.anyRow("subaccounts");
 
-  run.send({ type: "cancelAllOrders", userId, subaccountId: id });
+  run.send({
+    type: "cancelAllOrders",
+    userId,
+    subaccountId: id,
+    keepStops: run.random.chance(0.5),
+  });
 }
 
 export function batchOrders(run) {
@@ -163,14 +168,14 @@ export function editStop(run) {
   if (!stop) return;
 
   run.send({
-    type: "editStop",
+    type: "amendOrder",
     userId: stop.userId,
     orderId: stop.id,
     ...trigger(run, stop.symbol, stop.type),
   });
 }
 
-const onPosition = (type, fieldsFor) => (run) => {
+export const onPosition = (type, fieldsFor) => (run) => {
   const position = run.anyRow("positions");
   if (!position?.userId) return;
 

@@ -44,9 +44,12 @@ export const booksCheck =
     }
   };
 
-export const tradesCheck =
-  () =>
-  ({ trades, earlier }) => {
+export function tradesCheck() {
+  const edited = new Set();
+
+  return ({ command, trades, earlier }) => {
+    if (command.type === "amendOrder") edited.add(command.orderId);
+
     const sides = trades.filter(hasTwoSides);
 
     for (let at = 0; at < sides.length; at += 2) {
@@ -62,10 +65,11 @@ export const tradesCheck =
       checkTrade(maker.fill, maker.order, taker.order);
 
       // Without a gap the fund passes over customers, and trades with a provider off the tape.
-      if (taker.fill.liquidity === "taker") checkQueue(maker, earlier);
+      if (taker.fill.liquidity === "taker") checkQueue(maker, earlier, edited);
       else ensure(maker.order.origin === "quote", PRIORITY, maker.order);
     }
   };
+}
 
 const areOpposite = (a, b) =>
   a.symbol === b.symbol &&
@@ -91,7 +95,7 @@ function checkTrade({ price }, maker, taker) {
 }
 
 /** Nothing that was ahead of the maker at the time of its fill may still be resting. */
-function checkQueue({ order: maker, market }, earlier) {
+function checkQueue({ order: maker, market }, earlier, edited) {
   for (const other of market.orders.values()) {
     if (other.side !== maker.side || !isResting(other)) continue;
 
@@ -99,7 +103,7 @@ function checkQueue({ order: maker, market }, earlier) {
     if (!before || !isResting(before)) continue;
 
     // A quote is stored only when it fills, so its age is unknown.
-    const isOlder = maker.origin !== "quote" && ageOf(other) < ageOf(maker);
+    const isOlder = maker.origin !== "quote" && cameFirst(other, maker, edited);
     const isAhead =
       other.price === maker.price
         ? isOlder
@@ -111,3 +115,8 @@ function checkQueue({ order: maker, market }, earlier) {
 
 /** A stop takes its place when it fires. */
 const ageOf = ({ type, id, priority }) => (type === "limit" ? id : priority);
+
+const cameFirst = (a, b, edited) =>
+  edited.has(a.id) || edited.has(b.id)
+    ? a.priority < b.priority
+    : ageOf(a) < ageOf(b);

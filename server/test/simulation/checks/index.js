@@ -1,11 +1,18 @@
 import { balancesCheck, holdsCheck, stakesCheck } from "./balances.js";
 import { booksCheck, tradesCheck } from "./books.js";
+import { bracketsCheck } from "./brackets.js";
 import { budgetCheck } from "./budget.js";
 import { carryCheck } from "./carry.js";
 import { salesCheck } from "./fund-sales.js";
 import { liquidationsCheck } from "./liquidations.js";
 import { delistingCheck, markCheck, openingCheck } from "./markets.js";
-import { feesCheck, limitsCheck } from "./orders.js";
+import {
+  editsCheck,
+  feesCheck,
+  limitsCheck,
+  wholeOrdersCheck,
+} from "./orders.js";
+import { personalLimitsCheck } from "./personal-limits.js";
 import { backingCheck, exitsCheck, lossesCheck } from "./positions.js";
 import { protectionCheck } from "./protection.js";
 import { settlementsCheck } from "./settlements.js";
@@ -26,6 +33,10 @@ export const createChecks = (exchange, counts) =>
     exitsCheck,
     settlementsCheck,
     limitsCheck,
+    editsCheck,
+    wholeOrdersCheck,
+    bracketsCheck,
+    personalLimitsCheck,
     triggersCheck,
     protectionCheck,
     liquidationsCheck,

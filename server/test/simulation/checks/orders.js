@@ -2,12 +2,16 @@
 
 import { isBetter } from "../observer.js";
 import { ceiling, UNIT } from "./arithmetic.js";
+import { isResting } from "./books.js";
 import { ensure } from "./violation.js";
 
 /** By command, pairs of what was asked for and the order that came of it, if one did. */
 const PLACED = {
   placeOrder: ({ order }, result) => [[order, result]],
   closePosition: (command, result) => [[command, result]],
+  reversePosition: (command, result = []) =>
+    result.map((order) => [command, order]),
+  amendOrder: (command, result) => (command.price ? [[command, result]] : []),
   batchOrders: ({ place }, result) =>
     place.map((request, at) => [request, result.place[at].order]),
 };
@@ -61,4 +65,45 @@ export const feesCheck =
         fill,
       );
     }
+  };
+
+export const wholeOrdersCheck =
+  (exchange, counts) =>
+  ({ command, result, records }) => {
+    for (const order of records.orders) {
+      if (order.timeInForce !== "fok" || order.filledQty === 0n) continue;
+
+      ensure(
+        order.status === "filled",
+        "fill-or-kill is all or nothing",
+        order,
+      );
+      counts.filledWhole += 1;
+    }
+    if (command.type !== "reversePosition" || !result) return;
+
+    ensure(
+      result.every(({ filledQty }) => filledQty === command.size),
+      "a reversal closes and opens the size that was confirmed",
+      result,
+    );
+    counts.reversals += 1;
+  };
+
+export const editsCheck =
+  (exchange, counts) =>
+  ({ command, result, earlier }) => {
+    const before = command.type === "amendOrder" && earlier.get(result?.id);
+    if (!before || !isResting(before)) return;
+
+    const onlyShrinks =
+      result.price === before.price && command.quantity < before.quantity;
+    const grows =
+      result.price !== before.price || result.quantity > before.quantity;
+    ensure(
+      result.priority === before.priority ? !grows : !onlyShrinks,
+      "an edit keeps its place only if the quantity alone falls",
+      { before, result },
+    );
+    counts.edits += 1;
   };

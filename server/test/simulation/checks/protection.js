@@ -8,7 +8,8 @@ import { ensure } from "./violation.js";
 const RULE =
   "an accepted stop ends filled, still trying, or with its owner told why not";
 
-const OWNERS_COMMANDS = ["cancelOrder", "cancelAllOrders"];
+const OWNERS_COMMANDS = ["cancelOrder", "cancelAllOrders", "setStops"];
+const ENDED_BY_ITS_PAIR = ["other_filled", "stop_loss_fired"];
 const FOR_WANT_OF_A_PRICE = [
   "no_liquidity",
   "price_out_of_band",
@@ -19,6 +20,8 @@ const FOR_WANT_OF_A_PRICE = [
 const NOTICES_OF_MANY = {
   liquidation: "liquidation",
   account_frozen: "orders_frozen",
+  loss_limit_reached: "loss_limit_reached",
+  leverage_too_high: "orders_over_ceiling",
 };
 
 const positionBehind = (positions, { subaccountId, symbol }) =>
@@ -42,12 +45,14 @@ const hasDepth = (market, side) =>
 
 function checkOwnerKnows(stop, { command, records }) {
   const isOwnDoing =
-    OWNERS_COMMANDS.includes(command.type) || command.cancel?.includes(stop.id);
+    OWNERS_COMMANDS.includes(command.type) ||
+    command.cancel?.some((id) => id === stop.id || id === stop.entryId);
   const endedPositions = records.positions.filter(
     ({ status }) => status !== "open",
   );
   const hasNothingLeftToProtect =
-    stop.reduceOnly && positionBehind(endedPositions, stop);
+    ENDED_BY_ITS_PAIR.includes(stop.reasonCode) ||
+    (stop.reduceOnly && positionBehind(endedPositions, stop));
   const explainsIt = ({ kind, params }) =>
     (params.orderId === stop.id && params.reasonCode) ||
     kind === NOTICES_OF_MANY[stop.reasonCode];

@@ -49,6 +49,22 @@ export function triggersCheck(exchange) {
   const watchOf = ({ symbol, mode }) =>
     stopsOf(exchange.markets.get(symbol))[mode === "spot" ? "last" : "mark"];
 
+  /** A fill may set a stop anew, and the price of that moment counts for it. */
+  function followEntry(stop, order, trades) {
+    const market = exchange.markets.get(order.symbol);
+    const prices =
+      order.mode === "spot"
+        ? trades
+            .filter(({ fill }) => fill.orderId === order.entryId)
+            .map(({ fill }) => fill.price)
+        : [market.mark];
+    if (order.priority !== stop.order.priority && isWaiting(order))
+      stop.isTouched = false;
+
+    stop.order = order;
+    for (const price of prices.filter(Boolean)) observe([stop], price);
+  }
+
   function checkNoneLeft(market) {
     const { last, mark } = stopsOf(market);
     const active = [market.trades && last, market.mark && mark].filter(Boolean);
@@ -91,6 +107,7 @@ export function triggersCheck(exchange) {
       const stop = watchOf(order).get(order.id);
       if (!stop) continue;
 
+      if (order.entryId) followEntry(stop, order, trades);
       ensure(
         isWaiting(order) || stop.isTouched,
         "a stop fires when its price is touched, and only then",

@@ -1,0 +1,136 @@
+// Nothing that has traded can be undone, so a fill-or-kill order is first tried on paper. It then runs whole in the
+// same step, which nobody else's cancel can come between.
+
+import {
+  MODES,
+  abs,
+  cannotFillWhole,
+  closableSize,
+  isBeyond,
+  min,
+  multiplyUp,
+  positionAfter,
+  refusalOfFill,
+  workOutFill,
+} from "@tare/rules";
+import { limitsOn, refusalAtLimit } from "../limits/limits.js";
+import { breachOf } from "../risk/breaches.js";
+import { owesCharges } from "../risk/carry.js";
+import { refusalOfOpening } from "../risk/guards.js";
+import { restingHolds } from "./lifecycle.js";
+
+/** It cannot be sliced, so this bounds its work. */
+const MAX_ORDERS_MET = 1000;
+
+const isUpToDate = (position) =>
+  position === null || !(owesCharges(position) || breachOf(position));
+
+/** The resting orders that a plan could meet, in their turn. */
+export function* makersWithin({ book }, { side, limitPrice }) {
+  for (const { first } of book.sideOf(side === "sell").bestFirst()) {
+    if (isBeyond(first.limitPrice, limitPrice, side)) return;
+
+    for (let maker = first; maker !== null; maker = maker.next) yield maker;
+  }
+}
+
+/** One user's resting orders as the trial meets them. After one that may be dismissed, none of them counts. */
+class MakerOnPaper {
+  #positions = new Map();
+  #opened = 0n;
+  #mostLost = 0n;
+  #isInDoubt = false;
+
+  /** Gives how much of `wanted` the order is sure to trade. */
+  trade(state, maker, wanted) {
+    if (this.#isInDoubt) return 0n;
+
+    const { subaccount, market, tier, limitPrice } = maker;
+    const { hasPositions } = MODES[maker.mode];
+    const position =
+      hasPositions && this.#positions.has(subaccount)
+        ? this.#positions.get(subaccount)
+        : maker.position;
+    const remaining = maker.reduceOnly
+      ? min(maker.remaining, closableSize(position, maker.side))
+      : maker.remaining;
+    if (remaining === 0n) return 0n;
+
+    const order = { ...maker, tier, position, remaining };
+    const quantity = min(remaining, wanted);
+    const fill = workOutFill(order, limitPrice, quantity, tier.makerFeeRate);
+
+    this.#isInDoubt =
+      !isUpToDate(maker.position) ||
+      (market.misfits.length > 0 && restingHolds(maker).hold > maker.hold) ||
+      refusalOfFill(order, fill, market) !== null ||
+      !this.#mayOpen(state, maker, fill);
+    if (this.#isInDoubt) return 0n;
+
+    if (hasPositions) {
+      this.#positions.set(subaccount, positionAfter(order, fill));
+      this.#opened += fill.opened?.quantity ?? 0n;
+      this.#mostLost +=
+        fill.fee +
+        multiplyUp(quantity, abs(limitPrice - market.markPrice)) +
+        1n;
+    }
+
+    return quantity;
+  }
+
+  #mayOpen(state, maker, fill) {
+    const opened = fill.opened && {
+      quantity: this.#opened + fill.opened.quantity,
+    };
+    if (refusalOfOpening(maker, { ...fill, opened })) return false;
+    if (!opened) return true;
+
+    const lossLeft = limitsOn(state, maker.subaccount)?.lossLeft ?? Infinity;
+    return !refusalAtLimit(state, maker, fill) && this.#mostLost < lossLeft;
+  }
+}
+
+/**
+ * The fills that would make up the whole of a plan if it were sent now, or null. A maker that is passed over here may
+ * trade after all, which only makes the prices better.
+ */
+export function certainFills(state, subaccount, market, plan) {
+  if (!isUpToDate(plan.position)) return null;
+
+  const taker = { ...plan };
+  const makers = new Map();
+  const fills = [];
+  let met = 0;
+
+  for (const maker of makersWithin(market, plan)) {
+    met += 1;
+    if (met > MAX_ORDERS_MET) break;
+
+    const { trader } = maker.subaccount;
+    if (trader === subaccount.trader) continue;
+    if (!makers.has(trader)) makers.set(trader, new MakerOnPaper());
+
+    const quantity = makers.get(trader).trade(state, maker, taker.remaining);
+    if (quantity === 0n) continue;
+
+    const { takerFeeRate } = taker.tier;
+    const fill = workOutFill(taker, maker.limitPrice, quantity, takerFeeRate);
+    if (refusalOfFill(taker, fill, market)) return null;
+
+    fills.push(fill);
+    taker.position = positionAfter(taker, fill);
+    taker.remaining -= quantity;
+    taker.hold = fill.hold;
+    if (taker.remaining === 0n) return fills;
+  }
+
+  return null;
+}
+
+export function requireWholeFill(state, subaccount, market, plan) {
+  const fills = certainFills(state, subaccount, market, plan);
+  if (fills === null) throw cannotFillWhole();
+
+  return fills;
+}
