@@ -93,6 +93,10 @@ export const accountScenes = {
       await tap("API keys");
       await tap("New API key");
       await type("Name", "Grid bot");
+      await type(
+        "Allowed IP addresses",
+        "203.0.113.7, 198.51.100.0/24, 2001:db8:85a3::8a2e:370:7334",
+      );
       await shot("form");
       await type("2FA code", await user.nextCode());
       await tap("Create key");
@@ -124,6 +128,7 @@ export const accountScenes = {
     }) {
       const device = { name: "Pixel 9" };
       const { email, password } = user;
+      const newEmail = "ana.costa@example.com";
       await sandbox.api
         .post("/auth/login", { email, password: "a guess", device })
         .catch(() => {});
@@ -151,13 +156,16 @@ export const accountScenes = {
       await tap("Save phrase");
 
       await tap("Change email");
-      await type("New email", "ana.costa@example.com");
+      await type("New email", newEmail);
       await type("Password", password);
       await shot("email");
       await tap("Continue");
       await see("We sent one code");
       await shot("email-codes");
-      await back();
+      await type(/new email$/, await sandbox.mailedCode(newEmail));
+      await type(/current email$/, await sandbox.mailedCode(email));
+      await tap("Save new email");
+      await see("Email changed");
 
       await tap("Security log");
       await shot("sign-ins");
