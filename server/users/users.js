@@ -40,11 +40,11 @@ export async function findReferrerId(db, referralCode) {
 /** Safe to repeat. Gives the new user's login, or nothing if the address belongs to another account. */
 export async function insertUser(
   { db, clock },
-  { email, passwordHash, country, referredBy, acceptedTerms },
+  { email, passwordHash, country, referredBy, acceptedTerms, language },
 ) {
   await db.query(
-    `INSERT INTO users (id, email, password_hash, country, referred_by, referral_code, created_at, accepted_terms)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+    `INSERT INTO users (id, email, password_hash, country, referred_by, referral_code, created_at, accepted_terms, language)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
      ON CONFLICT DO NOTHING`,
     [
       randomUUID(),
@@ -55,6 +55,7 @@ export async function insertUser(
       randomCode(REFERRAL_CODE_LENGTH),
       new Date(clock.now()),
       acceptedTerms,
+      language,
     ],
   );
 

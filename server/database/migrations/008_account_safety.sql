@@ -5,7 +5,9 @@ ALTER TABLE users
   ADD COLUMN accepted_terms jsonb; -- which documents, when and from where
 CREATE INDEX users_by_closing ON users (closed_at) WHERE closed_at IS NOT NULL;
 
-ALTER TABLE signups ADD COLUMN accepted_terms jsonb;
+ALTER TABLE signups
+  ADD COLUMN accepted_terms jsonb,
+  ADD COLUMN language text NOT NULL DEFAULT 'en';
 
 ALTER TABLE mailed_codes DROP CONSTRAINT mailed_codes_purpose_check;
 

@@ -23,7 +23,12 @@ function codesFor(user, newEmail) {
   const about = `${user.id} ${newEmail}`;
 
   return {
-    toNew: { email: newEmail, purpose: "confirm_new_email", about },
+    toNew: {
+      email: newEmail,
+      purpose: "confirm_new_email",
+      about,
+      language: user.language,
+    },
     toCurrent: !user.twoFactorEnabled && {
       email: user.email,
       purpose: "approve_new_email",

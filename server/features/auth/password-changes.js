@@ -10,7 +10,6 @@ import {
   consumeCode,
   mailCode,
 } from "../../users/mailed-codes.js";
-
 import {
   confirmOwner,
   confirmPassword,

@@ -1,4 +1,4 @@
-import { DAY_MS, Refusal } from "@tare/rules";
+import { DAY_MS, Refusal, texts } from "@tare/rules";
 import { z } from "zod";
 import { input, output } from "../../http/index.js";
 import { clearGuesses, countMailRequest } from "../../users/attempts.js";
@@ -9,7 +9,6 @@ import {
   hasLiveCode,
   mailCodeToNewAddress,
 } from "../../users/mailed-codes.js";
-
 import {
   hashPassword,
   isRightPassword,
@@ -30,20 +29,18 @@ const SIGNUP_LIFETIME_MS = 7 * DAY_MS;
 // Each costs one password hash to try.
 const MAX_SIGNUPS_TRIED = 5;
 
-const mailLanguage = z
-  .string()
-  .regex(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,3}$/, "language")
-  .optional()
-  .describe(
-    "The language of the mailed code, such as en. One that the exchange lacks gives English",
-  );
-
 const SignupForm = z.object({
   email: fields.email,
   password: fields.newPassword,
   country: fields.country,
   referralCode: input.optionalCode,
-  language: mailLanguage,
+  language: z
+    .string()
+    .optional()
+    .describe(
+      "Of the user's mail. One that the exchange has no texts for is taken as English",
+    )
+    .transform((tag) => (Object.hasOwn(texts.store.data, tag) ? tag : "en")),
   acceptTerms: z
     .boolean()
     .optional()
@@ -54,7 +51,7 @@ const SignupForm = z.object({
 
 const listSignups = ({ db, clock }, email) =>
   db.rows(
-    `SELECT email, password_hash, country, referred_by, accepted_terms FROM signups
+    `SELECT email, password_hash, country, referred_by, accepted_terms, language FROM signups
      WHERE email = $1 AND expires_at > $2 ORDER BY id DESC LIMIT $3`,
     [email, new Date(clock.now()), MAX_SIGNUPS_TRIED],
   );
@@ -88,14 +85,15 @@ async function signUp(context, { body, address, commit }) {
   await commit(async (tx) => {
     await countMailRequest(context, tx, email);
     await tx.query(
-      `INSERT INTO signups (email, password_hash, country, referred_by, accepted_terms, expires_at)
-       VALUES ($1, $2, $3, $4, $5, $6)`,
+      `INSERT INTO signups (email, password_hash, country, referred_by, accepted_terms, language, expires_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7)`,
       [
         email,
         passwordHash,
         country,
         referredBy,
         acceptedTerms,
+        language,
         new Date(context.clock.now() + SIGNUP_LIFETIME_MS),
       ],
     );
@@ -108,20 +106,16 @@ async function signUp(context, { body, address, commit }) {
 }
 
 /** Someone whose sign-up has gone through is told so, in place of a code. */
-async function resendCode(
-  context,
-  { email, language },
-  commit = context.db.transaction,
-) {
-  const signups = await listSignups(context, email);
-  const isKnown = signups.length > 0 || (await findLogin(context.db, email));
+async function resendCode(context, email, commit = context.db.transaction) {
+  const [signup] = await listSignups(context, email);
+  const isKnown = signup ?? (await findLogin(context.db, email));
 
   await commit(async (tx) => {
     await countMailRequest(context, tx, email);
     if (isKnown)
       await mailCodeToNewAddress(context, tx, {
         email,
-        language,
+        language: signup?.language,
         purpose: PURPOSE,
       });
   });
@@ -129,7 +123,7 @@ async function resendCode(
 
 export async function resendCodeIfExpired(context, email) {
   if (!(await hasLiveCode(context, { email, purpose: PURPOSE })))
-    await resendCode(context, { email });
+    await resendCode(context, email);
 }
 
 async function verifyEmail(context, { body, address, commit }) {
@@ -175,9 +169,9 @@ export const signUpRoutes = (context) => [
     access: "public",
     rateLimit: "signIn",
     keepsAnswer: true,
-    body: z.object({ email: fields.email, language: mailLanguage }),
+    body: z.object({ email: fields.email }),
     response: output.nothing,
-    handler: ({ body, commit }) => resendCode(context, body, commit),
+    handler: ({ body, commit }) => resendCode(context, body.email, commit),
   },
   {
     method: "POST",

@@ -8,7 +8,12 @@ import {
   texts,
 } from "@tare/rules";
 import { FILL_NOTICES_A_MINUTE } from "../../outbox/fill-notices.js";
-import { startExchange } from "../support/index.js";
+import {
+  mailedCode,
+  newEmail,
+  PASSWORD,
+  startExchange,
+} from "../support/index.js";
 import { connectSocket } from "../support/sockets.js";
 import {
   assertHas,
@@ -21,6 +26,8 @@ import {
 texts.addResourceBundle("de", "numbers", { group: ".", point: "," });
 texts.addResourceBundle("de", "notices", {
   deposit_completed: { body: "{{amount, amount}} {{asset}} sind da." },
+  verify_email: { title: "Bestätige deine Adresse" },
+  confirm_new_email: { title: "Bestätige deine neue Adresse" },
 });
 
 // Some notices here are meant to have no text, which is logged as an error.
@@ -183,6 +190,46 @@ test("every mail to a user has their phrase, language and number format, and a c
     status: 400,
     field: "language",
   });
+});
+
+test("a code to an address that has no account yet is in the language of whoever asked", async () => {
+  const { api } = exchange;
+  const [email, laterEmail, foreignEmail] = [
+    newEmail(),
+    newEmail(),
+    newEmail(),
+  ];
+  const form = { password: PASSWORD, country: "DE" };
+  const subjectsTo = async (address) =>
+    (await exchange.mailTo(address)).map(({ subject }) => subject);
+
+  await api.post("/auth/signup", { ...form, email, language: "de" });
+  await api.post("/auth/resend-code", { email });
+  assert.deepEqual(
+    await subjectsTo(email),
+    Array(2).fill("Bestätige deine Adresse"),
+  );
+
+  const { accessToken } = await api.post("/auth/verify-email", {
+    email,
+    password: PASSWORD,
+    code: await mailedCode(exchange, email),
+  });
+  await exchange
+    .client(accessToken)
+    .post("/auth/email/request", { newEmail: laterEmail, password: PASSWORD });
+  assert.deepEqual(await subjectsTo(laterEmail), [
+    "Bestätige deine neue Adresse",
+  ]);
+
+  await api.post("/auth/signup", {
+    ...form,
+    email: foreignEmail,
+    language: "xx",
+  });
+  assert.deepEqual(await subjectsTo(foreignEmail), [
+    "Verify your email for Tare",
+  ]);
 });
 
 test("a notice without a text, or with params that do not fit it, is told plainly and blocks no other", async () => {

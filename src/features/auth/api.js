@@ -4,13 +4,16 @@ import { api, readDeviceToken } from "../../services";
 import { store } from "../../store";
 
 const withDevice = (body) => ({ ...body, device: store.getState().device });
-const withLanguage = (body) => ({ ...body, language: i18next.language });
 
 export const signUp = (form, options) =>
-  api.post("/auth/signup", withLanguage(form), options);
+  api.post(
+    "/auth/signup",
+    { ...form, language: i18next.resolvedLanguage },
+    options,
+  );
 
 export const resendEmailCode = ({ email }, options) =>
-  api.post("/auth/resend-code", withLanguage({ email }), options);
+  api.post("/auth/resend-code", { email }, options);
 
 export const verifyEmail = ({ email, password, code }, options) =>
   api.post(
