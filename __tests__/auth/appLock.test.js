@@ -1,8 +1,9 @@
 import { MINUTE_MS } from "@tare/rules";
-import { render, screen } from "@testing-library/react-native";
+import { render, screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
 import App from "../../src/App";
+import { showToast } from "../../src/shared/components";
 import { store } from "../../src/store";
 import { choose, tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
@@ -50,6 +51,25 @@ test("an open sheet is hidden too", async () => {
   expect(screen.queryByText("Save your password", { hidden: true })).toBeNull();
 });
 
+test("news waits behind the lock, and is not told to someone who signs out", async () => {
+  leaveFor(MINUTE_MS);
+  showToast("Your deposit has arrived");
+  await screen.findByRole("button", { name: "Unlock", disabled: false });
+  expect(phone.toasts).not.toContain("Your deposit has arrived");
+
+  phone.biometrics = "succeed";
+  await tap("Unlock");
+  await findHome();
+  expect(phone.toasts).toContain("Your deposit has arrived");
+
+  phone.biometrics = "fail";
+  leaveFor(MINUTE_MS);
+  showToast("Your stop has fired");
+  await press("Sign out and use my password");
+  await screen.findByText("Welcome back");
+  expect(phone.toasts).not.toContain("Your stop has fired");
+});
+
 test("it starts locked, and the password is a way in", async () => {
   screen.unmount();
   render(<App />);
@@ -67,6 +87,9 @@ test("removing the phone's screen lock signs the user out rather than opening th
   leaveFor(MINUTE_MS);
 
   expect(await screen.findByText("Welcome back")).toBeVisible();
+  await waitFor(() =>
+    expect(phone.toasts.at(-1)).toMatch(/screen lock has changed/),
+  );
 });
 
 test("only the phone's owner turns it off", async () => {

@@ -5,12 +5,12 @@ import { StyleSheet, View } from "react-native";
 
 import { endSession } from "../../../services";
 import { askForOwner, turnOffAppLock } from "../../../services/device/appLock";
+import { showToastAtOnce } from "../../../services/device/toast";
 import {
   Button,
   Hero,
   OverlaysHiddenContext,
   Page,
-  showToast,
   TextLink,
 } from "../../../shared/components";
 import { useAppLock } from "../hooks/useAppLock";
@@ -27,7 +27,7 @@ const LockedPage = ({ onUnlocked }) => {
 
       await endSession();
       await turnOffAppLock();
-      showToast(t("appLock.gone"));
+      showToastAtOnce(t("appLock.gone"));
     },
   });
   useEffect(() => ask(), [ask]);

@@ -3,7 +3,8 @@ import { useEffect, useState } from "react";
 import { AppState, Keyboard } from "react-native";
 import { useSelector } from "react-redux";
 
-import { selectIsSignedIn } from "../../../store";
+import { holdToasts, showToast } from "../../../services/device/toast";
+import { selectIsSignedIn, store } from "../../../store";
 
 // Long enough to fetch a code from the mail or the authenticator.
 const GRACE_MS = MINUTE_MS;
@@ -48,6 +49,16 @@ export function useAppLock() {
       setIsLocked(true);
     });
   }, [isGuarded]);
+
+  useEffect(() => {
+    if (!isLocked) return undefined;
+
+    const endHold = holdToasts();
+    return () => {
+      const messages = endHold();
+      if (selectIsSignedIn(store.getState())) messages.forEach(showToast);
+    };
+  }, [isLocked]);
 
   return { isLocked, unlock: () => setIsLocked(false) };
 }
