@@ -4,6 +4,7 @@ import { act, render, screen } from "@testing-library/react-native";
 import { phone } from "../../dev/app/phone";
 import { PASSWORD, USERS } from "../../dev/fake-server/fixtures/account";
 import App from "../../src/App";
+import { formatDateTime } from "../../src/helpers/formatTime";
 import { api, syncServerTime } from "../../src/services";
 import { setTokens } from "../../src/services/session/tokens";
 import { type } from "../support/controls";
@@ -64,6 +65,26 @@ test("with 2FA a new phone needs a code, and a known one does not", async () => 
 
   await submitSignIn(GUARDED);
   expect(await findHome()).toBeVisible();
+});
+
+test("a lock that lasts a day names its end, and counts no minutes", async () => {
+  await openSignIn();
+  await submitSignIn(GUARDED);
+  await screen.findByText("Confirm it’s you");
+
+  const until = new Date(Date.now() + DAY_MS).toISOString();
+  server.refuse("POST /auth/login", {
+    status: 423,
+    code: "two_factor_locked",
+    params: { case: "long", until },
+    retryAt: until,
+  });
+  await type("2FA code", "123456");
+
+  await screen.findByText(`locked until ${formatDateTime(until)}`, {
+    exact: false,
+  });
+  expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
 });
 
 test("a recovery code stands in for the authenticator", async () => {
