@@ -12,7 +12,8 @@ export const ALERTS_PER_TURN = 100;
 /** Ids put trades in order, but their index is by time, and the next engine's clock may be behind the last one's. */
 const CLOCK_SLACK = `interval '${MINUTE_MS} ms'`;
 
-// The engine commits its ids in order, so no trade can appear below the last one that this sees.
+// The engine commits its ids in order, so no trade can appear below the last one that this sees. Without the upper
+// bounds PostgreSQL would plan for a ninth of all fills, and in time compile the query at each run.
 const SELECT_SPANS = `
   SELECT symbol, span.*,
     high >= (SELECT min(price) FROM price_alerts WHERE symbol = watched.symbol AND direction = 'rising')
@@ -23,7 +24,8 @@ const SELECT_SPANS = `
       min(price) AS low, max(price) AS high
     FROM fills
     WHERE symbol = watched.symbol AND liquidity = 'taker'
-      AND ts >= watched.last_ts - ${CLOCK_SLACK} AND id > watched.last_id
+      AND ts BETWEEN watched.last_ts - ${CLOCK_SLACK} AND 'infinity'
+      AND id > watched.last_id AND id < (SELECT next_id FROM engine_state)
     HAVING count(*) > 0
   ) span
   WHERE symbol <> ALL($1)`;
