@@ -8,7 +8,7 @@ import {
 import { z } from "zod";
 import { idParams, input, output, toList } from "../../http/index.js";
 import { changeAccount } from "../../users/index.js";
-import { figuresOf, symbolInput } from "../markets/index.js";
+import { figuresOf } from "../markets/index.js";
 
 const Direction = z.enum(TRIGGER_DIRECTIONS);
 
@@ -87,7 +87,7 @@ export const alertRoutes = (context) => [
     path: "/alerts",
     summary: "Be told once, when a market trades at a price",
     body: z.strictObject({
-      symbol: symbolInput,
+      symbol: input.symbol,
       price: input.positiveDecimal,
       direction: Direction.optional().describe(
         "If left out, the side of the last price that `price` is on",
