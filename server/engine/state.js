@@ -3,6 +3,7 @@ import { createHouseAccounts } from "./accounts/house.js";
 import { IdTable } from "./book/id-table.js";
 import { Changes } from "./changes.js";
 import { HOUSEKEEPING } from "./lanes.js";
+import { PagedSet } from "./paged-set.js";
 import { LimitReviews } from "./limits/limits.js";
 
 /** Everything that is live in the exchange. History is only in the database. */
@@ -32,7 +33,7 @@ export class State {
   /** By the id of the spot order that armed them. */
   spotStops = new Map();
 
-  positions = new Map();
+  positions = new PagedSet();
   withdrawals = new Map();
 
   /** In the order of their release. */

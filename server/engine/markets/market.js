@@ -12,6 +12,7 @@ import {
 } from "@tare/rules";
 import { Book } from "../book/book.js";
 import { Line } from "../orders/line.js";
+import { PagedSet } from "../paged-set.js";
 import { MarketRisk } from "../risk/market-risk.js";
 import { hasOpenGap } from "../risk/shortfall.js";
 import { SIDES, Takeovers } from "../risk/takeovers.js";
@@ -50,7 +51,7 @@ export class Market {
   /** The orders whose hold may be for another fee than their owner pays now. */
   misfits = [];
 
-  positions = new Set();
+  positions = new PagedSet();
   liquidations = new PriceWatch();
   marginWarnings = new PriceWatch();
   lossWatch = new PriceWatch();

@@ -111,7 +111,7 @@ export class Position extends Account {
 export function addPosition(state, subaccount, market, record) {
   const position = new Position(subaccount, market, record);
 
-  state.positions.set(position.id, position);
+  state.positions.add(position);
   market.positions.add(position);
   if (!position.isTakenOver) subaccount.setPosition(market, position);
 
@@ -128,7 +128,7 @@ export const openPosition = (state, subaccount, market, side) =>
 export function removePosition(state, position) {
   const { market } = position;
 
-  state.positions.delete(position.id);
+  state.positions.delete(position);
   market.positions.delete(position);
   market.liquidations.delete(position);
   market.marginWarnings.delete(position);

@@ -82,9 +82,11 @@ export function chargeNext(state, market) {
 
   if (market.paysFunding) recordFundings(state, market);
 
-  const position = nextToCharge(market);
-  if (position) bringUpToDate(state, position);
-  else endCharges(state, market);
+  market.uncharged ??= market.positions.values();
+  const { value: position, done } = market.uncharged.next();
+
+  if (done) endCharges(state, market);
+  else if (owesCharges(position)) bringUpToDate(state, position);
 
   return true;
 }
@@ -103,17 +105,6 @@ function recordFundings(state, { symbol, risk }) {
       fundedAt,
     });
   }
-}
-
-// A Set's iterator stays valid while positions come and go, and leaving the loop does not end it.
-function nextToCharge(market) {
-  market.uncharged ??= market.positions.values();
-
-  for (const position of market.uncharged) {
-    if (owesCharges(position)) return position;
-  }
-
-  return null;
 }
 
 /** Funding leaves the clearing account as it was: the fund gets what rounding has left there. */
