@@ -23,6 +23,7 @@ export const ALERT_KINDS = [
   "withdrawal_review",
   "withdrawal_stuck",
   "work_failed",
+  "lot_refused",
 ];
 
 /** The figures that are counted as things happen. Those that are read at each scrape are in gauges.js. */

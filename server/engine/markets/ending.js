@@ -26,7 +26,7 @@ export function sumIndex(state, market) {
 /** Whoever can foresee the average could take back the margin that is to pay for it. */
 export function requireNotSettling(state, { instrument: { delistAt } }) {
   if (delistAt !== null && state.now >= delistAt - AVERAGED_MS)
-    throw new Refusal("market_closing");
+    throw new Refusal("market_closing", { case: "margin" });
 }
 
 /** Runs as time passes, so that no order is taken and no mark counts after the announced moment. */

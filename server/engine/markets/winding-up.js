@@ -1,6 +1,6 @@
 // Empties a delisted market: its orders are cancelled, and its positions settled without a fee.
 
-import { COLLATERAL, max, min, ratioDown, unrealizedPnl } from "@tare/rules";
+import { COLLATERAL, max, min, ratioDown } from "@tare/rules";
 import { dutyOfSteps } from "../lanes.js";
 import { cancelBecause } from "../orders/lifecycle.js";
 import { notifyOfPosition } from "../positions/position.js";
@@ -9,7 +9,7 @@ import { deleverageOverBudget } from "../risk/deleverage.js";
 import { liquidate } from "../risk/liquidation.js";
 import { changeRisk } from "../risk/market-risk.js";
 import { closeOffBook, deliver, sellCoins } from "../risk/off-book.js";
-import { SIDES } from "../risk/takeovers.js";
+import { SIDES, isBankruptAt } from "../risk/takeovers.js";
 import { eachOrder } from "./holders.js";
 
 // Holders are told first, while their orders and positions still show who they are.
@@ -46,8 +46,7 @@ function* liquidateBankrupt(state, market, price) {
   const prices = { markPrice: price, indexPrice: price, indexSources: [] };
 
   for (const position of market.positions) {
-    const equity = position.margin + unrealizedPnl(position, price);
-    if (equity < 0n && !position.isTakenOver)
+    if (isBankruptAt(position, price) && !position.isTakenOver)
       liquidate(state, position, prices);
     yield;
   }

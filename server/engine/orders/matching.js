@@ -20,7 +20,7 @@ import {
   touchOrder,
 } from "./lifecycle.js";
 import { NO_ID } from "./order.js";
-import { refitLoadedHold } from "./refitting.js";
+import { refitHold } from "./refitting.js";
 import { settleTrade } from "./settlement.js";
 
 /** Holds the funds of a new order and, unless others wait before it, gives it its turn. */
@@ -96,7 +96,7 @@ export function meet(state, maker, taker, takerLiquidity = "taker") {
     return null;
   }
 
-  if (market.misfits.length > 0) refitLoadedHold(state, maker);
+  if (market.misfits.length > 0) refitHold(state, maker);
   if (!maker.isOpen) return null;
 
   const takerBreach = catchUp(state, taker);

@@ -20,7 +20,7 @@ export function refitHoldsOf(state, { subaccounts }) {
 }
 
 /** Cancels the order if its owner cannot cover the difference. */
-export function refitLoadedHold(state, order) {
+export function refitHold(state, order) {
   if (!order.isResting) return;
 
   const holds = restingHolds(order);
@@ -46,6 +46,6 @@ export function refitLoadedHold(state, order) {
 export function refitNextHold(state, { misfits }) {
   if (misfits.length === 0) return false;
 
-  refitLoadedHold(state, misfits.pop());
+  refitHold(state, misfits.pop());
   return true;
 }

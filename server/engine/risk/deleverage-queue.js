@@ -1,16 +1,15 @@
 import { deleverageScore, unrealizedPnl } from "@tare/rules";
 import { Heap } from "../heap.js";
-import { bankruptcyPrice } from "./takeovers.js";
+import { bankruptcyPrice, isBankruptAt } from "./takeovers.js";
 
-const RANKED_PER_STEP = 64;
+const RANKED_PER_STEP = 16;
 
 /** The fund's own positions go first, then those that `price` leaves a profit, then those with margin for the loss. */
 function groupOf(position, price) {
-  const pnl = unrealizedPnl(position, price);
-  if (position.margin + pnl < 0n) return 3;
+  if (isBankruptAt(position, price)) return 3;
   if (position.isTakenOver) return 0;
 
-  return pnl < 0n ? 2 : 1;
+  return unrealizedPnl(position, price) < 0n ? 2 : 1;
 }
 
 /** The positions against one of the fund's, in the order of their turn. A reduction leaves a score as it was. */

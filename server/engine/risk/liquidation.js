@@ -11,7 +11,7 @@ import {
 import { breachOf, nextBreached } from "./breaches.js";
 import { payCharges } from "./carry.js";
 import { closeOffBook, deliver } from "./off-book.js";
-import { bankruptcyPrice, unitLoss } from "./takeovers.js";
+import { bankruptcyPrice, isBankruptAt } from "./takeovers.js";
 
 export function liquidateNext(state, market) {
   if (market.risk.breaches.length + market.spared.positions.size === 0)
@@ -57,7 +57,7 @@ export function liquidate(state, position, prices) {
   payCharges(state, position);
 
   const { margin } = position;
-  const afterGap = unitLoss(position, markPrice) > 0n;
+  const afterGap = isBankruptAt(position, markPrice);
   const order = closeOffBook(state, position, "takeover", {
     price: bankruptcyPrice(position),
     size,

@@ -1,4 +1,10 @@
-import { ONE, divideUp, max, priceAfterLosing } from "@tare/rules";
+import {
+  ONE,
+  divideUp,
+  max,
+  priceAfterLosing,
+  unrealizedPnl,
+} from "@tare/rules";
 import { PriceWatch } from "../markets/price-watch.js";
 import { SizesByPrice } from "./sizes-by-price.js";
 
@@ -15,6 +21,10 @@ export function bankruptcyPrice(position) {
 
   return max(least, priceAfterLosing(position, position.margin, tickSize));
 }
+
+/** Exactly, so that a coarse tick makes no gap. */
+export const isBankruptAt = (position, price) =>
+  position.margin + unrealizedPnl(position, price) < 0n;
 
 /** The longs, or the shorts, that the insurance fund has taken over in one market and not yet closed. */
 export class Takeovers {

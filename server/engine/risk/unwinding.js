@@ -23,7 +23,7 @@ import { payCharges } from "./carry.js";
 import { deleverageOverBudget, deleverageOverdue } from "./deleverage.js";
 import { budgetLeft } from "./fund.js";
 import { reserveOf, unitReserveOf } from "./shortfall.js";
-import { unitLoss } from "./takeovers.js";
+import { isBankruptAt, unitLoss } from "./takeovers.js";
 
 /** How far beyond the mark the fund goes when it closes at a loss. */
 const LOSS_REACH_RATE = parseUnits("0.005");
@@ -49,9 +49,7 @@ function unwind(state, takeovers) {
   // Customers' bids do not reach the book meanwhile.
   if (market.hasOpenGap(oldest.side)) takeovers.offeredSince = state.now;
 
-  // Nothing trades until the stops of the last trade have fired.
   const isBookReady =
-    !market.stopsOnLastPrice.isBehind &&
     !market.holdsBack({ side, reduceOnly: true }) &&
     market.takesStops(side, size);
   if (isBookReady && offer(state, takeovers)) return true;
@@ -144,7 +142,7 @@ function mayLoseTo(state, position, maker) {
   return (
     MODES[mode].borrows &&
     isOverdue(state, position) &&
-    unitLoss(position, market.markPrice) > 0n &&
+    isBankruptAt(position, market.markPrice) &&
     willingQuote(position) === null
   );
 }

@@ -129,6 +129,21 @@ test("the part over the budget goes at once though an older position is covered"
   assert.deepEqual(deleveraged(ben), [["10", "114"]]);
 });
 
+test("a mark that passes only the rounded bankruptcy price is no gap", () => {
+  const { venue, ana, ben } = withLongs();
+  venue.send("saveInstrument", { instrument: { symbol, tickSize: "1" } });
+  ben.perp(2).sell("1", { price: "100" });
+  ana.perp(3).buy("1");
+
+  venue.setIndex("66.9");
+
+  assertHas(venue.rows("positions").at(-1), {
+    userId: null,
+    entryPrice: "67",
+    afterGap: false,
+  });
+});
+
 test("no position opens before there is a mark, so two providers cannot both be bankrupt at the first", () => {
   const { venue, dealer, ana } = openVenue({ index: null });
 
