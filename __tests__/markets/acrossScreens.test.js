@@ -63,7 +63,7 @@ test("each screen follows a market's state as it changes", async () => {
   }
   setStatus("delisted");
   await waitFor(() =>
-    expect(screen.queryByLabelText("Favourite SOL/USDT")).toBeNull(),
+    expect(screen.queryByLabelText("Favourite SOL/USDT")).not.toBeOnTheScreen(),
   );
   await type("Search markets", "sol");
   await screen.findByText("Closed");

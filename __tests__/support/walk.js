@@ -1,9 +1,10 @@
 import { act, render, screen, waitFor } from "@testing-library/react-native";
+import i18next from "i18next";
 
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
 import App from "../../src/App";
 import { screens as signedOutScreens } from "../../src/features/auth";
-import { navigationRef, openScreen, ROUTES } from "../../src/routes";
+import { navigationRef, openScreen, ROUTES, TABS } from "../../src/routes";
 import { queryClient } from "../../src/services";
 import { writeStored } from "../../src/services/storage";
 import { press } from "./controls";
@@ -37,13 +38,25 @@ export async function visit(route) {
   await loaded();
 }
 
+/** On Android, the bottom bar's buttons have this role too. */
+const otherTabs = () =>
+  screen
+    .queryAllByRole("tab", { selected: false })
+    .filter(
+      ({ props }) =>
+        !TABS.some(
+          ({ name }) =>
+            props.accessibilityLargeContentTitle === i18next.t(`tabs.${name}`),
+        ),
+    );
+
 /** Calls `look(route)` on every screen of a signed-in user, and on each of its tabs. */
 export async function walkScreens(look) {
   for (const route of SIGNED_IN_ROUTES) {
     await visit(route);
     look(route);
 
-    for (const tab of screen.queryAllByRole("tab", { selected: false })) {
+    for (const tab of otherTabs()) {
       await press(tab);
       await loaded();
       look(route);

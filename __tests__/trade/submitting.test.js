@@ -29,7 +29,7 @@ const QUANTITY = "Quantity (SOL)";
 const server = withFakeServer();
 
 const sheetClosed = () =>
-  waitFor(() => expect(screen.queryAllByText("Review order")).toHaveLength(0));
+  waitFor(() => expect(screen.queryAllByText("Review order").length).toBe(0));
 
 test("a refusal shows the server's reason in the form and keeps what was typed", async () => {
   const reason = "The lending pool cannot cover this order.";

@@ -11,7 +11,9 @@ import { findBestLanguageTag } from "react-native-localize";
 import { formatDateTime } from "../helpers/formatTime";
 
 const read = require.context(".", true, /\.json$/);
-const resources = toResources(read.keys().map((path) => [path, read(path)]));
+const resources = toResources(
+  Array.from(read.keys(), (path) => [path, read(path)]),
+);
 
 /** The first of the phone's languages that has a folder here. */
 export const phoneLanguage = () =>
