@@ -35,13 +35,13 @@ const Savings = z
   })
   .meta({ id: "Savings" });
 
-/** Each with its place in its day. One that was free would have cost what its network costs today. */
+/** Those that left the exchange, each with its place in its day. A free one would have cost today's network fee. */
 async function loadWithdrawals(context, userId, firstDay) {
   const withdrawals = await context.db.rows(
     `SELECT asset, CASE WHEN free THEN withdrawal_fee ELSE fee END AS fee,
        row_number() OVER (PARTITION BY (created_at AT TIME ZONE 'UTC')::date ORDER BY id) AS place
      FROM withdrawals JOIN asset_networks USING (asset, network)
-     WHERE user_id = $1 AND created_at >= $2 AND status <> 'failed'`,
+     WHERE user_id = $1 AND created_at >= $2 AND status <> 'failed' AND NOT internal`,
     [userId, new Date(firstDay)],
   );
 

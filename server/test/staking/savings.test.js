@@ -1,7 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setIndex } from "../support/trading.js";
-import { createHolder, createWithdrawer, withdraw } from "../wallet/support.js";
+import {
+  createHolder,
+  createWithdrawer,
+  depositAddress,
+  withdraw,
+} from "../wallet/support.js";
 import { openStakingExchange, trade } from "./support.js";
 
 test("savings set the user's own last 30 days against each tier", async () => {
@@ -12,6 +17,10 @@ test("savings set the user's own last 30 days against each tier", async () => {
 
   await trade(ben, ana, "100", "100");
   await trade(ana, ben, "100", "100", { mode: "perp", leverage: 2 });
+
+  // A payment inside the exchange uses no free withdrawal.
+  const { address } = await depositAddress(ben, "USDT");
+  await withdraw(ana, "10", { address });
   await withdraw(ana, "10");
   await withdraw(ana, "10", { network: "ethereum" });
 

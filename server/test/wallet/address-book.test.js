@@ -52,6 +52,10 @@ test("an address is saved once in its canonical form, mailed, renamed and remove
 
   await ana.patch(`/address-book/${saved.id}`, { name: " Safe  box " });
   assert.deepEqual(await listed(ana, "/address-book", "name"), [["Safe box"]]);
+  assert.match(
+    (await exchange.mailTo(ana.email))[0].text,
+    /now called “Safe box”/,
+  );
   await ana.delete(`/address-book/${saved.id}`);
   assert.deepEqual(await listed(ana, "/address-book", "name"), []);
 });

@@ -79,15 +79,18 @@ async function saveAddress(context, call) {
   });
 }
 
-async function changeOwn(tx, { caller, params }, statement, ...values) {
-  const saved = await tx.row(
-    `${statement} WHERE id = $1 AND user_id = $2 RETURNING *`,
-    [params.id, caller.userId, ...values],
-  );
-  if (!saved) throw notFound("saved address");
+/** A new name is reported too: with only a session, a thief could pass one saved address off as another. */
+const changeOwn = (context, call, kind, statement, ...values) =>
+  changeAccount(call, async (tx, actor) => {
+    const saved = await tx.row(
+      `${statement} WHERE id = $1 AND user_id = $2 RETURNING *`,
+      [call.params.id, call.caller.userId, ...values],
+    );
+    if (!saved) throw notFound("saved address");
 
-  return saved;
-}
+    await reportChange(context, tx, actor, kind, factsOf(saved));
+    return saved;
+  });
 
 const CHANGE = { access: "session", keepsAnswer: true, response: SavedAddress };
 
@@ -126,13 +129,12 @@ export const addressBookRoutes = (context) => [
     params: idParams,
     body: Naming,
     handler: (call) =>
-      changeAccount(call, (tx) =>
-        changeOwn(
-          tx,
-          call,
-          "UPDATE saved_addresses SET name = $3",
-          call.body.name,
-        ),
+      changeOwn(
+        context,
+        call,
+        "address_renamed",
+        "UPDATE saved_addresses SET name = $3",
+        call.body.name,
       ),
   },
   {
@@ -142,20 +144,11 @@ export const addressBookRoutes = (context) => [
     summary: "Remove a saved address",
     params: idParams,
     handler: (call) =>
-      changeAccount(call, async (tx, actor) => {
-        const removed = await changeOwn(
-          tx,
-          call,
-          "DELETE FROM saved_addresses",
-        );
-        await reportChange(
-          context,
-          tx,
-          actor,
-          "address_removed",
-          factsOf(removed),
-        );
-        return removed;
-      }),
+      changeOwn(
+        context,
+        call,
+        "address_removed",
+        "DELETE FROM saved_addresses",
+      ),
   },
 ];
