@@ -9,10 +9,12 @@ import { alertsFeature } from "./features/alerts/index.js";
 import { authFeature } from "./features/auth/index.js";
 import { inboxFeature } from "./features/inbox/index.js";
 import { marketsFeature } from "./features/markets/index.js";
+import { performanceFeature } from "./features/performance/index.js";
 import { positionsFeature } from "./features/positions/index.js";
 import { serviceFeature } from "./features/service/index.js";
 import { tradeFeature } from "./features/trade/index.js";
 import { stakingFeature } from "./features/staking/index.js";
+import { statementsFeature } from "./features/statements/index.js";
 import { walletFeature } from "./features/wallet/index.js";
 import { createCustody } from "./outside/custody.js";
 import { createRateLimits } from "./http/rate-limits.js";
@@ -52,6 +54,8 @@ const FEATURES = [
   authFeature,
   accountFeature,
   walletFeature,
+  statementsFeature,
+  performanceFeature,
   stakingFeature,
   serviceFeature,
   inboxFeature,

@@ -69,9 +69,8 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
           idempotencyKey,
           () => answerTo({ ...call, user }) ?? {},
         );
-      response.json(
-        rewrite((await faults.faultOf(route)(answer, request)) ?? {}),
-      );
+      const sent = await faults.faultOf(route)(answer, request);
+      response.send(rewrite(sent ?? {}));
     });
   }
 

@@ -23,6 +23,6 @@ test("the exported trades hold each fill with its price and fee", async (t) => {
   assert.equal(fills.length, 1);
   assert.match(
     fills[0],
-    /,Main,PERP_SOL_USDT,perp,buy,taker,100,1,0\.05,USDT,0,0,\d+,\d+$/,
+    /,Main,PERP_SOL_USDT,perp,buy,taker,100,1,0\.05,USDT,0,0,\d+,\d+,user,USDT$/,
   );
 });

@@ -14,6 +14,7 @@ const SESSION_SETTINGS = `
   SET IntervalStyle = postgres;
   SET TimeZone = UTC;
   SET standard_conforming_strings = on;
+  SET jit = off;
   SET default_transaction_isolation = 'read committed';
   SET idle_in_transaction_session_timeout = ${SILENCE_LIMIT_MS};
   SELECT set_config('synchronous_commit', 'on', false) WHERE current_setting('synchronous_commit') = 'off'`;

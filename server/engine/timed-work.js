@@ -2,7 +2,8 @@ import { HOUR_MS, periodStart } from "@tare/rules";
 import { inEachLane } from "./lanes.js";
 import { endIfDue } from "./markets/ending.js";
 import { endLaddersWhere } from "./orders/quotes.js";
-import { fixCharges } from "./risk/charging.js";
+import { firstUnchargedHour, fixCharges } from "./risk/charging.js";
+import { closeDays } from "./valuation.js";
 
 /** Notes what has fallen due, before the command that brought the time. The scheduler carries it out. */
 export function noteWhatIsDue(state) {
@@ -11,6 +12,9 @@ export function noteWhatIsDue(state) {
 
   if (now >= state.nextQuoteExpiryAt)
     endLaddersWhere(state, (ladder) => ladder.expiresAt <= now);
-  if (periodStart(now, HOUR_MS) > notedTo) fixCharges(state);
+  if (periodStart(now, HOUR_MS) > notedTo) {
+    closeDays(state, firstUnchargedHour(state) - HOUR_MS);
+    fixCharges(state);
+  }
   inEachLane(state.closingMarkets, (market) => endIfDue(state, market));
 }

@@ -6,6 +6,7 @@ import * as notices from "./areas/notices.js";
 import * as orders from "./areas/orders.js";
 import * as positions from "./areas/positions.js";
 import * as staking from "./areas/staking.js";
+import * as valuation from "./areas/valuation.js";
 import * as wallet from "./areas/wallet.js";
 
 const AREAS = [
@@ -18,6 +19,7 @@ const AREAS = [
   liquidations,
   wallet,
   staking,
+  valuation,
 ];
 
 /** Every table that a batch writes, by name: all that the areas export. */

@@ -2,6 +2,7 @@ import { attempt } from "@tare/rules";
 import { LaneFault } from "../engine/index.js";
 import { candlesOfFills } from "../market-data/candles.js";
 import { createMarketFeed } from "../market-data/feed.js";
+import { createFirstPrices } from "../market-data/first-prices.js";
 import { dayStartsAt } from "../market-data/rolling-day.js";
 import { createFillNotices } from "../outbox/fill-notices.js";
 import { selectRecords, TABLES } from "../records/index.js";
@@ -62,6 +63,7 @@ export async function loadEpoch(lease, clock, announce, faults) {
 
   const feed = createMarketFeed(emit);
   const addFillNotices = createFillNotices();
+  const pickFirstPrices = createFirstPrices();
 
   /** A market may be listed with imported candles. */
   async function addToFeed(instruments) {
@@ -78,10 +80,14 @@ export async function loadEpoch(lease, clock, announce, faults) {
     const { nextId, records, levels, prices } = engine.takeChanges();
     const { settings, instruments, fills } = records;
     const candles = candlesOfFills(fills);
+    const firstPrices = pickFirstPrices(prices, engine.state.now);
     addFillNotices(records);
 
     if (instruments.length > 0) await addToFeed(instruments);
-    await lease.write({ candles, idempotencyKeys, ...records }, nextId);
+    await lease.write(
+      { candles, firstPrices, idempotencyKeys, ...records },
+      nextId,
+    );
 
     return { records, settings, instruments, prices, levels, candles };
   }

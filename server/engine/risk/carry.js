@@ -25,10 +25,11 @@ export function payCharges(state, position) {
   if (!owesCharges(position)) return;
 
   const { charges } = position.market.risk;
-  const pay = MODES[position.mode].paysFunding ? payFunding : payInterest;
+  const payCharge = MODES[position.mode].paysFunding ? payFunding : payInterest;
 
   for (const charge of charges) {
-    if (charge.lastHour > carriedTo(position)) pay(state, position, charge);
+    if (charge.lastHour > carriedTo(position))
+      payCharge(state, position, charge);
   }
   position.carriedTo = charges.at(-1).lastHour;
   positionChanged(state, position);
@@ -40,7 +41,7 @@ function payFunding(state, position, { markPrice, rate }) {
 
   position.fundingPaid += payment;
   position.margin -= payment;
-  payIn(state, position, state.house.clearing, -payment, "funding");
+  pay(state, position, state.house.clearing, payment, "funding");
 
   risk.fundingInClearing += payment;
   state.changes.touch(risk);
@@ -57,7 +58,22 @@ function payInterest(state, position, charge) {
 
   const interest = marginBefore - position.margin;
   position.interestPaid += interest;
-  payIn(state, position, state.house.lending, -interest, "interest");
+  pay(state, position, state.house.lending, interest, "interest");
+}
+
+function pay(state, position, payee, amount, cause) {
+  payIn(state, position, payee, -amount, cause);
+  if (amount === 0n || position.isTakenOver) return;
+
+  state.changes.records.positionCharges.push({
+    id: state.changes.records.ledger.at(-1).id,
+    subaccountId: position.subaccount.id,
+    positionId: position.id,
+    createdAt: state.now,
+    symbol: position.market.symbol,
+    cause,
+    amount: -amount,
+  });
 }
 
 /** A long borrows its interest. A short can pay only from the USDT that it holds. */

@@ -2,7 +2,7 @@
 // command proves that the row is still as it was read.
 
 import { notFound } from "@tare/rules";
-import { move } from "../accounts/ledger.js";
+import { moveAtPrice } from "../valuation.js";
 import { payableAccount } from "./transfers.js";
 
 /**
@@ -68,5 +68,12 @@ function notifyOfArrival(state, deposit) {
 }
 
 function credit(state, { id, asset, amount }, from, to) {
-  move(state, { from, to, asset, amount, cause: "deposit", referenceId: id });
+  moveAtPrice(state, {
+    from,
+    to,
+    asset,
+    amount,
+    cause: "deposit",
+    referenceId: id,
+  });
 }

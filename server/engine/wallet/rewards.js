@@ -1,4 +1,4 @@
-import { move } from "../accounts/ledger.js";
+import { moveAtPrice } from "../valuation.js";
 
 const LEDGER_CAUSES = {
   staking: "staking_reward",
@@ -27,7 +27,7 @@ export function payRewards(state, { rewards }) {
     } else if (amount > from.balanceOf(asset).available) {
       waiting.push(id);
     } else {
-      move(state, {
+      moveAtPrice(state, {
         from,
         to,
         asset,

@@ -5,9 +5,10 @@ import {
   UNSTAKE_COOLDOWN_MS,
   tierFor,
 } from "@tare/rules";
-import { move, requirePositive, requireSpendable } from "../accounts/ledger.js";
+import { requirePositive, requireSpendable } from "../accounts/ledger.js";
 import { findSubaccount, findTrader, requireNotFrozen } from "../lookup.js";
 import { refitHoldsOf } from "../orders/refitting.js";
+import { moveAtPrice } from "../valuation.js";
 
 export function stake(state, command) {
   const { amount, subaccountId } = command;
@@ -21,7 +22,7 @@ export function stake(state, command) {
     amount,
     availableAt: null,
   });
-  move(state, {
+  moveAtPrice(state, {
     from,
     to: trader.stakeAccount,
     asset: TOKEN,
@@ -69,7 +70,7 @@ export function releaseNextUnstake(state) {
 
   const { id, userId, amount } = unstaked;
   const trader = findTrader(state, userId);
-  move(state, {
+  moveAtPrice(state, {
     from: trader.stakeAccount,
     to: trader.main,
     asset: TOKEN,

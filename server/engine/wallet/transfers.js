@@ -1,7 +1,8 @@
 import { notFound, Refusal } from "@tare/rules";
 import { OPERATOR_ACCOUNTS } from "../accounts/house.js";
-import { move, requireSpendable } from "../accounts/ledger.js";
+import { requireSpendable } from "../accounts/ledger.js";
 import { findSubaccount, requireNotFrozen } from "../lookup.js";
+import { moveAtPrice } from "../valuation.js";
 
 export function transfer(state, command) {
   const { userId, fromSubaccountId, toSubaccountId, asset, amount } = command;
@@ -47,7 +48,7 @@ function moveBetween(state, from, to, { asset, amount }, cause) {
   requireSpendable(from, asset, amount);
 
   const referenceId = state.newId();
-  move(state, { from, to, asset, amount, cause, referenceId });
+  moveAtPrice(state, { from, to, asset, amount, cause, referenceId });
 
   return referenceId;
 }

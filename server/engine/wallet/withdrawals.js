@@ -1,6 +1,7 @@
 import { INTERNAL_HASH_PREFIX, Refusal } from "@tare/rules";
-import { lock, move } from "../accounts/ledger.js";
+import { lock } from "../accounts/ledger.js";
 import { findTrader, requireNotFrozen } from "../lookup.js";
+import { moveAtPrice } from "../valuation.js";
 import { recipientOf, recordDeposit } from "./deposits.js";
 import {
   checkWithdrawal,
@@ -134,7 +135,7 @@ function finish(state, withdrawal, ending) {
   lock(state, from.balanceOf(asset), -(amount + fee));
 
   if (status === "completed") {
-    move(state, {
+    moveAtPrice(state, {
       from,
       to: state.house.custody,
       asset,
@@ -142,7 +143,7 @@ function finish(state, withdrawal, ending) {
       cause: "withdrawal",
       referenceId,
     });
-    move(state, {
+    moveAtPrice(state, {
       from,
       to: state.house.fees,
       asset,

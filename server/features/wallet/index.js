@@ -11,9 +11,7 @@ import { ACCOUNT_PARTS } from "./channel.js";
 import { custodyJobs } from "./custody/jobs.js";
 import { webhookRoutes } from "./custody/webhook.js";
 import { depositRoutes } from "./deposits.js";
-import { exportRoutes } from "./exports.js";
 import { portfolioRoutes } from "./portfolio.js";
-import { statementRoutes } from "./statement.js";
 import { subaccountRoutes } from "./subaccounts.js";
 import { transferRoutes } from "./transfers.js";
 import { withdrawalRoutes } from "./withdrawals.js";
@@ -28,8 +26,6 @@ const ROUTES = [
   withdrawalRoutes,
   addressBookRoutes,
   allowlistRoutes,
-  statementRoutes,
-  exportRoutes,
   webhookRoutes,
   assetAdminRoutes,
   houseRoutes,

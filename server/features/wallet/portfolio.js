@@ -9,6 +9,7 @@ import {
   usdPrice,
 } from "@tare/rules";
 import { z } from "zod";
+import { groupBy } from "../../group-by.js";
 import { output } from "../../http/index.js";
 import { findLiveSubaccounts } from "../../users/index.js";
 
@@ -77,7 +78,7 @@ function pnlOf(context, { symbol, side, size, cost }) {
     : 0n;
 }
 
-/** All that a user owns, as `{ kind, subaccountId, asset, amount, valueUsd }`. */
+/** All that a user owns, as `{ kind, subaccountId, asset, amount, priceUsd }`. */
 async function loadHoldings(context, userId) {
   const rows = await context.db.rows(HOLDINGS, [userId, COLLATERAL, TOKEN]);
   // A position is isolated: it loses its margin at most.
@@ -89,22 +90,30 @@ async function loadHoldings(context, userId) {
       amount: max(pnlOf(context, row.position), -row.amount),
     }));
 
-  return [...rows, ...gains].map((holding) => {
-    const priceUsd = usdPrice(holding.asset, context.markets.prices);
-    return {
-      ...holding,
-      priceUsd,
-      valueUsd: multiplyDown(holding.amount, priceUsd ?? 0n),
-    };
-  });
+  return [...rows, ...gains].map((holding) => ({
+    ...holding,
+    priceUsd: usdPrice(holding.asset, context.markets.prices),
+  }));
 }
 
 const ofKind = (holdings, ...kinds) =>
   holdings.filter(({ kind }) => kinds.includes(kind));
 const amountOf = (holdings) =>
   holdings.reduce((sum, { amount }) => sum + amount, 0n);
-const valueOf = (holdings) =>
-  holdings.reduce((sum, { valueUsd }) => sum + valueUsd, 0n);
+
+/** Rounded once for each asset of each account, so that placing an order does not change the total. */
+function valueOf(holdings) {
+  const piles = groupBy(
+    holdings,
+    ({ subaccountId, asset }) => `${subaccountId} ${asset}`,
+  );
+
+  return [...piles.values()].reduce(
+    (sum, pile) => sum + multiplyDown(amountOf(pile), pile[0].priceUsd ?? 0n),
+    0n,
+  );
+}
+
 const valueIfPriced = (holdings) =>
   holdings.every(({ priceUsd }) => priceUsd) ? valueOf(holdings) : null;
 

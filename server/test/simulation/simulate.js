@@ -33,9 +33,7 @@ export function simulate({ seed, seedStep = 1, steps, reloadEvery = 1 }) {
     const run = new Run(runSeed, { counts, reloadEvery });
 
     try {
-      setUp(run);
-      play(run);
-      windDown(run);
+      playThrough(run);
     } catch (cause) {
       const command = inspect(run.lastCommand, { depth: 3 });
       throw new Error(
@@ -46,6 +44,12 @@ export function simulate({ seed, seedStep = 1, steps, reloadEvery = 1 }) {
   }
 
   return counts;
+}
+
+export function playThrough(run) {
+  setUp(run);
+  play(run);
+  windDown(run);
 }
 
 function setUp(run) {

@@ -9,6 +9,7 @@ import { audit } from "../../audit/index.js";
 import { migrate } from "../../database/migrate.js";
 import { openDatabase } from "../../database/pool.js";
 import { createLog } from "../../log.js";
+import { assertResultsAddUp } from "../results/support.js";
 import { createTestDatabase, PASSWORD, waitFor } from "../support/index.js";
 import {
   assertHas,
@@ -82,6 +83,13 @@ async function assertSameAnswers(client, answers) {
       for (const { items } of [earlier, answer])
         items.sort((a, b) => a.symbol.localeCompare(b.symbol));
     }
+
+    // A statement now also shows what margins gained and lost, and files a trade under the user's own order.
+    if (path.startsWith("/ledger")) {
+      answer.items = answer.items.filter(({ amount }) => amount !== "0");
+      for (const entry of [...earlier.items, ...answer.items])
+        if (entry.cause === "trade") delete entry.referenceId;
+    }
     assert.deepEqual([path, inShapeOf(earlier, answer)], [path, earlier]);
   }
 }
@@ -147,6 +155,32 @@ for (const format of FORMATS) {
       await assertSameAnswers(exchange.operator, facts.answers);
       for (const user of Object.values(cast))
         await assertSameAnswers(user, user.answers);
+    });
+
+    await t.test("has whole tax files and statements", async () => {
+      for (const user of [staker, dealer]) await assertResultsAddUp(user);
+
+      const { taxRows, entries } = await assertResultsAddUp(trader);
+      const losses = taxRows
+        .filter(({ Description }) => Description.startsWith("liquidation"))
+        .map((row) => row["Sent Amount"]);
+      const causes = entries.filter(({ pnl }) => pnl).map(({ cause }) => cause);
+
+      assert.deepEqual(losses.sort(), ["60.00", "80.00"]);
+      assert.deepEqual(
+        new Set(causes),
+        new Set(["funding", "interest", "liquidation", "realized_pnl"]),
+      );
+    });
+
+    await t.test("values no day from before prices were kept", async () => {
+      const { items, unknownBefore } = await dealer.get("/portfolio/history");
+
+      assert.equal(unknownBefore, "2027-01-09");
+      assert.deepEqual(
+        items.map(({ date, netDepositsUsd }) => [date, netDepositsUsd]),
+        [["2027-01-09", "0"]],
+      );
     });
 
     await t.test("does not apply a repeated write again", async () => {
@@ -262,6 +296,7 @@ for (const format of FORMATS) {
       await exchange.restart();
 
       assert.deepEqual((await audit(exchange.db)).problems, []);
+      for (const user of Object.values(cast)) await assertResultsAddUp(user);
     });
   });
 }

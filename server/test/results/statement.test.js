@@ -1,7 +1,21 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { listSolMarkets, place } from "../support/trading.js";
-import { createHolder, deposit, openExchange, times } from "./support.js";
+import {
+  listSolMarkets,
+  PERP,
+  place,
+  setIndex,
+  SPOT,
+} from "../support/trading.js";
+import {
+  createHolder,
+  deposit,
+  fundHouse,
+  listed,
+  openExchange,
+  times,
+} from "../wallet/support.js";
+import { assertResultsAddUp, readCsv } from "./support.js";
 
 const exchange = await openExchange();
 
@@ -60,11 +74,12 @@ test("an export longer than its queries has every entry once", async () => {
   const [, ...lines] = linesOf(await ana.get("/ledger/export"));
 
   assert.deepEqual([lines.length, new Set(lines).size], [2201, 2201]);
+  await assertResultsAddUp(ana);
 });
 
 test("an export of days before all entries reads a few rows, not the history", async (t) => {
   const ana = await createUserWithTransfers(1100);
-  const { mock } = t.mock.method(exchange.db, "rows");
+  const { mock } = t.mock.method(exchange.db.pool, "query");
 
   assert.equal(
     linesOf(await ana.get("/ledger/export?to=2020-01-01")).length,
@@ -72,12 +87,11 @@ test("an export of days before all entries reads a few rows, not the history", a
   );
 
   const reads = mock.calls.filter((call) =>
-    call.arguments[0].includes("FROM ledger"),
+    call.arguments[0].text?.includes("FROM ledger"),
   );
-  const { length } = (
-    await Promise.all(reads.map(({ result }) => result))
-  ).flat();
-  assert.ok(length > 0 && length < 20, `${length} rows were read`);
+  const results = await Promise.all(reads.map(({ result }) => result));
+  const count = results.reduce((sum, { rowCount }) => sum + rowCount, 0);
+  assert.ok(count > 0 && count < 20, `${count} rows were read`);
 });
 
 test("fills are exported with their fees", async () => {
@@ -89,6 +103,33 @@ test("fills are exported with their fees", async () => {
   assert.deepEqual(cellsOf(await ana.get("/fills/export"), 10), [
     "time,subaccount,symbol,mode,side,liquidity,price,qty,fee,feeAsset",
     "2027-01-06T12:00:00.000Z,Main,SPOT_SOL_USDT,spot,buy,taker,100,1,0.05,USDT",
+  ]);
+});
+
+test("a trade's two legs and its fee have one reference, which is the user's own order", async () => {
+  const ana = await createHolder(exchange, { USDT: "200" });
+  const ben = await createHolder(exchange, { SOL: "1" });
+  const sale = await place(ben, "sell", "1", "100");
+  const purchase = await place(ana, "buy", "1", "100");
+  const tradeOf = (user) =>
+    listed(
+      user,
+      "/ledger?limit=3",
+      "amount",
+      "balance",
+      "referenceId",
+      "symbol",
+    );
+
+  assert.deepEqual(await tradeOf(ana), [
+    ["-0.05", "99.95", purchase.id, SPOT],
+    ["-100", "100", purchase.id, SPOT],
+    ["1", "1", purchase.id, SPOT],
+  ]);
+  assert.deepEqual(await tradeOf(ben), [
+    ["-0.03", "99.97", sale.id, SPOT],
+    ["100", "100", sale.id, SPOT],
+    ["-1", "0", sale.id, SPOT],
   ]);
 });
 
@@ -105,9 +146,13 @@ test("an export between two days includes both, whole", async () => {
     await deposit(exchange, ana, { USDT: "1" });
   }
 
+  const file = await ana.get("/ledger/export?from=2027-01-07&to=2027-01-08");
   assert.deepEqual(
-    cellsOf(await ana.get("/ledger/export?from=2027-01-07&to=2027-01-08"), 1),
-    ["time", moments[2], moments[1]],
+    readCsv(file).map(({ time, balance }) => [time, balance]),
+    [
+      [moments[2], "3"],
+      [moments[1], "2"],
+    ],
   );
   assert.deepEqual(
     cellsOf(await ana.get("/ledger/export?from=2028-01-01"), 1),
@@ -118,4 +163,34 @@ test("an export between two days includes both, whole", async () => {
       .field,
     "to",
   );
+});
+
+test("funding, interest and a liquidation have entries that leave the balance as it was", async () => {
+  const { engine } = exchange.context;
+  await fundHouse(exchange, "lending", { USDT: "1000" });
+  await setIndex(exchange, { SOL: "100" });
+  const ana = await createHolder(exchange, { USDT: "1000" });
+  const ben = await createHolder(exchange, { USDT: "2000", SOL: "10" });
+  await place(ben, "sell", "10", "100");
+  await place(ana, "buy", "10", "100", { mode: "margin", leverage: 2 });
+  await place(ben, "sell", "10", "100", { mode: "perp" });
+  await place(ana, "buy", "10", "100", { mode: "perp", leverage: 20 });
+  await engine.submit({ type: "tick" });
+
+  exchange.clock.moveTo("2027-01-09T08:00:00Z");
+  for (const price of ["100", "95.4"]) {
+    await setIndex(exchange, { SOL: price });
+    await engine.submit({ type: "finishWork" });
+  }
+
+  const fields = ["cause", "symbol", "amount", "pnl", "balance"];
+  assert.deepEqual((await listed(ana, "/ledger?limit=3", ...fields)).sort(), [
+    ["funding", PERP, "0", "-0.1", "449"],
+    ["interest", SPOT, "0", "-0.04000146", "449"],
+    ["liquidation", PERP, "0", "-49.9", "449"],
+  ]);
+
+  const [fill] = readCsv(await ana.get("/fills/export"));
+  assert.deepEqual([fill.origin, fill.rebateAsset], ["liquidation", "USDT"]);
+  await assertResultsAddUp(ana);
 });
