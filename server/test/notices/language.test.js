@@ -27,7 +27,7 @@ const VERBATIM = {
     networkName newEmail oldEmail otherAsset otherName quote reported scope status supportEmail symbol text txHash url`,
   [DAY]: "date",
   // Whole numbers below a thousand, or that are written without separators.
-  7: "age bound chainId codesLeft count decimals digits hours limit max maxLength maxTag megabytes min minutes most",
+  7: "age bound chainId codesLeft count decimals digits hours limit max maxLength maxLeverage maxTag megabytes min minutes most",
 };
 
 /** The params from which a notice's texts get these. */
