@@ -113,10 +113,8 @@ function checkQueue({ order: maker, market }, earlier, edited) {
   }
 }
 
-/** A stop takes its place when it fires. */
-const ageOf = ({ type, id, priority }) => (type === "limit" ? id : priority);
-
+/** A stop takes its place when it fires, ahead of the orders that are then in line. */
 const cameFirst = (a, b, edited) =>
-  edited.has(a.id) || edited.has(b.id)
-    ? a.priority < b.priority
-    : ageOf(a) < ageOf(b);
+  [a, b].every(({ id, type }) => type === "limit" && !edited.has(id))
+    ? a.id < b.id
+    : a.priority < b.priority;

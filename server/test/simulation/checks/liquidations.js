@@ -66,7 +66,7 @@ export function liquidationsCheck({ markets, tables }, counts) {
       if (command.userId === position.userId) counts.commandsWhileDue += 1;
       if (
         !tables.positions.has(position.id) ||
-        !markets.get(position.symbol).trades
+        markets.get(position.symbol).instrument.status === "halted"
       )
         due.delete(position.id);
     }
