@@ -40,7 +40,7 @@ export async function findReferrerId(db, referralCode) {
 /** Safe to repeat. Gives the new user's login, or nothing if the address belongs to another account. */
 export async function insertUser(
   { db, clock },
-  { email, passwordHash, country, referredBy, acceptedTerms, language },
+  { email, passwordHash, country, referredBy, acceptedTerms, language = "en" },
 ) {
   await db.query(
     `INSERT INTO users (id, email, password_hash, country, referred_by, referral_code, created_at, accepted_terms, language)
