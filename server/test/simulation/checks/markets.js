@@ -21,7 +21,7 @@ export function markCheck({ markets }) {
   /** By market: the largest index so far, and the spans of time in which its spread may have been sampled as narrow. */
   const histories = new Map();
 
-  return ({ command, nowMs }) => {
+  return ({ command, levels, nowMs }) => {
     if (command.type !== "publishIndex" && command.type !== "tick") return;
 
     for (const market of markets.values()) {
@@ -35,7 +35,12 @@ export function markCheck({ markets }) {
         market.levels.buy[0]?.price,
         market.levels.sell[0]?.price,
       ].map(Number);
-      if (ask - bid <= 0.011 * history.highest && nowMs > history.sampledAt)
+
+      // The new mark may have ended the quotes that were sampled.
+      const wasNarrow =
+        ask - bid <= 0.011 * history.highest ||
+        levels.some(({ symbol }) => symbol === market.symbol);
+      if (wasNarrow && nowMs > history.sampledAt)
         history.spans.push({
           lengthMs: nowMs - history.sampledAt,
           endMs: nowMs,
@@ -149,10 +154,12 @@ export function delistingCheck({ markets }, counts) {
         fill,
       );
     }
-    if (!isIdle) return;
 
     for (const [symbol, users] of untold) {
-      const { orders, positions, levels } = markets.get(symbol);
+      const { instrument, orders, positions, levels } = markets.get(symbol);
+      if (!isIdle && instrument.status === "delisted") continue;
+
+      untold.delete(symbol);
       const left =
         orders.size + positions.size + levels.buy.length + levels.sell.length;
 
@@ -162,6 +169,5 @@ export function delistingCheck({ markets }, counts) {
         { users, orders, positions, levels },
       );
     }
-    untold.clear();
   };
 }
