@@ -14,6 +14,7 @@ jest.mock("../src/hooks/useExchange", () => ({ useExchange: () => ({}) }));
 jest.mock("../src/features/account", () => ({
   screens: [mockScreen("Account")],
 }));
+jest.mock("../src/features/alerts", () => ({ screens: [] }));
 jest.mock("../src/features/auth", () => ({
   screens: [mockScreen("SignIn")],
   signedInScreens: [],

@@ -4,6 +4,9 @@ import { listed, ofMe, signsIn, withCode } from "./steps";
 const NAMING = { read: listed("/subaccounts", "name") };
 const KEYS = { user: { twoFactor: true }, read: listed("/api-keys", "name") };
 
+const ALERT = { symbol: "SPOT_SOL_USDT", price: "110" };
+const ALERTS = { read: listed("/alerts", "price") };
+
 const addHedge = (user) => user.post("/subaccounts", { name: "Hedge" });
 
 const keyOf = (user) =>
@@ -39,6 +42,12 @@ export const ACCOUNT_WRITES = {
   deleteApiKey: {
     ...KEYS,
     given: async (user) => user.post("/api-keys", await keyOf(user)()),
+    after: [],
+  },
+  setAlert: { ...ALERTS, given: () => ALERT, after: ["110"] },
+  deleteAlert: {
+    ...ALERTS,
+    given: (user) => user.post("/alerts", ALERT),
     after: [],
   },
   signOutSession: {

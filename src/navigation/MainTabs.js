@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { screens as accountScreens } from "../features/account";
+import { screens as alertsScreens } from "../features/alerts";
 import { signedInScreens as authScreens } from "../features/auth";
 import { screens as inboxScreens } from "../features/inbox";
 import { screens as marketDetailScreens } from "../features/marketDetail";
@@ -22,6 +23,7 @@ const BAR_HEIGHT = 54;
 
 const SCREENS = [
   ...accountScreens,
+  ...alertsScreens,
   ...authScreens,
   ...inboxScreens,
   ...marketDetailScreens,

@@ -35,6 +35,7 @@ export const ROUTES = {
   STAKING: "Staking",
 
   INBOX: "Inbox",
+  PRICE_ALERTS: "PriceAlerts",
 
   ACCOUNT: "Account",
   IDENTITY: "Identity",

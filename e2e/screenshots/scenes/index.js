@@ -1,4 +1,5 @@
 import { accountScenes } from "./account.js";
+import { alertScenes } from "./alerts.js";
 import { authScenes } from "./auth.js";
 import { extremeScenes } from "./extremes.js";
 import { inboxScenes } from "./inbox.js";
@@ -15,6 +16,7 @@ import { walletScenes } from "./wallet.js";
 export const SCENES = {
   ...authScenes,
   ...tradingScenes,
+  ...alertScenes,
   ...positionScenes,
   ...walletScenes,
   ...accountScenes,

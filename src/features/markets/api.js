@@ -14,6 +14,11 @@ export async function readCandles(symbol, range) {
   return items;
 }
 
+export async function readDayOfCandles(symbol) {
+  const query = { interval: "1h", limit: 24 };
+  return (await api.get(`/candles/${symbol}`, query)).items;
+}
+
 export async function readHasDeposited() {
   const { items } = await api.get("/deposits");
   return items.some(({ status }) => status === "completed");

@@ -1,9 +1,10 @@
-import { SECOND_MS } from "@tare/rules";
+import { MINUTE_MS, SECOND_MS } from "@tare/rules";
 
 import { useRead } from "../../hooks";
 import { queryKeys } from "../../services";
 import {
   readCandles,
+  readDayOfCandles,
   readFavourites,
   readHasDeposited,
   readHasTraded,
@@ -22,6 +23,13 @@ export const useCandles = (symbol, range) =>
 /** The starred symbols. */
 export const useFavourites = (options) =>
   useRead(queryKeys.favourites(), readFavourites, options);
+
+export const useDayOfCandles = (symbol) =>
+  useRead(
+    queryKeys.candles(symbol, "sparkline"),
+    () => readDayOfCandles(symbol),
+    { staleTime: 5 * MINUTE_MS, refetchInterval: 5 * MINUTE_MS },
+  );
 
 export const useHasDeposited = (options) =>
   useRead(queryKeys.deposits("any"), readHasDeposited, options);

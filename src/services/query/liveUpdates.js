@@ -36,6 +36,9 @@ function refetchDerived(message) {
     if (!message[part] || message[part].length === 0) continue;
     families.forEach((family) => outdatedFamilies.add(family));
   }
+  if (message.notices?.some(({ kind }) => kind === "price_alert"))
+    outdatedFamilies.add("alerts");
+
   refetchOutdated();
 }
 

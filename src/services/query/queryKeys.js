@@ -22,6 +22,7 @@ export const queryKeys = {
   marginWarnings: family("marginWarnings"),
   unreadNotices: family("unreadNotices"),
   notices: family("notices"), // filter
+  alerts: family("alerts"),
   closedPositions: family("closedPositions"), // subaccountId
   closedOrders: family("closedOrders"), // subaccountId
   fills: family("fills"), // subaccountId

@@ -27,6 +27,7 @@ const FILTERS = {
   unread: { unread: true },
   risk: { topic: "risk" },
   security: { topic: "security" },
+  prices: { topic: "prices" },
   fills: { topic: "fills" },
   funds: { topic: "funds" },
   rewards: { topic: "rewards" },

@@ -1,4 +1,3 @@
-import { MODES, modesOf } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -16,7 +15,8 @@ import {
   TextTabs,
 } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
-import { gutter } from "../../../theme";
+import { gutter, useIsCramped } from "../../../theme";
+import { AlertButton, AlertSheet } from "../../alerts";
 import {
   ChartSkeleton,
   DayStats,
@@ -29,12 +29,20 @@ import {
   RecentTrades,
   WideBook,
 } from "../../markets";
+import { DepthChart } from "../components/DepthChart";
+import { MarketInfo, paysFunding } from "../components/MarketInfo";
 
-const PANELS = { book: WideBook, trades: RecentTrades };
+const PANELS = {
+  book: WideBook,
+  trades: RecentTrades,
+  depth: DepthChart,
+  info: MarketInfo,
+};
 
 const Activity = ({ instrument }) => {
-  const { t } = useTranslation("markets");
+  const { t } = useTranslation("marketDetail");
   const [panel, setPanel] = useState("book");
+  const isCramped = useIsCramped();
   const Panel = PANELS[panel];
 
   return (
@@ -44,11 +52,11 @@ const Activity = ({ instrument }) => {
         divider
         options={Object.keys(PANELS).map((value) => ({
           value,
-          label: t(`${value}.title`),
+          label: t(`panels.${value}`),
         }))}
         value={panel}
         onChange={setPanel}
-        inset={gutter.list}
+        inset={isCramped ? gutter.trade : gutter.list}
       />
       <View style={styles.panel}>
         <Panel instrument={instrument} />
@@ -62,9 +70,7 @@ const MarketBody = ({ instrument }) => (
     <View style={styles.stats}>
       <Notice {...describeStatus(instrument)} />
       <DayStats instrument={instrument} />
-      {modesOf(instrument).some((mode) => MODES[mode].paysFunding) && (
-        <PerpStats instrument={instrument} />
-      )}
+      {paysFunding(instrument) && <PerpStats instrument={instrument} />}
     </View>
 
     <PriceChart instrument={instrument} />
@@ -87,12 +93,16 @@ const MarketDetailScreen = ({ navigation, route }) => {
     openScreen(ROUTES.TRADE);
   }
 
+  const actions = instrument && (
+    <>
+      {isOnOffer(instrument) && <AlertButton symbol={symbol} />}
+      <FavouriteStar symbol={symbol} size={20} />
+    </>
+  );
+
   const header = (
     <>
-      <Header
-        title={marketName(symbol)}
-        right={instrument && <FavouriteStar symbol={symbol} size={20} />}
-      >
+      <Header title={marketName(symbol)} right={actions}>
         {instrument && (
           <MarketPicker
             instrument={instrument}
@@ -129,6 +139,7 @@ const MarketDetailScreen = ({ navigation, route }) => {
       >
         {() => <MarketBody key={symbol} instrument={instrument} />}
       </QueryView>
+      <AlertSheet />
     </Page>
   );
 };

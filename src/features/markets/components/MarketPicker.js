@@ -7,22 +7,18 @@ import {
   CoinIcon,
   Icon,
   Row,
-  Sheet,
   Text,
   Touchable,
 } from "../../../shared/components";
-import { MarketBrowser } from "./list/MarketBrowser";
+import { useIsCramped } from "../../../theme";
+import { MarketChooser } from "./MarketChooser";
 
 /** A market's name as a title. A tap opens the pair sheet, and `onSelect` gets the chosen symbol. */
 export const MarketPicker = ({ instrument, onSelect }) => {
   const { t } = useTranslation("markets");
   const [isOpen, setIsOpen] = useState(false);
+  const isCramped = useIsCramped();
   const name = marketName(instrument.symbol);
-
-  function choose(symbol) {
-    setIsOpen(false);
-    onSelect(symbol);
-  }
 
   return (
     <>
@@ -32,7 +28,7 @@ export const MarketPicker = ({ instrument, onSelect }) => {
         style={styles.shrink}
       >
         <Row gap={6}>
-          <CoinIcon asset={instrument.base} size={22} />
+          {!isCramped && <CoinIcon asset={instrument.base} size={22} />}
           <Text variant="title" numberOfLines={1} style={styles.shrink}>
             {name}
           </Text>
@@ -40,14 +36,12 @@ export const MarketPicker = ({ instrument, onSelect }) => {
         </Row>
       </Touchable>
 
-      <Sheet
-        tall
+      <MarketChooser
         visible={isOpen}
-        title={t("picker.title")}
+        initialFilter={instrument.type}
+        onSelect={onSelect}
         onClose={() => setIsOpen(false)}
-      >
-        <MarketBrowser initialFilter={instrument.type} onSelect={choose} />
-      </Sheet>
+      />
     </>
   );
 };

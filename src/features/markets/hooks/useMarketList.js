@@ -73,6 +73,7 @@ export function useMarketList(initialFilter) {
       filter === "favourites" && instruments.data ? favourites : instruments,
     refresh: () => Promise.all([instruments.refetch(), favourites.refetch()]),
     scrollerRef,
+    matches,
     markets,
     foundUnder,
     assetNames,

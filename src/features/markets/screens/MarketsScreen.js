@@ -14,6 +14,7 @@ const MarketsScreen = () => {
   return (
     <Page header={<ConnectionBanner />}>
       <MarketBrowser
+        withMovers
         beside={<Bell />}
         intro={checklist && <Checklist {...checklist} />}
         onSelect={openMarket}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { usePreference } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import { IconDisc, MenuRow, OptionSheet } from "../../../../shared/components";
+import { AlertsMenuRow } from "../../../alerts";
 import { MenuGroup } from "./MenuGroup";
 
 const THEME_ICONS = { system: "smartphone", light: "sun", dark: "moon" };
@@ -29,6 +30,7 @@ export const PreferencesMenu = ({ me }) => {
         value={me && t(wantsAnyNotice(me) ? "on" : "off")}
         onPress={() => openScreen(ROUTES.NOTIFICATIONS)}
       />
+      <AlertsMenuRow />
       <MenuRow
         label={t("theme.title")}
         value={t(`theme.${theme}`)}

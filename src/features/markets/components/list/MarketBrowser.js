@@ -12,6 +12,7 @@ import {
 } from "../../../../shared/components";
 import { gutter } from "../../../../theme";
 import { useMarketList } from "../../hooks/useMarketList";
+import { TopMovers } from "../movers/TopMovers";
 import { FavouriteSuggestions } from "./FavouriteSuggestions";
 import { MarketRow } from "./MarketRow";
 import { SortHeader } from "./SortHeader";
@@ -46,13 +47,14 @@ export const MarketBrowser = ({
   initialFilter = "spot",
   intro,
   beside,
+  withMovers,
   onSelect,
 }) => {
   const { t } = useTranslation("markets");
   const list = useMarketList(initialFilter);
   const showsIntro = Boolean(intro) && list.search === "";
 
-  const controls = (
+  const filters = (
     <View>
       {showsIntro && intro}
       <Chips
@@ -64,6 +66,15 @@ export const MarketBrowser = ({
         onChange={list.setFilter}
         inset={gutter.list}
       />
+    </View>
+  );
+
+  const header = (
+    <View>
+      {showsIntro && filters}
+      {withMovers && list.search === "" && (
+        <TopMovers instruments={list.matches} onSelect={onSelect} />
+      )}
       {list.markets.length > 0 && (
         <SortHeader sort={list.sort} onSort={list.sortBy} />
       )}
@@ -81,7 +92,7 @@ export const MarketBrowser = ({
         />
         {beside}
       </Row>
-      {!showsIntro && controls}
+      {!showsIntro && filters}
 
       <QueryList
         ref={list.scrollerRef}
@@ -98,7 +109,7 @@ export const MarketBrowser = ({
         inset={0}
         keyboardDismissMode="on-drag"
         onRefresh={list.refresh}
-        ListHeaderComponent={showsIntro ? controls : null}
+        ListHeaderComponent={header}
         skeleton={<SkeletonRows disc count={9} style={styles.skeleton} />}
         empty={<NoMarkets list={list} />}
       />

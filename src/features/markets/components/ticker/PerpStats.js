@@ -1,12 +1,11 @@
-import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { formatPercent } from "../../../../helpers/formatNumber";
 import { formatCountdown } from "../../../../helpers/formatTime";
 import { useIsIndexStale, useSecondsUntil, useTicker } from "../../../../hooks";
 import { Row } from "../../../../shared/components";
 import { radius, useTheme } from "../../../../theme";
+import { formatFundingRate } from "../../helpers/formatFundingRate";
 import { isOnOffer } from "../../helpers/marketStatus";
 import { Stat } from "./Stat";
 
@@ -19,10 +18,7 @@ const Funding = ({ instrument }) => {
   const secondsLeft = useSecondsUntil(fundingAt);
 
   function format(rate) {
-    const percent = formatPercent(rate && parseUnits(rate) * 100n, {
-      decimals: 4,
-      signed: true,
-    });
+    const percent = formatFundingRate(rate);
     const countdown = formatCountdown(secondsLeft, { withHours: true });
 
     return rate ? `${percent} / ${countdown}` : percent;
