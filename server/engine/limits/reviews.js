@@ -49,7 +49,7 @@ export function review(state, limits) {
 
   const standing = standingOf(state, subaccount);
   if (standing.lockedUntil > limits.lockedUntil) lock(state, limits, standing);
-  if (standing.lossLeft > 0n) watchLosses(subaccount, standing.lossLeft);
+  watchLosses(subaccount, standing.lossLeft);
 
   limits.reviewAt = Math.min(
     limits.loosensAt ?? Infinity,
@@ -64,6 +64,9 @@ export function review(state, limits) {
 function watchLosses({ positions }, lossLeft) {
   for (const position of positions.values()) {
     const { lossWatch, markPrice } = position.market;
+    lossWatch.delete(position);
+    if (!lossLeft) continue;
+
     const share = divideUp(lossLeft, BigInt(positions.size));
     const level = priceAfterLosing(
       position,

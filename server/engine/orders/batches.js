@@ -1,4 +1,4 @@
-import { attempt } from "@tare/rules";
+import { Refusal, attempt, isFillOrKill } from "@tare/rules";
 import { closePosition } from "../positions/closing.js";
 import { workOn } from "../scheduler.js";
 import { cancelOrder, placeOrder } from "./placement.js";
@@ -11,9 +11,13 @@ function outcomeOf(action) {
 
 /**
  * What an order sets off is done before the next, as if each had been sent alone. If that is too much for one
- * command, or the market was busy already, the next orders queue behind it.
+ * command, or the market was busy already, the next orders queue behind it. A fill-or-kill order is never sliced, so
+ * a batch that has spent its steps takes no more of those.
  */
 function placeInTurn(state, command, request) {
+  if (isFillOrKill(request) && state.stepsLeft <= 0)
+    throw new Refusal("market_busy");
+
   const wasAwake = state.awake.has(request.symbol);
   const order = placeOrder(state, command, request);
 

@@ -34,6 +34,29 @@ export function* makersWithin({ book }, { side, limitPrice }) {
   }
 }
 
+function* othersWithin({ trader }, market, plan) {
+  let met = 0;
+
+  for (const maker of makersWithin(market, plan)) {
+    if (maker.subaccount.trader !== trader) yield maker;
+
+    met += 1;
+    if (met === MAX_ORDERS_MET) return;
+  }
+}
+
+/** Spares the trial for nearly all that would fail it. */
+function isOnOffer(subaccount, market, plan) {
+  let lotsWanted = market.toLots(plan.remaining);
+
+  for (const maker of othersWithin(subaccount, market, plan)) {
+    lotsWanted -= maker.remainingLots;
+    if (lotsWanted <= 0) return true;
+  }
+
+  return false;
+}
+
 /** One user's resting orders as the trial meets them. After one that may be dismissed, none of them counts. */
 class MakerOnPaper {
   #positions = new Map();
@@ -56,7 +79,18 @@ class MakerOnPaper {
       : maker.remaining;
     if (remaining === 0n) return 0n;
 
-    const order = { ...maker, tier, position, remaining };
+    const { mode, side, leverage, heldQuantity, hold } = maker;
+    const order = {
+      mode,
+      side,
+      leverage,
+      limitPrice,
+      remaining,
+      heldQuantity,
+      hold,
+      position,
+      tier,
+    };
     const quantity = min(remaining, wanted);
     const fill = workOutFill(order, limitPrice, quantity, tier.makerFeeRate);
 
@@ -96,19 +130,15 @@ class MakerOnPaper {
  * trade after all, which only makes the prices better.
  */
 export function certainFills(state, subaccount, market, plan) {
-  if (!isUpToDate(plan.position)) return null;
+  if (!isUpToDate(plan.position) || !isOnOffer(subaccount, market, plan))
+    return null;
 
   const taker = { ...plan };
   const makers = new Map();
   const fills = [];
-  let met = 0;
 
-  for (const maker of makersWithin(market, plan)) {
-    met += 1;
-    if (met > MAX_ORDERS_MET) break;
-
+  for (const maker of othersWithin(subaccount, market, plan)) {
     const { trader } = maker.subaccount;
-    if (trader === subaccount.trader) continue;
     if (!makers.has(trader)) makers.set(trader, new MakerOnPaper());
 
     const quantity = makers.get(trader).trade(state, maker, taker.remaining);

@@ -144,3 +144,29 @@ test("closing several positions gives each its own outcome", () => {
     ["closed"],
   ]);
 });
+
+test("a batch cannot chain fill-or-kill orders beyond one command's work", () => {
+  const { venue, dealer, ana } = openVenue();
+  const { subaccountId } = ana;
+  const { symbol, mode } = dealer.spot.sell("2", { price: "100" });
+  const order = {
+    subaccountId,
+    symbol,
+    mode,
+    side: "buy",
+    type: "market",
+    quantity: "1",
+    ...FOK,
+  };
+  venue.stepsPerCommand = 1;
+
+  const { place } = ana.send("batchOrders", {
+    cancel: [],
+    place: [order, order],
+  });
+
+  assert.deepEqual(
+    [place[0].order.status, place[1].error.code],
+    ["filled", "market_busy"],
+  );
+});

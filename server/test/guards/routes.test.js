@@ -58,7 +58,7 @@ async function assertOutcomes(operation, input, expected, clients) {
 
 /** A batch succeeds as a whole, and refuses item by item. */
 const refusalsIn = ({ body }) =>
-  [body, ...(body.place ?? []), ...(body.cancel ?? [])]
+  [body, ...(body.place ?? []), ...(body.cancel ?? []), ...(body.items ?? [])]
     .map((part) => (part.error ?? part).code)
     .filter(Boolean);
 

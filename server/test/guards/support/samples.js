@@ -45,7 +45,8 @@ const BY_FIELD = {
 };
 
 const BY_OPERATION = {
-  "PATCH /orders/{id}": () => ({ triggerPrice: "121" }),
+  "PATCH /orders/{id}": () => ({ triggerPrice: "121", price: undefined }),
+  "GET /subaccounts/{id}/limits": ({ subaccountId }) => ({ id: subaccountId }),
   "POST /orders/batch": ({ ids }) => ({ cancel: [ids["/orders"]] }),
   "POST /positions/close": ({ ids }) => ({
     positions: [{ id: ids["/positions"] }],
