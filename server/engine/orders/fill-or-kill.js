@@ -94,6 +94,13 @@ class MakerOnPaper {
     const quantity = min(remaining, wanted);
     const fill = workOutFill(order, limitPrice, quantity, tier.makerFeeRate);
 
+    // With this fill, since the two orders of a reversal may meet the maker twice.
+    if (hasPositions)
+      this.#mostLost +=
+        fill.fee +
+        multiplyUp(quantity, abs(limitPrice - (market.markPrice ?? 0n))) +
+        1n;
+
     this.#isInDoubt =
       !isUpToDate(maker.position) ||
       (market.misfits.length > 0 && restingHolds(maker).hold > maker.hold) ||
@@ -104,10 +111,6 @@ class MakerOnPaper {
     if (hasPositions) {
       this.#positions.set(subaccount, positionAfter(order, fill));
       this.#opened += fill.opened?.quantity ?? 0n;
-      this.#mostLost +=
-        fill.fee +
-        multiplyUp(quantity, abs(limitPrice - market.markPrice)) +
-        1n;
     }
 
     return quantity;

@@ -57,6 +57,7 @@ export function triggersCheck(exchange) {
         ? trades
             .filter(({ fill }) => fill.orderId === order.entryId)
             .map(({ fill }) => fill.price)
+            .concat(market.prices.lastPrice)
         : [market.mark];
     if (order.priority !== stop.order.priority && isWaiting(order))
       stop.isTouched = false;
