@@ -63,7 +63,8 @@ export class Engine {
     for (const market of markets.values()) {
       const changedLevels = takeChangedLevels(market);
       if (changedLevels) levels.push(changedLevels);
-      if (market.pricesChanged) prices.push(market.describePrices());
+      if (market.pricesChanged || changedLevels)
+        prices.push(market.describePrices());
       market.pricesChanged = false;
     }
     recordFundBalance(this.state);

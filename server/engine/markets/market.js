@@ -56,6 +56,9 @@ export class Market {
   marginWarnings = new PriceWatch();
   lossWatch = new PriceWatch();
 
+  /** The size of all longs, the fund's included. */
+  longSize = 0n;
+
   takeovers = { long: new Takeovers("long"), short: new Takeovers("short") };
 
   // Where sliced work has got to. `risk` holds all that a reload needs to find these places again.
@@ -224,10 +227,14 @@ export class Market {
       symbol,
       lastPrice,
       markPrice,
+      bestBid: this.bestBid,
+      bestAsk: this.bestAsk,
       indexPrice: this.index.price,
+      indexSources: this.index.sources,
       indexFresh,
       indexUpdatedAt: this.index.updatedAt,
       valuationPrice: paysFunding ? null : valuationPrice(this),
+      openInterest: paysFunding ? this.longSize : null,
       fundingRate: paysFunding ? this.fundingRate : null,
       nextFundingAt: paysFunding ? nextFundingAt(this.#state.now) : null,
     };

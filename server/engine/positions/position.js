@@ -108,11 +108,24 @@ export class Position extends Account {
   }
 }
 
+function countLongSize({ side, market }, change) {
+  if (side !== "long") return;
+
+  market.longSize += change;
+  market.pricesChanged = true;
+}
+
+export function resize(position, size) {
+  countLongSize(position, size - position.size);
+  position.size = size;
+}
+
 export function addPosition(state, subaccount, market, record) {
   const position = new Position(subaccount, market, record);
 
   state.positions.add(position);
   market.positions.add(position);
+  countLongSize(position, position.size);
   if (!position.isTakenOver) subaccount.setPosition(market, position);
 
   return position;

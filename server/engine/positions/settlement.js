@@ -20,6 +20,7 @@ import {
   openPosition,
   removePosition,
   renewWarning,
+  resize,
   watchPosition,
 } from "./position.js";
 
@@ -36,7 +37,7 @@ export function payIn(state, position, from, amount, cause) {
 }
 
 export function addToPosition(position, { quantity, cost, margin }) {
-  position.size += quantity;
+  resize(position, position.size + quantity);
   position.cost += cost;
   position.margin += margin;
   position.postedMargin += margin;
@@ -71,7 +72,7 @@ export function reducePosition(state, order, closed) {
   const isLiquidation = order.origin === "liquidation";
   const marginBefore = position.margin;
 
-  position.size -= closed.quantity;
+  resize(position, position.size - closed.quantity);
   position.cost -= closed.cost;
   position.margin -= closed.margin;
   position.postedMargin -= closed.postedMargin;
@@ -116,7 +117,7 @@ export function endPosition(state, position, status) {
 
   if (position.closedSize > 0n)
     position.entryPrice = ratioDown(position.openedCost, position.closedSize);
-  position.size = 0n;
+  resize(position, 0n);
   position.cost = 0n;
   position.margin = 0n;
   position.postedMargin = 0n;

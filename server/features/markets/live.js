@@ -6,6 +6,17 @@ import { output, toList } from "../../http/index.js";
 import { Book, PriceTick, symbolParams } from "./schemas.js";
 import { allTickers } from "./tickers.js";
 
+const Index = z
+  .object({
+    price: output.decimal.nullable(),
+    fresh: z.boolean(),
+    updatedAt: output.time.nullable(),
+    sources: z
+      .array(z.object({ price: output.decimal }))
+      .describe("The reports whose median it is, lowest first, and unnamed"),
+  })
+  .meta({ id: "Index" });
+
 export const liveRoutes = (context) => [
   {
     method: "GET",
@@ -17,6 +28,25 @@ export const liveRoutes = (context) => [
       context.markets.requireLive();
 
       return toList(allTickers(context));
+    },
+  },
+  {
+    method: "GET",
+    path: "/index/{symbol}",
+    summary: "Show a market's index price and the reports behind it",
+    access: "public",
+    params: symbolParams,
+    response: Index,
+    handler({ params }) {
+      context.markets.requireLive();
+      const { prices } = context.markets.find(params.symbol);
+
+      return {
+        price: prices.indexPrice,
+        fresh: prices.indexFresh,
+        updatedAt: prices.indexUpdatedAt,
+        sources: prices.indexSources,
+      };
     },
   },
   {

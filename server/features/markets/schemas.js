@@ -17,6 +17,9 @@ export const PriceTick = z
     last: decimal
       .nullable()
       .describe("Before the first trade, the index or the listing price"),
+    bid: decimal.nullable(),
+    ask: decimal.nullable(),
+    open24h: decimal.nullable().describe("The price as it stood 24 hours ago"),
     change24h: decimal.describe("In percent"),
     volume24h: decimal.describe("In the quote asset"),
     baseVolume24h: decimal,
@@ -25,6 +28,9 @@ export const PriceTick = z
     indexPrice: decimal.nullable(),
     markPrice: decimal.nullable(),
     indexFresh: z.boolean(),
+    openInterest: decimal
+      .nullable()
+      .describe("Of a perpetual: all longs, in the base asset"),
     fundingRate: decimal.nullable(),
     nextFundingAt: time.nullable(),
     ts: time,

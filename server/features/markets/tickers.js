@@ -17,6 +17,9 @@ export function figuresOf({ instrument, prices, day }) {
     symbol: instrument.symbol,
     status: instrument.status,
     last,
+    bid: prices.bestBid,
+    ask: prices.bestAsk,
+    open24h: day.open ?? last,
     change24h: percentChange(day.open, last),
     volume24h: day.quoteVolume,
     baseVolume24h: day.volume,
@@ -25,6 +28,7 @@ export function figuresOf({ instrument, prices, day }) {
     indexPrice: prices.indexPrice,
     markPrice: prices.markPrice,
     indexFresh: prices.indexFresh,
+    openInterest: prices.openInterest,
     fundingRate: prices.fundingRate,
     nextFundingAt: prices.nextFundingAt,
   };

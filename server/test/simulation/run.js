@@ -202,10 +202,13 @@ export class Run {
         ({ bids, asks }) => bids.length + asks.length === 0,
       ) || command.type === "replaceQuotes";
 
+    // A book's levels come with its best bid and ask.
+    const hasOnlyBooksPrices = changes.prices.length === changes.levels.length;
+
     ensure(
       storesNothing(changes) &&
         keepsBooks &&
-        changes.prices.length === 0 &&
+        hasOnlyBooksPrices &&
         changes.nextId === this.tables.nextId,
       "a refusal changes nothing",
       changes,

@@ -1,6 +1,7 @@
-import { MINUTE_MS } from "@tare/rules";
+import { MINUTE_MS, SECOND_MS } from "@tare/rules";
 
-import { usePagedList } from "../../hooks";
+import { usePagedList, useRead } from "../../hooks";
+import { api } from "../../services";
 
 const FUNDINGS_PER_PAGE = 12;
 
@@ -11,3 +12,9 @@ export const useFundings = (symbol) =>
     { limit: FUNDINGS_PER_PAGE },
     { refetchInterval: MINUTE_MS },
   );
+
+export const useIndex = (symbol) =>
+  useRead(["index", symbol], () => api.get(`/index/${symbol}`), {
+    staleTime: 0,
+    refetchInterval: 3 * SECOND_MS,
+  });

@@ -78,6 +78,7 @@ function describeMarket(market) {
   return {
     instrument: market.instrument,
     lastPrice: market.lastPrice,
+    longSize: market.longSize,
     premium: [market.premiumSum, market.premiumSamples, market.sampledAt],
     risk: risk.toRecord(),
     // Work that is under way may keep these elsewhere.
