@@ -7,6 +7,15 @@ import moment from "moment";
 const patternOf = (name) => i18next.t(`dates:${name}`);
 const formatter = (name) => (time) => moment(time).format(patternOf(name));
 
+/** `2027` */
+export const formatYear = formatter("year");
+
+/** `Jan` */
+export const formatMonthName = formatter("monthName");
+
+/** `Jan 2027` */
+export const formatMonth = formatter("month");
+
 /** `7 Jan 2027`. A plain `YYYY-MM-DD` day stays the same day in every zone. */
 export const formatDate = formatter("date");
 
