@@ -5,7 +5,7 @@ import { OrderForm } from "../../src/features/trade/components/form/OrderForm";
 import { queryClient, queryKeys } from "../../src/services";
 import { lightColors } from "../../src/theme/colors";
 import { withFakeServer } from "../support/fakeServer";
-import { enter, openTrade, slideUp, tap } from "./steps";
+import { enter, openTrade, tap } from "./steps";
 
 // The real form, wrapped so that its renders can be counted.
 jest.mock("../../src/features/trade/components/form/OrderForm", () => ({
@@ -64,13 +64,12 @@ test("the liquidation price is that of the position that the order would leave",
   await openTrade(server, PERP);
   enter("Quantity (SOL)", "1");
 
-  await tap("Leverage, 3x");
-  await screen.findByText("Use 3x");
-  slideUp("Leverage", 2);
-  await tap("Use 5x");
+  await tap("Leverage, 20x");
+  for (let step = 0; step < 4; step += 1) await tap("Less leverage");
+  await tap("Use 16x");
 
-  expect(await screen.findByLabelText("Margin: 20.00 USDT")).toBeOnTheScreen();
-  expect(screen.getByLabelText("Liq. price: 88.00")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Margin: 6.25 USDT")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Liq. price: 94.88")).toBeOnTheScreen();
 });
 
 test("a stale index stops orders that open a position, and lets through those that reduce it", async () => {

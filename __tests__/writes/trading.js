@@ -48,11 +48,20 @@ export const TRADING_WRITES = {
   },
   cancelAllOrders: {
     ...TRADER,
-    given: async (user) => (await user.order(BID)).subaccountId,
+    async given(user) {
+      const { subaccountId } = await user.order(BID);
+      return { subaccountId, symbol: SPOT, keepStops: true };
+    },
     read: listed("/orders", "price"),
     after: [],
   },
-  editStop: {
+  saveLimits: {
+    given: ({ subaccountId }) => ({ subaccountId, dailyLoss: "50" }),
+    read: async (user) =>
+      (await user.get(`/subaccounts/${user.subaccountId}/limits`)).dailyLoss,
+    after: "50",
+  },
+  editOrder: {
     ...TRADER,
     async given(user) {
       const { id } = await user.order({

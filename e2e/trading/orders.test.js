@@ -75,7 +75,7 @@ test("acceptance 6: a 20x long at 100 shows liquidation at 95.5, and its positio
   await button(page, "Ask 1.000 at 100.00").click();
   await line(page, "Liq. price: 95.50").waitFor();
   await line(page, "Est. cost: 5.05 USDT").waitFor();
-  await placeOrder(page, "Long SOL");
+  await placeOrder(page, "Long SOL", { isFirstLeveraged: true });
 
   await button(page, /^Long 1 SOL Entry 100.00 · Liq. 95.50/).waitFor();
   await control(page, "tab", "Positions").click();
@@ -118,7 +118,7 @@ test("stops show their triggers, follow the price, and can be edited and cancell
   await choose(page, "Order type", "Trailing stop");
   await field(page, "Trail (%)").fill("2");
   await field(page, "Quantity (AAVE)").fill("1");
-  await placeOrder(page, "Short AAVE");
+  await placeOrder(page, "Short AAVE", { isFirstLeveraged: true });
   await line(page, "Trail: 2%").waitFor();
   await line(page, "Trigger now: ≤ 98.00").waitFor();
 

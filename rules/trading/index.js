@@ -16,5 +16,6 @@ export * from "./prices.js";
 export * from "./rehearsal.js";
 export * from "./results.js";
 export * from "./reversal.js";
+export * from "./risk-sizing.js";
 export * from "./settings.js";
 export * from "./stops.js";

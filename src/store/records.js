@@ -21,6 +21,8 @@ export const preferences = createRecord("preferences", {
   chartOnTrade: false,
   onboardingSeen: false,
   appLock: false,
+  // Who has been shown what leverage does.
+  leveragePrimedUserIds: [],
   // Whose password the keychain holds. Reading the entry itself would ask for biometrics.
   savedPasswordEmail: null,
 });

@@ -65,4 +65,66 @@ export const tradingScenes = {
       await shot("cancel-one");
     },
   },
+
+  "risk-first": {
+    cast: (sandbox) => sandbox.createUser({ balances: { USDT: "2000" } }),
+    async play({ shot, tap, tab, tick, type, see, dismiss, scroll }) {
+      await tab("Trade");
+      await shot("spot");
+      await tab("Perp");
+      await type("Price (USDT)", "60000");
+      await type("Quantity (BTC)", "0.02");
+      await shot("folded");
+      await tick("TP/SL");
+      await type("Take-profit price", "66000");
+      await type("Stop-loss price", "58000");
+      await tab("USDT");
+      await shot("stops");
+      await tap("Size by risk");
+      await type("Lose at most", "50");
+      await shot("size-by-risk");
+      await dismiss("Use this size");
+      await tap("Long BTC");
+      await shot("first-leverage");
+      await dismiss("I understand");
+      await see("Review order");
+      await shot("review");
+      await dismiss("Confirm order");
+      await scroll(900);
+      await shot("attached");
+      await tap("Edit");
+      await type("New quantity", "5");
+      await shot("edit");
+      await dismiss();
+      await tap("Cancel all");
+      await shot("cancel-all");
+    },
+  },
+
+  limits: {
+    cast: (sandbox) => sandbox.createUser({ balances: { USDT: "2000" } }),
+    async play({ shot, tap, tab, type, pick, dismiss, user }) {
+      await user.put(`/subaccounts/${user.subaccountId}/limits`, {
+        dailyLoss: "150",
+      });
+      await user.order({
+        symbol: "PERP_BTC_USDT",
+        side: "buy",
+        quantity: "0.2",
+        leverage: 10,
+      });
+
+      await tab("Trade");
+      await tab("Perp");
+      await shot("on-the-form");
+      await tap("Limits");
+      await type("Daily loss limit", "400");
+      await tap(/^Leverage ceiling/);
+      await pick("5x");
+      await tap("Save limits");
+      await shot("review");
+      await dismiss("Confirm limits");
+      await shot("pending");
+    },
+  },
 };

@@ -19,8 +19,9 @@ export async function choose(page, dropdown, option) {
   await page.getByRole("dialog").waitFor({ state: "detached" });
 }
 
-export async function placeOrder(page, submitLabel) {
+export async function placeOrder(page, submitLabel, { isFirstLeveraged } = {}) {
   await button(page, submitLabel).click();
+  if (isFirstLeveraged) await button(page, "I understand").click();
   await button(page, "Confirm order").click();
   await text(page, "Review order").waitFor({ state: "detached" });
 }

@@ -2,9 +2,10 @@ import { ROUTES } from "../../routes";
 import OpenOrdersScreen from "./screens/OpenOrdersScreen";
 import TradeScreen from "./screens/TradeScreen";
 
-export { cancelOrder, editStop } from "./api";
+export { cancelOrder, editOrder } from "./api";
 export { SubaccountPicker } from "./components/SubaccountPicker";
 export { TradeCodeStep } from "./components/TradeCodeStep";
+export { isEditable, useOrderEditor } from "./hooks/useOrderEdit";
 export { useLiveMarket, useMarkPrice } from "./hooks/useRulesMarket";
 export { useSpotMarket } from "./hooks/useSpotMarket";
 export { useTradeCode } from "./hooks/useTradeCode";
@@ -12,19 +13,28 @@ export { useOwnOrders } from "./hooks/useTradingAccount";
 export { CancelOrderButton } from "./components/orders/CancelButtons";
 export { OrderTags, SideTag } from "./components/orders/OrderTags";
 export {
-  describeStopChange,
+  describeChange,
   endReason,
   modeName,
   priceTerms,
   withPriceLimit,
+  wordRefusal,
 } from "./helpers/orderWords";
-export { pnlAt, toRulesPosition } from "./helpers/rulesInput";
+export {
+  pnlAt,
+  toRulesLimits,
+  toRulesMarket,
+  toRulesOrder,
+  toRulesPosition,
+} from "./helpers/rulesInput";
 export { orderNotes, triggerNote } from "./helpers/orderNotes";
 export {
   lateStopWarning,
   restingOrderWarnings,
   waitingStops,
 } from "./helpers/warnings";
+export { useLimits } from "./queries";
+export { EditOrderSheet } from "./sheets/EditOrderSheet";
 
 export const screens = [
   { name: ROUTES.TRADE, component: TradeScreen },

@@ -7,8 +7,8 @@ import { formatPrice } from "../../../helpers/formatNumber";
 import { useOpenOrders } from "../../../hooks";
 import {
   cancelOrder,
-  describeStopChange,
-  editStop,
+  describeChange,
+  editOrder,
   lateStopWarning,
   toRulesPosition,
   triggerNote,
@@ -29,7 +29,7 @@ import { usePositionForm } from "./usePositionForm";
 
 const REQUESTS = {
   attached: attachStop,
-  edited: editStop,
+  edited: editOrder,
   removed: ({ id }, options) => cancelOrder(id, options),
 };
 
@@ -39,7 +39,7 @@ const send = ({ change, ...variables }, options) =>
 function describe({ change, triggerPrice, trailDelta }) {
   if (change === "removed") return i18next.t("positions:stops.requestRemoval");
 
-  return describeStopChange({ triggerPrice, trailDelta });
+  return describeChange({ triggerPrice, trailDelta });
 }
 
 /** A role other than `shown` under which something has been typed and not saved. */

@@ -1,4 +1,4 @@
-import { MODES, statusOf } from "@tare/rules";
+import { isStopType, MODES, statusOf } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,15 +7,16 @@ import { Notice, PageBody, Skeleton } from "../../../shared/components";
 import { WriteOutcome } from "../../../shared/status";
 import { gutter, TOUCH_TARGET, useIsShortPhone } from "../../../theme";
 import { describeStatus, NarrowBook, PerpStats } from "../../markets";
-import { priceFields } from "../helpers/draft";
 import { useOrderForm } from "../hooks/useOrderForm";
 import { ConfirmOrderSheet } from "./ConfirmOrderSheet";
 import { OrderForm } from "./form/OrderForm";
 import { ReviewButton } from "./form/ReviewButton";
+import { LeveragePrimer } from "./LeveragePrimer";
+import { LossLeft } from "./LossLeft";
 import { PositionStrip } from "./PositionStrip";
 
-// Enough to stand as high as the form, which is longer with leverage.
-const BOOK_LEVELS = { plain: 7, leveraged: 8 };
+// Enough to stand as high as the form.
+const BOOK_LEVELS = 8;
 
 const Columns = ({ book, form }) => (
   <View style={styles.columns}>
@@ -42,7 +43,8 @@ export const OrderDesk = ({ instrument, mode, children }) => {
   const status = describeStatus(instrument);
 
   // The button leaves the form wherever the form's end would be out of sight.
-  const isLongForm = hasPositions && priceFields(form.draft.type).length > 1;
+  const isLongForm =
+    hasPositions || form.draft.hasStops || isStopType(form.draft.type);
   const pinsButton = useIsShortPhone() || isLongForm || status !== null;
   const button = <ReviewButton form={form} />;
 
@@ -58,13 +60,16 @@ export const OrderDesk = ({ instrument, mode, children }) => {
         action={{ label: t("common:retry"), onPress: account.retry }}
       />
       {!submission.visible && <WriteOutcome write={submission.write} />}
+      {Boolean(form.limits?.dailyLoss) && (
+        <LossLeft subaccountId={form.subaccountId} />
+      )}
       {paysFunding && <PerpStats instrument={instrument} />}
 
       <Columns
         book={
           <NarrowBook
             instrument={instrument}
-            levelsPerSide={BOOK_LEVELS[hasPositions ? "leveraged" : "plain"]}
+            levelsPerSide={BOOK_LEVELS}
             onPick={form.pickLevel}
           />
         }
@@ -75,6 +80,7 @@ export const OrderDesk = ({ instrument, mode, children }) => {
       )}
       {children}
 
+      <LeveragePrimer primer={form.primer} onAccept={form.acceptPrimer} />
       <ConfirmOrderSheet submission={submission} />
     </PageBody>
   );

@@ -1,30 +1,26 @@
 import { isStopType, MODES } from "@tare/rules";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
+import { unitsOrNull } from "../../../helpers/amounts";
 import {
   directionColor,
   formatAmount,
   formatPrice,
   formatQuote,
 } from "../../../helpers/formatNumber";
-import { marketName } from "../../../helpers/marketName";
 import { useMask } from "../../../hooks";
-import {
-  CoinIcon,
-  Notice,
-  Row,
-  Text,
-  ValueCard,
-  ValueRow,
-} from "../../../shared/components";
+import { Notice, ValueCard, ValueRow } from "../../../shared/components";
 import { StopWarning } from "../../../shared/subaccounts";
 import { isPricedFromBook } from "../helpers/draft";
 import { orderNotes } from "../helpers/orderNotes";
+import { gapWarning } from "../helpers/riskSize";
 import { orderWarnings } from "../helpers/warnings";
+import { useLimits } from "../queries";
 import { EstimateRows } from "./form/EstimateRows";
-import { OrderTags } from "./orders/OrderTags";
+import { OrderHeading } from "./orders/OrderHeading";
 import { PriceRows } from "./orders/PriceRows";
+import { StopsReview } from "./StopsReview";
 
 const PositionAfter = ({ preview: { position, realizedPnl }, instrument }) => {
   const { t } = useTranslation("trade");
@@ -48,20 +44,31 @@ const PositionAfter = ({ preview: { position, realizedPnl }, instrument }) => {
   );
 };
 
+const OverDailyLimit = ({ preview, subaccount, instrument }) => {
+  const { t } = useTranslation("trade");
+  const mask = useMask();
+  const left = unitsOrNull(useLimits(subaccount.id).data?.lossLeft);
+  if (left === null || !(preview.bracket.loss > left)) return null;
+
+  return (
+    <Notice
+      tone="warning"
+      icon="shield"
+      message={t("limits.overLeft", {
+        left: mask(formatQuote(left, instrument)),
+      })}
+    />
+  );
+};
+
 export const OrderReview = (shown) => {
   const { t } = useTranslation("trade");
-  const { request, preview, instrument, subaccount, funds } = shown;
+  const { request, preview, risk, instrument, subaccount, funds } = shown;
   const order = { ...request, ...preview };
 
   return (
     <>
-      <Row gap={12}>
-        <CoinIcon asset={instrument.base} size={40} />
-        <View style={styles.names}>
-          <Text variant="subtitle">{marketName(instrument.symbol)}</Text>
-          <OrderTags order={order} />
-        </View>
-      </Row>
+      <OrderHeading order={order} instrument={instrument} />
       <Notice message={orderNotes(request, preview, instrument).join("\n")} />
       <Notice tone="warning" message={orderWarnings(shown).join("\n")} />
       {!isStopType(order.type) && (
@@ -69,6 +76,15 @@ export const OrderReview = (shown) => {
           subaccountId={subaccount.id}
           asset={funds.asset}
           amount={preview.hold}
+        />
+      )}
+
+      {preview.bracket && <StopsReview {...shown} />}
+      {preview.bracket && funds.limits && <OverDailyLimit {...shown} />}
+      {risk && (
+        <Notice
+          tone="warning"
+          message={gapWarning(risk, request, instrument)}
         />
       )}
 
@@ -99,7 +115,3 @@ export const OrderReview = (shown) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  names: { flex: 1, gap: 2 },
-});

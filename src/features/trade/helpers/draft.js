@@ -1,10 +1,16 @@
-// A draft is the order form as typed. `desk` is where it is typed: `{ instrument, mode, subaccountId }`.
+// A draft is the order form as typed. `desk` is where it is typed: `{ instrument, mode, subaccountId, position, limits }`.
 
 import {
+  BRACKET_FIELDS,
+  bracketFields,
+  holdsBaseAsset,
+  isFillOrKill,
   isGiven,
+  isStopType,
   maxLeverage,
   MODES,
   ORDER_TYPES,
+  TIMES_IN_FORCE,
   toPlainParams,
 } from "@tare/rules";
 
@@ -17,8 +23,14 @@ export const NO_SIZE = {
   sizedBy: "quantity",
 };
 
+export const NO_STOPS = { takeProfit: "", stopLoss: "" };
+
 export const BLANK_DRAFT = {
   ...NO_SIZE,
+  ...NO_STOPS,
+  hasStops: false,
+  stopUnit: "price",
+  risk: "",
   side: "buy",
   type: "limit",
   price: "",
@@ -27,6 +39,7 @@ export const BLANK_DRAFT = {
   stopLimitPrice: "",
   trailDelta: "1",
   leverage: 3,
+  leverageChosenFor: null,
   timeInForce: "gtc",
   reduceOnly: false,
 };
@@ -60,17 +73,38 @@ const typedPrices = (draft) =>
   );
 
 /** The first field in which the user has typed a zero, if any. */
-export const zeroField = (draft) =>
+export const zeroField = (draft, stops) =>
   [
     ...priceFields(draft.type).map(({ field }) => field),
     "quantity",
     "total",
+    ...Object.keys(stops.values),
   ].find((field) => readTyped(draft[field]).units === 0n);
 
 export const takesTimeInForce = (draft) => "price" in typedPrices(draft);
 
-export const leverageOf = (draft, { instrument, mode }) =>
-  Math.min(draft.leverage, maxLeverage(mode, instrument));
+export const timesInForce = ({ type }) =>
+  Object.keys(TIMES_IN_FORCE).filter(
+    (timeInForce) => !(isStopType(type) && isFillOrKill({ timeInForce })),
+  );
+
+const timeInForceOf = (draft) =>
+  timesInForce(draft).includes(draft.timeInForce)
+    ? draft.timeInForce
+    : BLANK_DRAFT.timeInForce;
+
+/** The market's own ceiling, or the subaccount's if that is lower. */
+export const mostLeverage = ({ instrument, mode, limits }) =>
+  Math.min(maxLeverage(mode, instrument), limits?.maxLeverage ?? Infinity);
+
+/** An open position's, unless the user has chosen another while it was open. */
+function leverageOf(draft, desk) {
+  const { position } = desk;
+  const followsPosition = position && position.id !== draft.leverageChosenFor;
+  const { leverage } = followsPosition ? position : draft;
+
+  return Math.min(leverage, mostLeverage(desk));
+}
 
 /** All of the rules' `request` but its quantity. A price that cannot be read is undefined. */
 export function termsOf(draft, desk) {
@@ -85,7 +119,7 @@ export function termsOf(draft, desk) {
     side: draft.side,
     type: draft.type,
     ...Object.fromEntries(prices),
-    ...(takesTimeInForce(draft) && { timeInForce: draft.timeInForce }),
+    ...(takesTimeInForce(draft) && { timeInForce: timeInForceOf(draft) }),
     ...(MODES[desk.mode].hasPositions && {
       leverage: leverageOf(draft, desk),
       reduceOnly: draft.reduceOnly,
@@ -93,19 +127,42 @@ export function termsOf(draft, desk) {
   };
 }
 
-/** The rules' `request`, or null while a field is empty or cannot be read. */
-export function requestOf(draft, desk) {
+/** The typed take-profit and stop-loss that the order carries. A value that cannot be read is undefined. */
+export function stopsOf(draft, terms, position) {
+  const fields = draft.hasStops ? bracketFields(terms, position) : [];
+  const values = fields
+    .filter((field) => readTyped(draft[field]).problem !== "empty")
+    .map((field) => [field, positiveUnits(draft[field])]);
+
+  return { unit: draft.stopUnit, values: Object.fromEntries(values) };
+}
+
+/** A size by risk holds only while the order is an entry that carries its stop-loss as a price. */
+export const canSizeByRisk = (draft, terms, position) =>
+  draft.hasStops &&
+  draft.stopUnit === "price" &&
+  !holdsBaseAsset(terms) &&
+  bracketFields(terms, position).length > 0;
+
+/** The rules' `request` but for its stops, or null while a field is empty or cannot be read. */
+export function requestOf(draft, terms, stops) {
   const needed = [draft.quantity, ...Object.values(typedPrices(draft))];
   if (!needed.every(positiveUnits)) return null;
+  if (!Object.values(stops.values).every(Boolean)) return null;
 
-  return { ...termsOf(draft, desk), quantity: positiveUnits(draft.quantity) };
+  return { ...terms, quantity: positiveUnits(draft.quantity) };
 }
 
 /** What holds an order to its preview, however the market moves before it arrives. */
-export const boundsOf = ({ type }, { limitPrice, triggerDirection }) => ({
-  ...(takes(type, "worstPrice") && { worstPrice: limitPrice }),
-  ...(takes(type, "triggerDirection") && { triggerDirection }),
-});
+export function boundsOf({ type }, { limitPrice, triggerDirection, bracket }) {
+  const stops = BRACKET_FIELDS.filter((field) => bracket?.[field]);
+
+  return {
+    ...(takes(type, "worstPrice") && { worstPrice: limitPrice }),
+    ...(takes(type, "triggerDirection") && { triggerDirection }),
+    ...Object.fromEntries(stops.map((field) => [field, bracket[field]])),
+  };
+}
 
 /** A request as the API takes it, with the rounded amounts and the bounds that its preview showed. */
 export function bodyOf(request, preview) {

@@ -12,6 +12,10 @@ const FEE_DECIMALS = 4;
 /** A preview has no figures when its order would be refused whatever the balance. */
 export const hasFigures = (preview) => preview?.quantity !== undefined;
 
+/** An order never goes on without a stop that was typed for it. */
+export const canReview = (preview) =>
+  hasFigures(preview) && !preview.isStopRefused;
+
 /**
  * The rules' preview. A market buy must be able to pay its price limit, so where the balance covers the book's prices
  * but not the usual limit, it gets the highest limit that the balance does cover.

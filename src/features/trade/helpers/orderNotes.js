@@ -1,4 +1,4 @@
-import { isGiven, parseUnits, roundDownTo } from "@tare/rules";
+import { isFillOrKill, isGiven, parseUnits, roundDownTo } from "@tare/rules";
 import i18next from "i18next";
 
 import { formatAmount } from "../../../helpers/formatNumber";
@@ -19,8 +19,8 @@ function quantityChange(request, preview, { lotSize }) {
     : "quantityToPosition";
 }
 
-function unfilledNote({ quantity, filledQty }, asset) {
-  if (filledQty === quantity) return null;
+function unfilledNote(request, { quantity, filledQty }, asset) {
+  if (filledQty === quantity || isFillOrKill(request)) return null;
   return filledQty === 0n
     ? note("noFill")
     : note("partFill", { filled: formatAmount(filledQty, { asset }) });
@@ -29,19 +29,23 @@ function unfilledNote({ quantity, filledQty }, asset) {
 export const triggerNote = (typed, used, { quote }) =>
   changeNote("triggerRounded", typed.triggerPrice, used.triggerPrice, quote);
 
-/** Sentences on how the order that will be sent differs from the one that was typed. */
-export function orderNotes(request, preview, instrument) {
-  const { base, quote } = instrument;
-
-  return [
-    triggerNote(request, preview, instrument),
-    changeNote("priceRounded", request.price, preview.price, quote),
+/** For each field, a sentence if the value that will be sent is not the one that was typed. */
+export const roundingNotes = (typed, used, instrument) => ({
+  triggerPrice: triggerNote(typed, used, instrument),
+  price: changeNote("priceRounded", typed.price, used.price, instrument.quote),
+  quantity:
+    typed.quantity &&
     changeNote(
-      quantityChange(request, preview, instrument),
-      request.quantity,
-      preview.quantity,
-      base,
+      quantityChange(typed, used, instrument),
+      typed.quantity,
+      used.quantity,
+      instrument.base,
     ),
-    unfilledNote(preview, base),
+});
+
+/** Sentences on how the order that will be sent differs from the one that was typed. */
+export const orderNotes = (request, preview, instrument) =>
+  [
+    ...Object.values(roundingNotes(request, preview, instrument)),
+    unfilledNote(request, preview, instrument.base),
   ].filter(Boolean);
-}

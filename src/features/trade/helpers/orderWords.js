@@ -1,4 +1,10 @@
-import { isGiven, MODES, renderRefusal, stopKind } from "@tare/rules";
+import {
+  BRACKET_FIELDS,
+  isGiven,
+  MODES,
+  renderRefusal,
+  stopKind,
+} from "@tare/rules";
 import i18next from "i18next";
 import lowerCase from "lodash/lowerCase";
 import upperFirst from "lodash/upperFirst";
@@ -56,6 +62,13 @@ export function priceTerms(order, instrument) {
   return [trail, trigger, limit].filter(Boolean);
 }
 
+/** The same for the stops that an order carries. */
+export const stopTerms = (order, instrument) =>
+  BRACKET_FIELDS.filter((name) => isGiven(order[name])).map((name) => ({
+    name,
+    value: formatPrice(order[name], instrument),
+  }));
+
 /** Why the exchange ended an order, in the app's language, or null. */
 export const endReason = ({ reasonCode, reasonParams, reason }) =>
   renderRefusal({ code: reasonCode, params: reasonParams, reason });
@@ -71,13 +84,16 @@ export function wordRefusal(refusal, mask) {
   });
 }
 
-export function describeStopChange({ triggerPrice, trailDelta }) {
-  const field = trailDelta ? "trailDelta" : "triggerPrice";
-
-  return i18next.t(`trade:editStop.request.${field}`, {
-    value: formatAmount(trailDelta ?? triggerPrice),
-  });
-}
+/** The words for an edit's request. */
+export const describeChange = (changes) =>
+  ["triggerPrice", "trailDelta", "price", "quantity"]
+    .filter((field) => isGiven(changes[field]))
+    .map((field) =>
+      i18next.t(`trade:edit.request.${field}`, {
+        value: formatAmount(changes[field]),
+      }),
+    )
+    .join("\n");
 
 /** A request's words, with the price that it was held to. */
 export const withPriceLimit = (request, { worstPrice }) =>

@@ -13,7 +13,16 @@ const INSTRUMENT_AMOUNTS = [
 ];
 const POSITION_AMOUNTS = ["size", "cost", "margin", "postedMargin"];
 
-const ORDER_AMOUNTS = ["price", "triggerPrice", "quantity", "filledQty"];
+const ORDER_AMOUNTS = [
+  "price",
+  "triggerPrice",
+  "trailDelta",
+  "peakPrice",
+  "takeProfit",
+  "stopLoss",
+  "quantity",
+  "filledQty",
+];
 
 const inUnits = (record, fields) => ({
   ...record,
@@ -37,6 +46,13 @@ export const toRulesPosition = (position) =>
   inUnits(position, POSITION_AMOUNTS);
 
 export const toRulesOrder = (order) => inUnits(order, ORDER_AMOUNTS);
+
+/** Without the day's loss, which changes with every mark. */
+export const toRulesLimits = ({ dailyLoss, maxLeverage, lockedUntil }) => ({
+  dailyLoss: unitsOrNull(dailyLoss),
+  maxLeverage,
+  lockedUntil,
+});
 
 /** A position's unrealized PnL, or null without a mark price. */
 export const pnlAt = (position, markPrice) =>

@@ -45,7 +45,8 @@ function mostAffordable(terms, market, funds) {
   return maxQuantity(terms, { ...market, bestBid }, funds);
 }
 
-function quantityOf(draft, price, most, lotSize) {
+function quantityOf(draft, terms, price, most, lotSize) {
+  if (draft.sizedBy === "risk") return terms.quantity ?? 0n;
   if (draft.sizedBy === "quantity") return positiveUnits(draft.quantity) ?? 0n;
   if (draft.sizedBy === "percent")
     return roundDownTo((most * BigInt(draft.percent)) / 100n, lotSize);
@@ -54,11 +55,17 @@ function quantityOf(draft, price, most, lotSize) {
   return total && price ? roundDownTo(ratioDown(total, price), lotSize) : 0n;
 }
 
-/** Quantity, total and percent. The one that the user set last stays as it is, and the other two follow it. */
+/** Quantity, total and percent. They follow the one that the user set last, or the risk, whose quantity is in `terms`. */
 export function sizeOf(draft, terms, market, funds) {
   const price = sizingPrice(terms, market);
   const most = mostAffordable(terms, market, funds);
-  const quantity = quantityOf(draft, price, most, market.instrument.lotSize);
+  const quantity = quantityOf(
+    draft,
+    terms,
+    price,
+    most,
+    market.instrument.lotSize,
+  );
 
   return {
     quantity: toText(quantity),

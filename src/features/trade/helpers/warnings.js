@@ -6,6 +6,7 @@ import {
   isStopType,
   liquidationPrice,
   parseUnits,
+  stopRole,
 } from "@tare/rules";
 import i18next from "i18next";
 
@@ -73,14 +74,42 @@ export function restingOrderWarnings(
   ].filter(Boolean);
 }
 
+const BRACKET_FIELD_OF_ROLE = {
+  take_profit: "takeProfit",
+  stop_loss: "stopLoss",
+};
+
+const isReplacedBy = (bracket, stop) =>
+  Boolean(stop.positionId && bracket?.[BRACKET_FIELD_OF_ROLE[stopRole(stop)]]);
+
+/** An entry's stops become those of the whole position that it adds to. */
+function bracketWarnings({ bracket, stake }, stops, position, instrument) {
+  if (!bracket || !position || position.side !== stake?.side) return [];
+
+  const replaced = stops
+    .filter((stop) => isReplacedBy(bracket, stop))
+    .map((stop) =>
+      i18next.t(`trade:warnings.replaces.${stopRole(stop)}`, {
+        trigger: formatPrice(stop.triggerPrice, instrument),
+      }),
+    );
+
+  return [warning("wholePosition"), ...replaced];
+}
+
 /** All of these for a new order. A stop is held against the position as it is, any other against the one it leaves. */
 export function orderWarnings({ request, preview, funds, instrument }) {
+  const waiting = waitingStops(funds.openOrders, request);
+  const staying = waiting.filter(
+    (stop) => !isReplacedBy(preview.bracket, stop),
+  );
   const [stops, position] = isStopType(request.type)
     ? [[{ ...request, ...preview }], funds.position]
-    : [waitingStops(funds.openOrders, request), preview.position];
+    : [staying, preview.position];
 
   return [
     ...restingOrderWarnings(preview, instrument),
+    ...bracketWarnings(preview, waiting, funds.position, instrument),
     lateStopWarning(stops, position, instrument),
   ].filter(Boolean);
 }

@@ -3,51 +3,59 @@ import { useEffect, useEffectEvent } from "react";
 import useLatestCallback from "use-latest-callback";
 
 import { toTyped } from "../../../helpers/amounts";
-import { useDraft, useTicker } from "../../../hooks";
+import { useActiveSubaccount, useDraft, useTicker } from "../../../hooks";
 import {
   BLANK_DRAFT,
   NO_SIZE,
-  requestOf,
+  NO_STOPS,
   takes,
   termsOf,
 } from "../helpers/draft";
-import { hasFigures, previewWithinFunds } from "../helpers/estimates";
+import { canReview } from "../helpers/estimates";
 import {
   affordablePart,
-  sizeOf,
   startingPrice,
   textAfterStep,
 } from "../helpers/sizing";
+import { previewWithStops } from "../helpers/typedStops";
+import { useLeveragePrimer } from "./useLeveragePrimer";
 import { useOrderSubmission } from "./useOrderSubmission";
-import { usePeekMarket, useRepaintWith } from "./useRulesMarket";
+import { usePeekMarket } from "./useRulesMarket";
+import { useSizedOrder } from "./useSizedOrder";
 import { useTradingAccount } from "./useTradingAccount";
 
-const SIZE_FIELDS = ["quantity", "total", "percent"];
+const SIZE_FIELDS = ["quantity", "total", "percent", "risk"];
 
 export const useOrderDraft = (symbol, mode) =>
   useDraft(`order:${symbol}:${mode}`, BLANK_DRAFT);
 
-/** The order form's state. The market renders it only by changing a quantity that follows a total or a percent. */
+/** The order form's state. */
 export function useOrderForm({ instrument, mode }) {
   const [typed, changeDraft] = useOrderDraft(instrument.symbol, mode);
-  const account = useTradingAccount(instrument, mode);
+  const { subaccountId } = useActiveSubaccount();
+  const account = useTradingAccount(instrument, mode, subaccountId);
   const peekMarket = usePeekMarket(instrument);
+  const primer = useLeveragePrimer(mode, account.position);
   const submission = useOrderSubmission({
     onPlaced: () =>
-      changeDraft({ ...NO_SIZE, keepsPrice: false, reduceOnly: false }),
+      changeDraft({
+        ...NO_SIZE,
+        ...NO_STOPS,
+        keepsPrice: false,
+        reduceOnly: false,
+      }),
   });
 
-  const desk = { instrument, mode, subaccountId: account.subaccount?.id };
   const funds = account.fundsFor(typed.side);
-  const terms = termsOf(typed, desk);
-  const size = () => sizeOf(typed, terms, peekMarket(), funds);
-  useRepaintWith(
-    instrument,
-    () => typed.sizedBy !== "quantity" && size().quantity,
-  );
+  const { position, limits } = funds;
+  const desk = { instrument, mode, subaccountId, position, limits };
+  const order = useSizedOrder(typed, desk, funds, peekMarket);
+  const { draft, terms, stops, request, risk } = order;
 
-  const draft = { ...typed, ...size() };
-  const request = requestOf(draft, desk);
+  const peekPreview = () =>
+    request && account.isLoaded && submission.write.isOnline
+      ? previewWithStops(request, stops, peekMarket(), funds)
+      : null;
 
   function edit(changes) {
     const sizedBy =
@@ -56,7 +64,12 @@ export function useOrderForm({ instrument, mode }) {
       draft.keepsPrice || "price" in changes || sizedBy in changes;
 
     submission.write.clearError();
-    changeDraft({ ...changes, sizedBy, keepsPrice });
+    changeDraft({
+      sizedBy,
+      keepsPrice,
+      ...changes,
+      ...("leverage" in changes && { leverageChosenFor: position?.id }),
+    });
   }
 
   function step(field, isUp) {
@@ -75,7 +88,7 @@ export function useOrderForm({ instrument, mode }) {
     const priced = takes(draft.type, "triggerPrice")
       ? { triggerPrice: price }
       : { type: "limit", price };
-    if (draft.quantity !== "") return edit(priced);
+    if (draft.quantity !== "" || order.isByRisk) return edit(priced);
 
     const picked = termsOf({ ...draft, ...priced }, desk);
     return edit({
@@ -84,12 +97,20 @@ export function useOrderForm({ instrument, mode }) {
     });
   });
 
-  function review() {
-    const preview = request && previewWithinFunds(request, peekMarket(), funds);
-    const { subaccount } = account;
+  function goToReview({ isPrimed }) {
+    const preview = peekPreview();
+    if (!canReview(preview)) return;
 
-    if (hasFigures(preview))
-      submission.review({ request, preview, instrument, subaccount, funds });
+    const { subaccount } = account;
+    const shown = { request, preview, risk, instrument, subaccount, funds };
+
+    if (!isPrimed && primer.isDueFor(preview)) primer.open(shown);
+    else submission.review(shown);
+  }
+
+  function acceptPrimer() {
+    primer.accept();
+    goToReview({ isPrimed: true });
   }
 
   // Until the user sets a price or a size, the form starts from the market's each time that it comes into view.
@@ -105,16 +126,17 @@ export function useOrderForm({ instrument, mode }) {
 
   return {
     ...desk,
-    draft,
-    terms,
-    request,
+    ...order,
     peekMarket,
+    peekPreview,
     account,
     funds,
     submission,
     edit,
     step,
     pickLevel,
-    review,
+    primer,
+    acceptPrimer,
+    review: () => goToReview({ isPrimed: false }),
   };
 }

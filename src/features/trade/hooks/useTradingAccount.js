@@ -1,9 +1,8 @@
-import { holdAsset } from "@tare/rules";
+import { holdAsset, MODES } from "@tare/rules";
 import { useMemo } from "react";
 
 import { availableIn } from "../../../helpers/amounts";
 import {
-  useActiveSubaccount,
   useBalances,
   useExchange,
   useOpenOrdersIn,
@@ -11,7 +10,12 @@ import {
   useStake,
   useSubaccounts,
 } from "../../../hooks";
-import { toRulesOrder, toRulesPosition } from "../helpers/rulesInput";
+import {
+  toRulesLimits,
+  toRulesOrder,
+  toRulesPosition,
+} from "../helpers/rulesInput";
+import { useLimits } from "../queries";
 
 /** The rules' `openOrders`. */
 export function useOwnOrders({ symbol }) {
@@ -20,15 +24,17 @@ export function useOwnOrders({ symbol }) {
   return useMemo(() => orders.map(toRulesOrder), [orders]);
 }
 
-/** What the active subaccount brings to an order in this market and mode. */
-export function useTradingAccount(instrument, mode) {
+/** What a subaccount brings to an order in this market and mode. */
+export function useTradingAccount(instrument, mode, subaccountId) {
   const subaccounts = useSubaccounts();
-  const { subaccount, subaccountId } = useActiveSubaccount();
   const { tierAt } = useExchange();
   const stake = useStake();
   const balances = useBalances(subaccountId);
   const positions = useOpenPositions(subaccountId);
   const openOrders = useOwnOrders(instrument);
+  const { data: limits } = useLimits(MODES[mode].hasPositions && subaccountId, {
+    select: toRulesLimits,
+  });
 
   const missing = [subaccounts, stake, balances, positions].filter(
     ({ data }) => data === undefined,
@@ -50,13 +56,15 @@ export function useTradingAccount(instrument, mode) {
       tier: tier ?? tierAt(0),
       position: position ? toRulesPosition(position) : null,
       openOrders,
+      limits,
     };
   }
 
   return {
-    subaccount,
+    subaccount: subaccounts.data?.find(({ id }) => id === subaccountId),
     tier,
     position,
+    limits,
     fundsFor,
     isLoaded: missing.length === 0,
     error: failed[0]?.error,

@@ -15,6 +15,8 @@ import { CancelAllButton } from "../components/orders/CancelButtons";
 import { NoOpenOrders } from "../components/orders/NoOpenOrders";
 import { OpenOrderRow } from "../components/orders/OpenOrderRow";
 import { SubaccountPicker } from "../components/SubaccountPicker";
+import { useTradeMarket } from "../hooks/useTradeMarket";
+import { EditOrderSheet } from "../sheets/EditOrderSheet";
 
 const renderOrder = ({ item }) => <OpenOrderRow order={item} />;
 
@@ -22,13 +24,20 @@ const OpenOrdersScreen = () => {
   const { t } = useTranslation("trade");
   const { subaccount, subaccountId } = useActiveSubaccount();
   const query = useOpenOrders(subaccountId);
+  const { instrument } = useTradeMarket();
 
   return (
     <Page header={<Header title={t("orders.title")} />}>
       <ConnectionBanner />
       <Row spread style={styles.tools}>
         <SubaccountPicker />
-        {query.data?.length > 0 && <CancelAllButton subaccount={subaccount} />}
+        {instrument && query.data?.length > 0 && (
+          <CancelAllButton
+            subaccount={subaccount}
+            symbol={instrument.symbol}
+            orders={query.data}
+          />
+        )}
       </Row>
       <Divider />
 
@@ -37,6 +46,7 @@ const OpenOrdersScreen = () => {
         renderItem={renderOrder}
         empty={<NoOpenOrders />}
       />
+      <EditOrderSheet />
     </Page>
   );
 };

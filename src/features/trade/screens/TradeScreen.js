@@ -6,6 +6,7 @@ import { OrderDesk, OrderDeskSkeleton } from "../components/OrderDesk";
 import { LatestOrders } from "../components/orders/LatestOrders";
 import { TradeHeader } from "../components/TradeHeader";
 import { useTradeMarket } from "../hooks/useTradeMarket";
+import { EditOrderSheet } from "../sheets/EditOrderSheet";
 
 const TradeScreen = () => {
   const { t } = useTranslation("trade");
@@ -31,10 +32,11 @@ const TradeScreen = () => {
             instrument={instrument}
             mode={mode}
           >
-            <LatestOrders />
+            <LatestOrders symbol={instrument.symbol} />
           </OrderDesk>
         )}
       </QueryView>
+      <EditOrderSheet />
     </PageFrame>
   );
 };

@@ -11,6 +11,7 @@ import { AvailableRow } from "./AvailableRow";
 import { EstimateRows } from "./EstimateRows";
 import { FeeLine } from "./FeeLine";
 import { OrderOptions } from "./OrderOptions";
+import { Protection } from "./Protection";
 import { SideSwitch } from "./SideSwitch";
 import { StepperField } from "./StepperField";
 import { TypeRow } from "./TypeRow";
@@ -20,11 +21,13 @@ const PERCENT_MARKS = [0, 25, 50, 75, 100];
 const DraftField = ({ form, field, ...fieldProps }) => {
   const { t } = useTranslation("trade");
   const { base, quote } = form.instrument;
+  const name = t(`fields.${field}`);
+  const unit = { quantity: base, trailDelta: percentSign() }[field] ?? quote;
 
   return (
     <StepperField
-      name={t(`fields.${field}`)}
-      unit={{ quantity: base, trailDelta: percentSign() }[field] ?? quote}
+      name={name}
+      label={t("form.withUnit", { name, unit })}
       value={form.draft[field]}
       isRefused={form.submission.refusal?.field === field}
       onChangeText={(text) => form.edit({ [field]: text })}
@@ -114,7 +117,10 @@ export const OrderForm = ({ form, button }) => {
         </View>
         <DraftField form={form} field="total" onStep={null} />
 
-        <OrderOptions form={form} />
+        <View style={styles.options}>
+          <OrderOptions form={form} />
+          <Protection form={form} />
+        </View>
         <AvailableRow form={form} />
         <OrderEstimates form={form} />
         {button}
@@ -127,6 +133,8 @@ export const OrderForm = ({ form, button }) => {
 
 const styles = StyleSheet.create({
   form: { gap: 8 },
+  // Their 44-point targets are all the spacing that they need.
+  options: { marginVertical: -8, minHeight: 8 },
   bestPrice: {
     minHeight: TOUCH_TARGET,
     justifyContent: "center",

@@ -1,4 +1,4 @@
-import { MODES, TIMES_IN_FORCE } from "@tare/rules";
+import { MODES } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -8,15 +8,15 @@ import {
   Row,
   Text,
 } from "../../../../shared/components";
-import { takesTimeInForce } from "../../helpers/draft";
+import { takesTimeInForce, timesInForce } from "../../helpers/draft";
 
 /** Reduce-only and time in force, each where the order can have it. */
-export const OrderOptions = ({ form: { mode, draft, edit } }) => {
+export const OrderOptions = ({ form: { mode, draft, terms, edit } }) => {
   const { t } = useTranslation("trade");
   const { hasPositions } = MODES[mode];
   if (!hasPositions && !takesTimeInForce(draft)) return null;
 
-  const options = Object.keys(TIMES_IN_FORCE).map((value) => ({
+  const options = timesInForce(draft).map((value) => ({
     value,
     label: t(`timeInForce.${value}.name`),
     shortLabel: t(`timeInForce.${value}.short`),
@@ -24,7 +24,7 @@ export const OrderOptions = ({ form: { mode, draft, edit } }) => {
   }));
 
   return (
-    <Row spread gap={4} style={styles.row}>
+    <Row spread gap={4}>
       {!hasPositions ? (
         <Text variant="caption" color="muted">
           {t("form.timeInForce")}
@@ -43,7 +43,7 @@ export const OrderOptions = ({ form: { mode, draft, edit } }) => {
           variant="bare"
           label={t("form.timeInForce")}
           options={options}
-          value={draft.timeInForce}
+          value={terms.timeInForce}
           onChange={(timeInForce) => edit({ timeInForce })}
         />
       )}
@@ -52,7 +52,5 @@ export const OrderOptions = ({ form: { mode, draft, edit } }) => {
 };
 
 const styles = StyleSheet.create({
-  // Its 44-point targets are all the spacing that it needs.
-  row: { marginVertical: -8 },
   shrink: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { isReduceOnly, statusOf } from "@tare/rules";
+import { BRACKET_FIELDS, isReduceOnly, statusOf } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { positiveUnits } from "../../../../helpers/amounts";
@@ -7,7 +7,7 @@ import { useMask, useTradingBlock } from "../../../../hooks";
 import { FieldError } from "../../../../shared/components";
 import { AwaitedPrices, WriteButton } from "../../../../shared/status";
 import { isPricedFromBook, zeroField } from "../../helpers/draft";
-import { hasFigures } from "../../helpers/estimates";
+import { canReview } from "../../helpers/estimates";
 import { sideName, wordRefusal } from "../../helpers/orderWords";
 import { smallestOrder } from "../../helpers/sizing";
 import { useFormPreview } from "../../hooks/useFormPreview";
@@ -19,8 +19,14 @@ const Problem = ({ form, refusal }) => {
   const { instrument, draft, terms, peekMarket } = form;
 
   function findProblem() {
-    const zero = zeroField(draft);
+    const zero = zeroField(draft, form.stops);
     if (zero) return t("problems.zero", { name: t(`fields.${zero}`) });
+
+    // A stop's own message stands under its field, which may be out of sight.
+    const blamed = (form.riskProblem ?? refusal)?.field;
+    if (BRACKET_FIELDS.includes(blamed)) return t(`problems.check.${blamed}`);
+    if (form.riskProblem) return form.riskProblem.message;
+    if (form.isByRisk && !form.risk) return t("risk.needsStop");
 
     const least = smallestOrder(terms, peekMarket());
     const comesToNothing =
@@ -32,7 +38,11 @@ const Problem = ({ form, refusal }) => {
       });
     }
 
-    const toldAbove = [statusOf(instrument).refusesAll, "index_stale"];
+    const toldAbove = [
+      statusOf(instrument).refusesAll,
+      "index_stale",
+      "loss_limit_reached",
+    ];
     return toldAbove.includes(refusal?.code)
       ? undefined
       : wordRefusal(refusal, mask);
@@ -62,7 +72,7 @@ export const ReviewButton = ({ form }) => {
           side: sideName({ ...terms, reduceOnly }),
           base: instrument.base,
         })}
-        disabled={!hasFigures(preview) || block !== null}
+        disabled={!canReview(preview) || block !== null}
         onPress={form.review}
       />
     </>

@@ -23,19 +23,20 @@ const LONG_VALUE = 10;
 /** An amount whose name floats above it once it is filled. With `onStep(isUp)` it has a minus and a plus. */
 export const StepperField = ({
   name,
-  unit,
+  label,
   value,
   placeholder,
   isRefused,
+  error,
+  hint,
   onChangeText,
   onStep,
 }) => {
   const { t } = useTranslation("trade");
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const problem = useAmountProblem(value);
+  const problem = useAmountProblem(value) ?? error;
 
-  const label = t("form.withUnit", { name, unit });
   const isFloating = isFocused || value !== "" || Boolean(placeholder);
   const calmBorder = isFocused ? colors.primary : colors.field;
   const borderColor = problem || isRefused ? colors.downText : calmBorder;
@@ -95,6 +96,11 @@ export const StepperField = ({
       </View>
 
       <FieldError message={problem} />
+      {!problem && Boolean(hint) && (
+        <Text variant="micro" weight="regular" color="muted" align="center">
+          {hint}
+        </Text>
+      )}
     </View>
   );
 };

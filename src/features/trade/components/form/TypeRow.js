@@ -1,15 +1,16 @@
-import { maxLeverage, MODES, ORDER_TYPES } from "@tare/rules";
+import { MODES, ORDER_TYPES } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useSheet } from "../../../../hooks";
+import { openScreen, ROUTES } from "../../../../routes";
 import {
   Dropdown,
   IconDisc,
   OptionDropdown,
   Row,
 } from "../../../../shared/components";
-import { leverageOf } from "../../helpers/draft";
+import { mostLeverage } from "../../helpers/draft";
 import { LeverageSheet } from "./LeverageSheet";
 
 const TYPE_ICONS = {
@@ -21,12 +22,19 @@ const TYPE_ICONS = {
 
 const LeveragePicker = ({ form }) => {
   const { t } = useTranslation("trade");
-  const leverage = leverageOf(form.draft, form);
+  const { leverage } = form.terms;
   const sheet = useSheet("leverage", { leverage });
+  const limit = mostLeverage(form);
+  const tried = Math.min(sheet.values.leverage, limit);
 
   function confirm() {
-    form.edit(sheet.values);
+    form.edit({ leverage: tried });
     sheet.close();
+  }
+
+  function openLimits() {
+    sheet.close();
+    openScreen(ROUTES.LIMITS, { subaccountId: form.subaccountId });
   }
 
   return (
@@ -38,11 +46,13 @@ const LeveragePicker = ({ form }) => {
       />
       <LeverageSheet
         visible={sheet.visible}
-        leverage={sheet.values.leverage}
-        limit={maxLeverage(form.mode, form.instrument)}
+        leverage={tried}
+        limit={limit}
+        isOwnLimit={limit === form.limits?.maxLeverage}
         mode={form.mode}
-        onChange={(tried) => sheet.change({ leverage: tried })}
+        onChange={(next) => sheet.change({ leverage: next })}
         onConfirm={confirm}
+        onOpenLimits={openLimits}
         onClose={sheet.close}
       />
     </>

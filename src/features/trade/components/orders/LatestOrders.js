@@ -22,7 +22,7 @@ import { OpenOrderRow } from "./OpenOrderRow";
 const ORDERS_ON_SHOW = 5;
 
 /** The active subaccount's newest open orders, with a way to the rest. */
-export const LatestOrders = () => {
+export const LatestOrders = ({ symbol }) => {
   const { t } = useTranslation("trade");
   const subaccounts = useSubaccounts();
   const { subaccount, subaccountId } = useActiveSubaccount();
@@ -35,7 +35,13 @@ export const LatestOrders = () => {
         <Text role="heading" variant="subtitle">
           {t(total > 0 ? "orders.titleWithTotal" : "orders.title", { total })}
         </Text>
-        {total > 0 && <CancelAllButton subaccount={subaccount} />}
+        {total > 0 && (
+          <CancelAllButton
+            subaccount={subaccount}
+            symbol={symbol}
+            orders={query.data}
+          />
+        )}
       </Row>
       <Divider />
 

@@ -5,12 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { formatDateTime } from "../../../../helpers/formatTime";
 import { marketName } from "../../../../helpers/marketName";
-import {
-  useInstrument,
-  useIsOnline,
-  useMask,
-  useSheetOpener,
-} from "../../../../hooks";
+import { useInstrument, useIsOnline, useMask } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import {
   Button,
@@ -22,29 +17,25 @@ import {
   Text,
   Touchable,
 } from "../../../../shared/components";
-import { priceTerms } from "../../helpers/orderWords";
+import { priceTerms, stopTerms } from "../../helpers/orderWords";
 import { isWaitingStop } from "../../helpers/warnings";
-import { stopEditName } from "../../hooks/useStopEdit";
-import { EditStopSheet } from "./EditStopSheet";
+import { isEditable, useOrderEditor } from "../../hooks/useOrderEdit";
 import { CancelOrderButton } from "./CancelButtons";
 import { OrderTags } from "./OrderTags";
 
-const EditStopButton = ({ order, instrument }) => {
+const EditButton = ({ order }) => {
   const { t } = useTranslation("trade");
   const isOnline = useIsOnline();
-  const open = useSheetOpener(stopEditName(order));
+  const edit = useOrderEditor();
 
   return (
-    <>
-      <Button
-        size="small"
-        variant="soft"
-        label={t("editStop.button")}
-        disabled={!isOnline}
-        onPress={() => open()}
-      />
-      <EditStopSheet order={order} instrument={instrument} />
-    </>
+    <Button
+      size="small"
+      variant="soft"
+      label={t("edit.button")}
+      disabled={!isOnline}
+      onPress={() => edit(order)}
+    />
   );
 };
 
@@ -62,21 +53,28 @@ const Terms = ({ order, instrument }) => {
   ];
   if (!isWaitingStop(order)) terms.push(amountOf("filled", order.filledQty));
 
+  const figure = ({ name, value }, align) => (
+    <Figure key={name} label={t(`terms.${name}`)} value={value} align={align} />
+  );
+  const stops = stopTerms(order, instrument);
+
   return (
-    <FigureRow style={styles.terms}>
-      {terms.map(({ name, value }, index) => (
-        <Figure
-          key={name}
-          label={t(`terms.${name}`)}
-          value={value}
-          align={index === terms.length - 1 ? "right" : "left"}
-        />
-      ))}
-    </FigureRow>
+    <View style={styles.terms}>
+      <FigureRow>
+        {terms.map((term) =>
+          figure(term, term === terms.at(-1) ? "right" : "left"),
+        )}
+      </FigureRow>
+      {stops.length > 0 && (
+        <FigureRow spread={false}>
+          {stops.map((term) => figure(term, "left"))}
+        </FigureRow>
+      )}
+    </View>
   );
 };
 
-/** An open order with its Cancel, and a waiting stop with its Edit too. */
+/** An open order with the stops that it carries. Its Edit opens the screen's `EditOrderSheet`. */
 export const OpenOrderRow = memo(({ order }) => {
   const { data: instrument } = useInstrument(order.symbol);
   if (!instrument) return null;
@@ -100,9 +98,7 @@ export const OpenOrderRow = memo(({ order }) => {
           </Text>
         </Touchable>
 
-        {isWaitingStop(order) && (
-          <EditStopButton order={order} instrument={instrument} />
-        )}
+        {isEditable(order) && <EditButton order={order} />}
         <CancelOrderButton order={order} instrument={instrument} />
       </Row>
 
@@ -117,5 +113,5 @@ const styles = StyleSheet.create({
   order: { paddingTop: 6 },
   top: { marginBottom: 2 },
   fill: { flex: 1 },
-  terms: { paddingTop: 10, paddingBottom: 12 },
+  terms: { gap: 8, paddingTop: 10, paddingBottom: 12 },
 });
