@@ -107,14 +107,16 @@ export const percentSign = () =>
 /** A fraction as a percent with every digit: 0.0005 is `0.05%`. */
 export const formatRate = formatter((units) => formatPercent(units * 100n));
 
-/** `1.25M` */
-export const formatCompact = formatter((units) => {
-  const fits = ({ size }) =>
-    abs(roundToDecimals(units / size, 2)) < 1000n * ONE;
-  const { size, unit } = COMPACT_STEPS.find(fits) ?? COMPACT_STEPS.at(-1);
+/** `1.25M`. Takes `{ decimals, signed }`. */
+export const formatCompact = formatter(
+  (units, { decimals = 2, signed } = {}) => {
+    const fits = ({ size }) =>
+      abs(roundToDecimals(units / size, decimals)) < 1000n * ONE;
+    const { size, unit } = COMPACT_STEPS.find(fits) ?? COMPACT_STEPS.at(-1);
 
-  return fixed(units / size, 2, { unit });
-});
+    return fixed(units / size, decimals, { unit, signed });
+  },
+);
 
 /** The theme's text colour for a gain, a loss or neither. */
 export function directionColor(value) {

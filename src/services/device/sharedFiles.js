@@ -23,9 +23,9 @@ const { folder, ending } = Platform.select({
   default: { folder: TemporaryDirectoryPath, ending: EXTENSION },
 });
 
-export const shareCsv = (name, text) =>
+export const shareCsv = (name, text, { forExcel = true } = {}) =>
   Share.open({
-    url: `data:${TYPE};base64,${base64.encode(utf8.decode(BYTE_ORDER_MARK + text))}`,
+    url: `data:${TYPE};base64,${base64.encode(utf8.decode(forExcel ? BYTE_ORDER_MARK + text : text))}`,
     type: TYPE,
     filename: name + ending,
     useInternalStorage: true,

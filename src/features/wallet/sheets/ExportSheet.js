@@ -5,6 +5,7 @@ import { useIsOnline, useSheet } from "../../../hooks";
 import { Button, Chips, Notice, Sheet, Text } from "../../../shared/components";
 import { Download, OfflineNotice } from "../../../shared/status";
 import { useSubaccountName } from "../../../shared/subaccounts";
+import { DayRangePicker } from "../components/history/DayRangePicker";
 import { FILES, PERIODS, useExport } from "../hooks/useExport";
 
 const Choice = ({ name, choices, ...chips }) => {
@@ -24,13 +25,21 @@ const Choice = ({ name, choices, ...chips }) => {
   );
 };
 
-const ExportForm = ({ sheet: { values, change, close } }) => {
+const ExportForm = ({ sheet }) => {
   const { t } = useTranslation("wallet");
   const nameOf = useSubaccountName();
   const isOnline = useIsOnline();
-  const { subaccountId, file, period } = values;
-  const { sharing, receivedBytes } = useExport(values, close);
+  const { subaccountId, file, period } = sheet.values;
+  const { sharing, receivedBytes } = useExport(sheet.values, sheet.close);
   const scope = subaccountId ? nameOf(subaccountId) : t("export.everywhere");
+  const choosesDays = period === "chosen";
+
+  function change(values) {
+    if (sharing.isPending) return;
+
+    sharing.reset();
+    sheet.change(values);
+  }
 
   return (
     <>
@@ -46,12 +55,16 @@ const ExportForm = ({ sheet: { values, change, close } }) => {
         value={period}
         onChange={(chosen) => change({ period: chosen })}
       />
+      {choosesDays && <DayRangePicker value={sheet.values} onChange={change} />}
       <Text variant="label" color="muted">
         {t(`export.about.${file}`, { scope })}
       </Text>
 
       <OfflineNotice />
       {sharing.isPending && <Download bytes={receivedBytes} />}
+      {sharing.data === false && (
+        <Notice tone="warning" message={t("export.empty")} />
+      )}
       {sharing.isError && (
         <Notice
           tone="error"
@@ -62,7 +75,7 @@ const ExportForm = ({ sheet: { values, change, close } }) => {
         icon="share"
         label={t("export.submit")}
         busy={sharing.isPending}
-        disabled={!isOnline}
+        disabled={!isOnline || (choosesDays && !sheet.values.to)}
         onPress={() => sharing.mutate()}
       />
     </>

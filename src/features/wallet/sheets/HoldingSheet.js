@@ -14,6 +14,7 @@ import {
   ValueRow,
 } from "../../../shared/components";
 import { useHolderOf, useSubaccountName } from "../../../shared/subaccounts";
+import { CostOfAsset } from "../../performance";
 import { useSpotMarket } from "../../trade";
 import { Shortcuts } from "../components/overview/Shortcuts";
 
@@ -84,6 +85,7 @@ const Holding = ({
             value={mask(formatAmount(amount))}
           />
         ))}
+        <CostOfAsset asset={asset} subaccountId={subaccountId} />
       </View>
 
       <Shortcuts withStaking={asset === TOKEN} onOpen={open} />

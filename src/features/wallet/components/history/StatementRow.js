@@ -2,22 +2,38 @@ import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { formatAmount } from "../../../../helpers/formatNumber";
-import { formatDate, formatTime } from "../../../../helpers/formatTime";
+import { formatAmount, formatBrief } from "../../../../helpers/formatNumber";
+import { formatDate, formatMinute } from "../../../../helpers/formatTime";
+import { marketName } from "../../../../helpers/marketName";
 import { useMask } from "../../../../hooks";
 import { AmountRow, CoinIcon, Text } from "../../../../shared/components";
 import { useSubaccountName } from "../../../../shared/subaccounts";
 
-/** One change of a balance, under its date if it is the first after the `newer` entry's day. */
+/** One change of a balance or of a position's margin, under its date if it is the first after the `newer` entry's day. */
 export const StatementRow = ({ entry, newer }) => {
   const { t } = useTranslation("wallet");
   const mask = useMask();
   const nameOf = useSubaccountName();
-  const { subaccountId, asset, amount, cause, createdAt } = entry;
+  const {
+    subaccountId,
+    asset,
+    amount,
+    balance,
+    pnl,
+    symbol,
+    cause,
+    createdAt,
+  } = entry;
 
   const date = formatDate(createdAt);
   const startsDay = !newer || formatDate(newer.createdAt) !== date;
-  const context = parseUnits(amount) > 0n ? "in" : "out";
+  const change = pnl ?? amount;
+  const context = parseUnits(change) > 0n ? "in" : "out";
+  const facts = [
+    formatMinute(createdAt),
+    nameOf(subaccountId),
+    symbol && marketName(symbol),
+  ];
 
   return (
     <View>
@@ -35,9 +51,13 @@ export const StatementRow = ({ entry, newer }) => {
       <AmountRow
         left={<CoinIcon asset={asset} />}
         title={t([`causes.${cause}`, "causes.other"], { context })}
-        caption={`${formatTime(createdAt)} · ${nameOf(subaccountId)}`}
-        amount={mask(formatAmount(amount, { signed: true }))}
-        note={asset}
+        caption={facts.filter(Boolean).join(" · ")}
+        amount={mask(formatAmount(change, { asset, signed: true }))}
+        note={
+          pnl
+            ? t("statement.inMargin")
+            : t("statement.balance", { amount: mask(formatBrief(balance)) })
+        }
       />
     </View>
   );

@@ -3,11 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { sumOf } from "../../../../helpers/amounts";
-import {
-  directionColor,
-  formatUsd,
-  UNKNOWN,
-} from "../../../../helpers/formatNumber";
+import { formatUsd, UNKNOWN } from "../../../../helpers/formatNumber";
 import { useMask, usePreference } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import {
@@ -19,24 +15,25 @@ import {
   Text,
 } from "../../../../shared/components";
 import { Bell } from "../../../inbox";
+import { TodayChange, useGain } from "../../../performance";
 
 const OpenPnl = ({ subaccounts }) => {
   const { t } = useTranslation("wallet");
-  const mask = useMask();
+  const gainOf = useGain();
 
   if (subaccounts.every(({ marginUsd }) => marginUsd === "0")) return null;
 
-  const pnlUsd = sumOf(
-    subaccounts.map((row) => parseUnits(row.unrealizedPnlUsd)),
+  const { value, color } = gainOf(
+    sumOf(subaccounts.map((row) => parseUnits(row.unrealizedPnlUsd))),
   );
 
   return (
-    <Row accessible gap={6}>
+    <Row gap={6} style={styles.openPnl}>
       <Text variant="label" color="muted">
         {t("overview.openPnl")}
       </Text>
-      <Text variant="label" weight="semibold" color={directionColor(pnlUsd)}>
-        {mask(formatUsd(pnlUsd, { signed: true }))}
+      <Text variant="label" weight="semibold" color={color}>
+        {value}
       </Text>
     </Row>
   );
@@ -47,12 +44,14 @@ const Figures = ({ portfolio: { totalUsd, subaccounts, unpricedAssets } }) => {
   const total = useMask()(formatUsd(totalUsd));
 
   return (
-    <View style={styles.figures}>
+    <View>
       <BigAmount
         value={total}
         aria-label={`${t("overview.total")}: ${total}`}
       />
-      <OpenPnl subaccounts={subaccounts} />
+      <TodayChange>
+        <OpenPnl subaccounts={subaccounts} />
+      </TodayChange>
 
       {unpricedAssets.length > 0 && (
         <Notice
@@ -110,6 +109,6 @@ export const TotalValue = ({ query }) => {
 const styles = StyleSheet.create({
   top: { marginRight: -12, marginBottom: -4 },
   eye: { marginLeft: -6, marginRight: "auto" },
-  figures: { gap: 2 },
+  openPnl: { flexWrap: "wrap", rowGap: 0 },
   notice: { marginTop: 8 },
 });
