@@ -1,4 +1,5 @@
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
+import { screens as performanceScreens } from "../../src/features/performance";
 import { screens as stakingScreens } from "../../src/features/staking";
 import { screens as walletScreens } from "../../src/features/wallet";
 import { ScreenStack } from "../../src/navigation/ScreenStack";
@@ -26,7 +27,7 @@ export async function open(routeName, user) {
   await signIn(user);
   renderWithServices(
     <ScreenStack
-      screens={[...walletScreens, ...stakingScreens]}
+      screens={[...walletScreens, ...stakingScreens, ...performanceScreens]}
       initialRouteName={routeName}
     />,
   );

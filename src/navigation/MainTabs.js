@@ -11,6 +11,7 @@ import { signedInScreens as authScreens } from "../features/auth";
 import { screens as inboxScreens } from "../features/inbox";
 import { screens as marketDetailScreens } from "../features/marketDetail";
 import { screens as marketsScreens } from "../features/markets";
+import { screens as performanceScreens } from "../features/performance";
 import { screens as positionsScreens } from "../features/positions";
 import { screens as stakingScreens } from "../features/staking";
 import { screens as tradeScreens } from "../features/trade";
@@ -28,6 +29,7 @@ const SCREENS = [
   ...inboxScreens,
   ...marketDetailScreens,
   ...marketsScreens,
+  ...performanceScreens,
   ...positionsScreens,
   ...stakingScreens,
   ...tradeScreens,

@@ -31,6 +31,7 @@ export const ROUTES = {
   TRANSFER_DETAIL: "TransferDetail",
   WALLET_HISTORY: "WalletHistory",
   STATEMENT: "Statement",
+  PERFORMANCE: "Performance",
 
   STAKING: "Staking",
 

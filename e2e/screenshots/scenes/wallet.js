@@ -34,6 +34,41 @@ export const walletScenes = {
     },
   },
 
+  performance: {
+    cast: trader,
+    async play({ shot, tap, tab, scroll, back, dismiss }) {
+      await tab("Wallet");
+      await shot("wallet");
+      await tap(/^BTC /);
+      await shot("asset");
+      await dismiss();
+      await tap(/^Today/);
+      await shot("top");
+      await tab("Markets");
+      await tap(/^BTC\/USDT Perp/);
+      await scroll(480);
+      await shot("markets");
+      await scroll(2000);
+      await shot("calendar");
+      await tap(/^\d+ \w+ \d+, /);
+      await shot("day");
+      await dismiss();
+      await tap(/^Tax file/);
+      await tap("Share file");
+      await shot("tax-file");
+      await tab("Dates");
+      await tap(/^1 \w+ \d+$/);
+      await shot("dates");
+      await dismiss();
+      await shot("statement");
+      await back();
+      await back();
+      await tap("Hide balances");
+      await tap(/^Today/);
+      await shot("hidden");
+    },
+  },
+
   history: {
     cast: trader,
     async play({ shot, tap, tab, back }) {

@@ -10,8 +10,8 @@ const REFETCH_INTERVAL_MS = 2 * SECOND_MS;
 const DERIVED_FROM = {
   orders: ["closedOrders", "order"],
   fills: ["fills"],
-  balances: ["portfolio", "ledger"],
-  positions: ["portfolio", "closedPositions", "marginWarnings"],
+  balances: ["portfolio", "ledger", "performance"],
+  positions: ["portfolio", "ledger", "closedPositions", "marginWarnings"],
   deposits: ["deposits"],
   withdrawals: ["withdrawals", "stake"],
   transfers: ["transfers"],
@@ -19,7 +19,8 @@ const DERIVED_FROM = {
   rewards: ["rewards", "referral"],
   notices: ["notices", "unreadNotices", "me", "addressBook", "rewards"],
   unreadNotices: ["notices", "unreadNotices"],
-  stake: ["stake", "portfolio"],
+  // This part also comes with a freeze, and with its end.
+  stake: ["stake", "portfolio", "me"],
 };
 
 const outdatedFamilies = new Set();

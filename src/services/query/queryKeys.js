@@ -33,6 +33,7 @@ export const queryKeys = {
   transfers: family("transfers"),
   rewards: family("rewards"),
   referral: family("referral"),
+  performance: family("performance"),
   candles: family("candles"), // symbol, range
   trades: family("trades"), // symbol
   order: family("order"), // orderId
