@@ -21,7 +21,8 @@ async function openToday(route) {
 
 test("Wallet's change of today leaves deposits out, and leads to figures that add up", async () => {
   await openToday(ROUTES.WALLET);
-  await tap(/Today.*\+\$15\.00 \(\+1\.01%\)/);
+  await screen.findByText("+$15.00 (+1.01%)");
+  await tap(/Today/);
 
   await screen.findByText("+$5.00 (+0.33%)");
   for (const line of [

@@ -36,7 +36,7 @@ export const walletScenes = {
 
   performance: {
     cast: trader,
-    async play({ shot, tap, tab, scroll, back, dismiss }) {
+    async play({ shot, tap, tab, scroll, back, dismiss, page }) {
       await tab("Wallet");
       await shot("wallet");
       await tap(/^BTC /);
@@ -44,7 +44,7 @@ export const walletScenes = {
       await dismiss();
       await tap(/^Today/);
       await shot("top");
-      await tab("Markets");
+      await page.getByRole("tab", { name: "Markets" }).first().click();
       await tap(/^BTC\/USDT Perp/);
       await scroll(480);
       await shot("markets");
