@@ -187,12 +187,12 @@ describe("on a rooted phone", () => {
 
   test("a stop needs a 2FA code", async () => {
     await tap("Stops");
-    await type("Trigger price", "97");
+    await type("Stop-loss", "97");
     expect(button("Set stop-loss")).toBeDisabled();
 
     await type("2FA code", "123456");
     expect(
-      (await submit(server, "Set stop-loss", "POST /positions/:id/stops")).body
+      (await submit(server, "Set stop-loss", "PUT /positions/:id/stops")).body
         .twoFactorCode,
     ).toBe("123456");
   });

@@ -67,7 +67,7 @@ test("a position whose market has no mark price shows dashes, and its sheets sti
   await findLine("Unrealized PnL (USDT): –");
 
   await tap("Stops");
-  await type("Trigger price", "98");
+  await type("Stop-loss", "98");
   await tap("Margin");
   await findLine("Amount");
   fireEvent.press(screen.getByText("Close"));

@@ -74,11 +74,11 @@ export const TRADING_WRITES = {
     read: listed("/orders", "triggerPrice"),
     after: ["96"],
   },
-  attachStop: {
+  setStops: {
     ...TRADER,
     async given(user, sandbox) {
       const { id } = await openLong(user, sandbox);
-      return { id, type: "stop", triggerPrice: "95" };
+      return { id, stopLoss: "95" };
     },
     read: listed("/orders", "triggerPrice"),
     after: ["95"],
@@ -101,6 +101,26 @@ export const TRADING_WRITES = {
     },
     read: listed("/positions", "size"),
     after: ["0.75"],
+  },
+  closePositions: {
+    ...TRADER,
+    async given(user, sandbox) {
+      const { id, maker } = await openLong(user, sandbox);
+      await maker.order({ ...BID, symbol: PERP, price: "99", leverage: 10 });
+      return { positions: [{ id }] };
+    },
+    read: listed("/positions", "size"),
+    after: [],
+  },
+  reversePosition: {
+    ...TRADER,
+    async given(user, sandbox) {
+      const { id, maker } = await openLong(user, sandbox);
+      await maker.order({ ...BID, symbol: PERP, price: "99", quantity: "4" });
+      return { id, size: "1" };
+    },
+    read: listed("/positions", "side"),
+    after: ["short"],
   },
   addFavourite: { ...STARRING, given: () => SPOT, after: [SPOT] },
   removeFavourite: {

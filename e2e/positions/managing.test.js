@@ -20,7 +20,7 @@ test("acceptance 7: a 2% trailing stop on a long is listed under open orders wit
   const { sandbox, user, page } = await startWithLong(t);
 
   await button(page, "Stops").click();
-  await openTab(page, "Trailing stop");
+  await button(page, "Add a trailing stop").click();
   await field(page, "Trail").fill("2");
   await button(page, "Set trailing stop").click();
   await button(page, "Trailing stop: 2% · ≤ 98.00").waitFor();
@@ -44,15 +44,16 @@ test("a stop-loss is set, moved and removed", async (t) => {
   const { user, page } = await startWithLong(t);
 
   await button(page, "Stops").click();
-  await field(page, "Trigger price").fill("97");
+  await field(page, "Stop-loss").fill("97");
   await button(page, "Set stop-loss").click();
 
   await button(page, "Stop-loss: ≤ 97.00").click();
-  await field(page, "Trigger price").fill("98,5");
+  await field(page, "Stop-loss").fill("98,5");
   await button(page, "Save").click();
 
   await button(page, "Stop-loss: ≤ 98.50").click();
-  await button(page, "Remove").click();
+  await button(page, "Remove the stop-loss").click();
+  await button(page, "Save").click();
   await text(page, "≤ 98.50").waitFor({ state: "detached" });
   assert.deepEqual(await openOrdersOf(user), []);
 });

@@ -11,6 +11,19 @@ export const positionScenes = {
       await shot("open");
       await tapFirst("Close");
       await shot("close");
+      await tab("Limit");
+      await shot("close-limit");
+      await tab("Reverse");
+      await shot("reverse");
+      await dismiss();
+      await tap("Close all");
+      await shot("close-all");
+      await dismiss();
+      await tap("Rehearse a move");
+      await shot("rehearsal");
+      await dismiss();
+      await tapFirst(/^Funding at/);
+      await shot("funding");
       await dismiss();
       await tapFirst("Margin");
       await type("Amount", "50");
@@ -95,7 +108,6 @@ export const positionScenes = {
       await tab("Positions");
       await tap("Stops");
       await tap("−2%");
-      await tab("Take-profit");
       await tap("+5%");
       await shot("two-stops");
       await dismiss();

@@ -14,3 +14,15 @@ export const shown = (page, words) => text(page, words).last();
 export const tap = (page, name) => button(page, name).click();
 export const fill = (page, label, value) => field(page, label).fill(value);
 export const openTab = (page, name) => control(page, "tab", name).click();
+
+/** How often a finger touches the screen during `steps`. */
+export async function tapsOf(page, steps) {
+  await page.evaluate(() => {
+    window.taps = 0;
+    window.countTap ??= () => (window.taps += 1);
+    addEventListener("pointerdown", window.countTap, true);
+  });
+  await steps();
+
+  return page.evaluate(() => window.taps);
+}

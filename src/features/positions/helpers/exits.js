@@ -1,4 +1,4 @@
-// The ways out of a position: a close at market, and its stops.
+// The ways out of a position: a close, and its stops.
 
 import {
   closingSide,
@@ -7,55 +7,55 @@ import {
   limitBeyond,
   ONE,
   parseUnits,
+  positionStopTerms,
   previewOrder,
+  priceForResult,
+  STOP_ROLES,
   stopRole,
 } from "@tare/rules";
+import mapValues from "lodash/mapValues";
 
 import { toRulesPosition } from "../../trade";
+import { netPnl } from "./figures";
 
-export const STOP_ROLES = ["stop_loss", "take_profit", "trailing_stop"];
+export const STOP_FIELDS = Object.keys(STOP_ROLES);
 
-/** The field of a request that sets a stop of this role. */
-export const stopField = (role) =>
-  role === "trailing_stop" ? "trailDelta" : "triggerPrice";
-
-/** The stops among `orders` that are attached to the position, by role. */
+/** The stops among `orders` that are attached to the position, by the field that sets each. */
 export const stopsOf = (position, orders = []) =>
-  Object.fromEntries(
-    orders
-      .filter(
-        (order) => order.positionId === position.id && isStopType(order.type),
-      )
-      .map((stop) => [stopRole(stop), stop]),
+  mapValues(STOP_ROLES, (role) =>
+    orders.find(
+      (order) =>
+        order.positionId === position.id &&
+        isStopType(order.type) &&
+        stopRole(order) === role,
+    ),
   );
-
-/** Which way the price must go to fire the position's stop-loss or take-profit. */
-export const triggerDirectionOf = (position, role) =>
-  ["rising", "falling"].find(
-    (triggerDirection) =>
-      stopRole({
-        type: "stop",
-        side: closingSide(position),
-        triggerDirection,
-      }) === role,
-  );
-
-/** The request states the direction, so that a price that crosses the trigger meanwhile cannot turn a stop-loss into a take-profit. */
-export const stopKind = (position, role) =>
-  role === "trailing_stop"
-    ? { type: role }
-    : { type: "stop", triggerDirection: triggerDirectionOf(position, role) };
 
 /** The trail, or the trigger price, that lies `percent` from the mark. */
-export function stopAtDistance(percent, { position, role, market }) {
+export function stopAtDistance(field, percent, { position, market }) {
   const distance = BigInt(percent) * ONE;
-  if (role === "trailing_stop") return distance;
+  if (field === "trailDelta") return distance;
 
-  const side = triggerDirectionOf(position, role) === "rising" ? "buy" : "sell";
+  const { triggerDirection } = positionStopTerms(position, field);
   return limitBeyond(
     market.markPrice,
     distance / 100n,
-    side,
+    triggerDirection === "rising" ? "buy" : "sell",
+    market.instrument.tickSize,
+  );
+}
+
+/** Where closing gives back the fee for that, and the open part's share of all that the position has paid. */
+export function breakEvenPrice({ position, market, tier }) {
+  const held = toRulesPosition(position);
+  const costs = parseUnits(position.realizedPnl) - netPnl(position);
+  const paid =
+    (costs * held.size) / (held.size + parseUnits(position.closedSize));
+
+  return priceForResult(
+    { ...held, paid },
+    0n,
+    tier,
     market.instrument.tickSize,
   );
 }
@@ -80,8 +80,8 @@ function previewExit(terms, { position, market, tier, openOrders }) {
 }
 
 /** The rules' preview, with the `payout` that would reach the subaccount. */
-export function previewClose(quantity, context) {
-  const preview = previewExit({ type: "market", quantity }, context);
+export function previewClose(terms, context) {
+  const preview = previewExit(terms, context);
   if (preview.refusal) return preview;
 
   const freedMargin =
@@ -93,9 +93,9 @@ export function previewClose(quantity, context) {
 }
 
 /** The rules' preview of a stop with this trail or trigger price. `existing` is the stop that it would change. */
-export function previewStop(units, { role, existing, ...context }) {
+export function previewStop(field, units, existing, context) {
   const { position, market } = context;
-  const terms = { ...stopKind(position, role), [stopField(role)]: units };
+  const terms = positionStopTerms(position, field, units);
   if (existing?.trailDelta) terms.peakPrice = parseUnits(existing.peakPrice);
 
   const preview = previewExit(terms, context);

@@ -1,6 +1,6 @@
 // What the screens show of a position, from the API's record and a mark price as a decimal string.
 
-import { max, parseUnits, warningLevel } from "@tare/rules";
+import { max, MODES, parseUnits, warningLevel } from "@tare/rules";
 
 import { percentOf, wholePercentOf } from "../../../helpers/amounts";
 import { toRulesPosition } from "../../trade";
@@ -24,10 +24,10 @@ export const netPnl = ({ realizedPnl, feesPaid, fundingPaid, interestPaid }) =>
 export function liquidationRisk(position, markPrice, instrument) {
   const mark = parseUnits(markPrice);
   const liquidation = parseUnits(position.liquidationPrice);
-  const warning = warningLevel(
-    toRulesPosition(position),
-    parseUnits(instrument.tickSize),
-  );
+  const warning =
+    position.mode in MODES
+      ? warningLevel(toRulesPosition(position), parseUnits(instrument.tickSize))
+      : liquidation;
   const adverseMove = (from, to) =>
     max(0n, position.side === "long" ? from - to : to - from);
 

@@ -37,13 +37,14 @@ const MarkLabels = ({ marks, value, offsetOf, formatValue }) => {
   );
 };
 
-/** Picks a whole number. `marks` run from `min` to `max`, and a tap near one picks it. */
+/** Picks a whole number. `marks` run from `min` to `max`, and a tap near one picks it. It fills from `origin`. */
 export const Slider = ({
   label,
   value,
   onChange,
   min = 0,
   max = 100,
+  origin = min,
   marks = [min, max],
   formatValue = String,
   variant = "diamonds",
@@ -63,9 +64,12 @@ export const Slider = ({
     "worklet";
     return clamp((position - min) / (max - min), 0, 1) * trackWidth;
   };
-  const fillWidth = useAnimatedStyle(() => ({
-    width: offsetOf(dragged.get() ?? value),
-  }));
+  const fillSpan = useAnimatedStyle(() => {
+    const start = offsetOf(origin);
+    const end = offsetOf(dragged.get() ?? value);
+
+    return { left: Math.min(start, end), width: Math.abs(end - start) };
+  });
   const knobOffset = useAnimatedStyle(() => ({
     left: offsetOf(dragged.get() ?? value),
   }));
@@ -109,7 +113,7 @@ export const Slider = ({
               styles.onRail,
               shape.track,
               { backgroundColor: colors[color] },
-              fillWidth,
+              fillSpan,
             ]}
           />
 
@@ -119,7 +123,7 @@ export const Slider = ({
               style={[
                 styles.onRail,
                 shape.mark,
-                outlined(mark <= value),
+                outlined((mark - origin) * (mark - value) <= 0),
                 { left: offsetOf(mark) },
               ]}
             />

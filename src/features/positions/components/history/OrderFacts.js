@@ -1,4 +1,4 @@
-import { isOpenOrder } from "@tare/rules";
+import { BRACKET_FIELDS, isOpenOrder } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -73,6 +73,13 @@ const Amounts = ({ order, instrument }) => {
       )}
       {priceTerms(order, instrument).map(({ name, value }) => (
         <ValueRow key={name} label={labelOf(name)} value={value} />
+      ))}
+      {BRACKET_FIELDS.filter((field) => order[field]).map((field) => (
+        <ValueRow
+          key={field}
+          label={t(`stops.${field}.name`)}
+          value={formatPrice(order[field], instrument)}
+        />
       ))}
       {order.worstPrice && !isForced(order) && (
         <ValueRow

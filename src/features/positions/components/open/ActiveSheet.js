@@ -2,10 +2,16 @@ import { useState } from "react";
 
 import { useInstrument, useSheet } from "../../../../hooks";
 import { CloseSheet } from "./CloseSheet";
+import { FundingSheet } from "./Funding";
 import { MarginSheet } from "./MarginSheet";
 import { StopSheet } from "./StopSheet";
 
-const SHEETS = { close: CloseSheet, margin: MarginSheet, stops: StopSheet };
+const SHEETS = {
+  close: CloseSheet,
+  margin: MarginSheet,
+  stops: StopSheet,
+  funding: FundingSheet,
+};
 
 /** It is opened with `{ kind, position }`. */
 export const positionSheetName = (subaccountId) => `position:${subaccountId}`;

@@ -3,82 +3,54 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import {
-  directionColor,
   formatPercent,
-  formatPrice,
   formatQuote,
   UNKNOWN,
 } from "../../../../helpers/formatNumber";
 import {
   AmountField,
   Slider,
+  TextTabs,
   ValueCard,
   ValueRow,
 } from "../../../../shared/components";
-import { formatCharge } from "../../helpers/format";
 import { useCloseForm } from "../../hooks/useCloseForm";
+import { ExitEstimates } from "./ExitEstimates";
 import { PositionSheet } from "./PositionSheet";
+import { Reversal } from "./Reversal";
 
 const QUARTERS = [0, 25, 50, 75, 100];
 
-const Estimates = ({ preview, position, instrument }) => {
-  const { t } = useTranslation("positions");
-  const { averagePrice, limitPrice, fee, realizedPnl, payout } = preview;
-  const isKnown = payout !== undefined;
-
-  return (
-    <ValueCard>
-      <ValueRow
-        label={t("close.price")}
-        value={formatPrice(averagePrice, instrument)}
-      />
-      <ValueRow
-        label={t(`trade:confirm.priceLimit.${closingSide(position)}`)}
-        value={formatPrice(limitPrice, instrument)}
-      />
-      <ValueRow
-        label={t("close.pnl")}
-        value={
-          isKnown
-            ? formatQuote(realizedPnl, instrument, { signed: true })
-            : UNKNOWN
-        }
-        color={directionColor(realizedPnl)}
-      />
-      <ValueRow
-        label={t("trade:estimates.fee")}
-        value={isKnown ? `${formatCharge(fee)} ${instrument.quote}` : UNKNOWN}
-      />
-      <ValueRow
-        label={t("close.payout")}
-        value={isKnown ? formatQuote(payout, instrument) : UNKNOWN}
-      />
-    </ValueCard>
-  );
+const FIELDS_BY_WAY = {
+  market: ["quantity"],
+  limit: ["quantity", "price"],
+  reverse: [],
 };
 
-export const CloseSheet = (sheet) => {
+const Closing = ({ form, position, instrument }) => {
   const { t } = useTranslation("positions");
-  const { position, instrument } = sheet;
-  const form = useCloseForm(sheet);
+  const { preview } = form;
 
   return (
-    <PositionSheet
-      sheet={sheet}
-      form={form}
-      title={t("close.title")}
-      field="quantity"
-      warning={form.warning}
-      submit={{
-        label: t(form.percent === 100 ? "close.submitAll" : "close.submitPart"),
-      }}
-    >
+    <>
+      {form.way === "limit" && (
+        <AmountField
+          autoFocus
+          selectTextOnFocus
+          label={t("close.limit")}
+          unit={instrument.quote}
+          value={form.priceText}
+          error={form.errorOf("price")}
+          readOnly={form.isLocked}
+          onChangeText={form.changePrice}
+        />
+      )}
       <View>
         <AmountField
           label={t("close.quantity")}
           unit={instrument.base}
           value={form.text}
-          error={form.error}
+          error={form.errorOf("quantity")}
           readOnly={form.isLocked}
           onChangeText={form.changeText}
           onMax={() => form.changePercent(100)}
@@ -92,11 +64,68 @@ export const CloseSheet = (sheet) => {
         />
       </View>
 
-      <Estimates
-        preview={form.preview}
-        position={position}
-        instrument={instrument}
+      <ValueCard>
+        <ExitEstimates
+          preview={preview}
+          position={position}
+          instrument={instrument}
+        />
+        <ValueRow
+          label={t("close.payout")}
+          value={
+            preview.payout === undefined
+              ? UNKNOWN
+              : formatQuote(preview.payout, instrument)
+          }
+        />
+      </ValueCard>
+    </>
+  );
+};
+
+export const CloseSheet = (sheet) => {
+  const { t } = useTranslation("positions");
+  const { position, instrument } = sheet;
+  const form = useCloseForm(sheet);
+  const { way, percent, preview } = form;
+  const side = closingSide(position);
+
+  const submits = {
+    market: {
+      label: t(percent === 100 ? "close.submitAll" : "close.submitPart"),
+    },
+    limit: { label: t("close.submitLimit") },
+    reverse: { label: t(`reverse.submit.${side}`), variant: side },
+  };
+
+  return (
+    <PositionSheet
+      sheet={sheet}
+      form={form}
+      title={t("close.title")}
+      fields={FIELDS_BY_WAY[way]}
+      warning={form.warning}
+      submit={submits[way]}
+    >
+      <TextTabs
+        small
+        divider
+        options={Object.keys(submits).map((value) => ({
+          value,
+          label: t(`close.ways.${value}`),
+        }))}
+        value={way}
+        onChange={form.changeWay}
       />
+      {way === "reverse" ? (
+        <Reversal
+          preview={preview}
+          position={position}
+          instrument={instrument}
+        />
+      ) : (
+        <Closing form={form} position={position} instrument={instrument} />
+      )}
     </PositionSheet>
   );
 };

@@ -48,7 +48,7 @@ export const MarginSheet = (sheet) => {
       sheet={sheet}
       form={form}
       title={t("margin.title")}
-      field="amount"
+      fields={["amount"]}
       warning={form.warning}
       submit={{ label: t(`margin.${direction}.submit`) }}
     >

@@ -1,3 +1,4 @@
+import { MODES } from "@tare/rules";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -24,7 +25,8 @@ import { Entry } from "../Entry";
 import { PositionTitle } from "../PositionTitle";
 import { TitleRow } from "../TitleRow";
 import { WithInstrument } from "../WithInstrument";
-import { AttachedStops } from "./AttachedStops";
+import { Exits } from "./Exits";
+import { FundingLine } from "./Funding";
 import { LiquidationMeter, LiveMark, LivePnl } from "./LiveCells";
 
 const ACTIONS = ["margin", "stops", "close"];
@@ -109,10 +111,16 @@ export const OpenPosition = memo(({ position, onOpenSheet }) => (
         {position.liquidationPrice !== null && (
           <LiquidationMeter position={position} instrument={instrument} />
         )}
-        <AttachedStops
+        {MODES[position.mode]?.paysFunding && (
+          <FundingLine
+            position={position}
+            onPress={() => onOpenSheet("funding", position)}
+          />
+        )}
+        <Exits
           position={position}
           instrument={instrument}
-          onEdit={(firstRole) => onOpenSheet("stops", position, firstRole)}
+          onEditStops={() => onOpenSheet("stops", position)}
         />
         <Actions onPress={(kind) => onOpenSheet(kind, position)} />
       </Entry>

@@ -7,7 +7,9 @@ import { EmptyState, QueryList } from "../../../../shared/components";
 import { LiquidationBanners } from "../../../inbox";
 import { ActiveSheet, positionSheetName } from "./ActiveSheet";
 import { EntrySkeleton } from "../EntrySkeleton";
+import { CloseAllSheet } from "./CloseAllSheet";
 import { OpenPosition } from "./OpenPosition";
+import { RehearsalSheet } from "./RehearsalSheet";
 import { Summary } from "./Summary";
 
 export const OpenPositions = ({ subaccountId }) => {
@@ -15,7 +17,7 @@ export const OpenPositions = ({ subaccountId }) => {
   const query = useOpenPositions(subaccountId);
   const openSheet = useSheetOpener(positionSheetName(subaccountId));
   const open = useCallback(
-    (kind, position, firstRole) => openSheet({ kind, position, firstRole }),
+    (kind, position) => openSheet({ kind, position }),
     [openSheet],
   );
 
@@ -55,6 +57,8 @@ export const OpenPositions = ({ subaccountId }) => {
         empty={empty}
       />
       <ActiveSheet subaccountId={subaccountId} positions={query.data} />
+      <CloseAllSheet subaccountId={subaccountId} positions={query.data} />
+      <RehearsalSheet subaccountId={subaccountId} />
     </>
   );
 };

@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useIsIndexStale } from "../../../../hooks";
 import { CODE_FIELD } from "../../../../services";
-import { Button, Notice, Row, Sheet } from "../../../../shared/components";
+import { Notice, Sheet } from "../../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../../shared/status";
 import { describeStatus } from "../../../markets";
 import { TradeCodeStep } from "../../../trade";
@@ -12,44 +11,30 @@ import { LiveMark } from "./LiveCells";
 import { PositionTitle } from "../PositionTitle";
 import { Headline, TitleRow } from "../TitleRow";
 
-const Footer = ({ form, field, warning, submit, secondary }) => {
+const Footer = ({ form, fields, warning, submit }) => {
   const { write, code, isValid } = form;
   const awaitsCode = code !== undefined && !code.isReady;
 
   return (
     <>
-      <WriteStatus write={write} ownFields={[field, CODE_FIELD]} />
+      <WriteStatus write={write} ownFields={[...fields, CODE_FIELD]} />
 
       {!write.isChecking && (
         <>
           <Notice tone="warning" message={warning} />
-          <Row>
-            {secondary && (
-              <Button
-                variant="secondary"
-                disabled={!write.canSubmit}
-                style={styles.button}
-                {...secondary}
-              />
-            )}
-            <WriteButton
-              write={write}
-              disabled={!isValid || awaitsCode}
-              onPress={form.submit}
-              style={styles.button}
-              {...submit}
-            />
-          </Row>
+          <WriteButton
+            write={write}
+            disabled={!isValid || awaitsCode}
+            onPress={form.submit}
+            {...submit}
+          />
         </>
       )}
     </>
   );
 };
 
-/**
- * The frame of a position's forms. `submit` and `secondary` hold the props of its buttons, and `field` names the
- * input that shows its own refusal.
- */
+/** The frame of a position's forms. `submit` holds its button's props, and `fields` show their own refusals. */
 export const PositionSheet = ({ sheet, form, title, children, ...footer }) => {
   const { position, instrument, visible } = sheet;
   const { t } = useTranslation("positions");
@@ -86,7 +71,3 @@ export const PositionSheet = ({ sheet, form, title, children, ...footer }) => {
     </Sheet>
   );
 };
-
-const styles = StyleSheet.create({
-  button: { flex: 1 },
-});

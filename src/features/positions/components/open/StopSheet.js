@@ -1,143 +1,169 @@
-import { closingSide, parseUnits } from "@tare/rules";
+import { closingSide, parseUnits, positionStopTerms } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import {
-  directionColor,
   formatPrice,
   formatQuote,
   formatSignedPercent,
   percentSign,
-  UNKNOWN,
 } from "../../../../helpers/formatNumber";
+import { useMask } from "../../../../hooks";
 import {
   AmountField,
   Button,
+  Figure,
+  FigureRow,
+  IconButton,
   Row,
-  TextTabs,
-  ValueCard,
-  ValueRow,
+  TextLink,
 } from "../../../../shared/components";
-import { triggerDirectionOf, STOP_ROLES } from "../../helpers/exits";
+import { STOP_FIELDS } from "../../helpers/exits";
 import { percentOfMargin } from "../../helpers/figures";
 import { formatLiquidation } from "../../helpers/format";
-import { useStopForm } from "../../hooks/useStopForm";
+import { useStopsForm } from "../../hooks/useStopsForm";
 import { PositionSheet } from "./PositionSheet";
 
-const DISTANCE_PERCENTS = [1, 2, 3, 5];
-
-const TriggerField = ({ form, position, instrument }) => {
-  const { t } = useTranslation("positions");
-  const isTrailing = form.role === "trailing_stop";
-  const way = isTrailing ? "trailing" : triggerDirectionOf(position, form.role);
-
-  const hint = isTrailing
-    ? t(`trade:trailHint.${closingSide(position)}`, {
-        watched: t(`trade:watchedPrice.${position.mode}`),
-      })
-    : t(`stops.hint.${way}`);
-
-  return (
-    <View style={styles.trigger}>
-      <AmountField
-        label={t(`stops.${form.field}`)}
-        unit={isTrailing ? percentSign() : instrument.quote}
-        value={form.text}
-        error={form.error}
-        hint={form.note ?? hint}
-        readOnly={form.isLocked}
-        onChangeText={form.changeText}
-      />
-
-      <Row>
-        {DISTANCE_PERCENTS.map((percent) => (
-          <Button
-            key={percent}
-            size="small"
-            variant="soft"
-            label={t(`stops.distance.${way}`, { percent })}
-            disabled={!form.canPickDistance}
-            onPress={() => form.pickDistance(percent)}
-            style={styles.distance}
-          />
-        ))}
-      </Row>
-    </View>
-  );
+const DISTANCE_PERCENTS = {
+  stopLoss: [1, 2, 5],
+  takeProfit: [1, 2, 5, 10],
+  trailDelta: [1, 2, 3, 5],
 };
 
-const Estimates = ({
-  form: { role, preview, isValid },
-  position,
-  instrument,
-}) => {
+function useHint({ field, preview, note }, { position, instrument }) {
   const { t } = useTranslation("positions");
-  const { realizedPnl, triggerPrice } = preview;
+  const mask = useMask();
+  const { triggerDirection } = positionStopTerms(position, field);
 
-  function describePnl() {
-    const percent = percentOfMargin(realizedPnl, parseUnits(position.margin));
-    return `${formatQuote(realizedPnl, instrument, { signed: true })} (${formatSignedPercent(percent)})`;
+  if (preview) {
+    const { triggerPrice, realizedPnl } = preview;
+    const outcome = t("stops.outcome", {
+      price: formatPrice(triggerPrice, instrument),
+      pnl: mask(formatQuote(realizedPnl, instrument, { signed: true })),
+      percent: formatSignedPercent(
+        percentOfMargin(realizedPnl, parseUnits(position.margin)),
+      ),
+    });
+
+    return [note, outcome].filter(Boolean).join(" ");
   }
 
+  return triggerDirection
+    ? t(`stops.hint.${triggerDirection}`)
+    : t(`trade:trailHint.${closingSide(position)}`, {
+        watched: t(`trade:watchedPrice.${position.mode}`),
+      });
+}
+
+const StopField = ({ stop, form, sheet }) => {
+  const { t } = useTranslation("positions");
+  const { field, text, existing, problem } = stop;
+  const { triggerDirection } = positionStopTerms(sheet.position, field);
+  const changeText = (typed) => form.edit({ [field]: typed });
+  const shortcut = {
+    size: "small",
+    variant: "soft",
+    disabled: !form.canPick,
+    style: styles.shortcut,
+  };
+
   return (
-    <ValueCard>
-      <ValueRow
-        label={t("close.pnl")}
-        value={isValid ? describePnl() : UNKNOWN}
-        color={directionColor(realizedPnl)}
+    <View style={styles.field}>
+      <AmountField
+        label={t(`stops.${field}.label`)}
+        unit={triggerDirection ? sheet.instrument.quote : percentSign()}
+        placeholder={t("figures.none")}
+        value={text}
+        error={form.write.errorOf(field) ?? problem}
+        hint={useHint(stop, sheet)}
+        readOnly={form.isLocked}
+        onChangeText={changeText}
       />
-      {role === "trailing_stop" ? (
-        <ValueRow
-          label={t("trade:terms.currentTrigger")}
-          value={formatPrice(triggerPrice, instrument)}
-        />
-      ) : (
-        <ValueRow
-          label={t("figures.entry")}
-          value={formatPrice(position.entryPrice, instrument)}
-        />
-      )}
-      <ValueRow
-        label={t("figures.liquidation")}
-        value={formatLiquidation(position, instrument)}
-      />
-    </ValueCard>
+
+      <Row gap={6} style={styles.shortcuts}>
+        {DISTANCE_PERCENTS[field].map((percent) => (
+          <Button
+            key={percent}
+            label={t(`stops.distance.${triggerDirection ?? "trailing"}`, {
+              percent,
+            })}
+            onPress={() => form.pickDistance(field, percent)}
+            {...shortcut}
+          />
+        ))}
+        {field === "stopLoss" && (
+          <Button
+            label={t("stops.breakEven")}
+            onPress={form.pickBreakEven}
+            {...shortcut}
+          />
+        )}
+        {existing && (
+          <IconButton
+            icon="trash-2"
+            size={18}
+            color="muted"
+            label={t(`stops.${field}.remove`)}
+            disabled={text === ""}
+            onPress={() => changeText("")}
+          />
+        )}
+      </Row>
+    </View>
   );
 };
 
 export const StopSheet = (sheet) => {
   const { t } = useTranslation("positions");
   const { position, instrument } = sheet;
-  const form = useStopForm(sheet);
-  const { role, existing } = form;
+  const form = useStopsForm(sheet);
+  const { stops, changed, draft } = form;
+
+  const shown = stops.filter(
+    ({ field, existing }) =>
+      field !== "trailDelta" || existing || draft.trailDelta !== undefined,
+  );
+  const setsOne = changed.length === 1 && !changed[0].existing;
 
   return (
     <PositionSheet
       sheet={sheet}
       form={form}
       title={t("stops.title")}
-      field={form.field}
+      fields={STOP_FIELDS}
       warning={form.warning}
-      submit={{ label: t(existing ? "stops.save" : `stops.${role}.submit`) }}
-      secondary={existing && { label: t("stops.remove"), onPress: form.remove }}
+      submit={{
+        label: t(setsOne ? `stops.${changed[0].field}.submit` : "stops.save"),
+      }}
     >
-      <TextTabs
-        small
-        divider
-        options={STOP_ROLES.map((value) => ({
-          value,
-          label: t(`stops.${value}.name`),
-        }))}
-        value={role}
-        onChange={(chosen) => form.edit({ role: chosen })}
-      />
-      <TriggerField form={form} position={position} instrument={instrument} />
-      <Estimates form={form} position={position} instrument={instrument} />
+      <FigureRow>
+        <Figure
+          label={t("figures.entry")}
+          value={formatPrice(position.entryPrice, instrument)}
+        />
+        <Figure
+          label={t("figures.liquidation")}
+          value={formatLiquidation(position, instrument)}
+          align="right"
+        />
+      </FigureRow>
+
+      {shown.map((stop) => (
+        <StopField key={stop.field} stop={stop} form={form} sheet={sheet} />
+      ))}
+      {shown.length < stops.length && (
+        <TextLink
+          underline
+          label={t("stops.addTrailing")}
+          onPress={() => form.edit({ trailDelta: "" })}
+        />
+      )}
     </PositionSheet>
   );
 };
 
 const styles = StyleSheet.create({
-  trigger: { gap: 6 },
-  distance: { flex: 1 },
+  field: { gap: 2 },
+  shortcuts: { flexWrap: "wrap", rowGap: 0 },
+  shortcut: { flexGrow: 1 },
 });

@@ -3,12 +3,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { directionColor } from "../../../../helpers/formatNumber";
-import { useOpenOrders, useMask } from "../../../../hooks";
+import {
+  useIsOnline,
+  useMask,
+  useOpenOrders,
+  useSheetOpener,
+} from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import { Button, Row, Text } from "../../../../shared/components";
 import { formatPnl } from "../../helpers/format";
+import { useCloseAllOpener } from "../../hooks/useCloseAll";
 import { useTotalPnl } from "../../hooks/useTotalPnl";
 import { Entry } from "../Entry";
+import { rehearsalSheetName } from "./RehearsalSheet";
 
 const TotalPnl = ({ positions }) => {
   const { t } = useTranslation("positions");
@@ -29,6 +36,31 @@ const TotalPnl = ({ positions }) => {
   );
 };
 
+const Actions = ({ subaccountId, positions }) => {
+  const { t } = useTranslation("positions");
+  const isOnline = useIsOnline();
+  const openRehearsal = useSheetOpener(rehearsalSheetName(subaccountId));
+  const reviewCloseAll = useCloseAllOpener(subaccountId);
+  const action = { size: "small", variant: "secondary", style: styles.action };
+
+  return (
+    <Row style={styles.actions}>
+      <Button
+        icon="sliders"
+        label={t("rehearsal.title")}
+        onPress={() => openRehearsal()}
+        {...action}
+      />
+      <Button
+        label={t("closeAll.button")}
+        disabled={!isOnline}
+        onPress={() => reviewCloseAll(positions)}
+        {...action}
+      />
+    </Row>
+  );
+};
+
 export const Summary = ({ subaccountId, positions }) => {
   const { t } = useTranslation("trade");
   const { data: orders = [] } = useOpenOrders(subaccountId);
@@ -46,10 +78,13 @@ export const Summary = ({ subaccountId, positions }) => {
           />
         )}
       </Row>
+      <Actions subaccountId={subaccountId} positions={positions} />
     </Entry>
   );
 };
 
 const styles = StyleSheet.create({
   summary: { flexWrap: "wrap" },
+  actions: { marginVertical: -4 },
+  action: { flexGrow: 1, flexShrink: 1 },
 });

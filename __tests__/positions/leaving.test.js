@@ -1,0 +1,55 @@
+import { screen } from "@testing-library/react-native";
+
+import { phone } from "../../dev/app/phone";
+import { TRADING_ANSWERS } from "../../dev/fake-server/fixtures/trading";
+import { button, choose, tap, type } from "../support/controls";
+import { withFakeServer } from "../support/fakeServer";
+import { findLine, openPositions, POSITION, submit, tick } from "./steps";
+
+const CLOSE_ALL = "POST /positions/close";
+
+const server = withFakeServer();
+
+beforeEach(() => openPositions(server));
+
+test("a limit outside the band is refused on its field", async () => {
+  await tap("Close");
+  await findLine("Est. price: 99.90");
+  await choose("tab", "Limit");
+  expect(await findLine("Limit price")).toHaveDisplayValue("100.1");
+
+  await type("Limit price", "90");
+  await screen.findByText(/a sell cannot be below 97 now/);
+  expect(button("Place closing order")).toBeDisabled();
+});
+
+test("Close all sends the positions and limits that it showed, whatever has changed since", async () => {
+  await tap("Close all");
+  await findLine("Price limit (lowest): 97.00");
+  tick(server, { markPrice: "98" });
+  server.emit("account", { positions: [{ ...POSITION, id: "9" }] });
+
+  expect((await submit(server, "Close 1 position", CLOSE_ALL)).body).toEqual({
+    positions: [{ id: POSITION.id, worstPrice: "97" }],
+  });
+});
+
+test("Close all says what is still open, and why", async () => {
+  const error = { code: "market_halted", params: {}, reason: "" };
+  server.rewriteAnswers((answer) =>
+    answer === TRADING_ANSWERS[CLOSE_ALL] ? { items: [{ error }] } : answer,
+  );
+
+  await tap("Close all");
+  await submit(server, "Close 1 position", CLOSE_ALL);
+
+  expect(phone.toasts).toEqual([
+    "1 position is still open. Trading in this market is paused.",
+  ]);
+});
+
+test("a perpetual shows its next funding and its place in the queue, and opens its past payments", async () => {
+  await tap(/^Funding at .*: −0.0100, Deleveraging queue: 7 of 10$/);
+
+  expect(await findLine(/20\d\d, .*: −0.0100$/)).toBeOnTheScreen();
+});
