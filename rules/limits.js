@@ -1,4 +1,5 @@
 import { DUST_LIMIT_USD, MAX_SUBACCOUNT_NAME_LENGTH } from "./account/index.js";
+import { FAIR_ABOVE_AVERAGE, FAIR_ABOVE_INDEX } from "./recurring-buys.js";
 import { REFERRAL_DAYS, REFERRAL_SHARE, UNSTAKE_COOLDOWN_MS } from "./tiers.js";
 
 /** For each user, main included. */
@@ -18,6 +19,11 @@ export const MAX_SAVED_ADDRESSES = 200;
 /** Waiting, for each user. */
 export const MAX_PRICE_ALERTS = 100;
 
+/** For each user, paused ones included. */
+export const MAX_RECURRING_BUYS = 20;
+
+export const MAX_BATCH_CONVERSIONS = 20;
+
 /** How many levels of each side of a book are published. */
 export const PUBLISHED_DEPTH = 200;
 
@@ -29,6 +35,9 @@ export const STATED_LIMITS = {
   maxOpenOrders: MAX_OPEN_ORDERS,
   maxSavedAddresses: MAX_SAVED_ADDRESSES,
   maxPriceAlerts: MAX_PRICE_ALERTS,
+  maxRecurringBuys: MAX_RECURRING_BUYS,
+  fairAboveIndex: FAIR_ABOVE_INDEX,
+  fairAboveAverage: FAIR_ABOVE_AVERAGE,
   bookLevels: PUBLISHED_DEPTH,
   maxUnstakes: MAX_UNSTAKES,
   unstakeCooldownMs: UNSTAKE_COOLDOWN_MS,

@@ -7,6 +7,7 @@ import { accountFeature } from "./features/account/index.js";
 import { adminFeature, createOperators } from "./features/admin/index.js";
 import { alertsFeature } from "./features/alerts/index.js";
 import { authFeature } from "./features/auth/index.js";
+import { conversionsFeature } from "./features/conversions/index.js";
 import { inboxFeature } from "./features/inbox/index.js";
 import { marketsFeature } from "./features/markets/index.js";
 import { performanceFeature } from "./features/performance/index.js";
@@ -51,6 +52,7 @@ const FEATURES = [
   tradeFeature,
   marketsFeature,
   positionsFeature,
+  conversionsFeature,
   authFeature,
   accountFeature,
   walletFeature,

@@ -19,6 +19,7 @@ const noRecords = () => ({
   trailingPeaks: [],
   pendingPrices: [],
   fills: [],
+  conversions: [],
   positions: [],
   liquidations: [],
   deposits: [],

@@ -5,6 +5,11 @@ import {
   renameSubaccount,
 } from "./accounts/subaccounts.js";
 import { freezeUser, openAccount } from "./accounts/users.js";
+import { convert } from "./conversions/converting.js";
+import {
+  convertEach,
+  previewSmallBalances,
+} from "./conversions/small-balances.js";
 import { readLimits, setLimits } from "./limits/setting.js";
 import { delistMarket, keepMarket } from "./markets/delisting.js";
 import { haltMarket, resumeMarket } from "./markets/halting.js";
@@ -67,6 +72,10 @@ export const HANDLERS = {
   changeMargin,
   attachStop,
   setStops,
+
+  convert,
+  convertEach,
+  previewSmallBalances,
 
   replaceQuotes,
   endQuotes,

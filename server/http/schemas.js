@@ -63,6 +63,11 @@ export const input = {
     .trim()
     .toUpperCase()
     .regex(/^\w{1,40}$/, "symbol"),
+  asset: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z0-9]{1,12}$/, "asset"),
   uuid: z.uuid().toLowerCase(),
   signedDecimal,
   decimal: signedDecimal.refine((units) => units >= 0n, "negative"),

@@ -1,4 +1,5 @@
 import * as accounts from "./areas/accounts.js";
+import * as conversions from "./areas/conversions.js";
 import * as engine from "./areas/engine.js";
 import * as liquidations from "./areas/liquidations.js";
 import * as markets from "./areas/markets.js";
@@ -15,6 +16,7 @@ const AREAS = [
   markets,
   accounts,
   orders,
+  conversions,
   positions,
   liquidations,
   wallet,

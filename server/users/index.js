@@ -14,6 +14,7 @@ export { endApiKeys, endSessions, endSubaccountKeys } from "./ending.js";
 
 export { confirmOwner, confirmPassword } from "./passwords.js";
 export {
+  accountLocked,
   lockAccount,
   replaceEmail,
   requireWithdrawalsAllowed,

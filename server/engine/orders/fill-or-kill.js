@@ -128,6 +128,19 @@ class MakerOnPaper {
   }
 }
 
+/** Others' orders within a limit, in their turn. `take(wanted)` gives how much of that the order is sure to trade. */
+export function* offersOnPaper(state, subaccount, market, plan) {
+  const makers = new Map();
+
+  for (const maker of othersWithin(subaccount, market, plan)) {
+    const { trader } = maker.subaccount;
+    if (!makers.has(trader)) makers.set(trader, new MakerOnPaper());
+
+    const take = (wanted) => makers.get(trader).trade(state, maker, wanted);
+    yield { maker, price: maker.limitPrice, take };
+  }
+}
+
 /**
  * The fills that would make up the whole of a plan if it were sent now, or null. A maker that is passed over here may
  * trade after all, which only makes the prices better.
@@ -137,18 +150,14 @@ export function certainFills(state, subaccount, market, plan) {
     return null;
 
   const taker = { ...plan };
-  const makers = new Map();
   const fills = [];
 
-  for (const maker of othersWithin(subaccount, market, plan)) {
-    const { trader } = maker.subaccount;
-    if (!makers.has(trader)) makers.set(trader, new MakerOnPaper());
-
-    const quantity = makers.get(trader).trade(state, maker, taker.remaining);
+  for (const offer of offersOnPaper(state, subaccount, market, plan)) {
+    const quantity = offer.take(taker.remaining);
     if (quantity === 0n) continue;
 
     const { takerFeeRate } = taker.tier;
-    const fill = workOutFill(taker, maker.limitPrice, quantity, takerFeeRate);
+    const fill = workOutFill(taker, offer.price, quantity, takerFeeRate);
     if (refusalOfFill(taker, fill, market)) return null;
 
     fills.push(fill);

@@ -3,7 +3,7 @@ import { input, output } from "../../http/index.js";
 import { findLiveSubaccounts } from "../../users/index.js";
 import { depositAddressOf } from "./deposit-addresses.js";
 import { historyItemRoute, historyRoute } from "./history.js";
-import { assetCode, destination, networkName } from "./schemas.js";
+import { destination, networkName } from "./schemas.js";
 
 const DEPOSITS = {
   table: "deposits",
@@ -19,7 +19,7 @@ export const depositRoutes = (context) => [
     access: "read",
     body: z.object({
       subaccountId: input.id,
-      asset: assetCode,
+      asset: input.asset,
       network: networkName,
     }),
     response: z

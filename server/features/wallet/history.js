@@ -10,7 +10,6 @@ import {
 } from "../../http/index.js";
 import { TABLES } from "../../records/index.js";
 import { findSubaccounts } from "../../users/index.js";
-import { assetCode } from "./schemas.js";
 
 // Deposits, withdrawals and transfers are read alike. Each is described by `{ table, noun, subaccountColumns }`,
 // and served at the name of its table.
@@ -22,7 +21,7 @@ export const historyRoute = (context, { table, subaccountColumns }) => ({
   access: "read",
   query: z.object({
     subaccountId: input.id.optional(),
-    asset: assetCode.optional(),
+    asset: input.asset.optional(),
     ...paging(),
   }),
   response: output.list(TABLES[table].schema),

@@ -6,11 +6,6 @@ import { TABLES } from "../../records/index.js";
 const { decimal } = output;
 const text = z.string();
 
-export const assetCode = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .regex(/^[A-Z0-9]{1,12}$/, "asset");
 export const networkName = z
   .string()
   .trim()

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { input } from "../../http/index.js";
 import { findAsset } from "./assets.js";
 import { historyRoute } from "./history.js";
-import { assetCode, Transfer } from "./schemas.js";
+import { Transfer } from "./schemas.js";
 
 const TRANSFERS = {
   table: "transfers",
@@ -19,7 +19,7 @@ export const transferRoutes = (context) => [
     body: z.object({
       fromSubaccountId: input.id,
       toSubaccountId: input.id,
-      asset: assetCode,
+      asset: input.asset,
       amount: input.positiveDecimal,
     }),
     response: Transfer,

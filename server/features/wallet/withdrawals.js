@@ -1,13 +1,7 @@
 import { z } from "zod";
 import { idParams, input, output, toList } from "../../http/index.js";
 import { findOwnItem, historyItemRoute, historyRoute } from "./history.js";
-import {
-  assetCode,
-  networkName,
-  place,
-  typedPlace,
-  Withdrawal,
-} from "./schemas.js";
+import { networkName, place, typedPlace, Withdrawal } from "./schemas.js";
 import {
   checkRoute,
   previewWithdrawal,
@@ -23,7 +17,7 @@ const WITHDRAWALS = {
   subaccountColumns: "subaccount_id",
 };
 
-const Route = z.object({ asset: assetCode, ...typedPlace });
+const Route = z.object({ asset: input.asset, ...typedPlace });
 const Payment = Route.extend({
   subaccountId: input.id,
   amount: input.positiveDecimal,

@@ -27,6 +27,7 @@ const side = oneOf(["buy", "sell"]);
 const origin = oneOf([
   "user",
   "close",
+  "conversion",
   "quote",
   "liquidation",
   "deleverage",

@@ -19,7 +19,7 @@ const OPEN_TO_ALL =
   /^GET \/(assets|book|candles|exchange|funding|health|index|instruments|openapi|settings|insurance|tickers|time|trades)\b|^POST \/(auth\/(login|outcomes|refresh|resend-code|signup|token|verify-email|password\/(forgot|reset))|webhooks\/custody)$/;
 const OPEN_TO_KEYS = {
   read: /^GET |^POST \/deposit-addresses$/,
-  trade: /^\w+ \/(orders|outcomes|positions)\b/,
+  trade: /^\w+ \/(conversions|orders|outcomes|positions)\b/,
 };
 
 const exchange = await openVenue();

@@ -17,6 +17,7 @@ const NAMES = [
   "edits",
   "filledWhole",
   "reversals",
+  "conversions",
   "bracketsArmed",
   "lossLimitsReached",
   "liquidations",

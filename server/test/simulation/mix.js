@@ -1,3 +1,4 @@
+import { convert } from "./actions/conversions.js";
 import * as operator from "./actions/operator.js";
 import * as riskFirst from "./actions/risk-first.js";
 import * as surroundings from "./actions/surroundings.js";
@@ -32,6 +33,7 @@ const USUAL_WEIGHTS = [
   [riskFirst.reversePosition, 10],
   [riskFirst.setStops, 6],
   [riskFirst.setLimits, 8],
+  [convert, 30],
   [wallet.deposit, 15],
   [wallet.transfer, 12],
   [wallet.requestWithdrawal, 6],

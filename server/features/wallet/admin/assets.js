@@ -2,9 +2,9 @@ import { readAddress, readMemo, Refusal } from "@tare/rules";
 import { z } from "zod";
 import { input } from "../../../http/index.js";
 import { findAsset, findNetwork } from "../assets.js";
-import { Asset, assetCode, knownNetwork, networkName } from "../schemas.js";
+import { Asset, knownNetwork, networkName } from "../schemas.js";
 
-const AssetPath = z.object({ asset: assetCode });
+const AssetPath = z.object({ asset: input.asset });
 const assetName = input.text(40).trim().min(1);
 
 const Terms = z.strictObject({
@@ -98,7 +98,7 @@ export function assetAdminRoutes({ db }) {
       method: "POST",
       path: "/admin/assets",
       summary: "List a new asset",
-      body: z.strictObject({ asset: assetCode, name: assetName }),
+      body: z.strictObject({ asset: input.asset, name: assetName }),
       ...onAsset(addAsset),
     },
     {

@@ -3,7 +3,7 @@ import { selectHouseBalances } from "../../../audit/house-balances.js";
 import { HOUSE_ACCOUNT_IDS, OPERATOR_ACCOUNTS } from "../../../engine/index.js";
 import { input, output, toList } from "../../../http/index.js";
 import { depositAddressOf } from "../deposit-addresses.js";
-import { assetCode, destination, networkName } from "../schemas.js";
+import { destination, networkName } from "../schemas.js";
 
 const operatorAccount = z.enum(OPERATOR_ACCOUNTS);
 const operatorAccountId = operatorAccount.transform(
@@ -35,7 +35,7 @@ export const houseRoutes = (context) => [
     summary: "Get the address that funds a house account",
     access: "operator",
     params: z.object({ account: operatorAccount }),
-    body: z.object({ asset: assetCode, network: networkName }),
+    body: z.object({ asset: input.asset, network: networkName }),
     response: z.object({ account: operatorAccount, ...destination }),
     async handler({ params: { account }, body }) {
       const address = await depositAddressOf(context, {
@@ -55,7 +55,7 @@ export const houseRoutes = (context) => [
     body: z.object({
       from: operatorAccountId,
       to: payeeId,
-      asset: assetCode,
+      asset: input.asset,
       amount: input.positiveDecimal,
     }),
     response: z.object({ id: output.id }),

@@ -27,6 +27,8 @@ export async function openVenue() {
     await fund(exchange, owner, { USDT: "1000000" });
   await place(dealer, "sell", "200", "100", SAFE);
   await place(dealer, "buy", "200", "99", SAFE);
+  await fund(exchange, dealer, { SOL: "1000" });
+  await place(dealer, "sell", "1000", "100");
 
   return exchange;
 }
@@ -58,7 +60,15 @@ export async function createCustomer(exchange) {
     twoFactorCode: user.recoveryCodes.pop(),
   });
   const alert = await user.post("/alerts", { symbol: SPOT, price: "500" });
+  // Too large to be paid for, so that it changes no balance behind a test's back.
+  const recurringBuy = await user.post("/recurring-buys", {
+    subaccountId: user.subaccountId,
+    asset: "SOL",
+    amount: "900000",
+    frequency: "weekly",
+  });
   const ids = {
+    "/recurring-buys": recurringBuy.id,
     "/alerts": alert.id,
     "/address-book": saved.id,
     "/orders": stop.id,

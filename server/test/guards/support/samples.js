@@ -44,7 +44,13 @@ const BY_FIELD = {
   confirmations: 2,
 };
 
+const CONVERSION = { from: "USDT", to: "SOL", minReceive: "0.1" };
+
 const BY_OPERATION = {
+  "POST /conversions": () => CONVERSION,
+  "POST /conversions/batch": () => CONVERSION,
+  "POST /recurring-buys": () => ({ asset: "SOL", amount: "900000" }),
+  "PATCH /recurring-buys/{id}": () => ({ paused: true }),
   "PATCH /orders/{id}": () => ({ triggerPrice: "121", price: undefined }),
   "GET /subaccounts/{id}/limits": ({ subaccountId }) => ({ id: subaccountId }),
   "POST /orders/batch": ({ ids }) => ({ cancel: [ids["/orders"]] }),

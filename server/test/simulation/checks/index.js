@@ -3,6 +3,7 @@ import { booksCheck, tradesCheck } from "./books.js";
 import { bracketsCheck } from "./brackets.js";
 import { budgetCheck } from "./budget.js";
 import { carryCheck } from "./carry.js";
+import { conversionsCheck } from "./conversions.js";
 import { salesCheck } from "./fund-sales.js";
 import { liquidationsCheck } from "./liquidations.js";
 import { delistingCheck, markCheck, openingCheck } from "./markets.js";
@@ -35,6 +36,7 @@ export const createChecks = (exchange, counts) =>
     limitsCheck,
     editsCheck,
     wholeOrdersCheck,
+    conversionsCheck,
     bracketsCheck,
     personalLimitsCheck,
     triggersCheck,

@@ -1,0 +1,190 @@
+// Makes the recurring buys that are due. A buy is claimed for a minute, converted under a key of its own, and then
+// moved on together with its notice. Whoever claims it after a crash finds the conversion, and only moves it on.
+
+import {
+  COLLATERAL,
+  dueTimesAround,
+  FAIR_ABOVE_AVERAGE,
+  FAIR_ABOVE_INDEX,
+  MINUTE_MS,
+  multiplyDown,
+  ONE,
+  Refusal,
+  SECOND_MS,
+  statusOf,
+  symbolOf,
+} from "@tare/rules";
+import { dayAveragePrice } from "../../market-data/average-price.js";
+import { accountLocked } from "../../users/index.js";
+
+/** So many are before the engine at once. */
+const BUYS_PER_TURN = 20;
+
+/** A minute apart. */
+const MOST_TRIES = 60;
+
+// After any other refusal, such as that of a busy server, it is not known whether the buy was made.
+const MAY_PASS = ["market_busy", "market_halted", "no_fair_price"];
+const SKIPPING = [
+  ...MAY_PASS,
+  "account_frozen",
+  "account_locked",
+  "below_min_notional",
+  "buy_missed",
+  "insufficient_funds",
+  "market_closing",
+];
+
+const CLAIM = `
+  WITH due AS MATERIALIZED (
+    SELECT id FROM recurring_buys WHERE try_at <= $1 ORDER BY try_at LIMIT ${BUYS_PER_TURN} FOR UPDATE SKIP LOCKED
+  )
+  UPDATE recurring_buys AS buy SET try_at = $2, tries = tries + 1
+  FROM due WHERE buy.id = due.id
+  RETURNING buy.*,
+    (SELECT locked_at IS NOT NULL FROM users WHERE id = buy.user_id) AS is_locked,
+    (SELECT deleted_at IS NOT NULL FROM subaccounts WHERE id = buy.subaccount_id) AS is_orphan`;
+
+/** The most that a coin may cost while nobody is watching, or null if nothing says what it is worth. */
+async function fairLimitOf(context, { instrument, prices }) {
+  const above = (price, rate) => price && multiplyDown(price, ONE + rate);
+
+  if (prices.indexPrice === null)
+    return above(
+      await dayAveragePrice(context, instrument),
+      FAIR_ABOVE_AVERAGE,
+    );
+
+  return prices.indexFresh ? above(prices.indexPrice, FAIR_ABOVE_INDEX) : null;
+}
+
+async function convert(context, buy, fairLimits) {
+  const { id, userId, subaccountId, asset, amount, dueAt } = buy;
+  const market = context.markets.find(symbolOf("spot", asset));
+  const { refusesAll } = statusOf(market.instrument);
+  if (refusesAll) throw new Refusal(refusesAll);
+
+  if (!fairLimits.has(asset))
+    fairLimits.set(asset, fairLimitOf(context, market));
+  const worstPrice = await fairLimits.get(asset);
+  if (worstPrice === null) throw new Refusal("no_fair_price");
+
+  const command = {
+    type: "convert",
+    userId,
+    subaccountId,
+    from: COLLATERAL,
+    to: asset,
+    amount,
+    worstPrice,
+    recurringBuyId: id,
+  };
+  // No request can carry a key with a line break.
+  const idempotency = { key: `recurring\n${id}:${dueAt}`, request: { id } };
+
+  return context.engine.submit(command, { idempotency }).catch((error) => {
+    throw error.code === "no_liquidity" ? new Refusal("no_fair_price") : error;
+  });
+}
+
+/** Changes the row, unless another process has moved it on, and only then tells its user. */
+const settle = (context, buy, { statement, values = [], notice }) =>
+  context.db.transaction(async (tx) => {
+    const { id, dueAt, userId, subaccountId, asset } = buy;
+    const { rowCount } = await tx.query(
+      `${statement} WHERE id = $1 AND due_at = $2`,
+      [id, new Date(dueAt), ...values],
+    );
+    if (rowCount === 0 || !notice) return;
+
+    const params = { subaccountId, asset, ...notice.params };
+    await context.notices.send(
+      { userId, topic: "funds", screen: "RecurringBuys", ...notice, params },
+      tx,
+    );
+  });
+
+const ending = (notice) => ({
+  statement: "DELETE FROM recurring_buys",
+  notice,
+});
+
+const MOVE_ON = "UPDATE recurring_buys SET due_at = $3, try_at = $3, tries = 0";
+
+/** What is to become of a claimed buy, or null if it is to be tried again. */
+async function tryBuy(context, buy, fairLimits) {
+  const now = context.clock.now();
+  const { lastAt, nextAt } = dueTimesAround(buy, Math.max(now, buy.dueAt));
+  const next = new Date(nextAt);
+
+  const outcome = (name, notice) => ({
+    statement: `${MOVE_ON}, last_outcome = $4, last_at = $5`,
+    values: [next, name, new Date(now)],
+    notice,
+  });
+  const made = ({ spent, received }) =>
+    outcome("made", {
+      kind: "recurring_buy_made",
+      topic: "fills",
+      params: { spent, received },
+    });
+
+  const earlier =
+    buy.tries > 1 &&
+    (await context.db.row(
+      "SELECT * FROM conversions WHERE recurring_buy_id = $1 AND created_at >= $2",
+      [buy.id, new Date(buy.dueAt)],
+    ));
+  if (earlier) return made(earlier);
+  if (buy.isOrphan) return ending();
+  if (buy.paused) return { statement: MOVE_ON, values: [next] };
+
+  try {
+    if (buy.isLocked) throw accountLocked(context);
+    if (now - lastAt > nextAt - now) throw new Refusal("buy_missed");
+
+    return made(await convert(context, buy, fairLimits));
+  } catch (error) {
+    const { code: reasonCode, params: reasonParams } = error;
+
+    if (reasonCode === "market_delisted")
+      return ending({ kind: "recurring_buy_ended" });
+    if (!SKIPPING.includes(reasonCode)) throw error;
+    if (MAY_PASS.includes(reasonCode) && buy.tries < MOST_TRIES) return null;
+
+    return outcome("skipped", {
+      kind: "recurring_buy_skipped",
+      params: { amount: buy.amount, nextAt: next, reasonCode, reasonParams },
+    });
+  }
+}
+
+async function takeTurn(context) {
+  const now = context.clock.now();
+  const buys = await context.db.rows(CLAIM, [
+    new Date(now),
+    new Date(now + MINUTE_MS),
+  ]);
+  const fairLimits = new Map();
+
+  await Promise.all(
+    buys.map((buy) =>
+      tryBuy(context, buy, fairLimits)
+        .then((change) => change && settle(context, buy, change))
+        .catch((err) =>
+          context.log.error({ err, id: buy.id }, "Recurring buy failed"),
+        ),
+    ),
+  );
+
+  return buys.length;
+}
+
+export const buyingJob = (context) => ({
+  name: "recurring-buys",
+  everyMs: 2 * SECOND_MS,
+  besideEngine: true,
+  async run(signal) {
+    while ((await takeTurn(context)) === BUYS_PER_TURN) signal.throwIfAborted();
+  },
+});

@@ -1,0 +1,125 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { SPOT_TARE, assertHas, columns, openVenue } from "./support/index.js";
+
+/** SOL at 99.9 and 100.1, with more behind, and TARE offered at 0.25. */
+function openBooks() {
+  const scene = openVenue();
+  const { venue, dealer } = scene;
+  venue.deposit(dealer.subaccountId, { TARE: "10000" });
+
+  dealer.spot.buy("1", { price: "99.9" });
+  dealer.spot.buy("5", { price: "99.5" });
+  dealer.spot.sell("1", { price: "100.1" });
+  dealer.spot.sell("5", { price: "100.5" });
+  dealer.spot.sell("1000", { price: "0.25", symbol: SPOT_TARE.symbol });
+
+  return scene;
+}
+
+const convert = (user, amount, from, to, minReceive = "0") =>
+  user.send("convert", { from, to, amount, minReceive });
+
+test("all of a balance buys whole lots over two levels, at the full fee, and the rest stays", () => {
+  const { venue } = openBooks();
+  const user = venue.customer({ USDT: "200" });
+
+  // 1 at 100.1 and 0.993 at 100.5 are 199.8965, and 0.05% of that is the fee.
+  assertHas(convert(user, "200", "USDT", "SOL", "1.993"), {
+    spent: "199.99644825",
+    received: "1.993",
+    fee: "0.09994825",
+    leftover: "0",
+  });
+  assert.deepEqual(
+    [user.available(), user.locked(), user.available("SOL")],
+    ["0.00355175", "0", "1.993"],
+  );
+});
+
+test("two coins convert by way of USDT, as two spot orders", () => {
+  const { ana } = openBooks();
+
+  assertHas(convert(ana, "1.0005", "SOL", "TARE"), {
+    spent: "1",
+    received: "399.2",
+    fee: "0.09985",
+    leftover: "0.00015",
+  });
+  assert.deepEqual(
+    ["SOL", "TARE", "USDT"].map((asset) => ana.available(asset)),
+    ["9", "399.2", "1000.00015"],
+  );
+  assert.deepEqual(columns(ana.rows("orders"), "side", "status", "origin"), [
+    ["sell", "filled", "conversion"],
+    ["buy", "filled", "conversion"],
+  ]);
+});
+
+test("nothing is sold unless all can be bought, and for no less than was confirmed", () => {
+  const { venue, ana } = openBooks();
+
+  venue.refuses("no_liquidity", () => convert(ana, "3", "SOL", "TARE"));
+  venue.refuses("no_liquidity", () =>
+    convert(ana, "1", "SOL", "TARE", "399.21"),
+  );
+
+  venue.send("haltMarket", { symbol: SPOT_TARE.symbol });
+  venue.refuses("market_halted", () => convert(ana, "1", "SOL", "TARE"));
+});
+
+test("it refuses what an order would", () => {
+  const { venue, dealer, ana } = openBooks();
+  dealer.spot.sell("50", { price: "102" });
+
+  venue.refuses("same_asset", () => convert(ana, "1", "SOL", "SOL"));
+  venue.refuses("unknown_asset", () => convert(ana, "1", "SOL", "DOT"));
+  venue.refuses("insufficient_funds", () => convert(ana, "11", "SOL", "USDT"));
+  venue.refuses("below_min_notional", () => convert(ana, "9", "USDT", "SOL"));
+  venue.refuses("no_liquidity", () => convert(ana, "1000", "USDT", "SOL"));
+
+  ana.send("freezeUser", { frozen: true });
+  venue.refuses("account_frozen", () => convert(ana, "1", "SOL", "USDT"));
+});
+
+test("it passes nobody who waits in a market's line", () => {
+  const { venue, ana, ben } = openBooks();
+  venue.stepsPerCommand = 1;
+  venue.finishesWork = false;
+  ben.spot.buy("2");
+
+  venue.refuses("market_busy", () => convert(ana, "50", "USDT", "SOL"));
+});
+
+test("its owner's order is no liquidity, and is cancelled when met", () => {
+  const { venue, ana } = openBooks();
+  const own = ana.spot.sell("1", { price: "100" });
+
+  assert.equal(convert(ana, "50", "USDT", "SOL").received, "0.499");
+  assertHas(venue.latest(own), { reasonCode: "self_trade" });
+});
+
+test("a maker that will be dismissed is not counted on", () => {
+  const { venue, ana, ben } = openBooks();
+  ben.margin(2).sell("1", { price: "100" });
+  venue.letIndexGoStale();
+
+  assertHas(convert(ana, "50.03", "USDT", "SOL"), { received: "0.499" });
+});
+
+test("a balance under the minimum sells whole, and only whole", () => {
+  const { venue } = openBooks();
+  const user = venue.customer({ SOL: "0.0405", TARE: "4", USDT: "1" });
+  venue.refuses("below_min_notional", () =>
+    convert(user, "0.03", "SOL", "USDT"),
+  );
+
+  const small = user.send("previewSmallBalances");
+  assertHas(small[0], { from: "SOL", received: "3.994002", cost: "0.005998" });
+  assertHas(small[1].error, { code: "no_liquidity" });
+
+  const [sold, unsold] = user.send("convertEach", { conversions: small });
+  assertHas(sold.conversion, { spent: "0.04", received: "3.994002" });
+  assertHas(unsold.error, { code: "no_liquidity" });
+  assert.equal(user.available("SOL"), "0.0005");
+});
