@@ -95,3 +95,21 @@ test("a rate counts all that was put in, also if it was withdrawn that day", () 
 
   expect([pnl, capital].map(formatUnits)).toEqual(["100", "1000"]);
 });
+
+test("the figures add up in cents, and rounding makes no gain", () => {
+  const { opening, netDeposits, pnl, closing } = sumDays([
+    {
+      totalUsd: "20.008",
+      netDepositsUsd: "10.004",
+      depositsUsd: "10.004",
+      pnlUsd: "0",
+    },
+  ]);
+
+  expect([opening, netDeposits, pnl, closing].map(formatUnits)).toEqual([
+    "10.01",
+    "10",
+    "0",
+    "20.01",
+  ]);
+});

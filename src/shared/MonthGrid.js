@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { addMonths, daysIn, monthOf, weekdayOf } from "../helpers/days";
-import { formatDate } from "../helpers/formatTime";
+import { formatDate, formatMonth } from "../helpers/formatTime";
 import { DISABLED_OPACITY, radius, TOUCH_TARGET, useTheme } from "../theme";
 import { IconButton, Row, Text, Touchable } from "./components";
 
@@ -53,7 +53,6 @@ export const MonthGrid = ({
   onDay,
 }) => {
   const { t } = useTranslation("calendar");
-  const [year, number] = month.split("-");
   const weeks = chunk(
     [...Array(weekdayOf(month)).fill(null), ...daysIn(month)],
     DAYS_A_WEEK,
@@ -63,7 +62,7 @@ export const MonthGrid = ({
     <View style={styles.grid}>
       <Row gap={0}>
         <Text role="heading" variant="subtitle" style={styles.month}>
-          {t("month", { name: t("months").split(" ")[number - 1], year })}
+          {formatMonth(month)}
         </Text>
         {STEPS.map(({ name, icon, months }) => {
           const target = monthOf(

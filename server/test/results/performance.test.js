@@ -4,6 +4,7 @@ import {
   assertHas,
   listMarket,
   listSolMarkets,
+  orderOf,
   PERP,
   place,
   setIndex,
@@ -16,6 +17,7 @@ import {
   listed,
   openExchange,
   syncCustody,
+  times,
   withdraw,
 } from "../wallet/support.js";
 import { assertResultsAddUp } from "./support.js";
@@ -224,16 +226,30 @@ test("many askings at once book a long past once", async () => {
     amount: 1n,
   };
   await Promise.all(
-    Array.from({ length: 1200 }, () =>
-      exchange.context.engine.submit(transfer),
-    ),
+    times(1200, () => exchange.context.engine.submit(transfer)),
   );
 
   const answers = await Promise.all(
-    Array.from({ length: 5 }, () =>
-      daysOf(ana, `?subaccountId=${ana.subaccountId}`),
-    ),
+    times(5, () => daysOf(ana, `?subaccountId=${ana.subaccountId}`)),
   );
   for (const days of answers)
     assert.deepEqual(days, [["2027-01-12", "0.000012", "0.000012", "0"]]);
+});
+
+test("a busy trader is booked before they ask, and a quiet one is not", async () => {
+  const ana = await createHolder(exchange, { USDT: "6000" });
+  const ben = await createHolder(exchange, { SOL: "50" });
+  const idle = await createHolder(exchange, { SOL: "1" });
+  await place(ben, "sell", "50", "101");
+  const batch = { place: times(20, () => orderOf(ana, "buy", "0.1", "101")) };
+  await Promise.all(times(25, () => ana.post("/orders/batch", batch)));
+
+  async function isBooked({ id }) {
+    await exchange.context.jobs.runNow("book-holdings");
+    const sql = "SELECT FROM holding_progress WHERE user_id = $1";
+    return Boolean(await exchange.db.row(sql, [id]));
+  }
+
+  assert.deepEqual([await isBooked(idle), await isBooked(ana)], [false, true]);
+  await assertResultsAddUp(ana);
 });

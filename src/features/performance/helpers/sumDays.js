@@ -21,10 +21,15 @@ export function sumDays(days) {
   }
   const opening = closing - netDeposits - curve.at(-1);
 
+  // The PnL and the closing value also stand elsewhere, so the odd cent of rounding goes to the other two.
+  const pnl = toCents(curve.at(-1));
+  const putIn = toCents(closing) - pnl;
+  const shownDeposits = toCents(opening) === 0n ? putIn : toCents(netDeposits);
+
   return {
-    opening: toCents(opening),
-    netDeposits: toCents(netDeposits),
-    pnl: toCents(closing) - toCents(opening) - toCents(netDeposits),
+    opening: putIn - shownDeposits,
+    netDeposits: shownDeposits,
+    pnl,
     closing: toCents(closing),
     capital: opening + mostDeposited,
     curve,
