@@ -15,7 +15,7 @@ const english = (key) => texts.getResource("en", "notices", key);
 /** A notice's params, and what its texts may name besides. */
 function noticeValues(params, language) {
   const { symbol, network, reasonCode, reasonParams, reason } = params;
-  const values = { ...params, reason: reason ?? "" };
+  const values = { reason, ...params };
 
   if (symbol) {
     const { type, base, quote } = splitSymbol(symbol);

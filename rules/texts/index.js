@@ -59,9 +59,26 @@ export function writeNumber(units, options = {}) {
   return signed && units > 0n ? `+${number}` : number;
 }
 
-/** Params go in as `replace`, so that one named like an option of i18next stays a value. */
-export const renderText = (key, params = {}, language) =>
-  texts.t(key, { lng: language, count: params.count, replace: params });
+const PLACEHOLDER = /\{\{(\w+)(?:, (\w+))?\}\}/g;
+
+/**
+ * i18next finds the text and its plural. Its own filling copies every param for each placeholder, which in a cascade's
+ * mail left 14 KB a letter for the full garbage collection that stalls the engine.
+ */
+export function renderText(key, params = {}, language) {
+  const text = texts.t(key, {
+    lng: language,
+    count: params.count,
+    skipInterpolation: true,
+  });
+
+  return text.replace(PLACEHOLDER, (placeholder, name, format) => {
+    const value = params[name];
+    if (!(name in params)) return placeholder;
+
+    return texts.format(value, format, language, { mask: params.mask }) ?? "";
+  });
+}
 
 /** The sentence for a refusal. One from a newer server, whose code is not known here, has only its `reason`. */
 export function renderRefusal({ code, params, reason }, language) {

@@ -10,6 +10,9 @@ const PARTS = ["title", "subject", "body", "facts", "mail", "footer"];
 /** The notices of these topics wait so long for others, and go as one mail. */
 const DIGEST_MS = { fills: 5 * MINUTE_MS };
 
+/** Each of these must reach the operator, and a cascade makes thousands. */
+const LOSSES = ["insurance_loss", "loan_written_off"];
+
 const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);
 
 const selectReaders = (db, userIds) =>
@@ -134,7 +137,7 @@ export function alertsOf(notices) {
   const alerts = [];
 
   for (const [kind, ofKind] of groupBy(notices, (notice) => notice.kind)) {
-    // A subject is mailed once an hour, so a title can hold a number that keeps one loss from hiding the next.
+    // A subject is mailed once an hour, so a title can hold a number that keeps one fault from hiding the next.
     const number = ofKind[0].id;
     const worded = ofKind.map(({ params }) =>
       renderNotice(
@@ -149,8 +152,10 @@ export function alertsOf(notices) {
     );
 
     for (const [subject, alike] of groupBy(worded, ({ title }) => title)) {
-      const lines = new Set(alike.map(({ body }) => body));
-      alerts.push({ kind, subject, text: [...lines].join("\n") });
+      const isNews = LOSSES.includes(kind);
+      const lines = alike.map(({ body }) => body);
+      const text = (isNews ? lines : [...new Set(lines)]).join("\n");
+      alerts.push({ kind, subject, text, isNews });
     }
   }
   return alerts;

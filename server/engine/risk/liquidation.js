@@ -80,12 +80,12 @@ export function liquidate(state, position, prices) {
     takenOverMargin: 0n,
   };
   state.changes.records.liquidations.push({
-    ...figures,
     positionId: position.id,
     orderId: order.id,
     indexSources,
     takenOverSize: 0n,
     createdAt: state.now,
+    ...figures,
   });
   notifyOfPosition(state, position, "liquidation", figures);
 }

@@ -76,6 +76,22 @@ test("a lasting condition alerts the operator once an hour", async () => {
   assert.equal(await countAlerts(), 2);
 });
 
+test("the first loss is mailed at once, and those after it as one digest", async () => {
+  for (const text of ["1 USDT", "2 USDT", "3 USDT"])
+    await alertOperator({ kind: "drill", subject: "Loss", text, isNews: true });
+
+  exchange.clock.advance(HOUR_MS);
+  await exchange.runDueWork();
+  const mails = (await exchange.mailTo(OPERATOR_EMAIL)).filter(
+    ({ subject }) => subject === "Tare alert: Loss",
+  );
+
+  assert.deepEqual(
+    mails.map(({ text }) => text.trim()),
+    ["Since the last such mail:\n\n2 USDT\n3 USDT", "1 USDT"],
+  );
+});
+
 test("an alert reaches the operator though the database cannot store it", async (t) => {
   await db.query(
     "ALTER TABLE mail_outbox ADD CONSTRAINT disk_full CHECK (false) NOT VALID",
