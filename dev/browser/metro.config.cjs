@@ -29,6 +29,10 @@ const RESOLVER_OVERRIDES = {
 };
 
 const FILE_SWAPS = new Map([
+  [
+    inProject("src/features/chart/hooks/useWheel.js"),
+    inProject("dev/app/standIns/wheel.js"),
+  ],
   [inProject("src/services/config.js"), inProject("dev/app/config.js")],
   [
     require.resolve("react-native-web/dist/exports/BackHandler"),

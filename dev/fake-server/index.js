@@ -2,6 +2,7 @@ import { once } from "node:events";
 import express from "express";
 import { createAccounts } from "./accounts.js";
 import { createPriceAlerts } from "./alerts.js";
+import { createCandleRoutes } from "./candles.js";
 import { createFaults, HttpRefusal } from "./faults.js";
 import { FIXED_ANSWERS } from "./fixtures/index.js";
 import { createKeys } from "./keys.js";
@@ -45,6 +46,7 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
     ...accounts.routes,
     ...inbox.routes,
     ...alerts.routes,
+    ...createCandleRoutes(now),
     ...createOrderRoutes(),
     ...keys.routes,
     "GET /time": tellTime,

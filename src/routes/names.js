@@ -11,6 +11,7 @@ export const ROUTES = {
 
   MARKETS: "Markets",
   MARKET_DETAIL: "MarketDetail",
+  FULL_CHART: "FullChart",
 
   TRADE: "Trade",
   OPEN_ORDERS: "OpenOrders",

@@ -1,6 +1,7 @@
 import { accountScenes } from "./account.js";
 import { alertScenes } from "./alerts.js";
 import { authScenes } from "./auth.js";
+import { chartScenes } from "./chart.js";
 import { extremeScenes } from "./extremes.js";
 import { inboxScenes } from "./inbox.js";
 import { linkScenes } from "./link.js";
@@ -17,6 +18,7 @@ export const SCENES = {
   ...authScenes,
   ...tradingScenes,
   ...alertScenes,
+  ...chartScenes,
   ...positionScenes,
   ...walletScenes,
   ...accountScenes,

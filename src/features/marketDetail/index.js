@@ -1,4 +1,5 @@
 import { ROUTES } from "../../routes";
+import FullChartScreen from "./screens/FullChartScreen";
 import MarketDetailScreen from "./screens/MarketDetailScreen";
 
 export const screens = [
@@ -7,4 +8,5 @@ export const screens = [
     component: MarketDetailScreen,
     hidesTabBar: true,
   },
+  { name: ROUTES.FULL_CHART, component: FullChartScreen, hidesTabBar: true },
 ];

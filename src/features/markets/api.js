@@ -9,11 +9,6 @@ export const addFavourite = (symbol) => api.put(`/favourites/${symbol}`);
 
 export const removeFavourite = (symbol) => api.delete(`/favourites/${symbol}`);
 
-export async function readCandles(symbol, range) {
-  const { items } = await api.get(`/candles/${symbol}`, { range });
-  return items;
-}
-
 export async function readDayOfCandles(symbol) {
   const query = { interval: "1h", limit: 24 };
   return (await api.get(`/candles/${symbol}`, query)).items;

@@ -3,8 +3,6 @@ import MarketsScreen from "./screens/MarketsScreen";
 
 export { NarrowBook } from "./components/book/NarrowBook";
 export { WideBook } from "./components/book/WideBook";
-export { ChartSkeleton } from "./components/chart/ChartSkeleton";
-export { PriceChart } from "./components/chart/PriceChart";
 export { FavouriteStar } from "./components/FavouriteStar";
 export { RecentTrades } from "./components/RecentTrades";
 export { DayStats } from "./components/ticker/DayStats";

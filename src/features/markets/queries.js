@@ -1,24 +1,13 @@
-import { MINUTE_MS, SECOND_MS } from "@tare/rules";
+import { MINUTE_MS } from "@tare/rules";
 
 import { useRead } from "../../hooks";
 import { queryKeys } from "../../services";
 import {
-  readCandles,
   readDayOfCandles,
   readFavourites,
   readHasDeposited,
   readHasTraded,
 } from "./api";
-
-// Ticks move the price between reads, but only a read brings the volume.
-const KEEP_CURRENT = { staleTime: 0, refetchInterval: 15 * SECOND_MS };
-
-export const useCandles = (symbol, range) =>
-  useRead(
-    queryKeys.candles(symbol, range),
-    () => readCandles(symbol, range),
-    KEEP_CURRENT,
-  );
 
 /** The starred symbols. */
 export const useFavourites = (options) =>

@@ -17,20 +17,20 @@ import {
 import { ConnectionBanner } from "../../../shared/status";
 import { gutter, useIsCramped } from "../../../theme";
 import { AlertButton, AlertSheet } from "../../alerts";
+import { ChartSkeleton } from "../../chart";
 import {
-  ChartSkeleton,
   DayStats,
   describeStatus,
   FavouriteStar,
   isOnOffer,
   MarketPicker,
   PerpStats,
-  PriceChart,
   RecentTrades,
   WideBook,
 } from "../../markets";
 import { DepthChart } from "../components/DepthChart";
 import { MarketInfo, paysFunding } from "../components/MarketInfo";
+import { TradingChart } from "../components/TradingChart";
 
 const PANELS = {
   book: WideBook,
@@ -73,7 +73,12 @@ const MarketBody = ({ instrument }) => (
       {paysFunding(instrument) && <PerpStats instrument={instrument} />}
     </View>
 
-    <PriceChart instrument={instrument} />
+    <TradingChart
+      instrument={instrument}
+      onExpand={() =>
+        openScreen(ROUTES.FULL_CHART, { symbol: instrument.symbol })
+      }
+    />
     <Activity instrument={instrument} />
   </>
 );

@@ -2,13 +2,14 @@ import { isStopType, MODES, statusOf } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useIsIndexStale } from "../../../hooks";
+import { useIsIndexStale, usePreference } from "../../../hooks";
 import { Notice, PageBody, Skeleton } from "../../../shared/components";
 import { WriteOutcome } from "../../../shared/status";
 import { gutter, TOUCH_TARGET, useIsShortPhone } from "../../../theme";
 import { describeStatus, NarrowBook, PerpStats } from "../../markets";
 import { useOrderForm } from "../hooks/useOrderForm";
 import { ConfirmOrderSheet } from "./ConfirmOrderSheet";
+import { FoldingChart } from "./FoldingChart";
 import { OrderForm } from "./form/OrderForm";
 import { ReviewButton } from "./form/ReviewButton";
 import { LeveragePrimer } from "./LeveragePrimer";
@@ -41,11 +42,13 @@ export const OrderDesk = ({ instrument, mode, children }) => {
   const { account, submission } = form;
   const { hasPositions, paysFunding } = MODES[mode];
   const status = describeStatus(instrument);
+  const [showsChart] = usePreference("chartOnTrade");
 
   // The button leaves the form wherever the form's end would be out of sight.
   const isLongForm =
     hasPositions || form.draft.hasStops || isStopType(form.draft.type);
-  const pinsButton = useIsShortPhone() || isLongForm || status !== null;
+  const pinsButton =
+    useIsShortPhone() || showsChart || isLongForm || status !== null;
   const button = <ReviewButton form={form} />;
 
   return (
@@ -64,6 +67,7 @@ export const OrderDesk = ({ instrument, mode, children }) => {
         <LossLeft subaccountId={form.subaccountId} />
       )}
       {paysFunding && <PerpStats instrument={instrument} />}
+      {showsChart && <FoldingChart instrument={instrument} />}
 
       <Columns
         book={

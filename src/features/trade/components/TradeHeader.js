@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { openScreen, ROUTES } from "../../../routes";
 import { Divider, IconButton, Row, TextTabs } from "../../../shared/components";
-import { gutter } from "../../../theme";
+import { gutter, useIsCramped } from "../../../theme";
 import { LiveChange, MarketPicker } from "../../markets";
+import { ChartToggle } from "./FoldingChart";
 import { SubaccountPicker } from "./SubaccountPicker";
 
 export const TradeHeader = ({
@@ -16,6 +17,7 @@ export const TradeHeader = ({
 }) => {
   const { t } = useTranslation("trade");
   const { symbol } = instrument;
+  const isCramped = useIsCramped();
 
   return (
     <>
@@ -34,8 +36,9 @@ export const TradeHeader = ({
 
       <Row gap={6} style={styles.market}>
         <MarketPicker instrument={instrument} onSelect={changeSymbol} />
-        <LiveChange symbol={symbol} />
+        {!isCramped && <LiveChange symbol={symbol} />}
         <View style={styles.space} />
+        <ChartToggle />
         <IconButton
           icon="bar-chart-2"
           label={t("openChart")}

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
-import { Row, Skeleton } from "../../../../shared/components";
-import { gutter } from "../../../../theme";
+import { Row, Skeleton } from "../../../shared/components";
+import { gutter } from "../../../theme";
 
 // Each ghost candle runs from one level to the next, in percent of the chart's height.
 const LEVELS = [74, 62, 70, 52, 60, 44, 56, 66, 48, 36, 46, 28, 40, 24, 34, 16];

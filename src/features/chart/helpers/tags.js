@@ -1,0 +1,52 @@
+import { yOf } from "./frame";
+import { PRICE_PADDING } from "./layout";
+
+export const TAG_HEIGHT = 18;
+
+const TAG_PITCH = TAG_HEIGHT + 2;
+const FAR_TAG_WIDTH = 156;
+
+// From the end of the scale: out to the middle of a far tag, and in to that of the nearest other.
+const FAR_OFFSET = PRICE_PADDING / 2;
+const INSET = TAG_HEIGHT - FAR_OFFSET;
+
+/**
+ * Where the tags of lines at these `prices`, highest first, stand clear of each other: `{ x, y, beyond }`. Lines
+ * `beyond` the scale, `up` or `down`, have their tags side by side at that edge. Those that do not fit there get null.
+ */
+export function placeTags(prices, frame, plotWidth) {
+  "worklet";
+  const { top, bottom } = frame;
+  const ys = prices.map((price) => Math.round(yOf(frame, price)));
+
+  const farPlaces = (far, y, beyond) =>
+    far.map((_, rank) =>
+      (rank + 1) * FAR_TAG_WIDTH <= plotWidth
+        ? { x: rank * FAR_TAG_WIDTH, y, beyond }
+        : null,
+    );
+
+  const near = ys.filter((y) => y >= top && y <= bottom);
+  const pitch = Math.min(TAG_PITCH, (bottom - top - 2 * INSET) / near.length);
+  near.forEach((y, at) => {
+    near[at] = Math.max(y, at === 0 ? top + INSET : near[at - 1] + pitch);
+  });
+
+  return [
+    ...farPlaces(
+      ys.filter((y) => y < top),
+      top - FAR_OFFSET,
+      "up",
+    ).reverse(),
+    ...near.map((y, at) => ({
+      x: 0,
+      y: Math.min(y, bottom - INSET - (near.length - 1 - at) * pitch),
+      beyond: null,
+    })),
+    ...farPlaces(
+      ys.filter((y) => y > bottom),
+      bottom + FAR_OFFSET,
+      "down",
+    ),
+  ];
+}

@@ -1,0 +1,2 @@
+export { ChartSkeleton } from "./components/ChartSkeleton";
+export { PriceChart } from "./components/PriceChart";
