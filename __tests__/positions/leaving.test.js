@@ -49,6 +49,10 @@ test("Close all says what is still open, and why", async () => {
 });
 
 test("a perpetual shows its next funding and its place in the queue, and opens its past payments", async () => {
+  tick(server, {
+    fundingRate: "0.0001",
+    nextFundingAt: "2027-01-07T16:00:00.000Z",
+  });
   await tap(/^Funding at .*: −0.0100, Deleveraging queue: 7 of 10$/);
 
   expect(await findLine(/20\d\d, .*: −0.0100$/)).toBeOnTheScreen();

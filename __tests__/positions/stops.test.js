@@ -34,6 +34,7 @@ test("a stop-loss and a take-profit show their expected PnL, and are saved toget
 test("only what was changed is sent, and an emptied field removes its stop", async () => {
   server.emit("orders", { orders: [STOP_LOSS, TRAILING_STOP], fills: [] });
   await tap("Stop-loss: ≤ 98.00");
+  expect(await screen.findByLabelText("Stop-loss")).toHaveDisplayValue("98");
   expect(button("Save")).toBeDisabled();
   await tap("Remove the stop-loss");
 
