@@ -56,10 +56,10 @@ export const MonthGrid = ({
   const weeks = chunk(
     [...Array(weekdayOf(month)).fill(null), ...daysIn(month)],
     DAYS_A_WEEK,
-  );
+  ).filter((week) => week.find(Boolean) <= lastDay);
 
   return (
-    <View style={styles.grid}>
+    <View>
       <Row gap={0}>
         <Text role="heading" variant="subtitle" style={styles.month}>
           {formatMonth(month)}
@@ -82,35 +82,37 @@ export const MonthGrid = ({
         })}
       </Row>
 
-      <Row aria-hidden gap={0} style={styles.weekdays}>
-        {t("weekdays")
-          .split(" ")
-          .map((name, index) => (
-            <Text
-              key={index}
-              variant="micro"
-              color="muted"
-              align="center"
-              style={styles.cell}
-            >
-              {name}
-            </Text>
-          ))}
-      </Row>
-
-      {weeks.map((week, index) => (
-        <Row key={index} gap={0} style={index === 0 && styles.firstWeek}>
-          {week.filter(Boolean).map((date) => (
-            <Day
-              key={date}
-              date={date}
-              look={lookOf(date)}
-              disabled={date < firstDay || date > lastDay}
-              onPress={() => onDay(date)}
-            />
-          ))}
+      <View style={styles.grid}>
+        <Row aria-hidden gap={0} style={styles.weekdays}>
+          {t("weekdays")
+            .split(" ")
+            .map((name, index) => (
+              <Text
+                key={index}
+                variant="micro"
+                color="muted"
+                align="center"
+                style={styles.cell}
+              >
+                {name}
+              </Text>
+            ))}
         </Row>
-      ))}
+
+        {weeks.map((week, index) => (
+          <Row key={index} gap={0} style={index === 0 && styles.firstWeek}>
+            {week.filter(Boolean).map((date) => (
+              <Day
+                key={date}
+                date={date}
+                look={lookOf(date)}
+                disabled={date < firstDay || date > lastDay}
+                onPress={() => onDay(date)}
+              />
+            ))}
+          </Row>
+        ))}
+      </View>
     </View>
   );
 };

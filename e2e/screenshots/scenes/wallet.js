@@ -46,7 +46,6 @@ export const walletScenes = {
       await shot("top");
       await page.getByRole("tab", { name: "Markets" }).first().click();
       await tap(/^BTC\/USDT Perp/);
-      await scroll(480);
       await shot("markets");
       await scroll(2000);
       await shot("calendar");

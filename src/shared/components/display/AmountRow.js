@@ -14,6 +14,7 @@ export const AmountRow = ({
   title,
   badge,
   caption,
+  captionLines = 1,
   amount,
   color,
   note,
@@ -54,7 +55,7 @@ export const AmountRow = ({
           <Text
             variant="caption"
             color="muted"
-            numberOfLines={1}
+            numberOfLines={captionLines}
             style={styles.words}
           >
             {caption}

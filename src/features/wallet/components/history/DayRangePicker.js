@@ -1,7 +1,7 @@
 import { utcDay } from "@tare/rules";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { addMonths, monthOf } from "../../../../helpers/days";
 import { formatDate } from "../../../../helpers/formatTime";
@@ -32,7 +32,7 @@ export const DayRangePicker = ({ value: { from, to }, onChange }) => {
   const prompt = from ? t("last", { from: formatDate(from) }) : t("first");
 
   return (
-    <View>
+    <View style={styles.picker}>
       <Text weight="medium">
         {to
           ? t("both", { from: formatDate(from), to: formatDate(to) })
@@ -49,3 +49,8 @@ export const DayRangePicker = ({ value: { from, to }, onChange }) => {
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  // Room for six weeks, so that the arrows stay under the thumb as the months change.
+  picker: { minHeight: 346 },
+});

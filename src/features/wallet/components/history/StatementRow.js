@@ -52,6 +52,7 @@ export const StatementRow = ({ entry, newer }) => {
         left={<CoinIcon asset={asset} />}
         title={t([`causes.${cause}`, "causes.other"], { context })}
         caption={facts.filter(Boolean).join(" · ")}
+        captionLines={2}
         amount={mask(formatAmount(change, { asset, signed: true }))}
         note={
           pnl
