@@ -19,6 +19,7 @@ jest.mock("../src/features/auth", () => ({
   screens: [mockScreen("SignIn")],
   signedInScreens: [],
 }));
+jest.mock("../src/features/convert", () => ({ screens: [] }));
 jest.mock("../src/features/markets", () => ({
   screens: [mockScreen("Markets")],
 }));

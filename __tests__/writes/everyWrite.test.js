@@ -27,6 +27,7 @@ import { resetApp, setAppState, setNetwork } from "../support/fakeServer";
 import { renderHookWithServices } from "../support/services";
 import { ACCOUNT_WRITES } from "./account";
 import { AUTH_WRITES } from "./auth";
+import { CONVERT_WRITES } from "./convert";
 import { TRADING_WRITES } from "./trading";
 import { WALLET_WRITES } from "./wallet";
 
@@ -38,6 +39,7 @@ jest.mock("../../server/test/support/database", () => ({}));
 const WRITES = {
   ...ACCOUNT_WRITES,
   ...AUTH_WRITES,
+  ...CONVERT_WRITES,
   ...TRADING_WRITES,
   ...WALLET_WRITES,
 };

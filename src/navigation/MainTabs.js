@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { screens as accountScreens } from "../features/account";
 import { screens as alertsScreens } from "../features/alerts";
 import { signedInScreens as authScreens } from "../features/auth";
+import { screens as convertScreens } from "../features/convert";
 import { screens as inboxScreens } from "../features/inbox";
 import { screens as marketDetailScreens } from "../features/marketDetail";
 import { screens as marketsScreens } from "../features/markets";
@@ -25,6 +26,7 @@ const BAR_HEIGHT = 54;
 const SCREENS = [
   ...accountScreens,
   ...alertsScreens,
+  ...convertScreens,
   ...authScreens,
   ...inboxScreens,
   ...marketDetailScreens,

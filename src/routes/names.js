@@ -34,6 +34,10 @@ export const ROUTES = {
   STATEMENT: "Statement",
   PERFORMANCE: "Performance",
 
+  CONVERT: "Convert",
+  CONVERSIONS: "Conversions",
+  RECURRING_BUYS: "RecurringBuys",
+
   STAKING: "Staking",
 
   INBOX: "Inbox",

@@ -2,6 +2,7 @@ import { accountScenes } from "./account.js";
 import { alertScenes } from "./alerts.js";
 import { authScenes } from "./auth.js";
 import { chartScenes } from "./chart.js";
+import { convertScenes } from "./convert.js";
 import { extremeScenes } from "./extremes.js";
 import { inboxScenes } from "./inbox.js";
 import { linkScenes } from "./link.js";
@@ -21,6 +22,7 @@ export const SCENES = {
   ...chartScenes,
   ...positionScenes,
   ...walletScenes,
+  ...convertScenes,
   ...accountScenes,
   ...inboxScenes,
   ...stateScenes,

@@ -1,6 +1,23 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { SPOT_TARE, assertHas, columns, openVenue } from "./support/index.js";
+import {
+  DEFAULT_SETTINGS,
+  TIERS,
+  attempt,
+  formatUnits,
+  offersInLevels,
+  parseUnits,
+  planConversion,
+} from "@tare/rules";
+import { toDecimals, toUnits } from "./support/decimals.js";
+import {
+  SPOT_SOL,
+  SPOT_TARE,
+  assertHas,
+  columns,
+  openVenue,
+} from "./support/index.js";
+import { Random } from "./support/random.js";
 
 /** SOL at 99.9 and 100.1, with more behind, and TARE offered at 0.25. */
 function openBooks() {
@@ -122,4 +139,76 @@ test("a balance under the minimum sells whole, and only whole", () => {
   assertHas(sold.conversion, { spent: "0.04", received: "3.994002" });
   assertHas(unsold.error, { code: "no_liquidity" });
   assert.equal(user.available("SOL"), "0.0005");
+});
+
+const MARKETS = { SOL: SPOT_SOL, TARE: SPOT_TARE };
+
+/** By asset, its price and about 100 USDT's worth. */
+const USUAL = { USDT: ["1", "100"], SOL: ["100", "1"], TARE: ["0.25", "400"] };
+
+/** The rules' market, from what the exchange publishes. */
+function publishedMarket(venue, instrument) {
+  const { bids, asks } = toUnits(venue.book(instrument));
+
+  return {
+    ...toUnits(venue.prices(instrument)),
+    instrument,
+    settings: DEFAULT_SETTINGS,
+    bids,
+    asks,
+    bestBid: bids[0][0],
+    bestAsk: asks[0][0],
+  };
+}
+
+test("a preview from the published book is what the engine then does", () => {
+  const random = new Random(19);
+  const some = (amount, ...range) =>
+    formatUnits(random.percentOf(parseUnits(amount), ...range));
+  let made = 0;
+
+  for (let round = 0; round < 100; round += 1) {
+    const { venue, dealer, ana } = openVenue();
+    for (const { subaccountId } of [dealer, ana])
+      venue.deposit(subaccountId, { TARE: "10000" });
+
+    for (const { base, symbol } of Object.values(MARKETS)) {
+      const [mid, size] = USUAL[base];
+      const at = (permille) => ({
+        symbol,
+        price: formatUnits((parseUnits(mid) * (1000n + permille)) / 1000n),
+      });
+
+      for (const away of [1n, 4n, 9n, 20n]) {
+        dealer.spot.buy(some(size, 11, 150), at(-away));
+        dealer.spot.sell(some(size, 11, 150), at(away));
+      }
+    }
+
+    const from = random.pick(Object.keys(USUAL));
+    const to = random.pick(Object.keys(USUAL).filter((each) => each !== from));
+    const amount = some(USUAL[from][1], 1, 250);
+
+    const { result: plan, refusal } = attempt(() =>
+      planConversion(toUnits({ from, to, amount }), {
+        tier: TIERS[0],
+        available: parseUnits(ana.available(from)),
+        marketOf: (asset) => publishedMarket(venue, MARKETS[asset]),
+        offersIn: offersInLevels([]),
+      }),
+    );
+    if (refusal) {
+      venue.refuses(refusal.code, () => convert(ana, amount, from, to));
+      continue;
+    }
+
+    const { spent, received, fee, leftover } = plan;
+    assertHas(
+      convert(ana, amount, from, to),
+      toDecimals({ spent, received, fee, leftover }),
+    );
+    made += 1;
+  }
+
+  assert.ok(made > 50);
 });

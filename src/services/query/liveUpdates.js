@@ -9,15 +9,22 @@ const REFETCH_INTERVAL_MS = 2 * SECOND_MS;
 /** What the server works out from each part of a message, and so must be asked for again. */
 const DERIVED_FROM = {
   orders: ["closedOrders", "order"],
-  fills: ["fills"],
+  fills: ["fills", "conversions"],
   balances: ["portfolio", "ledger", "performance"],
   positions: ["portfolio", "ledger", "closedPositions", "marginWarnings"],
   deposits: ["deposits"],
   withdrawals: ["withdrawals", "stake"],
   transfers: ["transfers"],
-  subaccounts: ["subaccounts", "portfolio"],
+  subaccounts: ["subaccounts", "portfolio", "recurringBuys"],
   rewards: ["rewards", "referral"],
-  notices: ["notices", "unreadNotices", "me", "addressBook", "rewards"],
+  notices: [
+    "notices",
+    "unreadNotices",
+    "me",
+    "addressBook",
+    "rewards",
+    "recurringBuys",
+  ],
   unreadNotices: ["notices", "unreadNotices"],
   // This part also comes with a freeze, and with its end.
   stake: ["stake", "portfolio", "me"],

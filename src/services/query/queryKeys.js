@@ -31,6 +31,8 @@ export const queryKeys = {
   withdrawals: family("withdrawals"),
   addressBook: family("addressBook"),
   transfers: family("transfers"),
+  recurringBuys: family("recurringBuys"),
+  conversions: family("conversions"), // subaccountId
   rewards: family("rewards"),
   referral: family("referral"),
   performance: family("performance"),

@@ -8,6 +8,7 @@ export { Dropdown, OptionDropdown } from "./choosers/Dropdown";
 export { OptionSheet } from "./choosers/OptionSheet";
 export { SelectField } from "./choosers/SelectField";
 
+export { SwapCard, SwapEnd } from "./choosers/SwapCard";
 export { Button } from "./controls/Button";
 export { Checkbox } from "./controls/Checkbox";
 export { Chips } from "./controls/Chips";

@@ -9,5 +9,6 @@ export { StopWarning } from "./StopWarning";
 export { ALL_SUBACCOUNTS, SubaccountChips } from "./SubaccountChips";
 export { SubaccountField } from "./SubaccountField";
 export { SubaccountSheet } from "./SubaccountSheet";
+export { useAssetOptions } from "./useAssetOptions";
 export { useSubaccountName } from "./useSubaccountName";
 export { useSubaccountsAtRisk } from "./useSubaccountsAtRisk";

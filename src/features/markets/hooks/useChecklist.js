@@ -37,7 +37,7 @@ export function useChecklist() {
       status: IDENTITY_STATUS[me?.kycStatus],
     },
     { name: "deposit", route: ROUTES.DEPOSIT, status: statusOf(deposited) },
-    { name: "trade", route: ROUTES.TRADE, status: statusOf(traded) },
+    { name: "trade", route: ROUTES.CONVERT, status: statusOf(traded) },
   ];
   const doneCount = steps.filter(({ status }) => status === "done").length;
   const isComplete = doneCount === steps.length;

@@ -2,7 +2,7 @@ import { parseUnits, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useSheetOpener } from "../../../hooks";
+import { useExchange, useSheetOpener } from "../../../hooks";
 import { Button, Row } from "../../../shared/components";
 import { useHolderOf } from "../../../shared/subaccounts";
 import { StakeSheet } from "./StakeSheet";
@@ -15,10 +15,17 @@ export const StakeActions = ({ stake, token }) => {
   const openUnstake = useSheetOpener("unstake");
   const mustBuy = token.hasNone && token.buy;
 
+  const staked = parseUnits(stake.staked);
+  const nextTier = useExchange().tiers.find(
+    ({ minStake }) => minStake > staked,
+  );
+  const buyNextTier = () =>
+    token.buy({ quantity: nextTier && nextTier.minStake - staked });
+
   return (
     <>
       <Row gap={12}>
-        {parseUnits(stake.staked) > 0n && (
+        {staked > 0n && (
           <Button
             variant="secondary"
             size="large"
@@ -31,7 +38,9 @@ export const StakeActions = ({ stake, token }) => {
           size="large"
           disabled={!subaccountId}
           label={t(mustBuy ? "buy" : "stake.open")}
-          onPress={() => (mustBuy ? token.buy() : openStake({ subaccountId }))}
+          onPress={() =>
+            mustBuy ? buyNextTier() : openStake({ subaccountId })
+          }
           style={styles.action}
         />
       </Row>

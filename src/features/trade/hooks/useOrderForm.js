@@ -26,12 +26,12 @@ import { useTradingAccount } from "./useTradingAccount";
 
 const SIZE_FIELDS = ["quantity", "total", "percent", "risk"];
 
-export const useOrderDraft = (symbol, mode) =>
-  useDraft(`order:${symbol}:${mode}`, BLANK_DRAFT);
-
 /** The order form's state. */
 export function useOrderForm({ instrument, mode }) {
-  const [typed, changeDraft] = useOrderDraft(instrument.symbol, mode);
+  const [typed, changeDraft] = useDraft(
+    `order:${instrument.symbol}:${mode}`,
+    BLANK_DRAFT,
+  );
   const { subaccountId } = useActiveSubaccount();
   const account = useTradingAccount(instrument, mode, subaccountId);
   const peekMarket = usePeekMarket(instrument);

@@ -1,15 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import {
-  Card,
-  Divider,
-  Icon,
-  IconDisc,
-  Text,
-  Touchable,
-} from "../../../shared/components";
+import { SwapCard, SwapEnd, Text } from "../../../shared/components";
 import { SubaccountSheet } from "../../../shared/subaccounts";
 
 const End = ({ label, subaccount, asset, onChange }) => {
@@ -19,14 +12,7 @@ const End = ({ label, subaccount, asset, onChange }) => {
 
   return (
     <>
-      <Touchable
-        label={`${label}, ${name}`}
-        onPress={() => setIsOpen(true)}
-        style={styles.end}
-      >
-        <Text color="muted" style={styles.label}>
-          {label}
-        </Text>
+      <SwapEnd label={label} value={name} onPress={() => setIsOpen(true)}>
         <Text
           variant="row"
           weight="semibold"
@@ -36,8 +22,7 @@ const End = ({ label, subaccount, asset, onChange }) => {
         >
           {name}
         </Text>
-        <Icon name="chevron-down" size={18} color="muted" />
-      </Touchable>
+      </SwapEnd>
       <SubaccountSheet
         visible={isOpen}
         title={label}
@@ -55,43 +40,29 @@ export const TransferEnds = ({ transfer }) => {
   const { asset, from, to } = transfer;
 
   return (
-    <Card variant="filled" gap={10} style={styles.card}>
-      <View style={styles.fill}>
+    <SwapCard
+      from={
         <End
           label={t("from")}
           subaccount={from}
           asset={asset}
           onChange={transfer.setFrom}
         />
-        <Divider />
+      }
+      to={
         <End
           label={t("to")}
           subaccount={to}
           asset={asset}
           onChange={transfer.setTo}
         />
-      </View>
-
-      <Touchable
-        label={t("transfer.swap")}
-        onPress={transfer.swap}
-        style={styles.swap}
-      >
-        <IconDisc icon="repeat" size={36} fill="primary" color="onPrimary" />
-      </Touchable>
-    </Card>
+      }
+      swapLabel={t("transfer.swap")}
+      onSwap={transfer.swap}
+    />
   );
 };
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  card: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingVertical: 0,
-    paddingRight: 10,
-  },
-  end: { minHeight: 52, flexDirection: "row", alignItems: "center", gap: 8 },
-  label: { minWidth: 42 },
-  swap: { alignItems: "center", transform: [{ rotate: "90deg" }] },
 });

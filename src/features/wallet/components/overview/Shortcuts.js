@@ -7,6 +7,7 @@ const MOVES = [
   { route: ROUTES.DEPOSIT, icon: "download", label: "deposit.title" },
   { route: ROUTES.WITHDRAW, icon: "upload", label: "withdraw.title" },
   { route: ROUTES.TRANSFER, icon: "repeat", label: "transfer.title" },
+  { route: ROUTES.CONVERT, icon: "refresh-cw", label: "convert:title" },
 ];
 
 const STAKING = {
