@@ -3,7 +3,7 @@ import { Heap } from "../heap.js";
 import { dayLoss, startOfDay } from "./day-loss.js";
 
 /** A subaccount's personal limits. Those that are `wanted` apply from `loosensAt`. */
-export class Limits {
+class Limits {
   dailyLoss = null;
   maxLeverage = null;
   wantedDailyLoss = null;

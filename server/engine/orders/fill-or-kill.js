@@ -145,7 +145,7 @@ export function* offersOnPaper(state, subaccount, market, plan) {
  * The fills that would make up the whole of a plan if it were sent now, or null. A maker that is passed over here may
  * trade after all, which only makes the prices better.
  */
-export function certainFills(state, subaccount, market, plan) {
+function certainFills(state, subaccount, market, plan) {
   if (!isUpToDate(plan.position) || !isOnOffer(subaccount, market, plan))
     return null;
 
