@@ -56,6 +56,22 @@ async function drag(page, element, [right, down]) {
   await page.mouse.up();
 }
 
+async function spreadFingers(page, element) {
+  const { y } = await element.boundingBox();
+  const devtools = await page.context().newCDPSession(page);
+
+  const touch = (type, gaps) =>
+    devtools.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: gaps.map((gap, id) => ({ id, x: 180 + gap, y: y + 100 })),
+    });
+
+  await touch("touchStart", [-10, 10]);
+  for (let gap = 20; gap < 180; gap += 10)
+    await touch("touchMove", [-gap, gap]);
+  await touch("touchEnd", []);
+}
+
 test("the chart pans to the first trade and back, zooms, and shows a held candle", async (t) => {
   const { page } = await openAsNewUser(t, sandbox);
   const readSince = [];
@@ -92,6 +108,8 @@ test("the chart pans to the first trade and back, zooms, and shows a held candle
   await chart(page).hover();
   await page.mouse.wheel(0, 700);
   await quarterHours.waitFor({ state: "detached" });
+  await spreadFingers(page, chart(page));
+  await quarterHours.waitFor();
 });
 
 test("indicators and their periods are remembered, and a wrong period is not taken", async (t) => {

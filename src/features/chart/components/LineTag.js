@@ -20,7 +20,7 @@ export const LineTag = ({
   const { t } = useTranslation("chart");
   const { colors } = useTheme();
   const mask = useMask();
-  const { kind, side, quantity, color } = line;
+  const { kind, side, quantity, color, isStop } = line;
 
   const isFar = Boolean(beyond) && !isDragged;
   const ink = isDragged ? "page" : color;
@@ -47,7 +47,7 @@ export const LineTag = ({
     >
       {canMove && <Icon name="menu" size={10} color={ink} />}
       <ChartText weight="medium" color={ink}>
-        {isFar ? word : name}
+        {isFar || isStop ? word : name}
       </ChartText>
       <View style={[styles.divider, { backgroundColor: edge }]} />
       <ChartText weight="medium" color={isDragged ? ink : "text"}>

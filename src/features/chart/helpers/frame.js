@@ -8,6 +8,7 @@ export const END_GAP = 10;
 const MIN_SPAN_TICKS = 8;
 const FLAT_SPAN = 0.02;
 const APPROACH = 0.12;
+const MIN_HEIGHT_TO_STRETCH = 150;
 const MIN_GRID_GAP = 24;
 const MOST_GRID_GAPS = 9;
 
@@ -110,7 +111,10 @@ export function frameOf(
     low: lastPrice,
     high: lastPrice,
   };
-  const { low, high } = withLines(withRoom(extent, tick), linePrices);
+  const { low, high } = withLines(
+    withRoom(extent, tick),
+    bottom - top < MIN_HEIGHT_TO_STRETCH ? [] : linePrices,
+  );
 
   return {
     ...view,

@@ -2,13 +2,13 @@ import partition from "lodash/partition";
 
 import { isOnPrice } from "./indicators";
 
-export const TIME_AXIS_HEIGHT = 22;
 export const LEGEND_ROW_HEIGHT = 15;
 export const FLAG_HEIGHT = 18;
 export const FLAG_PADDING = 4;
 export const TIME_FLAG_WIDTH = 124;
 export const PRICE_PADDING = 24;
 
+const TIME_AXIS_HEIGHT = 22;
 const DIGIT_WIDTH = 6.8;
 const MAX_PANE_HEIGHT = 100;
 

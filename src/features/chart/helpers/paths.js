@@ -3,6 +3,7 @@
 import { extentOf, xOf, yOf } from "./frame";
 
 const BODY_SHARE = 0.72;
+const MIN_BODY_HEIGHT = 1.5;
 const MARK_SIZE = 4.5;
 const MARK_GAP = 4;
 
@@ -43,13 +44,17 @@ function createPen(series, frame, ratio) {
       join([...pointsOf(...upper), ...pointsOf(...lower).reverse()]),
 
     /** A bar from `base(at)` to each of the column's values, as `{ up, down }`. */
-    bars({ column, base, isUp, scale, width }) {
+    bars({ column, base, isUp, scale, width, leastPoints = 0 }) {
       const paths = { up: "", down: "" };
 
       for (const at of placesWith(column)) {
         const start = toPixels(scale(base(at)));
         const end = toPixels(scale(column[at]));
-        const length = Math.max(1, Math.abs(end - start));
+        const length = Math.max(
+          1,
+          toPixels(leastPoints),
+          Math.abs(end - start),
+        );
 
         paths[isUp(at) ? "up" : "down"] +=
           `M${xAt(at) - (width - 1) / 2} ${Math.min(start, end)}h${width}v${length}h-${width}z`;
@@ -142,6 +147,7 @@ export function drawPaths({ series, layout, style, marks, ratio }, frame) {
     addBars("bodies", {
       column: close,
       base: (at) => open[at],
+      leastPoints: MIN_BODY_HEIGHT,
       scale: priceScale,
     });
   }

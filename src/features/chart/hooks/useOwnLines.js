@@ -46,6 +46,7 @@ function orderLine(order) {
     key: `order:${order.id}`,
     kind: isResting ? order.side : stopKind(order),
     side: order.side,
+    isStop: !isResting,
     price: order[field],
     quantity: parseUnits(order.quantity) - parseUnits(order.filledQty),
     color: SIDE_COLORS[order.side],
