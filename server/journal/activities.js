@@ -44,28 +44,27 @@ const MOVES = `
   LEFT JOIN ledger AS coins ON move.cause = 'settlement'
     AND (coins.to_account_id, coins.id, coins.cause) = (move.from_account_id, move.id - 1, move.cause)`;
 
-function ofFill({ mode, side, qty, ...fill }) {
-  const sign = side === "buy" ? 1n : -1n;
+// Rows become activities in place: a copy of each with more keys would fill V8's old space with hidden classes.
 
-  return {
-    ...fill,
-    kind: mode === "spot" ? "trade" : "positionFill",
-    quantity: sign * qty,
-    paid: sign * multiplyDown(qty, fill.price),
-  };
+function ofFill(fill) {
+  const sign = fill.side === "buy" ? 1n : -1n;
+
+  return Object.assign(fill, {
+    kind: fill.mode === "spot" ? "trade" : "positionFill",
+    quantity: sign * fill.qty,
+    paid: sign * multiplyDown(fill.qty, fill.price),
+  });
 }
 
-/** By the kind of its cause, where a move is not an activity as it stands. */
+/** By the kind of its cause: what a move needs to be an activity, or false if it is none. */
 const READINGS = {
-  margin: ({ fromId, toId, amount, ...move }) => ({
-    ...move,
+  margin: ({ fromId, toId, amount }) => ({
     accountId: fromId ?? toId,
     amount: fromId ? amount : -amount,
   }),
 
-  delivery: ({ fromId, amount, delivered, ...move }) =>
-    move.asset === COLLATERAL && {
-      ...move,
+  delivery: ({ fromId, asset, amount, delivered }) =>
+    asset === COLLATERAL && {
       kind: "trade",
       accountId: fromId,
       quantity: delivered ?? 0n,
@@ -74,26 +73,25 @@ const READINGS = {
     },
 
   /** A withdrawal to one's own deposit address is a transfer, and its deposit no second thing. */
-  external(move, { isOwn, isWholeUser }) {
-    if (!isWholeUser) return move;
-    if (isOwn(move.ownRecipientId))
-      return { ...move, kind: "internal", toId: move.ownRecipientId };
+  external({ ownRecipientId, isFromSelf }, { isWholeUser }) {
+    if (!isWholeUser) return {};
+    if (ownRecipientId) return { kind: "internal", toId: ownRecipientId };
 
-    return !move.isFromSelf && move;
+    return !isFromSelf && {};
   },
 };
 
-function ofMove({ fromAccountId, toAccountId, ...row }, scope) {
-  const kind = CAUSES[row.cause];
-  if (!kind) throw new Error(`The ledger's cause ${row.cause} has no meaning`);
+function ofMove(move, scope) {
+  const { cause, fromAccountId, toAccountId } = move;
+  if (!CAUSES[cause])
+    throw new Error(`The ledger's cause ${cause} has no meaning`);
 
-  const move = {
-    ...row,
-    kind,
-    fromId: scope.isOwn(fromAccountId) ? fromAccountId : null,
-    toId: scope.isOwn(toAccountId) ? toAccountId : null,
-  };
-  return READINGS[kind]?.(move, scope) ?? move;
+  move.kind = CAUSES[cause];
+  move.fromId = scope.isOwn(fromAccountId) ? fromAccountId : null;
+  move.toId = scope.isOwn(toAccountId) ? toAccountId : null;
+
+  const reading = READINGS[move.kind]?.(move, scope);
+  return reading !== false && Object.assign(move, reading);
 }
 
 /** Those of one span, oldest first. */

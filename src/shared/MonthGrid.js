@@ -42,12 +42,14 @@ const Day = ({ date, look: { fill, ink, note, spoken }, ...press }) => {
 
 /**
  * A month of UTC days, of which those from `firstDay` to `lastDay` can be tapped. `lookOf(day)` gives a day's theme
- * colours `fill` and `ink`, a `note` under its number, and what is `spoken` after its date.
+ * colours `fill` and `ink`, a `note` under its number, and what is `spoken` after its date. If it `endsEarly`, the
+ * weeks after `lastDay` are left out.
  */
 export const MonthGrid = ({
   month,
   firstDay,
   lastDay,
+  endsEarly,
   lookOf,
   onMonth,
   onDay,
@@ -56,7 +58,7 @@ export const MonthGrid = ({
   const weeks = chunk(
     [...Array(weekdayOf(month)).fill(null), ...daysIn(month)],
     DAYS_A_WEEK,
-  ).filter((week) => week.find(Boolean) <= lastDay);
+  ).filter((week) => !endsEarly || week.find(Boolean) <= lastDay);
 
   return (
     <View>

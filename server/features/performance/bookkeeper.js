@@ -13,6 +13,9 @@ import { addDays, HoldingDays } from "./holding-days.js";
 /** With this many fills unbooked, a user is worked on ahead of their asking. */
 const BUSY_FILLS = 500;
 
+/** Past this many, counting starts afresh. The busy are soon found again. */
+const MAX_COUNTED_USERS = 50_000;
+
 /** What happened before prices were kept is all booked on the day before the first that is shown. */
 const dayOf = ({ id, createdAt }, start) =>
   id < start?.firstId ? addDays(start.firstDate, -1) : utcDay(createdAt);
@@ -83,6 +86,7 @@ export function createBookkeeper({ db, engine }) {
 
   engine.onCommit(({ records }) => {
     if (!engine.isActive()) return;
+    if (fillCounts.size > MAX_COUNTED_USERS) fillCounts.clear();
 
     for (const { userId } of records.fills) {
       const count = ((fillCounts.get(userId) ?? 0) + 1) % BUSY_FILLS;

@@ -40,9 +40,9 @@ export const historyRoute = {
     const from = max(books.from, addDays(to, -limit));
     const days = await selectDays(context, { ...books, from, to });
     const items = days.slice(1).map((day, dayBefore) => ({
-      ...day,
       pnlUsd: day.totalUsd - days[dayBefore].totalUsd - day.netDepositsUsd,
       depositsUsd: day.deposited + (books.isWholeUser ? 0n : day.movedIn),
+      ...day,
     }));
 
     return {

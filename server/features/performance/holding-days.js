@@ -60,7 +60,7 @@ const keyOf = (accountId, symbol) => `${accountId} ${symbol}`;
 function endedOn(until, row) {
   const isEmpty = row.quantity === 0n && row.size === 0n && row.margin === 0n;
 
-  return { ...row, until: isEmpty ? addDays(row.date, 1) : until };
+  return Object.assign(row, { until: isEmpty ? addDays(row.date, 1) : until });
 }
 
 /** The rows that are being written. Dates must not go back. */
@@ -91,7 +91,7 @@ export class HoldingDays {
 
     if (row?.date !== date) {
       if (row) this.#ended.push(endedOn(date, row));
-      row = { ...NOTHING_HELD, ...row, ...NO_FLOWS, accountId, symbol, date };
+      row = { accountId, symbol, ...NOTHING_HELD, ...row, ...NO_FLOWS, date };
     }
     this.#open.set(key, row);
 

@@ -64,10 +64,10 @@ export const splitRoute = {
       const { pnlUsd, feesUsd, fundingUsd, interestUsd, rewardsUsd } = parts;
 
       return {
-        ...parts,
         tradingUsd: pnlUsd - feesUsd - fundingUsd - interestUsd - rewardsUsd,
         symbol: symbol === NO_MARKET ? null : symbol,
         subaccountId: subaccountIds.has(accountId) ? accountId : null,
+        ...parts,
       };
     });
 

@@ -55,6 +55,7 @@ export const Calendar = ({ results, subaccountId }) => {
   return (
     <View style={styles.calendar}>
       <MonthGrid
+        endsEarly
         month={month}
         firstDay={firstDay}
         lastDay={lastDay}
