@@ -79,15 +79,6 @@ export const OrderReview = (shown) => {
         />
       )}
 
-      {preview.bracket && <StopsReview {...shown} />}
-      {preview.bracket && funds.limits && <OverDailyLimit {...shown} />}
-      {risk && (
-        <Notice
-          tone="warning"
-          message={gapWarning(risk, request, instrument)}
-        />
-      )}
-
       <View>
         <ValueRow
           label={t("terms.quantity")}
@@ -105,6 +96,15 @@ export const OrderReview = (shown) => {
           value={subaccount.name}
         />
       </View>
+
+      {preview.bracket && <StopsReview {...shown} />}
+      {preview.bracket && funds.limits && <OverDailyLimit {...shown} />}
+      {risk && (
+        <Notice
+          tone="warning"
+          message={gapWarning(risk, request, instrument)}
+        />
+      )}
 
       <ValueCard>
         <EstimateRows order={order} preview={preview} instrument={instrument} />

@@ -10,16 +10,19 @@ import {
   UNKNOWN,
 } from "../../../helpers/formatNumber";
 import { Text, ValueCard, ValueRow } from "../../../shared/components";
+import { useIsCramped } from "../../../theme";
 
 /** What an order's take-profit would gain and its stop-loss lose. */
 export const StopsReview = ({ request, preview, instrument }) => {
   const { t } = useTranslation("trade");
   const { takeProfit, stopLoss, gain, loss, ratio } = preview.bracket;
+  const isCramped = useIsCramped();
   const isSale = holdsBaseAsset(request);
 
   const outcome = (name, price, result) =>
     isGiven(price) && (
       <ValueRow
+        small={isCramped}
         label={t(`stops.at.${name}`, { price: formatPrice(price, instrument) })}
         value={
           isGiven(result)
@@ -38,6 +41,7 @@ export const StopsReview = ({ request, preview, instrument }) => {
       {outcome("stopLoss", stopLoss, loss && -loss)}
       {isGiven(ratio) && (
         <ValueRow
+          small={isCramped}
           label={t("stops.ratio")}
           value={t("stops.toOne", { ratio: formatRounded(ratio) })}
         />

@@ -26,7 +26,7 @@ export function useSizedOrder(typed, desk, funds, peekMarket) {
     if (typed.sizedBy === "quantity") return false;
 
     const { risk, size } = workOut();
-    return isByRisk ? asText(risk) : size.quantity;
+    return isByRisk ? asText(risk?.terms ?? risk) : size.quantity;
   });
 
   const { risk, terms, size } = workOut();
