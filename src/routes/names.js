@@ -15,6 +15,7 @@ export const ROUTES = {
 
   TRADE: "Trade",
   OPEN_ORDERS: "OpenOrders",
+  LIMITS: "Limits",
 
   POSITIONS: "Positions",
   ORDER_DETAIL: "OrderDetail",

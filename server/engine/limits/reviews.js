@@ -136,7 +136,7 @@ export function notifyOfLimits(state, { subaccount }, kind, details) {
     userId: subaccount.customerId,
     kind,
     topic: kind === "limits_loosening" ? "security" : "risk",
-    screen: "Positions",
+    screen: "Limits",
     params: { subaccountId: subaccount.id, ...details },
   });
 }

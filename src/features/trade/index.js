@@ -1,4 +1,5 @@
 import { ROUTES } from "../../routes";
+import LimitsScreen from "./screens/LimitsScreen";
 import OpenOrdersScreen from "./screens/OpenOrdersScreen";
 import TradeScreen from "./screens/TradeScreen";
 
@@ -39,4 +40,5 @@ export { EditOrderSheet } from "./sheets/EditOrderSheet";
 export const screens = [
   { name: ROUTES.TRADE, component: TradeScreen },
   { name: ROUTES.OPEN_ORDERS, component: OpenOrdersScreen },
+  { name: ROUTES.LIMITS, component: LimitsScreen, hidesTabBar: true },
 ];

@@ -16,6 +16,8 @@ export const SubaccountMenuSheet = ({
   // An empty subaccount can only receive.
   const side = isEmpty ? "toSubaccountId" : "subaccountId";
   const transfer = () => openScreen(ROUTES.TRANSFER, { [side]: subaccount.id });
+  const openLimits = () =>
+    openScreen(ROUTES.LIMITS, { subaccountId: subaccount.id });
 
   const closeAnd = (act) => () => {
     onClose();
@@ -25,6 +27,11 @@ export const SubaccountMenuSheet = ({
   return (
     <Sheet visible={visible} title={subaccount?.name} onClose={onClose}>
       <MenuRow label={t("subaccounts.transfer")} onPress={closeAnd(transfer)} />
+      <MenuRow
+        label={t("trade:limits.title")}
+        description={t("trade:limits.offer")}
+        onPress={closeAnd(openLimits)}
+      />
       <MenuRow
         label={t("subaccounts.rename.action")}
         onPress={closeAnd(onRename)}

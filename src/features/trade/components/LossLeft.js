@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { formatBrief } from "../../../helpers/formatNumber";
 import { useMask } from "../../../hooks";
+import { openScreen, ROUTES } from "../../../routes";
 import { Notice } from "../../../shared/components";
 import { useLimits } from "../queries";
 
@@ -19,6 +20,10 @@ export const LossLeft = memo(({ subaccountId }) => {
       icon="shield"
       tone={lockedUntil ? "warning" : "info"}
       message={t(lockedUntil ? "limits.locked" : "limits.leftLine", { left })}
+      action={{
+        label: t("limits.open"),
+        onPress: () => openScreen(ROUTES.LIMITS, { subaccountId }),
+      }}
     />
   );
 });

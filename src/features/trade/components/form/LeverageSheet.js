@@ -7,6 +7,7 @@ import { useSettings } from "../../../../hooks";
 import {
   Button,
   IconButton,
+  MenuRow,
   Notice,
   Row,
   Sheet,
@@ -33,9 +34,11 @@ export const LeverageSheet = ({
   visible,
   leverage,
   limit,
+  isOwnLimit,
   mode,
   onChange,
   onConfirm,
+  onOpenLimits,
   onClose,
 }) => {
   const { t } = useTranslation("trade");
@@ -74,16 +77,18 @@ export const LeverageSheet = ({
         />
       </Row>
 
-      <Slider
-        variant="ticks"
-        label={t("leverage.title")}
-        value={leverage}
-        min={1}
-        max={limit}
-        marks={marksUpTo(limit)}
-        formatValue={format}
-        onChange={onChange}
-      />
+      {limit > 1 && (
+        <Slider
+          variant="ticks"
+          label={t("leverage.title")}
+          value={leverage}
+          min={1}
+          max={limit}
+          marks={marksUpTo(limit)}
+          formatValue={format}
+          onChange={onChange}
+        />
+      )}
 
       <View>
         <ValueRow
@@ -103,6 +108,13 @@ export const LeverageSheet = ({
         message={t("leverage.risk", {
           move: formatShare(marginShare - MAINTENANCE_MARGIN_RATE),
         })}
+      />
+      <MenuRow
+        label={t("limits.title")}
+        description={t(isOwnLimit ? "limits.ceiling" : "limits.offer", {
+          limit,
+        })}
+        onPress={onOpenLimits}
       />
     </Sheet>
   );
