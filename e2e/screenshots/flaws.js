@@ -34,7 +34,7 @@ export function findFlaws() {
 
     return [
       !hasRole && `"${label}" has no role`,
-      !/[\p{L}\p{N}]/u.test(label) &&
+      !/[\p{L}\p{N}%]/u.test(label) &&
         `a ${control.role ?? "control"} has no label`,
       Math.min(width, height) < target &&
         `"${label}" is only ${width}x${height}`,

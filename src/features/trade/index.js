@@ -3,7 +3,6 @@ import LimitsScreen from "./screens/LimitsScreen";
 import OpenOrdersScreen from "./screens/OpenOrdersScreen";
 import TradeScreen from "./screens/TradeScreen";
 
-export { cancelOrder, editOrder } from "./api";
 export { SubaccountPicker } from "./components/SubaccountPicker";
 export { TradeCodeStep } from "./components/TradeCodeStep";
 export { isEditable, useOrderEditor } from "./hooks/useOrderEdit";
@@ -14,7 +13,6 @@ export { useOwnOrders } from "./hooks/useTradingAccount";
 export { CancelOrderButton } from "./components/orders/CancelButtons";
 export { OrderTags, SideTag } from "./components/orders/OrderTags";
 export {
-  describeChange,
   endReason,
   modeName,
   priceTerms,
