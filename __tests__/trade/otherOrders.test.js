@@ -78,7 +78,11 @@ test("a reduce-only stop is called a sale, warns if it is beyond liquidation, an
   await see(LATE_STOP);
   await tap("Confirm order");
 
-  await waitFor(() => expect(screen.getByRole("checkbox")).not.toBeChecked());
+  await waitFor(() =>
+    expect(
+      screen.getByRole("checkbox", { name: "Reduce only" }),
+    ).not.toBeChecked(),
+  );
   expect(sentOrders(server)).toMatchObject([
     { reduceOnly: true, triggerDirection: "falling" },
   ]);
