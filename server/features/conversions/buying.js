@@ -9,6 +9,7 @@ import {
   MINUTE_MS,
   multiplyDown,
   ONE,
+  periodStart,
   Refusal,
   SECOND_MS,
   statusOf,
@@ -45,28 +46,37 @@ const CLAIM = `
     (SELECT locked_at IS NOT NULL FROM users WHERE id = buy.user_id) AS is_locked,
     (SELECT deleted_at IS NOT NULL FROM subaccounts WHERE id = buy.subaccount_id) AS is_orphan`;
 
+/** A day's average takes 1,440 look-ups, so it serves for a minute. */
+function createAverages(context) {
+  const averages = new Map();
+
+  return (instrument) => {
+    const minute = periodStart(context.clock.now(), MINUTE_MS);
+    const key = `${instrument.symbol} ${minute}`;
+    if (!averages.has(key))
+      averages.set(key, dayAveragePrice(context, instrument));
+
+    return averages.get(key);
+  };
+}
+
 /** The most that a coin may cost while nobody is watching, or null if nothing says what it is worth. */
-async function fairLimitOf(context, { instrument, prices }) {
+async function fairLimitOf({ instrument, prices }, averageOf) {
   const above = (price, rate) => price && multiplyDown(price, ONE + rate);
 
   if (prices.indexPrice === null)
-    return above(
-      await dayAveragePrice(context, instrument),
-      FAIR_ABOVE_AVERAGE,
-    );
+    return above(await averageOf(instrument), FAIR_ABOVE_AVERAGE);
 
   return prices.indexFresh ? above(prices.indexPrice, FAIR_ABOVE_INDEX) : null;
 }
 
-async function convert(context, buy, fairLimits) {
+async function convert(context, buy, averageOf) {
   const { id, userId, subaccountId, asset, amount, dueAt } = buy;
   const market = context.markets.find(symbolOf("spot", asset));
   const { refusesAll } = statusOf(market.instrument);
   if (refusesAll) throw new Refusal(refusesAll);
 
-  if (!fairLimits.has(asset))
-    fairLimits.set(asset, fairLimitOf(context, market));
-  const worstPrice = await fairLimits.get(asset);
+  const worstPrice = await fairLimitOf(market, averageOf);
   if (worstPrice === null) throw new Refusal("no_fair_price");
 
   const command = {
@@ -112,7 +122,7 @@ const ending = (notice) => ({
 const MOVE_ON = "UPDATE recurring_buys SET due_at = $3, try_at = $3, tries = 0";
 
 /** What is to become of a claimed buy, or null if it is to be tried again. */
-async function tryBuy(context, buy, fairLimits) {
+async function tryBuy(context, buy, averageOf) {
   const now = context.clock.now();
   const { lastAt, nextAt } = dueTimesAround(buy, Math.max(now, buy.dueAt));
   const next = new Date(nextAt);
@@ -143,7 +153,7 @@ async function tryBuy(context, buy, fairLimits) {
     if (buy.isLocked) throw accountLocked(context);
     if (now - lastAt > nextAt - now) throw new Refusal("buy_missed");
 
-    return made(await convert(context, buy, fairLimits));
+    return made(await convert(context, buy, averageOf));
   } catch (error) {
     const { code: reasonCode, params: reasonParams } = error;
 
@@ -159,17 +169,16 @@ async function tryBuy(context, buy, fairLimits) {
   }
 }
 
-async function takeTurn(context) {
+async function takeTurn(context, averageOf) {
   const now = context.clock.now();
   const buys = await context.db.rows(CLAIM, [
     new Date(now),
     new Date(now + MINUTE_MS),
   ]);
-  const fairLimits = new Map();
 
   await Promise.all(
     buys.map((buy) =>
-      tryBuy(context, buy, fairLimits)
+      tryBuy(context, buy, averageOf)
         .then((change) => change && settle(context, buy, change))
         .catch((err) =>
           context.log.error({ err, id: buy.id }, "Recurring buy failed"),
@@ -185,6 +194,9 @@ export const buyingJob = (context) => ({
   everyMs: 2 * SECOND_MS,
   besideEngine: true,
   async run(signal) {
-    while ((await takeTurn(context)) === BUYS_PER_TURN) signal.throwIfAborted();
+    const averageOf = createAverages(context);
+
+    while ((await takeTurn(context, averageOf)) === BUYS_PER_TURN)
+      signal.throwIfAborted();
   },
 });

@@ -8,6 +8,7 @@ import {
   MINUTE_MS,
 } from "@tare/rules";
 import { buyingJob } from "../../features/conversions/buying.js";
+import { assertResultsAddUp } from "../results/support.js";
 import { outcomeOf } from "../support/index.js";
 import {
   assertHas,
@@ -110,6 +111,38 @@ test("a conversion is answered, made once under its key, and listed", async () =
     (await user.get(`/conversions?subaccountId=${subaccountId}`)).items,
     [conversion],
   );
+});
+
+test("a rooted phone converts with a code, and both legs add up in the statement, tax file and performance", async () => {
+  const symbol = "SPOT_ETH_USDT";
+  await listMarket(exchange, symbol, { listingPrice: "50" });
+  await fund(exchange, ben, { ETH: "10" });
+  await place(ben, "sell", "10", "50", { symbol });
+
+  const user = await exchange.createUser({
+    twoFactor: true,
+    device: { rooted: true },
+  });
+  await fund(exchange, user, { SOL: "1" });
+  const { subaccountId } = user;
+  const body = {
+    subaccountId,
+    from: "SOL",
+    to: "ETH",
+    amount: "1",
+    minReceive: "1.99",
+  };
+  const buy = { subaccountId, asset: "SOL", amount: "20", frequency: "daily" };
+
+  const needsCode = { code: "two_factor_required" };
+  assertHas(await user.refused.post("/conversions", body), needsCode);
+  assertHas(await user.refused.post("/recurring-buys", buy), needsCode);
+
+  const twoFactorCode = user.currentCode();
+  assertHas(await user.post("/conversions", { ...body, twoFactorCode }), {
+    received: "1.996",
+  });
+  await assertResultsAddUp(user);
 });
 
 test("a monthly buy keeps its day, or takes the last of a shorter month", () => {

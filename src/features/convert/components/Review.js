@@ -84,7 +84,7 @@ export const ConversionReview = ({ confirmation }) => {
           </View>
           <Warnings warnings={warnings} />
           <Note>{figures.remainder}</Note>
-          <Note>{t("allOrNothing")}</Note>
+          <Note>{t("allOrNothing", { least: figures.minReceive })}</Note>
         </>
       )}
     </ReviewSheet>

@@ -12,22 +12,28 @@ import {
   ValueCard,
 } from "../../../shared/components";
 import { StopWarning } from "../../../shared/subaccounts";
-import { inUsdt } from "../helpers/words";
+import { formatCost, inUsdt } from "../helpers/words";
 import { useSweep } from "../hooks/confirmations";
 import { useSmallBalances } from "../queries";
 import { FigureRows, Note } from "./Quote";
 import { Aftermath, ReviewSheet } from "./ReviewSheet";
 
-const TOTALS = ["received", "minReceive", "fee", "cost"];
+const TOTALS = {
+  received: inUsdt,
+  minReceive: inUsdt,
+  fee: formatCost,
+  cost: formatCost,
+};
 
 const totalOf = (sales, name) =>
-  inUsdt(sumOf(sales.map((sale) => parseUnits(sale[name]))));
+  TOTALS[name](sumOf(sales.map((sale) => parseUnits(sale[name]))));
 
 const Sales = ({ subaccountId, sales, refused }) => {
   const { t } = useTranslation("convert");
   const mask = useMask();
+  const names = Object.keys(TOTALS);
   const figures = Object.fromEntries(
-    TOTALS.map((name) => [name, mask(totalOf(sales, name))]),
+    names.map((name) => [name, mask(totalOf(sales, name))]),
   );
 
   return (
@@ -50,7 +56,7 @@ const Sales = ({ subaccountId, sales, refused }) => {
         ))}
       </View>
       <ValueCard>
-        <FigureRows figures={figures} names={TOTALS} />
+        <FigureRows figures={figures} names={names} />
       </ValueCard>
       {refused.map(({ from, error }) => (
         <Note key={from}>

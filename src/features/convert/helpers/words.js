@@ -1,7 +1,7 @@
-import { COLLATERAL, ONE, ratioDown } from "@tare/rules";
+import { COLLATERAL, ONE, ratioDown, roundUpTo } from "@tare/rules";
 import i18next from "i18next";
 
-import { percentOf } from "../../../helpers/amounts";
+import { CENT, percentOf } from "../../../helpers/amounts";
 import {
   formatAmount,
   formatBrief,
@@ -9,6 +9,10 @@ import {
 } from "../../../helpers/formatNumber";
 
 export const inUsdt = (value) => formatBrief(value, { asset: COLLATERAL });
+
+/** Rounded up to the cent or, below one, to a hundredth of it. */
+export const formatCost = (units) =>
+  inUsdt(roundUpTo(units, units < CENT ? CENT / 100n : CENT));
 
 /** `100 USDT of BTC every week` */
 export const describeBuy = ({ amount, asset, frequency }) =>
@@ -27,7 +31,8 @@ function describeRate({ from, to }, { legs }) {
 
   return i18next.t("convert:rateValue", {
     asset,
-    price: formatBrief(ratioDown(price, otherPrice), { asset: unit }),
+    price: formatBrief(ratioDown(price, otherPrice)),
+    unit,
   });
 }
 
@@ -51,9 +56,9 @@ export const describePlan = (request, plan) => ({
   received: formatBrief(plan.received, { asset: request.to }),
   minReceive: formatBrief(plan.minReceive, { asset: request.to }),
   rate: describeRate(request, plan),
-  fee: inUsdt(plan.fee),
+  fee: formatCost(plan.fee),
   cost: i18next.t("convert:costValue", {
-    amount: inUsdt(plan.cost),
+    amount: formatCost(plan.cost),
     share: formatPercent(percentOf(plan.cost, plan.worth), { decimals: 2 }),
   }),
   remainder: describeRemainder(request, plan),

@@ -26,7 +26,6 @@ import {
   Page,
   QueryView,
   Row,
-  Text,
 } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
 import { StopWarning, SubaccountField } from "../../../shared/subaccounts";
@@ -115,18 +114,11 @@ const Repeat = ({ form }) => {
   }));
 
   return (
-    <Row gap={12}>
-      <Text variant="label" weight="semibold">
-        {t("repeat")}
-      </Text>
-      <View style={styles.fill}>
-        <Chips
-          options={options}
-          value={form.frequency}
-          onChange={(frequency) => form.choose({ frequency })}
-        />
-      </View>
-    </Row>
+    <Chips
+      options={options}
+      value={form.frequency}
+      onChange={(frequency) => form.choose({ frequency })}
+    />
   );
 };
 
