@@ -9,6 +9,7 @@ export * from "./limits.js";
 export * from "./notices/index.js";
 export * from "./recurring-buys.js";
 export * from "./refusal.js";
+export * from "./solvency/index.js";
 export * from "./symbols.js";
 export * from "./texts/index.js";
 export * from "./tiers.js";

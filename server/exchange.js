@@ -13,6 +13,7 @@ import { marketsFeature } from "./features/markets/index.js";
 import { performanceFeature } from "./features/performance/index.js";
 import { positionsFeature } from "./features/positions/index.js";
 import { serviceFeature } from "./features/service/index.js";
+import { solvencyFeature } from "./features/solvency/index.js";
 import { tradeFeature } from "./features/trade/index.js";
 import { stakingFeature } from "./features/staking/index.js";
 import { statementsFeature } from "./features/statements/index.js";
@@ -59,6 +60,7 @@ const FEATURES = [
   statementsFeature,
   performanceFeature,
   stakingFeature,
+  solvencyFeature,
   serviceFeature,
   inboxFeature,
   alertsFeature,

@@ -1,5 +1,6 @@
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
 import { screens as performanceScreens } from "../../src/features/performance";
+import { screens as solvencyScreens } from "../../src/features/solvency";
 import { screens as stakingScreens } from "../../src/features/staking";
 import { screens as walletScreens } from "../../src/features/wallet";
 import { ScreenStack } from "../../src/navigation/ScreenStack";
@@ -27,7 +28,12 @@ export async function open(routeName, user) {
   await signIn(user);
   renderWithServices(
     <ScreenStack
-      screens={[...walletScreens, ...stakingScreens, ...performanceScreens]}
+      screens={[
+        ...walletScreens,
+        ...stakingScreens,
+        ...performanceScreens,
+        ...solvencyScreens,
+      ]}
       initialRouteName={routeName}
     />,
   );

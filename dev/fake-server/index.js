@@ -9,9 +9,10 @@ import { createKeys } from "./keys.js";
 import { createInbox } from "./notices.js";
 import { createOrderRoutes } from "./orders.js";
 import { createSockets } from "./sockets.js";
+import { solvencyRoutes } from "./solvency.js";
 
 const PUBLIC_PATH =
-  /^\/(time|health|exchange|settings|assets|instruments|tickers|book|trades|candles|funding|index|auth\/(?!2fa|logout|password\/ch))/;
+  /^\/(time|health|exchange|settings|assets|instruments|tickers|book|trades|candles|funding|index|solvency(?!\/proof)|auth\/(?!2fa|logout|password\/ch))/;
 
 const fixedRoutes = Object.fromEntries(
   Object.entries(FIXED_ANSWERS).map(([route, answer]) => [route, () => answer]),
@@ -49,6 +50,7 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
     ...createCandleRoutes(now),
     ...createOrderRoutes(),
     ...keys.routes,
+    ...solvencyRoutes,
     "GET /time": tellTime,
     "GET /health": tellTime,
     ...ownRoutes,

@@ -60,6 +60,7 @@ export async function startSandbox(options, shutdown) {
 
   const market = shutdown.add(await openMarket(sandbox, isLively));
   await market.start();
+  await sandbox.exchange.context.jobs.runNow("solvency");
 
   const app = withApp ? await startApp(sandbox, ports, shutdown) : null;
   const control = shutdown.add(

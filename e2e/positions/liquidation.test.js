@@ -23,7 +23,7 @@ test("a 10% drop liquidates a 20x long on screen, and its owner loses exactly it
     "Mark price then: 90.00",
     "Loss on closing: 5 USDT",
     "Your margin: 5 USDT",
-    /^Source 1, at [\d:]+: 90\.00$/,
+    /^Sandbox feed 1, at [\d:]+: 90\.00$/,
   ]) {
     await line(page, name).waitFor();
   }

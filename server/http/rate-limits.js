@@ -9,6 +9,7 @@ const REQUEST_LIMITS = {
   user: { points: 600, duration: 10 },
   signIn: { points: 300, duration: 60 },
   heavy: { points: 20, duration: 60 },
+  proof: { points: 60, duration: 60 },
   // Apart from the rest, which an intruder could use up to keep the owner from locking.
   lock: { points: 20, duration: 60 },
   socketMessages: { points: 1000, duration: 10 },

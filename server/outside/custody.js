@@ -86,7 +86,15 @@ export function createCustody({ CUSTODY_URL, CUSTODY_TOKEN }) {
     return answerSchema.parse(JSON.parse(answer));
   }
 
+  let lastTurn = Promise.resolve();
+
   return {
+    /** A comparison with the balances needs the feed to stand still at one event, so the two take turns. */
+    inTurn(work) {
+      lastTurn = lastTurn.then(work, work);
+      return lastTurn;
+    },
+
     putAddress: (id, request) =>
       call("PUT", `/v1/addresses/${id}`, Address, request),
     putWithdrawal: (id, request) =>

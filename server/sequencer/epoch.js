@@ -3,6 +3,7 @@ import { LaneFault } from "../engine/index.js";
 import { candlesOfFills } from "../market-data/candles.js";
 import { createMarketFeed } from "../market-data/feed.js";
 import { createFirstPrices } from "../market-data/first-prices.js";
+import { createIndexReporters } from "../market-data/index-reporters.js";
 import { dayStartsAt } from "../market-data/rolling-day.js";
 import { createFillNotices } from "../outbox/fill-notices.js";
 import { selectRecords, TABLES } from "../records/index.js";
@@ -64,6 +65,7 @@ export async function loadEpoch(lease, clock, announce, faults) {
   const feed = createMarketFeed(emit);
   const addFillNotices = createFillNotices();
   const pickFirstPrices = createFirstPrices();
+  const reporters = createIndexReporters(engine);
 
   /** A market may be listed with imported candles. */
   async function addToFeed(instruments) {
@@ -82,6 +84,8 @@ export async function loadEpoch(lease, clock, announce, faults) {
     const candles = candlesOfFills(fills);
     const firstPrices = pickFirstPrices(prices, engine.state.now);
     addFillNotices(records);
+    reporters.addTo(prices);
+    reporters.addTo(records.liquidations);
 
     if (instruments.length > 0) await addToFeed(instruments);
     await lease.write(
@@ -107,6 +111,8 @@ export async function loadEpoch(lease, clock, announce, faults) {
       task.refusal = refusal;
       if (task.claim && !refusal)
         idempotencyKeys.push(toKeyRecord(task, nowMs));
+      if (task.command.type === "publishIndex" && !refusal)
+        reporters.note(task.command);
 
       slice.workAfter(task.command);
     }

@@ -27,6 +27,7 @@ export {
   NotificationTopic,
   User,
 } from "./schemas.js";
+export { IndexSource, nameSources, saveProvider } from "./providers.js";
 export { reportSecurityEvent } from "./security-log.js";
 export {
   confirmRootedTrade,

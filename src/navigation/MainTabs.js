@@ -14,6 +14,7 @@ import { screens as marketDetailScreens } from "../features/marketDetail";
 import { screens as marketsScreens } from "../features/markets";
 import { screens as performanceScreens } from "../features/performance";
 import { screens as positionsScreens } from "../features/positions";
+import { screens as solvencyScreens } from "../features/solvency";
 import { screens as stakingScreens } from "../features/staking";
 import { screens as tradeScreens } from "../features/trade";
 import { screens as walletScreens } from "../features/wallet";
@@ -33,6 +34,7 @@ const SCREENS = [
   ...marketsScreens,
   ...performanceScreens,
   ...positionsScreens,
+  ...solvencyScreens,
   ...stakingScreens,
   ...tradeScreens,
   ...walletScreens,

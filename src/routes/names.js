@@ -34,6 +34,7 @@ export const ROUTES = {
   WALLET_HISTORY: "WalletHistory",
   STATEMENT: "Statement",
   PERFORMANCE: "Performance",
+  SOLVENCY: "Solvency",
 
   CONVERT: "Convert",
   CONVERSIONS: "Conversions",

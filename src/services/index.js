@@ -1,7 +1,7 @@
 export { serverNow, syncServerTime } from "./api/serverTime";
 export { reportError } from "./crashReports/reporter";
 export { appVersion } from "./device/details";
-export { shareCsv } from "./device/sharedFiles";
+export { shareCsv, shareJson } from "./device/sharedFiles";
 export { showToast, speak } from "./device/toast";
 export { markRead, openNotice } from "./notices/reading";
 export { wordNotice } from "./notices/wording";

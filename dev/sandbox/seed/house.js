@@ -43,9 +43,10 @@ async function listMarkets({ operator }) {
 async function addProviders(sandbox) {
   const providers = await createBots(sandbox, "Provider", PROVIDER_COUNT);
 
-  for (const { key } of providers) {
+  for (const [place, { key }] of providers.entries()) {
     await sandbox.operator.post(`/admin/api-keys/${key.keyId}/scopes`, {
       scopes: ["quote", "index"],
+      sourceName: `Sandbox feed ${place + 1}`,
     });
   }
   sandbox.memory.save({ providers });

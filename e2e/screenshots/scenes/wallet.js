@@ -34,6 +34,28 @@ export const walletScenes = {
     },
   },
 
+  solvency: {
+    cast: trader,
+    async play({ shot, tap, tab, scroll, dismiss, page }) {
+      await tab("Wallet");
+      await shot("wallet");
+      await tap(/Your balances were checked/);
+      await shot("top");
+      await tap(/^BTC .* held/);
+      await shot("asset");
+      await dismiss();
+      await scroll(4000);
+      await shot("limits");
+
+      await tab("Markets");
+      await tab("Perp");
+      await tap(/^BTC\s*\/USDT/);
+      await tab("Info");
+      await page.getByText(/^Index at/).scrollIntoViewIfNeeded();
+      await shot("index-sources");
+    },
+  },
+
   performance: {
     cast: trader,
     async play({ shot, tap, tab, scroll, back, dismiss, page }) {

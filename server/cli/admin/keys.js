@@ -11,9 +11,10 @@ export function addKeyCommands(admin) {
     .description(
       "grant the quote scope, the index scope or both, from the key's next token on",
     )
+    .option("--source-name <name>", "the public name beside its index prices")
     .action(
-      callExchange((api, keyId, scopes) =>
-        api.post(path`/admin/api-keys/${keyId}/scopes`, { scopes }),
+      callExchange((api, keyId, scopes, { sourceName }) =>
+        api.post(path`/admin/api-keys/${keyId}/scopes`, { scopes, sourceName }),
       ),
     );
 

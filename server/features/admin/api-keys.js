@@ -6,17 +6,24 @@ import {
   deleteApiKey,
   KEY_COLUMNS,
   PROVIDER_SCOPES,
+  saveProvider,
 } from "../../users/index.js";
 
 /** The key's next token carries the new scopes. */
-async function grantScopes(db, keyId, scopes) {
+async function grantScopes(db, keyId, { scopes, sourceName }, nowMs) {
   const key = await db.row(
     `UPDATE api_keys SET scopes = ARRAY(SELECT DISTINCT unnest(scopes || $2::text[]) ORDER BY 1)
      WHERE id = $1 AND ended_at IS NULL
-     RETURNING ${KEY_COLUMNS}`,
+     RETURNING ${KEY_COLUMNS}, user_id AS provider_id`,
     [keyId, scopes],
   );
   if (!key) throw notFound("API key");
+
+  await saveProvider(db, {
+    userId: key.providerId,
+    name: sourceName,
+    quotesSince: scopes.includes("quote") ? new Date(nowMs) : null,
+  });
   return key;
 }
 
@@ -38,10 +45,19 @@ export const apiKeyRoutes = (context) => [
     summary: "Grant a key the scopes of a liquidity provider",
     access: "operator",
     params: z.object({ id: input.uuid }),
-    body: z.object({ scopes: z.array(z.enum(PROVIDER_SCOPES)).min(1) }),
+    body: z.object({
+      scopes: z.array(z.enum(PROVIDER_SCOPES)).min(1),
+      sourceName: input
+        .text(40)
+        .min(1)
+        .optional()
+        .describe("The provider's public name, beside its index prices"),
+    }),
     response: ApiKey,
     handler: ({ params, body }) =>
-      grantScopes(context.db, params.id, body.scopes),
+      context.db.transaction((tx) =>
+        grantScopes(tx, params.id, body, context.clock.now()),
+      ),
   },
   {
     method: "DELETE",

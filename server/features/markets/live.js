@@ -1,8 +1,9 @@
-// Routes that are answered from memory.
+// Routes whose figures come from memory.
 
 import { PUBLISHED_DEPTH } from "@tare/rules";
 import { z } from "zod";
 import { output, toList } from "../../http/index.js";
+import { IndexSource, nameSources } from "../../users/index.js";
 import { Book, PriceTick, symbolParams } from "./schemas.js";
 import { allTickers } from "./tickers.js";
 
@@ -12,8 +13,8 @@ const Index = z
     fresh: z.boolean(),
     updatedAt: output.time.nullable(),
     sources: z
-      .array(z.object({ price: output.decimal }))
-      .describe("The reports whose median it is, lowest first, and unnamed"),
+      .array(IndexSource)
+      .describe("The reports whose median it is, lowest first"),
   })
   .meta({ id: "Index" });
 
@@ -37,7 +38,7 @@ export const liveRoutes = (context) => [
     access: "public",
     params: symbolParams,
     response: Index,
-    handler({ params }) {
+    async handler({ params }) {
       context.markets.requireLive();
       const { prices } = context.markets.find(params.symbol);
 
@@ -45,7 +46,7 @@ export const liveRoutes = (context) => [
         price: prices.indexPrice,
         fresh: prices.indexFresh,
         updatedAt: prices.indexUpdatedAt,
-        sources: prices.indexSources,
+        sources: await nameSources(context.db, prices.indexSources),
       };
     },
   },

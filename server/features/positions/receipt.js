@@ -1,5 +1,6 @@
 import { notFound } from "@tare/rules";
 import { selectRecords } from "../../records/index.js";
+import { nameSources } from "../../users/index.js";
 
 /** The record of a position's liquidation, with its fills. */
 export async function loadReceipt(db, positionId) {
@@ -17,6 +18,7 @@ export async function loadReceipt(db, positionId) {
     "WHERE order_id = $1 ORDER BY id",
     [receipt.orderId],
   );
+  const indexSources = await nameSources(db, receipt.indexSources);
 
-  return { ...receipt, fills };
+  return { ...receipt, indexSources, fills };
 }

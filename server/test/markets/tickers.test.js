@@ -34,7 +34,7 @@ test("a ticker has the best bid and ask at once, and the day's open", async () =
   });
 });
 
-test("the index shows its reports, and nothing of who sent them", async () => {
+test("the index shows its reports, and never their senders' ids", async () => {
   await exchange.context.engine.submit({
     type: "publishIndex",
     userId: randomUUID(),
@@ -45,7 +45,11 @@ test("the index shows its reports, and nothing of who sent them", async () => {
     price: "100",
     fresh: true,
     updatedAt: new Date(exchange.clock.now()).toISOString(),
-    sources: [{ price: "99.5" }, { price: "100" }, { price: "100" }],
+    sources: ["99.5", "100", "100"].map((price) => ({
+      price,
+      name: null,
+      alsoQuotes: false,
+    })),
   });
 });
 

@@ -11,26 +11,32 @@ import Share from "react-native-share";
 
 import { reportError } from "../crashReports/reporter";
 
-const TYPE = "text/csv";
-const EXTENSION = ".csv";
+const CSV_FILE = { type: "text/csv", extension: ".csv" };
+const JSON_FILE = { type: "application/json", extension: ".json" };
 
 // Without it, Excel does not read the file as UTF-8.
 const BYTE_ORDER_MARK = "\ufeff";
 
 // Where react-native-share writes the file, and leaves it. On Android it adds the extension by itself.
-const { folder, ending } = Platform.select({
-  android: { folder: `${CachesDirectoryPath}/Download`, ending: "" },
-  default: { folder: TemporaryDirectoryPath, ending: EXTENSION },
+const { folder, addsExtension } = Platform.select({
+  android: { folder: `${CachesDirectoryPath}/Download`, addsExtension: true },
+  default: { folder: TemporaryDirectoryPath, addsExtension: false },
 });
 
-export const shareCsv = (name, text, { forExcel = true } = {}) =>
+const share = (name, { type, extension }, text) =>
   Share.open({
-    url: `data:${TYPE};base64,${base64.encode(utf8.decode(forExcel ? BYTE_ORDER_MARK + text : text))}`,
-    type: TYPE,
-    filename: name + ending,
+    url: `data:${type};base64,${base64.encode(utf8.decode(text))}`,
+    type,
+    filename: addsExtension ? name : name + extension,
     useInternalStorage: true,
     failOnCancel: false,
   });
+
+export const shareCsv = (name, text, { forExcel = true } = {}) =>
+  share(name, CSV_FILE, forExcel ? BYTE_ORDER_MARK + text : text);
+
+export const shareJson = (name, value) =>
+  share(name, JSON_FILE, JSON.stringify(value, null, 2));
 
 /** For the end of a session. When a share sheet closes, the chosen app may have yet to read its file. */
 export async function eraseSharedFiles() {
@@ -38,7 +44,10 @@ export async function eraseSharedFiles() {
     if (!(await exists(folder))) return;
 
     for (const { path } of await readDir(folder))
-      if (path.endsWith(EXTENSION)) await unlink(path);
+      if (
+        [CSV_FILE, JSON_FILE].some(({ extension }) => path.endsWith(extension))
+      )
+        await unlink(path);
   } catch (error) {
     reportError(error);
   }

@@ -36,6 +36,7 @@ export const queryKeys = {
   rewards: family("rewards"),
   referral: family("referral"),
   performance: family("performance"),
+  solvency: family("solvency"),
   candles: family("candles"), // symbol, range
   trades: family("trades"), // symbol
   order: family("order"), // orderId

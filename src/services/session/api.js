@@ -22,6 +22,9 @@ export const api = {
   patch: (path, body, options) => request("PATCH", path, { ...options, body }),
   delete: (path, options) => request("DELETE", path, options),
 
+  /** Without the token, for an answer that must be the same for everyone. */
+  getAnonymously: (path, query) => send("GET", path, { query }),
+
   /** The items of every page of a list that is known to be short. */
   async getAll(path, query) {
     const items = [];

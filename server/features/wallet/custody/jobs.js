@@ -32,7 +32,7 @@ async function reconcileOrAlert(context) {
 
 /** The timers alone are enough; the nudges only spare users the wait for them. */
 export function custodyJobs(context) {
-  const { bus, engine, jobs } = context;
+  const { bus, custody, engine, jobs } = context;
 
   bus.subscribe(NUDGE_TOPIC, () => jobs.runNow(FEED_JOB));
   engine.onCommit(({ records }) => {
@@ -42,13 +42,7 @@ export function custodyJobs(context) {
     }
   });
 
-  // Reconciliation needs the feed to stand still at one event, so the two take turns.
-  let lastTurn = Promise.resolve();
-  const inTurn = (work) => () => {
-    const start = () => work(context);
-    lastTurn = lastTurn.then(start, start);
-    return lastTurn;
-  };
+  const inTurn = (work) => () => custody.inTurn(() => work(context));
 
   const job = (name, everyMs, work) => ({
     name,

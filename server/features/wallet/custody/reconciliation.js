@@ -35,28 +35,51 @@ async function pauseWithdrawals(
   });
 }
 
-/** Compares the ledger with the custodian's balances, as both were after the same event. */
-export async function reconcile(context) {
-  const { db, custody, clock } = context;
-  const { balances, cursor } = await custody.getBalances();
+/** Reads the custodian's balances, and applies its events up to the one that they follow. */
+async function catchUp(context) {
+  const { balances, cursor } = await context.custody.getBalances();
   await followFeed(context, cursor);
 
   const held = Object.entries(balances).map(([asset, units]) => [
     asset,
     formatUnits(units),
   ]);
-  const results = await db.transaction(async (tx) => {
-    await tx.query("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ");
+  return { held: Object.fromEntries(held), cursor };
+}
 
-    const applied = await lastAppliedEventId(tx);
-    if (applied !== cursor)
-      throw new Error(
-        `The balances are those of event ${cursor}, but the feed is at ${applied}`,
-      );
+async function pinToEvent(tx, cursor) {
+  await tx.query("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ");
+
+  const applied = await lastAppliedEventId(tx);
+  if (applied !== cursor)
+    throw new Error(
+      `The balances are those of event ${cursor}, but the feed is at ${applied}`,
+    );
+}
+
+/**
+ * Gives the custodian's balances as decimal strings, and makes the new transaction `tx` see the tables as they were
+ * after the same event. `tx` waits for the exchange's pool, so it must not come from it.
+ */
+export const pinToCustody = (context, tx) =>
+  context.custody.inTurn(async () => {
+    const { held, cursor } = await catchUp(context);
+    await pinToEvent(tx, cursor);
+
+    return held;
+  });
+
+/** Compares the ledger with the custodian's balances, as both were after the same event. */
+export async function reconcile(context) {
+  const { db, clock } = context;
+  const { held, cursor } = await catchUp(context);
+
+  const results = await db.transaction(async (tx) => {
+    await pinToEvent(tx, cursor);
 
     return tx.rows(COMPARE, [
       HOUSE_ACCOUNT_IDS.custody,
-      Object.fromEntries(held),
+      held,
       new Date(clock.now()),
     ]);
   });

@@ -9,6 +9,7 @@ import {
   SkeletonRows,
   ValueRow,
 } from "../../../shared/components";
+import { IndexSourceRow } from "../../../shared/IndexSourceRow";
 import { useIndex } from "../queries";
 
 export const IndexSources = ({ instrument }) => {
@@ -27,10 +28,11 @@ export const IndexSources = ({ instrument }) => {
         {({ price, sources, updatedAt }) => (
           <>
             {sources.map((source, place) => (
-              <ValueRow
+              <IndexSourceRow
                 key={place}
-                label={t("index.source", { number: place + 1 })}
-                value={formatPrice(source.price, instrument)}
+                source={source}
+                place={place}
+                instrument={instrument}
               />
             ))}
             <ValueRow

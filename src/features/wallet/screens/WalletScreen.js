@@ -13,6 +13,7 @@ import {
 } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
 import { gutter } from "../../../theme";
+import { SolvencyLine } from "../../solvency";
 import { Allocation } from "../components/overview/Allocation";
 import { HoldingFilters } from "../components/overview/HoldingFilters";
 import { HoldingRow } from "../components/overview/HoldingRow";
@@ -57,6 +58,7 @@ const WalletScreen = () => {
     <View style={styles.header}>
       <TotalValue query={holdings.portfolio} />
       <Shortcuts withStaking />
+      <SolvencyLine />
       <IncomingDeposits />
       {hasFunds && <Allocation portfolio={portfolio} />}
       {hasFunds && (

@@ -6,9 +6,10 @@ import {
   formatPrice,
   formatQuote,
 } from "../../../../helpers/formatNumber";
-import { formatExactTime, formatTime } from "../../../../helpers/formatTime";
+import { formatExactTime } from "../../../../helpers/formatTime";
 import { useMask } from "../../../../hooks";
 import { Card, Section, Text, ValueRow } from "../../../../shared/components";
+import { IndexSourceRow } from "../../../../shared/IndexSourceRow";
 import { isAfterEnd } from "../../../markets";
 import { FillLine } from "../FillLine";
 import { PositionTitle } from "../PositionTitle";
@@ -85,14 +86,12 @@ const PriceSources = ({ receipt, instrument }) => {
         label={t("index")}
         value={formatPrice(receipt.indexPrice, instrument)}
       />
-      {receipt.indexSources.map(({ price, publishedAt }, index) => (
-        <ValueRow
-          key={index}
-          label={t("source", {
-            number: index + 1,
-            time: formatTime(publishedAt),
-          })}
-          value={formatPrice(price, instrument)}
+      {receipt.indexSources.map((report, place) => (
+        <IndexSourceRow
+          key={place}
+          source={report}
+          place={place}
+          instrument={instrument}
         />
       ))}
     </Section>

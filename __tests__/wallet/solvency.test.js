@@ -1,0 +1,147 @@
+import { base64, utf8 } from "@scure/base";
+import { HOUR_MS, MINUTE_MS } from "@tare/rules";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import Share from "react-native-share";
+
+import { USERS } from "../../dev/fake-server/fixtures/account";
+import { LEAVES, publishLeaves } from "../../dev/fake-server/solvency";
+import { ROUTES } from "../../src/routes";
+import { queryClient, syncServerTime } from "../../src/services";
+import { tap } from "../support/controls";
+import { withFakeServer } from "../support/fakeServer";
+import { changeAnswer, open } from "./steps";
+
+const [{ email }, other] = USERS;
+const [MY_USDT, ...REST] = LEAVES;
+const CHECKED = /^Your balances were checked at \d\d:\d\d$/;
+
+const served = {};
+const server = withFakeServer({
+  "GET /solvency": () => served.snapshot,
+  "GET /solvency/proof": () => served.proof,
+});
+
+function serve(leaves) {
+  const { snapshot, proofOf } = publishLeaves(leaves);
+  Object.assign(served, { snapshot, proof: proofOf(email) });
+}
+
+async function openAfter(ageMs, route = ROUTES.SOLVENCY) {
+  server.moveClock(Date.parse(served.snapshot.takenAt) + ageMs - Date.now());
+  await syncServerTime();
+  await open(route);
+}
+
+beforeEach(() => serve(LEAVES));
+
+test("Wallet's line leads to the proof, whose root came without a token, and which can be exported", async () => {
+  const shares = jest.spyOn(Share, "open").mock;
+  await openAfter(MINUTE_MS, ROUTES.WALLET);
+  await screen.findByText(CHECKED);
+  await tap(/Your balances were checked/);
+  await tap("Export your proof");
+  await waitFor(() => expect(shares.calls).toHaveLength(1));
+
+  const [, encoded] = shares.lastCall[0].url.split(",");
+  expect(JSON.parse(utf8.encode(base64.decode(encoded)))).toEqual({
+    email,
+    ...served,
+  });
+  for (const call of server.callsTo("GET /solvency"))
+    expect(call.accessToken).toBeUndefined();
+  expect(screen.getByLabelText("Paid in all: 120.00 USDT")).toBeOnTheScreen();
+});
+
+const LOWERED = "Less USDT was counted than you held.";
+const NOT_MINE = /^Your USDT proof isn’t yours/;
+
+const CHEATS = {
+  "leaves the user out": ["Your USDT was left out.", () => serve(REST)],
+
+  "lowers a balance by one unit": [
+    LOWERED,
+    () => serve([{ ...MY_USDT, amount: "1004.99999999" }, ...REST]),
+  ],
+
+  "counts one leaf twice": [
+    LOWERED,
+    () => {
+      serve([{ ...MY_USDT, amount: "502.5" }, ...REST]);
+      const [item] = served.proof.items;
+      item.leaves.push(item.leaves[0]);
+      item.amount = "1005";
+    },
+  ],
+
+  "says that an earlier deposit came later": [
+    LOWERED,
+    () => {
+      serve([{ ...MY_USDT, amount: "5" }, ...REST]);
+      served.proof.nextEntryId = "1";
+      const createdAt = "2027-01-06T13:59:59.999Z";
+      changeAnswer("GET /ledger", {
+        items: [{ id: "9", asset: "USDT", amount: "1000", createdAt }],
+      });
+    },
+  ],
+
+  "adds a negative leaf": [
+    /^A negative amount makes the USDT total/,
+    () => serve([MY_USDT, { ...MY_USDT, email: "", amount: "-900" }, ...REST]),
+  ],
+
+  "gives two users one leaf": [
+    NOT_MINE,
+    () => {
+      serve(REST);
+      served.proof = publishLeaves(REST).proofOf(other.email);
+    },
+  ],
+
+  "shows the user another root": [
+    NOT_MINE,
+    () => (served.snapshot = publishLeaves(REST).snapshot),
+  ],
+
+  "publishes less than the root's sum": [
+    NOT_MINE,
+    () => (served.snapshot.items[0].liabilities = "1005"),
+  ],
+};
+
+test.each(Object.keys(CHEATS))("a server that %s is caught", async (name) => {
+  const [words, cheat] = CHEATS[name];
+  cheat();
+  await openAfter(MINUTE_MS);
+
+  await screen.findByText("The check of your balances failed");
+  expect(screen.getByText(words)).toBeOnTheScreen();
+});
+
+test("a second root for the same moment is caught, though the user is in both", async () => {
+  await openAfter(MINUTE_MS);
+  await screen.findByText(CHECKED);
+
+  serve(LEAVES.slice(0, -1));
+  await act(() => queryClient.invalidateQueries());
+  expect(await screen.findByText(/two different proofs/)).toBeOnTheScreen();
+});
+
+test("a shortfall of one unit is shown, however much TARE is held", async () => {
+  const [usdt, token] = served.snapshot.items;
+  usdt.reserves = `${Number(usdt.liabilities) - 1}.99999999`;
+  token.reserves = "1000000000";
+  await openAfter(MINUTE_MS);
+
+  await screen.findByText("Reserves of USDT fall short");
+  await tap(/99\.99%/);
+  expect(
+    await screen.findByLabelText("Shortfall: −0.00000001"),
+  ).toBeOnTheScreen();
+});
+
+test("an old snapshot is not called checked", async () => {
+  await openAfter(3 * HOUR_MS);
+
+  expect(await screen.findByText(/^No new proof since/)).toBeOnTheScreen();
+});
