@@ -42,7 +42,7 @@ test("Wallet's line leads to the proof, whose root came without a token, and whi
   await tap("Export your proof");
   await waitFor(() => expect(shares.calls).toHaveLength(1));
 
-  const [, encoded] = shares.lastCall[0].url.split(",");
+  const [, encoded] = shares.calls[0][0].url.split(",");
   expect(JSON.parse(utf8.encode(base64.decode(encoded)))).toEqual({
     email,
     ...served,

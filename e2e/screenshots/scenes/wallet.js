@@ -41,7 +41,7 @@ export const walletScenes = {
       await shot("wallet");
       await tap(/Your balances were checked/);
       await shot("top");
-      await tap(/^BTC .* held/);
+      await tap(/^BTC .* owed/);
       await shot("asset");
       await dismiss();
       await scroll(4000);
