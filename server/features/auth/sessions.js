@@ -8,6 +8,7 @@ import { accountLocked } from "../../users/safeguards.js";
 import { loadUser } from "../../users/users.js";
 
 export const REFRESH_LIFETIME_MS = 30 * DAY_MS;
+const MAX_SESSIONS = 50;
 
 export const invalidCredentials = () => new Refusal("invalid_credentials");
 
@@ -40,6 +41,18 @@ const issueTokens = ({ config, tokens }, caller, generation) => ({
     generation,
   ),
 });
+
+/** Sign-in is never refused for this, or whoever had the password could keep its owner out. */
+async function endSurplusSessions(context, tx, { userId, sessionId }) {
+  const surplus = await tx.rows(
+    `SELECT id FROM sessions WHERE user_id = $1 AND id <> $2 AND ended_at IS NULL
+     ORDER BY refreshed_at DESC OFFSET $3`,
+    [userId, sessionId, MAX_SESSIONS - 1],
+  );
+
+  for (const { id } of surplus)
+    await endSessions(context, tx, { userId, sessionId: id });
+}
 
 /** For a login whose password, and 2FA code if one was due, have been checked. */
 export async function startSession(
@@ -77,6 +90,7 @@ export async function startSession(
   );
   if (rowCount === 0) throw invalidCredentials();
 
+  await endSurplusSessions(context, tx, caller);
   await trustSessionDevice(context, tx, caller.sessionId);
   return {
     ...issueTokens(context, caller, 0),

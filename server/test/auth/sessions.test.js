@@ -22,6 +22,21 @@ test("an access token lasts 15 minutes by the exchange's clock", async () => {
   assert.equal(await use(accessToken), "401 unauthorized");
 });
 
+test("a 51st session ends the one that was unused the longest", async () => {
+  const ana = await exchange.createUser();
+  exchange.clock.advance(1);
+  for (let count = 2; count <= 50; count += 1) await signIn(ana);
+  assert.equal(await use(ana.accessToken), "200");
+
+  const { accessToken } = await signIn(ana);
+
+  assert.equal(await use(ana.accessToken), "401 unauthorized");
+  assert.equal(
+    (await exchange.client(accessToken).get("/sessions")).items.length,
+    50,
+  );
+});
+
 test("altered tokens are refused, and leave the session as it was", async () => {
   const [ana, bo] = [await exchange.createUser(), await exchange.createUser()];
   const [header, , signature] = ana.accessToken.split(".");

@@ -79,11 +79,12 @@ test("records come back as they were stored", async () => {
   );
 });
 
-test("each table's description names all of its columns", async () => {
+test("each table's description names all the columns that a batch writes", async () => {
   for (const table of Object.values(TABLES)) {
     const columns = await db.rows(
       `SELECT column_name AS sql_name FROM information_schema.columns
-       WHERE table_schema = 'public' AND table_name = $1 AND is_generated = 'NEVER' AND column_name <> 'is_mailed'`,
+       WHERE table_schema = 'public' AND table_name = $1
+         AND is_generated = 'NEVER' AND is_identity = 'NO' AND column_name <> 'is_read'`,
       [table.sqlName],
     );
     const namesOf = (list) => list.map(({ sqlName }) => sqlName).sort();

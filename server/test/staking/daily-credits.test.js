@@ -56,7 +56,9 @@ for (const zone of ["UTC", "Pacific/Kiritimati", "America/Los_Angeles"]) {
 
     const exchange = await openStakingExchange({ now: "2027-01-06T23:59:59Z" });
     assert.deepEqual(
-      await exchange.db.row("SELECT current_setting('timezone') AS zone"),
+      await exchange.db.row(
+        "SELECT reset_val AS zone FROM pg_settings WHERE name = 'TimeZone'",
+      ),
       { zone },
     );
     const ana = await createHolder(
