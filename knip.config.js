@@ -19,13 +19,16 @@ export default {
         "sandbox/preview/panel.js",
         "scripts/{build-app,start,test}.js",
       ],
-
-      // The browser build's resolver puts these in place of react-native.
-      ignoreDependencies: ["react-dom", "react-native-web"],
     },
 
     e2e: { entry: ["**/*.test.js", "screenshots/{run,strips}.js"] },
-    rules: { entry: ["test/*.test.js"], includeEntryExports: true },
+    rules: {
+      entry: ["test/*.test.js"],
+      includeEntryExports: true,
+
+      // Knip follows `#text-files` only to Node's twin of it.
+      ignoreIssues: { "texts/bundled.js": ["exports"] },
+    },
     server: {
       entry: ["test/**/*.test.js", "test/upgrades/{keep,*/moved}.js"],
       ignoreBinaries: ["pg_restore"],

@@ -84,7 +84,7 @@ test("each table's description names all the columns that a batch writes", async
     const columns = await db.rows(
       `SELECT column_name AS sql_name FROM information_schema.columns
        WHERE table_schema = 'public' AND table_name = $1
-         AND is_generated = 'NEVER' AND is_identity = 'NO' AND column_name <> 'is_read'`,
+         AND is_generated = 'NEVER' AND column_name NOT IN ('position', 'is_read')`,
       [table.sqlName],
     );
     const namesOf = (list) => list.map(({ sqlName }) => sqlName).sort();
