@@ -30,14 +30,17 @@ export function planInBooks(state, subaccount, request) {
 
   function* offersIn(market, terms) {
     for (const offer of offersOnPaper(state, subaccount, market, terms)) {
-      const { subaccount: owner, mode } = offer.maker;
+      const { trader, limits } = offer.maker.subaccount;
+      const { hasPositions } = MODES[offer.maker.mode];
       state.stepsLeft -= 1;
 
-      // What a maker loses in the sale may bring them to their loss limit before the purchase.
-      if (owner.limits && MODES[mode].hasPositions && !firstMetIn.has(owner))
-        firstMetIn.set(owner, market);
+      // What a maker loses in the sale may bring them to their loss limit before the purchase. Whether
+      // that subaccount trades there then decides what the position cap leaves for their others.
+      if (limits && hasPositions && !firstMetIn.has(trader))
+        firstMetIn.set(trader, market);
 
-      const isSure = (firstMetIn.get(owner) ?? market) === market;
+      const isSure =
+        !hasPositions || (firstMetIn.get(trader) ?? market) === market;
       yield isSure ? offer : { price: offer.price, take: () => 0n };
     }
   }

@@ -124,6 +124,35 @@ test("a maker that will be dismissed is not counted on", () => {
   assertHas(convert(ana, "50.03", "USDT", "SOL"), { received: "0.499" });
 });
 
+test("nor is one whose position cap hangs on their loss limit, though their spot orders are", () => {
+  const { venue, ana, ben } = openVenue({
+    lending: { USDT: "1000", ETH: "10" },
+  });
+  const eth = { ...SPOT_SOL, symbol: "SPOT_ETH_USDT", base: "ETH" };
+  const at100 = { symbol: eth.symbol, price: "100" };
+  venue.send("saveInstrument", { instrument: eth });
+  for (const userId of ["north", "south"])
+    venue.send("publishIndex", { userId, prices: { ETH: "100" } });
+
+  const other = ben.newSubaccount("Other", { USDT: "100", ETH: "2" });
+  ben.send("setLimits", { dailyLoss: "500" });
+  ben.margin(2).buy("2", { price: "100" });
+  ben.margin(2).sell("0.5", at100);
+  other.margin(2).sell("1", at100);
+  other.spot.sell("0.2", at100);
+  venue.send("saveInstrument", {
+    instrument: { ...eth, maxPositionSize: "1" },
+  });
+
+  venue.refuses("no_liquidity", () => convert(ana, "1.2", "SOL", "ETH"));
+
+  other.spot.sell("1", at100);
+  assertHas(convert(ana, "1.2", "SOL", "ETH"), {
+    received: "1.198",
+    leftover: "0.0801",
+  });
+});
+
 test("a balance under the minimum sells whole, and only whole", () => {
   const { venue } = openBooks();
   const user = venue.customer({ SOL: "0.0405", TARE: "4", USDT: "1" });
