@@ -22,6 +22,9 @@ import { restingHolds } from "./lifecycle.js";
 /** It cannot be sliced, so this bounds its work. */
 const MAX_ORDERS_MET = 1000;
 
+/** A trial spends steps too, or a batch or a line could repeat for free one that fails. */
+const TRIES_PER_STEP = 4;
+
 const isUpToDate = (position) =>
   position === null || !(owesCharges(position) || breachOf(position));
 
@@ -120,7 +123,8 @@ class MakerOnPaper {
     const opened = fill.opened && {
       quantity: this.#opened + fill.opened.quantity,
     };
-    if (refusalOfOpening(maker, { ...fill, opened })) return false;
+    const { quantity, closed } = fill;
+    if (refusalOfOpening(maker, { quantity, closed, opened })) return false;
     if (!opened) return true;
 
     const lossLeft = limitsOn(state, maker.subaccount)?.lossLeft ?? Infinity;
@@ -131,10 +135,14 @@ class MakerOnPaper {
 /** Others' orders within a limit, in their turn. `take(wanted)` gives how much of that the order is sure to trade. */
 export function* offersOnPaper(state, subaccount, market, plan) {
   const makers = new Map();
+  let tries = 0;
 
   for (const maker of othersWithin(subaccount, market, plan)) {
     const { trader } = maker.subaccount;
     if (!makers.has(trader)) makers.set(trader, new MakerOnPaper());
+
+    tries += 1;
+    if (tries % TRIES_PER_STEP === 0) state.stepsLeft -= 1;
 
     const take = (wanted) => makers.get(trader).trade(state, maker, wanted);
     yield { maker, price: maker.limitPrice, take };

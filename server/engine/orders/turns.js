@@ -37,9 +37,13 @@ export function sendOrder(state, order, plan) {
   executeOrder(state, order, plan);
   if (order.stage !== "queued") return;
 
+  const { stepsLeft } = state;
   state.stepsLeft = STEPS_FOR_JOINING;
   while (state.stepsLeft > 0 && continueTrading(state, order.market))
     state.stepsLeft -= 1;
+
+  // What the line did not need is not for the rest of a batch.
+  state.stepsLeft = Math.min(stepsLeft, state.stepsLeft);
 }
 
 /** A duty. Every stop that a price has touched joins the line before anything trades. */

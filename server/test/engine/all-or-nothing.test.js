@@ -1,8 +1,26 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { PERP_SOL, assertHas, columns, openVenue } from "./support/index.js";
+import { PERP_SOL, SPOT_SOL, assertHas, columns, openVenue } from "./support/index.js";
 
 const FOK = { timeInForce: "fok" };
+const ON_PERP = { symbol: PERP_SOL.symbol, mode: "perp" };
+
+/** Each buys 1 SOL at market unless its terms say otherwise. Gives each status, or the code of its refusal. */
+function buyInBatch(customer, ...terms) {
+  const place = terms.map((each) => ({
+    subaccountId: customer.subaccountId,
+    symbol: SPOT_SOL.symbol,
+    mode: "spot",
+    side: "buy",
+    type: "market",
+    quantity: "1",
+    ...each,
+  }));
+
+  return customer
+    .send("batchOrders", { cancel: [], place })
+    .place.map(({ order, error }) => error?.code ?? order.status);
+}
 
 test("fill-or-kill fills whole or changes nothing, and its owner's orders do not count", () => {
   const { venue, dealer, ana } = openVenue();
@@ -147,26 +165,32 @@ test("closing several positions gives each its own outcome", () => {
 
 test("a batch cannot chain fill-or-kill orders beyond one command's work", () => {
   const { venue, dealer, ana } = openVenue();
-  const { subaccountId } = ana;
-  const { symbol, mode } = dealer.spot.sell("2", { price: "100" });
-  const order = {
-    subaccountId,
-    symbol,
-    mode,
-    side: "buy",
-    type: "market",
-    quantity: "1",
-    ...FOK,
-  };
+  dealer.spot.sell("2", { price: "100" });
   venue.stepsPerCommand = 1;
 
-  const { place } = ana.send("batchOrders", {
-    cancel: [],
-    place: [order, order],
-  });
+  assert.deepEqual(buyInBatch(ana, FOK, FOK), ["filled", "market_busy"]);
+});
+
+test("nor by joining another market's line in between", () => {
+  const { venue, dealer, ana, ben } = openVenue();
+  dealer.spot.sell("2", { price: "100" });
+  for (const price of ["100", "100.1"]) dealer.perp(1).sell("1", { price });
+  venue.stepsPerCommand = 1;
+  venue.finishesWork = false;
+  ben.perp(5).buy("2");
 
   assert.deepEqual(
-    [place[0].order.status, place[1].error.code],
-    ["filled", "market_busy"],
+    buyInBatch(ana, FOK, { ...ON_PERP, type: "limit", price: "99" }, FOK),
+    ["filled", "new", "market_busy"],
   );
+});
+
+test("a trial that fails spends a batch's steps too", () => {
+  const { venue, ana, ben } = openVenue();
+  for (const price of ["100.1", "100.2", "100.3", "100.4"])
+    ben.margin(2).sell("1", { price });
+  venue.letIndexGoStale();
+  venue.stepsPerCommand = 1;
+
+  assert.deepEqual(buyInBatch(ana, FOK, FOK), ["no_liquidity", "market_busy"]);
 });
