@@ -8,7 +8,7 @@ import { holdFor, holdsBaseAsset } from "./holds.js";
 import { MODES } from "./modes.js";
 import { isReduceOnly, mayRest } from "./order-terms.js";
 import { PaperAccount } from "./paper-account.js";
-import { COLLATERAL, closableSize } from "./positions.js";
+import { COLLATERAL, closableSize, isLiquidatableAt } from "./positions.js";
 import { isBeyond } from "./prices.js";
 import { returnedBy } from "./reversal.js";
 import { stopKind } from "./stops.js";
@@ -169,11 +169,16 @@ function settleSpot(paper, order, { quantity, notional, fee }) {
   }
 }
 
-/** Each stop takes the place of the one that had its role. */
+/** Each stop takes the place of the one that had its role, unless liquidation would come first. */
 function arm(paper, entry, terms) {
   const { symbol, mode } = entry;
+  const position = paper.positionOf(entry);
+  const { tickSize } = paper.instrumentOf(entry);
 
   for (const field of BRACKET_FIELDS.filter((each) => entry[each])) {
+    if (position && isLiquidatableAt(position, entry[field], tickSize))
+      continue;
+
     const stop = {
       ...bracketStop(entry, field),
       ...terms,

@@ -15,6 +15,10 @@ export const stopInRole = ({ exits }, role) =>
     (exit) => exit.isPositionStop && stopRole(exit.terms) === role,
   );
 
+/** The position's stop that has the role of a planned one. */
+export const stopLike = (position, { type, side, trigger }) =>
+  stopInRole(position, stopRole({ type, side, ...trigger }));
+
 function nearestFirst(a, b) {
   const priceGap = a.isBuy
     ? b.priceTicks - a.priceTicks

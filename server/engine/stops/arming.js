@@ -5,12 +5,14 @@ import {
   MODES,
   bracketStop,
   holdsBaseAsset,
+  isLiquidatableAt,
+  positionAfter,
   stopReference,
-  stopRole,
+  workOutFill,
 } from "@tare/rules";
 import { listOrder, resizeOrder, touchOrder } from "../orders/lifecycle.js";
 import { Order, bracketOf, closingOrder } from "../orders/order.js";
-import { stopInRole } from "../positions/exits.js";
+import { stopLike } from "../positions/exits.js";
 import { armStop } from "./firing.js";
 import { followRemaining, spotStopsOf } from "./pairs.js";
 
@@ -22,7 +24,7 @@ export function followFill(state, order, fill) {
   if (holdsBaseAsset(order)) followRemaining(state, order);
   else if (!MODES[order.mode].hasPositions)
     protectCoins(state, order, fill.quantity);
-  else if (fill.opened) protectPosition(state, order);
+  else if (fill.opened) protectPosition(state, order, fill.price);
 }
 
 /** The plans of an entry's stops. No rule can refuse them, since what they protect is there already. */
@@ -73,7 +75,7 @@ export function protectCoins(state, entry, quantity) {
 }
 
 /** Once for each position, so that the stops stay where their owner moves them, and an entry that outlives one protects the next. */
-function protectPosition(state, entry) {
+function protectPosition(state, entry, price) {
   const { position, bracket } = entry;
   if (bracket.armedPositionId === position.id) return;
 
@@ -81,17 +83,28 @@ function protectPosition(state, entry) {
   touchOrder(state, entry);
 
   for (const plan of stopPlans(entry, position.size)) {
-    const stop =
-      stopInRole(position, stopRole({ ...plan, ...plan.trigger })) ??
-      closingOrder(state, position, plan, "user");
+    const existing = stopLike(position, plan);
+    if (existing && !givesWay(existing, plan, entry, price)) continue;
 
-    // One that has fired is closing the whole position already.
-    if (!stop.isWaitingStop) continue;
-
+    const stop = existing ?? closingOrder(state, position, plan, "user");
     stop.trigger = plan.trigger;
     stop.bracket = bracketOf(plan.bracket);
     arm(state, stop);
   }
+}
+
+/**
+ * A stop that has fired is closing the whole position already. And the position may have grown while the entry
+ * waited, so that it would be liquidated before the entry's stop-loss, even once the rest has filled at `price`.
+ */
+function givesWay(stop, { trigger }, entry, price) {
+  const rest = workOutFill(entry, price, entry.remaining, 0n);
+  const { tickSize } = entry.market.instrument;
+
+  return (
+    stop.isWaitingStop &&
+    !isLiquidatableAt(positionAfter(entry, rest), trigger.triggerPrice, tickSize)
+  );
 }
 
 /** The price may have passed the trigger while the entry waited. */

@@ -3,7 +3,6 @@ import {
   attempt,
   planAmendment,
   positionStopTerms,
-  stopRole,
   STOP_ROLES,
 } from "@tare/rules";
 import { findOpenPosition } from "../lookup.js";
@@ -11,7 +10,7 @@ import { endOrder } from "../orders/lifecycle.js";
 import { closingOrder } from "../orders/order.js";
 import { requireRoomForOrder } from "../orders/planning.js";
 import { planClose } from "../positions/closing.js";
-import { stopInRole } from "../positions/exits.js";
+import { stopInRole, stopLike } from "../positions/exits.js";
 import { armStop } from "./firing.js";
 import { tellEntry } from "./pairs.js";
 
@@ -57,7 +56,7 @@ function planStop(
 ) {
   const terms = { type, triggerPrice, triggerDirection, trailDelta };
   const plan = planClose(position, terms);
-  const existing = stopInRole(position, stopRole({ ...plan, ...plan.trigger }));
+  const existing = stopLike(position, plan);
   if (existing)
     return {
       existing,

@@ -225,3 +225,30 @@ test("cancelling all can spare the stops that protect something", () => {
   assert.deepEqual(columns(cancelled, "id"), columns(ending, "id"));
   for (const stop of staying) assert.equal(venue.latest(stop).status, "new");
 });
+
+test("an entry's stop-loss that liquidation would now precede leaves the position its own", () => {
+  const { venue, dealer, ana } = openVenue();
+  ana.perp(2).buy("1", { price: "99", stopLoss: "70", takeProfit: "110" });
+  ana.perp(20).buyFromDealer("10", "100");
+  const stop = ana.attach({ triggerPrice: "97" });
+
+  venue.reload();
+  venue.setIndex("100");
+  dealer.perp(1).sell("1");
+
+  assert.equal(ana.position.liquidationPrice, "91.37");
+  assertHas(venue.latest(stop), { triggerPrice: "97", quantity: "11" });
+  assert.deepEqual(describeStops(ana), [["110", "11", "new"]]);
+});
+
+test("the margin that an entry has yet to post counts for its stop-loss", () => {
+  const { venue, dealer, ana } = openVenue();
+  ana.perp(20).buyFromDealer("1", "100");
+  const stop = ana.attach({ triggerPrice: "97" });
+  ana.perp(2).buy("10", { price: "99", stopLoss: "70" });
+
+  dealer.perp(1).sell("0.2");
+
+  assert.equal(ana.position.liquidationPrice, "87.92");
+  assertHas(venue.latest(stop), { triggerPrice: "70", quantity: "1.2" });
+});
