@@ -81,7 +81,7 @@ export function holdsCheck({ tables }) {
 
   let areAllChecked = true;
 
-  return ({ command, records, isIdle }) => {
+  return ({ command, records, earlier, isIdle }) => {
     // Rows may have been rewritten while no engine ran.
     const hasStarted = command.type === "reopenMarkets";
 
@@ -102,7 +102,13 @@ export function holdsCheck({ tables }) {
       checkLocked(asset, accountId);
     for (const { asset, accountId } of records.balances)
       checkLocked(asset, accountId);
-    for (const order of records.orders) checkHold(tables, order);
+    for (const order of records.orders) {
+      const awaitsNewFee =
+        !areAllChecked &&
+        tables.orders.has(order.id) &&
+        order.hold === earlier.get(order.id)?.hold;
+      if (!awaitsNewFee) checkHold(tables, order);
+    }
 
     if (hasStarted || records.traders.length > 0) areAllChecked = false;
     if (areAllChecked || !isIdle) return;

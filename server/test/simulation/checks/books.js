@@ -100,7 +100,7 @@ function checkQueue({ order: maker, market }, earlier, edited) {
     if (other.side !== maker.side || !isResting(other)) continue;
 
     const before = earlier.has(other.id) ? earlier.get(other.id) : other;
-    if (!before || !isResting(before)) continue;
+    if (before?.priority !== other.priority || !isResting(before)) continue;
 
     // A quote is stored only when it fills, so its age is unknown.
     const isOlder = maker.origin !== "quote" && cameFirst(other, maker, edited);
