@@ -17,13 +17,13 @@ export function planReversal(position, terms, market, { tier, limits }) {
   };
 
   const closing = planOrder(
-    { ...request, reduceOnly: true },
+    { reduceOnly: true, ...request },
     market,
     tier,
     position,
   );
   const opening = planOrder(
-    { ...request, leverage },
+    { leverage, ...request },
     market,
     tier,
     null,

@@ -39,6 +39,6 @@ export const batchOrders = (state, command) => ({
 export const closePositions = (state, command) =>
   command.positions.map(({ id, worstPrice }) =>
     outcomeOf(() =>
-      closePosition(state, { ...command, positionId: id, worstPrice }),
+      closePosition(state, { positionId: id, worstPrice, ...command }),
     ),
   );

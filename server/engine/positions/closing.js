@@ -12,9 +12,9 @@ import { admitOrder } from "../risk/guards.js";
 /** Plans an order that closes the whole position, unless `terms` has a quantity. It needs no funds. */
 export function planClose(position, terms) {
   const request = {
-    ...terms,
     mode: position.mode,
     side: closingSide(position),
+    ...terms,
     quantity: terms.quantity ?? position.size,
     reduceOnly: true,
     usesWholeBand: true,

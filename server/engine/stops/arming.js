@@ -103,7 +103,11 @@ function givesWay(stop, { trigger }, entry, price) {
 
   return (
     stop.isWaitingStop &&
-    !isLiquidatableAt(positionAfter(entry, rest), trigger.triggerPrice, tickSize)
+    !isLiquidatableAt(
+      positionAfter(entry, rest),
+      trigger.triggerPrice,
+      tickSize,
+    )
   );
 }
 

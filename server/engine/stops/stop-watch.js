@@ -128,9 +128,11 @@ export class StopWatch {
   }
 
   #store(state, table, ownKey, fields) {
-    const key = { symbol: this.#market.symbol, watch: this.#watch, ...ownKey };
+    const { symbol } = this.#market;
+    const watch = this.#watch;
+    const key = [symbol, watch, ...Object.values(ownKey)].join();
 
-    state.changes.put(table, Object.values(key).join(), { ...key, ...fields });
+    state.changes.put(table, key, { symbol, watch, ...ownKey, ...fields });
   }
 
   /** The stop whose trigger a move to `price` passes first, and among equals the oldest. */

@@ -1,6 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { PERP_SOL, SPOT_SOL, assertHas, columns, openVenue } from "./support/index.js";
+import {
+  PERP_SOL,
+  SPOT_SOL,
+  assertHas,
+  columns,
+  openVenue,
+} from "./support/index.js";
 
 const FOK = { timeInForce: "fok" };
 const ON_PERP = { symbol: PERP_SOL.symbol, mode: "perp" };
