@@ -56,6 +56,25 @@ export const walletScenes = {
     },
   },
 
+  "solvency-failed": {
+    cast: trader,
+    async play({ shot, tap, tab, page }) {
+      await page.route("**/solvency/proof", async (route) => {
+        const response = await route.fetch();
+        const json = await response.json();
+
+        json.items.shift();
+        json.items[0].leaves[0].path[0].sum = "-1";
+        await route.fulfill({ response, json });
+      });
+
+      await tab("Wallet");
+      await shot("wallet");
+      await tap(/The check of your balances failed/);
+      await shot("top");
+    },
+  },
+
   performance: {
     cast: trader,
     async play({ shot, tap, tab, scroll, back, dismiss, page }) {
