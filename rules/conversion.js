@@ -21,8 +21,8 @@ import { checkOrderFitsInstrument } from "./trading/order-terms.js";
 import { opposingOrders, withoutOwnOrders } from "./trading/own-orders.js";
 import { isBeyond, valuationPrice } from "./trading/prices.js";
 
-/** How far below its preview a conversion may come out, unless the request says otherwise. */
-export const CONVERSION_TOLERANCE = parseUnits("0.005");
+/** A plan suggests a `minReceive` this far below what it comes to. */
+const CONVERSION_TOLERANCE = parseUnits("0.005");
 
 const LEG = { mode: "spot", type: "market", timeInForce: "fok" };
 

@@ -5,6 +5,7 @@ export const convertScenes = {
     cast: verifiedUser({ USDT: "1200", SOL: "3", LINK: "0.3", ETH: "0.001" }),
     async play({ shot, tap, tab, pick, see, follow, back, dismiss }) {
       await tab("Wallet");
+      await shot("entry");
       await tap("Convert");
       await tap("100");
       await see(/^1 BTC ≈/);
