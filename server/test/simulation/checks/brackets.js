@@ -16,7 +16,7 @@ export function bracketsCheck({ markets, tables }, counts) {
       ({ entryId }) => entryId === id,
     );
 
-  function checkArmed({ order, market }, { records, earlier }) {
+  function checkArmed({ fill, order, market }, { records, earlier }) {
     const position = records.positions.findLast(
       (held) =>
         held.subaccountId === order.subaccountId &&
@@ -25,6 +25,7 @@ export function bracketsCheck({ markets, tables }, counts) {
     );
     const isFirstToOpen =
       position?.status === "open" &&
+      position.id < fill.id &&
       closingSide(position) !== order.side &&
       !earlier.get(order.id)?.filledQty;
     if (order.mode === "spot" ? isSpotSell(order) : !isFirstToOpen) return;

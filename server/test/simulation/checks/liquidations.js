@@ -39,7 +39,7 @@ export function liquidationsCheck({ markets, tables }, counts) {
   }
 
   return (commit) => {
-    const { command, records, remarked, isIdle } = commit;
+    const { command, records, earlier, remarked, isIdle } = commit;
 
     for (const { market } of remarked) {
       for (const position of market.positions.values())
@@ -74,7 +74,10 @@ export function liquidationsCheck({ markets, tables }, counts) {
     for (const position of records.positions) {
       if (position.status !== "open" || position.userId === null) continue;
 
-      checkLiquidationPrice(tables, position);
+      const awaitsNewTick =
+        tables.marketRisks.get(position.symbol)?.formerTickSize &&
+        position.changedSequence === earlier.get(position.id).changedSequence;
+      if (!awaitsNewTick) checkLiquidationPrice(tables, position);
       noteIfDue(position, markets.get(position.symbol).mark);
     }
 
