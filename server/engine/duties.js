@@ -11,6 +11,7 @@ import { chargeNext } from "./risk/charging.js";
 import { reportLosses } from "./risk/fund.js";
 import { liquidateNext, warnNext } from "./risk/liquidation.js";
 import { unwindNext } from "./risk/unwinding.js";
+import { renewNextRetry } from "./stops/retrying.js";
 import { releaseNextUnstake } from "./wallet/staking.js";
 
 export const MARKET_DUTIES = [
@@ -19,6 +20,7 @@ export const MARKET_DUTIES = [
   liquidateNext,
   unwindNext,
   reviewNextLoss,
+  renewNextRetry,
   continueTrading,
   warnNext,
   refitNextHold,

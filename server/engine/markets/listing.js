@@ -11,6 +11,7 @@ import {
   symbolOf,
 } from "@tare/rules";
 import { findMarket } from "../lookup.js";
+import { followNewSlippage } from "../stops/retrying.js";
 import { allLevels } from "./levels.js";
 import { Market } from "./market.js";
 import { updateMark } from "./marks.js";
@@ -113,7 +114,10 @@ export function saveSetting(state, { name, value }) {
 
   state.settings[name] = value;
   state.changes.put("settings", name, { name, value });
-  for (const market of state.markets.values()) market.renewPositionCap();
+  for (const market of state.markets.values()) {
+    market.renewPositionCap();
+    if (name === "marketSlippageRate") followNewSlippage(state, market);
+  }
 
   return { name, value };
 }

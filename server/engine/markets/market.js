@@ -72,6 +72,7 @@ export class Market {
 
   hasProviders = false;
   hasLostQuotes = false;
+  hasOutdatedRetries = false;
   unreportedLoss = 0n;
 
   pricesChanged = false;

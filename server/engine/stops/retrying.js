@@ -8,6 +8,8 @@ import {
   stopRole,
   tighterLimit,
 } from "@tare/rules";
+import { dutyOfSteps } from "../lanes.js";
+import { eachOrder } from "../markets/holders.js";
 import { offerTo, worthTo } from "../orders/line.js";
 
 /** Another price may mend these. */
@@ -70,3 +72,24 @@ export function reviewRetries(state, { market, exits }) {
     state.wake(market);
   }
 }
+
+/** And what a take-profit can take follows the slippage that the operator allows. A reload works it out afresh. */
+export function followNewSlippage(state, market) {
+  if (market.line.size === 0) return;
+
+  market.hasOutdatedRetries = true;
+  market.jobs.delete(renewRetries);
+  state.wake(market);
+}
+
+function* renewRetries(state, market) {
+  yield* eachOrder(state, market, (order) => {
+    if (order.stage === "retrying") keepTrying(order);
+  });
+  market.hasOutdatedRetries = false;
+}
+
+export const renewNextRetry = dutyOfSteps(
+  ({ hasOutdatedRetries }) => hasOutdatedRetries,
+  renewRetries,
+);

@@ -209,3 +209,16 @@ test("a stop that a restart catches half way waits for the providers to come bac
 
   assertHas(venue.latest(stop), { status: "filled", filledNotional: "199.5" });
 });
+
+test("a take-profit that waits for a price follows a new slippage without a restart", () => {
+  const { venue, dealer, ana } = openVenue();
+  ana.perp(5).buyFromDealer("1", "100");
+  const stop = ana.attach({ triggerPrice: "102" });
+  dealer.perp(1).buy("1", { price: "100.5" });
+  venue.setIndex("102");
+  assertHas(venue.latest(stop), { stage: "retrying", filledQty: "0" });
+
+  venue.send("saveSetting", { name: "marketSlippageRate", value: "0.02" });
+
+  assertHas(ana.position, { status: "closed", realizedPnl: "0.5" });
+});
