@@ -123,7 +123,15 @@ const MOVE_ON = "UPDATE recurring_buys SET due_at = $3, try_at = $3, tries = 0";
 
 /** What is to become of a claimed buy, or null if it is to be tried again. */
 async function tryBuy(context, buy, averageOf) {
-  const now = context.clock.now();
+  const earlier =
+    buy.tries > 1 &&
+    (await context.db.row(
+      "SELECT * FROM conversions WHERE recurring_buy_id = $1 AND created_at >= $2",
+      [buy.id, new Date(buy.dueAt)],
+    ));
+
+  // One made before a crash is moved on as of then, since the next may have fallen due meanwhile.
+  const now = earlier ? earlier.createdAt : context.clock.now();
   const { lastAt, nextAt } = dueTimesAround(buy, Math.max(now, buy.dueAt));
   const next = new Date(nextAt);
 
@@ -139,12 +147,6 @@ async function tryBuy(context, buy, averageOf) {
       params: { spent, received },
     });
 
-  const earlier =
-    buy.tries > 1 &&
-    (await context.db.row(
-      "SELECT * FROM conversions WHERE recurring_buy_id = $1 AND created_at >= $2",
-      [buy.id, new Date(buy.dueAt)],
-    ));
   if (earlier) return made(earlier);
   if (buy.isOrphan) return ending();
   if (buy.paused) return { statement: MOVE_ON, values: [next] };

@@ -191,6 +191,15 @@ test("a crash between a buy and its notice buys nothing twice, even after its ke
   assert.deepEqual([await count(), await told()], [1, ["made"]]);
 });
 
+test("a crash after a buy that lasts until the next one loses neither", async (t) => {
+  const { count, told } = await startBuying(t);
+  await sql("DELETE FROM notices WHERE kind LIKE 'recurring%'");
+  await sql("UPDATE recurring_buys SET due_at = created_at, tries = 1");
+
+  await wait(DAY_MS + MINUTE_MS);
+  assert.deepEqual([await count(), await told()], [2, ["made", "made"]]);
+});
+
 test("a lack of funds, a lock and a freeze each skip it, and its user is told", async (t) => {
   const { user, count, told } = await startBuying(t, { usdt: "5" });
   const { items } = await user.get("/notices?kind=recurring_buy_skipped");
