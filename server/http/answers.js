@@ -7,7 +7,9 @@ const PRIVATE = {
   "Cache-Control": "no-store",
   "X-Content-Type-Options": "nosniff",
 };
-const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
+
+// Where a decimal comma is usual, spreadsheets start a new cell at each semicolon, even between quotes.
+const FORMULA_STARTS = /(?<=^|;)(?=[ "]*[=+\-@\t\r＝＋－＠])/g;
 
 // Written without `response.json`, whose content negotiation is a measurable part of an order's cost.
 export function sendJson(response, answer = {}) {
@@ -22,7 +24,7 @@ export function sendJson(response, answer = {}) {
 
 // csv-stringify's own `escape_formulas` would also turn negative amounts into text.
 const defuseFormula = (cell) =>
-  FORMULA_START.test(cell) && !isDecimal(cell) ? `'${cell}` : cell;
+  isDecimal(cell) ? cell : cell.replace(FORMULA_STARTS, "'");
 
 /** Streams `rows`, an async iterable of objects, at the pace of the reader. */
 export async function sendCsv(

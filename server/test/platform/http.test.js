@@ -187,6 +187,7 @@ test("CSV keeps negative amounts as numbers and formulas as text", async (t) => 
   async function* rows() {
     yield { name: "=1+1", amount: "-0.5" };
     yield { name: 'Say "hi", twice', amount: "2" };
+    yield { name: "a;=1+1; @b;c", amount: "3" };
   }
   const { send } = await serve(t, {
     csv: true,
@@ -202,7 +203,10 @@ test("CSV keeps negative amounts as numbers and formulas as text", async (t) => 
     headers.get("Content-Disposition"),
     "attachment; filename=statement.csv",
   );
-  assert.equal(body, `name,amount\n'=1+1,-0.5\n"Say ""hi"", twice",2\n`);
+  assert.equal(
+    body,
+    `name,amount\n'=1+1,-0.5\n"Say ""hi"", twice",2\na;'=1+1;' @b;c,3\n`,
+  );
 });
 
 test("the OpenAPI document describes a route as its callers write it", async (t) => {
