@@ -33,6 +33,9 @@ export const ORDER_STATUSES = [
   "rejected",
 ];
 
+/** Of orders that the exchange places, not their owner. */
+export const FORCED_ORIGINS = ["liquidation", "deleverage", "settlement"];
+
 export const TRIGGER_DIRECTIONS = ["rising", "falling"];
 
 export const isStopType = (type) => ORDER_TYPES[type]?.isStop === true;

@@ -3,6 +3,7 @@
 import {
   abs,
   COLLATERAL,
+  FORCED_ORIGINS,
   formatUnits,
   multiplyDown,
   splitSymbol,
@@ -24,8 +25,6 @@ export const TAX_COLUMNS = [
   "Description",
   "TxHash",
 ];
-
-const FORCED_CLOSES = ["liquidation", "deleverage", "settlement"];
 
 const inUsdt = (amount, label, what) => ({
   changes: [{ asset: COLLATERAL, amount }],
@@ -53,7 +52,7 @@ const TRANSACTIONS = {
   },
 
   positionFill({ symbol, cause, realizedPnl, fee }) {
-    const closing = FORCED_CLOSES.includes(cause) ? cause : "close";
+    const closing = FORCED_ORIGINS.includes(cause) ? cause : "close";
 
     return [
       inUsdt(realizedPnl, "realized gain", `${closing} ${symbol}`),

@@ -1,4 +1,5 @@
 import {
+  FORCED_ORIGINS,
   MODE_NAMES,
   ORDER_STATUSES,
   ORDER_TYPES,
@@ -29,9 +30,7 @@ const origin = oneOf([
   "close",
   "conversion",
   "quote",
-  "liquidation",
-  "deleverage",
-  "settlement",
+  ...FORCED_ORIGINS,
 ]);
 
 const reasonOf = ({ reasonCode: code, reasonParams: params }) =>

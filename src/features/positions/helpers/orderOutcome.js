@@ -1,3 +1,4 @@
+import { FORCED_ORIGINS } from "@tare/rules";
 import i18next from "i18next";
 
 const TONES = {
@@ -13,9 +14,6 @@ const TONES = {
   settlement: "info",
 };
 
-const FORCED_ORIGINS = ["liquidation", "deleverage", "settlement"];
-
-/** Whether the exchange placed the order, not its owner. */
 export const isForced = ({ origin }) => FORCED_ORIGINS.includes(origin);
 
 function outcomeOf(order) {
