@@ -1,4 +1,5 @@
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
+import { screens as convertScreens } from "../../src/features/convert";
 import { screens as performanceScreens } from "../../src/features/performance";
 import { screens as solvencyScreens } from "../../src/features/solvency";
 import { screens as stakingScreens } from "../../src/features/staking";
@@ -33,6 +34,7 @@ export async function open(routeName, user) {
         ...stakingScreens,
         ...performanceScreens,
         ...solvencyScreens,
+        ...convertScreens,
       ]}
       initialRouteName={routeName}
     />,

@@ -39,7 +39,8 @@ export function useConvertForm(instruments) {
   )?.id;
   const available = useAvailable(subaccountId, from);
 
-  const [{ text }, change, clear] = useDraft(`convert:${from}`, { text: "" });
+  // One draft has each asset's amount, so a late answer clears what was paid, whichever asset shows by then.
+  const [{ [from]: text = "" }, change, clear] = useDraft("convert");
   const amount = positiveUnits(text);
 
   const conversion = useConversion(clear);
@@ -55,7 +56,7 @@ export function useConvertForm(instruments) {
   function setText(typed) {
     writes.forEach((write) => write.clearError());
     if (params.receive) choose({});
-    change({ text: typed });
+    change({ [from]: typed });
   }
 
   const canRepeat = from === COLLATERAL;

@@ -1,0 +1,37 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { phone } from "../../dev/app/phone";
+import { ROUTES } from "../../src/routes";
+import { button, choose, tap, type } from "../support/controls";
+import { withFakeServer } from "../support/fakeServer";
+import { open } from "./steps";
+
+const server = withFakeServer();
+
+test("a conversion whose reply is lost is made once, and its amount is not offered again", async () => {
+  server.loseReply("POST /conversions");
+  server.loseRequest("POST /outcomes");
+  await open(ROUTES.CONVERT);
+  await tap(/^To\b/);
+  await choose("radio", /SOL/);
+  await type("You pay", "20");
+  await tap("Review conversion");
+  await tap("Confirm conversion");
+  await screen.findByText(/^Checking whether this went through/);
+
+  await tap("Close");
+  await waitFor(() => expect(button("Review conversion")).toBeDisabled());
+  await tap("Swap the two assets");
+  await screen.findByText("Convert 20 USDT to SOL in Main");
+
+  server.restore("POST /conversions");
+  server.restore("POST /outcomes");
+  await waitFor(() =>
+    expect(phone.toasts).toEqual(["Converted 99.94 USDT to 0.999 SOL"]),
+  );
+  await tap("Swap the two assets");
+
+  const calls = server.callsTo("POST /conversions");
+  expect(new Set(calls.map((call) => call.idempotencyKey)).size).toBe(1);
+  expect(screen.getByLabelText("You pay")).toHaveDisplayValue("");
+});
