@@ -4,6 +4,7 @@ import { Engine, HOUSE_ACCOUNT_IDS } from "../../../engine/index.js";
 import { Customer } from "./customer.js";
 import { toDecimals, toUnits } from "./decimals.js";
 import { PERP_SOL, SPOT_SOL, SPOT_TARE } from "./instruments.js";
+import { journalCheck } from "./journal-check.js";
 import { assertReadsWell } from "./notice-texts.js";
 import { Tables } from "./tables.js";
 
@@ -19,6 +20,7 @@ export class Venue {
 
   #tables = new Tables();
   #engine = new Engine(this.#tables.snapshot());
+  #checkJournal = journalCheck();
   #batches = [];
   #userCount = 0;
 
@@ -54,6 +56,7 @@ export class Venue {
     this.#tables.store(changes);
     this.#batches.push(changes.records);
     changes.records.notices.forEach(assertReadsWell);
+    this.#checkJournal(changes);
     if (refusal) throw refusal;
 
     return toDecimals(result);

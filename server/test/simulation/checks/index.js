@@ -1,3 +1,4 @@
+import { journalCheck } from "../../engine/support/journal-check.js";
 import { balancesCheck, holdsCheck, stakesCheck } from "./balances.js";
 import { booksCheck, tradesCheck } from "./books.js";
 import { bracketsCheck } from "./brackets.js";
@@ -49,4 +50,5 @@ export const createChecks = (exchange, counts) =>
     openingCheck,
     delistingCheck,
     boundedWorkCheck,
+    journalCheck,
   ].map((create) => create(exchange, counts));
