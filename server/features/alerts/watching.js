@@ -2,7 +2,6 @@
 // market that have not been watched yet. Watching one twice does no harm, since firing an alert deletes it.
 
 import { MINUTE_MS } from "@tare/rules";
-import { deleteInSteps } from "../../database/pruning.js";
 
 const WATCH_EVERY_MS = 500;
 
@@ -114,22 +113,47 @@ const SELECT_DELISTED = `
   WHERE status = 'delisted'
     AND (SELECT true FROM price_alerts WHERE symbol = instruments.symbol ORDER BY direction, price LIMIT 1)`;
 
+// An owner's alerts in a market end together, so that they are told once.
+const END_SOME = `
+  WITH ended AS (
+    DELETE FROM price_alerts WHERE symbol = $1 AND user_id = ANY(ARRAY(
+      SELECT user_id FROM price_alerts WHERE symbol = $1 ORDER BY direction, price LIMIT ${ALERTS_PER_TURN}
+    ))
+    RETURNING user_id, symbol
+  )
+  SELECT DISTINCT * FROM ended`;
+
+const endingOf = ({ userId, symbol }) => ({
+  userId,
+  kind: "price_alerts_ended",
+  topic: "prices",
+  screen: "PriceAlerts",
+  params: { symbol },
+});
+
+/** Says whether it found any. */
+const endSome = ({ db, notices }, symbol) =>
+  db.transaction(async (tx) => {
+    const ended = await tx.rows(END_SOME, [symbol]);
+    await notices.send(ended.map(endingOf), tx);
+
+    return ended.length > 0;
+  });
+
+async function watch(context, signal) {
+  // Read first, so that their last trades still count.
+  const delisted = await context.db.rows(SELECT_DELISTED);
+  await fireReached(context, signal);
+
+  for (const { symbol } of delisted) {
+    // Live markets do not wait for a crowd to be told.
+    while (await endSome(context, symbol)) await fireReached(context, signal);
+  }
+}
+
 export const watchingJob = (context) => ({
   name: "price-alerts",
   everyMs: WATCH_EVERY_MS,
   besideEngine: true,
-  async run(signal) {
-    // Read first, so that their last trades still count.
-    const delisted = await context.db.rows(SELECT_DELISTED);
-    await fireReached(context, signal);
-
-    for (const { symbol } of delisted) {
-      await deleteInSteps(context.db, {
-        table: "price_alerts",
-        where: "symbol = $1",
-        values: [symbol],
-        signal,
-      });
-    }
-  },
+  run: (signal) => watch(context, signal),
 });

@@ -194,10 +194,16 @@ test("a crowd fires once through a crash and rival processes, and lets other mar
   );
 });
 
-test("a delisting ends a market's alerts, after its last trade has counted", async (t) => {
-  const { symbol, set, attempt, trade, waiting, fired } = await openMarket();
-  await set("101");
+test("a delisting ends a market's alerts, after its last trade has counted, and tells each owner once", async (t) => {
+  const other = await openMarket();
+  const { symbol, user, set, attempt, trade, waiting, fired } =
+    await openMarket();
   await set("102");
+  await set("99");
+  await other.set("103", { symbol });
+  await other.set("104");
+  await multiplyAlerts(other.user, ALERTS_PER_TURN);
+  await set("101");
 
   const db = await stopWatching(t);
   await trade("101");
@@ -205,7 +211,18 @@ test("a delisting ends a market's alerts, after its last trade has counted", asy
   await watchElsewhere({ db });
 
   assert.deepEqual([await fired(), await waiting()], [["101"], []]);
+  assert.deepEqual([...new Set(await other.waiting())], ["104"]);
   assert.equal(await attempt("103"), "422 market_delisted");
+
+  for (const owner of [user, other.user]) {
+    const { items } = await owner.get("/notices?kind=price_alerts_ended");
+    assert.deepEqual(
+      items.map(({ body }) => body),
+      [
+        `C${marketCount}/USDT was delisted, so your price alerts for it have ended.`,
+      ],
+    );
+  }
 });
 
 test("deleting an alert, or closing the account, ends it untold", async () => {
