@@ -10,6 +10,9 @@ const PARTS = ["title", "subject", "body", "facts", "mail", "footer"];
 /** The notices of these topics wait so long for others, and go as one mail. */
 const DIGEST_MS = { fills: 5 * MINUTE_MS };
 
+/** About a millisecond's work. Under load, the wait for each next turn takes longer than that. */
+const LETTERS_PER_TURN = 10;
+
 /** Each of these must reach the operator, and a cascade makes thousands. */
 const LOSSES = ["insurance_loss", "loan_written_off"];
 
@@ -127,7 +130,7 @@ export async function lettersOf(context, db, notices) {
         ? digestOf(context, entries)
         : letterOf(context, entries[0]),
     );
-    await letOthersRun();
+    if (letters.length % LETTERS_PER_TURN === 0) await letOthersRun();
   }
   return letters;
 }
