@@ -14,7 +14,10 @@ import { layOut } from "../../src/features/chart/helpers/layout";
 import { drawPaths } from "../../src/features/chart/helpers/paths";
 import { priceOfTicks } from "../../src/features/chart/helpers/prices";
 import { createSeriesMaker } from "../../src/features/chart/helpers/series";
-import { placeTags } from "../../src/features/chart/helpers/tags";
+import {
+  describePlaces,
+  placeTags,
+} from "../../src/features/chart/helpers/tags";
 import {
   formatCandleTime,
   markedSpan,
@@ -135,6 +138,16 @@ test.each([
   },
 );
 
+test("a candle without volume has no bar, and a line has a dot only at the present", () => {
+  const look = { style: "line", studies: EVERY_STUDY };
+  const prices = Array(200).fill("100");
+  const { paths } = chartOf(prices, look);
+
+  expect(paths["volume.up"]).toBe("");
+  expect(paths.line.endsWith(paths.head.match(/^M(.+)h1$/)[1])).toBe(true);
+  expect(chartOf(prices, { ...look, position: 100 }).paths.head).toBe("");
+});
+
 test("only the candles in view are drawn and scaled to", () => {
   const prices = range(1000, 6000).map(String);
   const { frame, paths } = chartOf(prices, { position: 3000 });
@@ -161,8 +174,9 @@ test("the scale glides out to a spike as it nears the edge", () => {
 test("the scale takes in a near line; tags never overlap, and far ones wait at the edge", () => {
   const linePrices = [500, 400, 300, 200, 105.1, 105, 97, 50];
   const { frame } = chartOf(["100", "110"], { linePrices });
+  const places = placeTags(linePrices, frame, 320);
 
-  expect(placeTags(linePrices, frame, 320)).toEqual([
+  expect(places).toEqual([
     null,
     null,
     { x: 156, y: 12, beyond: "up" },
@@ -172,6 +186,9 @@ test("the scale takes in a near line; tags never overlap, and far ones wait at t
     { x: 0, y: 348, beyond: null },
     { x: 0, y: 366, beyond: "down" },
   ]);
+  expect(
+    linePrices.filter((_, at) => describePlaces(places)[at]?.isStacked),
+  ).toEqual([105, 50]);
 });
 
 test.each([

@@ -83,6 +83,16 @@ test.each(EXAMPLES)(
   },
 );
 
+test.each([
+  ["stands still", "7 7 7 7", 50],
+  ["only rises", "7 7 8 8", 100],
+  ["only falls", "7 7 6 6", 0],
+])("the RSI of a price that %s", (_, closes, value) => {
+  const [line] = createTracer({ name: "rsi", periods: [2] })(numbers(closes));
+
+  expect(line.at(-1)).toBe(value);
+});
+
 test.each(EXAMPLES)(
   "$name is the same after any ticks as when it is worked out afresh",
   ({ name }) => {

@@ -3,20 +3,21 @@ import { useQueries } from "@tanstack/react-query";
 import { CANDLE_INTERVALS, candleStart, SECOND_MS } from "@tare/rules";
 import { useEffect } from "react";
 
-import { usePagedList } from "../../hooks";
 import { queryClient, queryKeys } from "../../services";
-import { readCandles } from "./api";
+import { readCandles, readFills } from "./api";
+import { totalFills } from "./helpers/fills";
 import { PAGE_SIZE } from "./helpers/pages";
 
 // Ticks move the price between reads, but only a read brings the volume.
 const POLL_MS = 15 * SECOND_MS;
 
-// Unlike the two latest pages, these are not kept for offline use.
-const OLDER_PAGES = "olderCandles";
+// Unlike the latest pages, these are not kept for offline use, and no news renews them.
+const OLDER_PAGES = "olderChartPages";
 
-function pageQuery({ symbol, interval, currentPage }, page) {
-  const startOf = (each) =>
-    candleStart(each * PAGE_SIZE, CANDLE_INTERVALS[interval]);
+const pageStart = (page, lengthMs) => candleStart(page * PAGE_SIZE, lengthMs);
+
+function candlePageQuery({ symbol, interval, currentPage }, page) {
+  const startOf = (each) => pageStart(each, CANDLE_INTERVALS[interval]);
   const queryKey =
     page < currentPage - 1
       ? [OLDER_PAGES, symbol, interval, page]
@@ -57,7 +58,7 @@ export function useCandlePages(source, pages) {
   );
 
   return useQueries({
-    queries: pages.map((page) => pageQuery(source, page)),
+    queries: pages.map((page) => candlePageQuery(source, page)),
     subscribed: useIsFocused(),
     combine: (queries) =>
       Object.fromEntries(
@@ -69,10 +70,32 @@ export function useCandlePages(source, pages) {
   });
 }
 
-export const useLatestFills = (subaccountId, isWanted) =>
-  usePagedList(
-    queryKeys.fills(subaccountId, "chart"),
-    "/fills",
-    { subaccountId, limit: 200 },
-    { enabled: isWanted && Boolean(subaccountId) },
+function fillPageQuery({ subaccountId, symbol, lengthMs, currentPage }, page) {
+  const liveKey = queryKeys.fills(
+    subaccountId,
+    "chart",
+    symbol,
+    lengthMs,
+    page,
   );
+  const span = {
+    subaccountId,
+    fromMs: pageStart(page, lengthMs),
+    toMs: pageStart(page + 1, lengthMs),
+  };
+
+  return {
+    queryKey: page < currentPage ? [OLDER_PAGES, ...liveKey] : liveKey,
+    queryFn: async () => totalFills(await readFills(symbol, span), lengthMs),
+  };
+}
+
+const joinData = (queries) => queries.flatMap(({ data }) => data ?? []);
+
+/** A subaccount's totals for each candle on these `pages`, as far as they have been read. */
+export const useFillPages = (source, pages) =>
+  useQueries({
+    queries: pages.map((page) => fillPageQuery(source, page)),
+    subscribed: useIsFocused(),
+    combine: joinData,
+  });

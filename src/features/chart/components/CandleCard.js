@@ -34,9 +34,9 @@ export const CandleCard = ({ candle, fills, instrument, style }) => {
       color: directionColor(changePercent),
     },
     { name: "volume", value: formatQuantity(candle.volume, instrument) },
-    ...fills.map(({ side, quantity, price }) => ({
+    ...fills.map(({ side, quantity, price, isPartial }) => ({
       name: side,
-      value: t("candle.fill", {
+      value: t(isPartial ? "candle.partOfFill" : "candle.fill", {
         quantity: mask(formatQuantity(quantity, instrument)),
         price: formatPrice(price, instrument),
       }),

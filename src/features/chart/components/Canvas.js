@@ -46,7 +46,11 @@ function paintsOf({ style, studies, colors, fade, ratio }) {
   return [
     ...studies.flatMap(({ name }) => grounds[name] ?? []),
     ...(style === "line"
-      ? [{ name: "area", fill: fade }, line("line", "primary", 1.5)]
+      ? [
+          { name: "area", fill: fade },
+          line("line", "primary", 1.5),
+          line("head", "primary", 6),
+        ]
       : [...bars("wicks"), ...bars("bodies")]),
     ...studies.flatMap(({ name }) =>
       INDICATORS[name].colors

@@ -7,10 +7,10 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { formatPrice } from "../../../helpers/formatNumber";
-import { gutter } from "../../../theme";
+import { gutter, TOUCH_TARGET } from "../../../theme";
 import { yOf } from "../helpers/frame";
 import { priceOfTicks } from "../helpers/prices";
-import { placeTags } from "../helpers/tags";
+import { describePlaces, placeTags, TAG_HEIGHT } from "../helpers/tags";
 import { useLineDrag } from "../hooks/useLineDrag";
 import { useMirror } from "../hooks/useMirror";
 import { LineTag } from "./LineTag";
@@ -18,13 +18,11 @@ import { Dashes, Flag, placing } from "./parts";
 
 const OUT_OF_SIGHT = -100;
 
-// Any higher, and it would cover the next tag of a stack.
-const GRIP_HEIGHT = 28;
-
 const OwnLine = ({
   line,
   at,
   beyond,
+  isStacked,
   places,
   frame,
   layout,
@@ -90,13 +88,17 @@ const OwnLine = ({
       <Animated.View
         style={[
           styles.place,
+          isStacked && styles.stackedPlace,
           !canMove && styles.fixed,
           isDragged && styles.lifted,
           atTag,
         ]}
       >
         <GestureDetector gesture={gesture}>
-          <View collapsable={false} style={styles.grip}>
+          <View
+            collapsable={false}
+            style={[styles.grip, isStacked && styles.stackedGrip]}
+          >
             <LineTag
               line={line}
               price={price}
@@ -112,11 +114,6 @@ const OwnLine = ({
   );
 };
 
-function edgesOf(places) {
-  "worklet";
-  return places.map((place) => place?.beyond ?? null);
-}
-
 /** The user's prices, each a line with a tag. With an `editor`, an order's tag can be dragged to a new price. */
 export const OwnLines = memo(({ lines, prices, ...chart }) => {
   const { frame } = chart;
@@ -124,15 +121,15 @@ export const OwnLines = memo(({ lines, prices, ...chart }) => {
   const places = useDerivedValue(() =>
     placeTags(prices, frame.get(), plotWidth),
   );
-  const edges = useMirror(places, edgesOf);
+  const looks = useMirror(places, describePlaces);
 
   return lines.map((line, at) => (
     <OwnLine
       key={line.key}
       line={line}
       at={at}
-      beyond={edges?.[at]}
       places={places}
+      {...looks?.[at]}
       {...chart}
     />
   ));
@@ -141,11 +138,14 @@ export const OwnLines = memo(({ lines, prices, ...chart }) => {
 const styles = StyleSheet.create({
   place: {
     position: "absolute",
-    top: -GRIP_HEIGHT / 2,
+    top: -TOUCH_TARGET / 2,
     left: gutter.trade,
     zIndex: 1,
   },
   fixed: { pointerEvents: "none" },
   lifted: { zIndex: 2 },
-  grip: { height: GRIP_HEIGHT, justifyContent: "center" },
+  grip: { height: TOUCH_TARGET, justifyContent: "center" },
+  // Lower tags lie over higher ones, so a grip that reaches only downwards covers no other order's tag.
+  stackedPlace: { top: -TAG_HEIGHT / 2 },
+  stackedGrip: { justifyContent: "flex-start" },
 });

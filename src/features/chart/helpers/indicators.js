@@ -4,6 +4,8 @@ import { BollingerBands, EMA, MACD, RSI, SMA } from "trading-signals";
 const EMA_MEMORY = 6;
 const WILDER_MEMORY = 12;
 
+const NEUTRAL_RSI = 50;
+
 const period = (name, usual, most = 200) => ({ name, usual, least: 2, most });
 
 const averages = (Average) => (periods) => {
@@ -15,6 +17,17 @@ const fieldsOf = (indicator, names) => (close, replaces) => {
   const result = indicator.update(close, replaces);
   return names.map((name) => result?.[name]);
 };
+
+/** The library gives 100 whenever nothing fell. If it does so for the price upside down too, nothing rose either. */
+function relativeStrength([length]) {
+  const [upright, upsideDown] = [new RSI(length), new RSI(length)];
+
+  return (close, replaces) => {
+    const value = upright.update(close, replaces);
+    const mirrored = upsideDown.update(-close, replaces);
+    return [value === 100 && mirrored === 100 ? NEUTRAL_RSI : value];
+  };
+}
 
 /**
  * An indicator lies `onPrice` or has a pane below. `start` takes the values of its `settings` and gives a function from
@@ -55,7 +68,7 @@ export const INDICATORS = {
     settings: [period("period", 14, 100)],
     colors: ["plotViolet"],
     lookback: ([length]) => WILDER_MEMORY * length,
-    start: averages(RSI),
+    start: relativeStrength,
   },
   macd: {
     settings: [

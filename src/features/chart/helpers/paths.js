@@ -39,15 +39,26 @@ function createPen(series, frame, ratio) {
 
     line: (column, scale) => join(pointsOf(column, scale)),
 
+    /** A stub at the latest value, of which a round cap makes a dot. */
+    head: (column, scale) =>
+      frame.last === frame.latest
+        ? pointsOf(column, scale)
+            .slice(-1)
+            .map((point) => `M${point}h1`)
+            .join("")
+        : "",
+
     /** The area between two lines, each a `[column, scale]`. */
     between: (upper, lower) =>
       join([...pointsOf(...upper), ...pointsOf(...lower).reverse()]),
 
-    /** A bar from `base(at)` to each of the column's values, as `{ up, down }`. */
+    /** A bar from `base(at)` to each of the column's values, as `{ up, down }`. One of no length needs `leastPoints`. */
     bars({ column, base, isUp, scale, width, leastPoints = 0 }) {
       const paths = { up: "", down: "" };
 
       for (const at of placesWith(column)) {
+        if (leastPoints === 0 && column[at] === base(at)) continue;
+
         const start = toPixels(scale(base(at)));
         const end = toPixels(scale(column[at]));
         const length = Math.max(
@@ -133,6 +144,7 @@ export function drawPaths({ series, layout, style, marks, ratio }, frame) {
 
   if (style === "line") {
     paths.line = pen.line(close, priceScale);
+    paths.head = pen.head(close, priceScale);
     paths.area = pen.between(
       [close, priceScale],
       [close, () => layout.priceFloor],

@@ -1,3 +1,4 @@
+import { TOUCH_TARGET } from "../../../theme";
 import { yOf } from "./frame";
 import { PRICE_PADDING } from "./layout";
 
@@ -49,4 +50,20 @@ export function placeTags(prices, frame, plotWidth) {
       "down",
     ),
   ];
+}
+
+/** How each placed tag looks. One that `isStacked` under another must leave the room above it to that one's touches. */
+export function describePlaces(places) {
+  "worklet";
+  return places.map((place, at) => {
+    const isJustAbove = (other) =>
+      other?.x === place.x && place.y - other.y < TOUCH_TARGET;
+
+    return (
+      place && {
+        beyond: place.beyond,
+        isStacked: places.slice(0, at).some(isJustAbove),
+      }
+    );
+  });
 }
