@@ -8,6 +8,7 @@ import { inboxScenes } from "./inbox.js";
 import { linkScenes } from "./link.js";
 import { positionScenes } from "./positions.js";
 import { stateScenes } from "./states.js";
+import { thinMarketScenes } from "./thin-markets.js";
 import { tradingScenes } from "./trading.js";
 import { walletScenes } from "./wallet.js";
 
@@ -28,4 +29,5 @@ export const SCENES = {
   ...stateScenes,
   ...linkScenes,
   ...extremeScenes,
+  ...thinMarketScenes,
 };

@@ -1,0 +1,102 @@
+import { HOUR_MS } from "@tare/rules";
+import { newcomer } from "./cast.js";
+
+/** Lists a coin, and gives a user who has deposited some. */
+async function holderOfNew(sandbox, asset) {
+  const network = "solana";
+  await sandbox.operator.post("/admin/assets", { asset, name: asset });
+  await sandbox.operator.post(`/admin/assets/${asset}/networks`, {
+    network,
+    withdrawalFee: "1",
+    minWithdrawal: "10",
+    decimals: 6,
+    confirmations: 1,
+  });
+
+  const user = await newcomer(sandbox);
+  const { address } = await user.post("/deposit-addresses", {
+    subaccountId: user.subaccountId,
+    asset,
+    network,
+  });
+  const amount = "100000000";
+  await sandbox.control.post("/deposits", { asset, network, address, amount });
+  return user;
+}
+
+async function listAndTrade(sandbox, asset, { tickSize, quantity, prices }) {
+  const symbol = `SPOT_${asset}_USDT`;
+  const seller = await holderOfNew(sandbox, asset);
+  const buyer = await sandbox.createUser({ balances: { USDT: "1000" } });
+  await sandbox.operator.post("/admin/instruments", {
+    symbol,
+    tickSize,
+    lotSize: "1",
+    minNotional: "10",
+    listingPrice: prices[0],
+  });
+
+  for (const price of prices) {
+    await seller.order({ symbol, side: "sell", quantity, price });
+    await buyer.order({ symbol, side: "buy", quantity, price });
+  }
+  await buyer.order({ symbol, side: "buy", quantity, price: prices[0] });
+}
+
+/** Arrives when BONK is priced in millionths, DAI has stood still for an hour, and ONE has just had its first trade. */
+async function visitorOfThinMarkets(sandbox) {
+  await listAndTrade(sandbox, "DAI", {
+    tickSize: "0.0001",
+    quantity: "20",
+    prices: ["1"],
+  });
+  await sandbox.advanceClock(HOUR_MS);
+  await listAndTrade(sandbox, "ONE", {
+    tickSize: "0.01",
+    quantity: "2",
+    prices: ["12.5"],
+  });
+  await listAndTrade(sandbox, "BONK", {
+    tickSize: "0.00000001",
+    quantity: "2000000",
+    prices: ["0.0000076", "0.00000915", "0.00000912"],
+  });
+  return newcomer(sandbox);
+}
+
+export const thinMarketScenes = {
+  "thin-markets": {
+    cast: visitorOfThinMarkets,
+    async play({ shot, tap, tab, type, find, back, dismiss }) {
+      async function open(asset) {
+        await type("Search markets", asset);
+        await tap(new RegExp(`^${asset}\\s*/USDT`));
+      }
+
+      await tab("Spot");
+      await shot("movers");
+      await open("BONK");
+      await shot("tiny-price");
+      await tab("Depth");
+      await find("img", "Depth chart").scrollIntoViewIfNeeded();
+      await shot("one-bid");
+      await back();
+
+      await open("ONE");
+      await tap("Chart settings");
+      await tab("Line");
+      await dismiss();
+      await shot("one-trade");
+      await back();
+
+      await open("DAI");
+      await tab("1H");
+      await tap("Chart settings");
+      await tab("Candles");
+      for (const name of ["Bollinger Bands", "RSI", "MACD"])
+        await find("switch", name).click();
+      await dismiss();
+      await shot("flat");
+    },
+  },
+};
