@@ -36,9 +36,9 @@ export const batchOrders = (state, command) => ({
 });
 
 /** The positions are named, so a request that comes late closes none that was opened since. */
-export const closePositions = (state, command) =>
-  command.positions.map(({ id, worstPrice }) =>
+export const closePositions = (state, { userId, keySubaccountId, positions }) =>
+  positions.map(({ id: positionId, worstPrice }) =>
     outcomeOf(() =>
-      closePosition(state, { positionId: id, worstPrice, ...command }),
+      closePosition(state, { userId, keySubaccountId, positionId, worstPrice }),
     ),
   );
