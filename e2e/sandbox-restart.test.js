@@ -70,6 +70,9 @@ test("they survive on PGlite too", async (t) => {
     [holds(sandbox, "pglite"), holds(sandbox, "postgres")],
     [true, false],
   );
+
+  // The proof's job has to share the one connection.
+  assert.match((await sandbox.api.get("/solvency")).takenAt, /^2027-02-01T09:/);
 });
 
 test("and in the database that DATABASE_URL names, which no other folder may take", async (t) => {

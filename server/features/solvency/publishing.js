@@ -58,6 +58,7 @@ async function buildTrees(db, { id, secret, takenAt }, signal) {
     }
   } finally {
     await thread.terminate();
+    await db.query("CLOSE ALL");
   }
 }
 
@@ -89,7 +90,12 @@ const isDue = ({ db, clock }) =>
 
 async function publish(context, signal) {
   const { config, clock, log } = context;
-  const db = openDatabase({ ...config, DATABASE_POOL_SIZE: 1 }, log);
+
+  // The cursor needs one connection throughout. A pool of one is that, and its database may allow no second.
+  const db =
+    config.DATABASE_POOL_SIZE > 1
+      ? openDatabase({ ...config, DATABASE_POOL_SIZE: 1 }, log)
+      : context.db;
 
   try {
     await discardTrees(db, clock.now());
@@ -103,7 +109,7 @@ async function publish(context, signal) {
     );
     await discardTrees(db, clock.now());
   } finally {
-    await db.close();
+    if (db !== context.db) await db.close();
   }
 }
 

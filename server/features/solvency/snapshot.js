@@ -91,7 +91,7 @@ function liveMarks({ markets }) {
   );
 }
 
-/** Gives the unpublished snapshot, or null if its minute ran out. `db` is not the pool that others need. */
+/** Gives the unpublished snapshot, or null if its minute ran out. */
 export async function takeSnapshot(context, db) {
   const { clock, engine } = context;
 
@@ -102,8 +102,7 @@ export async function takeSnapshot(context, db) {
   // Funding that is half paid would be in nobody's margin.
   await engine.submit({ type: "finishWork" });
 
-  return db.transaction(async (tx) => {
-    const reserves = await pinToCustody(context, tx);
+  return pinToCustody(context, db, async (tx, reserves) => {
     if (clock.now() - takenAt > SNAPSHOT_WITHIN_MS) return null;
 
     const marks = liveMarks(context);

@@ -58,16 +58,28 @@ async function pinToEvent(tx, cursor) {
 }
 
 /**
- * Gives the custodian's balances as decimal strings, and makes the new transaction `tx` see the tables as they were
- * after the same event. `tx` waits for the exchange's pool, so it must not come from it.
+ * Runs `work(tx, held)` in a transaction of `db` that sees the tables as they were after the same event as `held`, the
+ * custodian's balances in decimal strings. The feed waits only until the transaction has that view.
  */
-export const pinToCustody = (context, tx) =>
-  context.custody.inTurn(async () => {
-    const { held, cursor } = await catchUp(context);
-    await pinToEvent(tx, cursor);
+export async function pinToCustody(context, db, work) {
+  let outcome;
 
-    return held;
+  await context.custody.inTurn(async () => {
+    const { held, cursor } = await catchUp(context);
+
+    await new Promise((endTurn, fail) => {
+      outcome = db.transaction(async (tx) => {
+        await pinToEvent(tx, cursor);
+        endTurn();
+
+        return work(tx, held);
+      });
+      outcome.catch(fail);
+    });
   });
+
+  return outcome;
+}
 
 /** Compares the ledger with the custodian's balances, as both were after the same event. */
 export async function reconcile(context) {
