@@ -1,4 +1,5 @@
 import { base64, utf8 } from "@scure/base";
+import { onlineManager } from "@tanstack/react-query";
 import { HOUR_MS, MINUTE_MS } from "@tare/rules";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import Share from "react-native-share";
@@ -32,21 +33,25 @@ async function openAfter(ageMs, route = ROUTES.SOLVENCY) {
   await open(route);
 }
 
-beforeEach(() => serve(LEAVES));
+const checkAgain = () => act(() => queryClient.invalidateQueries());
 
-test("Wallet's line leads to the proof, whose root came without a token, and which can be exported", async () => {
-  const shares = jest.spyOn(Share, "open").mock;
-  await openAfter(MINUTE_MS, ROUTES.WALLET);
-  await screen.findByText(CHECKED);
-  await tap(/Your balances were checked/);
+async function exportProof() {
+  const shares = jest.spyOn(Share, "open").mockClear().mock;
   await tap("Export your proof");
   await waitFor(() => expect(shares.calls).toHaveLength(1));
 
   const [, encoded] = shares.calls[0][0].url.split(",");
-  expect(JSON.parse(utf8.encode(base64.decode(encoded)))).toEqual({
-    email,
-    ...served,
-  });
+  return JSON.parse(utf8.encode(base64.decode(encoded)));
+}
+
+beforeEach(() => serve(LEAVES));
+
+test("Wallet's line leads to the proof, whose root came without a token, and which can be exported", async () => {
+  await openAfter(MINUTE_MS, ROUTES.WALLET);
+  await screen.findByText(CHECKED);
+  await tap(/Your balances were checked/);
+
+  expect(await exportProof()).toEqual({ email, ...served });
   for (const call of server.callsTo("GET /solvency"))
     expect(call.accessToken).toBeUndefined();
   expect(screen.getByLabelText("Paid in all: 120.00 USDT")).toBeOnTheScreen();
@@ -54,6 +59,7 @@ test("Wallet's line leads to the proof, whose root came without a token, and whi
 
 const LOWERED = "Less USDT was counted than you held.";
 const NOT_MINE = /^Your USDT proof isn’t yours/;
+const UNREADABLE = "What Tare sent isn’t a valid proof.";
 
 const CHEATS = {
   "leaves the user out": ["Your USDT was left out.", () => serve(REST)],
@@ -107,6 +113,27 @@ const CHEATS = {
     NOT_MINE,
     () => (served.snapshot.items[0].liabilities = "1005"),
   ],
+
+  "covers two trees of an asset with the same coins": [
+    UNREADABLE,
+    () =>
+      served.snapshot.items.push(publishLeaves([MY_USDT]).snapshot.items[0]),
+  ],
+
+  "lists a second amount that is in no tree": [
+    UNREADABLE,
+    () => served.proof.items.push({ ...served.proof.items[0], amount: "9" }),
+  ],
+
+  "sends reserves that are no number": [
+    UNREADABLE,
+    () => (served.snapshot.items[0].reserves = "1e9"),
+  ],
+
+  "sends a user's amount that is no number": [
+    UNREADABLE,
+    () => (served.proof.items[0].amount = "plenty"),
+  ],
 };
 
 test.each(Object.keys(CHEATS))("a server that %s is caught", async (name) => {
@@ -123,8 +150,14 @@ test("a second root for the same moment is caught, though the user is in both", 
   await screen.findByText(CHECKED);
 
   serve(LEAVES.slice(0, -1));
-  await act(() => queryClient.invalidateQueries());
-  expect(await screen.findByText(/two different proofs/)).toBeOnTheScreen();
+  const { snapshot } = served;
+  await checkAgain();
+  await screen.findByText(/two different proofs/);
+
+  serve(LEAVES);
+  await checkAgain();
+  expect((await exportProof()).disputed).toEqual({ snapshot });
+  expect(screen.getByText(/two different proofs/)).toBeOnTheScreen();
 });
 
 test("a shortfall of one unit is shown, however much TARE is held", async () => {
@@ -140,8 +173,22 @@ test("a shortfall of one unit is shown, however much TARE is held", async () => 
   ).toBeOnTheScreen();
 });
 
-test("an old snapshot is not called checked", async () => {
-  await openAfter(3 * HOUR_MS);
+test("a snapshot dated in the future, which would never grow old, is not called checked", async () => {
+  await openAfter(-HOUR_MS);
 
+  expect(await screen.findByText(/dated in the future/)).toBeOnTheScreen();
+});
+
+test("an old snapshot is held against the server only while the phone is online", async () => {
+  await openAfter(3 * HOUR_MS);
+  await screen.findByText(/^No new proof since/);
+
+  await act(async () => {
+    onlineManager.setOnline(false);
+    queryClient.invalidateQueries();
+  });
+  await screen.findByText("Balances are checked once you’re online");
+
+  await act(async () => onlineManager.setOnline(true));
   expect(await screen.findByText(/^No new proof since/)).toBeOnTheScreen();
 });

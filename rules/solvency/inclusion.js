@@ -1,27 +1,10 @@
 import { sha256 } from "@noble/hashes/sha2.js";
 import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
-import { isDecimal, parseUnits } from "../decimal.js";
+import { parseUnits } from "../decimal.js";
 import { sumTreeWith } from "./tree.js";
-
-const MAX_LEAVES = 16;
-const MAX_STEPS = 64;
 
 const hashText = (text) => bytesToHex(sha256(utf8ToBytes(text)));
 const { leafOf, parentOf } = sumTreeWith(hashText);
-
-const isHex = (text, length) =>
-  typeof text === "string" && text.length === length && !/[^0-9a-f]/.test(text);
-
-const isListOf = (isItem, list, most) =>
-  Array.isArray(list) &&
-  list.length <= most &&
-  list.every((item) => item && isItem(item));
-
-const isStep = ({ side, hash, sum }) =>
-  ["left", "right"].includes(side) && isHex(hash, 64) && isDecimal(sum);
-
-const isLeaf = ({ salt, amount, path }) =>
-  isHex(salt, 48) && isDecimal(amount) && isListOf(isStep, path, MAX_STEPS);
 
 const amountsIn = ({ amount, path }) =>
   [amount, ...path.map(({ sum }) => sum)].map(parseUnits);
@@ -40,7 +23,6 @@ function stepUp(node, { side, hash, sum }) {
  */
 export function inclusionFlaw(item, { total, takenAt, email }) {
   const { asset, amount, leaves } = item;
-  if (!isListOf(isLeaf, leaves, MAX_LEAVES)) return "malformed";
   if (leaves.flatMap(amountsIn).some((units) => units < 0n)) return "negative";
 
   const parts = leaves.map((leaf) => parseUnits(leaf.amount));

@@ -3,8 +3,10 @@
 import { parseUnits } from "../decimal.js";
 import { inclusionFlaw } from "./inclusion.js";
 import { leastOwed, readAccount } from "./own-amounts.js";
+import { isProof, isSolvencySnapshot } from "./shapes.js";
 
 export { SNAPSHOT_WITHIN_MS } from "./own-amounts.js";
+export { isSolvencySnapshot, isSolvencyTotal } from "./shapes.js";
 
 function flawOf(asset, { snapshot, proof, account, email }) {
   const [total, item] = [snapshot, proof].map(({ items }) =>
@@ -23,7 +25,7 @@ function flawOf(asset, { snapshot, proof, account, email }) {
       (parseUnits(item.amount) < owed ? "lowered" : null)
     );
   } catch (error) {
-    // An amount that is no decimal, or a mark of zero.
+    // A mark is missing or zero, or an amount in the wallet is no decimal.
     if (error instanceof RangeError) return "malformed";
     throw error;
   }
@@ -33,10 +35,13 @@ function flawOf(asset, { snapshot, proof, account, email }) {
  * Checks the caller's proof against `snapshot`, the answer of `GET /solvency` without a token. `read(path, query)`
  * asks in the user's name, and `pause()` is awaited between assets.
  *
- * Gives the `proof`, its `flaws` as `{ asset, flaw }`, and a `gap` if the check could not be whole.
+ * Gives the `proof`, its `flaws` as `{ asset, flaw }`, and a `gap` if the check could not be whole. After the flaw
+ * `unreadable`, neither answer is fit to show.
  */
 export async function checkSolvency({ snapshot, email, read, pause }) {
   const proof = await read("/solvency/proof");
+  if (!isSolvencySnapshot(snapshot) || !isProof(proof))
+    return { proof, flaws: [{ flaw: "unreadable" }], gap: null };
   if (proof.emailChanged) return { proof, flaws: [], gap: "emailChanged" };
 
   const account = await readAccount(read, {
@@ -55,6 +60,11 @@ export async function checkSolvency({ snapshot, email, read, pause }) {
     const flaw = flawOf(asset, { snapshot, proof, account, email });
     if (flaw) flaws.push({ asset, flaw });
   }
+
+  // The address may have changed on another phone. The server's word for that excuses the proof, but never passes it.
+  const unexcused = flaws.filter(({ flaw }) => flaw !== "otherRoot");
+  if (unexcused.length < flaws.length && (await read("/me")).email !== email)
+    return { proof, flaws: unexcused, gap: "otherEmail" };
 
   return { proof, flaws, gap: account.entries ? null : "tooBusy" };
 }

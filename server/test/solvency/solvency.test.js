@@ -106,6 +106,20 @@ test("what a user does after the snapshot, or during the check, raises no alarm"
   await place(ana, "buy", "1", "101", { mode: "perp", leverage: 10 });
   await place(ben, "sell", "1", "97");
 
+  const { id } = await ana.post("/subaccounts", { name: "Brief" });
+  for (const [fromSubaccountId, toSubaccountId] of [
+    [ana.subaccountId, id],
+    [id, ana.subaccountId],
+  ]) {
+    await ana.post("/transfers", {
+      fromSubaccountId,
+      toSubaccountId,
+      asset: "USDT",
+      amount: "5",
+    });
+  }
+  await ana.delete(`/subaccounts/${id}`);
+
   assert.deepEqual([await flawsFor(ana), await flawsFor(ben)], [[], []]);
   assert.deepEqual(
     await flawsFor(ana, () => deposit(exchange, ana, { USDT: "1" })),
@@ -195,6 +209,10 @@ test("a change of address is said, and passes for no check", async () => {
   ]);
 
   assert.equal(await flawsFor(ben), "emailChanged");
+
+  await publish();
+  assert.equal(await flawsFor(ben), "otherEmail");
+  assert.deepEqual(await flawsFor({ ...ben, email: `x${ben.email}` }), []);
 });
 
 test("any leap of the clock makes one snapshot; only it keeps trees, and totals stay 90 days", async () => {

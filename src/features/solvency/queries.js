@@ -1,4 +1,9 @@
-import { checkSolvency, MINUTE_MS } from "@tare/rules";
+import {
+  checkSolvency,
+  isSolvencySnapshot,
+  isSolvencyTotal,
+  MINUTE_MS,
+} from "@tare/rules";
 import isEqual from "lodash/isEqual";
 
 import { useRead } from "../../hooks";
@@ -6,6 +11,8 @@ import { api, queryClient, queryKeys } from "../../services";
 import { store } from "../../store";
 
 export const HISTORY_LENGTH = 48;
+
+const NO_SNAPSHOT = { takenAt: null, items: [] };
 
 const readSnapshot = () => api.getAnonymously("/solvency");
 
@@ -17,27 +24,41 @@ async function checkAgainst(snapshot) {
     read: api.get,
     pause: () => new Promise((resolve) => setTimeout(resolve, 0)),
   });
+  const { proof, flaws } = findings;
 
-  return { ...findings, snapshot, email };
+  return flaws.some(({ flaw }) => flaw === "unreadable")
+    ? { email, flaws, snapshot: NO_SNAPSHOT, disputed: { snapshot, proof } }
+    : { ...findings, snapshot, email };
 }
 
+const rootsOf = ({ items }) => items.map(({ root }) => root);
+
+/** A check's `disputed` holds the answers that are exported as evidence, and never shown. */
 async function runCheck() {
   const last = queryClient.getQueryData(queryKeys.solvency("check"));
   const snapshot = await readSnapshot();
-  if (!snapshot.takenAt) return last ?? { snapshot, flaws: [] };
+  if (!snapshot.takenAt) return last ?? { snapshot: NO_SNAPSHOT, flaws: [] };
 
   if (last?.snapshot.takenAt === snapshot.takenAt) {
-    const rootsOf = ({ items }) => items.map(({ root }) => root);
+    // Going back to the first root does not undo having shown two.
+    if (last.disputed) return last;
 
-    if (!isEqual(rootsOf(last.snapshot), rootsOf(snapshot)))
-      return { ...last, flaws: [{ flaw: "rewritten" }] };
+    const isRewritten =
+      isSolvencySnapshot(snapshot) &&
+      !isEqual(rootsOf(last.snapshot), rootsOf(snapshot));
+    if (isRewritten)
+      return {
+        ...last,
+        flaws: [{ flaw: "rewritten" }],
+        disputed: { snapshot },
+      };
     if (isEqual(last.snapshot, snapshot) && !last.flaws.length && !last.gap)
       return last;
   }
 
   // The next snapshot may have been published between the two requests.
   const check = await checkAgainst(snapshot);
-  return check.proof.takenAt === snapshot.takenAt
+  return check.proof?.takenAt === snapshot.takenAt
     ? check
     : checkAgainst(await readSnapshot());
 }
@@ -48,10 +69,16 @@ export const useCheck = () =>
     refetchInterval: 5 * MINUTE_MS,
   });
 
+async function readTotals(asset) {
+  const { items } = await api.getAnonymously("/solvency/history", {
+    asset,
+    limit: HISTORY_LENGTH,
+  });
+  if (!items.every(isSolvencyTotal))
+    throw new Error("The history of reserves is unreadable");
+
+  return items;
+}
+
 export const useTotalsOf = (asset) =>
-  useRead(
-    queryKeys.solvency("history", asset),
-    () =>
-      api.getAnonymously("/solvency/history", { asset, limit: HISTORY_LENGTH }),
-    { select: ({ items }) => items },
-  );
+  useRead(queryKeys.solvency("totals", asset), () => readTotals(asset));

@@ -1,31 +1,22 @@
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { formatAmount, formatBrief } from "../../../helpers/formatNumber";
 import { formatDateTime } from "../../../helpers/formatTime";
 import { useMask } from "../../../hooks";
-import { shareJson } from "../../../services";
-import {
-  AmountRow,
-  Button,
-  CoinIcon,
-  Notice,
-  Section,
-} from "../../../shared/components";
-
-const exportProof = ({ email, snapshot, proof }) =>
-  shareJson(`tare-proof-${snapshot.takenAt.replace(/\D/g, "").slice(0, 12)}`, {
-    email,
-    snapshot,
-    proof,
-  });
+import { AmountRow, CoinIcon, Section } from "../../../shared/components";
+import { ExportProof } from "./ExportProof";
 
 export const OwnAmounts = ({ check }) => {
   const { t } = useTranslation("solvency", { keyPrefix: "own" });
   const mask = useMask();
-  const sharing = useMutation({ mutationFn: () => exportProof(check) });
   const { snapshot, proof, flaws, gap } = check;
+
+  function captionOf(amount, inPositions) {
+    if (inPositions === "0") return t("balance");
+    if (inPositions === amount) return t("allInPositions");
+
+    return t("inPositions", { amount: mask(formatBrief(inPositions)) });
+  }
 
   function tagOf(asset) {
     if (flaws.some((flaw) => (flaw.asset ?? asset) === asset))
@@ -46,32 +37,12 @@ export const OwnAmounts = ({ check }) => {
           key={asset}
           left={<CoinIcon asset={asset} />}
           title={asset}
-          caption={
-            inPositions === "0"
-              ? t("balance")
-              : t("inPositions", { amount: mask(formatBrief(inPositions)) })
-          }
+          caption={captionOf(amount, inPositions)}
           amount={mask(formatAmount(amount))}
           tag={tagOf(asset)}
         />
       ))}
-      <Button
-        variant="secondary"
-        icon="share"
-        label={t("export")}
-        busy={sharing.isPending}
-        onPress={() => sharing.mutate()}
-        style={styles.below}
-      />
-      <Notice
-        tone="error"
-        message={sharing.isError && t("exportFailed")}
-        style={styles.below}
-      />
+      {flaws.length === 0 && <ExportProof check={check} variant="secondary" />}
     </Section>
   );
 };
-
-const styles = StyleSheet.create({
-  below: { marginTop: 8 },
-});

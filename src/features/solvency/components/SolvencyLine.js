@@ -16,26 +16,17 @@ const Line = ({ title, icon = "shield", color = "muted", isQuiet }) => (
   </Touchable>
 );
 
-const VerdictLine = ({ check, isFetching }) => {
-  const { t } = useTranslation("solvency");
-  const verdict = useVerdict(check);
-
-  // A stored check is old whenever the app has been closed for a while.
-  if (verdict.isOld && isFetching) return <Line title={t("checking")} />;
-
-  return <Line {...verdict} />;
-};
+const VerdictLine = ({ query }) => <Line {...useVerdict(query)} />;
 
 export const SolvencyLine = () => {
   const { t } = useTranslation("solvency");
-  const { data, isFetching, isError } = useCheck();
+  const query = useCheck();
 
-  if (data) return <VerdictLine check={data} isFetching={isFetching} />;
-  if (isFetching) return <Line title={t("checking")} />;
+  if (query.data) return <VerdictLine query={query} />;
+  if (query.isError) return <Line title={t("unchecked")} color="warningText" />;
 
-  return (
-    <Line title={t("unchecked")} color={isError ? "warningText" : "muted"} />
-  );
+  const kind = query.isPaused ? "offline" : "checking";
+  return <Line title={t(`verdicts.${kind}.title`)} />;
 };
 
 const styles = StyleSheet.create({

@@ -3,10 +3,12 @@ import { StyleSheet } from "react-native";
 
 import { Card, IconDisc, Notice, Row, Text } from "../../../shared/components";
 import { useVerdict } from "../hooks/useVerdict";
+import { ExportProof } from "./ExportProof";
 
-export const Verdict = ({ check }) => {
+export const Verdict = ({ query }) => {
   const { t } = useTranslation("solvency");
-  const { title, text, icon, color, fill } = useVerdict(check);
+  const { title, text, icon, color, fill } = useVerdict(query);
+  const check = query.data;
 
   return (
     <Card variant="filled" gap={12}>
@@ -26,6 +28,7 @@ export const Verdict = ({ check }) => {
       <Text variant="label" color="muted">
         {text}
       </Text>
+      {check.flaws.length > 0 && <ExportProof check={check} />}
     </Card>
   );
 };

@@ -103,7 +103,7 @@ const SolvencyScreen = () => {
       <QueryView query={query} skeleton={<SkeletonRows disc />}>
         {(check) => (
           <>
-            <Verdict check={check} />
+            <Verdict query={query} />
             {check.snapshot.takenAt && <Snapshot check={check} />}
           </>
         )}
