@@ -101,6 +101,29 @@ export const tradingScenes = {
     },
   },
 
+  "paused-market": {
+    cast: (sandbox) => sandbox.createUser({ balances: { USDT: "2000" } }),
+    async play({ shot, tab, see, sandbox, user }) {
+      const symbol = "SPOT_BTC_USDT";
+      const path = `/admin/instruments/${symbol}`;
+      await user.order({
+        symbol,
+        side: "buy",
+        quantity: "0.01",
+        price: "60000",
+      });
+
+      await tab("Trade");
+      await sandbox.operator.post(`${path}/halt`);
+      try {
+        await see(/paused/i);
+        await shot("halted-with-own-order");
+      } finally {
+        await sandbox.operator.post(`${path}/resume`);
+      }
+    },
+  },
+
   limits: {
     cast: (sandbox) => sandbox.createUser({ balances: { USDT: "2000" } }),
     async play({ shot, tap, tab, type, pick, dismiss, user }) {
