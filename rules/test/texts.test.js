@@ -4,6 +4,7 @@ import { test } from "node:test";
 import {
   parseUnits,
   Refusal,
+  renderNotice,
   renderRefusal,
   shortfall,
   texts,
@@ -64,6 +65,24 @@ test("a code or case from a newer server shows the sentence that came with it", 
     Refusal.from({ code: "unavailable", params: { case: "sunday" }, reason })
       .reason,
     reason,
+  );
+});
+
+test("a fill's average price is rounded to six digits, and keeps its cents", () => {
+  const bodyAt = (averagePrice) =>
+    renderNotice(
+      {
+        kind: "order_filled",
+        params: { symbol: "SPOT_SOL_USDT", quantity: "3", averagePrice },
+      },
+      ["body"],
+    ).body;
+
+  assert.deepEqual(
+    ["64012.34666666", "100.16666666", "100.5", "0.00001234"].map(bodyAt),
+    ["64,012.35", "100.167", "100.5", "0.00001234"].map(
+      (price) => `Bought 3 SOL at ${price} on SOL/USDT`,
+    ),
   );
 });
 

@@ -89,12 +89,23 @@ export function renderRefusal({ code, params, reason }, language) {
 
 const toUnits = (value) => parseUnits(String(value));
 
+const AVERAGE_DIGITS = 6;
+
+/** Keeps six digits, and always the cents. */
+function roundAverage(units) {
+  const spare = Math.max(0, String(units).length - AVERAGE_DIGITS);
+
+  return roundToDecimals(units, Math.max(2, DECIMALS - spare));
+}
+
 /** What a placeholder may name after its comma, as in `{{needed, amount}}`. */
 const FORMATS = {
   amount: (value, language) => writeNumber(toUnits(value), { language }),
   // An amount that tells what the reader owns. The app hides it with a `mask` among the params.
   owned: (value, language, { mask = String }) =>
     mask(FORMATS.amount(value, language)),
+  average: (value, language) =>
+    writeNumber(roundAverage(toUnits(value)), { language }),
   cents: (value, language) =>
     writeNumber(roundToDecimals(toUnits(value), 2), { language, decimals: 2 }),
   rate: (value, language) =>
