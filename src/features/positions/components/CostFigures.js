@@ -6,28 +6,19 @@ import { Figure } from "../../../shared/components";
 import { formatCharge } from "../helpers/format";
 
 /** What was `paid` shows with a minus, and what was received with a plus. */
-export const CostFigure = ({ paid, ...figure }) => {
+export const CostFigure = ({ paid, decimals, ...figure }) => {
   const mask = useMask();
-  const cost = formatCharge(-parseUnits(paid), { signed: true });
+  const cost = formatCharge(-parseUnits(paid), { decimals, signed: true });
 
   return <Figure value={mask(cost)} {...figure} />;
 };
 
 /** The cost of keeping a position open: a perp's funding, or the interest on a margin loan. */
-export const CarryFigure = ({ position, align }) => {
+export const CarryFigure = ({ position, ...figure }) => {
   const { t } = useTranslation("positions");
+  const carry = MODES[position.mode]?.paysFunding
+    ? { label: t("figures.funding"), paid: position.fundingPaid }
+    : { label: t("figures.interest"), paid: position.interestPaid };
 
-  return MODES[position.mode]?.paysFunding ? (
-    <CostFigure
-      label={t("figures.funding")}
-      paid={position.fundingPaid}
-      align={align}
-    />
-  ) : (
-    <CostFigure
-      label={t("figures.interest")}
-      paid={position.interestPaid}
-      align={align}
-    />
-  );
+  return <CostFigure {...carry} {...figure} />;
 };

@@ -15,8 +15,9 @@ import {
 } from "@tare/rules";
 import mapValues from "lodash/mapValues";
 
+import { sumOf } from "../../../helpers/amounts";
 import { toRulesPosition } from "../../trade";
-import { netPnl } from "./figures";
+import { chargesOf } from "./figures";
 
 export const STOP_FIELDS = Object.keys(STOP_ROLES);
 
@@ -48,7 +49,7 @@ export function stopAtDistance(field, percent, { position, market }) {
 /** Where closing gives back the fee for that, and the open part's share of all that the position has paid. */
 export function breakEvenPrice({ position, market, tier }) {
   const held = toRulesPosition(position);
-  const costs = parseUnits(position.realizedPnl) - netPnl(position);
+  const costs = sumOf(chargesOf(position));
   const paid =
     (costs * held.size) / (held.size + parseUnits(position.closedSize));
 

@@ -2,7 +2,7 @@
 
 import { max, MODES, parseUnits, warningLevel } from "@tare/rules";
 
-import { percentOf, wholePercentOf } from "../../../helpers/amounts";
+import { percentOf, sumOf, wholePercentOf } from "../../../helpers/amounts";
 import { toRulesPosition } from "../../trade";
 
 const CRITICAL_ROOM_PERCENT = 20;
@@ -11,11 +11,8 @@ const CRITICAL_ROOM_PERCENT = 20;
 export const percentOfMargin = (pnl, margin) =>
   pnl !== null && margin > 0n ? percentOf(pnl, margin) : null;
 
-export const netPnl = ({ realizedPnl, feesPaid, fundingPaid, interestPaid }) =>
-  parseUnits(realizedPnl) -
-  parseUnits(feesPaid) -
-  parseUnits(fundingPaid) -
-  parseUnits(interestPaid);
+export const chargesOf = ({ feesPaid, fundingPaid, interestPaid }) =>
+  [feesPaid, fundingPaid, interestPaid].map((paid) => parseUnits(paid));
 
 /**
  * How near a position with a liquidation price is to it. `distancePercent` is the move of the mark that would

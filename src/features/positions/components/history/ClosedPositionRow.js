@@ -1,6 +1,7 @@
 import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
+import { sumOf } from "../../../../helpers/amounts";
 import {
   directionColor,
   formatPrice,
@@ -10,8 +11,8 @@ import { useMask } from "../../../../hooks";
 import { formatDateTime } from "../../../../helpers/formatTime";
 import { Figure, FigureRow, Notice, Text } from "../../../../shared/components";
 import { isAfterEnd } from "../../../markets";
-import { netPnl } from "../../helpers/figures";
-import { formatPnl } from "../../helpers/format";
+import { chargesOf } from "../../helpers/figures";
+import { decimalsToAddUp, formatPnl } from "../../helpers/format";
 import { openReceipt } from "../../helpers/links";
 import { CarryFigure, CostFigure } from "../CostFigures";
 import { Entry } from "../Entry";
@@ -21,7 +22,10 @@ import { Headline, TitleRow } from "../TitleRow";
 export const ClosedPositionRow = ({ item: position, instrument }) => {
   const { t } = useTranslation("positions");
   const mask = useMask();
-  const net = netPnl(position);
+  const pnl = parseUnits(position.realizedPnl);
+  const charges = chargesOf(position);
+  const net = pnl - sumOf(charges);
+  const decimals = decimalsToAddUp(pnl, charges);
 
   return (
     <Entry role="listitem">
@@ -52,10 +56,14 @@ export const ClosedPositionRow = ({ item: position, instrument }) => {
       <FigureRow>
         <Figure
           label={t("closed.pnl")}
-          value={mask(formatPnl(parseUnits(position.realizedPnl)))}
+          value={mask(formatPnl(pnl, { decimals }))}
         />
-        <CostFigure label={t("closed.fees")} paid={position.feesPaid} />
-        <CarryFigure position={position} align="right" />
+        <CostFigure
+          label={t("closed.fees")}
+          paid={position.feesPaid}
+          decimals={decimals}
+        />
+        <CarryFigure position={position} decimals={decimals} align="right" />
       </FigureRow>
 
       <Text variant="caption" color="muted">
