@@ -58,6 +58,17 @@ describe("closing", () => {
     });
   });
 
+  test("while its answer is lost, it estimates no second close", async () => {
+    server.loseReply(CLOSE);
+    server.loseRequest("POST /outcomes");
+    await type("Quantity to close", "0.6");
+    await tap("Close this part");
+    await screen.findByText(/^Checking/);
+    server.emit("account", { positions: [{ ...POSITION, size: "0.4" }] });
+
+    expect(await findLine("Est. fee: –")).toBeOnTheScreen();
+  });
+
   test("shows the server's reason for a refusal", async () => {
     server.refuse(CLOSE, { code: "no_liquidity", reason: "Nobody is buying." });
     await tap("Close position");

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { listOf } from "../../dev/fake-server/fixtures/common";
 import { TRADING_ANSWERS } from "../../dev/fake-server/fixtures/trading";
 import { api } from "../../src/services";
 import { button, tap, type } from "../support/controls";
@@ -14,9 +15,20 @@ const TRAILING_STOP = {
   triggerDirection: "falling",
 };
 
-const server = withFakeServer();
+let openOrders;
 
-beforeEach(() => openPositions(server));
+const server = withFakeServer({ "GET /orders": () => listOf(...openOrders) });
+
+/** The server lists them too, so that a late read cannot take them away. */
+function setStops(...orders) {
+  openOrders = orders;
+  server.emit("orders", { orders, fills: [] });
+}
+
+beforeEach(() => {
+  openOrders = [];
+  return openPositions(server);
+});
 
 test("a stop-loss and a take-profit show their expected PnL, and are saved together", async () => {
   await tap("Stops");
@@ -32,7 +44,7 @@ test("a stop-loss and a take-profit show their expected PnL, and are saved toget
 });
 
 test("only what was changed is sent, and an emptied field removes its stop", async () => {
-  server.emit("orders", { orders: [STOP_LOSS, TRAILING_STOP], fills: [] });
+  setStops(STOP_LOSS, TRAILING_STOP);
   await tap("Stop-loss: ≤ 98.00");
   expect(await screen.findByLabelText("Stop-loss")).toHaveDisplayValue("98");
   expect(button("Save")).toBeDisabled();
@@ -92,7 +104,7 @@ test("a trail above 10% is refused", async () => {
 });
 
 test("a trailing stop's trigger follows its peak without a word from the socket", async () => {
-  server.emit("orders", { orders: [TRAILING_STOP], fills: [] });
+  setStops(TRAILING_STOP);
   await screen.findByLabelText("Trailing stop: 2% · ≤ 98.00");
 
   const raised = { ...TRAILING_STOP, peakPrice: "110", triggerPrice: "107.8" };
@@ -106,7 +118,7 @@ test("a trailing stop's trigger follows its peak without a word from the socket"
 test("an edited trailing stop is previewed from the peak that it keeps", async () => {
   const stop = { ...TRAILING_STOP, peakPrice: "110", triggerPrice: "107.8" };
   tick(server, { markPrice: "108" });
-  server.emit("orders", { orders: [stop], fills: [] });
+  setStops(stop);
   await tap("Trailing stop: 2% · ≤ 107.80");
 
   await type("Trail", "1");

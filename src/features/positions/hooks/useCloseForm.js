@@ -163,10 +163,17 @@ export function useCloseForm(sheet) {
   };
 
   const reversal = useReversal(context, { isChosen: way === "reverse", block });
-  const { preview, problem, warning, request } =
+  const { request, ...outlook } =
     way === "reverse"
       ? reversal
       : readClose(terms, context, { instrument, block });
+
+  // After a lost answer the position may have shrunk already, and a preview would be of a second close.
+  const {
+    preview = {},
+    problem,
+    warning,
+  } = form.write.isChecking ? {} : outlook;
 
   function changePercent(chosen) {
     const part = roundDownTo(
