@@ -19,10 +19,10 @@ export const isAfterEnd = (time, { status, delistAt }) =>
   status === "delisted" && Date.parse(time) >= Date.parse(delistAt);
 
 /** A market's state as a short `label` and as a notice. Null while it trades as usual, or if the state is unknown. */
-export function describeStatus({ status, delistAt }) {
+export function describeStatus({ type, status, delistAt }) {
   if (!LOOKS[status]) return null;
 
-  const values = { time: delistAt && formatDateTime(delistAt) };
+  const values = { context: type, time: delistAt && formatDateTime(delistAt) };
 
   return {
     ...LOOKS[status],
