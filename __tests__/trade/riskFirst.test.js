@@ -11,6 +11,7 @@ import {
   moveBook,
   openTrade,
   restOrders,
+  see,
   sentOrders,
   setBalance,
   submit,
@@ -28,9 +29,6 @@ const STOP_LOSS = {
 };
 
 const server = withFakeServer();
-
-const see = async (words) =>
-  expect(await screen.findByText(words)).toBeOnTheScreen();
 
 const seeLine = async (words) =>
   expect(await screen.findByLabelText(words)).toBeOnTheScreen();
@@ -148,7 +146,9 @@ test("an edit that cannot be paid for is refused on its field, and one of an ord
   await screen.findByLabelText("New quantity");
 
   enter("New quantity", "50");
-  await see("Not enough USDT: you have 1,099.04 USDT available.");
+  await see(
+    "Not enough USDT: you have 1,099.04 USDT, counting what this order holds.",
+  );
   expect(button("Save order")).toBeDisabled();
 
   enter("New quantity", "2");

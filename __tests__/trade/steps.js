@@ -42,6 +42,9 @@ export async function openTrade(
   await screen.findByDisplayValue("100");
 }
 
+export const see = async (words) =>
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+
 export const field = (label) => screen.getByLabelText(label);
 
 export const enter = (label, text) => fireEvent.changeText(field(label), text);
@@ -91,9 +94,12 @@ export const moveBook = (server, changes, symbol = "SPOT_SOL_USDT") =>
     ...changes,
   });
 
+export const waitForReads = () =>
+  waitFor(() => expect(queryClient.isFetching()).toBe(0));
+
 /** Gives the user open orders, once no read is under way that would replace them. */
 export async function restOrders(server, ...orders) {
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await waitForReads();
   server.emit("orders", {
     orders: orders.map((order, index) => ({
       ...ORDER,

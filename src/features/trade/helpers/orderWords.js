@@ -74,11 +74,12 @@ export const endReason = ({ reasonCode, reasonParams, reason }) =>
   renderRefusal({ code: reasonCode, params: reasonParams, reason });
 
 /** A refusal's sentence. A balance in it reads as it does on the form, and is hidden with it. */
-export function wordRefusal(refusal, mask) {
+export function wordRefusal(refusal, mask, context) {
   if (!isGiven(refusal?.params?.available)) return refusal?.reason;
 
   const { asset, available } = refusal.params;
   return i18next.t("trade:problems.funds", {
+    context,
     asset,
     available: mask(formatBrief(available, { asset })),
   });

@@ -104,6 +104,7 @@ export function useOrderEdit({ sheet, opened, instrument }) {
     wordRefusal(
       [write.error, refusal].find((each) => each?.field === name),
       mask,
+      "edit",
     );
 
   function findProblem() {

@@ -20,6 +20,7 @@ import { WriteButton, WriteStatus } from "../../../shared/status";
 import { OrderHeading } from "../components/orders/OrderHeading";
 import { PriceRows } from "../components/orders/PriceRows";
 import { TradeCodeStep } from "../components/TradeCodeStep";
+import { stopTerms } from "../helpers/orderWords";
 import { EDIT_SHEET, useOrderEdit } from "../hooks/useOrderEdit";
 
 const EditField = ({ order, instrument, name, note, ...field }) => {
@@ -93,6 +94,7 @@ const Editor = (props) => {
 
       <View>
         <PriceRows order={order} instrument={instrument} />
+        <PriceRows order={order} instrument={instrument} termsOf={stopTerms} />
         <ValueRow
           label={t(`edit.watched.${order.mode}`)}
           value={formatPrice(edit.watchedPrice, instrument)}
