@@ -5,18 +5,21 @@ import { queryKeys } from "../../services";
 import { readHasHadPosition, readLimits } from "./api";
 
 // The day's loss follows the marks and a loosening the clock. The socket tells of neither.
-const whileChanging = ({ state }) =>
-  state.data?.dailyLoss || state.data?.pending ? 5 * SECOND_MS : false;
+const LIMITS_REFRESH_MS = 5 * SECOND_MS;
 
-export const limitsKey = (subaccountId) =>
-  queryKeys.subaccounts("limits", subaccountId);
+const whileChanging = ({ state }) =>
+  state.data?.dailyLoss || state.data?.pending ? LIMITS_REFRESH_MS : false;
 
 export const useLimits = (subaccountId, options) =>
-  useRead(limitsKey(subaccountId), () => readLimits(subaccountId), {
+  useRead(queryKeys.limits(subaccountId), () => readLimits(subaccountId), {
     enabled: Boolean(subaccountId),
     refetchInterval: whileChanging,
     ...options,
   });
+
+/** For a screen that shows the day's loss even while there is no limit. */
+export const useLiveLimits = (subaccountId) =>
+  useLimits(subaccountId, { staleTime: 0, refetchInterval: LIMITS_REFRESH_MS });
 
 export const useHasHadPosition = (options) =>
   useRead(["hasHadPosition"], readHasHadPosition, {

@@ -22,6 +22,7 @@ const DERIVED_FROM = {
     "unreadNotices",
     "me",
     "addressBook",
+    "limits",
     "rewards",
     "recurringBuys",
   ],

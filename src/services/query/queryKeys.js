@@ -19,6 +19,7 @@ export const queryKeys = {
   balances: family("balances"), // subaccountId
   openPositions: family("openPositions"), // subaccountId
   openOrders: family("openOrders"), // subaccountId
+  limits: family("limits"), // subaccountId
   marginWarnings: family("marginWarnings"),
   unreadNotices: family("unreadNotices"),
   notices: family("notices"), // filter

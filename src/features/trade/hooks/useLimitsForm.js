@@ -1,4 +1,4 @@
-import { isLooser, parseUnits, toPlainParams } from "@tare/rules";
+import { isLooser, toPlainParams } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { readTyped, toTyped } from "../../../helpers/amounts";
@@ -8,7 +8,6 @@ import { showToast } from "../../../shared/components";
 import { saveLimits } from "../api";
 import { LIMIT_NAMES } from "../helpers/limitWords";
 import { toRulesLimits } from "../helpers/rulesInput";
-import { limitsKey } from "../queries";
 
 /** Null is no limit, and undefined a text that cannot be one. */
 function readLoss(text) {
@@ -32,10 +31,10 @@ export function useLimitsForm(limits) {
 
   const confirmation = useConfirmation(saveLimits, {
     name,
-    invalidates: [limitsKey(subaccountId), queryKeys.openOrders()],
+    invalidates: [queryKeys.limits(subaccountId), queryKeys.openOrders()],
     describe: () => t("limits.request"),
     onSuccess(saved) {
-      queryClient.setQueryData(limitsKey(subaccountId), saved);
+      queryClient.setQueryData(queryKeys.limits(subaccountId), saved);
       clearDraft();
       showToast(t(saved.pending ? "limits.waiting" : "limits.saved"));
     },
@@ -55,13 +54,10 @@ export function useLimitsForm(limits) {
     const changed = Object.fromEntries(
       changes.map(({ limit, value }) => [limit, value]),
     );
-    const locksAtOnce =
-      Boolean(changed.dailyLoss) &&
-      changed.dailyLoss <= parseUnits(limits.lossToday);
 
     confirmation.review(
       { subaccountId, ...toPlainParams(changed) },
-      { changes, locksAtOnce },
+      { changes },
     );
   }
 

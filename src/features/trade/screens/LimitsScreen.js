@@ -16,7 +16,7 @@ import { DayLoss } from "../components/limits/DayLoss";
 import { PendingLimits } from "../components/limits/PendingLimits";
 import { LOOSENING_HOURS, wordLimit } from "../helpers/limitWords";
 import { useLimitsForm } from "../hooks/useLimitsForm";
-import { useLimits } from "../queries";
+import { useLiveLimits } from "../queries";
 
 const USUAL_CEILINGS = [1, 2, 3, 5, 10, 15];
 
@@ -77,7 +77,10 @@ const LimitsPage = ({ limits, onRefresh }) => {
         onChange={(maxLeverage) => edit({ maxLeverage })}
       />
 
-      <ConfirmLimitsSheet confirmation={confirmation} />
+      <ConfirmLimitsSheet
+        confirmation={confirmation}
+        lossToday={limits.lossToday}
+      />
     </DetailPage>
   );
 };
@@ -85,9 +88,9 @@ const LimitsPage = ({ limits, onRefresh }) => {
 const LimitsScreen = ({ route }) => {
   const { t } = useTranslation("trade");
   const active = useActiveSubaccount();
-  const query = useLimits(route.params?.subaccountId ?? active.subaccountId, {
-    staleTime: 0,
-  });
+  const query = useLiveLimits(
+    route.params?.subaccountId ?? active.subaccountId,
+  );
 
   return query.data ? (
     <LimitsPage limits={query.data} onRefresh={query.refetch} />

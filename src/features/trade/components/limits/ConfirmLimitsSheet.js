@@ -1,3 +1,4 @@
+import { parseUnits } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { Notice, Point, Sheet } from "../../../../shared/components";
@@ -5,9 +6,16 @@ import { WriteButton, WriteStatus } from "../../../../shared/status";
 import { LOOSENING_HOURS, wordLimit } from "../../helpers/limitWords";
 
 /** A tighter limit cannot be taken back for a day, so the user reads what applies when before it is sent. */
-export const ConfirmLimitsSheet = ({ confirmation }) => {
+export const ConfirmLimitsSheet = ({ confirmation, lossToday }) => {
   const { t } = useTranslation("trade");
   const { visible, shown, write, confirm, close } = confirmation;
+  const locksAtOnce = shown?.changes.some(
+    ({ limit, value, waits }) =>
+      limit === "dailyLoss" &&
+      !waits &&
+      value &&
+      value <= parseUnits(lossToday),
+  );
 
   const footer = (
     <>
@@ -39,7 +47,7 @@ export const ConfirmLimitsSheet = ({ confirmation }) => {
           })}
         />
       ))}
-      {shown?.locksAtOnce && (
+      {locksAtOnce && (
         <Notice tone="warning" message={t("limits.locksAtOnce")} />
       )}
     </Sheet>

@@ -1,8 +1,8 @@
-import { COLLATERAL, parseUnits } from "@tare/rules";
+import { COLLATERAL, parseUnits, roundDownTo, roundUpTo } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
-import { wholePercentOf } from "../../../../helpers/amounts";
-import { formatBrief } from "../../../../helpers/formatNumber";
+import { CENT, wholePercentOf } from "../../../../helpers/amounts";
+import { formatRounded } from "../../../../helpers/formatNumber";
 import { useMask } from "../../../../hooks";
 import {
   Card,
@@ -18,15 +18,22 @@ export const DayLoss = ({ limits }) => {
   const { t } = useTranslation("trade");
   const mask = useMask();
   const { dailyLoss, lossToday, lossLeft, lockedUntil } = limits;
-  const show = (amount) => mask(formatBrief(amount, { asset: COLLATERAL }));
+
+  // One is rounded up and the other down, so that they come to the limit.
+  const show = (amount, round) =>
+    mask(`${formatRounded(round(parseUnits(amount), CENT))} ${COLLATERAL}`);
 
   return (
     <Card variant="filled" gap={10}>
       <FigureRow>
-        <Figure label={t("limits.lost")} value={show(lossToday)} />
+        <Figure label={t("limits.lost")} value={show(lossToday, roundUpTo)} />
         <Figure
           label={t("limits.left")}
-          value={dailyLoss ? show(lossLeft) : wordLimit("dailyLoss", null)}
+          value={
+            dailyLoss
+              ? show(lossLeft, roundDownTo)
+              : wordLimit("dailyLoss", null)
+          }
           align="right"
         />
       </FigureRow>
