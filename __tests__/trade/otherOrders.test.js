@@ -8,6 +8,7 @@ import {
   enter,
   openTrade,
   restOrders,
+  see,
   sentOrders,
   setBalance,
   tap,
@@ -27,9 +28,6 @@ const LATE_STOP =
 
 const server = withFakeServer();
 
-const see = async (words) =>
-  expect(await screen.findByText(words)).toBeOnTheScreen();
-
 test("the review leaves the user's own order out of the price, and says that it would be cancelled", async () => {
   await openTrade(server);
   await restOrders(server, { side: "sell", price: "100.1", quantity: "4" });
@@ -39,6 +37,20 @@ test("the review leaves the user's own order out of the price, and says that it 
 
   await tap("Buy SOL");
   await see(/^This would cancel your own order to sell 4 SOL at 100.10,/);
+});
+
+test("a market order that could meet only the user's own orders says so on the form", async () => {
+  await openTrade(server);
+  await restOrders(
+    server,
+    { side: "sell", price: "100.1", quantity: "4" },
+    { side: "sell", price: "100.2", quantity: "9" },
+  );
+  await chooseType("Market");
+  enter(QUANTITY, "1");
+
+  await see(/^Only your own orders lie within the price limit of 101.1\./);
+  expect(screen.getByRole("button", { name: "Buy SOL" })).toBeDisabled();
 });
 
 test("the review says when a resting margin order will become reduce-only", async () => {

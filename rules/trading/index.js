@@ -7,7 +7,7 @@ export * from "./market-status.js";
 export * from "./modes.js";
 export * from "./order-plan.js";
 export * from "./order-preview.js";
-export { cannotFillWhole, nothingWithin } from "./order-pricing.js";
+export { cannotFillWhole, onlyOwnOrdersWithin } from "./order-pricing.js";
 export * from "./order-terms.js";
 export * from "./order-types.js";
 export * from "./personal-limits.js";

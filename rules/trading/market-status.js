@@ -1,4 +1,4 @@
-import { ratioDown } from "../decimal.js";
+import { max, ratioDown } from "../decimal.js";
 import { Refusal } from "../refusal.js";
 import { MODES } from "./modes.js";
 
@@ -29,9 +29,13 @@ export function barToOpening({ mode, side, isQuote }, market) {
   );
 }
 
-/** The most that one user may hold in a market, in its base asset, at this price. */
-export const positionCap = ({ instrument, settings }, price) =>
-  instrument.maxPositionSize ?? ratioDown(settings.positionCapUsd, price);
+/** The most that one user may hold in a market, in its base asset, at this price. `raisedCap` is a user's own, in USDT. */
+export function positionCap({ instrument, settings }, price, raisedCap) {
+  const usual =
+    instrument.maxPositionSize ?? ratioDown(settings.positionCapUsd, price);
+
+  return raisedCap ? max(usual, ratioDown(raisedCap, price)) : usual;
+}
 
 export const overCapRefusal = (cap, { base, lotSize }) =>
   new Refusal(

@@ -9,10 +9,15 @@ import { holdAsset, holdFor, holdsBaseAsset } from "./holds.js";
 import { barToOpening, overCapRefusal, positionCap } from "./market-status.js";
 import { MODES } from "./modes.js";
 import { planOrder } from "./order-plan.js";
-import { cannotFillWhole, priceOrder } from "./order-pricing.js";
+import {
+  cannotFillWhole,
+  onlyOwnOrdersWithin,
+  priceOrder,
+} from "./order-pricing.js";
 import {
   checkOrderFields,
   isFillOrKill,
+  isGiven,
   isImmediate,
   isReduceOnly,
 } from "./order-terms.js";
@@ -63,9 +68,10 @@ export function previewOrder(request, market, account) {
 
   return {
     refusal:
-      refusalOverCap(plan, market) ??
+      refusalOverCap(plan, market, limits) ??
       shortfall(hold, available, holdAsset(plan, instrument), "quantity") ??
-      refusalOfPart(plan, outcome),
+      refusalOfPart(plan, outcome) ??
+      refusalOfSelfTrade(request, outcome, selfTrades),
     quantity: plan.remaining,
     price,
     limitPrice,
@@ -92,7 +98,7 @@ export function previewReversal(position, terms, market, account) {
   if (refusal) return { refusal };
 
   const { whole: plan } = result;
-  const { available, openOrders = [] } = account;
+  const { available, limits, openOrders = [] } = account;
   const { symbol, quote } = market.instrument;
   const opposing = opposingOrders(openOrders, symbol, plan.side);
   const { reached, returned, stake, ...outcome } = playOut(
@@ -103,7 +109,7 @@ export function previewReversal(position, terms, market, account) {
 
   return {
     refusal:
-      refusalOverCap(plan, market) ??
+      refusalOverCap(plan, market, limits) ??
       refusalOfPart(plan, outcome) ??
       shortfall(plan.hold, available + returned, quote),
     limitPrice: plan.limitPrice,
@@ -114,6 +120,11 @@ export function previewReversal(position, terms, market, account) {
 const refusalOfPart = (plan, { filledQty }) =>
   isFillOrKill(plan) && filledQty < plan.remaining ? cannotFillWhole() : null;
 
+const refusalOfSelfTrade = ({ worstPrice }, { filledQty }, selfTrades) =>
+  isGiven(worstPrice) && filledQty === 0n && selfTrades.length > 0
+    ? onlyOwnOrdersWithin(worstPrice)
+    : null;
+
 function bracketOutcome({ bracket, tier }, stake) {
   const { takeProfit, stopLoss } = bracket;
   const gain = stake && takeProfit && resultAt(stake, takeProfit, tier);
@@ -123,12 +134,15 @@ function bracketOutcome({ bracket, tier }, stake) {
   return { takeProfit, stopLoss, gain, loss, ratio };
 }
 
+const capFor = (market, limits) =>
+  positionCap(market, market.markPrice, limits?.raisedPositionCap);
+
 /** The engine also counts the user's other subaccounts and open orders. */
-function refusalOverCap({ mode, side, remaining, position }, market) {
+function refusalOverCap({ mode, side, remaining, position }, market, limits) {
   const closable = closableSize(position, side);
   if (!MODES[mode].hasPositions || remaining <= closable) return null;
 
-  const cap = positionCap(market, market.markPrice);
+  const cap = capFor(market, limits);
   const size = remaining + (closable > 0n ? -closable : (position?.size ?? 0n));
 
   return size > cap ? overCapRefusal(cap, market.instrument) : null;
@@ -220,7 +234,8 @@ function stakeOf(plan, position, { filledQty, notional, fee: paid }) {
 }
 
 /** The quantity at 100% on the slider: the most that the account can pay for. Zero while there is no price. */
-export function maxQuantity(request, market, { tier, position, available }) {
+export function maxQuantity(request, market, account) {
+  const { tier, position, available, limits } = account;
   const { lotSize } = market.instrument;
   const closable = closableSize(position, request.side);
 
@@ -243,7 +258,7 @@ export function maxQuantity(request, market, { tier, position, available }) {
   if (!MODES[request.mode].hasPositions) return affordable;
 
   const alreadyOpen = (position?.size ?? 0n) - closable;
-  const cap = positionCap(market, market.markPrice);
+  const cap = capFor(market, limits);
   const room = roundDownTo(max(0n, cap - alreadyOpen), lotSize);
 
   return min(affordable, closable + room);

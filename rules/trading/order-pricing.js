@@ -99,8 +99,11 @@ function marketReach({ side, usesWholeBand }, best, market) {
 
 const noLiquidity = (side) => new Refusal("no_liquidity", { case: side });
 
-export const nothingWithin = (worstPrice) =>
+const nothingWithin = (worstPrice) =>
   new Refusal("no_liquidity", { case: "worst_price", worstPrice });
+
+export const onlyOwnOrdersWithin = (worstPrice) =>
+  new Refusal("no_liquidity", { case: "own_orders", worstPrice });
 
 export const cannotFillWhole = () =>
   new Refusal("no_liquidity", { case: "whole" });

@@ -90,6 +90,7 @@ export function standingOf(state, subaccount) {
       maxLeverage: limits.wantedMaxLeverage,
       appliesAt: loosensAt,
     },
+    raisedPositionCap: subaccount.trader.positionCap,
   };
 }
 

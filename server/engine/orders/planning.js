@@ -6,7 +6,7 @@ import {
   isFillOrKill,
   isGiven,
   isImmediate,
-  nothingWithin,
+  onlyOwnOrdersWithin,
   planOrder,
 } from "@tare/rules";
 import { requireAvailable } from "../accounts/ledger.js";
@@ -101,5 +101,5 @@ export function requireCounterparty({ trader }, market, plan, worstPrice) {
     if (maker.subaccount.trader !== trader) return;
   }
 
-  throw nothingWithin(worstPrice);
+  throw onlyOwnOrdersWithin(worstPrice);
 }

@@ -1,6 +1,6 @@
 // The cap on what one user may hold in a market, over all their subaccounts.
 
-import { max, overCapRefusal, positionCap, ratioDown } from "@tare/rules";
+import { max, overCapRefusal, positionCap } from "@tare/rules";
 import { findTrader } from "../lookup.js";
 
 /** Raises a user's cap in every market to `cap` USDT. Null returns it to the usual one. */
@@ -25,14 +25,10 @@ export function recountExposure(order) {
   order.exposed = quantity;
 }
 
-function refusalAbove(total, subaccount, market) {
+function refusalAbove(total, { trader }, market) {
   if (total <= market.positionCap) return null;
 
-  const { markPrice } = market;
-  const cap = max(
-    positionCap(market, markPrice),
-    ratioDown(subaccount.trader.positionCap ?? 0n, markPrice),
-  );
+  const cap = positionCap(market, market.markPrice, trader.positionCap);
 
   return total <= cap ? null : overCapRefusal(cap, market.instrument);
 }

@@ -21,6 +21,9 @@ const Limits = z
       .object({ ...limitFields, appliesAt: output.time })
       .nullable()
       .describe("The looser limits that were asked for"),
+    raisedPositionCap: output.decimal
+      .nullable()
+      .describe("In USDT, if the operator has raised the user's position cap"),
   })
   .meta({ id: "PersonalLimits" });
 

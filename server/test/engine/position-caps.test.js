@@ -61,4 +61,5 @@ test("a provider's quotes fill up to the cap, or to the one that the operator ha
   venue.setIndex("100");
 
   assert.equal(offerTo(ben), "4");
+  assert.equal(dealer.send("readLimits").raisedPositionCap, "800");
 });

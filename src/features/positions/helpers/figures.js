@@ -2,7 +2,7 @@
 
 import { max, MODES, parseUnits, warningLevel } from "@tare/rules";
 
-import { percentOf, sumOf, wholePercentOf } from "../../../helpers/amounts";
+import { percentOf, wholePercentOf } from "../../../helpers/amounts";
 import { toRulesPosition } from "../../trade";
 
 const CRITICAL_ROOM_PERCENT = 20;

@@ -22,17 +22,22 @@ export const canReview = (preview) =>
  */
 export function previewWithinFunds(request, market, funds) {
   const usual = previewOrder(request, market, funds);
-  if (
-    !isPricedFromBook(request) ||
-    usual.refusal?.code !== "insufficient_funds"
-  )
-    return usual;
+  if (!isPricedFromBook(request)) return usual;
 
-  const worstPrice = roundDownTo(
-    (usual.limitPrice * funds.available) / usual.hold,
-    market.instrument.tickSize,
+  const within = (worstPrice) =>
+    previewOrder({ ...request, worstPrice }, market, funds);
+
+  // It is sent with its limit, and is then refused unless something fills.
+  const refusal = usual.filledQty === 0n && within(usual.limitPrice).refusal;
+  if (refusal) return { refusal };
+  if (usual.refusal?.code !== "insufficient_funds") return usual;
+
+  const tighter = within(
+    roundDownTo(
+      (usual.limitPrice * funds.available) / usual.hold,
+      market.instrument.tickSize,
+    ),
   );
-  const tighter = previewOrder({ ...request, worstPrice }, market, funds);
 
   return !tighter.refusal && tighter.filledQty === usual.filledQty
     ? tighter

@@ -48,10 +48,11 @@ export const toRulesPosition = (position) =>
 export const toRulesOrder = (order) => inUnits(order, ORDER_AMOUNTS);
 
 /** Without the day's loss, which changes with every mark. */
-export const toRulesLimits = ({ dailyLoss, maxLeverage, lockedUntil }) => ({
-  dailyLoss: unitsOrNull(dailyLoss),
-  maxLeverage,
-  lockedUntil,
+export const toRulesLimits = (limits) => ({
+  dailyLoss: unitsOrNull(limits.dailyLoss),
+  maxLeverage: limits.maxLeverage,
+  lockedUntil: limits.lockedUntil,
+  raisedPositionCap: unitsOrNull(limits.raisedPositionCap),
 });
 
 /** A position's unrealized PnL, or null without a mark price. */
