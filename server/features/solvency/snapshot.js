@@ -10,7 +10,7 @@ import {
 } from "@tare/rules";
 import { HOUSE_ACCOUNT_IDS } from "../../engine/index.js";
 import { randomToken } from "../../secrets.js";
-import { pinToCustody } from "../wallet/index.js";
+import { pinToCustody } from "../../custody/reconciliation.js";
 
 const LATELY_MS = 30 * DAY_MS;
 const { insurance, suspense } = HOUSE_ACCOUNT_IDS;

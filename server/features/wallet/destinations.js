@@ -9,7 +9,10 @@ import {
   Refusal,
 } from "@tare/rules";
 import { readAllowlist } from "./address-book/allowlist.js";
-import { findOwner, networksOfOurAddress } from "./address-owners.js";
+import {
+  findOwner,
+  networksOfOurAddress,
+} from "../../custody/address-owners.js";
 import { tokensOn } from "./assets.js";
 
 const SAME_DESTINATION =

@@ -16,8 +16,6 @@ import { subaccountRoutes } from "./subaccounts.js";
 import { transferRoutes } from "./transfers.js";
 import { withdrawalRoutes } from "./withdrawals.js";
 
-export { pinToCustody } from "./custody/reconciliation.js";
-
 const ROUTES = [
   balanceRoutes,
   portfolioRoutes,

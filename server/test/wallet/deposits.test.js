@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { readAddress } from "@tare/rules";
-import { followFeed } from "../../features/wallet/custody/feed.js";
+import { followFeed } from "../../custody/feed.js";
 import { waitFor } from "../support/index.js";
 import {
   ADDRESSES,

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from "@tare/rules";
-import { reportHeldDeposits } from "./deposit-events.js";
-import { followFeed } from "./feed.js";
-import { reconcile } from "./reconciliation.js";
+import { reportHeldDeposits } from "../../../custody/deposit-events.js";
+import { followFeed } from "../../../custody/feed.js";
+import { reconcile } from "../../../custody/reconciliation.js";
 import {
   reportWaitingWithdrawals,
   SENDING_JOB,

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from "node:timers/promises";
 import { HOUR_MS, Refusal, SECOND_MS } from "@tare/rules";
-import { findOwner } from "../address-owners.js";
+import { findOwner } from "../../../custody/address-owners.js";
 
 export const SENDING_JOB = "withdrawals";
 

@@ -1,5 +1,5 @@
 import { formatUnits } from "@tare/rules";
-import { HOUSE_ACCOUNT_IDS } from "../../../engine/index.js";
+import { HOUSE_ACCOUNT_IDS } from "../engine/index.js";
 import { followFeed, lastAppliedEventId } from "./feed.js";
 
 // The custody account mirrors all that the ledger owes. A custodian may deduct a withdrawal before it reports the

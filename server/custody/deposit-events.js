@@ -1,5 +1,5 @@
 import { HOUR_MS, readAddress } from "@tare/rules";
-import { findOwner } from "../address-owners.js";
+import { findOwner } from "./address-owners.js";
 
 const HEXADECIMAL = /^(0x)?[\da-f]+$/i;
 

@@ -1,10 +1,7 @@
 import { Refusal } from "@tare/rules";
-import { CustodyEvent, EventId } from "../../../outside/custody.js";
-import { parseInput } from "../../../http/index.js";
-import {
-  readCheckpoint,
-  yieldToOtherProcess,
-} from "../../../sequencer/index.js";
+import { CustodyEvent, EventId } from "../outside/custody.js";
+import { parseInput } from "../http/index.js";
+import { readCheckpoint, yieldToOtherProcess } from "../sequencer/index.js";
 import { readDepositEvent } from "./deposit-events.js";
 import { readWithdrawalEvent } from "./withdrawal-events.js";
 
