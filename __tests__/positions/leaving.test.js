@@ -7,6 +7,7 @@ import { withFakeServer } from "../support/fakeServer";
 import { findLine, openPositions, POSITION, submit, tick } from "./steps";
 
 const CLOSE_ALL = "POST /positions/close";
+const REVERSE = "POST /positions/:id/reverse";
 
 const server = withFakeServer();
 
@@ -21,6 +22,18 @@ test("a limit outside the band is refused on its field", async () => {
   await type("Limit price", "90");
   await screen.findByText(/a sell cannot be below 97 now/);
   expect(button("Place closing order")).toBeDisabled();
+});
+
+test("a reversal is sent with the size and the limit that it showed", async () => {
+  await tap("Close");
+  await choose("tab", "Reverse");
+  await findLine("Price limit (lowest): 98.91");
+
+  expect((await submit(server, "Reverse to short", REVERSE)).body).toEqual({
+    size: "1",
+    leverage: 20,
+    worstPrice: "98.91",
+  });
 });
 
 test("Close all sends the positions and limits that it showed, whatever has changed since", async () => {
