@@ -145,14 +145,14 @@ test("tables are not changed under a running engine, and those of a newer releas
   const { db, context, environment } = exchange;
   t.after(() => exchange.stop());
 
-  await db.query("DELETE FROM migrations WHERE name = '010_platform'");
+  await db.query("DELETE FROM migrations WHERE name = '011_platform'");
   await assert.rejects(
     migrate(db, context.log),
     /older release is still running/,
   );
 
   await db.query(
-    "INSERT INTO migrations (name, run_on) VALUES ('010_platform', now()), ('999_later', now())",
+    "INSERT INTO migrations (name, run_on) VALUES ('011_platform', now()), ('999_later', now())",
   );
   assert.deepEqual(await failingChecks(exchange), ["database"]);
 
