@@ -35,7 +35,6 @@ export async function migrate(db, log) {
       direction: "up",
       migrationsTable: "migrations",
       singleTransaction: true,
-      checkOrder: false,
       noLock: true,
       logger: { info: note, warn: note, error: note },
     });
