@@ -46,20 +46,24 @@ async function simulateShare(_, thread) {
     },
     resourceLimits: { maxYoungGenerationSizeMb: 192 },
   });
-  const [counts] = await once(worker, "message");
+  const [share] = await once(worker, "message");
 
-  return counts;
+  return share;
 }
 
 const totals = noCounts();
-for (const counts of await Promise.all(
+let failedRuns = 0;
+for (const { counts, failures } of await Promise.all(
   Array.from({ length: threads }, simulateShare),
 )) {
   for (const name in totals) totals[name] += counts[name];
+  failedRuns += failures;
 }
 
 const { user, system } = process.cpuUsage();
 console.table(totals);
 console.log(
-  `No rule was broken. It took ${Math.round((user + system) / 1e6)} s of CPU time.`,
+  failedRuns > 0 ? `Runs that failed: ${failedRuns}.` : "No rule was broken.",
+  `It took ${Math.round((user + system) / 1e6)} s of CPU time.`,
 );
+if (failedRuns > 0) process.exitCode = 1;

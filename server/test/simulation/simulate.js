@@ -22,11 +22,22 @@ const STEPS_BEFORE_WIND_DOWN = 2000;
 /** Gives the schemes about a quarter of the steps. */
 const SCHEME_CHANCE = 0.015;
 
+function stop(failure) {
+  throw failure;
+}
+
 /**
  * Makes whole runs with the seeds `seed`, `seed + seedStep` and so on until `steps` are done, and gives the counts. A
- * failure names its seed and step, and has the Violation or the engine's error as its `cause`.
+ * failure names its seed and step, and has the Violation or the engine's error as its `cause`. It is thrown, unless
+ * `onFailure` takes it.
  */
-export function simulate({ seed, seedStep = 1, steps, reloadEvery = 1 }) {
+export function simulate({
+  seed,
+  seedStep = 1,
+  steps,
+  reloadEvery = 1,
+  onFailure = stop,
+}) {
   const counts = noCounts();
 
   for (let runSeed = seed; counts.steps < steps; runSeed += seedStep) {
@@ -36,10 +47,8 @@ export function simulate({ seed, seedStep = 1, steps, reloadEvery = 1 }) {
       playThrough(run);
     } catch (cause) {
       const command = inspect(run.lastCommand, { depth: 3 });
-      throw new Error(
-        `Seed ${runSeed} failed at step ${run.steps}: ${command}`,
-        { cause },
-      );
+      const message = `Seed ${runSeed} failed at step ${run.steps}: ${command}`;
+      onFailure(new Error(message, { cause }));
     }
   }
 
