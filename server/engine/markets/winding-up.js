@@ -53,7 +53,9 @@ function* liquidateBankrupt(state, market, price) {
 }
 
 function* keepToBudget(state, market, price) {
-  const step = (takeovers) => deleverageOverBudget(state, takeovers, price);
+  // A market that never had a price ends without one.
+  const step = (takeovers) =>
+    takeovers.count > 0 && deleverageOverBudget(state, takeovers, price);
 
   market.deleverageQueues = null;
   while (Object.values(market.takeovers).some(step)) yield;

@@ -195,3 +195,16 @@ test("the lending account bears what the budget does not cover of a bankrupt mar
     ["90", "10130", "99"],
   );
 });
+
+test("a perpetual that never had a price can be delisted, and listed again", () => {
+  const { venue } = openVenue({ index: null });
+
+  venue.send("delistMarket", { symbol: PERP_SOL.symbol, now: true });
+  assertHas(venue.instrument(PERP_SOL), {
+    status: "delisted",
+    settlementPrice: null,
+  });
+
+  venue.send("saveInstrument", { instrument: PERP_SOL });
+  assert.equal(venue.instrument(PERP_SOL).status, "trading");
+});
