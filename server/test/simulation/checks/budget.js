@@ -80,6 +80,9 @@ export function budgetCheck(exchange, counts) {
    */
   const budgetsAtOpening = new Map();
 
+  /** By delisted market, its highest budget until settling began. That stands, or those settled last would bear a fall. */
+  const budgetsAtEnd = new Map();
+
   const lostSince = (symbol, sinceMs) =>
     sumOf(losses, (loss) =>
       loss.symbol === symbol && loss.timeMs > sinceMs ? loss.amount : 0n,
@@ -100,6 +103,24 @@ export function budgetCheck(exchange, counts) {
     }
   }
 
+  function noteEndings({ records, trades, nowMs }) {
+    for (const { symbol, status } of records.instruments) {
+      if (status !== "delisted") budgetsAtEnd.delete(symbol);
+      else if (!budgetsAtEnd.has(symbol))
+        budgetsAtEnd.set(symbol, { budget: 0n, isFixed: false });
+    }
+
+    for (const [symbol, end] of budgetsAtEnd) {
+      if (end.isFixed) continue;
+
+      const budget = budgetOf(balance, lostSince(symbol, nowMs - 24 * HOUR_MS));
+      if (budget > end.budget) end.budget = budget;
+      end.isFixed = trades.some(
+        ({ fill }) => fill.symbol === symbol && fill.liquidity === "settlement",
+      );
+    }
+  }
+
   function checkLoss(entry, { records, trades, nowMs }) {
     const payee = records.positions.find(({ id }) => id === entry.toAccountId);
     ensure(
@@ -114,6 +135,7 @@ export function budgetCheck(exchange, counts) {
 
     const lost = lostSince(symbol, nowMs - 24 * HOUR_MS);
     const budgets = [budgetOf(balance, lost)];
+    if (payee.mode === "perp") budgets.push(budgetsAtEnd.get(symbol)?.budget);
     for (const { fill, order } of trades) {
       if (fill.liquidity === "deleverage" && order.positionId === payee.id)
         budgets.push(
@@ -183,6 +205,7 @@ export function budgetCheck(exchange, counts) {
     }
 
     noteOpenings(commit);
+    noteEndings(commit);
 
     for (const entry of records.ledger) {
       const amount = entry.asset === "USDT" ? entry.amount : 0n;
