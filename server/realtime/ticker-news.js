@@ -1,11 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { SECOND_MS } from "@tare/rules";
-import {
-  allTickers,
-  figuresOf,
-  PriceTick,
-  stampTickers,
-} from "../features/markets/index.js";
+import { PriceTick } from "../features/markets/index.js";
+import { allTickers, figuresOf, stampTickers } from "../market-data/tickers.js";
 import { presenterOf } from "../records/index.js";
 
 /** Clients are promised a message every 5 s, by which they tell a quiet market from a dead link. */

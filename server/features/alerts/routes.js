@@ -8,7 +8,7 @@ import {
 import { z } from "zod";
 import { idParams, input, output, toList } from "../../http/index.js";
 import { changeAccount } from "../../users/index.js";
-import { figuresOf } from "../markets/index.js";
+import { figuresOf } from "../../market-data/tickers.js";
 
 const Direction = z.enum(TRIGGER_DIRECTIONS);
 

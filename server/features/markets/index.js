@@ -7,7 +7,6 @@ import { liveRoutes } from "./live.js";
 import { ruleSettingRoutes } from "./rule-settings.js";
 
 export { Book, Instrument, PriceTick, Trade } from "./schemas.js";
-export { allTickers, figuresOf, stampTickers } from "./tickers.js";
 
 export const marketsFeature = (context) => ({
   routes: [

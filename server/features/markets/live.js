@@ -5,7 +5,7 @@ import { z } from "zod";
 import { output, toList } from "../../http/index.js";
 import { IndexSource, nameSources } from "../../users/index.js";
 import { Book, PriceTick, symbolParams } from "./schemas.js";
-import { allTickers } from "./tickers.js";
+import { allTickers } from "../../market-data/tickers.js";
 
 const Index = z
   .object({
