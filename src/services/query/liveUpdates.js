@@ -45,7 +45,7 @@ function refetchDerived(message) {
     if (!message[part] || message[part].length === 0) continue;
     families.forEach((family) => outdatedFamilies.add(family));
   }
-  if (message.notices?.some(({ kind }) => kind === "price_alert"))
+  if (message.notices?.some(({ topic }) => topic === "prices"))
     outdatedFamilies.add("alerts");
 
   refetchOutdated();
