@@ -61,14 +61,18 @@ const LAYER_ZONES = Object.entries(APP_LAYERS).flatMap(([root, names]) => {
   }));
 });
 
-function featureZones(root) {
+/** `doors` are the files of a feature that the others may import. */
+function featureZones(root, doors, message) {
   const areas = areasOf(root);
+  const open = areas.flatMap((area) =>
+    doors.map((door) => `./${area}/${door}`),
+  );
 
   return areas.map((area) => ({
     target: `${root}/${area}`,
     from: root,
-    except: [`./${area}`, ...areas.map((other) => `./${other}/index.js`)],
-    message: "A feature reaches another only through its index file.",
+    except: [`./${area}`, ...open],
+    message,
   }));
 }
 
@@ -96,8 +100,16 @@ export default defineConfig([
           zones: [
             ENGINE_ZONE,
             ...LAYER_ZONES,
-            ...featureZones("src/features"),
-            ...featureZones("server/features"),
+            ...featureZones(
+              "src/features",
+              ["index.js"],
+              "A feature reaches another only through its index file.",
+            ),
+            ...featureZones(
+              "server/features",
+              [],
+              "What two features need goes in a folder beside features/.",
+            ),
           ],
         },
       ],
