@@ -1,19 +1,21 @@
 import { base64, utf8 } from "@scure/base";
 import { onlineManager } from "@tanstack/react-query";
 import { HOUR_MS, MINUTE_MS } from "@tare/rules";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, cleanup, screen, waitFor } from "@testing-library/react-native";
 import Share from "react-native-share";
 
 import { USERS } from "../../dev/fake-server/fixtures/account";
 import { LEAVES, publishLeaves } from "../../dev/fake-server/solvency";
 import { ROUTES } from "../../src/routes";
 import { queryClient, syncServerTime } from "../../src/services";
+import { eraseCache } from "../../src/services/query/storedCache";
 import { tap } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
 import { changeAnswer, open } from "./steps";
 
 const [{ email }, other] = USERS;
 const [MY_USDT, ...REST] = LEAVES;
+const NEXT_HOUR = "2027-01-06T15:00:00.000Z";
 const CHECKED = /^Your balances were checked at \d\d:\d\d$/;
 
 const served = {};
@@ -22,8 +24,8 @@ const server = withFakeServer({
   "GET /solvency/proof": () => served.proof,
 });
 
-function serve(leaves) {
-  const { snapshot, proofOf } = publishLeaves(leaves);
+function serve(leaves, takenAt) {
+  const { snapshot, proofOf } = publishLeaves(leaves, takenAt);
   Object.assign(served, { snapshot, proof: proofOf(email) });
 }
 
@@ -35,9 +37,9 @@ async function openAfter(ageMs, route = ROUTES.SOLVENCY) {
 
 const checkAgain = () => act(() => queryClient.invalidateQueries());
 
-async function exportProof() {
+async function exportProof(label = "Export your proof") {
   const shares = jest.spyOn(Share, "open").mockClear().mock;
-  await tap("Export your proof");
+  await tap(label);
   await waitFor(() => expect(shares.calls).toHaveLength(1));
 
   const [, encoded] = shares.calls[0][0].url.split(",");
@@ -143,6 +145,7 @@ test.each(Object.keys(CHEATS))("a server that %s is caught", async (name) => {
 
   await screen.findByText("The check of your balances failed");
   expect(screen.getByText(words)).toBeOnTheScreen();
+  expect(screen.getByText(/^(Tare’s proof of \d|Export it)/)).toBeOnTheScreen();
 });
 
 test("a second root for the same moment is caught, though the user is in both", async () => {
@@ -158,6 +161,60 @@ test("a second root for the same moment is caught, though the user is in both", 
   await checkAgain();
   expect((await exportProof()).disputed).toEqual({ snapshot });
   expect(screen.getByText(/two different proofs/)).toBeOnTheScreen();
+});
+
+const EARLIER = "An earlier check of your balances failed";
+
+/** With an empty cache, as after an update of the app. */
+async function relaunch(user) {
+  await cleanup();
+  await eraseCache();
+  await open(ROUTES.WALLET, user);
+}
+
+test.each([
+  ["Your USDT was left out.", () => serve(REST)],
+  [
+    "Reserves of USDT fall short",
+    () => (served.snapshot.items[0].reserves = "1"),
+  ],
+])(
+  "“%s” outlasts a passing snapshot and a relaunch, with its evidence, until it is put away",
+  async (words, cheat) => {
+    cheat();
+    const evidence = { email, ...served };
+    await openAfter(HOUR_MS);
+    await screen.findByText(words);
+
+    serve(LEAVES, NEXT_HOUR);
+    await checkAgain();
+    await screen.findByText(CHECKED);
+    expect(screen.getByText(words)).toBeOnTheScreen();
+
+    await relaunch();
+    await screen.findByText(EARLIER);
+    await tap(new RegExp(EARLIER));
+    await screen.findByText(CHECKED);
+    expect(await exportProof("Export the evidence")).toEqual(evidence);
+
+    await tap("Put away");
+    await tap("Delete the evidence");
+    await waitFor(() => expect(screen.queryAllByText(words)).toHaveLength(0));
+
+    await relaunch();
+    await screen.findByText(CHECKED);
+  },
+);
+
+test("another user of the phone is not shown a kept failure", async () => {
+  serve(REST);
+  await openAfter(MINUTE_MS);
+  await screen.findByText("Your USDT was left out.");
+
+  served.proof = publishLeaves(REST).proofOf(other.email);
+  await relaunch(other);
+
+  expect(await screen.findByText(CHECKED)).toBeOnTheScreen();
 });
 
 test("a shortfall of one unit is shown, however much TARE is held", async () => {

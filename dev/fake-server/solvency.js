@@ -4,7 +4,7 @@ import { sumTreeWith } from "@tare/rules/solvency/tree.js";
 import { USERS } from "./fixtures/account.js";
 import { listOf } from "./fixtures/common.js";
 
-const takenAt = "2027-01-06T14:00:00.000Z";
+const TAKEN_AT = "2027-01-06T14:00:00.000Z";
 const sha256 = (text) => hash("sha256", text);
 const { leafOf, climb } = sumTreeWith(sha256);
 
@@ -15,7 +15,7 @@ export const LEAVES = USERS.flatMap(({ email }) => [
 ]);
 
 /** Makes real trees of any leaves, honest or not. Gives the public `snapshot`, and `proofOf(email)`. */
-export function publishLeaves(leaves) {
+export function publishLeaves(leaves, takenAt = TAKEN_AT) {
   const salted = leaves.map((leaf, at) => ({
     ...leaf,
     salt: sha256(String(at)).slice(0, 48),

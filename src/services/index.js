@@ -15,4 +15,5 @@ export {
   followEmail,
   readDeviceToken,
 } from "./session/session";
+export { readStored, writeStored } from "./storage";
 export { CODE_FIELD } from "./writes/writes";

@@ -72,6 +72,17 @@ export const walletScenes = {
       await shot("wallet");
       await tap(/The check of your balances failed/);
       await shot("top");
+
+      // Without the cache, the phone checks again at once.
+      await page.unrouteAll();
+      await page.addInitScript(() => localStorage.removeItem("tare.cache"));
+      await page.reload();
+      await tab("Wallet");
+      await shot("wallet-later");
+      await tap(/An earlier check/);
+      await shot("earlier");
+      await tap("Put away");
+      await shot("put-away");
     },
   },
 

@@ -9,6 +9,7 @@ import isEqual from "lodash/isEqual";
 import { useRead } from "../../hooks";
 import { api, queryClient, queryKeys } from "../../services";
 import { store } from "../../store";
+import { keepIfFailed } from "./failures";
 
 export const HISTORY_LENGTH = 48;
 
@@ -63,9 +64,17 @@ async function runCheck() {
     : checkAgainst(await readSnapshot());
 }
 
+async function checkAndKeep() {
+  const { userId } = store.getState().session;
+  const check = await runCheck();
+  await keepIfFailed(userId, check);
+
+  return check;
+}
+
 /** A snapshot that has passed is not checked again. */
 export const useCheck = () =>
-  useRead(queryKeys.solvency("check"), runCheck, {
+  useRead(queryKeys.solvency("check"), checkAndKeep, {
     refetchInterval: 5 * MINUTE_MS,
   });
 

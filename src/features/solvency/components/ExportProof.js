@@ -16,7 +16,7 @@ function share({ email, snapshot, proof, disputed }) {
   });
 }
 
-export const ExportProof = ({ check, variant }) => {
+export const ExportProof = ({ check, variant, label }) => {
   const { t } = useTranslation("solvency", { keyPrefix: "own" });
   const sharing = useMutation({ mutationFn: () => share(check) });
 
@@ -25,7 +25,7 @@ export const ExportProof = ({ check, variant }) => {
       <Button
         variant={variant}
         icon="share"
-        label={t("export")}
+        label={label ?? t("export")}
         busy={sharing.isPending}
         onPress={() => sharing.mutate()}
       />

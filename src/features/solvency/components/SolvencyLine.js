@@ -3,7 +3,8 @@ import { StyleSheet } from "react-native";
 
 import { openScreen, ROUTES } from "../../../routes";
 import { Icon, Text, Touchable } from "../../../shared/components";
-import { useVerdict } from "../hooks/useVerdict";
+import { useEarlierFailures } from "../failures";
+import { BAD, useVerdict } from "../hooks/useVerdict";
 import { useCheck } from "../queries";
 
 const Line = ({ title, icon = "shield", color = "muted", isQuiet }) => (
@@ -21,7 +22,10 @@ const VerdictLine = ({ query }) => <Line {...useVerdict(query)} />;
 export const SolvencyLine = () => {
   const { t } = useTranslation("solvency");
   const query = useCheck();
+  const { failures, isFailing } = useEarlierFailures(query.data);
 
+  if (failures.length > 0 && !isFailing)
+    return <Line {...BAD} title={t("earlier.line")} />;
   if (query.data) return <VerdictLine query={query} />;
   if (query.isError) return <Line title={t("unchecked")} color="warningText" />;
 

@@ -12,7 +12,11 @@ import { isShort } from "../helpers/cover";
 const OLD_AFTER_MS = 2 * HOUR_MS;
 const CLOCK_SLACK_MS = 5 * MINUTE_MS;
 
-const BAD = { icon: "alert-circle", color: "downText", fill: "downTint" };
+export const BAD = {
+  icon: "alert-circle",
+  color: "downText",
+  fill: "downTint",
+};
 const UNSURE = {
   icon: "alert-triangle",
   color: "warningText",
@@ -48,6 +52,7 @@ export function useVerdict(query) {
   const { takenAt, items } = query.data.snapshot;
 
   const params = {
+    context: takenAt ? undefined : "undated",
     time: takenAt && formatMinute(takenAt),
     day: takenAt && formatDayOfYear(takenAt),
     date: takenAt && formatDateTime(takenAt),

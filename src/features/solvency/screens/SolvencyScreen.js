@@ -14,6 +14,7 @@ import {
   ValueRow,
 } from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
+import { EarlierFailures } from "../components/EarlierFailures";
 import { OwnAmounts } from "../components/OwnAmounts";
 import { Reserves } from "../components/Reserves";
 import { Verdict } from "../components/Verdict";
@@ -100,6 +101,7 @@ const SolvencyScreen = () => {
       gap={20}
       onRefresh={query.refetch}
     >
+      <EarlierFailures latest={query.data} />
       <QueryView query={query} skeleton={<SkeletonRows disc />}>
         {(check) => (
           <>
