@@ -30,12 +30,14 @@ beforeEach(() => {
   return openPositions(server);
 });
 
-test("a stop-loss and a take-profit show their expected PnL, and are saved together", async () => {
+test("a stop-loss and a take-profit show their PnL after the fees of both ways, and are saved together", async () => {
   await tap("Stops");
   await tap("−2%");
   await type("Take-profit", "105");
-  await screen.findByText("Est. PnL at 98.00: −2.00 USDT (−40.00%)");
-  await screen.findByText("Est. PnL at 105.00: +5.00 USDT (+100.00%)");
+  await screen.findByText("Est. PnL at 98.00: −2.10 USDT (−41.98%) after fees");
+  await screen.findByText(
+    "Est. PnL at 105.00: +4.90 USDT (+97.95%) after fees",
+  );
 
   expect((await submit(server, "Save", SAVE)).body).toEqual({
     stopLoss: "98",
@@ -85,12 +87,14 @@ test.each([
   },
 );
 
-test("a stop beyond the liquidation price is allowed with a warning, and loses no more than the margin", async () => {
+test("a stop beyond the liquidation price is allowed with a warning, and loses no more than the margin and the fee paid", async () => {
   await tap("Stops");
   await type("Stop-loss", "90");
 
   await screen.findByText(/^The position would be liquidated at 95.50/);
-  await screen.findByText("Est. PnL at 90.00: −5.00 USDT (−100.00%)");
+  await screen.findByText(
+    "Est. PnL at 90.00: −5.05 USDT (−101.00%) after fees",
+  );
   expect(button("Set stop-loss")).toBeEnabled();
 });
 

@@ -10,6 +10,7 @@ import {
   positionStopTerms,
   previewOrder,
   priceForResult,
+  resultAt,
   STOP_ROLES,
   stopRole,
 } from "@tare/rules";
@@ -46,20 +47,18 @@ export function stopAtDistance(field, percent, { position, market }) {
   );
 }
 
-/** Where closing gives back the fee for that, and the open part's share of all that the position has paid. */
-export function breakEvenPrice({ position, market, tier }) {
+/** The rules' stake: what is open, with its share of the fees, funding and interest that the position has paid. */
+function stakeOf(position) {
   const held = toRulesPosition(position);
   const costs = sumOf(chargesOf(position));
   const paid =
     (costs * held.size) / (held.size + parseUnits(position.closedSize));
 
-  return priceForResult(
-    { ...held, paid },
-    0n,
-    tier,
-    market.instrument.tickSize,
-  );
+  return { ...held, paid };
 }
+
+export const breakEvenPrice = ({ position, market, tier }) =>
+  priceForResult(stakeOf(position), 0n, tier, market.instrument.tickSize);
 
 function previewExit(terms, { position, market, tier, openOrders }) {
   const held = toRulesPosition(position);
@@ -93,24 +92,29 @@ export function previewClose(terms, context) {
   };
 }
 
-/** The rules' preview of a stop with this trail or trigger price. `existing` is the stop that it would change. */
+/**
+ * The rules' preview of a stop with this trail or trigger price, and its `result` after fees. `existing` is the stop
+ * that it would change.
+ */
 export function previewStop(field, units, existing, context) {
-  const { position, market } = context;
+  const { position, market, tier } = context;
   const terms = positionStopTerms(position, field, units);
   if (existing?.trailDelta) terms.peakPrice = parseUnits(existing.peakPrice);
 
   const preview = previewExit(terms, context);
   if (preview.refusal) return preview;
 
-  const held = toRulesPosition(position);
+  const stake = stakeOf(position);
   const isBeyondLiquidation = isLiquidatableAt(
-    held,
+    stake,
     preview.triggerPrice,
     market.instrument.tickSize,
   );
 
   return {
     ...preview,
-    realizedPnl: isBeyondLiquidation ? -held.margin : preview.realizedPnl,
+    result: isBeyondLiquidation
+      ? -stake.margin - stake.paid
+      : resultAt(stake, preview.triggerPrice, tier),
   };
 }

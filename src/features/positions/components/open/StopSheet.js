@@ -36,12 +36,12 @@ function useHint({ field, preview, note }, { position, instrument }) {
   const { triggerDirection } = positionStopTerms(position, field);
 
   if (preview) {
-    const { triggerPrice, realizedPnl } = preview;
+    const { triggerPrice, result } = preview;
     const outcome = t("stops.outcome", {
       price: formatPrice(triggerPrice, instrument),
-      pnl: mask(formatQuote(realizedPnl, instrument, { signed: true })),
+      pnl: mask(formatQuote(result, instrument, { signed: true })),
       percent: formatSignedPercent(
-        percentOfMargin(realizedPnl, parseUnits(position.margin)),
+        percentOfMargin(result, parseUnits(position.margin)),
       ),
     });
 
