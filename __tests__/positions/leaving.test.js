@@ -36,6 +36,31 @@ test("a reversal is sent with the size and the limit that it showed", async () =
   });
 });
 
+test("a reversal says that it would cancel the user's own order", async () => {
+  const { symbol, mode, subaccountId } = POSITION;
+  const order = {
+    ...TRADING_ANSWERS["POST /orders"],
+    symbol,
+    mode,
+    subaccountId,
+    type: "limit",
+    status: "new",
+    side: "buy",
+    price: "99.95",
+    quantity: "1",
+    filledQty: "0",
+  };
+  await tap("Close");
+  await choose("tab", "Reverse");
+  await findLine("Price limit (lowest): 98.91");
+  server.emit("orders", { orders: [order], fills: [] });
+
+  await screen.findByText(
+    /^This would cancel your own order to buy 1 SOL at 99.95,/,
+  );
+  expect(button("Reverse to short")).toBeEnabled();
+});
+
 test("Close all sends the positions and limits that it showed, whatever has changed since", async () => {
   await tap("Close all");
   await findLine("Price limit (lowest): 97.00");

@@ -62,16 +62,14 @@ export function previewOrder(request, market, account) {
     market,
     opposing,
   );
-  const selfTrades = opposing.filter(
-    (order) => !trigger && !isBeyond(order.price, reached, plan.side),
-  );
+  const own = effectOnOwn(opposing, plan, request, reached, outcome.position);
 
   return {
     refusal:
       refusalOverCap(plan, market, limits) ??
       shortfall(hold, available, holdAsset(plan, instrument), "quantity") ??
       refusalOfPart(plan, outcome) ??
-      refusalOfSelfTrade(request, outcome, selfTrades),
+      refusalOfSelfTrade(request, outcome, own.selfTrades),
     quantity: plan.remaining,
     price,
     limitPrice,
@@ -81,16 +79,29 @@ export function previewOrder(request, market, account) {
     ...outcome,
     stake,
     bracket: plan.bracket && bracketOutcome(plan, stake),
+    ...own,
+  };
+}
+
+function effectOnOwn(opposing, plan, { subaccountId }, reached, position) {
+  const selfTrades = opposing.filter(
+    (order) => !plan.trigger && !isBeyond(order.price, reached, plan.side),
+  );
+
+  return {
     selfTrades,
     madeReduceOnly: madeReduceOnly(
       opposing.slice(selfTrades.length),
-      request,
-      outcome.position,
+      { mode: plan.mode, subaccountId },
+      position,
     ),
   };
 }
 
-/** What reversing a position would do now. `terms` are `{ leverage?, worstPrice? }`. */
+/**
+ * What reversing a position would do now, with `selfTrades` and `madeReduceOnly` as for an order. `terms` are
+ * `{ subaccountId, leverage?, worstPrice? }`.
+ */
 export function previewReversal(position, terms, market, account) {
   const { result, refusal } = attempt(() =>
     planReversal(position, terms, market, account),
@@ -114,6 +125,7 @@ export function previewReversal(position, terms, market, account) {
       shortfall(plan.hold, available + returned, quote),
     limitPrice: plan.limitPrice,
     ...outcome,
+    ...effectOnOwn(opposing, plan, terms, reached, outcome.position),
   };
 }
 

@@ -7,6 +7,7 @@ import {
   maxQuantity,
   parseUnits,
   previewOrder,
+  previewReversal,
   tierFor,
 } from "@tare/rules";
 import fc from "fast-check";
@@ -64,7 +65,16 @@ const scenes = fc
   });
 
 /** Sets the scene up in an engine, and reads from that engine what the app would know. */
-function stage({ order, pricing, opening, funds, staked, bids, asks }) {
+function stage({
+  order,
+  pricing,
+  opening,
+  resting,
+  funds,
+  staked,
+  bids,
+  asks,
+}) {
   const { venue, dealer } = openVenue({
     lending: { USDT: "1000000", SOL: "10000" },
   });
@@ -88,12 +98,16 @@ function stage({ order, pricing, opening, funds, staked, bids, asks }) {
   }
 
   dealer.quote({ symbol, bids, asks });
+  const own =
+    resting &&
+    form(5)[opening.side](resting.quantity, { price: resting.price });
   const book = toUnits(venue.book(instrument));
   const request = { ...order, ...pricing };
 
   return {
     venue,
     ana,
+    own,
     request,
     market: {
       ...toUnits(venue.prices(instrument)),
@@ -204,6 +218,61 @@ test("the preview of a stop has the engine's trigger, or its refusal", () => {
   });
 
   fc.assert(property, { ...RUNS, numRuns: 100 });
+});
+
+test("the preview of a reversal equals what the engine then does, also to the user's own order", () => {
+  const outcomes = new Set();
+  const withPosition = scenes.filter(
+    ({ order, opening }) => opening && order.mode !== "spot",
+  );
+  const ticksAway = fc.bigInt(1n, 100n);
+
+  const property = fc.property(withPosition, ticksAway, (scene, ticks) => {
+    const sign = scene.opening.side === "buy" ? -1n : 1n;
+    const price = parseUnits("100") + sign * ticks * SPOT_SOL.tickSize;
+    // The form cannot see an order's place within its level, and warns as if it were first.
+    fc.pre([...scene.bids, ...scene.asks].every(([level]) => level !== price));
+
+    const { venue, ana, own, market, account } = stage({
+      ...scene,
+      resting: { price, quantity: "0.5" },
+    });
+    const { subaccountId } = ana;
+    const terms = { subaccountId, leverage: scene.order.leverage };
+    const preview = previewReversal(account.position, terms, market, {
+      ...account,
+      available: parseUnits(ana.available()),
+      openOrders: [toUnits(own)],
+    });
+
+    const { result: orders, refusal } = attempt(() =>
+      ana.send("reversePosition", { positionId: ana.position.id, ...terms }),
+    );
+    const { status, reasonCode, reduceOnly } = venue.latest(own);
+    const fate = reasonCode ?? (reduceOnly ? "reduceOnly" : status);
+    outcomes.add(refusal?.code ?? fate);
+    assert.equal(preview.refusal?.reason, refusal?.reason);
+    if (refusal) return;
+
+    const fills = toUnits(ana.rows("fills")).filter(({ orderId }) =>
+      orders.some(({ id }) => id === orderId),
+    );
+    assertHas(preview, {
+      filledQty: sum(toUnits(orders), "filledQty"),
+      realizedPnl: sum(fills, "realizedPnl"),
+      fee: sum(fills, "fee"),
+    });
+    assertHas(toUnits(ana.position), {
+      ...preview.position,
+      liquidationPrice: preview.liquidationPrice,
+    });
+    assert.equal(preview.selfTrades.length > 0, fate === "self_trade");
+    assert.equal(preview.madeReduceOnly.length > 0, fate === "reduceOnly");
+  });
+  fc.assert(property, RUNS);
+
+  for (const outcome of ["new", "no_liquidity", "reduceOnly", "self_trade"])
+    assert.ok(outcomes.has(outcome), outcome);
 });
 
 test("the engine accepts the maximum quantity, and not one lot more", () => {

@@ -162,7 +162,11 @@ export function useCloseForm(sheet) {
     price: way === "limit" ? positiveUnits(priceText) : undefined,
   };
 
-  const reversal = useReversal(context, { isChosen: way === "reverse", block });
+  const reversal = useReversal(context, {
+    isChosen: way === "reverse",
+    block,
+    instrument,
+  });
   const { request, ...outlook } =
     way === "reverse"
       ? reversal

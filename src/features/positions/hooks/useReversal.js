@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { availableIn } from "../../../helpers/amounts";
 import { useBalances, useMask } from "../../../hooks";
 import {
+  restingOrderWarnings,
   toRulesLimits,
   toRulesPosition,
   useLimits,
@@ -16,7 +17,7 @@ import {
  */
 export function useReversal(
   { position, market, ...account },
-  { isChosen, block },
+  { isChosen, block, instrument },
 ) {
   const { t } = useTranslation("positions");
   const mask = useMask();
@@ -38,7 +39,7 @@ export function useReversal(
   );
   const { refusal, ...preview } = previewReversal(
     toRulesPosition(position),
-    { leverage },
+    { subaccountId, leverage },
     market,
     {
       ...account,
@@ -49,7 +50,9 @@ export function useReversal(
 
   return {
     preview,
-    warning: wordRefusal(refusal, mask),
+    warning: refusal
+      ? wordRefusal(refusal, mask)
+      : restingOrderWarnings(preview, instrument).join("\n"),
     request: refusal
       ? null
       : {
