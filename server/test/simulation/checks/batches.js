@@ -40,8 +40,10 @@ export function checkBatch(tables, before, batch, { nowMs, steps }) {
   const singly = outcomeOf(tables, [...before, ...singles], nowMs, steps);
 
   // In a batch that outlasts its slice, later orders are accepted, and get their limits, by the market as it is then.
+  // And in a shortened slice the fund's sales take turns with the stops sooner than within a batch.
   const areAlike =
     whole.terms === singly.terms &&
+    !whole.trades.some(({ origin }) => origin === "liquidation") &&
     place.slice(1).every(({ type }) => type === "limit");
 
   if (areAlike || steps === STEPS_PER_SLICE)

@@ -6,10 +6,11 @@ import { bankruptcyPrice, signed } from "./arithmetic.js";
 /** The price at which the position that an order closes has nothing left. The fund takes one over at that price. */
 export function breakEvenOf({ positionId }, { earlier, records }) {
   const before = earlier.get(positionId);
+  const after = records.positions.find(({ id }) => id === positionId);
+  if (!before) return after.entryPrice;
 
-  return before
-    ? bankruptcyPrice(before)
-    : records.positions.find(({ id }) => id === positionId).entryPrice;
+  const funding = after.fundingPaid - before.fundingPaid;
+  return bankruptcyPrice({ ...before, margin: before.margin - funding });
 }
 
 /** The worst that the fund may accept: the bankruptcy price or half a percent beyond the mark, whichever is worse. */
