@@ -1,6 +1,7 @@
 import {
   DAY_MS,
   DEFAULT_SETTINGS,
+  max,
   MINUTE_MS,
   roundDownTo,
   SECOND_MS,
@@ -85,6 +86,10 @@ function closeEverything(run) {
   for (const asset of ASSETS) fund(run, subaccountId, asset, worth(1e9, asset));
   liftPositionCap(run, LAST_RESORT);
   fund(run, HOUSE_ACCOUNT_IDS.insurance, "USDT", worth(1e9, "USDT"));
+
+  // A scheme may have left a price so low that no tick is near enough to it for the fund.
+  for (const { base, tickSize } of INSTRUMENTS)
+    run.outsidePrices[base] = max(run.outsidePrices[base], 200n * tickSize);
   publishEverywhere(run);
 
   for (const { symbol, base, tickSize } of INSTRUMENTS) {
