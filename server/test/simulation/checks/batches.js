@@ -10,6 +10,8 @@ const termsOf = ({ order, error }) =>
 function outcomeOf(tables, commands, nowMs, steps) {
   const engine = new Engine(tables.snapshot());
   const placed = [];
+  const fills = [];
+  let isInterrupted = false;
 
   for (const command of commands) {
     const { result, refusal } = attempt(() =>
@@ -19,14 +21,20 @@ function outcomeOf(tables, commands, nowMs, steps) {
 
     if (command.place) placed.push(...result.place);
     if (command.order) placed.push({ order: result, error: refusal });
+
+    // Where a slice ends, the fund's sales take their turn, and a stop in a reopening market looks for depth again.
+    const { records } = engine.takeChanges();
+    fills.push(...records.fills);
+    isInterrupted ||= records.orders.some(
+      ({ origin, stage }) => origin === "liquidation" || stage === "trading",
+    );
   }
 
-  const trades = engine
-    .takeChanges()
-    .records.fills.map(({ id, orderId, ...trade }) => trade)
+  const trades = fills
+    .map(({ id, orderId, ...trade }) => trade)
     .sort((a, b) => a.symbol.localeCompare(b.symbol));
 
-  return { trades, terms: placed.map(termsOf).join(";") };
+  return { trades, isInterrupted, terms: placed.map(termsOf).join(";") };
 }
 
 /** `before` gives both engines what is never stored: an index, and perhaps quotes. */
@@ -40,10 +48,10 @@ export function checkBatch(tables, before, batch, { nowMs, steps }) {
   const singly = outcomeOf(tables, [...before, ...singles], nowMs, steps);
 
   // In a batch that outlasts its slice, later orders are accepted, and get their limits, by the market as it is then.
-  // And in a shortened slice the fund's sales take turns with the stops sooner than within a batch.
   const areAlike =
     whole.terms === singly.terms &&
-    !whole.trades.some(({ origin }) => origin === "liquidation") &&
+    !whole.isInterrupted &&
+    !singly.isInterrupted &&
     place.slice(1).every(({ type }) => type === "limit");
 
   if (areAlike || steps === STEPS_PER_SLICE)

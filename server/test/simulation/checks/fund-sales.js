@@ -9,6 +9,19 @@ const isFundsSale = ({ fill }) =>
 const isPassed = (position, mark) =>
   signed(position, mark - bankruptcyPrice(position)) < 0n;
 
+/** What the budget does not pay of a sale stays in the position, which may leave its loan uncovered for the next. */
+function wasLeftUncovered({ fill, order }, mark, { records, trades }) {
+  const left = records.positions.find(({ id }) => id === order.positionId);
+
+  return (
+    left.margin < 0n &&
+    isPassed(left, mark) &&
+    trades.some(
+      (sale) => sale.order.positionId === left.id && sale.fill.id < fill.id,
+    )
+  );
+}
+
 /** A gap is a mark beyond the bankruptcy price of a position that the fund has yet to be rid of. */
 export function salesCheck(exchange, counts) {
   const gapped = new Set();
@@ -48,7 +61,11 @@ export function salesCheck(exchange, counts) {
       ensure(mark, "the fund sells only near the mark", fill);
 
       const breakEven = breakEvenOf(order, commit);
-      if (signed(fill, mark - breakEven) > 0n) gapped.add(market);
+      if (
+        signed(fill, mark - breakEven) > 0n ||
+        wasLeftUncovered(sale, mark, commit)
+      )
+        gapped.add(market);
 
       const worseThan = (price) =>
         signed(fill, fill.price - price) > market.instrument.tickSize;

@@ -99,7 +99,7 @@ export function protectionCheck(exchange, counts) {
     }
   }
 
-  function checkGaveUpRightly(stop, { records }) {
+  function checkGaveUpRightly(stop, { records, levels }) {
     if (!FOR_WANT_OF_A_PRICE.includes(stop.reasonCode)) return;
 
     const wasMeantToTryOnce = stop.price !== null && stop.timeInForce === "ioc";
@@ -109,10 +109,16 @@ export function protectionCheck(exchange, counts) {
       stop,
     );
 
-    // Depth may have come and gone within the command.
-    const metAnOrder = records.orders.some(
-      ({ symbol, side }) => symbol === stop.symbol && side !== stop.side,
-    );
+    // Depth may have come and gone within the command. Its owner's own quotes show only in the levels.
+    const metAnOrder =
+      records.orders.some(
+        ({ symbol, side }) => symbol === stop.symbol && side !== stop.side,
+      ) ||
+      levels.some(
+        ({ symbol, bids, asks }) =>
+          symbol === stop.symbol &&
+          (stop.side === "buy" ? asks : bids).length > 0,
+      );
     ensure(
       stop.filledQty > 0n ||
         metAnOrder ||
