@@ -96,6 +96,16 @@ test("a silent cut stops trading, and the next order is priced from the book as 
   );
 });
 
+async function closeSheet(page) {
+  const sheet = page.getByRole("dialog");
+
+  await sheet
+    .getByRole("button", { name: "Close", exact: true })
+    .first()
+    .click();
+  await sheet.waitFor({ state: "detached" });
+}
+
 test("sheets come back open and whole after the session ends, and empty once they were closed", async (t) => {
   const user = await sandbox.createUser({
     balances: { USDT: "500", TARE: "2000" },
@@ -118,11 +128,10 @@ test("sheets come back open and whole after the session ends, and empty once the
   await endSessionAndReturn(page, user);
   assert.equal(await field(page, "Quantity to close").inputValue(), "0.4");
 
-  await page.keyboard.press("Escape");
-  await page.getByRole("dialog").waitFor({ state: "detached" });
+  await closeSheet(page);
   await tap(page, "Close");
   assert.equal(await field(page, "Quantity to close").inputValue(), "1");
-  await page.keyboard.press("Escape");
+  await closeSheet(page);
 
   await openWallet(page, "Staking");
   await tap(page, "Stake");

@@ -79,7 +79,7 @@ test("the trader has open and closed positions and open orders", async () => {
   assert.equal(await count("/orders", "open"), 3);
 });
 
-test("a 10% drop liquidates a 20x long at the new price, takes only its margin, and leaves the audit clean", async () => {
+test("a 10% drop liquidates a 20x long at its bankruptcy price, takes only its margin, and leaves the audit clean", async () => {
   const user = await sandbox.createUser({ balances: { USDT: "100" } });
   await user.order({
     symbol: "PERP_SOL_USDT",
@@ -98,7 +98,7 @@ test("a 10% drop liquidates a 20x long at the new price, takes only its margin, 
   const { asks } = await api.get("/book/PERP_SOL_USDT");
   assert.equal(position.status, "liquidated");
   assert.ok(
-    gap(position.exitPrice, 90) < 0.01,
+    gap(position.exitPrice, position.entryPrice * 0.95) < 0.001,
     `closed at ${position.exitPrice}`,
   );
   assert.ok(gap(asks[0][0], 90) < 0.01, `offered at ${asks[0][0]}`);

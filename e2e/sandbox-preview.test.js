@@ -64,7 +64,7 @@ test("markup in a mail is shown as text", async () => {
   });
 
   await page.getByText("A new API key was created").first().click();
-  await page.getByText('"<b>Bot</b>"').waitFor();
+  await page.getByText("<b>Bot</b>").waitFor();
   assert.equal(await page.locator("#mail b").count(), 0);
 });
 

@@ -65,7 +65,7 @@ test("a deleted subaccount keeps its name", async () => {
 test("an export counts what has come", async () => {
   await signIn();
   const { result } = renderHookWithServices(() =>
-    useExport({ file: "statement", period: "all" }),
+    useExport({ file: "statement", period: "all" }, () => {}),
   );
 
   await act(() => result.current.sharing.mutateAsync());

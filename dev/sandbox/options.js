@@ -25,17 +25,15 @@ Runs the exchange on this computer, with simulated custody, mail and markets.
 export const timeMs = z.iso
   .datetime({
     offset: true,
-    error: "must be a time such as 2027-01-06T12:00:00Z",
+    error: "time",
   })
   .transform(Date.parse);
 
 const port = z
   .string()
-  .refine(
-    (text) => /^\d+$/.test(text) && Number(text) <= 65_535,
-    "must be a number from 0 to 65535",
-  )
-  .transform(Number);
+  .regex(/^\d+$/, "number")
+  .transform(Number)
+  .pipe(z.number().max(65_535));
 
 function portsBeside(api) {
   if (api === USUAL_PORTS.api) return USUAL_PORTS;

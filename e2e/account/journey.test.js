@@ -8,7 +8,7 @@ import {
   sendPassport,
   setUpTwoFactor,
 } from "../support/steps/account.js";
-import { fill, shown, tap } from "../support/steps/controls.js";
+import { control, fill, shown, tap } from "../support/steps/controls.js";
 import {
   fillWithdrawal,
   openWallet,
@@ -52,7 +52,7 @@ test("a new user verifies, sets up 2FA, transfers and withdraws, and a failed wi
   await openWallet(page, "Transfer");
   await fill(page, "Amount", "100");
   await tap(page, "Confirm transfer");
-  await shown(page, /Main → Savings/).waitFor();
+  await control(page, "button", /^USDT to Savings.* 100 From Main/).waitFor();
   await tap(page, "Back");
 
   await openWallet(page, "Withdraw");

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { formatMonth, formatYear } from "../../../../helpers/formatTime";
+import { formatMonth } from "../../../../helpers/formatTime";
 import { marketName } from "../../../../helpers/marketName";
 import { useInstruments, useSubaccounts } from "../../../../hooks";
 import { serverNow } from "../../../../services";
@@ -66,10 +66,7 @@ export const HistoryFilters = ({ sides, filters, onChange }) => {
     })),
     ...monthsSince(joinedAt, nowMs).map((value) => ({
       value,
-      label: t("filters.month", {
-        month: formatMonth(value),
-        year: formatYear(value),
-      }),
+      label: formatMonth(value),
     })),
   ];
 
