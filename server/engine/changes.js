@@ -16,6 +16,7 @@ const noRecords = () => ({
   dayPrices: [],
   positionCharges: [],
   orders: [],
+  cancelTimers: [],
   trailingPeaks: [],
   pendingPrices: [],
   fills: [],

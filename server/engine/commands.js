@@ -18,6 +18,7 @@ import { publishIndex, tick } from "./markets/price-updates.js";
 import { reopenMarkets } from "./markets/reopening.js";
 import { amendOrder } from "./orders/amending.js";
 import { batchOrders, closePositions } from "./orders/batches.js";
+import { cancelAfter } from "./orders/cancel-timers.js";
 import {
   cancelAllOrders,
   cancelOrder,
@@ -63,6 +64,7 @@ export const HANDLERS = {
   placeOrder,
   cancelOrder,
   cancelAllOrders,
+  cancelAfter,
   batchOrders,
   amendOrder,
 

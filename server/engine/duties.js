@@ -5,6 +5,7 @@ import { announceNext } from "./markets/holders.js";
 import { refitNext } from "./markets/refitting.js";
 import { reviewReopening } from "./markets/reopening.js";
 import { windUpNext } from "./markets/winding-up.js";
+import { fireNextTimer } from "./orders/cancel-timers.js";
 import { refitNextHold } from "./orders/refitting.js";
 import { continueTrading } from "./orders/turns.js";
 import { chargeNext } from "./risk/charging.js";
@@ -30,4 +31,8 @@ export const MARKET_DUTIES = [
   reportLosses,
 ];
 
-export const HOUSEKEEPING_DUTIES = [releaseNextUnstake, reviewNextDue];
+export const HOUSEKEEPING_DUTIES = [
+  fireNextTimer,
+  releaseNextUnstake,
+  reviewNextDue,
+];

@@ -5,6 +5,7 @@ import { Trader } from "./accounts/trader.js";
 import { restoreLimits } from "./limits/limits.js";
 import { addMarket } from "./markets/listing.js";
 import { startNewBook } from "./markets/refitting.js";
+import { restoreCancelTimers } from "./orders/cancel-timers.js";
 import {
   restoreBooks,
   restoreOrder,
@@ -60,6 +61,7 @@ function stateWithoutOrders(snapshot) {
   restoreAccounts(state, snapshot);
   restoreLimits(state, snapshot);
   restoreStopWatches(state, snapshot);
+  restoreCancelTimers(state, snapshot);
 
   return state;
 }

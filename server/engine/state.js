@@ -5,6 +5,7 @@ import { Changes } from "./changes.js";
 import { HOUSEKEEPING } from "./lanes.js";
 import { PagedSet } from "./paged-set.js";
 import { LimitReviews } from "./limits/limits.js";
+import { CancelTimers } from "./orders/cancel-timers.js";
 
 /** Everything that is live in the exchange. History is only in the database. */
 export class State {
@@ -27,6 +28,7 @@ export class State {
   limitReviews = new LimitReviews();
 
   orders = new IdTable();
+  cancelTimers = new CancelTimers();
   ladders = new Set();
   nextQuoteExpiryAt = Infinity;
 

@@ -1,6 +1,7 @@
 import { HOUR_MS, periodStart } from "@tare/rules";
-import { inEachLane } from "./lanes.js";
+import { HOUSEKEEPING, inEachLane } from "./lanes.js";
 import { endIfDue } from "./markets/ending.js";
+import { hasDueTimer } from "./orders/cancel-timers.js";
 import { endLaddersWhere } from "./orders/quotes.js";
 import { firstUnchargedHour, fixCharges } from "./risk/charging.js";
 import { closeDays } from "./valuation.js";
@@ -12,6 +13,7 @@ export function noteWhatIsDue(state) {
 
   if (now >= state.nextQuoteExpiryAt)
     endLaddersWhere(state, (ladder) => ladder.expiresAt <= now);
+  if (hasDueTimer(state)) state.awake.add(HOUSEKEEPING);
   if (periodStart(now, HOUR_MS) > notedTo) {
     closeDays(state, firstUnchargedHour(state) - HOUR_MS);
     fixCharges(state);

@@ -5,6 +5,7 @@ export { ifNotLive, submitAsCaller, submitTrade } from "./commands.js";
 export { historyQuery, matching, pageOfHistory } from "./histories.js";
 export { loadOwn, requireOwnSubaccount } from "./ownership.js";
 export {
+  ClientOrderId,
   Fill,
   Order,
   Outcome,

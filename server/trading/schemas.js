@@ -18,10 +18,12 @@ export const stateQuery = (table) =>
     subaccountId: input.id,
     state: z
       .enum(["open", "closed"])
-      .default("open")
-      .describe("The open ones come in one page"),
+      .optional()
+      .describe("Open, if left out. The open ones come in one page"),
     ...historyQuery(table),
   });
+
+export const ClientOrderId = input.text(64).min(1);
 
 export const rootedFields = { twoFactorCode: input.optionalCode };
 

@@ -91,6 +91,9 @@ export class Subaccount extends Account {
   /** Null unless its owner has set any. */
   limits = null;
 
+  /** Null unless its dead man's switch is armed. */
+  cancelTimer = null;
+
   /** The `{ day, result }` of the last day on which one of its positions ended. */
   closedResult = null;
 

@@ -5,6 +5,9 @@ export class OrderList {
   #oldest = null;
   #newest = null;
 
+  /** How many of them have each `clientOrderId`. It is made at the first question, which most owners never ask. */
+  #clientIdCounts = null;
+
   add(order) {
     order.older = this.#newest;
     if (this.#newest === null) this.#oldest = order;
@@ -12,6 +15,7 @@ export class OrderList {
 
     this.#newest = order;
     this.size += 1;
+    this.#countClientId(order, 1);
   }
 
   delete(order) {
@@ -25,6 +29,25 @@ export class OrderList {
     order.older = null;
     order.newer = null;
     this.size -= 1;
+    this.#countClientId(order, -1);
+  }
+
+  hasClientId(clientOrderId) {
+    if (this.#clientIdCounts === null) {
+      this.#clientIdCounts = new Map();
+      for (const order of this) this.#countClientId(order, 1);
+    }
+
+    return this.#clientIdCounts.has(clientOrderId);
+  }
+
+  #countClientId(order, change) {
+    const counts = this.#clientIdCounts;
+    if (counts === null) return;
+
+    const count = (counts.get(order.clientOrderId) ?? 0) + change;
+    if (count === 0) counts.delete(order.clientOrderId);
+    else counts.set(order.clientOrderId, count);
   }
 
   /** Goes over a copy, so the caller may end orders on the way. */

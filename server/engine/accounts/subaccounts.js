@@ -1,6 +1,7 @@
 import { MAX_SUBACCOUNTS, Refusal } from "@tare/rules";
 import { dropLimits } from "../limits/limits.js";
 import { findSubaccount, findTrader } from "../lookup.js";
+import { dropCancelTimer } from "../orders/cancel-timers.js";
 import { Subaccount } from "./account.js";
 
 export function addSubaccount(state, trader, record) {
@@ -63,6 +64,7 @@ export function removeSubaccount(state, subaccount) {
   );
   state.subaccounts.delete(subaccount.id);
   dropLimits(state, subaccount);
+  dropCancelTimer(state, subaccount);
   subaccount.deletedAt = state.now;
   state.changes.touch(subaccount);
 }

@@ -17,6 +17,7 @@ import { limitsOn, refusalAtLimit } from "../limits/limits.js";
 import { breachOf } from "../risk/breaches.js";
 import { owesCharges } from "../risk/carry.js";
 import { refusalOfOpening } from "../risk/guards.js";
+import { hasTimedOut } from "./cancel-timers.js";
 import { restingHolds } from "./lifecycle.js";
 
 /** It cannot be sliced, so this bounds its work. */
@@ -105,6 +106,7 @@ class MakerOnPaper {
         1n;
 
     this.#isInDoubt =
+      hasTimedOut(state, maker) ||
       !isUpToDate(maker.position) ||
       (market.misfits.length > 0 && restingHolds(maker).hold > maker.hold) ||
       refusalOfFill(order, fill, market) !== null ||

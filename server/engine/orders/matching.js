@@ -10,6 +10,7 @@ import { refusalAtLimit } from "../limits/limits.js";
 import { fitExits } from "../positions/exits.js";
 import { catchUp, refusalOfOpening } from "../risk/guards.js";
 import { fireNextStop } from "../stops/firing.js";
+import { TIMED_OUT, hasTimedOut } from "./cancel-timers.js";
 import {
   cancelBecause,
   endOrder,
@@ -96,6 +97,7 @@ export function meet(state, maker, taker, takerLiquidity = "taker") {
     return null;
   }
 
+  if (hasTimedOut(state, maker)) return dismiss(state, maker, TIMED_OUT);
   if (market.misfits.length > 0) refitHold(state, maker);
   if (!maker.isOpen) return null;
 

@@ -1,4 +1,4 @@
-import { holdsBaseAsset, isProtectiveStop } from "@tare/rules";
+import { Refusal, holdsBaseAsset, isProtectiveStop } from "@tare/rules";
 import {
   findMarket,
   findOpenOrder,
@@ -18,10 +18,17 @@ import {
 } from "./planning.js";
 import { sendOrder } from "./turns.js";
 
+/** An id that only repeats the idempotency key is never refused: a batch's orders share theirs, and a key may be reused. */
+function requireFreeClientId({ orders }, { clientOrderId, hasOwnId }) {
+  if (hasOwnId && orders.hasClientId(clientOrderId))
+    throw new Refusal("duplicate_client_order_id", {}, "clientOrderId");
+}
+
 export function placeOrder(state, command, request = command.order) {
   const subaccount = findSubaccount(state, command, request.subaccountId);
   const market = findMarket(state, request.symbol);
   requireNotFrozen(subaccount.trader);
+  requireFreeClientId(subaccount, request);
 
   const plan = planFundedOrder(state, subaccount, market, request);
   requireRoomForOrder(subaccount, market, plan);
@@ -63,6 +70,10 @@ export function cancelAllOrders(state, command) {
 
   return [...orders]
     .filter(({ market }) => onlyMarket === null || market === onlyMarket)
+    .filter(
+      ({ clientOrderId }) =>
+        clientOrderId === (command.clientOrderId ?? clientOrderId),
+    )
     .filter(
       (order) =>
         !(command.keepStops && isProtectiveStop(order, order.position)),

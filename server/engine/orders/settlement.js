@@ -59,6 +59,7 @@ export function bookFill(state, order, fill, liquidity) {
   state.changes.records.fills.push({
     id: state.newId(),
     orderId: stored.id,
+    clientOrderId: stored.clientOrderId,
     subaccountId: order.subaccount.id,
     userId: order.subaccount.customerId,
     symbol: order.market.symbol,

@@ -48,9 +48,9 @@ export const readRoutes = (context) => [
     async handler({ caller, query }) {
       await requireOwnSubaccount(context, caller, query.subaccountId);
 
-      return query.state === "open"
-        ? listOpen(context.db, query)
-        : pageOfHistory(context.db, "positions", query);
+      return query.state === "closed"
+        ? pageOfHistory(context.db, "positions", query)
+        : listOpen(context.db, query);
     },
   },
   {

@@ -1,8 +1,9 @@
 import { Refusal } from "@tare/rules";
 import { z } from "zod";
-import { idParams, input, output, toList } from "../../http/index.js";
+import { idParams, input, output, toList, toPage } from "../../http/index.js";
 import { selectRecords } from "../../records/index.js";
 import {
+  ClientOrderId,
   Fill,
   Order,
   historyQuery,
@@ -25,6 +26,50 @@ async function listOpenOrders(db, query) {
   return toList(await withLatestPeaks(db, orders.filter(matching(query))));
 }
 
+/** An id may have been used very often. The other filters thin a page out, so that none reads more than a page. */
+async function listByClientId(db, query) {
+  const { subaccountId, clientOrderId, state, limit, cursor } = query;
+  const named = "subaccount_id = $1 AND client_order_id = $2 AND id < $3";
+
+  const orders = await selectRecords(
+    db,
+    "orders",
+    `WHERE id = ANY(ARRAY(
+       SELECT id FROM orders WHERE $5 AND is_open AND ${named}
+       UNION ALL
+       (SELECT id FROM orders WHERE $6 AND NOT is_open AND ${named} ORDER BY id DESC LIMIT $4)
+     ))
+     ORDER BY id DESC LIMIT $4`,
+    [
+      subaccountId,
+      clientOrderId,
+      cursor[1],
+      limit + 1,
+      state !== "closed",
+      state !== "open",
+    ],
+  );
+  const { items, next } = toPage(orders, limit, ({ id }) => [0, id]);
+
+  return {
+    items: await withLatestPeaks(db, items.filter(matching(query))),
+    next,
+  };
+}
+
+async function withClientOrderIds(db, fills) {
+  const orders = await db.rows(
+    "SELECT id, client_order_id FROM orders WHERE id = ANY($1)",
+    [fills.map(({ orderId }) => orderId)],
+  );
+  const byId = new Map(orders.map((order) => [order.id, order.clientOrderId]));
+
+  return fills.map((fill) => ({
+    ...fill,
+    clientOrderId: byId.get(fill.orderId),
+  }));
+}
+
 async function listFills(context, { caller, query }) {
   const { subaccountId, orderId } = query;
 
@@ -37,7 +82,9 @@ async function listFills(context, { caller, query }) {
   if (subaccountId) await requireOwnSubaccount(context, caller, subaccountId);
   if (orderId) await loadOwn(context, caller, "order", orderId);
 
-  return pageOfHistory(context.db, "fills", query);
+  const { items, next } = await pageOfHistory(context.db, "fills", query);
+
+  return { items: await withClientOrderIds(context.db, items), next };
 }
 
 export const historyRoutes = (context) => [
@@ -47,14 +94,19 @@ export const historyRoutes = (context) => [
     summary:
       "List a subaccount's open orders, newest first, or its closed ones, the last to end first",
     access: "read",
-    query: stateQuery("orders"),
+    query: stateQuery("orders").extend({
+      clientOrderId: ClientOrderId.optional().describe(
+        "Without a state, finds open and closed orders alike, newest first",
+      ),
+    }),
     response: output.list(Order),
     async handler({ caller, query }) {
       await requireOwnSubaccount(context, caller, query.subaccountId);
+      if (query.clientOrderId) return listByClientId(context.db, query);
 
-      return query.state === "open"
-        ? listOpenOrders(context.db, query)
-        : pageOfHistory(context.db, "orders", query);
+      return query.state === "closed"
+        ? pageOfHistory(context.db, "orders", query)
+        : listOpenOrders(context.db, query);
     },
   },
   {

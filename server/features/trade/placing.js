@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { idParams, input } from "../../http/index.js";
 import {
+  ClientOrderId,
   Order,
   confirmedFields,
   ifNotLive,
@@ -28,12 +29,16 @@ export const NewOrder = z.strictObject({
   leverage: z.int().min(1).optional(),
   reduceOnly: z.boolean().optional(),
   timeInForce: Order.shape.timeInForce.optional(),
+  clientOrderId: ClientOrderId.optional().describe(
+    "Unique among the subaccount's open orders. If left out, the Idempotency-Key",
+  ),
 });
 
 // A literal that starts with a spread and then adds a field is ten times slower to make.
 export const orderRequest = (order, { idempotencyKey }) => ({
   clientOrderId: idempotencyKey,
   ...order,
+  hasOwnId: order.clientOrderId && true,
   twoFactorCode: undefined,
 });
 

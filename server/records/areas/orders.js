@@ -41,7 +41,9 @@ export const orders = describeTable("orders", {
   key: ["id"],
   shown: {
     id,
-    clientOrderId: text.nullable().describe("Its Idempotency-Key"),
+    clientOrderId: text
+      .nullable()
+      .describe("As it was placed with, or else its Idempotency-Key"),
     subaccountId: id,
     positionId: id
       .nullable()
@@ -98,6 +100,16 @@ export const orders = describeTable("orders", {
   },
 });
 
+export const cancelTimers = describeTable("cancelTimers", {
+  title: "CancelTimer",
+  key: ["subaccountId"],
+  live: "cancel_at IS NOT NULL",
+  shown: {
+    subaccountId: id,
+    cancelAt: time.nullable().describe("Null if it is disarmed"),
+  },
+});
+
 export const trailingPeaks = describeTable("trailingPeaks", {
   key: ["symbol", "watch", "side", "depth"],
   live: "true",
@@ -147,5 +159,12 @@ export const fills = describeTable("fills", {
     rebate: amount.describe("Its value in USDT"),
     realizedPnl: amount,
     ts: time,
+  },
+  // Stored only with the order, from which the engine and readers add it.
+  derived: {
+    clientOrderId: derive(
+      text.nullable(),
+      (fill) => fill.clientOrderId ?? null,
+    ),
   },
 });

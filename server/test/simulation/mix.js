@@ -18,6 +18,7 @@ const USUAL_WEIGHTS = [
   [trading.placeOddOrder, 15],
   [trading.cancelOrder, 50],
   [trading.cancelAllOrders, 10],
+  [trading.cancelAfter, 6],
   [trading.batchOrders, 15],
   [trading.editStop, 10],
   [trading.closePosition, 25],

@@ -35,6 +35,7 @@ const BY_FIELD = {
   enabled: true,
   secret: "unknown",
   key: "never-sent",
+  timeoutMs: 600_000,
   tickSize: "0.01",
   lotSize: "0.001",
   minNotional: "10",

@@ -144,6 +144,17 @@ export function cancelAllOrders(run) {
   });
 }
 
+export function cancelAfter(run) {
+  const { id, userId } = run.anyRow("subaccounts");
+
+  run.send({
+    type: "cancelAfter",
+    userId,
+    subaccountId: id,
+    timeoutMs: run.random.pick([0, 1000, 30_000, 600_000]),
+  });
+}
+
 export function batchOrders(run) {
   const order = run.anyRow("orders");
   if (!order) return;

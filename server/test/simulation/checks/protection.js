@@ -20,6 +20,7 @@ const FOR_WANT_OF_A_PRICE = [
 const NOTICES_OF_MANY = {
   liquidation: "liquidation",
   account_frozen: "orders_frozen",
+  cancel_after: "orders_timed_out",
   loss_limit_reached: "loss_limit_reached",
   leverage_too_high: "orders_over_ceiling",
 };

@@ -1,0 +1,12 @@
+-- Up Migration
+
+-- An order enters the index once, when it ends: a subaccount's open ones are few enough to be read whole.
+ALTER TABLE orders ALTER COLUMN client_order_id TYPE text COLLATE "C";
+CREATE INDEX closed_orders_by_client_id ON orders (subaccount_id, client_order_id, id)
+  WHERE NOT is_open AND client_order_id IS NOT NULL;
+
+-- Dead man's switches. `cancel_at` is null once one has fired or is disarmed.
+CREATE TABLE cancel_timers (
+  subaccount_id bigint PRIMARY KEY,
+  cancel_at timestamptz
+) WITH (fillfactor = 50);

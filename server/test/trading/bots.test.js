@@ -1,0 +1,128 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import {
+  assertHas,
+  fund,
+  orderOf,
+  place,
+  startTrading,
+} from "../support/trading.js";
+
+const { exchange, ben } = await startTrading({ after });
+
+/** A funded user's key. It never names its subaccount. */
+async function createBot(options) {
+  const user = await exchange.createUser({ twoFactor: true });
+  await fund(exchange, user, { USDT: "10000" });
+
+  return { ...(await exchange.createApiKey(user, options)), user };
+}
+
+const bid = (bot, clientOrderId) =>
+  orderOf(bot, "buy", "1", "96", { clientOrderId });
+const idsAt = async (client, path) =>
+  (await client.get(path)).items.map(({ id }) => id);
+
+test("a client id is unique among a subaccount's open orders, also after a restart", async () => {
+  const bot = await createBot();
+  const first = await bot.post("/orders", bid(bot, "bid-1"));
+  await ben.delete(
+    `/orders/${(await ben.post("/orders", bid(ben, "bid-1"))).id}`,
+  );
+  await exchange.restart();
+
+  assertHas(await bot.refused.post("/orders", bid(bot, "bid-1")), {
+    status: 422,
+    code: "duplicate_client_order_id",
+    field: "clientOrderId",
+  });
+
+  const path = `/orders?subaccountId=${bot.subaccountId}&clientOrderId=bid-1`;
+  await bot.post("/orders", bid(bot, "bid-2"));
+  assert.deepEqual(
+    (await bot.delete(path)).items.map(({ id }) => id),
+    [first.id],
+  );
+  const second = await bot.post("/orders", bid(bot, "bid-1"));
+
+  assert.deepEqual(await idsAt(bot, path), [second.id, first.id]);
+  assert.deepEqual(await idsAt(bot, `${path}&state=open`), [second.id]);
+  assert.deepEqual(await idsAt(bot, `${path}&state=closed`), [first.id]);
+  assert.deepEqual(await idsAt(bot, `${path}&side=sell`), []);
+
+  const { next } = await bot.get(`${path}&limit=1`);
+  assert.deepEqual(await idsAt(bot, `${path}&cursor=${next}`), [first.id]);
+});
+
+test("a client id has 1 to 64 characters", async () => {
+  const bot = await createBot();
+  const longest = `"{é,NULL}\\`.padEnd(64, "x");
+
+  for (const wrong of ["", `${longest}x`, "a\0", 7])
+    assertHas(await bot.refused.post("/orders", bid(bot, wrong)), {
+      status: 400,
+      field: "clientOrderId",
+    });
+
+  const { id } = await bot.post("/orders", bid(bot, longest));
+  assert.equal((await bot.get(`/orders/${id}`)).clientOrderId, longest);
+});
+
+test("a batch's orders have their own ids, or else share its key, however long", async () => {
+  const bot = await createBot();
+  const idempotencyKey = "k".repeat(128);
+  const orders = ["a", "a", undefined, undefined].map((id) => bid(bot, id));
+
+  const send = () =>
+    bot.post("/orders/batch", { place: orders }, { idempotencyKey });
+  const answer = await send();
+
+  assert.deepEqual(
+    answer.place.map(({ order, error }) => order?.clientOrderId ?? error.code),
+    ["a", "duplicate_client_order_id", idempotencyKey, idempotencyKey],
+  );
+  assert.deepEqual(await send(), answer);
+});
+
+test("a fill shows its order's client id", async () => {
+  const bot = await createBot();
+  const { id } = await place(bot, "buy", "1", "99", { clientOrderId: "mine" });
+  await place(ben, "sell", "1", "99");
+
+  assertHas((await bot.get(`/fills?orderId=${id}`)).items[0], {
+    clientOrderId: "mine",
+  });
+});
+
+test("a dead man's switch takes 1 s to 10 minutes, and survives a restart", async () => {
+  const bot = await createBot();
+  const { subaccountId } = bot;
+  const { id } = await bot.post("/orders", bid(bot));
+
+  for (const timeoutMs of [-1, 999, 600_001, "1000"])
+    assertHas(
+      await bot.refused.post("/orders/cancel-after", {
+        subaccountId,
+        timeoutMs,
+      }),
+      { status: 400, field: "timeoutMs" },
+    );
+  assert.deepEqual(
+    await bot.post("/orders/cancel-after", { subaccountId, timeoutMs: 1000 }),
+    {
+      subaccountId: bot.user.subaccountId,
+      cancelAt: new Date(exchange.clock.now() + 1000).toISOString(),
+    },
+  );
+
+  await exchange.restart();
+  exchange.clock.advance(1000);
+  await exchange.runDueWork();
+
+  assertHas(await bot.get(`/orders/${id}`), {
+    status: "cancelled",
+    reason: "The dead man’s switch was not renewed in time.",
+  });
+  const { items } = await bot.user.get("/notices?kind=orders_timed_out");
+  assert.equal(items.length, 1);
+});
