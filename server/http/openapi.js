@@ -1,6 +1,6 @@
 import { OpenApiGeneratorV31 } from "@asteasolutions/zod-to-openapi";
 import { z } from "zod";
-import { idempotencyKeySchema } from "./route.js";
+import { idempotencyKeySchema } from "./calls.js";
 import { output } from "./schemas.js";
 
 const ACCESS = {

@@ -1,3 +1,4 @@
+import { SECOND_MS } from "@tare/rules";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import { ownerOf } from "./address.js";
 import { TimedRefusal } from "./errors.js";
@@ -47,20 +48,50 @@ export function createRateLimits({ config, clock, role, bus }) {
     ]),
   );
 
-  function refuse({ msBeforeNext }) {
-    throw new TimedRefusal("rate_limited", {}, clock.now() + msBeforeNext);
+  function refuse(standing) {
+    const retryAtMs = clock.now() + standing.msBeforeNext;
+
+    throw Object.assign(new TimedRefusal("rate_limited", {}, retryAtMs), {
+      standing,
+    });
   }
 
   const share = role === "gateway" && shareCounts(bus, limiters);
 
   return {
+    /** Resolves with the `standing` that a refusal also has: `{ remainingPoints, msBeforeNext }`. */
     spend(name, key) {
       const owner = ownerOf(key);
 
       return limiters
         .get(name)
         .consume(owner)
-        .then(() => share && share(name, owner), refuse);
+        .then((standing) => {
+          if (share) share(name, owner);
+          return standing;
+        }, refuse);
     },
   };
+}
+
+export const RATE_LIMIT_HEADERS = [
+  "RateLimit-Limit",
+  "RateLimit-Remaining",
+  "RateLimit-Reset",
+];
+
+/** Spends one HTTP request, and says in its answer's headers how many are left. */
+export function spendRequest(rateLimits, response, name, key) {
+  function show({ remainingPoints, msBeforeNext }) {
+    const [limit, remaining, reset] = RATE_LIMIT_HEADERS;
+
+    response.setHeader(limit, REQUEST_LIMITS[name].points);
+    response.setHeader(remaining, remainingPoints);
+    response.setHeader(reset, Math.ceil(msBeforeNext / SECOND_MS));
+  }
+
+  return rateLimits.spend(name, key)?.then(show, (refusal) => {
+    show(refusal.standing);
+    throw refusal;
+  });
 }

@@ -1,29 +1,18 @@
-import { notFound, Refusal } from "@tare/rules";
-import { z } from "zod";
+import { Refusal } from "@tare/rules";
 import { presenterOf } from "../records/index.js";
-import { bearerToken, holdKeyToSubaccount, requireAccess } from "./access.js";
+import { bearerToken, requireAccess } from "./access.js";
 import { addressOf } from "./address.js";
 import { sendCsv, sendJson } from "./answers.js";
 import { createJsonReader, readSignedParts } from "./body.js";
+import { createCallParser } from "./calls.js";
 import { answerOnce } from "./kept-answers.js";
 import { cutOffWhenStalled } from "./pace.js";
-import { parseInput } from "./parse-input.js";
-
-export const idempotencyKeySchema = z
-  .string()
-  .regex(/^[ -~]{1,128}$/, "idempotency_key")
-  .optional();
-
-function parsePath(schema, params) {
-  const { data, error } = schema.safeParse(params);
-  if (error) throw notFound("resource");
-  return data;
-}
+import { spendRequest } from "./rate-limits.js";
 
 /** React Native's fetch adds it to get past caches. */
 const IGNORED_PARAMETER = "_";
 
-function parseQuery(schema, request) {
+function readQuery(schema, request) {
   if (!schema && !request.url.includes("?")) return undefined;
 
   const { query } = request;
@@ -37,7 +26,7 @@ function parseQuery(schema, request) {
         name,
       );
   }
-  return schema && parseInput(schema, query);
+  return query;
 }
 
 /**
@@ -57,6 +46,7 @@ function parseQuery(schema, request) {
 export function serveRoute(route, context, gates) {
   const { tokens, operators, rateLimits } = context;
   const readBody = createJsonReader(route.maxBodyBytes);
+  const parseCall = createCallParser(route);
   const present = route.response && presenterOf(route.response);
   const gate = gates.get(route.atOnce);
   const isForOperators = route.access === "operator";
@@ -64,12 +54,11 @@ export function serveRoute(route, context, gates) {
   // Working an address out is too slow for the routes that trade.
   const needsAddress = ["public", "session"].includes(route.access);
 
-  async function admit(request) {
+  async function admit(request, response) {
+    const spend = (name, key) => spendRequest(rateLimits, response, name, key);
+
     if (route.access === "public") {
-      await rateLimits.spend(
-        route.rateLimit ?? "address",
-        addressOf(context, request),
-      );
+      await spend(route.rateLimit ?? "address", addressOf(context, request));
       return undefined;
     }
 
@@ -79,38 +68,27 @@ export function serveRoute(route, context, gates) {
       if (isForOperators) return await operators.identify(token);
       caller = tokens.verify(token, () => addressOf(context, request));
     } catch (error) {
-      await rateLimits.spend("address", addressOf(context, request));
+      await spend("address", addressOf(context, request));
       throw error;
     }
 
-    await rateLimits.spend(route.rateLimit ?? "user", caller.userId);
+    await spend(route.rateLimit ?? "user", caller.userId);
     requireAccess(caller, route.access);
     return caller;
   }
 
   async function serve(caller, request, response, signal) {
-    const call = {
-      caller,
-      signal,
-      params: route.params && parsePath(route.params, request.params),
-      query: parseQuery(route.query, request),
-      body:
-        route.body && parseInput(route.body, await readBody(request, response)),
-      idempotencyKey:
-        (route.idempotent || route.keepsAnswer) &&
-        parseInput(idempotencyKeySchema, request.headers["idempotency-key"]),
-      address: needsAddress ? addressOf(context, request) : undefined,
-    };
+    const call = parseCall(caller, {
+      params: request.params,
+      query: readQuery(route.query, request),
+      body: route.body && (await readBody(request, response)),
+      key: request.headers["idempotency-key"],
+    });
 
-    if (route.signed) {
+    call.signal = signal;
+    if (needsAddress) call.address = addressOf(context, request);
+    if (route.signed)
       Object.assign(call, await readSignedParts(request, response));
-    }
-
-    if (caller?.keyId) {
-      holdKeyToSubaccount(caller, call);
-      // To a session a missing filter may mean every subaccount; to a key it means its own.
-      if (call.query) call.query.subaccountId = caller.subaccountId;
-    }
 
     if (route.keepsAnswer)
       return sendJson(
@@ -129,7 +107,7 @@ export function serveRoute(route, context, gates) {
   }
 
   return async (request, response) => {
-    const caller = await admit(request);
+    const caller = await admit(request, response);
 
     await (gate
       ? gate(caller, request, response, serve)

@@ -7,6 +7,7 @@ import { addressOf } from "./address.js";
 import { createGates } from "./at-once.js";
 import { sendRefusal, toRefusal } from "./errors.js";
 import { openApiRoute } from "./openapi.js";
+import { RATE_LIMIT_HEADERS, spendRequest } from "./rate-limits.js";
 import { serveRoute } from "./route.js";
 
 // Longer than the minute for which load balancers keep an idle connection, so that they close first.
@@ -61,7 +62,11 @@ function createApp(routes, context) {
     app.use(
       cors({
         origin: config.CORS_ORIGINS,
-        exposedHeaders: ["Content-Disposition", "Retry-After"],
+        exposedHeaders: [
+          "Content-Disposition",
+          "Retry-After",
+          ...RATE_LIMIT_HEADERS,
+        ],
         maxAge: PREFLIGHT_CACHE_SECONDS,
       }),
     );
@@ -79,8 +84,13 @@ function createApp(routes, context) {
     );
   }
 
-  app.use(async (request) => {
-    await rateLimits.spend("address", addressOf(context, request));
+  app.use(async (request, response) => {
+    await spendRequest(
+      rateLimits,
+      response,
+      "address",
+      addressOf(context, request),
+    );
 
     const isOnWrongPort =
       request.path.startsWith("/admin/") && !routes.some(isForOperators);

@@ -7,5 +7,5 @@ export {
   toParameter,
 } from "./reading.js";
 export { TABLES } from "./tables.js";
-export { amount, day, id, ID_PATTERN, time, uuid } from "./types.js";
+export { amount, day, id, ID_PATTERN, time, unwrap, uuid } from "./types.js";
 export { storeRecords, writeSql, writeValues } from "./writing.js";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { closeAnswerKey } from "../../http/kept-answers.js";
-import { idempotencyKeySchema } from "../../http/route.js";
+import { idempotencyKeySchema } from "../../http/calls.js";
 import { closeEngineKey } from "../../sequencer/index.js";
 
 const ASKING = {

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { Venue } from "./support/index.js";
+import { Venue } from "./support/venue.js";
 
 function armedMaker(venue = new Venue()) {
   const ana = venue.customer({ USDT: "100000", SOL: "10" });

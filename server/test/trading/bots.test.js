@@ -37,7 +37,7 @@ test("a client id is unique among a subaccount's open orders, also after a resta
     field: "clientOrderId",
   });
 
-  const path = `/orders?subaccountId=${bot.subaccountId}&clientOrderId=bid-1`;
+  const path = "/orders?clientOrderId=bid-1";
   await bot.post("/orders", bid(bot, "bid-2"));
   assert.deepEqual(
     (await bot.delete(path)).items.map(({ id }) => id),
@@ -96,19 +96,17 @@ test("a fill shows its order's client id", async () => {
 
 test("a dead man's switch takes 1 s to 10 minutes, and survives a restart", async () => {
   const bot = await createBot();
-  const { subaccountId } = bot;
   const { id } = await bot.post("/orders", bid(bot));
 
   for (const timeoutMs of [-1, 999, 600_001, "1000"])
     assertHas(
       await bot.refused.post("/orders/cancel-after", {
-        subaccountId,
         timeoutMs,
       }),
       { status: 400, field: "timeoutMs" },
     );
   assert.deepEqual(
-    await bot.post("/orders/cancel-after", { subaccountId, timeoutMs: 1000 }),
+    await bot.post("/orders/cancel-after", { timeoutMs: 1000 }),
     {
       subaccountId: bot.user.subaccountId,
       cancelAt: new Date(exchange.clock.now() + 1000).toISOString(),
