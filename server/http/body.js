@@ -14,6 +14,14 @@ function isDeeperThan(depth, value) {
   );
 }
 
+export function requireShallow(value) {
+  if (isDeeperThan(MAX_DEPTH, value))
+    throw new Refusal("invalid_request", {
+      case: "too_deep",
+      limit: MAX_DEPTH,
+    });
+}
+
 function createReader(createParser, maxBytes = USUAL_BODY_BYTES) {
   // Every body is JSON and no cookie carries authority, so the Content-Type header decides nothing.
   const parse = promisify(
@@ -43,13 +51,8 @@ export function createJsonReader(maxBytes) {
 
   return async (request, response) => {
     await read(request, response);
+    requireShallow(request.body);
 
-    if (isDeeperThan(MAX_DEPTH, request.body)) {
-      throw new Refusal("invalid_request", {
-        case: "too_deep",
-        limit: MAX_DEPTH,
-      });
-    }
     return request.body ?? {};
   };
 }

@@ -28,6 +28,13 @@ export class TimedRefusal extends Refusal {
     super(code, params);
     this.retryAtMs = retryAtMs;
   }
+
+  toJSON() {
+    return {
+      ...super.toJSON(),
+      retryAt: new Date(this.retryAtMs).toISOString(),
+    };
+  }
 }
 
 /** What a caller is told about any error. The details of a fault go to the log alone. */
@@ -42,14 +49,12 @@ export function toRefusal(error, log) {
 
 export function sendRefusal(response, refusal, nowMs) {
   const { code, retryAtMs } = refusal;
-  const body = refusal.toJSON();
 
   if (retryAtMs) {
-    body.retryAt = new Date(retryAtMs).toISOString();
     response.set(
       "Retry-After",
       Math.max(1, Math.ceil((retryAtMs - nowMs) / SECOND_MS)),
     );
   }
-  response.status(STATUS_BY_CODE.get(code) ?? REFUSED_BY_RULE).json(body);
+  response.status(STATUS_BY_CODE.get(code) ?? REFUSED_BY_RULE).json(refusal);
 }

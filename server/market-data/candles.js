@@ -41,7 +41,17 @@ export function rollUpCandles(parts) {
   return STORED_MINUTES.flatMap((minutes) => gather(byMinute, minutes));
 }
 
-const candleOfTrade = ({ symbol, ts, price, qty }) => ({
+/** A period without trades repeats the last close. */
+export const quietCandle = (time, { close }) => ({
+  time,
+  open: close,
+  high: close,
+  low: close,
+  close,
+  volume: 0n,
+});
+
+export const candleOfTrade = ({ symbol, ts, price, qty }) => ({
   symbol,
   minutes: 0,
   time: ts,

@@ -33,8 +33,9 @@ export function createMarketFeed(emitLater) {
     if (bids.length + asks.length === 0) return [];
 
     const seq = market.book.seq + 1;
-    market.book = { symbol, seq, ...top };
-    return [{ symbol, seq, bids, asks }];
+    const ts = market.changedAtMs;
+    market.book = { symbol, seq, ts, ...top };
+    return [{ symbol, seq, ts, bids, asks }];
   }
 
   function takeDueDeltas() {
@@ -94,7 +95,8 @@ export function createMarketFeed(emitLater) {
           day: new RollingDay(symbol),
           depth: new Depth(),
           unapplied: [],
-          book: { symbol, seq: 0, bids: [], asks: [] },
+          changedAtMs: null,
+          book: { symbol, seq: 0, ts: null, bids: [], asks: [] },
         });
       }
       for (const day of addCandles(storedCandles)) day.dropBefore(dayStartMs);
@@ -102,6 +104,7 @@ export function createMarketFeed(emitLater) {
 
     absorb({ settings, instruments, prices, levels, candles }, nowMs) {
       const changedDays = rollDays(candles, nowMs);
+      const firstBooks = [];
 
       for (const setting of settings) settingsByName.set(setting.name, setting);
       for (const latest of prices) markets.get(latest.symbol).prices = latest;
@@ -109,11 +112,15 @@ export function createMarketFeed(emitLater) {
       for (const instrument of instruments) {
         const market = markets.get(instrument.symbol);
         market.instrument = instrument;
+        if (market.book.ts === null)
+          firstBooks.push(Object.assign(market.book, { ts: nowMs }));
         changedDays.add(market.day);
       }
 
       for (const changes of levels) {
-        markets.get(changes.symbol).unapplied.push(changes);
+        const market = markets.get(changes.symbol);
+        market.unapplied.push(changes);
+        market.changedAtMs = nowMs;
         pendingBooks.add(changes.symbol);
       }
 
@@ -122,7 +129,7 @@ export function createMarketFeed(emitLater) {
         instruments,
         prices,
         days: [...changedDays].map((day) => day.figures()),
-        books: takeDueDeltas(),
+        books: [...firstBooks, ...takeDueDeltas()],
         pendingBooks: [...pendingBooks],
       };
     },

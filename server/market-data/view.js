@@ -51,6 +51,7 @@ export function createMarketView({ engine, log }) {
       const market = find(delta.symbol);
       market.depth.apply(delta);
       market.seq = delta.seq;
+      market.ts = delta.ts;
     }
 
     state.pendingBooks = update.pendingBooks;
@@ -121,9 +122,9 @@ export function createMarketView({ engine, log }) {
 
     /** The book as of its latest delta. */
     book(symbol, levelCount) {
-      const { seq, depth } = find(symbol);
+      const { seq, ts, depth } = find(symbol);
 
-      return { epoch: state.epoch, seq, ...depth.top(levelCount) };
+      return { epoch: state.epoch, seq, ts, ...depth.top(levelCount) };
     },
 
     /** Resolves once the book's deltas cover all that is committed now, so that callers see their own orders. */

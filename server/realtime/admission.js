@@ -1,9 +1,4 @@
-import {
-  addressOf,
-  createPlaces,
-  tooManyAtOnce,
-  toRefusal,
-} from "../http/index.js";
+import { createPlaces, tooManyAtOnce } from "../http/index.js";
 
 // Shares of MAX_CONNECTIONS, so that sockets leave room for requests, and visitors for users.
 const SOCKET_SHARE = 0.8;
@@ -17,7 +12,7 @@ const NEWCOMERS_PER_ADDRESS = 5000;
 
 /** Decides who may have a socket. One with a token counts against its user, and any other against its address. */
 export function createAdmission(context) {
-  const { config, clock, log, rateLimits, tokens } = context;
+  const { config, clock, rateLimits } = context;
   const { MAX_CONNECTIONS, RATE_LIMITS } = config;
 
   const placesFor = (each, inAll) =>
@@ -35,48 +30,30 @@ export function createAdmission(context) {
   };
   const freePlaceOf = new WeakMap();
 
-  function seat(connection, places, key) {
-    freePlaceOf.get(connection)?.();
-    freePlaceOf.set(connection, places.take(key));
-  }
-
-  async function identify(token, address) {
-    try {
-      return tokens.verify(token, () => address);
-    } catch (error) {
-      await rateLimits.spend("address", address);
-      throw error;
-    }
-  }
-
-  async function admit({ conn: connection, data, handshake, request }) {
-    const { token } = handshake.auth;
-    data.address = addressOf(context, request);
-    if (token) data.caller = await identify(token, data.address);
-
-    const { name, rateLimit, places } = data.caller ? users : visitors;
-    const key = data.caller?.userId ?? data.address;
-    await rateLimits.spend(rateLimit, key);
-
-    if (places.isFullFor(key)) throw tooManyAtOnce(clock, name);
-    if (connection.readyState !== "closed") seat(connection, places, key);
+  function move(client, freePlace) {
+    freePlaceOf.get(client)?.();
+    freePlaceOf.set(client, freePlace);
   }
 
   return {
-    /** A client that is turned away here tries again by itself. */
-    hasRoom: (request, openCount) =>
+    hasRoom: (address, openCount) =>
       openCount < MAX_CONNECTIONS * SOCKET_SHARE &&
-      !newcomers.isFullFor(addressOf(context, request)),
+      !newcomers.isFullFor(address),
 
-    onOpened(connection) {
-      seat(connection, newcomers, addressOf(context, connection.request));
-      connection.once("close", () => freePlaceOf.get(connection)());
+    onOpened(client) {
+      move(client, newcomers.take(client.address));
+      client.once("close", () => freePlaceOf.get(client)());
     },
 
-    middleware: (socket, next) =>
-      admit(socket).then(next, (error) => {
-        const data = toRefusal(error, log).toJSON();
-        next(Object.assign(new Error(data.reason), { data }));
-      }),
+    /** Counts the socket as a request, and gives it a place as the caller's or, without one, as a visitor's. */
+    async seat(client, caller) {
+      const { name, rateLimit, places } = caller ? users : visitors;
+      const key = caller?.userId ?? client.address;
+      await rateLimits.spend(rateLimit, key);
+
+      if (places.isFullFor(key)) throw tooManyAtOnce(clock, name);
+      if (client.isOpen) move(client, places.take(key));
+      client.isSeated = true;
+    },
   };
 }

@@ -1,4 +1,4 @@
-/** Who listens to what. A subscription is `{ socket, isActive }`; a topic without any is forgotten. */
+/** Who listens to what. A subscription is `{ client, isActive }`; a topic without any is forgotten. */
 export class Audiences {
   #byTopic = new Map();
 
@@ -15,8 +15,8 @@ export class Audiences {
   }
 
   /** Gives the function that ends the subscription. */
-  join(topic, socket) {
-    const subscription = { socket, isActive: true };
+  join(topic, client) {
+    const subscription = { client, isActive: true };
     const audience = this.#byTopic.get(topic) ?? new Set();
     this.#byTopic.set(topic, audience.add(subscription));
 

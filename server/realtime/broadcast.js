@@ -1,4 +1,4 @@
-import { Decoder, Encoder } from "socket.io-parser";
+import { groupBy } from "../group-by.js";
 
 /** About a third of a millisecond of writing. */
 const MIN_SLICE = 20;
@@ -6,24 +6,20 @@ const MIN_SLICE = 20;
 /** A slice grows with the backlog, so that the backlog cannot grow without end. */
 const SLICES_PER_BACKLOG = 200;
 
-/** Encodes a message once, however many slices it goes out in. */
-class RememberingEncoder extends Encoder {
-  #encoded = new WeakMap();
+function sendToEach(subscriptions, channel, message) {
+  const links = subscriptions
+    .filter(({ isActive }) => isActive)
+    .map(({ client }) => client.link);
 
-  encode(packet) {
-    const message = packet.data?.[1];
-    if (!message) return super.encode(packet);
-
-    if (!this.#encoded.has(message))
-      this.#encoded.set(message, super.encode(packet));
-    return this.#encoded.get(message);
-  }
+  for (const [sendToAll, ofTransport] of groupBy(
+    links,
+    (link) => link.sendToAll,
+  ))
+    sendToAll(ofTransport, channel, message);
 }
 
-export const parser = { Encoder: RememberingEncoder, Decoder };
-
 /** Gives a function that sends messages in order, a slice of the audience in each turn of the event loop. */
-export function createBroadcaster(io) {
+export function createBroadcaster() {
   const queue = [];
   let backlog = 0;
 
@@ -36,12 +32,7 @@ export function createBroadcaster(io) {
     while (allowance > 0 && queue.length > 0) {
       const { audience, channel, message } = queue[0];
       const slice = audience.splice(-allowance);
-      const socketIds = slice
-        .filter(({ isActive }) => isActive)
-        .map(({ socket }) => socket.id);
-
-      // To socket.io an empty list means everyone.
-      if (socketIds.length > 0) io.to(socketIds).emit(channel, message);
+      sendToEach(slice, channel, message);
 
       allowance -= slice.length;
       backlog -= slice.length;

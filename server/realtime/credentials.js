@@ -1,42 +1,63 @@
 import { MINUTE_MS, Refusal } from "@tare/rules";
+import { requireAccess } from "../http/index.js";
 import { Audiences } from "./audiences.js";
 
 /** A little more than a token lives, so that a stolen one does not buy a socket for ever. */
 const TOKEN_RENEWAL_MS = 16 * MINUTE_MS;
 
-const credentialOf = (caller) => caller?.sessionId ?? caller?.keyId;
+const credentialOf = (caller) => caller.sessionId ?? caller.keyId;
 
-/** Gives a function that ties a socket's life to its session or key, and gives its `authenticate` handler. */
-export function createCredentialWatch({ tokens }) {
+/** Ties each socket's life and rights to its session or key. */
+export function createCredentials({ tokens }, admission) {
   const byCredential = new Audiences();
+  const deadlineOf = new WeakMap();
+
+  const verify = (client, token) => tokens.verify(token, () => client.address);
 
   tokens.onEnded((ids) => {
-    for (const { socket } of ids.flatMap((id) => byCredential.of(id)))
-      socket.disconnect(true);
+    for (const { client } of ids.flatMap((id) => byCredential.of(id)))
+      client.close("signedOut");
   });
 
-  return (socket) => {
-    const credential = credentialOf(socket.data.caller);
-    const deadline =
-      credential && setTimeout(() => socket.conn.close(), TOKEN_RENEWAL_MS);
+  function watch(client, caller) {
+    const leave = byCredential.join(credentialOf(caller), client);
+    const deadline = setTimeout(
+      () => client.close("tokenTooOld"),
+      TOKEN_RENEWAL_MS,
+    );
 
-    if (credential) {
-      const leave = byCredential.join(credential, socket);
+    deadlineOf.set(client, deadline);
+    client.once("end", () => {
+      clearTimeout(deadline);
+      leave();
+    });
+  }
 
-      socket.on("disconnect", () => {
-        clearTimeout(deadline);
-        leave();
-      });
-    }
+  return {
+    async authenticate(client, token) {
+      if (!client.caller) await admission.seat(client, verify(client, token));
+      if (!client.isOpen) return;
 
-    return (token) => {
-      const caller = tokens.verify(token, () => socket.data.address);
-      if (credentialOf(caller) !== credential) {
-        throw new Refusal("forbidden", { case: "socket_owner" });
-      }
+      // Its session may have ended during that wait.
+      const caller = verify(client, token);
 
-      socket.data.caller = caller;
-      deadline.refresh();
-    };
+      if (!client.caller) watch(client, caller);
+      else if (credentialOf(caller) === credentialOf(client.caller))
+        deadlineOf.get(client).refresh();
+      else throw new Refusal("forbidden", { case: "socket_owner" });
+
+      client.caller = caller;
+      client.token = token;
+    },
+
+    /** As for a request. But socket.io's token belongs to its handshake, and there only orders need it unexpired. */
+    callerWith(client, access) {
+      const { caller, token, link } = client;
+      if (!caller) throw new Refusal("unauthorized", { case: "socket" });
+      if (access === "trade" || !link.hasHandshake) verify(client, token);
+
+      requireAccess(caller, access);
+      return caller;
+    },
   };
 }

@@ -1,60 +1,109 @@
-import { notFound, PUBLISHED_DEPTH } from "@tare/rules";
-import { Book, Instrument, Trade } from "../features/markets/index.js";
+import { CANDLE_INTERVALS, notFound, PUBLISHED_DEPTH } from "@tare/rules";
+import { z } from "zod";
+import {
+  Book,
+  Candle,
+  Instrument,
+  PriceTick,
+  Trade,
+} from "../features/markets/index.js";
+import { groupBy } from "../group-by.js";
 import { isPublicTrade } from "../market-data/candles.js";
 import { presenterOf } from "../records/index.js";
 import { Audiences } from "./audiences.js";
 import { createBroadcaster } from "./broadcast.js";
+import { createCandleNews } from "./candle-news.js";
 import { createTickerNews } from "./ticker-news.js";
 
-/** Tickers and trades are gathered for this long. Book deltas come merged from the feed. */
+/** Tickers, trades and candles are gathered for this long. Book deltas come merged from the feed. */
 const GATHER_MS = 200;
 
-const OF_ONE_MARKET = /^(book|trades):(\w+)$/;
+const itemsOf = (item) => z.object({ items: z.array(item) });
 
-const presentBook = presenterOf(Book);
-const presentTrade = presenterOf(Trade);
-const presentInstruments = (instruments) => ({
-  items: instruments.map(presenterOf(Instrument)),
-});
+/** The public channels. `first` gives what a new subscriber is sent, or the promise of it. */
+export const MARKET_CHANNELS = {
+  ticker: {
+    summary: "Every market's ticker, and then those that changed",
+    response: itemsOf(PriceTick),
+    first: ({ tickerNews }, channel) => tickerNews.snapshot(channel),
+  },
+  "ticker:{symbol}": {
+    summary: "One market's ticker: at each change, and at least every 5 s",
+    response: itemsOf(PriceTick),
+    first: ({ tickerNews }, channel, symbol) =>
+      tickerNews.snapshot(channel, [symbol]),
+  },
+  instruments: {
+    summary: "Every instrument, and then those whose terms or status changed",
+    response: itemsOf(Instrument),
+    first: ({ markets }) => ({
+      items: markets.all().map(({ instrument }) => instrument),
+    }),
+  },
+  "book:{symbol}": {
+    summary: "A snapshot of a book, and then the levels that changed",
+    response: z.object({ type: z.enum(["snapshot", "delta"]), ...Book.shape }),
+    first: ({ markets }, channel, symbol) => ({
+      type: "snapshot",
+      ...markets.book(symbol, PUBLISHED_DEPTH),
+    }),
+  },
+  "trades:{symbol}": {
+    summary: "A market's new trades, newest first",
+    response: itemsOf(Trade),
+    first: () => null,
+  },
+  "candles:{symbol}:{interval}": {
+    summary: "The latest candle, and then those that changed, oldest first",
+    response: itemsOf(Candle),
+    first: ({ candleNews }, ...named) => candleNews.snapshot(...named),
+  },
+};
 
-/** The public channels: `ticker`, `instruments`, `book:{symbol}` and `trades:{symbol}`. */
-export function createMarketChannels(context, io) {
+function declarationOf(channel) {
+  const name = channel
+    .replace(/:\w+/, ":{symbol}")
+    .replace(/:\w+/, ":{interval}");
+
+  return Object.hasOwn(MARKET_CHANNELS, name) && MARKET_CHANNELS[name];
+}
+
+const presenterFor = (channel) => presenterOf(declarationOf(channel).response);
+
+/** Gives the function that subscribes a socket to a public channel. */
+export function createMarketChannels(context) {
   const { engine, markets } = context;
   const audiences = new Audiences();
-  const broadcast = createBroadcaster(io);
-  const tickerNews = createTickerNews(context);
-  const tradesByChannel = new Map();
+  const broadcast = createBroadcaster();
+  const tickerNews = createTickerNews(context, audiences, publish);
+  const candleNews = createCandleNews(context, audiences, publish);
+  const trades = [];
   let timer = null;
 
-  const publish = (channel, message) =>
-    broadcast(audiences.of(channel), channel, message);
+  function publish(channel, message) {
+    if (audiences.has(channel))
+      broadcast(audiences.of(channel), channel, presenterFor(channel)(message));
+  }
 
   function publishGathered() {
+    const tradesBySymbol = groupBy(trades.splice(0), ({ symbol }) => symbol);
     timer = null;
 
-    const tickers = tickerNews.take();
-    if (tickers) publish("ticker", tickers);
-
-    for (const [channel, trades] of tradesByChannel)
-      publish(channel, { items: trades.reverse().map(presentTrade) });
-    tradesByChannel.clear();
+    tickerNews.publishDue();
+    candleNews.publishDue(tradesBySymbol);
+    for (const [symbol, items] of tradesBySymbol)
+      publish(`trades:${symbol}`, { items: items.toReversed() });
   }
 
   // The engine's tick brings an update every second. Without an engine the ticker falls silent, as it should.
   markets.onUpdate((update, epoch) => {
     if (audiences.isEmpty) return;
-    if (audiences.has("ticker")) tickerNews.note(update);
-    if (audiences.has("instruments") && update.instruments.length > 0)
-      publish("instruments", presentInstruments(update.instruments));
 
-    for (const delta of update.books) {
-      const channel = `book:${delta.symbol}`;
-      if (audiences.has(channel))
-        publish(channel, {
-          type: "delta",
-          ...presentBook({ epoch, ...delta }),
-        });
-    }
+    tickerNews.note(update);
+    if (update.instruments.length > 0)
+      publish("instruments", { items: update.instruments });
+    for (const delta of update.books)
+      publish(`book:${delta.symbol}`, { type: "delta", epoch, ...delta });
 
     timer ??= setTimeout(publishGathered, GATHER_MS).unref();
   });
@@ -62,39 +111,32 @@ export function createMarketChannels(context, io) {
   engine.onCommit(({ records }) => {
     if (audiences.isEmpty) return;
 
-    for (const trade of records.fills.filter(isPublicTrade)) {
-      const channel = `trades:${trade.symbol}`;
-      if (!audiences.has(channel)) continue;
-
-      if (!tradesByChannel.has(channel)) tradesByChannel.set(channel, []);
-      tradesByChannel.get(channel).push(trade);
-    }
+    for (const fill of records.fills)
+      if (isPublicTrade(fill)) trades.push(fill);
   });
 
-  function firstMessage(channel) {
-    if (channel === "ticker") return tickerNews.snapshot();
-    if (channel === "instruments")
-      return presentInstruments(markets.all().map((each) => each.instrument));
+  return (channel, client) => {
+    markets.requireLive();
 
-    const [, kind, symbol] = OF_ONE_MARKET.exec(channel) ?? [];
-    if (!markets.prices(symbol)) throw notFound("channel");
+    const { first } = declarationOf(channel);
+    const [, symbol, interval] = channel.split(":");
+    if (
+      !first ||
+      (symbol && !markets.prices(symbol)) ||
+      (interval && !Object.hasOwn(CANDLE_INTERVALS, interval))
+    )
+      throw notFound("channel");
 
-    return (
-      kind === "book" && {
-        type: "snapshot",
-        ...presentBook(markets.book(symbol, PUBLISHED_DEPTH)),
-      }
+    const message = first(
+      { markets, tickerNews, candleNews },
+      channel,
+      symbol,
+      interval,
     );
-  }
 
-  return {
-    join(channel, socket) {
-      markets.requireLive();
-
-      const message = firstMessage(channel);
-      if (message) socket.emit(channel, message);
-
-      return audiences.join(channel, socket);
-    },
+    return {
+      first: Promise.resolve(message).then(presenterFor(channel)),
+      leave: audiences.join(channel, client),
+    };
   };
 }

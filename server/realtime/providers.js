@@ -1,8 +1,7 @@
 import { MINUTE_MS, attempt } from "@tare/rules";
 import { z } from "zod";
 import { formatTime } from "../formats.js";
-import { input, parseInput } from "../http/index.js";
-import { callerWith } from "./requests.js";
+import { input, output, parseInput } from "../http/index.js";
 
 const MAX_LEVELS = 20;
 const MIN_TTL_MS = 100;
@@ -27,52 +26,57 @@ const Index = z.object({
 export const isProvider = (caller) =>
   ["quote", "index"].some((scope) => caller?.scopes?.includes(scope));
 
-export function providerHandlers({ engine, log }, socket) {
-  const connectionId = socket.id;
-  let hasQuoted = false;
+const clientsWithQuotes = new WeakSet();
 
-  // If the engine cannot be reached, the quotes end with its reload or at their expiry.
-  const endQuotes = (symbol) =>
-    engine
-      .submit({ type: "endQuotes", connectionId, symbol })
-      .catch((err) => log.warn({ err }, "Quotes left to expire"));
+// If the engine cannot be reached, the quotes end with its reload or at their expiry.
+const endQuotes = ({ engine, log }, client, symbol) =>
+  engine
+    .submit({ type: "endQuotes", connectionId: client.id, symbol })
+    .catch((err) => log.warn({ err }, "Quotes left to expire"));
 
-  socket.on("disconnect", () => hasQuoted && endQuotes());
+async function replaceQuotes({ context }, { client, caller, data }) {
+  const { result: quote, refusal } = attempt(() => parseInput(Quote, data));
+  if (refusal) {
+    // The provider meant to withdraw the old prices, whatever is wrong with the new ones.
+    const { data: symbol } = input.symbol.safeParse(data?.symbol);
+    if (symbol) await endQuotes(context, client, symbol);
+    throw refusal;
+  }
 
-  return {
-    async quote(message) {
-      const { userId, subaccountId } = callerWith(socket, "quote");
+  if (!clientsWithQuotes.has(client)) {
+    clientsWithQuotes.add(client);
+    client.once("end", () => endQuotes(context, client));
+  }
 
-      const { result: quote, refusal } = attempt(() =>
-        parseInput(Quote, message),
-      );
-      if (refusal) {
-        // The provider meant to withdraw the old prices, whatever is wrong with the new ones.
-        const { data: symbol } = input.symbol.safeParse(message?.symbol);
-        if (symbol) await endQuotes(symbol);
-        throw refusal;
-      }
+  const { expiresAt } = await context.engine.submit({
+    type: "replaceQuotes",
+    userId: caller.userId,
+    subaccountId: caller.subaccountId,
+    connectionId: client.id,
+    ...quote,
+  });
 
-      hasQuoted = true;
-      const { expiresAt } = await engine.submit({
-        type: "replaceQuotes",
-        userId,
-        subaccountId,
-        connectionId,
-        ...quote,
-      });
-
-      return { expiresAt: formatTime(expiresAt) };
-    },
-
-    index(message) {
-      const { userId } = callerWith(socket, "index");
-
-      return engine.submit({
-        type: "publishIndex",
-        userId,
-        ...parseInput(Index, message),
-      });
-    },
-  };
+  return { expiresAt: formatTime(expiresAt) };
 }
+
+export const PROVIDER_OPERATIONS = {
+  quote: {
+    summary: "Replace your ladder of quotes in one market",
+    access: "quote",
+    input: Quote,
+    response: z.object({ expiresAt: output.time }),
+    handler: replaceQuotes,
+  },
+  index: {
+    summary: "Publish your prices from outside markets, by asset",
+    access: "index",
+    input: Index,
+    async handler({ context }, { caller, data }) {
+      await context.engine.submit({
+        type: "publishIndex",
+        userId: caller.userId,
+        ...parseInput(Index, data),
+      });
+    },
+  },
+};

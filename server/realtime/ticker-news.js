@@ -1,19 +1,46 @@
 import { isDeepStrictEqual } from "node:util";
 import { SECOND_MS } from "@tare/rules";
-import { PriceTick } from "../features/markets/index.js";
-import { allTickers, figuresOf, stampTickers } from "../market-data/tickers.js";
-import { presenterOf } from "../records/index.js";
+import { figuresOf, stampTickers } from "../market-data/tickers.js";
 
 /** Clients are promised a message every 5 s, by which they tell a quiet market from a dead link. */
 const MAX_SILENCE_MS = 4 * SECOND_MS;
 
-const toMessage = (tickers) => ({ items: tickers.map(presenterOf(PriceTick)) });
+const channelOf = (symbol) => `ticker:${symbol}`;
+const symbolOf = ({ instrument }) => instrument.symbol;
 
-/** Works out the messages of the `ticker` channel. */
-export function createTickerNews(context) {
+/** Works out the messages of `ticker` and `ticker:{symbol}`. */
+export function createTickerNews({ markets, clock }, audiences, publish) {
   const touchedSymbols = new Set();
   const sentBySymbol = new Map();
-  let sentAtMs = performance.now();
+  const sentAtMsByChannel = new Map();
+
+  const figuresIn = (symbol) => figuresOf(markets.find(symbol));
+  const isOverdue = (channel) =>
+    performance.now() - sentAtMsByChannel.get(channel) >= MAX_SILENCE_MS;
+
+  function send(channel, figures) {
+    if (!audiences.has(channel)) return;
+
+    sentAtMsByChannel.set(channel, performance.now());
+    publish(channel, { items: stampTickers(figures, clock) });
+  }
+
+  function takeChanged() {
+    const changed = [...touchedSymbols]
+      .filter(
+        (symbol) => audiences.has("ticker") || audiences.has(channelOf(symbol)),
+      )
+      .map(figuresIn)
+      .filter(
+        (figures) =>
+          !isDeepStrictEqual(figures, sentBySymbol.get(figures.symbol)),
+      );
+
+    touchedSymbols.clear();
+    for (const figures of changed) sentBySymbol.set(figures.symbol, figures);
+
+    return changed;
+  }
 
   return {
     note({ prices, days }) {
@@ -21,30 +48,26 @@ export function createTickerNews(context) {
       for (const { symbol } of days) touchedSymbols.add(symbol);
     },
 
-    snapshot() {
+    snapshot(channel, symbols = markets.all().map(symbolOf)) {
       // The newcomer may see a value that is taken back before the next message.
-      sentBySymbol.clear();
+      for (const symbol of symbols) sentBySymbol.delete(symbol);
+      if (!audiences.has(channel))
+        sentAtMsByChannel.set(channel, performance.now());
 
-      return toMessage(allTickers(context));
+      return { items: stampTickers(symbols.map(figuresIn), clock) };
     },
 
-    /** The message that is due, or null. */
-    take() {
-      const changed = [...touchedSymbols]
-        .map((symbol) => figuresOf(context.markets.find(symbol)))
-        .filter(
-          (figures) =>
-            !isDeepStrictEqual(figures, sentBySymbol.get(figures.symbol)),
-        );
+    publishDue() {
+      const changed = takeChanged();
 
-      touchedSymbols.clear();
-      if (changed.length === 0 && performance.now() - sentAtMs < MAX_SILENCE_MS)
-        return null;
+      if (changed.length > 0 || isOverdue("ticker")) send("ticker", changed);
+      for (const figures of changed) send(channelOf(figures.symbol), [figures]);
 
-      for (const figures of changed) sentBySymbol.set(figures.symbol, figures);
-      sentAtMs = performance.now();
-
-      return toMessage(stampTickers(changed, context.clock));
+      for (const symbol of markets.all().map(symbolOf)) {
+        const channel = channelOf(symbol);
+        if (audiences.has(channel) && isOverdue(channel))
+          send(channel, [figuresIn(symbol)]);
+      }
     },
   };
 }

@@ -1,19 +1,17 @@
 import { Refusal } from "@tare/rules";
+import { z } from "zod";
+import { groupBy } from "../group-by.js";
 import { USER_RECORDS } from "../outbox/index.js";
 import { presenterOf, TABLES } from "../records/index.js";
 import { Audiences } from "./audiences.js";
-import { callerWith } from "./requests.js";
+
+const ACCESS = "read";
 
 /** Their messages are written before a batch's callers are answered, so every trader waits for them. */
 const MAX_SOCKETS_PER_USER = 100;
 
-function addTo(map, key, value) {
-  if (map.has(key)) map.get(key).push(value);
-  else map.set(key, [value]);
-}
-
 /** Null if the caller may see none of it. */
-function messageFor(caller, parts, changes) {
+function messageFor(context, caller, parts, changes) {
   const visible = changes.filter(
     ({ part, record }) =>
       !caller.keyId || part.subaccountOf?.(record) === caller.subaccountId,
@@ -22,8 +20,10 @@ function messageFor(caller, parts, changes) {
 
   const message = {};
   for (const { part, record } of visible) {
-    if (part.single) message[part.name] = part.present(record);
-    else (message[part.name] ??= []).push(part.present(record));
+    const { name, schema, present = presenterOf(schema) } = part;
+
+    if (part.single) message[name] = present(record, context);
+    else (message[name] ??= []).push(present(record, context));
   }
   for (const { name, always } of parts) {
     if (always) message[name] ??= [];
@@ -32,24 +32,24 @@ function messageFor(caller, parts, changes) {
   return message;
 }
 
-function createUserChannel({ engine, bus }, channel, parts) {
+function createUserChannel(context, credentials, channel, parts) {
+  const { engine, bus } = context;
   const audiences = new Audiences();
 
   function tell(records) {
     if (audiences.isEmpty) return;
 
-    const changesByUser = new Map();
-    for (const part of parts) {
-      for (const record of records[part.table] ?? []) {
-        if (audiences.has(record.userId))
-          addTo(changesByUser, record.userId, { part, record });
-      }
-    }
+    const heard = parts.flatMap((part) =>
+      (records[part.table] ?? [])
+        .filter(({ userId }) => audiences.has(userId))
+        .map((record) => ({ part, record })),
+    );
+    const changesByUser = groupBy(heard, ({ record }) => record.userId);
 
     for (const [userId, changes] of changesByUser) {
-      for (const { socket } of audiences.of(userId)) {
-        const message = messageFor(socket.data.caller, parts, changes);
-        if (message) socket.emit(channel, message);
+      for (const { client } of audiences.of(userId)) {
+        const message = messageFor(context, client.caller, parts, changes);
+        if (message) client.link.send(channel, message);
       }
     }
   }
@@ -57,8 +57,8 @@ function createUserChannel({ engine, bus }, channel, parts) {
   engine.onCommit(({ records }) => tell(records));
   bus.subscribe(USER_RECORDS, tell);
 
-  return (socket) => {
-    const { userId } = callerWith(socket, "read");
+  return (client) => {
+    const { userId } = credentials.callerWith(client, ACCESS);
     if (audiences.of(userId).length >= MAX_SOCKETS_PER_USER) {
       throw new Refusal("subscription_limit", {
         case: "sockets",
@@ -67,13 +67,12 @@ function createUserChannel({ engine, bus }, channel, parts) {
       });
     }
 
-    return audiences.join(userId, socket);
+    return { leave: audiences.join(userId, client) };
   };
 }
 
 /**
- * Gives, by channel, the function that subscribes a socket to its own user's records. Each feature declares its
- * parts of the messages as `channels: { [channel]: { [name]: part } }`:
+ * Each feature declares its parts of the messages as `channels: { [channel]: { [name]: part } }`:
  *
  * - `table`: which records the part lists, of a batch or of a message on the bus topic `USER_RECORDS`
  * - `schema` or `present(record)`: their shape, if it is not the one that the table describes
@@ -81,23 +80,42 @@ function createUserChannel({ engine, bus }, channel, parts) {
  * - `single`: the latest record instead of a list
  * - `always`: an empty list instead of nothing
  */
-export function createUserChannels(context, features) {
-  const partsByChannel = new Map();
+function partsByChannel(features) {
+  const parts = features
+    .flatMap((feature) => Object.entries(feature.channels ?? {}))
+    .flatMap(([channel, byName]) =>
+      Object.entries(byName).map(([name, part]) => ({
+        ...part,
+        channel,
+        name,
+        schema: part.schema ?? TABLES[part.table].schema,
+      })),
+    );
 
-  for (const [channel, parts] of features.flatMap((feature) =>
-    Object.entries(feature.channels ?? {}),
-  )) {
-    for (const [name, part] of Object.entries(parts)) {
-      const presenter = presenterOf(part.schema ?? TABLES[part.table].schema);
-      const present = (record) => presenter(record, context);
-      addTo(partsByChannel, channel, { present, ...part, name });
-    }
-  }
+  return [...groupBy(parts, ({ channel }) => channel)];
+}
 
-  return new Map(
-    [...partsByChannel].map(([channel, parts]) => [
+/** Gives, by channel, the function that subscribes a socket to its own user's records. */
+export const createUserChannels = (context, credentials, features) =>
+  new Map(
+    partsByChannel(features).map(([channel, parts]) => [
       channel,
-      createUserChannel(context, channel, parts),
+      createUserChannel(context, credentials, channel, parts),
     ]),
   );
+
+function fieldOf({ name, schema, single, always }) {
+  const field = single ? schema : z.array(schema);
+
+  return [name, always ? field : field.optional()];
 }
+
+export const describeUserChannels = (features) =>
+  partsByChannel(features).map(([channel, parts]) => [
+    channel,
+    {
+      summary: "Those of your own records that have changed",
+      access: ACCESS,
+      response: z.object(Object.fromEntries(parts.map(fieldOf))),
+    },
+  ]);

@@ -7,7 +7,7 @@ import {
 } from "@tare/rules";
 import { z } from "zod";
 import { input, output, pageSize, toList } from "../../http/index.js";
-import { STORED_MINUTES } from "../../market-data/candles.js";
+import { quietCandle, STORED_MINUTES } from "../../market-data/candles.js";
 import { Candle, symbolParams } from "./schemas.js";
 
 const DEFAULT_LIMIT = 500;
@@ -25,9 +25,9 @@ const partMinutes = (lengthMs) =>
   STORED_MINUTES.findLast((minutes) => lengthMs % (minutes * MINUTE_MS) === 0);
 
 /** The numbers of the first and the last candle to give: counted from `from` if there is one, or else back from `to`. */
-async function findSpan({ db, clock }, { symbol, lengthMs, from, to, limit }) {
+async function findSpan(db, { symbol, lengthMs, from, to, limit }, nowMs) {
   const numberAt = (timeMs) => candleNumber(timeMs, lengthMs);
-  const last = numberAt(Math.min(clock.now(), (to ?? Infinity) - 1));
+  const last = numberAt(Math.min(nowMs, (to ?? Infinity) - 1));
   if (from === undefined) return { first: last - limit + 1, last };
 
   const { since } = await db.row(
@@ -64,22 +64,13 @@ function selectTraded(db, { symbol, lengthMs }, { first, last }) {
   );
 }
 
-const quietCandle = (time, { close }) => ({
-  time,
-  open: close,
-  high: close,
-  low: close,
-  close,
-  volume: 0n,
-});
-
-/** A period without trades repeats the last close. Those before the market's first trade are left out. */
-async function listCandles(context, wanted) {
+/** Those before the market's first trade are left out. */
+async function listCandles(db, wanted, nowMs) {
   const { lengthMs } = wanted;
-  const { first, last } = await findSpan(context, wanted);
+  const { first, last } = await findSpan(db, wanted, nowMs);
   if (first > last) return [];
 
-  const traded = await selectTraded(context.db, wanted, { first, last });
+  const traded = await selectTraded(db, wanted, { first, last });
   const byTime = new Map(traded.map((candle) => [candle.time, candle]));
 
   const candles = [];
@@ -93,6 +84,24 @@ async function listCandles(context, wanted) {
 
   return candles;
 }
+
+/** A market's last two candles, and the id of the last trade that they include. */
+export const readLatestCandles = ({ db, clock }, { symbol, lengthMs }) =>
+  db.transaction(async (tx) => {
+    await tx.query("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ");
+
+    const last = await tx.row(
+      "SELECT id, ts FROM fills WHERE symbol = $1 AND liquidity = 'taker' ORDER BY ts DESC, id DESC LIMIT 1",
+      [symbol],
+    );
+    // The engine's clock may be ahead of this machine's.
+    const nowMs = Math.max(clock.now(), last?.ts ?? 0);
+
+    return {
+      candles: await listCandles(tx, { symbol, lengthMs, limit: 2 }, nowMs),
+      lastTradeId: last?.id ?? 0,
+    };
+  });
 
 export const candleRoutes = (context) => [
   {
@@ -126,7 +135,11 @@ export const candleRoutes = (context) => [
         : RANGES[range];
 
       return toList(
-        await listCandles(context, { symbol, ...usual, ...bounds }),
+        await listCandles(
+          context.db,
+          { symbol, ...usual, ...bounds },
+          context.clock.now(),
+        ),
       );
     },
   },

@@ -6,7 +6,8 @@ import { insuranceRoutes } from "./insurance.js";
 import { liveRoutes } from "./live.js";
 import { ruleSettingRoutes } from "./rule-settings.js";
 
-export { Book, Instrument, PriceTick, Trade } from "./schemas.js";
+export { readLatestCandles } from "./candles.js";
+export { Book, Candle, Instrument, PriceTick, Trade } from "./schemas.js";
 
 export const marketsFeature = (context) => ({
   routes: [

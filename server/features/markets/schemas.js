@@ -42,7 +42,13 @@ const levels = z
   .describe("[price, size], best first");
 
 export const Book = z
-  .object({ epoch: z.int(), seq: z.int(), bids: levels, asks: levels })
+  .object({
+    epoch: z.int(),
+    seq: z.int(),
+    ts: time.describe("When it last changed"),
+    bids: levels,
+    asks: levels,
+  })
   .meta({ id: "Book" });
 
 const Fill = TABLES.fills.schema;

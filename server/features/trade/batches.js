@@ -62,6 +62,7 @@ async function runBatch(context, call) {
 export const batchRoute = (context) => ({
   method: "POST",
   path: "/orders/batch",
+  op: "batch",
   summary: "Cancel and then place several orders, with an outcome for each",
   access: "trade",
   idempotent: true,

@@ -28,6 +28,7 @@ export const cancelRoutes = (context) => [
   {
     method: "DELETE",
     path: "/orders/{id}",
+    op: "cancel",
     summary: "Cancel an order",
     access: "trade",
     idempotent: true,
@@ -43,6 +44,7 @@ export const cancelRoutes = (context) => [
   {
     method: "DELETE",
     path: "/orders",
+    op: "cancelAll",
     summary:
       "Cancel all of a subaccount's orders, or those of one market or client id",
     access: "trade",
@@ -52,7 +54,7 @@ export const cancelRoutes = (context) => [
       symbol: input.symbol.optional(),
       clientOrderId: ClientOrderId.optional(),
       keepStops: z
-        .stringbool()
+        .union([z.boolean(), z.stringbool()], "boolean")
         .optional()
         .describe("Spares the stops that protect a holding or a position"),
     }),
@@ -71,6 +73,7 @@ export const cancelRoutes = (context) => [
   {
     method: "POST",
     path: "/orders/cancel-after",
+    op: "cancelAfter",
     summary:
       "Arm the dead man's switch: cancel all but protective stops unless called again in time",
     access: "trade",

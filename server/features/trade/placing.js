@@ -69,6 +69,7 @@ export const placeRoutes = (context) => [
   {
     method: "POST",
     path: "/orders",
+    op: "place",
     summary: "Place an order, and show it after matching",
     access: "trade",
     idempotent: true,
@@ -79,6 +80,7 @@ export const placeRoutes = (context) => [
   {
     method: "PATCH",
     path: "/orders/{id}",
+    op: "amend",
     summary: "Change an open order's price, quantity, trigger or trail",
     access: "trade",
     idempotent: true,

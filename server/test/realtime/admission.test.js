@@ -1,44 +1,42 @@
 import assert from "node:assert/strict";
-import { EventEmitter, once } from "node:events";
+import { once } from "node:events";
 import net from "node:net";
 import { test } from "node:test";
 import { createRateLimits } from "../../http/rate-limits.js";
 import { createAdmission } from "../../realtime/admission.js";
+import { Client } from "../../realtime/client.js";
 import { serve } from "../platform/serve-route.js";
 import { startExchange, waitFor } from "../support/index.js";
 import { connectSocket } from "../support/sockets.js";
 import { times } from "../wallet/support.js";
 
-/** The admission alone, since thousands of real sockets would be slow. A token here is its user's id. */
+/** The admission alone, since thousands of real sockets would be slow. */
 function openDoor() {
   const context = {
     config: { MAX_CONNECTIONS: 25_000, PROXY_HOPS: 0 },
     clock: Date,
-    tokens: { verify: (userId) => ({ userId }) },
   };
   const admission = createAdmission({
     ...context,
     rateLimits: createRateLimits(context),
   });
-  const request = { headers: {}, socket: { remoteAddress: "192.0.2.1" } };
+  const address = "192.0.2.1";
 
   function open() {
-    const connection = Object.assign(new EventEmitter(), { request });
-    admission.onOpened(connection);
-    return connection;
+    const client = new Client(address);
+    admission.onOpened(client);
+    return client;
   }
 
-  const show = (token, conn = open()) =>
-    new Promise((resolve) =>
-      admission.middleware(
-        { conn, request, data: {}, handshake: { auth: { token } } },
-        (error) => resolve(error?.data.code ?? "admitted"),
-      ),
+  const show = (userId, client = open()) =>
+    admission.seat(client, userId && { userId }).then(
+      () => "admitted",
+      ({ code }) => code,
     );
-  const showEach = async (count, tokenAt) =>
-    new Set(await Promise.all(times(count, (at) => show(tokenAt(at)))));
+  const showEach = async (count, userAt) =>
+    new Set(await Promise.all(times(count, (at) => show(userAt(at)))));
 
-  return { open, show, showEach, hasRoom: () => admission.hasRoom(request, 0) };
+  return { open, show, showEach, hasRoom: () => admission.hasRoom(address, 0) };
 }
 
 const ALL_ADMITTED = new Set(["admitted"]);
@@ -62,7 +60,7 @@ test("a user has 500 sockets", async () => {
     ["too_many_at_once", "admitted"],
   );
 
-  first.emit("close");
+  first.noteClosed();
   assert.equal(await show("ana"), "admitted");
 });
 

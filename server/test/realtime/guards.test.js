@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { MAX_MESSAGE_BYTES } from "../../realtime/index.js";
+import { MAX_MESSAGE_BYTES } from "../../realtime/client.js";
 import { MAX_SUBSCRIPTIONS } from "../../realtime/subscriptions.js";
 import { waitFor } from "../support/index.js";
 import { connectSocket } from "../support/sockets.js";

@@ -17,33 +17,15 @@ export function stayConnected(t, url, owner) {
   return socket;
 }
 
-/**
- * A socket of a user, an API key or nobody, which keeps all that it receives. It ends with the exchange.
- * `messages(channel)` lists them, and `next(channel, matches?)` waits for one that it has not given yet.
- */
-export async function connectSocket(exchange, owner, { headers } = {}) {
-  const socket = openSocket(exchange.url, {
-    auth: { token: owner?.freshToken() },
-    extraHeaders: headers,
-  });
-
-  const received = [];
+/** `messages(channel)` lists what was received, and `next(channel, matches?)` waits for one that it has not given yet. */
+export function listeningTo(received, ask) {
   const given = new Set();
-  socket.onAny((channel, message) => received.push({ channel, message }));
-
-  await whenConnected(socket);
-
   const messages = (channel) =>
-    received
-      .filter((each) => each.channel === channel)
-      .map(({ message }) => message);
-  const ask = (event, message) => socket.emitWithAck(event, message);
+    received.filter((each) => each.channel === channel).map(({ data }) => data);
 
   return {
-    socket,
     messages,
     ask,
-    closed: () => waitFor(() => socket.disconnected, "the socket to close"),
 
     async subscribe(...channels) {
       for (const channel of channels)
@@ -60,5 +42,24 @@ export async function connectSocket(exchange, owner, { headers } = {}) {
       given.add(message);
       return message;
     },
+  };
+}
+
+/** A socket of a user, an API key or nobody, which keeps all that it receives. It ends with the exchange. */
+export async function connectSocket(exchange, owner, { headers } = {}) {
+  const socket = openSocket(exchange.url, {
+    auth: { token: owner?.freshToken() },
+    extraHeaders: headers,
+  });
+
+  const received = [];
+  socket.onAny((channel, data) => received.push({ channel, data }));
+
+  await whenConnected(socket);
+
+  return {
+    socket,
+    closed: () => waitFor(() => socket.disconnected, "the socket to close"),
+    ...listeningTo(received, (...sent) => socket.emitWithAck(...sent)),
   };
 }
