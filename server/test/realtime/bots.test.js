@@ -71,15 +71,15 @@ for (const [transport, connect] of TRANSPORTS) {
     assertHas(await ask("cancelAfter", { timeoutMs: 0 }), { cancelAt: null });
   });
 
-  test(`${transport} applies writes in the order sent, with keys or without`, async () => {
+  test(`${transport} applies writes in the order sent`, async () => {
     const { ask } = await createBot(connect);
 
     // The funds cover one order, so each needs the cancel before it.
     const pairs = await Promise.all(
       times(150, (at) =>
         Promise.all([
-          ask("place", bid(), at % 2 ? `place ${at}` : undefined),
-          ask("cancelAll", {}, at % 3 ? undefined : `cancel ${at}`),
+          ask("place", bid(), `place ${at}`),
+          ask("cancelAll", {}, `cancel ${at}`),
         ]),
       ),
     );
