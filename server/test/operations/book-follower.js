@@ -11,10 +11,10 @@ export function followBook(t, url, symbol) {
 
   socket.on("connect", () => socket.emit("subscribe", channel));
   socket.on(channel, (message) => {
-    const { type, epoch, seq } = message;
+    const { type, epoch, seq, ts } = message;
     const isNext = epoch === latest.epoch && seq === latest.seq + 1;
     if (type === "delta" && !isNext) gaps.push({ after: latest, epoch, seq });
-    latest = { epoch, seq };
+    latest = { epoch, seq, ts };
 
     for (const [side, sizes] of Object.entries(sides)) {
       if (type === "snapshot") sizes.clear();

@@ -85,6 +85,7 @@ test("a writer whose epoch has passed stores and announces nothing", async (t) =
   assert.deepEqual(await exchange.api.get(`/book/${SPOT}`), {
     epoch: 3,
     seq: 0,
+    ts: new Date(exchange.clock.now()).toISOString(),
     bids: [],
     asks: [],
   });
