@@ -18,4 +18,5 @@ export const EVM_CHAINS = {
     ],
   },
   arbitrum: { name: "Arbitrum One", chainId: 42161, coin: "ETH" },
+  base: { name: "Base", chainId: 8453, coin: "ETH" },
 };
