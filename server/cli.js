@@ -6,6 +6,7 @@ import { Command } from "commander";
 import { addAbandonKeyCommand } from "./cli/abandon-key.js";
 import { addAdminCommands } from "./cli/admin/index.js";
 import { addAuditCommand } from "./cli/audit.js";
+import { addCustodyCheckCommand } from "./cli/custody.js";
 import { addMigrateCommand } from "./cli/database.js";
 import { addOperatorCommands } from "./cli/operators.js";
 import { addServeCommand } from "./cli/serve.js";
@@ -18,6 +19,7 @@ const program = new Command("tare")
 addServeCommand(program);
 addMigrateCommand(program);
 addAuditCommand(program);
+addCustodyCheckCommand(program);
 addOperatorCommands(program);
 addAdminCommands(program);
 addAbandonKeyCommand(program);

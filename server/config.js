@@ -189,6 +189,9 @@ export const readDatabaseConfig = (environment) =>
 export const readKeyConfig = (environment) =>
   read(CONFIG.pick({ ENCRYPTION_KEY: true }), environment);
 
+export const readCustodyConfig = (environment) =>
+  read(CONFIG.pick({ CUSTODY_URL: true, CUSTODY_TOKEN: true }), environment);
+
 /** For `tare admin`, which talks to a running exchange. */
 export function readAdminConfig(environment) {
   const config = read(

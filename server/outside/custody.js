@@ -64,26 +64,34 @@ const Balances = z.object({
   cursor: optionalText(256),
 });
 
-/** The custodian's bridge, as docs/custody.md describes it. A call that throws may still have taken effect. */
-export function createCustody({ CUSTODY_URL, CUSTODY_TOKEN }) {
-  async function call(method, path, answerSchema, body) {
-    const response = await fetch(`${CUSTODY_URL}${path}`, {
-      method,
-      body: formatJson(body),
-      headers: {
-        Authorization: `Bearer ${CUSTODY_TOKEN}`,
-        "Content-Type": "application/json",
-      },
-      redirect: "error",
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
-    const answer = await response.text();
+/** Gives the answer's `status` and `text`, whatever they are. */
+export async function askBridge(config, method, path, body) {
+  const { CUSTODY_URL, CUSTODY_TOKEN } = config;
+  const response = await fetch(`${CUSTODY_URL}${path}`, {
+    method,
+    body: formatJson(body),
+    headers: {
+      ...(CUSTODY_TOKEN && { Authorization: `Bearer ${CUSTODY_TOKEN}` }),
+      "Content-Type": "application/json",
+    },
+    redirect: "error",
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+  });
 
-    if (!response.ok)
+  const { ok, status } = response;
+  return { ok, status, text: await response.text() };
+}
+
+/** The custodian's bridge, as docs/custody.md describes it. A call that throws may still have taken effect. */
+export function createCustody(config) {
+  async function call(method, path, answerSchema, body) {
+    const answer = await askBridge(config, method, path, body);
+
+    if (!answer.ok)
       throw new Error(
-        `The custodian answered ${response.status} to ${method} ${path}`,
+        `The custodian answered ${answer.status} to ${method} ${path}`,
       );
-    return answerSchema.parse(JSON.parse(answer));
+    return answerSchema.parse(JSON.parse(answer.text));
   }
 
   let lastTurn = Promise.resolve();

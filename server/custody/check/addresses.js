@@ -1,0 +1,30 @@
+import { readAddress, readMemo } from "@tare/rules";
+
+/** The ids are the same at every run, so that checking uses up only two addresses of a coin. */
+export const askForAddress = ({ custody, coin }, number) =>
+  custody.putAddress(`check-${coin.asset}-${coin.network}-${number}`, coin);
+
+/** As the exchange tells destinations apart. */
+export function placeOf({ address, memo }, { network }) {
+  const canonical = readAddress(address, { network }).address ?? address;
+  return memo ? `${canonical} with memo ${memo}` : canonical;
+}
+
+export async function checkAddresses(check) {
+  const { coin, breach } = check;
+  const ask = (number) => askForAddress(check, number);
+
+  const answers = [...(await Promise.all([2, 1, 1].map(ask))), await ask(1)];
+  for (const { address, memo } of answers) {
+    const { refusal } = {
+      ...readMemo(memo, coin),
+      ...readAddress(address, coin),
+    };
+    if (refusal) breach(`Tare would not show ${address}. ${refusal.reason}`);
+  }
+
+  const [other, ...repeated] = answers.map((given) => placeOf(given, coin));
+  const places = [...new Set(repeated)];
+  if (places.length > 1) breach(`One id got ${places.join(" and ")}.`);
+  if (places.includes(other)) breach(`Two ids got ${other}.`);
+}
