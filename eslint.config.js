@@ -144,7 +144,7 @@ export default defineConfig([
     },
   },
   forbidImports(["src/**"], NO_DEV, NO_SERVER),
-  forbidImports(["rules/**"], NO_DEV, NO_SERVER, NO_APP),
+  forbidImports(["rules/**", "evm-bridge/**"], NO_DEV, NO_SERVER, NO_APP),
   forbidImports(["server/**"], NO_DEV, NO_APP),
   forbidImports(["server/engine/**"], NO_DEV, NO_APP, NO_PACKAGES),
 ]);

@@ -52,6 +52,7 @@ export async function launchSandbox(args, env) {
 export async function startSandbox({
   lively = false,
   withApp = false,
+  onChain = false,
   ownsDatabase = false,
   directory = temporaryFolder("sandbox"),
   now,
@@ -62,6 +63,7 @@ export async function startSandbox({
     "--port=0",
     !withApp && "--no-app",
     !lively && "--empty",
+    onChain && "--chain",
     now && `--now=${now}`,
   ].filter(Boolean);
   const database = ownsDatabase ? null : await createMigratedDatabase();
