@@ -3,6 +3,12 @@ import { Refusal } from "@tare/rules";
 const SESSION_ACCESS = ["session", "read", "trade"];
 const BEARER = /^Bearer +/i;
 
+export const ROLES = ["support", "compliance", "markets", "treasury", "owner"];
+
+/** Whether an operator holds one of `roles`. An owner may do everything. */
+export const holdsRole = (operator, roles) =>
+  operator.roles.some((role) => role === "owner" || roles.includes(role));
+
 export function bearerToken(request) {
   const header = request.headers.authorization ?? "";
   if (!BEARER.test(header))

@@ -1,4 +1,4 @@
-export { requireAccess, requireKeyCovers } from "./access.js";
+export { holdsRole, requireAccess, requireKeyCovers, ROLES } from "./access.js";
 export { TimedRefusal, toRefusal } from "./errors.js";
 export { addressOf } from "./address.js";
 export { createPlaces, tooManyAtOnce } from "./places.js";

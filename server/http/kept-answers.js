@@ -13,7 +13,10 @@ const CLOSED = "0".repeat(UUID_DIGITS);
 const MAX_MISMATCHES = 5;
 
 const idOf = (caller, key) =>
-  hash("sha256", `answer:${caller?.userId}:${key}`).slice(0, UUID_DIGITS);
+  hash("sha256", `answer:${caller?.userId ?? caller?.operatorId}:${key}`).slice(
+    0,
+    UUID_DIGITS,
+  );
 
 // Reading every byte of three photos would double the time for which an upload holds up other callers.
 const abridge = (_, value) =>

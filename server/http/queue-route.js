@@ -3,11 +3,15 @@ import { paging, toPage } from "./paging.js";
 import { output } from "./schemas.js";
 
 /** Lists what waits for an operator, oldest first. `select` gives the fields of `schema`, an `id` among them. */
-export const queueRoute = ({ db }, { path, summary, schema, select }) => ({
+export const queueRoute = (
+  { db },
+  { path, summary, roles, schema, select },
+) => ({
   method: "GET",
   path,
   summary,
   access: "operator",
+  roles,
   query: z.object(paging({ start: 0 })),
   response: output.list(schema),
   async handler({ query: { cursor, limit } }) {

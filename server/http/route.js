@@ -97,7 +97,9 @@ export function serveRoute(route, context, gates) {
       );
 
     const answer = isForOperators
-      ? await operators.record(caller, request, () => route.handler(call))
+      ? await operators.record(caller, request, () =>
+          route.handler({ ...call, commit: context.db.transaction }),
+        )
       : await route.handler(call);
     return route.csv
       ? sendCsv(response, answer, signal).finally(

@@ -26,6 +26,7 @@ export {
   NotificationChannels,
   NotificationTopic,
   User,
+  UserPath,
 } from "./schemas.js";
 export { IndexSource, nameSources, saveProvider } from "./providers.js";
 export { reportSecurityEvent } from "./security-log.js";
@@ -34,5 +35,5 @@ export {
   spendTwoFactorCode,
   spendTwoFactorCodeIfOn,
 } from "./two-factor-codes.js";
-export { loadUser } from "./users.js";
+export { findUserId, loadUser } from "./users.js";
 export { findLiveSubaccounts, findSubaccounts } from "./subaccounts.js";

@@ -32,6 +32,12 @@ export const fields = {
     .prefault({}),
 };
 
+export const UserPath = z.object({
+  user: z
+    .union([input.uuid, fields.email])
+    .meta({ description: "A user's id or email" }),
+});
+
 export const NotificationTopic = z.enum(NOTIFICATION_TOPICS);
 export const NotificationChannels = z.strictObject({
   mail: z.boolean(),

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { Refusal } from "@tare/rules";
+import { notFound, Refusal } from "@tare/rules";
 import { randomCode } from "../secrets.js";
 
 const REFERRAL_CODE_LENGTH = 8;
@@ -23,6 +23,18 @@ export const findLogin = (db, email) =>
     "SELECT id, password_hash, two_factor_enabled, locked_at FROM users WHERE email = $1 AND closed_at IS NULL",
     [email],
   );
+
+/** An address may also have had accounts that are now closed; it names the newest. */
+export async function findUserId(db, idOrEmail) {
+  const column = idOrEmail.includes("@") ? "email" : "id";
+  const user = await db.row(
+    `SELECT id FROM users WHERE ${column} = $1 ORDER BY closed_at DESC NULLS FIRST LIMIT 1`,
+    [idOrEmail],
+  );
+
+  if (!user) throw notFound("user");
+  return user.id;
+}
 
 export async function findReferrerId(db, referralCode) {
   if (!referralCode) return null;

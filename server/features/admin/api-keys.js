@@ -27,6 +27,24 @@ async function grantScopes(db, keyId, { scopes, sourceName }, nowMs) {
   return key;
 }
 
+/** Whoever sets the index decides who is liquidated, and what the insurance fund pays. */
+async function describeIndexGrant(db, { caller, params, body: { scopes } }) {
+  if (caller.isHostToken || !scopes.includes("index")) return undefined;
+
+  const owner = await db.row(
+    "SELECT user_id, email FROM api_keys JOIN users ON users.id = user_id WHERE api_keys.id = $1",
+    [params.id],
+  );
+  if (!owner) throw notFound("API key");
+
+  return {
+    kind: "index_grant",
+    params: { email: owner.email, keyId: params.id, scopes },
+    summary: `Let ${owner.email} publish index prices`,
+    userId: owner.userId,
+  };
+}
+
 async function revokeKey(context, keyId) {
   const key = await context.db.row(
     "SELECT user_id FROM api_keys WHERE id = $1",
@@ -44,6 +62,9 @@ export const apiKeyRoutes = (context) => [
     path: "/admin/api-keys/{id}/scopes",
     summary: "Grant a key the scopes of a liquidity provider",
     access: "operator",
+    roles: ["markets"],
+    alerts: true,
+    secondOperator: (call) => describeIndexGrant(context.db, call),
     params: z.object({ id: input.uuid }),
     body: z.object({
       scopes: z.array(z.enum(PROVIDER_SCOPES)).min(1),
@@ -54,16 +75,15 @@ export const apiKeyRoutes = (context) => [
         .describe("The provider's public name, beside its index prices"),
     }),
     response: ApiKey,
-    handler: ({ params, body }) =>
-      context.db.transaction((tx) =>
-        grantScopes(tx, params.id, body, context.clock.now()),
-      ),
+    handler: ({ params, body, commit }) =>
+      commit((tx) => grantScopes(tx, params.id, body, context.clock.now())),
   },
   {
     method: "DELETE",
     path: "/admin/api-keys/{id}",
     summary: "End a key, and with it its tokens and sockets",
     access: "operator",
+    roles: ["support", "compliance", "markets"],
     params: z.object({ id: input.uuid }),
     response: output.nothing,
     handler: ({ params }) => revokeKey(context, params.id),

@@ -1,7 +1,7 @@
 import { notFound, photoType, Refusal } from "@tare/rules";
 import { z } from "zod";
 import { input, output, paging, toPage } from "../../http/index.js";
-import { findUserId, UserPath } from "./users.js";
+import { findUserId, UserPath } from "../../users/index.js";
 
 const Status = z.enum(["pending", "approved", "rejected"]);
 
@@ -108,6 +108,7 @@ export const kycRoutes = (context) => [
     path: "/admin/kyc",
     summary: "List identity submissions, oldest first",
     access: "operator",
+    roles: ["compliance"],
     query: z.object({
       status: Status.default("pending"),
       ...paging({ start: 0 }),
@@ -120,6 +121,7 @@ export const kycRoutes = (context) => [
     path: "/admin/kyc/{user}",
     summary: "Show a user's latest identity submission, with its photos",
     access: "operator",
+    roles: ["compliance"],
     params: UserPath,
     response: OpenedSubmission,
     async handler({ params }) {
@@ -135,6 +137,7 @@ export const kycRoutes = (context) => [
     path: "/admin/kyc/{user}/approve",
     summary: "Approve a user's identity",
     access: "operator",
+    roles: ["compliance"],
     params: UserPath,
     response: Submission,
     handler: ({ caller, params }) =>
@@ -145,6 +148,7 @@ export const kycRoutes = (context) => [
     path: "/admin/kyc/{user}/reject",
     summary: "Reject a user's identity, with a reason that they will read",
     access: "operator",
+    roles: ["compliance"],
     params: UserPath,
     body: z.object({ reason: input.text(500).trim().min(1) }),
     response: Submission,

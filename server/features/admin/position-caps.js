@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { input, output, toList } from "../../http/index.js";
 import { TABLES } from "../../records/index.js";
-import { findUserId, UserPath } from "./users.js";
+import { findUserId, UserPath } from "../../users/index.js";
 
 const PositionCap = TABLES.positionCaps.schema;
 
@@ -11,6 +11,7 @@ export const positionCapRoutes = ({ db, engine }) => [
     path: "/admin/position-caps",
     summary: "List the users whose position cap is raised",
     access: "operator",
+    roles: ["markets"],
     response: output.list(PositionCap.extend({ email: z.string() })),
     handler: async () =>
       toList(
@@ -26,6 +27,8 @@ export const positionCapRoutes = ({ db, engine }) => [
     summary:
       "Raise a provider's position cap in every market, or with null end that",
     access: "operator",
+    roles: ["markets"],
+    alerts: true,
     params: UserPath,
     body: z.object({ cap: input.positiveDecimal.nullable() }),
     response: PositionCap,

@@ -1,9 +1,9 @@
-import { notFound } from "@tare/rules";
 import { z } from "zod";
-import { input, output } from "../../http/index.js";
+import { output } from "../../http/index.js";
 import {
   ApiKey,
   fields,
+  findUserId,
   listApiKeys,
   loadUser,
   lockAccount,
@@ -11,13 +11,8 @@ import {
   turnOffTwoFactor,
   unlockAccount,
   User,
+  UserPath,
 } from "../../users/index.js";
-
-export const UserPath = z.object({
-  user: z
-    .union([input.uuid, fields.email])
-    .meta({ description: "A user's id or email" }),
-});
 
 const UserDetail = User.extend({
   acceptedTerms: z
@@ -33,18 +28,6 @@ const UserDetail = User.extend({
   subaccounts: z.array(z.object({ id: output.id, name: z.string() })),
   apiKeys: z.array(ApiKey),
 });
-
-/** An address may also have had accounts that are now closed; it names the newest. */
-export async function findUserId(db, idOrEmail) {
-  const column = idOrEmail.includes("@") ? "email" : "id";
-  const user = await db.row(
-    `SELECT id FROM users WHERE ${column} = $1 ORDER BY closed_at DESC NULLS FIRST LIMIT 1`,
-    [idOrEmail],
-  );
-
-  if (!user) throw notFound("user");
-  return user.id;
-}
 
 async function describeUser(context, userId) {
   const { db } = context;
@@ -63,11 +46,12 @@ async function describeUser(context, userId) {
 export function userRoutes(context) {
   const onUser = (act) => ({
     access: "operator",
+    roles: ["support", "compliance"],
     params: UserPath,
     response: UserDetail,
-    async handler({ params, body }) {
+    async handler({ params, body, commit }) {
       const userId = await findUserId(context.db, params.user);
-      await act?.(userId, body);
+      await act?.(userId, body, commit);
       return describeUser(context, userId);
     },
   });
@@ -75,10 +59,21 @@ export function userRoutes(context) {
   const setFrozen = (frozen) => (userId) =>
     context.engine.submit({ type: "freezeUser", userId, frozen });
 
-  const changeAsOperator = (change) => (userId, body) =>
-    context.db.transaction((tx) =>
-      change(context, tx, { userId, byOperator: true }, body),
-    );
+  const changeAsOperator = (change) => (userId, body, commit) =>
+    commit((tx) => change(context, tx, { userId, byOperator: true }, body));
+
+  /** For a change that could hand the account to someone else. */
+  const takeover =
+    (kind, describe) =>
+    async ({ params, body }) => {
+      const { id, email } = await loadUser(
+        context,
+        await findUserId(context.db, params.user),
+      );
+      const details = { email, ...body };
+
+      return { kind, params: details, summary: describe(details), userId: id };
+    };
 
   return [
     {
@@ -86,6 +81,7 @@ export function userRoutes(context) {
       path: "/admin/users/{user}",
       summary: "Show a user",
       ...onUser(),
+      roles: ["support", "compliance", "treasury"],
     },
     {
       method: "POST",
@@ -105,6 +101,10 @@ export function userRoutes(context) {
       summary:
         "Turn a user's 2FA off, end their sessions and hold their withdrawals",
       ...onUser(changeAsOperator(turnOffTwoFactor)),
+      secondOperator: takeover(
+        "reset_2fa",
+        ({ email }) => `Turn off the 2FA of ${email}`,
+      ),
     },
     {
       method: "POST",
@@ -113,6 +113,10 @@ export function userRoutes(context) {
         "Give a user who has lost their mailbox another address, end their sessions and hold their withdrawals",
       body: z.object({ newEmail: fields.email }),
       ...onUser(changeAsOperator(replaceEmail)),
+      secondOperator: takeover(
+        "change_email",
+        ({ email, newEmail }) => `Change the email of ${email} to ${newEmail}`,
+      ),
     },
     {
       method: "POST",

@@ -1,6 +1,6 @@
 import { Refusal, splitSymbol, SYMBOL_PATTERN } from "@tare/rules";
 import { z } from "zod";
-import { input, output, toList } from "../../http/index.js";
+import { input, output, ROLES, toList } from "../../http/index.js";
 import { Instrument, symbolParams } from "./schemas.js";
 
 const Terms = z.strictObject({
@@ -51,18 +51,20 @@ export function instrumentRoutes({ engine, markets }) {
   };
   const aboutOne = {
     access: "operator",
+    roles: ["markets"],
     params: symbolParams,
     response: Instrument,
   };
 
   return [
     { ...list, path: "/instruments", access: "public" },
-    { ...list, path: "/admin/instruments", access: "operator" },
+    { ...list, path: "/admin/instruments", access: "operator", roles: ROLES },
     {
       method: "POST",
       path: "/admin/instruments",
       summary: "Open a new market",
       access: "operator",
+      roles: ["markets"],
       body: Listing,
       response: Instrument,
       handler: ({ body }) => add(body),
@@ -72,6 +74,7 @@ export function instrumentRoutes({ engine, markets }) {
       method: "GET",
       path: "/admin/instruments/{symbol}",
       summary: "Show an instrument",
+      roles: ROLES,
       handler: ({ params }) => markets.find(params.symbol).instrument,
     },
     {

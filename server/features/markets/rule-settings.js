@@ -1,6 +1,6 @@
 import { RULE_SETTINGS } from "@tare/rules";
 import { z } from "zod";
-import { input, output, toList } from "../../http/index.js";
+import { input, output, ROLES, toList } from "../../http/index.js";
 
 const NAMES = Object.keys(RULE_SETTINGS);
 
@@ -38,6 +38,7 @@ export const ruleSettingRoutes = ({ engine, markets }) => [
     path: "/admin/settings",
     summary: "List the rule settings with their limits",
     access: "operator",
+    roles: ROLES,
     response: output.list(RuleSetting),
     handler: () =>
       toList(
@@ -51,6 +52,8 @@ export const ruleSettingRoutes = ({ engine, markets }) => [
     path: "/admin/settings/{name}",
     summary: "Change a rule setting, at once",
     access: "operator",
+    roles: ["markets"],
+    alerts: true,
     params: z.object({ name: input.text(64) }),
     body: z.object({ value: input.decimal }),
     response: RuleSetting,

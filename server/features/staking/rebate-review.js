@@ -24,6 +24,7 @@ export function rebateReviewRoutes(context) {
   const decide = (status) => ({
     method: "POST",
     access: "operator",
+    roles: ["compliance", "treasury"],
     params: idParams,
     response: RewardEntry,
     async handler({ params: { id } }) {
@@ -46,6 +47,7 @@ export function rebateReviewRoutes(context) {
     queueRoute(context, {
       path: "/admin/rebates",
       summary: "List the rebates under review",
+      roles: ["compliance", "treasury"],
       schema: RebateUnderReview,
       select: `SELECT rewards.*, email, spot_notional AS spot_volume_usd, fee_free_notional AS fee_free_volume_usd
                FROM rewards JOIN fill_totals USING (user_id, date) JOIN users ON users.id = user_id
@@ -54,6 +56,7 @@ export function rebateReviewRoutes(context) {
     {
       path: "/admin/rebates/{id}/pay",
       summary: "Pay a rebate under review",
+      alerts: true,
       ...decide("due"),
     },
     {

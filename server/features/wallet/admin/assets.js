@@ -1,6 +1,6 @@
 import { readAddress, readMemo, Refusal } from "@tare/rules";
 import { z } from "zod";
-import { input } from "../../../http/index.js";
+import { input, ROLES } from "../../../http/index.js";
 import { findAsset, findNetwork } from "../assets.js";
 import { Asset, knownNetwork, networkName } from "../schemas.js";
 
@@ -98,6 +98,7 @@ export function assetAdminRoutes({ db }) {
       method: "POST",
       path: "/admin/assets",
       summary: "List a new asset",
+      roles: ["markets", "treasury"],
       body: z.strictObject({ asset: input.asset, name: assetName }),
       ...onAsset(addAsset),
     },
@@ -105,6 +106,7 @@ export function assetAdminRoutes({ db }) {
       method: "GET",
       path: "/admin/assets/{asset}",
       summary: "Show an asset and its networks",
+      roles: ROLES,
       params: AssetPath,
       ...onAsset(),
     },
@@ -112,6 +114,7 @@ export function assetAdminRoutes({ db }) {
       method: "PATCH",
       path: "/admin/assets/{asset}",
       summary: "Rename an asset, or pause or resume its withdrawals",
+      roles: ["treasury"],
       params: AssetPath,
       body: z
         .strictObject({ name: assetName, withdrawalsPaused: z.boolean() })
@@ -122,6 +125,7 @@ export function assetAdminRoutes({ db }) {
       method: "POST",
       path: "/admin/assets/{asset}/networks",
       summary: "Offer an asset on a network",
+      roles: ["treasury"],
       params: AssetPath,
       body: Terms.extend({ network: knownNetwork }),
       ...onAsset(addNetwork),
@@ -130,6 +134,7 @@ export function assetAdminRoutes({ db }) {
       method: "PATCH",
       path: "/admin/assets/{asset}/networks/{network}",
       summary: "Change an asset's terms on a network",
+      roles: ["treasury"],
       params: AssetPath.extend({ network: networkName }),
       body: Terms.partial(),
       ...onAsset(changeNetwork),

@@ -18,6 +18,7 @@ export const custodyAdminRoutes = (context) => [
     path: "/admin/custody/balances",
     summary: "Show the last comparison of the ledger with the custodian",
     access: "operator",
+    roles: ["treasury"],
     response: output.list(CustodyBalance),
     handler: () =>
       context.db
@@ -27,6 +28,7 @@ export const custodyAdminRoutes = (context) => [
   queueRoute(context, {
     path: "/admin/custody/events",
     summary: "List the custodian's events that could not be applied",
+    roles: ["treasury"],
     schema: z.object({
       id: output.id,
       problem: z.string(),

@@ -1,10 +1,10 @@
-import { notFound } from "@tare/rules";
+import { formatUnits, notFound } from "@tare/rules";
 import { z } from "zod";
 import { idParams, output, queueRoute } from "../../../http/index.js";
 import { findAsset } from "../assets.js";
 import { takeGuard } from "../../../sequencer/index.js";
 import { destination } from "../schemas.js";
-import { payeeId } from "./house.js";
+import { findPayee, payeeId } from "./house.js";
 
 const HeldDeposit = z.object({
   id: output.id,
@@ -16,31 +16,55 @@ const HeldDeposit = z.object({
   createdAt: output.time,
 });
 
-async function resolveDeposit(context, depositId, accountId) {
-  const { db, engine } = context;
-  const checkpoint = await takeGuard(db, "suspense");
-
+async function findHeld(db, depositId) {
   const held = await db.row(
     "SELECT * FROM deposits WHERE id = $1 AND status = 'held'",
     [depositId],
   );
   if (!held) throw notFound("deposit in suspense");
   await findAsset(db, held.asset);
+  return held;
+}
 
-  const credited = await engine.submit({
-    type: "resolveDeposit",
-    deposit: held,
-    accountId,
-    checkpoint,
-  });
+async function describeCredit(db, { caller, params, body }) {
+  const payee = !caller.isHostToken && (await findPayee(db, body.to));
+  if (!payee) return undefined;
 
-  return credited;
+  const { userId, email, subaccountId } = payee;
+  const { id, asset, amount, txHash } = await findHeld(db, params.id);
+  return {
+    kind: "deposit_credit",
+    params: {
+      depositId: String(id),
+      asset,
+      amount,
+      txHash,
+      email,
+      subaccountId,
+    },
+    summary: `Credit ${formatUnits(amount)} ${asset} from suspense to ${email}`,
+    userId,
+  };
+}
+
+async function resolveDeposit(
+  { db, engine },
+  { params, body, idempotencyKey },
+) {
+  const checkpoint = await takeGuard(db, "suspense");
+  const deposit = await findHeld(db, params.id);
+
+  return engine.submit(
+    { type: "resolveDeposit", deposit, accountId: body.to, checkpoint },
+    { idempotency: { key: idempotencyKey, request: { params, body } } },
+  );
 }
 
 export const suspenseRoutes = (context) => [
   queueRoute(context, {
     path: "/admin/deposits",
     summary: "List the deposits in suspense",
+    roles: ["support", "compliance", "treasury"],
     schema: HeldDeposit,
     select: "SELECT * FROM deposits WHERE status = 'held'",
   }),
@@ -49,9 +73,13 @@ export const suspenseRoutes = (context) => [
     path: "/admin/deposits/{id}/resolve",
     summary: "Credit a deposit in suspense to a subaccount or a house account",
     access: "operator",
+    roles: ["treasury"],
+    idempotent: true,
+    alerts: true,
+    secondOperator: (call) => describeCredit(context.db, call),
     params: idParams,
     body: z.object({ to: payeeId }),
     response: HeldDeposit,
-    handler: ({ params, body }) => resolveDeposit(context, params.id, body.to),
+    handler: (call) => resolveDeposit(context, call),
   },
 ];

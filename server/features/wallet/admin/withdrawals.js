@@ -16,6 +16,7 @@ export const withdrawalAdminRoutes = (context) => [
   queueRoute(context, {
     path: "/admin/withdrawals",
     summary: "List the withdrawals that are pending or processing",
+    roles: ["support", "compliance", "treasury"],
     schema: UnfinishedWithdrawal,
     select: `SELECT withdrawals.*, email FROM withdrawals JOIN users ON users.id = user_id
              WHERE status IN ('pending', 'processing')`,
@@ -25,6 +26,7 @@ export const withdrawalAdminRoutes = (context) => [
     path: "/admin/withdrawals/{id}/release",
     summary: "Let a withdrawal under review go to the custodian",
     access: "operator",
+    roles: ["compliance", "treasury"],
     params: idParams,
     response: Withdrawal,
     handler: ({ params: { id } }) =>
@@ -38,6 +40,7 @@ export const withdrawalAdminRoutes = (context) => [
     path: "/admin/withdrawals/{id}/reject",
     summary: "Fail a pending withdrawal and return its funds",
     access: "operator",
+    roles: ["compliance", "treasury"],
     params: idParams,
     body: z.object({ reason: input.text(500).trim().min(1) }),
     response: Withdrawal,
