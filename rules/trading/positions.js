@@ -3,7 +3,6 @@
 
 import {
   ONE,
-  clamp,
   divideDown,
   divideUp,
   max,
@@ -46,7 +45,8 @@ export function leverageOf({ mode, cost, postedMargin }) {
   const margin = max(1n, postedMargin);
   const nearest = Number((cost + margin / 2n) / margin);
 
-  return clamp(nearest, 1, MODES[mode].maxLeverage);
+  // Not by `clamp`: V8 compares BigInts quickly only in code that never meets a Number.
+  return Math.min(Math.max(nearest, 1), MODES[mode].maxLeverage);
 }
 
 export const unrealizedPnl = ({ side, size, cost }, markPrice) =>

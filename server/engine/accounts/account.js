@@ -25,41 +25,52 @@ class Balance {
   }
 }
 
-/** Anything that the ledger can pay: a subaccount, a position, a stake or a house account. */
+/**
+ * Anything that the ledger can pay: a subaccount, a position, a stake or a house account.
+ *
+ * A full garbage collection visits every object of every user, and an empty Map is two of them and 184 bytes. So
+ * accounts make their collections only when they need them.
+ */
 export class Account {
-  balances = new Map();
-
   /** The user who can spend from it. Only such accounts are kept from going below zero. */
   customerId = null;
 
-  /** The two balances that trading needs. Reaching one through the Map misses the processor's cache three times. */
   #collateral = null;
-  #lastCoin = null;
+  #coins = null;
 
   constructor(id) {
     this.id = id;
   }
 
-  balanceOf(asset) {
-    if (asset === COLLATERAL) return (this.#collateral ??= this.#lookUp(asset));
-    if (this.#lastCoin?.asset !== asset) this.#lastCoin = this.#lookUp(asset);
+  get balances() {
+    const coins = [...(this.#coins?.values() ?? [])];
 
-    return this.#lastCoin;
+    return this.#collateral ? [this.#collateral, ...coins] : coins;
   }
 
-  #lookUp(asset) {
-    let balance = this.balances.get(asset);
+  /** Null for an asset that it never had. */
+  findBalance(asset) {
+    return asset === COLLATERAL
+      ? this.#collateral
+      : (this.#coins?.get(asset) ?? null);
+  }
 
-    if (balance === undefined) {
-      balance = new Balance(this, asset);
-      this.balances.set(asset, balance);
-    }
+  balanceOf(asset) {
+    return this.findBalance(asset) ?? this.#addBalance(asset);
+  }
+
+  #addBalance(asset) {
+    const balance = new Balance(this, asset);
+
+    if (asset === COLLATERAL) this.#collateral = balance;
+    else (this.#coins ??= new Map()).set(asset, balance);
 
     return balance;
   }
 }
 
-const NO_OTHERS = [];
+/** Shared by the lists that are replaced, never changed. */
+const NONE = [];
 
 /** What a subaccount has in one market, as far as it counts towards its owner's position cap. */
 class Holding {
@@ -70,7 +81,7 @@ class Holding {
   sell = 0n;
 
   /** Those of its owner's other subaccounts. */
-  others = NO_OTHERS;
+  others = NONE;
 
   constructor(market) {
     this.market = market;
@@ -81,11 +92,11 @@ export class Subaccount extends Account {
   /** Resting orders and waiting stops. */
   orders = new OrderList();
 
-  /** Both by market. */
-  positions = new Map();
-  ladders = new Map();
+  /** At most one of each in a market. */
+  positions = NONE;
+  ladders = NONE;
 
-  #holdings = new Map();
+  #holdings = null;
   #lastHolding = null;
 
   /** Null unless its owner has set any. */
@@ -113,17 +124,17 @@ export class Subaccount extends Account {
   holdingIn(market) {
     if (this.#lastHolding?.market !== market)
       this.#lastHolding =
-        this.#holdings.get(market) ?? this.#addHolding(market);
+        this.#holdings?.get(market) ?? this.#addHolding(market);
 
     return this.#lastHolding;
   }
 
   #addHolding(market) {
     const holding = new Holding(market);
-    this.#holdings.set(market, holding);
+    (this.#holdings ??= new Map()).set(market, holding);
 
     const all = this.trader.subaccounts.flatMap(
-      (each) => each.#holdings.get(market) ?? [],
+      (each) => each.#holdings?.get(market) ?? [],
     );
     if (all.length > 1) {
       for (const each of all)
@@ -133,17 +144,23 @@ export class Subaccount extends Account {
     return holding;
   }
 
-  setPosition(market, position) {
-    this.holdingIn(market).position = position;
-    if (position) this.positions.set(market, position);
-    else this.positions.delete(market);
+  hasPositionIn(market) {
+    return this.positions.some((position) => position.market === market);
+  }
+
+  addPosition(position) {
+    this.holdingIn(position.market).position = position;
+    this.positions = this.positions.concat([position]);
+  }
+
+  removePosition(position) {
+    this.holdingIn(position.market).position = null;
+    this.positions = this.positions.filter((other) => other !== position);
   }
 
   /** Its orders and the levels of its quotes. */
   openOrdersAndQuotes() {
-    const levels = [...this.ladders.values()].flatMap(
-      (ladder) => ladder.levels,
-    );
+    const levels = this.ladders.flatMap((ladder) => ladder.levels);
 
     return [...this.orders, ...levels.filter((level) => level.isOpen)];
   }

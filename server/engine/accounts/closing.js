@@ -56,7 +56,7 @@ export function closeAccount(state, command) {
 /** Sorted, because the order in which balances were first held is lost at a reload. */
 const fundsOf = ({ subaccounts }) =>
   subaccounts.flatMap(({ balances }) =>
-    [...balances.values()]
+    balances
       .filter(({ available }) => available > 0n)
       .sort((a, b) => compare(a.asset, b.asset)),
   );

@@ -65,7 +65,7 @@ export function requireAvailable({ available, asset }, amount, field) {
 
 /** A request may name any asset, so this makes no balance for one that the account never had. */
 export function requireFunds(account, asset, amount, field) {
-  const balance = account.balances.get(asset) ?? { available: 0n, asset };
+  const balance = account.findBalance(asset) ?? { available: 0n, asset };
 
   requireAvailable(balance, amount, field);
 }

@@ -7,7 +7,8 @@ import { Subaccount } from "./account.js";
 export function addSubaccount(state, trader, record) {
   const subaccount = new Subaccount(trader, record);
 
-  trader.subaccounts.push(subaccount);
+  // A push would keep room for sixteen more.
+  trader.subaccounts = trader.subaccounts.concat([subaccount]);
   state.subaccounts.set(subaccount.id, subaccount);
 
   return subaccount;
@@ -73,20 +74,16 @@ const stillHas = ({ name }, contents) =>
   new Refusal("subaccount_not_empty", { case: contents, name });
 
 export function requireEmpty(subaccount) {
-  const balances = [...subaccount.balances.values()];
-
   requireIdle(subaccount);
-  if (balances.some(({ available }) => available > 0n))
+  if (subaccount.balances.some(({ available }) => available > 0n))
     throw stillHas(subaccount, "funds");
 }
 
 export function requireIdle(subaccount) {
-  const balances = [...subaccount.balances.values()];
-
-  if (subaccount.positions.size > 0) throw stillHas(subaccount, "positions");
+  if (subaccount.positions.length > 0) throw stillHas(subaccount, "positions");
   if (subaccount.openOrdersAndQuotes().length > 0)
     throw stillHas(subaccount, "orders");
-  if (balances.some(({ locked }) => locked > 0n))
+  if (subaccount.balances.some(({ locked }) => locked > 0n))
     throw stillHas(subaccount, "withdrawal");
 }
 

@@ -32,7 +32,7 @@ function isSmall(state, { asset, available }) {
 export function previewSmallBalances(state, command) {
   const subaccount = findSubaccount(state, command, command.subaccountId);
 
-  return [...subaccount.balances.values()]
+  return subaccount.balances
     .filter((balance) => isSmall(state, balance))
     .sort((a, b) => compare(a.asset, b.asset))
     .map(({ asset, available }) => {

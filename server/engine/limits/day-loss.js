@@ -44,7 +44,7 @@ export const unrealizedLoss = (position) =>
 export function dayLoss(state, subaccount) {
   let loss = -closedToday(state, subaccount);
 
-  for (const position of subaccount.positions.values())
+  for (const position of subaccount.positions)
     loss += unrealizedLoss(position) - resultToday(state, position);
 
   return loss;

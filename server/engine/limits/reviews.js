@@ -62,12 +62,12 @@ export function review(state, limits) {
 
 /** The limit cannot be reached before some position has lost its equal share of what is left. */
 function watchLosses({ positions }, lossLeft) {
-  for (const position of positions.values()) {
+  for (const position of positions) {
     const { lossWatch, markPrice } = position.market;
     lossWatch.delete(position);
     if (!lossLeft) continue;
 
-    const share = divideUp(lossLeft, BigInt(positions.size));
+    const share = divideUp(lossLeft, BigInt(positions.length));
     const level = priceAfterLosing(
       position,
       unrealizedLoss(position) + share,

@@ -26,15 +26,15 @@ export const eachOrder = (state, market, visit) =>
     }
   });
 
-function isHolder({ positions, orders, balances }, market) {
+function isHolder(subaccount, market) {
   const coins = market.paysFunding
     ? null
-    : balances.get(market.instrument.base);
+    : subaccount.findBalance(market.instrument.base);
 
   return (
-    positions.has(market) ||
+    subaccount.hasPositionIn(market) ||
     coins?.available > 0n ||
-    [...orders].some((order) => order.market === market)
+    [...subaccount.orders].some((order) => order.market === market)
   );
 }
 
@@ -54,14 +54,14 @@ function* tellHolders(state, market) {
   };
 
   yield* eachSubaccount(state, function* tell(subaccount) {
-    const { id, customerId, positions } = subaccount;
+    const { id, customerId } = subaccount;
     if (id <= risk.announcedTo || !isHolder(subaccount, market)) return;
 
     state.notify({
       userId: customerId,
       kind: risk.announcement,
       topic: "risk",
-      screen: positions.has(market) ? "Positions" : null,
+      screen: subaccount.hasPositionIn(market) ? "Positions" : null,
       params: { subaccountId: id, ...params },
     });
     yield changeRisk(state, market, { announcedTo: id });

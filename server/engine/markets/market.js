@@ -30,7 +30,9 @@ const MEASURED_LEVELS = 1000;
 /** One instrument's book and prices, and all that waits on them. It is also the `market` of the trading rules. */
 export class Market {
   book = new Book();
-  ladders = new Set();
+
+  /** By the provider's subaccount. */
+  ladders = new Map();
 
   lastPrice = null;
   markPrice = null;
@@ -156,10 +158,12 @@ export class Market {
   bestQuoteWithin(side, limit) {
     let best = null;
 
-    for (const quote of [...this.ladders].flatMap(({ levels }) => levels)) {
-      if (!quote.isResting || quote.side === side) continue;
-      if (best === null || isBeyond(best.limitPrice, quote.limitPrice, side))
-        best = quote;
+    for (const { levels } of this.ladders.values()) {
+      for (const quote of levels) {
+        if (!quote.isResting || quote.side === side) continue;
+        if (best === null || isBeyond(best.limitPrice, quote.limitPrice, side))
+          best = quote;
+      }
     }
 
     return best && !isBeyond(best.limitPrice, limit, side) ? best : null;

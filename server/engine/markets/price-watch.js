@@ -1,46 +1,58 @@
 import { Heap } from "../heap.js";
 
-class LowestKeyFirst extends Heap {
-  comesFirst(a, b) {
-    return a.key < b.key || (a.key === b.key && a.item.id < b.item.id);
+/** An item's place in one watch. */
+class WatchNode {
+  constructor(item, heap, key) {
+    this.key = key;
+    this.id = item.id;
+    this.place = 0;
+    this.heap = heap;
+    this.item = item;
+    this.nextOfItem = item.watchNode;
   }
 }
 
-/** Things that wait for a `rising` or `falling` price. A new price costs only as much as it sets off. */
+class LowestKeyFirst extends Heap {
+  comesFirst(a, b) {
+    return a.key < b.key || (a.key === b.key && a.id < b.id);
+  }
+}
+
+/**
+ * Things that wait for a `rising` or `falling` price. A new price costs only as much as it sets off.
+ *
+ * An item has an `id`, and a `watchNode` that starts as null and chains its nodes in all watches. A Map of the items
+ * would rebuild itself whole as a cascade empties it.
+ */
 export class PriceWatch {
   #rising = new LowestKeyFirst();
   #falling = new LowestKeyFirst();
-  #nodes = new Map();
 
   get size() {
-    return this.#nodes.size;
+    return this.#rising.nodes.length + this.#falling.nodes.length;
   }
 
   set(item, direction, price) {
     const heap = direction === "rising" ? this.#rising : this.#falling;
     const key = direction === "rising" ? price : -price;
-    const watched = this.#nodes.get(item);
+    const node = this.#nodeOf(item);
 
-    if (watched?.heap === heap) {
-      if (watched.key === key) return;
-
-      watched.key = key;
-      heap.update(watched);
-      return;
+    if (node?.heap !== heap) {
+      this.delete(item);
+      item.watchNode = new WatchNode(item, heap, key);
+      heap.add(item.watchNode);
+    } else if (node.key !== key) {
+      node.key = key;
+      heap.update(node);
     }
-
-    const node = { item, heap, key, place: 0 };
-    watched?.heap.remove(watched);
-    heap.add(node);
-    this.#nodes.set(item, node);
   }
 
   delete(item) {
-    const node = this.#nodes.get(item);
-    if (!node) return;
+    const node = this.#nodeOf(item);
+    if (node === null) return;
 
     node.heap.remove(node);
-    this.#nodes.delete(item);
+    item.watchNode = chainWithout(item.watchNode, node);
   }
 
   /** Of those that wait in this direction, the one that `price` has passed furthest, or null. */
@@ -66,4 +78,19 @@ export class PriceWatch {
       this.firstReached("falling", price) ?? this.firstReached("rising", price)
     );
   }
+
+  #nodeOf(item) {
+    let node = item.watchNode;
+    while (node && node.heap !== this.#rising && node.heap !== this.#falling)
+      node = node.nextOfItem;
+
+    return node;
+  }
+}
+
+function chainWithout(first, node) {
+  if (first === node) return node.nextOfItem;
+
+  first.nextOfItem = chainWithout(first.nextOfItem, node);
+  return first;
 }

@@ -47,7 +47,7 @@ export function restingHolds(order) {
 
 /** For an order that outlives the command that placed it. */
 export function listOrder(state, order) {
-  if (order.reduceOnly) order.position.exits.add(order);
+  if (order.reduceOnly) order.position.addExit(order);
   if (order.isListed || order.isQuote) return;
 
   order.isListed = true;

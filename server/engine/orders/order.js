@@ -84,6 +84,7 @@ export class Order extends BookEntry {
 
     /** Null unless it waits in its market's line. */
     this.stage = null;
+    this.watchNode = null;
 
     this.createdAt = nowMs;
     this.updatedAt = nowMs;

@@ -23,7 +23,7 @@ export function replaceQuotes(state, command) {
   const subaccount = findSubaccount(state, command, command.subaccountId);
   const market = findMarket(state, command.symbol);
   const ladder =
-    subaccount.ladders.get(market) ?? addLadder(state, subaccount, market);
+    market.ladders.get(subaccount) ?? addLadder(state, subaccount, market);
 
   const hadLevels = ladder.levels.length > 0;
   const requests = levelRequests(command, market);
@@ -83,7 +83,7 @@ export function endLaddersWhere(state, shouldEnd) {
 }
 
 export function endLaddersIn(state, market) {
-  for (const ladder of market.ladders) endLadder(state, ladder);
+  for (const ladder of market.ladders.values()) endLadder(state, ladder);
 }
 
 /** Ends the ladders that a new mark has left with a level outside the band. Says whether there were any. */
@@ -97,7 +97,7 @@ export function endLaddersOutOfBand(state, market) {
   const isOutside = ({ isOpen, limitPrice, side }) =>
     isOpen && isBeyond(limitPrice, edges[side], side);
 
-  for (const ladder of ladders) {
+  for (const ladder of ladders.values()) {
     if (ladder.levels.some(isOutside)) endLadder(state, ladder);
   }
 
@@ -113,8 +113,8 @@ function addLadder(state, subaccount, market) {
     expiresAt: 0,
   };
 
-  subaccount.ladders.set(market, ladder);
-  market.ladders.add(ladder);
+  subaccount.ladders = [...subaccount.ladders, ladder];
+  market.ladders.set(subaccount, ladder);
   market.hasProviders = true;
   state.ladders.add(ladder);
 
@@ -122,9 +122,11 @@ function addLadder(state, subaccount, market) {
 }
 
 function endLadder(state, ladder) {
+  const { subaccount, market } = ladder;
+
   dropChangedLevels(state, ladder, []);
-  ladder.subaccount.ladders.delete(ladder.market);
-  ladder.market.ladders.delete(ladder);
+  subaccount.ladders = subaccount.ladders.filter((other) => other !== ladder);
+  market.ladders.delete(subaccount);
   state.ladders.delete(ladder);
 }
 

@@ -95,7 +95,7 @@ export function makeReduceOnly(state, position, orders) {
     order.heldQuantity = 0n;
     setHolds(state, order, NO_HOLDS);
     touchOrder(state, order);
-    position.exits.add(order);
+    position.addExit(order);
   }
 
   fitExits(state, position, orders);

@@ -8,6 +8,8 @@ import {
 } from "@tare/rules";
 import { Account } from "../accounts/account.js";
 
+const NO_EXITS = new Set();
+
 /**
  * An isolated position, and its own ledger account. That account holds a perp's margin, a margin long's coins,
  * or a margin short's proceeds and margin.
@@ -45,11 +47,16 @@ export class Position extends Account {
   /** Of the fund's positions: whether the mark had passed the bankruptcy price when it was taken over. */
   afterGap = false;
 
+  /** Of the same: the bankruptcy `price` and the `size` with which it is in the fund's sums. */
+  summed = null;
+
   createdAt = 0;
   updatedAt = 0;
 
   /** Its open reduce-only orders and stops. */
-  exits = new Set();
+  exits = NO_EXITS;
+
+  watchNode = null;
   changed = false;
 
   constructor(subaccount, market, record) {
@@ -66,6 +73,11 @@ export class Position extends Account {
 
   get isTakenOver() {
     return this.subaccount.customerId === null;
+  }
+
+  addExit(order) {
+    if (this.exits === NO_EXITS) this.exits = new Set();
+    this.exits.add(order);
   }
 
   get table() {
@@ -126,7 +138,7 @@ export function addPosition(state, subaccount, market, record) {
   state.positions.add(position);
   market.positions.add(position);
   countLongSize(position, position.size);
-  if (!position.isTakenOver) subaccount.setPosition(market, position);
+  if (!position.isTakenOver) subaccount.addPosition(position);
 
   return position;
 }
@@ -146,7 +158,7 @@ export function removePosition(state, position) {
   market.liquidations.delete(position);
   market.marginWarnings.delete(position);
   if (position.isTakenOver) market.takeovers[position.side].delete(position);
-  else position.subaccount.setPosition(market, null);
+  else position.subaccount.removePosition(position);
 }
 
 /** Sets the marks at which the owner is warned and the position is liquidated, or what the fund asks for it. */

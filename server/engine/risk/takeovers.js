@@ -38,9 +38,6 @@ export class Takeovers {
   #side;
   #byAge = [];
   #closedCount = 0;
-
-  /** The bankruptcy price and the size with which each position is in the sums. */
-  #counted = new Map();
   #sums = new SizesByPrice();
 
   constructor(side) {
@@ -48,13 +45,11 @@ export class Takeovers {
   }
 
   get count() {
-    return this.#counted.size;
+    return this.byLoss.size;
   }
 
   get oldest() {
-    while (this.#byAge[this.#closedCount]?.size === 0n) this.#closedCount += 1;
-
-    return this.#byAge[this.#closedCount] ?? null;
+    return this.count > 0 ? this.#byAge[this.#closedCount] : null;
   }
 
   /** For a new position, and after each change of one. */
@@ -62,10 +57,10 @@ export class Takeovers {
     const { size } = position;
     const price = bankruptcyPrice(position);
 
-    if (this.#counted.has(position)) this.#uncount(position);
+    if (position.summed) this.#uncount(position);
     else this.#byAge.push(position);
 
-    this.#counted.set(position, { price, size });
+    position.summed = { price, size };
     this.#sums.add(price, size);
     this.byLoss.set(position, this.#side.loses, price);
     this.#byGain.set(position, this.#side.gains, price);
@@ -73,12 +68,14 @@ export class Takeovers {
 
   delete(position) {
     this.#uncount(position);
-    this.#counted.delete(position);
     this.byLoss.delete(position);
     this.#byGain.delete(position);
 
-    if (this.count > 0) return;
-    this.#byAge = [];
+    while (this.#byAge[this.#closedCount]?.summed === null)
+      this.#closedCount += 1;
+    if (2 * this.#closedCount < this.#byAge.length) return;
+
+    this.#byAge = this.#byAge.slice(this.#closedCount);
     this.#closedCount = 0;
   }
 
@@ -104,9 +101,10 @@ export class Takeovers {
   }
 
   #uncount(position) {
-    const { price, size } = this.#counted.get(position);
+    const { price, size } = position.summed;
 
     this.#sums.add(price, -size);
+    position.summed = null;
   }
 }
 

@@ -14,7 +14,8 @@ import { findSubaccount, requireNotFrozen, usdPriceOf } from "../lookup.js";
 /** Refuses as `requestWithdrawal` would, or gives its terms. It changes nothing, so it needs no 2FA code. */
 export function checkWithdrawal(state, command) {
   const { subaccountId, asset, amount, networkFee, internal } = command;
-  const { trader, balances } = findSubaccount(state, command, subaccountId);
+  const subaccount = findSubaccount(state, command, subaccountId);
+  const { trader } = subaccount;
   requireNotFrozen(trader);
   requirePositive(amount);
 
@@ -23,7 +24,7 @@ export function checkWithdrawal(state, command) {
   if (fee > (command.maxFee ?? fee))
     throw new Refusal("fee_changed", { asset, fee }, "maxFee");
 
-  const available = balances.get(asset)?.available ?? 0n;
+  const available = subaccount.findBalance(asset)?.available ?? 0n;
   const refusal = withdrawalShortfall(amount, { asset, fee, available });
   if (refusal) throw refusal;
 

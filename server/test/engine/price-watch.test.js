@@ -3,9 +3,11 @@ import { test } from "node:test";
 import { PriceWatch } from "../../engine/markets/price-watch.js";
 import { Random } from "./support/random.js";
 
+const itemOf = (id) => ({ id, watchNode: null });
+
 test("a price takes out just what it has reached, the first reached first and then the oldest", () => {
   const random = new Random(1);
-  const items = Array.from({ length: 300 }, (_, id) => ({ id }));
+  const items = Array.from({ length: 300 }, (_, id) => itemOf(id));
   const watch = new PriceWatch();
   const waiting = new Map();
 
@@ -43,5 +45,21 @@ test("a price takes out just what it has reached, the first reached first and th
     }
     assert.equal(watch.firstDue(BigInt(price)), null);
     assert.equal(watch.size, waiting.size);
+  }
+});
+
+test("an item that leaves one watch stays in the others", () => {
+  for (const left of [0, 1, 2]) {
+    const item = itemOf(1);
+    const prices = [10n, 20n, 30n];
+    const watches = prices.map(() => new PriceWatch());
+    const nearest = () => watches.map((watch) => watch.nearestPrice("rising"));
+
+    watches.forEach((watch, at) => watch.set(item, "rising", prices[at]));
+    watches[left].delete(item);
+    assert.deepEqual(nearest(), prices.with(left, null));
+
+    for (const watch of watches) watch.delete(item);
+    assert.deepEqual([nearest(), item], [[null, null, null], itemOf(1)]);
   }
 });

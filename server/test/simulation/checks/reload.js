@@ -48,7 +48,7 @@ function describeBalances(account, assets) {
   const figures = [];
 
   for (const asset of assets) {
-    const balance = account.balances.get(asset);
+    const balance = account.findBalance(asset);
     figures.push(
       balance ? balance.available + balance.quoted : 0n,
       balance?.locked ?? 0n,
