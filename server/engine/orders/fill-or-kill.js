@@ -13,12 +13,10 @@ import {
   refusalOfFill,
   workOutFill,
 } from "@tare/rules";
-import { limitsOn, refusalAtLimit } from "../limits/limits.js";
+import { limitsOn } from "../limits/limits.js";
 import { breachOf } from "../risk/breaches.js";
 import { owesCharges } from "../risk/carry.js";
-import { refusalOfOpening } from "../risk/guards.js";
-import { hasTimedOut } from "./cancel-timers.js";
-import { restingHolds } from "./lifecycle.js";
+import { isMakerBehind, reasonToDismiss } from "./makers.js";
 
 /** It cannot be sliced, so this bounds its work. */
 const MAX_ORDERS_MET = 1000;
@@ -94,6 +92,7 @@ class MakerOnPaper {
       hold,
       position,
       tier,
+      opened: this.#opened,
     };
     const quantity = min(remaining, wanted);
     const fill = workOutFill(order, limitPrice, quantity, tier.makerFeeRate);
@@ -106,11 +105,9 @@ class MakerOnPaper {
         1n;
 
     this.#isInDoubt =
-      hasTimedOut(state, maker) ||
-      !isUpToDate(maker.position) ||
-      (market.misfits.length > 0 && restingHolds(maker).hold > maker.hold) ||
-      refusalOfFill(order, fill, market) !== null ||
-      !this.#mayOpen(state, maker, fill);
+      isMakerBehind(maker) ||
+      reasonToDismiss(state, maker, fill, order) !== null ||
+      (fill.opened !== null && this.#mayReachLossLimit(state, subaccount));
     if (this.#isInDoubt) return 0n;
 
     if (hasPositions) {
@@ -121,16 +118,10 @@ class MakerOnPaper {
     return quantity;
   }
 
-  #mayOpen(state, maker, fill) {
-    const opened = fill.opened && {
-      quantity: this.#opened + fill.opened.quantity,
-    };
-    const { quantity, closed } = fill;
-    if (refusalOfOpening(maker, { quantity, closed, opened })) return false;
-    if (!opened) return true;
+  #mayReachLossLimit(state, subaccount) {
+    const lossLeft = limitsOn(state, subaccount)?.lossLeft ?? Infinity;
 
-    const lossLeft = limitsOn(state, maker.subaccount)?.lossLeft ?? Infinity;
-    return !refusalAtLimit(state, maker, fill) && this.#mostLost < lossLeft;
+    return this.#mostLost >= lossLeft;
   }
 }
 

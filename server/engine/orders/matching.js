@@ -6,11 +6,13 @@ import {
   refusalOfFill,
   workOutFill,
 } from "@tare/rules";
-import { refusalAtLimit } from "../limits/limits.js";
 import { fitExits } from "../positions/exits.js";
-import { catchUp, refusalOfOpening } from "../risk/guards.js";
+import {
+  payDueCharges,
+  refusalOfBreach,
+  refusalOfOpening,
+} from "../risk/guards.js";
 import { fireNextStop } from "../stops/firing.js";
-import { TIMED_OUT, hasTimedOut } from "./cancel-timers.js";
 import {
   cancelBecause,
   endOrder,
@@ -20,8 +22,8 @@ import {
   setHolds,
   touchOrder,
 } from "./lifecycle.js";
+import { catchUpMaker, reasonToDismiss } from "./makers.js";
 import { NO_ID } from "./order.js";
-import { refitHold } from "./refitting.js";
 import { settleTrade } from "./settlement.js";
 
 /** Holds the funds of a new order and, unless others wait before it, gives it its turn. */
@@ -88,7 +90,6 @@ export function match(state, taker) {
 
 /** The two trade, or the maker is cancelled, or the taker's refusal is given. */
 export function meet(state, maker, taker, takerLiquidity = "taker") {
-  const { market } = taker;
   const isForced = taker.origin === "liquidation";
 
   if (maker.subaccount.trader === taker.subaccount.trader) {
@@ -97,15 +98,12 @@ export function meet(state, maker, taker, takerLiquidity = "taker") {
     return null;
   }
 
-  if (hasTimedOut(state, maker)) return dismiss(state, maker, TIMED_OUT);
-  if (market.misfits.length > 0) refitHold(state, maker);
-  if (!maker.isOpen) return null;
-
-  const takerBreach = catchUp(state, taker);
+  payDueCharges(state, taker);
+  const takerBreach = refusalOfBreach(taker);
   if (takerBreach) return takerBreach;
 
-  const makerBreach = catchUp(state, maker);
-  if (makerBreach) return dismiss(state, maker, makerBreach);
+  catchUpMaker(state, maker);
+  if (!maker.isOpen) return null;
 
   const price = maker.limitPrice;
   const quantity = min(maker.remaining, taker.remaining);
@@ -116,8 +114,7 @@ export function meet(state, maker, taker, takerLiquidity = "taker") {
     quantity,
     maker.tier.makerFeeRate,
   );
-  const makerRefusal =
-    refusalOf(maker, makerFill) ?? refusalAtLimit(state, maker, makerFill);
+  const makerRefusal = reasonToDismiss(state, maker, makerFill);
   if (makerRefusal) return dismiss(state, maker, makerRefusal);
 
   const takerFill = workOutFill(
@@ -126,7 +123,7 @@ export function meet(state, maker, taker, takerLiquidity = "taker") {
     quantity,
     isForced ? 0n : taker.tier.takerFeeRate,
   );
-  const takerRefusal = isForced ? null : refusalOf(taker, takerFill);
+  const takerRefusal = isForced ? null : refusalOfTaker(taker, takerFill);
   if (takerRefusal) return takerRefusal;
 
   settleTrade(state, maker, makerFill, taker, takerFill, takerLiquidity);
@@ -134,8 +131,8 @@ export function meet(state, maker, taker, takerLiquidity = "taker") {
   return null;
 }
 
-const refusalOf = (order, fill) =>
-  refusalOfOpening(order, fill) ?? refusalOfFill(order, fill, order.market);
+const refusalOfTaker = (taker, fill) =>
+  refusalOfOpening(taker, fill) ?? refusalOfFill(taker, fill, taker.market);
 
 function dismiss(state, maker, refusal) {
   endOrder(state, maker, "cancelled", refusal);

@@ -19,6 +19,8 @@ export function refitHoldsOf(state, { subaccounts }) {
   }
 }
 
+export const lacksHold = (order) => restingHolds(order).hold > order.hold;
+
 /** Cancels the order if its owner cannot cover the difference. */
 export function refitHold(state, order) {
   if (!order.isResting) return;

@@ -58,9 +58,13 @@ export function requireWithinCap(subaccount, market, plan) {
 const sizeOf = ({ position }) => position?.size ?? 0n;
 
 /** Fills are checked as well: quotes are not counted beforehand, and the cap may have fallen under a resting order. */
-export function refusalOverCap({ subaccount, market }, { opened, closed }) {
+export function refusalOverCap(
+  { subaccount, market },
+  { opened, closed },
+  openedOnPaper,
+) {
   const holding = subaccount.holdingIn(market);
-  let total = closed ? opened.quantity : opened.quantity + sizeOf(holding);
+  let total = openedOnPaper + opened.quantity + (closed ? 0n : sizeOf(holding));
 
   for (const other of holding.others) total += sizeOf(other);
 

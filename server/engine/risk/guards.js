@@ -27,17 +27,33 @@ export function chargeUnlessBreached(state, position) {
   return breachOf(position);
 }
 
-/** Comes before a fill is worked out. Gives the reason why the order's position may trade no more, or null. */
-export function catchUp(state, order) {
-  if (!order.market.risk.isBehind || order.position === null) return null;
+/** The order's position, if its market may yet have to charge or liquidate it. Otherwise null. */
+const positionInDoubt = (order) =>
+  order.market.risk.isBehind ? order.position : null;
 
-  return (
-    chargeUnlessBreached(state, order.position) && new Refusal("liquidation")
-  );
+export function isChargeDue(order) {
+  const position = positionInDoubt(order);
+
+  return position !== null && owesCharges(position);
 }
 
-/** Why a fill may not open what it would, or null. The order may have rested since before that was so. */
-export function refusalOfOpening(order, fill) {
+/** Comes before a fill is worked out. */
+export function payDueCharges(state, order) {
+  if (isChargeDue(order)) chargeUnlessBreached(state, order.position);
+}
+
+/** Why the order's position may trade no more, or null. */
+export function refusalOfBreach(order) {
+  const position = positionInDoubt(order);
+
+  return position && breachOf(position) && new Refusal("liquidation");
+}
+
+/**
+ * Why a fill may not open what it would, or null. The order may have rested since before that was so. `openedOnPaper`
+ * is what its owner's earlier fills in a trial have opened.
+ */
+export function refusalOfOpening(order, fill, openedOnPaper = 0n) {
   if (fill.closed?.quantity === fill.quantity) return null;
 
   const bar = barToOpening(order, order.market);
@@ -48,5 +64,5 @@ export function refusalOfOpening(order, fill) {
   // Without a mark there is no band, and two providers could bankrupt each other at the fund's cost.
   return order.market.markPrice === null
     ? staleIndexRefusal()
-    : refusalOverCap(order, fill);
+    : refusalOverCap(order, fill, openedOnPaper);
 }
