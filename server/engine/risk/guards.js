@@ -55,6 +55,8 @@ export function refusalOfBreach(order) {
  */
 export function refusalOfOpening(order, fill, openedOnPaper = 0n) {
   if (fill.closed?.quantity === fill.quantity) return null;
+  if (order.subaccount.trader.isBlocked)
+    return new Refusal("country_blocked", { case: "order" });
 
   const bar = barToOpening(order, order.market);
   if (bar) return new Refusal(bar);
