@@ -4,7 +4,7 @@ import { openDatabase } from "@tare/server/database/pool.js";
 import { hashToken } from "@tare/server/secrets.js";
 import { findPostgres, startPostgres } from "../postgres.js";
 
-async function startPglite(directory) {
+export async function startPglite(directory) {
   const { PGlite } = await import("@electric-sql/pglite");
   const { PGLiteSocketServer } = await import("@electric-sql/pglite-socket");
 

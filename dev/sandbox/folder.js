@@ -3,9 +3,13 @@ import fs from "node:fs";
 import path from "node:path";
 import { openMemory } from "./memory.js";
 
-/** The sandbox's own part of the data folder. A first start that was cut short served nobody, and is begun again. */
-export function openStateFolder(dataDirectory) {
-  const directory = path.join(dataDirectory, "tare-state");
+/**
+ * The sandbox's own part of the data folder, which is another for each kind of custody. A first start that was cut
+ * short served nobody, and is begun again.
+ */
+export function openStateFolder(dataDirectory, isOnChain) {
+  const name = isOnChain ? "tare-chain-state" : "tare-state";
+  const directory = path.join(dataDirectory, name);
   if (openMemory(directory, "sandbox").saved.isHalfMade)
     fs.rmSync(directory, { recursive: true, maxRetries: 5 });
 

@@ -20,6 +20,7 @@ Runs the exchange on this computer, with simulated custody, mail and markets.
   --now TIME   the clock starts there and runs on; it never goes back
   --no-app     no Metro and no browser build
   --empty      no test logins, quotes, traders or history; erases nothing
+  --chain      coins live on a local Ethereum node, behind tare-evm-bridge
   --help       show this text`;
 
 export const timeMs = z.iso
@@ -55,6 +56,7 @@ export function readOptions(args) {
       now: { type: "string" },
       "no-app": { type: "boolean", default: false },
       empty: { type: "boolean", default: false },
+      chain: { type: "boolean", default: false },
       help: { type: "boolean", short: "h" },
     },
   });
@@ -69,6 +71,7 @@ export function readOptions(args) {
     startMs: checked.now,
     withApp: !values["no-app"],
     isLively: !values.empty,
+    isOnChain: values.chain,
     help: values.help,
   };
 }

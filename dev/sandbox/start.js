@@ -1,9 +1,8 @@
-import path from "node:path";
 import { MINUTE_MS } from "@tare/rules";
-import { startCustodian } from "../custodian/index.js";
 import { startApp } from "./app.js";
 import { createClock } from "./clock.js";
 import { startControl } from "./control/server.js";
+import { startChainCustody, startSimulatedCustody } from "./custody.js";
 import { requireOwnDatabase, startDatabase } from "./database.js";
 import { openExchange } from "./exchange.js";
 import { lockFolder } from "./folder-lock.js";
@@ -14,23 +13,24 @@ import { seed } from "./seed/index.js";
 import { STORY_MS } from "./seed/logins.js";
 
 async function startServices(
-  { directory: dataDirectory, startMs = Date.now(), isLively },
+  { directory: dataDirectory, startMs = Date.now(), isLively, isOnChain },
   shutdown,
 ) {
   shutdown.add(await lockFolder(dataDirectory));
-  const { directory, memory } = openStateFolder(dataDirectory);
+  const { directory, memory } = openStateFolder(dataDirectory, isOnChain);
 
-  return {
+  const services = {
     directory,
     memory,
     // A lively sandbox is born some days early, so that its test logins can live through a real past.
     clock: createClock(memory, isLively ? startMs - STORY_MS : startMs),
     database: shutdown.add(await startDatabase(directory)),
     mail: shutdown.add(await startMail(directory)),
-    custodian: shutdown.add(
-      await startCustodian({ directory: path.join(directory, "custodian") }),
-    ),
   };
+  await requireOwnDatabase(services);
+
+  const startCustody = isOnChain ? startChainCustody : startSimulatedCustody;
+  return { ...services, ...(await startCustody(services, shutdown)) };
 }
 
 function setClock(clock, startMs) {
@@ -48,7 +48,6 @@ export async function startSandbox(options, shutdown) {
   const { ports, startMs, isLively, withApp } = options;
 
   const services = await startServices(options, shutdown);
-  await requireOwnDatabase(services);
   await seed(services, options);
   if (startMs !== undefined) setClock(services.clock, startMs);
 

@@ -28,6 +28,7 @@ export async function readOverview(sandbox) {
       COINS.map(({ asset }) => [asset, market.prices[asset] ?? null]),
     ),
     withdrawals: custodian.withdrawalMode(),
+    chain: sandbox.chain,
     logins: memory.saved.logins ?? [],
     password: PASSWORD,
     operatorToken: memory.saved.operatorToken,

@@ -20,7 +20,7 @@ async function readMail(sandbox, { to }) {
 }
 
 async function sendDeposit(sandbox, deposit) {
-  const { txHash } = sandbox.custodian.deposit(deposit);
+  const { txHash } = await sandbox.custodian.deposit(deposit);
 
   await catchUpWithCustody(sandbox);
   return { txHash };

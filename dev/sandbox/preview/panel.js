@@ -75,8 +75,12 @@ function showPrices({ prices }) {
 }
 
 function show(overview, mail) {
+  const coins = overview.chain
+    ? `coins on the local chain at ${overview.chain.url}`
+    : "imaginary coins";
+
   find("#summary").textContent =
-    `The real exchange, with imaginary coins. Its API is at ${overview.api}`;
+    `The real exchange, with ${coins}. Its API is at ${overview.api}`;
   find("#clock-now").textContent =
     `${utcTime.format(new Date(overview.now))} UTC`;
 
@@ -97,6 +101,7 @@ function show(overview, mail) {
     ),
   );
 
+  if (overview.chain) find("#withdrawals")?.remove();
   for (const button of document.querySelectorAll("#withdrawals button")) {
     button.ariaPressed = button.value === overview.withdrawals;
   }

@@ -1,6 +1,6 @@
 import { COLLATERAL, parseUnits, TOKEN } from "@tare/rules";
 import { fund } from "../custody.js";
-import { ASSETS, COINS, instrumentsOf } from "../listings.js";
+import { COINS, instrumentsOf } from "../listings.js";
 import { quantityWorth } from "../market/book.js";
 import { createBot } from "../users.js";
 
@@ -29,8 +29,8 @@ const createBots = (sandbox, name, count) =>
     Array.from({ length: count }, () => createBot(sandbox, name, BOT_FUNDS)),
   );
 
-async function listMarkets({ operator }) {
-  for (const { networks, asset, name } of ASSETS) {
+async function listMarkets({ assets, operator }) {
+  for (const { networks, asset, name } of assets) {
     await operator.post("/admin/assets", { asset, name });
     for (const network of networks)
       await operator.post(`/admin/assets/${asset}/networks`, network);

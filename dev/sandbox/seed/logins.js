@@ -1,11 +1,14 @@
 import { DAY_MS, HOUR_MS } from "@tare/rules";
 import { authenticatorCode } from "../../support/customer.js";
-import { catchUpWithCustody } from "../custody.js";
+import { catchUpWithCustody, firstNetworkOf } from "../custody.js";
 import { createActor } from "./actor.js";
 
 export const STORY_MS = 4 * DAY_MS;
 
-const OUTSIDE_TRON_ADDRESS = "TUoHaVjx7n5xz8LwPRDckgFrDWhMhuSuJM";
+const OUTSIDE_ADDRESSES = {
+  tron: "TUoHaVjx7n5xz8LwPRDckgFrDWhMhuSuJM",
+  ethereum: "0x5aAeb6053F3E94C9b9A09f33669435E7Ef1BeAed",
+};
 
 const FAVOURITES = ["SPOT_BTC_USDT", "PERP_ETH_USDT", "SPOT_SOL_USDT"];
 
@@ -50,11 +53,13 @@ async function positionPath(trader, symbol) {
 }
 
 async function withdraw(sandbox, staker) {
+  const network = firstNetworkOf(sandbox, "USDT");
+
   await staker.post("/withdrawals", {
     subaccountId: staker.subaccountId,
     asset: "USDT",
-    network: "tron",
-    address: OUTSIDE_TRON_ADDRESS,
+    network,
+    address: OUTSIDE_ADDRESSES[network],
     amount: "750",
     twoFactorCode: authenticatorCode(
       staker.twoFactorSecret,
