@@ -5,9 +5,9 @@ import { advanceDeposits } from "./deposits.js";
 /** How far below the newest final block a reorganisation can still be undone. */
 const KEPT_BLOCKS = 10_000;
 
-const REASONS = {
-  refused: "The token or the recipient refused the transfer.",
-  displaced: "The network did not take the transfer.",
+const REFUSED = {
+  status: "failed",
+  reason: "The token or the recipient refused the transfer.",
 };
 
 // A token's balance is all customers'. Of the network's own coin, theirs is what their transfers add up to, so fees
@@ -34,29 +34,24 @@ const APPLY_READINGS = `
   UPDATE evm_bridge.blocks SET is_final = true, replaced = (SELECT coalesce(jsonb_agg(reading), '[]') FROM reading)
   WHERE network = $1 AND number = $2`;
 
-async function concludeWithdrawal(db, { withdrawalId: id, ...transaction }) {
-  const { outcome, minedHash, isVoid } = transaction;
-  if (isVoid) return;
+async function concludeWithdrawal(db, transaction) {
+  const { withdrawalId: id, outcome, minedHash } = transaction;
 
-  if (outcome === "paid") {
-    await endWithdrawal(db, id, { status: "completed", txHash: minedHash });
-  } else if (outcome === "unclear") {
-    await db.rows(
+  if (outcome === "paid")
+    return endWithdrawal(db, id, { status: "completed", txHash: minedHash });
+  if (outcome === "unclear")
+    return db.rows(
       "UPDATE evm_bridge.withdrawals SET problem = $2 WHERE id = $1",
       [id, `It is unclear whether ${minedHash} paid it.`],
     );
-  } else {
-    await giveUp(db, id, REASONS[outcome]);
-  }
-}
 
-async function giveUp(db, id, reason) {
   await voidTransactionsOf(db, id);
-  await endWithdrawal(db, id, { status: "failed", reason });
+  if (outcome === "refused" && (await endWithdrawal(db, id, REFUSED))) return;
 
-  // One that was reported as paid, until a deep reorganisation undid that, is still owed.
+  // A stranger took its nonce, or a deep reorganisation undid a payment that was reported. Either has halted the
+  // network, so an operator has the last word before it is signed again.
   await db.rows(
-    "UPDATE evm_bridge.withdrawals SET due_at = now() WHERE id = $1 AND status = 'completed'",
+    "UPDATE evm_bridge.withdrawals SET due_at = now() WHERE id = $1 AND status <> 'failed'",
     [id],
   );
 }
@@ -71,9 +66,10 @@ async function concludeTransactions(pass, finalNumber) {
 
   for (const transaction of concluded) {
     const { purpose, outcome, sender, asset, isVoid } = transaction;
+    if (isVoid) continue;
 
     if (purpose === "withdrawal") await concludeWithdrawal(db, transaction);
-    if (purpose === "sweep" && outcome !== "paid" && !isVoid)
+    if (purpose === "sweep" && outcome !== "paid")
       await restSweep(pass, { address: sender, asset }, `It was ${outcome}.`);
   }
 }

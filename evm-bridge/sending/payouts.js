@@ -29,10 +29,20 @@ async function refuse(db, id, reason) {
   if (!isEnded) throw new Obstacle(reason);
 }
 
+/** A contract can pass a rehearsal and then burn the gas. Its owner is refunded, and could do that all day for free. */
+const hasRefusedLately = ({ db, network }, recipient) =>
+  db.row(
+    `SELECT FROM evm_bridge.transactions
+     WHERE (network, target) = ($1, $2) AND outcome = 'refused' AND signed_at > now() - interval '30 days' LIMIT 1`,
+    [network.name, recipient],
+  );
+
 async function pay(pass, { id, request }) {
   const { db, network } = pass;
   const { listing, recipient, amount, reason } = readRequest(network, request);
   if (reason) return refuse(db, id, reason);
+  if (await hasRefusedLately(pass, recipient))
+    return refuse(db, id, "This address refused an earlier transfer.");
 
   if ((await spareCoins(pass, network.wallet, listing.asset)) < amount)
     return postpone(db, id, `The wallet has too little ${listing.asset}.`);

@@ -31,14 +31,21 @@ export async function roomOf({ db, network }, sender) {
 
 /** The lowest that neither the blocks we have read nor a stored transaction has used. */
 async function nextNonce({ db, network, head }, sender) {
-  const minedCount = await network.node("eth_getTransactionCount", sender, {
-    blockHash: head.hash,
-  });
+  const countAt = (block) =>
+    network.node("eth_getTransactionCount", sender, block).then(Number);
+  const [mined, pending] = await Promise.all(
+    [{ blockHash: head.hash }, "pending"].map(countAt),
+  );
+
   const { nonce } = await db.row(
     `WITH stored AS (SELECT nonce FROM evm_bridge.transactions WHERE (network, sender) = ($1, $2) AND nonce >= $3)
      SELECT $3 AS nonce UNION SELECT nonce + 1 FROM stored EXCEPT SELECT nonce FROM stored ORDER BY 1 LIMIT 1`,
-    [network.name, sender, Number(minedCount)],
+    [network.name, sender, mined],
   );
+
+  // After a backup is restored, it may be the very payment that is about to be signed.
+  if (pending > nonce)
+    throw new Obstacle(`${sender} has sent what is not on record.`);
   return nonce;
 }
 

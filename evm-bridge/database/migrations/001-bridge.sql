@@ -115,6 +115,7 @@ CREATE TABLE evm_bridge.transactions (
 CREATE UNIQUE INDEX ON evm_bridge.transactions (withdrawal_id) WHERE NOT is_void;
 CREATE INDEX ON evm_bridge.transactions (network, sender) WHERE NOT is_final;
 CREATE INDEX ON evm_bridge.transactions (network, block_number);
+CREATE INDEX ON evm_bridge.transactions (network, target) WHERE outcome = 'refused';
 
 -- The ids are random, so that a restored backup gives none out again.
 CREATE TABLE evm_bridge.events (
