@@ -8,8 +8,11 @@ import { startExchange } from "../server/test/support/index.js";
 // These serve other programs. The app never calls them.
 const NOT_FOR_THE_APP = [
   "/auth/token",
+  "/fees",
+  "/funding-payments",
   "/insurance",
   "/orders/batch",
+  "/orders/cancel-after",
   "/openapi.json",
   "/webhooks/custody",
 ];

@@ -49,15 +49,27 @@ const signedDecimal = numeric
     params: { bound: MAX_UNITS },
   });
 
+export const END_OF_TIME = Date.UTC(9999, 0);
+
+const instant = numeric
+  .check(z.iso.datetime({ offset: true, error: "time" }))
+  .transform(Date.parse)
+  .refine((timeMs) => timeMs >= 0, "time");
+
+const instantOr = (usualMs) =>
+  instant.optional().transform((timeMs) => timeMs ?? usualMs);
+
 export const input = {
   text,
   ruled,
   id: numeric.regex(ID_PATTERN, "id").transform(Number),
   day: numeric.check(z.iso.date("day")),
-  time: numeric
-    .check(z.iso.datetime({ offset: true, error: "time" }))
-    .transform(Date.parse)
-    .refine((timeMs) => timeMs >= 0, "time"),
+  time: instant,
+  /** The times between which a history is read. */
+  period: {
+    from: instantOr(0).describe("Inclusive"),
+    to: instantOr(END_OF_TIME).describe("Exclusive"),
+  },
   symbol: z
     .string()
     .trim()

@@ -3,5 +3,5 @@
 
 export { findAccounts } from "./accounts.js";
 export { selectActivities } from "./activities.js";
-export { findIdsOfDays, PeriodQuery } from "./periods.js";
+export { findIdsOfDays, findIdsOfTimes, PeriodQuery } from "./periods.js";
 export { walkSpans } from "./spans.js";

@@ -40,12 +40,14 @@ async function findFirstIdFrom(db, { accountIds, beforeId }, timeMs) {
   return lateId;
 }
 
-/** The ids between which the records of a period lie. */
-export const findIdsOfDays = async (db, accounts, { from, to }) => ({
-  afterId: from
-    ? (await findFirstIdFrom(db, accounts, Date.parse(from))) - 1
-    : 0,
-  beforeId: to
-    ? await findFirstIdFrom(db, accounts, Date.parse(to) + DAY_MS)
-    : accounts.beforeId,
+/** The ids between which lie the records from one time, and before another. */
+export const findIdsOfTimes = async (db, accounts, { from, to }) => ({
+  afterId: from ? (await findFirstIdFrom(db, accounts, from)) - 1 : 0,
+  beforeId: await findFirstIdFrom(db, accounts, to),
 });
+
+export const findIdsOfDays = (db, accounts, { from, to }) =>
+  findIdsOfTimes(db, accounts, {
+    from: from && Date.parse(from),
+    to: to ? Date.parse(to) + DAY_MS : Infinity,
+  });

@@ -8,8 +8,7 @@
 
 import { z } from "zod";
 import { formatTime } from "../formats.js";
-import { createCallParser } from "../http/calls.js";
-import { output, parseInput } from "../http/index.js";
+import { createCallParser, output, parseInput } from "../http/index.js";
 import { presenterOf } from "../records/index.js";
 import { PROVIDER_OPERATIONS } from "./providers.js";
 import { SUBSCRIPTION_OPERATIONS } from "./subscriptions.js";

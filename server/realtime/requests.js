@@ -1,7 +1,6 @@
 import { setImmediate as endOfTurn } from "node:timers/promises";
 import { attempt, notFound } from "@tare/rules";
-import { requireShallow } from "../http/body.js";
-import { toRefusal } from "../http/index.js";
+import { requireShallow, toRefusal } from "../http/index.js";
 import { isProvider } from "./providers.js";
 
 /** A socket is not read while so many of its requests wait for their answers. */

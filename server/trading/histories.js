@@ -1,10 +1,8 @@
 // Pages of a subaccount's closed orders, fills and closed positions, newest first.
 
 import { z } from "zod";
-import { input, paging, toPage } from "../http/index.js";
+import { END_OF_TIME, input, paging, toPage } from "../http/index.js";
 import { TABLES, selectRecords } from "../records/index.js";
-
-const END_OF_TIME = Date.UTC(9999, 0);
 
 /**
  * A row lies in its history by its `time`, and then its `place`. Each table has an index of that order for one market
@@ -33,8 +31,7 @@ const sqlName = (table, name) =>
 export const historyQuery = (table) => ({
   symbol: input.symbol.optional(),
   side: sideOf(table).optional(),
-  from: input.time.optional().describe("Inclusive"),
-  to: input.time.optional().describe("Exclusive"),
+  ...input.period,
   ...paging({
     position: z.tuple([z.int().min(0).max(END_OF_TIME), z.int().min(0)]),
     start: [END_OF_TIME, Number.MAX_SAFE_INTEGER],
@@ -43,7 +40,7 @@ export const historyQuery = (table) => ({
 
 /** The same filters for what is read whole. */
 export const matching =
-  ({ symbol, side, from = 0, to = END_OF_TIME }) =>
+  ({ symbol, side, from, to }) =>
   (record) =>
     record.symbol === (symbol ?? record.symbol) &&
     record.side === (side ?? record.side) &&
@@ -53,7 +50,7 @@ export const matching =
 export async function pageOfHistory(db, table, query) {
   const { time, place } = HISTORIES[table];
   const { symbol, side, from, to, orderId, limit } = query;
-  const isFiltered = (symbol ?? side ?? from ?? to) !== undefined;
+  const isFiltered = symbol || side || from > 0 || to < END_OF_TIME;
 
   const selectOfSubaccount = isFiltered ? selectFiltered : selectAll;
   const select = orderId ? selectOfOrder : selectOfSubaccount;
@@ -79,7 +76,7 @@ function selectAll(db, table, { subaccountId, limit, cursor }) {
 }
 
 /** Parameters $2 to $7 of a filtered page. */
-function filterValues(table, { symbol, side, from = 0, to, limit, cursor }) {
+function filterValues(table, { symbol, side, from, to, limit, cursor }) {
   const [time, place] = to <= cursor[0] ? [to, 0] : cursor;
   const sides = side ? [side] : sideOf(table).options;
 

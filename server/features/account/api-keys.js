@@ -7,7 +7,9 @@ import {
   normalizeKeyAddress,
   normalizeName,
   Refusal,
+  SECOND_MS,
 } from "@tare/rules";
+import { createDecoder } from "fast-jwt";
 import { z } from "zod";
 import { input, output, toList } from "../../http/index.js";
 import { hashToken, randomToken } from "../../secrets.js";
@@ -70,6 +72,8 @@ async function createApiKey(context, call) {
   });
 }
 
+const readClaims = createDecoder();
+
 async function issueKeyToken({ db, clock, tokens }, { body, address }) {
   const caller = await db.row(
     `SELECT user_id, id AS key_id, subaccount_id, scopes, addresses FROM api_keys
@@ -84,7 +88,15 @@ async function issueKeyToken({ db, clock, tokens }, { body, address }) {
     body.keyId,
     new Date(clock.now()),
   ]);
-  return { accessToken: tokens.issue(caller) };
+
+  const accessToken = tokens.issue(caller);
+  const { iat, exp } = readClaims(accessToken);
+  return {
+    ...caller,
+    accessToken,
+    expiresAt: exp * SECOND_MS,
+    expiresIn: exp - iat,
+  };
 }
 
 export const apiKeyRoutes = (context) => [
@@ -94,7 +106,13 @@ export const apiKeyRoutes = (context) => [
     summary: "Swap an API key for an access token",
     access: "public",
     body: z.object({ keyId: input.uuid, secret: fields.token }),
-    response: z.object({ accessToken: z.string() }),
+    response: z.object({
+      accessToken: z.string(),
+      expiresAt: output.time,
+      expiresIn: z.int().describe("In seconds"),
+      subaccountId: output.id,
+      scopes: ApiKey.shape.scopes,
+    }),
     handler: (call) => issueKeyToken(context, call),
   },
   {

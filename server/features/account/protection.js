@@ -23,12 +23,20 @@ const SecurityEvent = z
   })
   .meta({ id: "SecurityEvent" });
 
-async function listEvents(db, userId, { group, limit, cursor }) {
+async function listEvents(db, userId, { group, from, to, limit, cursor }) {
   const rows = await db.rows(
     `SELECT id, kind, params, device, address, by_operator, created_at FROM security_events
      WHERE user_id = $1 AND ($2::boolean IS NULL OR is_sign_in = $2) AND id < $3
+       AND created_at >= $5 AND created_at < $6
      ORDER BY id DESC LIMIT $4`,
-    [userId, group && group === "sign_ins", cursor, limit + 1],
+    [
+      userId,
+      group && group === "sign_ins",
+      cursor,
+      limit + 1,
+      new Date(from),
+      new Date(to),
+    ],
   );
   return toPage(rows, limit);
 }
@@ -61,6 +69,7 @@ export const protectionRoutes = (context) => [
     access: "session",
     query: z.object({
       group: z.enum(["sign_ins", "changes"]).optional(),
+      ...input.period,
       ...paging(),
     }),
     response: output.list(SecurityEvent),

@@ -33,12 +33,13 @@ const SmallBalance = z.object({
 });
 
 async function listConversions(context, { caller, query }) {
-  const { subaccountId, cursor, limit } = query;
+  const { subaccountId, from, to, cursor, limit } = query;
   await requireOwnSubaccount(context, caller, subaccountId);
 
   const rows = await context.db.rows(
-    "SELECT * FROM conversions WHERE subaccount_id = $1 AND id < $2 ORDER BY id DESC LIMIT $3",
-    [subaccountId, cursor, limit + 1],
+    `SELECT * FROM conversions WHERE subaccount_id = $1 AND id < $2 AND created_at >= $4 AND created_at < $5
+     ORDER BY id DESC LIMIT $3`,
+    [subaccountId, cursor, limit + 1, new Date(from), new Date(to)],
   );
   return toPage(rows, limit);
 }
@@ -84,7 +85,7 @@ export const conversionRoutes = (context) => [
     path: "/conversions",
     summary: "List a subaccount's conversions, newest first",
     access: "read",
-    query: z.object({ subaccountId: input.id, ...paging() }),
+    query: z.object({ subaccountId: input.id, ...input.period, ...paging() }),
     response: output.list(Conversion),
     handler: (call) => listConversions(context, call),
   },

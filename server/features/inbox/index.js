@@ -23,14 +23,14 @@ const READ_UP_TO = "(SELECT notices_read_up_to FROM users WHERE id = $1)";
 const IS_UNREAD = `(position > ${READ_UP_TO} AND NOT is_read)`;
 
 async function listNotices(db, userId, query) {
-  const { limit, cursor, topic, kind } = query;
+  const { limit, cursor, topic, kind, from, to } = query;
 
   const notices = await db.rows(
     `SELECT *, NOT ${IS_UNREAD} AS read FROM notices
      WHERE user_id = $1 AND position < $2 AND ${query.unread ? IS_UNREAD : "true"}
-       AND topic = coalesce($3, topic) AND kind = coalesce($4, kind)
+       AND topic = coalesce($3, topic) AND kind = coalesce($4, kind) AND created_at >= $6 AND created_at < $7
      ORDER BY position DESC LIMIT $5`,
-    [userId, cursor, topic, kind, limit + 1],
+    [userId, cursor, topic, kind, limit + 1, new Date(from), new Date(to)],
   );
   const worded = notices.map((notice) => ({
     ...notice,
@@ -87,6 +87,7 @@ export const inboxFeature = (context) => ({
         unread: z.stringbool().optional(),
         topic: input.text(64).optional(),
         kind: input.text(64).optional(),
+        ...input.period,
         ...paging(),
       }),
       response: output.list(WordedNotice),

@@ -1,27 +1,28 @@
 import { z } from "zod";
 import { formatTime } from "../../formats.js";
-import { output, paging, toPage } from "../../http/index.js";
+import { input, output, paging, toPage } from "../../http/index.js";
 import { selectRecords } from "../../records/index.js";
 import { Funding, Trade, symbolParams } from "./schemas.js";
 
-async function listTrades({ db }, symbol, { limit, cursor }) {
+async function listTrades({ db }, symbol, { from, to, limit, cursor }) {
+  const before = Date.parse(cursor[0]) < to ? cursor : [new Date(to), 0];
   const fills = await selectRecords(
     db,
     "fills",
-    `WHERE symbol = $1 AND liquidity = 'taker' AND (ts, id) < ($2, $3)
+    `WHERE symbol = $1 AND liquidity = 'taker' AND (ts, id) < ($2, $3) AND ts >= $5
      ORDER BY ts DESC, id DESC LIMIT $4`,
-    [symbol, ...cursor, limit + 1],
+    [symbol, ...before, limit + 1, new Date(from)],
   );
 
   return toPage(fills, limit, ({ ts, id }) => [formatTime(ts), id]);
 }
 
-async function listFundings({ db }, symbol, { limit, cursor }) {
+async function listFundings({ db }, symbol, { from, to, limit, cursor }) {
   const fundings = await selectRecords(
     db,
     "fundings",
-    "WHERE symbol = $1 AND id < $2 ORDER BY id DESC LIMIT $3",
-    [symbol, cursor, limit + 1],
+    "WHERE symbol = $1 AND id < $2 AND funded_at >= $4 AND funded_at < $5 ORDER BY id DESC LIMIT $3",
+    [symbol, cursor, limit + 1, new Date(from), new Date(to)],
   );
 
   return toPage(fundings, limit);
@@ -44,21 +45,22 @@ export function historyRoutes(context) {
     {
       path: "/trades/{symbol}",
       summary: "List a market's trades, newest first",
-      query: z.object(
-        paging({
+      query: z.object({
+        ...input.period,
+        ...paging({
           start: ["infinity", 0],
           position: z.tuple([
             output.time.refine((time) => Date.parse(time) >= 0),
             z.int(),
           ]),
         }),
-      ),
+      }),
       ...listOf(Trade, listTrades),
     },
     {
       path: "/funding/{symbol}",
       summary: "List a perpetual's funding rates, newest first",
-      query: z.object(paging()),
+      query: z.object({ ...input.period, ...paging() }),
       ...listOf(Funding, listFundings),
     },
   ];

@@ -1,10 +1,12 @@
 import { deleveragingRoute } from "./deleveraging-queue.js";
+import { fundingRoutes } from "./funding.js";
 import { manageRoutes } from "./managing.js";
 import { readRoutes } from "./reading.js";
 
 export const positionsFeature = (context) => ({
   routes: [
     ...readRoutes(context),
+    ...fundingRoutes(context),
     deleveragingRoute(context),
     ...manageRoutes(context),
   ],

@@ -1,5 +1,4 @@
-import { z } from "zod";
-import { idParams, output, paging, toList, toPage } from "../../http/index.js";
+import { idParams, output, toList } from "../../http/index.js";
 import { selectRecords } from "../../records/index.js";
 import {
   loadOwn,
@@ -9,7 +8,7 @@ import {
   stateQuery,
 } from "../../trading/index.js";
 import { loadReceipt } from "./receipt.js";
-import { FundingPayment, Liquidation, Position } from "./schemas.js";
+import { Liquidation, Position } from "./schemas.js";
 
 export const selectOpenPositions = (db, subaccountId) =>
   selectRecords(
@@ -23,17 +22,6 @@ async function listOpen(db, query) {
   const positions = await selectOpenPositions(db, query.subaccountId);
 
   return toList(positions.filter(matching(query)));
-}
-
-async function listFunding(db, positionId, { limit, cursor }) {
-  const payments = await db.rows(
-    `SELECT id, created_at, CASE from_account_id WHEN $1 THEN amount ELSE -amount END AS paid FROM ledger
-     WHERE cause = 'funding' AND reference_id = $1 AND id < $2
-     ORDER BY id DESC LIMIT $3`,
-    [positionId, cursor, limit + 1],
-  );
-
-  return toPage(payments, limit);
 }
 
 export const readRoutes = (context) => [
@@ -62,20 +50,6 @@ export const readRoutes = (context) => [
     response: Position,
     handler: ({ caller, params }) =>
       loadOwn(context, caller, "position", params.id),
-  },
-  {
-    method: "GET",
-    path: "/positions/{id}/funding",
-    summary: "List a position's funding payments, newest first",
-    access: "read",
-    params: idParams,
-    query: z.object(paging()),
-    response: output.list(FundingPayment),
-    async handler({ caller, params, query }) {
-      const { id } = await loadOwn(context, caller, "position", params.id);
-
-      return listFunding(context.db, id, query);
-    },
   },
   {
     method: "GET",

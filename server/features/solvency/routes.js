@@ -115,11 +115,11 @@ async function describeProof(db, userId) {
   };
 }
 
-const selectHistory = (db, { asset, cursor, limit }) =>
+const selectHistory = (db, { asset, from, to, cursor, limit }) =>
   db.rows(
     `SELECT id, taken_at, solvency_totals.* FROM solvency_snapshots JOIN solvency_totals ON snapshot_id = id
-     WHERE is_published AND asset = $1 AND id < $2 ORDER BY id DESC LIMIT $3`,
-    [asset, cursor, limit + 1],
+     WHERE is_published AND asset = $1 AND id < $2 AND taken_at >= $4 AND taken_at < $5 ORDER BY id DESC LIMIT $3`,
+    [asset, cursor, limit + 1, new Date(from), new Date(to)],
   );
 
 export const solvencyRoutes = ({ db }) => [
@@ -136,7 +136,11 @@ export const solvencyRoutes = ({ db }) => [
     path: "/solvency/history",
     summary: "List an asset's hourly totals and roots, newest first",
     access: "public",
-    query: z.object({ asset: input.asset.default(COLLATERAL), ...paging() }),
+    query: z.object({
+      asset: input.asset.default(COLLATERAL),
+      ...input.period,
+      ...paging(),
+    }),
     response: output.list(Total),
     handler: async ({ query }) =>
       toPage(await selectHistory(db, query), query.limit),

@@ -1,6 +1,6 @@
 import { DAY_MS, utcDay } from "@tare/rules";
 import { z } from "zod";
-import { output, paging, toPage } from "../../http/index.js";
+import { input, output, paging, toPage } from "../../http/index.js";
 import { TABLES } from "../../records/index.js";
 
 const RECENT_DAYS = 30;
@@ -26,13 +26,23 @@ export const reviewNotice = (
   params: { rewardKind: "trade_rebate", date, asset, amount, reviewReason },
 });
 
-async function listRewards(db, userId, { kind, cursor, limit }) {
+/** A reward counts as of the start of its day. */
+async function listRewards(db, userId, { kind, from, to, cursor, limit }) {
   const [beforeDate, beforeKind] = cursor;
   const rewards = await db.rows(
     `SELECT * FROM rewards
      WHERE user_id = $1 AND ($2::text IS NULL OR kind = $2) AND (date, kind) < ($3, $4)
+       AND date >= $6::timestamptz AND date < $7::timestamptz
      ORDER BY date DESC, kind DESC LIMIT $5`,
-    [userId, kind, beforeDate, beforeKind, limit + 1],
+    [
+      userId,
+      kind,
+      beforeDate,
+      beforeKind,
+      limit + 1,
+      new Date(from),
+      new Date(to),
+    ],
   );
 
   return toPage(rewards, limit, (last) => [last.date, last.kind]);
@@ -62,9 +72,10 @@ export const rewardRoutes = (context) => [
     method: "GET",
     path: "/rewards",
     summary: "List your daily rewards and rebates, newest first",
-    access: "session",
+    access: "read",
     query: z.object({
       kind: rewardKind.optional(),
+      ...input.period,
       ...paging({
         start: ["infinity", ""],
         position: z.tuple([z.iso.date().regex(/^[1-9]/), rewardKind]),
@@ -78,7 +89,7 @@ export const rewardRoutes = (context) => [
     method: "GET",
     path: "/rewards/totals",
     summary: "Sum what you have been paid, by kind",
-    access: "session",
+    access: "read",
     response: z.object({
       staking: decimal,
       tradeRebate: decimal,

@@ -39,6 +39,21 @@ async function describeStake({ db, clock, markets }, userId) {
   };
 }
 
+async function describeFees({ db }, userId) {
+  const { staked } = await db.row(
+    "SELECT staked FROM traders WHERE user_id = $1",
+    [userId],
+  );
+  const { level, makerFeeRate, takerFeeRate, rebateRate } = tierFor(staked);
+
+  return {
+    tier: level,
+    makerRate: makerFeeRate,
+    takerRate: takerFeeRate,
+    rebateRate,
+  };
+}
+
 export function stakeRoutes(context) {
   const changeStake = (type) => ({
     method: "POST",
@@ -63,6 +78,19 @@ export function stakeRoutes(context) {
       access: "read",
       response: Stake,
       handler: ({ caller }) => describeStake(context, caller.userId),
+    },
+    {
+      method: "GET",
+      path: "/fees",
+      summary: "Show your fee rates, which are the same in every market",
+      access: "read",
+      response: z.object({
+        tier: z.int(),
+        makerRate: decimal,
+        takerRate: decimal,
+        rebateRate: decimal.describe("On spot trades"),
+      }),
+      handler: ({ caller }) => describeFees(context, caller.userId),
     },
     {
       ...changeStake("stake"),

@@ -1,9 +1,15 @@
 import { COLLATERAL } from "@tare/rules";
 import { z } from "zod";
-import { input, output, paging, toPage } from "../../http/index.js";
-import { walkSpans } from "../../journal/index.js";
-import { findSubaccounts } from "../../users/index.js";
+import { input, output, paging, toList, toPage } from "../../http/index.js";
+import {
+  findAccounts,
+  findIdsOfTimes,
+  walkSpans,
+} from "../../journal/index.js";
 import { balanceKey, createPastBalances, ENTRIES } from "./past-balances.js";
+
+/** A page that filters thin out ends here, however short it is. */
+const MAX_ENTRIES_SIFTED = 2000;
 
 export const LedgerEntry = z
   .object({
@@ -65,27 +71,53 @@ export function createStatements(db) {
   };
 }
 
+async function pageOf(statement, { asset, symbol, cursor, limit }) {
+  const isWanted = (entry) =>
+    entry.asset === (asset ?? entry.asset) &&
+    entry.symbol === (symbol ?? entry.symbol);
+  const entries = [];
+  let wantedCount = 0;
+
+  for await (const entry of statement) {
+    if (entry.id >= cursor) continue;
+
+    entries.push(entry);
+    if (isWanted(entry)) wantedCount += 1;
+
+    if (wantedCount > limit || entries.length > MAX_ENTRIES_SIFTED) {
+      const { items, next } = toPage(entries, entries.length - 1);
+      return { items: items.filter(isWanted), next };
+    }
+  }
+
+  return toList(entries.filter(isWanted));
+}
+
 export const statementRoute = ({ db }, readStatement) => ({
   method: "GET",
   path: "/ledger",
   summary:
     "List every change of your balances, and what your positions gained and lost, newest first",
   access: "read",
-  query: z.object({ subaccountId: input.id.optional(), ...paging() }),
+  query: z.object({
+    subaccountId: input.id.optional(),
+    asset: input.asset.optional(),
+    symbol: input.symbol.optional(),
+    ...input.period,
+    ...paging(),
+  }),
   response: output.list(LedgerEntry),
-  async handler({ caller, query: { subaccountId, cursor, limit } }) {
-    const subaccounts = await findSubaccounts(db, caller.userId, subaccountId);
-    const statement = readStatement(
-      subaccounts.map(({ id }) => id),
-      // A fill is a record too, and mostly no entry.
-      { beforeId: Math.ceil(cursor / 2), size: 2 * (limit + 1) },
-    );
+  async handler({ caller, query }) {
+    const accounts = await findAccounts(db, caller.userId, query.subaccountId);
+    const { afterId, beforeId } = await findIdsOfTimes(db, accounts, query);
 
-    const entries = [];
-    for await (const entry of statement) {
-      if (entry.id < cursor) entries.push(entry);
-      if (entries.length > limit) break;
-    }
-    return toPage(entries, limit);
+    const statement = readStatement(accounts.subaccountIds, {
+      afterId,
+      beforeId: Math.min(beforeId, Math.ceil(query.cursor / 2)),
+      // A fill is a record too, and mostly no entry.
+      size: query.asset || query.symbol ? undefined : 2 * (query.limit + 1),
+    });
+
+    return pageOf(statement, query);
   },
 });

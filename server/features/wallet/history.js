@@ -22,11 +22,13 @@ export const historyRoute = (context, { table, subaccountColumns }) => ({
   query: z.object({
     subaccountId: input.id.optional(),
     asset: input.asset.optional(),
+    ...input.period,
     ...paging(),
   }),
   response: output.list(TABLES[table].schema),
 
-  async handler({ caller, query: { subaccountId, asset, cursor, limit } }) {
+  async handler({ caller, query }) {
+    const { subaccountId, asset, from, to, cursor, limit } = query;
     if (subaccountId)
       await findSubaccounts(context.db, caller.userId, subaccountId);
 
@@ -35,9 +37,17 @@ export const historyRoute = (context, { table, subaccountColumns }) => ({
        WHERE user_id = $1
          AND ($2::bigint IS NULL OR $2 IN (${subaccountColumns}))
          AND ($3::text IS NULL OR asset = $3)
-         AND id < $4
+         AND id < $4 AND created_at >= $6 AND created_at < $7
        ORDER BY id DESC LIMIT $5`,
-      [caller.userId, subaccountId, asset, cursor, limit + 1],
+      [
+        caller.userId,
+        subaccountId,
+        asset,
+        cursor,
+        limit + 1,
+        new Date(from),
+        new Date(to),
+      ],
     );
     return toPage(rows, limit);
   },

@@ -3,14 +3,16 @@
 import assert from "node:assert/strict";
 import { afterEach, test } from "node:test";
 import { inspect } from "node:util";
+import { listOperations as listSocketOperations } from "../../realtime/operations.js";
 import { Random } from "../engine/support/random.js";
 import { urlAt } from "../support/api-client.js";
+import { TRANSPORTS } from "../support/plain-socket.js";
 import { connectSocket } from "../support/sockets.js";
-import { SPOT } from "../support/trading.js";
 import { createCustomer, openVenue, ownerFor } from "./support/customers.js";
 import { spoil } from "./support/malformed.js";
 import { listOperations, send, urlOf } from "./support/operations.js";
 import { validInput } from "./support/samples.js";
+import { validData } from "./support/socket-samples.js";
 
 const choice = {
   random: new Random(Number(process.env.MALFORMED_SEED ?? 1)),
@@ -57,40 +59,31 @@ afterEach(async () => {
   });
 });
 
-test("every socket event withstands malformed input", async () => {
-  const provider = await exchange.createApiKey(await createCustomer(exchange), {
-    grant: ["quote", "index"],
-  });
-  const { ask, socket } = await connectSocket(exchange, provider);
-  const messages = {
-    subscribe: "ticker",
-    unsubscribe: "ticker",
-    authenticate: provider.freshToken(),
-    quote: {
-      symbol: SPOT,
-      ttlMs: 1000,
-      bids: [["99", "1"]],
-      asks: [],
-      leverage: 1,
-    },
-    index: { prices: { SOL: "100" } },
-  };
+for (const [transport, connect] of TRANSPORTS) {
+  test(`every operation of ${transport} withstands malformed input`, async () => {
+    const owner = await createCustomer(exchange);
+    const provider = await exchange.createApiKey(owner, {
+      grant: ["quote", "index"],
+    });
+    const { ask, socket } = await connect(exchange, provider);
 
-  for (const [event, message] of Object.entries(messages)) {
-    for (const spoilt of spoil({ message }, choice)) {
-      const { code } = await ask(event, spoilt.input.message);
-      assert.doesNotMatch(
-        `${code}`,
-        /internal_error|unavailable/,
-        describe(spoilt),
-      );
+    for (const [name] of listSocketOperations(exchange.routes)) {
+      const valid = { data: validData(name, owner, provider), key: name };
+      assert.equal((await ask(name, valid.data)).ok, true, name);
+
+      const binary = { trail: [], input: { data: Buffer.of(0) } };
+      for (const spoilt of [...spoil(valid, choice), binary]) {
+        const { code } = await ask(name, spoilt.input.data, spoilt.input.key);
+        assert.doesNotMatch(
+          `${code}`,
+          /internal_error|unavailable/,
+          `${name} ${describe(spoilt)}`,
+        );
+      }
     }
-
-    assert.equal((await ask(event, Buffer.of(0))).ok, false);
-    assert.equal((await ask(event, message)).ok, true);
-  }
-  socket.close();
-});
+    socket.close();
+  });
+}
 
 test("a broken packet troubles no socket but its own", async () => {
   for (const packet of BROKEN_PACKETS) {

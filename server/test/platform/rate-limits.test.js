@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createRateLimits } from "../../http/rate-limits.js";
+import { serve } from "./serve-route.js";
 
 const HEAVY_LIMIT = 20;
 
@@ -29,3 +30,30 @@ for (const { owner, spender, same, other } of CASES) {
     await assert.doesNotReject(spend("heavy", other));
   });
 }
+
+test("every answer states its limit in headers that a browser may read", async (t) => {
+  const origin = "https://bots.example.com";
+  const { send } = await serve(
+    t,
+    { rateLimit: "heavy" },
+    { CORS_ORIGINS: [origin] },
+  );
+  const standings = [];
+
+  for (let count = 0; count <= HEAVY_LIMIT; count += 1) {
+    const { status, headers } = await send({ headers: { Origin: origin } });
+    const [limit, remaining, reset] = headers
+      .get("Access-Control-Expose-Headers")
+      .match(/RateLimit-\w+/g)
+      .map((name) => Number(headers.get(name)));
+
+    assert.ok(reset >= 1 && reset <= 60);
+    standings.push([status, limit, remaining]);
+  }
+
+  assert.deepEqual(standings[0], [200, 20, 19]);
+  assert.deepEqual(standings.slice(-2), [
+    [200, 20, 0],
+    [429, 20, 0],
+  ]);
+});

@@ -1,10 +1,14 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { DAY_MS, HOUR_MS } from "@tare/rules";
 import {
+  PERP,
+  SPOT,
   assertHas,
   fund,
   orderOf,
   place,
+  setIndex,
   startTrading,
 } from "../support/trading.js";
 
@@ -123,4 +127,112 @@ test("a dead man's switch takes 1 s to 10 minutes, and survives a restart", asyn
   });
   const { items } = await bot.user.get("/notices?kind=orders_timed_out");
   assert.equal(items.length, 1);
+});
+
+test("a token says when it expires, and what it is for", async () => {
+  const { id: keyId, secret, user } = await createBot({ scopes: ["read"] });
+  const { accessToken, ...terms } = await exchange.api.post("/auth/token", {
+    keyId,
+    secret,
+  });
+  const reader = exchange.client(accessToken);
+
+  assertHas(terms, {
+    expiresIn: 900,
+    scopes: ["read"],
+    subaccountId: user.subaccountId,
+  });
+
+  exchange.clock.advance(
+    Date.parse(terms.expiresAt) - exchange.clock.now() - 1,
+  );
+  assert.deepEqual(await reader.get("/rewards"), { items: [], next: null });
+  assert.deepEqual(await reader.get("/fees"), {
+    tier: 0,
+    makerRate: "0.0003",
+    takerRate: "0.0005",
+    rebateRate: "0",
+  });
+
+  exchange.clock.advance(1);
+  assertHas(await reader.refused.get("/fees"), { status: 401 });
+});
+
+test("every history is cut by time, and by market where it has one", async () => {
+  const bot = await createBot();
+  const { user } = bot;
+  await fund(exchange, user, { TARE: "1000" });
+  await fund(exchange, "rewards", { TARE: "1000" });
+  await user.post("/stake", { amount: "1000" });
+
+  for (let round = 0; round < 4; round += 1) {
+    await setIndex(exchange, { SOL: "100" });
+    await place(ben, "sell", "1", "100", { mode: "perp" });
+    await place(bot, "buy", "1", "100", { mode: "perp" });
+    await place(ben, "sell", "1", "100");
+    await bot.post("/conversions", {
+      from: "USDT",
+      to: "SOL",
+      amount: "50",
+      minReceive: "0",
+    });
+    await fund(exchange, user, { USDT: "5" });
+
+    for (const durationMs of [HOUR_MS, DAY_MS]) {
+      await exchange.runDueWork();
+      exchange.clock.advance(durationMs);
+    }
+  }
+
+  const timeFields = {
+    "/orders?state=closed&": "updatedAt",
+    "/fills?": "ts",
+    "/ledger?": "createdAt",
+    "/deposits?": "createdAt",
+    "/conversions?": "createdAt",
+    "/funding-payments?": "createdAt",
+    "/rewards?": "date",
+    [`/trades/${SPOT}?`]: "ts",
+    [`/funding/${PERP}?`]: "fundedAt",
+  };
+
+  async function readAll(path, cursor) {
+    const { items, next } = await bot.get(
+      `${path}&limit=3${cursor ? `&cursor=${cursor}` : ""}`,
+    );
+
+    return next ? [...items, ...(await readAll(path, next))] : items;
+  }
+
+  for (const [path, field] of Object.entries(timeFields)) {
+    const timeOf = (item) => new Date(item[field]).toISOString();
+    const all = await readAll(path);
+    const [to, from, earlier] = new Set(all.map(timeOf));
+
+    assert.ok(earlier, `${path} has too little to cut`);
+    assert.deepEqual(
+      await readAll(`${path}from=${from}&to=${to}`),
+      all.filter((item) => timeOf(item) === from),
+    );
+  }
+
+  for (const [path, name, value] of [
+    ["/ledger?", "symbol", PERP],
+    ["/ledger?", "asset", "SOL"],
+    ["/funding-payments?", "symbol", SPOT],
+  ]) {
+    assert.deepEqual(
+      await readAll(`${path}${name}=${value}`),
+      (await readAll(path)).filter((item) => item[name] === value),
+    );
+  }
+
+  const payments = await readAll("/funding-payments?");
+  const ofPosition = await readAll(
+    `/positions/${payments[0].positionId}/funding?`,
+  );
+  assert.deepEqual(
+    payments.map(({ paid }) => paid),
+    ofPosition.map(({ paid }) => paid),
+  );
 });

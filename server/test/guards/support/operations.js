@@ -32,7 +32,7 @@ function parametersIn(place, { parameters = [] }) {
   };
 }
 
-export const isId = (name) => /^id$|Id$/.test(name);
+export const isId = (name) => /^id$|(?<!^clientOrder)Id$/.test(name);
 
 function sampleOf(schema, name, values) {
   if (name in values) return structuredClone(values[name]);
