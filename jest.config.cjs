@@ -18,6 +18,22 @@ const UNCOMPILED_PACKAGES = [
   "trading-signals",
 ];
 
+const swc = (parser) => [
+  "@swc/jest",
+  {
+    jsc: {
+      parser,
+      transform: {
+        react: { runtime: "automatic" },
+        useDefineForClassFields: false,
+      },
+    },
+    module: { lazy: true, strictMode: false },
+    inputSourceMap: false,
+    inlineSourcesContent: false,
+  },
+];
+
 module.exports = {
   preset: "@react-native/jest-preset",
   resolver: "<rootDir>/__tests__/support/resolver.cjs",
@@ -36,6 +52,34 @@ module.exports = {
   moduleNameMapper: {
     "\\.svg$": "<rootDir>/__tests__/support/SvgFile.js",
   },
+  // Our code goes through Babel, as on a phone, and so does the carousel, for its worklets. Babel would need two minutes
+  // for the other libraries.
+  transform: {
+    "node_modules/(?!.*carousel).*\\.[cm]?js$": swc({
+      syntax: "flow",
+      jsx: true,
+      all: true,
+      enums: true,
+      components: true,
+    }),
+    "node_modules/(?!.*carousel).*\\.ts$": swc({ syntax: "typescript" }),
+    "node_modules/(?!.*carousel).*\\.tsx$": swc({
+      syntax: "typescript",
+      tsx: true,
+    }),
+  },
+  // Jest's sandbox makes each look-up of a global slow.
+  sandboxInjectedGlobals: [
+    "Array",
+    "Error",
+    "JSON",
+    "Map",
+    "Math",
+    "Number",
+    "Object",
+    "Set",
+    "String",
+  ],
   transformIgnorePatterns: [
     `node_modules/(?!${UNCOMPILED_PACKAGES.join("|")})`,
   ],

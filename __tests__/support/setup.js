@@ -13,6 +13,9 @@ jest.mock(
 
 global.XMLHttpRequest = XMLHttpRequest;
 
+// React records a stack for each element, and Jest's are 100 frames deep.
+Error.stackTraceLimit = 10;
+
 // Modules are compiled on first use, which a busy machine can stretch past the default second.
 configure({ asyncUtilTimeout: 15_000 });
 
