@@ -2,18 +2,26 @@
 
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { readdirSync, statSync } from "node:fs";
+import { existsSync, readdirSync, statSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { testClusterUrl } from "../../server/test/support/database.js";
 import { temporaryFolder } from "../support/temporary-folder.js";
 import { ROOT } from "./run.js";
 
-const JEST_SHARDS = 4;
+const JEST_SHARDS = 3;
+
+// Tests wait for sockets, timers and one another's processes, so more of them run than there are cores.
+export const JOBS_AT_ONCE = Math.ceil(availableParallelism() * 1.5);
+
+// Compilers and React make much short-lived garbage.
+const ROOMY_NURSERY = "--max-semi-space-size=64";
 
 const sizeOf = (file) => statSync(path.join(ROOT, file)).size;
 
 // The largest go first, so that no long file is left to run alone at the end.
-const TEST_FILES = ["rules", "server", "dev", "e2e"]
+const TEST_FILES = readdirSync(ROOT)
+  .filter((folder) => existsSync(path.join(ROOT, folder, "package.json")))
   .flatMap((folder) =>
     readdirSync(path.join(ROOT, folder), { recursive: true }).map((file) =>
       path.join(folder, file),
@@ -24,7 +32,7 @@ const TEST_FILES = ["rules", "server", "dev", "e2e"]
 
 /** Gives `{ passed, failed, output }`. A program that fails outside any test still counts as a failure. */
 async function runNode(args, countTests, env) {
-  const child = spawn(process.execPath, args, {
+  const child = spawn(process.execPath, [ROOMY_NURSERY, ...args], {
     cwd: ROOT,
     env: { ...process.env, ...env },
     stdio: ["ignore", "pipe", "pipe"],
@@ -62,15 +70,22 @@ function tool(commandLine, countTests, env) {
   };
 }
 
-/** A job for each file. `ready` gives the variables that they need, once what those name is there. */
-function nodeTests(pattern, ready) {
+/** Workers that share the files out as they go. `ready` gives the variables that they need, once what those name is there. */
+function nodeTests(name, pattern, ready) {
   const files = TEST_FILES.filter((file) => pattern.test(file));
   if (files.length === 0) throw new Error(`No test file matches ${pattern}.`);
 
-  return files.map((file) => ({
-    name: file,
+  const worker = [
+    "dev/scripts/test-worker.js",
+    temporaryFolder("claims"),
+    ...files,
+  ];
+
+  return files.slice(0, JOBS_AT_ONCE).map((_, index) => ({
+    name: `${name} worker ${index + 1}`,
     ready,
-    run: (env) => runNode(["--test-reporter=spec", file], countNodeTests, env),
+    run: (env) =>
+      runNode(["--test-reporter=spec", ...worker], countNodeTests, env),
   }));
 }
 
@@ -90,6 +105,7 @@ function browserTests() {
       run: () => runNode(["dev/scripts/build-app.js", folder]).finally(onBuilt),
     },
     ...nodeTests(
+      "browser",
       /^e2e\/(?!native\/|sandbox)/,
       built.then(() => withCluster({ TEST_APP_DIR: folder })),
     ),
@@ -115,7 +131,7 @@ const appTests = () => [
 /** Earlier stages have the longer jobs, and get free cores first. Between them, they cover every test file. */
 export const STAGES = {
   browser: { jobs: browserTests, needs: ["PostgreSQL", "Chromium"] },
-  native: { jobs: () => nodeTests(/^e2e\/native\//) },
+  native: { jobs: () => nodeTests("native", /^e2e\/native\//) },
   lint: {
     jobs: () => [
       tool("eslint --max-warnings 0 ."),
@@ -125,12 +141,17 @@ export const STAGES = {
   },
   app: { jobs: appTests },
   sandbox: {
-    jobs: () => nodeTests(/^e2e\/sandbox/, withCluster()),
+    jobs: () => nodeTests("sandbox", /^e2e\/sandbox/, withCluster()),
     needs: ["PostgreSQL", "Chromium"],
   },
+  programs: {
+    jobs: () =>
+      nodeTests("programs", /^(ccxt|evm-bridge|provider)\//, withCluster()),
+    needs: ["PostgreSQL"],
+  },
   server: {
-    jobs: () => nodeTests(/^(server|dev)\//, withCluster()),
+    jobs: () => nodeTests("server", /^(server|dev)\//, withCluster()),
     needs: ["PostgreSQL", "NATS", "PgBouncer"],
   },
-  rules: { jobs: () => nodeTests(/^rules\//) },
+  rules: { jobs: () => nodeTests("rules", /^(rules|console)\//) },
 };

@@ -1,13 +1,14 @@
 // `npm test [-- stage...]`. It may run before anything is installed, so what needs a package is imported late.
 
-import { availableParallelism } from "node:os";
 import { installDependencies } from "./dependencies.js";
 import { giveUp } from "./run.js";
 
 await installDependencies();
 const { default: PQueue } = await import("p-queue");
 const { installPrograms } = await import("./programs.js");
-const { STAGES } = await import("./stages.js");
+const { JOBS_AT_ONCE, STAGES } = await import("./stages.js");
+
+const FAILED_FILE = /(?<=^(✖|FAIL) )\S+\.test\.js/gm;
 
 const allNames = Object.keys(STAGES);
 const names = process.argv.length > 2 ? process.argv.slice(2) : allNames;
@@ -19,10 +20,7 @@ if (unknown)
 
 await installPrograms(names.flatMap((name) => STAGES[name].needs ?? []));
 
-// Tests wait for sockets, timers and one another's processes, so more of them run than there are cores.
-const pool = new PQueue({
-  concurrency: Math.ceil(availableParallelism() * 1.5),
-});
+const pool = new PQueue({ concurrency: JOBS_AT_ONCE });
 const secondsSince = (startMs) => (performance.now() - startMs) / 1000;
 const sum = (results, field) =>
   results.reduce((total, result) => total + result[field], 0);
@@ -36,7 +34,8 @@ async function runJob({ name, ready, run }, stage) {
     const seconds = secondsSince(startMs);
 
     console.log(`=== ${name} (${seconds.toFixed(0)} s) ===\n${output}`);
-    return { stage, name, seconds, ...counts };
+    const culprits = new Set(output.match(FAILED_FILE) ?? [name]);
+    return { stage, culprits, seconds, ...counts };
   }
 
   return pool.add(runTimed, { priority: -allNames.indexOf(stage) });
@@ -56,8 +55,8 @@ for (const stage of names) {
   console.log(
     `${failed === 0 ? "ok  " : "FAIL"} ${stage.padEnd(8)} ${passed} of ${passed + failed}, its jobs took ${sum(own, "seconds").toFixed(0)} s`,
   );
-  for (const { name } of own.filter((result) => result.failed > 0))
-    console.log(`       ${name}`);
+  for (const { culprits } of own.filter((result) => result.failed > 0))
+    for (const culprit of culprits) console.log(`       ${culprit}`);
 }
 
 console.log(

@@ -32,6 +32,8 @@ export const buildReleaseBundle = (platform, { optimize = true } = {}) =>
         "--entry-file=index.js",
         "--dev=false",
         "--minify=false",
+        // Each further worker would load Babel and warm it up again.
+        "--max-workers=1",
         `--bundle-output=${bundleFile}`,
         `--sourcemap-output=${mapFile}`,
       ],
@@ -39,6 +41,7 @@ export const buildReleaseBundle = (platform, { optimize = true } = {}) =>
         TARE_API_URL: RELEASE_API_URL,
         BUGSNAG_API_KEY: "",
         TMPDIR: CACHE_FOLDER,
+        NODE_OPTIONS: "--max-semi-space-size=128",
       },
     );
     await run(HERMESC, [

@@ -1,12 +1,14 @@
 import assert from "node:assert/strict";
 import { writeFileSync } from "node:fs";
-import { test } from "node:test";
+import { after, test } from "node:test";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import { loadEnvironmentFile } from "../../environment/file.js";
 import { createMigratedDatabase } from "../support/database.js";
 import { runTare } from "../support/index.js";
 
+const firstFolder = process.cwd();
 process.chdir(temporaryFolder("env"));
+after(() => process.chdir(firstFolder));
 
 function load(content, environment = {}) {
   writeFileSync(".env", content);
