@@ -50,7 +50,6 @@ function operationOfRoute(route) {
 
   return {
     summary,
-    description: `The same as \`${route.method} ${route.path}\`.`,
     access,
     rateLimit: route.rateLimit ?? "user",
     input: params.extend((route.body ?? route.query ?? NO_FIELDS).shape),

@@ -44,19 +44,51 @@ test("the manual lists every admin command", () => {
   }
 });
 
-test("the API page's example quotes, trades and shows its balances", async (t) => {
-  const { exchange, ana, ben } = await startTrading(t);
-  const key = await exchange.createApiKey(ben, { grant: ["quote"] });
-
+function runExample(t, heading, exchange, key) {
   const example = run(
     process.execPath,
-    ["--input-type=module", "--eval", codeUnder("api.md", "An example")],
+    ["--input-type=module", "--eval", codeUnder("api.md", heading)],
     {
       cwd: ROOT,
       env: { TARE_URL: exchange.url, KEY_ID: key.id, KEY_SECRET: key.secret },
     },
   );
   t.after(() => example.child.kill());
+
+  return example;
+}
+
+test("the API page's bot follows the best bid with a trade key, and leaves no order when killed", async (t) => {
+  const { exchange, ana, ben } = await startTrading(t);
+  const key = await exchange.createApiKey(ben, { scopes: ["trade"] });
+  const example = runExample(t, "A first bot", exchange, key);
+  const killed = assert.rejects(example, { signal: "SIGKILL" });
+  let order;
+
+  for (const price of ["98", "99"]) {
+    await place(ana, "buy", "1", price);
+    await waitFor(async () => {
+      [order] = (
+        await ben.get(`/orders?subaccountId=${ben.subaccountId}`)
+      ).items;
+      return order?.price === price;
+    });
+  }
+
+  example.child.kill("SIGKILL");
+  await killed;
+  exchange.clock.advance(15_000);
+  await exchange.runDueWork();
+
+  assertHas(await ben.get(`/orders/${order.id}`), {
+    reasonCode: "cancel_after",
+  });
+});
+
+test("the API page's provider quotes, trades and shows its balances", async (t) => {
+  const { exchange, ana, ben } = await startTrading(t);
+  const key = await exchange.createApiKey(ben, { grant: ["quote"] });
+  const example = runExample(t, "Liquidity providers", exchange, key);
 
   await waitFor(async () => (await ana.get(`/book/${SPOT}`)).asks.length > 0);
   await place(ana, "buy", "2");
