@@ -192,6 +192,12 @@ export const readKeyConfig = (environment) =>
 export const readCustodyConfig = (environment) =>
   read(CONFIG.pick({ CUSTODY_URL: true, CUSTODY_TOKEN: true }), environment);
 
+export const readAdminPort = (environment) => ({
+  ADMIN_PORT: adminPortOf(
+    read(CONFIG.pick({ PORT: true, ADMIN_PORT: true }), environment),
+  ),
+});
+
 /** For `tare admin`, which talks to a running exchange. */
 export function readAdminConfig(environment) {
   const config = read(

@@ -54,7 +54,7 @@ export async function requireOwnDatabase({ database, memory }) {
   const { DATABASE_URL } = { ...process.env, ...database.environment };
   const db = openDatabase({ DATABASE_URL }, console);
   const operators = await selectOperators(db).finally(db.close);
-  const isOwn = ({ tokenHash }) => tokenHash.equals(hashToken(operatorToken));
+  const isOwn = ({ tokenHash }) => tokenHash?.equals(hashToken(operatorToken));
 
   if (!operatorToken && operators.length > 0) {
     throw new Error(

@@ -7,13 +7,17 @@ export function addAuditCommand(program) {
   program
     .command("audit")
     .description(
-      "check the ledger, holds and positions at DATABASE_URL; exits with 1 on any problem",
+      "check the ledger, holds, positions and the operators' log at DATABASE_URL; exits with 1 on any problem",
     )
     .option("--json", "print JSON instead of sentences")
-    .action(async ({ json }, command) => {
+    .option(
+      "--seal <seal>",
+      "one from the daily mail, which the log must still have",
+    )
+    .action(async ({ json, seal }, command) => {
       const report = await withDatabase(async ({ db }) => {
         await requireCurrentTables(db);
-        return audit(db);
+        return audit(db, { seal });
       });
 
       if (json) print(report, command);

@@ -9,6 +9,14 @@ export const ROLES = ["support", "compliance", "markets", "treasury", "owner"];
 export const holdsRole = (operator, roles) =>
   operator.roles.some((role) => role === "owner" || roles.includes(role));
 
+export function requireRole(operator, roles) {
+  if (!holdsRole(operator, roles))
+    throw new Refusal("forbidden", {
+      case: "needs_role",
+      roles: roles.join(", "),
+    });
+}
+
 export function bearerToken(request) {
   const header = request.headers.authorization ?? "";
   if (!BEARER.test(header))

@@ -17,9 +17,14 @@ const ACCESS = {
     security: [{ accessToken: ["trade"] }],
     description: "Needs a session, or an API key with the trade scope.",
   },
+  entrance: {
+    security: [],
+    description: "Needs no token. The call is logged.",
+  },
   operator: {
     security: [{ operatorToken: [] }],
-    description: "Needs an operator's token. The call is logged.",
+    description:
+      "Needs an operator who is an owner or has one of x-roles. The call is logged.",
   },
 };
 
@@ -39,6 +44,7 @@ const describeRoute = (route) => ({
   tags: [route.path.split("/")[1]],
   ...ACCESS[route.access],
   "x-access": route.access,
+  "x-roles": route.roles,
   request: {
     params: route.params,
     query: route.query,

@@ -29,11 +29,22 @@ function readQuery(schema, request) {
   return query;
 }
 
+export function createInputReader(route) {
+  const readBody = createJsonReader(route.maxBodyBytes);
+
+  return async (request, response) => ({
+    params: request.params,
+    query: readQuery(route.query, request),
+    body: route.body && (await readBody(request, response)),
+    key: request.headers["idempotency-key"],
+  });
+}
+
 /**
  * Turns a route's declaration into one Express handler.
  *
  * - `method`, `path` (`/orders/{id}`) and `summary`
- * - `access`: "public", "session", a key's scope ("read", "trade") or "operator"
+ * - `access`: "public", "session" or a key's scope ("read", "trade"); for operators, see operator-route.js
  * - `params`, `query`, `body` and `response`: zod objects; or `csv: true` in place of `response`
  * - `idempotent`: reads the Idempotency-Key header
  * - `keepsAnswer`: the same for a write outside the engine, whose handler gets `commit`; see kept-answers.js
@@ -44,12 +55,11 @@ function readQuery(schema, request) {
  *   and rows as they are, which `response` then presents
  */
 export function serveRoute(route, context, gates) {
-  const { tokens, operators, rateLimits } = context;
-  const readBody = createJsonReader(route.maxBodyBytes);
+  const { tokens, rateLimits } = context;
+  const readInput = createInputReader(route);
   const parseCall = createCallParser(route);
   const present = route.response && presenterOf(route.response);
   const gate = gates.get(route.atOnce);
-  const isForOperators = route.access === "operator";
 
   // Working an address out is too slow for the routes that trade.
   const needsAddress = ["public", "session"].includes(route.access);
@@ -65,7 +75,6 @@ export function serveRoute(route, context, gates) {
     let caller;
     try {
       const token = bearerToken(request);
-      if (isForOperators) return await operators.identify(token);
       caller = tokens.verify(token, () => addressOf(context, request));
     } catch (error) {
       await spend("address", addressOf(context, request));
@@ -78,12 +87,7 @@ export function serveRoute(route, context, gates) {
   }
 
   async function serve(caller, request, response, signal) {
-    const call = parseCall(caller, {
-      params: request.params,
-      query: readQuery(route.query, request),
-      body: route.body && (await readBody(request, response)),
-      key: request.headers["idempotency-key"],
-    });
+    const call = parseCall(caller, await readInput(request, response));
 
     call.signal = signal;
     if (needsAddress) call.address = addressOf(context, request);
@@ -96,11 +100,7 @@ export function serveRoute(route, context, gates) {
         await answerOnce(context, route, request, call),
       );
 
-    const answer = isForOperators
-      ? await operators.record(caller, request, () =>
-          route.handler({ ...call, commit: context.db.transaction }),
-        )
-      : await route.handler(call);
+    const answer = await route.handler(call);
     return route.csv
       ? sendCsv(response, answer, signal).finally(
           cutOffWhenStalled(request, response),

@@ -7,6 +7,7 @@ import { addressOf } from "./address.js";
 import { createGates } from "./at-once.js";
 import { sendRefusal, toRefusal } from "./errors.js";
 import { openApiRoute } from "./openapi.js";
+import { serveOperatorRoute } from "./operator-route.js";
 import { RATE_LIMIT_HEADERS, spendRequest } from "./rate-limits.js";
 import { serveRoute } from "./route.js";
 
@@ -49,7 +50,8 @@ function answerError(context, error, request, response) {
   sendRefusal(response, refusal, clock.now());
 }
 
-const isForOperators = ({ access }) => access === "operator";
+const isForOperators = ({ access }) =>
+  ["operator", "entrance"].includes(access);
 const isPublicRead = ({ access, method }) =>
   access === "public" && method === "GET";
 
@@ -74,7 +76,9 @@ function createApp(routes, context) {
 
   // A route answers its own refusals, since Express would carry each past every later route.
   for (const route of [...routes, openApiRoute(routes)]) {
-    const serve = serveRoute(route, context, gates);
+    const serve = isForOperators(route)
+      ? serveOperatorRoute(route, context)
+      : serveRoute(route, context, gates);
     app[route.method.toLowerCase()](
       route.path.replace(/\{(\w+)\}/g, ":$1"),
       (request, response) =>
@@ -145,11 +149,14 @@ export const createApiServer = (routes, context) =>
   );
 
 /** Operators' routes, and the public data that their tools show beside them. */
-export const createAdminServer = (routes, context) =>
-  createHttpServer(
+export function createAdminServer(routes, context) {
+  context.operators.supervise(routes);
+
+  return createHttpServer(
     routes.filter((route) => isForOperators(route) || isPublicRead(route)),
     context,
   );
+}
 
 /** Resolves with the server's URL. */
 export async function listen(server, host, port) {

@@ -11,6 +11,13 @@ export const SEALED_COLUMNS = [
     rowsPerStep: 200,
   },
   {
+    table: "operators",
+    column: "two_factor_secret",
+    key: "id",
+    owner: "id",
+    rowsPerStep: 200,
+  },
+  {
     table: "two_factor_setups",
     column: "secret",
     key: "user_id, device_token_hash",

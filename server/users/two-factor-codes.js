@@ -29,7 +29,7 @@ export const loadTwoFactor = (db, userId) =>
   );
 
 /** -1, 0 or 1 for the authenticator's previous, current or next code; otherwise null. */
-function stepOffsetOf({ clock, vault }, { userId, sealedSecret, code }) {
+export function stepOffsetOf({ clock, vault }, { userId, sealedSecret, code }) {
   if (codeProblem(code)) return null;
 
   const secret = vault.decrypt(sealedSecret, userId).toString();

@@ -1,3 +1,4 @@
+import { authenticatorCode } from "../../support/customer.js";
 import { COINS } from "../listings.js";
 import { PASSWORD } from "../users.js";
 
@@ -31,6 +32,10 @@ export async function readOverview(sandbox) {
     chain: sandbox.chain,
     logins: memory.saved.logins ?? [],
     password: PASSWORD,
+    operators: memory.saved.operators.map((login) => ({
+      ...login,
+      code: authenticatorCode(login.twoFactorSecret, clock.now()),
+    })),
     operatorToken: memory.saved.operatorToken,
     addresses: await customerAddresses(sandbox),
     identities: await exchange.context.db.rows(

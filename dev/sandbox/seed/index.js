@@ -6,6 +6,7 @@ import { createShutdown } from "../shutdown.js";
 import { drawHistory } from "./history.js";
 import { addTraders, openForBusiness } from "./house.js";
 import { playStory } from "./logins.js";
+import { addOperators } from "./operators.js";
 
 async function addLoginsAndHistory(sandbox, endMs, shutdown) {
   const { clock, memory } = sandbox;
@@ -37,7 +38,8 @@ export async function seed(services, { isLively, startMs }) {
   const { clock, memory } = services;
   const isNew = memory.saved.isHalfMade;
   const needsHistory = isLively && !memory.saved.traders;
-  if (!isNew && !needsHistory) return;
+  const needsOperators = isNew || !memory.saved.operators;
+  if (!needsOperators && !needsHistory) return;
 
   const shutdown = createShutdown();
   try {
@@ -50,6 +52,7 @@ export async function seed(services, { isLively, startMs }) {
     );
 
     if (isNew) await openForBusiness(sandbox);
+    if (needsOperators) await addOperators(sandbox);
     if (needsHistory)
       await addLoginsAndHistory(
         sandbox,

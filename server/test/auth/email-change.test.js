@@ -132,17 +132,21 @@ test("an operator replaces a lost mailbox, but not with an address in use", asyn
   const [ana, bo] = [await exchange.createUser(), await exchange.createUser()];
   const path = `/admin/users/${ana.id}/change-email`;
   assertHas(
-    await exchange.operator.refused.post(path, { newEmail: bo.email }),
-    { code: "email_taken" },
+    await exchange.approve(
+      await exchange.operator.post(path, { newEmail: bo.email }),
+    ),
+    { status: "failed" },
   );
 
-  await runAdmin(
+  const { stdout } = await runAdmin(
     exchange,
     "users",
     "change-email",
     ana.email,
     "Ana@Bücher.example",
+    "--json",
   );
+  await exchange.approve(JSON.parse(stdout));
 
   assert.equal((await ana.refused.get("/me")).status, 401);
   const { body } = await signIn("ana@xn--bcher-kva.example");

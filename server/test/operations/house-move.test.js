@@ -4,8 +4,8 @@ import { runAdmin } from "../support/index.js";
 import { startTrading } from "../support/trading.js";
 
 test("a house move whose outcome is unknown can be repeated, and moves once", async (t) => {
-  const { exchange, ana } = await startTrading(t);
-  const line = `house move 5 SOL --from lending --to ${ana.subaccountId}`;
+  const { exchange } = await startTrading(t);
+  const line = "house move 5 SOL --from lending --to rewards";
   const move = (...more) => runAdmin(exchange, ...line.split(" "), ...more);
 
   await exchange.context.engine.stop();
@@ -15,6 +15,10 @@ test("a house move whose outcome is unknown can be repeated, and moves once", as
   await move("--key", key);
   await move("--key", key);
 
-  const { items } = await ana.get("/balances");
-  assert.equal(items.find(({ asset }) => asset === "SOL").available, "105");
+  const { items } = await exchange.operator.get("/admin/house");
+  assert.equal(
+    items.find(({ account, asset }) => account === "rewards" && asset === "SOL")
+      .available,
+    "5",
+  );
 });

@@ -157,7 +157,9 @@ test("the secrets of an exchange from release 1.0", async (t) => {
       await exchange.restart();
 
       await api.refused.post("/auth/login", { email, password });
-      await exchange.operator.post(`/admin/users/${email}/reset-2fa`);
+      await exchange.approve(
+        await exchange.operator.post(`/admin/users/${email}/reset-2fa`),
+      );
       await api.post("/auth/login", { email, password });
     },
   );

@@ -41,6 +41,7 @@ export async function startExchange({ now, env, stored } = {}) {
   };
   const clock = createTestClock(now);
   let server;
+  let secondToken;
 
   async function boot() {
     server = createExchange({ config: readConfig(environment), clock });
@@ -78,6 +79,14 @@ export async function startExchange({ now, env, stored } = {}) {
         ]);
       await waitFor(async () => !(await queued()), `the mail to ${address}`);
       return exchange.mailCatcher.messages(address);
+    },
+
+    /** Has a second operator approve a call's `{ approval }`, and gives the request as it then stands. */
+    async approve({ approval }) {
+      secondToken ??= exchange.context.operators.add("second-tester");
+      return exchange
+        .client(await secondToken)
+        .post(`/admin/approvals/${approval.id}/approve`);
     },
 
     /** A new server on the same data and another port. Existing clients follow it. */
