@@ -1,0 +1,199 @@
+// Lost replies, dropped links, old tokens and a restart.
+
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { fileURLToPath } from "node:url";
+import { isDeepStrictEqual } from "node:util";
+import { NetworkError } from "ccxt";
+import { freePort } from "../../dev/support/free-port.js";
+import { assertHas } from "../../server/test/support/assertions.js";
+import { waitFor } from "../../server/test/support/index.js";
+import { supervise } from "../../server/test/support/processes.js";
+import { fieldOf, openScenes } from "./support/scene.js";
+
+const HOUR_MS = 3_600_000;
+const MARKET_MAKER = new URL("../examples/market-maker.js", import.meta.url);
+
+const { exchange, scene } = await openScenes({
+  env: { PORT: String(await freePort()), ADMIN_PORT: "0" },
+});
+const { clock } = exchange;
+
+const openOrders = async (key) => (await key.get("/orders")).items;
+
+test("an order whose reply is lost is placed once", async (t) => {
+  const { bot, spot, key, link } = await scene(t);
+  link.loseReply(/^POST \/orders /).then(link.mend);
+
+  const { id } = await bot.createLimitBuyOrder(spot, 1, 99);
+  assert.deepEqual(fieldOf(await openOrders(key), "id"), [id]);
+});
+
+test("an order on a socket that drops is placed once", async (t) => {
+  const { bot, spot, key, link } = await scene(t);
+  await bot.cancelAllOrdersWs();
+  const dropped = link.loseReply(/^\x81/).then(link.mend);
+
+  const { id } = await bot.createLimitBuyOrderWs(spot, 1, 99);
+  await dropped;
+  assert.deepEqual(fieldOf(await openOrders(key), "id"), [id]);
+});
+
+test("a write that stays unknown names the key under which to repeat it", async (t) => {
+  const options = { retryWritesForMs: 0 };
+  const { bot, spot, key, link } = await scene(t, { options });
+  const buy = (params) => bot.createLimitBuyOrder(spot, 1, 99, params);
+  link.loseReply(/^POST \/orders /);
+
+  const error = await buy().catch((thrown) => thrown);
+  assert.ok(error instanceof NetworkError);
+
+  link.mend();
+  const { id } = await buy({ idempotencyKey: error.idempotencyKey });
+  assert.deepEqual(fieldOf(await openOrders(key), "id"), [id]);
+});
+
+test("a refused order stays refused when its first copy arrives late", async (t) => {
+  const { bot, spot, key, link, other } = await scene(t);
+  const lost = link.loseRequest(/^POST \/orders /).finally(link.mend);
+
+  await assert.rejects(bot.createMarketBuyOrder(spot, 1), {
+    name: "OrderNotFillable",
+  });
+  await other("sell", "1", "100");
+
+  assert.match(await (await lost).deliver(), /key_closed/);
+  assert.deepEqual((await key.get("/fills")).items, []);
+});
+
+test("a first call that fails spoils no later one", async (t) => {
+  const { bot, spot, link } = await scene(t);
+  link.cut();
+  await assert.rejects(bot.fetchTicker(spot), NetworkError);
+
+  link.mend();
+  assertHas(await bot.fetchTicker(spot), { last: 100 });
+});
+
+test("tokens renew when the exchange's clock jumps, also on a live socket", async (t) => {
+  const { bot, spot } = await scene(t);
+  await bot.watchBalance();
+  const clients = Object.values(bot.clients);
+
+  clock.advance(HOUR_MS);
+  await bot.createLimitBuyOrderWs(spot, 1, 90);
+  clock.advance(HOUR_MS);
+
+  assert.equal((await bot.fetchOpenOrders()).length, 1);
+  assertHas((await bot.watchBalance()).used, { USDT: 90.045 });
+  assert.equal(Object.values(bot.clients)[0], clients[0]);
+});
+
+test("an idle socket shows a new token before its last one expires", async (t) => {
+  const { bot } = await scene(t);
+  await bot.watchBalance();
+  const [client] = Object.values(bot.clients);
+  const { shownToken } = client;
+
+  const laterMs = 11 * 60_000;
+  const realNow = performance.now.bind(performance);
+  t.mock.method(performance, "now", () => realNow() + laterMs);
+  clock.advance(laterMs);
+  client.onPingInterval();
+
+  await waitFor(() => client.shownToken !== shownToken);
+  const { expiresAt } = await client.signedIn;
+  assert.ok(Date.parse(expiresAt) - clock.now() > laterMs);
+});
+
+test("after a dropped link, watchers get what they missed, once", async (t) => {
+  const { bot, spot, swap, coin, key, link, other } = await scene(t);
+  await other("sell", "1", "100", "perp");
+  await other("buy", "1", "99", "perp");
+  await bot.createMarketBuyOrder(swap, 1);
+  const bid = await bot.createLimitBuyOrder(spot, 2, 99);
+
+  await Promise.all([bot.watchOrders(spot), bot.watchMyTrades()]);
+  await bot.watchOrderBook(spot);
+  const [position] = await bot.watchPositions();
+
+  const told = assert.rejects(bot.watchOrders(spot), NetworkError);
+  link.cut();
+  await told;
+
+  clock.advance(10_000);
+  await other("sell", "3", "99");
+  await key.post(`/positions/${position.id}/close`, {});
+  await key.get(`/book/SPOT_${coin}_USDT`);
+  link.mend();
+
+  assertHas((await bot.watchOrders(spot))[0], { id: bid.id, status: "closed" });
+  assert.deepEqual(fieldOf(await bot.watchMyTrades(), "symbol"), [spot, swap]);
+  assertHas((await bot.watchPositions())[0], { id: position.id, contracts: 0 });
+  assertHas((await bot.watchBalance()).total, { [coin]: 102 });
+
+  const { bids, asks } = await bot.watchOrderBook(spot);
+  assert.deepEqual([[...bids], [...asks]], [[], [[99, 1]]]);
+});
+
+test("the example market maker outlasts a dropped link and a restart, and leaves no quotes when killed", async (t) => {
+  const { spot, key, login, link, other, setPrice } = await scene(t);
+  const maker = await supervise(t, {
+    program: process.execPath,
+    options: [fileURLToPath(MARKET_MAKER), spot],
+    env: { TARE_URL: login.url, KEY_ID: key.id, KEY_SECRET: key.secret },
+    startedLine: "quotes",
+  });
+
+  async function exchangeView() {
+    const { items } = await key.get("/balances");
+    const byAsset = (field) =>
+      Object.fromEntries(items.map((each) => [each.asset, +each[field]]));
+    const quotes = (await openOrders(key))
+      .map(({ id, side, price, quantity, filledQty }) => ({
+        id, side, price: +price, remaining: quantity - filledQty,
+      }))
+      .sort((one, another) => one.price - another.price);
+
+    return { quotes, free: byAsset("available"), used: byAsset("locked") };
+  }
+
+  const agreeOn = (expected) =>
+    waitFor(async () => {
+      const truth = await exchangeView();
+      const quotes = truth.quotes.map((q) => `${q.remaining} at ${q.price}`);
+      const report = maker.output().match(/^\{.*\}\n/gm);
+
+      return (
+        quotes.join(", ") === expected &&
+        isDeepStrictEqual(JSON.parse(report.at(-1)), truth)
+      );
+    }, `the market maker and the exchange to agree on ${expected}`);
+
+  await agreeOn("1 at 99.8, 1 at 100.2");
+
+  link.cut();
+  await other("sell", "1", "99.8");
+  await other("buy", "0.25", "100.2");
+  link.mend();
+  await agreeOn("1 at 99.8, 0.75 at 100.2");
+
+  await exchange.restart();
+  await other("sell", "0.5", "99.8");
+  await setPrice("101");
+  await agreeOn("1 at 100.8, 1 at 101.2");
+
+  await maker.stop("SIGKILL");
+  link.cut();
+  const quotes = await openOrders(key);
+  assert.equal(quotes.length, 2);
+
+  // A last heartbeat may still be on its way.
+  await waitFor(async () => {
+    clock.advance(10_000);
+    await exchange.runDueWork();
+    return (await openOrders(key)).length === 0;
+  });
+  for (const { id } of quotes)
+    assertHas(await key.get(`/orders/${id}`), { reasonCode: "cancel_after" });
+});
