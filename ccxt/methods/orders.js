@@ -154,7 +154,6 @@ export const orderMethods = {
       price: info.price,
       amount: info.quantity,
       filled: info.filledQty,
-      cost: info.filledNotional,
       average: info.averagePrice,
       triggerPrice: info.triggerPrice,
       stopLossPrice: closingPrice(info, "stopLossPrice", info.stopLoss),

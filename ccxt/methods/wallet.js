@@ -91,10 +91,9 @@ export const walletMethods = {
   async fetchLedger(code, since, limit, params = {}) {
     const asset = await assetOf(this, code);
     const history = {
-      read: (query) => this.privateGet("ledger", query),
+      read: (query) => this.privateGet("ledger", { asset, ...query }),
       time: "createdAt",
-      keep: (entry) =>
-        entry.amount !== "0" && entry.asset === (asset ?? entry.asset),
+      keep: ({ amount }) => amount !== "0",
     };
 
     const entries = await readHistory(history, spanOf(since, limit, params));

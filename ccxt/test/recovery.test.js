@@ -102,8 +102,10 @@ test("an idle socket shows a new token before its last one expires", async (t) =
   client.onPingInterval();
 
   await waitFor(() => client.shownToken !== shownToken);
-  const { expiresAt } = await client.signedIn;
-  assert.ok(Date.parse(expiresAt) - clock.now() > laterMs);
+  await client.signedIn;
+
+  clock.advance(laterMs);
+  assert.equal(exchange.context.tokens.verify(client.shownToken).keyId, bot.apiKey);
 });
 
 test("after a dropped link, watchers get what they missed, once", async (t) => {
