@@ -29,7 +29,9 @@ export const currencyMethods = {
   },
 
   parseCurrency(info) {
-    const networks = info.networks.map((each) => parseNetwork(this, each, info));
+    const networks = info.networks.map((each) =>
+      parseNetwork(this, each, info),
+    );
 
     return this.safeCurrencyStructure({
       id: info.asset,

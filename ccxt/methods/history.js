@@ -56,7 +56,9 @@ async function* oldestPagesFirst(history, span) {
   if (!next) return yield items.reverse();
 
   const timeOf = (record) => Date.parse(record[history.time]);
-  const edge = timeOf(items.at(-1));
+
+  // A filtered page of the ledger may be empty although more follow.
+  const edge = items.length > 0 ? timeOf(items.at(-1)) : span.from;
   if (edge <= span.from)
     return yield await readNewest(history, { ...span, limit: Infinity });
 

@@ -113,7 +113,10 @@ function attachedTrigger(exchange, market, params, name) {
 }
 
 function modeOf(exchange, market, params) {
-  const [marginMode] = exchange.handleMarginModeAndParams("createOrder", params);
+  const [marginMode] = exchange.handleMarginModeAndParams(
+    "createOrder",
+    params,
+  );
   if (marginMode) requireIsolated(marginMode);
   if (params.hedged)
     throw new NotSupported("tare has one position in a market, never two");
@@ -132,7 +135,8 @@ function timeInForceOf(exchange, type, params) {
 }
 
 function leverageOf(exchange, { symbol }, mode, params) {
-  const usual = mode === "spot" ? undefined : exchange.options.leverages[symbol];
+  const usual =
+    mode === "spot" ? undefined : exchange.options.leverages[symbol];
 
   return exchange.valueIsDefined(params.leverage)
     ? Number(params.leverage)
@@ -172,7 +176,10 @@ export function orderTerms(exchange, order) {
 }
 
 /** The body of `PATCH /orders/{id}`. An order keeps its side, its type and its client id. */
-export function amendedTerms(exchange, { symbol, type, amount, price, params }) {
+export function amendedTerms(
+  exchange,
+  { symbol, type, amount, price, params },
+) {
   const market = exchange.market(symbol);
 
   return {

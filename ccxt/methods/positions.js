@@ -73,7 +73,8 @@ export const positionMethods = {
 
   async fetchPositionsHistory(symbols, since, limit, params = {}) {
     const isWanted = await symbolFilter(this, symbols);
-    const symbol = symbols?.length === 1 ? this.marketId(symbols[0]) : undefined;
+    const symbol =
+      symbols?.length === 1 ? this.marketId(symbols[0]) : undefined;
 
     const history = {
       read: (query) =>

@@ -16,7 +16,12 @@ import { writeOnce } from "../transport/outcomes.js";
 const tare = new Tare({ url: "http://127.0.0.1" });
 const instrument = (type, base, lotSize) => ({
   symbol: `${type.toUpperCase()}_${base}_USDT`,
-  type, base, quote: "USDT", lotSize, tickSize: "0.01", maxLeverage: 5,
+  type,
+  base,
+  quote: "USDT",
+  lotSize,
+  tickSize: "0.01",
+  maxLeverage: 5,
 });
 tare.setMarkets(
   tare.parseMarkets([
@@ -70,13 +75,18 @@ test("an amount goes out as the decimal that was meant", () => {
 test("unified params become Tare's fields", () => {
   const plain = termsOf({});
   const stop = (triggerDirection, more) => ({
-    type: "stop", triggerPrice: "95", triggerDirection,
+    type: "stop",
+    triggerPrice: "95",
+    triggerDirection,
     ...more,
   });
 
   assert.deepEqual(plain, {
-    symbol: "PERP_SOL_USDT", mode: "perp", side: "sell",
-    type: "market", quantity: "1",
+    symbol: "PERP_SOL_USDT",
+    mode: "perp",
+    side: "sell",
+    type: "market",
+    quantity: "1",
   });
 
   for (const [params, fields] of [
@@ -99,7 +109,9 @@ test("unified params become Tare's fields", () => {
 
   const spotLimit = { symbol: "SOL/USDT", type: "LIMIT", price: 100.004 };
   assertHas(termsOf({ postOnly: true, marginMode: "isolated" }, spotLimit), {
-    mode: "margin", type: "limit", price: "100",
+    mode: "margin",
+    type: "limit",
+    price: "100",
     timeInForce: "post_only",
   });
 });

@@ -105,7 +105,10 @@ test("an idle socket shows a new token before its last one expires", async (t) =
   await client.signedIn;
 
   clock.advance(laterMs);
-  assert.equal(exchange.context.tokens.verify(client.shownToken).keyId, bot.apiKey);
+  assert.equal(
+    exchange.context.tokens.verify(client.shownToken).keyId,
+    bot.apiKey,
+  );
 });
 
 test("after a dropped link, watchers get what they missed, once", async (t) => {
@@ -153,7 +156,10 @@ test("the example market maker outlasts a dropped link and a restart, and leaves
       Object.fromEntries(items.map((each) => [each.asset, +each[field]]));
     const quotes = (await openOrders(key))
       .map(({ id, side, price, quantity, filledQty }) => ({
-        id, side, price: +price, remaining: quantity - filledQty,
+        id,
+        side,
+        price: +price,
+        remaining: quantity - filledQty,
       }))
       .sort((one, another) => one.price - another.price);
 

@@ -15,11 +15,20 @@ test("markets, currencies and fees", async (t) => {
   const markets = await bot.loadMarkets();
 
   assertHas(markets["SOL/USDT"], {
-    id: "SPOT_SOL_USDT", type: "spot", margin: true, contract: false,
-    active: true, maker: 0.0003, taker: 0.0005, settle: undefined,
+    id: "SPOT_SOL_USDT",
+    type: "spot",
+    margin: true,
+    contract: false,
+    active: true,
+    maker: 0.0003,
+    taker: 0.0005,
+    settle: undefined,
   });
   assertHas(markets["SOL/USDT:USDT"], {
-    type: "swap", subType: "linear", settle: "USDT", contractSize: 1,
+    type: "swap",
+    subType: "linear",
+    settle: "USDT",
+    contractSize: 1,
   });
   assertHas(markets["SOL/USDT"].precision, { amount: 0.001, price: 0.01 });
   assertHas(markets["SOL/USDT:USDT"].limits.leverage, { min: 1, max: 20 });
@@ -37,11 +46,22 @@ test("a ticker, a book, trades and candles", async (t) => {
   await bot.createOrder(spot, "limit", "buy", 2, 101);
 
   assertHas(await bot.fetchOrderBook(spot), {
-    symbol: spot, bids: [[99, 2]], asks: [[101, 2]], timestamp: startMs,
+    symbol: spot,
+    bids: [[99, 2]],
+    asks: [[101, 2]],
+    timestamp: startMs,
   });
   assertHas(await bot.fetchTicker(spot), {
-    bid: 99, ask: 101, open: 100, last: 101, change: 1, percentage: 1,
-    baseVolume: 2, quoteVolume: 201, vwap: 100.5, indexPrice: 100,
+    bid: 99,
+    ask: 101,
+    open: 100,
+    last: 101,
+    change: 1,
+    percentage: 1,
+    baseVolume: 2,
+    quoteVolume: 201,
+    vwap: 100.5,
+    indexPrice: 100,
   });
   assert.deepEqual(fieldOf(await bot.fetchTrades(spot), "price"), [100, 101]);
 
@@ -67,14 +87,28 @@ test("an order is placed, filled in part, edited and cancelled", async (t) => {
   await other("sell", "0.5", "99");
 
   assertHas(await bot.fetchOrderWithClientOrderId("bid-1"), {
-    id, symbol: spot, status: "open", type: "limit", side: "buy",
-    price: 99, amount: 2, filled: 0.5, remaining: 1.5, cost: 49.5,
-    average: 99, timeInForce: "PO", postOnly: true, reduceOnly: false,
+    id,
+    symbol: spot,
+    status: "open",
+    type: "limit",
+    side: "buy",
+    price: 99,
+    amount: 2,
+    filled: 0.5,
+    remaining: 1.5,
+    cost: 49.5,
+    average: 99,
+    timeInForce: "PO",
+    postOnly: true,
+    reduceOnly: false,
     fee: { cost: 0.01485, currency: "USDT" },
     timestamp: clock.now(),
   });
   assertHas((await bot.fetchOrderTrades(id))[0], {
-    order: id, takerOrMaker: "maker", amount: 0.5, cost: 49.5,
+    order: id,
+    takerOrMaker: "maker",
+    amount: 0.5,
+    cost: 49.5,
     fee: { cost: 0.01485, currency: "USDT" },
   });
   assertHas(await bot.fetchBalance(), {
@@ -93,7 +127,9 @@ test("with `number: String` every digit is kept", async (t) => {
   await other("sell", "1", "100");
 
   assertHas(await bot.createMarketBuyOrder(spot, 1e-8), {
-    filled: "0.00000001", cost: "0.000001", price: "100",
+    filled: "0.00000001",
+    cost: "0.000001",
+    price: "100",
     fee: { cost: "0.00000001", currency: "USDT" },
   });
   assertHas((await bot.fetchBalance()).total, {
@@ -107,7 +143,11 @@ test("with `number: String` every digit is kept", async (t) => {
 test("a batch answers for each order, and histories keep their order", async (t) => {
   const { bot, spot, other } = await scene(t);
   const bid = (amount) => ({
-    symbol: spot, type: "limit", side: "buy", amount, price: 99,
+    symbol: spot,
+    type: "limit",
+    side: "buy",
+    amount,
+    price: 99,
   });
 
   const [filled, refused] = await bot.createOrders([bid(1), bid(1000)]);
@@ -198,19 +238,33 @@ test("a perpetual's position, margin, stops and funding", async (t) => {
   await setPrice("101");
 
   assertHas(await bot.fetchPosition(swap), {
-    side: "long", contracts: 2, entryPrice: 100, markPrice: 101,
-    notional: 202, leverage: 20, liquidationPrice: 95.5,
-    initialMargin: 10, collateral: 12, maintenanceMargin: 1,
-    unrealizedPnl: 2, percentage: 20, marginMode: "isolated",
+    side: "long",
+    contracts: 2,
+    entryPrice: 100,
+    markPrice: 101,
+    notional: 202,
+    leverage: 20,
+    liquidationPrice: 95.5,
+    initialMargin: 10,
+    collateral: 12,
+    maintenanceMargin: 1,
+    unrealizedPnl: 2,
+    percentage: 20,
+    marginMode: "isolated",
   });
   assertHas((await bot.fetchOpenOrders(swap, null, 1, { trigger: true }))[0], {
-    type: "market", side: "sell", reduceOnly: true, triggerPrice: 97,
-    stopLossPrice: 97, takeProfitPrice: undefined,
+    type: "market",
+    side: "sell",
+    reduceOnly: true,
+    triggerPrice: 97,
+    stopLossPrice: 97,
+    takeProfitPrice: undefined,
   });
   assertHas(await bot.addMargin(swap, 0.1 + 0.2), { amount: 0.3, total: 10.3 });
   assertHas(await bot.reduceMargin(swap, 0.3), { type: "reduce", total: 10 });
   assertHas(await bot.fetchOpenInterest(swap), {
-    openInterestAmount: 2, openInterestValue: 202,
+    openInterestAmount: 2,
+    openInterestValue: 202,
   });
 
   const { fundingTimestamp: timestamp } = await bot.fetchFundingRate(swap);
@@ -220,10 +274,15 @@ test("a perpetual's position, margin, stops and funding", async (t) => {
     await exchange.runDueWork();
   }
   assertHas((await bot.fetchFundingRateHistory(swap, timestamp))[0], {
-    symbol: swap, fundingRate: 0.0001, timestamp,
+    symbol: swap,
+    fundingRate: 0.0001,
+    timestamp,
   });
   assertHas((await bot.fetchFundingHistory(swap))[0], {
-    symbol: swap, code: "USDT", amount: -0.02, timestamp,
+    symbol: swap,
+    code: "USDT",
+    amount: -0.02,
+    timestamp,
   });
 
   await other("buy", "2", "101", "perp");
@@ -231,7 +290,8 @@ test("a perpetual's position, margin, stops and funding", async (t) => {
   assertHas(await bot.closePosition(swap), { status: "closed", filled: 2 });
   assertHas(await bot.fetchPosition(swap), { contracts: 0 });
   assertHas((await bot.fetchPositionHistory(swap))[0], {
-    realizedPnl: 2, exitPrice: 101,
+    realizedPnl: 2,
+    exitPrice: 101,
   });
 });
 
@@ -257,19 +317,27 @@ test("deposits, withdrawals and the ledger", async (t) => {
   const { id } = await withdraw(user, "40");
 
   assertHas((await bot.fetchDeposits("USDT", since))[0], {
-    type: "deposit", status: "ok", amount: 25, currency: "USDT",
-    network: "TRC20", address: to.address,
+    type: "deposit",
+    status: "ok",
+    amount: 25,
+    currency: "USDT",
+    network: "TRC20",
+    address: to.address,
   });
   assertHas((await bot.fetchWithdrawals())[0], {
-    id, type: "withdrawal", amount: 40,
+    id,
+    type: "withdrawal",
+    amount: 40,
     fee: { cost: 1, currency: "USDT" },
   });
 
   const savings = await user.post("/subaccounts", { name: "Savings" });
   await deposit(exchange, user, { BTC: "3" });
   await user.post("/transfers", {
-    fromSubaccountId: user.subaccountId, toSubaccountId: savings.id,
-    asset: "BTC", amount: "1",
+    fromSubaccountId: user.subaccountId,
+    toSubaccountId: savings.id,
+    asset: "BTC",
+    amount: "1",
   });
 
   const [credit, debit] = await bot.fetchLedger("BTC", since);

@@ -48,7 +48,10 @@ export async function ask(exchange, client, request) {
 function showToken(exchange, client, token) {
   if (client.shownToken !== token) {
     client.shownToken = token;
-    client.signedIn = ask(exchange, client, { op: "authenticate", data: token });
+    client.signedIn = ask(exchange, client, {
+      op: "authenticate",
+      data: token,
+    });
     client.signedIn.catch(() => (client.shownToken = null));
   }
 

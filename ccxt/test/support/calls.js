@@ -32,7 +32,10 @@ export function callsIn({ bot, spot, swap, other }) {
     };
 
   const byArguments = [
-    [[], "fetchBalance fetchBidsAsks fetchCurrencies fetchDeposits fetchLedger"],
+    [
+      [],
+      "fetchBalance fetchBidsAsks fetchCurrencies fetchDeposits fetchLedger",
+    ],
     [[], "fetchDepositWithdrawFees fetchFundingHistory fetchFundingRates"],
     [[], "fetchMarkPrices fetchMarkets fetchMyTrades fetchOpenInterests"],
     [[], "fetchCanceledAndClosedOrders fetchCanceledOrders fetchClosedOrders"],
@@ -81,6 +84,7 @@ export function callsIn({ bot, spot, swap, other }) {
     createTrailingPercentOrder: [...exit, 2],
     editOrder: onOrder((id) => [id, ...bid.with(4, 91)]),
     editOrderWithClientOrderId: () => named("moved", ...bid.with(4, 91)),
+    fetchOrderWithClientOrderId: () => named("found"),
     setLeverage: [2, swap],
     setMarginMode: ["isolated", swap],
     watchOHLCV: withTrade("candles", spot),

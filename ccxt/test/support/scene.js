@@ -33,7 +33,14 @@ export async function openScenes(options) {
     t.after(() => bot.close().finally(link.stop));
 
     return {
-      bot, user, key, login, link, coin, ids, setPrice,
+      bot,
+      user,
+      key,
+      login,
+      link,
+      coin,
+      ids,
+      setPrice,
       spot: `${coin}/USDT`,
       swap: `${coin}/USDT:USDT`,
 
