@@ -34,6 +34,19 @@ const ENGINE_ZONE = {
   message: ENGINE_ALONE,
 };
 
+const CCXT_ALONE = "@tare/ccxt installs by itself, and imports only ccxt.";
+const ONLY_CCXT = {
+  regex: "^(?!(@tare/)?ccxt$|node:|\\.)",
+  message: CCXT_ALONE,
+};
+
+const CCXT_ZONE = {
+  target: ["ccxt/*.js", "ccxt/!(test)/**"],
+  from: ".",
+  except: ["./ccxt", "./node_modules"],
+  message: CCXT_ALONE,
+};
+
 const areasOf = (root) => readdirSync(new URL(root, import.meta.url));
 
 /** The app's folders, lowest first. Each may import only those before it. */
@@ -99,6 +112,7 @@ export default defineConfig([
         {
           zones: [
             ENGINE_ZONE,
+            CCXT_ZONE,
             ...LAYER_ZONES,
             ...featureZones(
               "src/features",
@@ -145,6 +159,7 @@ export default defineConfig([
   },
   forbidImports(["src/**"], NO_DEV, NO_SERVER),
   forbidImports(["rules/**", "evm-bridge/**"], NO_DEV, NO_SERVER, NO_APP),
+  forbidImports(["ccxt/**"], ONLY_CCXT),
   forbidImports(["server/**"], NO_DEV, NO_APP),
   forbidImports(["server/engine/**"], NO_DEV, NO_APP, NO_PACKAGES),
 ]);
