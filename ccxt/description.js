@@ -139,6 +139,10 @@ export const DESCRIPTION = {
     ["1m", "5m", "15m", "1h", "4h", "1d", "1w"].map((name) => [name, name]),
   ),
   fees: { trading: { feeSide: "quote", percentage: true, tierBased: true } },
+
+  // A fill has one fee, and summing fees is much of the cost of parsing it.
+  reduceFees: false,
+
   exceptions: { exact: EXCEPTIONS },
   streaming: { keepAlive: 5000 },
 
