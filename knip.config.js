@@ -10,6 +10,7 @@ export default {
     },
 
     bench: { entry: ["*/*.bench.js"] },
+    ccxt: { entry: ["examples/*.js", "test/*.test.js"] },
 
     dev: {
       entry: [
