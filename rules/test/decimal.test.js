@@ -6,6 +6,8 @@ import {
   divideUp,
   formatUnits,
   isDecimal,
+  multiplyDown,
+  notionalOf,
   parseUnits,
   tierFor,
 } from "../index.js";
@@ -60,5 +62,19 @@ test("each tier starts exactly at its threshold", () => {
   assert.deepEqual(
     stakes.map((staked) => tierFor(parseUnits(staked)).level),
     [0, 1, 1, 2, 2, 3],
+  );
+});
+
+test("a notional worked out in parts is the whole product, rounded down", () => {
+  const anySize = fc.oneof(
+    fc.bigInt(0n, 10n ** 10n),
+    fc.bigInt(0n, 10n ** 30n),
+  );
+
+  fc.assert(
+    fc.property(anySize, anySize, (quantity, price) =>
+      assert.equal(notionalOf(quantity, price), multiplyDown(quantity, price)),
+    ),
+    { seed: 1 },
   );
 });

@@ -1,6 +1,6 @@
 import { max, min, multiplyDown } from "../decimal.js";
 import { Refusal } from "../refusal.js";
-import { feeFor, holdFor, loanHoldFor } from "./holds.js";
+import { feeFor, holdFor, loanHoldFor, notionalOf } from "./holds.js";
 import { MODES } from "./modes.js";
 import {
   closableSize,
@@ -24,7 +24,7 @@ export function workOutFill(order, price, quantity, feeRate) {
   const fill = {
     price,
     quantity,
-    notional: multiplyDown(quantity, price),
+    notional: notionalOf(quantity, price),
     hold: min(holdFor(order, stillHeld, holdPrice, order.tier), order.hold),
     loanHold: loanHoldFor(order, stillHeld, holdPrice),
     fee: 0n,
@@ -53,9 +53,7 @@ function chargePositionFill(fill, order, feeRate) {
   const { position } = order;
   const closing = min(fill.quantity, closableSize(position, order.side));
   const closingNotional =
-    closing === fill.quantity
-      ? fill.notional
-      : multiplyDown(closing, fill.price);
+    closing === fill.quantity ? fill.notional : notionalOf(closing, fill.price);
 
   if (closing > 0n) {
     const fullFee = feeFor(closingNotional, feeRate);

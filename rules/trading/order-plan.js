@@ -1,8 +1,8 @@
-import { ONE, min, ratioUp, roundDownTo, roundUpTo } from "../decimal.js";
+import { min, ratioUp, roundDownTo, roundUpTo } from "../decimal.js";
 import { Refusal } from "../refusal.js";
 import { hasBracket, planBracket } from "./brackets.js";
 import { refusalOfFill, workOutFill } from "./fills.js";
-import { holdFor, loanHoldFor } from "./holds.js";
+import { holdFor, loanHoldFor, notionalOf } from "./holds.js";
 import { barToOpening } from "./market-status.js";
 import { MODES } from "./modes.js";
 import { priceOrder } from "./order-pricing.js";
@@ -119,7 +119,7 @@ export function checkNotional(
   price,
   { minNotional, quote, lotSize },
 ) {
-  if (quantity * price >= minNotional * ONE) return;
+  if (notionalOf(quantity, price) >= minNotional) return;
 
   const leastQuantity = roundUpTo(ratioUp(minNotional, price), lotSize);
   throw new Refusal(
