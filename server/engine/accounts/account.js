@@ -38,6 +38,9 @@ export class Account {
   #collateral = null;
   #coins = null;
 
+  /** Reaching a balance through the Map misses the processor's cache three times. */
+  #lastCoin = null;
+
   constructor(id) {
     this.id = id;
   }
@@ -50,9 +53,11 @@ export class Account {
 
   /** Null for an asset that it never had. */
   findBalance(asset) {
-    return asset === COLLATERAL
-      ? this.#collateral
-      : (this.#coins?.get(asset) ?? null);
+    if (asset === COLLATERAL) return this.#collateral;
+    if (this.#lastCoin?.asset !== asset)
+      this.#lastCoin = this.#coins?.get(asset) ?? null;
+
+    return this.#lastCoin;
   }
 
   balanceOf(asset) {
