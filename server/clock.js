@@ -80,7 +80,14 @@ export function createCheckedClock(
 
   return {
     now,
-    jobs: [{ name: "check-clock", everyMs: 2 * SECOND_MS, run: check }],
+    jobs: [
+      {
+        name: "check-clock",
+        everyMs: 2 * SECOND_MS,
+        inEachProcess: true,
+        run: check,
+      },
+    ],
 
     async start() {
       const { machineMs, databaseMs, isConfirmed } = await compare();

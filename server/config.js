@@ -71,7 +71,7 @@ const CONFIG = z.object({
   METRICS_PORT: port.optional(),
 
   DATABASE_URL: databaseUrl,
-  DATABASE_POOL_SIZE: wholeNumber(1, 500).default(10),
+  DATABASE_POOL_SIZE: wholeNumber(1, 500).optional(),
 
   TOKEN_SECRET: secret,
   ENCRYPTION_KEY: secret,
@@ -108,7 +108,7 @@ const CONFIG = z.object({
 
   NATS_URL: z
     .never(
-      "needs `--role gateway` or `--role engine`; one process runs without it",
+      "needs `--role gateway` or `--role engine`; one machine runs without it",
     )
     .optional(),
 });

@@ -1,8 +1,4 @@
-import { createCheckedClock } from "./clock.js";
-import { requireFitDatabase } from "./database/fitness.js";
-import { identifyDatabase } from "./database/identity.js";
-import { migrate } from "./database/migrate.js";
-import { openDatabase } from "./database/pool.js";
+import { closeContext, createBaseContext, openContext } from "./context.js";
 import { accountFeature } from "./features/account/index.js";
 import { adminFeature, createOperators } from "./features/admin/index.js";
 import { alertsFeature } from "./features/alerts/index.js";
@@ -19,7 +15,6 @@ import { stakingFeature } from "./features/staking/index.js";
 import { statementsFeature } from "./features/statements/index.js";
 import { walletFeature } from "./features/wallet/index.js";
 import { createCustody } from "./outside/custody.js";
-import { createRateLimits } from "./http/rate-limits.js";
 import {
   createAdminServer,
   createApiServer,
@@ -27,22 +22,18 @@ import {
   listen,
 } from "./http/server.js";
 import { createJobRunner } from "./jobs.js";
-import { createVault, resealingJob } from "./keys/index.js";
+import { resealingJob } from "./keys/index.js";
 import { createLog } from "./log.js";
 import { createMarketView } from "./market-data/view.js";
+import { createRemoteEngine } from "./messaging/index.js";
 import {
-  createBus,
-  createNats,
-  createRemoteEngine,
-  createSharedEngine,
-} from "./messaging/index.js";
-import { createMetrics, createMonitor } from "./monitoring/index.js";
-import {
-  createAlerts,
-  createMail,
-  createNotices,
-  noticeJobs,
-} from "./outbox/index.js";
+  createMonitor,
+  engineGauges,
+  exchangeGauges,
+  socketGauge,
+  startCollecting,
+} from "./monitoring/index.js";
+import { createNotices, noticeJobs } from "./outbox/index.js";
 import { serveRealtime } from "./realtime/index.js";
 import { retentionJobs } from "./retention.js";
 import { createSequencer, sequencerJobs } from "./sequencer/index.js";
@@ -67,45 +58,68 @@ const FEATURES = [
   adminFeature,
 ];
 
-const ENGINE_BY_ROLE = {
-  gateway: createRemoteEngine,
-  engine: createSharedEngine,
-};
+/** A child is beside the engine while its parent is the active one, and it has heard from it. */
+const isBesideEngine = async ({ parent, engine, markets }) =>
+  parent
+    ? Boolean(await parent.activeEpoch()) &&
+      engine.isReachable() &&
+      markets.isLoaded()
+    : engine.isActive();
 
-function createContext({ config, clock, role, logDestination }) {
-  const log = createLog(config, logDestination);
-  const context = {
-    config,
-    role,
+function createContext({ logDestination, ...given }) {
+  const { config, parent, isFront } = given;
+  const log = given.log ?? createLog(config, logDestination);
+  const jobs = createJobRunner(
     log,
-    metrics: createMetrics(),
-    db: openDatabase(config, log),
-    nats: role && createNats({ config, log }),
-    jobs: createJobRunner(log, () => context.engine.isActive()),
-    custody: createCustody(config),
-  };
+    () => isBesideEngine(context),
+    isFront && parent.runJob,
+  );
+  const context = createBaseContext({ ...given, log, jobs });
 
-  context.clock = clock ?? createCheckedClock(context);
-  context.vault = createVault(context);
-  context.bus = createBus(context);
-  context.mail = createMail(context);
-  context.rateLimits = createRateLimits(context);
+  context.custody = createCustody(config);
   context.tokens = createAccessTokens(context);
   context.operators = createOperators(context);
   context.notices = createNotices(context);
-  context.alertOperator = createAlerts(context);
-  context.engine = (ENGINE_BY_ROLE[role] ?? createSequencer)(context);
+  context.engine = (context.link ? createRemoteEngine : createSequencer)(
+    context,
+  );
   context.markets = createMarketView(context);
   return context;
 }
 
+/** A child's figures are served by its parent. */
+function createMonitorOf(context, countSockets, isRunning) {
+  const { config, parent, isFront, markets } = context;
+  const gauges = [
+    socketGauge(countSockets),
+    ...(isFront ? [] : exchangeGauges(context)),
+  ];
+
+  if (parent) {
+    return {
+      start() {
+        if (config.METRICS_PORT !== undefined) startCollecting(context, gauges);
+      },
+      stop() {},
+    };
+  }
+
+  return createMonitor(context, {
+    gauges: [...engineGauges(context), ...gauges],
+    checks: { running: isRunning, markets: markets.isLoaded },
+  });
+}
+
 /**
- * Takes `{ config, clock?, role?, logDestination? }`. `clock.now()` gives milliseconds and is the exchange's only
- * source of time; by default it is the machine's, checked. Without a role, this process is the whole exchange.
+ * Takes `{ config, clock?, logDestination? }`, and is then the whole exchange in this process. `clock.now()` gives
+ * milliseconds and is the exchange's only source of time; by default it is the machine's, checked.
+ *
+ * The engine is in another process for a gateway, which has a `role`, and for a child of `tare serve`, which has what
+ * context.js lists. A child either `isFront` or runs the jobs.
  */
 export function createExchange(options) {
   const context = createContext(options);
-  const { config, clock, role, log, db, vault, nats, bus } = context;
+  const { config, clock, role, log, parent, isFront } = context;
   const { engine, jobs, mail, markets, tokens } = context;
   let isRunning = false;
 
@@ -114,10 +128,11 @@ export function createExchange(options) {
   const server = createApiServer(routes, context);
   const adminServer = createAdminServer(routes, context);
   const realtime = serveRealtime(server, context, features);
-  const monitor = createMonitor(context, {
-    isRunning: () => isRunning,
-    countSockets: realtime.countSockets,
-  });
+  const monitor = createMonitorOf(
+    context,
+    realtime.countSockets,
+    () => isRunning,
+  );
 
   // Mail goes last, so that a round of due work also sends what that work queued.
   [
@@ -140,19 +155,13 @@ export function createExchange(options) {
 
     async start() {
       // First, so that a long migration or load is not taken for a dead process.
-      if (config.METRICS_PORT !== undefined)
-        exchange.metricsUrl = await monitor.start();
+      exchange.metricsUrl = await monitor.start();
 
-      await requireFitDatabase(db);
-      await clock.start?.();
-      await migrate(db, log);
-      await vault.open();
-      await nats?.start(await identifyDatabase(db));
-      bus.start();
+      await openContext(context);
       await tokens.loadEnded();
-      await engine.start();
-      if (engine.isActive()) await markets.load();
-      if (role !== "engine") {
+      await engine.start(await parent?.activeEpoch());
+      if (engine.isReachable()) await markets.load();
+      if (isFront || !parent) {
         exchange.url = await listen(server, config.HOST, config.PORT);
         exchange.adminUrl = await listen(
           adminServer,
@@ -164,7 +173,8 @@ export function createExchange(options) {
       isRunning = true;
 
       const { url, adminUrl, metricsUrl } = exchange;
-      log.info({ role, url, adminUrl, metricsUrl }, "Exchange started");
+      if (!parent)
+        log.info({ role, url, adminUrl, metricsUrl }, "Exchange started");
     },
 
     async stop() {
@@ -172,10 +182,9 @@ export function createExchange(options) {
       await Promise.all([drain(server), drain(adminServer), realtime.stop()]);
       await jobs.stop();
       await engine.stop();
-      await Promise.all([nats?.stop(), monitor.stop()]);
-      mail.close();
-      await db.close();
-      log.info("Exchange stopped");
+      await monitor.stop();
+      await closeContext(context);
+      if (!parent) log.info("Exchange stopped");
     },
   };
   return exchange;

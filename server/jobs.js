@@ -1,16 +1,19 @@
 /**
- * Recurring work: `{ name, everyMs, run(signal), besideEngine? }`. A job never overlaps itself, and a failure is
- * logged and tried again at its next turn. `signal` fires when the process is stopping. Of all an exchange's
- * processes, only the active engine's runs the `besideEngine` ones.
+ * Recurring work: `{ name, everyMs, run(signal), besideEngine?, inEachProcess? }`. A job never overlaps itself, and a
+ * failure is logged and tried again at its next turn. `signal` fires when the process is stopping.
+ *
+ * Of all an exchange's processes, only the one for which `isBesideEngine()` holds runs the `besideEngine` jobs. One that
+ * is given `runElsewhere(name)` runs only the `inEachProcess` jobs, and hands the others over.
  */
-export function createJobRunner(log, isEngineActive) {
+export function createJobRunner(log, isBesideEngine, runElsewhere) {
   const jobs = new Map();
   let isRunning = false;
   let stopping;
 
   async function attempt(job) {
     job.waiting = null;
-    if (!isRunning || (job.besideEngine && !isEngineActive())) return;
+    if (job.besideEngine && !(await isBesideEngine())) return;
+    if (!isRunning) return;
 
     try {
       await job.run(stopping.signal);
@@ -23,6 +26,8 @@ export function createJobRunner(log, isEngineActive) {
   /** Resolves after a run that began after this call. Callers that arrive during one run share the next. */
   function runNow(name) {
     const job = jobs.get(name);
+    if (!job) return runElsewhere(name);
+
     job.waiting ??= job.latest.then(() => attempt(job));
     job.latest = job.waiting;
     return job.latest;
@@ -30,8 +35,11 @@ export function createJobRunner(log, isEngineActive) {
 
   return {
     runNow,
+    isBesideEngine,
 
     add(job) {
+      if (runElsewhere && !job.inEachProcess) return;
+
       jobs.set(job.name, { ...job, latest: Promise.resolve(), waiting: null });
     },
 

@@ -1,5 +1,5 @@
 import { USUAL_BODY_BYTES } from "./body.js";
-import { createPlaces, tooManyAtOnce } from "./places.js";
+import { tooManyAtOnce } from "./places.js";
 
 // Work that takes much memory or time. A route names its kind as `atOnce`.
 const KINDS = {
@@ -16,31 +16,32 @@ function untilHungUp({ socket }, work) {
   const controller = new AbortController();
   const abort = () => controller.abort();
 
+  if (socket.destroyed) abort();
   socket.once("close", abort);
   return work(controller.signal).finally(() => socket.off("close", abort));
 }
 
-function createGate(clock, name, { isSlight, ...room }) {
-  const places = createPlaces(room);
-
+function createGate({ clock, takePlace }, name, { isSlight, ...room }) {
   return async (caller, request, response, serve) => {
     const run = () =>
       untilHungUp(request, (signal) =>
         serve(caller, request, response, signal),
       );
     if (isSlight?.(request)) return run();
-    if (places.isFullFor(caller.userId)) throw tooManyAtOnce(clock, name);
+
+    const freePlace = await takePlace({ name, ...room }, caller.userId);
+    if (!freePlace) throw tooManyAtOnce(clock, name);
 
     // The place is held until the work ends, so that hanging up does not make room for more of it.
-    return run().finally(places.take(caller.userId));
+    return run().finally(freePlace);
   };
 }
 
 /** By kind, a function that serves a request if there is room for it, and otherwise refuses. */
-export const createGates = ({ clock }) =>
+export const createGates = (context) =>
   new Map(
     Object.entries(KINDS).map(([name, kind]) => [
       name,
-      createGate(clock, name, kind),
+      createGate(context, name, kind),
     ]),
   );

@@ -37,3 +37,18 @@ export function createPlaces({ inAll = Infinity, each }) {
     },
   };
 }
+
+/**
+ * Gives `takePlace({ name, each, inAll? }, key)`, which gives the function that frees the place, or null if there is
+ * none. A front's `context.takePlace` asks the one in its parent, so it must be awaited.
+ */
+export function createPlaceTaker() {
+  const placesByName = new Map();
+
+  return ({ name, ...room }, key) => {
+    if (!placesByName.has(name)) placesByName.set(name, createPlaces(room));
+
+    const places = placesByName.get(name);
+    return places.isFullFor(key) ? null : places.take(key);
+  };
+}

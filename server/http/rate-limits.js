@@ -17,11 +17,14 @@ const REQUEST_LIMITS = {
   providerMessages: { points: 10_000, duration: 10 },
 };
 
+// A burst across several fronts could pass so small a limit many times over before they had told each other.
+const isCountedByParent = (name) => REQUEST_LIMITS[name].duration >= 60;
+
 const SPENT_TOPIC = "requests-counted";
 const SHARE_AFTER_MS = 20;
 
 /**
- * Gateways tell each other what they have let through, so that no request waits for a shared counter. Gives the
+ * Fronts and gateways tell each other what they have let through, so that no request waits for a shared counter. Gives the
  * function that reports one request.
  */
 function shareCounts(bus, limiters) {
@@ -38,7 +41,14 @@ function shareCounts(bus, limiters) {
   };
 }
 
-export function createRateLimits({ config, clock, role, bus }) {
+export function createRateLimits({
+  config,
+  clock,
+  role,
+  bus,
+  parent,
+  isFront,
+}) {
   if (config.RATE_LIMITS === "off") return { spend() {} };
 
   const limiters = new Map(
@@ -56,20 +66,39 @@ export function createRateLimits({ config, clock, role, bus }) {
     });
   }
 
-  const share = role === "gateway" && shareCounts(bus, limiters);
+  const share = (isFront || role === "gateway") && shareCounts(bus, limiters);
+
+  // The front's own count comes first, so that a flood never reaches the parent.
+  function consume(name, owner) {
+    const consuming = limiters.get(name).consume(owner);
+    if (!isFront || !isCountedByParent(name)) return consuming;
+
+    return consuming.then(async () => {
+      const { isOver, ...standing } = await parent.countRequest(name, owner);
+
+      return isOver ? Promise.reject(standing) : standing;
+    });
+  }
 
   return {
+    /** Counts a request of one of this process's fronts. */
+    async count(name, owner) {
+      const { consumedPoints, remainingPoints, msBeforeNext } = await limiters
+        .get(name)
+        .penalty(owner);
+      const isOver = consumedPoints > REQUEST_LIMITS[name].points;
+
+      return { isOver, remainingPoints, msBeforeNext };
+    },
+
     /** Resolves with the `standing` that a refusal also has: `{ remainingPoints, msBeforeNext }`. */
     spend(name, key) {
       const owner = ownerOf(key);
 
-      return limiters
-        .get(name)
-        .consume(owner)
-        .then((standing) => {
-          if (share) share(name, owner);
-          return standing;
-        }, refuse);
+      return consume(name, owner).then((standing) => {
+        if (share) share(name, owner);
+        return standing;
+      }, refuse);
     },
   };
 }

@@ -2,21 +2,23 @@ import { EventEmitter } from "node:events";
 import { SUBJECTS } from "./subjects.js";
 
 /**
- * Carries messages between the processes of an exchange; without NATS there are no others. One can be lost on its
- * way to another process, so whatever matters is in the database too.
+ * Carries messages between the processes of an exchange, if it has several. One can be lost on its way to another
+ * machine, so whatever matters is in the database too.
  */
-export function createBus({ nats }) {
+export function createBus({ link, parent }) {
   const topics = new EventEmitter();
   const tellOthers = (topic, message) =>
-    nats?.send(SUBJECTS.bus, { topic, message });
+    link?.send(SUBJECTS.bus, { topic, message });
 
   return {
     tellOthers,
 
-    /** Tells this process too. */
+    /** Tells this process too. In a front, it resolves once the others have been sent it. */
     publish(topic, message) {
       tellOthers(topic, message);
       topics.emit(topic, message);
+
+      return parent?.caughtUp();
     },
 
     subscribe(topic, listener) {
@@ -24,7 +26,7 @@ export function createBus({ nats }) {
     },
 
     start() {
-      nats?.listen(SUBJECTS.bus, ({ topic, message }) =>
+      link?.listen(SUBJECTS.bus, ({ topic, message }) =>
         topics.emit(topic, message),
       );
     },

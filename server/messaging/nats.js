@@ -1,10 +1,11 @@
-import { deserialize, serialize } from "node:v8";
 import { connect } from "@nats-io/transport-node";
 import { SECOND_MS } from "@tare/rules";
+import { createLink } from "./link.js";
 import { createPartJoiner, splitIntoParts } from "./parts.js";
 
 const RECONNECT_MS = 250;
 const PING_MS = 2 * SECOND_MS;
+const PATIENCE_MS = 5 * SECOND_MS;
 const WITHOUT_END = -1;
 const NO_RESPONDERS = 503;
 
@@ -18,7 +19,7 @@ function securityOf({ protocol, username, password }) {
   };
 }
 
-/** Carries whatever `structuredClone` can copy, of any size, to the other processes: in order, and once at most. */
+/** The link between machines. */
 export function createNats({ config, log }) {
   const disconnectListeners = [];
   let connection;
@@ -45,15 +46,16 @@ export function createNats({ config, log }) {
     }
   }
 
-  return {
+  const transport = {
+    patienceMs: PATIENCE_MS,
     isConnected: () => isConnected,
     cutOffForMs: () => (isConnected ? 0 : performance.now() - lostAtMs),
     onDisconnect: (listener) => disconnectListeners.push(listener),
 
-    send(subject, message, reply) {
+    publish({ subject, reply, bytes }) {
       if (!isConnected) return;
 
-      const parts = splitIntoParts(serialize(message), maxPayloadBytes);
+      const parts = splitIntoParts(bytes, maxPayloadBytes);
       for (const { data, headers } of parts)
         connection.publish(prefix + subject, data, {
           headers,
@@ -61,30 +63,22 @@ export function createNats({ config, log }) {
         });
     },
 
-    /**
-     * Calls `listener(message, { subject, reply })`, and gives the function that stops it. The reply to a message
-     * that nobody listened for is null.
-     */
-    listen(subject, listener) {
+    subscribe(subject, listener) {
       const join = createPartJoiner();
 
       function receive(part) {
-        const envelope = {
-          subject: part.subject.slice(prefix.length),
-          reply: part.reply?.slice(prefix.length),
-        };
-        if (part.headers?.code === NO_RESPONDERS)
-          return listener(null, envelope);
+        if (part.headers?.code === NO_RESPONDERS) return listener({});
 
         const bytes = join(part);
-        return bytes && listener(deserialize(bytes), envelope);
+        const reply = part.reply?.slice(prefix.length);
+        return bytes && listener({ bytes, reply });
       }
 
       const subscription = connection.subscribe(prefix + subject, {
-        async callback(error, part) {
+        callback(error, part) {
           try {
             if (error) throw error;
-            await receive(part);
+            receive(part);
           } catch (err) {
             log.error({ err, subject }, "NATS message not handled");
           }
@@ -123,4 +117,6 @@ export function createNats({ config, log }) {
       await connection?.close();
     },
   };
+
+  return createLink(transport, log);
 }

@@ -1,91 +1,117 @@
 import { randomUUID } from "node:crypto";
 import { Refusal, SECOND_MS } from "@tare/rules";
-import { createCommitListeners, unavailable } from "../sequencer/index.js";
+import {
+  claimOf,
+  createCommitListeners,
+  MAX_WAITING_COMMANDS,
+  unavailable,
+} from "../sequencer/index.js";
+import { unpackEvent } from "./events.js";
 import { createQuoteVoucher } from "./quote-watch.js";
 import { SUBJECTS } from "./subjects.js";
 
-const ANSWER_TIMEOUT_MS = 5 * SECOND_MS;
+const OVERDUE_CHECK_MS = 250;
 
 /** An engine that works announces a tick every second. */
 const SILENCE_LIMIT_MS = 5 * SECOND_MS;
 
-/** A gateway's way to the active engine. It is used as the sequencer is. */
+/** A front's or gateway's way to the active engine. It is used as the sequencer is. */
 export function createRemoteEngine(context) {
-  const { nats, log, metrics } = context;
-  const gatewayId = randomUUID();
+  const { link, log, metrics } = context;
+  const answersSubject = SUBJECTS.answers(randomUUID());
   const listeners = createCommitListeners(log);
   const quoteVoucher = createQuoteVoucher(context);
-  const resolversBySubject = new Map();
+
+  /** By id, and so the oldest first. */
+  const waiting = new Map();
 
   let requestCount = 0;
   let epoch = null;
   let heardAtMs = -Infinity;
+  let overdueTimer;
 
   const isReachable = () =>
-    nats.isConnected() && performance.now() - heardAtMs < SILENCE_LIMIT_MS;
+    link.isConnected() && performance.now() - heardAtMs < SILENCE_LIMIT_MS;
 
-  function giveUpWaiting() {
-    for (const resolve of resolversBySubject.values()) resolve(null);
+  /** `answer` is `{ id, result }` or `{ id, refusal }`. */
+  function settle({ id, result, refusal }) {
+    const request = waiting.get(id);
+    if (!waiting.delete(id)) return;
+
+    metrics.noteAnswer(request.command, request.sentAtMs);
+    if (refusal) request.reject(Refusal.from(refusal));
+    else request.resolve(result);
+  }
+
+  function giveUpWaiting(sentBeforeMs = Infinity) {
+    for (const [id, { sentAtMs }] of waiting) {
+      if (sentAtMs >= sentBeforeMs) break;
+      settle({ id, refusal: unavailable("silent") });
+    }
+  }
+
+  function hearOf(currentEpoch) {
+    if (currentEpoch !== epoch) giveUpWaiting();
+
+    epoch = currentEpoch;
+    heardAtMs = performance.now();
   }
 
   function follow(event) {
     // A replaced engine is ignored while its successor is heard. Otherwise a lower epoch means a restored backup.
     if (event.epoch < epoch && isReachable()) return;
 
-    if (event.epoch !== epoch) giveUpWaiting();
-
-    epoch = event.epoch;
-    heardAtMs = performance.now();
-    listeners.announce(event);
-  }
-
-  /** Gives `{ result }`, `{ refusal }`, or null if no answer is coming. */
-  async function ask(request) {
-    requestCount += 1;
-    const replyTo = SUBJECTS.answers(gatewayId, requestCount);
-    nats.send(SUBJECTS.commands(epoch), request, replyTo);
-
-    let timer;
-    const answer = await new Promise((resolve) => {
-      resolversBySubject.set(replyTo, resolve);
-      timer = setTimeout(resolve, ANSWER_TIMEOUT_MS, null);
-    });
-
-    clearTimeout(timer);
-    resolversBySubject.delete(replyTo);
-    return answer;
+    hearOf(event.epoch);
+    listeners.announce(unpackEvent(event));
   }
 
   return {
-    async submit(command, options) {
-      quoteVoucher.note(command);
-      if (epoch === null || !nats.isConnected())
-        throw unavailable("reconnecting");
+    submit: (command, { idempotency } = {}) =>
+      new Promise((resolve, reject) => {
+        quoteVoucher.note(command);
+        if (epoch === null || !link.isConnected())
+          throw unavailable("reconnecting");
+        if (waiting.size >= MAX_WAITING_COMMANDS) throw unavailable("busy");
 
-      const startedAtMs = performance.now();
-      const answer = await ask({ command, options });
-      metrics.noteAnswer(command, startedAtMs);
-
-      if (!answer) throw unavailable("silent");
-      if (!answer.refusal) return answer.result;
-
-      throw Refusal.from(answer.refusal);
-    },
+        const id = (requestCount += 1);
+        const claim = claimOf(command, idempotency);
+        waiting.set(id, {
+          command,
+          sentAtMs: performance.now(),
+          resolve,
+          reject,
+        });
+        link.send(
+          SUBJECTS.commands(epoch),
+          { id, command, claim },
+          answersSubject,
+        );
+      }),
 
     onCommit: listeners.add,
     isActive: () => false,
     isReachable,
-    queueDepth: () => resolversBySubject.size,
+    queueDepth: () => waiting.size,
 
-    start() {
-      nats.onDisconnect(giveUpWaiting);
-      nats.listen(SUBJECTS.events, follow);
-      nats.listen(SUBJECTS.answers(gatewayId, "*"), (answer, { subject }) =>
-        resolversBySubject.get(subject)?.(answer),
+    /** Without a `knownEpoch`, commands are refused until the engine's next event. */
+    start(knownEpoch) {
+      if (knownEpoch) hearOf(knownEpoch);
+
+      link.onDisconnect(giveUpWaiting);
+      link.listen(SUBJECTS.events, follow);
+      link.listen(answersSubject, (answer) =>
+        answer ? settle(answer) : giveUpWaiting(),
       );
       quoteVoucher.start();
+      overdueTimer = setInterval(
+        () => giveUpWaiting(performance.now() - link.patienceMs),
+        OVERDUE_CHECK_MS,
+      );
     },
 
-    stop: quoteVoucher.stop,
+    stop() {
+      quoteVoucher.stop();
+      clearInterval(overdueTimer);
+    },
   };
 }

@@ -1,43 +1,43 @@
 import { SECOND_MS } from "@tare/rules";
 import { toRefusal } from "../http/index.js";
 import { createSequencer } from "../sequencer/index.js";
+import { packEvent } from "./events.js";
 import { createQuoteWatch } from "./quote-watch.js";
 import { SUBJECTS } from "./subjects.js";
 
 /** Long enough for NATS to restart without costing a reload. */
 const CUT_OFF_LIMIT_MS = 3 * SECOND_MS;
 
-/** A sequencer that also takes the gateways' commands, and sends them its events. */
+/** A sequencer that also takes the commands of fronts or gateways, and sends them its events. */
 export function createSharedEngine(context) {
-  const { nats, log } = context;
+  const { link, log } = context;
   const sequencer = createSequencer(
     context,
-    () => nats.cutOffForMs() < CUT_OFF_LIMIT_MS,
+    () => link.cutOffForMs() < CUT_OFF_LIMIT_MS,
   );
   const quoteWatch = createQuoteWatch(context, sequencer);
 
   let servedEpoch = null;
   let stopServing = null;
 
-  async function answer({ command, options }, { reply }) {
+  function answer({ id, command, claim }, reply) {
     quoteWatch.note(command);
 
-    try {
-      nats.send(reply, { result: await sequencer.submit(command, options) });
-    } catch (error) {
-      nats.send(reply, { refusal: toRefusal(error, log).toJSON() });
-    }
+    sequencer.submitClaimed(command, claim).then(
+      (result) => link.send(reply, { id, result }),
+      (error) =>
+        link.send(reply, { id, refusal: { ...toRefusal(error, log) } }),
+    );
   }
 
-  // An event leaves before its answers, so a gateway's view is current by the time that it answers a caller.
   sequencer.onCommit((event) => {
     if (event.epoch !== servedEpoch) {
       stopServing?.();
-      stopServing = nats.listen(SUBJECTS.commands(event.epoch), answer);
+      stopServing = link.listen(SUBJECTS.commands(event.epoch), answer);
       servedEpoch = event.epoch;
     }
 
-    nats.send(SUBJECTS.events, event);
+    link.send(SUBJECTS.events, packEvent(event));
   });
 
   return {

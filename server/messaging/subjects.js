@@ -1,4 +1,4 @@
-// Each comes after the exchange's own prefix.
+// On NATS, each comes after the exchange's own prefix.
 export const SUBJECTS = {
   bus: "bus",
   events: "events",
@@ -6,5 +6,8 @@ export const SUBJECTS = {
   /** An engine that has been replaced, and does not know it yet, hears no more commands. */
   commands: (epoch) => `commands.${epoch}`,
 
-  answers: (gatewayId, requestId) => `answers.${gatewayId}.${requestId}`,
+  answers: (gatewayId) => `answers.${gatewayId}`,
 };
+
+export const isNews = (subject) =>
+  subject === SUBJECTS.events || subject === SUBJECTS.bus;

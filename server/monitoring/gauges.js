@@ -6,10 +6,10 @@ import { selectHouseBalances } from "../audit/house-balances.js";
 
 const one = (value) => [{ value }];
 
-const processGauges = ({ engine }, countSockets) => [
+export const engineGauges = ({ engine }) => [
   {
     name: "tare_engine_active",
-    help: "1 if the active engine is in this process",
+    help: "1 if the active engine is in this server",
     read: () => one(engine.isActive()),
   },
   {
@@ -17,12 +17,13 @@ const processGauges = ({ engine }, countSockets) => [
     help: "Commands that wait for their answer",
     read: () => one(engine.queueDepth()),
   },
-  {
-    name: "tare_sockets",
-    help: "Open WebSocket connections",
-    read: () => one(countSockets()),
-  },
 ];
+
+export const socketGauge = (countSockets) => ({
+  name: "tare_sockets",
+  help: "Open WebSocket connections",
+  read: () => one(countSockets()),
+});
 
 /** An index that has not been published since the engine loaded is infinitely old. */
 const indexAges = ({ markets, clock }) =>
@@ -44,7 +45,7 @@ const houseBalances = async (db) =>
     value: available,
   }));
 
-const exchangeGauges = (context) => [
+const wholeExchange = (context) => [
   {
     name: "tare_index_age_seconds",
     help: "Time since providers last agreed on an index price",
@@ -82,7 +83,15 @@ const exchangeGauges = (context) => [
   },
 ];
 
-function addGauge({ metrics, log }, { read, ...description }) {
+/** Only one process reports these, so that a sum over all of them is right. */
+export const exchangeGauges = (context) =>
+  wholeExchange(context).map((gauge) => ({
+    ...gauge,
+    read: async () =>
+      (await context.jobs.isBesideEngine()) ? gauge.read() : [],
+  }));
+
+export function addGauge({ metrics, log }, { read, ...description }) {
   new Gauge({
     ...description,
     registers: [metrics.registry],
@@ -106,17 +115,4 @@ function addGauge({ metrics, log }, { read, ...description }) {
         );
     },
   });
-}
-
-export function addGauges(context, countSockets) {
-  for (const gauge of processGauges(context, countSockets))
-    addGauge(context, gauge);
-
-  // Only one process reports these, so that a sum over all of them is right.
-  for (const gauge of exchangeGauges(context)) {
-    addGauge(context, {
-      ...gauge,
-      read: () => (context.engine.isActive() ? gauge.read() : []),
-    });
-  }
 }

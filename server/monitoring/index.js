@@ -1,2 +1,3 @@
+export { engineGauges, exchangeGauges, socketGauge } from "./gauges.js";
 export { createMetrics } from "./metrics.js";
-export { createMonitor } from "./server.js";
+export { createMonitor, startCollecting } from "./server.js";

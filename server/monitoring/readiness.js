@@ -1,25 +1,16 @@
 import { requireCurrentTables } from "../database/version.js";
 
-function readinessChecks(
-  { role, db, vault, nats, engine, markets },
-  isRunning,
-) {
-  return {
-    running: isRunning,
-    database: () => requireCurrentTables(db),
-    encryptionKey: vault.isCurrent,
-    ...(nats && { nats: nats.isConnected }),
-    ...(role !== "gateway" && { writes: engine.isWriting }),
-    ...(role !== "engine" && {
-      engine: engine.isReachable,
-      markets: markets.isLoaded,
-    }),
-  };
-}
+const commonChecks = ({ role, db, vault, link, engine }) => ({
+  database: () => requireCurrentTables(db),
+  encryptionKey: vault.isCurrent,
+  ...(role && { nats: link.isConnected }),
+  ...(role !== "gateway" && { writes: engine.isWriting }),
+  ...(role !== "engine" && { engine: engine.isReachable }),
+});
 
-/** The names of the checks that throw or give false. With none, this process can do its job. */
-export async function findFailingChecks(context, isRunning) {
-  const checks = readinessChecks(context, isRunning);
+/** The names of the checks that throw or give false. With none, this server can do its job. */
+export async function findFailingChecks(context, ownChecks) {
+  const checks = { ...commonChecks(context), ...ownChecks };
   const outcomes = await Promise.allSettled(
     Object.values(checks).map(async (check) => (await check()) !== false),
   );

@@ -12,21 +12,22 @@ const NEWCOMERS_PER_ADDRESS = 5000;
 
 /** Decides who may have a socket. One with a token counts against its user, and any other against its address. */
 export function createAdmission(context) {
-  const { config, clock, rateLimits } = context;
+  const { config, clock, rateLimits, takePlace } = context;
   const { MAX_CONNECTIONS, RATE_LIMITS } = config;
 
-  const placesFor = (each, inAll) =>
-    createPlaces({ each: RATE_LIMITS === "off" ? Infinity : each, inAll });
-  const newcomers = placesFor(NEWCOMERS_PER_ADDRESS);
+  const atMost = (each) => (RATE_LIMITS === "off" ? Infinity : each);
+  const newcomers = createPlaces({ each: atMost(NEWCOMERS_PER_ADDRESS) });
   const users = {
-    name: "user_sockets",
     rateLimit: "user",
-    places: placesFor(SOCKETS_PER_USER),
+    room: { name: "user_sockets", each: atMost(SOCKETS_PER_USER) },
   };
   const visitors = {
-    name: "visitor_sockets",
     rateLimit: "address",
-    places: placesFor(VISITORS_PER_ADDRESS, MAX_CONNECTIONS * VISITOR_SHARE),
+    room: {
+      name: "visitor_sockets",
+      each: atMost(VISITORS_PER_ADDRESS),
+      inAll: MAX_CONNECTIONS * VISITOR_SHARE,
+    },
   };
   const freePlaceOf = new WeakMap();
 
@@ -47,12 +48,15 @@ export function createAdmission(context) {
 
     /** Counts the socket as a request, and gives it a place as the caller's or, without one, as a visitor's. */
     async seat(client, caller) {
-      const { name, rateLimit, places } = caller ? users : visitors;
+      const { rateLimit, room } = caller ? users : visitors;
       const key = caller?.userId ?? client.address;
       await rateLimits.spend(rateLimit, key);
 
-      if (places.isFullFor(key)) throw tooManyAtOnce(clock, name);
-      if (client.isOpen) move(client, places.take(key));
+      const freePlace = await takePlace(room, key);
+      if (!freePlace) throw tooManyAtOnce(clock, room.name);
+
+      if (client.isOpen) move(client, freePlace);
+      else freePlace();
       client.isSeated = true;
     },
   };

@@ -127,6 +127,7 @@ export async function loadEpoch(lease, clock, announce, faults) {
   const { records, candles } = await storeChanges([]);
 
   return {
+    number: epoch,
     commit,
 
     /** As of the last commit. */

@@ -29,17 +29,21 @@ export const fingerprintOf = (command, request = command) =>
 const CLOSING = { type: "closeKey" };
 const CLOSED = fingerprintOf(CLOSING);
 
-const claimOf = (command, { key, request }) => ({
-  id: digest(`${command.userId}:${key}`),
-  fingerprint: fingerprintOf(command, request),
-});
+/** What the sequencer needs of a command's `idempotency`. Null without a key. */
+export const claimOf = (command, { key, request } = {}) =>
+  key
+    ? {
+        id: digest(`${command.userId}:${key}`),
+        fingerprint: fingerprintOf(command, request),
+      }
+    : null;
 
 // Not prepared: a plan made while the table was empty would go on scanning all of it.
 async function selectKeys(db, ids) {
   const { rows } = await db.query({
     text: "SELECT id, fingerprint, result FROM idempotency_keys WHERE id = ANY($1)",
     values: [`{${ids}}`],
-    // Every later request with a key waits behind this one.
+    // Every later command waits behind this one.
     query_timeout: SILENCE_LIMIT_MS,
   });
   const toDigest = (uuid) => uuid.replaceAll("-", "");
@@ -52,7 +56,7 @@ async function selectKeys(db, ids) {
   );
 }
 
-function replay(db, command, claim, stored) {
+async function replay(db, command, claim, stored) {
   if (stored.fingerprint !== claim.fingerprint) {
     throw new Refusal(
       stored.fingerprint === CLOSED ? "key_closed" : "idempotency_conflict",
@@ -96,47 +100,65 @@ export const toKeyRecord = ({ command, claim, result }, nowMs) => ({
   result: resultForm(command.type).pack(result),
 });
 
-/** Gives a function that passes a command on to `enqueue(command, claim)` unless its key has been used. */
-export function createKeyGate(db, enqueue) {
-  const answersUnderWay = new Map();
+/** Like `createKeyGate`, for keys that are all different. A command without one waits for the look-ups before it. */
+function createLookUpQueue(db, enqueue) {
+  let waiting = 0;
 
-  const lookUp = createBatcher(async (lookups) => {
-    const stored = await selectKeys(
-      db,
-      lookups.map(({ id }) => id),
-    );
+  const addTask = createBatcher(async (tasks) => {
+    const ids = tasks.filter(({ claim }) => claim).map(({ claim }) => claim.id);
+    let storedById;
+    let failure;
 
-    for (const lookup of lookups) lookup.result = stored.get(lookup.id);
+    try {
+      if (ids.length > 0) storedById = await selectKeys(db, ids);
+    } catch (error) {
+      failure = error;
+    }
+
+    waiting -= tasks.length;
+    for (const task of tasks) {
+      const { command, claim } = task;
+      const stored = storedById?.get(claim?.id);
+
+      if (claim && failure) task.refusal = failure;
+      else if (stored) task.result = replay(db, command, claim, stored);
+      else task.result = enqueue(command, claim);
+    }
   });
 
-  async function answer(command, claim) {
-    try {
-      const stored = await lookUp({ id: claim.id });
+  return (command, claim) => {
+    if (!claim && waiting === 0) return enqueue(command, null);
 
-      return await (stored
-        ? replay(db, command, claim, stored)
-        : enqueue(command, claim));
-    } finally {
-      answersUnderWay.delete(claim.id);
-    }
-  }
+    waiting += 1;
+    return addTask({ command, claim });
+  };
+}
 
-  function answerInTurn(command, claim) {
+/**
+ * Gives a function that passes a command and its claim on to `enqueue`, unless its key has been used. Commands keep
+ * their order, but for one that reuses the key of a different one that is still under way.
+ */
+export function createKeyGate(db, enqueue) {
+  const lookUp = createLookUpQueue(db, enqueue);
+  const answersUnderWay = new Map();
+
+  return function answer(command, claim) {
+    if (!claim) return lookUp(command, null);
+
     const earlier = answersUnderWay.get(claim.id);
     if (earlier) {
-      const tryAgain = () => answerInTurn(command, claim);
+      const tryAgain = () => answer(command, claim);
       return earlier.fingerprint === claim.fingerprint
         ? earlier.promise
         : earlier.promise.then(tryAgain, tryAgain);
     }
 
-    const promise = answer(command, claim);
+    const promise = lookUp(command, claim);
+    const forget = () => answersUnderWay.delete(claim.id);
     answersUnderWay.set(claim.id, { fingerprint: claim.fingerprint, promise });
+    promise.then(forget, forget);
     return promise;
-  }
-
-  return (command, idempotency) =>
-    answerInTurn(command, claimOf(command, idempotency));
+  };
 }
 
 export const pruneKeys = ({ db, clock }, signal) =>

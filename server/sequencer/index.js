@@ -6,30 +6,36 @@ export {
   takeGuard,
   yieldToOtherProcess,
 } from "./checkpoints.js";
-export { closeEngineKey, recallResult } from "./idempotency.js";
+export { claimOf, closeEngineKey, recallResult } from "./idempotency.js";
 export { createCommitListeners } from "./listeners.js";
-export { createSequencer, unavailable } from "./sequencer.js";
+export {
+  createSequencer,
+  MAX_WAITING_COMMANDS,
+  unavailable,
+} from "./sequencer.js";
 
-export function sequencerJobs(context) {
-  return [
-    {
-      name: "tick",
-      everyMs: SECOND_MS,
-      besideEngine: true,
-      run: () => context.engine.submit({ type: "tick" }),
-    },
-    // The sequencer needs no job to go on. This makes a round of all jobs wait for what the tick has set off.
-    {
-      name: "finish-work",
-      everyMs: HOUR_MS,
-      besideEngine: true,
-      run: () => context.engine.submit({ type: "finishWork" }),
-    },
-    {
-      name: "prune-idempotency-keys",
-      everyMs: MINUTE_MS,
-      besideEngine: true,
-      run: (signal) => pruneKeys(context, signal),
-    },
-  ];
-}
+/** The one job that runs on the engine's own thread. */
+export const tickJob = (context) => ({
+  name: "tick",
+  everyMs: SECOND_MS,
+  inEachProcess: true,
+  run: () =>
+    context.engine.isActive() && context.engine.submit({ type: "tick" }),
+});
+
+export const sequencerJobs = (context) => [
+  tickJob(context),
+  // The sequencer needs no job to go on. This makes a round of all jobs wait for what the tick has set off.
+  {
+    name: "finish-work",
+    everyMs: HOUR_MS,
+    besideEngine: true,
+    run: () => context.engine.submit({ type: "finishWork" }),
+  },
+  {
+    name: "prune-idempotency-keys",
+    everyMs: MINUTE_MS,
+    besideEngine: true,
+    run: (signal) => pruneKeys(context, signal),
+  },
+];

@@ -52,9 +52,9 @@ async function lockAndRaiseEpoch(connection) {
 }
 
 /** Gives null while another process has the lease. */
-export async function takeLease({ db, config }) {
+export async function takeLease({ db }) {
   const connection =
-    config.DATABASE_POOL_SIZE > 1
+    db.pool.options.max > 1
       ? await reserveConnection(db.pool)
       : shareConnection(db.pool);
   let fence = null;

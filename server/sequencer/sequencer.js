@@ -4,7 +4,7 @@ import { createBackOff } from "./back-off.js";
 import { createBatcher } from "./batcher.js";
 import { createWorkDriver } from "./due-work.js";
 import { loadEpoch } from "./epoch.js";
-import { createKeyGate } from "./idempotency.js";
+import { claimOf, createKeyGate } from "./idempotency.js";
 import { isLeaseLost, takeLease } from "./lease.js";
 import { createCommitListeners } from "./listeners.js";
 import { createQuarantine, setAsideRefusal } from "./quarantine.js";
@@ -12,6 +12,9 @@ import { createQuarantine, setAsideRefusal } from "./quarantine.js";
 export const MAX_WAITING_COMMANDS = 10_000;
 const MAX_BATCH_COMMANDS = 500;
 const TAKEOVER_POLL_MS = 250;
+
+/** They pass the look-ups of keys, so that a slow one holds up neither time nor liquidations. */
+const OWN_COMMANDS = new Set(["tick", "nextSlice"]);
 
 export const unavailable = (state) =>
   new Refusal("unavailable", { case: state });
@@ -108,42 +111,54 @@ export function createSequencer(context, mayLead = () => true) {
   const enqueueOnce = createKeyGate(db, enqueue);
 
   const hasDueWork = () => epoch?.hasDueWork();
-  const finishWork = createWorkDriver(
-    (command) => sequencer.submit(command),
-    hasDueWork,
-  );
+  const finishWork = createWorkDriver(submitClaimed, hasDueWork);
 
   // A slice that fails has been logged, and the next engine takes its work up.
   function keepWorking() {
     if (hasDueWork()) finishWork().catch(() => {});
   }
 
-  const sequencer = {
-    /** Gives the result, or throws the Refusal, once this command and all before it are committed. */
-    async submit(command, { idempotency } = {}) {
-      if (!epoch || isStopping) throw unavailable("restarting");
-      if (waiting >= MAX_WAITING_COMMANDS) throw unavailable("busy");
-      if (quarantine.holds(command)) throw setAsideRefusal();
-      if (command.type === "readFeed") return epoch.readFeed();
-      if (command.type === "finishWork") return finishWork();
+  async function submitClaimed(command, claim) {
+    if (!epoch || isStopping) throw unavailable("restarting");
+    if (waiting >= MAX_WAITING_COMMANDS) throw unavailable("busy");
+    if (quarantine.holds(command)) throw setAsideRefusal();
+    if (command.type === "readFeed") return epoch.readFeed();
+    if (command.type === "finishWork") return finishWork();
 
+    waiting += 1;
+    try {
+      return await (OWN_COMMANDS.has(command.type)
+        ? enqueue(command, null)
+        : enqueueOnce(command, claim));
+    } finally {
+      waiting -= 1;
+      if (waiting === 0) onDrained?.();
+    }
+  }
+
+  return {
+    /**
+     * Gives the result, or throws the Refusal, once this command and all before it are committed. Commands are
+     * applied in the order of the calls.
+     */
+    async submit(command, { idempotency } = {}) {
       const startedAtMs = performance.now();
-      waiting += 1;
+
       try {
-        return await (idempotency?.key
-          ? enqueueOnce(command, idempotency)
-          : enqueue(command, null));
+        return await submitClaimed(command, claimOf(command, idempotency));
       } finally {
         metrics.noteAnswer(command, startedAtMs);
-        waiting -= 1;
-        if (waiting === 0) onDrained?.();
       }
     },
+
+    /** The same for another process's command, whose key that process has hashed. */
+    submitClaimed,
 
     /** `listener({ epoch, sequence, records, markets })` hears of each batch before its callers do. */
     onCommit: listeners.add,
 
-    /** Whether the active engine is in this process. Work that must be done once is done only there. */
+    /** The number of the epoch, if the active engine is in this process. */
+    activeEpoch: () => epoch?.number,
     isActive: () => epoch !== null,
     isReachable: () => epoch !== null,
     isWriting: () => !backOff.isOn(),
@@ -168,6 +183,4 @@ export function createSequencer(context, mayLead = () => true) {
       epoch = null;
     },
   };
-
-  return sequencer;
 }

@@ -18,6 +18,7 @@ export const authFeature = (context) => ({
     {
       name: "load-ended-credentials",
       everyMs: SECOND_MS,
+      inEachProcess: true,
       run: context.tokens.loadEnded,
     },
     {

@@ -72,6 +72,7 @@ export function createBookkeeper({ db, engine }) {
   const stepsUnderWay = new Map();
   const fillCounts = new Map();
   const busyUsers = new Set();
+  let hasJob = false;
 
   /** Whoever asks during a user's step shares it, so one user never takes more than one connection. */
   function step(userId) {
@@ -85,7 +86,7 @@ export function createBookkeeper({ db, engine }) {
   }
 
   engine.onCommit(({ records }) => {
-    if (!engine.isActive()) return;
+    if (!hasJob) return;
     if (fillCounts.size > MAX_COUNTED_USERS) fillCounts.clear();
 
     for (const { userId } of records.fills) {
@@ -109,6 +110,8 @@ export function createBookkeeper({ db, engine }) {
       everyMs: SECOND_MS / 2,
       besideEngine: true,
       async run() {
+        hasJob = true;
+
         const [userId] = busyUsers;
         if (!busyUsers.delete(userId)) return;
 

@@ -93,7 +93,7 @@ async function publish(context, signal) {
 
   // The cursor needs one connection throughout. A pool of one is that, and its database may allow no second.
   const db =
-    config.DATABASE_POOL_SIZE > 1
+    context.db.pool.options.max > 1
       ? openDatabase({ ...config, DATABASE_POOL_SIZE: 1 }, log)
       : context.db;
 

@@ -83,13 +83,14 @@ test("a gateway ignores a replaced engine, and gives 503 when its own is gone", 
   const epochs = [];
   let engine;
   const sender = await connectSender(t, (nats) => {
-    engine = createRemoteEngine({ nats, log, metrics: createMetrics() });
+    engine = createRemoteEngine({ link: nats, log, metrics: createMetrics() });
     engine.onCommit(({ epoch }) => epochs.push(epoch));
     engine.start();
     t.after(engine.stop);
   });
 
-  for (const epoch of [1, 2, 1, 3]) sender.send(SUBJECTS.events, { epoch });
+  for (const epoch of [1, 2, 1, 3])
+    sender.send(SUBJECTS.events, { epoch, records: {} });
 
   await waitFor(() => epochs.includes(3));
   assert.deepEqual(epochs, [1, 2, 3]);

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { callApi } from "../../../dev/support/api-client.js";
+import { createPlaceTaker } from "../../http/places.js";
 import { createRateLimits } from "../../http/rate-limits.js";
 import { createApiServer, drain, listen } from "../../http/server.js";
 import { createLog } from "../../log.js";
@@ -39,6 +40,7 @@ export async function serve(t, declaration, changedConfig) {
 
   const server = createApiServer([route], {
     ...context,
+    takePlace: createPlaceTaker(),
     rateLimits: createRateLimits(context),
   });
   const url = await listen(server, "127.0.0.1", 0);

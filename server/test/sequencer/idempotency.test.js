@@ -52,6 +52,24 @@ test("a key serves one body, and one user's keys are not another's", async (t) =
   assert.equal((await openOrders(ben)).length, 1);
 });
 
+test("commands apply in the order of the calls, with a key or without", async (t) => {
+  const { exchange, ana } = await startTrading(t);
+
+  const made = await Promise.all(
+    ["a", "b", "c", "d"].map((name, at) =>
+      exchange.context.engine.submit(
+        { type: "createSubaccount", userId: ana.id, name },
+        { idempotency: { key: at % 2 === 0 ? name : undefined } },
+      ),
+    ),
+  );
+
+  assert.deepEqual(
+    made.toSorted((a, b) => a.id - b.id),
+    made,
+  );
+});
+
 test("a refusal does not use up its key", async (t) => {
   const { exchange, ana } = await startTrading(t);
   const order = orderOf(ana, "buy", "200", "99");
