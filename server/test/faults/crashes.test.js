@@ -59,6 +59,18 @@ test("a server under load loses and doubles nothing", async (t) => {
     }
   });
 
+  for (const names of [["front-1"], ["front-1", "front-2", "jobs"]]) {
+    await when(`it loses ${names.join(", ")}`, async () => {
+      const pids = names.map(server.pidOf);
+      for (const pid of pids) process.kill(pid, "SIGKILL");
+
+      await waitFor(
+        () => names.every((name) => !pids.includes(server.pidOf(name))),
+        "the replacements",
+      );
+    });
+  }
+
   await when("it is killed just as a withdrawal is settled", async () => {
     await link.hold("after", /batch_.*withdrawal_fee/s);
     await killAndRestart();

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import net from "node:net";
 import { test } from "node:test";
+import { createPlaceTaker } from "../../http/places.js";
 import { createRateLimits } from "../../http/rate-limits.js";
 import { createAdmission } from "../../realtime/admission.js";
 import { Client } from "../../realtime/client.js";
@@ -18,6 +19,7 @@ function openDoor() {
   };
   const admission = createAdmission({
     ...context,
+    takePlace: createPlaceTaker(),
     rateLimits: createRateLimits(context),
   });
   const address = "192.0.2.1";

@@ -11,6 +11,8 @@ import { waitFor } from "./wait.js";
 
 const KEPT_OUTPUT_CHARACTERS = 100_000;
 
+const FOUR_CORES = new URL("four-cores.js", import.meta.url).href;
+
 // Debian keeps servers off an ordinary user's PATH.
 const WITH_SERVERS = { PATH: `${process.env.PATH}:/usr/sbin` };
 
@@ -101,7 +103,13 @@ export async function startServer(t, environment, role) {
 
   const server = await supervise(t, {
     program: process.execPath,
-    options: [CLI_PATH, "serve", ...(role ? ["--role", role] : [])],
+    options: [
+      "--import",
+      FOUR_CORES,
+      CLI_PATH,
+      "serve",
+      ...(role ? ["--role", role] : []),
+    ],
     env: {
       ...environment,
       PORT: port,
@@ -117,6 +125,16 @@ export async function startServer(t, environment, role) {
     ...server,
     url: `http://127.0.0.1:${port}`,
     adminUrl: `http://127.0.0.1:${adminPort}`,
+
+    /** The latest pid of a child, such as "front-1" or "jobs". */
+    pidOf(name) {
+      const starts = server
+        .output()
+        .matchAll(`"child":"${name}","childPid":(\\d+)`);
+
+      return Number([...starts].at(-1)?.[1]);
+    },
+
     isReady,
     ready: () => waitFor(isReady, "the server to be ready"),
     metrics: () => readMetrics(metricsUrl),
