@@ -31,7 +31,11 @@ export default {
       ignoreIssues: { "texts/bundled.js": ["exports"] },
     },
     server: {
-      entry: ["test/**/*.test.js", "test/upgrades/{keep,*/moved}.js"],
+      entry: [
+        "http/reference/page.js",
+        "test/**/*.test.js",
+        "test/upgrades/{keep,*/moved}.js",
+      ],
       ignoreBinaries: ["pg_restore"],
     },
   },

@@ -1,6 +1,7 @@
 import { OpenApiGeneratorV31 } from "@asteasolutions/zod-to-openapi";
 import { z } from "zod";
 import { idempotencyKeySchema } from "./calls.js";
+import { socketRoutes, withSocketApart } from "./reference/socket.js";
 import { output } from "./schemas.js";
 
 const ACCESS = {
@@ -21,6 +22,14 @@ const ACCESS = {
     security: [],
     description: "Needs no token. The call is logged.",
   },
+  quote: {
+    security: [{ accessToken: ["quote"] }],
+    description: "Needs an API key that has been granted the quote scope.",
+  },
+  index: {
+    security: [{ accessToken: ["index"] }],
+    description: "Needs an API key that has been granted the index scope.",
+  },
   operator: {
     security: [{ operatorToken: [] }],
     description:
@@ -34,6 +43,9 @@ const SECURITY_SCHEMES = ["accessToken", "operatorToken"].map((name) => ({
   name,
   component: { type: "http", scheme: "bearer" },
 }));
+
+const INTRODUCTION = `Swap an API key for a token at \`POST /auth/token\`, and send that as \`Authorization: Bearer …\`.
+With a key, \`subaccountId\` may be left out everywhere. Ids and decimals are strings, and times are ISO 8601.`;
 
 const json = (schema) => ({ "application/json": { schema } });
 
@@ -64,21 +76,27 @@ const describeRoute = (route) => ({
   },
 });
 
-/** The route that describes `routes`, and itself. */
-export function openApiRoute(routes) {
+/** The route that describes `routes`, the `socket` and itself. */
+export function openApiRoute(routes, socket) {
   let document;
 
   function generate() {
-    const paths = [...routes, self].map((route) => ({
-      type: "route",
-      route: describeRoute(route),
-    }));
+    const paths = [...routes, self, ...socketRoutes(socket ?? {})].map(
+      (route) => ({
+        type: "route",
+        route: describeRoute(route),
+      }),
+    );
     return new OpenApiGeneratorV31([
       ...SECURITY_SCHEMES,
       ...paths,
     ]).generateDocument({
       openapi: "3.1.0",
-      info: { title: "Tare", version: "1" },
+      info: {
+        title: "Tare",
+        version: "1",
+        description: socket && INTRODUCTION,
+      },
     });
   }
 
@@ -88,7 +106,8 @@ export function openApiRoute(routes) {
     summary: "Describe this API",
     access: "public",
     response: z.looseObject({ openapi: z.string() }),
-    handler: () => (document ??= generate()),
+    handler: () =>
+      (document ??= socket ? withSocketApart(generate(), socket) : generate()),
   };
   return self;
 }

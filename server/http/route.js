@@ -47,6 +47,7 @@ export function createInputReader(route) {
  * - `access`: "public", "session" or a key's scope ("read", "trade"); for operators, see operator-route.js
  * - `params`, `query`, `body` and `response`: zod objects; or `csv: true` in place of `response`
  * - `idempotent`: reads the Idempotency-Key header
+ * - `op`: its name on the sockets. For writes to keep their order, its handler must submit before it waits for anything
  * - `keepsAnswer`: the same for a write outside the engine, whose handler gets `commit`; see kept-answers.js
  * - `signed`: in place of `body`, gives the handler `headers` and `rawBody`
  * - `rateLimit` and `maxBodyBytes`: in place of the usual limits

@@ -9,6 +9,7 @@ import { sendRefusal, toRefusal } from "./errors.js";
 import { openApiRoute } from "./openapi.js";
 import { serveOperatorRoute } from "./operator-route.js";
 import { RATE_LIMIT_HEADERS, spendRequest } from "./rate-limits.js";
+import { referencePages } from "./reference/pages.js";
 import { serveRoute } from "./route.js";
 
 // Longer than the minute for which load balancers keep an idle connection, so that they close first.
@@ -55,7 +56,7 @@ const isForOperators = ({ access }) =>
 const isPublicRead = ({ access, method }) =>
   access === "public" && method === "GET";
 
-function createApp(routes, context) {
+function createApp(routes, context, socket) {
   const { config, rateLimits } = context;
   const app = express().disable("etag").disable("x-powered-by");
   const gates = createGates(context);
@@ -75,7 +76,7 @@ function createApp(routes, context) {
   }
 
   // A route answers its own refusals, since Express would carry each past every later route.
-  for (const route of [...routes, openApiRoute(routes)]) {
+  for (const route of [...routes, openApiRoute(routes, socket)]) {
     const serve = isForOperators(route)
       ? serveOperatorRoute(route, context)
       : serveRoute(route, context, gates);
@@ -87,6 +88,8 @@ function createApp(routes, context) {
         ),
     );
   }
+
+  if (socket) app.use("/docs", referencePages(context));
 
   app.use(async (request, response) => {
     await spendRequest(
@@ -116,8 +119,8 @@ function createApp(routes, context) {
 }
 
 /** Routes are matched in the order given, so the busiest go first. */
-function createHttpServer(routes, context) {
-  const app = createApp(routes, context);
+function createHttpServer(routes, context, socket) {
+  const app = createApp(routes, context, socket);
 
   // Express sets the prototype of every request and response, which defeats V8's inline caches.
   // Objects that are born with those prototypes make it a no-op.
@@ -142,10 +145,16 @@ function createHttpServer(routes, context) {
   return server;
 }
 
-export const createApiServer = (routes, context) =>
+/** `socket` has the declarations that its reference shows beside the routes. */
+export const createApiServer = (
+  routes,
+  context,
+  socket = { operations: [], channels: [] },
+) =>
   createHttpServer(
     routes.filter((route) => !isForOperators(route)),
     context,
+    socket,
   );
 
 /** Operators' routes, and the public data that their tools show beside them. */
