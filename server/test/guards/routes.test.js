@@ -12,6 +12,7 @@ import {
   trailsIn,
   valueAt,
 } from "./support/operations.js";
+import { ROLES, rolesFor } from "./support/roles.js";
 import { validInput } from "./support/samples.js";
 
 /** Written out, so that no route can be opened to everyone, or to keys, by a slip. */
@@ -48,6 +49,12 @@ const formerOperator = exchange.client(
   await exchange.context.operators.add("former"),
 );
 await exchange.context.operators.remove("former");
+
+const operatorWith = {};
+for (const role of ROLES)
+  operatorWith[role] = exchange.client(
+    await exchange.context.operators.add(role, { roles: [role] }),
+  );
 
 async function assertOutcomes(operation, input, expected, clients) {
   for (const [who, client] of Object.entries(clients)) {
@@ -142,9 +149,19 @@ async function assertGuardsOperatorRoute(operation) {
     providerKey,
   });
 
-  // A rule may still refuse it, as when nothing waits for review.
-  const outcome = await outcomeOf(send(exchange.operator, operation, input));
-  assert.match(outcome, /^(200|404|422)/);
+  const admitted = [];
+  for (const role of ROLES) {
+    const { status, body } = await send(operatorWith[role], operation, input);
+    if (body.params?.case === "needs_role") continue;
+
+    // A rule may still refuse it, as when nothing waits for review.
+    assert.match(
+      `${status} ${body.params?.case}`,
+      /^(200|404|422|403 own_request)/,
+    );
+    admitted.push(role);
+  }
+  assert.deepEqual(admitted, rolesFor(operation));
 }
 
 const isForOperators = ({ path }) => path.startsWith("/admin/");
@@ -156,6 +173,6 @@ for (const operation of guarded.filter((each) => !isForOperators(each))) {
 }
 
 for (const operation of guarded.filter(isForOperators)) {
-  test(`${operation.name} serves only operators`, () =>
+  test(`${operation.name} serves only operators with its roles`, () =>
     assertGuardsOperatorRoute(operation));
 }

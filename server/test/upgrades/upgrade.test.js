@@ -153,6 +153,9 @@ for (const format of FORMATS) {
       await exchange.context.engine.submit({ type: "tick" });
 
       await assertSameAnswers(exchange.operator, facts.answers);
+      assert.deepEqual((await exchange.operator.get("/admin/me")).roles, [
+        "owner",
+      ]);
       for (const user of Object.values(cast))
         await assertSameAnswers(user, user.answers);
     });
