@@ -161,10 +161,12 @@ export function createKeyGate(db, enqueue) {
   };
 }
 
+/** An approved action that a crash cut short is repeated under its key, however long that takes. */
 export const pruneKeys = ({ db, clock }, signal) =>
   deleteInSteps(db, {
     table: "idempotency_keys",
-    where: "created_at < $1",
+    where:
+      "created_at < $1 AND NOT EXISTS (SELECT FROM approvals WHERE status = 'approved')",
     values: [new Date(clock.now() - DAY_MS)],
     signal,
   });
