@@ -34,7 +34,7 @@ import {
   startCollecting,
 } from "./monitoring/index.js";
 import { createNotices, noticeJobs } from "./outbox/index.js";
-import { serveRealtime } from "./realtime/index.js";
+import { describeRealtime, serveRealtime } from "./realtime/index.js";
 import { retentionJobs } from "./retention.js";
 import { createSequencer, sequencerJobs } from "./sequencer/index.js";
 import { createAccessTokens } from "./users/index.js";
@@ -125,7 +125,7 @@ export function createExchange(options) {
 
   const features = FEATURES.map((createFeature) => createFeature(context));
   const routes = features.flatMap((feature) => feature.routes);
-  const server = createApiServer(routes, context);
+  const server = createApiServer(routes, context, describeRealtime(features));
   const adminServer = createAdminServer(routes, context);
   const realtime = serveRealtime(server, context, features);
   const monitor = createMonitorOf(
