@@ -10,6 +10,7 @@ const APP_FILES = [
   "src/**/*.js",
   "__tests__/**/*.js",
   "dev/app/**/*.js",
+  "console/src/**/*.js",
 ];
 
 const forbidImports = (files, ...patterns) => ({
@@ -90,12 +91,19 @@ function featureZones(root, doors, message) {
 }
 
 export default defineConfig([
-  globalIgnores(["android", "ios", ".cache", ".sandbox", "screenshots"]),
+  globalIgnores([
+    "android",
+    "ios",
+    ".cache",
+    ".sandbox",
+    "screenshots",
+    "server/console-dist",
+  ]),
   js.configs.recommended,
   { files: APP_FILES, extends: [reactNative] },
   { ignores: APP_FILES, languageOptions: { globals: globals.node } },
   {
-    files: ["dev/**", "e2e/**", "bench/app/**"],
+    files: ["console/src/**", "dev/**", "e2e/**", "bench/app/**"],
     languageOptions: { globals: globals.browser },
   },
   {
@@ -145,7 +153,7 @@ export default defineConfig([
     },
   },
   {
-    files: ["src/**"],
+    files: ["src/**", "console/src/**"],
     rules: {
       "no-restricted-syntax": [
         "error",
@@ -157,7 +165,7 @@ export default defineConfig([
       ],
     },
   },
-  forbidImports(["src/**"], NO_DEV, NO_SERVER),
+  forbidImports(["src/**", "console/**"], NO_DEV, NO_SERVER),
   forbidImports(["rules/**", "evm-bridge/**"], NO_DEV, NO_SERVER, NO_APP),
   forbidImports(["ccxt/**"], ONLY_CCXT),
   forbidImports(["server/**"], NO_DEV, NO_APP),

@@ -12,6 +12,8 @@ export default {
     bench: { entry: ["*/*.bench.js"] },
     ccxt: { entry: ["examples/*.js", "test/*.test.js"] },
 
+    console: { entry: ["src/main.js"] },
+
     dev: {
       entry: [
         "app/{index,config}.js",

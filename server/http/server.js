@@ -5,6 +5,7 @@ import cors from "cors";
 import express from "express";
 import { addressOf } from "./address.js";
 import { createGates } from "./at-once.js";
+import { consolePages } from "./console-pages.js";
 import { sendRefusal, toRefusal } from "./errors.js";
 import { openApiRoute } from "./openapi.js";
 import { serveOperatorRoute } from "./operator-route.js";
@@ -90,6 +91,8 @@ function createApp(routes, context, socket) {
   }
 
   if (socket) app.use("/docs", referencePages(context));
+
+  if (routes.some(isForOperators)) app.use(consolePages());
 
   app.use(async (request, response) => {
     await spendRequest(

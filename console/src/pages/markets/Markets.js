@@ -1,0 +1,150 @@
+import { COLLATERAL, symbolOf } from "@tare/rules";
+import mapValues from "lodash/mapValues.js";
+
+import { ActionButton, ActionMenu } from "../../actions/Actions.js";
+import {
+  amount,
+  changesTo,
+  choice,
+  toChoices,
+  utcTime,
+  whole,
+} from "../../actions/fields.js";
+import { useList } from "../../api/queries.js";
+import { formatAmount, formatTime } from "../../format.js";
+import { Page, TextTabs } from "../../parts/layout.js";
+import { column, PagedTable } from "../../parts/Table.js";
+import { Status } from "../../parts/values.js";
+import { marketName, t } from "../../texts.js";
+
+const TYPES = ["spot", "perp"];
+
+function termFields(market = {}) {
+  const field = (kind, name, more) => ({
+    [name]: kind({ initial: market[name], isNarrow: true, ...more }),
+  });
+  const optional = { isOptional: true, whenBlank: null };
+
+  return {
+    ...field(amount, "tickSize", { unit: COLLATERAL }),
+    ...field(amount, "lotSize", { unit: market.base }),
+    ...field(amount, "minNotional", { unit: COLLATERAL }),
+    ...field(whole, "maxLeverage"),
+    ...field(amount, "maxPositionSize", { ...optional, unit: market.base }),
+    ...field(amount, "listingPrice", { ...optional, unit: COLLATERAL }),
+  };
+}
+
+const describeTerms = (terms) =>
+  mapValues(terms, (value) => formatAmount(value));
+
+const listMarket = (assets) => ({
+  route: "POST /admin/instruments",
+  text: "markets:list",
+  fields: {
+    asset: choice(toChoices(assets.filter((asset) => asset !== COLLATERAL)), {
+      isNarrow: true,
+    }),
+    type: choice(
+      toChoices(TYPES, (type) => t(`markets:types.${type}`)),
+      { isNarrow: true },
+    ),
+    ...termFields(),
+  },
+  review({ asset, type, ...terms }) {
+    const symbol = symbolOf(type, asset);
+
+    return {
+      body: { symbol, ...terms },
+      facts: { market: marketName(symbol), ...describeTerms(terms) },
+    };
+  },
+});
+
+function actionsOn(market) {
+  const { symbol, status, delistAt } = market;
+  if (status === "delisted") return [];
+
+  const action = (name, verb, more) => ({
+    route: `POST /admin/instruments/{symbol}/${verb}`,
+    params: { symbol },
+    text: `markets:${name}`,
+    about: { market: marketName(symbol) },
+    ...more,
+  });
+
+  return [
+    action("change", "", {
+      route: "PATCH /admin/instruments/{symbol}",
+      fields: termFields(market),
+      review(terms) {
+        const body = changesTo(market, terms);
+
+        return { body, facts: describeTerms(body) };
+      },
+    }),
+    status === "halted"
+      ? action("resume", "resume")
+      : action("halt", "halt", { isDangerous: true }),
+    delistAt
+      ? action("keep", "keep")
+      : action("delist", "delist", {
+          fields: { at: utcTime({ isOptional: true }) },
+          isDangerous: true,
+        }),
+    action("settle", "delist", {
+      toBody: () => ({ now: true }),
+      isDangerous: true,
+    }),
+  ];
+}
+
+const COLUMNS = [
+  column.text("market", ({ symbol }) => <b>{marketName(symbol)}</b>),
+  column.text("status", ({ status, delistAt }) => (
+    <>
+      <Status status={status} /> {formatTime(delistAt)}
+    </>
+  )),
+  column.amount("tickSize"),
+  column.amount("lotSize"),
+  column.amount("minNotional"),
+  column.amount("maxLeverage", ({ maxLeverage }) =>
+    t("markets:times", { leverage: maxLeverage }),
+  ),
+  column.amount("maxPositionSize", ({ maxPositionSize, base }) =>
+    maxPositionSize
+      ? formatAmount(maxPositionSize, { asset: base })
+      : t("markets:usualCap"),
+  ),
+  column.actions((market) => (
+    <ActionMenu name={marketName(market.symbol)} actions={actionsOn(market)} />
+  )),
+];
+
+const tableOf = (type) => [
+  type,
+  <PagedTable
+    key={type}
+    path="/admin/instruments"
+    toRows={(markets) => markets.filter((market) => market.type === type)}
+    empty={t("markets:none")}
+    columns={COLUMNS}
+  />,
+];
+
+export function Markets() {
+  const assets = useList("/admin/assets").data?.map(({ asset }) => asset);
+
+  return (
+    <Page
+      text="markets:page"
+      actions={<ActionButton action={assets && listMarket(assets)} />}
+    >
+      <TextTabs
+        text="markets:types"
+        tabs={Object.fromEntries(TYPES.map(tableOf))}
+      />
+    </Page>
+  );
+}
