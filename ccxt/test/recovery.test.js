@@ -39,6 +39,22 @@ test("an order on a socket that drops is placed once", async (t) => {
   assert.deepEqual(fieldOf(await openOrders(key), "id"), [id]);
 });
 
+test("a socket that falls silent is replaced, and its order placed once", async (t) => {
+  const { bot, spot, key, link } = await scene(t);
+  await bot.watchBalance();
+  const { timeout } = bot;
+  bot.timeout = 50;
+  link.silence();
+
+  const placed = bot.createLimitBuyOrderWs(spot, 1, 99);
+  await assert.rejects(bot.watchBalance(), { name: "RequestTimeout" });
+  bot.timeout = timeout;
+  link.mend();
+
+  const { id } = await placed;
+  assert.deepEqual(fieldOf(await openOrders(key), "id"), [id]);
+});
+
 test("a write that stays unknown names the key under which to repeat it", async (t) => {
   const options = { retryWritesForMs: 0 };
   const { bot, spot, key, link } = await scene(t, { options });
