@@ -2,7 +2,7 @@
 //
 //   TARE_URL=… KEY_ID=… KEY_SECRET=… node market-maker.js [symbol] [amount]
 //
-// It prints its orders and balances as a line of JSON whenever they change.
+// The key needs the scopes `read` and `trade`. The bot prints its orders and balances as a line of JSON whenever they change.
 
 import { setTimeout as sleep } from "node:timers/promises";
 import { Tare } from "@tare/ccxt";
