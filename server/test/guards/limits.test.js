@@ -3,6 +3,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { IDENTITY, newEmail, outcomeOf } from "../support/index.js";
+import { TRANSPORTS } from "../support/plain-socket.js";
 import { connectSocket } from "../support/sockets.js";
 import { orderOf, place, startTrading } from "../support/trading.js";
 import { times } from "../wallet/support.js";
@@ -110,6 +111,22 @@ test("a user's sockets have 1,000 messages, and a provider's 10,000", async () =
     );
   }
 });
+
+for (const [transport, connect] of TRANSPORTS) {
+  test(`order entry on ${transport} spends the user's 600 requests`, async () => {
+    const user = await exchange.createUser();
+    const { ask } = await connect(exchange, user);
+    // Opening the socket was one.
+    await spendAllButOne("user", user.id, 599);
+
+    assert.equal(
+      (await ask("cancelAll", { subaccountId: user.subaccountId })).ok,
+      true,
+    );
+    assert.equal((await user.refused.get("/me")).code, "rate_limited");
+    assert.ok((await ask("cancelAll", {})).retryAt);
+  });
+}
 
 test("a socket counts against its own address behind a proxy", async () => {
   const caller = newAddress();

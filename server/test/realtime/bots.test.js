@@ -71,15 +71,15 @@ for (const [transport, connect] of TRANSPORTS) {
     assertHas(await ask("cancelAfter", { timeoutMs: 0 }), { cancelAt: null });
   });
 
-  test(`${transport} applies writes in the order sent`, async () => {
+  test(`${transport} applies writes in the order sent, with keys or without`, async () => {
     const { ask } = await createBot(connect);
 
     // The funds cover one order, so each needs the cancel before it.
     const pairs = await Promise.all(
       times(150, (at) =>
         Promise.all([
-          ask("place", bid(), `place ${at}`),
-          ask("cancelAll", {}, `cancel ${at}`),
+          ask("place", bid(), at % 2 ? `place ${at}` : undefined),
+          ask("cancelAll", {}, at % 3 ? undefined : `cancel ${at}`),
         ]),
       ),
     );
@@ -139,6 +139,19 @@ for (const [transport, connect] of TRANSPORTS) {
     assert.ok((await answers).every(({ ok }) => ok));
   });
 }
+
+test("the OpenAPI document describes the socket, apart from its paths", async () => {
+  const { paths, "x-socket": socket } = await exchange.api.get("/openapi.json");
+  const fieldsOf = ({ requestBody }) =>
+    Object.keys(requestBody.content["application/json"].schema.properties);
+
+  assert.deepEqual(fieldsOf(socket.operations.amend), [
+    "id",
+    ...fieldsOf(paths["/orders/{id}"].patch),
+  ]);
+  assert.equal(socket.channels.orders["x-access"], "read");
+  assert.doesNotMatch(Object.keys(paths).join(), /socket/);
+});
 
 test("frames may follow authenticate without waiting for it", async () => {
   const { key } = await createBot(connectPlainSocket);
