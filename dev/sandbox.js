@@ -22,7 +22,7 @@ async function main() {
   console.log(JSON.stringify(urls));
   if (options.withApp)
     console.error(
-      `\nTare is running. Open the preview at ${urls.control}\nCtrl-C stops it.\n`,
+      `\nTare is running. Open the preview at ${urls.control}\nThe operators' console is at ${urls.admin}/console/, with its logins in the preview.\nCtrl-C stops it.\n`,
     );
 }
 

@@ -25,6 +25,7 @@ export async function readOverview(sandbox) {
   return {
     now: new Date(clock.now()).toISOString(),
     api: exchange.url,
+    admin: exchange.adminUrl,
     prices: Object.fromEntries(
       COINS.map(({ asset }) => [asset, market.prices[asset] ?? null]),
     ),

@@ -48,6 +48,13 @@
           ></ul>
         </section>
 
+        <section aria-labelledby="operators-title">
+          <h2 id="operators-title">
+            Operators <a id="console" target="_blank">Open the console</a>
+          </h2>
+          <ul id="operators"></ul>
+        </section>
+
         <form id="two-factor" aria-labelledby="two-factor-title">
           <h2 id="two-factor-title">2FA code</h2>
           <div class="fields">

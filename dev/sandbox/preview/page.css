@@ -115,6 +115,11 @@ h2 {
   justify-content: space-between;
   font-size: 16px;
 
+  a {
+    color: inherit;
+    font-size: 13px;
+  }
+
   span {
     color: var(--muted);
     font-size: 13px;

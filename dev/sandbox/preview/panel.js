@@ -41,6 +41,19 @@ function showLogins({ logins, password }) {
   );
 }
 
+function showOperators({ admin, operators, password }) {
+  find("#console").href = `${admin}/console/`;
+
+  showList(find("#operators"), operators, ({ name, code }) =>
+    row(
+      "li",
+      name,
+      `Password ${password}, and this code`,
+      copyButton(code, code),
+    ),
+  );
+}
+
 function showAddresses({ addresses }) {
   const select = find("#deposit select");
   const known = [...select.options].map(({ value }) => value);
@@ -86,6 +99,7 @@ function show(overview, mail) {
 
   showList(find("#mail"), mail.slice(0, SHOWN_MAILS), drawMail);
   showLogins(overview);
+  showOperators(overview);
   showAddresses(overview);
   showPrices(overview);
   showList(find("#identity ul"), overview.identities, ({ email }) =>

@@ -1,9 +1,16 @@
 import { formatUnits, parseUnits, roundDownTo, symbolOf } from "@tare/rules";
+import { authenticatorCode } from "../../support/customer.js";
 import { lastingClient } from "../clients.js";
+import { catchUpWithCustody, firstNetworkOf } from "../custody.js";
 import { findAsset } from "../listings.js";
 import { quantityWorth } from "../market/book.js";
 import { scale } from "../market/chance.js";
 import { createUser } from "../users.js";
+
+const OUTSIDE_ADDRESSES = {
+  tron: "TUoHaVjx7n5xz8LwPRDckgFrDWhMhuSuJM",
+  ethereum: "0x5aAeb6053F3E94C9b9A09f33669435E7Ef1BeAed",
+};
 
 /** A new user, as an API client that stays signed in while the days go by. */
 export async function createActor(sandbox, options) {
@@ -38,5 +45,22 @@ export async function createActor(sandbox, options) {
     });
   }
 
-  return { ...user, ...api, order };
+  async function withdraw(usdt) {
+    const network = firstNetworkOf(sandbox, "USDT");
+
+    await api.post("/withdrawals", {
+      subaccountId: user.subaccountId,
+      asset: "USDT",
+      network,
+      address: OUTSIDE_ADDRESSES[network],
+      amount: usdt,
+      twoFactorCode: authenticatorCode(
+        user.twoFactorSecret,
+        sandbox.clock.now(),
+      ),
+    });
+    await catchUpWithCustody(sandbox);
+  }
+
+  return { ...user, ...api, order, withdraw };
 }

@@ -1,14 +1,8 @@
 import { DAY_MS, HOUR_MS } from "@tare/rules";
-import { authenticatorCode } from "../../support/customer.js";
-import { catchUpWithCustody, firstNetworkOf } from "../custody.js";
 import { createActor } from "./actor.js";
+import { fillQueues, washTrade } from "./queues.js";
 
 export const STORY_MS = 4 * DAY_MS;
-
-const OUTSIDE_ADDRESSES = {
-  tron: "TUoHaVjx7n5xz8LwPRDckgFrDWhMhuSuJM",
-  ethereum: "0x5aAeb6053F3E94C9b9A09f33669435E7Ef1BeAed",
-};
 
 const FAVOURITES = ["SPOT_BTC_USDT", "PERP_ETH_USDT", "SPOT_SOL_USDT"];
 
@@ -52,23 +46,6 @@ async function positionPath(trader, symbol) {
   return `/positions/${items.find((position) => position.symbol === symbol).id}`;
 }
 
-async function withdraw(sandbox, staker) {
-  const network = firstNetworkOf(sandbox, "USDT");
-
-  await staker.post("/withdrawals", {
-    subaccountId: staker.subaccountId,
-    asset: "USDT",
-    network,
-    address: OUTSIDE_ADDRESSES[network],
-    amount: "750",
-    twoFactorCode: authenticatorCode(
-      staker.twoFactorSecret,
-      sandbox.clock.now(),
-    ),
-  });
-  await catchUpWithCustody(sandbox);
-}
-
 async function setAsideSavings(trader) {
   const savings = await trader.post("/subaccounts", { name: "Long term" });
 
@@ -101,9 +78,10 @@ export async function playStory(sandbox, goTo) {
 
   await goTo(2 * DAY_MS + 5 * HOUR_MS);
   await staker.order("buy", "spot", "ETH", 7000);
-  await withdraw(sandbox, staker);
+  await staker.withdraw("750");
   await trader.post(`${await positionPath(trader, "PERP_SOL_USDT")}/close`);
   await setAsideSavings(trader);
+  await washTrade(sandbox);
 
   await goTo(DAY_MS + HOUR_MS);
   await staker.order("buy", "spot", "SOL", 4000);
@@ -116,6 +94,7 @@ export async function playStory(sandbox, goTo) {
   await trader.order("buy", "margin", "SOL", 3000, { leverage: 3 });
 
   await goTo(0);
+  await fillQueues(sandbox);
   await leaveOrders(trader);
   for (const symbol of FAVOURITES) await trader.put(`/favourites/${symbol}`);
   const newcomer = await createActor(sandbox, {
