@@ -54,6 +54,9 @@ function renderParts({ kind, params }, parts, language) {
     if (!key) return undefined;
 
     const text = render(key);
+    // Someone's own words stay as they were written.
+    if (Object.values(params).includes(text)) return text;
+
     return text.charAt(0).toUpperCase() + text.slice(1);
   }
 

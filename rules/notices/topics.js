@@ -2,6 +2,7 @@
 export const DEFAULT_NOTIFICATIONS = {
   fills: { mail: false, inApp: true },
   funds: { mail: true, inApp: true },
+  news: { mail: false, inApp: true },
   prices: { mail: true, inApp: true },
   rewards: { mail: false, inApp: true },
   risk: { mail: true, inApp: true },

@@ -9,10 +9,15 @@ export const LOOSENING_DELAY_MS = DAY_MS;
 export const isLooser = (wanted, inForce) =>
   inForce !== null && (wanted === null || wanted > inForce);
 
-/** Why an order may not open or add to a position, or null. `limits` has `lockedUntil` once the day's loss is reached. */
+/**
+ * Why an order may not open or add to a position, or null. `limits` has `lockedUntil` once the day's loss is reached,
+ * and `needsIdentity` while the operator wants its owner verified first.
+ */
 export function refusalOfLimits({ mode, leverage = 1 }, limits) {
   if (!limits || !MODES[mode].hasPositions) return null;
 
+  if (limits.needsIdentity)
+    return new Refusal("kyc_required", { case: "leverage" });
   if (limits.lockedUntil)
     return new Refusal("loss_limit_reached", { limit: limits.dailyLoss });
   if (!isLooser(leverage, limits.maxLeverage)) return null;

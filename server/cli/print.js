@@ -5,12 +5,19 @@ const PLAIN = { head: [], border: [], compact: true };
 const isRecord = (value) => typeof value === "object" && value !== null;
 const isRecordList = (value) => Array.isArray(value) && value.some(isRecord);
 
-// Customers write some of these values, and a terminal would obey their control characters.
+// Customers write some of what is printed, and a terminal would obey its control characters and changes of direction.
+const OBEYED = /[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]/gu;
+
+const escapeUnlessNewline = (character) =>
+  character === "\n"
+    ? character
+    : `\\u${character.charCodeAt(0).toString(16).padStart(4, "0")}`;
+
 function toCell(value) {
   if (Array.isArray(value)) return value.map(toCell).join(", ");
 
   const text = isRecord(value) ? JSON.stringify(value) : String(value ?? "");
-  return text.replace(/\p{Cc}/gu, " ");
+  return text.replace(OBEYED, " ");
 }
 
 function drawTable(rows, head) {
@@ -58,6 +65,8 @@ function formatPage({ items, next }) {
 /** Prints a record or a `{ items, next }` list as a table, or as JSON if `command` was given `--json`. */
 export function print(answer, command) {
   if (command.optsWithGlobals().json)
-    console.log(JSON.stringify(answer, null, 2));
+    console.log(
+      JSON.stringify(answer, null, 2).replace(OBEYED, escapeUnlessNewline),
+    );
   else console.log(answer.items ? formatPage(answer) : formatRecord(answer));
 }

@@ -18,10 +18,10 @@ const canonical = ({ network, address, txHash }) => ({
   txHash: HEXADECIMAL.test(txHash) ? txHash.toLowerCase() : txHash,
 });
 
-/** Only recent ones count, since coins that nobody claims stay in suspense for good. */
+/** Only recent ones count, since coins that nobody claims stay in suspense for good. An identity is its owner's to mend. */
 export async function reportHeldDeposits({ db, clock, alertOperator }) {
   const held = await db.row(
-    "SELECT FROM deposits WHERE status = 'held' AND updated_at > $1 LIMIT 1",
+    "SELECT FROM deposits WHERE status = 'held' AND reason IS DISTINCT FROM 'identity_needed' AND updated_at > $1 LIMIT 1",
     [new Date(clock.now() - HOUR_MS)],
   );
   if (!held) return;

@@ -1,5 +1,6 @@
 const noRecords = () => ({
   settings: [],
+  compliance: [],
   instruments: [],
   marketPrices: [],
   marketRisks: [],

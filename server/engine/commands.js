@@ -4,7 +4,12 @@ import {
   deleteSubaccount,
   renameSubaccount,
 } from "./accounts/subaccounts.js";
-import { freezeUser, openAccount } from "./accounts/users.js";
+import {
+  freezeUser,
+  openAccount,
+  setCompliance,
+  setStanding,
+} from "./accounts/users.js";
 import { convert } from "./conversions/converting.js";
 import {
   convertEach,
@@ -34,6 +39,7 @@ import { attachStop, setStops } from "./stops/editing.js";
 import {
   dropDeposit,
   recordDeposit,
+  releaseDeposits,
   resolveDeposit,
 } from "./wallet/deposits.js";
 import { payRewards } from "./wallet/rewards.js";
@@ -55,6 +61,8 @@ export const HANDLERS = {
   checkClosing,
   closeAccount,
   freezeUser,
+  setCompliance,
+  setStanding,
   createSubaccount,
   renameSubaccount,
   deleteSubaccount,
@@ -86,6 +94,7 @@ export const HANDLERS = {
   transfer,
   recordDeposit,
   dropDeposit,
+  releaseDeposits,
   resolveDeposit,
   checkWithdrawal,
   requestWithdrawal,

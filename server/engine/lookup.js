@@ -49,6 +49,8 @@ export function findOpenPosition(state, command) {
   return position;
 }
 
-export function requireNotFrozen({ frozen }) {
+/** A blocked country freezes its users. */
+export function requireNotFrozen({ frozen, isBlocked }) {
   if (frozen) throw new Refusal("account_frozen");
+  if (isBlocked) throw new Refusal("country_blocked");
 }

@@ -52,6 +52,7 @@ function stateWithoutOrders(snapshot) {
   const state = new State(snapshot.nextId);
 
   for (const { name, value } of snapshot.settings) state.settings[name] = value;
+  for (const record of snapshot.compliance) state.compliance.set(record);
   for (const { name, value } of snapshot.checkpoints)
     state.checkpoints.set(name, value);
   for (const withdrawal of snapshot.withdrawals)
@@ -89,7 +90,7 @@ function restoreAccounts(state, snapshot) {
   const accounts = Object.values(state.house);
 
   for (const record of snapshot.traders) {
-    const trader = new Trader(record);
+    const trader = new Trader(record, state.compliance);
     state.traders.set(trader.userId, trader);
     accounts.push(trader.stakeAccount);
   }

@@ -1,4 +1,5 @@
 import { DEFAULT_SETTINGS } from "@tare/rules";
+import { Compliance } from "./accounts/compliance.js";
 import { createHouseAccounts } from "./accounts/house.js";
 import { IdTable } from "./book/id-table.js";
 import { Changes } from "./changes.js";
@@ -16,6 +17,7 @@ export class State {
 
   changes = new Changes();
   settings = { ...DEFAULT_SETTINGS };
+  compliance = new Compliance();
   checkpoints = new Map();
 
   markets = new Map();

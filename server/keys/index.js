@@ -1,3 +1,3 @@
 export { abandonLostKey } from "./keyring.js";
 export { resealingJob } from "./resealing.js";
-export { createVault } from "./vault.js";
+export { createVault, UnreadableValue } from "./vault.js";

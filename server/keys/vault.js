@@ -4,6 +4,8 @@ import { seal, unseal } from "./sealing.js";
 
 const hmac = (key, data) => createHmac("sha256", key).update(data).digest();
 
+export class UnreadableValue extends Error {}
+
 /** Protects what is stored, so that a copy of the database alone gives nothing away. */
 export function createVault({ config, db }) {
   let keyring;
@@ -40,7 +42,7 @@ export function createVault({ config, db }) {
         const plain = unseal(key, sealed, ownerId);
         if (plain) return plain;
       }
-      throw new Error("No key of this database opens that value");
+      throw new UnreadableValue("No key of this database opens that value");
     },
   };
 }

@@ -12,11 +12,13 @@ export {
 export { changeAccount } from "./changes.js";
 export { endApiKeys, endSessions, endSubaccountKeys } from "./ending.js";
 
+export { SEE_CUSTOMERS, withOperatorViews } from "./operator-views.js";
 export { confirmOwner, confirmPassword } from "./passwords.js";
 export {
   accountLocked,
   lockAccount,
   replaceEmail,
+  requireDepositsAllowed,
   requireWithdrawalsAllowed,
   turnOffTwoFactor,
   unlockAccount,

@@ -98,10 +98,19 @@ export async function unlockAccount(context, tx, actor) {
   await safeguardAccount(context, tx, actor, "account_unlocked");
 }
 
+export async function requireDepositsAllowed(context, userId) {
+  const user = await loadUser(context, userId);
+
+  if (user.countryBlocked) throw new Refusal("country_blocked");
+  if (user.identityNeededFor.includes("deposits"))
+    throw new Refusal("kyc_required", { case: "deposits" });
+}
+
 export async function requireWithdrawalsAllowed(context, userId) {
   const user = await loadUser(context, userId);
 
   if (user.lockedAt) throw accountLocked(context);
+  if (user.countryBlocked) throw new Refusal("country_blocked");
   if (user.kycStatus !== "approved") throw new Refusal("kyc_required");
   if (!user.twoFactorEnabled) throw twoFactorNotSetUp();
   if (user.withdrawalsHeldUntil) {

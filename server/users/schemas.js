@@ -63,6 +63,12 @@ export const User = z
     ),
     language: z.string(),
     frozen: z.boolean(),
+    countryBlocked: z
+      .boolean()
+      .describe("If so, only closing positions is left"),
+    identityNeededFor: z
+      .array(z.enum(["deposits", "leverage"]))
+      .describe("What waits for a verified identity, besides withdrawals"),
     withdrawalsHeldUntil: output.time.nullable(),
     createdAt: output.time,
   })

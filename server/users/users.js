@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { notFound, Refusal } from "@tare/rules";
+import { isBlockedCountry } from "../compliance/countries.js";
 import { randomCode } from "../secrets.js";
 
 const REFERRAL_CODE_LENGTH = 8;
@@ -11,6 +12,13 @@ export const loadUser = ({ db, clock }, userId, tx = db) =>
             referral_code, referred_by, onboarding_done, notifications, language, created_at, locked_at, closed_at,
             anti_phishing_phrase IS NOT NULL AS has_anti_phishing_phrase, accepted_terms,
             EXISTS (SELECT FROM traders WHERE user_id = users.id AND frozen) AS frozen,
+            ${isBlockedCountry("country")} AS country_blocked,
+            ARRAY(
+              SELECT need FROM compliance, LATERAL (
+                VALUES ('deposits', identity_before_deposits), ('leverage', identity_before_leverage)
+              ) AS needs (need, is_on)
+              WHERE is_on AND kyc_status <> 'approved'
+            ) AS identity_needed_for,
             CASE WHEN withdrawals_held_until > $2 THEN withdrawals_held_until END AS withdrawals_held_until,
             (SELECT rejection_reason FROM kyc_submissions
              WHERE user_id = users.id ORDER BY id DESC LIMIT 1) AS kyc_rejection_reason
@@ -77,10 +85,10 @@ export async function insertUser(
 
 /** The user and their main subaccount are stored apart, so a sign-in finishes what a failed sign-up left. */
 export async function ensureMainSubaccount(context, userId) {
-  const { rowCount } = await context.db.query(
-    "SELECT FROM subaccounts WHERE user_id = $1 LIMIT 1",
+  const without = await context.db.row(
+    "SELECT country FROM users WHERE id = $1 AND NOT EXISTS (SELECT FROM subaccounts WHERE user_id = $1)",
     [userId],
   );
-  if (rowCount === 0)
-    await context.engine.submit({ type: "openAccount", userId });
+  if (without)
+    await context.engine.submit({ type: "openAccount", userId, ...without });
 }

@@ -1,4 +1,9 @@
+import { addAnnouncementCommands } from "./announcements.js";
 import { addAssetCommands } from "./assets.js";
+import {
+  addBlockedAddressCommands,
+  addComplianceCommands,
+} from "./compliance.js";
 import { addCustodyCommands } from "./custody.js";
 import { addDepositCommands } from "./deposits.js";
 import { addHouseCommands } from "./house.js";
@@ -6,7 +11,9 @@ import { addInstrumentCommands } from "./instruments.js";
 import { addKeyCommands } from "./keys.js";
 import { addKycCommands } from "./kyc.js";
 import { addLogCommand } from "./log.js";
+import { addOverviewCommands } from "./overview.js";
 import { addCapCommands } from "./position-caps.js";
+import { addProviderCommands } from "./providers.js";
 import { addRebateCommands } from "./rebates.js";
 import { addSettingCommands } from "./rule-settings.js";
 import { addUserCommands } from "./users.js";
@@ -26,10 +33,14 @@ export function addAdminCommands(program) {
     .option("--json", "print JSON instead of tables")
     .addHelpText("after", CONFIG_HELP);
 
+  addOverviewCommands(admin);
   addInstrumentCommands(admin);
   addSettingCommands(admin);
   addUserCommands(admin);
   addKycCommands(admin);
+  addComplianceCommands(admin);
+  addBlockedAddressCommands(admin);
+  addProviderCommands(admin);
   addKeyCommands(admin);
   addCapCommands(admin);
   addAssetCommands(admin);
@@ -38,5 +49,6 @@ export function addAdminCommands(program) {
   addWithdrawalCommands(admin);
   addCustodyCommands(admin);
   addRebateCommands(admin);
+  addAnnouncementCommands(admin);
   addLogCommand(admin);
 }

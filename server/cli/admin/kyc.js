@@ -37,20 +37,22 @@ export function addKycCommands(admin) {
     .option("--photos <folder>", "save its photos there, readable by you alone")
     .action(callExchange(showSubmission));
 
-  kyc
-    .command("approve <user>")
-    .description("approve a user's identity")
-    .action(
-      callExchange((api, user) => api.post(path`/admin/kyc/${user}/approve`)),
-    );
+  const decision = (action, description) =>
+    kyc
+      .command(`${action} <user>`)
+      .description(description)
+      .option("--submission-id <id>", "only if this is still their latest")
+      .action(
+        callExchange((api, user, options) =>
+          api.post(path`/admin/kyc/${user}/${action}`, options),
+        ),
+      );
+  const reason = ["--reason <text>", "what the user will read"];
 
-  kyc
-    .command("reject <user>")
-    .description("reject a user's identity; they can try again")
-    .requiredOption("--reason <text>", "what the user will read")
-    .action(
-      callExchange((api, user, options) =>
-        api.post(path`/admin/kyc/${user}/reject`, options),
-      ),
-    );
+  decision("approve", "approve a user's identity");
+  decision(
+    "reject",
+    "reject a user's identity; they can try again",
+  ).requiredOption(...reason);
+  decision("revoke", "take an approval back").requiredOption(...reason);
 }

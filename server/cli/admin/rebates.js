@@ -11,6 +11,15 @@ export function addRebateCommands(admin) {
     .action(callExchange((api, options) => api.get("/admin/rebates", options)));
 
   rebates
+    .command("counterparties <id>")
+    .description("list with whom one was earned")
+    .action(
+      callExchange((api, id) =>
+        api.get(path`/admin/rebates/${id}/counterparties`),
+      ),
+    );
+
+  rebates
     .command("pay <id>")
     .description("pay one")
     .action(

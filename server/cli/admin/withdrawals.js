@@ -13,9 +13,15 @@ export function addWithdrawalCommands(admin) {
 
   withPaging(withdrawals.command("list"))
     .description("list the unfinished ones, oldest first")
+    .option("--under-review", "only those that wait for you")
     .action(
       callExchange((api, options) => api.get("/admin/withdrawals", options)),
     );
+
+  withdrawals
+    .command("show <id>")
+    .description("show one with its user's history")
+    .action(callExchange((api, id) => api.get(path`/admin/withdrawals/${id}`)));
 
   withdrawals
     .command("release <id>")

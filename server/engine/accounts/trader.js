@@ -1,5 +1,8 @@
 import { tierFor } from "@tare/rules";
 import { Account } from "./account.js";
+import { Compliance } from "./compliance.js";
+
+const NO_RULES = new Compliance();
 
 /** What the engine knows of a user. */
 export class Trader {
@@ -15,15 +18,21 @@ export class Trader {
   closedAt = null;
   changed = false;
 
-  constructor({
-    userId,
-    stakeAccountId,
-    staked = 0n,
-    frozen = false,
-    freeWithdrawalDay = null,
-    freeWithdrawalsUsed = 0,
-    requestedUsd = 0n,
-  }) {
+  constructor(
+    {
+      userId,
+      stakeAccountId,
+      staked = 0n,
+      frozen = false,
+      freeWithdrawalDay = null,
+      freeWithdrawalsUsed = 0,
+      requestedUsd = 0n,
+      country = null,
+      isVerified = false,
+      knowsOfBlock = false,
+    },
+    compliance = NO_RULES,
+  ) {
     this.userId = userId;
     this.stakeAccount = new Account(stakeAccountId);
     this.staked = staked;
@@ -32,6 +41,27 @@ export class Trader {
     this.freeWithdrawalDay = freeWithdrawalDay;
     this.freeWithdrawalsUsed = freeWithdrawalsUsed;
     this.requestedUsd = requestedUsd;
+    this.country = country;
+    this.isVerified = isVerified;
+    this.knowsOfBlock = knowsOfBlock;
+    this.compliance = compliance;
+  }
+
+  get isBlocked() {
+    return this.compliance.blocked.has(this.country);
+  }
+
+  get needsIdentityForLeverage() {
+    return this.compliance.identityBeforeLeverage && !this.isVerified;
+  }
+
+  /** Why their deposits wait in suspense, or null. */
+  get depositBar() {
+    if (this.isBlocked) return "country_blocked";
+
+    return this.compliance.identityBeforeDeposits && !this.isVerified
+      ? "identity_needed"
+      : null;
   }
 
   get main() {
@@ -53,6 +83,9 @@ export class Trader {
       freeWithdrawalDay: this.freeWithdrawalDay,
       freeWithdrawalsUsed: this.freeWithdrawalsUsed,
       requestedUsd: this.requestedUsd,
+      country: this.country,
+      isVerified: this.isVerified,
+      knowsOfBlock: this.knowsOfBlock,
       closedAt: this.closedAt,
     };
   }

@@ -91,12 +91,18 @@ export function standingOf(state, subaccount) {
       appliesAt: loosensAt,
     },
     raisedPositionCap: subaccount.trader.positionCap,
+    needsIdentity: subaccount.trader.needsIdentityForLeverage,
   };
 }
 
+const UNVERIFIED = { needsIdentity: true };
+
 /** The `limits` that the rules take. */
-export const limitsOn = (state, subaccount) =>
-  subaccount.limits === null ? null : standingOf(state, subaccount);
+export function limitsOn(state, subaccount) {
+  if (subaccount.limits !== null) return standingOf(state, subaccount);
+
+  return subaccount.trader.needsIdentityForLeverage ? UNVERIFIED : null;
+}
 
 /** A resting order may be met before the review that would cancel it. */
 export const refusalAtLimit = (state, maker, fill) =>

@@ -27,7 +27,7 @@ function requireFreeClientId({ orders }, { clientOrderId, hasOwnId }) {
 export function placeOrder(state, command, request = command.order) {
   const subaccount = findSubaccount(state, command, request.subaccountId);
   const market = findMarket(state, request.symbol);
-  requireNotFrozen(subaccount.trader);
+  if (!request.reduceOnly) requireNotFrozen(subaccount.trader);
   requireFreeClientId(subaccount, request);
 
   const plan = planFundedOrder(state, subaccount, market, request);

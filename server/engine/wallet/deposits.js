@@ -1,13 +1,15 @@
 // Deposits are not kept in memory. The caller reads a deposit's row together with a checkpoint, and the checkpoint on the
 // command proves that the row is still as it was read.
 
-import { notFound } from "@tare/rules";
+import { notFound, Refusal } from "@tare/rules";
 import { moveAtPrice } from "../valuation.js";
 import { payableAccount } from "./transfers.js";
 
+const NOTICES = { completed: "deposit_completed", held: "deposit_waiting" };
+
 /**
  * Stores what custody reports of a deposit that is not credited yet, and credits it once it is confirmed. With no
- * account to go to, it is `held` in suspense.
+ * account to go to, or one that may take no deposits, it is `held` in suspense.
  */
 export function recordDeposit(state, { deposit, isConfirmed }) {
   const { custody, suspense } = state.house;
@@ -15,8 +17,15 @@ export function recordDeposit(state, { deposit, isConfirmed }) {
 
   if (!isConfirmed) return store(state, deposit, account, "pending");
 
-  const record = store(state, deposit, account, account ? "completed" : "held");
-  credit(state, record, custody, account ?? suspense);
+  const reason = account?.trader.depositBar;
+  const isHeld = !account || reason;
+  const record = store(
+    state,
+    reason ? { ...deposit, reason } : deposit,
+    account,
+    isHeld ? "held" : "completed",
+  );
+  credit(state, record, custody, isHeld ? suspense : account);
 
   return record;
 }
@@ -30,6 +39,30 @@ export function resolveDeposit(state, { deposit, accountId }) {
   const account = payableAccount(state, accountId);
   if (!account) throw notFound("account", "accountId");
 
+  const { customerId, trader } = account;
+  if (trader.depositBar)
+    throw new Refusal("deposit_barred", { case: trader.depositBar }, "to");
+  if (customerId && customerId !== (deposit.userId ?? customerId))
+    throw new Refusal("deposit_barred", { case: "owned" }, "to");
+
+  return creditHeld(state, deposit, account);
+}
+
+/** Credits those of these `held` deposits whose owners may now take them. The others wait, maybe for another reason. */
+export function releaseDeposits(state, { deposits }) {
+  for (const deposit of deposits) {
+    const account = recipientOf(state, deposit);
+    const reason = account ? account.trader.depositBar : "account_closed";
+
+    if (reason === null) creditHeld(state, deposit, account);
+    else if (reason !== deposit.reason)
+      store(state, { ...deposit, reason }, account, "held");
+  }
+
+  return null;
+}
+
+function creditHeld(state, deposit, account) {
   const record = store(state, deposit, account, "completed");
   credit(state, record, state.house.suspense, account);
 
@@ -50,7 +83,7 @@ function store(state, deposit, account, status) {
     updatedAt: state.now,
   };
   state.changes.put("deposits", record.id, record);
-  if (status === "completed" && record.userId) notifyOfArrival(state, record);
+  if (status in NOTICES && record.userId) notifyOfArrival(state, record);
 
   return record;
 }
@@ -60,10 +93,18 @@ function notifyOfArrival(state, deposit) {
 
   state.notify({
     userId,
-    kind: "deposit_completed",
+    kind: NOTICES[deposit.status],
     topic: "funds",
     screen: "DepositDetail",
-    params: { id, subaccountId: accountId, asset, amount, network, txHash },
+    params: {
+      id,
+      subaccountId: accountId,
+      asset,
+      amount,
+      network,
+      txHash,
+      ...(deposit.status === "held" && { heldFor: deposit.reason }),
+    },
   });
 }
 

@@ -25,7 +25,7 @@ const Amounts = z.array(
 /** Money that is on its way to the user, and so in no balance yet. */
 async function findIncoming({ db }, userId) {
   const confirmingDeposits = await db.rows(
-    "SELECT asset, sum(amount) AS amount FROM deposits WHERE user_id = $1 AND status = 'pending' GROUP BY asset ORDER BY asset",
+    "SELECT asset, sum(amount) AS amount FROM deposits WHERE user_id = $1 AND status IN ('pending', 'held') GROUP BY asset ORDER BY asset",
     [userId],
   );
 

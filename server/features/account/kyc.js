@@ -11,6 +11,7 @@ import {
 } from "@tare/rules";
 import { z } from "zod";
 import { input, parseInput } from "../../http/index.js";
+import { marksOf, saveMarks } from "../../identity/index.js";
 import { loadUser, User } from "../../users/index.js";
 
 // Three photos, each a third larger in base64, and room for the rest of the form.
@@ -24,12 +25,13 @@ async function readPhotos(photos, kinds) {
   if (kinds.includes("back") && !photos.back)
     throw new Refusal("invalid_request", { case: "back_photo" }, "photos.back");
 
-  const checked = {};
+  const checked = [];
   for (const kind of kinds) {
     await letOthersRun();
 
     const schema = z.object({ photos: z.object({ [kind]: photo }) });
-    Object.assign(checked, parseInput(schema, { photos }).photos);
+    const base64 = parseInput(schema, { photos }).photos[kind];
+    checked.push({ kind, image: Buffer.from(base64, "base64") });
   }
   return checked;
 }
@@ -38,6 +40,7 @@ async function submitIdentity(context, { caller: { userId }, body, commit }) {
   const { clock, vault } = context;
   const { documentType, photos: sent, ...person } = body;
   const photos = await readPhotos(sent, DOCUMENT_PHOTOS[documentType]);
+  const marks = await marksOf(vault, { ...person, photos });
 
   return commit(async (tx) => {
     const { rowCount } = await tx.query(
@@ -57,11 +60,11 @@ async function submitIdentity(context, { caller: { userId }, body, commit }) {
       ],
     );
 
-    for (const [kind, base64] of Object.entries(photos)) {
-      const image = vault.encrypt(Buffer.from(base64, "base64"), userId);
+    await saveMarks(tx, { ...submission, userId }, marks);
+    for (const { kind, image } of photos) {
       await tx.query(
         "INSERT INTO kyc_photos (submission_id, kind, image) VALUES ($1, $2, $3)",
-        [submission.id, kind, image],
+        [submission.id, kind, vault.encrypt(image, userId)],
       );
     }
     return loadUser(context, userId, tx);

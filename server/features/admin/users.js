@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { reviewStanding } from "../../compliance/index.js";
 import { output } from "../../http/index.js";
 import {
   ApiKey,
@@ -12,7 +13,9 @@ import {
   unlockAccount,
   User,
   UserPath,
+  SEE_CUSTOMERS,
 } from "../../users/index.js";
+import { addNote, findFreezeReason, noteText } from "./notes.js";
 
 const UserDetail = User.extend({
   acceptedTerms: z
@@ -23,11 +26,14 @@ const UserDetail = User.extend({
       acceptedAt: z.iso.datetime(),
     })
     .nullable(),
+  freezeReason: z.string().nullable().describe("Which the user does not see"),
   lockedAt: output.time.nullable(),
   closedAt: output.time.nullable(),
   subaccounts: z.array(z.object({ id: output.id, name: z.string() })),
   apiKeys: z.array(ApiKey),
 });
+
+const Reason = z.object({ reason: noteText.describe("Kept as a note") });
 
 async function describeUser(context, userId) {
   const { db } = context;
@@ -36,8 +42,11 @@ async function describeUser(context, userId) {
     [userId],
   );
 
+  const user = await loadUser(context, userId);
+
   return {
-    ...(await loadUser(context, userId)),
+    ...user,
+    freezeReason: user.frozen ? await findFreezeReason(db, userId) : null,
     subaccounts,
     apiKeys: await listApiKeys(db, userId),
   };
@@ -49,15 +58,39 @@ export function userRoutes(context) {
     roles: ["support", "compliance"],
     params: UserPath,
     response: UserDetail,
-    async handler({ params, body, commit }) {
+    async handler({ caller, params, body, commit }) {
       const userId = await findUserId(context.db, params.user);
-      await act?.(userId, body, commit);
+      await act?.(userId, body, commit, caller);
       return describeUser(context, userId);
     },
   });
 
-  const setFrozen = (frozen) => (userId) =>
-    context.engine.submit({ type: "freezeUser", userId, frozen });
+  const setFrozen =
+    (frozen) =>
+    async (userId, { reason: text = "" }, commit, { operator }) => {
+      const kind = frozen ? "freeze" : "unfreeze";
+
+      await context.engine.submit({ type: "freezeUser", userId, frozen });
+      await commit((tx) =>
+        addNote(context, tx, { userId, operator, kind, text }),
+      );
+    };
+
+  const setCountry = (userId, { country, reason }, commit, { operator }) =>
+    commit(async (tx) => {
+      const former = await tx.row(
+        "SELECT country FROM users WHERE id = $1 FOR NO KEY UPDATE",
+        [userId],
+      );
+      const text = `${former.country} → ${country}: ${reason}`;
+
+      await tx.query("UPDATE users SET country = $2 WHERE id = $1", [
+        userId,
+        country,
+      ]);
+      await addNote(context, tx, { userId, operator, kind: "country", text });
+      await reviewStanding(context, tx, userId);
+    });
 
   const changeAsOperator = (change) => (userId, body, commit) =>
     commit((tx) => change(context, tx, { userId, byOperator: true }, body));
@@ -81,19 +114,30 @@ export function userRoutes(context) {
       path: "/admin/users/{user}",
       summary: "Show a user",
       ...onUser(),
-      roles: ["support", "compliance", "treasury"],
+      roles: SEE_CUSTOMERS,
     },
     {
       method: "POST",
       path: "/admin/users/{user}/freeze",
       summary: "Stop a user from trading and moving funds",
+      body: Reason.partial(),
       ...onUser(setFrozen(true)),
     },
     {
       method: "POST",
       path: "/admin/users/{user}/unfreeze",
       summary: "Lift a freeze",
+      body: Reason.partial(),
       ...onUser(setFrozen(false)),
+    },
+    {
+      method: "PUT",
+      path: "/admin/users/{user}/country",
+      summary: "Correct a user's country, which may block or unblock them",
+      body: Reason.extend({ country: fields.country }),
+      ...onUser(setCountry),
+      roles: ["compliance"],
+      alerts: true,
     },
     {
       method: "POST",

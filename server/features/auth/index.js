@@ -1,4 +1,5 @@
 import { HOUR_MS, SECOND_MS } from "@tare/rules";
+import { withOperatorViews } from "../../users/index.js";
 import { deleteExpired } from "./clean-up.js";
 import { emailRoutes } from "./email-change.js";
 import { passwordRoutes } from "./password-changes.js";
@@ -7,13 +8,13 @@ import { signUpRoutes } from "./sign-up.js";
 import { twoFactorRoutes } from "./two-factor.js";
 
 export const authFeature = (context) => ({
-  routes: [
+  routes: withOperatorViews(context, [
     ...signUpRoutes(context),
     ...signInRoutes(context),
     ...passwordRoutes(context),
     ...emailRoutes(context),
     ...twoFactorRoutes(context),
-  ],
+  ]),
   jobs: [
     {
       name: "load-ended-credentials",

@@ -1,5 +1,6 @@
 import { DAY_MS, Refusal, texts } from "@tare/rules";
 import { z } from "zod";
+import { requireServedCountry } from "../../compliance/index.js";
 import { input, output } from "../../http/index.js";
 import { clearGuesses, countMailRequest } from "../../users/attempts.js";
 import {
@@ -78,6 +79,8 @@ function describeAcceptance({ config, clock }, { acceptTerms }, address) {
 
 async function signUp(context, { body, address, commit }) {
   const { email, password, country, referralCode, language } = body;
+  await requireServedCountry(context.db, country);
+
   const acceptedTerms = describeAcceptance(context, body, address);
   const referredBy = await findReferrerId(context.db, referralCode);
   const passwordHash = await hashPassword(password);
@@ -133,6 +136,7 @@ async function verifyEmail(context, { body, address, commit }) {
 
   const signup = await findSignup(context, { email, password });
   if (!signup) throw invalidCredentials();
+  await requireServedCountry(context.db, signup.country);
 
   const login = await insertUser(context, signup);
   if (!login) throw codeInvalid();

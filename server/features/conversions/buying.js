@@ -32,6 +32,7 @@ const SKIPPING = [
   "account_locked",
   "below_min_notional",
   "buy_missed",
+  "country_blocked",
   "insufficient_funds",
   "market_closing",
 ];

@@ -3,6 +3,8 @@ import { z } from "zod";
 import { input, output, paging, toPage } from "../../http/index.js";
 import { USER_RECORDS } from "../../outbox/index.js";
 import { presenterOf, TABLES } from "../../records/index.js";
+import { withOperatorViews } from "../../users/index.js";
+import { announcementRoutes, announcingJob } from "./announcements.js";
 import { marginWarningsRoute } from "./margin-warnings.js";
 
 const MAX_IDS = 200;
@@ -77,7 +79,7 @@ function presentOnSocket(record) {
 }
 
 export const inboxFeature = (context) => ({
-  routes: [
+  routes: withOperatorViews(context, [
     {
       method: "GET",
       path: "/notices",
@@ -116,7 +118,9 @@ export const inboxFeature = (context) => ({
       handler: ({ caller, body }) => markRead(context, caller.userId, body),
     },
     marginWarningsRoute(context),
-  ],
+    ...announcementRoutes(context),
+  ]),
+  jobs: [announcingJob(context)],
   channels: {
     account: {
       notices: {

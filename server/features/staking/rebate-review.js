@@ -1,11 +1,13 @@
 import { notFound } from "@tare/rules";
 import { z } from "zod";
-import { idParams, output, queueRoute } from "../../http/index.js";
+import { idParams, output, queueRoute, toList } from "../../http/index.js";
+import { Counterparty, findCounterparties } from "./counterparties.js";
 import { CREDITS_JOB } from "./daily-credits.js";
 import { reviewNotice, RewardEntry } from "./rewards.js";
 
 const RebateUnderReview = RewardEntry.pick({
   id: true,
+  userId: true,
   date: true,
   asset: true,
   amount: true,
@@ -50,9 +52,22 @@ export function rebateReviewRoutes(context) {
       roles: ["compliance", "treasury"],
       schema: RebateUnderReview,
       select: `SELECT rewards.*, email, spot_notional AS spot_volume_usd, fee_free_notional AS fee_free_volume_usd
-               FROM rewards JOIN fill_totals USING (user_id, date) JOIN users ON users.id = user_id
+               FROM rewards, LATERAL (
+                 SELECT * FROM fill_totals JOIN users ON id = user_id
+                 WHERE user_id = rewards.user_id AND date = rewards.date OFFSET 0
+               ) AS day
                WHERE status = 'under_review'`,
     }),
+    {
+      method: "GET",
+      path: "/admin/rebates/{id}/counterparties",
+      summary: "List with whom a rebate was earned, the largest first",
+      access: "operator",
+      roles: ["compliance", "treasury"],
+      params: idParams,
+      response: output.list(Counterparty),
+      handler: ({ params }) => findCounterparties(db, params.id).then(toList),
+    },
     {
       path: "/admin/rebates/{id}/pay",
       summary: "Pay a rebate under review",

@@ -1,3 +1,4 @@
+import { withOperatorViews } from "../../users/index.js";
 import { exportRoutes } from "./exports.js";
 import { createStatements, statementRoute } from "./statement.js";
 
@@ -5,9 +6,9 @@ export function statementsFeature(context) {
   const readStatement = createStatements(context.db);
 
   return {
-    routes: [
+    routes: withOperatorViews(context, [
       statementRoute(context, readStatement),
       ...exportRoutes(context, readStatement),
-    ],
+    ]),
   };
 }

@@ -1,3 +1,4 @@
+import { withOperatorViews } from "../../users/index.js";
 import { batchRoute } from "./batches.js";
 import { cancelRoutes } from "./cancelling.js";
 import { historyRoutes } from "./history.js";
@@ -7,13 +8,13 @@ import { placeRoutes } from "./placing.js";
 const subaccountOf = (record) => record.subaccountId;
 
 export const tradeFeature = (context) => ({
-  routes: [
+  routes: withOperatorViews(context, [
     ...placeRoutes(context),
     ...cancelRoutes(context),
     batchRoute(context),
     ...historyRoutes(context),
     ...limitRoutes(context),
-  ],
+  ]),
   channels: {
     orders: {
       orders: { table: "orders", subaccountOf },

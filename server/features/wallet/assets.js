@@ -2,7 +2,7 @@ import { describeNetwork, formatOf, NETWORKS, Refusal } from "@tare/rules";
 import { output, toList } from "../../http/index.js";
 import { Asset } from "./schemas.js";
 
-async function selectAssets(db, onlyAsset = null) {
+export async function selectAssets(db, onlyAsset = null) {
   const rows = await db.rows(
     `SELECT * FROM assets LEFT JOIN asset_networks USING (asset)
      WHERE $1::text IS NULL OR asset = $1

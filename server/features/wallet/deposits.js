@@ -1,6 +1,9 @@
 import { z } from "zod";
 import { input, output } from "../../http/index.js";
-import { findLiveSubaccounts } from "../../users/index.js";
+import {
+  findLiveSubaccounts,
+  requireDepositsAllowed,
+} from "../../users/index.js";
 import { depositAddressOf } from "./deposit-addresses.js";
 import { historyItemRoute, historyRoute } from "./history.js";
 import { destination, networkName } from "./schemas.js";
@@ -31,6 +34,8 @@ export const depositRoutes = (context) => [
         caller.userId,
         subaccountId,
       );
+      await requireDepositsAllowed(context, caller.userId);
+
       const address = await depositAddressOf(context, {
         accountId: subaccountId,
         subaccount,

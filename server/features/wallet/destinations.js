@@ -8,6 +8,10 @@ import {
   readMemo,
   Refusal,
 } from "@tare/rules";
+import {
+  isBlockedAddress,
+  refuseBlockedAddress,
+} from "../../compliance/index.js";
 import { readAllowlist } from "./address-book/allowlist.js";
 import {
   findOwner,
@@ -88,6 +92,10 @@ const isOffCurve = ({ network, address }) =>
 export async function checkDestination(context, userId, typed) {
   const { db } = context;
   const destination = await readDestination(db, typed);
+  const { address } = destination;
+  if (await db.row(`SELECT WHERE ${isBlockedAddress("$1")}`, [address]))
+    throw await refuseBlockedAddress(context, { userId, address });
+
   const saved = await findSavedAddress(db, userId, destination);
   await requireAllowlisted(context, userId, saved);
 

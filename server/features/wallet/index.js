@@ -1,3 +1,4 @@
+import { withOperatorViews } from "../../users/index.js";
 import { addressBookRoutes } from "./address-book/addresses.js";
 import { allowlistRoutes } from "./address-book/allowlist.js";
 import { assetAdminRoutes } from "./admin/assets.js";
@@ -35,7 +36,10 @@ const ROUTES = [
 ];
 
 export const walletFeature = (context) => ({
-  routes: ROUTES.flatMap((createRoutes) => createRoutes(context)),
+  routes: withOperatorViews(
+    context,
+    ROUTES.flatMap((createRoutes) => createRoutes(context)),
+  ),
   jobs: custodyJobs(context),
   channels: { account: ACCOUNT_PARTS },
 });

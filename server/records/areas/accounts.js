@@ -1,4 +1,5 @@
 import { tierFor } from "@tare/rules";
+import { z } from "zod";
 import { describeTable } from "../table.js";
 import {
   amount,
@@ -7,6 +8,7 @@ import {
   flag,
   id,
   integer,
+  json,
   text,
   time,
   uuid,
@@ -28,9 +30,26 @@ export const traders = describeTable("traders", {
     freeWithdrawalDay: day,
     freeWithdrawalsUsed: integer,
     requestedUsd: amount,
+    country: text,
+    isVerified: flag,
+    knowsOfBlock: flag,
     closedAt: time,
   },
   derived: { tier: derive(integer, ({ staked }) => tierFor(staked).level) },
+});
+
+export const compliance = describeTable("compliance", {
+  title: "Compliance",
+  key: ["onlyRow"],
+  live: "true",
+  shown: {
+    blockedCountries: json(z.array(z.string()))
+      .nullable()
+      .describe("Null until the operator has decided"),
+    identityBeforeDeposits: flag,
+    identityBeforeLeverage: flag,
+  },
+  kept: { onlyRow: flag, revision: id },
 });
 
 export const subaccounts = describeTable("subaccounts", {

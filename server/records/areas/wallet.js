@@ -10,6 +10,7 @@ import {
   text,
   time,
   uuid,
+  word,
 } from "../types.js";
 
 const destination = {
@@ -28,13 +29,26 @@ export const deposits = describeTable("deposits", {
     amount,
     txHash: text,
     confirmations: integer,
-    // One that is "held" has no user, and only operators see it.
-    status: oneOf(["pending", "completed", "failed"]),
     createdAt: time,
     updatedAt: time,
   },
-  kept: { userId: uuid, accountId: id, outputIndex: integer, reason: text },
+  kept: {
+    userId: uuid,
+    accountId: id,
+    outputIndex: integer,
+    status: word,
+    reason: text,
+  },
   derived: {
+    status: derive(oneOf(["pending", "completed", "failed"]), ({ status }) =>
+      status === "held" ? "pending" : status,
+    ),
+    heldFor: derive(
+      oneOf(["country_blocked", "identity_needed"])
+        .nullable()
+        .describe("Why it stays pending although it is confirmed"),
+      ({ status, reason }) => (status === "held" ? reason : null),
+    ),
     subaccountId: derive(id, ({ accountId }) => accountId),
     internal: derive(
       flag.describe("From an account of this exchange"),

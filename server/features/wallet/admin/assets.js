@@ -1,7 +1,7 @@
 import { readAddress, readMemo, Refusal } from "@tare/rules";
 import { z } from "zod";
-import { input, ROLES } from "../../../http/index.js";
-import { findAsset, findNetwork } from "../assets.js";
+import { input, output, ROLES, toList } from "../../../http/index.js";
+import { findAsset, findNetwork, selectAssets } from "../assets.js";
 import { Asset, knownNetwork, networkName } from "../schemas.js";
 
 const AssetPath = z.object({ asset: input.asset });
@@ -94,6 +94,15 @@ export function assetAdminRoutes({ db }) {
   });
 
   return [
+    {
+      method: "GET",
+      path: "/admin/assets",
+      summary: "List the assets and their networks",
+      access: "operator",
+      roles: ROLES,
+      response: output.list(Asset),
+      handler: () => selectAssets(db).then(toList),
+    },
     {
       method: "POST",
       path: "/admin/assets",

@@ -1,16 +1,9 @@
 import { z } from "zod";
+import {
+  CustodyBalance,
+  selectCustodyBalances,
+} from "../../../custody/balances.js";
 import { output, queueRoute, toList } from "../../../http/index.js";
-
-const { decimal, time } = output;
-
-const CustodyBalance = z.object({
-  asset: z.string(),
-  owed: decimal,
-  inFlight: decimal,
-  held: decimal,
-  shortfall: decimal,
-  checkedAt: time,
-});
 
 export const custodyAdminRoutes = (context) => [
   {
@@ -20,10 +13,7 @@ export const custodyAdminRoutes = (context) => [
     access: "operator",
     roles: ["treasury"],
     response: output.list(CustodyBalance),
-    handler: () =>
-      context.db
-        .rows("SELECT * FROM custody_balances ORDER BY asset")
-        .then(toList),
+    handler: () => selectCustodyBalances(context.db).then(toList),
   },
   queueRoute(context, {
     path: "/admin/custody/events",
@@ -33,7 +23,7 @@ export const custodyAdminRoutes = (context) => [
       id: output.id,
       problem: z.string(),
       content: z.string(),
-      createdAt: time,
+      createdAt: output.time,
     }),
     select: "SELECT * FROM unusable_custody_events",
   }),

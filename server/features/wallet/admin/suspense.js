@@ -16,6 +16,17 @@ const HeldDeposit = z.object({
   createdAt: output.time,
 });
 
+const HELD_WITH_OWNERS = `
+  SELECT id, asset, network, address, memo, amount, tx_hash, status, reason, created_at, owner.*
+  FROM deposits LEFT JOIN LATERAL (
+    SELECT user_id, (SELECT email FROM users WHERE id = user_id), id AS subaccount_id FROM subaccounts
+    WHERE id = coalesce(deposits.account_id, (
+      SELECT account_id FROM deposit_addresses
+      WHERE network = deposits.network AND address = deposits.address AND coalesce(memo, '') = coalesce(deposits.memo, '')
+    ))
+  ) AS owner ON true
+  WHERE status = 'held'`;
+
 async function findHeld(db, depositId) {
   const held = await db.row(
     "SELECT * FROM deposits WHERE id = $1 AND status = 'held'",
@@ -65,8 +76,12 @@ export const suspenseRoutes = (context) => [
     path: "/admin/deposits",
     summary: "List the deposits in suspense",
     roles: ["support", "compliance", "treasury"],
-    schema: HeldDeposit,
-    select: "SELECT * FROM deposits WHERE status = 'held'",
+    schema: HeldDeposit.extend({
+      userId: output.uuid.nullable().describe("Whose address it came to"),
+      email: z.string().nullable(),
+      subaccountId: output.id.nullable(),
+    }),
+    select: HELD_WITH_OWNERS,
   }),
   {
     method: "POST",

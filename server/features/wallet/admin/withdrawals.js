@@ -1,6 +1,8 @@
+import { notFound } from "@tare/rules";
 import { z } from "zod";
-import { idParams, input, queueRoute } from "../../../http/index.js";
+import { idParams, input, output, queueRoute } from "../../../http/index.js";
 import { Withdrawal } from "../schemas.js";
+import { describeWithdrawer, WithdrawerHistory } from "./withdrawer.js";
 
 const UnfinishedWithdrawal = Withdrawal.omit({
   subaccountId: true,
@@ -10,17 +12,48 @@ const UnfinishedWithdrawal = Withdrawal.omit({
   reasonCode: true,
   reason: true,
   updatedAt: true,
-}).extend({ custodyId: z.string(), email: z.string() });
+}).extend({
+  custodyId: z.string(),
+  userId: output.uuid,
+  email: z.string(),
+  valueUsd: output.decimal.nullable(),
+});
+
+const WITH_EMAIL =
+  "SELECT *, (SELECT email FROM users WHERE id = user_id) FROM withdrawals";
+const READERS = ["support", "compliance", "treasury"];
 
 export const withdrawalAdminRoutes = (context) => [
   queueRoute(context, {
     path: "/admin/withdrawals",
     summary: "List the withdrawals that are pending or processing",
-    roles: ["support", "compliance", "treasury"],
+    roles: READERS,
     schema: UnfinishedWithdrawal,
-    select: `SELECT withdrawals.*, email FROM withdrawals JOIN users ON users.id = user_id
-             WHERE status IN ('pending', 'processing')`,
+    select: WITH_EMAIL,
+    filters: { underReview: z.stringbool().optional().describe("Only those") },
+    where: ({ underReview }) =>
+      underReview ? "under_review" : "status IN ('pending', 'processing')",
   }),
+  {
+    method: "GET",
+    path: "/admin/withdrawals/{id}",
+    summary: "Show a withdrawal with its user's history",
+    access: "operator",
+    roles: READERS,
+    params: idParams,
+    response: UnfinishedWithdrawal.extend({ history: WithdrawerHistory }),
+    async handler({ params: { id } }) {
+      const withdrawal = await context.db.row(`${WITH_EMAIL} WHERE id = $1`, [
+        id,
+      ]);
+      if (!withdrawal) throw notFound("withdrawal");
+
+      return {
+        ...withdrawal,
+        history: await describeWithdrawer(context, withdrawal),
+      };
+    },
+  },
   {
     method: "POST",
     path: "/admin/withdrawals/{id}/release",

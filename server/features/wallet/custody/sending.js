@@ -1,5 +1,10 @@
 import { setTimeout as delay } from "node:timers/promises";
 import { HOUR_MS, Refusal, SECOND_MS } from "@tare/rules";
+import {
+  isBlockedAddress,
+  isBlockedCountry,
+  refuseBlockedAddress,
+} from "../../../compliance/index.js";
 import { findOwner } from "../../../custody/address-owners.js";
 
 export const SENDING_JOB = "withdrawals";
@@ -10,22 +15,31 @@ const MAX_RETRY_DOUBLINGS = 6;
 const PATIENCE_MS = 2 * SECOND_MS;
 const STUCK_AFTER_MS = HOUR_MS;
 
+const TO_BLOCKED_ADDRESS = isBlockedAddress("withdrawals.address");
+
 // A hold is for the owner to hear of a change in time, so it also keeps back what was requested before it.
 const selectDuePending = ({ db, clock }) =>
   db.rows(
-    `SELECT withdrawals.*, locked_at IS NOT NULL AS is_locked_out
+    `SELECT withdrawals.*, locked_at IS NOT NULL AS is_locked_out, ${TO_BLOCKED_ADDRESS} AS is_blocked
      FROM withdrawals JOIN assets USING (asset) JOIN traders USING (user_id) JOIN users ON users.id = user_id
      WHERE status = 'pending' AND (
-       locked_at IS NOT NULL
-       OR NOT (under_review OR withdrawals_paused OR frozen OR coalesce(withdrawals_held_until > $2, false))
+       locked_at IS NOT NULL OR ${TO_BLOCKED_ADDRESS}
+       OR NOT (
+         under_review OR withdrawals_paused OR frozen OR coalesce(withdrawals_held_until > $2, false)
+         OR kyc_status IN ('rejected', 'pending') OR ${isBlockedCountry("users.country")}
+       )
      )
      ORDER BY withdrawals.id LIMIT $1`,
     [BATCH_SIZE, new Date(clock.now())],
   );
 
 /** What a locked account had waiting may be a thief's, and must not leave when the account is unlocked. */
-async function nextStepOf(db, withdrawal) {
+async function nextStepOf(context, withdrawal) {
   const { id: withdrawalId, isLockedOut, internal } = withdrawal;
+  if (withdrawal.isBlocked) {
+    const { code } = await refuseBlockedAddress(context, withdrawal);
+    return { type: "cancelWithdrawal", withdrawalId, reasonCode: code };
+  }
   if (isLockedOut)
     return {
       type: "cancelWithdrawal",
@@ -33,7 +47,7 @@ async function nextStepOf(db, withdrawal) {
       reasonCode: "withdrawal_locked_out",
     };
 
-  const recipient = internal ? await findOwner(db, withdrawal) : null;
+  const recipient = internal ? await findOwner(context.db, withdrawal) : null;
   return { type: "sendWithdrawal", withdrawalId, recipient };
 }
 
@@ -43,7 +57,7 @@ async function commitPending(context) {
 
   async function commit(withdrawal) {
     try {
-      await context.engine.submit(await nextStepOf(context.db, withdrawal));
+      await context.engine.submit(await nextStepOf(context, withdrawal));
       count += 1;
     } catch (error) {
       // A refusal means that its owner, an operator or another process came first.
@@ -64,6 +78,7 @@ const claimUnacknowledged = ({ db, clock }) =>
        JOIN assets USING (asset)
        LEFT JOIN withdrawal_attempts ON withdrawal_id = id
        WHERE status = 'processing' AND NOT withdrawals_paused AND (count IS NULL OR retry_at <= $1)
+         AND NOT ${TO_BLOCKED_ADDRESS}
        ORDER BY attempts, id LIMIT $2
      ),
      booked AS (
