@@ -6,6 +6,7 @@ export * from "./useConfirmation";
 export * from "./useExchange";
 export * from "./usePagedList";
 export * from "./useRead";
+export * from "./useRestriction";
 export * from "./useSavedPassword";
 export * from "./useSecondsUntil";
 export * from "./useSheet";

@@ -1,6 +1,7 @@
 export { AwaitedPrices, ConnectionBanner } from "./ConnectionBanner";
 export { CrashBoundary } from "./CrashBoundary";
 export { Download } from "./Progress";
+export { RestrictionHero, RestrictionNotice } from "./Restriction";
 export { RootedWarning } from "./RootedWarning";
 export { UpdateGate } from "./UpdateGate";
 export {

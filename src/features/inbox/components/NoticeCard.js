@@ -12,6 +12,7 @@ import { radius, useTheme } from "../../../theme";
 const DISCS = {
   fills: { icon: "repeat" },
   funds: { icon: "credit-card" },
+  news: { icon: "radio" },
   prices: { icon: "activity" },
   rewards: { icon: "gift", fill: "goldTint", color: "goldText" },
   risk: { icon: "alert-triangle", fill: "warningTint", color: "warningText" },

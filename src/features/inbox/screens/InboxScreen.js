@@ -31,6 +31,7 @@ const FILTERS = {
   fills: { topic: "fills" },
   funds: { topic: "funds" },
   rewards: { topic: "rewards" },
+  news: { topic: "news" },
 };
 
 const renderNotice = ({ item }) => <NoticeCard notice={item} />;

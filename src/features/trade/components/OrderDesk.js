@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useIsIndexStale, usePreference } from "../../../hooks";
 import { Notice, PageBody, Skeleton } from "../../../shared/components";
-import { WriteOutcome } from "../../../shared/status";
+import { RestrictionNotice, WriteOutcome } from "../../../shared/status";
 import { gutter, TOUCH_TARGET, useIsShortPhone } from "../../../theme";
 import { describeStatus, NarrowBook, PerpStats } from "../../markets";
 import { useOrderForm } from "../hooks/useOrderForm";
@@ -48,11 +48,16 @@ export const OrderDesk = ({ instrument, mode, children }) => {
   const isLongForm =
     hasPositions || form.draft.hasStops || isStopType(form.draft.type);
   const pinsButton =
-    useIsShortPhone() || showsChart || isLongForm || status !== null;
+    useIsShortPhone() ||
+    showsChart ||
+    isLongForm ||
+    status !== null ||
+    form.isRestricted;
   const button = <ReviewButton form={form} />;
 
   return (
     <PageBody scroll gutter="trade" gap={4} footer={pinsButton && button}>
+      <RestrictionNotice activity={form.activity} />
       <Notice {...status} />
       {hasPositions && !statusOf(instrument).refusesAll && (
         <StaleIndexNotice symbol={instrument.symbol} />

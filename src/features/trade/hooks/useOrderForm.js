@@ -1,9 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
+import { MODES } from "@tare/rules";
 import { useEffect, useEffectEvent } from "react";
 import useLatestCallback from "use-latest-callback";
 
 import { toTyped } from "../../../helpers/amounts";
-import { useActiveSubaccount, useDraft, useTicker } from "../../../hooks";
+import {
+  useActiveSubaccount,
+  useDraft,
+  useRestriction,
+  useTicker,
+} from "../../../hooks";
 import {
   BLANK_DRAFT,
   NO_SIZE,
@@ -34,6 +40,8 @@ export function useOrderForm({ instrument, mode }) {
   );
   const { subaccountId } = useActiveSubaccount();
   const account = useTradingAccount(instrument, mode, subaccountId);
+  const activity = MODES[mode].hasPositions ? "leverage" : "spot";
+  const isRestricted = useRestriction(activity) !== null;
   const peekMarket = usePeekMarket(instrument);
   const primer = useLeveragePrimer(mode, account.position);
   const submission = useOrderSubmission({
@@ -127,6 +135,8 @@ export function useOrderForm({ instrument, mode }) {
   return {
     ...desk,
     ...order,
+    activity,
+    isRestricted,
     peekMarket,
     peekPreview,
     account,

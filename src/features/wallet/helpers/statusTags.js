@@ -18,7 +18,8 @@ export function withdrawalTag(withdrawal) {
 }
 
 /** `terms` are those of the deposit's network, which say how many confirmations it needs. */
-export function depositTag({ status, confirmations }, terms) {
+export function depositTag({ status, confirmations, heldFor }, terms) {
+  if (heldFor) return statusTag("held");
   if (status !== "pending" || !terms) return statusTag(status);
 
   const needed = terms.confirmations;

@@ -11,6 +11,7 @@ import {
   Text,
   ValueRow,
 } from "../../../shared/components";
+import { RestrictionNotice } from "../../../shared/status";
 import { useSubaccountName } from "../../../shared/subaccounts";
 import { Destination } from "../components/Destination";
 import { DetailHeadline } from "../components/history/DetailHeadline";
@@ -47,7 +48,13 @@ const Details = ({ deposit }) => {
       {deposit.status === "failed" && (
         <Notice tone="error" message={t("deposit.dropped")} />
       )}
-      {deposit.status === "pending" && terms && (
+      {Boolean(deposit.heldFor) && (
+        <>
+          <Notice icon="clock" message={t("deposit.held")} />
+          <RestrictionNotice activity="deposits" />
+        </>
+      )}
+      {deposit.status === "pending" && !deposit.heldFor && terms && (
         <Confirmations
           seen={deposit.confirmations}
           needed={terms.confirmations}

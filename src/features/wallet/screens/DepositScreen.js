@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { useAssets, useSubaccounts } from "../../../hooks";
+import { useAssets, useRestriction, useSubaccounts } from "../../../hooks";
 import { Notice, QueryView } from "../../../shared/components";
+import { RestrictionHero } from "../../../shared/status";
 import { AssetAndSubaccount } from "../components/AssetAndSubaccount";
 import { DepositAddress } from "../components/DepositAddress";
 import { FormPage } from "../components/FormPage";
@@ -61,6 +62,15 @@ const DepositSteps = () => {
 
 const DepositScreen = () => {
   const query = firstUnready(useAssets(), useSubaccounts());
+  const restriction = useRestriction("deposits");
+
+  if (restriction)
+    return (
+      <FormPage kind="deposits">
+        <IncomingDeposits />
+        <RestrictionHero activity="deposits" />
+      </FormPage>
+    );
 
   return (
     <FormPage kind="deposits">

@@ -11,7 +11,7 @@ import {
   SkeletonRows,
   TextTabs,
 } from "../../../shared/components";
-import { ConnectionBanner } from "../../../shared/status";
+import { ConnectionBanner, RestrictionNotice } from "../../../shared/status";
 import { gutter } from "../../../theme";
 import { SolvencyLine } from "../../solvency";
 import { Allocation } from "../components/overview/Allocation";
@@ -59,6 +59,7 @@ const WalletScreen = () => {
       <TotalValue query={holdings.portfolio} />
       <Shortcuts withStaking />
       <SolvencyLine />
+      <RestrictionNotice />
       <IncomingDeposits />
       {hasFunds && <Allocation portfolio={portfolio} />}
       {hasFunds && (

@@ -1,11 +1,13 @@
 import {
   useAssets,
   useMe,
+  useRestriction,
   useSecondsUntil,
   useStake,
   useSubaccounts,
 } from "../../../hooks";
 import { QueryView } from "../../../shared/components";
+import { RestrictionHero } from "../../../shared/status";
 import { FormPage } from "../components/FormPage";
 import { Requirements } from "../components/withdraw/Requirements";
 import { RouteFields } from "../components/withdraw/RouteFields";
@@ -38,20 +40,27 @@ const WithdrawScreen = () => {
     useSubaccounts(),
   );
   const me = query.data;
+  const restriction = useRestriction();
   const isHeld = useSecondsUntil(me?.withdrawalsHeldUntil) > 0;
 
   if (
     me?.kycStatus === "approved" &&
     me.twoFactorEnabled &&
     !isHeld &&
-    !me.frozen
+    !restriction
   )
     return <WithdrawSteps />;
 
   return (
     <FormPage kind="withdrawals">
       <QueryView query={query}>
-        {() => <Requirements me={me} isHeld={isHeld} />}
+        {() =>
+          restriction ? (
+            <RestrictionHero />
+          ) : (
+            <Requirements me={me} isHeld={isHeld} />
+          )
+        }
       </QueryView>
     </FormPage>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { formatDateTime } from "../../../../helpers/formatTime";
 import { useIsRooted } from "../../../../hooks";
 import { Notice } from "../../../../shared/components";
+import { RestrictionNotice } from "../../../../shared/status";
 
 export const SafetyNotices = ({ me }) => {
   const { t } = useTranslation("account");
@@ -11,6 +12,7 @@ export const SafetyNotices = ({ me }) => {
 
   return (
     <>
+      <RestrictionNotice />
       {isRooted && (
         <Notice
           tone="warning"

@@ -72,7 +72,11 @@ export const ReviewButton = ({ form }) => {
           side: sideName({ ...terms, reduceOnly }),
           base: instrument.base,
         })}
-        disabled={!canReview(preview) || block !== null}
+        disabled={
+          !canReview(preview) ||
+          block !== null ||
+          (form.isRestricted && !reduceOnly)
+        }
         onPress={form.review}
       />
     </>

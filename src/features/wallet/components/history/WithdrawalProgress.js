@@ -22,6 +22,8 @@ function useObstacle({ asset, network, underReview }) {
 
   if (underReview) return "review";
   if (me?.frozen) return "frozen";
+  if (me?.countryBlocked) return "country";
+  if (["rejected", "pending"].includes(me?.kycStatus)) return "identity";
   if (isHeld) return "held";
   return withdrawalsPaused ? "paused" : "queued";
 }

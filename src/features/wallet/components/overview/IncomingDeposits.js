@@ -27,6 +27,9 @@ export const IncomingDeposits = () => {
       icon="download"
       message={t("overview.incoming", {
         count: confirming.length,
+        context: confirming.every(({ heldFor }) => heldFor)
+          ? "held"
+          : undefined,
         amount: mask(formatAmount(amount, { asset })),
       })}
       action={{ label: t("overview.track"), onPress: open }}

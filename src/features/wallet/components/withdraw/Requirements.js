@@ -21,15 +21,6 @@ export const Requirements = ({ me, isHeld }) => {
   const { label, route } = nextStepOf(me);
   const isOnlyHeld = kycStatus === "approved" && twoFactorEnabled;
 
-  if (me.frozen)
-    return (
-      <Hero
-        drawing="security"
-        title={t("frozenTitle")}
-        lead={t("frozenReason")}
-      />
-    );
-
   return (
     <>
       <Hero
