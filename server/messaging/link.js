@@ -9,7 +9,7 @@ import { isNews } from "./subjects.js";
  * listener)`, `isConnected()`, `cutOffForMs()`, `onDisconnect(listener)`, `patienceMs`, `start(exchangeId)` and `stop()`.
  */
 export function createLink({ publish, subscribe, ...transport }, log) {
-  const queued = new Map();
+  let queued = new Map();
 
   function logFailure(subject, work) {
     try {
@@ -23,7 +23,9 @@ export function createLink({ publish, subscribe, ...transport }, log) {
   function flush() {
     const batches = [...queued.values()];
     batches.sort((a, b) => isNews(b.subject) - isNews(a.subject));
-    queued.clear();
+
+    // A cleared Map's former table would keep every message alive into V8's old space.
+    queued = new Map();
 
     for (const { subject, reply, messages } of batches)
       logFailure(subject, () =>
