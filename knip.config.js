@@ -5,8 +5,13 @@ export default {
       entry: [".ci/*.js"],
       project: ["**/*.{js,cjs}", "!{android,ios}/**"],
 
-      // A packed Tare needs them for its two commands.
-      ignoreDependencies: ["@tare/dev", "@tare/server", "metro"],
+      // A packed Tare needs them for its commands.
+      ignoreDependencies: [
+        "@tare/dev",
+        "@tare/evm-bridge",
+        "@tare/server",
+        "metro",
+      ],
     },
 
     bench: { entry: ["*/*.bench.js"] },
@@ -25,6 +30,7 @@ export default {
     },
 
     e2e: { entry: ["**/*.test.js", "screenshots/{run,strips}.js"] },
+    "evm-bridge": { entry: ["test/*.test.js"] },
     rules: {
       entry: ["test/*.test.js"],
       includeEntryExports: true,
