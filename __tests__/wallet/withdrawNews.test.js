@@ -1,4 +1,4 @@
-// Withdraw is left open while something changes elsewhere.
+// A wallet form is left open while something changes elsewhere.
 
 import { act, screen } from "@testing-library/react-native";
 import { DAY_MS, SECOND_MS } from "@tare/rules";
@@ -92,4 +92,25 @@ test("a free withdrawal is back at 00:00 UTC", async () => {
   await runIntervals(5 * SECOND_MS);
 
   expect(await screen.findAllByText(/^Free (today|\()/)).not.toEqual([]);
+});
+
+test("a blocked country is told before any form, with the way to support", async () => {
+  await openWithdraw({ countryBlocked: true });
+
+  await screen.findByText("Not available in your country");
+  expect(screen.getByRole("button", { name: "Get help" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Asset, USDT" })).toBeNull();
+});
+
+test("Deposit shows no form until a needed identity is verified", async () => {
+  me = { ...USER, kycStatus: "none", identityNeededFor: ["deposits"] };
+  await open(ROUTES.DEPOSIT, USER);
+  await waitForCalls(server, "subscribe account", 1);
+  await screen.findByText("Verify your identity first");
+  expect(screen.queryByRole("button", { name: "Asset, USDT" })).toBeNull();
+
+  me = USER;
+  server.emit("account", { stake: STAKE });
+
+  expect(await findForm()).toBeOnTheScreen();
 });

@@ -54,7 +54,9 @@ const LOOKUPS = {
   name: {
     sql: `SELECT DISTINCT user_id FROM identity_marks AS found
           WHERE mark = ($2::uuid[])[1]
-            AND $2 <@ ARRAY(SELECT mark FROM identity_marks WHERE submission_id = found.submission_id)
+            AND NOT EXISTS (
+              SELECT unnest($2) EXCEPT SELECT mark FROM identity_marks WHERE submission_id = found.submission_id
+            )
           ORDER BY user_id`,
     valuesOf: ({ name }, vault) => name && [marksOfSearch(vault, name)],
   },
