@@ -11,12 +11,13 @@ export const isLooser = (wanted, inForce) =>
 
 /**
  * Why an order may not open or add to a position, or null. `limits` has `lockedUntil` once the day's loss is reached,
- * and `needsIdentity` while the operator wants its owner verified first.
+ * and `needsIdentity` while the operator wants its owner verified first. That spares quotes: the operator has chosen
+ * their providers, and without them the books would empty.
  */
-export function refusalOfLimits({ mode, leverage = 1 }, limits) {
+export function refusalOfLimits({ mode, leverage = 1, isQuote }, limits) {
   if (!limits || !MODES[mode].hasPositions) return null;
 
-  if (limits.needsIdentity)
+  if (limits.needsIdentity && !isQuote)
     return new Refusal("kyc_required", { case: "leverage" });
   if (limits.lockedUntil)
     return new Refusal("loss_limit_reached", { limit: limits.dailyLoss });

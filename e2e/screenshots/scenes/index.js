@@ -2,6 +2,7 @@ import { accountScenes } from "./account.js";
 import { alertScenes } from "./alerts.js";
 import { authScenes } from "./auth.js";
 import { chartScenes } from "./chart.js";
+import { complianceScenes } from "./compliance.js";
 import { convertScenes } from "./convert.js";
 import { extremeScenes } from "./extremes.js";
 import { inboxScenes } from "./inbox.js";
@@ -30,4 +31,5 @@ export const SCENES = {
   ...linkScenes,
   ...extremeScenes,
   ...thinMarketScenes,
+  ...complianceScenes,
 };

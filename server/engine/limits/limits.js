@@ -95,7 +95,7 @@ export function standingOf(state, subaccount) {
   };
 }
 
-const UNVERIFIED = { needsIdentity: true };
+const UNVERIFIED = { needsIdentity: true, maxLeverage: null };
 
 /** The `limits` that the rules take. */
 export function limitsOn(state, subaccount) {

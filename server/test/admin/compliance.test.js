@@ -8,6 +8,7 @@ import {
   fund,
   listSolMarkets,
   orderOf,
+  PERP,
   place,
   setIndex,
   SPOT,
@@ -284,6 +285,22 @@ test("a revoked identity ends leverage and holds withdrawals, and leaves spot an
   await operator.post(`/admin/withdrawals/${waiting.id}/release`);
   await syncCustody(exchange);
   assertHas(await ana.get(`/withdrawals/${waiting.id}`), { status: "pending" });
+});
+
+test("an unverified provider goes on quoting when leverage needs an identity", async (t) => {
+  const provider = await createHolder(
+    exchange,
+    { USDT: "1000" },
+    { twoFactor: true },
+  );
+  const key = await exchange.createApiKey(provider, { grant: ["quote"] });
+  const { ask, socket } = await connectSocket(exchange, key);
+  t.after(() => socket.close());
+  await setRules({ identityBeforeLeverage: true });
+  await setIndex(exchange, { SOL: "100" });
+
+  const quote = { symbol: PERP, ttlMs: 1000, bids: [["98", "1"]], asks: [] };
+  assertHas(await ask("quote", quote), { ok: true });
 });
 
 test("a blocked address is refused when asked for, and again before it is sent", async () => {
