@@ -1,4 +1,4 @@
-import { deserialize, serialize } from "node:v8";
+import { deserialize, serialize } from "./codec.js";
 import { isNews } from "./subjects.js";
 
 /**
