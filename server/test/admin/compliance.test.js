@@ -1,7 +1,16 @@
 import assert from "node:assert/strict";
+import { writeFile } from "node:fs/promises";
+import { join } from "node:path";
 import { beforeEach, test } from "node:test";
 import { DAY_MS } from "@tare/rules";
-import { IDENTITY, mailedCode, newEmail, PASSWORD } from "../support/index.js";
+import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
+import {
+  IDENTITY,
+  mailedCode,
+  newEmail,
+  PASSWORD,
+  runAdmin,
+} from "../support/index.js";
 import { connectSocket } from "../support/sockets.js";
 import {
   assertHas,
@@ -301,6 +310,10 @@ test("an unverified provider goes on quoting when leverage needs an identity", a
 
   const quote = { symbol: PERP, ttlMs: 1000, bids: [["98", "1"]], asks: [] };
   assertHas(await ask("quote", quote), { ok: true });
+
+  await operator.patch(`/admin/providers/${provider.email}`, { name: "Acme" });
+  const [first] = (await operator.get("/admin/providers")).items;
+  assert.deepEqual([first.name, first.keys[0].id], ["Acme", key.id]);
 });
 
 test("a blocked address is refused when asked for, and again before it is sent", async () => {
@@ -347,4 +360,22 @@ test("a blocked address is refused when asked for, and again before it is sent",
 
   await operator.delete(`${route}/${ADDRESSES.ethereum}`);
   await withdraw(ana, "50", { asset: "TARE" });
+});
+
+test("tare admin sets the rules and imports a list", async () => {
+  const file = join(temporaryFolder("list"), "list.csv");
+  await writeFile(file, `address\r\n"${ADDRESSES.solana}"\r\n`);
+
+  const [imported] = await Promise.all([
+    runAdmin(exchange, "blocked-addresses", "import", file),
+    runAdmin(exchange, "compliance", "countries", "kp,", "IR"),
+    runAdmin(exchange, "compliance", "identity", "leverage", "on"),
+  ]);
+
+  assert.match(imported.stdout, /added +│ 1 /);
+  assert.deepEqual(await operator.get("/admin/compliance"), {
+    blockedCountries: ["IR", "KP"],
+    identityBeforeDeposits: false,
+    identityBeforeLeverage: true,
+  });
 });

@@ -4,7 +4,7 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { formatOf, NETWORKS, Refusal } from "@tare/rules";
 
-export const MOST_ADDRESSES = 100_000;
+const MOST_ADDRESSES = 100_000;
 
 /** About a millisecond's work. */
 const ADDRESSES_PER_TURN = 20;

@@ -38,6 +38,7 @@ const BY_FIELD = {
   ids: ["1"],
   enabled: true,
   secret: "unknown",
+  invitation: "unknown",
   key: "never-sent",
   timeoutMs: 600_000,
   tickSize: "0.01",
