@@ -75,6 +75,8 @@ test("signing up works with the email, country and codes as people type them", a
     onboardingDone: false,
     notifications: DEFAULT_NOTIFICATIONS,
     frozen: false,
+    countryBlocked: false,
+    identityNeededFor: [],
     language: "en",
     hasAntiPhishingPhrase: false,
     withdrawalsHeldUntil: null,
