@@ -24,7 +24,6 @@ import {
 } from "../support/trading.js";
 import {
   ADDRESSES,
-  alertSubjects,
   balanceOf,
   createHolder,
   createWithdrawer,
@@ -353,9 +352,9 @@ test("a blocked address is refused when asked for, and again before it is sent",
     { code: "address_blocked", field: "address" },
   );
   assert.ok(
-    (await alertSubjects(exchange)).includes(
-      `User ${ana.id} tried to withdraw to a blocked address`,
-    ),
+    (await listed(operator, "/admin/alerts", "subject"))
+      .flat()
+      .includes(`User ${ana.id} tried to withdraw to a blocked address`),
   );
 
   await operator.delete(`${route}/${ADDRESSES.ethereum}`);
