@@ -5,10 +5,10 @@ const same = (value) => value;
 const snakeCase = (name) => name.replace(/[A-Z]/g, "_$&").toLowerCase();
 
 function toColumn([field, schema]) {
-  const { sentAs, encode = same, store = same } = traitsOf(schema);
+  const { sentAs, isInteger, encode = same, store = same } = traitsOf(schema);
   if (!sentAs) throw new TypeError(`${field} needs one of the record types`);
 
-  return { field, sqlName: snakeCase(field), sentAs, encode, store };
+  return { field, sqlName: snakeCase(field), sentAs, isInteger, encode, store };
 }
 
 /**

@@ -7,6 +7,7 @@ import { formatJson, formatTime } from "../formats.js";
 
 /**
  * - `sentAs`: the SQL type in which it travels to PostgreSQL
+ * - `isInteger`: an id or a count, of which a whole column is spelt at once
  * - `encode(value)`: its text in an array literal
  * - `store(sql)`: wraps the SQL expression of what was sent
  * - `present(value)`: its form in the API
@@ -22,9 +23,10 @@ export const ID_PATTERN = /^[1-9]\d{0,14}$/;
 
 export const id = type(z.string().regex(ID_PATTERN), {
   sentAs: "bigint",
+  isInteger: true,
   present: String,
 });
-export const integer = type(z.int(), { sentAs: "bigint" });
+export const integer = type(z.int(), { sentAs: "bigint", isInteger: true });
 export const uuid = type(z.uuid(), { sentAs: "uuid" });
 export const day = type(z.iso.date(), { sentAs: "date" });
 export const flag = type(z.boolean(), { sentAs: "boolean" });

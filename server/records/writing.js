@@ -24,9 +24,20 @@ function toArrayLiteral(records, { field, encode }) {
   return `{${elements.slice(1)}}`;
 }
 
+/** Any other way to spell a number leaves its text in a cache of V8's, by which every id would reach old space. */
+function toLiteralOfIntegers(records, { field }) {
+  const list = JSON.stringify(records.map((record) => record[field]));
+
+  return `{${list.slice(1, -1)}}`;
+}
+
 /** The parameters of `writeSql`. */
 export const writeValues = ({ writtenColumns }, records) =>
-  writtenColumns.map((column) => toArrayLiteral(records, column));
+  writtenColumns.map((column) =>
+    column.isInteger
+      ? toLiteralOfIntegers(records, column)
+      : toArrayLiteral(records, column),
+  );
 
 /** Takes one array for each column, from parameter `$first` on. */
 export function writeSql(table, first = 1) {
