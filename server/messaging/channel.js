@@ -4,43 +4,71 @@
 import { SECOND_MS } from "@tare/rules";
 import { SILENCE_LIMIT_MS } from "../database/pool.js";
 import { createLink } from "./link.js";
+import { isNews } from "./subjects.js";
 
 // A send fails only if the other process has ended, which is noticed elsewhere.
 const ignore = () => {};
 
-/** `attach(peer)` adds the process at the other end: each child in the parent, and `process` in a child. */
+function createPeer(other, newsDelayMs) {
+  const subjects = new Set();
+  const held = [];
+  let timer = null;
+
+  function flush(onSent = ignore) {
+    clearTimeout(timer);
+    timer = null;
+    other.send({ parcels: held.splice(0) }, onSent);
+  }
+
+  return {
+    subjects,
+    flush,
+
+    offer(parcel) {
+      const isParent = other === process;
+      if (!isParent && !subjects.has(parcel.subject)) return;
+
+      held.push(parcel);
+      if (newsDelayMs && isNews(parcel.subject))
+        timer ??= setTimeout(flush, newsDelayMs);
+      else flush();
+    },
+  };
+}
+
+/**
+ * `attach(other, newsDelayMs?)` adds the process at the other end: each child in the parent, and `process` in a child.
+ * With a delay, news does not wake that process by itself until the time is up.
+ */
 export function createChannel(log) {
-  const subjectsByPeer = new Map();
+  const peers = new Set();
   const listeners = new Map();
 
-  // The parent gets everything.
-  const wants = (peer, subject) =>
-    peer === process || subjectsByPeer.get(peer).has(subject);
-
   function publish(parcel, sender) {
-    for (const peer of subjectsByPeer.keys()) {
-      if (peer !== sender && wants(peer, parcel.subject))
-        peer.send(parcel, ignore);
+    for (const peer of peers) if (peer !== sender) peer.offer(parcel);
+  }
+
+  function receive(parcel, sender) {
+    if (parcel.listensFor) {
+      sender.subjects.add(parcel.listensFor);
+    } else {
+      publish(parcel, sender);
+      listeners.get(parcel.subject)?.(parcel);
     }
   }
 
-  function attach(peer) {
-    const subjects = new Set();
-    subjectsByPeer.set(peer, subjects);
-
-    peer.on("disconnect", () => subjectsByPeer.delete(peer));
-    peer.on("message", (parcel) => {
-      if (parcel.listensFor) subjects.add(parcel.listensFor);
-      if (!parcel.bytes) return;
-
-      publish(parcel, peer);
-      listeners.get(parcel.subject)?.(parcel);
-    });
-  }
-
   const transport = {
-    attach,
     publish,
+
+    attach(other, newsDelayMs) {
+      const peer = createPeer(other, newsDelayMs);
+      peers.add(peer);
+
+      other.on("disconnect", () => peers.delete(peer));
+      other.on("message", ({ parcels = [] }) => {
+        for (const parcel of parcels) receive(parcel, peer);
+      });
+    },
 
     subscribe(subject, listener) {
       listeners.set(subject, listener);
@@ -59,9 +87,7 @@ export function createChannel(log) {
     /** Resolves once all that was sent has left this process. */
     stop: () =>
       Promise.all(
-        [...subjectsByPeer.keys()].map(
-          (peer) => new Promise((resolve) => peer.send({}, resolve)),
-        ),
+        [...peers].map(({ flush }) => new Promise((resolve) => flush(resolve))),
       ),
   };
 

@@ -1,20 +1,60 @@
-// A commit's event as it travels: without its empty tables, and without the ledger, which is large and read only by SQL.
+// A commit's event as it travels. The ledger stays behind, since only SQL reads it. The tables that every order changes
+// go in a parcel of their own, which a process opens only if one of its listeners asks for them.
 
+import { deserialize, serialize } from "node:v8";
 import { TABLES } from "../records/index.js";
 
-const CARRIED = Object.keys(TABLES).filter((name) => name !== "ledger");
-const NO_RECORDS = Object.fromEntries(CARRIED.map((name) => [name, []]));
+const BULKY = ["orders", "balances", "positions"];
+const SLIGHT = Object.keys(TABLES).filter(
+  (name) => name !== "ledger" && !BULKY.includes(name),
+);
+const NONE = Object.freeze([]);
 
-export function packEvent(event) {
-  const records = {};
-  for (const name of CARRIED) {
-    if (event.records[name]?.length > 0) records[name] = event.records[name];
+/** Null if these tables are all empty. */
+function pick(records, names) {
+  let picked = null;
+  for (const name of names) {
+    if (records[name]?.length > 0) (picked ??= {})[name] = records[name];
   }
 
-  return { ...event, records };
+  return picked;
+}
+
+export function packEvent(event) {
+  const bulky = pick(event.records, BULKY);
+  const slight = pick(event.records, SLIGHT);
+
+  return { ...event, records: { slight, bytes: bulky && serialize(bulky) } };
+}
+
+class CarriedRecords {
+  #packed;
+  #bulky;
+
+  constructor(packed) {
+    this.#packed = packed;
+  }
+
+  #tablesWith(name) {
+    const { slight, bytes } = this.#packed;
+
+    return BULKY.includes(name)
+      ? (this.#bulky ??= bytes && deserialize(bytes))
+      : slight;
+  }
+
+  static {
+    for (const name of [...SLIGHT, ...BULKY]) {
+      Object.defineProperty(this.prototype, name, {
+        get() {
+          return this.#tablesWith(name)?.[name] ?? NONE;
+        },
+      });
+    }
+  }
 }
 
 export const unpackEvent = (event) => ({
   ...event,
-  records: { ...NO_RECORDS, ...event.records },
+  records: new CarriedRecords(event.records),
 });

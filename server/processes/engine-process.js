@@ -21,6 +21,9 @@ const CHILD_PROGRAM = fileURLToPath(
 /** A busy child is left out of a probe's answer, sooner than the probe gives up. */
 const PROBE_PATIENCE_MS = 3000;
 
+/** No job needs to hear of each commit by itself. */
+const JOBS_NEWS_DELAY_MS = 50;
+
 /** Chooses the ports that were left to the system, so that a front's replacement listens where it did. */
 async function choosePorts({ HOST, PORT, ADMIN_HOST, ADMIN_PORT }) {
   const probes = [
@@ -72,6 +75,7 @@ export function createEngineProcess(options, { frontCount, poolSize }) {
     supervise(context, {
       name,
       program: childProgram,
+      newsDelayMs: isFront ? 0 : JOBS_NEWS_DELAY_MS,
       environment: {
         ...environment,
         LOG_LEVEL: config.LOG_LEVEL,

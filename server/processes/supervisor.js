@@ -33,7 +33,7 @@ function killIfFrozen(child, call) {
  */
 export function supervise(
   context,
-  { name, program, environment, createHandlers },
+  { name, program, environment, newsDelayMs, createHandlers },
 ) {
   const { channel, log } = context;
   let current = null;
@@ -74,7 +74,7 @@ export function supervise(
     const life = { child, call, hasStarted: false };
 
     current = life;
-    if (child.pid) channel.attach(child);
+    if (child.pid) channel.attach(child, newsDelayMs);
     const cause = await ended;
     current = null;
     close();
