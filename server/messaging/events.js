@@ -1,8 +1,8 @@
 // A commit's event as it travels. The ledger stays behind, since only SQL reads it. The tables that every order changes
 // go in a parcel of their own, which a process opens only if one of its listeners asks for them.
 
-import { deserialize, serialize } from "node:v8";
 import { TABLES } from "../records/index.js";
+import { deserialize, serialize } from "./codec.js";
 
 const BULKY = ["orders", "balances", "positions"];
 const SLIGHT = Object.keys(TABLES).filter(
