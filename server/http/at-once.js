@@ -21,19 +21,22 @@ function untilHungUp({ socket }, work) {
   return work(controller.signal).finally(() => socket.off("close", abort));
 }
 
-function createGate({ clock, takePlace }, name, { isSlight, ...room }) {
+function createGate(context, name, { isSlight, ...room }) {
+  const { clock, takePlace, passOn } = context;
+
   return async (caller, request, response, serve) => {
-    const run = () =>
-      untilHungUp(request, (signal) =>
-        serve(caller, request, response, signal),
-      );
-    if (isSlight?.(request)) return run();
+    const serveHere = (signal) => serve(caller, request, response, signal);
+    const serveElsewhere = (signal) =>
+      passOn(context, request, response, signal);
+    if (isSlight?.(request)) return untilHungUp(request, serveHere);
 
     const freePlace = await takePlace({ name, ...room }, caller.userId);
     if (!freePlace) throw tooManyAtOnce(clock, name);
 
     // The place is held until the work ends, so that hanging up does not make room for more of it.
-    return run().finally(freePlace);
+    return untilHungUp(request, passOn ? serveElsewhere : serveHere).finally(
+      freePlace,
+    );
   };
 }
 

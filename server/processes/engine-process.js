@@ -83,6 +83,7 @@ export function createEngineProcess(options, { frontCount, poolSize }) {
       },
       createHandlers: (ended) => ({
         ...serveChild(context, ended),
+        heavyPort: () => jobsChild.call("heavyPort"),
         awaitOrders: async () => ({ role, isFront, ports: await orders }),
       }),
     });

@@ -20,14 +20,26 @@ const REPORTER = new URL("support/report-memory.js", import.meta.url);
 
 const toMb = (bytes) => Number((bytes / 2 ** 20).toFixed(1));
 
-async function measure(server, minute) {
+/** The sum over the server's processes. */
+async function measure(server, childPids, minute) {
   server.signal("SIGUSR2");
-  const [, report] = await waitFor(() =>
-    server.output().match(`Memory ${minute}: (.*)\n`),
-  );
-  const { heapUsed, external, rss } = JSON.parse(report);
+  for (const pid of childPids) process.kill(pid, "SIGUSR2");
 
-  return { minute, liveMb: toMb(heapUsed + external), residentMb: toMb(rss) };
+  const readReports = () => [
+    ...server.output().matchAll(`Memory ${minute}: (.*)\n`),
+  ];
+  await waitFor(() => readReports().length > childPids.length);
+  const total = (name) =>
+    readReports().reduce(
+      (sum, [, report]) => sum + JSON.parse(report)[name],
+      0,
+    );
+
+  return {
+    minute,
+    liveMb: toMb(total("heapUsed") + total("external")),
+    residentMb: toMb(total("rss")),
+  };
 }
 
 /** Someone signs up, looks around with two sockets, and closes the account again. */
@@ -54,6 +66,7 @@ test("memory stays flat while users and sockets come and go", async (t) => {
   });
   const nextRequest = (number) =>
     delay(REQUEST_PAUSE_MS, number).then(scene.nextRequest);
+  const childPids = ["front-1", "front-2", "jobs"].map(scene.server.pidOf);
   const samples = [];
   let visits = 0;
 
@@ -63,7 +76,7 @@ test("memory stays flat while users and sockets come and go", async (t) => {
       for (; performance.now() < endsAtMs; visits += 1)
         await visit(scene.exchange);
 
-      samples.push(await measure(scene.server, minute));
+      samples.push(await measure(scene.server, childPids, minute));
       console.log({ ...samples.at(-1), visits });
     }
   });

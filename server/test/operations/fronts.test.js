@@ -3,7 +3,7 @@ import { once } from "node:events";
 import http from "node:http";
 import { test } from "node:test";
 import { planLayout } from "../../processes/layout.js";
-import { OPERATOR_EMAIL, waitFor } from "../support/index.js";
+import { IDENTITY, OPERATOR_EMAIL, waitFor } from "../support/index.js";
 import { connectPlainSocket } from "../support/plain-socket.js";
 import { prepareTrading, startServer } from "../support/processes.js";
 import { SPOT, assertHas, place } from "../support/trading.js";
@@ -29,7 +29,7 @@ test("the processes follow the cores, within the database's connections", () => 
 });
 
 test("two fronts act as one server", async (t) => {
-  const { exchange, ana, provider } = await prepareTrading(t);
+  const { exchange, ana, ben, provider } = await prepareTrading(t);
   const server = await startServer(t, {
     ...exchange.environment,
     RATE_LIMITS: "on",
@@ -88,6 +88,27 @@ test("two fronts act as one server", async (t) => {
       await waitFor(
         async () => (await spendAt(1)) === 429 || !(await spendAll()),
       );
+    },
+  );
+
+  await t.test(
+    "exports and uploads pass through whole, and so do their refusals",
+    async () => {
+      const front = `/9j/${"A".repeat(1_000_000)}`;
+      const identity = { ...IDENTITY, photos: { front, selfie: front } };
+
+      assertHas(await ben.refused.post("/kyc?early", identity), {
+        status: 400,
+        field: "early",
+      });
+      assertHas(await ben.post("/kyc", identity), { kycStatus: "pending" });
+
+      const answer = await fetch(`${server.url}/ledger/export`, {
+        headers: { Authorization: `Bearer ${ben.freshToken()}` },
+      });
+      assert.equal(answer.headers.get("RateLimit-Remaining"), "17");
+      assert.match(answer.headers.get("Content-Disposition"), /\.csv/);
+      assert.match(await answer.text(), /,USDT,10000\b/);
     },
   );
 
