@@ -110,7 +110,7 @@ export class Changes {
     this.#orders = [];
     this.#balances = [];
     this.#entities = [];
-    this.#keyed.clear();
+    this.#keyed = new Map();
 
     return records;
   }
