@@ -8,8 +8,10 @@ services:
     environment:
       # The two containers have their network to themselves.
       DATABASE_URL: postgres://tare:${POSTGRES_PASSWORD}@postgres/tare?sslmode=disable
+      ADMIN_HOST: 0.0.0.0
     ports:
       - 127.0.0.1:8080:8080
+      - 127.0.0.1:9080:9080
       - 127.0.0.1:9464:9464
     depends_on:
       postgres:

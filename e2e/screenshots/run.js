@@ -5,11 +5,12 @@ import path from "node:path";
 import { ROOT } from "../../dev/scripts/run.js";
 import { openPhone, startSandbox } from "../support/index.js";
 import { captureEveryLook } from "./camera.js";
+import { captureConsole } from "./console.js";
 import { createHand } from "./hand.js";
 import { SCENES } from "./scenes/index.js";
 
 function chooseScenes(prefixes) {
-  const names = Object.keys(SCENES);
+  const names = ["console", ...Object.keys(SCENES)];
   if (prefixes.length === 0) return names;
 
   return prefixes.flatMap((prefix) => {
@@ -27,11 +28,16 @@ function report(where, problem) {
 }
 
 async function playScene(sandbox, name) {
-  const { cast, phone, play } = SCENES[name];
   const folder = path.join(ROOT, "screenshots", name);
   await rm(folder, { recursive: true, force: true });
   await mkdir(folder, { recursive: true });
 
+  if (name === "console") {
+    const problems = await captureConsole(sandbox, folder);
+    return problems.forEach((problem) => report(name, problem));
+  }
+
+  const { cast, phone, play } = SCENES[name];
   const user = await cast?.(sandbox);
   const { page, close } = await openPhone(sandbox, {
     user,

@@ -5,6 +5,7 @@ import { ROOT } from "../../dev/scripts/run.js";
 import { launchChromium } from "../support/browser.js";
 import { openPhone, startSandbox } from "../support/index.js";
 import { capture, letMotionEnd } from "./camera.js";
+import { atConsole } from "./console.js";
 import { createHand } from "./hand.js";
 
 const STRIPS = {
@@ -84,9 +85,17 @@ async function saveStrip(name, screens) {
   await browser.close();
 }
 
+async function saveConsole({ page, signIn, go, settle }) {
+  await signIn("owner");
+  await go("Identity");
+  await settle();
+  await page.screenshot({ path: path.join(ROOT, "docs/images/console.png") });
+}
+
 const sandbox = await startSandbox({ lively: true });
 
 try {
+  await atConsole(sandbox, saveConsole);
   for (const [name, strip] of Object.entries(STRIPS))
     await saveStrip(name, await captureScreens(sandbox, strip));
 } finally {

@@ -22,7 +22,7 @@ export function Page({
             {hint}
           </Text>
         </div>
-        {actions}
+        <Group gap="xs">{actions}</Group>
       </Group>
       {children}
     </Stack>
@@ -42,7 +42,7 @@ export function Panel({ title, hint, actions, children }) {
               </Text>
             )}
           </div>
-          {actions}
+          <Group gap="xs">{actions}</Group>
         </div>
       )}
       {children}

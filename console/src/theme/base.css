@@ -87,6 +87,9 @@ a:focus-visible {
     sans-serif;
 }
 
+.mantine-Modal-overlay {
+  background: var(--tare-scrim);
+}
 .mantine-Modal-content {
   border-radius: 20px;
 }

@@ -2,23 +2,39 @@ import { Group, TextInput } from "@mantine/core";
 import { useSetState } from "@mantine/hooks";
 import isEmpty from "lodash/isEmpty.js";
 
+import { useRead } from "../../api/queries.js";
 import { Page } from "../../parts/layout.js";
 import { SearchForm } from "../../parts/SearchForm.js";
 import { column, PagedTable } from "../../parts/Table.js";
 import { Status, TwoLines, userOf } from "../../parts/values.js";
 import { labelOf, t } from "../../texts.js";
 
+/** The summary that the API's own description gives for a logged call, such as `GET /admin/kyc?status=pending`. */
+function summaryOf(action, paths = {}) {
+  const [method, called] = action.split(/[ ?]/);
+  const fits = (path) =>
+    new RegExp(`^${path.replace(/\{\w+\}/g, "[^/]+")}$`).test(called);
+
+  return paths[Object.keys(paths).find(fits)]?.[method.toLowerCase()]?.summary;
+}
+
+function Deed({ action, input }) {
+  const api = useRead("/openapi.json", undefined, { staleTime: "static" });
+  const details = isEmpty(input)
+    ? action
+    : `${action}\n${JSON.stringify(input)}`;
+
+  return (
+    <TwoLines first={summaryOf(action, api.data?.paths)} second={details} />
+  );
+}
+
 const COLUMNS = [
   column.time("createdAt"),
   column.text("operator", ({ operator, address }) => (
     <TwoLines first={operator} second={address} />
   )),
-  column.prose("action", ({ action, input }) => (
-    <TwoLines
-      first={action}
-      second={!isEmpty(input) && JSON.stringify(input)}
-    />
-  )),
+  column.prose("action", (entry) => <Deed {...entry} />),
   column.text("customer", userOf),
   column.text("outcome", ({ outcome }) => <Status status={outcome} />),
 ];

@@ -1,0 +1,122 @@
+import path from "node:path";
+import { openConsole } from "../console/desk.js";
+import { launchChromium } from "../support/browser.js";
+
+const NARROW_WIDTHS = [1024, 390];
+
+/** By page: the tabs to show besides its first, and the button of a dialog. */
+const TOUR = {
+  Overview: { tabs: ["Solvency"], isShownNarrow: true },
+  Customers: {},
+  Identity: { dialog: "Approve", isShownNarrow: true },
+  Withdrawals: { dialog: "Reject" },
+  Deposits: {},
+  Rebates: {},
+  Approvals: { tabs: ["All"] },
+  Markets: { dialog: "List market", isShownNarrow: true },
+  Assets: {},
+  Providers: {},
+  Settings: {},
+  "House accounts": { dialog: "Move funds" },
+  Announcements: {},
+  "Who may trade": {},
+  "Blocked addresses": { dialog: "Import addresses" },
+  Team: { dialog: "Invite" },
+  Log: {},
+};
+
+/** What the lively sandbox leaves for its operators to do. */
+async function doADaysWork({ operator }) {
+  await operator.patch("/admin/compliance", {
+    blockedCountries: ["CU", "IR", "KP"],
+  });
+  await operator.post("/admin/blocked-addresses", {
+    text: "0xfB6916095ca1df60bB79Ce92cE3Ea74c37c5d359\nbc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4",
+    label: "Sample list",
+  });
+  await operator.post("/admin/announcements", {
+    title: "Maintenance on Sunday",
+    text: "Withdrawals on Tron pause from 06:00 to 07:00 UTC. Trading goes on as usual.",
+  });
+  await operator.post("/admin/users/trader@example.com/notes", {
+    text: "Asked why a trailing stop had not fired. Explained that it follows the mark price.",
+  });
+}
+
+/** Runs `play` at the console's sign-in page, and gives the problems that the browser met. */
+export async function atConsole(sandbox, play) {
+  const browser = await launchChromium();
+
+  try {
+    const desk = await openConsole(browser, sandbox);
+    await desk.visit("");
+    await play(desk);
+    return await desk.close();
+  } finally {
+    await browser.close();
+  }
+}
+
+async function tour(sandbox, desk, folder) {
+  const { page } = desk;
+  const wide = page.viewportSize();
+  let count = 0;
+
+  async function shot(title, widths = []) {
+    count += 1;
+    const stem = `${String(count).padStart(2, "0")}-${title}`
+      .toLowerCase()
+      .replaceAll(" ", "-");
+    const looks = [
+      ["dark", wide.width],
+      ...[...widths, wide.width].map((width) => ["light", width]),
+    ];
+    await desk.settle();
+
+    for (const [colorScheme, width] of looks) {
+      await page.setViewportSize({ ...wide, width });
+      await page.emulateMedia({ colorScheme });
+      await page
+        .locator(`[data-mantine-color-scheme=${colorScheme}]`)
+        .waitFor();
+      await page.screenshot({
+        path: path.join(folder, `${stem}.${colorScheme}-${width}.png`),
+        animations: "disabled",
+      });
+    }
+  }
+
+  await shot("sign in");
+  await desk.signIn("owner");
+  await shot("first use");
+  await doADaysWork(sandbox);
+  await page.reload();
+
+  for (const [name, { tabs = [], dialog, isShownNarrow }] of Object.entries(
+    TOUR,
+  )) {
+    await desk.go(name);
+    await shot(name, isShownNarrow ? NARROW_WIDTHS : []);
+
+    if (dialog) {
+      await desk.click(dialog);
+      await shot(dialog);
+      await desk.confirm("Close");
+    }
+    for (const tab of tabs) {
+      await desk.tab(tab);
+      await shot(`${name} ${tab}`);
+    }
+  }
+
+  await desk.go("Customers");
+  await desk.find("link", "trader@example.com").click();
+  await shot("customer", NARROW_WIDTHS);
+  for (const tab of (await page.getByRole("tab").allTextContents()).slice(1)) {
+    await desk.tab(tab);
+    await shot(`customer ${tab}`);
+  }
+}
+
+export const captureConsole = (sandbox, folder) =>
+  atConsole(sandbox, (desk) => tour(sandbox, desk, folder));
