@@ -11,11 +11,9 @@ import { noteWhatIsDue } from "./timed-work.js";
  * chance, so the same snapshot and commands always give the same records.
  */
 export class Engine {
-  /** `source` is a whole snapshot, or a Restorer that has been given every order. */
-  constructor(source) {
-    const restorer = source instanceof Restorer ? source : new Restorer(source);
-
-    this.state = restorer.finish();
+  /** `snapshot` has `nextId` and each table's live rows, less those that `restorer` has been given. */
+  constructor(snapshot, restorer = Restorer.of(snapshot)) {
+    this.state = restorer.finish(snapshot);
     this.state.wakeAll();
   }
 

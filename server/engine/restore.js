@@ -1,55 +1,106 @@
 // Rebuilds live state from stored records. Each list comes oldest first.
 
-import { addSubaccount } from "./accounts/subaccounts.js";
-import { Trader } from "./accounts/trader.js";
+import { RestoredAccounts } from "./accounts/restoring.js";
 import { restoreLimits } from "./limits/limits.js";
-import { addMarket } from "./markets/listing.js";
-import { startNewBook } from "./markets/refitting.js";
+import { RestoredMarkets } from "./markets/restoring.js";
 import { restoreCancelTimers } from "./orders/cancel-timers.js";
-import {
-  restoreBooks,
-  restoreOrder,
-  restoreStopWatches,
-} from "./orders/restoring.js";
+import { RestoredOrders, restoreStopWatches } from "./orders/restoring.js";
 import { addPosition, watchPosition } from "./positions/position.js";
 import { State } from "./state.js";
 import { startCooldown } from "./wallet/staking.js";
 
-/** Orders may follow the snapshot a page at a time, so that a million records need not be in memory at once. */
+/**
+ * The large tables and those that they need, each after those that it refers to. A standby follows these, and reads
+ * any other whole when it takes over.
+ */
+export const FOLLOWED_TABLES = [
+  "instruments",
+  "marketRisks",
+  "traders",
+  "subaccounts",
+  "closedResults",
+  "positions",
+  "balances",
+  "orders",
+];
+
+const keptIn = (rows, keyField) => ({
+  put: (record) => rows.set(record[keyField], record),
+  drop: (key) => rows.delete(key[keyField]),
+});
+
+/**
+ * Takes the followed tables in rounds: first all their live rows, and on a standby then those that have changed. A
+ * round shows the tables at one moment, and ends with `settle`. `finish` gives the same state by whatever rounds the
+ * same rows were reached.
+ */
 export class Restorer {
-  #state;
-  #instruments;
-  #resting = [];
+  #state = new State(0);
+  #markets = new RestoredMarkets(this.#state);
+  #orders = new RestoredOrders(this.#state, this.#markets);
+  #accounts = new RestoredAccounts(this.#state, (trader) =>
+    this.#orders.reviewHoldsOf(trader),
+  );
+  #closedResults = new Map();
+  #positions = new Map();
 
-  constructor(snapshot) {
-    this.#state = stateWithoutOrders(snapshot);
-    this.#instruments = snapshot.instruments;
-    this.addOrders(snapshot.orders);
+  #tables = {
+    instruments: keptIn(this.#markets.instruments, "symbol"),
+    marketRisks: keptIn(this.#markets.risks, "symbol"),
+    traders: this.#accounts.traders,
+    subaccounts: this.#accounts.subaccounts,
+    closedResults: keptIn(this.#closedResults, "subaccountId"),
+    positions: keptIn(this.#positions, "id"),
+    balances: this.#accounts.balances,
+    orders: this.#orders,
+  };
+
+  static of(snapshot) {
+    const restorer = new Restorer();
+    for (const table of FOLLOWED_TABLES) restorer.put(table, snapshot[table]);
+    restorer.settle();
+
+    return restorer;
   }
 
-  addOrders(records) {
-    for (const record of records) {
-      const resting = restoreOrder(this.#state, record);
-      if (resting) this.#resting.push(resting);
-    }
+  /** Rows may come a page at a time, so that a million need not be in memory at once. */
+  put(table, records) {
+    for (const record of records) this.#tables[table].put(record);
   }
 
-  /** Queues the orders, which takes all of them: a stop that has fired stands behind later orders. */
-  finish() {
-    restoreBooks(this.#resting.splice(0));
+  /** For rows that are not live, whether or not they ever were. */
+  drop(table, keys) {
+    for (const key of keys) this.#tables[table].drop(key);
+  }
 
-    for (const instrument of this.#instruments) {
-      const market = this.#state.markets.get(instrument.symbol);
-      if (market.risk.isRefitting) startNewBook(market);
-      market.instrument = instrument;
-    }
+  /** Gives false if this round cannot follow the last, as when a book has moved to a new tick. The Restorer is then spoilt. */
+  settle() {
+    this.#markets.forgetChangedLevels();
 
-    return this.#state;
+    return this.#markets.keepTheirSteps && this.#orders.queue();
+  }
+
+  /** `snapshot` has `nextId` and the tables that are not followed. */
+  finish(snapshot) {
+    const state = this.#state;
+    const closedResults = this.#closedResults.values();
+
+    restoreSmallTables(state, snapshot);
+    this.#markets.restore(snapshot);
+    restorePositions(state, [...this.#positions.values()]);
+    this.#accounts.finish();
+    restoreLimits(state, { ...snapshot, closedResults });
+    restoreStopWatches(state, snapshot);
+    restoreCancelTimers(state, snapshot);
+    this.#orders.finish();
+    this.#markets.finish();
+
+    return state;
   }
 }
 
-function stateWithoutOrders(snapshot) {
-  const state = new State(snapshot.nextId);
+function restoreSmallTables(state, snapshot) {
+  state.nextId = snapshot.nextId;
 
   for (const { name, value } of snapshot.settings) state.settings[name] = value;
   for (const record of snapshot.compliance) state.compliance.set(record);
@@ -58,75 +109,19 @@ function stateWithoutOrders(snapshot) {
   for (const withdrawal of snapshot.withdrawals)
     state.withdrawals.set(withdrawal.id, withdrawal);
 
-  restoreMarkets(state, snapshot);
-  restoreAccounts(state, snapshot);
-  restoreLimits(state, snapshot);
-  restoreStopWatches(state, snapshot);
-  restoreCancelTimers(state, snapshot);
-
-  return state;
-}
-
-function restoreMarkets(state, { instruments, marketPrices, marketRisks }) {
-  for (const instrument of instruments) addMarket(state, instrument);
-
-  for (const { symbol, indexPrice, ...prices } of marketPrices) {
-    const market = Object.assign(state.markets.get(symbol), prices);
-    market.index.price ??= indexPrice;
-  }
-
-  for (const record of marketRisks) {
-    const market = state.markets.get(record.symbol);
-    const { formerTickSize: tickSize, formerLotSize: lotSize } = record;
-    market.risk.restore(record);
-
-    // Its orders all still fit the terms that they were being moved from, so that move starts again.
-    if (market.risk.isRefitting)
-      market.instrument = { ...market.instrument, tickSize, lotSize };
-  }
-}
-
-function restoreAccounts(state, snapshot) {
-  const accounts = Object.values(state.house);
-
-  for (const record of snapshot.traders) {
-    const trader = new Trader(record, state.compliance);
-    state.traders.set(trader.userId, trader);
-    accounts.push(trader.stakeAccount);
-  }
-
   for (const { userId, cap } of snapshot.positionCaps) {
     if (state.traders.has(userId)) state.traders.get(userId).positionCap = cap;
   }
 
   for (const unstaked of snapshot.stakeChanges) startCooldown(state, unstaked);
+}
 
-  for (const record of snapshot.subaccounts) {
-    accounts.push(
-      addSubaccount(state, state.traders.get(record.userId), record),
-    );
-  }
-
-  for (const record of snapshot.positions) {
+function restorePositions(state, records) {
+  for (const record of records.sort((a, b) => a.id - b.id)) {
     const owner =
       state.subaccounts.get(record.subaccountId) ?? state.house.insurance;
-    const position = addPosition(
-      state,
-      owner,
-      state.markets.get(record.symbol),
-      record,
-    );
-    watchPosition(position);
-    accounts.push(position);
-  }
+    const market = state.markets.get(record.symbol);
 
-  const accountsById = new Map(
-    accounts.map((account) => [account.id, account]),
-  );
-  for (const { accountId, asset, available, locked } of snapshot.balances) {
-    Object.assign(accountsById.get(accountId).balanceOf(asset), {
-      available,
-      locked,
-    });
+    watchPosition(addPosition(state, owner, market, record));
   }
 }

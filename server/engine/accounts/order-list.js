@@ -9,11 +9,22 @@ export class OrderList {
   #clientIdCounts = null;
 
   add(order) {
-    order.older = this.#newest;
-    if (this.#newest === null) this.#oldest = order;
-    else this.#newest.newer = order;
+    let older = this.#newest;
+    let newer = null;
 
-    this.#newest = order;
+    // Only a load lists orders out of turn.
+    while (older !== null && older.id > order.id) {
+      newer = older;
+      older = older.older;
+    }
+
+    order.older = older;
+    order.newer = newer;
+    if (older === null) this.#oldest = order;
+    else older.newer = order;
+    if (newer === null) this.#newest = order;
+    else newer.older = order;
+
     this.size += 1;
     this.#countClientId(order, 1);
   }

@@ -57,13 +57,17 @@ export function deleteSubaccount(state, command) {
   return subaccount.toRecord();
 }
 
-export function removeSubaccount(state, subaccount) {
+export function unlistSubaccount(state, subaccount) {
   const { trader } = subaccount;
 
   trader.subaccounts = trader.subaccounts.filter(
     (other) => other !== subaccount,
   );
   state.subaccounts.delete(subaccount.id);
+}
+
+export function removeSubaccount(state, subaccount) {
+  unlistSubaccount(state, subaccount);
   dropLimits(state, subaccount);
   dropCancelTimer(state, subaccount);
   subaccount.deletedAt = state.now;

@@ -53,13 +53,16 @@ export class Book {
       previous = previous.previous;
     }
 
-    entry.level = level;
-    entry.previous = previous;
-    entry.next = next;
-    if (previous === null) level.first = entry;
-    else previous.next = entry;
-    if (next === null) level.last = entry;
-    else next.previous = entry;
+    this.#link(entry, level, previous, next);
+  }
+
+  /** Gives an entry the place of another at its price. */
+  replace(former, entry) {
+    const { level, next } = former;
+
+    level.side.addLots(entry.priceTicks, entry.remainingLots);
+    this.#link(entry, level, former, next);
+    this.remove(former);
   }
 
   /** Takes lots off an entry, resting or not. A resting one keeps its place until none are left. */
@@ -82,6 +85,16 @@ export class Book {
   /** The levels that changed since the last call. An emptied one has no lots. */
   takeChanges() {
     return { bids: this.bids.takeChanges(), asks: this.asks.takeChanges() };
+  }
+
+  #link(entry, level, previous, next) {
+    entry.level = level;
+    entry.previous = previous;
+    entry.next = next;
+    if (previous === null) level.first = entry;
+    else previous.next = entry;
+    if (next === null) level.last = entry;
+    else next.previous = entry;
   }
 
   #unlink(entry) {

@@ -22,12 +22,13 @@ import { setInstrument, transition } from "./status.js";
 const bySymbol = (a, b) => compare(a.symbol, b.symbol);
 
 /** Markets take turns, so their order must not depend on how they were loaded. */
-export function addMarket(state, instrument) {
+export function addMarket(state, market) {
+  const { instrument } = market;
   const index =
     state.indexes.get(instrument.base) ?? new PriceIndex(instrument.base);
-  const market = new Market(state, instrument, index);
   const markets = [...state.markets.values(), market].sort(bySymbol);
 
+  market.index = index;
   state.markets = new Map(markets.map((each) => [each.symbol, each]));
   if (instrument.status === "closing") state.closingMarkets.add(market);
   state.indexes.set(index.asset, index);
@@ -52,7 +53,7 @@ export function saveInstrument(state, command) {
   };
   checkInstrument(instrument);
 
-  const market = listed ?? addMarket(state, instrument);
+  const market = listed ?? addMarket(state, new Market(state, instrument));
   const isRelisted = Boolean(type) && market.isDelisted;
   const hasNewSteps =
     instrument.tickSize !== market.instrument.tickSize ||

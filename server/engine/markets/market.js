@@ -34,6 +34,9 @@ export class Market {
   /** By the provider's subaccount. */
   ladders = new Map();
 
+  /** That of its base asset, from when the market is added to the state. */
+  index = null;
+
   lastPrice = null;
   markPrice = null;
 
@@ -82,14 +85,13 @@ export class Market {
 
   #state;
 
-  constructor(state, instrument, index) {
+  constructor(state, instrument) {
     this.#state = state;
     this.settings = state.settings;
     this.symbol = instrument.symbol;
     this.positionMode = positionModeOf(instrument);
     this.paysFunding = MODES[this.positionMode].paysFunding;
     this.instrument = instrument;
-    this.index = index;
     this.risk = new MarketRisk(instrument.symbol);
   }
 

@@ -66,7 +66,7 @@ function relistSpotStops({ spotStops }, stop) {
   else spotStops.delete(stop.entryId);
 }
 
-function unlistOrder(state, order) {
+export function unlistOrder(state, order) {
   order.isListed = false;
   state.orders.delete(order);
   order.subaccount.orders.delete(order);
