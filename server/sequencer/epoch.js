@@ -9,7 +9,6 @@ import { createFillNotices } from "../outbox/fill-notices.js";
 import { selectRecords, TABLES } from "../records/index.js";
 import { createSlice } from "./due-work.js";
 import { toKeyRecord } from "./idempotency.js";
-import { loadEngine } from "./loading.js";
 
 const NO_RECORDS = Object.fromEntries(
   Object.keys(TABLES).map((name) => [name, []]),
@@ -29,8 +28,8 @@ const selectDayOfCandles = (db, instruments, nowMs) =>
   );
 
 /** No due work is done here, where its fault would keep the engine from loading. It is only noted. */
-async function startEngine(lease, clock, faults) {
-  const engine = await loadEngine(lease, lease.firstId);
+async function startEngine(loadEngine, clock, faults) {
+  const engine = await loadEngine();
   for (const fault of faults)
     engine.apply({ type: "suspendLane", ...fault }, clock.now());
 
@@ -40,7 +39,7 @@ async function startEngine(lease, clock, faults) {
     if (!(error instanceof LaneFault)) throw error;
 
     const fault = { lane: error.lane, problem: error.message };
-    return startEngine(lease, clock, [...faults, fault]);
+    return startEngine(loadEngine, clock, [...faults, fault]);
   }
 
   return engine;
@@ -50,9 +49,15 @@ async function startEngine(lease, clock, faults) {
  * One life of the engine, from its loading to the first doubt. `announce` gets its events, numbered from 1.
  * `faults` are the `{ lane, problem }` that ended the last life.
  */
-export async function loadEpoch(lease, clock, announce, faults) {
+export async function loadEpoch({
+  lease,
+  loadEngine,
+  clock,
+  announce,
+  faults,
+}) {
   const { epoch } = lease;
-  const engine = await startEngine(lease, clock, faults);
+  const engine = await startEngine(loadEngine, clock, faults);
   let sequence = 0;
   let slice = null;
   let isWorkLeft = true;
@@ -89,7 +94,7 @@ export async function loadEpoch(lease, clock, announce, faults) {
 
     if (instruments.length > 0) await addToFeed(instruments);
     await lease.write(
-      { candles, firstPrices, idempotencyKeys, ...records },
+      { candles, firstPrices, idempotencyKeys, batchKeys: [], ...records },
       nextId,
     );
 

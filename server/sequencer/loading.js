@@ -1,22 +1,17 @@
-import { Engine, Restorer } from "../engine/index.js";
+// Reads live rows for a Restorer. `db` must show the tables at one moment: it is a snapshot or, since nobody else
+// writes once the epoch has been raised, the lease.
+
+import { Engine, FOLLOWED_TABLES, Restorer } from "../engine/index.js";
 import { selectByIds, selectRecords, TABLES } from "../records/index.js";
 
 /** Few enough for a page's rows to be collected young, which is cheap. */
 export const ORDERS_PER_PAGE = 1000;
+const KEYS_PER_PAGE = 5000;
 
-async function selectLiveRecords(db) {
-  const records = {};
+function selectLive(db, name) {
+  const { live, sqlKey } = TABLES[name];
 
-  for (const { name, live, sqlKey } of Object.values(TABLES)) {
-    if (live)
-      records[name] = await selectRecords(
-        db,
-        name,
-        `WHERE ${live} ORDER BY ${sqlKey}`,
-      );
-  }
-
-  return records;
+  return selectRecords(db, name, `WHERE ${live} ORDER BY ${sqlKey}`);
 }
 
 // The ids come first, because paging along the primary key would read every closed order as well.
@@ -31,12 +26,54 @@ async function* pagesOfOpenOrders(db) {
   for (const { ids } of pages) yield selectByIds(db, "orders", ids);
 }
 
-/** The epoch has been raised, so nobody writes meanwhile and no transaction is needed. */
-export async function loadEngine(db, nextId) {
-  const records = await selectLiveRecords(db);
-  const restorer = new Restorer({ nextId, ...records, orders: [] });
+/** A Restorer that has had its first round. */
+export async function loadRestorer(db, signal) {
+  const restorer = new Restorer();
 
-  for await (const orders of pagesOfOpenOrders(db)) restorer.addOrders(orders);
+  for (const name of FOLLOWED_TABLES) {
+    const pages =
+      name === "orders" ? pagesOfOpenOrders(db) : [selectLive(db, name)];
 
-  return new Engine(restorer);
+    for await (const records of pages) {
+      signal?.throwIfAborted();
+      restorer.put(name, records);
+    }
+  }
+  restorer.settle();
+
+  return restorer;
+}
+
+/** Those of the rows with these keys that are live. */
+export async function selectLiveByKeys(db, name, keys) {
+  const { key, sqlKey, columns, live = "is_open" } = TABLES[name];
+  const lists = key.map((field, at) => {
+    const { sentAs, store } = columns.find((each) => each.field === field);
+
+    return store(`unnest($${at + 1}::${sentAs}[])`);
+  });
+
+  // `coalesce` hides the condition from the planner, which might otherwise go through the index of all live rows.
+  const clauses = `WHERE (${sqlKey}) IN (SELECT ${lists}) AND coalesce(${live}, false) ORDER BY ${sqlKey}`;
+  const records = [];
+
+  for (let at = 0; at < keys.length; at += KEYS_PER_PAGE) {
+    const page = keys.slice(at, at + KEYS_PER_PAGE);
+    const values = key.map((field) => page.map((each) => each[field]));
+
+    records.push(...(await selectRecords(db, name, clauses, values)));
+  }
+
+  return records;
+}
+
+export async function finishEngine(db, restorer, nextId) {
+  const snapshot = { nextId };
+
+  for (const { name, live } of Object.values(TABLES)) {
+    if (live && !FOLLOWED_TABLES.includes(name))
+      snapshot[name] = await selectLive(db, name);
+  }
+
+  return new Engine(snapshot, restorer);
 }

@@ -8,10 +8,15 @@ import { claimOf, createKeyGate } from "./idempotency.js";
 import { isLeaseLost, takeLease } from "./lease.js";
 import { createCommitListeners } from "./listeners.js";
 import { createQuarantine, setAsideRefusal } from "./quarantine.js";
+import { createStandby } from "./standby.js";
+import { createStandbyWatch } from "./standby-watch.js";
 
 export const MAX_WAITING_COMMANDS = 10_000;
 const MAX_BATCH_COMMANDS = 500;
-const TAKEOVER_POLL_MS = 250;
+const TAKEOVER_POLL_MS = 100;
+
+/** How long a process that would have to load leaves a free lease to a warm standby. */
+const HEAD_START_MS = 5 * TAKEOVER_POLL_MS;
 
 /** They pass the look-ups of keys, so that a slow one holds up neither time nor liquidations. */
 const OWN_COMMANDS = new Set(["tick", "nextSlice"]);
@@ -29,6 +34,8 @@ export function createSequencer(context, mayLead = () => true) {
   const quarantine = createQuarantine(context);
   const backOff = createBackOff(context);
   const listeners = createCommitListeners(log);
+  const standby = createStandby(context);
+  const standbyWatch = createStandbyWatch(context, standby.isWarm);
 
   /** Null while this process is a standby, or is reloading. */
   let epoch = null;
@@ -37,23 +44,46 @@ export function createSequencer(context, mayLead = () => true) {
   let waiting = 0;
   let onDrained = null;
 
+  // Only this process knows which lanes the next engine must suspend, and another would meet their faults again.
+  async function giveWayToWarmStandby() {
+    if (standby.isLoaded()) return;
+
+    const { isAnyWarm } = await standbyWatch.look();
+    if (isAnyWarm && quarantine.faults.length === 0) await delay(HEAD_START_MS);
+  }
+
   async function tryToTakeOver() {
     if (!mayLead() || backOff.isWaiting()) return;
     await backOff.requireRoom();
+    await giveWayToWarmStandby();
 
-    const lease = await takeLease(context);
+    const lease = await takeLease(context, standbyWatch.isAnyPresent);
     if (lease) await load(lease);
     backOff.noteSuccess();
   }
 
+  async function takeOverOrFollow() {
+    await tryToTakeOver();
+    if (epoch || isStopping || backOff.isWaiting()) return;
+
+    standbyWatch.join();
+    await standby.follow();
+
+    // Another engine works, so what ended this one's last life is that engine's to find.
+    if (standby.isWarm()) quarantine.faults.length = 0;
+  }
+
   async function load(lease) {
+    standbyWatch.leave();
+
     try {
-      epoch = await loadEpoch(
+      epoch = await loadEpoch({
         lease,
+        loadEngine: () => standby.loadEngine(lease),
         clock,
-        listeners.announce,
-        quarantine.faults,
-      );
+        announce: listeners.announce,
+        faults: quarantine.faults,
+      });
     } catch (error) {
       lease.release();
       throw error;
@@ -67,7 +97,7 @@ export function createSequencer(context, mayLead = () => true) {
 
   async function keepTryingToTakeOver() {
     while (!epoch && !isStopping) {
-      await tryToTakeOver().catch(backOff.noteFailedLoad);
+      await takeOverOrFollow().catch(backOff.noteFailedLoad);
       if (!epoch) await delay(TAKEOVER_POLL_MS);
     }
   }
@@ -161,11 +191,13 @@ export function createSequencer(context, mayLead = () => true) {
     activeEpoch: () => epoch?.number,
     isActive: () => epoch !== null,
     isReachable: () => epoch !== null,
+    isWarm: standby.isWarm,
     isWriting: () => !backOff.isOn(),
     queueDepth: () => waiting,
 
     /** Resolves as the active engine or, if another process has the lease, as its standby. */
     async start() {
+      standbyWatch.start();
       await tryToTakeOver().catch((error) => {
         if (!backOff.note(error)) throw error;
       });
@@ -176,6 +208,8 @@ export function createSequencer(context, mayLead = () => true) {
 
     async stop() {
       isStopping = true;
+      standby.stop();
+      standbyWatch.stop();
       if (waiting > 0) await new Promise((resolve) => (onDrained = resolve));
       await takingOver;
 

@@ -1,5 +1,5 @@
 import { describeTable } from "../table.js";
-import { amount, text, time, uuid, word } from "../types.js";
+import { amount, integer, text, time, uuid, word } from "../types.js";
 
 export const settings = describeTable("settings", {
   key: ["name"],
@@ -15,4 +15,9 @@ export const checkpoints = describeTable("checkpoints", {
 
 export const idempotencyKeys = describeTable("idempotencyKeys", {
   kept: { id: uuid, fingerprint: uuid, createdAt: time, result: text },
+});
+
+export const batchKeys = describeTable("batchKeys", {
+  key: ["slot"],
+  kept: { slot: integer, sequence: integer, leaseId: uuid, keys: text },
 });
