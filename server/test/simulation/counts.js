@@ -36,6 +36,8 @@ const NAMES = [
   "restartsAmidWork",
   "reloadsCompared",
   "twinSteps",
+  "standbyRounds",
+  "standbysCompared",
 ];
 
 /** How often each thing happened, to show that the checks had something to check. */

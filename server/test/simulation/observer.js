@@ -104,11 +104,7 @@ export class Observer {
     this.#absorbRows("positions", records.positions, earlier);
 
     for (const latest of prices) markets.get(latest.symbol).prices = latest;
-    for (const { symbol, bids, asks } of levels) {
-      const { buy, sell } = markets.get(symbol).levels;
-      for (const level of bids) updateLevels(buy, "buy", level);
-      for (const level of asks) updateLevels(sell, "sell", level);
-    }
+    for (const changed of levels) this.absorbLevels(changed);
 
     const trades = records.fills.map((fill) => ({
       fill,
@@ -117,6 +113,13 @@ export class Observer {
     }));
 
     return { earlier, trades, remarked: this.#updateMarks(nowMs) };
+  }
+
+  absorbLevels({ symbol, bids, asks }) {
+    const { buy, sell } = this.markets.get(symbol).levels;
+
+    for (const level of bids) updateLevels(buy, "buy", level);
+    for (const level of asks) updateLevels(sell, "sell", level);
   }
 
   /** Changes rows while no engine runs. */

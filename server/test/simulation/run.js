@@ -1,7 +1,7 @@
 import { attempt } from "@tare/rules";
 import { Engine } from "../../engine/index.js";
+import { allLevels } from "../../engine/markets/levels.js";
 import { Random } from "../engine/support/random.js";
-import { Tables } from "../engine/support/tables.js";
 import { indexReports } from "./actions/surroundings.js";
 import { checkBatch } from "./checks/batches.js";
 import { createChecks } from "./checks/index.js";
@@ -9,6 +9,7 @@ import { checkReload, ensureSame } from "./checks/reload.js";
 import { ensure } from "./checks/violation.js";
 import { countRecords } from "./counts.js";
 import { Observer } from "./observer.js";
+import { FollowedTables, Standby } from "./standby.js";
 import { FIRST_PRICES } from "./world.js";
 
 const REPEATABLE_COMMANDS = 30;
@@ -47,7 +48,7 @@ function comparable({ result, refusal, changes: { nextId, records } }) {
 export class Run {
   steps = 0;
   nowMs = Date.UTC(2027, 0, 6, 23, 58);
-  tables = new Tables();
+  tables = new FollowedTables();
   exchange = new Observer(this.tables);
   outsidePrices = { ...FIRST_PRICES };
   mainIds = new Map();
@@ -63,6 +64,7 @@ export class Run {
   #options;
   #engine = new Engine(this.tables.snapshot());
   #checks;
+  #standby = null;
   #twin = null;
   #twinEndsAtStep = 0;
 
@@ -72,6 +74,8 @@ export class Run {
     this.haste = this.random.pick([0, 0.2, 0.6]);
     this.#options = options;
     this.#checks = createChecks(this.exchange, options.counts);
+    if (options.reloadEvery < Infinity)
+      this.#standby = new Standby(this.tables, seed, options.counts);
   }
 
   anyRow(table) {
@@ -96,6 +100,7 @@ export class Run {
       checkReload(this.#engine, this.tables);
       counts.reloadsCompared += 1;
     }
+    this.#standby?.step();
 
     return outcome;
   }
@@ -132,9 +137,15 @@ export class Run {
     counts.restarts += 1;
     if (this.#engine.hasDueWork) counts.restartsAmidWork += 1;
 
-    this.#engine = new Engine(this.tables.snapshot());
+    const warm = this.#standby?.takeOver();
+    this.#engine = warm ?? new Engine(this.tables.snapshot());
     this.#twinEndsAtStep = 0;
     this.exchange.forgetWhatWasLive();
+
+    // A standby has long since taken the changes that filled its books.
+    for (const market of warm?.state.markets.values() ?? [])
+      this.exchange.absorbLevels(allLevels(market.former ?? market));
+
     this.demand({ type: "reopenMarkets" });
   }
 
