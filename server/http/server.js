@@ -19,6 +19,8 @@ const HEADERS_TIMEOUT_MS = 15 * SECOND_MS;
 const TIMEOUT_CHECK_MS = 5 * SECOND_MS;
 // For identity photos on a slow line. A body that stalls is cut off much sooner.
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+// When every phone reconnects, Node's 511 overflows, and a caller whose first packet is dropped waits for seconds.
+const BACKLOG = 8192;
 const DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
 const DRAIN_SWEEP_MS = 20;
 const MAX_VERSION_LENGTH = 20;
@@ -172,7 +174,7 @@ export function createAdminServer(routes, context) {
 
 /** Resolves with the server's URL. */
 export async function listen(server, host, port) {
-  await once(server.listen(port, host), "listening");
+  await once(server.listen({ port, host, backlog: BACKLOG }), "listening");
   const hostname = host.includes(":") ? `[${host}]` : host;
   return `http://${hostname}:${server.address().port}`;
 }
