@@ -90,6 +90,7 @@ export function createRemoteEngine(context) {
 
     onCommit: listeners.add,
     isActive: () => false,
+    isWarm: () => false,
     isReachable,
     queueDepth: () => waiting.size,
 

@@ -13,6 +13,11 @@ export const engineGauges = ({ engine }) => [
     read: () => one(engine.isActive()),
   },
   {
+    name: "tare_standby_warm",
+    help: "1 if this server stands by, and would take over without loading",
+    read: () => one(engine.isWarm()),
+  },
+  {
     name: "tare_queue_depth",
     help: "Commands that wait for their answer",
     read: () => one(engine.queueDepth()),

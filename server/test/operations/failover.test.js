@@ -16,7 +16,7 @@ const SOME_ORDERS = 20;
 const MANY_ORDERS = 100;
 
 test("two gateways and two engines, under load", async (t) => {
-  const { exchange, ana, ben, nats, gateways, activeEngine } =
+  const { exchange, ana, ben, nats, gateways, engines, activeEngine } =
     await startCluster(t);
   const urls = gateways.map(({ url }) => url);
   const followers = urls.map((url) => followBook(t, url, SPOT));
@@ -29,6 +29,25 @@ test("two gateways and two engines, under load", async (t) => {
     }
   }
 
+  async function isAnyWarm() {
+    const samples = await Promise.all(engines.map((each) => each.metrics()));
+
+    return samples.some((each) => each.tare_standby_warm);
+  }
+
+  async function replaceEngine(signal, exitCode) {
+    const engine = await activeEngine();
+    const standby = engines.find((each) => each !== engine);
+    assert.equal(await engine.stop(signal), exitCode);
+
+    return () => {
+      assert.match(standby.output(), /Taking over warm/);
+      assert.doesNotMatch(standby.output(), /Standby cannot follow/);
+
+      return engine.start();
+    };
+  }
+
   /** `disturb` gives the function that puts things back for the next round. */
   const survives = (name, disturb) =>
     t.test(name, async (t) => {
@@ -36,6 +55,7 @@ test("two gateways and two engines, under load", async (t) => {
       const pausesMs = [];
 
       for (let round = 0; round < ROUNDS; round += 1) {
+        await waitFor(isAnyWarm);
         await load.accepts(MANY_ORDERS);
 
         const disturbedAtMs = performance.now();
@@ -57,19 +77,9 @@ test("two gateways and two engines, under load", async (t) => {
       );
     });
 
-  await survives("lose nothing when the active engine is killed", async () => {
-    const engine = await activeEngine();
-    await engine.stop("SIGKILL");
-
-    return engine.start;
-  });
-
-  await survives("lose nothing when it is asked to stop", async () => {
-    const engine = await activeEngine();
-    assert.equal(await engine.stop("SIGTERM"), 0);
-
-    return engine.start;
-  });
+  await survives("lose nothing when the active engine is asked to stop", () =>
+    replaceEngine("SIGTERM", 0),
+  );
 
   await survives("lose nothing when NATS is restarted", async () => {
     await nats.stop("SIGKILL");
@@ -81,6 +91,11 @@ test("two gateways and two engines, under load", async (t) => {
 
     return () => gateways[1].start().then(gateways[1].ready);
   });
+
+  // Its standby has been following all through the loss of NATS.
+  await survives("lose nothing when the active engine is killed", () =>
+    replaceEngine("SIGKILL", null),
+  );
 
   await t.test("never show a socket a gap in a book", () => {
     assert.deepEqual(
