@@ -60,8 +60,15 @@ export function userRoutes(context) {
     response: UserDetail,
     async handler({ caller, params, body, commit }) {
       const userId = await findUserId(context.db, params.user);
-      await act?.(userId, body, commit, caller);
-      return describeUser(context, userId);
+      if (!act) return describeUser(context, userId);
+
+      // What a commit gives is the answer that its idempotency key keeps.
+      const commitAndDescribe = (change) =>
+        commit(async (tx) => {
+          await change(tx);
+          return describeUser({ ...context, db: tx }, userId);
+        });
+      return act(userId, body, commitAndDescribe, caller);
     },
   });
 
