@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from "node:util";
 import { symbolFilter } from "../methods/fields.js";
 import { readHistory } from "../methods/history.js";
 import { Feed } from "./feed.js";
-import { lastOf, streamOf, watchItems } from "./watching.js";
+import { lastOf, streamOf, watchItems, watchStreams } from "./watching.js";
 
 /** An engine that takes over may have a clock that is a little behind. */
 const OVERLAP_MS = 5000;
@@ -71,9 +71,12 @@ function orderStream(exchange) {
   };
 }
 
+const ordersOf = (exchange) =>
+  streamOf(exchange, "orders", () => orderStream(exchange));
+
 const watchFeed = (feedName) =>
   async function (symbol, since, limit) {
-    const stream = streamOf(this, "orders", () => orderStream(this));
+    const stream = ordersOf(this);
     const [isWanted] = await Promise.all([
       symbolFilter(this, symbol ? [symbol] : []),
       stream.begin(),
@@ -91,4 +94,13 @@ const watchFeed = (feedName) =>
 export const orderStreamMethods = {
   watchOrders: watchFeed("orders"),
   watchMyTrades: watchFeed("fills"),
+
+  /** Resolves once the stream is live, so that a history which is read after it leaves no gap. */
+  async subscribeOrders() {
+    const stream = ordersOf(this);
+    await Promise.all([this.loadMarkets(), stream.begin()]);
+
+    const watch = { name: "subscribed", streams: [stream], take: () => true };
+    await watchStreams(this, watch);
+  },
 };
