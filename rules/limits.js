@@ -27,6 +27,10 @@ export const MAX_BATCH_CONVERSIONS = 20;
 /** How many levels of each side of a book are published. */
 export const PUBLISHED_DEPTH = 200;
 
+/** The venues that a provider names behind an index price. Users read the names. */
+export const MAX_INDEX_VENUES = 10;
+export const VENUE_NAME_PATTERN = /^[A-Za-z\d][\w .-]{0,23}$/;
+
 /** What `GET /exchange` states, so that an installed app quotes the server's figures and not those it was built with. */
 export const STATED_LIMITS = {
   maxSubaccounts: MAX_SUBACCOUNTS,

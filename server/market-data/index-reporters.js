@@ -1,4 +1,4 @@
-/** The engine keeps the reports behind an index without their senders. This gives each its `providerId` back. */
+/** The engine keeps the reports behind an index without their senders. This gives each its `providerId` and `venues` back. */
 export function createIndexReporters(engine) {
   const lastReportsByAsset = new Map();
   const attributed = new WeakMap();
@@ -20,7 +20,7 @@ export function createIndexReporters(engine) {
 
   return {
     /** Follows each `publishIndex` that the engine has accepted. */
-    note({ userId: providerId, prices }) {
+    note({ userId: providerId, prices, venues: venuesByAsset }) {
       const { indexes, now: publishedAt } = engine.state;
 
       for (const [asset, price] of Object.entries(prices)) {
@@ -28,7 +28,8 @@ export function createIndexReporters(engine) {
         if (!sources) continue;
 
         const lastReports = lastReportsByAsset.get(asset) ?? new Map();
-        lastReports.set(providerId, { providerId, price, publishedAt });
+        const venues = venuesByAsset?.[asset] ?? [];
+        lastReports.set(providerId, { providerId, price, publishedAt, venues });
         lastReportsByAsset.set(asset, lastReports);
 
         if (!attributed.has(sources))

@@ -1,4 +1,9 @@
-import { MINUTE_MS, attempt } from "@tare/rules";
+import {
+  MAX_INDEX_VENUES,
+  MINUTE_MS,
+  VENUE_NAME_PATTERN,
+  attempt,
+} from "@tare/rules";
 import { z } from "zod";
 import { formatTime } from "../formats.js";
 import { input, output, parseInput } from "../http/index.js";
@@ -21,6 +26,13 @@ const Quote = z.strictObject({
 
 const Index = z.object({
   prices: z.record(input.text(20), input.positiveDecimal),
+  venues: z
+    .record(
+      input.text(20),
+      z.array(z.string().regex(VENUE_NAME_PATTERN)).max(MAX_INDEX_VENUES),
+    )
+    .optional()
+    .describe("By asset, the venues that its price comes from"),
 });
 
 export const isProvider = (caller) =>

@@ -6,6 +6,9 @@ import { output } from "../http/index.js";
 export const IndexSource = z.object({
   price: output.decimal,
   name: z.string().nullable().describe("Null if the operator has given none"),
+  venues: z
+    .array(z.string())
+    .describe("Where the provider says that the price comes from"),
   alsoQuotes: z
     .boolean()
     .describe("Whether the provider had been allowed to quote here too"),
@@ -31,6 +34,7 @@ export async function nameSources(db, sources) {
     return {
       ...source,
       name: known?.name ?? null,
+      venues: source.venues ?? [],
       alsoQuotes: source.publishedAt >= (known?.quotesSince ?? Infinity),
     };
   });

@@ -5,6 +5,13 @@ import { createProviderConnection } from "./provider-connection.js";
 
 const QUOTE_TTL_MS = MINUTE_MS;
 
+/** Each names two made-up venues, and shares one with its neighbour. */
+function venuesOf(prices, seat) {
+  const names = [1, 2].map((number) => `Simulated venue ${seat + number}`);
+
+  return Object.fromEntries(Object.keys(prices).map((asset) => [asset, names]));
+}
+
 /** The providers, acting together. */
 export function createProviders(sandbox) {
   const providers = sandbox.memory.saved.providers.map((account) =>
@@ -37,7 +44,9 @@ export function createProviders(sandbox) {
     close: () => each((provider) => provider.close()),
 
     publishIndex: (prices) =>
-      each((provider) => provider.send("index", { prices })),
+      each((provider, seat) =>
+        provider.send("index", { prices, venues: venuesOf(prices, seat) }),
+      ),
 
     /** The spread spans both prices, so no provider's new quotes meet another's old ones. */
     quote(coin, oldPrice, newPrice = oldPrice) {

@@ -48,6 +48,7 @@ test("the index shows its reports, and never their senders' ids", async () => {
     sources: ["99.5", "100", "100"].map((price) => ({
       price,
       name: null,
+      venues: [],
       alsoQuotes: false,
     })),
   });
