@@ -166,7 +166,12 @@ export default defineConfig([
     },
   },
   forbidImports(["src/**", "console/**"], NO_DEV, NO_SERVER),
-  forbidImports(["rules/**", "evm-bridge/**"], NO_DEV, NO_SERVER, NO_APP),
+  forbidImports(
+    ["{evm-bridge,provider,rules,settings}/**"],
+    NO_DEV,
+    NO_SERVER,
+    NO_APP,
+  ),
   forbidImports(["ccxt/**"], ONLY_CCXT),
   forbidImports(["server/**"], NO_DEV, NO_APP),
   forbidImports(["server/engine/**"], NO_DEV, NO_APP, NO_PACKAGES),

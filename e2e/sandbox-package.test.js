@@ -10,7 +10,9 @@ const lockfile = JSON.parse(
 // Naming such a library in the root package.json, at the same version, hoists it.
 test("every library of a workspace is hoisted, so that the packed server finds it", () => {
   const nested = Object.keys(lockfile.packages).filter((place) =>
-    /^(dev|evm-bridge|rules|server)\/node_modules\//.test(place),
+    /^(ccxt|dev|evm-bridge|provider|rules|server|settings)\/node_modules\//.test(
+      place,
+    ),
   );
 
   assert.deepEqual(nested, []);

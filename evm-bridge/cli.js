@@ -1,8 +1,9 @@
 #!/usr/bin/env node
 import { once } from "node:events";
+import { readSettingsFile } from "@tare/settings";
 import { Command } from "commander";
 import { openBridge } from "./bridge.js";
-import { readConfig, readSettingsFile } from "./config.js";
+import { readConfig } from "./config.js";
 import { openDatabase } from "./database/index.js";
 import { resume } from "./networks.js";
 import { listWaitingWithdrawals, readStatus } from "./status.js";

@@ -1,12 +1,17 @@
-import { readFileSync } from "node:fs";
 import { describeNetwork, formatOf, NETWORKS } from "@tare/rules";
+import {
+  MONITORING,
+  checkSettings,
+  databaseUrl,
+  port,
+  serviceUrl,
+  wholeNumber,
+} from "@tare/settings";
 import { parseUnits } from "viem/utils";
 import { z } from "zod";
 
 const COIN_DECIMALS = 18;
 const GWEI_DECIMALS = 9;
-const LOOPBACK = /^(|localhost|127(\.\d+){3}|\[::1\])$/;
-const VARIABLE = /^\$([A-Za-z_]\w*)$/;
 
 const EVM_NETWORKS = NETWORKS.filter(
   (network) => describeNetwork({ network }).chainId,
@@ -15,9 +20,6 @@ const EVM_NETWORKS = NETWORKS.filter(
 /** A rollup also charges for its data on Ethereum: Arbitrum in extra gas, and the OP Stack in a fee beside the gas. */
 const USUAL_TRAITS = { maxGas: 250_000, isOpStack: false };
 const TRAITS = { arbitrum: { maxGas: 5_000_000 }, base: { isOpStack: true } };
-
-const wholeNumber = (min, max) =>
-  z.int(`must be a whole number from ${min} to ${max}`).min(min).max(max);
 
 const amount = z
   .string('must be a decimal above zero, in quotes, such as "0.5"')
@@ -29,21 +31,6 @@ const address = z.string().transform((text, context) => {
 
   return read.address?.toLowerCase();
 });
-
-const url = (protocol, example, isSafe, advice) =>
-  z
-    .url({ protocol, abort: true, error: `must be such as ${example}` })
-    .refine((text) => {
-      const parsed = new URL(text);
-      return isSafe(parsed) || LOOPBACK.test(parsed.hostname);
-    }, `${advice} unless it is on this machine`);
-
-const serviceUrl = url(
-  /^https?$/,
-  "https://host/path",
-  ({ protocol }) => protocol === "https:",
-  "must start with https://",
-);
 
 const Asset = z.strictObject({
   contract: address.optional(),
@@ -117,22 +104,14 @@ const Networks = z
     `needs one of ${EVM_NETWORKS.join(", ")}`,
   );
 
-const port = wholeNumber(0, 65_535);
-
 const Config = z.strictObject({
   host: z.string().default("127.0.0.1"),
   port: port.default(8090),
-  metricsHost: z.string().default("127.0.0.1"),
-  metricsPort: port.optional(),
+  ...MONITORING,
   token: z
     .string("needs 32 characters or more; make one with `openssl rand -hex 32`")
     .regex(/^[!-~]{32,}$/),
-  databaseUrl: url(
-    /^postgres(ql)?$/,
-    "postgres://user:password@host/tare",
-    ({ searchParams }) => searchParams.has("sslmode"),
-    "must state an sslmode, such as ?sslmode=verify-full,",
-  ),
+  databaseUrl,
   databasePoolSize: wholeNumber(1, 100).default(10),
   webhook: z
     .strictObject({
@@ -143,41 +122,7 @@ const Config = z.strictObject({
     })
     .optional(),
   pollMs: wholeNumber(10, 60_000).default(2000),
-  logLevel: z.enum(["info", "warn", "error", "silent"]).default("info"),
   networks: Networks,
 });
 
-/** Names every problem at once, and never a value: most are secrets. */
-export function readConfig(settings) {
-  const { data, error } = Config.safeParse(settings, { reportInput: true });
-  if (data) return data;
-
-  const problems = error.issues.map(({ path, code, input, message }) => {
-    const isMissing = code === "invalid_type" && input === undefined;
-    return `  ${path.join(".") || "The file"}: ${isMissing ? "is not set" : message}`;
-  });
-  throw new Error(
-    ["These settings are missing or wrong:", ...new Set(problems)].join("\n"),
-  );
-}
-
-/** A value such as "$NODE_URL" is taken from that variable. */
-export function readSettingsFile(file, environment) {
-  function resolve(key, value) {
-    const [, name] = (typeof value === "string" && VARIABLE.exec(value)) || [];
-    if (name && !environment[name])
-      throw new Error(`${file} takes ${key} from ${name}, which is not set.`);
-
-    return name ? environment[name].trim() : value;
-  }
-
-  try {
-    return JSON.parse(new TextDecoder().decode(readFileSync(file)), resolve);
-  } catch (error) {
-    if (!(error instanceof SyntaxError)) throw error;
-
-    // The parser's own message may quote the file.
-    const [place = ""] = / at position \d+/.exec(error.message) ?? [];
-    throw new Error(`${file} is not JSON in UTF-8${place}.`);
-  }
-}
+export const readConfig = (settings) => checkSettings(Config, settings);

@@ -1,0 +1,26 @@
+import assert from "node:assert/strict";
+import { EventEmitter, once } from "node:events";
+import { test } from "node:test";
+import { MINUTE_MS } from "@tare/rules";
+import { Feed } from "../venues/feed.js";
+
+test("a busy stream that falls behind is stale until it catches up, whatever the venue's clock says", async (t) => {
+  const stream = new EventEmitter();
+  const exchange = {
+    has: { watchOrderBook: true },
+    watchOrderBook: async () => (await once(stream, "book"))[0],
+  };
+  const feed = new Feed({ symbol: "SOL/USDT", staleMs: MINUTE_MS });
+  const stopping = new AbortController();
+  feed.follow(exchange, stopping.signal);
+  t.after(() => stopping.abort());
+
+  const problems = [];
+  for (const minute of [10, 8, 11]) {
+    stream.emit("book", { timestamp: minute * MINUTE_MS });
+    await once(feed, "move");
+    problems.push(feed.read().problem);
+  }
+
+  assert.deepEqual(problems, [undefined, "Its book is stale.", undefined]);
+});
