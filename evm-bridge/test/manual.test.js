@@ -8,17 +8,23 @@ import { parseEther } from "viem/utils";
 import { startChain } from "../../dev/chain/index.js";
 import { freePort } from "../../dev/support/free-port.js";
 import { temporaryFolder } from "../../dev/support/temporary-folder.js";
+import { startBinance } from "../../provider/test/support/binance.js";
+import {
+  eventually,
+  serveProvider,
+} from "../../provider/test/support/scene.js";
 import { codeUnder, runShell } from "../../server/test/operations/manual.js";
 import { createMigratedDatabase } from "../../server/test/support/database.js";
 import { startExchange, waitFor } from "../../server/test/support/index.js";
 import { supervise } from "../../server/test/support/processes.js";
-import { place, setIndex } from "../../server/test/support/trading.js";
+import { fund, listMarket, place } from "../../server/test/support/trading.js";
 import { CLI_PATH, ETH, newAddress } from "./support/scene.js";
 
 const PAGE = "evm-bridge.md";
 const SETTINGS = JSON.parse(codeUnder(PAGE, "Set it up"));
 const { assets, confirmations, walletGas } = SETTINGS.networks.ethereum;
 const USDT = { asset: "USDT", ...assets.USDT };
+const symbol = "SPOT_ETH_USDT";
 
 async function followTheManual(t) {
   const port = await freePort();
@@ -51,13 +57,15 @@ async function followTheManual(t) {
 
   const exchange = await startExchange({ env, stored: { database } });
   t.after(exchange.stop);
-  await runShell(codeUnder(PAGE, "Check it"), {
-    env: {
-      ...env,
-      TARE_URL: exchange.adminUrl,
-      TARE_OPERATOR_TOKEN: exchange.operatorToken,
-    },
-  });
+  const operate = (script, variables) =>
+    runShell(script, {
+      env: {
+        ...variables,
+        TARE_URL: exchange.adminUrl,
+        TARE_OPERATOR_TOKEN: exchange.operatorToken,
+      },
+    });
+  await operate(codeUnder(PAGE, "Check it"), env);
 
   /** Lets the chain and the exchange run until the newest item of a user's list is completed. */
   const completion = (user, list) =>
@@ -98,22 +106,86 @@ async function followTheManual(t) {
     return chain.rpc("eth_getTransactionReceipt", txHash);
   }
 
-  return { chain, exchange, bridge, deposit, withdraw };
+  /** The manual's settings, with these venues in place of its real ones. */
+  async function addProvider(name, venues) {
+    const user = await exchange.createUser({ twoFactor: true });
+    await deposit(user, USDT, "30000");
+    await deposit(user, ETH, "10");
+
+    const key = await exchange.createApiKey(user, { scopes: ["read"] });
+    const variables = {
+      API_URL: exchange.url,
+      DATABASE_URL: database.url,
+      KEY_ID: key.id,
+      KEY_SECRET: key.secret,
+      SOURCE_NAME: name,
+    };
+    await operate(codeUnder("provider.md", "Set it up"), variables);
+
+    const settings = JSON.parse(codeUnder("provider.md", "Run it"));
+    return serveProvider(t, { ...settings, venues }, variables);
+  }
+
+  return { chain, exchange, bridge, deposit, withdraw, addProvider };
 }
 
-test("by the manual, coins come in, trade and go out, and the published reserves are the chain's", async (t) => {
-  const { chain, exchange, bridge, deposit, withdraw } =
+/** ETH is at 3,000 on a stand-in for Binance, and at 3,002 on another Tare. */
+async function startVenues(t) {
+  const [binance, other] = await Promise.all([
+    startBinance(["ETH/USDT"]),
+    startExchange(),
+  ]);
+  t.after(() => Promise.all([binance.stop(), other.stop()]));
+  binance.setBook("ETH/USDT", [["2999", "50"]], [["3001", "50"]]);
+
+  const maker = await other.createUser();
+  await listMarket(other, symbol);
+  await fund(other, maker, { USDT: "200000", ETH: "50" });
+  await place(maker, "buy", "50", "3001", { symbol });
+  await place(maker, "sell", "50", "3003", { symbol });
+
+  return {
+    North: { Binance: binance.settings },
+    South: { Other: { exchange: "tare", ccxt: { url: other.url } } },
+  };
+}
+
+test("by the manual, coins come in, trade at other venues' prices and go out, and the published reserves are the chain's", async (t) => {
+  const { chain, exchange, bridge, deposit, withdraw, addProvider } =
     await followTheManual(t);
   const [ana, ben] = await Promise.all(
     [1, 2].map(() => exchange.createUser({ kyc: true, twoFactor: true })),
   );
   const outside = newAddress();
 
+  const providers = [];
+  for (const [name, venues] of Object.entries(await startVenues(t)))
+    providers.push(await addProvider(name, venues));
+
+  const readIndex = () => exchange.api.get(`/index/${symbol}`);
+  await eventually(async () => (await readIndex()).price, "3001");
+  assert.deepEqual((await readIndex()).sources, [
+    { price: "3000", name: "North", venues: ["Binance"], alsoQuotes: true },
+    { price: "3002", name: "South", venues: ["Other"], alsoQuotes: true },
+  ]);
+
   await deposit(ana, USDT, "5000");
   await deposit(ben, ETH, "2");
-  await setIndex(exchange, { ETH: "3000" });
-  await place(ben, "sell", "1", "3000", { symbol: "SPOT_ETH_USDT" });
-  await place(ana, "buy", "1", "3000", { symbol: "SPOT_ETH_USDT" });
+
+  // North's ask and South's bid, with the markup of 0.1% and the maker's fee of 0.03%.
+  for (const [user, side, price] of [
+    [ana, "buy", "3004.91"],
+    [ben, "sell", "2997.09"],
+  ]) {
+    const terms = { symbol, timeInForce: "fok" };
+    const order = await waitFor(() =>
+      place(user, side, "1", price, terms).catch(() => null),
+    );
+    assert.equal(order.averagePrice, price);
+  }
+  for (const provider of providers)
+    assert.equal(await provider.stop("SIGTERM"), 0);
+
   const receipts = [
     await withdraw(ana, ETH, outside, "0.5"),
     await withdraw(ben, USDT, outside, "1200"),
@@ -132,7 +204,7 @@ test("by the manual, coins come in, trade and go out, and the published reserves
   const reserves = Object.fromEntries(
     items.map((item) => [item.asset, item.reserves]),
   );
-  assert.deepEqual(reserves, { ETH: "1.5", USDT: "3800" });
+  assert.deepEqual(reserves, { ETH: "21.5", USDT: "63800" });
 
   const gasLeft = receipts.reduce(
     (left, each) =>
