@@ -67,15 +67,23 @@ async function followTheManual(t) {
     });
   await operate(codeUnder(PAGE, "Check it"), env);
 
-  /** Lets the chain and the exchange run until the newest item of a user's list is completed. */
-  const completion = (user, list) =>
-    waitFor(async () => {
+  /** Does the act, and lets the chain and the exchange run until the new item of a user's list is completed. */
+  async function complete(user, list, act) {
+    const countCompleted = async () =>
+      (await user.get(list)).items.filter(
+        ({ status }) => status === "completed",
+      ).length;
+    const before = await countCompleted();
+
+    await act();
+    await waitFor(async () => {
       await exchange.context.jobs.runNow("withdrawals");
       if (await chain.countWaiting()) await chain.mine(confirmations);
       await exchange.context.jobs.runNow("custody-events");
 
-      return (await user.get(list)).items[0]?.status === "completed";
+      return (await countCompleted()) > before;
     });
+  }
 
   const coinOf = ({ subaccountId }, { asset }) => ({
     subaccountId,
@@ -89,18 +97,18 @@ async function followTheManual(t) {
       coinOf(user, coin),
     );
 
-    await chain.pay(coin, address, amount);
-    await completion(user, "/deposits");
+    await complete(user, "/deposits", () => chain.pay(coin, address, amount));
   }
 
   async function withdraw(user, coin, address, amount) {
-    await user.post("/withdrawals", {
-      ...coinOf(user, coin),
-      address,
-      amount,
-      twoFactorCode: user.currentCode(),
-    });
-    await completion(user, "/withdrawals");
+    await complete(user, "/withdrawals", () =>
+      user.post("/withdrawals", {
+        ...coinOf(user, coin),
+        address,
+        amount,
+        twoFactorCode: user.currentCode(),
+      }),
+    );
 
     const [{ txHash }] = (await user.get("/withdrawals")).items;
     return chain.rpc("eth_getTransactionReceipt", txHash);
