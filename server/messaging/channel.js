@@ -3,11 +3,16 @@
 
 import { SECOND_MS } from "@tare/rules";
 import { SILENCE_LIMIT_MS } from "../database/pool.js";
+import { deserialize, serialize } from "./codec.js";
 import { createLink } from "./link.js";
 import { isNews } from "./subjects.js";
 
 // A send fails only if the other process has ended, which is noticed elsewhere.
 const ignore = () => {};
+
+// Node keeps a Buffer that it has sent until the next full garbage collection, and so brings one on for every 64 MB.
+const toText = (parcels) => serialize(parcels).toString("latin1");
+const fromText = (text) => deserialize(Buffer.from(text, "latin1"));
 
 function createPeer(other, newsDelayMs) {
   const subjects = new Set();
@@ -17,7 +22,7 @@ function createPeer(other, newsDelayMs) {
   function flush(onSent = ignore) {
     clearTimeout(timer);
     timer = null;
-    other.send({ parcels: held.splice(0) }, onSent);
+    other.send(toText(held.splice(0)), onSent);
   }
 
   return {
@@ -65,8 +70,10 @@ export function createChannel(log) {
       peers.add(peer);
 
       other.on("disconnect", () => peers.delete(peer));
-      other.on("message", ({ parcels = [] }) => {
-        for (const parcel of parcels) receive(parcel, peer);
+      other.on("message", (message) => {
+        if (typeof message !== "string") return;
+
+        for (const parcel of fromText(message)) receive(parcel, peer);
       });
     },
 
