@@ -56,6 +56,7 @@ export function createSequencer(context, mayLead = () => true) {
     if (!mayLead() || backOff.isWaiting()) return;
     await backOff.requireRoom();
     await giveWayToWarmStandby();
+    if (isStopping) return;
 
     const lease = await takeLease(context, standbyWatch.isAnyPresent);
     if (lease) await load(lease);
