@@ -76,6 +76,38 @@ const describeRoute = (route) => ({
   },
 });
 
+const OWN_SUBACCOUNT = {
+  description: "A session must send it. An API key may leave it out",
+};
+
+/** In a request's JSON schema, at any depth. */
+function excuseSubaccountIn(schema) {
+  if (schema.items) excuseSubaccountIn(schema.items);
+  Object.values(schema.properties ?? {}).forEach(excuseSubaccountIn);
+  if (!schema.required?.includes("subaccountId")) return;
+
+  schema.required = schema.required.filter((name) => name !== "subaccountId");
+  Object.assign(schema.properties.subaccountId, OWN_SUBACCOUNT);
+}
+
+/** The schemas require `subaccountId`, because a key's is filled in before they parse. */
+function excuseSubaccounts(document) {
+  const forKeys = Object.values(document.paths)
+    .flatMap(Object.values)
+    .filter((operation) => ["read", "trade"].includes(operation["x-access"]));
+
+  for (const { parameters = [], requestBody } of forKeys) {
+    const named = parameters.find(({ name }) => name === "subaccountId");
+
+    if (named?.required)
+      Object.assign(named, OWN_SUBACCOUNT, { required: false });
+    if (requestBody)
+      excuseSubaccountIn(requestBody.content["application/json"].schema);
+  }
+
+  return document;
+}
+
 /** The route that describes `routes`, the `socket` and itself. */
 export function openApiRoute(routes, socket) {
   let document;
@@ -87,7 +119,7 @@ export function openApiRoute(routes, socket) {
         route: describeRoute(route),
       }),
     );
-    return new OpenApiGeneratorV31([
+    const generated = new OpenApiGeneratorV31([
       ...SECURITY_SCHEMES,
       ...paths,
     ]).generateDocument({
@@ -98,6 +130,8 @@ export function openApiRoute(routes, socket) {
         description: socket && INTRODUCTION,
       },
     });
+
+    return excuseSubaccounts(generated);
   }
 
   const self = {

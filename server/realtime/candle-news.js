@@ -74,7 +74,8 @@ export function createCandleNews(context, audiences, publish) {
 
   return {
     async snapshot(channel, symbol, interval) {
-      if (!charts.has(channel)) {
+      // A chart that has been without an audience may have missed trades.
+      if (!audiences.has(channel)) {
         const lengthMs = CANDLE_INTERVALS[interval];
 
         charts.set(channel, { symbol, lengthMs, unseen: [] });

@@ -22,8 +22,12 @@ const GOODBYES = {
   tokenTooOld: [4408, "The token was not renewed."],
 };
 
+const comesBackExact = (id) =>
+  typeof id === "string" || Math.abs(id) <= Number.MAX_SAFE_INTEGER;
+
 const FrameId = z
   .union([z.number(), z.string().max(128)], "frame_id")
+  .refine(comesBackExact, "frame_id")
   .nullable()
   .default(null);
 
@@ -104,12 +108,15 @@ function seatIfIdle({ admission }, client) {
   client.once("end", () => clearTimeout(timer));
 }
 
-function parseJson(bytes) {
+function parseObject(bytes) {
   try {
-    return JSON.parse(bytes);
+    const frame = JSON.parse(bytes);
+    if (Object.getPrototypeOf(frame) === Object.prototype) return frame;
   } catch {
-    throw new Refusal("invalid_request", { case: "frame" });
+    // Refused below.
   }
+
+  throw new Refusal("invalid_request", { case: "frame" });
 }
 
 function requestOf(bytes, Frame, { write }) {
@@ -117,7 +124,7 @@ function requestOf(bytes, Frame, { write }) {
 
   return {
     read() {
-      frame = parseJson(bytes);
+      frame = parseObject(bytes);
       return parseInput(Frame, frame);
     },
 
@@ -137,7 +144,7 @@ export function servePlainSocket(httpServer, hub) {
     z.strictObject({
       id: FrameId,
       op: z.enum([...hub.operations.keys()]),
-      key: z.unknown().optional(),
+      key: z.string().nullish(),
       data: z.unknown().optional(),
     }),
     { strict: true },

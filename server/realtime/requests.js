@@ -1,10 +1,14 @@
 import { setImmediate as endOfTurn } from "node:timers/promises";
 import { attempt, notFound } from "@tare/rules";
-import { requireShallow, toRefusal } from "../http/index.js";
+import { z } from "zod";
+import { parseInput, requireShallow, toRefusal } from "../http/index.js";
 import { isProvider } from "./providers.js";
 
 /** A socket is not read while so many of its requests wait for their answers. */
 export const MAX_UNANSWERED = 1000;
+
+/** Text has no fields, so its refusal names the `data` itself. */
+const WithText = z.object({ data: z.string() });
 
 function rateLimitOf({ caller }, operation) {
   if (caller && operation?.rateLimit) return operation.rateLimit;
@@ -31,6 +35,7 @@ export function serveRequests(hub, client) {
     );
     if (!operation) throw refusal ?? notFound("event");
     requireShallow(sent.data);
+    if (operation.input?.type === "string") parseInput(WithText, sent);
 
     if (!client.isSeated && sent.op !== "authenticate")
       await hub.admission.seat(client);
