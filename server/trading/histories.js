@@ -1,12 +1,18 @@
 // Pages of a subaccount's closed orders, fills and closed positions, newest first.
 
+import { ORDER_STATUSES, isOpenOrder } from "@tare/rules";
 import { z } from "zod";
 import { END_OF_TIME, input, paging, toPage } from "../http/index.js";
 import { TABLES, selectRecords } from "../records/index.js";
 
+export const ENDED_STATUSES = ORDER_STATUSES.filter(
+  (status) => !isOpenOrder({ status }),
+);
+
 /**
  * A row lies in its history by its `time`, and then its `place`. Each table has an index of that order for one market
- * and side, and one that its whole history follows, which for fills and positions leaves the time out.
+ * and side (and one of its `statuses`), and one that its whole history follows, which for fills and positions leaves the
+ * time out.
  */
 const HISTORIES = {
   orders: {
@@ -14,6 +20,7 @@ const HISTORIES = {
     time: "updatedAt",
     place: "id",
     isTimed: true,
+    statuses: ENDED_STATUSES,
   },
   fills: { ended: "true", time: "ts", place: "id" },
   positions: {
@@ -40,17 +47,18 @@ export const historyQuery = (table) => ({
 
 /** The same filters for what is read whole. */
 export const matching =
-  ({ symbol, side, from, to }) =>
+  ({ symbol, side, status, from, to }) =>
   (record) =>
     record.symbol === (symbol ?? record.symbol) &&
     record.side === (side ?? record.side) &&
+    record.status === (status ?? record.status) &&
     record.createdAt >= from &&
     record.createdAt < to;
 
 export async function pageOfHistory(db, table, query) {
   const { time, place } = HISTORIES[table];
-  const { symbol, side, from, to, orderId, limit } = query;
-  const isFiltered = symbol || side || from > 0 || to < END_OF_TIME;
+  const { symbol, side, status, from, to, orderId, limit } = query;
+  const isFiltered = symbol || side || status || from > 0 || to < END_OF_TIME;
 
   const selectOfSubaccount = isFiltered ? selectFiltered : selectAll;
   const select = orderId ? selectOfOrder : selectOfSubaccount;
@@ -92,19 +100,24 @@ const selectOfOrder = (db, table, query) =>
     [query.orderId, ...filterValues(table, query)],
   );
 
-/** Merges a page from each market and side, so that no row which the filters leave out is ever read. */
+/** Merges a page from each market, side and status, so that no row which the filters leave out is ever read. */
 function selectFiltered(db, table, query) {
-  const { ended, ...fields } = HISTORIES[table];
+  const { ended, statuses, ...fields } = HISTORIES[table];
   const time = sqlName(table, fields.time);
   const place = sqlName(table, fields.place);
+  const values = [query.subaccountId, ...filterValues(table, query)];
+  if (statuses) values.push(query.status ? [query.status] : statuses);
 
   return selectRecords(
     db,
     table,
     `JOIN (
-       SELECT found.* FROM instruments, unnest($4::text[]) AS wanted (side), LATERAL (
+       SELECT found.* FROM instruments, unnest($4::text[]) AS wanted (side),
+       ${statuses ? "unnest($8::text[]) AS ending (status)," : ""}
+       LATERAL (
          SELECT ${time} AS time, ${place} AS place FROM ${table}
          WHERE ${ended} AND subaccount_id = $1 AND symbol = instruments.symbol AND side = wanted.side
+           ${statuses ? "AND status = ending.status" : ""}
            AND ${time} >= $5 AND (${time}, ${place}) < ($6, $7)
          ORDER BY 1 DESC, 2 DESC LIMIT $2
        ) AS found
@@ -112,6 +125,6 @@ function selectFiltered(db, table, query) {
        ORDER BY 1 DESC, 2 DESC LIMIT $2
      ) AS page ON subaccount_id = $1 AND ${place} = page.place
      ORDER BY page.time DESC, page.place DESC`,
-    [query.subaccountId, ...filterValues(table, query)],
+    values,
   );
 }

@@ -6,6 +6,7 @@ export { historyQuery, matching, pageOfHistory } from "./histories.js";
 export { loadOwn, requireOwnSubaccount } from "./ownership.js";
 export {
   ClientOrderId,
+  EndedStatus,
   Fill,
   Order,
   Outcome,

@@ -2,7 +2,7 @@ import { TRIGGER_DIRECTIONS } from "@tare/rules";
 import { z } from "zod";
 import { input, output } from "../http/index.js";
 import { TABLES } from "../records/index.js";
-import { historyQuery } from "./histories.js";
+import { ENDED_STATUSES, historyQuery } from "./histories.js";
 
 export const Order = TABLES.orders.schema;
 export const Fill = TABLES.fills.schema;
@@ -22,6 +22,8 @@ export const stateQuery = (table) =>
       .describe("Open, if left out. The open ones come in one page"),
     ...historyQuery(table),
   });
+
+export const EndedStatus = z.enum(ENDED_STATUSES);
 
 export const ClientOrderId = input.text(64).min(1);
 

@@ -4,6 +4,7 @@ import { idParams, input, output, toList, toPage } from "../../http/index.js";
 import { selectRecords } from "../../records/index.js";
 import {
   ClientOrderId,
+  EndedStatus,
   Fill,
   Order,
   historyQuery,
@@ -98,13 +99,17 @@ export const historyRoutes = (context) => [
       clientOrderId: ClientOrderId.optional().describe(
         "Without a state, finds open and closed orders alike, newest first",
       ),
+      status: EndedStatus.optional().describe(
+        "Only the closed orders that ended this way",
+      ),
     }),
     response: output.list(Order),
     async handler({ caller, query }) {
       await requireOwnSubaccount(context, caller, query.subaccountId);
       if (query.clientOrderId) return listByClientId(context.db, query);
 
-      return query.state === "closed"
+      const { status, state = status ? "closed" : "open" } = query;
+      return state === "closed"
         ? pageOfHistory(context.db, "orders", query)
         : listOpenOrders(context.db, query);
     },

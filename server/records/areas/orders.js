@@ -73,6 +73,9 @@ export const orders = describeTable("orders", {
       .nullable()
       .describe("What it was placed for, if it has been cut down since"),
     filledQty: amount,
+    filledNotional: amount.describe(
+      "What its fills came to in USDT, before fees",
+    ),
     fee: amount,
     leverage: integer,
     reduceOnly: flag,
@@ -89,7 +92,6 @@ export const orders = describeTable("orders", {
   },
   kept: {
     priority: integer,
-    filledNotional: amount,
     hold: amount,
     loanHold: amount,
     armedPositionId: id,

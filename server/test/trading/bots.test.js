@@ -58,6 +58,30 @@ test("a client id is unique among a subaccount's open orders, also after a resta
   assert.deepEqual(await idsAt(bot, `${path}&cursor=${next}`), [first.id]);
 });
 
+test("closed orders are found by how they ended", async () => {
+  const bot = await createBot();
+  const cancelled = await bot.post("/orders", bid(bot, "same"));
+  await bot.delete(`/orders/${cancelled.id}`);
+  await place(ben, "sell", "1", "100");
+  const filled = await bot.post("/orders", {
+    ...bid(bot, "same"),
+    price: "100",
+  });
+  await bot.post("/orders", bid(bot, "same"));
+
+  for (const [query, orders] of [
+    ["status=filled", [filled]],
+    ["status=filled&clientOrderId=same", [filled]],
+    [`status=cancelled&state=closed&symbol=${SPOT}`, [cancelled]],
+    ["status=filled&state=open", []],
+    ["state=closed&side=buy", [filled, cancelled]],
+  ])
+    assert.deepEqual(
+      await idsAt(bot, `/orders?${query}`),
+      orders.map(({ id }) => id),
+    );
+});
+
 test("a client id has 1 to 64 characters", async () => {
   const bot = await createBot();
   const longest = `"{é,NULL}\\`.padEnd(64, "x");
