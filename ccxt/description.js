@@ -35,6 +35,7 @@ const REST = [
   "addMargin",
   "cancelAllOrdersAfter",
   "cancelOrderWithClientOrderId",
+  "cancelOrdersWithClientOrderIds",
   "closePosition",
   "createMarketBuyOrderWithCost",
   "editOrderWithClientOrderId",

@@ -32,8 +32,9 @@ export const leverageMethods = {
     return { ...mode, longLeverage: leverage, shortLeverage: leverage };
   },
 
-  async setMarginMode(marginMode) {
+  async setMarginMode(marginMode, symbol, { leverage } = {}) {
     requireIsolated(marginMode);
+    if (this.valueIsDefined(leverage)) await this.setLeverage(leverage, symbol);
 
     return { marginMode: "isolated" };
   },

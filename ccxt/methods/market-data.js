@@ -3,7 +3,7 @@ import { dated, marketOf, symbolFilter } from "./fields.js";
 import { readHistory, spanOf, timesOf, withoutAccountType } from "./history.js";
 
 /** The exchange gives the first candles from `from` or, without one, the last before `to`. */
-async function readCandles(read, span) {
+export async function readCandles(read, span) {
   const isForward = span.from !== undefined;
   const pages = [];
   let { from, to, limit: left } = span;

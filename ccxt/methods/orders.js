@@ -1,6 +1,6 @@
 // Reading orders and fills.
 
-import { ArgumentsRequired, OrderNotFound } from "ccxt";
+import { ArgumentsRequired, InvalidOrder, OrderNotFound } from "ccxt";
 import { dated, marketIdOf } from "./fields.js";
 import {
   pickByCreation,
@@ -73,9 +73,8 @@ async function orderList(exchange, symbol, params) {
     ended: (span, status) =>
       readEnded(
         {
-          read: (query) => read({ ...query, state: "closed" }),
-          keep: (order) =>
-            isOfKind(order) && order.status === (status ?? order.status),
+          read: (query) => read({ status, ...query, state: "closed" }),
+          keep: isOfKind,
         },
         span,
       ),
@@ -110,7 +109,16 @@ export const orderMethods = {
     if (items.length === 0)
       throw new OrderNotFound(`tare has no order named "${clientOrderId}"`);
 
-    const open = items.find(({ status }) => STATUSES[status] === "open");
+    // Orders that another program sent in one batch may all show its key.
+    const [open, rival] = items.filter(
+      ({ status }) => STATUSES[status] === "open",
+    );
+    if (rival) {
+      throw new InvalidOrder(
+        `tare has several open orders named "${clientOrderId}": use their ids`,
+      );
+    }
+
     return this.parseOrder(open ?? items[0]);
   },
 
@@ -154,6 +162,7 @@ export const orderMethods = {
       price: info.price,
       amount: info.quantity,
       filled: info.filledQty,
+      cost: info.filledNotional,
       average: info.averagePrice,
       triggerPrice: info.triggerPrice,
       stopLossPrice: closingPrice(info, "stopLossPrice", info.stopLoss),

@@ -1,8 +1,9 @@
 // Placing, changing and cancelling orders, over REST and over the socket.
 
+import { createHash, randomUUID } from "node:crypto";
 import { NotSupported, Precise } from "ccxt";
 import { MAX_BATCH } from "../description.js";
-import { toMoney } from "./decimals.js";
+import { toDecimal, toMoney } from "./decimals.js";
 import { dated } from "./fields.js";
 import { amendedTerms, orderTerms } from "./order-terms.js";
 import { checkOrderId, withoutOrderHints } from "./orders.js";
@@ -70,6 +71,10 @@ async function buyForCost(exchange, order) {
   });
 }
 
+/** Unnamed, a batch's orders would all show its key. The names come from that key, so that a repeat sends the same. */
+const nameInBatch = (key, at) =>
+  createHash("sha256").update(`${key} ${at}`).digest("hex").slice(0, 32);
+
 /** A refused order of a batch has no id, and its refusal as `info.error`. */
 const parseRefused = (exchange, terms, info) =>
   exchange.safeOrder({
@@ -93,11 +98,16 @@ const methodsOver = (send) => ({
     return this.parseOrder(await send(this, "place", orderTerms(this, order)));
   },
 
-  async createOrders(orders, { idempotencyKey, ...shared } = {}) {
+  async createOrders(
+    orders,
+    { idempotencyKey = randomUUID(), ...shared } = {},
+  ) {
     await this.loadMarkets();
     const place = orders.map((order) =>
       orderTerms(this, { ...order, params: { ...shared, ...order.params } }),
     );
+    for (const [at, terms] of place.entries())
+      terms.clientOrderId ??= nameInBatch(idempotencyKey, at);
 
     const outcomes = await send(this, "batch", { place, idempotencyKey });
     return outcomes.place.map((outcome, at) =>
@@ -130,11 +140,18 @@ const methodsOver = (send) => ({
   /** One that could not be cancelled has no status, and its refusal as `info.error`. */
   async cancelOrders(ids, symbol, params = {}) {
     await this.loadMarkets();
-    const waiting = ids.map(checkOrderId);
-    const orders = [];
 
     // Cancelling twice is harmless, and one key could not serve several batches.
-    const { idempotencyKey, ...fields } = withoutOrderHints(params);
+    const {
+      idempotencyKey,
+      clientOrderIds = [],
+      ...fields
+    } = withoutOrderHints(params);
+    const waiting = (ids ?? []).map(checkOrderId);
+    const orders = [];
+
+    for (const clientOrderId of clientOrderIds)
+      waiting.push(await findOrderId(this, symbol, { clientOrderId }));
 
     do {
       const cancel = waiting.splice(0, MAX_BATCH);
@@ -178,7 +195,7 @@ export const tradingMethods = {
   /** The dead man's switch. A timeout of 0 disarms it. */
   cancelAllOrdersAfter(timeout, params = {}) {
     return this.privatePost("orders/cancel-after", {
-      timeoutMs: timeout,
+      timeoutMs: Number(toDecimal(timeout, "timeout")),
       ...params,
     });
   },

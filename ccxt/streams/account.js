@@ -11,6 +11,7 @@ function accountStream(exchange) {
   exchange.positions = positions.items;
 
   return {
+    isPrivate: true,
     balance,
     positions,
 

@@ -1,8 +1,14 @@
+import { BadRequest } from "ccxt";
 import { marketOf, marketsOf } from "../methods/fields.js";
-import { Feed } from "./feed.js";
+import { readHistory } from "../methods/history.js";
+import { readCandles } from "../methods/market-data.js";
+import { Feed, MAX_UNREAD } from "./feed.js";
 import { lastOf, streamOf, unWatchChannels, watchItems } from "./watching.js";
 
 const ALL_TICKERS = "ticker";
+
+/** One more than a watcher can hold, so that it is told of a gap which is too long to fill. */
+const MAX_MISSED = MAX_UNREAD + 1;
 
 const tradeChannel = ({ id }) => `trades:${id}`;
 const candleChannel = ({ id }, timeframe) => `candles:${id}:${timeframe}`;
@@ -30,25 +36,59 @@ function tickerStream(exchange) {
   };
 }
 
-function tradeStream(exchange, { symbol }) {
+function tradeStream(exchange, market) {
   const feed = new Feed(({ id }) => id, exchange.options.tradesLimit);
-  exchange.trades[symbol] = feed.items;
+  exchange.trades[market.symbol] = feed.items;
+
+  const isNew = ({ id }) => Number(id) > Number(feed.items.at(-1)?.id ?? 0);
+  const read = (query) =>
+    exchange.publicGet("trades/{symbol}", { symbol: market.id, ...query });
 
   return {
     feed,
+
+    async catchUp() {
+      if (feed.items.length === 0) return { items: [] };
+
+      const missed = await readHistory(
+        { read, time: "ts", keep: isNew },
+        { from: feed.items.at(-1).timestamp, limit: MAX_MISSED },
+      );
+      return { items: missed.reverse() };
+    },
+
     receive({ items }) {
-      for (const trade of exchange.parseTrades(items.reverse()))
-        feed.add(trade);
+      for (const trade of items.filter(isNew).reverse())
+        feed.add(exchange.parseTrade(trade));
     },
   };
 }
 
-function candleStream(exchange, { symbol }, timeframe) {
+function candleStream(exchange, { id, symbol }, timeframe) {
   const feed = new Feed(([time]) => time, exchange.options.OHLCVLimit);
   (exchange.ohlcvs[symbol] ??= {})[timeframe] = feed.items;
 
+  const read = (query) =>
+    exchange.publicGet("candles/{symbol}", {
+      symbol: id,
+      interval: timeframe,
+      ...query,
+    });
+
   return {
     feed,
+
+    // The last candle that was heard of may have gone on changing.
+    async catchUp([first]) {
+      if (feed.items.length === 0) return { items: [] };
+
+      const [from] = feed.items.at(-1);
+      const to = Date.parse(first.items[0].time);
+      return {
+        items: await readCandles(read, { from, to, limit: MAX_MISSED }),
+      };
+    },
+
     receive({ items }) {
       for (const candle of items) feed.add(exchange.parseOHLCV(candle));
     },
@@ -108,6 +148,12 @@ export const marketStreamMethods = {
 
   async watchOHLCV(symbol, timeframe = "1m", since, limit) {
     const market = await marketOf(this, symbol);
+    if (!Object.hasOwn(this.timeframes, timeframe)) {
+      throw new BadRequest(
+        `tare takes a timeframe as one of ${Object.keys(this.timeframes).join(", ")}, not "${timeframe}"`,
+      );
+    }
+
     const name = candleChannel(market, timeframe);
     const stream = streamOf(this, name, () =>
       candleStream(this, market, timeframe),

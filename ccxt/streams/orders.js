@@ -28,6 +28,7 @@ function orderStream(exchange) {
     );
 
   return {
+    isPrivate: true,
     orders,
     fills,
 

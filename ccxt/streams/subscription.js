@@ -6,7 +6,9 @@ import { ask, askSignedIn } from "../transport/socket.js";
  * - `channel`
  * - `receive(data, subscription)`: takes in a message
  * - `reset()`, if what it holds is stale once messages may have been missed
- * - `catchUp()`, if it is private: reads over REST what was missed, and gives it in the shape of a message
+ * - `catchUp(held)`, if it leaves no gap: reads over REST what was missed, and gives it in the shape of a message. `held`
+ *   has the messages that will follow it
+ * - `isPrivate`, if it needs a token
  */
 export class Subscription {
   #exchange;
@@ -56,8 +58,12 @@ export class Subscription {
     if (!this.#stream.catchUp) return ask(exchange, client, request);
 
     const held = (this.#held = []);
-    await askSignedIn(exchange, client, request);
-    const missed = await this.#stream.catchUp();
+    await (this.#stream.isPrivate ? askSignedIn : ask)(
+      exchange,
+      client,
+      request,
+    );
+    const missed = await this.#stream.catchUp(held);
 
     // By its answer the socket has brought all that is older than what was read, so nothing is seen to go back.
     await ask(exchange, client, { op: "ping" });

@@ -157,6 +157,39 @@ test("after a dropped link, watchers get what they missed, once", async (t) => {
   assert.deepEqual([[...bids], [...asks]], [[], [[99, 1]]]);
 });
 
+test("after a dropped link, trades and candles go on without a gap", async (t) => {
+  const { bot, spot, key, ids, link, other } = await scene(t);
+  const buy = (quantity) =>
+    key.post("/orders", {
+      symbol: ids.spot,
+      mode: "spot",
+      side: "buy",
+      type: "market",
+      quantity,
+    });
+  await other("sell", "10", "100");
+
+  const firstTrades = bot.watchTrades(spot);
+  await bot.watchTicker(spot);
+  await buy("1");
+  await Promise.all([firstTrades, bot.watchOHLCV(spot)]);
+
+  const told = assert.rejects(bot.watchTrades(spot), NetworkError);
+  link.cut();
+  await told;
+
+  await buy("2");
+  clock.advance(120_000);
+  await buy("4");
+  link.mend();
+
+  assert.deepEqual(fieldOf(await bot.watchTrades(spot), "amount"), [2, 4]);
+  assert.deepEqual(fieldOf(await bot.watchOHLCV(spot), 5), [3, 0, 4]);
+
+  await buy("3");
+  assert.deepEqual(fieldOf(await bot.watchTrades(spot), "amount"), [3]);
+});
+
 test("the example market maker outlasts a dropped link and a restart, and leaves no quotes when killed", async (t) => {
   const { spot, key, login, link, other, setPrice } = await scene(t);
   const maker = await supervise(t, {

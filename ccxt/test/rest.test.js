@@ -179,6 +179,62 @@ test("a batch answers for each order, and histories keep their order", async (t)
   clock.advance(MINUTE_MS - 12);
 });
 
+test("a client id finds one order of a batch, or none", async (t) => {
+  const { bot, spot, key, ids } = await scene(t);
+  const bids = [97, 98, 99].map((price) => ({
+    symbol: spot,
+    type: "limit",
+    side: "buy",
+    amount: 1,
+    price,
+  }));
+  const send = () =>
+    bot.createOrders(bids, { idempotencyKey: "k".repeat(128) });
+
+  const orders = await send();
+  assert.deepEqual(await send(), orders);
+
+  const [first, ...rest] = fieldOf(orders, "clientOrderId");
+  assertHas(await bot.cancelOrderWithClientOrderId(first), { price: 97 });
+  assert.deepEqual(
+    fieldOf(await bot.cancelOrdersWithClientOrderIds(rest), "price"),
+    [98, 99],
+  );
+
+  const bid = {
+    symbol: ids.spot,
+    mode: "spot",
+    side: "buy",
+    type: "limit",
+    quantity: "1",
+    price: "99",
+  };
+  await key.post(
+    "/orders/batch",
+    { place: [bid, bid] },
+    { idempotencyKey: "pair" },
+  );
+  await assert.rejects(
+    bot.cancelOrderWithClientOrderId("pair"),
+    /several open orders/,
+  );
+});
+
+test("an order's cost is exact, though its average price is rounded", async (t) => {
+  const { bot, spot, other } = await scene(t, { number: String });
+  await other("sell", "1", "100");
+  await other("sell", "2", "100.01");
+
+  assertHas(await bot.createMarketBuyOrder(spot, 3), { cost: "300.02" });
+});
+
+test("a margin mode may come with a leverage", async (t) => {
+  const { bot, swap } = await scene(t);
+  await bot.setMarginMode("isolated", swap, { leverage: 3 });
+
+  assertHas(await bot.createLimitBuyOrder(swap, 1, 99), { leverage: 3 });
+});
+
 test("a market buy spends at most its cost", async (t) => {
   const { bot, spot, swap, other } = await scene(t);
   await other("sell", "5", "100");

@@ -69,6 +69,9 @@ export function callsIn({ bot, spot, swap, other }) {
     cancelAllOrdersAfter: [0],
     cancelOrders: onOrder((id) => [[id]]),
     cancelOrderWithClientOrderId: () => named("gone"),
+    cancelOrdersWithClientOrderIds: async () => [
+      (await named("also gone")).slice(0, 1),
+    ],
     closePosition: [swap, undefined, { amount: 0.2 }],
     createLimitOrder: [spot, "buy", 0.2, 90],
     createLimitBuyOrder: [spot, 0.2, 90],
