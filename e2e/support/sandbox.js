@@ -55,12 +55,13 @@ export async function startSandbox({
   onChain = false,
   ownsDatabase = false,
   directory = temporaryFolder("sandbox"),
+  port = 0,
   now,
   env,
 } = {}) {
   const args = [
     `--data=${directory}`,
-    "--port=0",
+    `--port=${port}`,
     !withApp && "--no-app",
     !lively && "--empty",
     onChain && "--chain",
@@ -102,7 +103,7 @@ export async function startSandbox({
       return codeInMail(newest);
     },
 
-    /** The same folder on new ports. Clients follow it; an open app does not. */
+    /** The same folder on new ports, unless it has a `port`. Clients follow it; an open app does not. */
     async restart(signal = "SIGTERM") {
       await sandbox.end(signal);
       Object.assign(sandbox, await launch());
