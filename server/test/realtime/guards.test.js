@@ -55,6 +55,9 @@ test("a socket renews its token but cannot change its owner", async (t) => {
     code: "forbidden",
   });
   assertHas(await socket.ask("authenticate", { token: 1 }), {
+    code: "invalid_request",
+  });
+  assertHas(await socket.ask("authenticate", "no token"), {
     code: "unauthorized",
   });
 });
