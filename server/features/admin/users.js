@@ -78,7 +78,7 @@ export function userRoutes(context) {
       const kind = frozen ? "freeze" : "unfreeze";
 
       await context.engine.submit({ type: "freezeUser", userId, frozen });
-      await commit((tx) =>
+      return commit((tx) =>
         addNote(context, tx, { userId, operator, kind, text }),
       );
     };
