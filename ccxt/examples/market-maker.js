@@ -59,8 +59,11 @@ async function repeat(step) {
 
 async function followPrice() {
   try {
-    const { indexPrice, last } = await exchange.watchTicker(symbol);
-    fairPrice = indexPrice ?? last;
+    const { indexPrice, last, info } = await exchange.watchTicker(symbol);
+
+    // An index that has lost its sources stays where it was, while the world moves on.
+    const isStale = indexPrice && !info.indexFresh;
+    fairPrice = isStale ? undefined : (indexPrice ?? last);
   } catch (error) {
     fairPrice = undefined;
     throw error;
