@@ -18,8 +18,8 @@ export class Venue {
   /** In place of the engine's own number. */
   stepsPerCommand;
 
-  #tables = new Tables();
-  #engine = new Engine(this.#tables.snapshot());
+  #tables;
+  #engine;
   #checkJournal = journalCheck();
   #batches = [];
   #userCount = 0;
@@ -28,7 +28,11 @@ export class Venue {
     index = "100",
     insurance = "1000",
     lending = { USDT: "10000", SOL: "100" },
+    tables = new Tables(),
   } = {}) {
+    this.#tables = tables;
+    this.#engine = new Engine(tables.snapshot());
+
     for (const instrument of [SPOT_SOL, PERP_SOL, SPOT_TARE])
       this.send("saveInstrument", { instrument });
     if (index !== null) this.setIndex(index);
