@@ -55,8 +55,11 @@ export class Tare extends Exchange {
     Object.assign(this.urls, urlsOf(url));
   }
 
+  /** An instance writes into its options, and `deepExtend` would share their parts with every other. */
   describe() {
-    return this.deepExtend(super.describe(), DESCRIPTION);
+    const options = structuredClone(DESCRIPTION.options);
+
+    return this.deepExtend(super.describe(), { ...DESCRIPTION, options });
   }
 
   setSandboxMode(enabled) {

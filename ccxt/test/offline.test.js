@@ -262,3 +262,19 @@ test("a slow reader loses nothing to the cache's limit, and is told when it has 
   assert.throws(() => feed.take("slow"), { name: "OperationFailed" });
   assert.deepEqual(feed.take("slow"), []);
 });
+
+test("one instance's leverage is not another's", async () => {
+  const bold = new Tare({ url: "http://127.0.0.1" });
+  bold.setMarkets(tare.markets);
+  bold.loadMarkets = async () => bold.markets;
+  await bold.setLeverage(5, "SOL/USDT:USDT");
+
+  const order = {
+    symbol: "SOL/USDT:USDT",
+    type: "market",
+    side: "buy",
+    amount: 1,
+  };
+  assert.equal(orderTerms(bold, order).leverage, 5);
+  assert.equal(orderTerms(tare, order).leverage, undefined);
+});
