@@ -49,6 +49,13 @@ async function begin(t, { hasKeys, staleMs, market, ...options } = {}) {
   };
 }
 
+async function linkToTare(t, { tare }) {
+  const link = await startBadLink(tare.url);
+  t.after(link.stop);
+
+  return { link, tare: { ...tare, url: link.url } };
+}
+
 test("quotes follow the venue, and are pulled with a reason while its book is crossed", async (t) => {
   const { symbol, settings, start, shows, move } = await begin(t);
   const { metricsUrl, says, stop } = await start(settings);
@@ -82,8 +89,23 @@ test("a quiet book stays quoted, and a dead stream is dropped and connected anew
 
   binance.forgetSubscriptions();
   move("101", "101.1");
-  await says(/Its book is stale/);
+  await says(/A stream has died/);
   await shows("2 at 100.86", "2 at 101.24");
+
+  binance.forgetSubscriptions();
+  move("102", "102.1");
+  await says(/Binance: Its book is stale/);
+  await shows("", "");
+});
+
+test("quotes lapse when Tare hears no more of their provider", async (t) => {
+  const { settings, start, shows } = await begin(t);
+  const { link, tare } = await linkToTare(t, settings);
+  await start({ ...settings, tare, ttlMs: 1000 });
+  await shows(...UNHEDGED);
+
+  link.silence();
+  await shows("", "");
 });
 
 test("a book in another currency follows the rate, and a venue that is down stops nothing", async (t) => {
@@ -303,9 +325,8 @@ test("a fill that a broken link to Tare hid is hedged when it mends", async (t) 
   const { settings, start, shows, trade, hedges } = await begin(t, {
     hasKeys: true,
   });
-  const link = await startBadLink(exchange.url);
-  t.after(link.stop);
-  await start({ ...settings, tare: { ...settings.tare, url: link.url } });
+  const { link, tare } = await linkToTare(t, settings);
+  await start({ ...settings, tare });
   await shows(...HEDGED);
 
   link.silence();

@@ -60,7 +60,7 @@ test("each fill is hedged exactly once, wherever the provider is killed", async 
     coin: "SOL",
   });
   const settings = settingsFor({ North: north.keyed, South: south.settings });
-  const provider = await serveProvider(t, { ...settings, ttlMs: 3000 });
+  const provider = await serveProvider(t, settings);
   const quoted = () => shows("2 at 99.82", "2 at 100.39");
   const hedges = [];
 
@@ -90,10 +90,9 @@ test("each fill is hedged exactly once, wherever the provider is killed", async 
   await killAndExpect("sell 1.5");
   assert.match(await deliver(), /key_closed/);
 
-  // A hung provider never hears of this fill, and the rest of its quotes lapse.
+  // A hung provider never hears of this fill.
   provider.signal("SIGSTOP");
   await trade("sell", "0.5");
-  await shows("", "");
   await killAndExpect("sell 0.5");
 
   assert.equal(await provider.stop("SIGTERM"), 0);

@@ -31,7 +31,7 @@ function requireFitToHedge(exchange) {
 }
 
 /** An outside exchange. Its books have an instance of their own, so that no hedge waits behind their requests. */
-export function createVenue({ signal, explain }, settings) {
+export function createVenue({ signal, log, explain }, settings) {
   const { name, staleMs, takerFee } = settings;
   const hasKeys = settings.keys !== undefined;
   const named = (error) => new Error(`venues.${name}: ${error.message}`);
@@ -76,6 +76,8 @@ export function createVenue({ signal, explain }, settings) {
       if (performance.now() - reconnectedAtMs < RECONNECT_GAP_MS) return;
 
       reconnectedAtMs = performance.now();
+      log.warn({ venue: name }, "A stream has died, and is connected anew");
+      venue.problem = NOT_YET;
       stuck.abort();
     }
 
