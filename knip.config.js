@@ -9,6 +9,7 @@ export default {
       ignoreDependencies: [
         "@tare/dev",
         "@tare/evm-bridge",
+        "@tare/provider",
         "@tare/server",
         "metro",
       ],
