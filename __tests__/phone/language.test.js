@@ -1,6 +1,6 @@
 // A new language is text files alone. This is also each platform's walk through every screen.
 
-import { render, screen } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { parseUnits } from "@tare/rules";
 import i18next from "i18next";
 
@@ -17,7 +17,10 @@ import { readTyped, toTyped } from "../../src/helpers/amounts";
 import { formatCompact, formatUsd } from "../../src/helpers/formatNumber";
 import { formatDate } from "../../src/helpers/formatTime";
 import { phoneLanguage } from "../../src/locales";
+import { ROUTES, TABS } from "../../src/routes";
 import { api, appVersion } from "../../src/services";
+import { applyLanguage } from "../../src/services/session/language";
+import { draftChanged, preferencesChanged, store } from "../../src/store";
 import { fill, liquidation } from "../inbox/steps";
 import { waitForCalls, withFakeServer } from "../support/fakeServer";
 import {
@@ -100,6 +103,50 @@ test("the app takes the first of the phone's languages that it has, or else Engl
   expect(phoneLanguage()).toBe("en");
 });
 
+test.each([
+  ["es-ES", "es", "US$1.234,50"],
+  ["es-AR", "es", "US$1.234,50"],
+  ["es-MX", "es-MX", "US$1,234.50"],
+  ["es-PE", "es-MX", "US$1,234.50"],
+])("a phone in %s gets %s, and %s", (locale, language, dollars) => {
+  phone.languages = [locale];
+  applyLanguage();
+
+  expect(i18next.language).toBe(language);
+  expect(formatUsd("1234.5")).toBe(dollars);
+  expect(formatDate("2027-01-07")).toBe("7 ene 2027");
+  expect(
+    [1, 2, 1e6].map((count) => i18next.t("inbox:toast.more", { count })),
+  ).toEqual(["1 aviso más", "2 avisos más", "1000000 avisos más"]);
+});
+
+test("after a change of language a draft's amounts mean what they did, and its other texts are untouched", () => {
+  function choose(language) {
+    store.dispatch(preferencesChanged({ language }));
+    applyLanguage();
+    return store.getState().drafts.any;
+  }
+  const others = { memo: "1.825", name: "1,5", keepsPrice: true };
+  const changes = {
+    price: "1.825",
+    total: "1,800",
+    "amount:BTC": "1,234.5",
+    ...others,
+  };
+
+  choose("en");
+  store.dispatch(draftChanged({ name: "any", changes }));
+
+  expect(choose("es-MX")).toEqual(changes);
+  expect(choose("es")).toEqual({
+    price: "1,825",
+    total: "1.800",
+    "amount:BTC": "1.234,5",
+    ...others,
+  });
+  expect(choose("en")).toEqual(changes);
+});
+
 test("dates, dollars and compact numbers follow it", () => {
   expect(formatDate("2027-01-07")).toBe("7 Ｊａｎ 27");
   expect(formatUsd("-1234.5")).toBe("−＄1．234，50");
@@ -140,7 +187,23 @@ test("no text or number bypasses it before sign-in", async () => {
   expect(flaws()).toEqual([]);
 });
 
-test("nor after, and the server is told it for mail", async () => {
+test("nor on the screens that are open when it is chosen", async () => {
+  phone.languages = ["en-GB"];
+  await openApp(server);
+  for (const { root } of TABS) await visit(root);
+  await visit(ROUTES.MARKET_DETAIL);
+
+  await act(async () =>
+    store.dispatch(preferencesChanged({ language: PSEUDO })),
+  );
+  await waitForCalls(server, "PATCH /me", 1);
+  look("open");
+
+  expect(firstSeenAt.size).toBeGreaterThan(100);
+  expect(flaws()).toEqual([]);
+}, 120_000);
+
+test("nor after sign-in, and the server is told it for mail", async () => {
   server.addNotices(fill(), liquidation("1"));
   await openApp(server);
   await waitForCalls(server, "PATCH /me", 1);

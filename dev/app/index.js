@@ -2,6 +2,11 @@ import "./browserPhone";
 import "../../index";
 import { AppRegistry } from "react-native";
 import { name } from "../../app.json";
+import { preferencesChanged, store } from "../../src/store";
+
+// Screenshots change the language without leaving their screen.
+window.chooseLanguage = (language) =>
+  store.dispatch(preferencesChanged({ language }));
 
 // A phone has its fonts before the first frame, so text is never measured in another face.
 Promise.all(Array.from(document.fonts, (font) => font.load())).then(() =>

@@ -34,12 +34,35 @@ export async function captureEveryLook(page, stem) {
       await nextPaint(page);
       await capture(page, `${stem}.${colorScheme}-${size.width}.png`);
     }
-    for (const flaw of await page.evaluate(findFlaws)) flaws.add(flaw);
+    const found = await page.evaluate(findFlaws);
+    for (const flaw of found.flaws) flaws.add(flaw);
   }
 
   await captureAt(REGULAR, ["light", "dark"]);
   await captureAt(SMALL, ["dark", "light"]);
   await page.setViewportSize(REGULAR);
 
+  return flaws;
+}
+
+/**
+ * Saves the small screen in another language, and returns to the English by which scenes find their way. It is a flaw
+ * if the language cuts more texts short than English does.
+ */
+export async function captureInLanguage(page, stem, language) {
+  const choose = (tag) =>
+    page.evaluate((chosen) => window.chooseLanguage(chosen), tag);
+
+  await page.setViewportSize(SMALL);
+  await nextPaint(page);
+  const { cutCount } = await page.evaluate(findFlaws);
+
+  await choose(language);
+  await letMotionEnd(page);
+  await capture(page, `${stem}.png`);
+  const { flaws } = await page.evaluate(findFlaws, { mostCut: cutCount });
+
+  await choose("en");
+  await page.setViewportSize(REGULAR);
   return flaws;
 }

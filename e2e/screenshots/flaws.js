@@ -1,8 +1,11 @@
-/** Lists what is wrong with the visible screen. It runs inside the page, so it can use nothing around it. */
-export function findFlaws() {
+/**
+ * Lists what is wrong with the visible screen. It runs inside the page, so it can use nothing around it.
+ * No number may be cut short, and no more other texts than `mostCut`.
+ */
+export function findFlaws({ mostCut = Infinity } = {}) {
   const TOUCH_TARGET = 44;
   // A level of the book only repeats what the full-size fields beside it can do.
-  const BOOK_LEVEL = { label: /^(Bid|Ask) /, target: 24 };
+  const BOOK_LEVEL = { label: /^(Bid|Ask|Oferta de) /, target: 24 };
   const CONTROLS =
     'input, textarea, [tabindex="0"], [role=button], [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=slider]';
   const RAW_CODE =
@@ -22,6 +25,11 @@ export function findFlaws() {
     element !== null &&
     (getComputedStyle(element).overflowX === "auto" ||
       scrollsSideways(element.parentElement));
+
+  const isCut = (element) =>
+    element.scrollWidth > element.clientWidth + 1 ||
+    (getComputedStyle(element).webkitLineClamp !== "none" &&
+      element.scrollHeight > element.clientHeight + 4);
 
   function controlFlaws(control) {
     const label = control.ariaLabel || control.textContent;
@@ -45,7 +53,6 @@ export function findFlaws() {
     const words = element.textContent;
     const { left, right } = boxOf(element);
     const isOutside = left < -1 || right > innerWidth + 1;
-    const isCut = element.scrollWidth > element.clientWidth + 1;
 
     return [
       RAW_CODE.test(words) && `"${words}" shows a raw code`,
@@ -53,7 +60,7 @@ export function findFlaws() {
       isOutside &&
         !scrollsSideways(element) &&
         `"${words}" runs off a screen ${innerWidth} wide`,
-      isCut &&
+      isCut(element) &&
         /^[−+$≈ ]*\d/.test(words) &&
         `"${words}" is cut short on a screen ${innerWidth} wide`,
     ];
@@ -63,8 +70,14 @@ export function findFlaws() {
   const shown = (selector) =>
     [...top.querySelectorAll(selector)].filter(isShown);
 
-  return [
+  const texts = shown('[dir="auto"]:not(input, textarea)');
+  const cut = texts.filter(isCut).map(({ textContent }) => `"${textContent}"`);
+
+  const flaws = [
     ...shown(CONTROLS).flatMap(controlFlaws),
-    ...shown('[dir="auto"]:not(input, textarea)').flatMap(textFlaws),
+    ...texts.flatMap(textFlaws),
+    cut.length > mostCut && `cut short: ${[...new Set(cut)].join(", ")}`,
   ].filter(Boolean);
+
+  return { flaws, cutCount: cut.length };
 }

@@ -1,13 +1,28 @@
-// Captures the app's screens into screenshots/: npm run screenshots [-- name…]
+// Captures the app's screens into screenshots/: npm run screenshots [-- [--language=es] name…]
 
 import { mkdir, rm } from "node:fs/promises";
 import path from "node:path";
+import { parseArgs } from "node:util";
+import { texts } from "@tare/rules";
 import { ROOT } from "../../dev/scripts/run.js";
 import { openPhone, startSandbox } from "../support/index.js";
-import { captureEveryLook } from "./camera.js";
+import { captureEveryLook, captureInLanguage } from "./camera.js";
 import { captureConsole } from "./console.js";
 import { createHand } from "./hand.js";
 import { SCENES } from "./scenes/index.js";
+
+const {
+  values: { language = "" },
+  positionals,
+} = parseArgs({
+  options: { language: { type: "string" } },
+  allowPositionals: true,
+});
+
+function refuse(message, choices) {
+  console.error(`${message}: ${choices.join(", ")}.`);
+  process.exit(2);
+}
 
 function chooseScenes(prefixes) {
   const names = ["console", ...Object.keys(SCENES)];
@@ -15,10 +30,9 @@ function chooseScenes(prefixes) {
 
   return prefixes.flatMap((prefix) => {
     const matches = names.filter((name) => name.startsWith(prefix));
-    if (matches.length > 0) return matches;
+    if (matches.length === 0) refuse(`No scene starts with "${prefix}"`, names);
 
-    console.error(`No scene starts with "${prefix}": ${names.join(", ")}.`);
-    return process.exit(2);
+    return matches;
   });
 }
 
@@ -28,7 +42,7 @@ function report(where, problem) {
 }
 
 async function playScene(sandbox, name) {
-  const folder = path.join(ROOT, "screenshots", name);
+  const folder = path.join(ROOT, "screenshots", language, name);
   await rm(folder, { recursive: true, force: true });
   await mkdir(folder, { recursive: true });
 
@@ -52,7 +66,8 @@ async function playScene(sandbox, name) {
     const stem = `${String(count).padStart(2, "0")}-${title}`;
 
     if (!isLoading) await hand.waitUntilLoaded();
-    const flaws = await captureEveryLook(page, path.join(folder, stem));
+    const take = language ? captureInLanguage : captureEveryLook;
+    const flaws = await take(page, path.join(folder, stem), language);
     for (const flaw of flaws) report(stem, flaw);
   }
 
@@ -67,7 +82,11 @@ async function playScene(sandbox, name) {
   }
 }
 
-const names = new Set(chooseScenes(process.argv.slice(2)));
+const languages = Object.keys(texts.store.data);
+if (language && !languages.includes(language))
+  refuse(`"${language}" is not one of the languages`, languages);
+
+const names = new Set(chooseScenes(positionals));
 const sandbox = await startSandbox({
   lively: true,
   env: { RATE_LIMITS: "off" },

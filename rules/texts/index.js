@@ -87,6 +87,12 @@ export function renderRefusal({ code, params, reason }, language) {
   return texts.exists(key) ? renderText(key, params ?? {}, language) : reason;
 }
 
+/** The exchange names everyone's first subaccount in English. Until they rename it, it reads in their language. */
+export const subaccountName = ({ name }, language) =>
+  name === texts.store.data.en.words.main
+    ? renderText("words:main", {}, language)
+    : name;
+
 const toUnits = (value) => parseUnits(String(value));
 
 const AVERAGE_DIGITS = 6;

@@ -1,7 +1,13 @@
 // Turns notices into mail.
 
 import { setImmediate as letOthersRun } from "node:timers/promises";
-import { isWanted, MINUTE_MS, renderNotice, renderText } from "@tare/rules";
+import {
+  isWanted,
+  MINUTE_MS,
+  renderNotice,
+  renderText,
+  subaccountName,
+} from "@tare/rules";
 import { groupBy } from "../group-by.js";
 import { PRIORITY } from "./mail.js";
 
@@ -41,7 +47,10 @@ export function letterOf(context, { notice, reader, subaccount }) {
   const say = (key) =>
     renderText(
       `mail:${key}`,
-      { subject, subaccount: subaccount?.name },
+      {
+        subject,
+        subaccount: subaccount && subaccountName(subaccount, reader.language),
+      },
       reader.language,
     );
 
@@ -72,7 +81,10 @@ function digestOf(context, entries) {
     const { body } = wordsOf(context, notice, reader.language);
 
     return subaccount
-      ? say("lineInSubaccount", { body, subaccount: subaccount.name })
+      ? say("lineInSubaccount", {
+          body,
+          subaccount: subaccountName(subaccount, reader.language),
+        })
       : body;
   });
 

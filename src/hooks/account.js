@@ -1,11 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
-import { SECOND_MS } from "@tare/rules";
+import { SECOND_MS, subaccountName } from "@tare/rules";
 import { useQueries } from "@tanstack/react-query";
 import { useCallback } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { api, queryKeys } from "../services";
 import { selectionChanged } from "../store";
+import { useLanguage } from "./useLanguage";
 import { useRead } from "./useRead";
 
 const OPEN = { state: "open", limit: 200 };
@@ -22,12 +23,25 @@ export const useMe = (options) =>
 export const useStake = () =>
   useRead(queryKeys.stake(), () => api.get("/stake"));
 
+function useNamed(queryKey, read) {
+  const language = useLanguage();
+  const select = useCallback(
+    (subaccounts) =>
+      subaccounts.map((each) => ({
+        ...each,
+        name: subaccountName(each, language),
+      })),
+    [language],
+  );
+  return useRead(queryKey, read, { select });
+}
+
 export const useSubaccounts = () =>
-  useRead(queryKeys.subaccounts(), () => api.getAll("/subaccounts"));
+  useNamed(queryKeys.subaccounts(), () => api.getAll("/subaccounts"));
 
 /** Deleted ones too. */
 export const useEverySubaccount = () =>
-  useRead(queryKeys.subaccounts("every"), () =>
+  useNamed(queryKeys.subaccounts("every"), () =>
     api.getAll("/subaccounts", { deleted: true }),
   );
 

@@ -4,6 +4,7 @@ export * from "./listings";
 export * from "./marketData";
 export * from "./useConfirmation";
 export * from "./useExchange";
+export * from "./useLanguage";
 export * from "./usePagedList";
 export * from "./useRead";
 export * from "./useRestriction";

@@ -1,12 +1,15 @@
 // Hermes has no Intl.PluralRules, which i18next needs for plurals.
 import "intl-pluralrules";
-import { texts, toResources } from "@tare/rules";
+import { separatorsOf, texts, toResources } from "@tare/rules";
 import i18next from "i18next";
 import lowerCase from "lodash/lowerCase";
 import upperFirst from "lodash/upperFirst";
 import moment from "moment";
 import { initReactI18next } from "react-i18next";
-import { findBestLanguageTag } from "react-native-localize";
+import {
+  findBestLanguageTag,
+  getNumberFormatSettings,
+} from "react-native-localize";
 
 import { formatDateTime } from "../helpers/formatTime";
 
@@ -15,9 +18,21 @@ const resources = toResources(
   Array.from(read.keys(), (path) => [path, read(path)]),
 );
 
-/** The first of the phone's languages that has a folder here. */
-export const phoneLanguage = () =>
-  findBestLanguageTag(Object.keys(resources))?.languageTag ?? "en";
+/** With their regions, such as `es-MX`, which have other separators and no folder here. */
+export const allLanguages = () => Object.keys(texts.store.data).sort();
+
+/** The first of the phone's languages that has a folder here, or a region of it with the phone's decimal mark. */
+export function phoneLanguage() {
+  const language =
+    findBestLanguageTag(Object.keys(resources))?.languageTag ?? "en";
+  const { decimalSeparator } = getNumberFormatSettings();
+
+  const fits = (tag) =>
+    `${tag}-`.startsWith(`${language}-`) &&
+    separatorsOf(tag).point === decimalSeparator;
+
+  return allLanguages().find(fits) ?? language;
+}
 
 /** A newer server may send a status or a kind that has no text here. In a known set, `on_hold` reads "On hold". */
 function nameUnknown(key, defaultValue) {

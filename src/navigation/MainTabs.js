@@ -81,7 +81,7 @@ export const MainTabs = () => {
     tabBarInactiveTintColor: colors.muted,
     tabBarAllowFontScaling: false,
     tabBarLabelPosition: "below-icon",
-    tabBarLabelStyle: textStyles.micro,
+    tabBarLabelStyle: styles.label,
     tabBarStyle: hidesTabBar(route)
       ? styles.hidden
       : [styles.bar, { height: BAR_HEIGHT + insets.bottom }],
@@ -108,5 +108,7 @@ export const MainTabs = () => {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: HAIRLINE, elevation: 0 },
+  // It takes back the item's padding, which a long name needs on a small phone.
+  label: { ...textStyles.micro, marginHorizontal: -5, maxWidth: "120%" },
   hidden: { display: "none" },
 });

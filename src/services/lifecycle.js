@@ -16,7 +16,7 @@ import { watchPresence } from "./presence";
 import { renewEachDay } from "./query/dayChange";
 import { applyInstruments } from "./query/liveUpdates";
 import { keepCacheSaved, restoreCache, saveCache } from "./query/storedCache";
-import { keepLanguageShared } from "./session/language";
+import { applyLanguage, followLanguage } from "./session/language";
 import { keepSigningOut, restoreSignOuts } from "./session/signOuts";
 import { restoreTokens, setTokens } from "./session/tokens";
 import { followAccount } from "./socket/account";
@@ -51,6 +51,7 @@ export async function restoreApp() {
 
   store.dispatch(deviceDescribed(device));
   store.dispatch(preferencesChanged(preferences));
+  applyLanguage();
 
   // The iOS keychain outlives an uninstall, and a new install must start signed out.
   if (!preferences) await setTokens(undefined);
@@ -75,7 +76,7 @@ export function startServices(pushService) {
     keepCacheSaved(),
     keepWritesSettled(),
     keepSigningOut(),
-    keepLanguageShared(),
+    followLanguage(),
     watch((state) => state.selection, saveSelection),
     watch(
       (state) => state.preferences,

@@ -1,4 +1,4 @@
-export { draftChanged, draftCleared } from "./drafts";
+export { decimalMarkChanged, draftChanged, draftCleared } from "./drafts";
 export {
   connectionChanged,
   deviceDescribed,

@@ -14,6 +14,7 @@ const createRecord = (name, initialState) =>
 
 export const preferences = createRecord("preferences", {
   theme: "system",
+  language: "system",
   hideBalances: false,
   hideZeroBalances: false,
   // What the user has changed from the chart's defaults.

@@ -119,6 +119,12 @@ Object.assign(NativeModules, {
         const [languageCode, countryCode] = languageTag.split("-");
         return { languageTag, languageCode, countryCode, isRTL: false };
       }),
+    getNumberFormatSettings() {
+      const [groupingSeparator, decimalSeparator] = (12345.6)
+        .toLocaleString(phone.languages[0])
+        .match(/\D/g);
+      return { groupingSeparator, decimalSeparator };
+    },
   },
 
   RNShare: {

@@ -22,6 +22,9 @@ export const accountScenes = {
       }
 
       await scroll(900);
+      await tap(/^Language/);
+      await shot("language");
+      await dismiss();
       await tap(/^Theme/);
       await shot("theme");
       await dismiss();

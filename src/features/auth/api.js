@@ -6,11 +6,7 @@ import { store } from "../../store";
 const withDevice = (body) => ({ ...body, device: store.getState().device });
 
 export const signUp = (form, options) =>
-  api.post(
-    "/auth/signup",
-    { ...form, language: i18next.resolvedLanguage },
-    options,
-  );
+  api.post("/auth/signup", { ...form, language: i18next.language }, options);
 
 export const resendEmailCode = ({ email }, options) =>
   api.post("/auth/resend-code", { email }, options);

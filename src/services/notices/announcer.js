@@ -1,4 +1,4 @@
-import { isWanted } from "@tare/rules";
+import { isWanted, subaccountName } from "@tare/rules";
 import i18next from "i18next";
 
 import { openScreen, ROUTES } from "../../routes";
@@ -26,11 +26,14 @@ function messageOf(notice, { wasMissed }) {
   const subaccounts = queryClient.getQueryData(queryKeys.subaccounts()) ?? [];
   const subaccount = subaccounts.find(
     ({ id }) => id === notice.params.subaccountId,
-  )?.name;
+  );
 
   let { title } = words;
   if (subaccount && subaccounts.length > 1)
-    title = i18next.t("inbox:toast.inSubaccount", { title, subaccount });
+    title = i18next.t("inbox:toast.inSubaccount", {
+      title,
+      subaccount: subaccountName(subaccount),
+    });
   if (wasMissed) title = i18next.t("inbox:toast.missed", { title });
 
   return { title, body: words.body, data: { notice: JSON.stringify(notice) } };

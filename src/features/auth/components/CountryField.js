@@ -31,7 +31,7 @@ export const CountryField = ({ value, error, onChangeText }) => {
       searchable
       label={t("country.label")}
       placeholder={t("country.placeholder")}
-      options={optionsIn(i18next.language)}
+      options={optionsIn(i18next.resolvedLanguage)}
       value={value}
       error={error}
       onChange={onChangeText}

@@ -7,6 +7,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { formatPrice } from "../../../helpers/formatNumber";
+import { useLanguage } from "../../../hooks";
 import { gutter, TOUCH_TARGET } from "../../../theme";
 import { yOf } from "../helpers/frame";
 import { priceOfTicks } from "../helpers/prices";
@@ -116,6 +117,7 @@ const OwnLine = ({
 
 /** The user's prices, each a line with a tag. With an `editor`, an order's tag can be dragged to a new price. */
 export const OwnLines = memo(({ lines, prices, ...chart }) => {
+  useLanguage();
   const { frame } = chart;
   const { plotWidth } = chart.layout;
   const places = useDerivedValue(() =>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Animated, { clamp, useAnimatedStyle } from "react-native-reanimated";
 
 import { formatPrice } from "../../../helpers/formatNumber";
+import { useLanguage } from "../../../hooks";
 import { HAIRLINE, useTheme } from "../../../theme";
 import { gridTicks, yOf } from "../helpers/frame";
 import { FLAG_HEIGHT, FLAG_PADDING } from "../helpers/layout";
@@ -19,6 +20,7 @@ function withinAxis(frame, y) {
 }
 
 const GridPrice = memo(({ ticks, frame, pick, plotWidth, instrument }) => {
+  useLanguage();
   const { colors } = useTheme();
 
   const place = useAnimatedStyle(() => {

@@ -2,6 +2,7 @@ import { memo, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { clamp, useAnimatedStyle } from "react-native-reanimated";
 
+import { useLanguage } from "../../../hooks";
 import { HAIRLINE, useTheme } from "../../../theme";
 import { xOf } from "../helpers/frame";
 import { TIME_FLAG_WIDTH } from "../helpers/layout";
@@ -13,6 +14,7 @@ const MARK_WIDTH = 48;
 const FADE_POINTS = 8;
 
 const TimeMark = memo(({ number, unit, lengthMs, frame, pick, layout }) => {
+  useLanguage();
   const { colors } = useTheme();
   const { plotWidth, floor } = layout;
 

@@ -40,7 +40,8 @@ export function useConvertForm(instruments) {
   const available = useAvailable(subaccountId, from);
 
   // One draft has each asset's amount, so a late answer clears what was paid, whichever asset shows by then.
-  const [{ [from]: text = "" }, change, clear] = useDraft("convert");
+  const field = `amount:${from}`;
+  const [{ [field]: text = "" }, change, clear] = useDraft("convert");
   const amount = positiveUnits(text);
 
   const conversion = useConversion(clear);
@@ -56,7 +57,7 @@ export function useConvertForm(instruments) {
   function setText(typed) {
     writes.forEach((write) => write.clearError());
     if (params.receive) choose({});
-    change({ [from]: typed });
+    change({ [field]: typed });
   }
 
   const canRepeat = from === COLLATERAL;

@@ -18,11 +18,16 @@ import {
 
 const TRIGGER_SIGNS = { rising: "≥", falling: "≤" };
 
+const kindOf = ({ mode, reduceOnly }) =>
+  MODES[mode]?.hasPositions && !reduceOnly ? "leveraged" : "plain";
+
 /** Long or Short for an order that may open a position, else Buy or Sell. */
-export function sideName({ mode, side, reduceOnly }) {
-  const kind = MODES[mode]?.hasPositions && !reduceOnly ? "leveraged" : "plain";
-  return i18next.t(`trade:sides.${kind}.${side}`);
-}
+export const sideName = (order) =>
+  i18next.t(`trade:sides.${kindOf(order)}.${order.side}`);
+
+/** The same as a command, such as `Buy BTC`. */
+export const sideCommand = (order, base) =>
+  i18next.t(`trade:commands.${kindOf(order)}.${order.side}`, { base });
 
 export function orderTypeName(order) {
   const kind = stopKind(order);

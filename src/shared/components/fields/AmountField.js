@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { readTyped } from "../../../helpers/amounts";
+import { readTyped, toTyped } from "../../../helpers/amounts";
 import { HAIRLINE, useTheme } from "../../../theme";
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";
@@ -14,7 +14,11 @@ export function useAmountProblem(text) {
   const { problem, readings: [small, large] = [] } = readTyped(text);
 
   if (!problem || problem === "empty") return undefined;
-  return t(`amount.problems.${problem}`, { small, large });
+  return t(`amount.problems.${problem}`, {
+    small,
+    large,
+    example: toTyped("12.5"),
+  });
 }
 
 /** `value` is the text as typed, such as `0,`. The form reads it with `readTyped`. */

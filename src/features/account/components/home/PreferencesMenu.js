@@ -5,6 +5,7 @@ import { usePreference } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import { IconDisc, MenuRow, OptionSheet } from "../../../../shared/components";
 import { AlertsMenuRow } from "../../../alerts";
+import { LanguageRow } from "./LanguageRow";
 import { MenuGroup } from "./MenuGroup";
 
 const THEME_ICONS = { system: "smartphone", light: "sun", dark: "moon" };
@@ -31,6 +32,7 @@ export const PreferencesMenu = ({ me }) => {
         onPress={() => openScreen(ROUTES.NOTIFICATIONS)}
       />
       <AlertsMenuRow />
+      <LanguageRow />
       <MenuRow
         label={t("theme.title")}
         value={t(`theme.${theme}`)}

@@ -7,7 +7,7 @@ import {
   formatPrice,
   formatSignedPercent,
 } from "../../../../helpers/formatNumber";
-import { useArePricesStale, useTicker } from "../../../../hooks";
+import { useArePricesStale, useLanguage, useTicker } from "../../../../hooks";
 import { Card, CoinIcon, Row, Text } from "../../../../shared/components";
 import { gutter, radius } from "../../../../theme";
 import { useMovers } from "../../hooks/useMovers";
@@ -25,6 +25,7 @@ const Change = ({ symbol }) => {
 };
 
 const MoverCard = memo(({ instrument, onPress }) => {
+  useLanguage();
   const isStale = useArePricesStale();
   const { symbol, base } = instrument;
 

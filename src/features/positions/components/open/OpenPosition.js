@@ -8,7 +8,7 @@ import {
   formatQuantity,
   formatRounded,
 } from "../../../../helpers/formatNumber";
-import { useIsOnline, useMask } from "../../../../hooks";
+import { useIsOnline, useLanguage, useMask } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import {
   Button,
@@ -87,46 +87,50 @@ const Actions = ({ onPress }) => {
   );
 };
 
-export const OpenPosition = memo(({ position, onOpenSheet }) => (
-  <WithInstrument symbol={position.symbol}>
-    {(instrument) => (
-      <Entry role="listitem">
-        <TitleRow>
-          <Touchable
-            role="link"
-            onPress={() =>
-              openScreen(ROUTES.MARKET_DETAIL, {
-                symbol: position.symbol,
-                mode: position.mode,
-              })
-            }
-          >
-            <PositionTitle position={position} instrument={instrument} />
-          </Touchable>
-          <LivePnl position={position} />
-        </TitleRow>
-        <Notice {...describeStatus(instrument)} />
+export const OpenPosition = memo(({ position, onOpenSheet }) => {
+  useLanguage();
 
-        <Figures position={position} instrument={instrument} />
-        {position.liquidationPrice !== null && (
-          <LiquidationMeter position={position} instrument={instrument} />
-        )}
-        {MODES[position.mode]?.paysFunding && (
-          <FundingLine
+  return (
+    <WithInstrument symbol={position.symbol}>
+      {(instrument) => (
+        <Entry role="listitem">
+          <TitleRow>
+            <Touchable
+              role="link"
+              onPress={() =>
+                openScreen(ROUTES.MARKET_DETAIL, {
+                  symbol: position.symbol,
+                  mode: position.mode,
+                })
+              }
+            >
+              <PositionTitle position={position} instrument={instrument} />
+            </Touchable>
+            <LivePnl position={position} />
+          </TitleRow>
+          <Notice {...describeStatus(instrument)} />
+
+          <Figures position={position} instrument={instrument} />
+          {position.liquidationPrice !== null && (
+            <LiquidationMeter position={position} instrument={instrument} />
+          )}
+          {MODES[position.mode]?.paysFunding && (
+            <FundingLine
+              position={position}
+              onPress={() => onOpenSheet("funding", position)}
+            />
+          )}
+          <Exits
             position={position}
-            onPress={() => onOpenSheet("funding", position)}
+            instrument={instrument}
+            onEditStops={() => onOpenSheet("stops", position)}
           />
-        )}
-        <Exits
-          position={position}
-          instrument={instrument}
-          onEditStops={() => onOpenSheet("stops", position)}
-        />
-        <Actions onPress={(kind) => onOpenSheet(kind, position)} />
-      </Entry>
-    )}
-  </WithInstrument>
-));
+          <Actions onPress={(kind) => onOpenSheet(kind, position)} />
+        </Entry>
+      )}
+    </WithInstrument>
+  );
+});
 
 const styles = StyleSheet.create({
   // A small button's touch target is taller than its face.

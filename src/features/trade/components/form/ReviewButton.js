@@ -8,7 +8,7 @@ import { FieldError } from "../../../../shared/components";
 import { AwaitedPrices, WriteButton } from "../../../../shared/status";
 import { isPricedFromBook, zeroField } from "../../helpers/draft";
 import { canReview } from "../../helpers/estimates";
-import { sideName, wordRefusal } from "../../helpers/orderWords";
+import { sideCommand, wordRefusal } from "../../helpers/orderWords";
 import { smallestOrder } from "../../helpers/sizing";
 import { useFormPreview } from "../../hooks/useFormPreview";
 
@@ -53,7 +53,6 @@ const Problem = ({ form, refusal }) => {
 
 /** Goes on to the confirm sheet, or says why the order would be refused. */
 export const ReviewButton = ({ form }) => {
-  const { t } = useTranslation("trade");
   const { instrument, terms, funds, submission } = form;
   const preview = useFormPreview(form);
   const block = useTradingBlock(instrument.symbol, {
@@ -68,10 +67,7 @@ export const ReviewButton = ({ form }) => {
       <WriteButton
         write={submission.write}
         variant={terms.side}
-        label={t("form.submit", {
-          side: sideName({ ...terms, reduceOnly }),
-          base: instrument.base,
-        })}
+        label={sideCommand({ ...terms, reduceOnly }, instrument.base)}
         disabled={
           !canReview(preview) ||
           block !== null ||

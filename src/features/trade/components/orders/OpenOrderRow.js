@@ -5,7 +5,12 @@ import { StyleSheet, View } from "react-native";
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { formatDateTime } from "../../../../helpers/formatTime";
 import { marketName } from "../../../../helpers/marketName";
-import { useInstrument, useIsOnline, useMask } from "../../../../hooks";
+import {
+  useInstrument,
+  useIsOnline,
+  useLanguage,
+  useMask,
+} from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import {
   Button,
@@ -76,6 +81,7 @@ const Terms = ({ order, instrument }) => {
 
 /** An open order with the stops that it carries. Its Edit opens the screen's `EditOrderSheet`. */
 export const OpenOrderRow = memo(({ order }) => {
+  useLanguage();
   const { data: instrument } = useInstrument(order.symbol);
   if (!instrument) return null;
 

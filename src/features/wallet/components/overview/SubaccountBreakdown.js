@@ -1,4 +1,4 @@
-import { parseUnits, TOKEN } from "@tare/rules";
+import { parseUnits, subaccountName, TOKEN } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -54,7 +54,7 @@ export const SubaccountBreakdown = ({
           role="radio"
           aria-checked={subaccount.subaccountId === activeId}
           mark={<SeriesDot index={index} />}
-          title={subaccount.name}
+          title={subaccountName(subaccount)}
           badge={
             subaccount.subaccountId === activeId && {
               label: t("overview.active"),
