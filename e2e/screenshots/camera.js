@@ -54,7 +54,7 @@ export async function captureInLanguage(page, stem, language) {
     page.evaluate((chosen) => window.chooseLanguage(chosen), tag);
 
   await page.setViewportSize(SMALL);
-  await nextPaint(page);
+  await letMotionEnd(page);
   const { cutCount } = await page.evaluate(findFlaws);
 
   await choose(language);

@@ -27,7 +27,7 @@ export function findFlaws({ mostCut = Infinity } = {}) {
       scrollsSideways(element.parentElement));
 
   const isCut = (element) =>
-    element.scrollWidth > element.clientWidth + 1 ||
+    element.scrollWidth > element.clientWidth ||
     (getComputedStyle(element).webkitLineClamp !== "none" &&
       element.scrollHeight > element.clientHeight + 4);
 

@@ -19,6 +19,7 @@ export const Reserves = ({ totals, onOpen }) => {
         held: formatCompact(total.reserves),
         owed: formatCompact(total.liabilities),
       })}
+      captionLines={2}
       amount={formatCover(total)}
       tag={
         isShort(total)
