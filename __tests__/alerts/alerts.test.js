@@ -17,7 +17,10 @@ const Chart = () => {
 
   return (
     <>
-      <Button label="Here" onPress={() => open({ symbol, price: "104.996" })} />
+      <Button
+        label="Here"
+        onPress={() => open({ symbol, suggested: "104.996" })}
+      />
       <AlertSheet />
     </>
   );

@@ -20,7 +20,12 @@ import { phoneLanguage } from "../../src/locales";
 import { ROUTES, TABS } from "../../src/routes";
 import { api, appVersion } from "../../src/services";
 import { applyLanguage } from "../../src/services/session/language";
-import { draftChanged, preferencesChanged, store } from "../../src/store";
+import {
+  draftChanged,
+  preferencesChanged,
+  sheetOpened,
+  store,
+} from "../../src/store";
 import { fill, liquidation } from "../inbox/steps";
 import { waitForCalls, withFakeServer } from "../support/fakeServer";
 import {
@@ -124,7 +129,10 @@ test("after a change of language a draft's amounts mean what they did, and its o
   function choose(language) {
     store.dispatch(preferencesChanged({ language }));
     applyLanguage();
-    return store.getState().drafts.any;
+    const { drafts, sheets } = store.getState();
+
+    expect(sheets.any?.values).toEqual(drafts.any);
+    return drafts.any;
   }
   const others = { memo: "1.825", name: "1,5", keepsPrice: true };
   const changes = {
@@ -136,6 +144,7 @@ test("after a change of language a draft's amounts mean what they did, and its o
 
   choose("en");
   store.dispatch(draftChanged({ name: "any", changes }));
+  store.dispatch(sheetOpened({ name: "any", values: changes }));
 
   expect(choose("es-MX")).toEqual(changes);
   expect(choose("es")).toEqual({

@@ -47,7 +47,7 @@ export function useSelectedMarket() {
 
 /**
  * Form state that outlives its screen and an expired session: `[values, change, clear]`.
- * Passwords and codes do not belong in it. A typed amount needs a name that `store/drafts.js` knows as one.
+ * Passwords and codes do not belong in it. A typed amount needs a name that `store/typedAmounts.js` knows.
  */
 export function useDraft(name, initialValues) {
   const dispatch = useDispatch();

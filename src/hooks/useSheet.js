@@ -18,7 +18,7 @@ export function useSheetOpener(name) {
 /**
  * All of a sheet's state: that it is open, what it is about, its subaccount and what was typed. It comes back whole
  * after an expired session, and `close` leaves nothing. `values` are those of `open` and `change`, over `blank`.
- * Passwords and codes do not belong in them.
+ * Passwords and codes do not belong in them. A typed amount needs a name that `store/typedAmounts.js` knows.
  */
 export function useSheet(name, blank) {
   const dispatch = useDispatch();

@@ -1,11 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-// Convert's draft has an amount for each asset, as in `amount:BTC`.
-const AMOUNT_FIELD =
-  /^(amount(:.+)?|quantity|total|price|triggerPrice|stopLimitPrice|trailDelta|takeProfit|stopLoss|risk|dailyLoss)$/;
-
-const swapMarks = (text) =>
-  text.replace(/[.,]/g, (mark) => (mark === "." ? "," : "."));
+import { decimalMarkChanged, swapMarks } from "./typedAmounts";
 
 export const drafts = createSlice({
   name: "drafts",
@@ -17,15 +12,11 @@ export const drafts = createSlice({
     draftCleared(state, { payload: name }) {
       delete state[name];
     },
-    /** Each typed amount keeps its meaning, and one that was in doubt stays so. */
-    decimalMarkChanged(state) {
-      for (const draft of Object.values(state))
-        for (const field of Object.keys(draft))
-          if (AMOUNT_FIELD.test(field))
-            draft[field] &&= swapMarks(draft[field]);
-    },
   },
+  extraReducers: (builder) =>
+    builder.addCase(decimalMarkChanged, (state) => {
+      for (const draft of Object.values(state)) swapMarks(draft);
+    }),
 });
 
-export const { decimalMarkChanged, draftChanged, draftCleared } =
-  drafts.actions;
+export const { draftChanged, draftCleared } = drafts.actions;

@@ -1,4 +1,4 @@
-export { decimalMarkChanged, draftChanged, draftCleared } from "./drafts";
+export { draftChanged, draftCleared } from "./drafts";
 export {
   connectionChanged,
   deviceDescribed,
@@ -16,3 +16,4 @@ export {
 } from "./session";
 export { sheetChanged, sheetClosed, sheetOpened } from "./sheets";
 export { runWhile, setConnection, store, watch } from "./store";
+export { decimalMarkChanged } from "./typedAmounts";

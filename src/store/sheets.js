@@ -1,5 +1,7 @@
 import { createSlice, nanoid } from "@reduxjs/toolkit";
 
+import { decimalMarkChanged, swapMarks } from "./typedAmounts";
+
 /** The open sheets by name, each with its `values` and an id that tells this opening from the next. */
 export const sheets = createSlice({
   name: "sheets",
@@ -20,6 +22,10 @@ export const sheets = createSlice({
       if (state[name]?.openingId === openingId) delete state[name];
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(decimalMarkChanged, (state) => {
+      for (const sheet of Object.values(state)) swapMarks(sheet.values);
+    }),
 });
 
 export const { sheetOpened, sheetChanged, sheetClosed } = sheets.actions;

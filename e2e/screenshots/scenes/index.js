@@ -15,7 +15,7 @@ import { walletScenes } from "./wallet.js";
 
 /**
  * Each scene gets a fresh phone. `cast` gives the user who is signed in on it, `phone` presets its hardware,
- * and `play` walks through the app, calling `shot` at each stop.
+ * and `play` walks through the app, calling `shot` at each stop. One that `crashes` does so on purpose.
  */
 export const SCENES = {
   ...authScenes,

@@ -62,6 +62,7 @@ export const stateScenes = {
   },
 
   errors: {
+    crashes: true,
     cast: verifiedUser({ USDT: "500" }),
     async play({ shot, tap, tab, see, rewrite, page }) {
       await page.route(ACCOUNT_READS, (route) => route.abort());

@@ -23,11 +23,11 @@ const NAMES = [NAME, "BTC", "USDT", "Tron", "XRP Ledger", DAY, MINUTE];
 /** Only these may go into a text as they are. An amount, a time or a word of ours needs a format. */
 const VERBATIM = {
   // What users, operators, chains and the API call things.
-  [NAME]: `address asset base cause channel character code detail explanation field id memo name network
-    networkName newEmail oldEmail otherAsset otherName quote reported scope status supportEmail symbol text txHash url`,
+  [NAME]: `address asset base cause channel character code detail explanation field headline id memo message name network
+    networkName newEmail oldEmail otherAsset otherName quote reported roles scope status supportEmail symbol text txHash url`,
   [DAY]: "date",
   // Whole numbers below a thousand, or that are written without separators.
-  7: "age bound chainId codesLeft count decimals digits hours limit max maxLength maxLeverage maxTag megabytes min minutes most",
+  7: "age bound chainId codesLeft count decimals digits hours limit max maxLength maxLeverage maxTag megabytes min minutes most orderCount",
 };
 
 /** The params from which a notice's texts get these. */

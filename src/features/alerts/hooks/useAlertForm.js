@@ -26,7 +26,7 @@ import { useAlerts } from "../queries";
 
 const NAME = "priceAlert";
 
-/** Gives `open({ symbol, price? })`, for a screen that has an `AlertSheet`. The price is put on the nearest tick. */
+/** Gives `open({ symbol, suggested? })`, for a screen that has an `AlertSheet`. That price is put on the nearest tick. */
 export const useAlertOpener = () => useSheetOpener(NAME);
 
 function typedAtTick(price, { tickSize }) {
@@ -48,14 +48,14 @@ export function useAlertForm() {
     },
   );
 
-  const { symbol, price: suggested } = values;
+  const { symbol, suggested } = values;
   const { data: instrument } = useInstrument(symbol);
   const last = useTicker(symbol, (ticker) => ticker.last);
   const limit = useExchange().limits.maxPriceAlerts;
   const isFull = useAlerts().data?.length >= limit;
 
   const typed =
-    values.typed ??
+    values.price ??
     (suggested && instrument
       ? typedAtTick(parseUnits(suggested), instrument)
       : "");
@@ -80,12 +80,12 @@ export function useAlertForm() {
     field: {
       value: typed,
       error: write.errorOf("price") ?? refusal?.reason,
-      onChangeText: (text) => change({ typed: text }),
+      onChangeText: (text) => change({ price: text }),
     },
 
     placeFromLast(percent) {
       const moved = (parseUnits(last) * BigInt(100 + percent)) / 100n;
-      change({ typed: typedAtTick(moved, instrument) });
+      change({ price: typedAtTick(moved, instrument) });
     },
 
     submit() {

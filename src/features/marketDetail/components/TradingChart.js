@@ -11,7 +11,8 @@ export const TradingChart = ({ instrument, ...chart }) => {
   const editor = useMemo(() => ({ isEditable, open }), [open]);
 
   const openAlert = useAlertOpener();
-  const setAlert = (price) => openAlert({ symbol: instrument.symbol, price });
+  const setAlert = (suggested) =>
+    openAlert({ symbol: instrument.symbol, suggested });
 
   return (
     <>
