@@ -1,3 +1,4 @@
+import { parseUnits } from "@tare/rules";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -15,12 +16,12 @@ export const LEVEL_HEIGHT = 26;
 
 const BAR_COLORS = { buy: "upTint", sell: "downTint" };
 const OWN_MARK_SIZE = 6;
-const FIVE_WHOLE_DIGITS = /^[\d,]{6}/;
+const COMPACT_FROM = parseUnits("10000");
 
-function formatSize(size, instrument) {
-  const exact = formatQuantity(size, instrument);
-  return FIVE_WHOLE_DIGITS.test(exact) ? formatCompact(size) : exact;
-}
+const formatSize = (size, instrument) =>
+  parseUnits(size) < COMPACT_FROM
+    ? formatQuantity(size, instrument)
+    : formatCompact(size);
 
 /** It stands in the page's gutter, opposite the bar, and so takes no room from the figures. */
 const OwnMark = ({ barEdge }) => {
