@@ -1,6 +1,6 @@
 import { closeContext, createBaseContext, openContext } from "./context.js";
 import { accountFeature } from "./features/account/index.js";
-import { adminFeature, createOperators } from "./features/admin/index.js";
+import { adminFeature } from "./features/admin/index.js";
 import { alertsFeature } from "./features/alerts/index.js";
 import { authFeature } from "./features/auth/index.js";
 import { conversionsFeature } from "./features/conversions/index.js";
@@ -33,6 +33,7 @@ import {
   socketGauge,
   startCollecting,
 } from "./monitoring/index.js";
+import { createOperators } from "./operators/index.js";
 import { createNotices, noticeJobs } from "./outbox/index.js";
 import { describeRealtime, serveRealtime } from "./realtime/index.js";
 import { retentionJobs } from "./retention.js";

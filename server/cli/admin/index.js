@@ -1,4 +1,5 @@
 import { addAnnouncementCommands } from "./announcements.js";
+import { addApprovalCommands } from "./approvals.js";
 import { addAssetCommands } from "./assets.js";
 import {
   addBlockedAddressCommands,
@@ -16,6 +17,7 @@ import { addCapCommands } from "./position-caps.js";
 import { addProviderCommands } from "./providers.js";
 import { addRebateCommands } from "./rebates.js";
 import { addSettingCommands } from "./rule-settings.js";
+import { addTeamCommands } from "./team.js";
 import { addUserCommands } from "./users.js";
 import { addWithdrawalCommands } from "./withdrawals.js";
 
@@ -50,5 +52,7 @@ export function addAdminCommands(program) {
   addCustodyCommands(admin);
   addRebateCommands(admin);
   addAnnouncementCommands(admin);
+  addApprovalCommands(admin);
+  addTeamCommands(admin);
   addLogCommand(admin);
 }

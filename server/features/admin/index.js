@@ -1,6 +1,6 @@
 import { standingsJob } from "../../compliance/index.js";
 import { markingJob } from "../../identity/index.js";
-import { actionLogRoutes } from "./action-log.js";
+import { operatorRoutes } from "../../operators/routes/index.js";
 import { apiKeyRoutes } from "./api-keys.js";
 import { cancelRoute } from "./cancelling.js";
 import { blockedAddressRoutes } from "./compliance/blocked-addresses.js";
@@ -15,8 +15,6 @@ import { positionCapRoutes } from "./position-caps.js";
 import { providerRoutes } from "./providers.js";
 import { searchRoute } from "./search.js";
 import { userRoutes } from "./users.js";
-
-export { createOperators } from "./operators.js";
 
 export const adminFeature = (context) => ({
   routes: [
@@ -33,7 +31,7 @@ export const adminFeature = (context) => ({
     ...kycRoutes(context),
     ...apiKeyRoutes(context),
     ...positionCapRoutes(context),
-    ...actionLogRoutes(context),
+    ...operatorRoutes(context),
   ],
   jobs: [standingsJob(context), markingJob(context), addingUpJob(context)],
 });

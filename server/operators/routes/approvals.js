@@ -8,7 +8,7 @@ import {
   ROLES,
   toPage,
 } from "../../http/index.js";
-import { Approval, carryOut, voidOrphans } from "../../operators/approvals.js";
+import { Approval, carryOut, voidOrphans } from "../approvals.js";
 
 /** Two operators may be one person if either, or a third, may know the credentials of both. */
 const isIndependent = (caller, { party }) =>

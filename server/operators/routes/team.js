@@ -1,7 +1,7 @@
 import { Refusal } from "@tare/rules";
 import { z } from "zod";
 import { input, output, toList } from "../../http/index.js";
-import { Approval, fileRequest } from "../../operators/approvals.js";
+import { Approval, fileRequest } from "../approvals.js";
 import {
   addPerson,
   addToken,
@@ -17,7 +17,7 @@ import {
   requireFreeName,
   resetSignIn,
   roleList,
-} from "../../operators/team.js";
+} from "../team.js";
 import { fields } from "../../users/index.js";
 
 const FOR_OWNERS = {

@@ -1,1 +1,0 @@
-export { operatorRoutes as actionLogRoutes } from "../../operators/routes/index.js";

@@ -1,1 +1,0 @@
-export { createOperators } from "../../operators/index.js";
