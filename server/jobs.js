@@ -37,6 +37,11 @@ export function createJobRunner(log, isBesideEngine, runElsewhere) {
     runNow,
     isBesideEngine,
 
+    /** For news that every process hears: only the one that has the job acts on it. */
+    nudge(name) {
+      if (jobs.has(name)) runNow(name);
+    },
+
     add(job) {
       if (runElsewhere && !job.inEachProcess) return;
 

@@ -55,7 +55,7 @@ export function noticeJobs(context) {
   // Fills come with nearly every batch, and their mail waits minutes anyway.
   context.engine.onCommit(({ records }) => {
     if (records.notices.some(({ topic }) => topic !== "fills"))
-      context.jobs.runNow(MAIL_JOB);
+      context.jobs.nudge(MAIL_JOB);
   });
 
   return [

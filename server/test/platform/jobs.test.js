@@ -80,3 +80,14 @@ test("a job that belongs beside the engine runs only while the engine is active"
   await jobs.runNow("credits");
   assert.equal(run.mock.callCount(), 1);
 });
+
+test("a job that runs elsewhere is asked for there, but not nudged", async () => {
+  const asked = [];
+  const jobs = createJobRunner(null, null, (name) => asked.push(name));
+  jobs.add({ name: "mail", everyMs: HOUR_MS, run: assert.fail });
+
+  jobs.nudge("mail");
+  await jobs.runNow("mail");
+
+  assert.deepEqual(asked, ["mail"]);
+});

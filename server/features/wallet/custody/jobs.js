@@ -34,11 +34,11 @@ async function reconcileOrAlert(context) {
 export function custodyJobs(context) {
   const { bus, custody, engine, jobs } = context;
 
-  bus.subscribe(NUDGE_TOPIC, () => jobs.runNow(FEED_JOB));
+  bus.subscribe(NUDGE_TOPIC, () => jobs.nudge(FEED_JOB));
   engine.onCommit(({ records }) => {
     for (const { status, underReview } of records.withdrawals) {
       if (status === "pending")
-        jobs.runNow(underReview ? REPORT_JOB : SENDING_JOB);
+        jobs.nudge(underReview ? REPORT_JOB : SENDING_JOB);
     }
   });
 
