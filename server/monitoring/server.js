@@ -1,9 +1,10 @@
 import http from "node:http";
 import express from "express";
-import { AggregatorRegistry, collectDefaultMetrics } from "prom-client";
+import { collectDefaultMetrics } from "prom-client";
 import { drain, listen } from "../http/server.js";
 import { addGauge } from "./gauges.js";
 import { findFailingChecks } from "./readiness.js";
+import { addUp } from "./reports.js";
 
 /** Where a server has several processes, Node's own figures are told apart by the process's name. */
 export function startCollecting(context, gauges) {
@@ -15,13 +16,6 @@ export function startCollecting(context, gauges) {
   });
   for (const gauge of gauges) addGauge(context, gauge);
 }
-
-const addUp = (reports) =>
-  AggregatorRegistry.aggregate(
-    reports.map((report) =>
-      report.map((metric) => ({ ...metric, aggregator: "sum" })),
-    ),
-  );
 
 /**
  * Serves `/live`, `/ready` and `/metrics` on the private port. `readOthers()` gives the metrics of the server's other

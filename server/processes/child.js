@@ -21,7 +21,10 @@ export async function runChild({ clock, onCreated } = {}) {
     {
       isReady: () => exchange.context.markets.isLoaded(),
       heavyPort: () => heavyServer.port(),
-      readMetrics: () => exchange.context.metrics.registry.getMetricsAsJSON(),
+      readMetrics: async () => ({
+        pid: process.pid,
+        report: await exchange.context.metrics.registry.getMetricsAsJSON(),
+      }),
       runJob: (name) => exchange.context.jobs.runNow(name),
     },
   );

@@ -8,7 +8,11 @@ import { closeContext, createBaseContext, openContext } from "../context.js";
 import { createJobRunner } from "../jobs.js";
 import { createLog } from "../log.js";
 import { createChannel, createSharedEngine } from "../messaging/index.js";
-import { createMonitor, engineGauges } from "../monitoring/index.js";
+import {
+  createMonitor,
+  engineGauges,
+  keepingCounts,
+} from "../monitoring/index.js";
 import { tickJob } from "../sequencer/index.js";
 import { within } from "./calls.js";
 import { serveChild } from "./parent.js";
@@ -96,6 +100,9 @@ export function createEngineProcess(options, { frontCount, poolSize }) {
   const probe = (child, name) => within(PROBE_PATIENCE_MS, child.call(name));
   const requireReady = async (front) =>
     (await probe(front, "isReady")) || Promise.reject(new Error("Not ready"));
+  const metricReaders = children.map((child) =>
+    keepingCounts(() => probe(child, "readMetrics")),
+  );
 
   const monitor = createMonitor(context, {
     gauges: engineGauges(context),
@@ -105,12 +112,8 @@ export function createEngineProcess(options, { frontCount, poolSize }) {
         fronts: () => Promise.any(fronts.map(requireReady)),
       }),
     },
-    readOthers: () =>
-      Promise.all(
-        children.map(
-          async (child) => (await probe(child, "readMetrics")) ?? [],
-        ),
-      ),
+    readOthers: async () =>
+      (await Promise.all(metricReaders.map((read) => read()))).flat(),
   });
 
   [...(context.clock.jobs ?? []), tickJob(context)].forEach(jobs.add);

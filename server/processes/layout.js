@@ -11,6 +11,9 @@ const OTHER_PROCESSES = 2;
 const USUAL_CONNECTIONS = 5;
 const MIN_CONNECTIONS = 3;
 
+/** Without a connection of its own, a frozen engine would never lose its lease. */
+const ENGINE_CONNECTIONS = 2;
+
 function countFronts(cores, connections = Infinity) {
   if (cores < MIN_CORES) return 0;
 
@@ -29,6 +32,8 @@ export function planLayout({ DATABASE_POOL_SIZE: connections }, role, cores) {
   const share = Math.floor(connections / (frontCount + OTHER_PROCESSES));
   return {
     frontCount,
-    poolSize: connections ? Math.max(1, share) : USUAL_CONNECTIONS,
+    poolSize: connections
+      ? Math.max(ENGINE_CONNECTIONS, share)
+      : USUAL_CONNECTIONS,
   };
 }

@@ -12,8 +12,8 @@ const MAX_UNANSWERED_PINGS = 6;
 // The fronts accept connections themselves. Otherwise each would pass through the engine's thread.
 cluster.schedulingPolicy = cluster.SCHED_NONE;
 
-/** A child that has stopped reading would keep its callers waiting, and its messages would pile up here. */
-function killIfFrozen(child, call) {
+/** A child that has stopped reading, or is far behind, keeps its callers waiting, and its messages pile up here. */
+export function killIfFrozen(child, call) {
   let unanswered = 0;
 
   const timer = setInterval(async () => {
@@ -21,7 +21,7 @@ function killIfFrozen(child, call) {
 
     unanswered += 1;
     await call("isReady");
-    unanswered = 0;
+    unanswered -= 1;
   }, PING_MS);
 
   child.once("exit", () => clearInterval(timer));

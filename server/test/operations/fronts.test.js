@@ -1,8 +1,11 @@
 import assert from "node:assert/strict";
-import { once } from "node:events";
+import { EventEmitter, once } from "node:events";
 import http from "node:http";
 import { test } from "node:test";
+import { createMetrics } from "../../monitoring/index.js";
+import { addUp, keepingCounts } from "../../monitoring/reports.js";
 import { planLayout } from "../../processes/layout.js";
+import { killIfFrozen } from "../../processes/supervisor.js";
 import { IDENTITY, OPERATOR_EMAIL, waitFor } from "../support/index.js";
 import { connectPlainSocket } from "../support/plain-socket.js";
 import { prepareTrading, startServer } from "../support/processes.js";
@@ -22,10 +25,53 @@ test("the processes follow the cores, within the database's connections", () => 
   assert.deepEqual(plan(64, 20), { frontCount: 4, poolSize: 3 });
   assert.deepEqual(plan(4, 50), { frontCount: 2, poolSize: 12 });
   assert.deepEqual(plan(64, 10, "engine"), { frontCount: 0, poolSize: 5 });
+  assert.deepEqual(plan(64, 3, "engine"), { frontCount: 0, poolSize: 2 });
   assert.deepEqual(
     [plan(2), plan(64, 1), plan(64, 11), plan(64, 50, "gateway")],
     [null, null, null, null],
   );
+});
+
+test("a child is killed when it is frozen or falls ever further behind", async (t) => {
+  t.mock.timers.enable({ apis: ["setInterval"] });
+
+  async function secondsUntilKilled(pingsPerAnswer) {
+    const child = Object.assign(new EventEmitter(), { kill: t.mock.fn() });
+    const answers = [];
+    killIfFrozen(child, () => new Promise((answer) => answers.push(answer)));
+
+    for (let ping = 1; ping <= 100; ping += 1) {
+      t.mock.timers.tick(5000);
+      if (child.kill.mock.callCount() > 0) return ping * 5;
+      if (ping % pingsPerAnswer === 0) await answers.shift()();
+    }
+    return Infinity;
+  }
+
+  assert.equal(await secondsUntilKilled(Infinity), 35);
+  assert.equal(await secondsUntilKilled(2), 60);
+  assert.equal(await secondsUntilKilled(1), Infinity);
+});
+
+test("no counter falls when a child is silent or replaced", async () => {
+  let answer;
+  const read = keepingCounts(() => answer);
+
+  async function scrape(pid, orderCount) {
+    const { registry, noteAnswer } = createMetrics();
+    for (let order = 0; order < orderCount; order += 1)
+      noteAnswer({ type: "placeOrder" }, 0);
+    answer = pid && { pid, report: await registry.getMetricsAsJSON() };
+
+    const text = await addUp(await read()).metrics();
+    return Number(/^tare_order_latency_seconds_count (\d+)/m.exec(text)[1]);
+  }
+
+  assert.equal(await scrape(1, 3), 3);
+  assert.equal(await scrape(), 3);
+  assert.equal(await scrape(1, 5), 5);
+  assert.equal(await scrape(2, 1), 6);
+  assert.equal(await scrape(3, 2), 8);
 });
 
 test("two fronts act as one server", async (t) => {
