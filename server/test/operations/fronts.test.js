@@ -90,7 +90,7 @@ test("two fronts act as one server", async (t) => {
     return connect().finally(() => process.kill(otherPid, "SIGCONT"));
   }
 
-  /** Gives a function that asks over one lasting connection to that front, and gives the status. */
+  /** Gives a function that asks over one lasting connection to that front. */
   async function connectTo(front) {
     const agent = new http.Agent({ keepAlive: true, maxSockets: 1 });
 
@@ -103,7 +103,7 @@ test("two fronts act as one server", async (t) => {
       });
       const [response] = await once(request.end(), "response");
 
-      return response.resume().statusCode;
+      return response.resume();
     }
 
     await at(front, () => ask("GET", "/time", ana));
@@ -117,23 +117,33 @@ test("two fronts act as one server", async (t) => {
         ask("POST", "/withdrawals/preview", ana),
       ),
     );
-    const statuses = await Promise.all(asking);
+    const answers = await Promise.all(asking);
 
-    assert.equal(statuses.filter((status) => status !== 429).length, 20);
+    assert.equal(
+      answers.filter(({ statusCode }) => statusCode !== 429).length,
+      20,
+    );
   });
 
   await t.test(
-    "one connection may spend a whole limit, and then it is spent at both",
+    "each offers a whole large limit, less what is spent at the other",
     async () => {
       const cy = await exchange.createUser();
-      const spendAt = (front) => askers[front]("GET", "/me", cy);
-      const spendAll = () => Promise.all(times(USER_LIMIT, () => spendAt(0)));
-      assert.deepEqual(new Set(await spendAll()), new Set([200]));
+      const leftAt = async (front) =>
+        Number(
+          (await askers[front]("GET", "/me", cy)).headers[
+            "ratelimit-remaining"
+          ],
+        );
+      assert.equal(await leftAt(0), USER_LIMIT - 1);
 
-      // On a slow machine, the limit's window may have ended meanwhile.
-      await waitFor(
-        async () => (await spendAt(1)) === 429 || !(await spendAll()),
-      );
+      // On a slow machine, the limit's window may end between two requests.
+      let spentAtEach = 0;
+      await waitFor(async () => {
+        spentAtEach += 1;
+        await leftAt(0);
+        return (await leftAt(1)) < USER_LIMIT - spentAtEach;
+      });
     },
   );
 
@@ -227,8 +237,11 @@ test("two fronts act as one server", async (t) => {
   await t.test(
     "a sign-out holds at the other by the time that it is answered",
     async () => {
-      assert.equal(await askers[0]("POST", "/auth/logout", ana), 200);
-      assert.equal(await askers[1]("GET", "/me", ana), 401);
+      assert.equal(
+        (await askers[0]("POST", "/auth/logout", ana)).statusCode,
+        200,
+      );
+      assert.equal((await askers[1]("GET", "/me", ana)).statusCode, 401);
     },
   );
 
