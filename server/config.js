@@ -67,6 +67,7 @@ const CONFIG = z.object({
 
   ADMIN_HOST: z.string().default("127.0.0.1"),
   ADMIN_PORT: port.optional(),
+  ADMIN_URL: serviceUrl("https://admin.example.com").optional(),
   METRICS_HOST: z.string().default("127.0.0.1"),
   METRICS_PORT: port.optional(),
 
@@ -192,11 +193,14 @@ export const readKeyConfig = (environment) =>
 export const readCustodyConfig = (environment) =>
   read(CONFIG.pick({ CUSTODY_URL: true, CUSTODY_TOKEN: true }), environment);
 
-export const readAdminPort = (environment) => ({
-  ADMIN_PORT: adminPortOf(
-    read(CONFIG.pick({ PORT: true, ADMIN_PORT: true }), environment),
-  ),
-});
+export function readAdminAddress(environment) {
+  const config = read(
+    CONFIG.pick({ PORT: true, ADMIN_PORT: true, ADMIN_URL: true }),
+    environment,
+  );
+
+  return { ...config, ADMIN_PORT: adminPortOf(config) };
+}
 
 /** For `tare admin`, which talks to a running exchange. */
 export function readAdminConfig(environment) {

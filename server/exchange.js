@@ -169,6 +169,8 @@ export function createExchange(options) {
           config.ADMIN_HOST,
           config.ADMIN_PORT,
         );
+        // Invitations name the port, which the system may have chosen.
+        context.config = { ...config, ADMIN_PORT: adminServer.address().port };
       }
       jobs.start();
       isRunning = true;

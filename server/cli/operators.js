@@ -1,4 +1,4 @@
-import { readAdminPort } from "../config.js";
+import { readAdminAddress } from "../config.js";
 import { updateTables, withDatabase } from "./database.js";
 import { print } from "./print.js";
 
@@ -19,7 +19,7 @@ const ROLES_OPTION = [
 async function printLink(invite) {
   const { enrolmentLink } = await import("../operators/team.js");
   console.log(
-    enrolmentLink(readAdminPort(process.env), await withOperators(invite)),
+    enrolmentLink(readAdminAddress(process.env), await withOperators(invite)),
   );
 }
 

@@ -172,5 +172,8 @@ export async function removeOperator(context, tx, { name }) {
   await voidOrphans(context, tx);
 }
 
-export const enrolmentLink = ({ ADMIN_PORT }, invitation) =>
-  `http://127.0.0.1:${ADMIN_PORT}/console/enrol#${invitation}`;
+export const enrolmentLink = ({ ADMIN_URL, ADMIN_PORT }, invitation) =>
+  new URL(
+    `/console/enrol#${invitation}`,
+    ADMIN_URL ?? `http://127.0.0.1:${ADMIN_PORT}`,
+  ).href;
