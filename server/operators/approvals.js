@@ -7,7 +7,6 @@ import { createCallParser } from "../http/calls.js";
 import { output } from "../http/index.js";
 import { closeEngineKey } from "../sequencer/index.js";
 import { appendToLog } from "./log.js";
-import { loadCaller } from "./sessions.js";
 
 export const Approval = z
   .object({
@@ -127,7 +126,10 @@ async function conclude(context, tx, approval, refusal) {
 export async function carryOut(context, approval) {
   const { db, operators } = context;
   const route = operators.routes.get(approval.route);
-  const caller = await loadCaller(db, approval.makerId);
+  const caller = {
+    operator: approval.requestedBy,
+    operatorId: approval.makerId,
+  };
   let refusal;
 
   const commit = (work) =>

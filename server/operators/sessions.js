@@ -13,9 +13,6 @@ const CALLER = `name AS operator, operators.id AS operator_id, operators.roles, 
 
 const hashOf = ({ cookie, csrfToken }) => hashToken(`${cookie} ${csrfToken}`);
 
-export const loadCaller = (db, operatorId) =>
-  db.row(`SELECT ${CALLER} FROM operators WHERE id = $1`, [operatorId]);
-
 export async function openSession({ clock }, tx, operatorId) {
   const secrets = { cookie: randomToken(), csrfToken: randomToken() };
 

@@ -162,11 +162,16 @@ export function createKeyGate(db, enqueue) {
 }
 
 /** An approved action that a crash cut short is repeated under its key, however long that takes. */
-export const pruneKeys = ({ db, clock }, signal) =>
-  deleteInSteps(db, {
+export async function pruneKeys({ db, clock }, signal) {
+  const before = new Date(clock.now() - DAY_MS);
+  const unfinished = await db.rows(
+    "SELECT engine_key AS key FROM approvals WHERE status = 'approved'",
+  );
+
+  await deleteInSteps(db, {
     table: "idempotency_keys",
-    where:
-      "created_at < $1 AND NOT EXISTS (SELECT FROM approvals WHERE status = 'approved')",
-    values: [new Date(clock.now() - DAY_MS)],
+    where: "created_at < $1 AND id <> ALL($2::uuid[])",
+    values: [before, unfinished.map((kept) => claimOf({}, kept).id)],
     signal,
   });
+}
