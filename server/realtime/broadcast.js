@@ -7,18 +7,29 @@ const MIN_SLICE = 20;
 const SLICES_PER_BACKLOG = 200;
 
 function sendToEach(subscriptions, channel, message) {
-  const links = subscriptions
+  const clients = subscriptions
     .filter(({ isActive }) => isActive)
-    .map(({ client }) => client.link);
+    .map(({ client }) => client);
+
+  if (typeof message === "function") {
+    for (const client of clients) {
+      const own = message(client);
+      if (own) client.link.send(channel, own);
+    }
+    return;
+  }
 
   for (const [sendToAll, ofTransport] of groupBy(
-    links,
+    clients.map(({ link }) => link),
     (link) => link.sendToAll,
   ))
     sendToAll(ofTransport, channel, message);
 }
 
-/** Gives a function that sends messages in order, a slice of the audience in each turn of the event loop. */
+/**
+ * Gives a function that sends messages in order, a slice of the audience in each turn of the event loop. In place of
+ * one message for all it takes a function that gives each client its own, or null.
+ */
 export function createBroadcaster() {
   const queue = [];
   let backlog = 0;

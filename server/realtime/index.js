@@ -26,7 +26,7 @@ export function serveRealtime(httpServer, context, features) {
   const admission = createAdmission(context);
   const credentials = createCredentials(context, admission);
   const userChannels = createUserChannels(context, credentials, features);
-  const joinMarketChannel = createMarketChannels(context);
+  const marketChannels = createMarketChannels(context);
   const clients = new Set();
   let isStopping = false;
 
@@ -39,7 +39,9 @@ export function serveRealtime(httpServer, context, features) {
     serveRequests: (client) => serveRequests(hub, client),
 
     join: (channel, client) =>
-      userChannels.get(channel)?.(client) ?? joinMarketChannel(channel, client),
+      userChannels.get(channel)?.(client) ??
+      marketChannels.join(channel, client),
+    watch: marketChannels.watch,
 
     // A socket that opened after the others were closed would keep the server from ever stopping.
     hasRoom: (request) =>

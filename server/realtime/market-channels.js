@@ -13,12 +13,20 @@ import { presenterOf } from "../records/index.js";
 import { Audiences } from "./audiences.js";
 import { createBroadcaster } from "./broadcast.js";
 import { createCandleNews } from "./candle-news.js";
+import { createSummaryNews } from "./summary-news.js";
 import { createTickerNews } from "./ticker-news.js";
 
 /** Tickers, trades and candles are gathered for this long. Book deltas come merged from the feed. */
 const GATHER_MS = 200;
 
 const itemsOf = (item) => z.object({ items: z.array(item) });
+
+const Summary = PriceTick.pick({
+  symbol: true,
+  last: true,
+  change24h: true,
+  volume24h: true,
+});
 
 /** The public channels. `first` gives what a new subscriber is sent, or the promise of it. */
 export const MARKET_CHANNELS = {
@@ -32,6 +40,17 @@ export const MARKET_CHANNELS = {
     response: itemsOf(PriceTick),
     first: ({ tickerNews }, channel, symbol) =>
       tickerNews.snapshot(channel, [symbol]),
+  },
+  watchlist: {
+    summary:
+      "Every market's ticker, and then those named in `watch` that changed",
+    response: itemsOf(PriceTick),
+    first: ({ tickerNews }, channel) => tickerNews.snapshot(channel),
+  },
+  summary: {
+    summary: "What ranks a market: of all, and then of 100 in turn every 4 s",
+    response: itemsOf(Summary),
+    first: ({ summaryNews }) => summaryNews.snapshot(),
   },
   instruments: {
     summary: "Every instrument, and then those whose terms or status changed",
@@ -68,21 +87,27 @@ function declarationOf(channel) {
   return Object.hasOwn(MARKET_CHANNELS, name) && MARKET_CHANNELS[name];
 }
 
-const presenterFor = (channel) => presenterOf(declarationOf(channel).response);
+const present = (channel, message) =>
+  presenterOf(declarationOf(channel).response)(message);
 
-/** Gives the function that subscribes a socket to a public channel. */
+/** `join` subscribes a socket to a public channel, and `watch` sets the markets of its `watchlist`. */
 export function createMarketChannels(context) {
   const { engine, markets } = context;
   const audiences = new Audiences();
   const broadcast = createBroadcaster();
-  const tickerNews = createTickerNews(context, audiences, publish);
+  const tickerNews = createTickerNews(context, audiences, {
+    present,
+    broadcast,
+    publish,
+  });
+  const summaryNews = createSummaryNews(context, audiences, publish);
   const candleNews = createCandleNews(context, audiences, publish);
   const trades = [];
   let timer = null;
 
   function publish(channel, message) {
     if (audiences.has(channel))
-      broadcast(audiences.of(channel), channel, presenterFor(channel)(message));
+      broadcast(audiences.of(channel), channel, present(channel, message));
   }
 
   function publishGathered() {
@@ -90,6 +115,7 @@ export function createMarketChannels(context) {
     timer = null;
 
     tickerNews.publishDue();
+    summaryNews.publishDue();
     candleNews.publishDue(tradesBySymbol);
     for (const [symbol, items] of tradesBySymbol)
       publish(`trades:${symbol}`, { items: items.toReversed() });
@@ -115,7 +141,7 @@ export function createMarketChannels(context) {
       if (isPublicTrade(fill)) trades.push(fill);
   });
 
-  return (channel, client) => {
+  function join(channel, client) {
     markets.requireLive();
 
     const { first } = declarationOf(channel);
@@ -128,15 +154,22 @@ export function createMarketChannels(context) {
       throw notFound("channel");
 
     const message = first(
-      { markets, tickerNews, candleNews },
+      { markets, tickerNews, summaryNews, candleNews },
       channel,
       symbol,
       interval,
     );
 
     return {
-      first: Promise.resolve(message).then(presenterFor(channel)),
+      first: Promise.resolve(message).then((ready) => present(channel, ready)),
       leave: audiences.join(channel, client),
     };
-  };
+  }
+
+  function watch(client, symbols) {
+    markets.requireLive();
+    return tickerNews.watch(client, symbols);
+  }
+
+  return { join, watch };
 }

@@ -12,6 +12,7 @@ import { createCallParser, output, parseInput } from "../http/index.js";
 import { presenterOf } from "../records/index.js";
 import { PROVIDER_OPERATIONS } from "./providers.js";
 import { SUBSCRIPTION_OPERATIONS } from "./subscriptions.js";
+import { WATCHLIST_OPERATIONS } from "./watchlists.js";
 
 const SOCKET_OPERATIONS = {
   authenticate: {
@@ -64,7 +65,11 @@ function operationOfRoute(route) {
 /** By name. */
 export const listOperations = (routes) =>
   new Map([
-    ...Object.entries({ ...SOCKET_OPERATIONS, ...SUBSCRIPTION_OPERATIONS }),
+    ...Object.entries({
+      ...SOCKET_OPERATIONS,
+      ...SUBSCRIPTION_OPERATIONS,
+      ...WATCHLIST_OPERATIONS,
+    }),
     ...routes
       .filter(({ op }) => op)
       .map((route) => [route.op, operationOfRoute(route)]),
