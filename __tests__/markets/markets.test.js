@@ -17,7 +17,7 @@ const server = withFakeServer();
 async function openMarkets() {
   await signIn();
   renderWithServices(<MarketsScreen />);
-  await waitForCalls(server, "subscribe ticker", 1);
+  await waitForCalls(server, "subscribe watchlist", 1);
   await screen.findAllByText("Vol 2.50M");
 }
 

@@ -17,7 +17,7 @@ const isOnline = () => selectIsOnline(store.getState());
 async function openConnected() {
   await signIn();
   renderWithServices(<ConnectionBanner />);
-  await waitForCalls(server, "subscribe ticker", 1);
+  await waitForCalls(server, "subscribe watchlist", 1);
 }
 
 test("screens that are made anew, after the app became active, get a socket", async () => {
@@ -33,7 +33,7 @@ test("screens that are made anew, after the app became active, get a socket", as
   setAppState("active");
 
   renderWithServices(<ConnectionBanner />);
-  await waitForCalls(server, "subscribe ticker", 2);
+  await waitForCalls(server, "subscribe watchlist", 2);
 });
 
 test("a share sheet does not drop the socket", async () => {
@@ -49,7 +49,7 @@ test("an app that was frozen takes a new socket as it returns", async () => {
   await openConnected();
   leaveFor(MINUTE_MS);
 
-  await waitForCalls(server, "subscribe ticker", 2);
+  await waitForCalls(server, "subscribe watchlist", 2);
 });
 
 test("the exchange's own answer decides whether the app is online, whatever the system thinks of the internet", async () => {

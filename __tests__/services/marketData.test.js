@@ -3,7 +3,13 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { Text } from "react-native";
 
 import { BOOK } from "../../dev/fake-server/fixtures/markets";
-import { peekTicker, useBook, useTicker } from "../../src/hooks";
+import {
+  useAllTickers,
+  useBook,
+  useIsPriceOld,
+  useTicker,
+  useTradingBlock,
+} from "../../src/hooks";
 import { signIn, waitForCalls, withFakeServer } from "../support/fakeServer";
 import {
   renderHookWithServices,
@@ -24,6 +30,8 @@ const sendBook = (message) =>
     asks: [],
     ...message,
   });
+
+const watched = () => server.callsTo("watch").at(-1)?.symbols;
 
 beforeEach(() => signIn());
 
@@ -92,7 +100,7 @@ test("a tick repaints only the cells of its symbol", async () => {
   renderWithServices(
     [SOL, BTC].map((symbol) => <Price key={symbol} symbol={symbol} />),
   );
-  await waitForCalls(server, "subscribe ticker", 1);
+  await waitForCalls(server, "subscribe watchlist", 1);
   await screen.findAllByText("100");
 
   painted.length = 0;
@@ -101,7 +109,41 @@ test("a tick repaints only the cells of its symbol", async () => {
   expect(painted).toEqual([SOL]);
 });
 
-test("a blurred screen leaves its channels and is not repainted", async () => {
+test("a market that comes into view is old, and not traded on, until the server has told of it", async () => {
+  const { result, rerender } = renderHookWithServices((symbol = SOL) => ({
+    last: useTicker(symbol)?.last,
+    isOld: useIsPriceOld(symbol),
+    block: useTradingBlock(symbol, { needsBook: false }),
+  }));
+  await waitFor(() => expect(result.current.block).toBeNull());
+  expect(watched()).toEqual([SOL]);
+
+  server.emit("ticker", { items: [{ symbol: BTC, last: "7" }] });
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 8000);
+  rerender(BTC);
+  clock.mockRestore();
+  expect(result.current).toEqual({ last: "100", isOld: true, block: "silent" });
+
+  await waitFor(() =>
+    expect(result.current).toEqual({ last: "7", isOld: false, block: null }),
+  );
+  expect(watched()).toEqual([BTC]);
+});
+
+test("markets that are not shown are ranked by the summary", async () => {
+  const Ranking = () => <Text>{useAllTickers()[BTC]?.change24h}</Text>;
+  renderWithServices(<Ranking />);
+  await screen.findByText("1.25");
+
+  screen.rerender(<Text />);
+  server.emit("ticker", { items: [{ symbol: BTC, change24h: "-9" }] });
+  screen.rerender(<Ranking />);
+
+  await screen.findByText("-9");
+  expect(watched()).toEqual([]);
+});
+
+test("a blurred screen leaves its channels and markets, and catches up on return", async () => {
   const Stack = createStackNavigator();
   const Market = jest.fn(() => {
     useBook(SOL);
@@ -121,13 +163,12 @@ test("a blurred screen leaves its channels and is not repainted", async () => {
   await waitForCalls(server, `subscribe ${CHANNEL}`, 1);
 
   const [{ navigation }] = Market.mock.lastCall;
+  await screen.findByText("100");
   act(() => navigation.navigate("Elsewhere"));
   await waitForCalls(server, `unsubscribe ${CHANNEL}`, 1);
 
-  Market.mockClear();
+  await waitFor(() => expect(watched()).toEqual([]));
   server.emit("ticker", { items: [{ symbol: SOL, last: "123" }] });
-  await waitFor(() => expect(peekTicker(SOL).last).toBe("123"));
-  expect(Market).not.toHaveBeenCalled();
 
   act(() => navigation.popToTop());
   expect(await screen.findByText("123")).toBeVisible();

@@ -32,7 +32,7 @@ const whileConnected = (test) =>
     const stopServices = startServices(NO_PUSH_SERVICE);
 
     try {
-      await nextEvent("ticker");
+      await nextEvent("watchlist");
       await test();
     } finally {
       stopServices();
@@ -69,7 +69,7 @@ test(
 
     server.openSockets();
     secondsToNextAttempt();
-    await nextEvent("ticker");
+    await nextEvent("watchlist");
 
     random.mockReturnValue(0.8);
     await dropSocket();
@@ -90,7 +90,7 @@ test(
     server.restore("handshake");
     expect(secondsToNextAttempt()).toBeGreaterThan(1.4);
 
-    await nextEvent("ticker");
+    await nextEvent("watchlist");
     expect(server.callsTo("POST /auth/refresh")).toEqual([]);
   }),
 );
@@ -116,7 +116,7 @@ test(
     server.moveClock(-10_000);
     server.tick();
 
-    while ((await nextEvent("ticker")).items.length === 0);
+    while ((await nextEvent("watchlist")).items.length === 0);
     expect(connection().arePricesLive).toBe(false);
   }),
 );
@@ -132,8 +132,8 @@ test(
     expect(newestSocket()).toBe(socket);
 
     setAppState("active");
-    await nextEvent("ticker");
-    expect(server.callsTo("subscribe ticker")).toHaveLength(2);
+    await nextEvent("watchlist");
+    expect(server.callsTo("subscribe watchlist")).toHaveLength(2);
   }),
 );
 
@@ -150,7 +150,7 @@ test(
 
     server.openSockets();
     setNetwork(true);
-    await nextEvent("ticker");
+    await nextEvent("watchlist");
     expect(connection().arePricesStale).toBe(false);
   }),
 );
@@ -164,7 +164,7 @@ test(
 
     jest.advanceTimersByTime(10_000);
     server.tick();
-    await nextEvent("ticker");
+    await nextEvent("watchlist");
     jest.advanceTimersByTime(5_000);
     await until(() => server.callsTo("authenticate").length === 1);
 

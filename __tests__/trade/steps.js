@@ -33,7 +33,7 @@ export async function openTrade(
   });
   renderWithServices(<TradeScreen />);
 
-  for (const channel of ["ticker", "account", `book:${symbol}`]) {
+  for (const channel of ["watchlist", "account", `book:${symbol}`]) {
     await waitForCalls(server, `subscribe ${channel}`, 1);
   }
 

@@ -105,7 +105,7 @@ export async function startFakeServer({ port = 0, ownRoutes } = {}) {
       clockOffsetMs += byMs;
     },
 
-    /** What has arrived for "POST /orders", "subscribe ticker" and so on, oldest first. */
+    /** What has arrived for "POST /orders", "subscribe watchlist" and so on, oldest first. */
     callsTo: (route) => calls.filter((call) => call.route === route),
 
     async stop() {

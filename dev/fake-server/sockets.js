@@ -1,16 +1,6 @@
-import { clearInterval, setInterval } from "node:timers";
-import { SECOND_MS } from "@tare/rules";
 import { Server } from "socket.io";
 import { TICK_SCRIPT } from "./fixtures/markets.js";
-
-const HEARTBEAT_MS = 4 * SECOND_MS;
-
-function firstMessageOf(channel, routes) {
-  if (channel === "ticker") return routes["GET /tickers"]();
-  if (channel.startsWith("book:"))
-    return { type: "snapshot", ...routes["GET /book/:symbol"]() };
-  return null;
-}
+import { createTickers } from "./tickers.js";
 
 /** `log` is given each subscription and its end, as in `subscribe ticker`. */
 export function createSockets(httpServer, { routes, now, admit, log }) {
@@ -24,12 +14,12 @@ export function createSockets(httpServer, { routes, now, admit, log }) {
     allowRequest: (request, decide) => decide(null, isOpen),
   });
 
-  // The app does not trade on a tick that seems to have been long on its way.
-  function stamp(channel, message) {
-    if (channel !== "ticker") return message;
+  const tickers = createTickers(io, { routes, now });
 
-    const ts = new Date(now()).toISOString();
-    return { items: message.items.map((item) => ({ ...item, ts })) };
+  function firstMessageOf(channel) {
+    if (channel.startsWith("book:"))
+      return { type: "snapshot", ...routes["GET /book/:symbol"]() };
+    return tickers.firstMessages[channel]?.();
   }
 
   io.use((socket, next) => {
@@ -52,9 +42,15 @@ export function createSockets(httpServer, { routes, now, admit, log }) {
       socket.join(channel);
       acknowledge?.({ ok: true });
 
-      const message = firstMessageOf(channel, routes);
-      if (message && sendsSnapshots)
-        socket.emit(channel, stamp(channel, message));
+      const message = firstMessageOf(channel);
+      if (message && sendsSnapshots) socket.emit(channel, message);
+    });
+
+    socket.on("watch", ({ symbols }, acknowledge) => {
+      const added = tickers.watch(socket, symbols);
+
+      log({ route: "watch", symbols });
+      acknowledge({ ok: true, ...added });
     });
 
     socket.on("unsubscribe", (channel, acknowledge) => {
@@ -64,11 +60,11 @@ export function createSockets(httpServer, { routes, now, admit, log }) {
     });
   });
 
+  /** What is sent as `ticker` moves those markets, and reaches each socket that watches them. */
   function emit(channel, message) {
-    io.to(channel).emit(channel, stamp(channel, message));
+    if (channel === "ticker") tickers.move(message.items);
+    else io.to(channel).emit(channel, message);
   }
-
-  const heartbeat = setInterval(emit, HEARTBEAT_MS, "ticker", { items: [] });
 
   const switches = {
     emit,
@@ -96,7 +92,7 @@ export function createSockets(httpServer, { routes, now, admit, log }) {
   };
 
   function close() {
-    clearInterval(heartbeat);
+    tickers.stop();
     return io.close();
   }
 

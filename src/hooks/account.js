@@ -1,15 +1,20 @@
-import { useIsFocused } from "@react-navigation/native";
 import { SECOND_MS, subaccountName } from "@tare/rules";
-import { useQueries } from "@tanstack/react-query";
-import { useCallback } from "react";
+import {
+  notifyManager,
+  QueriesObserver,
+  replaceEqualDeep,
+} from "@tanstack/react-query";
+import { useCallback, useRef } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
-import { api, queryKeys } from "../services";
+import { api, queryClient, queryKeys } from "../services";
 import { selectionChanged } from "../store";
+import { useStoreInView } from "./inView";
 import { useLanguage } from "./useLanguage";
 import { useRead } from "./useRead";
 
 const OPEN = { state: "open", limit: 200 };
+const NONE = [];
 
 // The socket does not tell of a trailing stop's new peak.
 const FOLLOWS_TRAILS = {
@@ -81,21 +86,33 @@ export const useOpenOrders = (subaccountId) =>
 
 /** The user's open orders in one market, from all their subaccounts. */
 export function useOpenOrdersIn(symbol) {
-  const { data: subaccounts = [] } = useSubaccounts();
+  const { data: subaccounts = NONE } = useSubaccounts();
+  const shown = useRef(NONE);
 
-  return useQueries({
-    queries: subaccounts.map(({ id }) => ({
-      queryKey: queryKeys.openOrders(id),
-      queryFn: () => api.getAll("/orders", { subaccountId: id, ...OPEN }),
-    })),
-    subscribed: useIsFocused(),
-    combine: useCallback(
-      (lists) =>
-        lists.flatMap(({ data = [] }) =>
-          data.filter((order) => order.symbol === symbol),
-        ),
-      [symbol],
-    ),
+  const listen = useCallback(
+    (repaint) => {
+      const queries = subaccounts.map(({ id }) => ({
+        queryKey: queryKeys.openOrders(id),
+        queryFn: () => api.getAll("/orders", { subaccountId: id, ...OPEN }),
+      }));
+
+      repaint();
+      return new QueriesObserver(queryClient, queries).subscribe(
+        notifyManager.batchCalls(repaint),
+      );
+    },
+    [subaccounts],
+  );
+
+  return useStoreInView(listen, () => {
+    const orders = subaccounts
+      .flatMap(
+        ({ id }) => queryClient.getQueryData(queryKeys.openOrders(id)) ?? [],
+      )
+      .filter((order) => order.symbol === symbol);
+
+    shown.current = replaceEqualDeep(shown.current, orders);
+    return shown.current;
   });
 }
 

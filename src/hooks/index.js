@@ -6,7 +6,7 @@ export * from "./useConfirmation";
 export * from "./useExchange";
 export * from "./useLanguage";
 export * from "./usePagedList";
-export * from "./useRead";
+export { useRead } from "./useRead";
 export * from "./useRestriction";
 export * from "./useSavedPassword";
 export * from "./useSecondsUntil";

@@ -1,63 +1,86 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useMemo, useSyncExternalStore } from "react";
+import { useCallback, useMemo } from "react";
 
 import { api, queryKeys } from "../services";
 import { books, followBook } from "../services/socket/books";
-import { ALL_SYMBOLS, tickers } from "../services/socket/tickers";
+import {
+  ALL_SYMBOLS,
+  followSummary,
+  followTicker,
+  isPriceOld,
+  tickers,
+} from "../services/socket/tickers";
 import {
   followTrades,
   liveTrades,
   mergeTrades,
 } from "../services/socket/trades";
+import { stopAll } from "../services/stopAll";
+import { useArePricesStale } from "./clientState";
+import { useStoreInView } from "./inView";
 import { useRead } from "./useRead";
 
 const NO_TICKERS = {};
 
 const whole = (value) => value;
 
-/** The component repaints when `select`'s result changes, and never while its screen is blurred. */
-function useLiveValue(values, key, select = whole) {
-  const isFocused = useIsFocused();
+function followValue(values, follow, key, repaint) {
+  const stop = stopAll(follow(key), values.listen(key, repaint));
 
+  repaint();
+  return stop;
+}
+
+/** The component repaints when `select`'s result changes. While its screen is blurred, nothing is followed for it. */
+function useLiveValue(values, follow, key, select = whole) {
   const listen = useCallback(
-    (repaint) => (isFocused ? values.listen(key, repaint) : () => {}),
-    [values, key, isFocused],
+    (repaint) => (key ? followValue(values, follow, key, repaint) : undefined),
+    [values, follow, key],
   );
 
-  return useSyncExternalStore(listen, () => {
+  return useStoreInView(listen, () => {
     const value = values.get(key);
     return value && select(value);
   });
 }
 
-function useChannel(follow, symbol) {
-  const isFocused = useIsFocused();
-
-  useEffect(
-    () => (isFocused && symbol ? follow(symbol) : undefined),
-    [follow, symbol, isFocused],
-  );
-}
-
 /** `select` must return a primitive or a part of its argument, never a new object. */
 export const useTicker = (symbol, select) =>
-  useLiveValue(tickers, symbol, select);
+  useLiveValue(tickers, followTicker, symbol, select);
+
+/** What `read` makes of several markets' tickers, which it peeks at. `symbols` must keep its identity. */
+export function useTickers(symbols, read) {
+  const listen = useCallback(
+    (repaint) =>
+      stopAll(
+        ...symbols.map((symbol) =>
+          followValue(tickers, followTicker, symbol, repaint),
+        ),
+      ),
+    [symbols],
+  );
+
+  return useStoreInView(listen, read);
+}
+
+/** Whether this price may have moved unseen: the link is down, or its market has only just come into view. */
+export function useIsPriceOld(symbol) {
+  const isOld = useTicker(symbol, isPriceOld);
+
+  return useArePricesStale() || isOld;
+}
 
 export const useIsIndexStale = (symbol) =>
   useTicker(symbol, (ticker) => !ticker.indexFresh);
 
-/** Every ticker by symbol, renewed every few seconds: for sorting and totals. */
+/** Every ticker by symbol, renewed every few seconds: only to rank markets by price, change or volume. */
 export const useAllTickers = () =>
-  useLiveValue(tickers, ALL_SYMBOLS) ?? NO_TICKERS;
+  useLiveValue(tickers, followSummary, ALL_SYMBOLS) ?? NO_TICKERS;
 
-export function useBook(symbol, select) {
-  useChannel(followBook, symbol);
-  return useLiveValue(books, symbol, select);
-}
+export const useBook = (symbol, select) =>
+  useLiveValue(books, followBook, symbol, select);
 
 export function useRecentTrades(symbol) {
-  useChannel(followTrades, symbol);
-  const live = useLiveValue(liveTrades, symbol);
+  const live = useLiveValue(liveTrades, followTrades, symbol);
 
   const earlier = useRead(
     queryKeys.trades(symbol),

@@ -1,8 +1,8 @@
-import { useIsFocused } from "@react-navigation/native";
-import { onlineManager, useInfiniteQuery } from "@tanstack/react-query";
+import { InfiniteQueryObserver, onlineManager } from "@tanstack/react-query";
 
 import { api, queryClient } from "../services";
 import { firstPageOnly } from "../services/query/storedCache";
+import { useObserver } from "./useRead";
 
 const MOST_LIVE_PAGES = 3;
 
@@ -16,16 +16,13 @@ const isLong = (data) => data?.pages.length > MOST_LIVE_PAGES;
  * stands still until `startOver`, which its list calls when the user is back at the top.
  */
 export function usePagedList(queryKey, path, query, options) {
-  const subscribed = useIsFocused();
-
-  const history = useInfiniteQuery({
+  const history = useObserver(InfiniteQueryObserver, {
     queryKey,
     queryFn: ({ pageParam: cursor }) => api.get(path, { ...query, cursor }),
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     select: itemsOf,
     enabled: ({ state }) => !isLong(state.data),
-    subscribed,
     ...options,
   });
 

@@ -1,8 +1,8 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useCallback } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { sheetChanged, sheetClosed, sheetOpened } from "../store";
+import { useIsInViewAnd } from "./inView";
 import { useWrite } from "./useWrite";
 
 /** Only the `open` of `useSheet`, for a part that must not repaint as the user types in the sheet. */
@@ -22,12 +22,11 @@ export function useSheetOpener(name) {
  */
 export function useSheet(name, blank) {
   const dispatch = useDispatch();
-  const isFocused = useIsFocused();
   const sheet = useSelector((state) => state.sheets[name]);
 
   return {
     // The same screen may also lie in another tab's stack.
-    visible: isFocused && sheet !== undefined,
+    visible: useIsInViewAnd(sheet !== undefined),
     values: { ...blank, ...sheet?.values },
     open: useSheetOpener(name),
     change: (values) => dispatch(sheetChanged({ name, values })),

@@ -1,7 +1,7 @@
 import { useSelector } from "react-redux";
 
 import { useIsOnline } from "./clientState";
-import { useBook } from "./marketData";
+import { useBook, useTicker } from "./marketData";
 
 /**
  * Why this phone's prices are not good enough to trade on: "offline", "silent" or, for an order that takes its price
@@ -10,9 +10,10 @@ import { useBook } from "./marketData";
 export function useTradingBlock(symbol, { needsBook }) {
   const isOnline = useIsOnline();
   const arePricesLive = useSelector((state) => state.connection.arePricesLive);
+  const isWatched = useTicker(symbol, (ticker) => ticker.isWatched);
   const isBookLive = useBook(needsBook && symbol, (book) => book.isLive);
 
   if (!isOnline) return "offline";
-  if (!arePricesLive) return "silent";
+  if (!arePricesLive || (symbol && !isWatched)) return "silent";
   return needsBook && !isBookLive ? "noBook" : null;
 }

@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useEffect, useId, useSyncExternalStore } from "react";
 import { useSelector } from "react-redux";
 import useLatestCallback from "use-latest-callback";
@@ -21,17 +21,16 @@ import { useIsOnline } from "./clientState";
 const RETRIED_FROM = ["checking", "missed"];
 
 function useFormInView(id, finish) {
-  const isFocused = useIsFocused();
   const finishLatest = useLatestCallback(finish);
 
-  useEffect(() => {
-    if (!isFocused) return undefined;
-
-    formsInView.set(id, finishLatest);
-    return () => {
-      if (formsInView.get(id) === finishLatest) formsInView.delete(id);
-    };
-  }, [id, isFocused, finishLatest]);
+  useFocusEffect(
+    useCallback(() => {
+      formsInView.set(id, finishLatest);
+      return () => {
+        if (formsInView.get(id) === finishLatest) formsInView.delete(id);
+      };
+    }, [id, finishLatest]),
+  );
 
   useEffect(
     () => () => {
@@ -43,18 +42,16 @@ function useFormInView(id, finish) {
 
 /** For the part that shows what became of a write. An outcome stays until it has been seen there. */
 export function useOutcomeInView({ id, status }) {
-  const isFocused = useIsFocused();
-
-  useEffect(() => {
-    if (!isFocused) return undefined;
-
-    const view = { id };
-    statusesInView.add(view);
-    return () => {
-      statusesInView.delete(view);
-      if (writes.get(id)?.status === status) dismissWrite(id);
-    };
-  }, [id, status, isFocused]);
+  useFocusEffect(
+    useCallback(() => {
+      const view = { id };
+      statusesInView.add(view);
+      return () => {
+        statusesInView.delete(view);
+        if (writes.get(id)?.status === status) dismissWrite(id);
+      };
+    }, [id, status]),
+  );
 }
 
 /**

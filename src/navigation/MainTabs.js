@@ -1,8 +1,9 @@
 import { Ionicons } from "@react-native-vector-icons/ionicons/static";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { screens as accountScreens } from "../features/account";
@@ -43,6 +44,21 @@ const SCREENS = [
 // Every stack holds every inner screen, so Deposit opens over Trade as well as over Wallet.
 const INNER_SCREENS = SCREENS.filter(({ name }) => !tabWithRoot(name));
 
+const TabIcon = memo(({ name, color }) => (
+  <Ionicons aria-hidden name={name} size={22} color={color} />
+));
+
+/** The library's own button runs a fade from full opacity to full opacity, just as the new tab needs the thread. */
+const TabButton = ({ android_ripple: ripple, href, ...props }) => {
+  const { colors } = useTheme();
+
+  return (
+    <Pressable {...props} android_ripple={{ ...ripple, color: colors.track }} />
+  );
+};
+
+const tabBarButton = (props) => <TabButton {...props} />;
+
 const TAB_SCREENS = TABS.map(({ name, root, icon }) => {
   const screens = [
     SCREENS.find((screen) => screen.name === root),
@@ -54,9 +70,7 @@ const TAB_SCREENS = TABS.map(({ name, root, icon }) => {
     TabStack: () => (
       <ScreenStack isInTab screens={screens} initialRouteName={root} />
     ),
-    tabBarIcon: ({ color }) => (
-      <Ionicons aria-hidden name={icon} size={22} color={color} />
-    ),
+    tabBarIcon: ({ color }) => <TabIcon name={icon} color={color} />,
   };
 });
 
@@ -76,6 +90,7 @@ export const MainTabs = () => {
   // Android its modal window would then swallow every touch.
   const screenOptions = ({ route }) => ({
     headerShown: false,
+    tabBarButton,
     tabBarHideOnKeyboard: true,
     tabBarActiveTintColor: colors.text,
     tabBarInactiveTintColor: colors.muted,

@@ -19,8 +19,7 @@ export function createKeyedStore() {
       listeners.set(key, ofKey.add(listener));
 
       return () => {
-        ofKey.delete(listener);
-        if (ofKey.size === 0) listeners.delete(key);
+        if (ofKey.delete(listener) && ofKey.size === 0) listeners.delete(key);
       };
     },
   };

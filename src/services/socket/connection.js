@@ -18,15 +18,23 @@ let retryTimer = null;
 let failures = 0;
 
 /** Resolves once the server has answered for good. */
-const join = (name) =>
+const ask = (op, data, onAnswer) =>
   new Promise((resolve) => {
-    socket.emit("subscribe", name, ({ ok, code }) => {
-      if (ok) channels.get(name)?.onJoin?.();
+    socket.emit(op, data, (answer) => {
+      if (answer.ok) onAnswer(answer);
 
-      if (PASSING_REFUSALS.includes(code)) reconnectLater();
+      if (PASSING_REFUSALS.includes(answer.code)) reconnectLater();
       else resolve();
     });
   });
+
+const join = (name) =>
+  ask("subscribe", name, () => channels.get(name)?.onJoin?.());
+
+/** Without a socket it does nothing, so the caller asks again in a channel's `onJoin`. */
+export function askIfConnected(op, data, onAnswer) {
+  if (socket?.connected) ask(op, data, onAnswer);
+}
 
 export function disconnect() {
   clearTimeout(retryTimer);

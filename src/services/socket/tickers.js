@@ -1,15 +1,17 @@
 import { SECOND_MS } from "@tare/rules";
+import difference from "lodash/difference";
 import throttle from "lodash/throttle";
 
 import { setConnection } from "../../store";
 import { serverNow, syncServerTime } from "../api/serverTime";
 import { createKeyedStore } from "../keyedStore";
 import { readStored, writeStored } from "../storage";
-import { reconnectLater, subscribe } from "./connection";
+import { askIfConnected, reconnectLater, subscribe } from "./connection";
 import { createPainter } from "./painter";
+import { createWatchlist } from "./watchlist";
 
 const STORED_NAME = "tickers";
-const SNAPSHOT_INTERVAL_MS = 5 * SECOND_MS;
+const SAVE_INTERVAL_MS = 5 * SECOND_MS;
 
 // The server promises a message every 5 s, so silence gives away a dead link that looks open.
 const LIVE_FOR_MS = 7 * SECOND_MS;
@@ -19,36 +21,83 @@ const STALE_AFTER_MS = 30 * SECOND_MS;
 // Time for a first message, so that the banner does not flash whenever the app opens.
 const CONNECT_GRACE_MS = 2 * SECOND_MS;
 
-/** Each symbol's ticker, and under `ALL_SYMBOLS` a slower snapshot of them all. */
+/**
+ * Each symbol's ticker, and under `ALL_SYMBOLS` a slower snapshot of them all. A ticker `isWatched` while the server
+ * sends its every change. Any other is as it was last heard, and its price is from `heardAtMs`.
+ */
 export const tickers = createKeyedStore();
 export const ALL_SYMBOLS = Symbol("all symbols");
 
 const latest = new Map();
 const timers = new Map();
 let receivedAtMs = 0;
+let watched = [];
 
-const paint = createPainter((symbol) =>
-  tickers.set(symbol, latest.get(symbol)),
-);
+const paintNow = (symbol) => tickers.set(symbol, latest.get(symbol));
+const paint = createPainter(paintNow);
+const symbolOf = ({ symbol }) => symbol;
 
+// These two grow with the number of markets, so they are not done per tick.
 const publishSnapshot = () =>
   tickers.set(ALL_SYMBOLS, Object.fromEntries(latest));
-
-function takeSnapshot() {
-  publishSnapshot();
+const save = () =>
   writeStored(STORED_NAME, { receivedAtMs, items: [...latest.values()] });
-}
 
-// The only work that grows with the number of markets, so it is not done per tick.
-const takeSnapshotSoon = throttle(takeSnapshot, SNAPSHOT_INTERVAL_MS);
+const saveSoon = throttle(save, SAVE_INTERVAL_MS);
 const syncServerTimeSoon = throttle(syncServerTime, SECOND_MS, {
   trailing: false,
 });
 
-function accept(items) {
-  for (const item of items) latest.set(item.symbol, item);
-  paint(items.map((item) => item.symbol));
+const change = (symbol, changes) =>
+  latest.set(symbol, { ...latest.get(symbol), ...changes });
+
+function accept(items, notes = { heardAtMs: Date.now() }) {
+  for (const item of items) change(item.symbol, { ...item, ...notes });
+  paint(items.map(symbolOf));
 }
+
+export const isPriceOld = ({ isWatched, heardAtMs = 0 }) =>
+  !isWatched && Math.abs(Date.now() - heardAtMs) > LIVE_FOR_MS;
+
+function askForWatched() {
+  askIfConnected("watch", { symbols: watched }, ({ items }) => {
+    for (const item of items) {
+      const isWatched = watched.includes(item.symbol);
+
+      change(item.symbol, { ...item, isWatched, heardAtMs: Date.now() });
+      paintNow(item.symbol);
+    }
+  });
+}
+
+const watchlist = createWatchlist(() => {
+  const before = watched;
+  watched = watchlist.symbols();
+
+  const dropped = difference(before, watched);
+  for (const symbol of dropped) {
+    if (!latest.get(symbol)?.isWatched) continue;
+
+    change(symbol, { isWatched: false, heardAtMs: receivedAtMs });
+    paintNow(symbol);
+  }
+  if (dropped.length > 0 || watched.length > before.length) askForWatched();
+});
+
+/** Has the server send this market's ticks, until the function that it gives is called. */
+export const followTicker = watchlist.watch;
+
+function onSummary({ items }) {
+  // A summary is only a part of a ticker.
+  const known = items.filter(({ symbol }) => latest.has(symbol));
+
+  accept(known);
+  if (known.length > 0) publishSnapshot();
+}
+
+/** Keeps the price, change and volume of every market a few seconds old at most, which is enough to rank them. */
+export const followSummary = () =>
+  subscribe("summary", { onMessage: onSummary });
 
 const markSilent = () => setConnection("arePricesLive", false);
 const markStale = () => setConnection("arePricesStale", true);
@@ -60,6 +109,7 @@ function putOff(action, delayMs) {
 
 function onMessage({ items }) {
   accept(items);
+  if (!tickers.get(ALL_SYMBOLS)) publishSnapshot();
 
   // A choked link goes on delivering, ever later. What comes late counts as silence.
   const ageMs = items.length > 0 ? serverNow() - Date.parse(items[0].ts) : 0;
@@ -67,7 +117,7 @@ function onMessage({ items }) {
   if (ageMs < -LIVE_FOR_MS) syncServerTimeSoon();
 
   receivedAtMs = Date.now();
-  takeSnapshotSoon();
+  saveSoon();
 
   setConnection("arePricesLive", true);
   setConnection("arePricesStale", false);
@@ -81,7 +131,7 @@ export async function restoreTickers() {
   if (!stored) return;
 
   receivedAtMs = stored.receivedAtMs;
-  accept(stored.items);
+  accept(stored.items, { isWatched: false });
   publishSnapshot();
 }
 
@@ -90,16 +140,19 @@ export function followTickers() {
   const ageMs = Math.abs(Date.now() - receivedAtMs);
   putOff(markStale, Math.max(STALE_AFTER_MS - ageMs, CONNECT_GRACE_MS));
 
-  const unsubscribe = subscribe("ticker", {
+  const unsubscribe = subscribe("watchlist", {
     onMessage,
-    onJoin: () => putOff(reconnectLater, RECONNECT_AFTER_MS),
+    onJoin() {
+      putOff(reconnectLater, RECONNECT_AFTER_MS);
+      askForWatched();
+    },
     onLeave: markSilent,
   });
 
   return () => {
     timers.forEach((timer) => clearTimeout(timer));
     unsubscribe();
-    takeSnapshotSoon.cancel();
-    takeSnapshot();
+    saveSoon.cancel();
+    save();
   };
 }

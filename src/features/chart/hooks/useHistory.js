@@ -46,8 +46,9 @@ function joinPages({ pages, live, lengthMs, firstPage, lastPage }) {
 export function useHistory({ symbol, interval, count, studies }) {
   const lengthMs = CANDLE_INTERVALS[interval];
   const now =
-    useTicker(symbol, ({ ts }) => candleNumber(Date.parse(ts), lengthMs)) ??
-    candleNumber(serverNow(), lengthMs);
+    useTicker(symbol, ({ isWatched, ts }) =>
+      isWatched ? candleNumber(Date.parse(ts), lengthMs) : undefined,
+    ) ?? candleNumber(serverNow(), lengthMs);
   const currentPage = pageOf(now);
 
   const [sight, onSight] = useState(null);

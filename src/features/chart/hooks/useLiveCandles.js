@@ -36,7 +36,7 @@ function withTick(candles, { price, now, lengthMs }) {
 
 /** The last candle that was `read` and any after it, carried forward by every tick since. `now` numbers the present one. */
 export function useLiveCandles(symbol, read, { now, lengthMs }) {
-  const price = useTicker(symbol, (ticker) => ticker.last);
+  const price = useTicker(symbol, (ticker) => ticker.isWatched && ticker.last);
   const [shown, setShown] = useState({ candles: [] });
 
   if (read === shown.read && price === shown.price && now === shown.now)

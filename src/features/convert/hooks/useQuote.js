@@ -31,7 +31,9 @@ function useLeg(asset) {
   return {
     market: useLiveMarket(instrument),
     orders: useOwnOrders({ symbol }),
-    block: useTradingBlock(symbol, { needsBook: Boolean(instrument) }),
+    block: useTradingBlock(instrument?.symbol, {
+      needsBook: Boolean(instrument),
+    }),
   };
 }
 

@@ -2,19 +2,10 @@ import { useEffect, useMemo, useRef, useState } from "react";
 
 import { marketName } from "../../../helpers/marketName";
 import { matchesSearch } from "../../../helpers/matchesSearch";
-import { useAllTickers, useAssets, useInstruments } from "../../../hooks";
+import { useAllTickers, useAssetNames, useInstruments } from "../../../hooks";
 import { isOnOffer } from "../helpers/marketStatus";
 import { MOST_TRADED_FIRST, sortMarkets } from "../helpers/sortMarkets";
 import { useFavourites } from "../queries";
-
-function useAssetNames() {
-  const { data: assets } = useAssets();
-
-  return useMemo(
-    () => new Map(assets?.map(({ asset, name }) => [asset, name])),
-    [assets],
-  );
-}
 
 export function useMarketList(initialFilter) {
   const [search, setSearch] = useState("");

@@ -34,13 +34,10 @@ export function useCloseAllOpener(subaccountId) {
   function limitOf(position) {
     const { symbol } = position;
     const instrument = instruments.find((each) => each.symbol === symbol);
-    if (block || !instrument) return undefined;
+    const ticker = peekTicker(symbol);
+    if (block || !instrument || !ticker?.isWatched) return undefined;
 
-    const market = toRulesMarket({
-      instrument,
-      settings,
-      ticker: peekTicker(symbol),
-    });
+    const market = toRulesMarket({ instrument, settings, ticker });
     const centre = bandCentre(market);
     return centre
       ? formatUnits(bandEdge(market, centre, closingSide(position)))

@@ -1,15 +1,23 @@
-import { MODES, ONE, parseUnits, rehearse, symbolOf } from "@tare/rules";
-import { useMemo } from "react";
+import {
+  MODES,
+  ONE,
+  parseUnits,
+  rehearse,
+  SECOND_MS,
+  symbolOf,
+} from "@tare/rules";
+import { useMemo, useRef } from "react";
 
 import { unitsOrNull } from "../../../helpers/amounts";
 import {
-  useAllTickers,
+  peekTicker,
   useBalances,
   useExchange,
   useInstruments,
   useOpenOrders,
   useOpenPositions,
   useStake,
+  useTickers,
 } from "../../../hooks";
 import {
   toRulesMarket,
@@ -18,39 +26,48 @@ import {
   useLimits,
 } from "../../trade";
 
+const RENEW_MS = 5 * SECOND_MS;
+
 const lossLeftOf = ({ lossLeft }) => lossLeft;
 
-/** The rules' markets of these symbols, or null while one of them has no price. */
-function marketsOf(symbols, instruments, tickers) {
-  const needed = instruments.filter(({ symbol }) => symbols.includes(symbol));
-  if (needed.some(({ symbol }) => !tickers[symbol])) return null;
+/** The markets in which the subaccount has something at stake. */
+function instrumentsAtStake({ balances, positions, orders, instruments }) {
+  const symbols = [
+    ...balances.map(({ asset }) => symbolOf("spot", asset)),
+    ...[...positions, ...orders].map(({ symbol }) => symbol),
+  ];
 
-  return Object.fromEntries(
-    needed.map((instrument) => [
-      instrument.symbol,
-      toRulesMarket({ instrument, ticker: tickers[instrument.symbol] }),
-    ]),
-  );
+  return instruments.filter(({ symbol }) => symbols.includes(symbol));
 }
 
-function setStage({
-  balances,
-  positions,
-  orders,
-  instruments,
-  tickers,
-  ...terms
-}) {
-  const markets = marketsOf(
-    [
-      ...balances.map(({ asset }) => symbolOf("spot", asset)),
-      ...[...positions, ...orders].map(({ symbol }) => symbol),
-    ],
-    instruments,
-    tickers,
+/** The rules' markets by symbol, renewed every few seconds. Undefined until all of them have a live price. */
+function useMarkets(instruments) {
+  const shown = useRef({});
+  const symbols = useMemo(
+    () => instruments?.map(({ symbol }) => symbol) ?? [],
+    [instruments],
   );
-  if (!markets) return undefined;
 
+  return useTickers(symbols, () => {
+    const { instruments: shownFor, atMs, markets } = shown.current;
+    const isDue = instruments !== shownFor || Date.now() - atMs > RENEW_MS;
+    const areLive = symbols.every((symbol) => peekTicker(symbol)?.isWatched);
+    if (!instruments || !isDue || !areLive) return markets;
+
+    const entries = instruments.map((instrument) => [
+      instrument.symbol,
+      toRulesMarket({ instrument, ticker: peekTicker(instrument.symbol) }),
+    ]);
+    shown.current = {
+      instruments,
+      atMs: Date.now(),
+      markets: Object.fromEntries(entries),
+    };
+    return shown.current.markets;
+  });
+}
+
+function setStage({ balances, positions, orders, markets, ...terms }) {
   const isKnown = ({ mode, symbol }) => mode in MODES && symbol in markets;
   const account = {
     ...terms,
@@ -85,31 +102,29 @@ export function useRehearsal(subaccountId, percent) {
   const unready = queries.find(({ data }) => data === undefined);
   const isReady = !unready;
 
-  const tickers = useAllTickers();
+  const markets = useMarkets(
+    useMemo(
+      () =>
+        isReady
+          ? instrumentsAtStake({ balances, positions, orders, instruments })
+          : undefined,
+      [isReady, balances, positions, orders, instruments],
+    ),
+  );
   const tier = useExchange().tierAt(stake?.tier ?? 0);
   const stage = useMemo(
     () =>
-      isReady
+      isReady && markets
         ? setStage({
             balances,
             positions,
             orders,
-            instruments,
-            tickers,
+            markets,
             tier,
             lossLeft: unitsOrNull(lossLeft),
           })
         : undefined,
-    [
-      isReady,
-      balances,
-      positions,
-      orders,
-      instruments,
-      tickers,
-      tier,
-      lossLeft,
-    ],
+    [isReady, balances, positions, orders, markets, tier, lossLeft],
   );
   if (!stage) return unready ?? {};
 

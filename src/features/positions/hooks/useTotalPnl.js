@@ -1,15 +1,11 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useSyncExternalStore } from "react";
+import { useMemo } from "react";
 
 import { sumOf } from "../../../helpers/amounts";
-import { tickers } from "../../../services/socket/tickers";
+import { peekTicker, useTickers } from "../../../hooks";
 import { pnlAt } from "../../trade";
 
 const livePnl = (position) =>
-  pnlAt(
-    position,
-    tickers.get(position.symbol)?.markPrice ?? position.markPrice,
-  );
+  pnlAt(position, peekTicker(position.symbol)?.markPrice ?? position.markPrice);
 
 function totalPnl(positions) {
   const parts = positions.map(livePnl);
@@ -19,19 +15,10 @@ function totalPnl(positions) {
 
 /** Follows the same ticks as each position's own PnL, so the total always agrees with its parts. */
 export function useTotalPnl(positions) {
-  const isFocused = useIsFocused();
-
-  const listen = useCallback(
-    (repaint) => {
-      const followed = isFocused ? positions : [];
-      const stops = followed.map(({ symbol }) =>
-        tickers.listen(symbol, repaint),
-      );
-
-      return () => stops.forEach((stop) => stop());
-    },
-    [positions, isFocused],
+  const symbols = useMemo(
+    () => positions.map(({ symbol }) => symbol),
+    [positions],
   );
 
-  return useSyncExternalStore(listen, () => totalPnl(positions));
+  return useTickers(symbols, () => totalPnl(positions));
 }

@@ -1,14 +1,14 @@
-import { useIsFocused } from "@react-navigation/native";
+import { lruMemoize } from "@reduxjs/toolkit";
 import { MODES } from "@tare/rules";
-import { useEffect, useEffectEvent } from "react";
 import useLatestCallback from "use-latest-callback";
 
 import { toTyped } from "../../../helpers/amounts";
 import {
+  peekBook,
+  peekTicker,
   useActiveSubaccount,
   useDraft,
   useRestriction,
-  useTicker,
 } from "../../../hooks";
 import {
   BLANK_DRAFT,
@@ -25,6 +25,7 @@ import {
 } from "../helpers/sizing";
 import { previewWithStops } from "../helpers/typedStops";
 import { useLeveragePrimer } from "./useLeveragePrimer";
+import { useOpeningPrice } from "./useOpeningPrice";
 import { useOrderSubmission } from "./useOrderSubmission";
 import { usePeekMarket } from "./useRulesMarket";
 import { useSizedOrder } from "./useSizedOrder";
@@ -34,10 +35,8 @@ const SIZE_FIELDS = ["quantity", "total", "percent", "risk"];
 
 /** The order form's state. */
 export function useOrderForm({ instrument, mode }) {
-  const [typed, changeDraft] = useDraft(
-    `order:${instrument.symbol}:${mode}`,
-    BLANK_DRAFT,
-  );
+  const { symbol } = instrument;
+  const [typed, changeDraft] = useDraft(`order:${symbol}:${mode}`, BLANK_DRAFT);
   const { subaccountId } = useActiveSubaccount();
   const account = useTradingAccount(instrument, mode, subaccountId);
   const activity = MODES[mode].hasPositions ? "leverage" : "spot";
@@ -60,12 +59,16 @@ export function useOrderForm({ instrument, mode }) {
   const order = useSizedOrder(typed, desk, funds, peekMarket);
   const { draft, terms, stops, request, risk } = order;
 
-  const peekPreview = () =>
+  // Several parts ask for it, so it is worked out once for each ticker and book.
+  const previewAt = lruMemoize(() =>
     request && account.isLoaded && submission.write.isOnline
       ? previewWithStops(request, stops, peekMarket(), funds)
-      : null;
+      : null,
+  );
+  const peekPreview = () => previewAt(peekTicker(symbol), peekBook(symbol));
 
-  function edit(changes) {
+  // These keep their identity, so that typing repaints neither the book nor the other controls.
+  const edit = useLatestCallback((changes) => {
     const sizedBy =
       SIZE_FIELDS.find((field) => field in changes) ?? draft.sizedBy;
     const keepsPrice =
@@ -78,9 +81,9 @@ export function useOrderForm({ instrument, mode }) {
       ...changes,
       ...("leverage" in changes && { leverageChosenFor: position?.id }),
     });
-  }
+  });
 
-  function step(field, isUp) {
+  const step = useLatestCallback((field, isUp) => {
     edit({
       [field]: textAfterStep(
         { field, text: draft[field], isUp },
@@ -88,9 +91,8 @@ export function useOrderForm({ instrument, mode }) {
         peekMarket(),
       ),
     });
-  }
+  });
 
-  // It keeps its identity, so that typing does not repaint the book.
   const pickLevel = useLatestCallback((level) => {
     const price = toTyped(level.price);
     const priced = takes(draft.type, "triggerPrice")
@@ -122,15 +124,12 @@ export function useOrderForm({ instrument, mode }) {
   }
 
   // Until the user sets a price or a size, the form starts from the market's each time that it comes into view.
-  const isFocused = useIsFocused();
-  const hasPrice = useTicker(instrument.symbol, ({ last }) => last !== null);
-  const refresh = useEffectEvent(() => {
-    if (!draft.keepsPrice) changeDraft({ price: startingPrice(peekMarket()) });
-  });
+  const refreshPrice = useLatestCallback(() => {
+    if (draft.keepsPrice || !peekTicker(symbol)?.last) return;
 
-  useEffect(() => {
-    if (isFocused && hasPrice) refresh();
-  }, [isFocused, hasPrice, account.isLoaded, account.subaccount?.id]);
+    changeDraft({ price: startingPrice(peekMarket()) });
+  });
+  useOpeningPrice(symbol, refreshPrice, account.isLoaded && subaccountId);
 
   return {
     ...desk,

@@ -1,8 +1,9 @@
 import { Feather } from "@react-native-vector-icons/feather/static";
+import { memo } from "react";
 
 import { useTheme } from "../../../theme";
 
-export const Icon = ({ name, size = 20, color = "text", style }) => {
+export const Icon = memo(({ name, size = 20, color = "text", style }) => {
   const { colors } = useTheme();
 
   return (
@@ -14,4 +15,4 @@ export const Icon = ({ name, size = 20, color = "text", style }) => {
       style={style}
     />
   );
-};
+});

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { memo, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import LinearGradient from "react-native-linear-gradient";
 import Animated, {
@@ -13,8 +13,10 @@ import { radius, useTheme } from "../../../theme";
 const SWEEP_MS = 1100;
 const FOREVER = -1;
 
-/** One grey block with a passing highlight. A section builds its own shape from these. */
-export const Skeleton = ({ width = "100%", height = 14, round, style }) => {
+// Most blocks are gone sooner than a highlight could be noticed, and an animation is costly to start.
+const STILL_MS = 300;
+
+const Highlight = () => {
   const { colors } = useTheme();
   const percent = useSharedValue(-100);
 
@@ -27,25 +29,42 @@ export const Skeleton = ({ width = "100%", height = 14, round, style }) => {
   }));
 
   return (
-    <View
-      style={[
-        styles.block,
-        round && styles.round,
-        { width, height, backgroundColor: colors.field },
-        style,
-      ]}
-    >
-      <Animated.View style={[StyleSheet.absoluteFill, sweep]}>
-        <LinearGradient
-          colors={colors.shimmer}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 0 }}
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
-    </View>
+    <Animated.View style={[StyleSheet.absoluteFill, sweep]}>
+      <LinearGradient
+        colors={colors.shimmer}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
   );
 };
+
+/** One grey block with a passing highlight. A section builds its own shape from these. */
+export const Skeleton = memo(
+  ({ width = "100%", height = 14, round, style }) => {
+    const { colors } = useTheme();
+    const [isStill, setIsStill] = useState(true);
+
+    useEffect(() => {
+      const timer = setTimeout(() => setIsStill(false), STILL_MS);
+      return () => clearTimeout(timer);
+    }, []);
+
+    return (
+      <View
+        style={[
+          styles.block,
+          round && styles.round,
+          { width, height, backgroundColor: colors.field },
+          style,
+        ]}
+      >
+        {!isStill && <Highlight />}
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   block: { borderRadius: 6, overflow: "hidden" },

@@ -2,19 +2,18 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { formatCompact, formatPrice } from "../../../../helpers/formatNumber";
-import { useArePricesStale } from "../../../../hooks";
+import { formatCompact } from "../../../../helpers/formatNumber";
 import { CoinIcon, Row, Text, Touchable } from "../../../../shared/components";
 import { gutter, useIsCramped } from "../../../../theme";
 import { describeStatus } from "../../helpers/marketStatus";
 import { FavouriteStar } from "../FavouriteStar";
+import { ListedPrice } from "../ticker/ListedPrice";
 import { LiveChange } from "../ticker/LiveChange";
 import { TickerText } from "../ticker/TickerText";
 
 export const MarketRow = memo(({ instrument, assetName, onPress }) => {
   const { t } = useTranslation("markets");
   const isCramped = useIsCramped();
-  const isStale = useArePricesStale();
   const { symbol, type, base, quote } = instrument;
   const status = describeStatus(instrument);
   const note = status?.label ?? assetName;
@@ -43,13 +42,9 @@ export const MarketRow = memo(({ instrument, assetName, onPress }) => {
         </View>
 
         <View style={styles.figures}>
-          <TickerText
+          <ListedPrice
             instrument={instrument}
-            field="last"
-            format={formatPrice}
             variant={isCramped ? "body" : "row"}
-            weight="semibold"
-            color={isStale ? "muted" : "text"}
           />
           <TickerText
             instrument={instrument}

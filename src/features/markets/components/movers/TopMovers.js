@@ -4,14 +4,13 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import {
   directionColor,
-  formatPrice,
   formatSignedPercent,
 } from "../../../../helpers/formatNumber";
-import { useArePricesStale, useLanguage, useTicker } from "../../../../hooks";
+import { useLanguage, useTicker } from "../../../../hooks";
 import { Card, CoinIcon, Row, Text } from "../../../../shared/components";
 import { gutter, radius } from "../../../../theme";
 import { useMovers } from "../../hooks/useMovers";
-import { TickerText } from "../ticker/TickerText";
+import { ListedPrice } from "../ticker/ListedPrice";
 import { Sparkline } from "./Sparkline";
 
 const Change = ({ symbol }) => {
@@ -26,7 +25,6 @@ const Change = ({ symbol }) => {
 
 const MoverCard = memo(({ instrument, onPress }) => {
   useLanguage();
-  const isStale = useArePricesStale();
   const { symbol, base } = instrument;
 
   return (
@@ -39,14 +37,7 @@ const MoverCard = memo(({ instrument, onPress }) => {
           </Text>
           <Change symbol={symbol} />
         </Row>
-        <TickerText
-          instrument={instrument}
-          field="last"
-          format={formatPrice}
-          variant="row"
-          weight="semibold"
-          color={isStale ? "muted" : "text"}
-        />
+        <ListedPrice instrument={instrument} variant="row" />
       </View>
       <Sparkline symbol={symbol} />
     </Card>

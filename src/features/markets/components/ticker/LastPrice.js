@@ -3,7 +3,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { directionColor, formatPrice } from "../../../../helpers/formatNumber";
-import { useArePricesStale, useTicker } from "../../../../hooks";
+import { useIsPriceOld, useTicker } from "../../../../hooks";
 import { Icon, Row, Text } from "../../../../shared/components";
 import { useIsCramped } from "../../../../theme";
 
@@ -26,7 +26,7 @@ function useLatestMove(price) {
 export const LastPrice = ({ instrument, variant }) => {
   const price = useTicker(instrument.symbol, (ticker) => ticker.last);
   const move = useLatestMove(price);
-  const isMoving = !useArePricesStale() && move !== 0n;
+  const isMoving = !useIsPriceOld(instrument.symbol) && move !== 0n;
   const color = isMoving ? directionColor(move) : "text";
 
   const text = formatPrice(price, instrument);

@@ -1,4 +1,5 @@
 import { TOKEN } from "@tare/rules";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatAmount, formatRate } from "../../../../helpers/formatNumber";
@@ -6,7 +7,7 @@ import { useExchange } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import { Text, Touchable } from "../../../../shared/components";
 
-export const FeeLine = ({ tier }) => {
+export const FeeLine = memo(({ tier }) => {
   const { t } = useTranslation("trade");
   const { level, takerFeeRate, makerFeeRate } = tier;
   const feeFree = useExchange().tiers.find((each) => each.takerFeeRate === 0n);
@@ -30,4 +31,4 @@ export const FeeLine = ({ tier }) => {
       )}
     </Touchable>
   );
-};
+});

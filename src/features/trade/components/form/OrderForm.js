@@ -1,4 +1,5 @@
 import { isStopType } from "@tare/rules";
+import { memo, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -18,9 +19,9 @@ import { TypeRow } from "./TypeRow";
 
 const PERCENT_MARKS = [0, 25, 50, 75, 100];
 
-const DraftField = ({ form, field, ...fieldProps }) => {
+const Field = memo(({ instrument, field, edit, step, ...fieldProps }) => {
   const { t } = useTranslation("trade");
-  const { base, quote } = form.instrument;
+  const { base, quote } = instrument;
   const name = t(`fields.${field}`);
   const unit = { quantity: base, trailDelta: percentSign() }[field] ?? quote;
 
@@ -28,14 +29,39 @@ const DraftField = ({ form, field, ...fieldProps }) => {
     <StepperField
       name={name}
       label={t("form.withUnit", { name, unit })}
-      value={form.draft[field]}
-      isRefused={form.submission.refusal?.field === field}
-      onChangeText={(text) => form.edit({ [field]: text })}
-      onStep={(isUp) => form.step(field, isUp)}
+      onChangeText={(text) => edit({ [field]: text })}
+      onStep={useCallback((isUp) => step(field, isUp), [step, field])}
       {...fieldProps}
     />
   );
-};
+});
+
+const DraftField = ({ form, field, ...fieldProps }) => (
+  <Field
+    instrument={form.instrument}
+    field={field}
+    value={form.draft[field]}
+    isRefused={form.submission.refusal?.field === field}
+    edit={form.edit}
+    step={form.step}
+    {...fieldProps}
+  />
+);
+
+const PercentSlider = memo(({ percent, side, edit }) => {
+  const { t } = useTranslation("trade");
+
+  return (
+    <Slider
+      label={t("form.percent")}
+      value={percent}
+      marks={PERCENT_MARKS}
+      formatValue={formatPercent}
+      color={side === "buy" ? "up" : "down"}
+      onChange={(chosen) => edit({ percent: chosen })}
+    />
+  );
+});
 
 const BestPrice = () => {
   const { t } = useTranslation("trade");
@@ -89,39 +115,43 @@ const OrderEstimates = ({ form }) => (
   />
 );
 
+/** It repaints with each keystroke, so a part that takes only plain values and `edit` is a `memo`, and does not. */
 export const OrderForm = ({ form, button }) => {
-  const { t } = useTranslation("trade");
-  const { mode, draft, account, edit } = form;
+  const { mode, draft, account, funds, edit } = form;
 
   return (
     <>
       <View style={styles.form}>
-        <SideSwitch
-          mode={mode}
-          side={draft.side}
-          onChange={(side) => edit({ side })}
-        />
+        <SideSwitch mode={mode} side={draft.side} edit={edit} />
         <TypeRow form={form} />
         <PriceFields form={form} />
 
         <View>
           <DraftField form={form} field="quantity" />
-          <Slider
-            label={t("form.percent")}
-            value={draft.percent}
-            marks={PERCENT_MARKS}
-            formatValue={formatPercent}
-            color={draft.side === "buy" ? "up" : "down"}
-            onChange={(percent) => edit({ percent })}
+          <PercentSlider
+            percent={draft.percent}
+            side={draft.side}
+            edit={edit}
           />
         </View>
         <DraftField form={form} field="total" onStep={null} />
 
         <View style={styles.options}>
-          <OrderOptions form={form} />
+          <OrderOptions
+            mode={mode}
+            type={draft.type}
+            reduceOnly={draft.reduceOnly}
+            timeInForce={form.terms.timeInForce}
+            edit={edit}
+          />
           <Protection form={form} />
         </View>
-        <AvailableRow form={form} />
+        <AvailableRow
+          instrument={form.instrument}
+          subaccountId={form.subaccountId}
+          asset={funds.asset}
+          available={account.isLoaded ? funds.available : null}
+        />
         <OrderEstimates form={form} />
         {button}
       </View>

@@ -1,6 +1,8 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
+import { useLanguage } from "../../../../hooks";
 import { Text, Touchable } from "../../../../shared/components";
 import { HAIRLINE, radius, TOUCH_TARGET, useTheme } from "../../../../theme";
 import { SIDE_COLORS } from "../../../markets";
@@ -13,7 +15,8 @@ const INSET = (TOUCH_TARGET - HEIGHT) / 2;
 // An arrow point with softened corners, POINT_WIDTH by HEIGHT.
 const POINT = "M0 0q3 0 4.5 2.5L13 16q1.2 2 0 4L4.5 33.5Q3 36 0 36z";
 
-export const SideSwitch = ({ mode, side, onChange }) => {
+export const SideSwitch = memo(({ mode, side, edit }) => {
+  useLanguage();
   const { colors } = useTheme();
   const fill = colors[SIDE_COLORS[side]];
 
@@ -34,7 +37,7 @@ export const SideSwitch = ({ mode, side, onChange }) => {
           key={each}
           role="radio"
           aria-checked={each === side}
-          onPress={() => onChange(each)}
+          onPress={() => edit({ side: each })}
           style={styles.option}
         >
           <Text
@@ -48,7 +51,7 @@ export const SideSwitch = ({ mode, side, onChange }) => {
       ))}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   switch: { height: TOUCH_TARGET, flexDirection: "row", marginBottom: -INSET },

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -20,6 +20,20 @@ import {
 // Past this many characters a value is set smaller, to fit between the minus and the plus.
 const LONG_VALUE = 10;
 
+const StepButton = memo(({ icon, name, onStep }) => {
+  const { t } = useTranslation("trade");
+
+  return (
+    <IconButton
+      icon={icon}
+      label={t(`form.${icon}`, { name })}
+      size={16}
+      color="muted"
+      onPress={() => onStep(icon === "plus")}
+    />
+  );
+});
+
 /** An amount whose name floats above it once it is filled. With `onStep(isUp)` it has a minus and a plus. */
 export const StepperField = ({
   name,
@@ -32,7 +46,6 @@ export const StepperField = ({
   onChangeText,
   onStep,
 }) => {
-  const { t } = useTranslation("trade");
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const problem = useAmountProblem(value) ?? error;
@@ -40,17 +53,6 @@ export const StepperField = ({
   const isFloating = isFocused || value !== "" || Boolean(placeholder);
   const calmBorder = isFocused ? colors.primary : colors.field;
   const borderColor = problem || isRefused ? colors.downText : calmBorder;
-
-  const stepButton = (icon, isUp) =>
-    onStep && (
-      <IconButton
-        icon={icon}
-        label={t(`form.${icon}`, { name })}
-        size={16}
-        color="muted"
-        onPress={() => onStep(isUp)}
-      />
-    );
 
   return (
     <View style={styles.frame}>
@@ -80,7 +82,7 @@ export const StepperField = ({
           </Text>
         </View>
 
-        {stepButton("minus", false)}
+        {onStep && <StepButton icon="minus" name={name} onStep={onStep} />}
         <BareInput
           label={label}
           value={value}
@@ -92,7 +94,7 @@ export const StepperField = ({
           onBlur={() => setIsFocused(false)}
           style={[styles.input, value.length > LONG_VALUE && styles.small]}
         />
-        {stepButton("plus", true)}
+        {onStep && <StepButton icon="plus" name={name} onStep={onStep} />}
       </View>
 
       <FieldError message={problem} />

@@ -1,4 +1,5 @@
 import { MODES, ORDER_TYPES } from "@tare/rules";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -59,7 +60,7 @@ const LeveragePicker = ({ form }) => {
   );
 };
 
-export const TypeRow = ({ form }) => {
+const TypePicker = memo(({ type, edit }) => {
   const { t } = useTranslation("trade");
 
   const options = Object.keys(ORDER_TYPES).map((value) => ({
@@ -77,18 +78,22 @@ export const TypeRow = ({ form }) => {
   }));
 
   return (
-    <Row gap={6}>
-      <OptionDropdown
-        label={t("form.type")}
-        options={options}
-        value={form.draft.type}
-        onChange={(type) => form.edit({ type })}
-        style={styles.type}
-      />
-      {MODES[form.mode].hasPositions && <LeveragePicker form={form} />}
-    </Row>
+    <OptionDropdown
+      label={t("form.type")}
+      options={options}
+      value={type}
+      onChange={(chosen) => edit({ type: chosen })}
+      style={styles.type}
+    />
   );
-};
+});
+
+export const TypeRow = ({ form }) => (
+  <Row gap={6}>
+    <TypePicker type={form.draft.type} edit={form.edit} />
+    {MODES[form.mode].hasPositions && <LeveragePicker form={form} />}
+  </Row>
+);
 
 const styles = StyleSheet.create({
   type: { flex: 1 },

@@ -100,8 +100,12 @@ export const TotalValue = ({ query }) => {
       </Row>
 
       {query.data && <Figures portfolio={query.data} />}
-      {query.isLoading && <Skeleton width={180} height={32} />}
-      {!query.data && !query.isLoading && <BigAmount value={UNKNOWN} />}
+      {query.isPending && !query.isPaused && (
+        <Skeleton width={180} height={32} />
+      )}
+      {!query.data && (query.isPaused || query.isError) && (
+        <BigAmount value={UNKNOWN} />
+      )}
     </View>
   );
 };
