@@ -52,6 +52,7 @@ export { TextField } from "./fields/TextField";
 export { Card } from "./layout/Card";
 export { DetailPage } from "./layout/DetailPage";
 export { Divider } from "./layout/Divider";
+export { GradualList } from "./layout/GradualList";
 export { Header } from "./layout/Header";
 export { Page } from "./layout/Page";
 export { AboveTabBarContext, PageBody } from "./layout/PageBody";

@@ -11,6 +11,7 @@ import { useInstrument, useMask } from "../../../hooks";
 import {
   AmountRow,
   CoinIcon,
+  GradualList,
   QueryView,
   Section,
   Text,
@@ -83,9 +84,11 @@ export const Costs = ({ subaccountId }) => {
     >
       {(costs) => (
         <Section title={t("coins")} explanation={t("coinsHint")}>
-          {costs.map((cost) => (
-            <CostLine key={cost.asset} cost={cost} />
-          ))}
+          <GradualList>
+            {costs.map((cost) => (
+              <CostLine key={cost.asset} cost={cost} />
+            ))}
+          </GradualList>
         </Section>
       )}
     </QueryView>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { marketName } from "../../../helpers/marketName";
 import {
+  GradualList,
   Icon,
   Text,
   TextTabs,
@@ -89,13 +90,15 @@ export const Split = ({ split, subaccountId }) => {
       />
       <View key={tab}>
         {tab === "sources" && <Sources parts={split} />}
-        {split[tab]?.map((parts) => (
-          <Share
-            key={String(parts.symbol ?? parts.subaccountId)}
-            name={namers[tab](parts)}
-            parts={parts}
-          />
-        ))}
+        <GradualList>
+          {split[tab]?.map((parts) => (
+            <Share
+              key={String(parts.symbol ?? parts.subaccountId)}
+              name={namers[tab](parts)}
+              parts={parts}
+            />
+          ))}
+        </GradualList>
         {split[tab]?.length === 0 && (
           <Text color="muted" style={styles.nothing}>
             {t("nothing")}

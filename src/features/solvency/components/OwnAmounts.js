@@ -3,7 +3,12 @@ import { useTranslation } from "react-i18next";
 import { formatAmount, formatBrief } from "../../../helpers/formatNumber";
 import { formatDateTime } from "../../../helpers/formatTime";
 import { useMask } from "../../../hooks";
-import { AmountRow, CoinIcon, Section } from "../../../shared/components";
+import {
+  AmountRow,
+  CoinIcon,
+  GradualList,
+  Section,
+} from "../../../shared/components";
 import { ExportProof } from "./ExportProof";
 
 export const OwnAmounts = ({ check }) => {
@@ -32,16 +37,18 @@ export const OwnAmounts = ({ check }) => {
         date: formatDateTime(snapshot.takenAt),
       })}
     >
-      {proof.items.map(({ asset, amount, inPositions }) => (
-        <AmountRow
-          key={asset}
-          left={<CoinIcon asset={asset} />}
-          title={asset}
-          caption={captionOf(amount, inPositions)}
-          amount={mask(formatAmount(amount))}
-          tag={tagOf(asset)}
-        />
-      ))}
+      <GradualList>
+        {proof.items.map(({ asset, amount, inPositions }) => (
+          <AmountRow
+            key={asset}
+            left={<CoinIcon asset={asset} />}
+            title={asset}
+            caption={captionOf(amount, inPositions)}
+            amount={mask(formatAmount(amount))}
+            tag={tagOf(asset)}
+          />
+        ))}
+      </GradualList>
       {flaws.length === 0 && <ExportProof check={check} variant="secondary" />}
     </Section>
   );

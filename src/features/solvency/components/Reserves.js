@@ -3,7 +3,12 @@ import partition from "lodash/partition";
 import { useTranslation } from "react-i18next";
 
 import { formatCompact } from "../../../helpers/formatNumber";
-import { AmountRow, CoinIcon, Section } from "../../../shared/components";
+import {
+  AmountRow,
+  CoinIcon,
+  GradualList,
+  Section,
+} from "../../../shared/components";
 import { formatCover, isShort } from "../helpers/cover";
 
 export const Reserves = ({ totals, onOpen }) => {
@@ -33,7 +38,7 @@ export const Reserves = ({ totals, onOpen }) => {
   return (
     <>
       <Section title={t("title")} explanation={t("explanation")}>
-        {others.map(rowOf)}
+        <GradualList>{others.map(rowOf)}</GradualList>
       </Section>
       {own.length > 0 && (
         <Section title={t("token")} explanation={t("tokenExplanation")}>
