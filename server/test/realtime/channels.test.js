@@ -99,6 +99,39 @@ test("the ticker sends everything, then what changed, and speaks when nothing do
   assert.deepEqual(socket.messages(`trades:${PERP}`), []);
 });
 
+test("a watchlist has ticks only of the markets that its socket names, and the summary ranks the rest", async (t) => {
+  const { exchange, ana, ben } = await startTrading(t);
+  const onSpot = await connectSocket(exchange);
+  const onPerp = await connectSocket(exchange);
+  const symbolsOf = ({ items }) => items.map(({ symbol }) => symbol).sort();
+  const watch = async (socket, ...symbols) =>
+    symbolsOf(await socket.ask("watch", { symbols }));
+  const hasTraded = ({ items }) => items.some(({ last }) => last === "101");
+
+  await onSpot.subscribe("watchlist");
+  await onPerp.subscribe("watchlist", "summary");
+  assert.deepEqual(symbolsOf(await onPerp.next("watchlist")), [PERP, SPOT]);
+
+  assert.deepEqual(await watch(onSpot, SPOT, "SPOT_NONE_USDT"), [SPOT]);
+  assert.deepEqual(await watch(onPerp, SPOT, PERP), [PERP, SPOT]);
+  assert.deepEqual(await watch(onPerp, PERP), []);
+
+  await place(ben, "sell", "1", "101");
+  await place(ana, "buy", "1");
+
+  assert.deepEqual(symbolsOf(await onSpot.next("watchlist", hasTraded)), [
+    SPOT,
+  ]);
+  const { items } = await onPerp.next("summary", hasTraded);
+  assert.deepEqual(
+    items.find(({ symbol }) => symbol === SPOT),
+    { symbol: SPOT, last: "101", change24h: "0", volume24h: "101" },
+  );
+
+  await onPerp.next("watchlist", (message) => message.items.length === 0);
+  assert.ok(!onPerp.messages("watchlist").some(hasTraded));
+});
+
 test("a user's channels carry their own records in their REST shapes", async (t) => {
   const { exchange, ana, ben } = await startTrading(t);
   const socket = await connectSocket(exchange, ana);

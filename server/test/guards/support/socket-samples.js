@@ -7,6 +7,7 @@ const BY_OPERATION = {
   ping: () => undefined,
   subscribe: () => "ticker",
   unsubscribe: () => "ticker",
+  watch: () => ({ symbols: [SPOT] }),
   place: bidOf,
   amend: ({ ids }) => ({ id: ids["/orders"], triggerPrice: "121" }),
   cancel: ({ ids }) => ({ id: ids["/orders"] }),
