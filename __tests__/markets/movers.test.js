@@ -20,7 +20,10 @@ const moveAll = (time, changeAt) =>
   act(() => {
     const entries = INSTRUMENTS.map(({ symbol }, place) => [
       symbol,
-      { change24h: String(changeAt(place)), ts: `2027-01-06T${time}.000Z` },
+      {
+        change24h: String(changeAt(place)),
+        heardAtMs: Date.parse(`2027-01-06T${time}Z`),
+      },
     ]);
     tickers.set(ALL_SYMBOLS, Object.fromEntries(entries));
   });

@@ -64,7 +64,13 @@ test("a user's messages reach no other user, and no key of another subaccount", 
 });
 
 /** Written out, so that no operation can be opened to everyone by a slip. */
-const OPEN_TO_ALL = ["authenticate", "ping", "subscribe", "unsubscribe"];
+const OPEN_TO_ALL = [
+  "authenticate",
+  "ping",
+  "subscribe",
+  "unsubscribe",
+  "watch",
+];
 
 /** A batch succeeds as a whole, and refuses item by item. */
 function outcomesIn(answer) {

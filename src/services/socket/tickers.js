@@ -33,7 +33,11 @@ const timers = new Map();
 let receivedAtMs = 0;
 let watched = [];
 
-const paintNow = (symbol) => tickers.set(symbol, latest.get(symbol));
+// Of a market that has just been listed there may be only a summary, which is enough to rank it and no more.
+function paintNow(symbol) {
+  if (latest.get(symbol).ts) tickers.set(symbol, latest.get(symbol));
+}
+
 const paint = createPainter(paintNow);
 const symbolOf = ({ symbol }) => symbol;
 
@@ -88,11 +92,8 @@ const watchlist = createWatchlist(() => {
 export const followTicker = watchlist.watch;
 
 function onSummary({ items }) {
-  // A summary is only a part of a ticker.
-  const known = items.filter(({ symbol }) => latest.has(symbol));
-
-  accept(known);
-  if (known.length > 0) publishSnapshot();
+  accept(items);
+  publishSnapshot();
 }
 
 /** Keeps the price, change and volume of every market a few seconds old at most, which is enough to rank them. */
@@ -109,7 +110,6 @@ function putOff(action, delayMs) {
 
 function onMessage({ items }) {
   accept(items);
-  if (!tickers.get(ALL_SYMBOLS)) publishSnapshot();
 
   // A choked link goes on delivering, ever later. What comes late counts as silence.
   const ageMs = items.length > 0 ? serverNow() - Date.parse(items[0].ts) : 0;

@@ -6,9 +6,9 @@ import { useAllTickers } from "../../../hooks";
 import { pickMovers } from "../helpers/movers";
 
 function minuteOf(tickers) {
-  const newest = maxBy(Object.values(tickers), "ts");
+  const newest = maxBy(Object.values(tickers), "heardAtMs");
 
-  return newest && periodStart(Date.parse(newest.ts), MINUTE_MS);
+  return newest && periodStart(newest.heardAtMs, MINUTE_MS);
 }
 
 /** Picked once a minute, so that cards do not swap under a thumb, and few sparklines are fetched. */

@@ -40,7 +40,7 @@ function instrumentsAtStake({ balances, positions, orders, instruments }) {
   return instruments.filter(({ symbol }) => symbols.includes(symbol));
 }
 
-/** The rules' markets by symbol, renewed every few seconds. Undefined until all of them have a live price. */
+/** The rules' markets by symbol, renewed every few seconds. Undefined until each has a price. */
 function useMarkets(instruments) {
   const shown = useRef({});
   const symbols = useMemo(
@@ -49,10 +49,14 @@ function useMarkets(instruments) {
   );
 
   return useTickers(symbols, () => {
-    const { instruments: shownFor, atMs, markets } = shown.current;
-    const isDue = instruments !== shownFor || Date.now() - atMs > RENEW_MS;
+    const before = shown.current;
     const areLive = symbols.every((symbol) => peekTicker(symbol)?.isWatched);
-    if (!instruments || !isDue || !areLive) return markets;
+    const isDue =
+      instruments !== before.instruments ||
+      areLive !== before.areLive ||
+      Date.now() - before.atMs > RENEW_MS;
+    if (!instruments || !isDue || !symbols.every(peekTicker))
+      return before.markets;
 
     const entries = instruments.map((instrument) => [
       instrument.symbol,
@@ -60,6 +64,7 @@ function useMarkets(instruments) {
     ]);
     shown.current = {
       instruments,
+      areLive,
       atMs: Date.now(),
       markets: Object.fromEntries(entries),
     };

@@ -127,7 +127,8 @@ export function useOrderForm({ instrument, mode }) {
   const refreshPrice = useLatestCallback(() => {
     if (draft.keepsPrice || !peekTicker(symbol)?.last) return;
 
-    changeDraft({ price: startingPrice(peekMarket()) });
+    const price = startingPrice(peekMarket());
+    if (price !== typed.price) changeDraft({ price });
   });
   useOpeningPrice(symbol, refreshPrice, account.isLoaded && subaccountId);
 
