@@ -147,6 +147,6 @@ export function useOrderForm({ instrument, mode }) {
     pickLevel,
     primer,
     acceptPrimer,
-    review: () => goToReview({ isPrimed: false }),
+    review: useLatestCallback(() => goToReview({ isPrimed: false })),
   };
 }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { DISABLED_OPACITY, HAIRLINE, radius, useTheme } from "../../../theme";
@@ -15,59 +16,61 @@ const VARIANTS = {
   danger: { border: "downText", ink: "downText" },
 };
 
-export const Button = ({
-  label,
-  icon,
-  variant = "main",
-  size = "regular",
-  busy = false,
-  disabled = false,
-  ...props
-}) => {
-  const { colors } = useTheme();
-  const { fill, border, ink } = VARIANTS[variant];
-  const isSmall = size === "small";
+export const Button = memo(
+  ({
+    label,
+    icon,
+    variant = "main",
+    size = "regular",
+    busy = false,
+    disabled = false,
+    ...props
+  }) => {
+    const { colors } = useTheme();
+    const { fill, border, ink } = VARIANTS[variant];
+    const isSmall = size === "small";
 
-  return (
-    <Touchable
-      label={label}
-      aria-busy={busy}
-      disabled={disabled || busy}
-      {...props}
-    >
-      <Row
-        style={[
-          styles.face,
-          styles[size],
-          fill && { backgroundColor: colors[fill] },
-          border && { borderWidth: HAIRLINE, borderColor: colors[border] },
-          disabled && !busy && styles.disabled,
-        ]}
+    return (
+      <Touchable
+        label={label}
+        aria-busy={busy}
+        disabled={disabled || busy}
+        {...props}
       >
-        <Row gap={6} style={[styles.content, busy && styles.hidden]}>
-          {icon && <Icon name={icon} size={isSmall ? 14 : 18} color={ink} />}
-          <Text
-            variant={isSmall ? "label" : "subtitle"}
-            weight="semibold"
-            color={ink}
-            align="center"
-            style={styles.content}
-          >
-            {label}
-          </Text>
-        </Row>
+        <Row
+          style={[
+            styles.face,
+            styles[size],
+            fill && { backgroundColor: colors[fill] },
+            border && { borderWidth: HAIRLINE, borderColor: colors[border] },
+            disabled && !busy && styles.disabled,
+          ]}
+        >
+          <Row gap={6} style={[styles.content, busy && styles.hidden]}>
+            {icon && <Icon name={icon} size={isSmall ? 14 : 18} color={ink} />}
+            <Text
+              variant={isSmall ? "label" : "subtitle"}
+              weight="semibold"
+              color={ink}
+              align="center"
+              style={styles.content}
+            >
+              {label}
+            </Text>
+          </Row>
 
-        {busy && (
-          <ActivityIndicator
-            aria-hidden
-            color={colors[ink]}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-      </Row>
-    </Touchable>
-  );
-};
+          {busy && (
+            <ActivityIndicator
+              aria-hidden
+              color={colors[ink]}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Row>
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   face: {

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius, useTheme } from "../../../theme";
@@ -6,7 +7,7 @@ import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";
 
-export const Checkbox = ({ label, checked, onChange, ...props }) => {
+export const Checkbox = memo(({ label, checked, onChange, ...props }) => {
   const { colors } = useTheme();
   const boxColors = checked
     ? { borderColor: colors.primary, backgroundColor: colors.primary }
@@ -30,7 +31,7 @@ export const Checkbox = ({ label, checked, onChange, ...props }) => {
       </Row>
     </Touchable>
   );
-};
+});
 
 const styles = StyleSheet.create({
   box: {

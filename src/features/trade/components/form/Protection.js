@@ -1,6 +1,7 @@
 import { bracketFields, holdsBaseAsset } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { positiveUnits } from "../../../../helpers/amounts";
 import {
@@ -103,7 +104,7 @@ const RiskLink = ({ form }) => {
   const openSheet = useSheetOpener(RISK_SHEET);
 
   // A percent or an amount would depend on the size that is to be found, so the stops go on as prices.
-  function open() {
+  const open = useLatestCallback(() => {
     const { risk, takeProfit, stopLoss } = draft;
     const prices =
       stops.unit === "price"
@@ -111,7 +112,7 @@ const RiskLink = ({ form }) => {
         : { takeProfit: "", ...retypedIn("price", stops, form.peekPreview()) };
 
     openSheet({ risk, ...prices });
-  }
+  });
 
   const label = form.isByRisk
     ? t("risk.chosen", {
@@ -139,17 +140,17 @@ export const Protection = ({ form }) => {
   const { t } = useTranslation("trade");
   const { draft, terms, funds, edit } = form;
   const fields = bracketFields(terms, funds.position);
-  if (fields.length === 0) return null;
-
   const isSale = holdsBaseAsset(terms);
 
   // Without its stop, a size by risk stays as a plain quantity.
-  const unfold = (hasStops) =>
+  const unfold = useLatestCallback((hasStops) =>
     edit({
       ...NO_STOPS,
       hasStops,
       ...(form.isByRisk && { quantity: draft.quantity }),
-    });
+    }),
+  );
+  if (fields.length === 0) return null;
 
   return (
     <>
