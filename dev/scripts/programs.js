@@ -27,19 +27,16 @@ const PROGRAMS = {
   },
 };
 
-function installCommands(names) {
+function findInstaller(names) {
   const packagesFor = (manager) => names.map((name) => PROGRAMS[name][manager]);
 
-  if (findProgram("apt-get")) {
-    const apt = process.getuid() === 0 ? ["apt-get"] : ["sudo", "apt-get"];
-    return [
-      [...apt, "update"],
-      [...apt, "install", "-y", ...packagesFor("apt")],
-    ];
-  }
-  return findProgram("brew")
-    ? [["brew", "install", ...packagesFor("brew")]]
-    : [];
+  if (findProgram("apt-get"))
+    return {
+      needsRoot: process.getuid() !== 0,
+      script: `apt-get update && apt-get install -y ${packagesFor("apt").join(" ")}`,
+    };
+  if (findProgram("brew"))
+    return { script: `brew install ${packagesFor("brew").join(" ")}` };
 }
 
 /** Installs those of the named programs that are missing. Where it may not, it says what to run and exits. */
@@ -50,17 +47,20 @@ export async function installPrograms(names) {
   if (missing.length === 0) return;
 
   const need = `The tests need ${missing.join(", ")}`;
-  const commands = installCommands(missing);
-  if (commands.length === 0)
+  const { script, needsRoot } =
+    findInstaller(missing) ??
     giveUp(`${need}. Install that with your system's package manager.`);
 
-  const commandLine = commands.map((command) => command.join(" ")).join(" && ");
-  console.log(`${need}. Installing with: ${commandLine}`);
-  for (const command of commands)
+  const command = [...(needsRoot ? ["sudo"] : []), "sh", "-c", script];
+  if (findProgram(command[0])) {
+    console.log(`${need}. Installing with: ${script}`);
     await run(command, {
       env: { ...process.env, DEBIAN_FRONTEND: "noninteractive" },
     });
+  }
 
   if (findMissing().length > 0)
-    giveUp(`${need}. Run this, then try again:\n\n  ${commandLine}\n`);
+    giveUp(
+      `${need}. Run this${needsRoot ? " as root" : ""}, then try again:\n\n  ${script}\n`,
+    );
 }

@@ -1,7 +1,7 @@
 // `npm start`. It may run before anything is installed, so the rest is imported late.
 
-import { installDependencies } from "./dependencies.js";
+import { installDependencies, workspacesToStart } from "./dependencies.js";
 
-await installDependencies();
+await installDependencies(workspacesToStart(process.argv));
 await import("../../console/build.js");
 await import("../sandbox.js");

@@ -1,9 +1,9 @@
 // `npm test [-- stage...]`. It may run before anything is installed, so what needs a package is imported late.
 
-import { installDependencies } from "./dependencies.js";
+import { ALL_WORKSPACES, installDependencies } from "./dependencies.js";
 import { giveUp } from "./run.js";
 
-await installDependencies();
+await installDependencies(ALL_WORKSPACES);
 const { default: PQueue } = await import("p-queue");
 const { installPrograms } = await import("./programs.js");
 const { JOBS_AT_ONCE, STAGES } = await import("./stages.js");
