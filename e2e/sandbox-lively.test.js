@@ -50,7 +50,7 @@ test("every market keeps trading", async () => {
   }
 });
 
-test("the staker has a tier, invitees and rewards of each kind", async () => {
+test("the staker has a tier, invitees, rewards of each kind, a saved address and a weekly buy", async () => {
   const staker = await sandbox.signInAs("staker");
   const kinds = new Set(
     (await itemsOf(staker, "/rewards")).map(({ kind }) => kind),
@@ -62,9 +62,14 @@ test("the staker has a tier, invitees and rewards of each kind", async () => {
     kinds,
     new Set(["staking", "trade_rebate", "referral_rebate"]),
   );
+
+  const [saved] = await itemsOf(staker, "/address-book");
+  const [buy] = await itemsOf(staker, "/recurring-buys");
+  assert.equal(saved.name, "Hardware wallet");
+  assert.deepEqual([buy.frequency, buy.lastOutcome], ["weekly", "made"]);
 });
 
-test("the trader has open and closed positions and open orders", async () => {
+test("the trader has open and closed positions, orders with stops, and alerts", async () => {
   const trader = await sandbox.signInAs("trader");
   const count = async (path, state) =>
     (
@@ -76,7 +81,11 @@ test("the trader has open and closed positions and open orders", async () => {
 
   assert.equal(await count("/positions", "open"), 3);
   assert.equal(await count("/positions", "closed"), 1);
-  assert.equal(await count("/orders", "open"), 3);
+  assert.equal(await count("/orders", "open"), 5);
+
+  const unread = await itemsOf(trader, "/notices?unread=true&topic=prices");
+  assert.equal(unread.length, 1);
+  assert.equal((await itemsOf(trader, "/alerts")).length, 2);
 });
 
 test("a 10% drop liquidates a 20x long at its bankruptcy price, takes only its margin, and leaves the audit clean", async () => {

@@ -24,43 +24,55 @@ export async function createActor(sandbox, options) {
   }
   const api = lastingClient(sandbox, refresh);
 
+  const network = firstNetworkOf(sandbox, "USDT");
+  const toOwnWallet = () => ({
+    network,
+    address: OUTSIDE_ADDRESSES[network],
+    twoFactorCode: authenticatorCode(user.twoFactorSecret, sandbox.clock.now()),
+  });
+
+  /** `factor` times the price, on the market's tick. */
+  const priceOf = (asset, factor = 1) =>
+    formatUnits(
+      roundDownTo(
+        scale(parseUnits(sandbox.market.prices[asset]), factor),
+        parseUnits(findAsset(asset).market.tick),
+      ),
+    );
+
   /** An order worth `usd`: at market, or a limit order at `priceFactor` times the price. */
   function order(side, mode, asset, usd, { priceFactor, ...more } = {}) {
-    const coin = findAsset(asset);
-    const price = roundDownTo(
-      scale(parseUnits(sandbox.market.prices[asset]), priceFactor ?? 1),
-      parseUnits(coin.market.tick),
-    );
+    const price = priceOf(asset, priceFactor);
 
     return api.post("/orders", {
       subaccountId: user.subaccountId,
       symbol: symbolOf(mode === "perp" ? "perp" : "spot", asset),
       mode,
       side,
-      quantity: quantityWorth(coin, usd, price),
-      ...(priceFactor
-        ? { type: "limit", price: formatUnits(price) }
-        : { type: "market" }),
+      quantity: quantityWorth(findAsset(asset), usd, parseUnits(price)),
+      ...(priceFactor ? { type: "limit", price } : { type: "market" }),
       ...more,
     });
   }
 
-  async function withdraw(usdt) {
-    const network = firstNetworkOf(sandbox, "USDT");
+  const setAlert = (asset, priceFactor) =>
+    api.post("/alerts", {
+      symbol: symbolOf("spot", asset),
+      price: priceOf(asset, priceFactor),
+    });
 
+  const saveOwnWallet = (name) =>
+    api.post("/address-book", { name, ...toOwnWallet() });
+
+  async function withdraw(usdt) {
     await api.post("/withdrawals", {
       subaccountId: user.subaccountId,
       asset: "USDT",
-      network,
-      address: OUTSIDE_ADDRESSES[network],
       amount: usdt,
-      twoFactorCode: authenticatorCode(
-        user.twoFactorSecret,
-        sandbox.clock.now(),
-      ),
+      ...toOwnWallet(),
     });
     await catchUpWithCustody(sandbox);
   }
 
-  return { ...user, ...api, order, withdraw };
+  return { ...user, ...api, priceOf, order, setAlert, saveOwnWallet, withdraw };
 }
