@@ -31,6 +31,15 @@ test("every library of a workspace is hoisted, so that the packed server finds i
   assert.deepEqual(nested, []);
 });
 
+// The root's .gitignore does not reach into a bundled workspace.
+test("a program's .env is never packed", () => {
+  for (const folder of ALL_WORKSPACES.filter((each) => packages[each].bin)) {
+    const { files } = JSON.parse(read(`${folder}/package.json`));
+
+    assert.ok(files.includes("!.env"), folder);
+  }
+});
+
 test("no library's install script is allowed to run", () => {
   const denials = Object.keys(packages)
     .filter((place) => packages[place].hasInstallScript)
