@@ -1,4 +1,4 @@
-// The figures of docs/reliability.md, written out. That page says where the other limits are tested.
+// The figures under "Limits" in docs/api.md, written out. Those of sockets and of work at once are tested in realtime/ and platform/.
 
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
