@@ -145,7 +145,9 @@ test("an operator resolves a deposit, reviews withdrawals and pauses an asset", 
   });
   await syncCustody(exchange);
   const [held] = (await admin("deposits list")).items;
-  await admin(`deposits resolve ${held.id} --to ${ana.subaccountId}`);
+  await exchange.approve(
+    await admin(`deposits resolve ${held.id} --to ${ana.subaccountId}`),
+  );
 
   await withdraw(ana, "0.1", { asset: "BTC" });
   await withdraw(ana, "0.2", { asset: "BTC" });

@@ -215,7 +215,7 @@ test("malformed events are set aside, and the next one is applied", async () => 
   );
 });
 
-test("a deposit that cannot be applied waits in suspense, and the operator credits it once", async () => {
+test("a deposit that cannot be applied waits in suspense, and two operators credit it once", async () => {
   const ana = await exchange.createUser();
   const report = await reporterFor(ana, "XRP");
 
@@ -244,6 +244,10 @@ test("a deposit that cannot be applied waits in suspense, and the operator credi
   );
 
   assert.deepEqual([done, unlisted.code], [1, "unknown_asset"]);
+  assert.deepEqual(await listed(ana, "/deposits"), []);
+
+  const [approval] = (await operator.get("/admin/approvals")).items;
+  await exchange.approve({ approval });
   assert.deepEqual(await listed(ana, "/deposits", "amount", "status"), [
     ["10", "completed"],
   ]);

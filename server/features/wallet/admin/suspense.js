@@ -37,8 +37,8 @@ async function findHeld(db, depositId) {
   return held;
 }
 
-async function describeCredit(db, { caller, params, body }) {
-  const payee = !caller.isHostToken && (await findPayee(db, body.to));
+async function describeCredit(db, { params, body }) {
+  const payee = await findPayee(db, body.to);
   if (!payee) return undefined;
 
   const { userId, email, subaccountId } = payee;
