@@ -33,7 +33,7 @@ function withTerms(command, { areRequired }) {
 }
 
 async function listAssets(api) {
-  const { items } = await api.get("/assets");
+  const { items } = await api.get("/admin/assets");
 
   return {
     items: items.map((asset) => ({

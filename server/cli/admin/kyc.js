@@ -28,7 +28,11 @@ export function addKycCommands(admin) {
 
   withPaging(kyc.command("list"))
     .description("list submissions, oldest first")
-    .option("--status <status>", "pending, approved or rejected", "pending")
+    .option(
+      "--status <status>",
+      "pending, approved, rejected or revoked",
+      "pending",
+    )
     .action(callExchange((api, options) => api.get("/admin/kyc", options)));
 
   kyc

@@ -3,7 +3,10 @@ import { after, test } from "node:test";
 import { DAY_MS, MINUTE_MS } from "@tare/rules";
 import { authenticatorCode } from "../../../dev/support/customer.js";
 import { audit } from "../../audit/index.js";
+import { pruneKeys } from "../../sequencer/idempotency.js";
+import { randomToken } from "../../secrets.js";
 import {
+  runTare,
   OPERATOR_EMAIL,
   PASSWORD,
   TWO_FACTOR_STEP_MS,
@@ -99,6 +102,18 @@ test("a payment waits for another operator, and is made once, also if its end wa
 
   assert.equal((await exchange.approve(request)).status, "done");
   await exchange.db.query("UPDATE approvals SET status = 'approved'");
+  const countKeys = async () =>
+    (await exchange.db.rows("SELECT id FROM idempotency_keys")).length;
+  await ana.post("/subaccounts", { name: "Spare" }, { idempotencyKey: "old" });
+
+  // The job may not end the request before the keys are pruned.
+  await exchange.db.transaction(async (tx) => {
+    await tx.query("SELECT FROM approvals FOR UPDATE");
+    clock.advance(2 * DAY_MS);
+    await pruneKeys(exchange.context, new AbortController().signal);
+  });
+  assert.ok((await countKeys()) <= 1);
+
   await waitOut(0);
   assert.deepEqual(
     [await statusOf(request), await solOfAna()],
@@ -151,6 +166,7 @@ test("nobody is their own second through a token or an invitation of theirs", as
   await waitOut();
 
   const [mail] = await exchange.mailTo("double@example.com");
+  assert.ok(mail.text.includes(`${exchange.adminUrl}/console/enrol#`));
   const { session } = await enrol(mail.text.match(/#(\S+)/)[1]);
   const path = approvePath(await pay(operator, "3"));
 
@@ -214,6 +230,83 @@ test("a session ends after 30 minutes of mere polling, and after 12 hours of use
     clock.advance(24 * MINUTE_MS);
     assert.equal(await statusWith(busy), minutes < 720 ? 200 : 401);
   }
+});
+
+test("a new password ends the other sessions, and wrong codes lock a sign-in until it is reset", async () => {
+  const { nextCode, session } = await addPerson("changer");
+  const password = "another horse 43";
+  const signIn = (given) =>
+    api.request("POST", "/admin/session", {
+      name: "changer",
+      password,
+      code: nextCode(),
+      ...given,
+    });
+  const other = sessionOf(await signIn({ password: PASSWORD }));
+
+  await api.post(
+    "/admin/me/password",
+    { password: PASSWORD, newPassword: password, code: nextCode() },
+    { headers: session, idempotencyKey: "change" },
+  );
+  assert.deepEqual(
+    [await statusWith(session), await statusWith(other)],
+    [200, 401],
+  );
+  assert.equal(
+    (await signIn({ password: PASSWORD })).body.code,
+    "invalid_credentials",
+  );
+  assert.equal((await signIn()).status, 200);
+
+  for (let tries = 0; tries < 5; tries++) await signIn({ code: "000000" });
+  assert.match((await signIn()).body.code, /locked|too_many/);
+  assert.match(
+    (await exchange.mailTo(OPERATOR_EMAIL))[0].subject,
+    /password of changer/,
+  );
+
+  const { stdout } = await runTare(["operators", "reset", "changer"], {
+    DATABASE_URL: exchange.environment.DATABASE_URL,
+    ADMIN_URL: "https://admin.example.com/",
+  });
+  const [page, invitation] = stdout.trim().split("#");
+  assert.equal(page, "https://admin.example.com/console/enrol");
+  assert.equal(await statusWith(session), 401);
+  assert.equal(await statusWith((await enrol(invitation)).session), 200);
+});
+
+test("an operator's 2FA outlives a change of ENCRYPTION_KEY", async () => {
+  const { environment } = exchange;
+  const { nextCode } = await addPerson("keeper");
+
+  environment.PREVIOUS_ENCRYPTION_KEY = environment.ENCRYPTION_KEY;
+  environment.ENCRYPTION_KEY = randomToken();
+  await exchange.restart();
+  await exchange.context.jobs.runNow("reseal");
+
+  const { name } = await api.post("/admin/session", {
+    name: "keeper",
+    password: PASSWORD,
+    code: nextCode(),
+  });
+  assert.equal(name, "keeper");
+});
+
+test("the day's mail has a command that proves the log unchanged", async () => {
+  for (const waitMs of [0, DAY_MS]) {
+    clock.advance(waitMs);
+    await exchange.context.jobs.runNow("seal-log");
+  }
+  const { text } = (await exchange.mailTo(OPERATOR_EMAIL)).find(({ subject }) =>
+    subject.includes("seal"),
+  );
+  const { stdout } = await runTare(
+    text.match(/^tare (.+)/m)[1].split(" "),
+    exchange.environment,
+  );
+
+  assert.equal(stdout, "No problems found.\n");
 });
 
 test("the log is filtered by customer and time, refuses changes, and shows its owner's tampering", async () => {

@@ -94,7 +94,7 @@ test("the secrets of an exchange from release 1.0", async (t) => {
   );
 
   await t.test(
-    "after a second change, 2FA, recovery codes and identity photos still work",
+    "after a second change, 2FA, recovery codes, identity photos and their search still work",
     async () => {
       await restartWith({
         ENCRYPTION_KEY: randomToken(),
@@ -115,6 +115,18 @@ test("the secrets of an exchange from release 1.0", async (t) => {
 
       const { photos } = await exchange.operator.get(`/admin/kyc/${email}`);
       assert.equal(photos[0].base64, PHOTO);
+
+      await exchange.context.jobs.runNow("mark-identities");
+      const { samePerson, samePhoto } = await exchange.operator.get(
+        `/admin/kyc/${email}`,
+      );
+      const { items } = await exchange.operator.get(
+        "/admin/users?q=customer+test",
+      );
+      assert.deepEqual(
+        [samePerson, samePhoto, items.some((found) => found.email === email)],
+        [true, true, true],
+      );
     },
   );
 
