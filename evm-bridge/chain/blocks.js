@@ -1,8 +1,7 @@
+import { max } from "@tare/rules";
 import { numberToHex } from "viem/utils";
-import { tokenTransfers, TRANSFER_TOPIC } from "./contracts.js";
-import { coinTransfers } from "./traces.js";
-
-const FALSE = /^0x0{64}$/;
+import { tokenTransfers } from "./contracts.js";
+import { readGains } from "./traces.js";
 
 async function getBlock({ node }, which, withTransactions) {
   const tag = typeof which === "number" ? numberToHex(which) : which;
@@ -15,6 +14,7 @@ async function getBlock({ node }, which, withTransactions) {
     parentHash: block.parentHash,
     timeSeconds: Number(block.timestamp),
     baseFeePerGas: BigInt(block.baseFeePerGas),
+    validator: block.miner.toLowerCase(),
     transactions: block.transactions,
   };
 }
@@ -29,23 +29,39 @@ export async function requireChainId({ node, chainId }) {
 }
 
 /**
- * Logs are asked for by block hash, never by range. Nodes limit ranges, and one that is behind or on another fork
- * answers a range with too few logs and no error.
+ * Logs come with a block's receipts, never by range. Nodes limit ranges and the logs in them, and one that is behind or
+ * on another fork answers a range with too few logs and no error.
  */
-async function readLogs({ node, tokens }, blockHash) {
-  if (tokens.length === 0) return [];
+async function readReceipts({ node }, block) {
+  const receipts = await node("eth_getBlockReceipts", block.hash);
 
-  try {
-    const address = tokens.map(({ contract }) => contract);
-    const topics = [TRANSFER_TOPIC];
-    return await node("eth_getLogs", { blockHash, address, topics });
-  } catch (error) {
-    // Anyone can fill a block with more logs than a node gives at once. Receipts have no such limit.
-    const receipts = await node("eth_getBlockReceipts", blockHash);
-    if (!receipts) throw error;
+  return block.transactions.map(({ hash }, index) => {
+    if (receipts?.[index]?.transactionHash !== hash)
+      throw new Error(`The node has no receipt for ${hash}.`);
 
-    return receipts.flatMap(({ logs }) => logs);
-  }
+    return receipts[index];
+  });
+}
+
+/** The transaction's own value, and then whatever else an address gained but for the validator's tip. That has no `from`. */
+function coinTransfers({ coin: asset }, block, sent, receipt, gains) {
+  const { sender, target, value, isReverted } = sent;
+  const paid = isReverted ? 0n : value;
+  const tipPerGas =
+    BigInt(receipt.effectiveGasPrice ?? 0) - block.baseFeePerGas;
+  const tip = BigInt(receipt.gasUsed) * max(tipPerGas, 0n);
+
+  const explained = (address) =>
+    (address === target ? paid : 0n) + (address === block.validator ? tip : 0n);
+
+  return [
+    { asset, from: sender, to: target, amount: paid },
+    ...[...gains].map(([to, gain]) => ({
+      asset,
+      to,
+      amount: gain - explained(to),
+    })),
+  ];
 }
 
 /** A header with its transactions, each with the transfers of listed assets that it made. */
@@ -53,34 +69,28 @@ export async function readBlock(network, number) {
   const block = await getBlock(network, number, true);
   if (block.transactions.length === 0) return block;
 
-  const [logs, traces] = await Promise.all([
-    readLogs(network, block.hash),
-    network.node("debug_traceBlockByHash", block.hash, {
-      tracer: "callTracer",
-    }),
+  const [receipts, gains] = await Promise.all([
+    readReceipts(network, block),
+    readGains(network, block),
   ]);
-  const logsByHash = new Map(block.transactions.map(({ hash }) => [hash, []]));
-  for (const log of logs) logsByHash.get(log.transactionHash).push(log);
 
   function describe({ hash, from, nonce, to, value, input }, index) {
-    const { txHash, result: trace } = traces[index] ?? {};
-    if (txHash !== hash || !trace)
-      throw new Error(`The node could not trace ${hash}.`);
-
-    return {
+    const receipt = receipts[index];
+    const sent = {
       hash,
       sender: from.toLowerCase(),
       nonce: Number(nonce),
       target: to?.toLowerCase(),
       value: BigInt(value),
       data: input,
-      isReverted: Boolean(trace.error),
-      returnedFalse: FALSE.test(trace.output),
-      transfers: [
-        ...coinTransfers(network, trace),
-        ...tokenTransfers(network, logsByHash.get(hash)),
-      ].filter((each) => each.amount > 0n && each.from !== each.to),
+      isReverted: Number(receipt.status) === 0,
     };
+    const transfers = [
+      ...coinTransfers(network, block, sent, receipt, gains[index]),
+      ...tokenTransfers(network, receipt.logs),
+    ].filter((each) => each.amount > 0n && each.from !== each.to);
+
+    return { ...sent, transfers };
   }
 
   return { ...block, transactions: block.transactions.map(describe) };

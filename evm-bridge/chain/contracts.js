@@ -17,9 +17,7 @@ const abi = parseAbi([
   "function getOperatorFee(uint256) view returns (uint256)",
 ]);
 
-export const TRANSFER_TOPIC = toEventSelector(
-  "Transfer(address,address,uint256)",
-);
+const TRANSFER_TOPIC = toEventSelector("Transfer(address,address,uint256)");
 
 /** `block` is a tag or `{ blockHash }`. */
 export async function readContract(node, block, to, functionName, ...args) {

@@ -1,6 +1,7 @@
 import { DECIMALS, min } from "@tare/rules";
 import { formatUnits } from "viem/utils";
 import { readBalance } from "../chain/contracts.js";
+import { hasReturnedFalse } from "../chain/traces.js";
 
 const RECHECK_SECONDS = 60;
 const RECHECKED_AT_ONCE = 50;
@@ -49,7 +50,7 @@ function listChanges(network, depositAddresses, block, rechecked) {
   }
 
   for (const { hash, sender, transfers } of block.transactions) {
-    if (isOurs(sender)) changeOf(sender, network.coin);
+    if (isOurs(sender)) changeOf(sender, network.coin).paysFees = true;
 
     for (const { asset, from, to, amount } of transfers) {
       if (isOurs(from)) changeOf(from, asset).change -= amount;
@@ -68,8 +69,12 @@ function listChanges(network, depositAddresses, block, rechecked) {
   return [...changes.values()];
 }
 
-/** A log is only a token's word. What its balance does not bear out is taken off the deposits, in proportion. */
-async function verify({ node, assets }, block, { claims, ...holding }) {
+/**
+ * A log is only a token's word, and a trace the node's. What the balance does not bear out is taken off the deposits, in
+ * proportion; unless fees came off it in the same block.
+ */
+async function verify({ node, assets }, block, touched) {
+  const { claims, paysFees, ...holding } = touched;
   const { address, asset, change } = holding;
   const listing = assets.get(asset);
   const balanceAfter = (blockHash) =>
@@ -78,7 +83,7 @@ async function verify({ node, assets }, block, { claims, ...holding }) {
   const balance = await balanceAfter(block.hash);
   const claimed = claims.reduce((sum, { amount }) => sum + amount, 0n);
   const unexplained =
-    listing.contract && claimed > 0n
+    claimed > 0n && !paysFees
       ? balance - (await balanceAfter(block.parentHash)) - change
       : 0n;
   const delivered = claimed + min(unexplained, 0n);
@@ -102,6 +107,16 @@ async function verify({ node, assets }, block, { claims, ...holding }) {
   return { reading: { ...holding, balance }, deposits };
 }
 
+/** What a token returned matters only if it neither reverted nor logged a transfer. */
+async function addVerdict(network, sent) {
+  const { hash, data, isReverted, transfers } = sent;
+  const isSilent = data !== "0x" && transfers.length === 0;
+  const isRefused =
+    isReverted || (isSilent && (await hasReturnedFalse(network, hash)));
+
+  return { ...sent, isRefused };
+}
+
 /** What each block means for us: `readings` of balances, `deposits`, and the transactions that our accounts `sent`. */
 export async function examine(pass, tip, blocks) {
   const { db, network } = pass;
@@ -122,6 +137,7 @@ export async function examine(pass, tip, blocks) {
         verify(network, block, holding),
       ),
     );
+    const sent = block.transactions.filter(({ sender }) => senders.has(sender));
 
     return {
       number: block.number,
@@ -129,7 +145,7 @@ export async function examine(pass, tip, blocks) {
       timeSeconds: block.timeSeconds,
       readings: verified.map(({ reading }) => reading),
       deposits: verified.flatMap(({ deposits }) => deposits),
-      sent: block.transactions.filter(({ sender }) => senders.has(sender)),
+      sent: await Promise.all(sent.map((each) => addVerdict(network, each))),
     };
   }
 

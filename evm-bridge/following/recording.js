@@ -26,7 +26,7 @@ function outcomeOf(stored, mined) {
 
   if (!isSame) return hasPaid ? "unclear" : "displaced";
   if (hasPaid) return "paid";
-  return mined.isReverted || mined.returnedFalse ? "refused" : "unclear";
+  return mined.isRefused ? "refused" : "unclear";
 }
 
 /** A transaction is known by its sender and nonce, since any version that was signed may be the one that is mined. */

@@ -1,6 +1,6 @@
 import { tokenTransfers } from "../chain/contracts.js";
 import { toRpcCall } from "../chain/signer.js";
-import { coinTransfers, lastingFrames } from "../chain/traces.js";
+import { traceCall } from "../chain/traces.js";
 
 export const emptyCall = (sender) => ({
   sender,
@@ -9,24 +9,19 @@ export const emptyCall = (sender) => ({
   data: "0x",
 });
 
-/** The transfers that a call would make now. Unlike `eth_call`, a trace tells a failing call from a failing node. */
-export async function rehearse(network, call) {
-  const trace = await network.node(
-    "debug_traceCall",
-    toRpcCall({ ...call, gas: network.maxGas }),
-    "latest",
-    { tracer: "callTracer", tracerConfig: { withLog: true } },
-  );
-  const logs = lastingFrames(trace).flatMap((frame) => frame.logs ?? []);
-
-  return [...coinTransfers(network, trace), ...tokenTransfers(network, logs)];
-}
+export const rehearse = (network, call) =>
+  traceCall(network, toRpcCall({ ...call, gas: network.maxGas }));
 
 /** Whether a payment would arrive in full, within the network's `maxGas`. */
-export const wouldArrive = async (network, payment) =>
-  (await rehearse(network, payment)).some(
+export async function wouldArrive(network, payment) {
+  const frames = await rehearse(network, payment);
+  if (payment.asset === network.coin) return frames.length > 0;
+
+  const logs = frames.flatMap((frame) => frame.logs ?? []);
+  return tokenTransfers(network, logs).some(
     ({ asset, to, amount }) =>
       asset === payment.asset &&
       to === payment.recipient &&
       amount === payment.amount,
   );
+}

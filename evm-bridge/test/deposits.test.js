@@ -111,15 +111,38 @@ test("coins that a contract sends are credited, unless a call around the payment
   await chain.callWallet("feignPayment", [address], parseEther("60"));
   await bridge.settle();
 
-  assert.deepEqual(await bridge.credits(), ["1.5 ETH", "1.5 ETH", "4 ETH"]);
+  assert.deepEqual(await bridge.credits(), ["3 ETH", "4 ETH"]);
   assert.equal((await bridge.balances()).ETH, "7");
 });
 
-test("a look-alike token is not credited, even if the node hands over its logs", async (t) => {
+test("a validator's tips are no deposits, and a contract's payment to it still is", async (t) => {
   const bridge = await begin(t);
-  relay.on("eth_getLogs", ([{ blockHash }], forward) =>
-    forward([{ blockHash }]),
-  );
+  const address = await bridge.address();
+
+  await chain.rpc("anvil_setCoinbase", address);
+  await chain.callWallet("payCoins", [[address]], parseEther("0.001"));
+  await chain.mine();
+  await chain.rpc("anvil_setCoinbase", newAddress());
+  await bridge.mine(2);
+
+  assert.deepEqual(await bridge.credits(), ["0.001 ETH"]);
+});
+
+test("coins that only a trace shows are not credited", async (t) => {
+  const bridge = await begin(t);
+  const post = { [await bridge.address()]: { balance: "0xffffffffffffffff" } };
+  const txHash = await chain.pay(ETH, newAddress(), "1");
+
+  relay.on("debug_traceBlockByHash", () => [
+    { txHash, result: { pre: {}, post } },
+  ]);
+  await bridge.settle();
+  assert.deepEqual(await bridge.deposits(), []);
+  assert.equal(await bridge.failing(), "");
+});
+
+test("a look-alike token is not credited", async (t) => {
+  const bridge = await begin(t);
 
   await bridge.fund(LOOK_ALIKE, "1000");
   assert.deepEqual(await bridge.deposits(), []);
@@ -158,22 +181,22 @@ test("a token minted without end leaves the balances readable", async (t) => {
   assert.match((await bridge.balances()).LINK, /^9{20}\.9+$/);
 });
 
-test("a node that limits the range and the number of its logs loses no deposit", async (t) => {
+test("a node that gives no logs by range, and its receipts late, loses no deposit", async (t) => {
   const bridge = await begin(t);
   const address = await bridge.address();
-  relay.on("eth_getLogs", async ([filter], forward) => {
-    const logs = await forward();
-    if (filter.fromBlock !== filter.toBlock || logs.length > 1)
-      throw new Error("too much");
-    return logs;
-  });
+  relay.on("eth_getLogs", () => Promise.reject(new Error("too much")));
+  relay.on("eth_getBlockReceipts", () => []);
 
   await chain.pay(USDT, address, "1");
   await chain.mine(40);
   await chain.pay(USDT, address, "2");
   await chain.pay(LOOK_ALIKE, address, "9");
   await chain.pay(LINK, address, "3");
-  await bridge.mine(30);
+  await bridge.mine(3);
+  assert.match(await bridge.failing(), /The node has no receipt for 0x/);
+
+  relay.on("eth_getBlockReceipts");
+  await bridge.catchUp();
   assert.deepEqual(await bridge.credits(), ["1 USDT", "2 USDT", "3 LINK"]);
 });
 
@@ -301,8 +324,11 @@ test("a reorganisation deeper than the confirmations halts, shows the loss, and 
   );
 
   // In its new block the transfer's log has another index.
-  relay.on("eth_getLogs", async (params, forward) =>
-    (await forward()).map((log) => ({ ...log, logIndex: "0x7" })),
+  relay.on("eth_getBlockReceipts", async (params, forward) =>
+    (await forward()).map((receipt) => ({
+      ...receipt,
+      logs: receipt.logs.map((log) => ({ ...log, logIndex: "0x7" })),
+    })),
   );
   await chain.sendRaw(raw);
   await bridge.settle();

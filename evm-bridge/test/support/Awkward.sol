@@ -15,6 +15,11 @@ contract QuirkyToken is Token {
         balanceOf[holder] = 0;
     }
 
+    /// As anyone can have a real token log, with a `transferFrom` of nothing.
+    function logNothingMoved(address from, address to) external {
+        emit Transfer(from, to, 0);
+    }
+
     function transfer(address to, uint256 amount) public override returns (bool) {
         require(quirk != "reverts");
         if (quirk == "returns false") return false;
@@ -49,6 +54,13 @@ contract Wallet {
     receive() external payable {
         require(mood != "refuses");
         while (mood == "burns gas") {}
+
+        // For some 30,000 gas, a trace of these calls takes 6 MB.
+        if (mood == "floods traces") {
+            assembly {
+                for { let i } lt(i, 100) { i := add(i, 1) } { pop(staticcall(0, caller(), 0, 32768, 0, 0)) }
+            }
+        }
     }
 
     function payTokens(Token token, address[] calldata to, uint256[] calldata amounts) external {
