@@ -1,5 +1,6 @@
 // An address has one owner on all networks, so coins that are sent on the wrong one credit nobody else.
 
+import { hash } from "node:crypto";
 import { listAccounts } from "./chain/signer.js";
 
 /** Makes a network's spare addresses those of its signer's `accounts` that have no use yet. */
@@ -21,6 +22,19 @@ export const stockAddresses = (db, { name }, accounts) =>
     );
   });
 
+// A restored backup has forgotten the newest addresses. Given out in a fixed order, those would go straight to the next
+// users. So an id takes the spare address that follows its own hash.
+const TAKE = `
+  WITH taken AS (
+    DELETE FROM evm_bridge.spare_addresses
+    WHERE address = coalesce(
+      (SELECT min(address) FROM evm_bridge.spare_addresses WHERE network = $1 AND address >= $3),
+      (SELECT min(address) FROM evm_bridge.spare_addresses WHERE network = $1)
+    )
+    RETURNING address
+  )
+  INSERT INTO evm_bridge.addresses SELECT DISTINCT address, $2 FROM taken RETURNING address`;
+
 const findOrTake = (db, { name }, id) =>
   db.transaction(async (tx) => {
     await tx.lock("addresses");
@@ -29,18 +43,7 @@ const findOrTake = (db, { name }, id) =>
       [id],
     );
 
-    return (
-      given ??
-      tx.row(
-        `WITH taken AS (
-           DELETE FROM evm_bridge.spare_addresses
-           WHERE address = (SELECT min(address) FROM evm_bridge.spare_addresses WHERE network = $1)
-           RETURNING address
-         )
-         INSERT INTO evm_bridge.addresses SELECT DISTINCT address, $2 FROM taken RETURNING address`,
-        [name, id],
-      )
-    );
+    return given ?? tx.row(TAKE, [name, id, `0x${hash("sha256", id)}`]);
   });
 
 /** The address of an id, or nothing if the signer has none left. */

@@ -91,14 +91,14 @@ export const openNetwork = (db, { nodeUrl, signerUrl, ...settings }) =>
 export async function halt({ db, network, log }, reason) {
   log.error({ reason }, "Halted");
   await db.rows(
-    "UPDATE evm_bridge.networks SET halt = coalesce(halt, $2) WHERE network = $1",
+    "UPDATE evm_bridge.networks SET halts = array_append(halts, $2) WHERE network = $1 AND $2 <> ALL(halts)",
     [network.name, reason],
   );
 }
 
 export async function resume(db, name) {
   const resumed = await db.row(
-    "UPDATE evm_bridge.networks SET halt = NULL WHERE network = $1 AND halt IS NOT NULL RETURNING network",
+    "UPDATE evm_bridge.networks SET halts = '{}' WHERE network = $1 AND halts <> '{}' RETURNING network",
     [name],
   );
   if (!resumed) throw new Error(`No network ${name} is halted.`);

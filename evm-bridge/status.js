@@ -3,7 +3,7 @@ const SILENT_AFTER_SECONDS = 300;
 /** For each network: what troubles it, and the figures that `/metrics` shows. */
 export async function readStatus(db, networks) {
   const rows = await db.rows(
-    `SELECT network, halt, problems, coalesce(passed_at > now() - make_interval(secs => $2), false) AS is_followed,
+    `SELECT network, halts, problems, coalesce(passed_at > now() - make_interval(secs => $2), false) AS is_followed,
        tip.number AS block_number, tip.time_seconds AS block_time_seconds, open_withdrawals, oldest_withdrawal_seconds,
        (SELECT count(*) FROM evm_bridge.spare_addresses WHERE network = known.network) AS spare_addresses,
        (SELECT count(*) FROM evm_bridge.transactions
@@ -21,11 +21,11 @@ export async function readStatus(db, networks) {
     [networks.map(({ name }) => name), SILENT_AFTER_SECONDS],
   );
 
-  return rows.map(({ halt, problems, isFollowed, ...figures }) => ({
+  return rows.map(({ halts, problems, isFollowed, ...figures }) => ({
     ...figures,
-    isHalted: halt !== null,
+    isHalted: halts.length > 0,
     problems: [
-      ...(halt ? [`Halted. ${halt}`] : []),
+      ...halts.map((reason) => `Halted. ${reason}`),
       ...(isFollowed ? problems : ["No copy of the bridge is following it."]),
     ],
   }));

@@ -30,11 +30,11 @@ async function signWhatIsDue(pass) {
   const { db, network } = pass;
   await workThrough(pass, await selectUnmined(pass), unstick);
 
-  const { halt } = await db.row(
-    "SELECT halt FROM evm_bridge.networks WHERE network = $1",
+  const { halts } = await db.row(
+    "SELECT halts FROM evm_bridge.networks WHERE network = $1",
     [network.name],
   );
-  if (halt) return;
+  if (halts.length > 0) return;
 
   await workThrough(pass, [network.wallet], refillWallet);
   await workThrough(pass, await selectDueWithdrawals(pass), payWithdrawal);

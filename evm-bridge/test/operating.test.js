@@ -174,6 +174,18 @@ test("a signer that has run out of addresses gives none twice, and new ones are 
   assert.equal((await ask("d")).body.address, getAddress(chain.addresses[2]));
 });
 
+test("an address that a restored backup has forgotten goes to its owner again, not to whoever asks next", async (t) => {
+  const coin = { asset: "ETH", network: "ethereum" };
+  const ask = async (bridge, id) =>
+    (await bridge.call("PUT", `/v1/addresses/${id}`, coin)).body.address;
+  const forgotten = await ask(await begin(t), "ana");
+
+  await db.rows("DELETE FROM evm_bridge.addresses");
+  const restored = await open(t);
+  assert.notEqual(await ask(restored, "ben"), forgotten);
+  assert.equal(await ask(restored, "ana"), forgotten);
+});
+
 /** A bridge on Ethereum and on a rollup, whose chain `prepare` may change first. */
 async function beginWithRollup(t, network, prepare) {
   const rollup = await startTestChain(network);

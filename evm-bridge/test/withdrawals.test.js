@@ -184,6 +184,36 @@ test("a contract is paid, unless it refuses or would burn the gas", async (t) =>
   assert.equal(await chain.countSentBy(chain.wallet), 1);
 });
 
+test("a contract that floods traces gets no large answer from the node, and is paid", async (t) => {
+  const bridge = await beginWith(t, ETH, "3");
+  const sizes = [];
+  for (const method of ["debug_traceCall", "debug_traceBlockByHash"]) {
+    relay.on(method, async (params, forward) => {
+      const answer = await forward();
+
+      sizes.push(JSON.stringify(answer).length);
+      return answer;
+    });
+  }
+
+  await chain.callWallet("setMood", ["floods traces"]);
+  await chain.mine();
+  await bridge.withdraw(ETH, SMART_WALLET, "1");
+  await bridge.settle();
+  assert.deepEqual(await bridge.statuses(), ["completed"]);
+  assert.ok(Math.max(...sizes) < 10_000);
+});
+
+test("a stranger's logs of empty transfers from the wallet halt nothing", async (t) => {
+  const bridge = await beginWith(t, USDT, "100");
+
+  for (const to of [OUTSIDE, await bridge.address()])
+    await chain.callUsdt("logNothingMoved", [chain.wallet, to]);
+  await bridge.settle();
+  assert.equal(await bridge.failing(), "");
+  assert.deepEqual(await bridge.credits(), ["100 USDT"]);
+});
+
 test("a contract that burnt the gas once gets no second try", async (t) => {
   const bridge = await beginWith(t, ETH, "3");
 
@@ -380,6 +410,18 @@ test("a stranger's transaction from the wallet halts it, and the withdrawal whos
   await bridge.resume();
   await bridge.settle();
   assert.equal(await chain.balanceOf(USDT, OUTSIDE), "30");
+});
+
+test("a halt names each of its causes, so that none is resumed unseen", async (t) => {
+  const bridge = await begin(t);
+  const stray = { from: chain.wallet, to: OUTSIDE };
+  const hashes = [
+    await chain.rpc("eth_sendTransaction", stray),
+    await chain.rpc("eth_sendTransaction", stray),
+  ];
+
+  await bridge.mine();
+  assert.deepEqual((await bridge.failing()).match(/0x\w+/g), hashes);
 });
 
 test("nothing is signed behind a waiting transaction that is not on record", async (t) => {

@@ -6,8 +6,8 @@ CREATE TABLE evm_bridge.networks (
   gas_account text NOT NULL,
   -- Each asset that was ever listed, with its contract.
   contracts jsonb NOT NULL,
-  -- Why nothing new is sent until an operator resumes.
-  halt text,
+  -- Each reason why nothing new is sent until an operator resumes.
+  halts text[] NOT NULL DEFAULT '{}',
   problems text[] NOT NULL DEFAULT '{}',
   passed_at timestamptz
 );
