@@ -21,10 +21,9 @@ export const TOKEN_SOURCE = path.join(import.meta.dirname, "Token.sol");
 const FAUCET_COINS = parseEther(String(10n ** 15n));
 const GAS_COINS = parseEther("1000");
 
-/** An outsider with more of every coin than anyone needs. Its transactions go one by one, for their nonces. */
-function createFaucet(rpc, chainId, seed) {
+/** An outsider with more of every coin than anyone needs. */
+function createFaucet(rpc, chainId, seed, queue) {
   const account = privateKeyToAccount(keccak256(toHex(seed)));
-  const queue = new PQueue({ concurrency: 1 });
 
   async function send({ target, value, data }) {
     const nonce = await rpc(
@@ -75,7 +74,10 @@ export async function startChain({
     "--no-request-size-limit",
   ]);
   const rpc = createRpc("local node", url);
-  const faucet = createFaucet(rpc, chainId, seed);
+
+  // Payments go one by one for their nonces, and never amid a round of mining, which would leave them unconfirmed.
+  const queue = new PQueue({ concurrency: 1 });
+  const faucet = createFaucet(rpc, chainId, seed, queue);
   const [wallet, gasAccount, ...addresses] = await rpc("eth_accounts");
 
   if (state) {
@@ -85,7 +87,7 @@ export async function startChain({
     await rpc("anvil_setBalance", gasAccount, toHex(GAS_COINS));
   }
 
-  const mine = (count = 1) => rpc("anvil_mine", toHex(count));
+  const mine = (count = 1) => queue.add(() => rpc("anvil_mine", toHex(count)));
 
   /** Puts a compiled contract at an address. Gives a function that has the faucet call it. */
   async function install({ abi, code }, target) {

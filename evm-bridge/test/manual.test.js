@@ -40,7 +40,7 @@ async function followTheManual(t) {
   await chain.addTokens([USDT]);
 
   const file = path.join(temporaryFolder("bridge"), "bridge.json");
-  writeFileSync(file, JSON.stringify({ ...SETTINGS, port, pollMs: 50 }));
+  writeFileSync(file, JSON.stringify({ ...SETTINGS, port, pollMs: 200 }));
   const bridge = await supervise(t, {
     program: process.execPath,
     options: [CLI_PATH, "serve", "--config", file],
@@ -78,7 +78,8 @@ async function followTheManual(t) {
     await act();
     await waitFor(async () => {
       await exchange.context.jobs.runNow("withdrawals");
-      if (await chain.countWaiting()) await chain.mine(confirmations);
+      // What the bridge sends amid a round of mining needs more blocks, though nothing waits.
+      await chain.mine((await chain.countWaiting()) ? confirmations : 1);
       await exchange.context.jobs.runNow("custody-events");
 
       return (await countCompleted()) > before;
