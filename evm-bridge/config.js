@@ -12,6 +12,7 @@ import { z } from "zod";
 
 const COIN_DECIMALS = 18;
 const GWEI_DECIMALS = 9;
+const MAX_FEE_GWEI = 100_000;
 
 const EVM_NETWORKS = NETWORKS.filter(
   (network) => describeNetwork({ network }).chainId,
@@ -46,10 +47,17 @@ const Network = z.strictObject({
   confirmations: wholeNumber(1, 100_000),
   finality: z.enum(["latest", "safe", "finalized"]).default("finalized"),
   walletGas: amount,
-  maxFeeGwei: amount,
+  maxFeeGwei: amount.refine(
+    (text) => !(Number(text) > MAX_FEE_GWEI),
+    `must be in gwei, and at most ${MAX_FEE_GWEI}`,
+  ),
   maxGas: wholeNumber(100_000, 16_000_000).optional(),
   replaceAfterSeconds: wholeNumber(0, 86_400).default(120),
-  assets: z.record(z.string().regex(/^[A-Z\d]+$/), Asset),
+  assets: z.record(
+    z.string().regex(/^[A-Z\d]+$/),
+    Asset,
+    "needs Tare's name for each asset, in capitals",
+  ),
 });
 
 function describe(name, given, context) {
@@ -97,6 +105,7 @@ const Networks = z
         Network.transform((...given) => describe(name, ...given)).optional(),
       ]),
     ),
+    `this bridge serves only ${EVM_NETWORKS.join(", ")}`,
   )
   .transform((byName) => Object.values(byName))
   .refine(

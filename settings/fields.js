@@ -2,8 +2,12 @@ import { z } from "zod";
 
 const LOOPBACK = /^(|localhost|127(\.\d+){3}|\[::1\])$/;
 
+/** It may be in quotes, as it is when it comes from a variable. */
 export const wholeNumber = (min, max) =>
-  z.int(`must be a whole number from ${min} to ${max}`).min(min).max(max);
+  z.preprocess(
+    (given) => (/^\d+$/.test(given) ? Number(given) : given),
+    z.int(`must be a whole number from ${min} to ${max}`).min(min).max(max),
+  );
 
 export const port = wholeNumber(0, 65_535);
 

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { parseTree } from "jsonc-parser";
 
-const VARIABLE = /^\$([A-Za-z_]\w*)$/;
+const VARIABLE = /^\$\{?([A-Za-z_]\w*)\}?$/;
 const ENCODINGS = { fffe: "utf-16le", feff: "utf-16be" };
 
 function readText(file) {

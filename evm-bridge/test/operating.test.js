@@ -331,6 +331,15 @@ test("every wrong setting is named at once, and no value", async (t) => {
     /USDT: needs its contract and decimals\n.*ETH: is not set/,
   );
   assert.throws(
+    read({}, { ...terms, signerUrl, maxFeeGwei: "200000000000" }),
+    /maxFeeGwei: must be in gwei/,
+  );
+  assert.throws(
+    read({ networks: { ...settings.networks, bitcoin: {} } }),
+    /networks: this bridge serves only ethereum, arbitrum, base/,
+  );
+  assert.equal(readConfig({ ...settings, port: "8091" }).port, 8091);
+  assert.throws(
     read({ networks: {} }),
     /needs one of ethereum, arbitrum, base/,
   );

@@ -32,6 +32,7 @@ test("the file means the same however an editor saved it", () => {
     text.replaceAll("  ", "\u00a0\u00a0"),
     `// North only\n${text.replace(/\n}$/, ", /* for now */\n}")}`,
     text.replace("hush", "$SECRET"),
+    text.replace("hush", "${SECRET}"),
   ])
     assert.deepEqual(readSaved(saved, { SECRET: "hush\n" }), SETTINGS);
 });
