@@ -37,6 +37,7 @@ export class Feed extends EventEmitter {
   #failure = NOT_YET;
   #trueAtMs = 0;
   #subscribedAtMs = 0;
+  #isContradicted = false;
 
   constructor({ symbol, staleMs, explain }) {
     super();
@@ -51,7 +52,7 @@ export class Feed extends EventEmitter {
   read() {
     if (!this.#book) return { problem: this.#failure };
 
-    return this.#ageMs > this.staleMs
+    return this.#isContradicted || this.#ageMs > this.staleMs
       ? { problem: "Its book is stale." }
       : { book: this.#book };
   }
@@ -78,7 +79,8 @@ export class Feed extends EventEmitter {
     });
   }
 
-  #take(book, trueAtMs) {
+  #take(book, trueAtMs, isContradicted = false) {
+    this.#isContradicted = isContradicted;
     this.#book = book;
     this.#trueAtMs = trueAtMs;
     this.emit("move");
@@ -107,11 +109,17 @@ export class Feed extends EventEmitter {
     if (!this.#book) return askedAtMs - this.#subscribedAtMs > FIRST_BOOK_MS;
     if (this.#ageMs < this.staleMs / 3) return false;
 
+    const trueAtMs = this.#trueAtMs;
     const snapshot = await exchange.fetchOrderBook(this.symbol);
     if (!this.#book) return false;
-    if (!haveSameTop(snapshot, this.#book)) return this.#ageMs > this.staleMs;
 
-    this.#take(this.#book, Math.max(askedAtMs, this.#trueAtMs));
-    return false;
+    if (haveSameTop(snapshot, this.#book)) {
+      this.#take(this.#book, Math.max(askedAtMs, this.#trueAtMs));
+      return false;
+    }
+
+    // The price has moved and the stream has not said so. It gets time to recover, but quotes must not wait for that.
+    if (this.#trueAtMs === trueAtMs) this.#take(this.#book, trueAtMs, true);
+    return this.#ageMs > this.staleMs;
   }
 }
