@@ -75,6 +75,9 @@ const settle = (id, filled) =>
       );
 
     await ledger.endHedge(hedge, filled);
+
+    // This accounts for its trade, which has no id on record.
+    await ledger.setInventory(hedge.symbol, ledger.inventoryOf(hedge.symbol));
     return hedge.symbol;
   });
 

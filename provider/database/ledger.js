@@ -167,13 +167,29 @@ export async function openLedger({ databaseUrl }, identity) {
       return known.length === new Set(orderIds).size;
     },
 
+    /** Up to when the inventory is sure to include all that was traded at the venues. */
+    async accountedUntilMs(symbol) {
+      const [{ until }] = await db.rows(
+        `SELECT greatest(
+           created_at,
+           (SELECT set_at FROM provider.inventories WHERE (account, symbol) = ($1, $2)),
+           (SELECT max(created_at) FROM provider.hedges WHERE (account, symbol) = ($1, $2))
+         ) AS until FROM provider.accounts WHERE account = $1`,
+        [account, symbol],
+      );
+      return until.getTime();
+    },
+
     async setInventory(symbol, amount) {
       if (hedges.has(symbol))
         throw new Error(`First settle the hedge ${hedges.get(symbol).id}.`);
 
-      const amounts = new Map([[symbol, amount - inventoryOf(symbol)]]);
-      await db.rows(ADD_TO_INVENTORIES, additionOf(amounts));
-      add(amounts);
+      await db.rows(
+        `INSERT INTO provider.inventories VALUES ($1, $2, $3, now())
+         ON CONFLICT (account, symbol) DO UPDATE SET amount = excluded.amount, set_at = excluded.set_at`,
+        [account, symbol, formatUnits(amount)],
+      );
+      inventories.set(symbol, amount);
     },
   };
 }

@@ -1,6 +1,6 @@
 import { SECOND_MS, formatUnits } from "@tare/rules";
 import { createBell, pause } from "../loops.js";
-import { lookUpHedge, sendHedge } from "./orders.js";
+import { lookUpHedge, requireTradesOnRecord, sendHedge } from "./orders.js";
 import { planHedge } from "./planning.js";
 
 const MAX_FAILURES = 3;
@@ -34,6 +34,9 @@ export function createHedger(context, market) {
   const justTaken = { bids: 0n, asks: 0n };
   let failures = 0;
   let lastReason;
+
+  /** Whether the inventory is still the one that was found at the start. */
+  let isInherited = true;
 
   function usable(books) {
     const lastFailure = ({ venue }) => failedAtMs.get(venue.name) ?? -Infinity;
@@ -77,9 +80,14 @@ export function createHedger(context, market) {
     pause(BOOK_DELAY_MS, signal).then(() => (justTaken[name] -= quantity));
   }
 
+  function rest() {
+    if (!context.account.problem) isInherited = false;
+    note(undefined);
+  }
+
   async function begin() {
     const inventory = ledger.inventoryOf(symbol);
-    if (inventory === 0n || !market.isHedged) return note(undefined);
+    if (inventory === 0n || !market.isHedged) return rest();
 
     const { books } = market.look();
     const keyed = books.filter(({ venue }) => venue.hasKeys);
@@ -90,7 +98,12 @@ export function createHedger(context, market) {
       planHedge(keyed, inventory, market);
 
     // What is below every venue's minimum waits for the next fill.
-    return plan ? ledger.beginHedge({ ...plan, symbol }) : note(undefined);
+    if (!plan) return rest();
+    if (!isInherited) return ledger.beginHedge({ ...plan, symbol });
+
+    await requireTradesOnRecord(context, market);
+    isInherited = false;
+    return begin();
   }
 
   async function conclude(hedge, learn) {

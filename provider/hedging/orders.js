@@ -10,6 +10,7 @@ import {
   ratioDown,
 } from "@tare/rules";
 import { errors } from "ccxt";
+import { findListed } from "../venues/listing.js";
 import { toUnits } from "../venues/numbers.js";
 
 /** Venues refuse a signed request that is older than some seconds, so by then an order can no longer arrive. */
@@ -40,9 +41,14 @@ const LISTS = [
   "fetchOrders",
 ];
 
-const isRefusal = (error) =>
-  REFUSALS.some((name) => error instanceof errors[name]) &&
-  !(error instanceof errors.DuplicateOrderId);
+// These are kinds of InvalidOrder too. Some classes fetch the order that they have just placed, and may miss it.
+const DOUBTS = ["DuplicateOrderId", "OrderNotFound"];
+
+function isRefusal(error) {
+  const isOfKind = (name) => error instanceof errors[name];
+
+  return REFUSALS.some(isOfKind) && !DOUBTS.some(isOfKind);
+}
 
 /** An order that has not ended gives only its `orderId`. A fee that is taken in the coin changes what was hedged. */
 function outcomeOf(exchange, hedge, { id: orderId, status, filled, fees }) {
@@ -111,10 +117,8 @@ async function findOrder(exchange, { id, orderId, venueSymbol, createdAtMs }) {
   }
 }
 
-/** The ids of the orders that have traded on the hedge's side since it was made. */
-async function listTradedOrders(exchange, { venueSymbol, side, createdAtMs }) {
+async function listTrades(exchange, venueSymbol, since) {
   const trades = new Map();
-  let since = createdAtMs - CLOCK_ERROR_MS;
 
   for (let known = -1; trades.size > known;) {
     known = trades.size;
@@ -125,9 +129,31 @@ async function listTradedOrders(exchange, { venueSymbol, side, createdAtMs }) {
     }
   }
 
-  return [...trades.values()]
-    .filter((trade) => (trade.side ?? side) === side)
-    .map(({ order }) => order);
+  return [...trades.values()];
+}
+
+const listTradesAround = (exchange, { venueSymbol, createdAtMs }) =>
+  listTrades(exchange, venueSymbol, createdAtMs - CLOCK_ERROR_MS);
+
+const orderIdsOf = (trades) => trades.map(({ order }) => order);
+
+/** A restored backup has forgotten the newest hedges, and would make them again. */
+export async function requireTradesOnRecord({ ledger, venues }, market) {
+  const since = await ledger.accountedUntilMs(market.symbol);
+
+  for (const [name, venueSymbol] of market.listings) {
+    const { exchange, hasKeys } = venues.get(name);
+    if (!hasKeys) continue;
+
+    await exchange.loadMarkets();
+    const { symbol } = findListed(exchange, venueSymbol);
+    const trades = await listTrades(exchange, symbol, since);
+    if (!(await ledger.areKnownHedges(name, orderIdsOf(trades)))) {
+      throw new Error(
+        `${name} has trades that are not on record, so the inventory may be hedged already. See \`tare-provider set-inventory\`.`,
+      );
+    }
+  }
 }
 
 /** Throws unless it is certain that an order which was not found has not traded, and never will. */
@@ -137,8 +163,10 @@ async function requireNeverPlaced(exchange, hedge, ledger) {
   if (Date.now() - hedge.createdAtMs < LOST_AFTER_MS)
     throw new Error("The venue does not show it, but it may still arrive.");
 
-  const orderIds = await listTradedOrders(exchange, hedge);
-  if (!(await ledger.areKnownHedges(hedge.venue, orderIds))) {
+  const trades = (await listTradesAround(exchange, hedge)).filter(
+    ({ side }) => (side ?? hedge.side) === hedge.side,
+  );
+  if (!(await ledger.areKnownHedges(hedge.venue, orderIdsOf(trades)))) {
     throw new Error(
       "The venue does not show it, but has a trade that could be it. See `tare-provider settle`.",
     );
@@ -158,6 +186,17 @@ async function lookUpOnTare(tare, hedge) {
   );
 }
 
+/** An order that is looked up often comes without its fees, which its trades have. */
+async function withFees(exchange, hedge, order) {
+  const hasFees = order.fees?.some(({ cost }) => cost !== undefined);
+  if (hasFees || !order.filled) return order;
+
+  const fees = (await listTradesAround(exchange, hedge))
+    .filter((trade) => trade.order === order.id)
+    .flatMap((trade) => trade.fees);
+  return { ...order, fees };
+}
+
 export async function lookUpHedge(exchange, hedge, ledger) {
   if (exchange instanceof Tare) return lookUpOnTare(exchange, hedge);
 
@@ -170,5 +209,5 @@ export async function lookUpHedge(exchange, hedge, ledger) {
   // Not every venue honours immediate-or-cancel.
   if (order.status === "open")
     await exchange.cancelOrder(order.id, hedge.venueSymbol);
-  return outcomeOf(exchange, hedge, order);
+  return outcomeOf(exchange, hedge, await withFees(exchange, hedge, order));
 }

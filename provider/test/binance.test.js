@@ -49,6 +49,14 @@ async function begin(t, { hasKeys, staleMs, market, ...options } = {}) {
   };
 }
 
+const operate = (settings, ...command) =>
+  run(process.execPath, [
+    CLI_PATH,
+    ...command,
+    "--config",
+    saveSettings(settings),
+  ]);
+
 async function linkToTare(t, { tare }) {
   const link = await startBadLink(tare.url);
   t.after(link.stop);
@@ -214,7 +222,7 @@ test("a hedge that fills in part goes on, and one whose reply is lost is looked 
   await says(/The outcome of \w+ is unknown/);
 });
 
-test("a venue without streams is polled, and an order that it only acknowledges is looked up", async (t) => {
+test("a venue without streams is polled, and an order that it only acknowledges is looked up with its fee", async (t) => {
   const { binance, settings, start, shows, move, trade, hedges } = await begin(
     t,
     { hasKeys: true },
@@ -228,9 +236,9 @@ test("a venue without streams is polled, and an order that it only acknowledges 
   move("100", "100.1");
   await shows(...HEDGED);
 
-  await trade("sell", "2");
-  await says(/"filled":"2","msg":"Hedged"/);
-  assert.deepEqual(hedges(), ["SELL 2"]);
+  await trade("buy", "2");
+  await says(/"filled":"1.998","msg":"Hedged"/);
+  assert.deepEqual(hedges(), ["BUY 2"]);
 });
 
 test("a hedge that keeps failing pulls the quotes until it works, and no key is logged", async (t) => {
@@ -305,20 +313,39 @@ test("a trade that could be a lost hedge is left to the operator to settle", asy
   await says(/keeps failing.*has a trade that could be it/);
   await stop();
 
-  const command = [
-    CLI_PATH,
-    "settle",
-    symbol,
-    "1",
-    "--config",
-    saveSettings(settings),
-  ];
-  const { stdout } = await run(process.execPath, command);
+  const { stdout } = await operate(settings, "settle", symbol, "1");
   assert.equal(stdout, `The inventory of ${symbol} is 0.\n`);
 
   await start(settings);
   await shows(...HEDGED);
   assert.equal(binance.orders.length, 1);
+});
+
+test("a restored backup hedges nothing again, and waits for the operator to set the inventory", async (t) => {
+  const { symbol, settings, start, shows, trade, hedges } = await begin(t, {
+    hasKeys: true,
+  });
+  const first = await start(settings);
+  await shows(...HEDGED);
+  await trade("sell", "2");
+  await first.says(/Hedged/);
+  await first.stop();
+
+  await exchange.db.query(
+    `WITH forgotten AS (DELETE FROM provider.hedges WHERE symbol = $1 RETURNING account)
+     UPDATE provider.accounts SET last_fill_id = 0 WHERE account IN (TABLE forgotten)`,
+    [symbol],
+  );
+  const restored = await start(settings);
+  await restored.says(
+    /keeps failing. Binance has trades that are not on record/,
+  );
+  await restored.stop();
+  assert.deepEqual(hedges(), ["SELL 2"]);
+
+  await operate(settings, "set-inventory", symbol, "-1");
+  await start(settings);
+  await eventually(hedges, ["SELL 2", "BUY 1"]);
 });
 
 test("a fill that a broken link to Tare hid is hedged when it mends", async (t) => {

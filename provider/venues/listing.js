@@ -27,11 +27,13 @@ function objectionTo(listed, { exchange, hasKeys, takerFee }, market) {
     return "has no fee that ccxt knows of. Set the venue's takerFee";
 }
 
+export const findListed = ({ markets }, symbol) =>
+  markets[symbol] ?? markets[symbol.toUpperCase()];
+
 /** How a venue's market stands to one of Tare's. Throws if it cannot stand in for it. */
 export function describeListing(venue, symbol, market) {
   const { exchange, hasKeys, takerFee } = venue;
-  const listed =
-    exchange.markets[symbol] ?? exchange.markets[symbol.toUpperCase()];
+  const listed = findListed(exchange, symbol);
 
   const objection = objectionTo(listed, venue, market);
   if (objection) throw new Error(`${symbol} ${objection}.`);

@@ -2,7 +2,8 @@
 CREATE TABLE provider.accounts (
   account text PRIMARY KEY,
   last_fill_id bigint NOT NULL,
-  last_fill_at timestamptz NOT NULL
+  last_fill_at timestamptz NOT NULL,
+  created_at timestamptz NOT NULL DEFAULT now()
 );
 
 -- Coins bought less coins sold, on Tare and by hedges that have ended.
@@ -10,6 +11,8 @@ CREATE TABLE provider.inventories (
   account text NOT NULL REFERENCES provider.accounts,
   symbol text NOT NULL,
   amount numeric NOT NULL,
+  -- When the operator last said what it is.
+  set_at timestamptz,
   PRIMARY KEY (account, symbol)
 );
 
@@ -31,4 +34,5 @@ CREATE TABLE provider.hedges (
 );
 
 CREATE UNIQUE INDEX one_open_hedge ON provider.hedges (account, symbol) WHERE filled IS NULL;
+CREATE INDEX hedges_by_time ON provider.hedges (account, symbol, created_at);
 CREATE INDEX hedges_by_order ON provider.hedges (order_id);
