@@ -10,6 +10,7 @@ export const ALERT_KINDS = [
   "custody_event_unusable",
   "custody_shortfall",
   "custody_unchecked",
+  "custody_unserved",
   "database_refusing",
   "deposit_held",
   "engine_down",

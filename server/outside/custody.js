@@ -82,15 +82,20 @@ export async function askBridge(config, method, path, body) {
   return { ok, status, text: await response.text() };
 }
 
+/** Nobody's address. The ids are the same each time, so that trying a bridge uses up only a few of a coin's. */
+export const trialAddressId = ({ asset, network }, number = 1) =>
+  `check-${asset}-${network}-${number}`;
+
 /** The custodian's bridge, as docs/custody.md describes it. A call that throws may still have taken effect. */
 export function createCustody(config) {
   async function call(method, path, answerSchema, body) {
     const answer = await askBridge(config, method, path, body);
 
-    if (!answer.ok)
-      throw new Error(
-        `The custodian answered ${answer.status} to ${method} ${path}`,
-      );
+    if (!answer.ok) {
+      const { status } = answer;
+      const message = `The custodian answered ${status} to ${method} ${path}`;
+      throw Object.assign(new Error(message), { isUnserved: status === 422 });
+    }
     return answerSchema.parse(JSON.parse(answer.text));
   }
 

@@ -1,8 +1,8 @@
 import { readAddress, readMemo } from "@tare/rules";
+import { trialAddressId } from "../../outside/custody.js";
 
-/** The ids are the same at every run, so that checking uses up only two addresses of a coin. */
 export const askForAddress = ({ custody, coin }, number) =>
-  custody.putAddress(`check-${coin.asset}-${coin.network}-${number}`, coin);
+  custody.putAddress(trialAddressId(coin, number), coin);
 
 /** As the exchange tells destinations apart. */
 export function placeOf({ address, memo }, { network }) {

@@ -1,5 +1,7 @@
 import { hash } from "node:crypto";
-import { readAddress, readMemo, Refusal } from "@tare/rules";
+import { setTimeout as delay } from "node:timers/promises";
+import { readAddress, readMemo, Refusal, SECOND_MS } from "@tare/rules";
+import { trialAddressId } from "../../outside/custody.js";
 import { findNetwork } from "./assets.js";
 
 const ORIGIN_DIGITS = 24;
@@ -35,8 +37,19 @@ async function askCustodian(custody, wanted) {
   return { address, memo };
 }
 
+/** A bridge may have dropped a coin since it gave the address. One that is only down or slow will see the deposit later. */
+const findObjection = (custody, coin) =>
+  Promise.race([
+    custody.putAddress(trialAddressId(coin), coin).then(
+      () => null,
+      (error) => error.isUnserved && error,
+    ),
+    delay(SECOND_MS, null, { ref: false }),
+  ]);
+
 /** An account's address for an asset and network, made at the first asking. */
-export async function depositAddressOf({ db, custody, log }, wanted) {
+export async function depositAddressOf(context, wanted) {
+  const { db, custody, log, alertOperator } = context;
   const { accountId, asset, network } = wanted;
   const findStored = () =>
     db.row(
@@ -45,13 +58,22 @@ export async function depositAddressOf({ db, custody, log }, wanted) {
       [accountId, asset, network],
     );
 
-  function giveUp(err) {
+  async function giveUp(err) {
     log.error({ err }, "No deposit address");
+    if (err.isUnserved)
+      await alertOperator({
+        kind: "custody_unserved",
+        subject: `The bridge does not serve ${asset} on ${network}`,
+        text: "The exchange lists it, but gives nobody a deposit address for it. Add it to the bridge's settings.",
+      });
     throw new Refusal("unavailable", { case: "deposit_address" });
   }
 
   const stored = await findStored();
-  if (stored) return stored;
+  if (stored) {
+    const objection = await findObjection(custody, { asset, network });
+    return objection ? giveUp(objection) : stored;
+  }
 
   await findNetwork(db, wanted);
   const { address, memo } = await askCustodian(custody, wanted).catch(giveUp);

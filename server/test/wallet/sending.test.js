@@ -8,6 +8,7 @@ import {
   alertSubjects,
   balanceOf,
   createWithdrawer,
+  depositAddress,
   listed,
   openExchange,
   previewOf,
@@ -78,6 +79,28 @@ test("silence refunds nothing, not even by an operator's hand, and is reported",
   assert.deepEqual(await alertSubjects(exchange), [
     "Withdrawals have been processing for over an hour",
   ]);
+});
+
+test("an address is still shown while the bridge is down, but not once it no longer serves the coin", async () => {
+  const [ana, ben] = [await exchange.createUser(), await exchange.createUser()];
+  const given = await depositAddress(ana, "BTC");
+
+  custodian.intercept((request, response) => response.sendStatus(503));
+  assert.deepEqual(await depositAddress(ana, "BTC"), given);
+
+  custodian.intercept((request, response) => response.sendStatus(422));
+  for (const { refused, subaccountId } of [ana, ben]) {
+    const wanted = { subaccountId, asset: "BTC", network: "bitcoin" };
+    assert.equal(
+      (await refused.post("/deposit-addresses", wanted)).status,
+      503,
+    );
+  }
+  assert.ok(
+    (await alertSubjects(exchange)).includes(
+      "The bridge does not serve BTC on bitcoin",
+    ),
+  );
 });
 
 test("a custodian that is down is asked again until it answers", async () => {
