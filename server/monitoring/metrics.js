@@ -5,6 +5,8 @@ const ORDER_COMMANDS = new Set(["placeOrder", "cancelOrder", "batchOrders"]);
 
 // Prometheus sees no increase in a series that first appears at 1, so each of these starts at 0.
 export const ALERT_KINDS = [
+  "address_blocked",
+  "approval_waiting",
   "clock_wrong",
   "command_set_aside",
   "custody_event_unusable",
@@ -17,6 +19,9 @@ export const ALERT_KINDS = [
   "index_stale",
   "insurance_loss",
   "loan_written_off",
+  "log_changed",
+  "operator_action",
+  "operator_locked",
   "proxy_unset",
   "rebate_review",
   "rebates_unpriced",
