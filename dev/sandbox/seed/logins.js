@@ -96,8 +96,10 @@ async function leaveOrders(trader) {
     type: "trailing_stop",
     trailDelta: "4",
   });
-  await trader.setAlert("BTC", 1.05);
-  await trader.setAlert("SOL", 0.95);
+
+  // An alert takes its direction from the market's last trade, which would be days old.
+  await trader.order("buy", "spot", "BTC", 500);
+  for (const factor of [1.05, 0.94]) await trader.setAlert("BTC", factor);
 }
 
 /** Gives the test logins a past, through the public API. `goTo(ms)` moves clock and prices to that long before today. */
