@@ -1,7 +1,12 @@
 import { DAY_MS, MINUTE_MS } from "@tare/rules";
 import { io } from "socket.io-client";
 
-import { queryClient, queryKeys, syncServerTime } from "../../src/services";
+import {
+  queryClient,
+  queryKeys,
+  serverNow,
+  syncServerTime,
+} from "../../src/services";
 import { startServices } from "../../src/services/lifecycle";
 import { NO_PUSH_SERVICE } from "../../src/services/notices/PushService";
 import { renewEachDay } from "../../src/services/query/dayChange";
@@ -109,14 +114,15 @@ test(
 );
 
 test(
-  "ticks that come 10 s late count as silence",
+  "messages that come 10 s late count as silence, also those without a tick",
   whileConnected(async () => {
     await syncServerTime();
     jest.advanceTimersByTime(7_000);
     server.moveClock(-10_000);
     server.tick();
 
-    while ((await nextEvent("watchlist")).items.length === 0);
+    const isLate = ({ ts }) => serverNow() - Date.parse(ts) > 7_000;
+    while (!isLate(await nextEvent("watchlist")));
     expect(connection().arePricesLive).toBe(false);
   }),
 );

@@ -24,7 +24,7 @@ export function createTickers(io, { routes, now }) {
   // The app does not trade on a tick that seems to have been long on its way.
   function stamp(items) {
     const ts = new Date(now()).toISOString();
-    return { items: items.map((item) => ({ ...item, ts })) };
+    return { ts, items: items.map((item) => ({ ...item, ts })) };
   }
 
   function move(items) {

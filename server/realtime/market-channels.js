@@ -44,7 +44,7 @@ export const MARKET_CHANNELS = {
   watchlist: {
     summary:
       "Every market's ticker, and then those named in `watch` that changed",
-    response: itemsOf(PriceTick),
+    response: itemsOf(PriceTick).extend({ ts: PriceTick.shape.ts }),
     first: ({ tickerNews }, channel) => tickerNews.snapshot(channel),
   },
   summary: {

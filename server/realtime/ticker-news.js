@@ -28,11 +28,16 @@ export function createTickerNews(
   const isOverdue = (channel) =>
     performance.now() - sentAtMsByChannel.get(channel) >= MAX_SILENCE_MS;
 
+  const messageOf = (figures) => ({
+    ts: clock.now(),
+    items: stampTickers(figures, clock),
+  });
+
   function send(channel, figures) {
     if (!audiences.has(channel)) return;
 
     sentAtMsByChannel.set(channel, performance.now());
-    publish(channel, { items: stampTickers(figures, clock) });
+    publish(channel, messageOf(figures));
   }
 
   /** Each socket has a message of its own, and all get one when a sign of life is due. */
@@ -41,14 +46,14 @@ export function createTickerNews(
     if (!audiences.has("watchlist") || !(isDue || changed.length > 0)) return;
     if (isDue) sentAtMsByChannel.set("watchlist", performance.now());
 
-    const news = present("watchlist", { items: stampTickers(changed, clock) });
+    const news = present("watchlist", messageOf(changed));
     const bySymbol = new Map(news.items.map((item) => [item.symbol, item]));
 
     broadcast(audiences.of("watchlist"), "watchlist", (client) => {
       const items = [...watchedBy(client)].flatMap(
         (symbol) => bySymbol.get(symbol) ?? [],
       );
-      return isDue || items.length > 0 ? { items } : null;
+      return isDue || items.length > 0 ? { ...news, items } : null;
     });
   }
 
@@ -73,7 +78,7 @@ export function createTickerNews(
     if (!audiences.has(channel))
       sentAtMsByChannel.set(channel, performance.now());
 
-    return { items: stampTickers(symbols.map(figuresIn), clock) };
+    return messageOf(symbols.map(figuresIn));
   }
 
   return {

@@ -128,7 +128,10 @@ test("a watchlist has ticks only of the markets that its socket names, and the s
     { symbol: SPOT, last: "101", change24h: "0", volume24h: "101" },
   );
 
-  await onPerp.next("watchlist", (message) => message.items.length === 0);
+  assert.deepEqual(
+    await onPerp.next("watchlist", (message) => message.items.length === 0),
+    { ts: new Date(exchange.clock.now()).toISOString(), items: [] },
+  );
   assert.ok(!onPerp.messages("watchlist").some(hasTraded));
 });
 

@@ -108,11 +108,11 @@ function putOff(action, delayMs) {
   timers.set(action, setTimeout(action, delayMs));
 }
 
-function onMessage({ items }) {
+function onMessage({ items, ts }) {
   accept(items);
 
   // A choked link goes on delivering, ever later. What comes late counts as silence.
-  const ageMs = items.length > 0 ? serverNow() - Date.parse(items[0].ts) : 0;
+  const ageMs = serverNow() - Date.parse(ts);
   if (ageMs > LIVE_FOR_MS) return;
   if (ageMs < -LIVE_FOR_MS) syncServerTimeSoon();
 
