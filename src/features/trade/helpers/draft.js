@@ -81,7 +81,7 @@ export const zeroField = (draft, stops) =>
     ...Object.keys(stops.values),
   ].find((field) => readTyped(draft[field]).units === 0n);
 
-export const takesTimeInForce = (draft) => "price" in typedPrices(draft);
+const takesTimeInForce = (draft) => "price" in typedPrices(draft);
 
 export const timesInForce = ({ type }) =>
   Object.keys(TIMES_IN_FORCE).filter(
