@@ -79,6 +79,11 @@ describe("the lively sandbox's queues, by keyboard", () => {
     await press("ArrowDown");
     await press("Tab");
     await type("Alex@example.com");
+    await press("Tab");
+    await type("7");
+    await press("Enter");
+    await see("Which do you mean? They have Main");
+    await press("Backspace");
     await press("Enter");
     await dialog.getByText(/alex@example.com\s+Main/).waitFor();
     await press("Enter");

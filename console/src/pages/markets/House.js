@@ -1,4 +1,5 @@
 import groupBy from "lodash/groupBy.js";
+import pick from "lodash/pick.js";
 
 import { ActionButton } from "../../actions/Actions.js";
 import { amount, choice } from "../../actions/fields.js";
@@ -31,8 +32,9 @@ const move = (from, balances) => ({
     amount: amount(),
     ...payeeFields(),
   },
-  async review({ to, customer, ...coins }) {
-    const payee = await findPayee({ to, customer });
+  async review(values) {
+    const coins = pick(values, "asset", "amount");
+    const payee = await findPayee(values);
 
     return {
       body: { from, to: payee.to, ...coins },

@@ -11,14 +11,23 @@ export const OWN_ACCOUNTS = ["insurance", "lending", "rewards", "fees"];
 export const accountName = (account) =>
   nameOf("markets:house.accounts", account);
 
-export const payeeFields = (email) => ({
+const isToCustomer = ({ to }) => to === "customer";
+
+/** They start with the subaccount that the money was meant for, if that is known. */
+export const payeeFields = ({ email, subaccountId } = {}) => ({
   to: choice(toChoices(["customer", ...OWN_ACCOUNTS], accountName), {
     initial: email && "customer",
   }),
   customer: line({
     initial: email,
     description: t("markets:house.customerHint"),
-    askedIf: ({ to }) => to === "customer",
+    askedIf: isToCustomer,
+  }),
+  subaccount: line({
+    initial: subaccountId,
+    description: t("markets:house.subaccountHint"),
+    askedIf: isToCustomer,
+    isOptional: true,
   }),
 });
 
@@ -29,15 +38,35 @@ const findCustomer = (user) =>
       : error;
   });
 
-/** Gives the API's `to`, and the `name` by which to review it. A customer is paid into their main subaccount. */
-export async function findPayee({ to, customer }) {
+const describeSubaccount = (subaccount) => t("users:subaccount", subaccount);
+
+const fold = (text) => text.normalize().toLowerCase();
+
+function findSubaccount(subaccounts, typed) {
+  if (subaccounts.length === 0)
+    throw new Refusal("not_found", { case: "subaccount" }, "customer");
+  if (!typed) return subaccounts[0];
+
+  const matches = subaccounts.filter(({ id, name }) =>
+    [id, fold(name)].includes(fold(typed)),
+  );
+  if (matches.length === 1) return matches[0];
+
+  const names = subaccounts.map(describeSubaccount);
+  throw Object.assign(
+    new Error(t("markets:house.whichSubaccount", { names })),
+    {
+      field: "subaccount",
+    },
+  );
+}
+
+/** Gives the API's `to`, and the `name` by which to review it. */
+export async function findPayee({ to, customer, subaccount }) {
   if (to !== "customer") return { to, name: accountName(to) };
 
-  const {
-    email,
-    subaccounts: [main],
-  } = await findCustomer(customer);
-  if (!main) throw new Refusal("not_found", { case: "subaccount" }, "customer");
+  const { email, subaccounts } = await findCustomer(customer);
+  const found = findSubaccount(subaccounts, subaccount);
 
-  return { to: main.id, name: `${email}\n${t("users:subaccount", main)}` };
+  return { to: found.id, name: `${email}\n${describeSubaccount(found)}` };
 }

@@ -50,6 +50,7 @@ function Detail({ item, queue }) {
         facts={{
           requestedBy: item.requestedBy,
           customer: userOf({ ...item.params, ...item }),
+          subaccount: item.params.subaccountId,
           dueAt: formatTime(item.dueAt),
         }}
       />

@@ -15,7 +15,7 @@ const credit = (deposit) => ({
     amount: formatAmount(deposit.amount, deposit),
     txHash: deposit.txHash,
   },
-  fields: payeeFields(deposit.email),
+  fields: payeeFields(deposit),
   async review(values) {
     const { to, name } = await findPayee(values);
 
