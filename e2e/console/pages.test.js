@@ -108,7 +108,7 @@ describe("the console", () => {
       price: "0.24",
       quantity: "1000",
     });
-    await user.post("/subaccounts", { name: "<b>bold</b>" });
+    const second = await user.post("/subaccounts", { name: "<b>bold</b>" });
     const [{ txHash }] = (await user.get("/deposits")).items;
 
     const desk = await office.open(t, "support");
@@ -125,6 +125,10 @@ describe("the console", () => {
     await desk.click("Cancel order");
     await desk.confirm("Cancel order");
     await desk.see("No open orders.");
+    await desk.field("Subaccount").selectOption(second.id);
+    await desk.tab("Positions");
+    await desk.see("No open positions.");
+    assert.equal(await desk.field("Subaccount").inputValue(), second.id);
 
     await desk.click("Freeze");
     await desk.confirm("Freeze");

@@ -94,8 +94,7 @@ const keyColumns = ({ email }) => [
   column.actions((key) => <RowButton action={endKey(email, key)} />),
 ];
 
-function Tables({ user, tables }) {
-  const [subaccountId, setSubaccountId] = useState(user.subaccounts[0]?.id);
+function Tables({ user, tables, subaccountId, onChoose }) {
   const hasChoice = user.subaccounts.length > 1 && tables[0].isBySubaccount;
 
   return (
@@ -109,7 +108,7 @@ function Tables({ user, tables }) {
             label: t("users:subaccount", each),
           }))}
           value={subaccountId}
-          onChange={({ target }) => setSubaccountId(target.value)}
+          onChange={({ target }) => onChoose(target.value)}
         />
       )}
       {tables.map(({ isBySubaccount, params, ...table }) => (
@@ -129,6 +128,8 @@ function Tables({ user, tables }) {
 
 function Account({ user }) {
   const may = useMay();
+  // One choice for all tabs, so that orders and positions are never read from two subaccounts unawares.
+  const [subaccountId, setSubaccountId] = useState(user.subaccounts[0]?.id);
 
   const actions = (
     <>
@@ -151,7 +152,14 @@ function Account({ user }) {
     ...mapValues(
       tablesOf(user),
       (tables) =>
-        may(`GET ${tables[0].path}`) && <Tables user={user} tables={tables} />,
+        may(`GET ${tables[0].path}`) && (
+          <Tables
+            user={user}
+            tables={tables}
+            subaccountId={subaccountId}
+            onChoose={setSubaccountId}
+          />
+        ),
     ),
     keys: (
       <Panel>
