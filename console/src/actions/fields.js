@@ -15,6 +15,7 @@ import {
   asciiDigits,
   codeProblem,
   formatUnits,
+  MIN_PASSWORD_LENGTH,
   normalizeCode,
   parseUnits,
   passwordProblem,
@@ -58,11 +59,12 @@ export const password = kind(PasswordInput, asTyped, {
   autoComplete: "current-password",
 });
 
-export const newPassword = kind(
-  PasswordInput,
-  (value) => ({ value, problem: passwordProblem(value)?.reason }),
-  { autoComplete: "new-password" },
-);
+export const newPassword = () =>
+  password({
+    read: (value) => ({ value, problem: passwordProblem(value)?.reason }),
+    description: t("shell:passwordRule", { least: MIN_PASSWORD_LENGTH }),
+    autoComplete: "new-password",
+  });
 
 function readCode(typed) {
   const value = normalizeCode(typed);

@@ -19,7 +19,7 @@ export const column = {
   time: columnKind(undefined, formatTime),
   amount: columnKind(classes.number, formatAmount),
   rounded: columnKind(classes.number, formatRounded),
-  actions: (show) => columnKind(classes.number)("actions", show),
+  actions: (show) => columnKind(classes.actions)("actions", show),
 };
 
 export function Table({ rows, columns, empty }) {

@@ -45,8 +45,20 @@
   text-align: right;
   font-variant-numeric: tabular-nums;
 }
+.number + :not(.number, .actions) {
+  padding-left: 32px;
+}
+/* A row's buttons stay in reach where the table scrolls sideways. */
+.actions {
+  position: sticky;
+  right: 0;
+  width: 1%;
+  padding-left: 24px;
+  background: var(--tare-surface) padding-box;
+  text-align: right;
+}
 .prose {
-  width: 45%;
+  width: 55%;
   min-width: 240px;
   white-space: pre-wrap;
   overflow-wrap: anywhere;

@@ -1,5 +1,4 @@
 import { useQuery } from "@tanstack/react-query";
-import { MIN_PASSWORD_LENGTH } from "@tare/rules";
 import { useLocation } from "wouter";
 
 import { code, newPassword } from "../actions/fields.js";
@@ -46,14 +45,7 @@ export function Enrol() {
               }}
             />
             <DoorForm
-              fields={{
-                password: newPassword({
-                  description: t("shell:passwordRule", {
-                    least: MIN_PASSWORD_LENGTH,
-                  }),
-                }),
-                code: code(),
-              }}
+              fields={{ password: newPassword(), code: code() }}
               button={t("shell:enrol.button")}
               onSubmit={finish}
             />

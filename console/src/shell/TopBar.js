@@ -25,7 +25,11 @@ const THEMES = ["auto", "light", "dark"];
 const changePassword = () => ({
   route: "POST /admin/me/password",
   text: "shell:changePassword",
-  fields: { password: password(), newPassword: newPassword(), code: code() },
+  fields: {
+    password: password({ label: t("labels:currentPassword") }),
+    newPassword: newPassword(),
+    code: code(),
+  },
   isNeverStored: true,
 });
 

@@ -72,6 +72,12 @@ a:focus-visible {
 .mantine-InputWrapper-description {
   line-height: 1.4;
 }
+.mantine-Input-input {
+  text-overflow: ellipsis;
+}
+.mantine-Checkbox-input:not(:checked, [data-error]) {
+  border-color: var(--tare-outline);
+}
 .mantine-Checkbox-icon {
   color: var(--tare-on-primary);
 }
@@ -91,6 +97,7 @@ a:focus-visible {
   background: var(--tare-scrim);
 }
 .mantine-Modal-content {
+  border: 1px solid var(--tare-hairline);
   border-radius: 20px;
 }
 .mantine-Modal-title {

@@ -19,24 +19,55 @@ import { marketName, t } from "../../texts.js";
 
 const TYPES = ["spot", "perp"];
 
+const unitsOf = (base) => ({
+  tickSize: COLLATERAL,
+  lotSize: base,
+  minNotional: COLLATERAL,
+  maxPositionSize: base,
+  listingPrice: COLLATERAL,
+});
+
 function termFields(market = {}) {
+  const units = unitsOf(market.base);
   const field = (kind, name, more) => ({
-    [name]: kind({ initial: market[name], isNarrow: true, ...more }),
+    [name]: kind({
+      initial: market[name],
+      unit: units[name],
+      isNarrow: true,
+      ...more,
+    }),
   });
   const optional = { isOptional: true, whenBlank: null };
 
   return {
-    ...field(amount, "tickSize", { unit: COLLATERAL }),
-    ...field(amount, "lotSize", { unit: market.base }),
-    ...field(amount, "minNotional", { unit: COLLATERAL }),
+    ...field(amount, "tickSize"),
+    ...field(amount, "lotSize"),
+    ...field(amount, "minNotional"),
     ...field(whole, "maxLeverage"),
-    ...field(amount, "maxPositionSize", { ...optional, unit: market.base }),
-    ...field(amount, "listingPrice", { ...optional, unit: COLLATERAL }),
+    ...field(amount, "maxPositionSize", optional),
+    ...field(amount, "listingPrice", optional),
   };
 }
 
-const describeTerms = (terms) =>
-  mapValues(terms, (value) => formatAmount(value));
+const showLeverage = ({ maxLeverage }) =>
+  t("markets:times", { leverage: maxLeverage });
+
+const showCap = ({ maxPositionSize, base }) =>
+  maxPositionSize
+    ? formatAmount(maxPositionSize, { asset: base })
+    : t("markets:usualCap");
+
+/** With their units, since a lot typed in USDT would otherwise pass its review. */
+function describeTerms(terms, base) {
+  const special = { maxLeverage: showLeverage, maxPositionSize: showCap };
+
+  return mapValues(
+    terms,
+    (value, name) =>
+      special[name]?.({ ...terms, base }) ??
+      formatAmount(value, { asset: unitsOf(base)[name] }),
+  );
+}
 
 const listMarket = (assets) => ({
   route: "POST /admin/instruments",
@@ -56,7 +87,7 @@ const listMarket = (assets) => ({
 
     return {
       body: { symbol, ...terms },
-      facts: { market: marketName(symbol), ...describeTerms(terms) },
+      facts: { market: marketName(symbol), ...describeTerms(terms, asset) },
     };
   },
 });
@@ -80,7 +111,7 @@ function actionsOn(market) {
       review(terms) {
         const body = changesTo(market, terms);
 
-        return { body, facts: describeTerms(body) };
+        return { body, facts: describeTerms(body, market.base) };
       },
     }),
     status === "halted"
@@ -109,14 +140,8 @@ const COLUMNS = [
   column.amount("tickSize"),
   column.amount("lotSize"),
   column.amount("minNotional"),
-  column.amount("maxLeverage", ({ maxLeverage }) =>
-    t("markets:times", { leverage: maxLeverage }),
-  ),
-  column.amount("maxPositionSize", ({ maxPositionSize, base }) =>
-    maxPositionSize
-      ? formatAmount(maxPositionSize, { asset: base })
-      : t("markets:usualCap"),
-  ),
+  column.amount("maxLeverage", showLeverage),
+  column.amount("maxPositionSize", showCap),
   column.actions((market) => (
     <ActionMenu name={marketName(market.symbol)} actions={actionsOn(market)} />
   )),

@@ -39,6 +39,8 @@ export function Plot({ days, field, format, headline, ...panel }) {
         data={days.map((day) => ({ ...day, bar: Number(day[field]) }))}
         dataKey="date"
         series={[{ name: "bar", color: color("gold") }]}
+        // Room for the top label, which is otherwise pushed below its line.
+        barChartProps={{ margin: { top: 10 } }}
         maxBarWidth={28}
         barProps={{ radius: [2, 2, 0, 0] }}
         strokeDasharray="0"

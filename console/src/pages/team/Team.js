@@ -1,5 +1,6 @@
 import { ActionButton, ActionMenu } from "../../actions/Actions.js";
 import { line, ticks, utcTime } from "../../actions/fields.js";
+import { useMe } from "../../api/session.js";
 import { Facts } from "../../parts/Facts.js";
 import { Page } from "../../parts/layout.js";
 import { Notice } from "../../parts/states.js";
@@ -48,7 +49,8 @@ const createToken = () => ({
   Result: NewToken,
 });
 
-function actionsOn({ name, kind, roles }) {
+function OperatorMenu({ name, kind, roles }) {
+  const isOwn = useMe().name === name;
   const lacking = ROLES.filter((role) => !roles.includes(role));
   const action = (verb, more) => ({
     route: `POST /admin/operators/{name}/${verb}`,
@@ -58,7 +60,7 @@ function actionsOn({ name, kind, roles }) {
     ...more,
   });
 
-  return [
+  const actions = [
     lacking.length > 0 &&
       action("grant", { fields: { roles: roleField(lacking) } }),
     roles.length > 0 &&
@@ -67,11 +69,14 @@ function actionsOn({ name, kind, roles }) {
         isDangerous: true,
       }),
     kind === "person" && action("reset", { isDangerous: true }),
-    action("remove", {
-      route: "DELETE /admin/operators/{name}",
-      isDangerous: true,
-    }),
+    !isOwn &&
+      action("remove", {
+        route: "DELETE /admin/operators/{name}",
+        isDangerous: true,
+      }),
   ];
+
+  return <ActionMenu name={name} actions={actions} />;
 }
 
 const COLUMNS = [
@@ -83,9 +88,7 @@ const COLUMNS = [
   column.text("status", ({ status }) => <Status status={status} />),
   column.text("tiedTo", ({ tiedTo }) => tiedTo.join(", ") || null),
   column.time("expiresAt"),
-  column.actions((operator) => (
-    <ActionMenu name={operator.name} actions={actionsOn(operator)} />
-  )),
+  column.actions((operator) => <OperatorMenu {...operator} />),
 ];
 
 export function Team() {
