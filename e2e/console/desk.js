@@ -54,16 +54,34 @@ export async function openConsole(browser, sandbox) {
       await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
     },
 
-    async signIn(name) {
+    /** By label: `true` ticks a box, and a text is typed or chosen. */
+    async fill(values) {
+      for (const [label, value] of Object.entries(values)) {
+        const input = field(label);
+
+        if (value === true) await input.check();
+        else if (await input.evaluate((element) => element.matches("select")))
+          await input.selectOption(value);
+        else await input.fill(value);
+      }
+    },
+
+    async credentialsOf(name) {
       // A code works once.
       await sandbox.advanceClock(TWO_FACTOR_STEP_MS);
       const { operators, password } = await sandbox.control.get("/overview");
 
-      await field("Name").fill(name);
-      await field("Password").fill(password);
-      await field("Authenticator code").fill(
-        operators.find((each) => each.name === name).code,
-      );
+      return { password, ...operators.find((each) => each.name === name) };
+    },
+
+    async signIn(name, ownPassword) {
+      const { password, code } = await desk.credentialsOf(name);
+
+      await desk.fill({
+        Name: name,
+        Password: ownPassword ?? password,
+        "Authenticator code": code,
+      });
       await desk.press("Enter");
       await find("button", name).waitFor();
     },

@@ -82,6 +82,7 @@ async function tour(sandbox, desk, folder) {
       await page.screenshot({
         path: path.join(folder, `${stem}.${colorScheme}-${width}.png`),
         animations: "disabled",
+        fullPage: !(await desk.dialog.isVisible()),
       });
     }
   }
@@ -115,6 +116,16 @@ async function tour(sandbox, desk, folder) {
   for (const tab of (await page.getByRole("tab").allTextContents()).slice(1)) {
     await desk.tab(tab);
     await shot(`customer ${tab}`);
+  }
+
+  await page.goto(sandbox.urls.control);
+  await desk.see("second-owner");
+  for (const colorScheme of ["dark", "light"]) {
+    await page.emulateMedia({ colorScheme });
+    await page.screenshot({
+      path: path.join(folder, `preview.${colorScheme}.png`),
+      fullPage: true,
+    });
   }
 }
 
