@@ -215,9 +215,17 @@ describe("the console", () => {
     await desk.find("option", "North Korea").click();
     await desk.press("Tab");
     await desk.confirm("Review");
+    await desk.see("Customers there");
+    // What a colleague blocks meanwhile stays blocked.
+    await office.sandbox.operator.patch("/admin/compliance", {
+      blockedCountries: ["CU"],
+    });
     await desk.confirm("Block countries");
     await desk.find("cell", "North Korea").waitFor();
-    assert.deepEqual((await admin("compliance")).blockedCountries, ["KP"]);
+    assert.deepEqual((await admin("compliance")).blockedCountries, [
+      "CU",
+      "KP",
+    ]);
 
     await desk.go("Blocked addresses");
     await desk.click("Import addresses");

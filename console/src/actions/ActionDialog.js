@@ -80,10 +80,9 @@ export function ActionDialog({ action, onClose }) {
 
   async function prepare(values) {
     const typed = form.getValues();
-    if (review) return { typed, ...(await review(values)) };
-
     const body = (await toBody?.(values)) ?? values;
-    return { typed, body: isEmpty(body) ? undefined : body };
+
+    return { typed, body: isEmpty(body) ? undefined : body, ...reviewed };
   }
 
   function finish(answer) {
@@ -100,10 +99,11 @@ export function ActionDialog({ action, onClose }) {
   }
 
   async function submit(values) {
-    const request = frozen ?? (await prepare(values));
-    if (!isLastStep) return setReviewed(request);
+    if (!isLastStep) return setReviewed({ values, ...(await review(values)) });
 
-    const { answer, error } = await send(request);
+    const { answer, error } = await send(
+      unsettled ?? (await prepare(reviewed?.values ?? values)),
+    );
     if (error) {
       setReviewed(null);
       refreshAll();

@@ -5,7 +5,7 @@
 // - `text` and `about`: where its `button`, `title`, `says` and `done` are, and their params
 // - `facts`, `warning` and `isDangerous`: what the dialog shows besides
 // - `fields` and `toBody(values)`: what it asks for, from fields.js, and the request if that is not just the values
-// - `review(values)`: in place of `toBody`, gives `{ body, params, facts, warning }`, and a step shows the last two
+// - `review(values)`: gives the `facts` and `warning` of a step before the last, and may fix the `body` and `params`
 // - `failureOf(answer)`: what went wrong, if an answer can tell of that
 // - `Result`: shows the answer, in place of a passing message
 // - `isNeverStored`: its request holds a password or a file

@@ -28,17 +28,15 @@ const block = (blocked) => ({
       { isOptional: !blocked, whenBlank: [] },
     ),
   },
+  toBody: async ({ countries }) => ({
+    blockedCountries: [...(await latestCountries()), ...countries],
+  }),
   async review({ countries }) {
     const { items } = await call("POST /admin/compliance/preview", {
       body: { blockedCountries: countries },
     });
 
     return {
-      body: {
-        blockedCountries: [
-          ...new Set([...(await latestCountries()), ...countries]),
-        ],
-      },
       facts: {
         countries:
           countries.map(countryName).join(", ") || t("compliance:noCountries"),

@@ -9,7 +9,7 @@ const announce = () => ({
   route: "POST /admin/announcements",
   text: "markets:announcements.send",
   fields: { title: sentence(), text: paragraph() },
-  review: (body) => ({ body, facts: body }),
+  review: (facts) => ({ facts }),
 });
 
 const COLUMNS = [
