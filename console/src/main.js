@@ -24,7 +24,7 @@ createRoot(document.getElementById("root")).render(
     getStyleNonce={() => nonce}
   >
     <QueryClientProvider client={queryClient}>
-      <Notifications limit={3} />
+      <Notifications position="bottom-center" limit={3} />
       <Router base="/console">
         <Switch>
           <Route path="/enrol" component={Enrol} />
