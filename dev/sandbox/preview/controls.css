@@ -32,6 +32,7 @@ button {
   flex: none;
   background: var(--soft);
   font-weight: 600;
+  font-variant-numeric: tabular-nums;
   white-space: nowrap;
   cursor: pointer;
 

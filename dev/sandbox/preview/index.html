@@ -72,12 +72,6 @@
           <datalist id="secrets"></datalist>
           <output></output>
         </form>
-
-        <form id="identity" aria-labelledby="identity-title">
-          <h2 id="identity-title">Identity checks</h2>
-          <ul data-empty="None waiting. Send one from Account in the app."></ul>
-          <output></output>
-        </form>
       </div>
 
       <div class="column">
@@ -147,6 +141,12 @@
             <button value="1440">+1 day</button>
             <button value="7200">+5 days</button>
           </div>
+          <output></output>
+        </form>
+
+        <form id="identity" aria-labelledby="identity-title">
+          <h2 id="identity-title">Identity checks</h2>
+          <ul data-empty="None waiting. Send one from Account in the app."></ul>
           <output></output>
         </form>
       </div>
