@@ -45,6 +45,7 @@ const INITIALS = USERS[0].email.slice(0, 2).toUpperCase();
 const NAMES = new Set(["Tare", "Tron", "TRC-20", INITIALS, appVersion()]);
 JSON.stringify([FIXED_ANSWERS, USERS], (field, value) => {
   if (NAMING_FIELD.test(field) && /\D/.test(value ?? "")) NAMES.add(value);
+  if (field === "venues") for (const venue of value) NAMES.add(venue);
   return value;
 });
 
