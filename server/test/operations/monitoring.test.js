@@ -40,7 +40,7 @@ test("the private port shows the exchange's figures, and the manual explains eac
     tare_batch_size_sum: samples.tare_batch_size_sum + 3,
   });
 
-  const manual = readProjectFile("docs/operating.md");
+  const manual = readProjectFile("docs/monitoring.md");
   const names = exchange.context.metrics.registry
     .getMetricsAsArray()
     .map(({ name }) => name)
