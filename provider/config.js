@@ -100,6 +100,8 @@ function describeMarket(name, given, venueNames, refuse) {
   return { ...given, symbol, type, base, quote, listings, isQuoted };
 }
 
+const originOf = ({ exchange, ccxt }) => JSON.stringify([exchange, ccxt]);
+
 function describe(given, context) {
   const refuse = (path, message) => context.addIssue({ path, message });
   const names = Object.keys(given.venues);
@@ -114,6 +116,8 @@ function describe(given, context) {
     refuse(["venues", name], "needs a name of up to 24 letters and digits");
   if (venues.length === 0 || venues.length > MAX_INDEX_VENUES)
     refuse(["venues"], `must name 1 to ${MAX_INDEX_VENUES}`);
+  if (new Set(venues.map(originOf)).size < venues.length)
+    refuse(["venues"], "names one venue twice, which would give it two votes");
   if (markets.length === 0 || markets.length > MAX_MARKETS)
     refuse(["markets"], `must name 1 to ${MAX_MARKETS}`);
   if (new Set(markets.map(({ symbol }) => symbol)).size < markets.length)

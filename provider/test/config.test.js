@@ -88,6 +88,10 @@ test("each mistake is named", () => {
       /North.exchange: must be/,
     ],
     [{ venues: { "<b>": { exchange: "tare" } } }, /needs a name of/],
+    [
+      { venues: { North: { exchange: "okx" }, South: { exchange: "OKX" } } },
+      /names one venue twice/,
+    ],
     [{ databaseUrl: undefined }, /databaseUrl: is not set/],
     [{ tare: { ...SETTINGS.tare, url: "http://tare.example" } }, /https:\/\//],
   ])
