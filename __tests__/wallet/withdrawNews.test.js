@@ -102,6 +102,23 @@ test("a blocked country is told before any form, with the way to support", async
   expect(screen.queryByRole("button", { name: "Asset, USDT" })).toBeNull();
 });
 
+test.each([
+  [ROUTES.CONVERT, "Review conversion"],
+  [ROUTES.TRANSFER, "Confirm transfer"],
+  [ROUTES.STAKING, "Unstake"],
+])("%s offers nothing while the country is blocked", async (route, name) => {
+  me = { ...USER, countryBlocked: true };
+  await open(route, USER);
+  await waitForCalls(server, "subscribe account", 1);
+  await screen.findByText("Not available in your country");
+  expect(screen.queryByRole("button", { name })).toBeNull();
+
+  me = USER;
+  server.emit("account", { stake: STAKE });
+
+  expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+});
+
 test("Deposit shows no form until a needed identity is verified", async () => {
   me = { ...USER, kycStatus: "none", identityNeededFor: ["deposits"] };
   await open(ROUTES.DEPOSIT, USER);

@@ -13,6 +13,7 @@ import {
   useBalances,
   useInstruments,
   useMask,
+  useRestriction,
   useStake,
   useSubaccounts,
 } from "../../../hooks";
@@ -27,7 +28,7 @@ import {
   QueryView,
   Row,
 } from "../../../shared/components";
-import { ConnectionBanner } from "../../../shared/status";
+import { ConnectionBanner, RestrictionHero } from "../../../shared/status";
 import { StopWarning, SubaccountField } from "../../../shared/subaccounts";
 import { wordRefusal } from "../../trade";
 import { AssetEnds } from "../components/AssetEnds";
@@ -192,15 +193,17 @@ const ConvertForm = ({ instruments }) => {
 
 const ConvertScreen = () => {
   const instruments = useInstruments();
+  const restriction = useRestriction();
   const awaited = [instruments, useAssets(), useSubaccounts(), useStake()].find(
     ({ data }) => data === undefined,
   );
 
-  if (!awaited) return <ConvertForm instruments={instruments.data} />;
+  if (!awaited && !restriction)
+    return <ConvertForm instruments={instruments.data} />;
 
   return (
     <ConvertPage>
-      <QueryView query={awaited} />
+      {restriction ? <RestrictionHero /> : <QueryView query={awaited} />}
     </ConvertPage>
   );
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useRestriction } from "../../../hooks";
 import {
   EmptyState,
   Header,
@@ -8,7 +9,7 @@ import {
   QueryList,
   TextTabs,
 } from "../../../shared/components";
-import { ConnectionBanner } from "../../../shared/status";
+import { ConnectionBanner, RestrictionNotice } from "../../../shared/status";
 import { gutter } from "../../../theme";
 import { BenefitTiles } from "../components/BenefitTiles";
 import { Cooldowns } from "../components/Cooldowns";
@@ -25,9 +26,11 @@ const StakingScreen = () => {
   const { stake, tab, setTab, kind, query, rewards, total, refresh } =
     useStaking();
   const token = useTokenHolding();
+  const restriction = useRestriction();
 
   const summary = stake && (
     <View style={styles.summary}>
+      <RestrictionNotice />
       <StakeSummary stake={stake} priceUsd={token.priceUsd} />
       <BenefitTiles stake={stake} />
       <Cooldowns unstakes={stake.unstakes} />
@@ -59,7 +62,9 @@ const StakingScreen = () => {
   return (
     <Page
       header={<Header title={t("title")} />}
-      footer={stake && <StakeActions stake={stake} token={token} />}
+      footer={
+        stake && !restriction && <StakeActions stake={stake} token={token} />
+      }
     >
       <ConnectionBanner />
       <QueryList

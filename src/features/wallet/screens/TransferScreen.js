@@ -2,7 +2,12 @@ import { useTranslation } from "react-i18next";
 
 import { positiveUnits } from "../../../helpers/amounts";
 import { formatBrief } from "../../../helpers/formatNumber";
-import { useAssets, useMask, useSubaccounts } from "../../../hooks";
+import {
+  useAssets,
+  useMask,
+  useRestriction,
+  useSubaccounts,
+} from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
 import {
   AmountField,
@@ -10,7 +15,11 @@ import {
   FieldError,
   QueryView,
 } from "../../../shared/components";
-import { WriteButton, WriteStatus } from "../../../shared/status";
+import {
+  RestrictionHero,
+  WriteButton,
+  WriteStatus,
+} from "../../../shared/status";
 import { StopWarning } from "../../../shared/subaccounts";
 import { AssetField } from "../components/AssetField";
 import { FormPage } from "../components/FormPage";
@@ -75,7 +84,15 @@ const TransferForm = ({ subaccounts }) => {
 const TransferScreen = () => {
   const { t } = useTranslation("wallet");
   const query = firstUnready(useSubaccounts(), useAssets());
+  const restriction = useRestriction();
 
+  if (restriction) {
+    return (
+      <FormPage kind="transfers">
+        <RestrictionHero />
+      </FormPage>
+    );
+  }
   if (query.data?.length > 1) return <TransferForm subaccounts={query.data} />;
 
   return (
