@@ -13,7 +13,7 @@ import { FoldingChart } from "./FoldingChart";
 import { OrderForm } from "./form/OrderForm";
 import { ReviewButton } from "./form/ReviewButton";
 import { LeveragePrimer } from "./LeveragePrimer";
-import { LossLeft } from "./LossLeft";
+import { LossLeft, LossLimitReached } from "./LossLeft";
 import { PositionStrip } from "./PositionStrip";
 
 // Enough to stand as high as the form.
@@ -43,6 +43,7 @@ export const OrderDesk = ({ instrument, mode, children }) => {
   const { hasPositions, paysFunding } = MODES[mode];
   const status = describeStatus(instrument);
   const [showsChart] = usePreference("chartOnTrade");
+  const hasLossLimit = Boolean(form.limits?.dailyLoss);
 
   // The button leaves the form wherever the form's end would be out of sight.
   const isLongForm =
@@ -68,9 +69,7 @@ export const OrderDesk = ({ instrument, mode, children }) => {
         action={{ label: t("common:retry"), onPress: account.retry }}
       />
       {!submission.visible && <WriteOutcome write={submission.write} />}
-      {Boolean(form.limits?.dailyLoss) && (
-        <LossLeft subaccountId={form.subaccountId} />
-      )}
+      {hasLossLimit && <LossLimitReached subaccountId={form.subaccountId} />}
       {paysFunding && <PerpStats instrument={instrument} />}
       {showsChart && <FoldingChart instrument={instrument} />}
 
@@ -84,6 +83,7 @@ export const OrderDesk = ({ instrument, mode, children }) => {
         }
         form={<OrderForm form={form} button={!pinsButton && button} />}
       />
+      {hasLossLimit && <LossLeft subaccountId={form.subaccountId} />}
       {account.position && (
         <PositionStrip position={account.position} instrument={instrument} />
       )}

@@ -162,9 +162,9 @@ export const OrderForm = ({ form, button }) => {
 };
 
 const styles = StyleSheet.create({
-  form: { gap: 8 },
+  form: { gap: 6 },
   // Their 44-point targets are all the spacing that they need.
-  options: { marginVertical: -8, minHeight: 8 },
+  options: { marginVertical: -6, minHeight: 6 },
   bestPrice: {
     minHeight: TOUCH_TARGET,
     justifyContent: "center",
