@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "../../../shared/components";
 import { HAIRLINE, radius, useTheme } from "../../../theme";
 
-const ABILITIES = [
-  { name: "deposit", needsIdentity: false },
+const abilitiesOf = (isIdentityFirst) => [
+  { name: "deposit", needsIdentity: isIdentityFirst },
   { name: "trade", needsIdentity: false },
   { name: "stake", needsIdentity: false },
   { name: "withdraw", needsIdentity: true },
@@ -42,7 +42,7 @@ const Ability = ({ name, needsIdentity }) => {
   );
 };
 
-export const AbilityTable = () => {
+export const AbilityTable = ({ isIdentityFirst }) => {
   const { t } = useTranslation("auth");
   const { colors } = useTheme();
 
@@ -70,7 +70,7 @@ export const AbilityTable = () => {
           </Text>
         ))}
       </View>
-      {ABILITIES.map((ability) => (
+      {abilitiesOf(isIdentityFirst).map((ability) => (
         <Ability key={ability.name} {...ability} />
       ))}
     </View>

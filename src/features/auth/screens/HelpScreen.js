@@ -27,6 +27,7 @@ const SupportCard = ({ email }) => {
     <Card gap={14}>
       <Point
         icon="life-buoy"
+        size={32}
         title={t("help.support")}
         text={email}
         right={<CopyButton label={t("help.copyAddress")} value={email} />}

@@ -1,11 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useRestriction } from "../../../hooks";
 import { Button, Drawing, Page, Text } from "../../../shared/components";
 import { AbilityTable } from "../components/AbilityTable";
 
 const WelcomeScreen = ({ navigation }) => {
   const { t } = useTranslation("auth");
+  const isIdentityFirst = useRestriction("deposits") !== null;
 
   return (
     <Page
@@ -29,10 +31,10 @@ const WelcomeScreen = ({ navigation }) => {
           </Text>
         </Text>
         <Text color="muted" align="center">
-          {t("welcome.lead")}
+          {t(isIdentityFirst ? "welcome.leadIdentityFirst" : "welcome.lead")}
         </Text>
       </View>
-      <AbilityTable />
+      <AbilityTable isIdentityFirst={isIdentityFirst} />
     </Page>
   );
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useIsOnline } from "../../../hooks";
+import { useIsOnline, useRestriction } from "../../../hooks";
 import { openScreen } from "../../../routes";
 import {
   Card,
@@ -21,6 +21,7 @@ const TAG_TONES = { pending: "warning", rejected: "error" };
 
 const Step = ({ name, route, status }) => {
   const { t } = useTranslation("markets");
+  const context = useRestriction("deposits") ? "identityFirst" : undefined;
   const isDone = status === "done";
   const title = t(`checklist.${name}.title`);
   const statusName = t(`checklist.status.${status}`);
@@ -44,7 +45,7 @@ const Step = ({ name, route, status }) => {
           </Text>
           {status === "todo" && (
             <Text variant="caption" color="muted">
-              {t(`checklist.${name}.hint`)}
+              {t(`checklist.${name}.hint`, { context })}
             </Text>
           )}
         </View>

@@ -14,7 +14,7 @@ const MarketsScreen = () => {
   return (
     <Page header={<ConnectionBanner />}>
       <MarketBrowser
-        withMovers
+        withMovers={!checklist}
         beside={<Bell />}
         intro={checklist && <Checklist {...checklist} />}
         onSelect={openMarket}
