@@ -1,3 +1,4 @@
+import { ONE, roundToDecimals } from "@tare/rules";
 import { useId } from "react";
 import Svg, {
   Circle,
@@ -13,6 +14,9 @@ import { useTheme } from "../../../theme";
 
 /** Room for the dot at each edge. */
 const INSET = 4;
+
+/** The height stands for a dollar at least, so that a fee of cents does not look like a crash. */
+const LEAST_RANGE = Number(ONE);
 
 function hueOf(value) {
   if (value === 0) return "outline";
@@ -30,14 +34,17 @@ export const Curve = ({
   const [isHidden] = usePreference("hideBalances");
   const shadeId = useId();
 
-  const levels = values.map((value) => (isHidden ? 0 : Number(value)));
+  const levels = values.map((value) =>
+    isHidden ? 0 : Number(roundToDecimals(value, 2)),
+  );
   const high = Math.max(...levels);
-  const range = high - Math.min(...levels);
+  const low = Math.min(...levels);
+  const range = Math.max(high - low, LEAST_RANGE);
   const color = colors[hueOf(levels.at(-1))];
 
   const xOf = (index) =>
     INSET + (index * (width - 2 * INSET)) / (levels.length - 1);
-  const depthOf = (level) => (range ? (high - level) / range : 0.5);
+  const depthOf = (level) => 0.5 + ((high + low) / 2 - level) / range;
   const yOf = (level) => INSET + depthOf(level) * (height - 2 * INSET);
   const line = `M${levels.map((level, index) => `${xOf(index)} ${yOf(level)}`).join("L")}`;
 
