@@ -1,4 +1,4 @@
-import { trader } from "./cast.js";
+import { newcomer, trader } from "./cast.js";
 
 export const alertScenes = {
   "market-info": {
@@ -20,8 +20,9 @@ export const alertScenes = {
   },
 
   "price-alerts": {
-    cast: trader,
+    cast: newcomer,
     async play({ shot, tap, tab, type, back, dismiss }) {
+      await tap("Dismiss checklist");
       await tab("Account");
       await tap(/^Price alerts/);
       await shot("none");

@@ -63,4 +63,38 @@ export const authScenes = {
       await shot("help");
     },
   },
+
+  "sign-in-locked": {
+    async play({ shot, tap, follow, type, see, sandbox }) {
+      const { email } = await sandbox.createUser();
+      const guess = { email, password: PASSWORD };
+      for (let count = 0; count < 4; count += 1)
+        await sandbox.api.post("/auth/login", guess).catch(() => {});
+
+      await follow("Sign in");
+      await type("Email", email);
+      await type("Password", PASSWORD);
+      await tap("Sign in");
+      await see("sign-in is locked");
+      await shot("locked");
+    },
+  },
+
+  "session-ended": {
+    cast: (sandbox) => sandbox.createUser({ balances: { USDT: "500" } }),
+    async play({ shot, tap, tab, type, see, user }) {
+      await tab("Trade");
+      await type("Quantity (BTC)", "0.001");
+      await tap("Buy BTC");
+      await see("Review order");
+
+      await user.post("/auth/logout");
+      await see("Your session has ended");
+      await shot("sign-in");
+      await type("Password", user.password);
+      await tap("Sign in");
+      await see("Review order");
+      await shot("form-kept");
+    },
+  },
 };

@@ -25,6 +25,10 @@ export const convertScenes = {
       await dismiss("Buy now and repeat");
       await see(/^Made on/);
       await shot("recurring");
+      await tap(/^Pause/);
+      await tap(/^Resume/);
+      await shot("resume");
+      await dismiss();
       await back();
 
       await tap("From, USDT");

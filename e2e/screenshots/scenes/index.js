@@ -7,6 +7,7 @@ import { convertScenes } from "./convert.js";
 import { extremeScenes } from "./extremes.js";
 import { inboxScenes } from "./inbox.js";
 import { linkScenes } from "./link.js";
+import { peopleScenes } from "./people.js";
 import { positionScenes } from "./positions.js";
 import { stateScenes } from "./states.js";
 import { thinMarketScenes } from "./thin-markets.js";
@@ -19,6 +20,7 @@ import { walletScenes } from "./wallet.js";
  */
 export const SCENES = {
   ...authScenes,
+  ...peopleScenes,
   ...tradingScenes,
   ...alertScenes,
   ...chartScenes,

@@ -3,7 +3,7 @@ import { trader, verifiedUser } from "./cast.js";
 export const positionScenes = {
   positions: {
     cast: trader,
-    async play({ shot, tap, tab, type, back, dismiss, page }) {
+    async play({ shot, tap, tab, pick, type, back, dismiss, page }) {
       const tapFirst = (name) =>
         page.getByRole("button", { name, exact: true }).first().click();
 
@@ -45,6 +45,12 @@ export const positionScenes = {
       await back();
       await tab("Trade history");
       await shot("trades");
+      await tap(/^Date/);
+      await shot("dates");
+      await pick(/ \d{4}$/);
+      await tap(/^Market,/);
+      await pick("XRP/USDT Perp");
+      await shot("filtered");
     },
   },
 

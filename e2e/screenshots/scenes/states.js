@@ -105,7 +105,7 @@ export const stateScenes = {
 
   offline: {
     cast: trader,
-    async play({ shot, tab, see, goOffline, waitUntilLoaded }) {
+    async play({ shot, tab, see, goOffline, waitUntilLoaded, page }) {
       await tab("Trade");
       await see("taker");
       await waitUntilLoaded();
@@ -115,6 +115,11 @@ export const stateScenes = {
       await shot("markets");
       await tab("Wallet");
       await shot("never-loaded");
+
+      await tab("Markets");
+      page.setDefaultTimeout(40_000);
+      await see("Offline, prices stale");
+      await shot("stale");
     },
   },
 

@@ -73,7 +73,7 @@ export const thinMarketScenes = {
         await tap(new RegExp(`^${asset}\\s*/USDT`));
       }
 
-      await tab("Spot");
+      await tap("Dismiss checklist");
       await shot("movers");
       await open("BONK");
       await shot("tiny-price");

@@ -3,7 +3,7 @@ import { trader } from "./cast.js";
 export const tradingScenes = {
   markets: {
     cast: trader,
-    async play({ shot, tap, tab, find, scroll }) {
+    async play({ shot, tap, tab, find, page }) {
       await tab("Spot");
       await shot("spot");
       await tab("Perp");
@@ -14,7 +14,8 @@ export const tradingScenes = {
       await find("img", /price chart/).click();
       await shot("crosshair-and-trades");
       await tab("Order book");
-      await scroll(520);
+      // From the tabs, since over the chart the wheel zooms.
+      await page.mouse.wheel(0, 520);
       await shot("book");
       await tap(/change market/);
       await shot("picker");
@@ -126,7 +127,7 @@ export const tradingScenes = {
 
   limits: {
     cast: (sandbox) => sandbox.createUser({ balances: { USDT: "2000" } }),
-    async play({ shot, tap, tab, type, pick, dismiss, user }) {
+    async play({ shot, tap, tab, type, pick, back, dismiss, user }) {
       await user.put(`/subaccounts/${user.subaccountId}/limits`, {
         dailyLoss: "150",
       });
@@ -148,6 +149,13 @@ export const tradingScenes = {
       await shot("review");
       await dismiss("Confirm limits");
       await shot("pending");
+
+      await type("Daily loss limit", "1");
+      await tap("Save limits");
+      await shot("locks-at-once");
+      await dismiss("Confirm limits");
+      await back();
+      await shot("reached");
     },
   },
 };

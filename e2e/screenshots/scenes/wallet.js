@@ -1,4 +1,4 @@
-import { fillWithdrawal } from "../../support/steps/wallet.js";
+import { fillWithdrawal, sendWithdrawal } from "../../support/steps/wallet.js";
 import { staker, trader, verifiedUser } from "./cast.js";
 
 const SMART_WALLET = "4BJXYkfvg37zEmBbsacZjeQDpTNx91KppxFJxRqrz48e";
@@ -224,6 +224,30 @@ export const walletScenes = {
       await tap("Cancel withdrawal");
       await see("Cancelled");
       await shot("cancelled");
+    },
+  },
+
+  "withdraw-failed": {
+    cast: verifiedUser({ USDT: "500" }),
+    async play({ shot, tap, tab, see, back, page, sandbox, user }) {
+      const setCustody = (withdrawals) =>
+        sandbox.control.post("/custody", { withdrawals });
+
+      await tab("Wallet");
+      await tap("Withdraw");
+      await fillWithdrawal(page, "120");
+      await setCustody("fail");
+      try {
+        await sendWithdrawal(page, user);
+        await see("Total returned");
+      } finally {
+        await setCustody("complete");
+      }
+      await shot("status");
+      await back();
+      await tap("History");
+      await tab("Withdrawals");
+      await shot("history");
     },
   },
 
