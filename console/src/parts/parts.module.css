@@ -64,6 +64,17 @@
   overflow-wrap: anywhere;
 }
 
+@media (width < 48em) {
+  /* Without an edge, a number that runs under the buttons would read as a shorter one. */
+  .actions {
+    padding-left: 12px;
+    box-shadow: inset 1px 0 var(--tare-track);
+  }
+  .prose {
+    min-width: 190px;
+  }
+}
+
 .facts {
   display: grid;
   grid-template-columns: fit-content(45%) minmax(0, 1fr);
