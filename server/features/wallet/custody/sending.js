@@ -17,17 +17,23 @@ const STUCK_AFTER_MS = HOUR_MS;
 
 const TO_BLOCKED_ADDRESS = isBlockedAddress("withdrawals.address");
 
+/** What keeps a withdrawal from the custodian for as long as it lasts. */
+const IS_BARRED = `(
+  withdrawals_paused OR frozen OR locked_at IS NOT NULL OR kyc_status IN ('rejected', 'pending')
+  OR ${isBlockedCountry("users.country")} OR ${TO_BLOCKED_ADDRESS}
+)`;
+
+const WITH_OWNERS =
+  "withdrawals JOIN assets USING (asset) JOIN traders USING (user_id) JOIN users ON users.id = user_id";
+
 // A hold is for the owner to hear of a change in time, so it also keeps back what was requested before it.
 const selectDuePending = ({ db, clock }) =>
   db.rows(
     `SELECT withdrawals.*, locked_at IS NOT NULL AS is_locked_out, ${TO_BLOCKED_ADDRESS} AS is_blocked
-     FROM withdrawals JOIN assets USING (asset) JOIN traders USING (user_id) JOIN users ON users.id = user_id
+     FROM ${WITH_OWNERS}
      WHERE status = 'pending' AND (
        locked_at IS NOT NULL OR ${TO_BLOCKED_ADDRESS}
-       OR NOT (
-         under_review OR withdrawals_paused OR frozen OR coalesce(withdrawals_held_until > $2, false)
-         OR kyc_status IN ('rejected', 'pending') OR ${isBlockedCountry("users.country")}
-       )
+       OR NOT (under_review OR coalesce(withdrawals_held_until > $2, false) OR ${IS_BARRED})
      )
      ORDER BY withdrawals.id LIMIT $1`,
     [BATCH_SIZE, new Date(clock.now())],
@@ -73,12 +79,10 @@ async function commitPending(context) {
 const claimUnacknowledged = ({ db, clock }) =>
   db.rows(
     `WITH due AS (
-       SELECT id, custody_id, asset, network, address, memo, amount, coalesce(count, 0) AS attempts
-       FROM withdrawals
-       JOIN assets USING (asset)
-       LEFT JOIN withdrawal_attempts ON withdrawal_id = id
-       WHERE status = 'processing' AND NOT withdrawals_paused AND (count IS NULL OR retry_at <= $1)
-         AND NOT ${TO_BLOCKED_ADDRESS}
+       SELECT withdrawals.id, custody_id, asset, network, address, memo, amount, coalesce(count, 0) AS attempts
+       FROM ${WITH_OWNERS}
+       LEFT JOIN withdrawal_attempts ON withdrawal_id = withdrawals.id
+       WHERE status = 'processing' AND (count IS NULL OR retry_at <= $1) AND NOT ${IS_BARRED}
        ORDER BY attempts, id LIMIT $2
      ),
      booked AS (
