@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { beforeEach, test } from "node:test";
-import { DAY_MS } from "@tare/rules";
+import { DAY_MS, MINUTE_MS } from "@tare/rules";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
 import {
   IDENTITY,
@@ -110,6 +110,12 @@ test("a user in a newly blocked country can close positions, and do nothing else
   };
   const address = await depositAddress(ana, "SOL");
   const position = await openLong(ana);
+  const spare = await ana.post("/subaccounts", { name: "Spare" });
+  await ana.post("/stake", { amount: "10" });
+  const stop = await place(ana, "buy", "1", null, {
+    type: "stop",
+    triggerPrice: "104",
+  });
   const resting = await place(ana, "buy", "1", "97");
   const waiting = await withdraw(ana, "50", { asset: "TARE" });
 
@@ -117,10 +123,11 @@ test("a user in a newly blocked country can close positions, and do nothing else
   await setRules({ blockedCountries: ["PT", "KP"] });
   await exchange.restart();
   assertHas(await ana.get("/me"), { countryBlocked: true });
-  assertHas(await ana.get(`/orders/${resting.id}`), {
-    status: "cancelled",
-    reasonCode: "country_blocked",
-  });
+  for (const { id } of [resting, stop])
+    assertHas(await ana.get(`/orders/${id}`), {
+      status: "cancelled",
+      reasonCode: "country_blocked",
+    });
   assert.equal(
     (await ana.get("/notices?kind=country_blocked")).items.length,
     1,
@@ -139,6 +146,16 @@ test("a user in a newly blocked country can close positions, and do nothing else
       minReceive: "0.1",
     }),
     await ana.refused.post("/stake", { amount: "10" }),
+    await ana.refused.post("/unstake", { amount: "10" }),
+    await ana.refused.post(`/positions/${position.id}/margin`, {
+      amount: "-1",
+    }),
+    await ana.refused.post("/transfers", {
+      fromSubaccountId: subaccountId,
+      toSubaccountId: spare.id,
+      asset: "USDT",
+      amount: "1",
+    }),
     await ana.refused.post("/withdrawals", withdrawalOf(ana, "20")),
     await key.refused.post("/deposit-addresses", address),
     await ask("quote", {
@@ -218,6 +235,40 @@ for (const [name, changes, terms] of [
     });
   });
 }
+
+test("a withdrawal that an outage kept from the custodian is not sent while its owner is barred", async (t) => {
+  const { clock, custodian } = exchange;
+  t.mock.method(exchange.context.log, "warn", () => {});
+  const ana = await createWithdrawer(exchange, { USDT: "1000" });
+  const act = (action) => () =>
+    operator.post(`/admin/users/${ana.id}/${action}`);
+  const block = (blockedCountries) => () => setRules({ blockedCountries });
+
+  async function statusAfterRetry({ id }) {
+    clock.advance(MINUTE_MS);
+    await syncCustody(exchange);
+    return (await operator.get(`/admin/withdrawals/${id}`)).status;
+  }
+
+  for (const [bar, lift] of [
+    [block(["PT"]), block([])],
+    [act("freeze"), act("unfreeze")],
+    [act("lock"), act("unlock")],
+  ]) {
+    custodian.intercept((request, response, next) =>
+      request.method === "PUT" ? response.sendStatus(503) : next(),
+    );
+    const withdrawal = await withdraw(ana, "20");
+    assert.equal(await statusAfterRetry(withdrawal), "processing");
+
+    await bar();
+    custodian.intercept();
+    assert.equal(await statusAfterRetry(withdrawal), "processing");
+
+    await lift();
+    assert.equal(await statusAfterRetry(withdrawal), "completed");
+  }
+});
 
 test("a deposit waits for its owner's identity, and goes to nobody else", async () => {
   const ana = await exchange.createUser();
@@ -359,6 +410,22 @@ test("a blocked address is refused when asked for, and again before it is sent",
 
   await operator.delete(`${route}/${ADDRESSES.ethereum}`);
   await withdraw(ana, "50", { asset: "TARE" });
+});
+
+test("a preview counts a country's users up to a limit", async () => {
+  await exchange.db.query(
+    `INSERT INTO users (id, email, password_hash, country, referral_code, created_at)
+     SELECT gen_random_uuid(), n || '@example.com', '', CASE WHEN n > 2 THEN 'BR' ELSE 'CU' END, n, 'epoch'
+     FROM generate_series(1, 10003) AS n`,
+  );
+  const { items } = await operator.post("/admin/compliance/preview", {
+    blockedCountries: ["cu", "BR"],
+  });
+
+  assert.deepEqual(items, [
+    { country: "BR", name: "Brazil", users: 10_000, hasMore: true },
+    { country: "CU", name: "Cuba", users: 2, hasMore: false },
+  ]);
 });
 
 test("tare admin sets the rules and imports a list", async () => {

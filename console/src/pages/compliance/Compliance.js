@@ -40,9 +40,9 @@ const block = (blocked) => ({
       facts: {
         countries:
           countries.map(countryName).join(", ") || t("compliance:noCountries"),
-        customersThere: formatAmount(
-          items.reduce((sum, { users }) => sum + users, 0),
-        ),
+        customersThere:
+          formatAmount(items.reduce((sum, { users }) => sum + users, 0)) +
+          (items.some(({ hasMore }) => hasMore) ? "+" : ""),
       },
     };
   },

@@ -5,6 +5,8 @@ import { output, ROLES, toList } from "../../../http/index.js";
 import { TABLES } from "../../../records/index.js";
 import { fields } from "../../../users/index.js";
 
+const MOST_COUNTED = 10_000;
+
 const Compliance = TABLES.compliance.schema;
 
 const blockedCountries = z
@@ -14,13 +16,23 @@ const blockedCountries = z
 
 const selectPolicy = (db) => db.row("SELECT * FROM compliance");
 
+// Asked for as a range, a rare country is read from the index too, and not looked for among all users.
 async function countUsersIn(db, codes) {
   const counts = await db.rows(
-    `SELECT code AS country, (SELECT count(*) FROM users WHERE country = code AND closed_at IS NULL) AS users
+    `SELECT code AS country, (
+       SELECT count(*) FROM (
+         SELECT FROM users WHERE country BETWEEN code AND code AND closed_at IS NULL ORDER BY country LIMIT $2
+       ) AS counted
+     )
      FROM unnest($1::text[]) AS code`,
-    [codes],
+    [codes, MOST_COUNTED + 1],
   );
-  return counts.map((row) => ({ ...row, name: countries[row.country].name }));
+  return counts.map(({ country, count }) => ({
+    country,
+    name: countries[country].name,
+    users: Math.min(count, MOST_COUNTED),
+    hasMore: count > MOST_COUNTED,
+  }));
 }
 
 export const policyRoutes = ({ db, engine, jobs }) => [
@@ -67,7 +79,12 @@ export const policyRoutes = ({ db, engine, jobs }) => [
     roles: ["compliance"],
     body: z.object({ blockedCountries }),
     response: output.list(
-      z.object({ country: z.string(), name: z.string(), users: z.int() }),
+      z.object({
+        country: z.string(),
+        name: z.string(),
+        users: z.int().describe(`Counted up to ${MOST_COUNTED}`),
+        hasMore: z.boolean(),
+      }),
     ),
     handler: ({ body }) => countUsersIn(db, body.blockedCountries).then(toList),
   },
