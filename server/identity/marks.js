@@ -59,11 +59,11 @@ export async function marksOf(vault, { legalName, dateOfBirth, photos }) {
   return marks;
 }
 
-/** The marks that a name with all these words has, the rarest first. */
+/** The marks that a name with all these words has. */
 export function marksOfSearch(vault, text) {
   const words = wordsOf(text);
 
-  return [endsOf(words), ...words.slice(1, -1).map((word) => [word])].map(
-    (some) => nameMark(vault, some),
+  return (words.length > 2 ? pairsOf(words) : [words]).map((some) =>
+    nameMark(vault, some),
   );
 }

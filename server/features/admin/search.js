@@ -20,7 +20,13 @@ const byRun = (sql) => ({
   valuesOf: ({ runs }) => runs && [runs],
 });
 
-/** The ways to find a user, surest first. Each follows an index, and reads no more rows than `$1`. */
+// Any two words of a name may be very common together, so the search starts from the pair that fewest have.
+const RAREST_MARK = `
+  SELECT sought FROM unnest($2::uuid[]) AS sought
+  ORDER BY (SELECT count(*) FROM (SELECT FROM identity_marks WHERE mark = sought ORDER BY user_id LIMIT 1000) AS bearers)
+  LIMIT 1`;
+
+/** The ways to find a user, surest first. Each follows an index, and stops once it has found `$1`. */
 const LOOKUPS = {
   id: {
     sql: "SELECT id AS user_id FROM users WHERE id BETWEEN $2 AND $3 AND id::text LIKE '%' || $4",
@@ -53,7 +59,7 @@ const LOOKUPS = {
   },
   name: {
     sql: `SELECT DISTINCT user_id FROM identity_marks AS found
-          WHERE mark = ($2::uuid[])[1]
+          WHERE mark = (${RAREST_MARK})
             AND NOT EXISTS (
               SELECT unnest($2) EXCEPT SELECT mark FROM identity_marks WHERE submission_id = found.submission_id
             )
