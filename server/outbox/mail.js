@@ -3,13 +3,14 @@ import nodemailer from "nodemailer";
 import { groupBy } from "../group-by.js";
 import { hasNoMailbox, isAboutOneMail } from "./smtp-failures.js";
 
-/** Price alerts go last, since one trade can set off a great many. */
+/** Price alerts and news go last, since one trade or announcement can make a great many. */
 export const PRIORITY = {
   code: 0,
   security: 1,
   risk: 2,
   routine: 3,
   prices: 4,
+  news: 5,
 };
 
 const JOB_NAME = "mail";
