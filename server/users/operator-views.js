@@ -21,17 +21,22 @@ const VIEWS = [
   "notices",
 ];
 
-/** The routes that read one subaccount at a time. */
-const BY_SUBACCOUNT = ["orders", "positions", "fills"];
+/** The routes that read one subaccount at a time, and whether a query asks them for what is open, in one page. */
+const BY_SUBACCOUNT = {
+  orders: ({ status, state = status ? "closed" : "open", clientOrderId }) =>
+    state === "open" && !clientOrderId,
+  positions: ({ state }) => state !== "closed",
+  fills: () => false,
+};
 
 const NO_SESSION = "0".repeat(32);
 
 /** With no subaccount named, what is open comes from all of them, and a history is the main one's. */
-async function readSubaccounts(db, route, { caller, query }) {
+async function readSubaccounts(db, route, { caller, query }, asksForOpen) {
   const subaccounts = await findSubaccounts(db, caller.userId);
   const read = ({ id: subaccountId }) =>
     route.handler({ caller, query: { ...query, subaccountId } });
-  if (query.state !== "open") return read(subaccounts[0]);
+  if (!asksForOpen(query)) return read(subaccounts[0]);
 
   const live = subaccounts.filter(({ deletedAt }) => !deletedAt);
   const lists = await Promise.all(live.map(read));
@@ -40,7 +45,7 @@ async function readSubaccounts(db, route, { caller, query }) {
 
 function viewOf({ db }, route) {
   const view = route.path.slice(1);
-  const isBySubaccount = BY_SUBACCOUNT.includes(view);
+  const isBySubaccount = view in BY_SUBACCOUNT;
 
   return {
     method: "GET",
@@ -58,7 +63,7 @@ function viewOf({ db }, route) {
       const call = { caller: { userId, sessionId: NO_SESSION }, query };
 
       return isBySubaccount && !query.subaccountId && !query.orderId
-        ? readSubaccounts(db, route, call)
+        ? readSubaccounts(db, route, call, BY_SUBACCOUNT[view])
         : route.handler(call);
     },
   };

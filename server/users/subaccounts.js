@@ -11,10 +11,11 @@ export async function findSubaccounts(db, userId, subaccountId = null) {
   return subaccounts;
 }
 
+/** A closed account has none. */
 export async function findLiveSubaccounts(db, userId, subaccountId) {
   const subaccounts = await findSubaccounts(db, userId, subaccountId);
   const live = subaccounts.filter(({ deletedAt }) => !deletedAt);
-  if (live.length === 0) throw notFound("subaccount");
+  if (subaccountId && live.length === 0) throw notFound("subaccount");
 
   return live;
 }

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY_MS, MINUTE_MS, utcDay } from "@tare/rules";
-import { IDENTITY, PHOTO, runAdmin } from "../support/index.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS, parseUnits, utcDay } from "@tare/rules";
+import { IDENTITY, PASSWORD, PHOTO, runAdmin } from "../support/index.js";
 import {
   assertHas,
   fund,
@@ -161,6 +161,23 @@ test("an operator sees what the customer sees", async () => {
   assertHas(await operator.refused.get(`/admin/users/${ben.id}/orders${own}`), {
     status: 404,
   });
+});
+
+test("with no subaccount named, an operator sees what is open in all of them", async () => {
+  const { id: subaccountId } = await ben.post("/subaccounts", { name: "Bot" });
+  await ben.post("/transfers", {
+    fromSubaccountId: ben.subaccountId,
+    toSubaccountId: subaccountId,
+    asset: "USDT",
+    amount: "100",
+  });
+  const { id } = await place(ben, "buy", "1", "96", { subaccountId });
+
+  for (const query of ["", "?state=open"])
+    assert.deepEqual(
+      await listed(operator, `/admin/users/${ben.id}/orders${query}`, "id"),
+      [[id]],
+    );
 });
 
 test("one search finds a user by whatever is pasted", async () => {
@@ -369,6 +386,19 @@ test("cancelling spares a position's stop, and a freeze keeps its reason among t
   );
 });
 
+test("a closed account's records can still be seen", async () => {
+  const user = await exchange.createUser();
+  await user.delete("/me", { password: PASSWORD });
+
+  for (const view of "balances orders positions fills ledger deposits withdrawals sessions".split(
+    " ",
+  ))
+    assert.deepEqual(
+      (await operator.get(`/admin/users/${user.id}/${view}`)).items,
+      [],
+    );
+});
+
 test("a lasting condition is one open alert, and opens another once that is closed", async () => {
   const raise = () => {
     clock.advance(MINUTE_MS);
@@ -418,7 +448,7 @@ test("an announcement reaches each inbox once and as written, though a step fail
   await context.jobs.runNow("announcements");
 
   const { users, ...sent } = await db.row(
-    `SELECT count(*) AS notices, count(DISTINCT user_id) AS readers, (SELECT count(*) FROM users) AS users
+    `SELECT count(*) AS notices, count(DISTINCT user_id) AS readers, (SELECT count(*) FROM users WHERE closed_at IS NULL) AS users
      FROM notices WHERE kind = 'announcement'`,
   );
   assert.deepEqual(sent, { notices: users, readers: users });
@@ -429,4 +459,49 @@ test("an announcement reaches each inbox once and as written, though a step fail
   assert.deepEqual(await listed(ben, "/notices?topic=news", "title", "body"), [
     [words.title, words.text],
   ]);
+});
+
+test("an announcement's mail waits behind mail about money", async () => {
+  await db.query(
+    `UPDATE users SET notifications = '{"news":{"mail":true}}' WHERE id = $1`,
+    [ben.id],
+  );
+  const notices = ["news", "funds"].map((topic) => ({
+    userId: ben.id,
+    kind: "announcement",
+    topic,
+    params: { headline: topic, message: "Hello" },
+  }));
+
+  const queued = await db.transaction(async (tx) => {
+    await context.notices.send(notices, tx);
+    return tx.rows(
+      "SELECT subject FROM mail_outbox WHERE subject IN ('news', 'funds') ORDER BY priority, id",
+    );
+  });
+  assert.deepEqual(queued, [{ subject: "funds" }, { subject: "news" }]);
+});
+
+test("margin interest is revenue of its market", async () => {
+  const borrower = await exchange.createUser();
+  await fund(exchange, borrower, { USDT: "1000" });
+  await setIndex(exchange, { SOL: "100" });
+  await place(ben, "sell", "10", "100");
+  await place(borrower, "buy", "10", "100", { mode: "margin", leverage: 5 });
+
+  clock.advance(3 * HOUR_MS);
+  await setIndex(exchange, { SOL: "100" });
+  await context.engine.submit({ type: "tick" });
+  await context.jobs.runNow("day-figures");
+
+  const [[paid]] = await listed(
+    operator,
+    `/admin/users/${borrower.id}/positions`,
+    "interestPaid",
+  );
+  const [spot, perp] = (await operator.get("/admin/figures/markets")).items;
+  assert.notEqual(paid, "0");
+  assertHas(spot, { symbol: SPOT, interest: paid, tradingFees: "2.4" });
+  assert.equal(parseUnits(spot.revenue), parseUnits("2.4") + parseUnits(paid));
+  assertHas(perp, { interest: "0" });
 });
