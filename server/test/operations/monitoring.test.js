@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { readdirSync, readFileSync } from "node:fs";
 import { test } from "node:test";
 import { SECOND_MS } from "@tare/rules";
 import { ALERT_KINDS } from "../../monitoring/metrics.js";
@@ -49,6 +50,20 @@ test("the private port shows the exchange's figures, and the manual explains eac
     [...names, ...ALERT_KINDS].filter((name) => !manual.includes(name)),
     [],
   );
+});
+
+test("the alert counters that start at zero are the kinds that the server raises", () => {
+  const server = new URL("../../", import.meta.url);
+  const raised = readdirSync(server, { recursive: true })
+    .filter((file) => /^(?!test|console-dist|node_modules).*\.js$/.test(file))
+    .flatMap(
+      (file) =>
+        readFileSync(new URL(file, server), "utf8").match(
+          /(?<=\balert(?:Operator)?\(\s*")\w+|(?<=kind: ")\w+(?=",\s+subject: ["`])/g,
+        ) ?? [],
+    );
+
+  assert.deepEqual(new Set(raised), new Set(ALERT_KINDS));
 });
 
 test("an alert is both a metric and a mail", async (t) => {
