@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { before, describe, test } from "node:test";
+import { describe, test } from "node:test";
 import { buildReleaseBundle, RELEASE_API_URL } from "./releaseBundle.js";
 
 const NEVER_RELEASED = /^(dev|server|e2e|bench|__tests__)\//;
@@ -9,14 +9,15 @@ const UNLINKED_PACKAGES = {
   ios: ["@notifee/react-native", "react-native-vision-camera-barcode-scanner"],
 };
 
-for (const [platform, unlinkedPackages] of Object.entries(UNLINKED_PACKAGES)) {
+// Side by side, since without a cache each takes minutes.
+const [android, ios] = await Promise.all(
+  ["android", "ios"].map((platform) =>
+    buildReleaseBundle(platform, { optimize: false }),
+  ),
+);
+
+for (const [platform, bundle] of Object.entries({ android, ios })) {
   describe(`the ${platform} release bundle`, () => {
-    let bundle;
-
-    before(async () => {
-      bundle = await buildReleaseBundle(platform, { optimize: false });
-    });
-
     test("holds the app and its rules, and compiles to Hermes bytecode", () => {
       assert.ok(bundle.sources.includes("src/App.js"));
       assert.ok(bundle.sources.includes("rules/index.js"));
@@ -34,7 +35,7 @@ for (const [platform, unlinkedPackages] of Object.entries(UNLINKED_PACKAGES)) {
       const isBundled = (name) =>
         bundle.sources.some((file) => file.startsWith(`node_modules/${name}/`));
 
-      assert.deepEqual(unlinkedPackages.filter(isBundled), []);
+      assert.deepEqual(UNLINKED_PACKAGES[platform].filter(isBundled), []);
     });
 
     test("has the server's address built in", () => {
