@@ -1,4 +1,5 @@
 import { createStackNavigator } from "@react-navigation/stack";
+import { screensEnabled } from "react-native-screens";
 
 import { ROUTES } from "../routes";
 import { AboveTabBarContext } from "../shared/components";
@@ -34,6 +35,8 @@ export const ScreenStack = ({ screens, initialRouteName, isInTab }) => (
   <Stack.Navigator
     initialRouteName={initialRouteName}
     screenOptions={SCREEN_OPTIONS}
+    // Without native screens this is `display: none`, under which a list finds its rows 0 high and draws them all.
+    detachInactiveScreens={screensEnabled()}
   >
     {screens.map(({ name, component, hidesTabBar }) => (
       <Stack.Screen
