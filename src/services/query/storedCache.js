@@ -104,7 +104,8 @@ export async function eraseCache() {
 
 // The library's own subscription would copy the whole cache at every change.
 export function keepCacheSaved() {
-  const saveSoon = throttle(saveCache, SAVE_INTERVAL_MS);
+  // A first answer comes while its screen is opening, and others follow it.
+  const saveSoon = throttle(saveCache, SAVE_INTERVAL_MS, { leading: false });
 
   const unsubscribe = queryClient.getQueryCache().subscribe(({ action }) => {
     if (action?.type === "success") saveSoon();

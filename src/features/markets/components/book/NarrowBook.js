@@ -2,7 +2,12 @@ import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useBook, useIsOnline, useOpenOrdersIn } from "../../../../hooks";
+import {
+  useBook,
+  useIsOnline,
+  useLanguage,
+  useOpenOrdersIn,
+} from "../../../../hooks";
 import { Row, Text } from "../../../../shared/components";
 import { TOUCH_TARGET, useIsCramped } from "../../../../theme";
 import { depthOf } from "../../helpers/bookDepth";
@@ -17,6 +22,17 @@ const Head = ({ name, asset, align }) => (
     {`${name}\n(${asset})`}
   </Text>
 );
+
+const Heads = memo(({ instrument }) => {
+  const { t } = useTranslation("markets");
+
+  return (
+    <Row spread style={styles.heads}>
+      <Head name={t("book.price")} asset={instrument.quote} />
+      <Head name={t("book.size")} asset={instrument.base} align="right" />
+    </Row>
+  );
+});
 
 const SideRows = ({ levels, count, ...levelProps }) => {
   const { t } = useTranslation("markets");
@@ -38,7 +54,7 @@ const SideRows = ({ levels, count, ...levelProps }) => {
 
 /** Asks above bids, for the column beside the order form. A tap gives `onPick` a level's `{ price, size }`. */
 export const NarrowBook = memo(({ instrument, levelsPerSide, onPick }) => {
-  const { t } = useTranslation("markets");
+  useLanguage();
   const [step, setStep] = useState(instrument.tickSize);
   const [view, setView] = useState("both");
   const isCramped = useIsCramped();
@@ -68,10 +84,7 @@ export const NarrowBook = memo(({ instrument, levelsPerSide, onPick }) => {
 
   return (
     <>
-      <Row spread style={styles.heads}>
-        <Head name={t("book.price")} asset={instrument.quote} />
-        <Head name={t("book.size")} asset={instrument.base} align="right" />
-      </Row>
+      <Heads instrument={instrument} />
 
       {view !== "bids" && sideOf("sell", depth?.asks)}
       <View style={styles.lastPrice}>

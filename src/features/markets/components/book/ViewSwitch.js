@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
@@ -12,7 +13,7 @@ const VIEWS = {
 };
 
 /** Steps through both sides of the book, bids only and asks only. */
-export const ViewSwitch = ({ view, onChange }) => {
+export const ViewSwitch = memo(({ view, onChange }) => {
   const { t } = useTranslation("markets");
   const { colors } = useTheme();
   const { next, top, bottom } = VIEWS[view];
@@ -35,7 +36,7 @@ export const ViewSwitch = ({ view, onChange }) => {
       </Svg>
     </Touchable>
   );
-};
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: "flex-end" },
