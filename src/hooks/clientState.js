@@ -45,6 +45,16 @@ export function useSelectedMarket() {
   return { symbol, mode, selectMarket };
 }
 
+/** Only the `change` of `useDraft`, for a part that must not repaint as the user types. */
+export function useDraftChanger(name) {
+  const dispatch = useDispatch();
+
+  return useCallback(
+    (changes) => dispatch(draftChanged({ name, changes })),
+    [dispatch, name],
+  );
+}
+
 /**
  * Form state that outlives its screen and an expired session: `[values, change, clear]`.
  * Passwords and codes do not belong in it. A typed amount needs a name that `store/typedAmounts.js` knows.
@@ -52,11 +62,8 @@ export function useSelectedMarket() {
 export function useDraft(name, initialValues) {
   const dispatch = useDispatch();
   const typed = useSelector((state) => state.drafts[name]);
+  const change = useDraftChanger(name);
 
-  const change = useCallback(
-    (changes) => dispatch(draftChanged({ name, changes })),
-    [dispatch, name],
-  );
   const clear = useCallback(
     () => dispatch(draftCleared(name)),
     [dispatch, name],

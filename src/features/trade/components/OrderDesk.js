@@ -7,6 +7,7 @@ import { Notice, PageBody, Skeleton } from "../../../shared/components";
 import { RestrictionNotice, WriteOutcome } from "../../../shared/status";
 import { gutter, TOUCH_TARGET, useIsShortPhone } from "../../../theme";
 import { describeStatus, NarrowBook, PerpStats } from "../../markets";
+import { useOrderBasis } from "../hooks/useOrderBasis";
 import { useOrderForm } from "../hooks/useOrderForm";
 import { ConfirmOrderSheet } from "./ConfirmOrderSheet";
 import { FoldingChart } from "./FoldingChart";
@@ -15,6 +16,7 @@ import { ReviewButton } from "./form/ReviewButton";
 import { LeveragePrimer } from "./LeveragePrimer";
 import { LossLeft, LossLimitReached } from "./LossLeft";
 import { PositionStrip } from "./PositionStrip";
+import { WhileOpen } from "./WhileOpen";
 
 // Enough to stand as high as the form.
 const BOOK_LEVELS = 8;
@@ -35,44 +37,20 @@ const StaleIndexNotice = ({ symbol }) => {
   );
 };
 
-/** One market's book and order form, with what stands in the way of trading there. */
-export const OrderDesk = ({ instrument, mode, children }) => {
-  const { t } = useTranslation("trade");
-  const form = useOrderForm({ instrument, mode });
-  const { account, submission } = form;
-  const { hasPositions, paysFunding } = MODES[mode];
-  const status = describeStatus(instrument);
-  const [showsChart] = usePreference("chartOnTrade");
-  const hasLossLimit = Boolean(form.limits?.dailyLoss);
+/** The part of the desk that repaints with each keystroke. What it is given `above` and `below` does not. */
+const FormPage = ({ basis, isPushedDown, above, below }) => {
+  const form = useOrderForm(basis);
+  const { instrument, mode, draft, primer } = form;
 
   // The button leaves the form wherever the form's end would be out of sight.
   const isLongForm =
-    hasPositions || form.draft.hasStops || isStopType(form.draft.type);
-  const pinsButton =
-    useIsShortPhone() ||
-    showsChart ||
-    isLongForm ||
-    status !== null ||
-    form.isRestricted;
+    MODES[mode].hasPositions || draft.hasStops || isStopType(draft.type);
+  const pinsButton = useIsShortPhone() || isLongForm || isPushedDown;
   const button = <ReviewButton form={form} />;
 
   return (
     <PageBody scroll gutter="trade" gap={4} footer={pinsButton && button}>
-      <RestrictionNotice activity={form.activity} />
-      <Notice {...status} />
-      {hasPositions && !statusOf(instrument).refusesAll && (
-        <StaleIndexNotice symbol={instrument.symbol} />
-      )}
-      <Notice
-        tone="error"
-        message={account.error?.reason}
-        action={{ label: t("common:retry"), onPress: account.retry }}
-      />
-      {!submission.visible && <WriteOutcome write={submission.write} />}
-      {hasLossLimit && <LossLimitReached subaccountId={form.subaccountId} />}
-      {paysFunding && <PerpStats instrument={instrument} />}
-      {showsChart && <FoldingChart instrument={instrument} />}
-
+      {above}
       <Columns
         book={
           <NarrowBook
@@ -83,15 +61,65 @@ export const OrderDesk = ({ instrument, mode, children }) => {
         }
         form={<OrderForm form={form} button={!pinsButton && button} />}
       />
-      {hasLossLimit && <LossLeft subaccountId={form.subaccountId} />}
+      {below}
+
+      <WhileOpen visible={primer.visible}>
+        <LeveragePrimer primer={primer} onAccept={form.acceptPrimer} />
+      </WhileOpen>
+    </PageBody>
+  );
+};
+
+/** One market's book and order form, with what stands in the way of trading there. */
+export const OrderDesk = ({ instrument, mode, children }) => {
+  const { t } = useTranslation("trade");
+  const basis = useOrderBasis({ instrument, mode });
+  const { subaccountId, account, submission } = basis;
+  const { hasPositions, paysFunding } = MODES[mode];
+  const status = describeStatus(instrument);
+  const [showsChart] = usePreference("chartOnTrade");
+  const hasLossLimit = Boolean(account.limits?.dailyLoss);
+
+  const above = (
+    <>
+      <RestrictionNotice activity={basis.activity} />
+      <Notice {...status} />
+      {hasPositions && !statusOf(instrument).refusesAll && (
+        <StaleIndexNotice symbol={instrument.symbol} />
+      )}
+      <Notice
+        tone="error"
+        message={account.error?.reason}
+        action={{ label: t("common:retry"), onPress: account.retry }}
+      />
+      {!submission.visible && <WriteOutcome write={submission.write} />}
+      {hasLossLimit && <LossLimitReached subaccountId={subaccountId} />}
+      {paysFunding && <PerpStats instrument={instrument} />}
+      {showsChart && <FoldingChart instrument={instrument} />}
+    </>
+  );
+
+  const below = (
+    <>
+      {hasLossLimit && <LossLeft subaccountId={subaccountId} />}
       {account.position && (
         <PositionStrip position={account.position} instrument={instrument} />
       )}
       {children}
 
-      <LeveragePrimer primer={form.primer} onAccept={form.acceptPrimer} />
-      <ConfirmOrderSheet submission={submission} />
-    </PageBody>
+      <WhileOpen visible={submission.visible}>
+        <ConfirmOrderSheet submission={submission} />
+      </WhileOpen>
+    </>
+  );
+
+  return (
+    <FormPage
+      basis={basis}
+      isPushedDown={showsChart || status !== null || basis.isRestricted}
+      above={above}
+      below={below}
+    />
   );
 };
 

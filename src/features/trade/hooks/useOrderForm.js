@@ -1,22 +1,9 @@
 import { lruMemoize } from "@reduxjs/toolkit";
-import { MODES } from "@tare/rules";
 import useLatestCallback from "use-latest-callback";
 
 import { toTyped } from "../../../helpers/amounts";
-import {
-  peekBook,
-  peekTicker,
-  useActiveSubaccount,
-  useDraft,
-  useRestriction,
-} from "../../../hooks";
-import {
-  BLANK_DRAFT,
-  NO_SIZE,
-  NO_STOPS,
-  takes,
-  termsOf,
-} from "../helpers/draft";
+import { peekBook, peekTicker, useDraft } from "../../../hooks";
+import { BLANK_DRAFT, takes, termsOf } from "../helpers/draft";
 import { canReview } from "../helpers/estimates";
 import {
   affordablePart,
@@ -24,34 +11,17 @@ import {
   textAfterStep,
 } from "../helpers/sizing";
 import { previewWithStops } from "../helpers/typedStops";
-import { useLeveragePrimer } from "./useLeveragePrimer";
 import { useOpeningPrice } from "./useOpeningPrice";
-import { useOrderSubmission } from "./useOrderSubmission";
-import { usePeekMarket } from "./useRulesMarket";
 import { useSizedOrder } from "./useSizedOrder";
-import { useTradingAccount } from "./useTradingAccount";
 
 const SIZE_FIELDS = ["quantity", "total", "percent", "risk"];
 
-/** The order form's state. */
-export function useOrderForm({ instrument, mode }) {
+/** The order form's state: what is typed, on top of a `useOrderBasis`. */
+export function useOrderForm(basis) {
+  const { instrument, mode, subaccountId } = basis;
+  const { account, peekMarket, primer, submission } = basis;
   const { symbol } = instrument;
-  const [typed, changeDraft] = useDraft(`order:${symbol}:${mode}`, BLANK_DRAFT);
-  const { subaccountId } = useActiveSubaccount();
-  const account = useTradingAccount(instrument, mode, subaccountId);
-  const activity = MODES[mode].hasPositions ? "leverage" : "spot";
-  const isRestricted = useRestriction(activity) !== null;
-  const peekMarket = usePeekMarket(instrument);
-  const primer = useLeveragePrimer(mode, account.position);
-  const submission = useOrderSubmission({
-    onPlaced: () =>
-      changeDraft({
-        ...NO_SIZE,
-        ...NO_STOPS,
-        keepsPrice: false,
-        reduceOnly: false,
-      }),
-  });
+  const [typed, changeDraft] = useDraft(basis.draftName, BLANK_DRAFT);
 
   const funds = account.fundsFor(typed.side);
   const { position, limits } = funds;
@@ -133,19 +103,14 @@ export function useOrderForm({ instrument, mode }) {
   useOpeningPrice(symbol, refreshPrice, account.isLoaded && subaccountId);
 
   return {
+    ...basis,
     ...desk,
     ...order,
-    activity,
-    isRestricted,
-    peekMarket,
     peekPreview,
-    account,
     funds,
-    submission,
     edit,
     step,
     pickLevel,
-    primer,
     acceptPrimer,
     review: useLatestCallback(() => goToReview({ isPrimed: false })),
   };

@@ -11,7 +11,7 @@ import {
   formatQuote,
   percentSign,
 } from "../../../../helpers/formatNumber";
-import { useSheetOpener } from "../../../../hooks";
+import { useSheet } from "../../../../hooks";
 import {
   Checkbox,
   Chips,
@@ -23,6 +23,7 @@ import { NO_STOPS } from "../../helpers/draft";
 import { retypedIn, STOP_UNITS, stopIn } from "../../helpers/typedStops";
 import { useFormPreview } from "../../hooks/useFormPreview";
 import { RISK_SHEET } from "../../hooks/useRiskSheet";
+import { WhileOpen } from "../WhileOpen";
 import { RiskSheet } from "./RiskSheet";
 import { StepperField } from "./StepperField";
 
@@ -101,7 +102,7 @@ const StopFields = ({ form, fields }) => {
 const RiskLink = ({ form }) => {
   const { t } = useTranslation("trade");
   const { instrument, draft, stops } = form;
-  const openSheet = useSheetOpener(RISK_SHEET);
+  const sheet = useSheet(RISK_SHEET);
 
   // A percent or an amount would depend on the size that is to be found, so the stops go on as prices.
   const open = useLatestCallback(() => {
@@ -111,7 +112,7 @@ const RiskLink = ({ form }) => {
         ? { takeProfit, stopLoss }
         : { takeProfit: "", ...retypedIn("price", stops, form.peekPreview()) };
 
-    openSheet({ risk, ...prices });
+    sheet.open({ risk, ...prices });
   });
 
   const label = form.isByRisk
@@ -130,7 +131,9 @@ const RiskLink = ({ form }) => {
         onPress={open}
         style={styles.shrink}
       />
-      <RiskSheet form={form} />
+      <WhileOpen visible={sheet.visible}>
+        <RiskSheet form={form} />
+      </WhileOpen>
     </>
   );
 };
