@@ -16,7 +16,15 @@ test("a warning in another subaccount marks it and leads there, and a banner tha
   await page.getByRole("radio", { name: /^Savings/ }).click();
 
   await button(page, /^Inbox, \d+ unread/).click();
-  await button(page, /^Margin is running low.+Main$/).click();
+  const warning = button(page, /^Margin is running low.+Main$/);
+  await warning.waitFor();
+
+  // A covered list keeps its size: with none it would draw every row.
+  const covered = page.getByText("No open positions");
+  await covered.waitFor({ state: "hidden" });
+  assert.ok(await covered.evaluate(({ clientHeight }) => clientHeight > 0));
+
+  await warning.click();
   await button(page, "Subaccount, Main").waitFor();
   await button(page, "Margin").waitFor();
 

@@ -6,7 +6,8 @@ import {
   StyleSheet,
   View,
 } from "react-native";
-import Modal from "react-native-modal";
+// Metro loads a named import at its first use, and a default one with this file.
+import { ReactNativeModal as Modal } from "react-native-modal";
 
 import { HAIRLINE, MOTION_MS, radius, useTheme } from "../../../theme";
 import { Text } from "../basics/Text";
