@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -54,6 +55,18 @@ export const MarketBrowser = ({
   const list = useMarketList(initialFilter);
   const showsIntro = Boolean(intro) && list.search === "";
 
+  // With a new function, each ranking would repaint every cell and not only those that moved.
+  const renderMarket = useCallback(
+    ({ item }) => (
+      <MarketRow
+        instrument={item}
+        assetName={list.assetNames.get(item.base) ?? item.base}
+        onPress={onSelect}
+      />
+    ),
+    [list.assetNames, onSelect],
+  );
+
   const filters = (
     <View>
       {showsIntro && intro}
@@ -99,13 +112,7 @@ export const MarketBrowser = ({
         query={list.query}
         items={list.markets}
         keyExtractor={({ symbol }) => symbol}
-        renderItem={({ item }) => (
-          <MarketRow
-            instrument={item}
-            assetName={list.assetNames.get(item.base) ?? item.base}
-            onPress={onSelect}
-          />
-        )}
+        renderItem={renderMarket}
         inset={0}
         keyboardDismissMode="on-drag"
         onRefresh={list.refresh}
