@@ -73,8 +73,9 @@ export const useIsIndexStale = (symbol) =>
   useTicker(symbol, (ticker) => !ticker.indexFresh);
 
 /** Every ticker by symbol, renewed every few seconds: only to rank markets by price, change or volume. */
-export const useAllTickers = () =>
-  useLiveValue(tickers, followSummary, ALL_SYMBOLS) ?? NO_TICKERS;
+export const useAllTickers = (select = whole) =>
+  useLiveValue(tickers, followSummary, ALL_SYMBOLS, select) ??
+  select(NO_TICKERS);
 
 export const useBook = (symbol, select) =>
   useLiveValue(books, followBook, symbol, select);

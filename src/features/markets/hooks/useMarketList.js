@@ -1,4 +1,6 @@
+import { lruMemoize } from "@reduxjs/toolkit";
 import { useEffect, useMemo, useRef, useState } from "react";
+import { shallowEqual } from "react-redux";
 
 import { marketName } from "../../../helpers/marketName";
 import { matchesSearch } from "../../../helpers/matchesSearch";
@@ -15,7 +17,6 @@ export function useMarketList(initialFilter) {
   const instruments = useInstruments();
   const favourites = useFavourites();
   const assetNames = useAssetNames();
-  const tickers = useAllTickers();
 
   const { matches, foundUnder } = useMemo(() => {
     const isInFilter = ({ symbol, type }) =>
@@ -43,10 +44,15 @@ export function useMarketList(initialFilter) {
     return { matches: found.filter(isInFilter), foundUnder: found[0]?.type };
   }, [instruments.data, favourites.data, assetNames, filter, search]);
 
-  const markets = useMemo(
-    () => sortMarkets(matches, tickers, sort),
-    [matches, tickers, sort],
+  // New prices repaint the list only if they change its order.
+  const rank = useMemo(
+    () =>
+      lruMemoize((tickers) => sortMarkets(matches, tickers, sort), {
+        resultEqualityCheck: shallowEqual,
+      }),
+    [matches, sort],
   );
+  const markets = useAllTickers(rank);
 
   const scrollerRef = useRef(null);
   useEffect(() => {
