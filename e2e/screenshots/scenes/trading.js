@@ -127,7 +127,7 @@ export const tradingScenes = {
 
   limits: {
     cast: (sandbox) => sandbox.createUser({ balances: { USDT: "2000" } }),
-    async play({ shot, tap, tab, type, pick, back, dismiss, user }) {
+    async play({ shot, tap, tab, type, pick, back, dismiss, scroll, user }) {
       await user.put(`/subaccounts/${user.subaccountId}/limits`, {
         dailyLoss: "150",
       });
@@ -140,6 +140,7 @@ export const tradingScenes = {
 
       await tab("Trade");
       await tab("Perp");
+      await scroll(200);
       await shot("on-the-form");
       await tap("Limits");
       await type("Daily loss limit", "400");
@@ -155,6 +156,7 @@ export const tradingScenes = {
       await shot("locks-at-once");
       await dismiss("Confirm limits");
       await back();
+      await scroll(-900);
       await shot("reached");
     },
   },
