@@ -10,6 +10,9 @@ import { batchStatement, isFencedOut } from "./batch-statement.js";
 
 const HEARTBEAT_MS = SECOND_MS / 2;
 
+// Left to the system, the pages that this session writes reach the disk in bursts, behind which a commit waits 200 ms.
+const SESSION_SETTINGS = `SET backend_flush_after = '256kB'; SET idle_session_timeout = ${SILENCE_LIMIT_MS}`;
+
 /** Whether a write failed for a reason that has nothing to do with its commands. */
 export const isLeaseLost = (error) => isOutage(error) || isFencedOut(error);
 
@@ -18,8 +21,7 @@ async function reserveConnection(pool) {
 
   return {
     query: (statement, values) => client.query(statement, values),
-    limitSilence: () =>
-      client.query(`SET idle_session_timeout = ${SILENCE_LIMIT_MS}`),
+    configure: () => client.query(SESSION_SETTINGS),
     giveBack: () => client.release(),
     close: () => client.end().finally(() => client.release(true)),
   };
@@ -32,7 +34,7 @@ const shareConnection = (pool) => ({
       statement.name ? { ...statement, name: undefined } : statement,
       values,
     ),
-  limitSilence() {},
+  configure() {},
   giveBack() {},
   // If this fails, the lock has gone with its connection.
   close: () => pool.query("SELECT pg_advisory_unlock_all()").catch(() => {}),
@@ -46,7 +48,7 @@ async function lockAndRaiseEpoch(connection) {
   );
   if (!lock.rows[0].held) return null;
 
-  await connection.limitSilence();
+  await connection.configure();
   await requireCurrentTables(connection);
   const { rows } = await connection.query(
     `UPDATE engine_state SET epoch = epoch + 1
