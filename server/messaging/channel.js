@@ -18,11 +18,19 @@ function createPeer(other, newsDelayMs) {
   const subjects = new Set();
   const held = [];
   let timer = null;
+  let isDue = false;
 
   function flush(onSent = ignore) {
     clearTimeout(timer);
     timer = null;
+    isDue = false;
     other.send(toText(held.splice(0)), onSent);
+  }
+
+  // A batch's event and its answers then cost one write, and wake the other process once.
+  function flushSoon() {
+    if (!isDue) process.nextTick(flush);
+    isDue = true;
   }
 
   return {
@@ -36,7 +44,7 @@ function createPeer(other, newsDelayMs) {
       held.push(parcel);
       if (newsDelayMs && isNews(parcel.subject))
         timer ??= setTimeout(flush, newsDelayMs);
-      else flush();
+      else flushSoon();
     },
   };
 }
