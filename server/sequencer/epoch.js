@@ -9,6 +9,7 @@ import { createFillNotices } from "../outbox/fill-notices.js";
 import { selectRecords, TABLES } from "../records/index.js";
 import { createSlice } from "./due-work.js";
 import { toKeyRecord } from "./idempotency.js";
+import { createKeyFilter } from "./key-filter.js";
 
 const NO_RECORDS = Object.fromEntries(
   Object.keys(TABLES).map((name) => [name, []]),
@@ -49,13 +50,11 @@ async function startEngine(loadEngine, clock, faults) {
  * One life of the engine, from its loading to the first doubt. `announce` gets its events, numbered from 1.
  * `faults` are the `{ lane, problem }` that ended the last life.
  */
-export async function loadEpoch({
-  lease,
-  loadEngine,
-  clock,
-  announce,
-  faults,
-}) {
+export async function loadEpoch(
+  context,
+  { lease, loadEngine, announce, faults },
+) {
+  const { clock } = context;
   const { epoch } = lease;
   const engine = await startEngine(loadEngine, clock, faults);
   let sequence = 0;
@@ -122,6 +121,9 @@ export async function loadEpoch({
       slice.workAfter(task.command);
     }
 
+    keyFilter.renewDaily(nowMs);
+    for (const { id } of idempotencyKeys) keyFilter.add(id);
+
     const changes = await storeChanges(idempotencyKeys);
     isWorkLeft = engine.hasDueWork;
     emit(feed.absorb(changes, nowMs), changes.records);
@@ -130,10 +132,12 @@ export async function loadEpoch({
   const markets = engine.apply({ type: "readMarkets" }, clock.now());
   await addToFeed(markets.instruments);
   const { records, candles } = await storeChanges([]);
+  const keyFilter = createKeyFilter(context);
 
   return {
     number: epoch,
     commit,
+    mayHaveKey: keyFilter.mayHave,
 
     /** As of the last commit. */
     hasDueWork: () => isWorkLeft,
@@ -144,6 +148,7 @@ export async function loadEpoch({
 
     end() {
       feed.stop();
+      keyFilter.end();
       return lease.release();
     },
   };

@@ -100,12 +100,14 @@ export const toKeyRecord = ({ command, claim, result }, nowMs) => ({
   result: resultForm(command.type).pack(result),
 });
 
-/** Like `createKeyGate`, for keys that are all different. A command without one waits for the look-ups before it. */
-function createLookUpQueue(db, enqueue) {
+/** Like `createKeyGate`, for keys that are all different. A command that needs no look-up waits for those before it. */
+function createLookUpQueue(db, enqueue, mayBeStored) {
   let waiting = 0;
 
   const addTask = createBatcher(async (tasks) => {
-    const ids = tasks.filter(({ claim }) => claim).map(({ claim }) => claim.id);
+    const ids = tasks
+      .filter(({ isNew }) => !isNew)
+      .map(({ claim }) => claim.id);
     let storedById;
     let failure;
 
@@ -117,20 +119,21 @@ function createLookUpQueue(db, enqueue) {
 
     waiting -= tasks.length;
     for (const task of tasks) {
-      const { command, claim } = task;
+      const { command, claim, isNew } = task;
       const stored = storedById?.get(claim?.id);
 
-      if (claim && failure) task.refusal = failure;
+      if (!isNew && failure) task.refusal = failure;
       else if (stored) task.result = replay(db, command, claim, stored);
       else task.result = enqueue(command, claim);
     }
   });
 
   return (command, claim) => {
-    if (!claim && waiting === 0) return enqueue(command, null);
+    const isNew = !claim || !mayBeStored(claim.id);
+    if (isNew && waiting === 0) return enqueue(command, claim);
 
     waiting += 1;
-    return addTask({ command, claim });
+    return addTask({ command, claim, isNew });
   };
 }
 
@@ -138,8 +141,8 @@ function createLookUpQueue(db, enqueue) {
  * Gives a function that passes a command and its claim on to `enqueue`, unless its key has been used. Commands keep
  * their order, but for one that reuses the key of a different one that is still under way.
  */
-export function createKeyGate(db, enqueue) {
-  const lookUp = createLookUpQueue(db, enqueue);
+export function createKeyGate(db, enqueue, mayBeStored) {
+  const lookUp = createLookUpQueue(db, enqueue, mayBeStored);
   const answersUnderWay = new Map();
 
   return function answer(command, claim) {

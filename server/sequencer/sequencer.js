@@ -30,7 +30,7 @@ export const unavailable = (state) =>
  * While `mayLead()` is false, this process leaves the lease to others.
  */
 export function createSequencer(context, mayLead = () => true) {
-  const { db, clock, log, metrics } = context;
+  const { db, log, metrics } = context;
   const quarantine = createQuarantine(context);
   const backOff = createBackOff(context);
   const listeners = createCommitListeners(log);
@@ -78,10 +78,9 @@ export function createSequencer(context, mayLead = () => true) {
     standbyWatch.leave();
 
     try {
-      epoch = await loadEpoch({
+      epoch = await loadEpoch(context, {
         lease,
         loadEngine: () => standby.loadEngine(lease),
-        clock,
         announce: listeners.announce,
         faults: quarantine.faults,
       });
@@ -139,7 +138,11 @@ export function createSequencer(context, mayLead = () => true) {
     quarantine.isOn() ? 1 : MAX_BATCH_COMMANDS,
   );
   const enqueue = (command, claim) => addTask({ command, claim });
-  const enqueueOnce = createKeyGate(db, enqueue);
+  const enqueueOnce = createKeyGate(
+    db,
+    enqueue,
+    (id) => !epoch || epoch.mayHaveKey(id),
+  );
 
   const hasDueWork = () => epoch?.hasDueWork();
   const finishWork = createWorkDriver(submitClaimed, hasDueWork);
