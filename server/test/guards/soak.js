@@ -35,9 +35,14 @@ async function measure(server, childPids, minute) {
       0,
     );
 
+  // At this gentle pace, V8 goes on compiling for the whole run.
+  const code =
+    total("code_and_metadata_size") + total("bytecode_and_metadata_size");
+
   return {
     minute,
-    liveMb: toMb(total("heapUsed") + total("external")),
+    liveMb: toMb(total("heapUsed") + total("external") - code),
+    codeMb: toMb(code),
     residentMb: toMb(total("rss")),
   };
 }
