@@ -3,7 +3,7 @@ import { render, screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
 import App from "../../src/App";
-import { showToast } from "../../src/shared/components";
+import { showToast } from "../../src/services";
 import { store } from "../../src/store";
 import { choose, tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";

@@ -7,22 +7,16 @@ import {
   chooseType,
   enter,
   openTrade,
+  PERP,
+  QUANTITY,
   restOrders,
   see,
   sentOrders,
   setBalance,
+  STOP_LOSS,
   tap,
 } from "./steps";
 
-const QUANTITY = "Quantity (SOL)";
-const PERP = { symbol: "PERP_SOL_USDT", mode: "perp" };
-const STOP_LOSS = {
-  type: "stop",
-  side: "sell",
-  price: null,
-  triggerPrice: "97",
-  triggerDirection: "falling",
-};
 const LATE_STOP =
   "The position would be liquidated at 95.50, before the price reaches your stop at 94.01.";
 

@@ -10,23 +10,16 @@ import {
   field,
   moveBook,
   openTrade,
+  PERP,
+  QUANTITY,
   restOrders,
   see,
   sentOrders,
   setBalance,
+  STOP_LOSS,
   submit,
   tap,
 } from "./steps";
-
-const QUANTITY = "Quantity (SOL)";
-const PERP = { symbol: "PERP_SOL_USDT", mode: "perp" };
-const STOP_LOSS = {
-  type: "stop",
-  side: "sell",
-  price: null,
-  triggerPrice: "97",
-  triggerDirection: "falling",
-};
 
 const server = withFakeServer();
 

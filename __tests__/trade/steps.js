@@ -16,6 +16,16 @@ import { renderWithServices } from "../support/services";
 
 const USER_WITH_2FA = USERS.find(({ twoFactorEnabled }) => twoFactorEnabled);
 
+export const QUANTITY = "Quantity (SOL)";
+export const PERP = { symbol: "PERP_SOL_USDT", mode: "perp" };
+export const STOP_LOSS = {
+  type: "stop",
+  side: "sell",
+  price: null,
+  triggerPrice: "97",
+  triggerDirection: "falling",
+};
+
 /** Opens Trade, and waits for its channels, book and balance. */
 export async function openTrade(
   server,

@@ -1,6 +1,7 @@
 import { ROUTES } from "../../routes";
 import MarketsScreen from "./screens/MarketsScreen";
 
+export { BookView } from "./components/book/BookView";
 export { NarrowBook } from "./components/book/NarrowBook";
 export { WideBook } from "./components/book/WideBook";
 export { FavouriteStar } from "./components/FavouriteStar";

@@ -63,7 +63,6 @@ export { TabPages } from "./layout/TabPages";
 export { Dialog } from "./overlays/Dialog";
 export { OverlaysHiddenContext } from "./overlays/OverlayTurn";
 export { Sheet } from "./overlays/Sheet";
-export { showToast } from "../../services";
 
 export { EmptyState } from "./states/EmptyState";
 export { NoMatches } from "./states/NoMatches";

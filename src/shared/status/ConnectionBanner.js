@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useArePricesStale, useIsOnline } from "../../hooks";
-import { Notice, Text, useSpoken } from "../components";
+import { Header, Notice, Text, useSpoken } from "../components";
 
 // Each other reason of `useTradingBlock` lasts, and has a banner or a notice of its own.
 const PASSING_BLOCKS = ["silent", "noBook"];
@@ -16,6 +16,14 @@ export const ConnectionBanner = () => {
     <Notice banner tone="warning" message={t(isStale ? "stale" : "offline")} />
   );
 };
+
+/** A `Header` for a screen whose figures need the connection. */
+export const HeaderWithBanner = (header) => (
+  <>
+    <Header {...header} />
+    <ConnectionBanner />
+  </>
+);
 
 /** Says beside a button what it is waiting for. */
 export const AwaitedPrices = ({ block }) => {

@@ -1,4 +1,8 @@
-export { AwaitedPrices, ConnectionBanner } from "./ConnectionBanner";
+export {
+  AwaitedPrices,
+  ConnectionBanner,
+  HeaderWithBanner,
+} from "./ConnectionBanner";
 export { CrashBoundary } from "./CrashBoundary";
 export { Download } from "./Progress";
 export { RestrictionHero, RestrictionNotice } from "./Restriction";

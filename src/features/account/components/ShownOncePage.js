@@ -2,12 +2,8 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  Button,
-  Checkbox,
-  DetailPage,
-  showToast,
-} from "../../../shared/components";
+import { showToast } from "../../../services";
+import { Button, Checkbox, DetailPage } from "../../../shared/components";
 
 /** Holds a secret that can never be shown again, so it cannot be left until the user says that it is saved. */
 export const ShownOncePage = ({ title, savedLabel, onSaved, children }) => {

@@ -1,8 +1,7 @@
 import i18next from "i18next";
 import Share from "react-native-share";
 
-import { reportError } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { reportError, showToast } from "../../../services";
 
 export async function shareText({ title, message }) {
   try {

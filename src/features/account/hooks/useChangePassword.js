@@ -3,7 +3,7 @@ import { passwordChangeProblem, passwordProblem } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 
 import { useSavedPassword } from "../../../hooks";
-import { showToast } from "../../../shared/components";
+import { showToast } from "../../../services";
 import { PASSWORD, TWO_FACTOR_CODE, useAuthForm } from "../../auth";
 import { changePassword } from "../api";
 import { CHANGED_BY_SAFEGUARDS } from "../queries";

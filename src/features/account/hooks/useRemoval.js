@@ -1,6 +1,6 @@
 import { unlessGone } from "../../../helpers/unlessGone";
 import { useSheet, useSheetForm } from "../../../hooks";
-import { showToast } from "../../../shared/components";
+import { showToast } from "../../../services";
 
 /** Asks before `remove(item)`. `item` is the one in question, or null. */
 export function useRemoval(remove, { name, invalidates, doneMessage }) {

@@ -3,8 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSheet, useSheetForm } from "../../../hooks";
-import { queryKeys } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { queryKeys, showToast } from "../../../services";
 import { createSubaccount, renameSubaccount } from "../api";
 
 /** Renames the `subaccount` that its sheet was opened with, or creates one if there is none. */

@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useActiveSubaccount, useSubaccounts } from "../../../hooks";
-import { queryKeys } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { queryKeys, showToast } from "../../../services";
 import { usePortfolio } from "../../../shared/subaccounts";
 import { deleteSubaccount } from "../api";
 import { useRemoval } from "./useRemoval";

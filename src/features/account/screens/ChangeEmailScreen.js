@@ -3,13 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDraft, useMe } from "../../../hooks";
-import {
-  DetailPage,
-  Notice,
-  showToast,
-  Text,
-  TextLink,
-} from "../../../shared/components";
+import { showToast } from "../../../services";
+import { DetailPage, Notice, Text, TextLink } from "../../../shared/components";
 import {
   EMAIL,
   EmailField,

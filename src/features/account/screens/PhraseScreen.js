@@ -9,11 +9,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDraft, useMe, useSheet } from "../../../hooks";
+import { showToast } from "../../../services";
 import {
   Button,
   DetailPage,
   Notice,
-  showToast,
   Text,
   TextField,
   TextLink,

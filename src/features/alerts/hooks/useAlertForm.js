@@ -18,8 +18,7 @@ import {
   useSheetOpener,
   useTicker,
 } from "../../../hooks";
-import { queryKeys } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { queryKeys, showToast } from "../../../services";
 import { setAlert } from "../api";
 import { describeAlert } from "../helpers/alertWords";
 import { useAlerts } from "../queries";

@@ -5,12 +5,11 @@ import { useExchange } from "../../../hooks";
 import {
   Button,
   EmptyState,
-  Header,
   Page,
   QueryList,
   Text,
 } from "../../../shared/components";
-import { ConnectionBanner } from "../../../shared/status";
+import { HeaderWithBanner } from "../../../shared/status";
 import { gutter } from "../../../theme";
 import { MarketChooser } from "../../markets";
 import { AlertRow } from "../components/AlertRow";
@@ -28,12 +27,7 @@ const AlertsScreen = () => {
   const open = useAlertOpener();
   const [isChoosing, setIsChoosing] = useState(false);
 
-  const header = (
-    <>
-      <Header title={t("title")} />
-      <ConnectionBanner />
-    </>
-  );
+  const header = <HeaderWithBanner title={t("title")} />;
 
   const footer = (
     <Button

@@ -1,13 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { usePreference } from "../../../hooks";
+import { showToast } from "../../../services";
 import {
   askForOwner,
   canLockApp,
   turnOffAppLock,
   turnOnAppLock,
 } from "../../../services/device/appLock";
-import { MenuRow, showToast, Switch } from "../../../shared/components";
+import { MenuRow, Switch } from "../../../shared/components";
 
 export const AppLockRow = () => {
   const { t } = useTranslation("auth");

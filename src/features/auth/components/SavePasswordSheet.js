@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useSavedPassword } from "../../../hooks";
-import { Sheet, showToast, Text } from "../../../shared/components";
+import { showToast } from "../../../services";
+import { Sheet, Text } from "../../../shared/components";
 import { checkPassword } from "../api";
 import { PasswordField } from "./PasswordField";
 import { SubmitButton } from "./SubmitButton";

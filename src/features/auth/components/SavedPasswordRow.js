@@ -2,7 +2,8 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 
 import { useSavedPassword, useSheet } from "../../../hooks";
-import { MenuRow, showToast, Switch } from "../../../shared/components";
+import { showToast } from "../../../services";
+import { MenuRow, Switch } from "../../../shared/components";
 import { SavePasswordSheet } from "./SavePasswordSheet";
 
 export const SavedPasswordRow = () => {

@@ -1,7 +1,7 @@
 import i18next from "i18next";
 import { Linking } from "react-native";
 
-import { showToast } from "../../../shared/components";
+import { showToast } from "../../../services";
 import { copyText } from "../../../shared/copyText";
 
 export const openWebPage = (url) =>

@@ -3,8 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSecondsUntil, useWrite } from "../../../hooks";
-import { serverNow } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { serverNow, showToast } from "../../../services";
 
 const nextChanceMs = () => serverNow() + MINUTE_MS;
 

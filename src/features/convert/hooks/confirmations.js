@@ -6,8 +6,7 @@ import { formatAmount, formatBrief } from "../../../helpers/formatNumber";
 import { unlessGone } from "../../../helpers/unlessGone";
 import { useConfirmation, useMask } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
-import { queryKeys } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { queryKeys, showToast } from "../../../services";
 import { useSubaccountName } from "../../../shared/subaccounts";
 import {
   changeRecurringBuy,

@@ -7,13 +7,12 @@ import { openScreen, ROUTES } from "../../../routes";
 import {
   AmountRow,
   CoinIcon,
-  Header,
   Page,
   EmptyState,
   QueryList,
   QueryView,
 } from "../../../shared/components";
-import { ConnectionBanner } from "../../../shared/status";
+import { HeaderWithBanner } from "../../../shared/status";
 import { SubaccountChips } from "../../../shared/subaccounts";
 import { gutter } from "../../../theme";
 import { useConversions } from "../queries";
@@ -65,12 +64,7 @@ const ConversionsScreen = ({ navigation, route: { params } }) => {
   const subaccounts = useSubaccounts();
   const active = useActiveSubaccount();
 
-  const header = (
-    <>
-      <Header title={t("history.title")} />
-      <ConnectionBanner />
-    </>
-  );
+  const header = <HeaderWithBanner title={t("history.title")} />;
 
   return (
     <Page header={header}>

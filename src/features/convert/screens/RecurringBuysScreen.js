@@ -7,12 +7,11 @@ import {
   Button,
   Dialog,
   EmptyState,
-  Header,
   Page,
   QueryList,
   Text,
 } from "../../../shared/components";
-import { ConnectionBanner, WriteStatus } from "../../../shared/status";
+import { HeaderWithBanner, WriteStatus } from "../../../shared/status";
 import { gutter } from "../../../theme";
 import { RecurringBuyCard } from "../components/RecurringBuyCard";
 import { RecurringBuyReview } from "../components/Review";
@@ -49,12 +48,7 @@ const RecurringBuysScreen = () => {
   const resumption = useResumption();
   const deletion = useDeletion();
 
-  const header = (
-    <>
-      <Header title={t("recurring.title")} />
-      <ConnectionBanner />
-    </>
-  );
+  const header = <HeaderWithBanner title={t("recurring.title")} />;
 
   const footer = (
     <>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { openScreen, ROUTES } from "../../../routes";
-import { markRead } from "../../../services";
+import { markRead, showToast } from "../../../services";
 import {
   Chips,
   EmptyState,
@@ -12,7 +12,6 @@ import {
   Page,
   QueryList,
   Row,
-  showToast,
   SkeletonRows,
   Text,
   TextLink,

@@ -4,16 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { formatPrice, formatQuantity } from "../../../helpers/formatNumber";
-import { useBook, useExchange, useIsOnline } from "../../../hooks";
-import {
-  EmptyState,
-  QueryView,
-  Row,
-  Skeleton,
-  Text,
-} from "../../../shared/components";
+import { useBook, useExchange } from "../../../hooks";
+import { Row, Skeleton, Text } from "../../../shared/components";
 import { gutter, useTheme } from "../../../theme";
-import { SIDE_COLORS } from "../../markets";
+import { BookView, SIDE_COLORS } from "../../markets";
 import { depthAt, depthCurves, depthPath } from "../helpers/depthCurves";
 
 const HEIGHT = 220;
@@ -137,27 +131,13 @@ const Curves = ({ book, instrument }) => {
 
 /** How much the book would buy or sell on the way to each price. */
 export const DepthChart = ({ instrument }) => {
-  const { t } = useTranslation("markets");
   const book = useBook(instrument.symbol);
-  const isOnline = useIsOnline();
 
   return (
     <View style={styles.chart}>
-      <QueryView
-        compact
-        query={{ data: book, isPaused: !isOnline }}
-        skeleton={<Skeleton height={HEIGHT} />}
-        isEmpty={({ bids, asks }) => bids.length + asks.length === 0}
-        empty={
-          <EmptyState
-            compact
-            title={t("book.emptyTitle")}
-            hint={t("book.emptyHint")}
-          />
-        }
-      >
+      <BookView book={book} skeleton={<Skeleton height={HEIGHT} />}>
         {() => <Curves book={book} instrument={instrument} />}
-      </QueryView>
+      </BookView>
     </View>
   );
 };

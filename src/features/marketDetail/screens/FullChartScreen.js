@@ -1,7 +1,7 @@
 import { marketName } from "../../../helpers/marketName";
 import { useInstrument } from "../../../hooks";
-import { Header, Page, Text } from "../../../shared/components";
-import { ConnectionBanner } from "../../../shared/status";
+import { Page, Text } from "../../../shared/components";
+import { HeaderWithBanner } from "../../../shared/status";
 import { AlertSheet } from "../../alerts";
 import { LiveChange } from "../../markets";
 import { TradingChart } from "../components/TradingChart";
@@ -11,15 +11,12 @@ const FullChartScreen = ({ route }) => {
   const { data: instrument } = useInstrument(symbol);
 
   const header = (
-    <>
-      <Header>
-        <Text role="heading" variant="title">
-          {marketName(symbol)}
-        </Text>
-        <LiveChange symbol={symbol} />
-      </Header>
-      <ConnectionBanner />
-    </>
+    <HeaderWithBanner>
+      <Text role="heading" variant="title">
+        {marketName(symbol)}
+      </Text>
+      <LiveChange symbol={symbol} />
+    </HeaderWithBanner>
   );
 
   return (

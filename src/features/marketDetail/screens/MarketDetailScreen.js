@@ -8,13 +8,12 @@ import { openScreen, ROUTES } from "../../../routes";
 import {
   Button,
   EmptyState,
-  Header,
   Notice,
   Page,
   QueryView,
   TextTabs,
 } from "../../../shared/components";
-import { ConnectionBanner } from "../../../shared/status";
+import { HeaderWithBanner } from "../../../shared/status";
 import { gutter, useIsCramped } from "../../../theme";
 import { AlertButton, AlertSheet } from "../../alerts";
 import { ChartSkeleton } from "../../chart";
@@ -106,17 +105,14 @@ const MarketDetailScreen = ({ navigation, route }) => {
   );
 
   const header = (
-    <>
-      <Header title={marketName(symbol)} right={actions}>
-        {instrument && (
-          <MarketPicker
-            instrument={instrument}
-            onSelect={(chosen) => navigation.setParams({ symbol: chosen })}
-          />
-        )}
-      </Header>
-      <ConnectionBanner />
-    </>
+    <HeaderWithBanner title={marketName(symbol)} right={actions}>
+      {instrument && (
+        <MarketPicker
+          instrument={instrument}
+          onSelect={(chosen) => navigation.setParams({ symbol: chosen })}
+        />
+      )}
+    </HeaderWithBanner>
   );
 
   return (

@@ -3,8 +3,7 @@ import { useEffect } from "react";
 
 import { useMe } from "../../../hooks";
 import { ROUTES } from "../../../routes";
-import { queryClient, queryKeys } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { queryClient, queryKeys, showToast } from "../../../services";
 import { finishOnboarding } from "../api";
 import { useHasDeposited, useHasTraded } from "../queries";
 

@@ -1,7 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { queryClient, queryKeys } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { queryClient, queryKeys, showToast } from "../../../services";
 import { addFavourite, removeFavourite } from "../api";
 
 const queryKey = queryKeys.favourites();

@@ -7,14 +7,13 @@ import { openScreen, ROUTES } from "../../../routes";
 import { queryClient, queryKeys } from "../../../services";
 import {
   EmptyState,
-  Header,
   MenuRow,
   Page,
   QueryView,
   Skeleton,
   TextTabs,
 } from "../../../shared/components";
-import { ConnectionBanner } from "../../../shared/status";
+import { HeaderWithBanner } from "../../../shared/status";
 import {
   ALL_SUBACCOUNTS,
   SubaccountChips,
@@ -58,12 +57,7 @@ const PerformanceScreen = () => {
 
   return (
     <Page
-      header={
-        <>
-          <Header title={t("title")} />
-          <ConnectionBanner />
-        </>
-      }
+      header={<HeaderWithBanner title={t("title")} />}
       scroll
       gutter="form"
       gap={12}

@@ -16,8 +16,7 @@ import {
   useSheetOpener,
   useTradingBlock,
 } from "../../../hooks";
-import { CHANGED_BY_TRADING } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { CHANGED_BY_TRADING, showToast } from "../../../services";
 import { endReason, toRulesMarket, useTradeCode } from "../../trade";
 import { closePositions } from "../api";
 

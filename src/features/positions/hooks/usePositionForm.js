@@ -1,6 +1,5 @@
 import { useSheetForm } from "../../../hooks";
-import { CHANGED_BY_TRADING } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { CHANGED_BY_TRADING, showToast } from "../../../services";
 
 /** The draft and the write of one of a position's sheets. `announce(result, variables)` words the toast. */
 export function usePositionForm(

@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 
 import { formatQuote } from "../../../helpers/formatNumber";
 import {
-  Header,
   Page,
   Point,
   QueryView,
@@ -13,7 +12,7 @@ import {
   SkeletonRows,
   ValueRow,
 } from "../../../shared/components";
-import { ConnectionBanner } from "../../../shared/status";
+import { HeaderWithBanner } from "../../../shared/status";
 import { EarlierFailures } from "../components/EarlierFailures";
 import { OwnAmounts } from "../components/OwnAmounts";
 import { Reserves } from "../components/Reserves";
@@ -90,12 +89,7 @@ const SolvencyScreen = () => {
 
   return (
     <Page
-      header={
-        <>
-          <Header title={t("title")} />
-          <ConnectionBanner />
-        </>
-      }
+      header={<HeaderWithBanner title={t("title")} />}
       scroll
       gutter="form"
       gap={20}

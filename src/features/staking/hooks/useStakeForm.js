@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 import { readTyped, toTyped } from "../../../helpers/amounts";
 import { formatAmount, formatBrief } from "../../../helpers/formatNumber";
 import { useMask, useSheetForm } from "../../../hooks";
-import { queryClient, queryKeys } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { queryClient, queryKeys, showToast } from "../../../services";
 import { useSubaccountName } from "../../../shared/subaccounts";
 
 /** The form of an `action`, "stake" or "unstake", of at most `limit` units. */

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { readTyped, toTyped } from "../../../helpers/amounts";
 import { useConfirmation, useDraft } from "../../../hooks";
-import { queryClient, queryKeys } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { queryClient, queryKeys, showToast } from "../../../services";
 import { saveLimits } from "../api";
 import { LIMIT_NAMES } from "../helpers/limitWords";
 import { toRulesLimits } from "../helpers/rulesInput";

@@ -18,8 +18,7 @@ import {
   useSheetForm,
   useSheetOpener,
 } from "../../../hooks";
-import { CHANGED_BY_TRADING } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { CHANGED_BY_TRADING, showToast } from "../../../services";
 import { editOrder } from "../api";
 import { roundingNotes } from "../helpers/orderNotes";
 import { describeChange, wordRefusal } from "../helpers/orderWords";

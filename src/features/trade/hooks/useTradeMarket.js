@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { marketName } from "../../../helpers/marketName";
 import { peekTicker, useInstruments, useSelectedMarket } from "../../../hooks";
-import { showToast } from "../../../shared/components";
+import { showToast } from "../../../services";
 import { isOnOffer } from "../../markets";
 
 const volumeOf = ({ symbol }) =>

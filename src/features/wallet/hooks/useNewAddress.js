@@ -10,8 +10,7 @@ import { useTranslation } from "react-i18next";
 
 import { useConfirmation, useDraft } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
-import { queryKeys } from "../../../services";
-import { showToast } from "../../../shared/components";
+import { queryKeys, showToast } from "../../../services";
 import { saveAddress } from "../api";
 import { useSavedAddress } from "../queries";
 import {

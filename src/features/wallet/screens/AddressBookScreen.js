@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useConfirmation, useExchange, useSheet } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
-import { queryKeys } from "../../../services";
+import { queryKeys, showToast } from "../../../services";
 import {
   Button,
   EmptyState,
@@ -12,7 +12,6 @@ import {
   Notice,
   Page,
   QueryList,
-  showToast,
   Text,
 } from "../../../shared/components";
 import { WriteStatus } from "../../../shared/status";

@@ -2,12 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useSheet } from "../../../../hooks";
-import {
-  Button,
-  DetailPage,
-  Hero,
-  showToast,
-} from "../../../../shared/components";
+import { showToast } from "../../../../services";
+import { Button, DetailPage, Hero } from "../../../../shared/components";
 import { turnOffTwoFactor } from "../../api";
 import { CHANGED_BY_SAFEGUARDS } from "../../queries";
 import { ConfirmOwnerSheet } from "../ConfirmOwnerSheet";

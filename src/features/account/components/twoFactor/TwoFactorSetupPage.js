@@ -2,13 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 
+import { showToast } from "../../../../services";
 import {
   Button,
   CodeField,
   DetailPage,
   Hero,
   QrCode,
-  showToast,
 } from "../../../../shared/components";
 import {
   MAILED_CODE,

@@ -3,15 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatPercent, formatPrice } from "../../../../helpers/formatNumber";
-import { useBook, useIsOnline, useOpenOrdersIn } from "../../../../hooks";
-import {
-  EmptyState,
-  QueryView,
-  Row,
-  Text,
-} from "../../../../shared/components";
+import { useBook, useOpenOrdersIn } from "../../../../hooks";
+import { Row, Text } from "../../../../shared/components";
 import { depthOf, spreadOf } from "../../helpers/bookDepth";
 import { ColumnHeads } from "../ColumnHeads";
+import { BookView } from "./BookView";
 import { Levels, LevelsSkeleton } from "./Levels";
 import { RatioBar } from "./RatioBar";
 import { StepPicker } from "./StepPicker";
@@ -72,11 +68,9 @@ const Sides = ({ depth, instrument }) => {
 
 /** Bids beside asks, with their bars growing outward from the middle. */
 export const WideBook = ({ instrument }) => {
-  const { t } = useTranslation("markets");
   const [step, setStep] = useState(instrument.tickSize);
   const book = useBook(instrument.symbol);
   const ownOrders = useOpenOrdersIn(instrument.symbol);
-  const isOnline = useIsOnline();
 
   return (
     <>
@@ -85,18 +79,9 @@ export const WideBook = ({ instrument }) => {
         <StepPicker instrument={instrument} step={step} onChange={setStep} />
       </Row>
 
-      <QueryView
-        compact
-        query={{ data: book, isPaused: !isOnline }}
+      <BookView
+        book={book}
         skeleton={<LevelsSkeleton count={LEVELS_PER_SIDE} />}
-        isEmpty={({ bids, asks }) => bids.length + asks.length === 0}
-        empty={
-          <EmptyState
-            compact
-            title={t("book.emptyTitle")}
-            hint={t("book.emptyHint")}
-          />
-        }
       >
         {() => (
           <Sides
@@ -104,7 +89,7 @@ export const WideBook = ({ instrument }) => {
             instrument={instrument}
           />
         )}
-      </QueryView>
+      </BookView>
     </>
   );
 };

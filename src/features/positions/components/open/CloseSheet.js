@@ -11,7 +11,6 @@ import {
   AmountField,
   Slider,
   TextTabs,
-  ValueCard,
   ValueRow,
 } from "../../../../shared/components";
 import { useCloseForm } from "../../hooks/useCloseForm";
@@ -64,12 +63,11 @@ const Closing = ({ form, position, instrument }) => {
         />
       </View>
 
-      <ValueCard>
-        <ExitEstimates
-          preview={preview}
-          position={position}
-          instrument={instrument}
-        />
+      <ExitEstimates
+        preview={preview}
+        position={position}
+        instrument={instrument}
+      >
         <ValueRow
           label={t("close.payout")}
           value={
@@ -78,7 +76,7 @@ const Closing = ({ form, position, instrument }) => {
               : formatQuote(preview.payout, instrument)
           }
         />
-      </ValueCard>
+      </ExitEstimates>
     </>
   );
 };

@@ -7,17 +7,17 @@ import {
   formatQuote,
   UNKNOWN,
 } from "../../../../helpers/formatNumber";
-import { ValueRow } from "../../../../shared/components";
+import { ValueCard, ValueRow } from "../../../../shared/components";
 import { formatCharge } from "../../helpers/format";
 
-/** The rows that a close and a reversal share. */
-export const ExitEstimates = ({ preview, position, instrument }) => {
+/** The card of a close or a reversal: the rows that both have, and then its own. */
+export const ExitEstimates = ({ preview, position, instrument, children }) => {
   const { t } = useTranslation("positions");
   const { price, averagePrice, limitPrice, fee, realizedPnl } = preview;
   const isKnown = fee !== undefined;
 
   return (
-    <>
+    <ValueCard>
       <ValueRow
         label={t("close.price")}
         value={formatPrice(averagePrice, instrument)}
@@ -41,6 +41,7 @@ export const ExitEstimates = ({ preview, position, instrument }) => {
         label={t("trade:estimates.fee")}
         value={isKnown ? `${formatCharge(fee)} ${instrument.quote}` : UNKNOWN}
       />
-    </>
+      {children}
+    </ValueCard>
   );
 };

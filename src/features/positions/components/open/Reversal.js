@@ -7,7 +7,7 @@ import {
   formatQuote,
   UNKNOWN,
 } from "../../../../helpers/formatNumber";
-import { Text, ValueCard, ValueRow } from "../../../../shared/components";
+import { Text, ValueRow } from "../../../../shared/components";
 import { modeName } from "../../../trade";
 import { ExitEstimates } from "./ExitEstimates";
 
@@ -24,12 +24,11 @@ export const Reversal = ({ preview, position, instrument }) => {
         })}
       </Text>
 
-      <ValueCard>
-        <ExitEstimates
-          preview={preview}
-          position={position}
-          instrument={instrument}
-        />
+      <ExitEstimates
+        preview={preview}
+        position={position}
+        instrument={instrument}
+      >
         <ValueRow
           label={t("reverse.margin")}
           value={
@@ -46,7 +45,7 @@ export const Reversal = ({ preview, position, instrument }) => {
               : UNKNOWN
           }
         />
-      </ValueCard>
+      </ExitEstimates>
     </>
   );
 };

@@ -6,13 +6,8 @@ import { View } from "react-native";
 import { formatAmount } from "../../../../helpers/formatNumber";
 import { marketName } from "../../../../helpers/marketName";
 import { useOpenPositions, useWrite } from "../../../../hooks";
-import { queryKeys } from "../../../../services";
-import {
-  Button,
-  Checkbox,
-  Dialog,
-  showToast,
-} from "../../../../shared/components";
+import { queryKeys, showToast } from "../../../../services";
+import { Button, Checkbox, Dialog } from "../../../../shared/components";
 import { WriteStatus } from "../../../../shared/status";
 import { cancelAllOrders, cancelOrder } from "../../api";
 import { priceTerms, sideName } from "../../helpers/orderWords";
