@@ -9,6 +9,7 @@ import {
   field,
   moveBook,
   openTrade,
+  QUANTITY,
   sentOrders,
   setBalance,
   slideUp,
@@ -16,7 +17,6 @@ import {
   tap,
 } from "./steps";
 
-const QUANTITY = "Quantity (SOL)";
 const PRICE = "Price (USDT)";
 const TOTAL = "Total (USDT)";
 

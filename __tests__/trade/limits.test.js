@@ -2,10 +2,9 @@ import { SUBACCOUNT_ID } from "../../dev/fake-server/fixtures/common";
 import { MARKET_ANSWERS } from "../../dev/fake-server/fixtures/markets";
 import { TRADING_ANSWERS } from "../../dev/fake-server/fixtures/trading";
 import { withFakeServer } from "../support/fakeServer";
-import { enter, openTrade, see, waitForReads } from "./steps";
+import { enter, openTrade, PERP, see, waitForReads } from "./steps";
 
 const READ = "GET /subaccounts/:id/limits";
-const PERP = { symbol: "PERP_SOL_USDT", mode: "perp" };
 
 let limits;
 

@@ -5,7 +5,7 @@ import { OrderForm } from "../../src/features/trade/components/form/OrderForm";
 import { queryClient, queryKeys } from "../../src/services";
 import { lightColors } from "../../src/theme/colors";
 import { withFakeServer } from "../support/fakeServer";
-import { enter, openTrade, tap } from "./steps";
+import { enter, openTrade, PERP, tap } from "./steps";
 
 // The real form, wrapped so that its renders can be counted.
 jest.mock("../../src/features/trade/components/form/OrderForm", () => ({
@@ -17,8 +17,6 @@ beforeEach(() => {
       .OrderForm,
   );
 });
-
-const PERP = { symbol: "PERP_SOL_USDT", mode: "perp" };
 
 const server = withFakeServer();
 

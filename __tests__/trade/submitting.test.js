@@ -14,6 +14,7 @@ import {
   enter,
   field,
   openTrade,
+  QUANTITY,
   sentOrders,
   submit,
   tap,
@@ -23,8 +24,6 @@ jest.mock("../../src/routes", () => ({
   ...jest.requireActual("../../src/routes"),
   openScreen: jest.fn(),
 }));
-
-const QUANTITY = "Quantity (SOL)";
 
 const server = withFakeServer();
 
