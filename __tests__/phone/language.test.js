@@ -23,6 +23,7 @@ import { applyLanguage } from "../../src/services/session/language";
 import {
   draftChanged,
   preferencesChanged,
+  REVIEW_PREFIX,
   sheetOpened,
   store,
 } from "../../src/store";
@@ -126,7 +127,7 @@ test.each([
   ).toEqual(["1 aviso más", "2 avisos más", "1000000 avisos más"]);
 });
 
-test("after a change of language a draft's amounts mean what they did, and its other texts are untouched", () => {
+test("after a change of language a draft's amounts mean what they did, its other texts are untouched, and no review stays open", () => {
   function choose(language) {
     store.dispatch(preferencesChanged({ language }));
     applyLanguage();
@@ -146,6 +147,7 @@ test("after a change of language a draft's amounts mean what they did, and its o
   choose("en");
   store.dispatch(draftChanged({ name: "any", changes }));
   store.dispatch(sheetOpened({ name: "any", values: changes }));
+  store.dispatch(sheetOpened({ name: `${REVIEW_PREFIX}any` }));
 
   expect(choose("es-MX")).toEqual(changes);
   expect(choose("es")).toEqual({
@@ -155,6 +157,7 @@ test("after a change of language a draft's amounts mean what they did, and its o
     ...others,
   });
   expect(choose("en")).toEqual(changes);
+  expect(Object.keys(store.getState().sheets)).toEqual(["any"]);
 });
 
 test("dates, dollars and compact numbers follow it", () => {
@@ -174,16 +177,18 @@ test("an amount field is filled with its decimal mark, and never takes its thous
   });
 });
 
-test("the server's refusal is worded by the app", async () => {
+test("the server's refusal is worded by the app, also if it came before the language was chosen", async () => {
+  await i18next.changeLanguage("en");
   server.refuse("GET /time", {
     code: "insufficient_funds",
     params: { asset: "USDT", needed: "10054.5", available: "9990" },
     reason: "Not enough.",
   });
-  const { reason } = await api.get("/time").catch((error) => error);
+  const refusal = await api.get("/time").catch((error) => error);
+  await i18next.changeLanguage(PSEUDO);
 
-  expect(reason).toContain("10．054，5");
-  expect(bypassesTexts(reason, NAMES)).toBe(false);
+  expect(refusal.reason).toContain("10．054，5");
+  expect(bypassesTexts(refusal.reason, NAMES)).toBe(false);
 });
 
 test("no text or number bypasses it before sign-in", async () => {
@@ -202,6 +207,7 @@ test("nor on the screens that are open when it is chosen", async () => {
   await openApp(server);
   for (const { root } of TABS) await visit(root);
   await visit(ROUTES.MARKET_DETAIL);
+  await visit(ROUTES.FULL_CHART);
 
   await act(async () =>
     store.dispatch(preferencesChanged({ language: PSEUDO })),

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 
 import { CODE_FIELD } from "../services";
+import { REVIEW_PREFIX } from "../store";
 import { useSheet, useSheetForm } from "./useSheet";
 
 const isAboutCode = ({ code, field }) =>
@@ -13,7 +14,7 @@ const isAboutCode = ({ code, field }) =>
  * A wrong 2FA code keeps the sheet open. Any other `refusal` closes it, and is for the form to show.
  */
 export function useConfirmation(send, options) {
-  const sheet = useSheet(`confirm:${options.name}`);
+  const sheet = useSheet(REVIEW_PREFIX + options.name);
   const { request, shown } = sheet.values;
   const { write } = useSheetForm(sheet, send, options);
 

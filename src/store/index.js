@@ -14,6 +14,11 @@ export {
   signedIn,
   signedOut,
 } from "./session";
-export { sheetChanged, sheetClosed, sheetOpened } from "./sheets";
+export {
+  REVIEW_PREFIX,
+  sheetChanged,
+  sheetClosed,
+  sheetOpened,
+} from "./sheets";
 export { runWhile, setConnection, store, watch } from "./store";
 export { decimalMarkChanged } from "./typedAmounts";

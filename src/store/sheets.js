@@ -2,6 +2,9 @@ import { createSlice, nanoid } from "@reduxjs/toolkit";
 
 import { decimalMarkChanged, swapMarks } from "./typedAmounts";
 
+/** How the names of review sheets begin. */
+export const REVIEW_PREFIX = "confirm:";
+
 /** The open sheets by name, each with its `values` and an id that tells this opening from the next. */
 export const sheets = createSlice({
   name: "sheets",
@@ -24,7 +27,11 @@ export const sheets = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(decimalMarkChanged, (state) => {
-      for (const sheet of Object.values(state)) swapMarks(sheet.values);
+      for (const [name, sheet] of Object.entries(state)) {
+        // A review's figures may be frozen as text, and its `1,800` would now be misread.
+        if (name.startsWith(REVIEW_PREFIX)) delete state[name];
+        else swapMarks(sheet.values);
+      }
     }),
 });
 

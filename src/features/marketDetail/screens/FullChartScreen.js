@@ -1,5 +1,5 @@
 import { marketName } from "../../../helpers/marketName";
-import { useInstrument } from "../../../hooks";
+import { useInstrument, useLanguage } from "../../../hooks";
 import { Page, Text } from "../../../shared/components";
 import { HeaderWithBanner } from "../../../shared/status";
 import { AlertSheet } from "../../alerts";
@@ -7,6 +7,7 @@ import { LiveChange } from "../../markets";
 import { TradingChart } from "../components/TradingChart";
 
 const FullChartScreen = ({ route }) => {
+  useLanguage();
   const { symbol } = route.params;
   const { data: instrument } = useInstrument(symbol);
 
