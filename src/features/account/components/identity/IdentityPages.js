@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
+import { useRestriction } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import {
   Button,
@@ -23,7 +24,7 @@ const TIP_ICONS = { match: "edit-3", frame: "maximize", light: "sun" };
 const openForm = () => openScreen(ROUTES.IDENTITY_FORM);
 
 /** Its button goes back, unless there is an `action`. */
-const StatusPage = ({ status, drawing, action, children }) => {
+const StatusPage = ({ status, context, drawing, action, children }) => {
   const { t } = useTranslation("account");
   const navigation = useNavigation();
   const button = action ?? {
@@ -39,7 +40,7 @@ const StatusPage = ({ status, drawing, action, children }) => {
       <Hero
         drawing={drawing}
         title={t(`identity.${status}.title`)}
-        lead={t(`identity.${status}.lead`)}
+        lead={t(`identity.${status}.lead`, { context })}
       />
       {children}
     </DetailPage>
@@ -77,9 +78,11 @@ export const IdentityNotStarted = () => {
 
 export const IdentityPending = ({ me }) => {
   const { t } = useTranslation("account");
+  const context =
+    useRestriction("deposits") === "review" ? "beforeDeposits" : undefined;
 
   return (
-    <StatusPage status="pending" drawing="search">
+    <StatusPage status="pending" context={context} drawing="search">
       <Card gap={16}>
         <Requirement
           isMet
