@@ -4,6 +4,7 @@ import ImagePicker from "react-native-image-crop-picker";
 
 import { phone } from "../../dev/app/phone";
 import specimen from "../../dev/app/standIns/specimenPhoto.json";
+import { USERS } from "../../dev/fake-server/fixtures/account";
 import { readBirthDate } from "../../src/features/account/helpers/identityForm";
 import { pickPhoto } from "../../src/features/account/helpers/pickPhoto";
 import { ROUTES } from "../../src/routes";
@@ -167,4 +168,17 @@ test("no copy of a document photo is left on the disk", async () => {
     "file:///app/files/Pictures/original.jpg",
     "file:///app/files/Pictures/../../cache/temp/original.jpg",
   ]);
+});
+
+test("a review promises no deposits where they need a verified identity", async () => {
+  server.rewriteAnswers((answer) =>
+    answer.id === USERS[0].id
+      ? { ...answer, kycStatus: "pending", identityNeededFor: ["deposits"] }
+      : answer,
+  );
+  await openAccountScreen(ROUTES.IDENTITY);
+
+  expect(
+    await screen.findByText(/^You can deposit once your identity is verified/),
+  ).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 
 import * as format from "../../src/features/positions/helpers/format";
+import { tickers } from "../../src/services/socket/tickers";
 import { button, tap, type } from "../support/controls";
 import { setNetwork, withFakeServer } from "../support/fakeServer";
 import { findLine, openPositions, POSITION, tick } from "./steps";
@@ -25,6 +27,31 @@ test("a tick repaints the mark, the PnL and the distance to liquidation, and not
   changePosition({ margin: "10", liquidationPrice: "90.5" });
   await findLine("Liq. price: 90.50");
   expect(drawsCard).toHaveBeenCalled();
+});
+
+test("a PnL from a mark that was heard long ago is grey until the next tick", async () => {
+  const colorOf = (text) => StyleSheet.flatten(text.props.style).color;
+  const grey = colorOf(screen.getByText("Unrealized PnL (USDT)"));
+  const areGrey = (pnl) =>
+    screen.getAllByText(pnl).map((text) => colorOf(text) === grey);
+
+  await waitFor(() =>
+    expect(tickers.get(POSITION.symbol).isWatched).toBe(true),
+  );
+  act(() =>
+    tickers.set(POSITION.symbol, {
+      ...tickers.get(POSITION.symbol),
+      markPrice: "102",
+      isWatched: false,
+      heardAtMs: Date.now(),
+      ts: "2020-01-01T00:00:00Z",
+    }),
+  );
+  expect(areGrey("+2.00")).toEqual([true, true]);
+
+  tick(server, { markPrice: "97" });
+  await findLine("Mark price: 97.00");
+  expect(areGrey("−3.00")).toEqual([false, false]);
 });
 
 test("a short gains as the mark falls, and is liquidated by a rise", async () => {

@@ -6,6 +6,7 @@ import {
   ALL_SYMBOLS,
   followSummary,
   followTicker,
+  isMarkOld,
   isPriceOld,
   tickers,
 } from "../services/socket/tickers";
@@ -65,6 +66,18 @@ export function useTickers(symbols, read) {
 /** Whether this price may have moved unseen: the link is down, or its market has only just come into view. */
 export function useIsPriceOld(symbol) {
   const isOld = useTicker(symbol, isPriceOld);
+
+  return useArePricesStale() || isOld;
+}
+
+/** The same for the mark of any of these markets. `symbols` must keep its identity. */
+export function useIsAnyMarkOld(symbols) {
+  const isOld = useTickers(symbols, () =>
+    symbols
+      .map((symbol) => tickers.get(symbol))
+      .filter(Boolean)
+      .some(isMarkOld),
+  );
 
   return useArePricesStale() || isOld;
 }

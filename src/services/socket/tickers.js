@@ -63,6 +63,10 @@ function accept(items, notes = { heardAtMs: Date.now() }) {
 export const isPriceOld = ({ isWatched, heardAtMs = 0 }) =>
   !isWatched && Math.abs(Date.now() - heardAtMs) > LIVE_FOR_MS;
 
+/** No summary renews a mark, so it may be as old as the socket. */
+export const isMarkOld = ({ isWatched, ts }) =>
+  !isWatched && serverNow() - Date.parse(ts) > LIVE_FOR_MS;
+
 function askForWatched() {
   askIfConnected("watch", { symbols: watched }, ({ items }) => {
     for (const item of items) {

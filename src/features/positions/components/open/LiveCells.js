@@ -1,11 +1,11 @@
 // A tick repaints these, and nothing around them.
 
 import { parseUnits } from "@tare/rules";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import {
-  directionColor,
   formatPrice,
   formatRounded,
   formatSignedPercent,
@@ -18,9 +18,10 @@ import {
   Row,
   Text,
 } from "../../../../shared/components";
-import { pnlAt, useMarkPrice } from "../../../trade";
+import { useMarkPrice } from "../../../trade";
 import { liquidationRisk, percentOfMargin } from "../../helpers/figures";
 import { formatPnl } from "../../helpers/format";
+import { usePnl } from "../../hooks/usePnl";
 import { Headline } from "../TitleRow";
 
 const RISK_COLORS = {
@@ -32,7 +33,7 @@ const RISK_COLORS = {
 export const LivePnl = ({ position }) => {
   const { t } = useTranslation("positions");
   const mask = useMask();
-  const pnl = pnlAt(position, useMarkPrice(position));
+  const { pnl, color } = usePnl(useMemo(() => [position], [position]));
   const percent = formatSignedPercent(
     percentOfMargin(pnl, parseUnits(position.margin)),
   );
@@ -42,8 +43,8 @@ export const LivePnl = ({ position }) => {
       label={t("card.pnl", { percent })}
       value={mask(formatPnl(pnl))}
       note={percent}
-      color={directionColor(pnl)}
-      noteColor={directionColor(pnl)}
+      color={color}
+      noteColor={color}
     />
   );
 };

@@ -2,7 +2,6 @@ import { COLLATERAL } from "@tare/rules";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { directionColor } from "../../../../helpers/formatNumber";
 import {
   useIsOnline,
   useMask,
@@ -13,23 +12,23 @@ import { openScreen, ROUTES } from "../../../../routes";
 import { Button, Row, Text } from "../../../../shared/components";
 import { formatPnl } from "../../helpers/format";
 import { useCloseAllOpener } from "../../hooks/useCloseAll";
-import { useTotalPnl } from "../../hooks/useTotalPnl";
+import { usePnl } from "../../hooks/usePnl";
 import { Entry } from "../Entry";
 import { rehearsalSheetName } from "./RehearsalSheet";
 
 const TotalPnl = ({ positions }) => {
   const { t } = useTranslation("positions");
   const mask = useMask();
-  const total = useTotalPnl(positions);
+  const { pnl, color } = usePnl(positions);
   const label = t("totalPnl", { unit: COLLATERAL });
-  const value = mask(formatPnl(total));
+  const value = mask(formatPnl(pnl));
 
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`}>
       <Text variant="caption" color="muted">
         {label}
       </Text>
-      <Text variant="display" color={directionColor(total)}>
+      <Text variant="display" color={color}>
         {value}
       </Text>
     </View>

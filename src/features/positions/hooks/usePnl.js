@@ -1,7 +1,8 @@
 import { useMemo } from "react";
 
 import { sumOf } from "../../../helpers/amounts";
-import { peekTicker, useTickers } from "../../../hooks";
+import { directionColor } from "../../../helpers/formatNumber";
+import { peekTicker, useIsAnyMarkOld, useTickers } from "../../../hooks";
 import { pnlAt } from "../../trade";
 
 const livePnl = (position) =>
@@ -13,12 +14,16 @@ function totalPnl(positions) {
   return parts.includes(null) ? null : sumOf(parts);
 }
 
-/** Follows the same ticks as each position's own PnL, so the total always agrees with its parts. */
-export function useTotalPnl(positions) {
+/** The live PnL of one position or several, and its colour, which is grey until their marks are live. */
+export function usePnl(positions) {
   const symbols = useMemo(
     () => positions.map(({ symbol }) => symbol),
     [positions],
   );
+  const pnl = useTickers(symbols, () => totalPnl(positions));
 
-  return useTickers(symbols, () => totalPnl(positions));
+  return {
+    pnl,
+    color: useIsAnyMarkOld(symbols) ? "muted" : directionColor(pnl),
+  };
 }
