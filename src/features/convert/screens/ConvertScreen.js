@@ -22,13 +22,12 @@ import {
   AmountField,
   Button,
   Chips,
-  Header,
   IconButton,
   Page,
   QueryView,
   Row,
 } from "../../../shared/components";
-import { ConnectionBanner, RestrictionHero } from "../../../shared/status";
+import { HeaderWithBanner, RestrictionHero } from "../../../shared/status";
 import { StopWarning, SubaccountField } from "../../../shared/subaccounts";
 import { wordRefusal } from "../../trade";
 import { AssetEnds } from "../components/AssetEnds";
@@ -62,12 +61,7 @@ const ConvertPage = ({ subaccountId, ...page }) => {
       />
     </>
   );
-  const header = (
-    <>
-      <Header title={t("title")} right={links} />
-      <ConnectionBanner />
-    </>
-  );
+  const header = <HeaderWithBanner title={t("title")} right={links} />;
 
   return (
     <Page

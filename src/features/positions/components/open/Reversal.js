@@ -8,7 +8,6 @@ import {
   UNKNOWN,
 } from "../../../../helpers/formatNumber";
 import { Text, ValueRow } from "../../../../shared/components";
-import { modeName } from "../../../trade";
 import { ExitEstimates } from "./ExitEstimates";
 
 export const Reversal = ({ preview, position, instrument }) => {
@@ -33,7 +32,7 @@ export const Reversal = ({ preview, position, instrument }) => {
           label={t("reverse.margin")}
           value={
             isKnown
-              ? `${formatQuote(reversed.margin, instrument)} · ${modeName({ ...position, ...reversed })}`
+              ? `${formatQuote(reversed.margin, instrument)} · ${t("trade:leverage.value", { leverage: reversed.leverage ?? position.leverage })}`
               : UNKNOWN
           }
         />
