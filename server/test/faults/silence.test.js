@@ -67,12 +67,14 @@ describe("silence", { concurrency: true }, () => {
       statuses.push(status);
     }
 
-    const held = link.hold("before", /FROM idempotency_keys WHERE id/);
+    // Only a key that has been used is looked up.
+    await place();
+    const held = link.hold("before", /FROM idempotency_keys WHERE id = ANY/);
     const placing = place().then(place);
     const { cut } = await held;
-    await waitFor(() => statuses.length === 2, "both answers").finally(cut);
+    await waitFor(() => statuses.length === 3, "all answers").finally(cut);
     await placing;
 
-    assert.deepEqual(statuses, [503, 200]);
+    assert.deepEqual(statuses, [200, 503, 200]);
   });
 });
