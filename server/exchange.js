@@ -138,7 +138,7 @@ export function createExchange(options) {
   // Mail goes last, so that a round of due work also sends what that work queued.
   [
     ...(clock.jobs ?? []),
-    ...sequencerJobs(context),
+    ...sequencerJobs(context, context.operators.keysInUse),
     ...retentionJobs(context),
     resealingJob(context),
     ...features.flatMap((feature) => feature.jobs ?? []),

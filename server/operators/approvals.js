@@ -159,6 +159,15 @@ export async function carryOut(context, approval) {
   await db.transaction((tx) => conclude(context, tx, approval, refusal));
 }
 
+/** An approved action that a crash cut short is repeated under its key, however long that takes. */
+export async function keysOfUnfinished(db) {
+  const unfinished = await db.rows(
+    "SELECT engine_key FROM approvals WHERE status = 'approved'",
+  );
+
+  return unfinished.map(({ engineKey }) => engineKey);
+}
+
 async function advanceRequests(context) {
   const { db, clock, log } = context;
   const select = (where) =>

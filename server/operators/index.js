@@ -2,7 +2,7 @@ import { z } from "zod";
 import { input, parseInput } from "../http/index.js";
 import { presenterOf } from "../records/index.js";
 import { fields } from "../users/index.js";
-import { approvalsJob, nameOf } from "./approvals.js";
+import { approvalsJob, keysOfUnfinished, nameOf } from "./approvals.js";
 import { appendToLog, sealingJob } from "./log.js";
 import { identify } from "./sessions.js";
 import { supervise } from "./supervision.js";
@@ -45,6 +45,7 @@ export function createOperators(context) {
     routes,
     identify: (credentials) => identify(context, credentials),
     record: (entry) => appendToLog(context, db, entry),
+    keysInUse: () => keysOfUnfinished(db),
 
     /** Puts the operators' routes under their rules, in place, and adds the jobs that go with them. */
     supervise(allRoutes) {

@@ -164,17 +164,15 @@ export function createKeyGate(db, enqueue, mayBeStored) {
   };
 }
 
-/** An approved action that a crash cut short is repeated under its key, however long that takes. */
-export async function pruneKeys({ db, clock }, signal) {
+/** `keysInUse()` gives those of the exchange's own keys that stay, however old they are. */
+export async function pruneKeys({ db, clock }, keysInUse, signal) {
   const before = new Date(clock.now() - DAY_MS);
-  const unfinished = await db.rows(
-    "SELECT engine_key AS key FROM approvals WHERE status = 'approved'",
-  );
+  const kept = await keysInUse();
 
   await deleteInSteps(db, {
     table: "idempotency_keys",
     where: "created_at < $1 AND id <> ALL($2::uuid[])",
-    values: [before, unfinished.map((kept) => claimOf({}, kept).id)],
+    values: [before, kept.map((key) => claimOf({}, { key }).id)],
     signal,
   });
 }

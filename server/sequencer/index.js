@@ -23,7 +23,7 @@ export const tickJob = (context) => ({
     context.engine.isActive() && context.engine.submit({ type: "tick" }),
 });
 
-export const sequencerJobs = (context) => [
+export const sequencerJobs = (context, keysInUse) => [
   tickJob(context),
   // The sequencer needs no job to go on. This makes a round of all jobs wait for what the tick has set off.
   {
@@ -36,6 +36,6 @@ export const sequencerJobs = (context) => [
     name: "prune-idempotency-keys",
     everyMs: MINUTE_MS,
     besideEngine: true,
-    run: (signal) => pruneKeys(context, signal),
+    run: (signal) => pruneKeys(context, keysInUse, signal),
   },
 ];

@@ -3,7 +3,6 @@ import { after, test } from "node:test";
 import { DAY_MS, MINUTE_MS } from "@tare/rules";
 import { authenticatorCode } from "../../../dev/support/customer.js";
 import { audit } from "../../audit/index.js";
-import { pruneKeys } from "../../sequencer/idempotency.js";
 import { randomToken } from "../../secrets.js";
 import {
   runTare,
@@ -110,7 +109,7 @@ test("a payment waits for another operator, and is made once, also if its end wa
   await exchange.db.transaction(async (tx) => {
     await tx.query("SELECT FROM approvals FOR UPDATE");
     clock.advance(2 * DAY_MS);
-    await pruneKeys(exchange.context, new AbortController().signal);
+    await exchange.context.jobs.runNow("prune-idempotency-keys");
   });
   assert.ok((await countKeys()) <= 1);
 
