@@ -10,13 +10,17 @@ import { OptionSheet } from "./OptionSheet";
 
 const FILLS = { field: "field", chip: "soft" };
 
-/** The trading screens' dense selector, as a `field`, a `chip` or `bare` words. Its owner opens the sheet. */
+/**
+ * The trading screens' dense selector, as a `field`, a `chip` or `bare` words. Its owner opens the sheet. A filter that
+ * `isUnset` shows its label instead of its value.
+ */
 export const Dropdown = ({
   label,
   value,
   icon,
   iconColor = "muted",
   variant = "field",
+  isUnset,
   style,
   onPress,
 }) => {
@@ -32,10 +36,11 @@ export const Dropdown = ({
         <Text
           variant={variant === "chip" ? "caption" : "label"}
           weight="semibold"
+          color={isUnset ? "muted" : "text"}
           numberOfLines={1}
           style={styles.value}
         >
-          {value}
+          {isUnset ? label : value}
         </Text>
         <Icon name="chevron-down" size={14} color="muted" />
       </Row>

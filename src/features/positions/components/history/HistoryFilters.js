@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { formatMonth } from "../../../../helpers/formatTime";
 import { marketName } from "../../../../helpers/marketName";
@@ -10,7 +10,6 @@ import {
   Dropdown,
   OptionDropdown,
   OptionSheet,
-  Row,
 } from "../../../../shared/components";
 import { gutter } from "../../../../theme";
 import { monthsSince, RECENT_DAYS } from "../../helpers/periods";
@@ -37,6 +36,7 @@ const MarketFilter = ({ value, onChange }) => {
         variant="chip"
         label={t("filters.market")}
         value={nameOf(value)}
+        isUnset={!value}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet
@@ -71,7 +71,14 @@ export const HistoryFilters = ({ sides, filters, onChange }) => {
   ];
 
   return (
-    <Row gap={6} style={styles.filters}>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.filters}
+    >
       <MarketFilter
         value={filters.symbol}
         onChange={(symbol) => onChange({ ...filters, symbol })}
@@ -84,6 +91,7 @@ export const HistoryFilters = ({ sides, filters, onChange }) => {
           ...sides.map((value) => ({ value, label: t(`sides.${value}`) })),
         ]}
         value={filters.side}
+        isUnset={!filters.side}
         onChange={(side) => onChange({ ...filters, side })}
       />
       <OptionDropdown
@@ -91,12 +99,14 @@ export const HistoryFilters = ({ sides, filters, onChange }) => {
         label={t("filters.period")}
         options={periods}
         value={filters.period}
+        isUnset={!filters.period}
         onChange={(period) => onChange({ ...filters, period })}
       />
-    </Row>
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  filters: { flexWrap: "wrap", rowGap: 0, paddingHorizontal: gutter.list },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  filters: { gap: 6, paddingHorizontal: gutter.list },
 });
