@@ -191,6 +191,16 @@ test("the server's refusal is worded by the app, also if it came before the lang
   expect(bypassesTexts(refusal.reason, NAMES)).toBe(false);
 });
 
+test("so is a request that got no answer", async () => {
+  await i18next.changeLanguage("en");
+  server.loseRequest("GET /time");
+  const failure = await api.get("/time").catch((error) => error);
+  expect(failure.reason).toMatch(/^Can’t reach Tare/);
+
+  await i18next.changeLanguage("es");
+  expect(failure.reason).toMatch(/^No se puede conectar con Tare/);
+});
+
 test("no text or number bypasses it before sign-in", async () => {
   render(<App />);
   await screen.findAllByRole("button");

@@ -1,4 +1,5 @@
 import { renderRefusal } from "@tare/rules";
+import i18next from "i18next";
 
 /**
  * A request that did not succeed. `reason` is a sentence that a form can show,
@@ -22,5 +23,16 @@ export class ApiError extends Error {
   /** In the present language, since its amounts would be misread in a former one. */
   get reason() {
     return this.params ? renderRefusal(this.#refusal) : this.message;
+  }
+}
+
+/** A failure that the app words itself, since the exchange gave no answer to show. */
+export class RequestFailure extends ApiError {
+  constructor(status, code) {
+    super(status, { code, reason: code });
+  }
+
+  get reason() {
+    return i18next.t(`status:request.${this.code}`);
   }
 }

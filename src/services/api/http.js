@@ -1,9 +1,8 @@
 import { SECOND_MS } from "@tare/rules";
-import i18next from "i18next";
 
 import { API_URL } from "../config";
 import { appVersion } from "../device/details";
-import { ApiError } from "./ApiError";
+import { ApiError, RequestFailure } from "./ApiError";
 
 /** For how long nothing may move, either way, before a request is given up. */
 export const TIMEOUT_MS = 15 * SECOND_MS;
@@ -30,9 +29,6 @@ const headersOf = ({ body, accessToken, idempotencyKey }) => ({
   ...(idempotencyKey && { "Idempotency-Key": idempotencyKey }),
 });
 
-const ownError = (status, code) =>
-  new ApiError(status, { code, reason: i18next.t(`status:request.${code}`) });
-
 function patienceMs(bodyBytes) {
   const unseenBytes = Math.min(bodyBytes, SEND_BUFFER_BYTES);
 
@@ -53,7 +49,7 @@ function transfer(method, path, options) {
     function giveUpIn(delayMs) {
       clearTimeout(timer);
       timer = setTimeout(() => {
-        reject(ownError(0, "timeout"));
+        reject(new RequestFailure(0, "timeout"));
         request.abort();
       }, delayMs);
     }
@@ -69,7 +65,7 @@ function transfer(method, path, options) {
       onReceive?.(loaded);
     };
     request.onload = () => resolve(request);
-    request.onerror = () => reject(ownError(0, "unreachable"));
+    request.onerror = () => reject(new RequestFailure(0, "unreachable"));
 
     request.open(method, urlOf(path, query));
     for (const header of Object.entries(headersOf(options)))
@@ -103,6 +99,6 @@ export async function send(method, path, options = {}) {
 
   // Any other answer is a proxy's. Only its refusal of the size says that the exchange did nothing.
   throw status === TOO_LARGE
-    ? ownError(status, "too_large")
-    : ownError(0, "unreachable");
+    ? new RequestFailure(status, "too_large")
+    : new RequestFailure(0, "unreachable");
 }

@@ -1,8 +1,7 @@
 import { SECOND_MS } from "@tare/rules";
-import i18next from "i18next";
 import { jwtDecode } from "jwt-decode";
 
-import { ApiError } from "../api/ApiError";
+import { RequestFailure } from "../api/ApiError";
 import { send } from "../api/http";
 import { serverNow } from "../api/serverTime";
 import { expireSession } from "./session";
@@ -12,11 +11,7 @@ const RENEW_EARLY_MS = 30 * SECOND_MS;
 
 let renewal = null;
 
-const sessionOver = () =>
-  new ApiError(401, {
-    code: "session_expired",
-    reason: i18next.t("status:request.sessionExpired"),
-  });
+const sessionOver = () => new RequestFailure(401, "session_expired");
 
 async function renew(session) {
   const { refreshToken } = session;
