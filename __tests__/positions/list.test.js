@@ -29,11 +29,11 @@ test("a tick repaints the mark, the PnL and the distance to liquidation, and not
   expect(drawsCard).toHaveBeenCalled();
 });
 
-test("a PnL from a mark that was heard long ago is grey until the next tick", async () => {
+test("a mark that was heard long ago is grey until the next tick, with all that follows from it", async () => {
   const colorOf = (text) => StyleSheet.flatten(text.props.style).color;
   const grey = colorOf(screen.getByText("Unrealized PnL (USDT)"));
-  const areGrey = (pnl) =>
-    screen.getAllByText(pnl).map((text) => colorOf(text) === grey);
+  const areGrey = (words) =>
+    screen.getAllByText(words).map((text) => colorOf(text) === grey);
 
   await waitFor(() =>
     expect(tickers.get(POSITION.symbol).isWatched).toBe(true),
@@ -41,17 +41,21 @@ test("a PnL from a mark that was heard long ago is grey until the next tick", as
   act(() =>
     tickers.set(POSITION.symbol, {
       ...tickers.get(POSITION.symbol),
-      markPrice: "102",
+      markPrice: "96",
       isWatched: false,
       heardAtMs: Date.now(),
       ts: "2020-01-01T00:00:00Z",
     }),
   );
-  expect(areGrey("+2.00")).toEqual([true, true]);
+  expect(areGrey("−4.00")).toEqual([true, true]);
+  expect(areGrey("96.00")).toEqual([true]);
+  expect(areGrey(/^Liquidation on/)).toEqual([true]);
 
   tick(server, { markPrice: "97" });
   await findLine("Mark price: 97.00");
   expect(areGrey("−3.00")).toEqual([false, false]);
+  expect(areGrey("97.00")).toEqual([false]);
+  expect(areGrey(/^Liquidation on/)).toEqual([false]);
 });
 
 test("a short gains as the mark falls, and is liquidated by a rise", async () => {

@@ -63,12 +63,15 @@ export function useTickers(symbols, read) {
   return useStoreInView(listen, read);
 }
 
-/** Whether this price may have moved unseen: the link is down, or its market has only just come into view. */
-export function useIsPriceOld(symbol) {
-  const isOld = useTicker(symbol, isPriceOld);
+function useIsOld(symbol, isTickerOld) {
+  const isOld = useTicker(symbol, isTickerOld);
 
   return useArePricesStale() || isOld;
 }
+
+/** Whether this price may have moved unseen: the link is down, or its market has only just come into view. */
+export const useIsPriceOld = (symbol) => useIsOld(symbol, isPriceOld);
+export const useIsMarkOld = (symbol) => useIsOld(symbol, isMarkOld);
 
 /** The same for the mark of any of these markets. `symbols` must keep its identity. */
 export function useIsAnyMarkOld(symbols) {

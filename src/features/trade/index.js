@@ -6,6 +6,7 @@ import TradeScreen from "./screens/TradeScreen";
 export { SubaccountPicker } from "./components/SubaccountPicker";
 export { TradeCodeStep } from "./components/TradeCodeStep";
 export { isEditable, useOrderEditor } from "./hooks/useOrderEdit";
+export { usePnl } from "./hooks/usePnl";
 export { useLiveMarket, useMarkPrice } from "./hooks/useRulesMarket";
 export { useSpotMarket } from "./hooks/useSpotMarket";
 export { useTradeCode } from "./hooks/useTradeCode";
@@ -20,7 +21,6 @@ export {
   wordRefusal,
 } from "./helpers/orderWords";
 export {
-  pnlAt,
   toRulesLimits,
   toRulesMarket,
   toRulesOrder,

@@ -1,8 +1,8 @@
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import {
-  directionColor,
   formatAmount,
   formatPrice,
   formatQuote,
@@ -10,15 +10,14 @@ import {
 import { useMask } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
 import { Card, Icon, Text } from "../../../shared/components";
-import { pnlAt } from "../helpers/rulesInput";
-import { useMarkPrice } from "../hooks/useRulesMarket";
+import { usePnl } from "../hooks/usePnl";
 
 const LivePnl = ({ position, instrument }) => {
   const mask = useMask();
-  const pnl = pnlAt(position, useMarkPrice(position));
+  const { pnl, color } = usePnl(useMemo(() => [position], [position]));
 
   return (
-    <Text variant="label" weight="semibold" color={directionColor(pnl)}>
+    <Text variant="label" weight="semibold" color={color}>
       {mask(formatQuote(pnl, instrument, { signed: true }))}
     </Text>
   );

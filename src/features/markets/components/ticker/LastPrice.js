@@ -26,8 +26,10 @@ function useLatestMove(price) {
 export const LastPrice = ({ instrument, variant }) => {
   const price = useTicker(instrument.symbol, (ticker) => ticker.last);
   const move = useLatestMove(price);
-  const isMoving = !useIsPriceOld(instrument.symbol) && move !== 0n;
-  const color = isMoving ? directionColor(move) : "text";
+  const isOld = useIsPriceOld(instrument.symbol);
+  const isMoving = !isOld && move !== 0n;
+  const stillColor = isOld ? "muted" : "text";
+  const color = isMoving ? directionColor(move) : stillColor;
 
   const text = formatPrice(price, instrument);
   const isTooLong = useIsCramped() && text.length >= LONG_PRICE_LENGTH;

@@ -2,7 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { formatCountdown } from "../../../../helpers/formatTime";
-import { useIsIndexStale, useSecondsUntil, useTicker } from "../../../../hooks";
+import {
+  useIsIndexStale,
+  useIsMarkOld,
+  useSecondsUntil,
+  useTicker,
+} from "../../../../hooks";
 import { Row } from "../../../../shared/components";
 import { radius, useTheme } from "../../../../theme";
 import { formatFundingRate } from "../../helpers/formatFundingRate";
@@ -39,6 +44,7 @@ export const PerpStats = ({ instrument }) => {
   const { t } = useTranslation("markets");
   const { colors } = useTheme();
   const isStale = useIsIndexStale(instrument.symbol);
+  const color = useIsMarkOld(instrument.symbol) ? "muted" : "text";
   if (!isOnOffer(instrument)) return null;
 
   return (
@@ -47,11 +53,13 @@ export const PerpStats = ({ instrument }) => {
         instrument={instrument}
         label={t(isStale ? "stats.staleMark" : "stats.mark")}
         field="markPrice"
+        color={color}
       />
       <Stat
         instrument={instrument}
         label={t(isStale ? "stats.staleIndex" : "stats.index")}
         field="indexPrice"
+        color={color}
       />
       <Funding instrument={instrument} />
     </Row>

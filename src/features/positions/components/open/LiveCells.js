@@ -10,7 +10,7 @@ import {
   formatRounded,
   formatSignedPercent,
 } from "../../../../helpers/formatNumber";
-import { useIsIndexStale, useMask } from "../../../../hooks";
+import { useIsIndexStale, useIsMarkOld, useMask } from "../../../../hooks";
 import {
   Figure,
   Icon,
@@ -18,10 +18,9 @@ import {
   Row,
   Text,
 } from "../../../../shared/components";
-import { useMarkPrice } from "../../../trade";
+import { useMarkPrice, usePnl } from "../../../trade";
 import { liquidationRisk, percentOfMargin } from "../../helpers/figures";
 import { formatPnl } from "../../helpers/format";
-import { usePnl } from "../../hooks/usePnl";
 import { Headline } from "../TitleRow";
 
 const RISK_COLORS = {
@@ -54,11 +53,12 @@ export const LiveMark = ({ position, instrument, as: Cell = Figure }) => {
   const { t } = useTranslation("positions");
   const markPrice = useMarkPrice(position);
   const isStale = useIsIndexStale(position.symbol);
+  const color = useIsMarkOld(position.symbol) ? "muted" : "text";
 
   return (
     <Cell
       label={t(isStale ? "figures.staleMark" : "figures.mark")}
-      color={isStale ? "warningText" : undefined}
+      color={isStale ? "warningText" : color}
       value={formatPrice(markPrice, instrument)}
       align="right"
     />
@@ -68,6 +68,7 @@ export const LiveMark = ({ position, instrument, as: Cell = Figure }) => {
 export const LiquidationMeter = ({ position, instrument }) => {
   const { t } = useTranslation("positions");
   const markPrice = useMarkPrice(position);
+  const isOld = useIsMarkOld(position.symbol);
 
   if (!markPrice) return null;
 
@@ -76,7 +77,7 @@ export const LiquidationMeter = ({ position, instrument }) => {
     markPrice,
     instrument,
   );
-  const color = RISK_COLORS[level];
+  const color = isOld ? "muted" : RISK_COLORS[level];
 
   return (
     <Row gap={6}>
@@ -97,7 +98,7 @@ export const LiquidationMeter = ({ position, instrument }) => {
         <ProgressBar
           label={t("card.room")}
           percent={roomPercent}
-          color={level === "calm" ? "gold" : color}
+          color={level === "calm" && !isOld ? "gold" : color}
         />
       </View>
     </Row>

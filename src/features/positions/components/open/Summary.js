@@ -10,9 +10,9 @@ import {
 } from "../../../../hooks";
 import { openScreen, ROUTES } from "../../../../routes";
 import { Button, Row, Text } from "../../../../shared/components";
+import { usePnl } from "../../../trade";
 import { formatPnl } from "../../helpers/format";
 import { useCloseAllOpener } from "../../hooks/useCloseAll";
-import { usePnl } from "../../hooks/usePnl";
 import { Entry } from "../Entry";
 import { rehearsalSheetName } from "./RehearsalSheet";
 

@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { sumOf } from "../../../helpers/amounts";
 import { directionColor } from "../../../helpers/formatNumber";
 import { peekTicker, useIsAnyMarkOld, useTickers } from "../../../hooks";
-import { pnlAt } from "../../trade";
+import { pnlAt } from "../helpers/rulesInput";
 
 const livePnl = (position) =>
   pnlAt(position, peekTicker(position.symbol)?.markPrice ?? position.markPrice);
