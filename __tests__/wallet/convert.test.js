@@ -1,10 +1,10 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
-import { ROUTES } from "../../src/routes";
+import { openScreen, ROUTES } from "../../src/routes";
 import { button, choose, tap, type } from "../support/controls";
 import { withFakeServer } from "../support/fakeServer";
-import { open } from "./steps";
+import { holdInMain, open } from "./steps";
 
 const server = withFakeServer();
 
@@ -34,4 +34,22 @@ test("a conversion whose reply is lost is made once, and its amount is not offer
   const calls = server.callsTo("POST /conversions");
   expect(new Set(calls.map((call) => call.idempotencyKey)).size).toBe(1);
   expect(screen.getByLabelText("You pay")).toHaveDisplayValue("");
+});
+
+test("a quantity that costs more than the balance is priced, and nothing is refused before the user types", async () => {
+  holdInMain("USDT", "50");
+  await open(ROUTES.CONVERT);
+  await type("You pay", "200");
+  await screen.findByText(/^Not enough USDT.* 50/);
+
+  act(() => openScreen(ROUTES.CONVERT, { to: "SOL", receive: "1" }));
+  await screen.findByText(
+    /^1 SOL costs about 10\d\.\d\d USDT, more than you have here/,
+  );
+  expect(screen.getByLabelText("You pay")).toHaveDisplayValue("");
+  expect(screen.queryByText(/^Not enough/)).toBeNull();
+
+  await tap("25");
+  await waitFor(() => expect(button("Review conversion")).toBeEnabled());
+  expect(screen.queryByText(/costs about/)).toBeNull();
 });

@@ -3,7 +3,11 @@ import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CENT, toTyped } from "../../../helpers/amounts";
-import { UNKNOWN } from "../../../helpers/formatNumber";
+import {
+  formatAmount,
+  formatRounded,
+  UNKNOWN,
+} from "../../../helpers/formatNumber";
 import { openScreen, ROUTES } from "../../../routes";
 import { Notice, Text, ValueCard, ValueRow } from "../../../shared/components";
 import { ONCE } from "../hooks/useConvertForm";
@@ -33,32 +37,52 @@ export const FigureRows = ({ figures, names }) => {
   ));
 };
 
-/** The form's live figures. It also fills in the amount for a quantity that was asked for, once the book tells it. */
+const DepositNotice = ({ form: { from, subaccountId }, message }) => {
+  const { t } = useTranslation("wallet");
+  const deposit = () =>
+    openScreen(ROUTES.DEPOSIT, { asset: from, subaccountId });
+
+  return (
+    <Notice
+      message={message}
+      action={{ label: t("deposit.title"), onPress: deposit }}
+    />
+  );
+};
+
+/**
+ * The form's live figures. It also fills in the price of a quantity that was asked for, once the book tells it. A price
+ * above the balance is only named, since the user has made no mistake.
+ */
 export const Quote = ({ form }) => {
   const { t } = useTranslation("convert");
   const { figures, warnings, refusal, amountNeeded } = useQuote(form);
-  const { from, subaccountId, available } = form;
+  const { from, to, receive, available } = form;
 
+  const price = amountNeeded && roundUpTo(amountNeeded, CENT);
   const fill = useEffectEvent(form.setText);
   useEffect(() => {
-    if (amountNeeded) fill(toTyped(roundUpTo(amountNeeded, CENT)));
-  }, [amountNeeded]);
+    if (price && price <= available) fill(toTyped(price));
+  }, [price, available]);
+
+  function wordLack() {
+    if (price && price > available)
+      return t("tooDear", {
+        quantity: formatAmount(receive, { asset: to }),
+        price: `${formatRounded(price)} ${from}`,
+      });
+    return available === 0n && t("noFunds", { from });
+  }
 
   const least = form.frequency === ONCE ? ["minReceive"] : [];
 
   return (
     <>
-      {available === 0n && !form.isUnsettled && (
-        <Notice
-          message={t("noFunds", { from })}
-          action={{
-            label: t("wallet:deposit.title"),
-            onPress: () =>
-              openScreen(ROUTES.DEPOSIT, { asset: from, subaccountId }),
-          }}
-        />
-      )}
-      <Notice tone="error" message={!form.shortfall && refusal?.reason} />
+      {!form.isUnsettled && <DepositNotice form={form} message={wordLack()} />}
+      <Notice
+        tone={receive ? "info" : "error"}
+        message={!form.shortfall && refusal?.reason}
+      />
       <ValueCard>
         <FigureRows
           figures={figures}

@@ -25,7 +25,7 @@ function pairOf({ asset, from = asset ?? COLLATERAL, to }, coins) {
 
 /**
  * The choices are the route's params: `subaccountId`, `from` (or `asset`), `to` and `frequency`. `receive` asks for
- * the amount to be filled in that buys so much of `to`.
+ * the amount to be filled in that buys so much of `to`, and the field is empty until it has been.
  */
 export function useConvertForm(instruments) {
   const navigation = useNavigation();
@@ -41,7 +41,8 @@ export function useConvertForm(instruments) {
 
   // One draft has each asset's amount, so a late answer clears what was paid, whichever asset shows by then.
   const field = `amount:${from}`;
-  const [{ [field]: text = "" }, change, clear] = useDraft("convert");
+  const [{ [field]: drafted = "" }, change, clear] = useDraft("convert");
+  const text = params.receive ? "" : drafted;
   const amount = positiveUnits(text);
 
   const conversion = useConversion(clear);
@@ -51,7 +52,7 @@ export function useConvertForm(instruments) {
 
   function choose(choices) {
     writes.forEach((write) => write.clearError());
-    navigation.setParams({ ...choices, receive: undefined });
+    navigation.setParams({ receive: undefined, ...choices });
   }
 
   function setText(typed) {
@@ -81,6 +82,8 @@ export function useConvertForm(instruments) {
     isUnsettled,
     choose,
     setText,
+    setSubaccount: (id) =>
+      choose({ subaccountId: id, receive: params.receive }),
     setFrom: (asset) => choose({ from: asset, to: asset === to ? from : to }),
     setTo: (asset) => choose({ from: asset === from ? to : from, to: asset }),
     swap: () => choose({ from: to, to: from }),

@@ -139,7 +139,7 @@ const ConvertForm = ({ instruments }) => {
         label={t("common:subaccount.label")}
         value={subaccountId}
         asset={from}
-        onChange={(id) => form.choose({ subaccountId: id })}
+        onChange={form.setSubaccount}
       />
       <View style={styles.amount}>
         <AmountField
