@@ -1,28 +1,54 @@
 #!/usr/bin/env node
 
-// The commands that need the server's code import it when they run, so that `tare admin` starts quickly.
-
 import { Command } from "commander";
-import { addAbandonKeyCommand } from "./cli/abandon-key.js";
-import { addAdminCommands } from "./cli/admin/index.js";
-import { addAuditCommand } from "./cli/audit.js";
-import { addCustodyCheckCommand } from "./cli/custody.js";
-import { addMigrateCommand } from "./cli/database.js";
-import { addOperatorCommands } from "./cli/operators.js";
-import { addServeCommand } from "./cli/serve.js";
 import { loadEnvironmentFile } from "./environment/file.js";
+
+/** Loading is most of a command's time, so only the one that is named gets its code. */
+const COMMANDS = {
+  serve: {
+    description: "run the exchange, configured by the environment",
+    load: () => import("./cli/serve.js"),
+  },
+  migrate: {
+    description: "bring the tables at DATABASE_URL up to date",
+    load: () => import("./cli/database.js"),
+  },
+  audit: {
+    description:
+      "check the ledger, holds, positions and the operators' log at DATABASE_URL; exits with 1 on any problem",
+    load: () => import("./cli/audit.js"),
+  },
+  custody: {
+    description: "try a custody bridge",
+    load: () => import("./cli/custody.js"),
+  },
+  operators: {
+    description:
+      "manage who may use the console and `tare admin`; needs DATABASE_URL",
+    load: () => import("./cli/operators.js"),
+  },
+  admin: {
+    description:
+      "operate a running exchange; every action is logged with who did it",
+    load: () => import("./cli/admin/index.js"),
+  },
+  "abandon-key": {
+    description:
+      "go on with a new ENCRYPTION_KEY, when the database's own is lost",
+    load: () => import("./cli/abandon-key.js"),
+  },
+};
 
 const program = new Command("tare")
   .description("Run and operate a Tare exchange")
   .configureHelp({ showGlobalOptions: true });
+const named = process.argv.find((word) => Object.hasOwn(COMMANDS, word));
 
-addServeCommand(program);
-addMigrateCommand(program);
-addAuditCommand(program);
-addCustodyCheckCommand(program);
-addOperatorCommands(program);
-addAdminCommands(program);
-addAbandonKeyCommand(program);
+for (const [name, { description, load }] of Object.entries(COMMANDS)) {
+  const command = program.command(name).description(description);
+
+  if (name === named) (await load()).defineCommand(command);
+}
 
 try {
   loadEnvironmentFile(process.env);

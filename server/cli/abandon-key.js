@@ -2,12 +2,8 @@ import { readKeyConfig } from "../config.js";
 import { abandonLostKey } from "../keys/index.js";
 import { updateTables, withDatabase } from "./database.js";
 
-export function addAbandonKeyCommand(program) {
-  program
-    .command("abandon-key")
-    .description(
-      "go on with a new ENCRYPTION_KEY, when the database's own is lost",
-    )
+export function defineCommand(command) {
+  command
     .requiredOption(
       "--lose-secrets",
       "confirm that 2FA secrets, recovery codes and identity documents are given up",

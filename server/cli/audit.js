@@ -3,18 +3,14 @@ import { requireCurrentTables } from "../database/version.js";
 import { withDatabase } from "./database.js";
 import { print } from "./print.js";
 
-export function addAuditCommand(program) {
-  program
-    .command("audit")
-    .description(
-      "check the ledger, holds, positions and the operators' log at DATABASE_URL; exits with 1 on any problem",
-    )
+export function defineCommand(command) {
+  command
     .option("--json", "print JSON instead of sentences")
     .option(
       "--seal <seal>",
       "one from the daily mail, which the log must still have",
     )
-    .action(async ({ json, seal }, command) => {
+    .action(async ({ json, seal }) => {
       const report = await withDatabase(async ({ db }) => {
         await requireCurrentTables(db);
         return audit(db, { seal });

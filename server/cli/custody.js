@@ -7,6 +7,7 @@ import {
 } from "@tare/rules";
 import { InvalidArgumentError, Option } from "commander";
 import { readCustodyConfig } from "../config.js";
+import { checkBridge } from "../custody/check/index.js";
 import { print } from "./print.js";
 
 const SHOWN_BREACHES = 20;
@@ -68,7 +69,6 @@ function describe({ name, ran, breaches }) {
 }
 
 async function check(options, command) {
-  const { checkBridge } = await import("../custody/check/index.js");
   const plan = readPlan(options);
   const report = await checkBridge(readCustodyConfig(process.env), plan);
 
@@ -77,10 +77,8 @@ async function check(options, command) {
   if (!report.ok) process.exitCode = 1;
 }
 
-export function addCustodyCheckCommand(program) {
-  program
-    .command("custody")
-    .description("try a custody bridge")
+export function defineCommand(group) {
+  group
     .command("check")
     .description(
       "run the custody contract against CUSTODY_URL; exits with 1 on any breach",

@@ -22,16 +22,13 @@ export async function updateTables({ db, log }) {
   return migrate(db, log);
 }
 
-export function addMigrateCommand(program) {
-  program
-    .command("migrate")
-    .description("bring the tables at DATABASE_URL up to date")
-    .action(async () => {
-      const applied = await withDatabase(updateTables);
-      console.log(
-        applied.length > 0
-          ? `Applied ${applied.join(", ")}.`
-          : "The database is up to date.",
-      );
-    });
+export function defineCommand(command) {
+  command.action(async () => {
+    const applied = await withDatabase(updateTables);
+    console.log(
+      applied.length > 0
+        ? `Applied ${applied.join(", ")}.`
+        : "The database is up to date.",
+    );
+  });
 }

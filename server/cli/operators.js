@@ -1,12 +1,12 @@
 import { readAdminAddress } from "../config.js";
+import { createOperators } from "../operators/index.js";
+import { enrolmentLink } from "../operators/team.js";
 import { updateTables, withDatabase } from "./database.js";
 import { print } from "./print.js";
 
 // The first operator may be added before the exchange has ever run.
 const withOperators = (work) =>
   withDatabase(async (context) => {
-    const { createOperators } = await import("../operators/index.js");
-
     await updateTables(context);
     return work(createOperators(context));
   });
@@ -17,19 +17,12 @@ const ROLES_OPTION = [
 ];
 
 async function printLink(invite) {
-  const { enrolmentLink } = await import("../operators/team.js");
   console.log(
     enrolmentLink(readAdminAddress(process.env), await withOperators(invite)),
   );
 }
 
-export function addOperatorCommands(program) {
-  const group = program
-    .command("operators")
-    .description(
-      "manage who may use the console and `tare admin`; needs DATABASE_URL",
-    );
-
+export function defineCommand(group) {
   group
     .command("add <name>")
     .description(

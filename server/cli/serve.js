@@ -5,10 +5,8 @@ async function serve({ role }) {
   await runUntilStopped(await createServer({ environment: process.env, role }));
 }
 
-export function addServeCommand(program) {
-  program
-    .command("serve")
-    .description("run the exchange, configured by the environment")
+export function defineCommand(command) {
+  command
     .addOption(
       new Option(
         "--role <role>",

@@ -26,12 +26,8 @@ Environment:
   TARE_URL             the exchange's admin port; by default, the one on this machine
   TARE_OPERATOR_TOKEN  your token, from \`tare operators add\``;
 
-export function addAdminCommands(program) {
-  const admin = program
-    .command("admin")
-    .description(
-      "operate a running exchange; every action is logged with who did it",
-    )
+export function defineCommand(admin) {
+  admin
     .option("--json", "print JSON instead of tables")
     .addHelpText("after", CONFIG_HELP);
 

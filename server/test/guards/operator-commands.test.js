@@ -4,7 +4,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { Command } from "commander";
-import { addAdminCommands } from "../../cli/admin/index.js";
+import { defineCommand } from "../../cli/admin/index.js";
 import { IDENTITY, newEmail } from "../support/index.js";
 import { SPOT } from "../support/trading.js";
 import { ADDRESSES, syncCustody, withdraw } from "../wallet/support.js";
@@ -52,7 +52,7 @@ function openCommandLine(t) {
 
   async function run(line) {
     const program = new Command().exitOverride();
-    addAdminCommands(program);
+    defineCommand(program.command("admin"));
 
     const mocks = [
       t.mock.method(console, "log", () => {}).mock,

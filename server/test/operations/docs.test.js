@@ -4,7 +4,7 @@ import { parseEnv } from "node:util";
 import { Command } from "commander";
 import { ROOT } from "../../../dev/scripts/run.js";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
-import { addAdminCommands } from "../../cli/admin/index.js";
+import { defineCommand } from "../../cli/admin/index.js";
 import { CONFIG_NAMES, readConfig } from "../../config.js";
 import { REQUIRED_CONFIG } from "../support/config.js";
 import { createTestDatabase, waitFor } from "../support/index.js";
@@ -27,11 +27,11 @@ test(".env.example lists every setting, and shows the true defaults", () => {
 });
 
 test("the manual lists every admin command", () => {
-  const program = new Command();
-  addAdminCommands(program);
+  const admin = new Command();
+  defineCommand(admin);
   const manual = readProjectFile("docs/operating.md");
 
-  for (const group of program.commands[0].commands) {
+  for (const group of admin.commands) {
     const row = RegExp(`^\\| \`${group.name()}\` +\\|(.*?)\\|`, "m").exec(
       manual,
     );
