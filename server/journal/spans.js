@@ -8,18 +8,17 @@ const SOURCES = [
   "SELECT id, created_at FROM position_charges WHERE subaccount_id",
 ];
 
-function nextRecords(order) {
-  const nearest = `ORDER BY id ${order} LIMIT $4`;
+function nextRecords(order, range = "id > $2 AND id < $3", count = "$4") {
+  const nearest = `ORDER BY id ${order} LIMIT ${count}`;
   const scans = SOURCES.map(
-    (source) => `(${source} = own_id AND id > $2 AND id < $3 ${nearest})`,
+    (source) => `(${source} = own_id AND ${range} ${nearest})`,
   );
 
   return `SELECT id, created_at
           FROM unnest($1::bigint[]) AS own_id, LATERAL (${scans.join(" UNION ALL ")}) AS records ${nearest}`;
 }
 
-export const findLastRecord = (db, accountIds, beforeId) =>
-  db.row(nextRecords("DESC"), [accountIds, 0, beforeId, 1]);
+export const lastRecordBelow = (id) => nextRecords("DESC", `id < ${id}`, 1);
 
 /**
  * Cuts the accounts' records between two ids into spans of `size` records: `{ firstId, lastId, isLast }`. A reader

@@ -1,6 +1,7 @@
 import { normalizeName, phraseProblem } from "@tare/rules";
 import { z } from "zod";
-import { input, output, paging, toPage } from "../../http/index.js";
+import { input, output, paging } from "../../http/index.js";
+import { pageOfPeriod } from "../../periods.js";
 import {
   changeAccount,
   confirmOwner,
@@ -23,23 +24,13 @@ const SecurityEvent = z
   })
   .meta({ id: "SecurityEvent" });
 
-async function listEvents(db, userId, { group, from, to, limit, cursor }) {
-  const rows = await db.rows(
-    `SELECT id, kind, params, device, address, by_operator, created_at FROM security_events
-     WHERE user_id = $1 AND ($2::boolean IS NULL OR is_sign_in = $2) AND id < $3
-       AND created_at >= $5 AND created_at < $6
-     ORDER BY id DESC LIMIT $4`,
-    [
-      userId,
-      group && group === "sign_ins",
-      cursor,
-      limit + 1,
-      new Date(from),
-      new Date(to),
-    ],
-  );
-  return toPage(rows, limit);
-}
+const listEvents = (db, userId, { group, ...query }) =>
+  pageOfPeriod(db, query, {
+    rows: "security_events WHERE user_id = $1",
+    owner: userId,
+    filter: "($2::boolean IS NULL OR is_sign_in = $2)",
+    values: [group && group === "sign_ins"],
+  });
 
 async function setPhrase(context, call) {
   const { phrase, ...proof } = call.body;

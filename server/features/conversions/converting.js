@@ -1,6 +1,7 @@
 import { MAX_BATCH_CONVERSIONS } from "@tare/rules";
 import { z } from "zod";
-import { input, output, paging, toList, toPage } from "../../http/index.js";
+import { input, output, paging, toList } from "../../http/index.js";
+import { pageOfPeriod } from "../../periods.js";
 import { TABLES } from "../../records/index.js";
 import {
   requireOwnSubaccount,
@@ -33,15 +34,12 @@ const SmallBalance = z.object({
 });
 
 async function listConversions(context, { caller, query }) {
-  const { subaccountId, from, to, cursor, limit } = query;
-  await requireOwnSubaccount(context, caller, subaccountId);
+  await requireOwnSubaccount(context, caller, query.subaccountId);
 
-  const rows = await context.db.rows(
-    `SELECT * FROM conversions WHERE subaccount_id = $1 AND id < $2 AND created_at >= $4 AND created_at < $5
-     ORDER BY id DESC LIMIT $3`,
-    [subaccountId, cursor, limit + 1, new Date(from), new Date(to)],
-  );
-  return toPage(rows, limit);
+  return pageOfPeriod(context.db, query, {
+    rows: "conversions WHERE subaccount_id = $1",
+    owner: query.subaccountId,
+  });
 }
 
 function submitBody(context, call, type) {

@@ -1,7 +1,8 @@
 import { MAX_UNREAD_COUNT, renderNotice } from "@tare/rules";
 import { z } from "zod";
-import { input, output, paging, toPage } from "../../http/index.js";
+import { input, output, paging } from "../../http/index.js";
 import { USER_RECORDS } from "../../outbox/index.js";
+import { pageOfPeriod } from "../../periods.js";
 import { presenterOf, TABLES } from "../../records/index.js";
 import { withOperatorViews } from "../../users/index.js";
 import { announcementRoutes, announcingJob } from "./announcements.js";
@@ -25,21 +26,21 @@ const READ_UP_TO = "(SELECT notices_read_up_to FROM users WHERE id = $1)";
 const IS_UNREAD = `(position > ${READ_UP_TO} AND NOT is_read)`;
 
 async function listNotices(db, userId, query) {
-  const { limit, cursor, topic, kind, from, to } = query;
-
-  const notices = await db.rows(
-    `SELECT *, NOT ${IS_UNREAD} AS read FROM notices
-     WHERE user_id = $1 AND position < $2 AND ${query.unread ? IS_UNREAD : "true"}
-       AND topic = coalesce($3, topic) AND kind = coalesce($4, kind) AND created_at >= $6 AND created_at < $7
-     ORDER BY position DESC LIMIT $5`,
-    [userId, cursor, topic, kind, limit + 1, new Date(from), new Date(to)],
-  );
-  const worded = notices.map((notice) => ({
+  const { items, next } = await pageOfPeriod(db, query, {
+    columns: `*, NOT ${IS_UNREAD} AS read`,
+    rows: "notices WHERE user_id = $1",
+    owner: userId,
+    id: "position",
+    filter: `${query.unread ? IS_UNREAD : "true"}
+      AND ($2::text IS NULL OR topic = $2) AND ($3::text IS NULL OR kind = $3)`,
+    values: [query.topic, query.kind],
+  });
+  const worded = items.map((notice) => ({
     ...notice,
     ...renderNotice(notice, ["title", "body"]),
   }));
 
-  return toPage(worded, limit, ({ position }) => position);
+  return { items: worded, next };
 }
 
 const countUnread = (db, userId) =>

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { formatTime } from "../../formats.js";
 import { input, output, paging, toPage } from "../../http/index.js";
+import { pageOfPeriod } from "../../periods.js";
 import { selectRecords } from "../../records/index.js";
 import { Funding, Trade, symbolParams } from "./schemas.js";
 
@@ -17,16 +18,12 @@ async function listTrades({ db }, symbol, { from, to, limit, cursor }) {
   return toPage(fills, limit, ({ ts, id }) => [formatTime(ts), id]);
 }
 
-async function listFundings({ db }, symbol, { from, to, limit, cursor }) {
-  const fundings = await selectRecords(
-    db,
-    "fundings",
-    "WHERE symbol = $1 AND id < $2 AND funded_at >= $4 AND funded_at < $5 ORDER BY id DESC LIMIT $3",
-    [symbol, cursor, limit + 1, new Date(from), new Date(to)],
-  );
-
-  return toPage(fundings, limit);
-}
+const listFundings = ({ db }, symbol, query) =>
+  pageOfPeriod(db, query, {
+    rows: "fundings WHERE symbol = $1",
+    owner: symbol,
+    time: "funded_at",
+  });
 
 export function historyRoutes(context) {
   const listOf = (item, list) => ({

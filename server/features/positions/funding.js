@@ -1,19 +1,10 @@
 import { z } from "zod";
-import { idParams, input, output, paging, toPage } from "../../http/index.js";
+import { idParams, input, output, paging } from "../../http/index.js";
+import { pageOfPeriod } from "../../periods.js";
 import { loadOwn, requireOwnSubaccount } from "../../trading/index.js";
 import { FundingPayment } from "./schemas.js";
 
 const PageQuery = z.object({ ...input.period, ...paging() });
-
-/** `select` takes its values from $5 on. */
-async function pageOfPayments(db, { from, to, cursor, limit }, select, values) {
-  const payments = await db.rows(
-    `${select} AND cause = 'funding' AND id < $1 AND created_at >= $2 AND created_at < $3 ORDER BY id DESC LIMIT $4`,
-    [cursor, new Date(from), new Date(to), limit + 1, ...values],
-  );
-
-  return toPage(payments, limit);
-}
 
 export const fundingRoutes = (context) => [
   {
@@ -27,13 +18,12 @@ export const fundingRoutes = (context) => [
     async handler({ caller, params, query }) {
       const { id } = await loadOwn(context, caller, "position", params.id);
 
-      return pageOfPayments(
-        context.db,
-        query,
-        `SELECT id, created_at, CASE from_account_id WHEN $5 THEN amount ELSE -amount END AS paid FROM ledger
-         WHERE reference_id = $5`,
-        [id],
-      );
+      return pageOfPeriod(context.db, query, {
+        columns:
+          "id, created_at, CASE from_account_id WHEN $1 THEN amount ELSE -amount END AS paid",
+        rows: "ledger WHERE reference_id = $1 AND cause = 'funding'",
+        owner: id,
+      });
     },
   },
   {
@@ -56,12 +46,13 @@ export const fundingRoutes = (context) => [
     async handler({ caller, query }) {
       await requireOwnSubaccount(context, caller, query.subaccountId);
 
-      return pageOfPayments(
-        context.db,
-        query,
-        "SELECT *, -amount AS paid FROM position_charges WHERE subaccount_id = $5 AND symbol = coalesce($6, symbol)",
-        [query.subaccountId, query.symbol],
-      );
+      return pageOfPeriod(context.db, query, {
+        columns: "*, -amount AS paid",
+        rows: "position_charges WHERE subaccount_id = $1",
+        owner: query.subaccountId,
+        filter: "cause = 'funding' AND ($2::text IS NULL OR symbol = $2)",
+        values: [query.symbol],
+      });
     },
   },
 ];

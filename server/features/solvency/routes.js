@@ -1,7 +1,8 @@
 import { COLLATERAL } from "@tare/rules";
 import { z } from "zod";
 import { groupBy } from "../../group-by.js";
-import { input, output, paging, toList, toPage } from "../../http/index.js";
+import { input, output, paging, toList } from "../../http/index.js";
+import { pageOfPeriod } from "../../periods.js";
 import { LEVELS_PER_TILE, partOf, pathOf, sha256 } from "./tiles.js";
 
 const { decimal, time } = output;
@@ -115,12 +116,13 @@ async function describeProof(db, userId) {
   };
 }
 
-const selectHistory = (db, { asset, from, to, cursor, limit }) =>
-  db.rows(
-    `SELECT id, taken_at, solvency_totals.* FROM solvency_snapshots JOIN solvency_totals ON snapshot_id = id
-     WHERE is_published AND asset = $1 AND id < $2 AND taken_at >= $4 AND taken_at < $5 ORDER BY id DESC LIMIT $3`,
-    [asset, cursor, limit + 1, new Date(from), new Date(to)],
-  );
+const listTotals = (db, query) =>
+  pageOfPeriod(db, query, {
+    columns: "id, taken_at, solvency_totals.*",
+    rows: "solvency_snapshots JOIN solvency_totals ON snapshot_id = id WHERE is_published AND asset = $1",
+    owner: query.asset,
+    time: "taken_at",
+  });
 
 export const solvencyRoutes = ({ db }) => [
   {
@@ -142,8 +144,7 @@ export const solvencyRoutes = ({ db }) => [
       ...paging(),
     }),
     response: output.list(Total),
-    handler: async ({ query }) =>
-      toPage(await selectHistory(db, query), query.limit),
+    handler: ({ query }) => listTotals(db, query),
   },
   {
     method: "GET",

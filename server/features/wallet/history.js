@@ -6,8 +6,8 @@ import {
   output,
   paging,
   requireKeyCovers,
-  toPage,
 } from "../../http/index.js";
+import { pageOfPeriod } from "../../periods.js";
 import { TABLES } from "../../records/index.js";
 import { findSubaccounts } from "../../users/index.js";
 
@@ -28,28 +28,16 @@ export const historyRoute = (context, { table, subaccountColumns }) => ({
   response: output.list(TABLES[table].schema),
 
   async handler({ caller, query }) {
-    const { subaccountId, asset, from, to, cursor, limit } = query;
+    const { subaccountId, asset } = query;
     if (subaccountId)
       await findSubaccounts(context.db, caller.userId, subaccountId);
 
-    const rows = await context.db.rows(
-      `SELECT * FROM ${table}
-       WHERE user_id = $1
-         AND ($2::bigint IS NULL OR $2 IN (${subaccountColumns}))
-         AND ($3::text IS NULL OR asset = $3)
-         AND id < $4 AND created_at >= $6 AND created_at < $7
-       ORDER BY id DESC LIMIT $5`,
-      [
-        caller.userId,
-        subaccountId,
-        asset,
-        cursor,
-        limit + 1,
-        new Date(from),
-        new Date(to),
-      ],
-    );
-    return toPage(rows, limit);
+    return pageOfPeriod(context.db, query, {
+      rows: `${table} WHERE user_id = $1`,
+      owner: caller.userId,
+      filter: `($2::bigint IS NULL OR $2 IN (${subaccountColumns})) AND ($3::text IS NULL OR asset = $3)`,
+      values: [subaccountId, asset],
+    });
   },
 });
 
