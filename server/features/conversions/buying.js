@@ -47,6 +47,23 @@ const CLAIM = `
     (SELECT locked_at IS NOT NULL FROM users WHERE id = buy.user_id) AS is_locked,
     (SELECT deleted_at IS NOT NULL FROM subaccounts WHERE id = buy.subaccount_id) AS is_orphan`;
 
+const SETTLE = `
+  WITH changes AS (
+    SELECT * FROM unnest($1::bigint[], $2::timestamptz[], $3::timestamptz[], $4::text[], $5::timestamptz[])
+      AS change (buy_id, claimed_due_at, next, outcome, at)
+  ),
+  moved AS (
+    UPDATE recurring_buys
+    SET due_at = next, try_at = next, tries = 0, last_outcome = coalesce(outcome, last_outcome), last_at = coalesce(at, last_at)
+    FROM changes WHERE id = buy_id AND due_at = claimed_due_at AND next IS NOT NULL
+    RETURNING id
+  ),
+  ended AS (
+    DELETE FROM recurring_buys USING changes WHERE id = buy_id AND due_at = claimed_due_at AND next IS NULL
+    RETURNING id
+  )
+  SELECT id FROM moved UNION ALL SELECT id FROM ended`;
+
 /** A day's average takes 1,440 look-ups, so it serves for a minute. */
 function createAverages(context) {
   const averages = new Map();
@@ -98,31 +115,7 @@ async function convert(context, buy, averageOf) {
   });
 }
 
-/** Changes the row, unless another process has moved it on, and only then tells its user. */
-const settle = (context, buy, { statement, values = [], notice }) =>
-  context.db.transaction(async (tx) => {
-    const { id, dueAt, userId, subaccountId, asset } = buy;
-    const { rowCount } = await tx.query(
-      `${statement} WHERE id = $1 AND due_at = $2`,
-      [id, new Date(dueAt), ...values],
-    );
-    if (rowCount === 0 || !notice) return;
-
-    const params = { subaccountId, asset, ...notice.params };
-    await context.notices.send(
-      { userId, topic: "funds", screen: "RecurringBuys", ...notice, params },
-      tx,
-    );
-  });
-
-const ending = (notice) => ({
-  statement: "DELETE FROM recurring_buys",
-  notice,
-});
-
-const MOVE_ON = "UPDATE recurring_buys SET due_at = $3, try_at = $3, tries = 0";
-
-/** What is to become of a claimed buy, or null if it is to be tried again. */
+/** What is to become of a claimed buy, or null if it is to be tried again. Without a `next` time, it ends. */
 async function tryBuy(context, buy, averageOf) {
   const earlier =
     buy.tries > 1 &&
@@ -137,8 +130,9 @@ async function tryBuy(context, buy, averageOf) {
   const next = new Date(nextAt);
 
   const outcome = (name, notice) => ({
-    statement: `${MOVE_ON}, last_outcome = $4, last_at = $5`,
-    values: [next, name, new Date(now)],
+    next,
+    outcome: name,
+    at: new Date(now),
     notice,
   });
   const made = ({ spent, received }) =>
@@ -149,8 +143,8 @@ async function tryBuy(context, buy, averageOf) {
     });
 
   if (earlier) return made(earlier);
-  if (buy.isOrphan) return ending();
-  if (buy.paused) return { statement: MOVE_ON, values: [next] };
+  if (buy.isOrphan) return {};
+  if (buy.paused) return { next };
 
   try {
     if (buy.isLocked) throw accountLocked(context);
@@ -161,7 +155,7 @@ async function tryBuy(context, buy, averageOf) {
     const { code: reasonCode, params: reasonParams } = error;
 
     if (reasonCode === "market_delisted")
-      return ending({ kind: "recurring_buy_ended" });
+      return { notice: { kind: "recurring_buy_ended" } };
     if (!SKIPPING.includes(reasonCode)) throw error;
     if (MAY_PASS.includes(reasonCode) && buy.tries < MOST_TRIES) return null;
 
@@ -172,6 +166,31 @@ async function tryBuy(context, buy, averageOf) {
   }
 }
 
+const noticeOf = ({ buy: { userId, subaccountId, asset }, notice }) => ({
+  userId,
+  topic: "funds",
+  screen: "RecurringBuys",
+  ...notice,
+  params: { subaccountId, asset, ...notice.params },
+});
+
+/** Changes the rows that no other process has moved on, and tells only their users. */
+const settle = ({ db, notices }, changes) =>
+  db.transaction(async (tx) => {
+    const settled = await tx.rows(SETTLE, [
+      changes.map(({ buy }) => buy.id),
+      changes.map(({ buy }) => new Date(buy.dueAt)),
+      ...["next", "outcome", "at"].map((field) =>
+        changes.map((change) => change[field]),
+      ),
+    ]);
+    const told = changes.filter(
+      ({ buy, notice }) => notice && settled.some(({ id }) => id === buy.id),
+    );
+
+    await notices.send(told.map(noticeOf), tx);
+  });
+
 async function takeTurn(context, averageOf) {
   const now = context.clock.now();
   const buys = await context.db.rows(CLAIM, [
@@ -179,15 +198,17 @@ async function takeTurn(context, averageOf) {
     new Date(now + MINUTE_MS),
   ]);
 
-  await Promise.all(
+  const tried = await Promise.all(
     buys.map((buy) =>
-      tryBuy(context, buy, averageOf)
-        .then((change) => change && settle(context, buy, change))
-        .catch((err) =>
-          context.log.error({ err, id: buy.id }, "Recurring buy failed"),
-        ),
+      tryBuy(context, buy, averageOf).then(
+        (change) => change && { buy, ...change },
+        (err) =>
+          void context.log.error({ err, id: buy.id }, "Recurring buy failed"),
+      ),
     ),
   );
+  const changes = tried.filter(Boolean);
+  if (changes.length > 0) await settle(context, changes);
 
   return buys.length;
 }

@@ -270,6 +270,32 @@ test("one that is paused or deleted, or whose subaccount is, buys nothing", asyn
   assert.equal((await sql("SELECT id FROM recurring_buys")).length, 1);
 });
 
+test("buys that fall due together each get their own outcome, once", async (t) => {
+  const { user, buy, count, told } = await startBuying(t);
+  await sql(
+    `INSERT INTO recurring_buys (user_id, subaccount_id, asset, amount, frequency, paused, due_at, try_at, created_at)
+     SELECT user_id, subaccount_id, asset, (ARRAY[20, 5000, 20])[n % 3 + 1], frequency, n % 3 = 2, due_at, try_at, created_at
+     FROM recurring_buys, generate_series(1, 29) AS n WHERE id = $1`,
+    buy.id,
+  );
+
+  await wait(DAY_MS);
+  assert.deepEqual([await count(), (await told()).length], [11, 21]);
+  assert.deepEqual(
+    await sql(
+      `SELECT paused, last_outcome, count(*) FROM recurring_buys
+       WHERE user_id = $1 AND due_at > $2 AND tries = 0 GROUP BY 1, 2 ORDER BY 1, 2`,
+      user.id,
+      new Date(exchange.clock.now()),
+    ),
+    [
+      { paused: false, lastOutcome: "made", count: 10 },
+      { paused: false, lastOutcome: "skipped", count: 10 },
+      { paused: true, lastOutcome: null, count: 10 },
+    ],
+  );
+});
+
 test("their size and number are limited", async (t) => {
   const { user, body } = await startBuying(t);
   const attempt = (changes) =>
