@@ -30,6 +30,16 @@ const selectReaders = (db, userIds) =>
     [userIds],
   );
 
+function selectSubaccounts(db, notices) {
+  const naming = notices.filter(({ params }) => params?.subaccountId);
+  if (naming.length === 0) return [];
+
+  return db.rows(
+    "SELECT id, name, is_main FROM subaccounts WHERE user_id = ANY($1)",
+    [naming.map(({ userId }) => userId)],
+  );
+}
+
 const phraseOf = ({ antiPhishingPhrase: phrase, language }) =>
   phrase && renderText("mail:phrase", { phrase }, language);
 
@@ -113,14 +123,8 @@ async function wantedEntries(db, notices) {
       readers.has(userId) &&
       isWanted(readers.get(userId).notifications, topic, "mail"),
   );
-  if (wanted.length === 0) return [];
+  const subaccounts = byId(await selectSubaccounts(db, wanted));
 
-  const subaccounts = byId(
-    await db.rows(
-      "SELECT id, name, is_main FROM subaccounts WHERE user_id = ANY($1)",
-      [wanted.map(({ userId }) => userId)],
-    ),
-  );
   return wanted.map((notice) => ({
     notice,
     reader: readers.get(notice.userId),

@@ -84,11 +84,11 @@ export function createMail({ config, clock, log, db, jobs, metrics }) {
     tx.afterCommit(() => void jobs.runNow(JOB_NAME));
   }
 
-  const remove = ({ id }) =>
-    db.query("DELETE FROM mail_outbox WHERE id = $1", [id]);
+  const remove = (ids) =>
+    db.query("DELETE FROM mail_outbox WHERE id = ANY($1)", [ids]);
 
   async function drop(letter, err, reason) {
-    await remove(letter);
+    await remove([letter.id]);
     metrics.noteDroppedMail(reason);
     log.warn({ err, mailId: letter.id, reason }, "Mail dropped");
   }
@@ -117,6 +117,7 @@ export function createMail({ config, clock, log, db, jobs, metrics }) {
       new Date(clock.now() + CLAIM_MS),
       BATCH_SIZE,
     ]);
+    const sentIds = [];
     let outage;
 
     async function deliver(letter) {
@@ -128,7 +129,7 @@ export function createMail({ config, clock, log, db, jobs, metrics }) {
         if (!isAboutOneMail(err)) outage = err;
         return settleFailure(letter, err);
       }
-      return remove(letter);
+      return sentIds.push(letter.id);
     }
 
     // One person's mails keep their order, since only the newest code works.
@@ -138,6 +139,7 @@ export function createMail({ config, clock, log, db, jobs, metrics }) {
         for (const letter of letters) await deliver(letter);
       }),
     );
+    if (sentIds.length > 0) await remove(sentIds);
 
     // A backlog is sent as further runs, so that neither a code nor a stop waits for more than one batch.
     if (batch.length === BATCH_SIZE && !outage) jobs.runNow(JOB_NAME);

@@ -6,7 +6,7 @@ import { MINUTE_MS } from "@tare/rules";
 const WATCH_EVERY_MS = 500;
 
 /** How many of a market's alerts fire before the other markets get their turn. */
-export const ALERTS_PER_TURN = 100;
+export const ALERTS_PER_TURN = 500;
 
 /** Ids put trades in order, but their index is by time, and the next engine's clock may be behind the last one's. */
 const CLOCK_SLACK = `interval '${MINUTE_MS} ms'`;
@@ -40,10 +40,15 @@ const selectReached = ({ direction, reaches, extreme }) => `
     ))
   ORDER BY price LIMIT ${ALERTS_PER_TURN}`;
 
-const SELECT_REACHED = `
-  (${selectReached({ direction: "rising", reaches: ">=", extreme: "$5" })})
-  UNION ALL
-  (${selectReached({ direction: "falling", reaches: "<=", extreme: "$6" })})`;
+// Its owner, or another process, may take one meanwhile. That one's row has no user.
+const FIRE_REACHED = `
+  WITH reached AS (
+    (${selectReached({ direction: "rising", reaches: ">=", extreme: "$5" })})
+    UNION ALL
+    (${selectReached({ direction: "falling", reaches: "<=", extreme: "$6" })})
+  ),
+  fired AS (DELETE FROM price_alerts WHERE id = ANY(ARRAY(SELECT id FROM reached)) RETURNING *)
+  SELECT id, user_id, symbol, price, direction FROM reached LEFT JOIN fired USING (id)`;
 
 const noticeOf = ({ id, userId, symbol, price, direction }) => ({
   userId,
@@ -56,7 +61,7 @@ const noticeOf = ({ id, userId, symbol, price, direction }) => ({
 /** Says whether the span may reach more. */
 const fireSome = ({ db, notices }, span) =>
   db.transaction(async (tx) => {
-    const reached = await tx.rows(SELECT_REACHED, [
+    const reached = await tx.rows(FIRE_REACHED, [
       span.symbol,
       span.firstId,
       new Date(span.firstTs),
@@ -64,12 +69,7 @@ const fireSome = ({ db, notices }, span) =>
       span.high,
       span.low,
     ]);
-
-    // Its owner, or another process, may have taken one meanwhile.
-    const fired = await tx.rows(
-      "DELETE FROM price_alerts WHERE id = ANY($1) RETURNING *",
-      [reached.map(({ id }) => id)],
-    );
+    const fired = reached.filter(({ userId }) => userId);
     await notices.send(fired.map(noticeOf), tx);
 
     return reached.length >= ALERTS_PER_TURN;
