@@ -11,6 +11,9 @@ import { balanceKey, createPastBalances, ENTRIES } from "./past-balances.js";
 /** A page that filters thin out ends here, however short it is. */
 const MAX_ENTRIES_SIFTED = 2000;
 
+/** The database then looks through so many more for where the next page should start. */
+const RECORDS_SEARCHED = 50_000;
+
 export const LedgerEntry = z
   .object({
     id: output.id,
@@ -48,6 +51,10 @@ const STATEMENT = `
   FROM position_charges WHERE subaccount_id = ANY($1) AND id BETWEEN $2 AND $3
   ORDER BY id DESC`;
 
+const LAST_WANTED = `
+  SELECT max(id) AS id FROM (${STATEMENT}) AS statement
+  WHERE ($5::text IS NULL OR asset = $5) AND ($6::text IS NULL OR symbol = $6)`;
+
 /** Gives `readStatement(subaccountIds, range)`, which yields the entries of a range of records, newest first. */
 export function createStatements(db) {
   const balancesBefore = createPastBalances(db);
@@ -71,7 +78,27 @@ export function createStatements(db) {
   };
 }
 
-async function pageOf(statement, { asset, symbol, cursor, limit }) {
+/** Moves a cursor on, past entries that the filters leave out. */
+async function skipUnwanted(db, { subaccountIds, afterId }, query, cursor) {
+  const { value: span } = await walkSpans(db, subaccountIds, {
+    afterId,
+    beforeId: Math.ceil(cursor / 2),
+    newestFirst: true,
+    size: RECORDS_SEARCHED,
+  }).next();
+  const { id } = await db.row(LAST_WANTED, [
+    subaccountIds,
+    span.firstId,
+    span.lastId,
+    COLLATERAL,
+    query.asset,
+    query.symbol,
+  ]);
+
+  return id ? Math.min(cursor, id + 1) : 2 * span.firstId;
+}
+
+async function pageOf(statement, { asset, symbol, cursor, limit }, skipFrom) {
   const isWanted = (entry) =>
     entry.asset === (asset ?? entry.asset) &&
     entry.symbol === (symbol ?? entry.symbol);
@@ -85,7 +112,14 @@ async function pageOf(statement, { asset, symbol, cursor, limit }) {
     if (isWanted(entry)) wantedCount += 1;
 
     if (wantedCount > limit || entries.length > MAX_ENTRIES_SIFTED) {
-      const { items, next } = toPage(entries, entries.length - 1);
+      const { id } = entries.at(-2);
+      const position = wantedCount > limit ? id : await skipFrom(id);
+      const { items, next } = toPage(
+        entries,
+        entries.length - 1,
+        () => position,
+      );
+
       return { items: items.filter(isWanted), next };
     }
   }
@@ -118,6 +152,8 @@ export const statementRoute = ({ db }, readStatement) => ({
       size: query.asset || query.symbol ? undefined : 2 * (query.limit + 1),
     });
 
-    return pageOf(statement, query);
+    return pageOf(statement, query, (cursor) =>
+      skipUnwanted(db, { ...accounts, afterId }, query, cursor),
+    );
   },
 });

@@ -77,6 +77,41 @@ test("an export longer than its queries has every entry once", async () => {
   await assertResultsAddUp(ana);
 });
 
+test("a filter passes over a long stretch without a match, and its entries keep their balances", async () => {
+  const ana = await createUserWithTransfers(1);
+  const [, { id: secondId }] = (await ana.get("/subaccounts")).items;
+  const move = (asset) =>
+    exchange.context.engine.submit({
+      type: "transfer",
+      userId: ana.id,
+      fromSubaccountId: Number(ana.subaccountId),
+      toSubaccountId: Number(secondId),
+      asset,
+      amount: 1n,
+    });
+
+  await deposit(exchange, ana, { SOL: "1" });
+  await move("SOL");
+  await Promise.all(Array.from({ length: 3000 }, () => move("USDT")));
+  await move("SOL");
+
+  const first = await ana.get("/ledger?asset=SOL");
+  const second = await ana.get(`/ledger?asset=SOL&cursor=${first.next}`);
+  assert.deepEqual(
+    [first, second].map(({ items }) => items.map(({ balance }) => balance)),
+    [
+      ["0.00000002", "0.99999998"],
+      ["0.00000001", "0.99999999", "1"],
+    ],
+  );
+
+  const { next } = await ana.get(`/ledger?symbol=${PERP}`);
+  assert.deepEqual(await ana.get(`/ledger?symbol=${PERP}&cursor=${next}`), {
+    items: [],
+    next: null,
+  });
+});
+
 test("an export of days before all entries reads a few rows, not the history", async (t) => {
   const ana = await createUserWithTransfers(1100);
   const { mock } = t.mock.method(exchange.db.pool, "query");
