@@ -13,6 +13,9 @@ import { addDays, HoldingDays } from "./holding-days.js";
 /** With this many fills unbooked, a user is worked on ahead of their asking. */
 const BUSY_FILLS = 500;
 
+/** For a user who waits, so many spans share a transaction. */
+const SPANS_WHEN_ASKED = 10;
+
 /** Past this many, counting starts afresh. The busy are soon found again. */
 const MAX_COUNTED_USERS = 50_000;
 
@@ -20,8 +23,8 @@ const MAX_COUNTED_USERS = 50_000;
 const dayOf = ({ id, createdAt }, start) =>
   id < start?.firstId ? addDays(start.firstDate, -1) : utcDay(createdAt);
 
-/** Locks the user's progress, and gives nothing if another process has booked the span meanwhile. */
-const claimSpan = (tx, userId, { afterId, lastId }) =>
+/** Locks the user's progress, and gives nothing if another process has booked on meanwhile. */
+const claim = (tx, userId, afterId, lastId) =>
   tx.row(
     `INSERT INTO holding_progress AS stored (user_id, last_id) VALUES ($1, $3)
      ON CONFLICT (user_id) DO UPDATE SET last_id = $3 WHERE stored.last_id = $2
@@ -29,8 +32,8 @@ const claimSpan = (tx, userId, { afterId, lastId }) =>
     [userId, afterId, lastId],
   );
 
-async function bookSpan(tx, userId, accounts, span) {
-  const progress = await claimSpan(tx, userId, span);
+async function bookSpans(tx, userId, accounts, { afterId, spans }) {
+  const progress = await claim(tx, userId, afterId, spans.at(-1).lastId);
   if (!progress) return false;
 
   let date = progress.lastDate;
@@ -38,9 +41,11 @@ async function bookSpan(tx, userId, accounts, span) {
   const days = await HoldingDays.load(tx, accounts.accountIds, date);
   const holdingOf = (accountId, symbol) => days.rowOf(accountId, symbol, date);
 
-  for (const activity of await selectActivities(tx, accounts, span)) {
-    date = max(date, dayOf(activity, start));
-    BOOKINGS[activity.kind](holdingOf, activity);
+  for (const span of spans) {
+    for (const activity of await selectActivities(tx, accounts, span)) {
+      date = max(date, dayOf(activity, start));
+      BOOKINGS[activity.kind](holdingOf, activity);
+    }
   }
 
   await days.store(tx);
@@ -51,8 +56,8 @@ async function bookSpan(tx, userId, accounts, span) {
   return true;
 }
 
-/** Books one span. Gives an id below which all is then booked, and whether that is all there was. */
-async function bookNextSpan(db, userId) {
+/** Books up to `spanCount` spans. Gives an id below which all is then booked, and whether that is all there was. */
+async function bookNext(db, userId, spanCount) {
   const accounts = await findAccounts(db, userId);
   const { accountIds, beforeId } = accounts;
   const { afterId } = await db.row(
@@ -60,10 +65,14 @@ async function bookNextSpan(db, userId) {
     [userId],
   );
 
-  const spans = walkSpans(db, accountIds, { afterId, beforeId });
-  const { value: span } = await spans.next();
-  const book = (tx) => bookSpan(tx, userId, accounts, { ...span, afterId });
-  const isDone = !span || ((await db.transaction(book)) && span.isLast);
+  const spans = [];
+  for await (const span of walkSpans(db, accountIds, { afterId, beforeId })) {
+    if (spans.push(span) === spanCount) break;
+  }
+
+  const book = (tx) => bookSpans(tx, userId, accounts, { afterId, spans });
+  const isDone =
+    spans.length === 0 || ((await db.transaction(book)) && spans.at(-1).isLast);
 
   return { isDone, bookedTo: isDone ? beforeId : afterId };
 }
@@ -75,11 +84,13 @@ export function createBookkeeper({ db, engine }) {
   let hasJob = false;
 
   /** Whoever asks during a user's step shares it, so one user never takes more than one connection. */
-  function step(userId) {
+  function step(userId, spanCount) {
     if (!stepsUnderWay.has(userId)) {
       stepsUnderWay.set(
         userId,
-        bookNextSpan(db, userId).finally(() => stepsUnderWay.delete(userId)),
+        bookNext(db, userId, spanCount).finally(() =>
+          stepsUnderWay.delete(userId),
+        ),
       );
     }
     return stepsUnderWay.get(userId);
@@ -101,7 +112,8 @@ export function createBookkeeper({ db, engine }) {
     /** Resolves once all of the user's records below `beforeId` are booked. */
     async catchUp(userId, beforeId) {
       let bookedTo = 0;
-      while (bookedTo < beforeId) ({ bookedTo } = await step(userId));
+      while (bookedTo < beforeId)
+        ({ bookedTo } = await step(userId, SPANS_WHEN_ASKED));
     },
 
     // One span a turn, so that it takes little from the orders beside it.
@@ -115,7 +127,7 @@ export function createBookkeeper({ db, engine }) {
         const [userId] = busyUsers;
         if (!busyUsers.delete(userId)) return;
 
-        const { isDone } = await step(userId);
+        const { isDone } = await step(userId, 1);
         if (!isDone) busyUsers.add(userId);
       },
     },
