@@ -1,25 +1,16 @@
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 
-import { DISABLED_OPACITY, MOTION_MS, radius, useTheme } from "../../../theme";
+import { DISABLED_OPACITY, radius, useTheme } from "../../../theme";
 import { Touchable } from "../basics/Touchable";
+import { useSlide } from "./useSlide";
 
 const THUMB_SIZE = 20;
 
 /** `label` is for screen readers; the row that holds the switch shows the words. */
 export const Switch = ({ label, value, onChange, disabled }) => {
   const { colors } = useTheme();
-
-  const slide = useAnimatedStyle(() => ({
-    transform: [
-      {
-        translateX: withTiming(value ? THUMB_SIZE : 0, { duration: MOTION_MS }),
-      },
-    ],
-  }));
+  const slide = useSlide(value ? THUMB_SIZE : 0);
 
   return (
     <Touchable

@@ -1,24 +1,19 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 
-import { HAIRLINE, MOTION_MS, radius, useTheme } from "../../../theme";
+import { HAIRLINE, radius, useTheme } from "../../../theme";
 import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";
 import { OptionStrip } from "./OptionStrip";
+import { useSlide } from "./useSlide";
 
 const STUB_WIDTH = 22;
 const TAB_PADDING = 10;
 
 const Stub = ({ centre }) => {
   const { colors } = useTheme();
-
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(centre, { duration: MOTION_MS }) }],
-  }));
+  const slide = useSlide(centre);
 
   return (
     <Animated.View

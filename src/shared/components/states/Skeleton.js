@@ -1,4 +1,5 @@
-import { memo, useEffect, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { memo, useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import LinearGradient from "react-native-linear-gradient";
 import Animated, {
@@ -46,10 +47,17 @@ export const Skeleton = memo(
     const { colors } = useTheme();
     const [isStill, setIsStill] = useState(true);
 
-    useEffect(() => {
-      const timer = setTimeout(() => setIsStill(false), STILL_MS);
-      return () => clearTimeout(timer);
-    }, []);
+    // Out of view nothing loads, so its highlight would pass for ever.
+    useFocusEffect(
+      useCallback(() => {
+        const timer = setTimeout(() => setIsStill(false), STILL_MS);
+
+        return () => {
+          clearTimeout(timer);
+          setIsStill(true);
+        };
+      }, []),
+    );
 
     return (
       <View
