@@ -3,6 +3,8 @@ import { act, render, screen } from "@testing-library/react-native";
 import { openScreen, ROUTES } from "../src/routes";
 import { navigationRef } from "../src/routes";
 import RootNavigator from "../src/navigation/RootNavigator";
+import { tap } from "./support/controls";
+import { emitNative } from "./support/native/events";
 
 function mockScreen(name, options) {
   const Blank = () => null;
@@ -72,6 +74,33 @@ test("a page with a pinned footer hides the tab bar", async () => {
 
   await open(ROUTES.MARKET_DETAIL);
   expect(screen.queryByText("Wallet")).toBeNull();
+});
+
+test("the keyboard hides the tab bar for as long as it is up", async () => {
+  render(<RootNavigator signedIn />);
+
+  emitNative("keyboardWillShow", {});
+  expect(screen.queryByText("Wallet")).toBeNull();
+
+  emitNative("keyboardWillHide", {});
+  expect(screen.getByText("Wallet")).toBeVisible();
+});
+
+test("a tab keeps its place, and a tap on the one in view goes back to its first screen", async () => {
+  render(<RootNavigator signedIn />);
+  await open(ROUTES.DEPOSIT);
+
+  for (const [tab, route] of [
+    ["Trade", ROUTES.TRADE],
+    ["Markets", ROUTES.DEPOSIT],
+    ["Markets", ROUTES.MARKETS],
+  ]) {
+    await tap(tab);
+    await act(async () => jest.advanceTimersByTime(1000));
+
+    expect(currentScreen()).toBe(route);
+    expect(screen.getByRole("button", { name: tab })).toBeSelected();
+  }
 });
 
 test("the kept state brings a user back to the same screen after signing in again", async () => {
