@@ -62,7 +62,9 @@ export function followBook(symbol) {
     if (!replicas.has(symbol)) return;
 
     replicas.get(symbol).isLive = false;
-    paintNow(symbol);
+
+    const painted = books.get(symbol);
+    if (painted) books.set(symbol, { ...painted, isLive: false });
   }
 
   function onDelta(delta) {

@@ -60,9 +60,10 @@ export const NarrowBook = memo(({ instrument, levelsPerSide, onPick }) => {
   const isCramped = useIsCramped();
 
   const count = view === "both" ? levelsPerSide : 2 * levelsPerSide;
-  const book = useBook(instrument.symbol);
+  const bids = useBook(instrument.symbol, (book) => book.bids);
+  const asks = useBook(instrument.symbol, (book) => book.asks);
   const ownOrders = useOpenOrdersIn(instrument.symbol);
-  const depth = book && depthOf(book, step, count, ownOrders);
+  const depth = bids && depthOf({ bids, asks }, step, count, ownOrders);
 
   const sideOf = (side, levels) => (
     <View
