@@ -1,5 +1,6 @@
 // The API speaks in decimal strings. These give the same things as @tare/rules takes them, in units.
 
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { DEFAULT_SETTINGS, parseUnits, unrealizedPnl } from "@tare/rules";
 
 import { unitsOrNull } from "../../../helpers/amounts";
@@ -31,16 +32,24 @@ const inUnits = (record, fields) => ({
   ),
 });
 
-// One keystroke looks at the same book several times.
-const parsedSides = new WeakMap();
+// One keystroke looks at the same market several times, and a delta leaves most of a book's levels as they were.
+const levelInUnits = weakMapMemoize((level) => level.map(unitsOrNull));
 
-function levelsInUnits(levels = []) {
-  if (!parsedSides.has(levels)) {
-    const parsed = levels.map((level) => level.map(unitsOrNull));
-    parsedSides.set(levels, parsed);
-  }
-  return parsedSides.get(levels);
-}
+const levelsInUnits = weakMapMemoize((levels = []) =>
+  levels.map((level) => levelInUnits(level)),
+);
+
+const instrumentInUnits = weakMapMemoize((instrument) =>
+  inUnits(instrument, INSTRUMENT_AMOUNTS),
+);
+
+const settingsInUnits = weakMapMemoize((settings = {}) => ({
+  ...DEFAULT_SETTINGS,
+  ...inUnits(
+    settings,
+    Object.keys(settings).filter((name) => name in DEFAULT_SETTINGS),
+  ),
+}));
 
 export const toRulesPosition = (position) =>
   inUnits(position, POSITION_AMOUNTS);
@@ -63,7 +72,7 @@ export const pnlAt = (position, markPrice) =>
 
 export function toRulesMarket({
   instrument,
-  settings = {},
+  settings,
   ticker = {},
   book = {},
 }) {
@@ -71,14 +80,8 @@ export function toRulesMarket({
   const asks = levelsInUnits(book.asks);
 
   return {
-    instrument: inUnits(instrument, INSTRUMENT_AMOUNTS),
-    settings: {
-      ...DEFAULT_SETTINGS,
-      ...inUnits(
-        settings,
-        Object.keys(settings).filter((name) => name in DEFAULT_SETTINGS),
-      ),
-    },
+    instrument: instrumentInUnits(instrument),
+    settings: settingsInUnits(settings),
     bids,
     asks,
     bestBid: bids[0]?.[0] ?? null,

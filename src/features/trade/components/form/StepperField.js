@@ -34,6 +34,32 @@ const StepButton = memo(({ icon, name, onStep }) => {
   );
 });
 
+const Box = memo(({ label, isFloating, borderColor }) => {
+  const { colors } = useTheme();
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        StyleSheet.absoluteFill,
+        styles.box,
+        isFloating ? styles.floating : styles.resting,
+        { backgroundColor: colors.field, borderColor },
+      ]}
+    >
+      <Text
+        variant={isFloating ? "micro" : "label"}
+        weight="regular"
+        color="muted"
+        align="center"
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+});
+
 /** An amount whose name floats above it once it is filled. With `onStep(isUp)` it has a minus and a plus. */
 export const StepperField = ({
   name,
@@ -57,30 +83,7 @@ export const StepperField = ({
   return (
     <View style={styles.frame}>
       <View style={styles.field}>
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            styles.box,
-            { backgroundColor: colors.field, borderColor },
-          ]}
-        />
-        <View
-          aria-hidden
-          style={[
-            StyleSheet.absoluteFill,
-            isFloating ? styles.floating : styles.resting,
-          ]}
-        >
-          <Text
-            variant={isFloating ? "micro" : "label"}
-            weight="regular"
-            color="muted"
-            align="center"
-            maxFontSizeMultiplier={1.2}
-          >
-            {label}
-          </Text>
-        </View>
+        <Box label={label} isFloating={isFloating} borderColor={borderColor} />
 
         {onStep && <StepButton icon="minus" name={name} onStep={onStep} />}
         <BareInput
@@ -111,7 +114,7 @@ const styles = StyleSheet.create({
   frame: { gap: 4 },
   field: { minHeight: TOUCH_TARGET, flexDirection: "row" },
   box: { borderWidth: HAIRLINE, borderRadius: radius.chip },
-  floating: { paddingTop: 5 },
+  floating: { paddingTop: 4 },
   resting: { justifyContent: "center" },
   input: {
     position: "relative",
