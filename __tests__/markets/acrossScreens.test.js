@@ -121,3 +121,41 @@ test("Hide balances covers sizes, fees and results, in notices too, and leaves p
   await visit(ROUTES.INBOX);
   await screen.findByText(body);
 });
+
+describe("before its first visit, Trade", () => {
+  const UNSEEN = { includeHiddenElements: true };
+  const BOOK = "subscribe book:SPOT_BTC_USDT";
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test("is mounted whole while the thread is idle, and follows nothing", async () => {
+    jest.spyOn(global, "requestIdleCallback").mockImplementation(setTimeout);
+    await openApp();
+
+    await screen.findByLabelText(/^Available: \d/, UNSEEN);
+    await screen.findByText("25%", UNSEEN);
+    await loaded();
+    const active = queryClient.getQueryCache().findAll({ type: "active" });
+
+    expect(navigationRef.getCurrentRoute().name).toBe(ROUTES.MARKETS);
+    expect(active.map(({ queryKey }) => queryKey[0])).not.toContain("balances");
+    expect(server.callsTo("GET /portfolio")).toHaveLength(1);
+    expect(server.callsTo(BOOK)).toHaveLength(0);
+
+    await visit(ROUTES.TRADE);
+    await waitForCalls(server, BOOK, 1);
+  });
+
+  test("opens whole on a thread that was never idle again", async () => {
+    const idle = jest
+      .spyOn(global, "requestIdleCallback")
+      .mockImplementationOnce(setTimeout)
+      .mockImplementationOnce(setTimeout);
+    await openApp();
+    await waitFor(() => expect(idle).toHaveBeenCalledTimes(3));
+    expect(screen.queryByText("25%", UNSEEN)).toBeNull();
+
+    await visit(ROUTES.TRADE);
+    expect(screen.getByText("25%")).toBeVisible();
+  });
+});

@@ -13,6 +13,10 @@ jest.mock(
 
 global.XMLHttpRequest = XMLHttpRequest;
 
+// The thread is never idle, unless a test says so.
+global.requestIdleCallback = () => {};
+global.cancelIdleCallback = (request) => clearTimeout(request);
+
 // React records a stack for each element, and Jest's are 100 frames deep.
 Error.stackTraceLimit = 10;
 

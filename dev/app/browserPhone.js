@@ -39,6 +39,10 @@ AccessibilityInfo.announceForAccessibilityWithOptions = () => {};
 Appearance.setColorScheme = (colorScheme) =>
   Object.assign(phone, { colorScheme });
 
+// Safari lacks these two, which phones have.
+window.requestIdleCallback ??= (callback) => setTimeout(callback);
+window.cancelIdleCallback ??= clearTimeout;
+
 // A test may have put its own settings in `window.phone` before the page loaded.
 window.phone = Object.assign(
   phone,

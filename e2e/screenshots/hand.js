@@ -1,3 +1,5 @@
+import { text } from "../support/steps/controls.js";
+
 const PATIENCE_MS = 15_000;
 
 /** What a scene can do to the phone. */
@@ -27,8 +29,7 @@ export function createHand(page) {
       find("textbox", label).or(find("searchbox", label)).fill(words),
     back: () => pressUntilGone("Back"),
     dismiss: (name = "Close") => pressUntilGone(name),
-    see: (words) =>
-      page.getByText(words).filter({ visible: true }).last().waitFor(),
+    see: (words) => text(page, words, { exact: false }).last().waitFor(),
     waitUntilLoaded: () =>
       find("progressbar", "Loading").waitFor({ state: "detached" }),
 

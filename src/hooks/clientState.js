@@ -55,6 +55,10 @@ export function useDraftChanger(name) {
   );
 }
 
+/** What `select` makes of a draft, for a part that must repaint only when that changes. */
+export const useFromDraft = (name, initialValues, select) =>
+  useSelector((state) => select({ ...initialValues, ...state.drafts[name] }));
+
 /**
  * Form state that outlives its screen and an expired session: `[values, change, clear]`.
  * Passwords and codes do not belong in it. A typed amount needs a name that `store/typedAmounts.js` knows.

@@ -1,5 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import { notifyManager, QueryObserver } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { useEffect, useReducer, useState } from "react";
 
 import { queryClient } from "../services";
 import { useStoreInView } from "./inView";
@@ -35,6 +36,20 @@ function asStore(observer) {
   };
 }
 
+/** A screen that is mounted before it is seen reads what this phone has never had, once, and so opens whole. */
+function useReadAhead(observer, { isPending, isEnabled }) {
+  const navigation = useNavigation();
+  const [, repaint] = useReducer((count) => count + 1, 0);
+  const isMissing = isPending && isEnabled;
+
+  useEffect(() => {
+    if (isMissing && !navigation.isFocused())
+      observer
+        .refetch({ cancelRefetch: false })
+        .then(notifyManager.batchCalls(repaint));
+  }, [isMissing, navigation, observer]);
+}
+
 /** In place of react-query's own hooks, which can only stop listening by a repaint. */
 export function useObserver(Observer, givenOptions) {
   const options = queryClient.defaultQueryOptions({
@@ -46,6 +61,7 @@ export function useObserver(Observer, givenOptions) {
 
   useEffect(() => store.observer.setOptions(options));
   useStoreInView(store.listen, store.read);
+  useReadAhead(store.observer, result);
 
   return result;
 }

@@ -15,6 +15,7 @@ import { screens as stakingScreens } from "../features/staking";
 import { screens as tradeScreens } from "../features/trade";
 import { screens as walletScreens } from "../features/wallet";
 import { TABS, tabWithRoot } from "../routes";
+import { IdlePart } from "../shared/components";
 import { ScreenStack } from "./ScreenStack";
 import { TabBar } from "./TabBar";
 
@@ -46,7 +47,9 @@ const TAB_SCREENS = TABS.map(({ name, root }) => {
   return {
     name,
     TabStack: () => (
-      <ScreenStack isInTab screens={screens} initialRouteName={root} />
+      <IdlePart>
+        <ScreenStack isInTab screens={screens} initialRouteName={root} />
+      </IdlePart>
     ),
   };
 });

@@ -5,8 +5,14 @@ export const button = (page, name) => control(page, "button", name);
 export const field = (page, name) => control(page, "textbox", name);
 export const line = (page, name) => control(page, "group", name);
 
-export const text = (page, words) =>
-  page.getByText(words, { exact: true }).filter({ visible: true });
+// It lies under the tab in view, where Playwright still counts it as visible.
+const BLURRED_TAB = '[style*="z-index: -1"] > [aria-hidden="true"]';
+
+export const text = (page, words, { exact = true } = {}) =>
+  page
+    .getByText(words, { exact })
+    .and(page.locator(`:not(${BLURRED_TAB} *)`))
+    .filter({ visible: true });
 
 /** The last match is on top: a stack keeps the screens below it in the page. */
 export const shown = (page, words) => text(page, words).last();

@@ -54,6 +54,7 @@ export { DetailPage } from "./layout/DetailPage";
 export { Divider } from "./layout/Divider";
 export { GradualList } from "./layout/GradualList";
 export { Header } from "./layout/Header";
+export { IdlePart } from "./layout/IdlePart";
 export { Page } from "./layout/Page";
 export { AboveTabBarContext, PageBody } from "./layout/PageBody";
 export { PageFrame } from "./layout/PageFrame";

@@ -1,3 +1,4 @@
+import { noop } from "@tanstack/react-query";
 import { compare, parseUnits, SECOND_MS } from "@tare/rules";
 
 import { availableIn } from "../../helpers/amounts";
@@ -8,13 +9,25 @@ import {
   useRead,
   useSubaccounts,
 } from "../../hooks";
-import { api, queryKeys } from "../../services";
+import { api, queryClient, queryKeys } from "../../services";
 
 // The server values everything at one moment, open PnL included, so the parts always add up to the total.
 const FOLLOWS_PRICES = { refetchInterval: 4 * SECOND_MS };
 
+const readPortfolio = () => api.get("/portfolio");
+
 export const usePortfolio = () =>
-  useRead(queryKeys.portfolio(), () => api.get("/portfolio"), FOLLOWS_PRICES);
+  useRead(queryKeys.portfolio(), readPortfolio, FOLLOWS_PRICES);
+
+/** Only if this phone has none, however old. After a failure, the screen that shows it asks again. */
+export const readPortfolioAhead = () =>
+  queryClient
+    .query({
+      queryKey: queryKeys.portfolio(),
+      queryFn: readPortfolio,
+      staleTime: "static",
+    })
+    .catch(noop);
 
 /** What a subaccount can spend of an asset, in units. Undefined until it is known. */
 export function useAvailable(subaccountId, asset) {

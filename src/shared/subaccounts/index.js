@@ -1,4 +1,5 @@
 export {
+  readPortfolioAhead,
   useAvailable,
   useDeletedSubaccounts,
   useHolderOf,

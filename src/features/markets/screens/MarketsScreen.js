@@ -4,6 +4,7 @@ import { ConnectionBanner } from "../../../shared/status";
 import { Bell } from "../../inbox";
 import { Checklist } from "../components/Checklist";
 import { MarketBrowser } from "../components/list/MarketBrowser";
+import { NextTabs } from "../components/NextTabs";
 import { useChecklist } from "../hooks/useChecklist";
 
 const openMarket = (symbol) => openScreen(ROUTES.MARKET_DETAIL, { symbol });
@@ -19,6 +20,7 @@ const MarketsScreen = () => {
         intro={checklist && <Checklist {...checklist} />}
         onSelect={openMarket}
       />
+      <NextTabs />
     </Page>
   );
 };

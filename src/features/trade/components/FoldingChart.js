@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { usePreference } from "../../../hooks";
 import { openScreen, ROUTES } from "../../../routes";
-import { IconDisc, Touchable } from "../../../shared/components";
+import { IconDisc, IdlePart, Touchable } from "../../../shared/components";
 import { gutter } from "../../../theme";
 import { PriceChart } from "../../chart";
 import { isEditable, useOrderEditor } from "../hooks/useOrderEdit";
@@ -30,14 +30,16 @@ export const FoldingChart = memo(({ instrument }) => {
 
   return (
     <View style={styles.chart}>
-      <PriceChart
-        size="small"
-        instrument={instrument}
-        editor={{ isEditable, open }}
-        onExpand={() =>
-          openScreen(ROUTES.FULL_CHART, { symbol: instrument.symbol })
-        }
-      />
+      <IdlePart>
+        <PriceChart
+          size="small"
+          instrument={instrument}
+          editor={{ isEditable, open }}
+          onExpand={() =>
+            openScreen(ROUTES.FULL_CHART, { symbol: instrument.symbol })
+          }
+        />
+      </IdlePart>
     </View>
   );
 });

@@ -1,8 +1,14 @@
 import { useTranslation } from "react-i18next";
 
-import { EmptyState, PageFrame, QueryView } from "../../../shared/components";
+import {
+  EmptyState,
+  IdlePart,
+  PageFrame,
+  QueryView,
+} from "../../../shared/components";
 import { ConnectionBanner } from "../../../shared/status";
-import { OrderDesk, OrderDeskSkeleton } from "../components/OrderDesk";
+import { FormPageSkeleton } from "../components/FormPage";
+import { OrderDesk } from "../components/OrderDesk";
 import { LatestOrders } from "../components/orders/LatestOrders";
 import { TradeHeader } from "../components/TradeHeader";
 import { useTradeMarket } from "../hooks/useTradeMarket";
@@ -16,11 +22,11 @@ const TradeScreen = () => {
   return (
     <PageFrame>
       <ConnectionBanner />
-      {instrument && <TradeHeader {...market} />}
+      <IdlePart>{instrument && <TradeHeader {...market} />}</IdlePart>
 
       <QueryView
         query={query}
-        skeleton={<OrderDeskSkeleton />}
+        skeleton={<FormPageSkeleton />}
         isEmpty={() => !instrument}
         empty={
           <EmptyState title={t("noMarkets.title")} hint={t("noMarkets.hint")} />
@@ -32,7 +38,9 @@ const TradeScreen = () => {
             instrument={instrument}
             mode={mode}
           >
-            <LatestOrders symbol={instrument.symbol} />
+            <IdlePart>
+              <LatestOrders symbol={instrument.symbol} />
+            </IdlePart>
           </OrderDesk>
         )}
       </QueryView>

@@ -9,29 +9,12 @@ import {
 } from "react";
 import { Keyboard } from "react-native";
 
+import { createQueue } from "../../../helpers/createQueue";
 import { MOTION_MS } from "../../../theme";
 import { FieldHost } from "../basics/FieldHost";
 
 // iOS drops a modal that is presented while its sibling is still up, or in the frame in which that one goes.
 const HANDOVER_MS = 50;
-
-function createQueue() {
-  const starters = [];
-
-  return {
-    /** Calls `start` once all who came earlier have left, and returns the way to leave. */
-    join(start) {
-      starters.push(start);
-      if (starters.length === 1) start();
-
-      return () => {
-        const place = starters.indexOf(start);
-        starters.splice(place, 1);
-        if (place === 0) starters[0]?.();
-      };
-    },
-  };
-}
 
 const QueueContext = createContext(createQueue());
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatPercent, percentSign } from "../../../../helpers/formatNumber";
-import { Slider, Text } from "../../../../shared/components";
+import { IdlePart, Slider, Text } from "../../../../shared/components";
 import { radius, TOUCH_TARGET, useTheme } from "../../../../theme";
 import { isPricedFromBook, priceFields, takes } from "../../helpers/draft";
 import { useFormPreview } from "../../hooks/useFormPreview";
@@ -52,14 +52,16 @@ const PercentSlider = memo(({ percent, side, edit }) => {
   const { t } = useTranslation("trade");
 
   return (
-    <Slider
-      label={t("form.percent")}
-      value={percent}
-      marks={PERCENT_MARKS}
-      formatValue={formatPercent}
-      color={side === "buy" ? "up" : "down"}
-      onChange={(chosen) => edit({ percent: chosen })}
-    />
+    <IdlePart>
+      <Slider
+        label={t("form.percent")}
+        value={percent}
+        marks={PERCENT_MARKS}
+        formatValue={formatPercent}
+        color={side === "buy" ? "up" : "down"}
+        onChange={(chosen) => edit({ percent: chosen })}
+      />
+    </IdlePart>
   );
 });
 
@@ -82,8 +84,6 @@ const PriceFields = ({ form }) => {
 
   if (isPricedFromBook({ type })) return <BestPrice />;
 
-  const watched = t(`watchedPrice.${form.mode}`);
-
   return (
     <>
       {priceFields(type).map(({ field, isOptional }) => (
@@ -98,7 +98,7 @@ const PriceFields = ({ form }) => {
         <Text variant="micro" weight="regular" color="muted">
           {t(
             takes(type, "trailDelta") ? `trailHint.${side}` : "form.stopHint",
-            { watched },
+            { watched: t(`watchedPrice.${form.mode}`) },
           )}
         </Text>
       )}
