@@ -3,6 +3,16 @@ import { ENGINE_LOCK, findPendingMigrations, MIGRATIONS } from "./version.js";
 
 const TURN_LOCK = ENGINE_LOCK + 1;
 
+// Autovacuum must write as steadily as our sessions do. It takes its settings from the database, which only its owner
+// may alter. This is no migration, since a restored dump has lost such settings.
+const SHARE_STEADY_WRITING = `
+  DO $$ BEGIN
+    IF (SELECT reset_val FROM pg_settings WHERE name = 'backend_flush_after') = '0' THEN
+      EXECUTE format('ALTER DATABASE %I SET backend_flush_after FROM CURRENT', current_database());
+    END IF;
+  EXCEPTION WHEN insufficient_privilege OR read_only_sql_transaction THEN NULL;
+  END $$`;
+
 async function keepEnginesOut(dbClient) {
   const { rows } = await dbClient.query(
     "SELECT pg_try_advisory_lock($1) AS held",
@@ -26,6 +36,7 @@ export async function migrate(db, log) {
     await dbClient.query("SELECT pg_advisory_lock($1)", [TURN_LOCK]);
 
     const pending = await findPendingMigrations(dbClient);
+    await dbClient.query(SHARE_STEADY_WRITING);
     if (pending.length === 0) return pending;
 
     await keepEnginesOut(dbClient);

@@ -9,12 +9,14 @@ const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
 export const SILENCE_LIMIT_MS = 20 * SECOND_MS;
 
 // What the exchange relies on, whatever the database's defaults. A pooler would refuse these as start-up parameters.
+// Without backend_flush_after, the pages that a session writes reach the disk in bursts, behind which commits wait.
 const SESSION_SETTINGS = `
   SET DateStyle = 'ISO, MDY';
   SET IntervalStyle = postgres;
   SET TimeZone = UTC;
   SET standard_conforming_strings = on;
   SET jit = off;
+  SET backend_flush_after = '256kB';
   SET default_transaction_isolation = 'read committed';
   SET idle_in_transaction_session_timeout = ${SILENCE_LIMIT_MS};
   SELECT set_config('synchronous_commit', 'on', false) WHERE current_setting('synchronous_commit') = 'off'`;

@@ -10,8 +10,7 @@ import { batchStatement, isFencedOut } from "./batch-statement.js";
 
 const HEARTBEAT_MS = SECOND_MS / 2;
 
-// Left to the system, the pages that this session writes reach the disk in bursts, behind which a commit waits 200 ms.
-const SESSION_SETTINGS = `SET backend_flush_after = '256kB'; SET idle_session_timeout = ${SILENCE_LIMIT_MS}`;
+const SESSION_SETTINGS = `SET idle_session_timeout = ${SILENCE_LIMIT_MS}`;
 
 /** Whether a write failed for a reason that has nothing to do with its commands. */
 export const isLeaseLost = (error) => isOutage(error) || isFencedOut(error);

@@ -179,3 +179,11 @@ test("a database that cannot store every name is refused", async (t) => {
   assert.equal(exitCode, 1);
   assert.match(stderr, /DATABASE_URL is in LATIN1/);
 });
+
+test("sessions that are not ours, as autovacuum's, write steadily too", async (t) => {
+  const { exchange } = await startTrading(t);
+  const admin = await administer(t, exchange);
+  const { rows } = await admin.query("SHOW backend_flush_after");
+
+  assert.deepEqual(rows, [{ backend_flush_after: "256kB" }]);
+});
