@@ -6,12 +6,24 @@ import { LaneFault, STEPS_PER_SLICE } from "../engine/index.js";
 /** Asks for a batch, and so for a slice. */
 const NEXT_SLICE = { type: "nextSlice" };
 
-/** One batch's share of the due work. While a fault is being looked for, it is one lane's, in a batch of its own. */
-export function createSlice(engine, nowMs, isIsolated) {
+/** A whole slice that takes longer has met a slow disk or a busy machine. */
+export const SLOW_SLICE_MS = 40;
+
+/**
+ * One batch's share of the due work. While a fault is being looked for, it is one lane's, in a batch of its own.
+ * After a slow slice it is empty, so that whoever has waited for that one does not wait for two.
+ */
+export function createSlice(engine, nowMs, { isIsolated, followsSlow }) {
+  const beganAtMs = performance.now();
   const lanes = new Set();
-  let stepsLeft = STEPS_PER_SLICE;
+  let stepsLeft = followsSlow ? 0 : STEPS_PER_SLICE;
 
   return {
+    wasSlow: () =>
+      !followsSlow &&
+      stepsLeft <= 0 &&
+      performance.now() - beganAtMs > SLOW_SLICE_MS,
+
     /** What a command sets off is done before the next one, as far as the slice lasts. */
     workAfter(command) {
       if (stepsLeft <= 0 || !engine.hasDueWork) return;

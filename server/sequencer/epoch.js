@@ -104,7 +104,10 @@ export async function loadEpoch(
   async function commit(tasks, isIsolated) {
     const nowMs = clock.now();
     const idempotencyKeys = [];
-    slice = createSlice(engine, nowMs, isIsolated);
+    slice = createSlice(engine, nowMs, {
+      isIsolated,
+      followsSlow: slice?.wasSlow(),
+    });
 
     for (const task of tasks) {
       const { result, refusal } = attempt(() =>

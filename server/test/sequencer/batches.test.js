@@ -1,6 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { setTimeout as delay } from "node:timers/promises";
 import { ONE } from "@tare/rules";
+import { STEPS_PER_SLICE } from "../../engine/index.js";
+import { SLOW_SLICE_MS } from "../../sequencer/due-work.js";
 import { MAX_WAITING_COMMANDS } from "../../sequencer/sequencer.js";
 import { waitFor } from "../support/index.js";
 import { SPOT, place, startTrading } from "../support/trading.js";
@@ -10,6 +13,13 @@ const batchesStored = async ({ db }) =>
 
 const createSubaccount = ({ context }, user, name) =>
   context.engine.submit({ type: "createSubaccount", userId: user.id, name });
+
+const untilItHoldsUpABatch = (tx) =>
+  waitFor(() =>
+    tx.row(
+      "SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))",
+    ),
+  );
 
 /** Without jobs, nothing but the test sends commands. */
 async function startIdle(t) {
@@ -71,16 +81,54 @@ test("answers, refusals and events wait for the commit", async (t) => {
       ),
     );
 
-    await waitFor(() =>
-      tx.row(
-        "SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))",
-      ),
-    );
+    await untilItHoldsUpABatch(tx);
     assert.deepEqual(told, []);
   });
 
   await Promise.all(answers);
   assert.deepEqual(told, ["event", "answer", "name_taken"]);
+});
+
+test("whoever has waited for a slow slice does not wait for another", async (t) => {
+  const { exchange, engine, ana, ben } = await startIdle(t);
+  const asks = 2 * STEPS_PER_SLICE + 50;
+  const order = (user, side, count) =>
+    engine.submit({
+      type: "placeOrder",
+      userId: user.id,
+      order: {
+        subaccountId: Number(user.subaccountId),
+        symbol: SPOT,
+        mode: "spot",
+        type: "limit",
+        side,
+        price: 100n * ONE,
+        quantity: (BigInt(count) * ONE) / 10n,
+      },
+    });
+  await Promise.all(Array.from({ length: asks }, () => order(ana, "sell", 1)));
+
+  const batches = [];
+  let answers;
+  engine.onCommit(({ records }) => batches.push(records));
+  await exchange.db.transaction(async (tx) => {
+    await tx.query("SELECT FROM engine_state FOR UPDATE");
+    const sweeping = order(ben, "buy", asks);
+
+    await untilItHoldsUpABatch(tx);
+    answers = [sweeping, createSubaccount(exchange, ana, "Bystander")];
+    await delay(2 * SLOW_SLICE_MS);
+  });
+  await Promise.all(answers);
+  await engine.submit({ type: "finishWork" });
+
+  const contents = batches
+    .map((records) =>
+      ["fills", "subaccounts"].filter((table) => records[table].length > 0),
+    )
+    .filter((tables) => tables.length > 0);
+  assert.deepEqual(contents, [["fills"], ["subaccounts"], ["fills"]]);
+  assert.equal(batches.flatMap(({ fills }) => fills).length, 2 * asks);
 });
 
 test("events are plain data, numbered without gaps", async (t) => {
