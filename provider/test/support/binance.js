@@ -106,6 +106,9 @@ function createApi(venue, books) {
     const { symbol, orderId, clientOrderId, transactTime } = order;
     const receipt = { symbol, orderId, clientOrderId, transactTime };
 
+    if (venue.leavesOpen && order.status === "EXPIRED")
+      order.status = "PARTIALLY_FILLED";
+
     orders.push(order);
     if (venue.loses === "reply") request.socket.destroy();
     else response.json(fields.newOrderRespType === "ACK" ? receipt : order);
@@ -121,6 +124,14 @@ function createApi(venue, books) {
 
     if (order) response.json(asQueried(order));
     else refuse(response, -2013, "Order does not exist.");
+  }
+
+  function cancel({ orderId }) {
+    const order = orders.find((each) => String(each.orderId) === orderId);
+
+    venue.beforeCancel(order);
+    order.status = "CANCELED";
+    return asQueried(order);
   }
 
   const tradesOf = ({ fills, symbol, orderId, side, transactTime: time }) =>
@@ -149,6 +160,7 @@ function createApi(venue, books) {
     .use(express.text({ type: "*/*" }), requireSignature)
     .post("/api/v3/order", place)
     .get("/api/v3/order", query)
+    .delete("/api/v3/order", answer(cancel))
     .get(
       "/api/v3/openOrders",
       answer(() => []),
@@ -182,6 +194,10 @@ export async function startBinance(symbols) {
     /** The message with which orders are refused, and whether their "request" or "reply" is lost. */
     refusal: null,
     loses: null,
+
+    /** Unlike Binance, some venues ignore immediate-or-cancel. Such an order can fill further until its cancel. */
+    leavesOpen: false,
+    beforeCancel() {},
   };
 
   const server = createApi(venue, books).listen(0, "127.0.0.1");
