@@ -58,14 +58,14 @@ function runExample(t, heading, exchange, key) {
   return example;
 }
 
-test("the API page's bot follows the best bid with a trade key, and leaves no order when killed", async (t) => {
+test("the API page's bot follows the best bid with a trade key, leaves no order when killed, and ends once filled", async (t) => {
   const { exchange, ana, ben } = await startTrading(t);
   const key = await exchange.createApiKey(ben, { scopes: ["trade"] });
   const example = runExample(t, "A first bot", exchange, key);
   const killed = assert.rejects(example, { signal: "SIGKILL" });
   let order;
 
-  for (const price of ["98", "99"]) {
+  async function leadTo(price) {
     await place(ana, "buy", "1", price);
     await waitFor(async () => {
       [order] = (
@@ -75,6 +75,8 @@ test("the API page's bot follows the best bid with a trade key, and leaves no or
     });
   }
 
+  await leadTo("97");
+  await leadTo("98");
   example.child.kill("SIGKILL");
   await killed;
   exchange.clock.advance(15_000);
@@ -83,6 +85,11 @@ test("the API page's bot follows the best bid with a trade key, and leaves no or
   assertHas(await ben.get(`/orders/${order.id}`), {
     reasonCode: "cancel_after",
   });
+
+  const again = runExample(t, "A first bot", exchange, key);
+  await leadTo("99");
+  await place(ana, "sell", "1", "99");
+  assert.match((await again).stdout, /99\nThat order is already filled.\n$/);
 });
 
 test("the API page's provider quotes, trades and shows its balances", async (t) => {
