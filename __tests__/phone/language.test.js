@@ -136,7 +136,7 @@ test("after a change of language a draft's amounts mean what they did, its other
     expect(sheets.any?.values).toEqual(drafts.any);
     return drafts.any;
   }
-  const others = { memo: "1.825", name: "1,5", keepsPrice: true };
+  const others = { memo: "1.825", name: "1,5", keepsPrice: true, risk: 50n };
   const changes = {
     price: "1.825",
     total: "1,800",

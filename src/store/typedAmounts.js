@@ -9,7 +9,7 @@ export const decimalMarkChanged = createAction("decimalMarkChanged");
 /** Under the other decimal mark each amount then means what it did, and one that was in doubt stays so. */
 export function swapMarks(values = {}) {
   for (const [field, text] of Object.entries(values))
-    if (text && AMOUNT_FIELD.test(field))
+    if (typeof text === "string" && AMOUNT_FIELD.test(field))
       values[field] = text.replace(/[.,]/g, (mark) =>
         mark === "." ? "," : ".",
       );
