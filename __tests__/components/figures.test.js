@@ -4,7 +4,7 @@ import { ScrollView } from "react-native";
 import { FIXED_ANSWERS } from "../../dev/fake-server/fixtures/index";
 import { useExport } from "../../src/features/wallet/hooks/useExport";
 import { Amount } from "../../src/shared/Amount";
-import { Chips } from "../../src/shared/components";
+import { Chips, TextTabs } from "../../src/shared/components";
 import { Download } from "../../src/shared/status";
 import { useSubaccountName } from "../../src/shared/subaccounts";
 import { api } from "../../src/services";
@@ -30,13 +30,17 @@ test("an amount shows every digit at a tap, unless balances are hidden", async (
   expect(screen.queryByRole("button")).toBeNull();
 });
 
-test("the chosen chip is brought to the middle of its strip", () => {
+test.each([
+  ["chip", Chips],
+  ["tab", TextTabs],
+])("the chosen %s is brought to the middle of its strip", (_, Strip) => {
   const options = ["Main", "Savings"].map((label) => ({ value: label, label }));
   const layOut = (element, layout) =>
     fireEvent(element, "layout", { nativeEvent: { layout } });
-  renderWithTheme(<Chips options={options} value="Savings" />);
+  renderWithTheme(<Strip options={options} value="Savings" />);
 
   layOut(screen.UNSAFE_getByType(ScrollView), { width: 390 });
+  layOut(screen.getByRole("tab", { name: "Main" }), { x: 0, width: 600 });
   layOut(screen.getByRole("tab", { name: "Savings" }), { x: 600, width: 90 });
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: 450 });

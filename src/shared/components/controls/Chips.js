@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius, useTheme } from "../../../theme";
@@ -6,36 +6,17 @@ import { Text } from "../basics/Text";
 import { Touchable } from "../basics/Touchable";
 import { OptionStrip } from "./OptionStrip";
 
-/** Keeps the chosen chip in the middle of its strip, as far as the strip's ends allow. */
-function useCentredChip(value) {
-  const ref = useRef(null);
-  const [stripWidth, setStripWidth] = useState(0);
-  const [centres, setCentres] = useState({});
-  const centre = centres[value];
-
-  useEffect(() => {
-    if (centre && stripWidth)
-      ref.current.scrollTo({ x: Math.max(0, centre - stripWidth / 2) });
-  }, [centre, stripWidth]);
-
-  return {
-    strip: {
-      ref,
-      onLayout: ({ nativeEvent }) => setStripWidth(nativeEvent.layout.width),
-    },
-    measure: (option, { x, width }) =>
-      setCentres((known) => ({ ...known, [option.value]: x + width / 2 })),
-  };
-}
-
 /** `inset` is the space before the first chip and after the last. */
 export const Chips = ({ options, value, onChange, inset = 0 }) => {
   const { colors } = useTheme();
-  const { strip, measure } = useCentredChip(value);
+  const [centres, setCentres] = useState({});
+
+  const measure = (option, { x, width }) =>
+    setCentres((known) => ({ ...known, [option.value]: x + width / 2 }));
 
   return (
     <OptionStrip
-      {...strip}
+      centre={centres[value]}
       contentContainerStyle={[styles.chips, { paddingHorizontal: inset }]}
     >
       {options.map((option) => {

@@ -51,7 +51,7 @@ export const TextTabs = ({
         divider && styles.divider,
       ]}
     >
-      <OptionStrip style={styles.strip}>
+      <OptionStrip centre={stubCentre} style={styles.strip}>
         {options.map((option, index) => (
           <Touchable
             key={option.value}
