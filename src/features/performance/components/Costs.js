@@ -58,6 +58,7 @@ const CostLine = ({ cost }) => {
   return (
     <View>
       <AmountRow
+        small
         left={<CoinIcon asset={cost.asset} />}
         title={cost.asset}
         caption={

@@ -16,6 +16,7 @@ export const AmountRow = ({
   caption,
   captionLines = 1,
   amount,
+  small = amount.length > LONG_AMOUNT,
   color,
   note,
   tag,
@@ -41,7 +42,7 @@ export const AmountRow = ({
             {badge && <Tag {...badge} />}
           </Row>
           <Text
-            variant={amount.length > LONG_AMOUNT ? "caption" : "row"}
+            variant={small ? "caption" : "row"}
             weight="semibold"
             color={color}
             align="right"
