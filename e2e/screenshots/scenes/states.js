@@ -106,6 +106,8 @@ export const stateScenes = {
   offline: {
     cast: trader,
     async play({ shot, tab, see, goOffline, waitUntilLoaded, page }) {
+      await tab("Positions");
+      await see("Liq. price");
       await tab("Trade");
       await see("taker");
       await waitUntilLoaded();
@@ -120,6 +122,8 @@ export const stateScenes = {
       page.setDefaultTimeout(40_000);
       await see("Offline, prices stale");
       await shot("stale");
+      await tab("Positions");
+      await shot("stale-positions");
     },
   },
 
