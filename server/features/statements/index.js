@@ -1,6 +1,7 @@
 import { withOperatorViews } from "../../users/index.js";
 import { exportRoutes } from "./exports.js";
-import { createStatements, statementRoute } from "./statement.js";
+import { statementRoute } from "./pages.js";
+import { createStatements } from "./statement.js";
 
 export function statementsFeature(context) {
   const readStatement = createStatements(context.db);

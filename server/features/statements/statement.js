@@ -1,18 +1,8 @@
 import { COLLATERAL } from "@tare/rules";
 import { z } from "zod";
-import { input, output, paging, toList, toPage } from "../../http/index.js";
-import {
-  findAccounts,
-  findIdsOfTimes,
-  walkSpans,
-} from "../../journal/index.js";
+import { output } from "../../http/index.js";
+import { walkSpans } from "../../journal/index.js";
 import { balanceKey, createPastBalances, ENTRIES } from "./past-balances.js";
-
-/** A page that filters thin out ends here, however short it is. */
-const MAX_ENTRIES_SIFTED = 2000;
-
-/** The database then looks through so many more for where the next page should start. */
-const RECORDS_SEARCHED = 50_000;
 
 export const LedgerEntry = z
   .object({
@@ -32,7 +22,7 @@ export const LedgerEntry = z
   .meta({ id: "LedgerEntry" });
 
 // The ledger files each leg of a trade under the order that paid it. Its owner's fill comes just before both.
-const STATEMENT = `
+export const STATEMENT = `
   SELECT entry_id AS id, subaccount_id, asset, change AS amount, NULL::numeric AS pnl, cause, created_at,
     coalesce(order_id, reference_id) AS reference_id,
     coalesce(symbol, (SELECT symbol FROM positions WHERE id = other_id)) AS symbol
@@ -50,10 +40,6 @@ const STATEMENT = `
   SELECT 2 * id, subaccount_id, $4, 0, amount, cause, created_at, position_id, symbol
   FROM position_charges WHERE subaccount_id = ANY($1) AND id BETWEEN $2 AND $3
   ORDER BY id DESC`;
-
-const LAST_WANTED = `
-  SELECT max(id) AS id FROM (${STATEMENT}) AS statement
-  WHERE ($5::text IS NULL OR asset = $5) AND ($6::text IS NULL OR symbol = $6)`;
 
 /** Gives `readStatement(subaccountIds, range)`, which yields the entries of a range of records, newest first. */
 export function createStatements(db) {
@@ -77,83 +63,3 @@ export function createStatements(db) {
     }
   };
 }
-
-/** Moves a cursor on, past entries that the filters leave out. */
-async function skipUnwanted(db, { subaccountIds, afterId }, query, cursor) {
-  const { value: span } = await walkSpans(db, subaccountIds, {
-    afterId,
-    beforeId: Math.ceil(cursor / 2),
-    newestFirst: true,
-    size: RECORDS_SEARCHED,
-  }).next();
-  const { id } = await db.row(LAST_WANTED, [
-    subaccountIds,
-    span.firstId,
-    span.lastId,
-    COLLATERAL,
-    query.asset,
-    query.symbol,
-  ]);
-
-  return id ? Math.min(cursor, id + 1) : 2 * span.firstId;
-}
-
-async function pageOf(statement, { asset, symbol, cursor, limit }, skipFrom) {
-  const isWanted = (entry) =>
-    entry.asset === (asset ?? entry.asset) &&
-    entry.symbol === (symbol ?? entry.symbol);
-  const entries = [];
-  let wantedCount = 0;
-
-  for await (const entry of statement) {
-    if (entry.id >= cursor) continue;
-
-    entries.push(entry);
-    if (isWanted(entry)) wantedCount += 1;
-
-    if (wantedCount > limit || entries.length > MAX_ENTRIES_SIFTED) {
-      const { id } = entries.at(-2);
-      const position = wantedCount > limit ? id : await skipFrom(id);
-      const { items, next } = toPage(
-        entries,
-        entries.length - 1,
-        () => position,
-      );
-
-      return { items: items.filter(isWanted), next };
-    }
-  }
-
-  return toList(entries.filter(isWanted));
-}
-
-export const statementRoute = ({ db }, readStatement) => ({
-  method: "GET",
-  path: "/ledger",
-  summary:
-    "List every change of your balances, and what your positions gained and lost, newest first",
-  access: "read",
-  query: z.object({
-    subaccountId: input.id.optional(),
-    asset: input.asset.optional(),
-    symbol: input.symbol.optional(),
-    ...input.period,
-    ...paging(),
-  }),
-  response: output.list(LedgerEntry),
-  async handler({ caller, query }) {
-    const accounts = await findAccounts(db, caller.userId, query.subaccountId);
-    const { afterId, beforeId } = await findIdsOfTimes(db, accounts, query);
-
-    const statement = readStatement(accounts.subaccountIds, {
-      afterId,
-      beforeId: Math.min(beforeId, Math.ceil(query.cursor / 2)),
-      // A fill is a record too, and mostly no entry.
-      size: query.asset || query.symbol ? undefined : 2 * (query.limit + 1),
-    });
-
-    return pageOf(statement, query, (cursor) =>
-      skipUnwanted(db, { ...accounts, afterId }, query, cursor),
-    );
-  },
-});

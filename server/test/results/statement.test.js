@@ -112,6 +112,26 @@ test("a filter passes over a long stretch without a match, and its entries keep 
   });
 });
 
+test("a user has one search at a time, and their other pages do not wait for it", async (t) => {
+  const ana = await createUserWithTransfers(1100);
+  const { row } = exchange.db;
+  let meanwhile;
+
+  const { mock } = t.mock.method(exchange.db, "row", async (text, values) => {
+    if (text.includes("AS statement"))
+      meanwhile ??= await ana.get("/ledger?asset=SOL");
+    return row(text, values);
+  });
+  const searched = await ana.get("/ledger?asset=SOL");
+  mock.restore();
+
+  assert.notEqual(meanwhile.next, searched.next);
+  assert.deepEqual(
+    await ana.get(`/ledger?asset=SOL&cursor=${meanwhile.next}`),
+    { items: [], next: null },
+  );
+});
+
 test("an export of days before all entries reads a few rows, not the history", async (t) => {
   const ana = await createUserWithTransfers(1100);
   const { mock } = t.mock.method(exchange.db.pool, "query");
