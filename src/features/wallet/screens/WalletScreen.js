@@ -12,7 +12,7 @@ import {
   TextTabs,
 } from "../../../shared/components";
 import { ConnectionBanner, RestrictionNotice } from "../../../shared/status";
-import { gutter } from "../../../theme";
+import { gutter, useIsCramped } from "../../../theme";
 import { SolvencyLine } from "../../solvency";
 import { Allocation } from "../components/overview/Allocation";
 import { HoldingFilters } from "../components/overview/HoldingFilters";
@@ -28,11 +28,12 @@ const TABS = ["assets", "subaccounts"];
 
 const NoFunds = ({ compact }) => {
   const { t } = useTranslation("wallet");
+  const isCramped = useIsCramped();
   const context = compact ? "subaccount" : undefined;
 
   return (
     <EmptyState
-      compact={compact}
+      compact={compact || isCramped}
       drawing="emptyWallet"
       title={t("overview.empty", { context })}
       hint={t("overview.emptyHint", { context })}

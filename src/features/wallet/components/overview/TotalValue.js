@@ -14,6 +14,7 @@ import {
   Skeleton,
   Text,
 } from "../../../../shared/components";
+import { TOUCH_TARGET } from "../../../../theme";
 import { Bell } from "../../../inbox";
 import { TodayChange, useGain } from "../../../performance";
 
@@ -101,7 +102,7 @@ export const TotalValue = ({ query }) => {
 
       {query.data && <Figures portfolio={query.data} />}
       {query.isPending && !query.isPaused && (
-        <Skeleton width={180} height={32} />
+        <Skeleton width={180} height={32} style={styles.loading} />
       )}
       {!query.data && (query.isPaused || query.isError) && (
         <BigAmount value={UNKNOWN} />
@@ -114,5 +115,7 @@ const styles = StyleSheet.create({
   top: { marginRight: -12, marginBottom: -4 },
   eye: { marginLeft: -6, marginRight: "auto" },
   openPnl: { flexWrap: "wrap", rowGap: 0 },
+  // Room for the line of today's PnL, so that the shortcuts below do not move under a thumb.
+  loading: { marginBottom: TOUCH_TARGET },
   notice: { marginTop: 8 },
 });
