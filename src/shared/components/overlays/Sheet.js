@@ -32,7 +32,7 @@ const SheetHeader = ({ title, drag, onClose }) => {
         <View style={[styles.handle, { backgroundColor: colors.track }]} />
 
         <Row>
-          <Text role="heading" variant="title" style={styles.fill}>
+          <Text role="heading" variant="title" style={styles.title}>
             {title}
           </Text>
           <Touchable label={t("close")} onPress={onClose} style={styles.close}>
@@ -148,6 +148,7 @@ const styles = StyleSheet.create({
     marginBottom: 2,
     borderRadius: radius.pill,
   },
+  title: { flex: 1, paddingVertical: 8 },
   close: { alignItems: "flex-end" },
   content: { paddingHorizontal: gutter.form, paddingBottom: 8 },
   footer: { gap: 8, paddingHorizontal: gutter.form, paddingTop: 12 },
