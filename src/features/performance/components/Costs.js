@@ -17,6 +17,7 @@ import {
   Text,
   ValueRow,
 } from "../../../shared/components";
+import { useIsCramped } from "../../../theme";
 import { useGain } from "../hooks/useGain";
 import { useCosts } from "../queries";
 
@@ -53,12 +54,13 @@ const UnknownPart = ({ cost: { asset, unknownQuantity } }) => {
 const CostLine = ({ cost }) => {
   const { t } = useTranslation("performance");
   const mask = useMask();
+  const isCramped = useIsCramped();
   const { average, gain } = useCostTexts(cost);
 
   return (
     <View>
       <AmountRow
-        small
+        small={isCramped}
         left={<CoinIcon asset={cost.asset} />}
         title={cost.asset}
         caption={
