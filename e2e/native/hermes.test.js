@@ -8,9 +8,9 @@ import { ROOT } from "../../dev/scripts/run.js";
 
 // What React Native adds to the language. Its `URL` is left out because it is only partly written.
 const PHONE_GLOBALS = `
-  __DEV__ AbortController Blob cancelAnimationFrame clearInterval clearTimeout console fetch FileReader
-  FormData Headers Intl performance process queueMicrotask requestAnimationFrame require Response
-  setInterval setTimeout URLSearchParams WebSocket XMLHttpRequest
+  __DEV__ AbortController Blob cancelAnimationFrame cancelIdleCallback clearInterval clearTimeout console
+  fetch FileReader FormData Headers Intl performance process queueMicrotask requestAnimationFrame
+  requestIdleCallback require Response setInterval setTimeout URLSearchParams WebSocket XMLHttpRequest
 `;
 
 const MISSING_METHODS = `
