@@ -104,7 +104,9 @@ test("Buy TARE fills in the price of what a stake lacks", async (t) => {
   const maker = await sandbox.createUser({ balances: { TARE: "5000" } });
   const ask = { side: "sell", quantity: "5000", price: "0.25" };
   await maker.order({ symbol: "SPOT_TARE_USDT", ...ask });
-  const user = await sandbox.createUser({ balances: { TARE: "1000" } });
+  const user = await sandbox.createUser({
+    balances: { TARE: "1000", USDT: "500" },
+  });
   const page = await openPage(t, sandbox, { user });
 
   await openWallet(page, "Staking");
