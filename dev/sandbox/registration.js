@@ -1,5 +1,4 @@
 import { Refusal } from "@tare/rules";
-import { hashPassword } from "@tare/server/users/passwords.js";
 import { startSession } from "@tare/server/features/auth/sessions.js";
 import {
   ensureMainSubaccount,
@@ -8,17 +7,20 @@ import {
 } from "@tare/server/users/users.js";
 
 /** Gives what `POST /auth/verify-email` does. It skips the mail and the rate limits, since a load test makes thousands. */
-export async function registerUser(context, { email, password, referralCode }) {
+export async function registerUser(
+  context,
+  { email, passwordHash, referralCode, address },
+) {
   const login = await insertUser(context, {
     email,
     country: "PT",
     referredBy: await findReferrerId(context.db, referralCode),
-    passwordHash: await hashPassword(password),
+    passwordHash,
   });
   if (!login) throw new Refusal("email_taken", {}, "email");
 
   await ensureMainSubaccount(context, login.id);
   return context.db.transaction((tx) =>
-    startSession(context, tx, login, { device: { rooted: false } }),
+    startSession(context, tx, login, { device: { rooted: false }, address }),
   );
 }

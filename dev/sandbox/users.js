@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { hashPassword } from "@tare/server/users/passwords.js";
 import {
   addAuthenticator,
   authenticatorCode,
@@ -23,7 +24,11 @@ export async function createUser(
   },
 ) {
   const { exchange, operator } = sandbox;
-  const form = { email, password: PASSWORD, referralCode };
+  const form = {
+    email,
+    passwordHash: await hashPassword(PASSWORD),
+    referralCode,
+  };
   const { user, accessToken, refreshToken, deviceToken } = await registerUser(
     exchange.context,
     form,

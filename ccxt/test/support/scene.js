@@ -11,7 +11,7 @@ import { openExchange } from "../../../server/test/wallet/support.js";
 /** One exchange for a file. Each `scene(t)` has a coin of its own at 100, and a new user with a `bot`. */
 export async function openScenes(options) {
   const exchange = await openExchange(options);
-  const rival = await exchange.createUser();
+  const rival = await exchange.addUser();
   let coinCount = 0;
 
   async function scene(t, { coin = `C${++coinCount}`, terms, ...config } = {}) {
@@ -19,7 +19,7 @@ export async function openScenes(options) {
     await listMarket(exchange, ids.spot, { maxLeverage: 5, ...terms });
     await listMarket(exchange, ids.perp, { maxLeverage: 20 });
 
-    const user = await exchange.createUser({ twoFactor: true, kyc: true });
+    const user = await exchange.addUser({ twoFactor: true, kyc: true });
     const key = await exchange.createApiKey(user);
     for (const owner of [user, rival, "lending", "insurance"])
       await fund(exchange, owner, { USDT: "10000", [coin]: "100" });

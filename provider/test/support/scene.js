@@ -42,7 +42,7 @@ export async function openHome() {
   const exchange = await startExchange({ now: new Date().toISOString() });
   exchange.clock.now = Date.now;
 
-  const customer = await exchange.createUser();
+  const customer = await exchange.addUser();
   let coinCount = 0;
 
   async function scene(
@@ -52,7 +52,7 @@ export async function openHome() {
     const symbol = `${mode.toUpperCase()}_${coin}_USDT`;
     await listMarket(exchange, symbol, { maxLeverage: 5 });
 
-    const user = await exchange.createUser({ twoFactor: true });
+    const user = await exchange.addUser({ twoFactor: true });
     const key = await exchange.createApiKey(user, {
       scopes: ["read"],
       grant: ["quote", "index"],

@@ -6,7 +6,7 @@ import { readConfig } from "../../config.js";
 import { createApiClient } from "./api-client.js";
 import { createTestClock } from "./clock.js";
 import { createMigratedDatabase } from "./database.js";
-import { createApiKey, createUser } from "./users.js";
+import { addUser, createApiKey, createUser } from "./users.js";
 import { waitFor } from "./wait.js";
 
 export const OPERATOR_EMAIL = "operator@example.com";
@@ -67,6 +67,7 @@ export async function startExchange({ now, env, stored } = {}) {
     custodian,
     client: (token) => createApiClient(exchange, token),
     createUser: (options) => createUser(exchange, options),
+    addUser: (options) => addUser(exchange, options),
     createApiKey: (user, options) => createApiKey(exchange, user, options),
 
     /** All mail to an address, newest first, once what is queued for it has arrived. */

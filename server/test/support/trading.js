@@ -114,8 +114,8 @@ export async function startTrading(t, options) {
   t.after(() => exchange.stop());
 
   const [ana, ben] = await Promise.all([
-    exchange.createUser({ twoFactor: true }),
-    exchange.createUser({ twoFactor: true }),
+    exchange.addUser({ twoFactor: true }),
+    exchange.addUser({ twoFactor: true }),
   ]);
   await listSolMarkets(exchange);
   for (const owner of [ana, ben, "lending", "insurance"])

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { registerUser } from "../../../dev/sandbox/registration.js";
 import {
   addAuthenticator,
   authenticatorCode,
@@ -6,6 +7,7 @@ import {
   IDENTITY,
   TWO_FACTOR_STEP_MS,
 } from "../../../dev/support/customer.js";
+import { hashPassword } from "../../users/passwords.js";
 
 export { IDENTITY };
 
@@ -41,8 +43,7 @@ export async function createUser(
     password = PASSWORD,
     referralCode,
     device,
-    kyc,
-    twoFactor,
+    ...extras
   } = {},
 ) {
   const credentials = { email, password };
@@ -53,11 +54,37 @@ export async function createUser(
   });
 
   const code = await mailedCode(exchange, email);
-  const { user: profile, ...session } = await exchange.api.post(
-    "/auth/verify-email",
-    { ...credentials, code, device },
-  );
+  const signedIn = await exchange.api.post("/auth/verify-email", {
+    ...credentials,
+    code,
+    device,
+  });
 
+  return equip(exchange, { ...credentials, ...signedIn }, extras);
+}
+
+let usualHash;
+
+/** The same without the sign-up, whose mail and two password hashes cost more than most of what a trader then does. */
+export async function addUser(
+  exchange,
+  { email = newEmail(), referralCode, ...extras } = {},
+) {
+  const signedIn = await registerUser(exchange.context, {
+    email,
+    referralCode,
+    address: "127.0.0.1",
+    passwordHash: await (usualHash ??= hashPassword(PASSWORD)),
+  });
+
+  return equip(exchange, { email, password: PASSWORD, ...signedIn }, extras);
+}
+
+async function equip(
+  exchange,
+  { user: profile, ...session },
+  { kyc, twoFactor },
+) {
   const caller = exchange.context.tokens.verify(session.accessToken);
   const freshToken = () => exchange.context.tokens.issue(caller);
   const main = await exchange.context.db.row(
@@ -67,7 +94,6 @@ export async function createUser(
 
   const user = {
     ...exchange.client(freshToken),
-    ...credentials,
     ...session,
     id: profile.id,
     referralCode: profile.referralCode,

@@ -89,7 +89,7 @@ export async function createHolder(
   amounts,
   { staked, ...options } = {},
 ) {
-  const user = await exchange.createUser(options);
+  const user = await exchange.addUser(options);
   await deposit(exchange, user, amounts);
 
   if (staked) {

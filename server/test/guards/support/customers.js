@@ -22,7 +22,7 @@ export async function openVenue() {
   await listSolMarkets(exchange);
   await setIndex(exchange, { SOL: "100" });
 
-  const dealer = await exchange.createUser();
+  const dealer = await exchange.addUser();
   for (const owner of [dealer, "fees", "insurance"])
     await fund(exchange, owner, { USDT: "1000000" });
   await place(dealer, "sell", "200", "100", SAFE);
