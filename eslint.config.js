@@ -13,6 +13,11 @@ const APP_FILES = [
   "console/src/**/*.js",
 ];
 
+// We have no Flow types, and that part would parse with Babel, which is slower than ESLint's own parser.
+const REACT_NATIVE_WITHOUT_FLOW = reactNative.filter(
+  ({ plugins }) => !plugins?.["ft-flow"],
+);
+
 const forbidImports = (files, ...patterns) => ({
   files,
   ignores: ["**/test/**"],
@@ -100,7 +105,7 @@ export default defineConfig([
     "server/console-dist",
   ]),
   js.configs.recommended,
-  { files: APP_FILES, extends: [reactNative] },
+  { files: APP_FILES, extends: [REACT_NATIVE_WITHOUT_FLOW] },
   { ignores: APP_FILES, languageOptions: { globals: globals.node } },
   {
     files: ["console/src/**", "dev/**", "e2e/**", "bench/app/**"],
