@@ -1,13 +1,9 @@
-import { USUAL_BODY_BYTES } from "./body.js";
+import { mayBeLarge } from "./body.js";
 import { tooManyAtOnce } from "./places.js";
 
 // Work that takes much memory or time. A route names its kind as `atOnce`.
 const KINDS = {
-  uploads: {
-    inAll: 4,
-    each: 2,
-    isSlight: ({ headers }) => headers["content-length"] <= USUAL_BODY_BYTES,
-  },
+  uploads: { inAll: 8, each: 1, isSlight: (request) => !mayBeLarge(request) },
   exports: { inAll: 4, each: 2 },
 };
 

@@ -1,10 +1,38 @@
+import { Readable } from "node:stream";
 import { promisify } from "node:util";
 import { Refusal } from "@tare/rules";
 import express from "express";
+import { createPacer } from "../spare-time.js";
 import { cutOffWhenStalled } from "./pace.js";
 
 export const USUAL_BODY_BYTES = 64 * 1024;
 const MAX_DEPTH = 8;
+const PIECE_BYTES = 256 * 1024;
+
+export const mayBeLarge = ({ headers }) =>
+  headers["content-length"] > USUAL_BODY_BYTES ||
+  "transfer-encoding" in headers;
+
+async function* readInPieces(request, awaitSpareTime) {
+  let bytes = 0;
+
+  for await (const chunk of request.iterator({ destroyOnReturn: false })) {
+    yield chunk;
+    bytes += chunk.length;
+    if (bytes < PIECE_BYTES) continue;
+
+    bytes = 0;
+    await awaitSpareTime();
+  }
+}
+
+/** Gives a function that makes a request's body a stream that flows in spare time. If its caller hangs up, it only stops. */
+export function createBodyPacer() {
+  const awaitSpareTime = createPacer();
+
+  return (request) =>
+    Readable.from(readInPieces(request, awaitSpareTime)).on("error", () => {});
+}
 
 function isDeeperThan(depth, value) {
   if (typeof value !== "object" || value === null) return false;

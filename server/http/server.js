@@ -5,6 +5,7 @@ import cors from "cors";
 import express from "express";
 import { addressOf } from "./address.js";
 import { createGates } from "./at-once.js";
+import { createBodyPacer, mayBeLarge } from "./body.js";
 import { consolePages } from "./console-pages.js";
 import { sendRefusal, toRefusal } from "./errors.js";
 import { openApiRoute } from "./openapi.js";
@@ -29,6 +30,8 @@ const PREFLIGHT_CACHE_SECONDS = 7200;
 // A flood of requests must not become a flood of log lines.
 const UNLOGGED_CODES = ["rate_limited", "too_many_at_once"];
 
+const pacedBodyOf = createBodyPacer();
+
 function answerError(context, error, request, response) {
   const { clock, log } = context;
   const { method, route } = request;
@@ -51,6 +54,9 @@ function answerError(context, error, request, response) {
       "Request refused",
     );
   }
+
+  // Many clients read no answer until they have sent all. Left alone, Node would take the rest as fast as it comes.
+  if (mayBeLarge(request)) pacedBodyOf(request).resume();
   sendRefusal(response, refusal, clock.now());
 }
 

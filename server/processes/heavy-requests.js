@@ -5,6 +5,7 @@ import { once } from "node:events";
 import http from "node:http";
 import { pipeline } from "node:stream/promises";
 import { Refusal } from "@tare/rules";
+import { createBodyPacer } from "../http/body.js";
 import { addressOf } from "../http/index.js";
 import { cutOffWhenStalled } from "../http/pace.js";
 import { createPlaceTaker } from "../http/places.js";
@@ -12,6 +13,8 @@ import { createRateLimits } from "../http/rate-limits.js";
 import { createApiServer, drain, listen } from "../http/server.js";
 
 const LOOPBACK = "127.0.0.1";
+
+const pacedBodyOf = createBodyPacer();
 
 /** It checks each token again, but counts nothing that the front has counted. */
 export function createHeavyServer({ routes, context }) {
@@ -43,9 +46,10 @@ async function relay(context, port, request, response, signal) {
     headers: { ...headers, "x-forwarded-for": addressOf(context, request) },
     signal,
   });
+  const body = pacedBodyOf(request);
 
   // Once there is an answer, it is the answer that fails.
-  request.pipe(passed).on("error", () => {});
+  body.pipe(passed).on("error", () => {});
   const [answer] = await once(passed, "response");
 
   for (const name of ["connection", "keep-alive", "transfer-encoding"])
@@ -60,7 +64,7 @@ async function relay(context, port, request, response, signal) {
 
   // A refusal may come before the whole body, whose rest nobody needs.
   if (!passed.writableEnded) {
-    request.unpipe(passed).resume();
+    body.unpipe(passed).resume();
     passed.destroy();
   }
 }

@@ -2,7 +2,9 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import http from "node:http";
 import net from "node:net";
+import { text } from "node:stream/consumers";
 import { test } from "node:test";
+import { setImmediate as endOfTurn } from "node:timers/promises";
 import { z } from "zod";
 import { PACE_CHECK_MS } from "../../http/pace.js";
 import { outcomeOf, waitFor } from "../support/index.js";
@@ -61,7 +63,7 @@ test("four exports run at once, two of them for one user, and a place is free wh
   for (const { finish } of running) finish();
 });
 
-test("an upload is refused before its body is sent, and one that stalls loses its place", async (t) => {
+test("a user's second upload is refused before its body is sent, and one that stalls loses its place", async (t) => {
   const { send, url, server } = await serve(t, {
     access: "session",
     atOnce: "uploads",
@@ -69,15 +71,15 @@ test("an upload is refused before its body is sent, and one that stalls loses it
     body: z.object({}),
   });
   const large = { as: "ana", json: { photo: "x".repeat(MB) } };
-  const beginUpload = () => begin(url, "ana", { "Content-Length": MB });
+  const beginUpload = (as) => begin(url, as, { "Content-Length": MB });
   t.mock.timers.enable({ apis: ["setInterval"] });
 
-  const stalled = beginUpload();
+  const stalled = beginUpload("ana");
   await once(server, "request");
-  const slow = beginUpload();
+  const slow = beginUpload("bo");
   const [{ socket }] = await once(server, "request");
 
-  const [refusal] = await once(beginUpload(), "response");
+  const [refusal] = await once(beginUpload("ana"), "response");
   assert.equal(refusal.destroy().statusCode, 429);
   assert.equal(await outcomeOf(send(large)), REFUSED);
   assert.equal(await outcomeOf(send({ as: "ana", json: {} })), "200");
@@ -90,6 +92,56 @@ test("an upload is refused before its body is sent, and one that stalls loses it
   assert.equal(await outcomeOf(send(large)), "200");
   const [answer] = await once(slow.end("}".padEnd(MB / 2)), "response");
   assert.equal(answer.statusCode, 200);
+});
+
+test("a refused body is taken a piece at a time, and its connection then serves on", async (t) => {
+  const { server } = await serve(t, { access: "session" });
+  const connection = net.connect(server.address().port, "127.0.0.1");
+  const [socket] = await once(server, "connection");
+  const head = "POST /it HTTP/1.1\r\nHost: tare\r\n";
+
+  connection.write(`${head}Content-Length: ${8 * MB}\r\n\r\n`);
+  connection.write(Buffer.alloc(8 * MB));
+  connection.write(
+    `${head}Authorization: Bearer ana\r\nConnection: close\r\n\r\n`,
+  );
+
+  while (socket.bytesRead < 8 * MB) {
+    const before = socket.bytesRead;
+    await endOfTurn();
+    assert.ok(socket.bytesRead - before <= MB / 2);
+  }
+  assert.match(await text(connection), /^HTTP\/1.1 401.*HTTP\/1.1 200/s);
+});
+
+test("an export leaves whole, in chunks of many lines, with other work between them", async (t) => {
+  const names = Array.from({ length: 5000 }, (_, at) => `Zoë ${at}`.repeat(9));
+  let rowsThisTurn = 0;
+  let mostRowsInATurn = 0;
+
+  function* rows() {
+    for (const name of names) {
+      if (rowsThisTurn === 0) setImmediate(() => (rowsThisTurn = 0));
+      rowsThisTurn += 1;
+      mostRowsInATurn = Math.max(mostRowsInATurn, rowsThisTurn);
+      yield { name };
+    }
+  }
+  const { url } = await serve(t, {
+    csv: true,
+    handler: () => ({ filename: "all.csv", columns: ["name"], rows: rows() }),
+  });
+
+  const chunks = [];
+  const [answer] = await once(begin(url).end(), "response");
+  await once(
+    answer.on("data", (chunk) => chunks.push(chunk)),
+    "end",
+  );
+
+  assert.equal(String(Buffer.concat(chunks)), `name\n${names.join("\n")}\n`);
+  assert.ok(chunks.length < 100, `${chunks.length} chunks`);
+  assert.ok(mostRowsInATurn < names.length / 2, `${mostRowsInATurn} rows`);
 });
 
 test("an export that nobody reads is ended, and its rows are no longer made", async (t) => {
