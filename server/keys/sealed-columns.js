@@ -1,6 +1,6 @@
 /**
- * The encrypted columns whose values last. `owner` gives the id that a value was sealed for, and `key` is the table's
- * primary key.
+ * The encrypted columns whose values last. `owner` gives the id that a value was sealed for, and `key` is unique in
+ * the table.
  */
 export const SEALED_COLUMNS = [
   {
@@ -34,7 +34,7 @@ export const SEALED_COLUMNS = [
   {
     table: "kyc_photos",
     column: "image",
-    key: "submission_id, kind",
+    key: "submission_id, kind, piece",
     owner: "(SELECT user_id FROM kyc_submissions WHERE id = submission_id)",
     rowsPerStep: 1,
   },

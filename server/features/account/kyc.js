@@ -9,13 +9,17 @@ import {
   photoProblem,
   Refusal,
 } from "@tare/rules";
+import PQueue from "p-queue";
 import { z } from "zod";
 import { input, parseInput } from "../../http/index.js";
-import { marksOf, saveMarks } from "../../identity/index.js";
+import { marksOf, saveMarks, savePhotos } from "../../identity/index.js";
 import { loadUser, User } from "../../users/index.js";
 
 // Three photos, each a third larger in base64, and room for the rest of the form.
 const MAX_BODY_BYTES = 4 * MAX_PHOTO_BYTES + 1024 * 1024;
+
+/** One at a time, since each holds a database connection while its photos are stored. */
+const submissions = new PQueue({ concurrency: 1 });
 
 // Some encoders break base64 into lines.
 const photo = input.ruled(photoProblem, (base64) => base64.replace(/\s/g, ""));
@@ -61,12 +65,7 @@ async function submitIdentity(context, { caller: { userId }, body, commit }) {
     );
 
     await saveMarks(tx, { ...submission, userId }, marks);
-    for (const { kind, image } of photos) {
-      await tx.query(
-        "INSERT INTO kyc_photos (submission_id, kind, image) VALUES ($1, $2, $3)",
-        [submission.id, kind, vault.encrypt(image, userId)],
-      );
-    }
+    await savePhotos(tx, vault, { ...submission, userId }, photos);
     return loadUser(context, userId, tx);
   });
 }
@@ -96,6 +95,6 @@ export const kycRoutes = (context) => [
       }),
     }),
     response: User,
-    handler: (call) => submitIdentity(context, call),
+    handler: (call) => submissions.add(() => submitIdentity(context, call)),
   },
 ];

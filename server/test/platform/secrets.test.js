@@ -59,6 +59,19 @@ test("the secrets of an exchange from release 1.0", async (t) => {
   );
 
   await t.test(
+    "a change of key walks each table by a key that is unique",
+    async () => {
+      for (const { table, key } of SEALED_COLUMNS) {
+        const constraint = await exchange.db.row(
+          "SELECT conname FROM pg_constraint WHERE conrelid = $1::regclass AND pg_get_constraintdef(oid) = ANY($2)",
+          [table, [`PRIMARY KEY (${key})`, `UNIQUE (${key})`]],
+        );
+        assert.ok(constraint, table);
+      }
+    },
+  );
+
+  await t.test(
     "ENCRYPTION_KEY is changed in one start, after which the old one opens nothing",
     async () => {
       const [oldKey] = (await openKeyring(exchange.db, secrets)).cipherKeys;
