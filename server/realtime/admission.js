@@ -30,6 +30,7 @@ export function createAdmission(context) {
     },
   };
   const freePlaceOf = new WeakMap();
+  let socketCount = 0;
 
   function move(client, freePlace) {
     freePlaceOf.get(client)?.();
@@ -37,13 +38,31 @@ export function createAdmission(context) {
   }
 
   return {
-    hasRoom: (address, openCount) =>
-      openCount < MAX_CONNECTIONS * SOCKET_SHARE &&
+    hasRoom: (address) =>
+      socketCount < MAX_CONNECTIONS * SOCKET_SHARE &&
       !newcomers.isFullFor(address),
 
+    countNewcomers: newcomers.countOf,
+
+    /** Keeps room for a socket that waits to be opened, until the function that this gives is called. */
+    onWaiting(address) {
+      const freePlace = newcomers.take(address);
+      socketCount += 1;
+
+      return () => {
+        socketCount -= 1;
+        freePlace();
+      };
+    },
+
     onOpened(client) {
+      socketCount += 1;
       move(client, newcomers.take(client.address));
-      client.once("close", () => freePlaceOf.get(client)());
+
+      client.once("close", () => {
+        socketCount -= 1;
+        freePlaceOf.get(client)();
+      });
     },
 
     /** Counts the socket as a request, and gives it a place as the caller's or, without one, as a visitor's. */

@@ -1,29 +1,23 @@
-import { groupBy } from "../group-by.js";
+import { createSlicer } from "./slices.js";
 
 /** About a third of a millisecond of writing. */
 const MIN_SLICE = 20;
 
-/** A slice grows with the backlog, so that the backlog cannot grow without end. */
-const SLICES_PER_BACKLOG = 200;
-
-function sendToEach(subscriptions, channel, message) {
-  const clients = subscriptions
-    .filter(({ isActive }) => isActive)
-    .map(({ client }) => client);
-
+/** Gives the function that sends a client its message. One that is for all is encoded once for each transport. */
+function senderOf(channel, message) {
   if (typeof message === "function") {
-    for (const client of clients) {
+    return (client) => {
       const own = message(client);
       if (own) client.link.send(channel, own);
-    }
-    return;
+    };
   }
 
-  for (const [sendToAll, ofTransport] of groupBy(
-    clients.map(({ link }) => link),
-    (link) => link.sendToAll,
-  ))
-    sendToAll(ofTransport, channel, message);
+  const encodedBy = new Map();
+
+  return ({ link: { encode, write } }) => {
+    if (!encodedBy.has(encode)) encodedBy.set(encode, encode(channel, message));
+    write(encodedBy.get(encode));
+  };
 }
 
 /**
@@ -31,33 +25,11 @@ function sendToEach(subscriptions, channel, message) {
  * one message for all it takes a function that gives each client its own, or null.
  */
 export function createBroadcaster() {
-  const queue = [];
-  let backlog = 0;
-
-  function sendSlice() {
-    let allowance = Math.max(
-      MIN_SLICE,
-      Math.ceil(backlog / SLICES_PER_BACKLOG),
-    );
-
-    while (allowance > 0 && queue.length > 0) {
-      const { audience, channel, message } = queue[0];
-      const slice = audience.splice(-allowance);
-      sendToEach(slice, channel, message);
-
-      allowance -= slice.length;
-      backlog -= slice.length;
-      if (audience.length === 0) queue.shift();
-    }
-
-    if (backlog > 0) setImmediate(sendSlice);
-  }
+  const inSlices = createSlicer(MIN_SLICE);
 
   return (audience, channel, message) => {
-    if (audience.length === 0) return;
-    if (backlog === 0) setImmediate(sendSlice);
+    const send = senderOf(channel, message);
 
-    queue.push({ audience, channel, message });
-    backlog += audience.length;
+    inSlices(audience, ({ client, isActive }) => isActive && send(client));
   };
 }

@@ -13,7 +13,7 @@ export const HANDSHAKE_TIMEOUT_MS = 10 * SECOND_MS;
  * connection is gone. Its `link` has:
  *
  * - `send(channel, message)`
- * - `sendToAll(links, channel, message)`: one function for all links of a transport, which encodes a message once
+ * - `encode(channel, message)`: one function for all links of a transport, any of which can `write(encoded)`
  * - `close(cause)`: says goodbye, because of `signedOut`, `tokenTooOld`, `noRoom` or `restart`
  * - `cutOff()`: waits for nothing
  * - `hasHandshake`: whether a token may come with its opening

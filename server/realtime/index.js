@@ -6,7 +6,9 @@ import { createMarketChannels, MARKET_CHANNELS } from "./market-channels.js";
 import { listOperations } from "./operations.js";
 import { servePlainSocket } from "./plain-socket.js";
 import { serveRequests } from "./requests.js";
-import { serveSocketIo } from "./socket-io.js";
+import { createSlicer } from "./slices.js";
+import { serveSocketIo, SOCKET_IO_PATH } from "./socket-io.js";
+import { queueUpgrades } from "./upgrades.js";
 import { createUserChannels, describeUserChannels } from "./user-channels.js";
 
 const operationsOf = (features) =>
@@ -28,6 +30,7 @@ export function serveRealtime(httpServer, context, features) {
   const userChannels = createUserChannels(context, credentials, features);
   const marketChannels = createMarketChannels(context);
   const clients = new Set();
+  const inSlices = createSlicer(1);
   let isStopping = false;
 
   /** All that does not depend on the transport. */
@@ -43,10 +46,10 @@ export function serveRealtime(httpServer, context, features) {
       marketChannels.join(channel, client),
     watch: marketChannels.watch,
 
-    // A socket that opened after the others were closed would keep the server from ever stopping.
-    hasRoom: (request) =>
-      !isStopping &&
-      admission.hasRoom(addressOf(context, request), clients.size),
+    isStopping: () => isStopping,
+
+    /** Handshakes and snapshots take turns, so that an order waits for only a few of a crowd's. */
+    awaitTurn: () => new Promise((goOn) => inSlices([null], goOn)),
 
     open(request, link) {
       const client = new Client(addressOf(context, request), link);
@@ -59,8 +62,16 @@ export function serveRealtime(httpServer, context, features) {
     },
   };
 
-  serveSocketIo(httpServer, hub);
-  servePlainSocket(httpServer, hub);
+  const openSocketIo = serveSocketIo(httpServer, hub);
+  const openPlainSocket = servePlainSocket(hub);
+  const open = (request, ...upgrade) =>
+    request.url.startsWith(SOCKET_IO_PATH)
+      ? openSocketIo(request, ...upgrade)
+      : openPlainSocket(request, ...upgrade);
+
+  // In place of socket.io's own listener.
+  httpServer.removeAllListeners("upgrade");
+  httpServer.on("upgrade", queueUpgrades(hub, open));
 
   // Messages may have been lost, so clients must start afresh.
   context.markets.onReload(() => {

@@ -3,7 +3,7 @@
 // - `summary`, and `access`: "public" or a key's scope
 // - `input` and `response`: the schemas of its data and of its answer, where it has them
 // - `rateLimit`: in place of the one on messages
-// - `runsAlone`: the socket's next request waits for its answer
+// - `runsAlone`: it takes turns with other sockets', and the socket's next request waits for its answer
 // - `handler(hub, { client, caller, data, key })`: parses the data, and gives the presented answer
 
 import { z } from "zod";

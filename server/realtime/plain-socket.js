@@ -32,16 +32,7 @@ const FrameId = z
   .default(null);
 
 const toFrame = (channel, data) => JSON.stringify({ channel, data });
-
-const frameOfMessage = new WeakMap();
-
-function sendToAll(links, channel, message) {
-  if (!frameOfMessage.has(message))
-    frameOfMessage.set(message, Buffer.from(toFrame(channel, message)));
-
-  const frame = frameOfMessage.get(message);
-  for (const link of links) link.write(frame);
-}
+const encode = (channel, message) => Buffer.from(toFrame(channel, message));
 
 function openClient(hub, socket, request) {
   const connection = request.socket;
@@ -66,7 +57,7 @@ function openClient(hub, socket, request) {
   const client = hub.open(request, {
     reader: socket,
     write,
-    sendToAll,
+    encode,
     send: (channel, message) => write(toFrame(channel, message)),
     cutOff: () => socket.terminate(),
 
@@ -138,7 +129,8 @@ function requestOf(bytes, Frame, { write }) {
   };
 }
 
-export function servePlainSocket(httpServer, hub) {
+/** Gives the function that opens a socket for an upgrade. It refuses any path but its own. */
+export function servePlainSocket(hub) {
   // Strict, because a misspelt `key` would otherwise let a repeat trade twice.
   const Frame = z.compile(
     z.strictObject({
@@ -156,7 +148,6 @@ export function servePlainSocket(httpServer, hub) {
     clientTracking: false,
     maxPayload: MAX_MESSAGE_BYTES,
     closeTimeout: SECOND_MS,
-    verifyClient: ({ req }, decide) => decide(hub.hasRoom(req), 503),
   });
 
   function serve(socket, request) {
@@ -170,8 +161,6 @@ export function servePlainSocket(httpServer, hub) {
     );
   }
 
-  httpServer.on("upgrade", (request, connection, head) => {
-    if (server.shouldHandle(request))
-      server.handleUpgrade(request, connection, head, serve);
-  });
+  return (request, connection, head) =>
+    server.handleUpgrade(request, connection, head, serve);
 }

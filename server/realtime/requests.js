@@ -39,6 +39,7 @@ export function serveRequests(hub, client) {
 
     if (!client.isSeated && sent.op !== "authenticate")
       await hub.admission.seat(client);
+    if (operation.runsAlone) await hub.awaitTurn();
 
     return { operation, sent };
   }
@@ -82,7 +83,7 @@ export function serveRequests(hub, client) {
       refuse(error);
     }
 
-    // So that a flood of snapshots or of refusals holds up no socket but its own.
+    // So that a flood of refusals holds up no socket but its own.
     await endOfTurn();
   }
 

@@ -1,5 +1,6 @@
 import { Server } from "socket.io";
-import { Decoder, Encoder } from "socket.io-parser";
+import { Encoder, PacketType } from "socket.io-parser";
+import { Sender } from "ws";
 import { toRefusal } from "../http/index.js";
 import {
   HANDSHAKE_TIMEOUT_MS,
@@ -7,18 +8,24 @@ import {
   MAX_UNSENT_BYTES,
 } from "./client.js";
 
-/** Encodes a message once, however many slices it goes out in. */
-class RememberingEncoder extends Encoder {
-  #encoded = new WeakMap();
+export const SOCKET_IO_PATH = "/socket.io/";
 
-  encode(packet) {
-    const message = packet.data?.[1];
-    if (!message) return super.encode(packet);
+/** What engine.io puts before each packet of socket.io's. */
+const MESSAGE_PREFIX = "4";
+const WHOLE_TEXT = { opcode: 1, fin: true };
 
-    if (!this.#encoded.has(message))
-      this.#encoded.set(message, super.encode(packet));
-    return this.#encoded.get(message);
-  }
+const encoder = new Encoder();
+
+/** As socket.io's own broadcast does, which would do it again for each slice, and look each socket up by its id. */
+function encode(channel, message) {
+  const [packet] = encoder.encode({
+    type: PacketType.EVENT,
+    nsp: "/",
+    data: [channel, message],
+  });
+  const parts = Sender.frame(Buffer.from(MESSAGE_PREFIX + packet), WHOLE_TEXT);
+
+  return { packet, options: { wsPreEncodedFrame: [Buffer.concat(parts)] } };
 }
 
 function cutOffIfSlow(connection, client) {
@@ -32,11 +39,12 @@ function cutOffIfSlow(connection, client) {
 }
 
 /** Its `socket` is there once the handshake has come. */
-const linkOf = (connection, sendToAll) => ({
+const linkOf = (connection) => ({
   socket: null,
   hasHandshake: true,
   reader: connection.request.socket,
-  sendToAll,
+  encode,
+  write: ({ packet, options }) => connection.write(packet, options),
   cutOff: () => connection.request.socket.destroy(),
 
   send(channel, message) {
@@ -64,23 +72,20 @@ function serveEvents(socket, receive) {
   });
 }
 
+/** Gives the function that opens a socket for an upgrade. */
 export function serveSocketIo(httpServer, hub) {
   const { log, rateLimits } = hub.context;
   const clientOf = new WeakMap();
   const io = new Server(httpServer, {
+    path: SOCKET_IO_PATH,
     transports: ["websocket"],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     connectTimeout: HANDSHAKE_TIMEOUT_MS,
-    parser: { Encoder: RememberingEncoder, Decoder },
-    // A client that is turned away here tries again by itself.
-    allowRequest: (request, decide) => decide(null, hub.hasRoom(request)),
   });
 
-  const sendToAll = (links, channel, message) =>
-    io.to(links.map(({ socket }) => socket.id)).emit(channel, message);
-
   async function shakeHands(client, token) {
+    await hub.awaitTurn();
     if (!token) return hub.admission.seat(client, client.caller);
 
     try {
@@ -92,7 +97,7 @@ export function serveSocketIo(httpServer, hub) {
   }
 
   io.engine.on("connection", (connection) => {
-    const client = hub.open(connection.request, linkOf(connection, sendToAll));
+    const client = hub.open(connection.request, linkOf(connection));
 
     clientOf.set(connection, client);
     cutOffIfSlow(connection, client);
@@ -115,4 +120,7 @@ export function serveSocketIo(httpServer, hub) {
     serveEvents(socket, hub.serveRequests(clientOf.get(socket.conn)));
     socket.on("disconnect", () => socket.conn.close());
   });
+
+  return (request, connection, head) =>
+    io.engine.handleUpgrade(request, connection, head);
 }

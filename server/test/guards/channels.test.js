@@ -154,6 +154,6 @@ test("a socket that opens while the server stops is turned away", async (t) => {
   const stopped = stopping.stop();
   connection.write("\r\n\r\n");
 
-  assert.match(String(await once(connection, "data")), /^HTTP\/1.1 400/);
+  assert.match(String(await once(connection, "data")), /^HTTP\/1.1 503/);
   await stopped;
 });
