@@ -1,6 +1,7 @@
 import { execFile } from "node:child_process";
 import { fileURLToPath } from "node:url";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
+import { BRIEF_NODE } from "../../../dev/support/thrifty-node.js";
 
 export const CLI_PATH = fileURLToPath(new URL("../../cli.js", import.meta.url));
 
@@ -12,7 +13,7 @@ export const runTare = (options, env, cwd = EMPTY_FOLDER) =>
   new Promise((resolve) => {
     execFile(
       process.execPath,
-      [CLI_PATH, ...options],
+      [...BRIEF_NODE, CLI_PATH, ...options],
       { env, cwd },
       (error, stdout, stderr) =>
         resolve({ exitCode: error?.code ?? 0, stdout, stderr }),

@@ -4,6 +4,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { tieToThisProcess } from "../../../dev/support/child-lifetime.js";
 import { freePort } from "../../../dev/support/free-port.js";
+import { BRIEF_NODE } from "../../../dev/support/thrifty-node.js";
 import { randomToken } from "../../secrets.js";
 import { CLI_PATH, EMPTY_FOLDER } from "./cli.js";
 import { startTrading } from "./trading.js";
@@ -20,6 +21,7 @@ export async function supervise(
   t,
   { program, options, env = WITH_SERVERS, startedLine },
 ) {
+  const ownOptions = program === process.execPath ? BRIEF_NODE : [];
   let child;
   let exited;
   let printed;
@@ -47,7 +49,7 @@ export async function supervise(
     async start() {
       printed = "";
       child = tieToThisProcess(
-        spawn(program, options, { env, cwd: EMPTY_FOLDER }),
+        spawn(program, [...ownOptions, ...options], { env, cwd: EMPTY_FOLDER }),
         "KILL",
       );
       exited = once(child, "close");
