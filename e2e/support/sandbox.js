@@ -1,23 +1,37 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { cpSync } from "node:fs";
+import path from "node:path";
 import { createInterface } from "node:readline";
+import { HOUR_MS } from "@tare/rules";
 import { ROOT } from "../../dev/scripts/run.js";
 import { createClient } from "../../dev/support/api-client.js";
 import { tieToThisProcess } from "../../dev/support/child-lifetime.js";
 import { codeInMail } from "../../dev/support/customer.js";
 import { temporaryFolder } from "../../dev/support/temporary-folder.js";
-import { createMigratedDatabase } from "../../server/test/support/database.js";
+import { BRIEF_NODE } from "../../dev/support/thrifty-node.js";
+import {
+  copyOfShared,
+  createMigratedDatabase,
+} from "../../server/test/support/database.js";
 import { createUser, signInAs } from "./users.js";
+
+/** A seed's clock runs on while it waits to be copied, and must not pass the time that its copies start at. */
+const SEED_AGE_MS = 3 * HOUR_MS;
 
 /** Runs dev/sandbox.js as an outside program would, in a process group of its own. */
 export async function launchSandbox(args, env) {
-  const child = spawn(process.execPath, ["dev/sandbox.js", ...args], {
-    cwd: ROOT,
-    // A test must never write to the database that a developer's shell happens to name.
-    env: { ...process.env, DATABASE_URL: "", ...env },
-    detached: true,
-    stdio: ["ignore", "pipe", "pipe"],
-  });
+  const child = spawn(
+    process.execPath,
+    [...BRIEF_NODE, "dev/sandbox.js", ...args],
+    {
+      cwd: ROOT,
+      // A test must never write to the database that a developer's shell happens to name.
+      env: { ...process.env, DATABASE_URL: "", ...env },
+      detached: true,
+      stdio: ["ignore", "pipe", "pipe"],
+    },
+  );
   tieToThisProcess(child, "TERM");
 
   const printed = { lines: [], errors: "" };
@@ -45,21 +59,35 @@ export async function launchSandbox(args, env) {
   };
 }
 
+async function seed(folder, now) {
+  const database = await createMigratedDatabase();
+  const earlier = now && new Date(Date.parse(now) - SEED_AGE_MS).toISOString();
+  const { end } = await launchSandbox(
+    argumentsOf({ directory: folder, now: earlier }),
+    { LOG_LEVEL: "error", DATABASE_URL: database.url },
+  );
+
+  await end("SIGTERM");
+  return database;
+}
+
 /**
- * A sandbox on free ports and a fresh folder. It is empty unless `lively`. Unless it `ownsDatabase`, it gets one in
- * the tests' cluster, which is much quicker than making its own.
+ * An empty sandbox's first start lists the markets and funds the house, which takes longer than most tests. Given
+ * TEST_SEEDS_DIR, that is done once, and each sandbox goes on from a copy of the folder and the database.
  */
-export async function startSandbox({
-  lively = false,
-  withApp = false,
-  onChain = false,
-  ownsDatabase = false,
-  directory = temporaryFolder("sandbox"),
-  port = 0,
-  now,
-  env,
-} = {}) {
-  const args = [
+async function prepareDatabase({ directory, now, lively, onChain }) {
+  const { TEST_SEEDS_DIR } = process.env;
+  if (!TEST_SEEDS_DIR || lively || onChain) return createMigratedDatabase();
+
+  const folder = path.join(TEST_SEEDS_DIR, now ?? "today");
+  const database = await copyOfShared(folder, () => seed(folder, now));
+
+  cpSync(folder, directory, { recursive: true });
+  return database;
+}
+
+const argumentsOf = ({ directory, port = 0, withApp, lively, onChain, now }) =>
+  [
     `--data=${directory}`,
     `--port=${port}`,
     !withApp && "--no-app",
@@ -67,9 +95,21 @@ export async function startSandbox({
     onChain && "--chain",
     now && `--now=${now}`,
   ].filter(Boolean);
-  const database = ownsDatabase ? null : await createMigratedDatabase();
+
+/**
+ * A sandbox on free ports and a fresh folder. It is empty unless `lively`. Unless it `ownsDatabase`, it gets one in
+ * the tests' cluster, which is much quicker than making its own.
+ */
+export async function startSandbox({
+  ownsDatabase = false,
+  directory = temporaryFolder("sandbox"),
+  env,
+  ...others
+} = {}) {
+  const options = { directory, ...others };
+  const database = ownsDatabase ? null : await prepareDatabase(options);
   const launch = () =>
-    launchSandbox(args, {
+    launchSandbox(argumentsOf(options), {
       LOG_LEVEL: "error",
       DATABASE_URL: database?.url ?? "",
       ...env,

@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from "node:crypto";
+import { hash, randomUUID } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import pg from "pg";
 import { startPostgres } from "../../../dev/postgres.js";
@@ -45,12 +45,11 @@ async function copyOf(template) {
   };
 }
 
-/** The first test to need it makes it for all. It is named after the migrations, so a lasting cluster has no stale one. */
-async function migratedTemplate() {
-  const hash = createHash("sha1");
-  for (const file of readdirSync(MIGRATIONS))
-    hash.update(file).update(readFileSync(new URL(file, MIGRATIONS)));
-  const name = `migrated_${hash.digest("hex")}`;
+export const createTestDatabase = (template = "template1") => copyOf(template);
+
+/** A copy of the database that `make()` gives. The first test to ask with these `inputs` makes it for all. */
+export async function copyOfShared(inputs, make) {
+  const name = `shared_${hash("sha1", JSON.stringify(inputs))}`;
 
   await administer(async (client) => {
     await client.query("SELECT pg_advisory_lock(hashtext($1))", [name]);
@@ -60,15 +59,26 @@ async function migratedTemplate() {
     );
     if (found.rowCount > 0) return;
 
-    const draft = await createTestDatabase();
-    const pool = new pg.Pool({ connectionString: draft.url });
-    await migrate({ pool }, { debug() {} }).finally(() => pool.end());
+    const draft = await make();
     await client.query(`ALTER DATABASE ${draft.name} RENAME TO ${name}`);
   });
-  return name;
+  return copyOf(name);
 }
 
-export const createTestDatabase = (template = "template1") => copyOf(template);
+async function migrateNewDatabase() {
+  const database = await createTestDatabase();
+  const pool = new pg.Pool({ connectionString: database.url });
 
-export const createMigratedDatabase = async () =>
-  copyOf(await migratedTemplate());
+  await migrate({ pool }, { debug() {} }).finally(() => pool.end());
+  return database;
+}
+
+/** Its template goes by the migrations' text, so a lasting cluster has no stale one. */
+export const createMigratedDatabase = () =>
+  copyOfShared(
+    readdirSync(MIGRATIONS).map((file) => [
+      file,
+      readFileSync(new URL(file, MIGRATIONS), "utf8"),
+    ]),
+    migrateNewDatabase,
+  );
