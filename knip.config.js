@@ -30,7 +30,13 @@ export default {
       ],
     },
 
-    e2e: { entry: ["**/*.test.js", "screenshots/{run,strips}.js"] },
+    e2e: {
+      entry: [
+        "**/*.test.js",
+        "native/metro.config.cjs",
+        "screenshots/{run,strips}.js",
+      ],
+    },
     "evm-bridge": { entry: ["test/*.test.js"] },
     rules: {
       entry: ["test/*.test.js"],

@@ -59,6 +59,7 @@ function resolveRequest(context, name, platform) {
 module.exports = mergeConfig(appConfig, {
   watchFolders: [appConfig.projectRoot, LIBRARIES],
   reporter: { update() {} },
+  transformerPath: require.resolve("../support/metro-transformer.cjs"),
   resolver: {
     platforms: ["web"],
     // An installed package has react-native-web inside it, where the libraries beside it would not look.

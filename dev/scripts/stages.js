@@ -7,15 +7,13 @@ import { availableParallelism } from "node:os";
 import path from "node:path";
 import { testClusterUrl } from "../../server/test/support/database.js";
 import { temporaryFolder } from "../support/temporary-folder.js";
+import { LASTING_NODE } from "../support/thrifty-node.js";
 import { ROOT } from "./run.js";
 
 const JEST_SHARDS = 3;
 
 // Tests wait for sockets, timers and one another's processes, so more of them run than there are cores.
 export const JOBS_AT_ONCE = Math.ceil(availableParallelism() * 1.5);
-
-// Compilers and React make much short-lived garbage.
-const ROOMY_NURSERY = "--max-semi-space-size=64";
 
 const sizeOf = (file) => statSync(path.join(ROOT, file)).size;
 
@@ -32,7 +30,7 @@ const TEST_FILES = readdirSync(ROOT)
 
 /** Gives `{ passed, failed, output }`. A program that fails outside any test still counts as a failure. */
 async function runNode(args, countTests, env) {
-  const child = spawn(process.execPath, [ROOMY_NURSERY, ...args], {
+  const child = spawn(process.execPath, [...LASTING_NODE, ...args], {
     cwd: ROOT,
     env: { ...process.env, ...env },
     stdio: ["ignore", "pipe", "pipe"],
@@ -94,10 +92,19 @@ const withCluster = async (env) => ({
   TEST_POSTGRES_URL: await testClusterUrl(),
 });
 
+let onBuilt;
+const built = new Promise((resolve) => (onBuilt = resolve));
+
+/** Other builds wait for the browser's, and find much of the app compiled. */
+const afterBrowserBuild = (stages) =>
+  stages.includes("browser") ? built : Promise.resolve();
+
 function browserTests() {
   const folder = temporaryFolder("app");
-  let onBuilt;
-  const built = new Promise((resolve) => (onBuilt = resolve));
+  const env = {
+    TEST_APP_DIR: folder,
+    TEST_SEEDS_DIR: temporaryFolder("seeds"),
+  };
 
   return [
     {
@@ -107,7 +114,7 @@ function browserTests() {
     ...nodeTests(
       "browser",
       /^e2e\/(?!native\/|sandbox)/,
-      built.then(() => withCluster({ TEST_APP_DIR: folder })),
+      built.then(() => withCluster(env)),
     ),
   ];
 }
@@ -128,10 +135,16 @@ const appTests = () => [
   ),
 ];
 
-/** Earlier stages have the longer jobs, and get free cores first. Between them, they cover every test file. */
+/**
+ * Earlier stages have the longer jobs, and get free cores first. Between them, they cover every test file. `jobs` is
+ * given the names of all the stages that run.
+ */
 export const STAGES = {
   browser: { jobs: browserTests, needs: ["PostgreSQL", "Chromium"] },
-  native: { jobs: () => nodeTests("native", /^e2e\/native\//) },
+  native: {
+    jobs: (stages) =>
+      nodeTests("native", /^e2e\/native\//, afterBrowserBuild(stages)),
+  },
   lint: {
     jobs: () => [
       tool("eslint --max-warnings 0 ."),
@@ -141,7 +154,12 @@ export const STAGES = {
   },
   app: { jobs: appTests },
   sandbox: {
-    jobs: () => nodeTests("sandbox", /^e2e\/sandbox/, withCluster()),
+    jobs: (stages) =>
+      nodeTests(
+        "sandbox",
+        /^e2e\/sandbox/,
+        afterBrowserBuild(stages).then(withCluster),
+      ),
     needs: ["PostgreSQL", "Chromium"],
   },
   programs: {

@@ -44,7 +44,7 @@ async function runJob({ name, ready, run }, stage) {
 const startMs = performance.now();
 const results = await Promise.all(
   names.flatMap((stage) =>
-    STAGES[stage].jobs().map((job) => runJob(job, stage)),
+    STAGES[stage].jobs(names).map((job) => runJob(job, stage)),
   ),
 );
 

@@ -9,12 +9,9 @@ const UNLINKED_PACKAGES = {
   ios: ["@notifee/react-native", "react-native-vision-camera-barcode-scanner"],
 };
 
-// Side by side, since without a cache each takes minutes.
-const [android, ios] = await Promise.all(
-  ["android", "ios"].map((platform) =>
-    buildReleaseBundle(platform, { optimize: false }),
-  ),
-);
+// One after the other, so that the second finds what the first has compiled.
+const android = await buildReleaseBundle("android", { optimize: false });
+const ios = await buildReleaseBundle("ios", { optimize: false });
 
 for (const [platform, bundle] of Object.entries({ android, ios })) {
   describe(`the ${platform} release bundle`, () => {

@@ -1,4 +1,4 @@
-import { mkdir, readFile, stat } from "node:fs/promises";
+import { readFile, stat } from "node:fs/promises";
 import { join, relative, resolve } from "node:path";
 import { ROOT } from "../../dev/scripts/run.js";
 import { inScratchFolder, reactNative, run } from "./tools.js";
@@ -9,9 +9,6 @@ const HERMESC_FOLDER = { darwin: "osx-bin", linux: "linux64-bin" }[
   process.platform
 ];
 const HERMESC = `node_modules/hermes-compiler/hermesc/${HERMESC_FOLDER}/hermesc`;
-
-// Metro caches under TMPDIR. In a shared cache, these bundles' server address could reach other builds.
-const CACHE_FOLDER = join(ROOT, "node_modules/.cache/release-bundles");
 
 /**
  * Bundles the app for `android` or `ios` and compiles it to Hermes bytecode, as a release build does.
@@ -24,11 +21,11 @@ export const buildReleaseBundle = (platform, { optimize = true } = {}) =>
     const mapFile = join(folder, "index.map");
     const bytecodeFile = join(folder, "index.hbc");
 
-    await mkdir(CACHE_FOLDER, { recursive: true });
     await reactNative(
       [
         "bundle",
         `--platform=${platform}`,
+        "--config=e2e/native/metro.config.cjs",
         "--entry-file=index.js",
         "--dev=false",
         "--minify=false",
@@ -40,7 +37,6 @@ export const buildReleaseBundle = (platform, { optimize = true } = {}) =>
       {
         TARE_API_URL: RELEASE_API_URL,
         BUGSNAG_API_KEY: "",
-        TMPDIR: CACHE_FOLDER,
         NODE_OPTIONS: "--max-semi-space-size=128",
       },
     );
