@@ -16,7 +16,10 @@ const WHOLE_TEXT = { opcode: 1, fin: true };
 
 const encoder = new Encoder();
 
-/** As socket.io's own broadcast does, which would do it again for each slice, and look each socket up by its id. */
+/**
+ * As socket.io's own broadcast does, which would do it again for each slice, and look each socket up by its id. The
+ * option saves a sixth of a message's cost. engine.io does not document it, so socket-io.test.js checks that it holds.
+ */
 function encode(channel, message) {
   const [packet] = encoder.encode({
     type: PacketType.EVENT,
