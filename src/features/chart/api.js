@@ -32,5 +32,8 @@ export async function readFills(symbol, { subaccountId, ...span }) {
     cursor = page.next;
   } while (cursor && fills.length < MOST_FILLS);
 
-  return { fills, isCut: Boolean(cursor) };
+  return {
+    fills: fills.slice(0, MOST_FILLS),
+    isCut: Boolean(cursor) || fills.length > MOST_FILLS,
+  };
 }
