@@ -1,6 +1,5 @@
 import { Server } from "socket.io";
 import { Encoder, PacketType } from "socket.io-parser";
-import { Sender } from "ws";
 import { toRefusal } from "../http/index.js";
 import {
   HANDSHAKE_TIMEOUT_MS,
@@ -10,25 +9,17 @@ import {
 
 export const SOCKET_IO_PATH = "/socket.io/";
 
-/** What engine.io puts before each packet of socket.io's. */
-const MESSAGE_PREFIX = "4";
-const WHOLE_TEXT = { opcode: 1, fin: true };
-
 const encoder = new Encoder();
 
-/**
- * As socket.io's own broadcast does, which would do it again for each slice, and look each socket up by its id. The
- * option saves a sixth of a message's cost. engine.io does not document it, so socket-io.test.js checks that it holds.
- */
+/** socket.io's own broadcast would encode again for each slice, and look each socket up by its id. */
 function encode(channel, message) {
   const [packet] = encoder.encode({
     type: PacketType.EVENT,
     nsp: "/",
     data: [channel, message],
   });
-  const parts = Sender.frame(Buffer.from(MESSAGE_PREFIX + packet), WHOLE_TEXT);
 
-  return { packet, options: { wsPreEncodedFrame: [Buffer.concat(parts)] } };
+  return packet;
 }
 
 function cutOffIfSlow(connection, client) {
@@ -47,7 +38,7 @@ const linkOf = (connection) => ({
   hasHandshake: true,
   reader: connection.request.socket,
   encode,
-  write: ({ packet, options }) => connection.write(packet, options),
+  write: (packet) => connection.send(packet),
   cutOff: () => connection.request.socket.destroy(),
 
   send(channel, message) {
