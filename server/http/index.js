@@ -1,6 +1,6 @@
 export { holdsRole, requireAccess, requireKeyCovers, ROLES } from "./access.js";
 export { TimedRefusal, toRefusal } from "./errors.js";
-export { addressOf } from "./address.js";
+export { addressOf, ownerOf } from "./address.js";
 export { requireShallow } from "./body.js";
 export { createCallParser } from "./calls.js";
 export { createPlaces, tooManyAtOnce } from "./places.js";

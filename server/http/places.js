@@ -16,8 +16,6 @@ export function createPlaces({ inAll = Infinity, each }) {
   const takenByOwner = new Map();
   let taken = 0;
 
-  const countOf = (key) => takenByOwner.get(ownerOf(key)) ?? 0;
-
   function count(owner, change) {
     const ownCount = (takenByOwner.get(owner) ?? 0) + change;
 
@@ -27,8 +25,8 @@ export function createPlaces({ inAll = Infinity, each }) {
   }
 
   return {
-    countOf,
-    isFullFor: (key) => taken >= inAll || countOf(key) >= each,
+    isFullFor: (key) =>
+      taken >= inAll || (takenByOwner.get(ownerOf(key)) ?? 0) >= each,
 
     /** Gives the function that frees the place. */
     take(key) {

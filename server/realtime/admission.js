@@ -42,8 +42,6 @@ export function createAdmission(context) {
       socketCount < MAX_CONNECTIONS * SOCKET_SHARE &&
       !newcomers.isFullFor(address),
 
-    countNewcomers: newcomers.countOf,
-
     /** Keeps room for a socket that waits to be opened, until the function that this gives is called. */
     onWaiting(address) {
       const freePlace = newcomers.take(address);

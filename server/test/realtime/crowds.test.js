@@ -8,7 +8,12 @@ import { setImmediate as endOfTurn } from "node:timers/promises";
 import { drain, listen } from "../../http/server.js";
 import { createAdmission } from "../../realtime/admission.js";
 import { createSlicer } from "../../realtime/slices.js";
-import { queueUpgrades } from "../../realtime/upgrades.js";
+import {
+  HURRY_AFTER_MS,
+  MAX_WAIT_MS,
+  queueUpgrades,
+} from "../../realtime/upgrades.js";
+import { waitFor } from "../support/wait.js";
 
 const TURNED_AWAY = /^HTTP\/1.1 503/;
 
@@ -58,6 +63,39 @@ test("a crowd from one address holds up no other", async (t) => {
   release();
   await last.answer;
   assert.deepEqual(opened, ["/1", "/other", "/2", "/3"]);
+});
+
+test("an address that keeps coming starves no other's crowd, which opens in order", async (t) => {
+  const { hub, opened, arrive } = await startQueue(t);
+  const turns = [];
+  hub.awaitTurn = () => new Promise((goOn) => turns.push(goOn));
+  for (const path of ["/1", "/2", "/3"]) await arrive(path);
+
+  for (let count = 1; count <= 6; count += 1) {
+    if (count % 2 === 1) await arrive("/other", "192.0.2.2");
+    (await waitFor(() => turns.shift()))();
+    await waitFor(() => opened.length === count);
+  }
+  assert.deepEqual(opened, ["/1", "/other", "/2", "/other", "/3", "/other"]);
+});
+
+test("a socket that has waited long gives way to none, and one about to give up is turned away", async (t) => {
+  const { hub, opened, arrive, release } = await startQueue(t);
+  const now = performance.now.bind(performance);
+  let aheadMs = 0;
+  t.mock.method(performance, "now", () => now() + aheadMs);
+
+  await arrive("/first");
+  const hopeless = await arrive("/hopeless");
+  aheadMs = MAX_WAIT_MS - HURRY_AFTER_MS;
+  const late = await arrive("/late");
+  aheadMs = MAX_WAIT_MS;
+
+  hub.awaitTurn = () => new Promise(() => {});
+  release();
+  await late.answer;
+  assert.match(await hopeless.answer, TURNED_AWAY);
+  assert.deepEqual(opened, ["/first", "/late"]);
 });
 
 test("sockets that wait take up room, and one that has hung up is not opened", async (t) => {
