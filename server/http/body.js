@@ -5,7 +5,7 @@ import express from "express";
 import { createPacer } from "../spare-time.js";
 import { cutOffWhenStalled } from "./pace.js";
 
-export const USUAL_BODY_BYTES = 64 * 1024;
+const USUAL_BODY_BYTES = 64 * 1024;
 const MAX_DEPTH = 8;
 const PIECE_BYTES = 256 * 1024;
 
@@ -56,16 +56,23 @@ function createReader(createParser, maxBytes = USUAL_BODY_BYTES) {
     createParser({ limit: maxBytes, inflate: false, type: () => true }),
   );
 
+  const tooLarge = () =>
+    new Refusal("too_large", { limitKb: Math.floor(maxBytes / 1024) });
+
   function refuse(error) {
     throw error.type === "entity.too.large"
-      ? new Refusal("too_large", { limitKb: Math.floor(maxBytes / 1024) })
+      ? tooLarge()
       : new Refusal("invalid_request", { case: "not_json" });
   }
 
   return (request, response) => {
+    const length = request.headers["content-length"];
+
+    // The parser would first take the whole body, as fast as it comes.
+    if (length > maxBytes) throw tooLarge();
+
     // Nearly every body comes with its headers, and a timer for each would show in an order's cost.
-    const hasArrived =
-      request.readableLength >= request.headers["content-length"];
+    const hasArrived = request.readableLength >= length;
     const reading = parse(request, response).catch(refuse);
 
     return hasArrived

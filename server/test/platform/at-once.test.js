@@ -94,25 +94,36 @@ test("a user's second upload is refused before its body is sent, and one that st
   assert.equal(answer.statusCode, 200);
 });
 
-test("a refused body is taken a piece at a time, and its connection then serves on", async (t) => {
-  const { server } = await serve(t, { access: "session" });
-  const connection = net.connect(server.address().port, "127.0.0.1");
-  const [socket] = await once(server, "connection");
-  const head = "POST /it HTTP/1.1\r\nHost: tare\r\n";
+for (const [status, headers] of [
+  [401, ""],
+  [413, "Authorization: Bearer ana\r\n"],
+]) {
+  test(`a body refused with ${status} is taken a piece at a time, and its connection then serves on`, async (t) => {
+    const { server } = await serve(t, {
+      access: "session",
+      body: z.object({}),
+    });
+    const connection = net.connect(server.address().port, "127.0.0.1");
+    const [socket] = await once(server, "connection");
+    const head = "POST /it HTTP/1.1\r\nHost: tare\r\n";
 
-  connection.write(`${head}Content-Length: ${8 * MB}\r\n\r\n`);
-  connection.write(Buffer.alloc(8 * MB));
-  connection.write(
-    `${head}Authorization: Bearer ana\r\nConnection: close\r\n\r\n`,
-  );
+    connection.write(`${head}${headers}Content-Length: ${8 * MB}\r\n\r\n`);
+    connection.write(Buffer.alloc(8 * MB));
+    connection.write(
+      `${head}Authorization: Bearer ana\r\nConnection: close\r\n\r\n`,
+    );
 
-  while (socket.bytesRead < 8 * MB) {
-    const before = socket.bytesRead;
-    await endOfTurn();
-    assert.ok(socket.bytesRead - before <= MB / 2);
-  }
-  assert.match(await text(connection), /^HTTP\/1.1 401.*HTTP\/1.1 200/s);
-});
+    while (socket.bytesRead < 8 * MB) {
+      const before = socket.bytesRead;
+      await endOfTurn();
+      assert.ok(socket.bytesRead - before <= MB / 2);
+    }
+    assert.match(
+      await text(connection),
+      new RegExp(`^HTTP/1.1 ${status}.*HTTP/1.1 200`, "s"),
+    );
+  });
+}
 
 test("an export leaves whole, in chunks of many lines, with other work between them", async (t) => {
   const names = Array.from({ length: 5000 }, (_, at) => `Zoë ${at}`.repeat(9));
