@@ -24,6 +24,8 @@ const MAX_DELAY_AFTER_REFUSAL_MS = 15 * MINUTE_MS;
 const lifetimeMs = (priority) =>
   priority === PRIORITY.code ? HOUR_MS : 3 * DAY_MS;
 
+const byRecipient = (a, b) => (a.to > b.to) - (a.to < b.to);
+
 const INSERT = `
   INSERT INTO mail_outbox (recipient, subject, body, digest_lines, priority, due_at, expires_at)
   SELECT * FROM unnest(
@@ -69,7 +71,8 @@ export function createMail({ config, clock, log, db, jobs, metrics }) {
    * with the same recipient and subject.
    */
   async function queue(oneOrMany, tx = db) {
-    const letters = [oneOrMany].flat();
+    // Two transactions that met the same digests in different orders would deadlock.
+    const letters = [oneOrMany].flat().sort(byRecipient);
     if (letters.length === 0) return;
 
     const now = clock.now();
@@ -118,18 +121,19 @@ export function createMail({ config, clock, log, db, jobs, metrics }) {
       BATCH_SIZE,
     ]);
     const sentIds = [];
+    const failures = new Map();
     let outage;
 
     async function deliver(letter) {
-      if (outage) return settleFailure(letter, outage);
-
       try {
+        if (outage) throw outage;
+
         await sendNow(letter);
+        sentIds.push(letter.id);
       } catch (err) {
         if (!isAboutOneMail(err)) outage = err;
-        return settleFailure(letter, err);
+        failures.set(letter, err);
       }
-      return sentIds.push(letter.id);
     }
 
     // One person's mails keep their order, since only the newest code works.
@@ -140,6 +144,7 @@ export function createMail({ config, clock, log, db, jobs, metrics }) {
       }),
     );
     if (sentIds.length > 0) await remove(sentIds);
+    for (const [letter, err] of failures) await settleFailure(letter, err);
 
     // A backlog is sent as further runs, so that neither a code nor a stop waits for more than one batch.
     if (batch.length === BATCH_SIZE && !outage) jobs.runNow(JOB_NAME);

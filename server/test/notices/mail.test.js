@@ -3,7 +3,12 @@ import { after, test } from "node:test";
 import { HOUR_MS, MINUTE_MS } from "@tare/rules";
 import { startMailCatcher } from "../../../dev/mail-catcher.js";
 import { PRIORITY } from "../../outbox/mail.js";
-import { newEmail, OPERATOR_EMAIL, startExchange } from "../support/index.js";
+import {
+  newEmail,
+  OPERATOR_EMAIL,
+  startExchange,
+  untilItHoldsUpAnother,
+} from "../support/index.js";
 
 const exchange = await startExchange();
 after(() => exchange.stop());
@@ -51,6 +56,37 @@ test("mail is sent only if its transaction commits, and a backlog is sent whole"
   });
 
   assert.deepEqual((await subjectsTo(to)).sort(), subjects);
+});
+
+test("two transactions can add to the same digests in opposite orders", async () => {
+  const [first, second] = [newEmail(), newEmail()].sort();
+  const dueAt = exchange.clock.now() + MINUTE_MS;
+  const add = (digestLines, recipients, tx) =>
+    mail.queue(
+      recipients.map((to) => ({
+        to,
+        subject: "Fills",
+        text: "",
+        dueAt,
+        digestLines,
+      })),
+      tx,
+    );
+  await add("a", [first, second]);
+
+  let other;
+  await db.transaction(async (tx) => {
+    await add("b", [first], tx);
+    other = add("c", [second, first]);
+    await untilItHoldsUpAnother(tx);
+    await add("b", [second], tx);
+  });
+  await other;
+
+  exchange.clock.advance(MINUTE_MS);
+  await jobs.runNow("mail");
+  const [{ text }] = await exchange.mailTo(second);
+  assert.equal(text.trim(), "a\nb\nc");
 });
 
 test("a subject cannot add a header", async () => {

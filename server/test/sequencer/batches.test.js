@@ -5,7 +5,7 @@ import { ONE } from "@tare/rules";
 import { STEPS_PER_SLICE } from "../../engine/index.js";
 import { SLOW_SLICE_MS } from "../../sequencer/due-work.js";
 import { MAX_WAITING_COMMANDS } from "../../sequencer/sequencer.js";
-import { waitFor } from "../support/index.js";
+import { untilItHoldsUpAnother } from "../support/index.js";
 import { SPOT, place, startTrading } from "../support/trading.js";
 
 const batchesStored = async ({ db }) =>
@@ -13,13 +13,6 @@ const batchesStored = async ({ db }) =>
 
 const createSubaccount = ({ context }, user, name) =>
   context.engine.submit({ type: "createSubaccount", userId: user.id, name });
-
-const untilItHoldsUpABatch = (tx) =>
-  waitFor(() =>
-    tx.row(
-      "SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))",
-    ),
-  );
 
 /** Without jobs, nothing but the test sends commands. */
 async function startIdle(t) {
@@ -81,7 +74,7 @@ test("answers, refusals and events wait for the commit", async (t) => {
       ),
     );
 
-    await untilItHoldsUpABatch(tx);
+    await untilItHoldsUpAnother(tx);
     assert.deepEqual(told, []);
   });
 
@@ -115,7 +108,7 @@ test("whoever has waited for a slow slice does not wait for another", async (t) 
     await tx.query("SELECT FROM engine_state FOR UPDATE");
     const sweeping = order(ben, "buy", asks);
 
-    await untilItHoldsUpABatch(tx);
+    await untilItHoldsUpAnother(tx);
     answers = [sweeping, createSubaccount(exchange, ana, "Bystander")];
     await delay(2 * SLOW_SLICE_MS);
   });

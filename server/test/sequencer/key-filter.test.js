@@ -4,7 +4,11 @@ import { after, test } from "node:test";
 import { DAY_MS } from "@tare/rules";
 import { claimOf } from "../../sequencer/index.js";
 import { createKeyFilter } from "../../sequencer/key-filter.js";
-import { startExchange, waitFor } from "../support/index.js";
+import {
+  startExchange,
+  untilItHoldsUpAnother,
+  waitFor,
+} from "../support/index.js";
 
 const STORED = 2500;
 const idOf = (number) => hash("md5", String(number));
@@ -53,11 +57,7 @@ test("a stored key that was taken for new still applies nothing", async () => {
       fingerprint,
     ]);
     refused = assert.rejects(context.engine.submit(command, { idempotency }));
-    await waitFor(() =>
-      tx.row(
-        "SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))",
-      ),
-    );
+    await untilItHoldsUpAnother(tx);
   });
 
   await refused;

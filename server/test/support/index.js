@@ -5,4 +5,4 @@ export { createTestDatabase } from "./database.js";
 export { OPERATOR_EMAIL, startExchange } from "./exchange.js";
 export { inParallel, outcomeOf } from "./outcomes.js";
 export { IDENTITY, mailedCode, newEmail, PASSWORD } from "./users.js";
-export { waitFor } from "./wait.js";
+export { untilItHoldsUpAnother, waitFor } from "./wait.js";

@@ -15,3 +15,11 @@ export async function waitFor(check, description = String(check)) {
   }
   throw new Error(`Gave up waiting for ${description}`);
 }
+
+/** Resolves once another connection waits for a lock of this transaction's. */
+export const untilItHoldsUpAnother = (tx) =>
+  waitFor(() =>
+    tx.row(
+      "SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))",
+    ),
+  );
