@@ -59,6 +59,7 @@ export async function loadEpoch(
   const engine = await startEngine(loadEngine, clock, faults);
   let sequence = 0;
   let slice = null;
+  let followsSlow = false;
   let isWorkLeft = true;
 
   function emit(markets, records = NO_RECORDS) {
@@ -104,10 +105,7 @@ export async function loadEpoch(
   async function commit(tasks, isIsolated) {
     const nowMs = clock.now();
     const idempotencyKeys = [];
-    slice = createSlice(engine, nowMs, {
-      isIsolated,
-      followsSlow: slice?.wasSlow(),
-    });
+    slice = createSlice(engine, nowMs, { isIsolated, followsSlow });
 
     for (const task of tasks) {
       const { result, refusal } = attempt(() =>
@@ -130,6 +128,7 @@ export async function loadEpoch(
     const changes = await storeChanges(idempotencyKeys);
     isWorkLeft = engine.hasDueWork;
     emit(feed.absorb(changes, nowMs), changes.records);
+    followsSlow = slice.wasSlow();
   }
 
   const markets = engine.apply({ type: "readMarkets" }, clock.now());
