@@ -1,6 +1,13 @@
 import { COLLATERAL } from "@tare/rules";
 import { z } from "zod";
-import { input, output, paging, toList, toPage } from "../../http/index.js";
+import {
+  createPlaces,
+  input,
+  output,
+  paging,
+  toList,
+  toPage,
+} from "../../http/index.js";
 import {
   findAccounts,
   findIdsOfTimes,
@@ -18,8 +25,8 @@ const LAST_WANTED = `
   SELECT max(id) AS id FROM (${STATEMENT}) AS statement
   WHERE ($5::text IS NULL OR asset = $5) AND ($6::text IS NULL OR symbol = $6)`;
 
-/** A search holds a connection for long, so a user has one at a time. Their other pages go without. */
-const searchingUsers = new Set();
+/** A search holds one of a few connections for long. A page that finds no place for one goes without. */
+const searches = createPlaces({ each: 1, inAll: 2 });
 
 /** Moves a cursor on, past entries that the filters leave out. */
 async function skipUnwanted(db, { subaccountIds, afterId }, query, cursor) {
@@ -96,11 +103,11 @@ export const statementRoute = ({ db }, readStatement) => ({
     });
 
     return pageOf(statement, query, (cursor) => {
-      if (searchingUsers.has(caller.userId)) return cursor;
+      if (searches.isFullFor(caller.userId)) return cursor;
 
-      searchingUsers.add(caller.userId);
+      const freePlace = searches.take(caller.userId);
       return skipUnwanted(db, { ...accounts, afterId }, query, cursor).finally(
-        () => searchingUsers.delete(caller.userId),
+        freePlace,
       );
     });
   },
