@@ -1,9 +1,7 @@
 // Users' records stay for ever, unless the operator sets a number of days for them.
 
 import { DAY_MS, HOUR_MS } from "@tare/rules";
-import { deleteInSteps, ROWS_PER_STEP } from "./database/pruning.js";
-
-const PHOTOS_PER_STEP = 10;
+import { ROWS_PER_STEP } from "./database/pruning.js";
 
 // Ids rise with time, so this walks the old orders along the primary key, and placing one pays for no further index.
 const DELETE_UNFILLED_ORDERS = `
@@ -24,16 +22,19 @@ async function deleteUnfilledOrders(db, endedBefore, signal) {
   }
 }
 
-const deletePhotos = (db, closedBefore, signal) =>
-  deleteInSteps(db, {
-    table: "kyc_photos",
-    where: `submission_id IN (
-      SELECT kyc_submissions.id FROM kyc_submissions JOIN users ON users.id = user_id WHERE closed_at <= $1
-    )`,
-    values: [closedBefore],
-    rowsPerStep: PHOTOS_PER_STEP,
-    signal,
-  });
+// All the pieces of a submission go together, so that nobody is shown half a photo.
+const DELETE_A_SUBMISSIONS_PHOTOS = `
+  DELETE FROM kyc_photos WHERE submission_id = (
+    SELECT submission_id FROM kyc_photos
+    JOIN kyc_submissions ON kyc_submissions.id = submission_id JOIN users ON users.id = user_id
+    WHERE closed_at <= $1 LIMIT 1
+  )
+  RETURNING submission_id`;
+
+async function deletePhotos(db, closedBefore, signal) {
+  while (await db.row(DELETE_A_SUBMISSIONS_PHOTOS, [closedBefore]))
+    signal.throwIfAborted();
+}
 
 const RETENTIONS = [
   {

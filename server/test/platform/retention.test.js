@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "@tare/rules";
 import { audit } from "../../audit/index.js";
-import { deleteInSteps } from "../../database/pruning.js";
+import { deleteInSteps, ROWS_PER_STEP } from "../../database/pruning.js";
 import { PASSWORD } from "../support/index.js";
 import { place, startTrading } from "../support/trading.js";
 
@@ -64,7 +64,6 @@ test("users' records stay until the operator sets a time, and then only the old 
         table: "numbers",
         where: "n > $1",
         values: [3],
-        rowsPerStep: 10,
       };
 
       async function query(...statement) {
@@ -74,17 +73,17 @@ test("users' records stay until the operator sets a time, and then only the old 
         return result;
       }
       await db.query(
-        "CREATE TABLE numbers AS SELECT generate_series(1, 28) AS n",
+        `CREATE TABLE numbers AS SELECT generate_series(1, ${2 * ROWS_PER_STEP + 8}) AS n`,
       );
 
       await assert.rejects(
         deleteInSteps({ query }, { ...job, signal: stopping.signal }),
         { name: "AbortError" },
       );
-      assert.deepEqual(counts, [10]);
+      assert.deepEqual(counts, [ROWS_PER_STEP]);
 
       await deleteInSteps({ query }, job);
-      assert.deepEqual(counts, [10, 10, 5]);
+      assert.deepEqual(counts, [ROWS_PER_STEP, ROWS_PER_STEP, 5]);
     },
   );
 });
