@@ -11,7 +11,7 @@ const COMMANDS = {
   },
   migrate: {
     description: "bring the tables at DATABASE_URL up to date",
-    load: () => import("./cli/database.js"),
+    load: () => import("./cli/migrate.js"),
   },
   audit: {
     description:

@@ -21,14 +21,3 @@ export async function updateTables({ db, log }) {
   await requireFitDatabase(db);
   return migrate(db, log);
 }
-
-export function defineCommand(command) {
-  command.action(async () => {
-    const applied = await withDatabase(updateTables);
-    console.log(
-      applied.length > 0
-        ? `Applied ${applied.join(", ")}.`
-        : "The database is up to date.",
-    );
-  });
-}
