@@ -1,6 +1,7 @@
 // What must hold on Markets, the chart, Trade and Positions alike.
 
 import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { phone } from "../../dev/app/phone";
 import App from "../../src/App";
@@ -144,6 +145,34 @@ describe("before its first visit, Trade", () => {
 
     await visit(ROUTES.TRADE);
     await waitForCalls(server, BOOK, 1);
+  });
+
+  test("keeps a warning to be spoken once it is in view", async () => {
+    const HALTED = /^Trading in this market is paused/;
+    const timesSpoken = () =>
+      AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.filter(
+        ([text]) => HALTED.test(text),
+      ).length;
+    const idle = jest.spyOn(global, "requestIdleCallback");
+    await openApp();
+    await waitFor(() => expect(idle).toHaveBeenCalled());
+    const before = timesSpoken();
+
+    act(() => store.dispatch(selectionChanged({ symbol })));
+    setStatus("halted");
+    await waitFor(() =>
+      expect(queryClient.getQueryData(queryKeys.instruments())).toContainEqual(
+        expect.objectContaining({ status: "halted" }),
+      ),
+    );
+    idle.mockImplementation(setTimeout);
+    act(idle.mock.lastCall[0]);
+    await screen.findByText(HALTED, UNSEEN);
+    await act(() => new Promise((settled) => setTimeout(settled, 700)));
+    expect(timesSpoken()).toBe(before);
+
+    await visit(ROUTES.TRADE);
+    await waitFor(() => expect(timesSpoken()).toBe(before + 1));
   });
 
   test("opens whole on a thread that was never idle again", async () => {
