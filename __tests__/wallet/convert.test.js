@@ -49,7 +49,23 @@ test("a quantity that costs more than the balance is priced, and nothing is refu
   expect(screen.getByLabelText("You pay")).toHaveDisplayValue("");
   expect(screen.queryByText(/^Not enough/)).toBeNull();
 
+  await choose("tab", "Once");
+  expect(screen.getByLabelText("You pay")).toHaveDisplayValue("");
+
   await tap("25");
   await waitFor(() => expect(button("Review conversion")).toBeEnabled());
   expect(screen.queryByText(/costs about/)).toBeNull();
+});
+
+test("someone without funds is told the price, and not to buy less", async () => {
+  holdInMain("USDT", "0");
+  await open(ROUTES.CONVERT);
+  await screen.findByText(/^You have no USDT here/);
+
+  act(() => openScreen(ROUTES.CONVERT, { to: "SOL", receive: "1" }));
+  expect(
+    await screen.findByText(
+      /^1 SOL costs about 10\d\.\d\d USDT\. Add funds first/,
+    ),
+  ).toBeVisible();
 });

@@ -67,7 +67,7 @@ export const Quote = ({ form }) => {
 
   function wordLack() {
     if (price && price > available)
-      return t("tooDear", {
+      return t(available === 0n ? "pricedWithoutFunds" : "tooDear", {
         quantity: formatAmount(receive, { asset: to }),
         price: `${formatRounded(price)} ${from}`,
       });

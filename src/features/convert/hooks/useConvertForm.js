@@ -52,6 +52,7 @@ export function useConvertForm(instruments) {
 
   function choose(choices) {
     writes.forEach((write) => write.clearError());
+    if (params.receive) change({ [field]: "" });
     navigation.setParams({ receive: undefined, ...choices });
   }
 
