@@ -1,6 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
+import { useFocusEffect } from "@react-navigation/native";
 import { notifyManager, QueryObserver } from "@tanstack/react-query";
-import { useEffect, useReducer, useState } from "react";
+import { useCallback, useEffect, useReducer, useRef, useState } from "react";
 
 import { queryClient } from "../services";
 import { useStoreInView } from "./inView";
@@ -38,16 +38,17 @@ function asStore(observer) {
 
 /** A screen that is mounted before it is seen reads what this phone has never had, once, and so opens whole. */
 function useReadAhead(observer, { isPending, isEnabled }) {
-  const navigation = useNavigation();
   const [, repaint] = useReducer((count) => count + 1, 0);
   const isMissing = isPending && isEnabled;
+  const wasSeen = useRef(false);
 
+  useFocusEffect(useCallback(() => void (wasSeen.current = true), []));
   useEffect(() => {
-    if (isMissing && !navigation.isFocused())
+    if (isMissing && !wasSeen.current)
       observer
         .refetch({ cancelRefetch: false })
         .then(notifyManager.batchCalls(repaint));
-  }, [isMissing, navigation, observer]);
+  }, [isMissing, observer]);
 }
 
 /** In place of react-query's own hooks, which can only stop listening by a repaint. */

@@ -47,7 +47,7 @@ export const Skeleton = memo(
     const { colors } = useTheme();
     const [isStill, setIsStill] = useState(true);
 
-    // Out of view nothing loads, so its highlight would pass for ever.
+    // Out of view it may wait for ever, so its highlight rests.
     useFocusEffect(
       useCallback(() => {
         const timer = setTimeout(() => setIsStill(false), STILL_MS);
