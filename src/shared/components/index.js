@@ -14,6 +14,7 @@ export { Checkbox } from "./controls/Checkbox";
 export { Chips } from "./controls/Chips";
 export { CopyButton } from "./controls/CopyButton";
 export { IconButton } from "./controls/IconButton";
+export { OptionStrip } from "./controls/OptionStrip";
 export { Slider } from "./controls/Slider";
 export { Switch } from "./controls/Switch";
 export { TextLink } from "./controls/TextLink";

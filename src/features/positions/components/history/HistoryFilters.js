@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { formatMonth } from "../../../../helpers/formatTime";
 import { marketName } from "../../../../helpers/marketName";
@@ -10,6 +10,7 @@ import {
   Dropdown,
   OptionDropdown,
   OptionSheet,
+  OptionStrip,
 } from "../../../../shared/components";
 import { gutter } from "../../../../theme";
 import { monthsSince, RECENT_DAYS } from "../../helpers/periods";
@@ -71,14 +72,7 @@ export const HistoryFilters = ({ sides, filters, onChange }) => {
   ];
 
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.filters}
-    >
+    <OptionStrip role="group" contentContainerStyle={styles.filters}>
       <MarketFilter
         value={filters.symbol}
         onChange={(symbol) => onChange({ ...filters, symbol })}
@@ -102,11 +96,10 @@ export const HistoryFilters = ({ sides, filters, onChange }) => {
         isUnset={!filters.period}
         onChange={(period) => onChange({ ...filters, period })}
       />
-    </ScrollView>
+    </OptionStrip>
   );
 };
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
   filters: { gap: 6, paddingHorizontal: gutter.list },
 });
