@@ -18,13 +18,21 @@ import { closeOffBook } from "./off-book.js";
 import { lossOverBudget } from "./shortfall.js";
 import { bankruptcyPrice } from "./takeovers.js";
 
-/** One step for the part of the fund's longs, or shorts, that the budget does not cover. Says whether there is any. */
-export function deleverageOverBudget(state, takeovers, markPrice) {
+/**
+ * One step for the part of the fund's longs, or shorts, that the budget does not cover once `setAside` is taken from
+ * it. Says whether there is any.
+ */
+export function deleverageOverBudget(
+  state,
+  takeovers,
+  markPrice,
+  setAside = 0n,
+) {
   const takeover = takeovers.deepestAt(markPrice);
   if (takeover === null) return false;
 
   const { market } = takeover;
-  const excess = lossOverBudget(state, market, markPrice);
+  const excess = lossOverBudget(state, market, markPrice) + setAside;
   if (excess <= 0n) return false;
 
   deleverage(state, takeover, markPrice, (counterparty) => {

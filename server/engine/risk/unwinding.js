@@ -9,6 +9,7 @@ import {
   limitBeyond,
   max,
   min,
+  multiplyUp,
   parseUnits,
   ratioDown,
   roundDownTo,
@@ -100,7 +101,10 @@ function offerTo(state, position, maker, liquidity) {
   if (isLoss && !mayLoseTo(state, position, maker)) return false;
 
   const size = isLoss ? affordableSize(state, position, price) : position.size;
-  if (size === 0n) return MODES[mode].borrows && abandon(state, position);
+  if (size === 0n)
+    return MODES[mode].borrows
+      ? abandon(state, position)
+      : makeRoom(state, position, maker);
 
   const quantity = min(size, maker.remaining);
   const order = forcedOrder(state, position, "liquidation", price, quantity);
@@ -147,27 +151,50 @@ function mayLoseTo(state, position, maker) {
   );
 }
 
+const sizeFor = ({ market, size }, funds, unitCost) =>
+  min(size, roundDownTo(ratioDown(funds, unitCost), market.instrument.lotSize));
+
 /** Beyond the budget a loan is written off, so a long can always be sold. Coins must be paid for. */
 function affordableSize(state, position, price) {
   const { market, mode, side, size } = position;
   const budget = budgetLeft(state, market);
-  const sizeFor = (funds, unitCost) =>
-    min(
-      size,
-      roundDownTo(ratioDown(funds, unitCost), market.instrument.lotSize),
-    );
 
   if (MODES[mode].borrows) {
     return side === "long"
       ? size
-      : sizeFor(position.balanceOf(COLLATERAL).available + budget, price);
+      : sizeFor(
+          position,
+          position.balanceOf(COLLATERAL).available + budget,
+          price,
+        );
   }
 
   const loss = unitLoss(position, price);
   const unreservedLoss = loss - unitReserveOf(position);
-  if (unreservedLoss <= 0n) return sizeFor(budget, loss);
+  if (unreservedLoss <= 0n) return sizeFor(position, budget, loss);
 
-  return sizeFor(max(0n, budget - reserveOf(market)), unreservedLoss);
+  return sizeFor(position, max(0n, budget - reserveOf(market)), unreservedLoss);
+}
+
+/**
+ * For a sale that only the reserve bars. What it costs beyond the mark is deleveraged first, in one go. Otherwise each
+ * lot sold would force a little deleveraging, which frees the reserve for the next lot.
+ */
+function makeRoom(state, position, maker) {
+  const { market } = position;
+  const { markPrice, takeovers } = market;
+  const loss = unitLoss(position, maker.limitPrice);
+  const costBeyondMark = multiplyUp(
+    min(maker.remaining, sizeFor(position, budgetLeft(state, market), loss)),
+    loss - max(0n, unitLoss(position, markPrice)),
+  );
+
+  return (
+    costBeyondMark > 0n &&
+    [takeovers.long, takeovers.short].some((held) =>
+      deleverageOverBudget(state, held, markPrice, costBeyondMark),
+    )
+  );
 }
 
 /** The lending account gets the change that is left, and writes off the coins that are still owed. */

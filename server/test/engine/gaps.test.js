@@ -107,6 +107,22 @@ test("a sale leaves enough of the budget for what a newcomer cannot bear", () =>
   assert.equal(newcomer.position.size, ana.position.size);
 });
 
+test("a newcomer close to liquidation does not make the fund sell and deleverage lot by lot", () => {
+  const { venue, dealer, ben, newcomer } = withLongs("5");
+  venue.setIndex("82");
+  newcomer.perp(20).sell("0.2", { price: "81.4" });
+  ben.perp(2).buy("0.2", { price: "81.4" });
+  venue.setIndex("85");
+  venue.send("saveSetting", { name: "insuranceBudgetRate", value: "0.05" });
+  assert.equal(newcomer.position.liquidationPrice, "85.06");
+
+  dealer.quote({ symbol, bids: [["84.6", "10"]] });
+
+  // The budget of 50 pays 10.4 each for 4.807.
+  assert.deepEqual(deleveraged(ben), [["0.193", "95"]]);
+  assert.equal(dealer.position.size, "4.807");
+});
+
 test("a gain that the fund may never make hides no loss from the budget", () => {
   const { venue, ben } = withLongs("40");
   ben.perp(2).sell("1000", { price: "100" });
