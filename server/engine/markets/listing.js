@@ -120,6 +120,9 @@ export function saveSetting(state, { name, value }) {
     if (name === "marketSlippageRate") followNewSlippage(state, market);
   }
 
+  // A wider band, or another budget, may let what has waited go on.
+  state.wakeAll();
+
   return { name, value };
 }
 

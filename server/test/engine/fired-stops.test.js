@@ -222,3 +222,15 @@ test("a take-profit that waits for a price follows a new slippage without a rest
 
   assertHas(ana.position, { status: "closed", realizedPnl: "0.5" });
 });
+
+test("a stop that keeps trying takes a bid as soon as a wider band reaches it", () => {
+  const { venue, ana, bid } = withLong();
+  const stop = ana.attach({ triggerPrice: "95" });
+  bid("1", "90");
+  venue.setIndex("95");
+  assertHas(venue.latest(stop), { stage: "retrying", filledQty: "0" });
+
+  venue.send("saveSetting", { name: "perpBandRate", value: "0.1" });
+
+  assertHas(venue.latest(stop), { status: "filled", filledNotional: "90" });
+});
