@@ -1,3 +1,5 @@
+const { tmpdir } = require("node:os");
+const path = require("node:path");
 const { getDefaultConfig, mergeConfig } = require("@react-native/metro-config");
 const babelConfig = require("./babel.config.cjs");
 
@@ -8,7 +10,11 @@ const { assetExts, sourceExts } = defaults.resolver;
 const escapedRoot = __dirname.replace(/\W/g, "\\$&");
 const LOCAL_STATE = new RegExp(`^${escapedRoot}[/\\\\]\\.(sandbox|cache)\\b`);
 
+// Metro's own folder is one for the whole machine, and only its first user can write there.
+const CACHE_ROOT = path.join(tmpdir(), `metro-cache-${process.getuid?.()}`);
+
 module.exports = mergeConfig(defaults, {
+  cacheStores: ({ FileStore }) => [new FileStore({ root: CACHE_ROOT })],
   // These decide what Babel writes, which Metro's cache would not notice.
   cacheVersion: JSON.stringify([
     babelConfig,
