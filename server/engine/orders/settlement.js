@@ -39,6 +39,9 @@ function setLastPrice(state, market, price) {
   market.pricesChanged = true;
   state.changes.touch(market);
   market.stopsOnLastPrice.observe(state, price);
+
+  // Without an index, how far a waiting stop may trade follows this price.
+  if (market.line.size > 0) state.wake(market);
 }
 
 /**

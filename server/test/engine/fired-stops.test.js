@@ -234,3 +234,17 @@ test("a stop that keeps trying takes a bid as soon as a wider band reaches it", 
 
   assertHas(venue.latest(stop), { status: "filled", filledNotional: "90" });
 });
+
+test("without an index, it takes a far bid as soon as somebody has traded there", () => {
+  const { venue, dealer, ana, ben } = openVenue({ index: null });
+  dealer.spot.sell("1", { price: "100" });
+  ana.spot.buy("1", { price: "100", stopLoss: "99" });
+  dealer.spot.buy("1", { price: "99" });
+  dealer.spot.buy("2", { price: "70" });
+
+  ben.spot.sell("1", { price: "99" });
+  assert.deepEqual(told(ana), [["stop_loss", "retrying", "no_liquidity"]]);
+
+  ben.spot.sell("1", { price: "70" });
+  assert.deepEqual(told(ana).at(-1), ["stop_loss", "filled", null]);
+});

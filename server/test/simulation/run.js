@@ -7,6 +7,7 @@ import { checkBatch } from "./checks/batches.js";
 import { createChecks } from "./checks/index.js";
 import { checkReload, ensureSame } from "./checks/reload.js";
 import { ensure } from "./checks/violation.js";
+import { checkAwake } from "./checks/work.js";
 import { countRecords } from "./counts.js";
 import { Observer } from "./observer.js";
 import { FollowedTables, Standby } from "./standby.js";
@@ -94,6 +95,7 @@ export class Run {
     if (this.nowMs > this.#engine.state.now) this.#apply(PASS_TIME);
     const outcome = this.#apply(command);
     this.#work(this.haste);
+    checkAwake(this.#engine.state);
 
     if (this.steps <= this.#twinEndsAtStep) counts.twinSteps += 1;
     if (this.steps % reloadEvery === 0) {

@@ -33,3 +33,14 @@ export const boundedWorkCheck =
       most,
     });
   };
+
+/** The next tick would wake the market too, and so hide that something forgot to. */
+export function checkAwake({ markets, awake }) {
+  for (const { symbol, takesOrders, line } of markets.values()) {
+    ensure(
+      awake.has(symbol) || !takesOrders || line.next() === null,
+      "an order that can have its turn is not left to wait",
+      symbol,
+    );
+  }
+}
