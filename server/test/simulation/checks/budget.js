@@ -67,6 +67,16 @@ function worstLossIn(market, commit) {
   );
 }
 
+/** What a liquidation leaves over only passes through the fund. */
+function earningOf({ fromAccountId, toAccountId, asset, amount, cause }) {
+  if (asset !== "USDT") return 0n;
+  if (toAccountId === HOUSE.insurance) return amount;
+
+  return fromAccountId === HOUSE.insurance && cause === "takeover"
+    ? -amount
+    : 0n;
+}
+
 export function budgetCheck(exchange, counts) {
   const losses = [];
   let balance = 0n;
@@ -93,12 +103,16 @@ export function budgetCheck(exchange, counts) {
     ((ofBalance + lost) * exchange.setting("insuranceBudgetRate")) / UNIT;
 
   function noteOpenings({ records, earlier, nowMs }) {
-    for (const { id, userId, symbol, side, size } of records.positions) {
+    for (const position of records.positions) {
+      const { id, userId, symbol, side, size, changedSequence } = position;
       if (userId === null || size <= (earlier.get(id)?.size ?? 0n)) continue;
 
+      const earned = sumOf(records.ledger, (entry) =>
+        entry.id < changedSequence ? earningOf(entry) : 0n,
+      );
       budgetsAtOpening.set(
         `${symbol} ${side}`,
-        budgetOf(balance, lostSince(symbol, nowMs - 24 * HOUR_MS)),
+        budgetOf(balance + earned, lostSince(symbol, nowMs - 24 * HOUR_MS)),
       );
     }
   }
