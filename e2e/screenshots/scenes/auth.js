@@ -1,16 +1,20 @@
 const PASSWORD = "correct horse 42";
 
+// A card stops half-way if the window is resized while it slides.
+const SLIDE_MS = 1000;
+
 export const authScenes = {
   "sign-up": {
-    async play({ shot, tap, follow, pick, tick, type, see, sandbox }) {
+    async play({ shot, tap, follow, pick, tick, type, see, page, sandbox }) {
       const email = "first.visit@example.com";
 
       await see("trade for free");
       await shot("fees");
-      await tap("Next");
-      await shot("staking");
-      await tap("Next");
-      await shot("security");
+      for (const card of ["staking", "security"]) {
+        await tap("Next");
+        await page.waitForTimeout(SLIDE_MS);
+        await shot(card);
+      }
 
       await tap("Sign up");
       await type("Email", email);
