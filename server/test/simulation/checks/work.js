@@ -34,9 +34,16 @@ export const boundedWorkCheck =
     });
   };
 
-/** The next tick would wake the market too, and so hide that something forgot to. */
+/**
+ * The next tick would wake the market too, and so hide that something forgot to. A reopening and an index that goes
+ * stale are matters of time, and may be left to it.
+ */
 export function checkAwake({ markets, awake }) {
-  for (const { symbol, takesOrders, line } of markets.values()) {
+  for (const market of markets.values()) {
+    const { symbol, takesOrders, line, risk, markPrice, indexFresh } = market;
+    if (risk.reopensAt !== null || (markPrice !== null && !indexFresh))
+      continue;
+
     ensure(
       awake.has(symbol) || !takesOrders || line.next() === null,
       "an order that can have its turn is not left to wait",
