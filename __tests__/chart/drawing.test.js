@@ -191,6 +191,16 @@ test("the scale takes in a near line; tags never overlap, and far ones wait at t
   ).toEqual([105, 50]);
 });
 
+test("where one far tag fits, it is the liquidation price's", () => {
+  const linePrices = [60, 50];
+  const { frame } = chartOf(["100", "110"], { linePrices });
+
+  expect(placeTags(linePrices, frame, 260, [false, true])).toEqual([
+    null,
+    { x: 0, y: 366, beyond: "down" },
+  ]);
+});
+
 test.each([
   ["1d", 30, ["7 Dec", "14 Dec", "21 Dec", "28 Dec", "4 Jan"]],
   ["1w", 60, ["2026", "Apr", "Jul", "Oct", "2027"]],

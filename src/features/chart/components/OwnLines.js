@@ -120,8 +120,9 @@ export const OwnLines = memo(({ lines, prices, ...chart }) => {
   useLanguage();
   const { frame } = chart;
   const { plotWidth } = chart.layout;
+  const vital = lines.map(({ kind }) => kind === "liquidation");
   const places = useDerivedValue(() =>
-    placeTags(prices, frame.get(), plotWidth),
+    placeTags(prices, frame.get(), plotWidth, vital),
   );
   const looks = useMirror(places, describePlaces);
 

@@ -13,19 +13,28 @@ const INSET = TAG_HEIGHT - FAR_OFFSET;
 
 /**
  * Where the tags of lines at these `prices`, highest first, stand clear of each other: `{ x, y, beyond }`. Lines
- * `beyond` the scale, `up` or `down`, have their tags side by side at that edge. Those that do not fit there get null.
+ * `beyond` the scale, `up` or `down`, have their tags side by side at that edge. Those that do not fit there get null,
+ * and those for which `vital` is true get their room first.
  */
-export function placeTags(prices, frame, plotWidth) {
+export function placeTags(prices, frame, plotWidth, vital = []) {
   "worklet";
   const { top, bottom } = frame;
   const ys = prices.map((price) => Math.round(yOf(frame, price)));
 
-  const farPlaces = (far, y, beyond) =>
-    far.map((_, rank) =>
-      (rank + 1) * FAR_TAG_WIDTH <= plotWidth
-        ? { x: rank * FAR_TAG_WIDTH, y, beyond }
-        : null,
-    );
+  const lines = ys.map((_, at) => at);
+
+  function farPlaces(nearestFirst, y, beyond) {
+    const ranked = [
+      ...nearestFirst.filter((at) => vital[at]),
+      ...nearestFirst.filter((at) => !vital[at]),
+    ];
+
+    return nearestFirst.map((at) => {
+      const x = ranked.indexOf(at) * FAR_TAG_WIDTH;
+
+      return x + FAR_TAG_WIDTH <= plotWidth ? { x, y, beyond } : null;
+    });
+  }
 
   const near = ys.filter((y) => y >= top && y <= bottom);
   const pitch = Math.min(TAG_PITCH, (bottom - top - 2 * INSET) / near.length);
@@ -35,7 +44,7 @@ export function placeTags(prices, frame, plotWidth) {
 
   return [
     ...farPlaces(
-      ys.filter((y) => y < top),
+      lines.filter((at) => ys[at] < top).reverse(),
       top - FAR_OFFSET,
       "up",
     ).reverse(),
@@ -45,7 +54,7 @@ export function placeTags(prices, frame, plotWidth) {
       beyond: null,
     })),
     ...farPlaces(
-      ys.filter((y) => y > bottom),
+      lines.filter((at) => ys[at] > bottom),
       bottom + FAR_OFFSET,
       "down",
     ),
