@@ -35,6 +35,13 @@ export const DepositAddress = ({ subaccountId, asset, terms }) => {
             />
           )}
           <MemoCard copyable payment={place} />
+          <Notice
+            tone="warning"
+            message={t("deposit.onlyThis", {
+              asset,
+              network: formatNetwork(terms),
+            })}
+          />
           <QrCode
             value={place.address}
             label={t("deposit.qrCode")}
@@ -45,13 +52,6 @@ export const DepositAddress = ({ subaccountId, asset, terms }) => {
           </Text>
 
           <Destination copyable payment={{ address: place.address }} />
-          <Notice
-            tone="warning"
-            message={t("deposit.onlyThis", {
-              asset,
-              network: formatNetwork(terms),
-            })}
-          />
         </View>
       )}
     </QueryView>

@@ -11,7 +11,7 @@ const MARKS = {
   done: { icon: "check", fill: "primary", color: "onPrimary" },
   current: { icon: "clock", fill: "gold", color: "onGold" },
   waiting: { icon: "more-horizontal", fill: "field", color: "muted" },
-  failed: { icon: "x", fill: "downText", color: "onDirection" },
+  returned: { icon: "corner-up-left", fill: "primary", color: "onPrimary" },
 };
 
 /** What a pending withdrawal is waiting for. */
@@ -34,7 +34,7 @@ function stepsOf({ status, internal, createdAt, updatedAt }, obstacle) {
   const ahead = internal ? ["credited"] : ["sending", "sent"];
 
   if (status === "failed")
-    return [requested, { name: "failed", mark: "failed", time: updatedAt }];
+    return [requested, { name: "failed", mark: "returned", time: updatedAt }];
   if (status === "completed")
     return [requested, { name: ahead.at(-1), mark: "done", time: updatedAt }];
 

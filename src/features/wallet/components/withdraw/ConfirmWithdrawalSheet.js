@@ -73,6 +73,7 @@ export const ConfirmWithdrawalSheet = ({ withdrawal }) => {
           <Text color="muted">
             {t("code.hint", {
               amount: formatAmount(request.amount, { asset: request.asset }),
+              fee: formatAmount(request.maxFee, { asset: request.asset }),
             })}
           </Text>
           <SendStep
