@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { gutter, radius, useTheme } from "../../../theme";
+import { gutter, radius, useIsCramped, useTheme } from "../../../theme";
 import { Icon } from "../basics/Icon";
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";
@@ -30,6 +30,7 @@ export const Notice = ({
   style,
 }) => {
   const { colors } = useTheme();
+  const isCramped = useIsCramped();
   const { fill, ink } = TONES[tone];
   const isUrgent = tone === "error" || banner;
   const isNews = message && NEWS_TONES.includes(tone);
@@ -37,10 +38,14 @@ export const Notice = ({
 
   if (!message) return null;
 
+  // A message with a title is long, and would become a narrow column beside its link.
+  const isStacked = isCramped && Boolean(title && action);
+
   return (
     <Row
       style={[
         banner ? styles.banner : styles.box,
+        isStacked && styles.stacked,
         { backgroundColor: colors[fill] },
         style,
       ]}
@@ -48,7 +53,7 @@ export const Notice = ({
       <View
         accessible
         role={isUrgent ? "alert" : "note"}
-        style={styles.message}
+        style={[styles.message, isStacked ? styles.wholeLine : styles.fill]}
       >
         <Icon name={icon} size={16} color={ink} style={styles.icon} />
 
@@ -72,7 +77,10 @@ export const Notice = ({
 const styles = StyleSheet.create({
   box: { paddingHorizontal: 12, borderRadius: radius.field },
   banner: { paddingHorizontal: gutter.list },
-  message: { flex: 1, flexDirection: "row", gap: 8, paddingVertical: 10 },
+  stacked: { flexWrap: "wrap", justifyContent: "flex-end", gap: 0 },
+  wholeLine: { width: "100%", paddingBottom: 0 },
+  fill: { flex: 1 },
+  message: { flexDirection: "row", gap: 8, paddingVertical: 10 },
   icon: { marginTop: 1 },
   words: { flex: 1, gap: 2 },
 });
