@@ -56,7 +56,9 @@ test("Wallet's line leads to the proof, whose root came without a token, and whi
   expect(await exportProof()).toEqual({ email, ...served });
   for (const call of server.callsTo("GET /solvency"))
     expect(call.accessToken).toBeUndefined();
-  expect(screen.getByLabelText("Paid in all: 120.00 USDT")).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText("Paid out in all: 120.00 USDT"),
+  ).toBeOnTheScreen();
 });
 
 const LOWERED = "Less USDT was counted than you held.";

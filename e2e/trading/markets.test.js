@@ -35,7 +35,7 @@ test("acceptance 10: airplane mode brings the stale banner and disables Trade's 
 
   await page.context().setOffline(true);
 
-  await text(page, "No connection. Trading is paused.").first().waitFor();
+  await text(page, "No connection. You can’t trade.").first().waitFor();
   await text(page, "Offline, prices stale")
     .first()
     .waitFor({ timeout: MINUTE_MS });

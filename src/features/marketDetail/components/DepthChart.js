@@ -91,7 +91,7 @@ const Curves = ({ book, instrument }) => {
 
   return (
     <>
-      <Row>
+      <Row style={styles.readouts}>
         {Object.keys(SIDES).map((side) => (
           <Readout
             key={side}
@@ -143,6 +143,7 @@ export const DepthChart = ({ instrument }) => {
 };
 
 const styles = StyleSheet.create({
+  readouts: { alignItems: "flex-end" },
   chart: { gap: 6, paddingTop: 14 },
   half: { flex: 1 },
   plot: { pointerEvents: "box-only" },

@@ -10,6 +10,8 @@ const SAMPLE = parseUnits("1234.56");
 
 const sampleIn = (language) => writeNumber(SAMPLE, { language });
 
+const regionOf = (tag) => (tag.includes("-") ? ` (${tag.split("-")[1]})` : "");
+
 export const LanguageRow = () => {
   const { t } = useTranslation("account");
   const [language, setLanguage] = usePreference("language");
@@ -25,7 +27,7 @@ export const LanguageRow = () => {
     ...allLanguages().map((tag) => ({
       value: tag,
       // Each in its own words, for someone who cannot read the present one.
-      label: t("language.name", { lng: tag }),
+      label: t("language.name", { lng: tag }) + regionOf(tag),
       description: sampleIn(tag),
       left: <IconDisc icon="globe" size={36} />,
     })),
