@@ -72,6 +72,7 @@ export const ConfirmWithdrawalSheet = ({ withdrawal }) => {
         <>
           <Text color="muted">
             {t("code.hint", {
+              context: request.maxFee === "0" ? "free" : undefined,
               amount: formatAmount(request.amount, { asset: request.asset }),
               fee: formatAmount(request.maxFee, { asset: request.asset }),
             })}
