@@ -42,7 +42,11 @@ function useReadAhead(observer, { isPending, isEnabled }) {
   const isMissing = isPending && isEnabled;
   const wasSeen = useRef(false);
 
-  useFocusEffect(useCallback(() => void (wasSeen.current = true), []));
+  useFocusEffect(
+    useCallback(() => {
+      wasSeen.current = true;
+    }, []),
+  );
   useEffect(() => {
     if (isMissing && !wasSeen.current)
       observer

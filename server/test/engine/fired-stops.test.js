@@ -236,7 +236,7 @@ test("a stop that keeps trying takes a bid as soon as a wider band reaches it", 
 });
 
 test("without an index, it takes a far bid as soon as somebody has traded there", () => {
-  const { venue, dealer, ana, ben } = openVenue({ index: null });
+  const { dealer, ana, ben } = openVenue({ index: null });
   dealer.spot.sell("1", { price: "100" });
   ana.spot.buy("1", { price: "100", stopLoss: "99" });
   dealer.spot.buy("1", { price: "99" });
