@@ -130,6 +130,9 @@ async function assertWithstands(operation) {
   for (const spoilt of spoil(input, { ...choice, otherTrails })) {
     if (["path", "query"].includes(spoilt.trail.join())) continue;
 
+    // A part of a path cannot be left out.
+    if (spoilt.trail[0] === "path" && spoilt.value === undefined) continue;
+
     const { status } = await send(
       exchange.client(token),
       operation,
