@@ -49,6 +49,6 @@ test("turning the allowlist off takes a code, and says until when it stays on", 
     twoFactorCode: CODE,
   });
   expect(
-    await screen.findByText(/It still applies until . Jan 2099/),
+    await screen.findByText(/^Turning off\. It still applies until . Jan 2099/),
   ).toBeOnTheScreen();
 });
