@@ -26,6 +26,17 @@ export const peopleScenes = {
     },
   },
 
+  "before-funding": {
+    cast: (sandbox) => sandbox.createUser(),
+    async play({ shot, tap, tab, see }) {
+      await tab("Wallet");
+      await tap("Staking");
+      await tap("Buy TARE");
+      await see(/Add funds first/);
+      await shot("buy-tare");
+    },
+  },
+
   "as-trader": {
     cast: trader,
     async play({ shot, tap, tab, back, scroll }) {
