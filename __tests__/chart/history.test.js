@@ -11,7 +11,12 @@ import {
 import { useHistory } from "../../src/features/chart/hooks/useHistory";
 import { queryClient, queryKeys } from "../../src/services";
 import { tickers } from "../../src/services/socket/tickers";
-import { signIn, waitForCalls, withFakeServer } from "../support/fakeServer";
+import {
+  signIn,
+  waitForCalls,
+  waitForLivePrice,
+  withFakeServer,
+} from "../support/fakeServer";
 import { renderHookWithServices } from "../support/services";
 
 const symbol = "SPOT_SOL_USDT";
@@ -50,6 +55,7 @@ async function openChart() {
     );
 
   await waitForCalls(server, "subscribe account", 1);
+  await waitForLivePrice(server, symbol);
   await waitFor(() => expect(history().latest).toBe(NOW));
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   await untilRead(pageOf(NOW));

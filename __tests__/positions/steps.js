@@ -6,7 +6,7 @@ import { TRADING_ANSWERS } from "../../dev/fake-server/fixtures/trading";
 import PositionsScreen from "../../src/features/positions/screens/PositionsScreen";
 import { queryClient } from "../../src/services";
 import { tap } from "../support/controls";
-import { signIn, waitForCalls } from "../support/fakeServer";
+import { signIn, waitForCalls, waitForLivePrice } from "../support/fakeServer";
 import { renderWithServices } from "../support/services";
 
 /** Long 1 SOL at 100 and 20x. */
@@ -47,5 +47,6 @@ export async function openPositions(server, user) {
 
   await findLine("Liq. price: 95.50");
   await waitForCalls(server, "subscribe account", 1);
+  await waitForLivePrice(server, POSITION.symbol);
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 }

@@ -8,6 +8,7 @@ import { api, beginSession, queryClient } from "../../src/services";
 import * as config from "../../src/services/config";
 import { restoreSignOuts } from "../../src/services/session/signOuts";
 import { setTokens } from "../../src/services/session/tokens";
+import { tickers } from "../../src/services/socket/tickers";
 import { writeId, writes } from "../../src/services/writes/writes";
 import {
   connectionChanged,
@@ -65,3 +66,11 @@ export async function signIn({ email } = USERS[0]) {
 
 export const waitForCalls = (server, route, count) =>
   waitFor(() => expect(server.callsTo(route)).toHaveLength(count));
+
+/** The app trades only on a price that it follows, and asks to follow one a moment after showing it. */
+export const waitForLivePrice = (server, symbol) =>
+  waitFor(() => {
+    expect(server.callsTo("watch").at(-1)?.symbols).toContain(symbol);
+    expect(tickers.get(symbol)?.isWatched).toBe(true);
+    expect(store.getState().connection.arePricesLive).toBe(true);
+  });

@@ -11,7 +11,7 @@ import { ORDER } from "../../dev/fake-server/fixtures/trading";
 import TradeScreen from "../../src/features/trade/screens/TradeScreen";
 import { queryClient } from "../../src/services";
 import { deviceDescribed, selectionChanged, store } from "../../src/store";
-import { signIn, waitForCalls } from "../support/fakeServer";
+import { signIn, waitForCalls, waitForLivePrice } from "../support/fakeServer";
 import { renderWithServices } from "../support/services";
 
 const USER_WITH_2FA = USERS.find(({ twoFactorEnabled }) => twoFactorEnabled);
@@ -47,6 +47,7 @@ export async function openTrade(
     await waitForCalls(server, `subscribe ${channel}`, 1);
   }
 
+  await waitForLivePrice(server, symbol);
   await screen.findByLabelText(/^Ask .* at 100.10$/);
   await screen.findByLabelText(/^Available: 1,000.00 USDT/);
   await screen.findByDisplayValue("100");
