@@ -10,6 +10,10 @@ export async function marketIdOf(exchange, symbol) {
   return exchange.marketOrNull(symbol ?? undefined)?.id;
 }
 
+/** The `symbol` for a query: the exchange can filter by one market, but not by several. */
+export const soleMarketId = (exchange, symbols) =>
+  symbols?.length === 1 ? exchange.marketId(symbols[0]) : undefined;
+
 export async function marketOf(exchange, symbol) {
   await exchange.loadMarkets();
 

@@ -1,5 +1,5 @@
 import { MAX_CANDLES } from "../description.js";
-import { dated, marketOf, symbolFilter } from "./fields.js";
+import { dated, marketOf, soleMarketId, symbolFilter } from "./fields.js";
 import { readHistory, spanOf, timesOf, withoutAccountType } from "./history.js";
 
 /** The exchange gives the first candles from `from` or, without one, the last before `to`. */
@@ -25,10 +25,10 @@ export async function readCandles(read, span) {
 export const marketDataMethods = {
   async fetchTickers(symbols, params = {}) {
     const isWanted = await symbolFilter(this, symbols);
-    const { items } = await this.publicGet(
-      "tickers",
-      withoutAccountType(params),
-    );
+    const { items } = await this.publicGet("tickers", {
+      symbol: soleMarketId(this, symbols),
+      ...withoutAccountType(params),
+    });
     const tickers = items.map((ticker) => this.parseTicker(ticker));
 
     return this.indexBy(tickers.filter(isWanted), "symbol");

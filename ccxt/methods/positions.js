@@ -1,6 +1,6 @@
 import { ArgumentsRequired, OperationRejected, Precise } from "ccxt";
 import { toDecimal, toMoney } from "./decimals.js";
-import { dated, marketOf, symbolFilter } from "./fields.js";
+import { dated, marketOf, soleMarketId, symbolFilter } from "./fields.js";
 import { readEnded, spanOf, withoutAccountType } from "./history.js";
 import { priceOf, quantityOf } from "./order-terms.js";
 
@@ -47,10 +47,10 @@ export const positionMethods = {
   /** A margin position has its spot market's symbol. */
   async fetchPositions(symbols, params = {}) {
     const isWanted = await symbolFilter(this, symbols);
-    const { items } = await this.privateGet(
-      "positions",
-      withoutAccountType(params),
-    );
+    const { items } = await this.privateGet("positions", {
+      symbol: soleMarketId(this, symbols),
+      ...withoutAccountType(params),
+    });
 
     return this.parsePositions(items.reverse()).filter(isWanted);
   },
@@ -73,8 +73,7 @@ export const positionMethods = {
 
   async fetchPositionsHistory(symbols, since, limit, params = {}) {
     const isWanted = await symbolFilter(this, symbols);
-    const symbol =
-      symbols?.length === 1 ? this.marketId(symbols[0]) : undefined;
+    const symbol = soleMarketId(this, symbols);
 
     const history = {
       read: (query) =>

@@ -36,6 +36,3 @@ export function figuresOf({ instrument, prices, day }) {
 
 export const stampTickers = (figures, clock) =>
   figures.map((each) => ({ ...each, ts: clock.now() }));
-
-export const allTickers = ({ markets, clock }) =>
-  stampTickers(markets.all().map(figuresOf), clock);

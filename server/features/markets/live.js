@@ -2,10 +2,10 @@
 
 import { PUBLISHED_DEPTH } from "@tare/rules";
 import { z } from "zod";
-import { output, toList } from "../../http/index.js";
+import { input, output, toList } from "../../http/index.js";
 import { IndexSource, nameSources } from "../../users/index.js";
 import { Book, PriceTick, symbolParams } from "./schemas.js";
-import { allTickers } from "../../market-data/tickers.js";
+import { figuresOf, stampTickers } from "../../market-data/tickers.js";
 
 const Index = z
   .object({
@@ -22,13 +22,16 @@ export const liveRoutes = (context) => [
   {
     method: "GET",
     path: "/tickers",
-    summary: "List every market's prices and its last 24 hours",
+    summary: "List the prices and the last 24 hours of every market, or of one",
     access: "public",
+    query: z.object({ symbol: input.symbol.optional() }),
     response: output.list(PriceTick),
-    handler() {
-      context.markets.requireLive();
+    handler({ query: { symbol } }) {
+      const { markets, clock } = context;
+      markets.requireLive();
+      const wanted = symbol ? [markets.find(symbol)] : markets.all();
 
-      return toList(allTickers(context));
+      return toList(stampTickers(wanted.map(figuresOf), clock));
     },
   },
   {

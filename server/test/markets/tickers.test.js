@@ -17,6 +17,15 @@ const ticker = async (wanted) =>
     ({ symbol }) => symbol === wanted,
   );
 
+test("one market's ticker can be read alone", async () => {
+  assert.deepEqual((await exchange.api.get(`/tickers?symbol=${SPOT}`)).items, [
+    await ticker(SPOT),
+  ]);
+  assertHas(await exchange.api.refused.get("/tickers?symbol=SPOT_NONE_USDT"), {
+    code: "not_found",
+  });
+});
+
 test("a ticker has the best bid and ask at once, and the day's open", async () => {
   assertHas(await ticker(SPOT), { bid: null, ask: null, open24h: "100" });
 
