@@ -4,4 +4,4 @@
 export { findAccounts } from "./accounts.js";
 export { selectActivities } from "./activities.js";
 export { findIdsOfDays, findIdsOfTimes, PeriodQuery } from "./periods.js";
-export { walkSpans } from "./spans.js";
+export { walkLongSpans, walkSpans } from "./spans.js";

@@ -1,21 +1,30 @@
 const RECORDS_PER_SPAN = 1000;
+const RECORDS_PER_SCAN = 20_000;
 
 /** Each has an index on its account and id, so a step through it is one short scan. */
 const SOURCES = [
-  "SELECT id, created_at FROM ledger WHERE from_account_id",
-  "SELECT id, created_at FROM ledger WHERE to_account_id",
-  "SELECT id, ts FROM fills WHERE subaccount_id",
-  "SELECT id, created_at FROM position_charges WHERE subaccount_id",
+  ["created_at", "ledger WHERE from_account_id"],
+  ["created_at", "ledger WHERE to_account_id"],
+  ["ts", "fills WHERE subaccount_id"],
+  ["created_at", "position_charges WHERE subaccount_id"],
 ];
 
-function nextRecords(order, range = "id > $2 AND id < $3", count = "$4") {
-  const nearest = `ORDER BY id ${order} LIMIT ${count}`;
+const BETWEEN = "id > $2 AND id < $3";
+
+/** `scanOf(rows, time)` for each source of each account in $1. */
+function eachScan(range, scanOf) {
   const scans = SOURCES.map(
-    (source) => `(${source} = own_id AND ${range} ${nearest})`,
+    ([time, rows]) => `(${scanOf(`${rows} = own_id AND ${range}`, time)})`,
   );
 
-  return `SELECT id, created_at
-          FROM unnest($1::bigint[]) AS own_id, LATERAL (${scans.join(" UNION ALL ")}) AS records ${nearest}`;
+  return `unnest($1::bigint[]) AS own_id, LATERAL (${scans.join(" UNION ALL ")}) AS records`;
+}
+
+function nextRecords(order, range = BETWEEN, count = "$4") {
+  const nearest = `ORDER BY id ${order} LIMIT ${count}`;
+  const scanOf = (rows, time) => `SELECT id, ${time} FROM ${rows} ${nearest}`;
+
+  return `SELECT id, created_at FROM ${eachScan(range, scanOf)} ${nearest}`;
 }
 
 export const lastRecordBelow = (id) => nextRecords("DESC", `id < ${id}`, 1);
@@ -39,5 +48,31 @@ export async function* walkSpans(
     if (!span || span.isLast) return;
 
     bounds = newestFirst ? [afterId, span.firstId] : [span.lastId, beforeId];
+  }
+}
+
+const START_OF_LONG_SPAN = `SELECT max(id) AS id FROM ${eachScan(
+  BETWEEN,
+  (rows) => `SELECT id FROM ${rows} ORDER BY id DESC OFFSET $4 - 1 LIMIT 1`,
+)}`;
+
+/**
+ * Long spans, newest first, for SQL that adds up or searches. Each has up to `size` records in every source of every
+ * account, since putting them all in one order would cost more than that work.
+ */
+export async function* walkLongSpans(
+  db,
+  accountIds,
+  { afterId, beforeId, size = RECORDS_PER_SCAN },
+) {
+  let lastId = beforeId - 1;
+
+  while (lastId > afterId) {
+    const values = [accountIds, afterId, lastId + 1, size];
+    const { id } = await db.row(START_OF_LONG_SPAN, values);
+    const firstId = id ?? afterId + 1;
+
+    yield { firstId, lastId };
+    lastId = firstId - 1;
   }
 }

@@ -11,38 +11,34 @@ import {
 import {
   findAccounts,
   findIdsOfTimes,
-  walkSpans,
+  walkLongSpans,
 } from "../../journal/index.js";
-import { LedgerEntry, STATEMENT } from "./statement.js";
+import { LedgerEntry, mayHaveMarket, STATEMENT } from "./statement.js";
 
 /** A page that filters thin out ends here, however short it is. */
 const MAX_ENTRIES_SIFTED = 2000;
 
-/** The database then looks through so many more for where the next page should start. */
-const RECORDS_SEARCHED = 50_000;
-
+/** The database then looks through a long span for where the next page should start. */
 const LAST_WANTED = `
   SELECT max(id) AS id FROM (${STATEMENT}) AS statement
-  WHERE ($5::text IS NULL OR asset = $5) AND ($6::text IS NULL OR symbol = $6)`;
+  WHERE ($5::text IS NULL OR ${mayHaveMarket("$5")} AND symbol = $5) AND ($6::text IS NULL OR asset = $6)`;
 
 /** A search holds one of a few connections for long. A page that finds no place for one goes without. */
 const searches = createPlaces({ each: 1, inAll: 2 });
 
 /** Moves a cursor on, past entries that the filters leave out. */
 async function skipUnwanted(db, { subaccountIds, afterId }, query, cursor) {
-  const { value: span } = await walkSpans(db, subaccountIds, {
+  const { value: span } = await walkLongSpans(db, subaccountIds, {
     afterId,
     beforeId: Math.ceil(cursor / 2),
-    newestFirst: true,
-    size: RECORDS_SEARCHED,
   }).next();
   const { id } = await db.row(LAST_WANTED, [
     subaccountIds,
     span.firstId,
     span.lastId,
     COLLATERAL,
-    query.asset,
     query.symbol,
+    query.asset,
   ]);
 
   return id ? Math.min(cursor, id + 1) : 2 * span.firstId;

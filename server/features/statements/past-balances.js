@@ -1,8 +1,7 @@
 // The ledger stores no running balance, which would slow every trade. A past balance is today's, less all since.
 
-import { walkSpans } from "../../journal/index.js";
+import { walkLongSpans } from "../../journal/index.js";
 
-const RECORDS_PER_SUM = 20_000;
 const MAX_BOOKMARKS = 1000;
 
 export const balanceKey = ({ subaccountId, asset }) =>
@@ -37,10 +36,9 @@ async function rewind(db, { subaccountIds, beforeId, signal }, bookmark) {
       : await bookmarkOfNow(db, subaccountIds);
   const balances = new Map(later.balances);
 
-  for await (const { firstId, lastId } of walkSpans(db, subaccountIds, {
+  for await (const { firstId, lastId } of walkLongSpans(db, subaccountIds, {
     afterId: beforeId - 1,
     beforeId: later.beforeId,
-    size: RECORDS_PER_SUM,
   })) {
     signal?.throwIfAborted();
 

@@ -41,6 +41,18 @@ export const STATEMENT = `
   FROM position_charges WHERE subaccount_id = ANY($1) AND id BETWEEN $2 AND $3
   ORDER BY id DESC`;
 
+/** SQL that is true unless that span has no entry of this market. It spares each entry's look-ups. */
+export const mayHaveMarket = (symbol) => `${symbol} IN (
+  SELECT symbol FROM fills WHERE subaccount_id = ANY($1) AND id BETWEEN $2 AND $3
+  UNION ALL
+  SELECT (SELECT symbol FROM fills WHERE subaccount_id = own_id AND id < $2 ORDER BY id DESC LIMIT 1)
+  FROM unnest($1::bigint[]) AS own_id
+  UNION ALL
+  SELECT symbol FROM position_charges WHERE subaccount_id = ANY($1) AND id BETWEEN $2 AND $3
+  UNION ALL
+  SELECT symbol FROM positions WHERE id IN (SELECT other_id FROM (${ENTRIES}) AS entries)
+)`;
+
 /** Gives `readStatement(subaccountIds, range)`, which yields the entries of a range of records, newest first. */
 export function createStatements(db) {
   const balancesBefore = createPastBalances(db);

@@ -1,6 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
+  mayHaveMarket,
+  STATEMENT,
+} from "../../features/statements/statement.js";
+import { findAccounts, walkLongSpans } from "../../journal/index.js";
+import {
   listSolMarkets,
   PERP,
   place,
@@ -39,6 +44,20 @@ async function createUserWithTransfers(count, name = "Second") {
     times(count, () => exchange.context.engine.submit(transfer)),
   );
   return user;
+}
+
+/** Even in a span of that one record. */
+async function assertSearchSkipsNoEntry(user) {
+  const { items } = await user.get("/ledger");
+
+  for (const { id, symbol, cause } of items.filter((entry) => entry.symbol)) {
+    const recordId = Math.floor(id / 2);
+    const { isSearched } = await exchange.db.row(
+      `SELECT ${mayHaveMarket("$4")} AS is_searched`,
+      [[Number(user.subaccountId)], recordId, recordId, symbol],
+    );
+    assert.ok(isSearched, cause);
+  }
 }
 
 test("pages of any size give every entry once, also when they split a transfer", async () => {
@@ -110,6 +129,28 @@ test("a filter passes over a long stretch without a match, and its entries keep 
     items: [],
     next: null,
   });
+});
+
+test("long spans leave no gap, and stay within their size", async () => {
+  const { db } = exchange;
+  const { subaccountIds, beforeId } = await findAccounts(
+    db,
+    (await createUserWithTransfers(25)).id,
+  );
+  const range = { afterId: 0, beforeId, size: 10 };
+  const counts = [];
+  let end = beforeId;
+
+  for await (const span of walkLongSpans(db, subaccountIds, range)) {
+    assert.equal(span.lastId, end - 1);
+    end = span.firstId;
+
+    const values = [subaccountIds, span.firstId, span.lastId, "USDT"];
+    counts.push((await db.rows(STATEMENT, values)).length);
+  }
+
+  // Two entries for a transfer, and one for the deposit.
+  assert.deepEqual([end, counts], [1, [20, 20, 11]]);
 });
 
 test("a user has one search at a time, and their other pages do not wait for it", async (t) => {
@@ -248,4 +289,5 @@ test("funding, interest and a liquidation have entries that leave the balance as
   const [fill] = readCsv(await ana.get("/fills/export"));
   assert.deepEqual([fill.origin, fill.rebateAsset], ["liquidation", "USDT"]);
   await assertResultsAddUp(ana);
+  await assertSearchSkipsNoEntry(ana);
 });
