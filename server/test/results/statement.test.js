@@ -173,6 +173,26 @@ test("a user has one search at a time, and their other pages do not wait for it"
   );
 });
 
+test("two users search at once, and a third's page does not wait for them", async (t) => {
+  const users = await Promise.all(
+    times(3, () => createUserWithTransfers(1100)),
+  );
+  const { row } = exchange.db;
+  const readNextUser = () => users.pop().get("/ledger?asset=SOL");
+  let searchCount = 0;
+
+  t.mock.method(exchange.db, "row", async (text, values) => {
+    if (text.includes("AS statement")) {
+      searchCount += 1;
+      await readNextUser();
+    }
+    return row(text, values);
+  });
+  await readNextUser();
+
+  assert.deepEqual([searchCount, users.length], [2, 0]);
+});
+
 test("an export of days before all entries reads a few rows, not the history", async (t) => {
   const ana = await createUserWithTransfers(1100);
   const { mock } = t.mock.method(exchange.db.pool, "query");
