@@ -20,6 +20,9 @@ export function marketName(symbol) {
   return t(`words:market.${type}`, assets);
 }
 
+/** What an operator might type to find a market's row. */
+export const namesOfMarket = ({ symbol }) => [symbol, marketName(symbol)];
+
 export const roleNames = (roles) =>
   roles.map((role) => nameOf("team:roles", role)).join(", ");
 

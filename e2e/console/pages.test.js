@@ -290,6 +290,36 @@ describe("the console", () => {
     );
   });
 
+  test("a long list shows a page at a time, and any of its rows can be found and acted on", async (t) => {
+    for (let n = 10; n < 70; n += 1) {
+      const coin = { asset: `ZZ${n}`, name: `Coin ${n}` };
+      await office.sandbox.operator.post("/admin/assets", coin);
+    }
+
+    const desk = await office.open(t, "owner");
+    const rows = desk.page.locator("tbody tr");
+    const finder = desk.page.getByRole("searchbox", { name: "Find among" });
+    await desk.go("Assets");
+    await finder.waitFor();
+    assert.equal(await rows.count(), 50);
+
+    await finder.fill(" zz69");
+    await desk.click("Actions for ZZ69");
+    await desk.find("menuitem", "Rename").click();
+    await desk.field("Name").fill("Last coin");
+    await desk.confirm("Rename");
+    await rows.getByText("Last coin").waitFor();
+    assert.equal(await rows.count(), 1);
+
+    await finder.fill("no such coin");
+    await desk.see("Nothing in this list has that name.");
+
+    await finder.fill("");
+    await desk.click("Show more");
+    await rows.getByText("Last coin").waitFor();
+    assert.equal(await desk.find("button", "Show more").count(), 0);
+  });
+
   test("another origin can neither act for a signed-in operator nor frame the console", async (t) => {
     const { urls } = office.sandbox;
     const user = await office.sandbox.createUser();

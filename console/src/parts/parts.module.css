@@ -19,6 +19,13 @@
   overflow-wrap: anywhere;
 }
 
+.finder {
+  max-width: 280px;
+  margin: 12px 16px 4px;
+}
+.panelHead + .finder {
+  margin-top: 0;
+}
 .scroller {
   position: relative;
   overflow-x: auto;

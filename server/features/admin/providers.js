@@ -1,10 +1,11 @@
 import { notFound } from "@tare/rules";
 import { z } from "zod";
+import { groupBy } from "../../group-by.js";
 import { input, output, toList } from "../../http/index.js";
 import {
   ApiKey,
   findUserId,
-  listApiKeys,
+  KEY_COLUMNS,
   UserPath,
 } from "../../users/index.js";
 
@@ -27,9 +28,16 @@ async function selectProviders(db, userId = null) {
     [userId],
   );
 
-  for (const provider of providers)
-    provider.keys = await listApiKeys(db, provider.userId);
-  return providers;
+  const keys = await db.rows(
+    `SELECT user_id, ${KEY_COLUMNS} FROM api_keys WHERE user_id = ANY($1) AND ended_at IS NULL ORDER BY created_at DESC`,
+    [providers.map((provider) => provider.userId)],
+  );
+  const keysByUser = groupBy(keys, (key) => key.userId);
+
+  return providers.map((provider) => ({
+    ...provider,
+    keys: keysByUser.get(provider.userId) ?? [],
+  }));
 }
 
 async function rename(tx, userId, name) {

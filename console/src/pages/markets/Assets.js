@@ -116,6 +116,7 @@ export function Assets() {
       <PagedTable
         path="/admin/assets"
         toRows={toRows}
+        namesOf={({ asset, name }) => [asset, name]}
         empty={t("markets:assets.none")}
         columns={COLUMNS}
       />

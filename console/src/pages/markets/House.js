@@ -9,7 +9,7 @@ import { Facts } from "../../parts/Facts.js";
 import { Page, Panel, TextTabs } from "../../parts/layout.js";
 import { QrCode } from "../../parts/QrCode.js";
 import { Loaded } from "../../parts/states.js";
-import { column, Table } from "../../parts/Table.js";
+import { column, WholeTable } from "../../parts/Table.js";
 import { Copyable } from "../../parts/values.js";
 import { t } from "../../texts.js";
 import { accountName, findPayee, OWN_ACCOUNTS, payeeFields } from "./payee.js";
@@ -98,8 +98,9 @@ function Account({ account, balances = [] }) {
       hint={t(`markets:house.uses.${account}`)}
       actions={OWN_ACCOUNTS.includes(account) && actions}
     >
-      <Table
+      <WholeTable
         rows={balances}
+        namesOf={({ asset }) => [asset]}
         empty={t("markets:house.none")}
         columns={[
           column.text("asset"),

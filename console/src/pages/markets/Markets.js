@@ -15,7 +15,7 @@ import { formatAmount, formatTime } from "../../format.js";
 import { Page, TextTabs } from "../../parts/layout.js";
 import { column, PagedTable } from "../../parts/Table.js";
 import { Status } from "../../parts/values.js";
-import { marketName, t } from "../../texts.js";
+import { marketName, namesOfMarket, t } from "../../texts.js";
 
 const TYPES = ["spot", "perp"];
 
@@ -153,6 +153,7 @@ const tableOf = (type) => [
     key={type}
     path="/admin/instruments"
     toRows={(markets) => markets.filter((market) => market.type === type)}
+    namesOf={namesOfMarket}
     empty={t("markets:none")}
     columns={COLUMNS}
   />,

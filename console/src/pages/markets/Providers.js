@@ -109,6 +109,7 @@ export function Providers() {
       <PagedTable
         path="/admin/providers"
         toRows={toRows}
+        namesOf={({ name, email, key }) => [name, email, key?.name]}
         empty={t("markets:providers.none")}
         columns={COLUMNS}
       />

@@ -9,7 +9,7 @@ import { formatAmount, formatRounded, sumOf } from "../../format.js";
 import { Columns } from "../../parts/layout.js";
 import { Loaded } from "../../parts/states.js";
 import { column, PagedTable } from "../../parts/Table.js";
-import { labelOf, marketName, t } from "../../texts.js";
+import { labelOf, marketName, namesOfMarket, t } from "../../texts.js";
 import { Plot } from "./Plot.js";
 
 const PERIODS_IN_DAYS = ["7", "30", "90", "365"];
@@ -59,6 +59,7 @@ function MarketFigures({ params }) {
       title={t("overview:byMarket")}
       path="/admin/figures/markets"
       params={params}
+      namesOf={namesOfMarket}
       empty={t("overview:noTrades")}
       columns={[
         column.text("market", ({ symbol }) => marketName(symbol)),

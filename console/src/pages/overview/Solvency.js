@@ -1,20 +1,23 @@
 import { Badge } from "@mantine/core";
+import sortBy from "lodash/sortBy.js";
 
 import { useRead } from "../../api/queries.js";
 import { useMay } from "../../api/session.js";
 import { formatAmount, formatRounded } from "../../format.js";
 import { Panel } from "../../parts/layout.js";
 import { Loaded } from "../../parts/states.js";
-import { column, PagedTable, Table } from "../../parts/Table.js";
+import { column, PagedTable, WholeTable } from "../../parts/Table.js";
 import { Status } from "../../parts/values.js";
 import { t } from "../../texts.js";
 import { Plot } from "./Plot.js";
 
-const showShortfall = ({ shortfall }) =>
-  shortfall === "0" ? (
+const isCovered = ({ shortfall }) => shortfall === "0";
+
+const showShortfall = (row) =>
+  isCovered(row) ? (
     <Status status="covered" />
   ) : (
-    <Badge variant="bad">{formatAmount(shortfall)}</Badge>
+    <Badge variant="bad">{formatAmount(row.shortfall)}</Badge>
   );
 
 export function Solvency({ solvency }) {
@@ -39,8 +42,9 @@ export function Solvency({ solvency }) {
         title={t("overview:custody.title")}
         hint={t("overview:custody.hint")}
       >
-        <Table
-          rows={solvency}
+        <WholeTable
+          rows={sortBy(solvency, isCovered)}
+          namesOf={({ asset }) => [asset]}
           empty={t("overview:unchecked")}
           columns={[
             column.text("asset"),

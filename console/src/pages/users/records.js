@@ -112,12 +112,17 @@ export function tablesOf(user) {
 
   return {
     balances: [
-      table("balances", "balances", [
-        ASSET,
-        subaccount,
-        column.amount("available"),
-        column.amount("locked"),
-      ]),
+      table(
+        "balances",
+        "balances",
+        [
+          ASSET,
+          subaccount,
+          column.amount("available"),
+          column.amount("locked"),
+        ],
+        { namesOf: ({ asset }) => [asset] },
+      ),
     ],
     orders: [
       table(
