@@ -1,4 +1,3 @@
-import { runner } from "node-pg-migrate";
 import { ENGINE_LOCK, findPendingMigrations, MIGRATIONS } from "./version.js";
 
 const TURN_LOCK = ENGINE_LOCK + 1;
@@ -38,6 +37,9 @@ export async function migrate(db, log) {
     const pending = await findPendingMigrations(dbClient);
     await dbClient.query(SHARE_STEADY_WRITING);
     if (pending.length === 0) return pending;
+
+    // It takes longer to load than all the rest of a run that has nothing to do.
+    const { runner } = await import("node-pg-migrate");
 
     await keepEnginesOut(dbClient);
     await runner({

@@ -1,4 +1,3 @@
-import { NETWORKS } from "@tare/rules";
 import { Option } from "commander";
 import { callExchange } from "./actions.js";
 import { path } from "./client.js";
@@ -83,7 +82,7 @@ export function addAssetCommands(admin) {
     areRequired: true,
   })
     .description(
-      `offer deposits and withdrawals on one of ${NETWORKS.join(", ")}`,
+      "offer deposits and withdrawals on a network, such as ethereum",
     )
     .action(
       callExchange((api, asset, network, terms) =>

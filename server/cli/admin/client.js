@@ -1,16 +1,23 @@
-import { Refusal, SECOND_MS } from "@tare/rules";
+// Loading is most of a command's time. `fetch` and `@tare/rules` would double it, so a request uses neither.
 
-const TIMEOUT_MS = 30 * SECOND_MS;
+import { once } from "node:events";
+import { json } from "node:stream/consumers";
+
+const TIMEOUT_MS = 30_000;
 
 /** A template tag that escapes each value as one segment of a path. */
 export const path = (parts, ...values) =>
   String.raw({ raw: parts }, ...values.map(encodeURIComponent));
 
+const loadRefusal = async () => (await import("@tare/rules")).Refusal;
+
 export function createAdminApi({ TARE_URL, TARE_OPERATOR_TOKEN }) {
   async function send(method, route, body, headers) {
-    const response = await fetch(`${TARE_URL}${route}`, {
+    const { request } = await (TARE_URL.startsWith("https:")
+      ? import("node:https")
+      : import("node:http"));
+    const sent = request(`${TARE_URL}${route}`, {
       method,
-      body: JSON.stringify(body),
       headers: {
         Authorization: `Bearer ${TARE_OPERATOR_TOKEN}`,
         "Content-Type": "application/json",
@@ -18,30 +25,37 @@ export function createAdminApi({ TARE_URL, TARE_OPERATOR_TOKEN }) {
       },
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
-    return { isDone: response.ok, answer: await response.json() };
+
+    // A failure after the answer has begun also ends the reading of it, and is reported from there.
+    sent.on("error", () => {});
+
+    const [response] = await once(sent.end(JSON.stringify(body)), "response");
+    return { isDone: response.statusCode < 300, answer: await json(response) };
   }
 
-  const request = (method) => async (route, body, headers) => {
+  const call = (method) => async (route, body, headers) => {
     const { isDone, answer } = await send(method, route, body, headers).catch(
-      (error) => {
+      async (error) => {
+        const Refusal = await loadRefusal();
+
         throw new Refusal("unavailable", {
           case: "admin",
           url: TARE_URL,
-          cause: error.cause?.code ?? error.message,
+          cause: error.cause?.message ?? error.code ?? error.message,
         });
       },
     );
 
-    if (!isDone) throw Refusal.from(answer);
+    if (!isDone) throw (await loadRefusal()).from(answer);
     return answer;
   };
 
   return {
     get: (route, query) =>
-      request("GET")(query ? `${route}?${new URLSearchParams(query)}` : route),
-    post: request("POST"),
-    put: request("PUT"),
-    patch: request("PATCH"),
-    delete: request("DELETE"),
+      call("GET")(query ? `${route}?${new URLSearchParams(query)}` : route),
+    post: call("POST"),
+    put: call("PUT"),
+    patch: call("PATCH"),
+    delete: call("DELETE"),
   };
 }

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { readFile, stat } from "node:fs/promises";
+import http from "node:http";
 import path from "node:path";
 import { after, test } from "node:test";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
@@ -70,6 +71,27 @@ test("a refusal or a missing setting is printed plainly, with exit code 1", asyn
     stderr:
       "These variables are missing or wrong:\n  TARE_OPERATOR_TOKEN is not set\n",
   });
+});
+
+test("an answer that is cut off, or is no JSON, counts as none", async (t) => {
+  const stranger = http.createServer(({ url }, response) => {
+    if (url === "/admin/me") response.writeHead(502).end("<h1>Bad gateway");
+    else response.write('{"items": [', () => response.destroy());
+  });
+  await once(stranger.listen(0, "127.0.0.1"), "listening");
+  t.after(() => stranger.close());
+
+  const adminUrl = `http://127.0.0.1:${stranger.address().port}`;
+  for (const command of ["me", "list"]) {
+    const { exitCode, stderr } = await runAdmin(
+      { adminUrl, operatorToken: "token" },
+      "team",
+      command,
+    );
+
+    assert.equal(exitCode, 1);
+    assert.ok(stderr.includes(adminUrl), stderr);
+  }
 });
 
 test("an operator lists a submission, saves its photos privately and rejects it", async () => {

@@ -2,8 +2,13 @@
 
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import http from "node:http";
+import { text } from "node:stream/consumers";
 import { test } from "node:test";
+import { inspect, isDeepStrictEqual } from "node:util";
 import { Command } from "commander";
+import { callApi } from "../../../dev/support/api-client.js";
 import { defineCommand } from "../../cli/admin/index.js";
 import { IDENTITY, newEmail } from "../support/index.js";
 import { SPOT } from "../support/trading.js";
@@ -19,54 +24,64 @@ const { db } = exchange;
 const patternOf = (route) =>
   new RegExp(`^${route.replace(/\{\w+\}/g, "[^/]+")}$`);
 
+/** Stands before the admin port, and notes each request. A write whose repeat gets another answer is refused. */
+async function startRelay(t, requests) {
+  const relay = http.createServer(async (request, response) => {
+    const { method, url, headers } = request;
+    const name = `${method} ${url.split("?")[0]}`;
+    const body = (await text(request)) || undefined;
+    const isWrite = method !== "GET";
+    const options = {
+      method,
+      body,
+      headers: { Authorization: headers.authorization },
+      idempotencyKey: isWrite && (headers["idempotency-key"] ?? randomUUID()),
+    };
+    const send = () => callApi(exchange.adminUrl + url, options);
+
+    requests.push(name);
+    const first = await send();
+    const repeat = isWrite ? await send() : first;
+
+    if (isDeepStrictEqual(repeat.body, first.body))
+      response.writeHead(first.status).end(JSON.stringify(first.body));
+    else {
+      const reason = `${name} was answered ${inspect(first.body)}, and then ${inspect(repeat.body)}`;
+      response.writeHead(500).end(JSON.stringify({ code: "differs", reason }));
+    }
+  });
+
+  await once(relay.listen(0, "127.0.0.1"), "listening");
+  t.after(() => relay.close());
+  return `http://127.0.0.1:${relay.address().port}`;
+}
+
 /** Gives `admin(lines)`, which runs each line and gives the last one's answer, and the `requests` made so far. */
-function openCommandLine(t) {
+async function openCommandLine(t) {
   const requests = [];
-  const send = fetch;
   const { env } = process;
 
   process.env = {
     ...env,
-    TARE_URL: exchange.adminUrl,
+    TARE_URL: await startRelay(t, requests),
     TARE_OPERATOR_TOKEN: exchange.operatorToken,
   };
   t.after(() => (process.env = env));
-
-  async function sendTwice(url, options) {
-    if (!String(url).startsWith(`${exchange.adminUrl}/`))
-      return send(url, options);
-
-    const request = `${options.method} ${new URL(url).pathname}`;
-    requests.push(request);
-    if (options.method === "GET") return send(url, options);
-
-    const headers = { "Idempotency-Key": randomUUID(), ...options.headers };
-    const first = await send(url, { ...options, headers });
-    const repeat = await send(url, { ...options, headers });
-    assert.deepEqual(
-      [request, await repeat.json()],
-      [request, await first.clone().json()],
-    );
-    return first;
-  }
 
   async function run(line) {
     const program = new Command().exitOverride();
     defineCommand(program.command("admin"));
 
-    const mocks = [
-      t.mock.method(console, "log", () => {}).mock,
-      t.mock.method(globalThis, "fetch", sendTwice).mock,
-    ];
+    const printing = t.mock.method(console, "log", () => {}).mock;
     try {
       await program.parseAsync(["admin", "--json", ...line.split(" ")], {
         from: "user",
       });
-      return JSON.parse(mocks[0].calls[0].arguments[0]);
+      return JSON.parse(printing.calls[0].arguments[0]);
     } catch (cause) {
       throw new Error(`${line}: ${cause.reason ?? cause.message}`, { cause });
     } finally {
-      for (const mock of mocks) mock.restore();
+      printing.restore();
     }
   }
 
@@ -87,7 +102,7 @@ const rebateUnderReview = (user, date) =>
 test("tare admin reaches every operator route, and a repeated write gets its first answer", async (t) => {
   const ana = await createCustomer(exchange);
   const ben = await exchange.createUser();
-  const { admin, requests } = openCommandLine(t);
+  const { admin, requests } = await openCommandLine(t);
 
   async function approved(line) {
     const { status } = await exchange.approve(await admin(line));
