@@ -4,7 +4,8 @@ const commonChecks = ({ role, db, vault, link, engine }) => ({
   database: () => requireCurrentTables(db),
   encryptionKey: vault.isCurrent,
   ...(role && { nats: link.isConnected }),
-  ...(role !== "gateway" && { writes: engine.isWriting }),
+  // Only the engine's own process can tell.
+  ...(engine.isWriting && { writes: engine.isWriting }),
   ...(role !== "engine" && { engine: engine.isReachable }),
 });
 

@@ -111,6 +111,13 @@ test("two fronts act as one server", async (t) => {
   }
   const askers = [await connectTo(0), await connectTo(1)];
 
+  await t.test("the operators' overview finds no check failing", async () => {
+    exchange.adminUrl = server.adminUrl;
+    const { health } = await exchange.operator.get("/admin/overview");
+
+    assert.deepEqual(health.failing, []);
+  });
+
   await t.test("a small rate limit is exact", async () => {
     const asking = askers.flatMap((ask) =>
       Array.from({ length: 15 }, () =>
