@@ -2,15 +2,22 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Text } from "react-native";
 
-import { BOOK } from "../../dev/fake-server/fixtures/markets";
+import { BOOK, TICKERS } from "../../dev/fake-server/fixtures/markets";
 import {
+  peekTicker,
   useAllTickers,
   useBook,
   useIsPriceOld,
   useTicker,
+  useTickers,
   useTradingBlock,
 } from "../../src/hooks";
-import { signIn, waitForCalls, withFakeServer } from "../support/fakeServer";
+import {
+  signIn,
+  waitForCalls,
+  waitForLivePrice,
+  withFakeServer,
+} from "../support/fakeServer";
 import {
   renderHookWithServices,
   renderWithServices,
@@ -34,6 +41,26 @@ const sendBook = (message) =>
 const watched = () => server.callsTo("watch").at(-1)?.symbols;
 
 beforeEach(() => signIn());
+
+test("what is made of several markets is never read with only a part of a tick", async () => {
+  const symbols = TICKERS.map(({ symbol }) => symbol);
+  const read = jest.fn(() =>
+    symbols.map((symbol) => peekTicker(symbol)?.last).join(),
+  );
+  const { result } = renderHookWithServices(() => useTickers(symbols, read));
+  for (const symbol of symbols) await waitForLivePrice(server, symbol);
+  read.mockClear();
+
+  server.emit("ticker", {
+    items: TICKERS.map((ticker) => ({ ...ticker, last: "7" })),
+  });
+  await waitFor(() => expect(result.current).toBe("7,7,7"));
+
+  const seen = read.mock.results.map(({ value }) => value);
+  expect(new Set(["100,100,100", ...seen])).toEqual(
+    new Set(["100,100,100", "7,7,7"]),
+  );
+});
 
 describe("the book", () => {
   let book;

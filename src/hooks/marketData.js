@@ -24,8 +24,10 @@ const NO_TICKERS = {};
 
 const whole = (value) => value;
 
-function followValue(values, follow, key, repaint) {
-  const stop = stopAll(follow(key), values.listen(key, repaint));
+function followValues(values, follow, keys, repaint) {
+  const stop = stopAll(
+    ...keys.flatMap((key) => [follow(key), values.listen(key, repaint)]),
+  );
 
   repaint();
   return stop;
@@ -34,7 +36,8 @@ function followValue(values, follow, key, repaint) {
 /** The component repaints when `select`'s result changes. While its screen is blurred, nothing is followed for it. */
 function useLiveValue(values, follow, key, select = whole) {
   const listen = useCallback(
-    (repaint) => (key ? followValue(values, follow, key, repaint) : undefined),
+    (repaint) =>
+      key ? followValues(values, follow, [key], repaint) : undefined,
     [values, follow, key],
   );
 
@@ -51,12 +54,7 @@ export const useTicker = (symbol, select) =>
 /** What `read` makes of several markets' tickers, which it peeks at. `symbols` must keep its identity. */
 export function useTickers(symbols, read) {
   const listen = useCallback(
-    (repaint) =>
-      stopAll(
-        ...symbols.map((symbol) =>
-          followValue(tickers, followTicker, symbol, repaint),
-        ),
-      ),
+    (repaint) => followValues(tickers, followTicker, symbols, repaint),
     [symbols],
   );
 

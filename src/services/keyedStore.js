@@ -7,11 +7,18 @@ export function createKeyedStore() {
     get: (key) => values.get(key),
     all: () => [...values.values()],
 
-    set(key, value) {
-      if (value === undefined) values.delete(key);
-      else values.set(key, value);
+    /** Takes a key and its value, or a Map of many. A listener of several of them is woken once, when all are set. */
+    set(...change) {
+      const entries = change[0] instanceof Map ? change[0] : [change];
+      const woken = new Set();
 
-      listeners.get(key)?.forEach((listener) => listener());
+      for (const [key, value] of entries) {
+        if (value === undefined) values.delete(key);
+        else values.set(key, value);
+
+        listeners.get(key)?.forEach((listener) => woken.add(listener));
+      }
+      woken.forEach((listener) => listener());
     },
 
     listen(key, listener) {

@@ -24,7 +24,7 @@ function paintNow(symbol) {
   });
 }
 
-const paint = createPainter(paintNow);
+const paint = createPainter((symbols) => symbols.forEach(paintNow));
 
 function applyLevels(side, levels) {
   for (const level of levels) {

@@ -2,12 +2,12 @@ import throttle from "lodash/throttle";
 
 const PAINT_INTERVAL_MS = 250;
 
-/** Returns a function that takes the symbols that changed, and paints each at most four times a second. */
+/** Returns a function that takes the symbols that changed, and has `paint` draw them together, at most four times a second. */
 export function createPainter(paint) {
   const changed = new Set();
 
   const paintChanged = throttle(() => {
-    changed.forEach((symbol) => paint(symbol));
+    paint([...changed]);
     changed.clear();
   }, PAINT_INTERVAL_MS);
 

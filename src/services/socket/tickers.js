@@ -34,8 +34,10 @@ let receivedAtMs = 0;
 let watched = [];
 
 // Of a market that has just been listed there may be only a summary, which is enough to rank it and no more.
-function paintNow(symbol) {
-  if (latest.get(symbol).ts) tickers.set(symbol, latest.get(symbol));
+function paintNow(symbols) {
+  const whole = symbols.filter((symbol) => latest.get(symbol).ts);
+
+  tickers.set(new Map(whole.map((symbol) => [symbol, latest.get(symbol)])));
 }
 
 const paint = createPainter(paintNow);
@@ -73,8 +75,8 @@ function askForWatched() {
       const isWatched = watched.includes(item.symbol);
 
       change(item.symbol, { ...item, isWatched, heardAtMs: Date.now() });
-      paintNow(item.symbol);
     }
+    paintNow(items.map(symbolOf));
   });
 }
 
@@ -83,12 +85,11 @@ const watchlist = createWatchlist(() => {
   watched = watchlist.symbols();
 
   const dropped = difference(before, watched);
-  for (const symbol of dropped) {
-    if (!latest.get(symbol)?.isWatched) continue;
-
+  const silenced = dropped.filter((symbol) => latest.get(symbol)?.isWatched);
+  for (const symbol of silenced)
     change(symbol, { isWatched: false, heardAtMs: receivedAtMs });
-    paintNow(symbol);
-  }
+  paintNow(silenced);
+
   if (dropped.length > 0 || watched.length > before.length) askForWatched();
 });
 

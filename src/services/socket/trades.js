@@ -9,8 +9,8 @@ export const liveTrades = createKeyedStore();
 
 const received = new Map();
 
-const paint = createPainter((symbol) =>
-  liveTrades.set(symbol, received.get(symbol)),
+const paint = createPainter((symbols) =>
+  symbols.forEach((symbol) => liveTrades.set(symbol, received.get(symbol))),
 );
 
 /** The latest trades of two lists that may overlap, newest first. */
