@@ -88,6 +88,22 @@ test("an option is found by search, and picking it closes the sheet", async () =
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
+test("a long list of options gets a search, and is not drawn whole", async () => {
+  const options = Array.from({ length: 200 }, (_, at) => ({
+    value: at,
+    label: `Bot ${at}`,
+  }));
+  renderWithTheme(
+    <OptionSheet visible title="Bot" options={options} onClose={onClose} />,
+  );
+
+  await screen.findByText("Bot 0");
+  expect(screen.queryByText("Bot 199")).toBeNull();
+
+  fireEvent.changeText(screen.getByLabelText("Search"), "199");
+  expect(await screen.findByText("Bot 199")).toBeOnTheScreen();
+});
+
 test("a busy dialog can be neither confirmed again nor dismissed", async () => {
   const onConfirm = jest.fn();
   const dialog = (busy) => (

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { phone } from "../../dev/app/phone";
 import { TRADING_ANSWERS } from "../../dev/fake-server/fixtures/trading";
@@ -70,6 +70,29 @@ test("Close all sends the positions and limits that it showed, whatever has chan
   expect((await submit(server, "Close 1 position", CLOSE_ALL)).body).toEqual({
     positions: [{ id: POSITION.id, worstPrice: "97" }],
   });
+});
+
+test("Close all draws only the first of many positions, and sends them all", async () => {
+  const positions = Array.from({ length: 59 }, (_, at) => ({
+    ...POSITION,
+    id: String(at + 2),
+  }));
+  server.rewriteAnswers((answer) =>
+    answer === TRADING_ANSWERS["GET /positions"]
+      ? { ...answer, items: [POSITION, ...positions] }
+      : answer,
+  );
+  server.emit("account", { positions });
+  await waitFor(() =>
+    expect(screen.getAllByText("Close").length).toBeGreaterThan(1),
+  );
+
+  await tap("Close all");
+  const drawn = await screen.findAllByLabelText(/^Price limit/);
+  const { body } = await submit(server, "Close 60 positions", CLOSE_ALL);
+
+  expect(drawn.length).toBeLessThan(30);
+  expect(body.positions).toHaveLength(60);
 });
 
 test("Close all says what is still open, and why", async () => {

@@ -54,6 +54,7 @@ export { Card } from "./layout/Card";
 export { DetailPage } from "./layout/DetailPage";
 export { Divider } from "./layout/Divider";
 export { GradualList } from "./layout/GradualList";
+export { ListCell } from "./layout/ListCell";
 export { Header } from "./layout/Header";
 export { IdlePart } from "./layout/IdlePart";
 export { Page } from "./layout/Page";

@@ -13,6 +13,8 @@ import { ListCell } from "../layout/ListCell";
 import { NoMatches } from "../states/NoMatches";
 import { Sheet } from "../overlays/Sheet";
 
+const MOST_UNSEARCHED = 30;
+
 const OptionRow = ({ option, isChosen, onPress }) => (
   <Touchable
     role="radio"
@@ -70,13 +72,13 @@ const SearchableOptions = ({ options, renderOption }) => {
   );
 };
 
-/** Picks one of `options`, and closes. */
+/** Picks one of `options`, and closes. Many are `searchable`, and only those in view are drawn. */
 export const OptionSheet = ({
   options,
   value,
   onSelect,
   onClose,
-  searchable,
+  searchable = options.length > MOST_UNSEARCHED,
   ...sheetProps
 }) => {
   const choose = (option) => {

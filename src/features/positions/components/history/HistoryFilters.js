@@ -24,12 +24,11 @@ const MarketFilter = ({ value, onChange }) => {
 
   const nameOf = (symbol) =>
     symbol ? marketName(symbol) : t("filters.allMarkets");
-  const options = [null, ...instruments.map(({ symbol }) => symbol)].map(
-    (symbol) => ({
-      value: symbol ?? "",
-      label: nameOf(symbol),
-    }),
-  );
+  const offered = isOpen ? instruments.map(({ symbol }) => symbol) : [];
+  const options = ["", ...offered].map((symbol) => ({
+    value: symbol,
+    label: nameOf(symbol),
+  }));
 
   return (
     <>

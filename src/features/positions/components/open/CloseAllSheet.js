@@ -1,17 +1,25 @@
+import { FlashList } from "@shopify/flash-list";
 import { closingSide } from "@tare/rules";
+import keyBy from "lodash/keyBy";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { formatPrice } from "../../../../helpers/formatNumber";
 import { CODE_FIELD } from "../../../../services";
-import { Sheet, Text, ValueRow } from "../../../../shared/components";
+import { ListCell, Sheet, Text, ValueRow } from "../../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../../shared/status";
+import { gutter } from "../../../../theme";
 import { TradeCodeStep } from "../../../trade";
 import { useCloseAll } from "../../hooks/useCloseAll";
 import { PositionTitle } from "../PositionTitle";
 import { TitleRow } from "../TitleRow";
 import { WithInstrument } from "../WithInstrument";
 import { LivePnl } from "./LiveCells";
+
+const GAP = 14;
+
+// More than these fill the sheet, which then draws only those in view.
+const FEW = 8;
 
 const Closing = ({ position, worstPrice }) => {
   const { t } = useTranslation("trade");
@@ -37,16 +45,21 @@ const Closing = ({ position, worstPrice }) => {
   );
 };
 
+const renderClosing = ({ item }) => (
+  <View style={styles.row}>
+    <Closing {...item} />
+  </View>
+);
+
 export const CloseAllSheet = ({ subaccountId, positions = [] }) => {
   const { t } = useTranslation("positions");
   const { visible, closes, write, code, submit, close } =
     useCloseAll(subaccountId);
 
+  const isLong = closes.length > FEW;
+  const byId = keyBy(positions, "id");
   const open = closes
-    .map((each) => ({
-      ...each,
-      position: positions.find(({ id }) => id === each.id),
-    }))
+    .map((each) => ({ ...each, position: byId[each.id] }))
     .filter(({ position }) => position);
 
   const footer = (
@@ -61,21 +74,53 @@ export const CloseAllSheet = ({ subaccountId, positions = [] }) => {
     </>
   );
 
+  const explanation = (
+    <Text variant="label" color="muted">
+      {t("closeAll.explanation")}
+    </Text>
+  );
+  const codeStep = <TradeCodeStep code={code} onLeave={close} />;
+
   return (
     <Sheet
+      tall={isLong}
       visible={visible}
       title={t("closeAll.title")}
-      gap={14}
+      gap={GAP}
       footer={footer}
       onClose={close}
     >
-      <Text variant="label" color="muted">
-        {t("closeAll.explanation")}
-      </Text>
-      {open.map(({ id, ...closing }) => (
-        <Closing key={id} {...closing} />
-      ))}
-      <TradeCodeStep code={code} onLeave={close} />
+      {isLong ? (
+        <FlashList
+          data={open}
+          keyExtractor={({ id }) => id}
+          renderItem={renderClosing}
+          CellRendererComponent={ListCell}
+          ListHeaderComponent={
+            <>
+              {explanation}
+              {codeStep}
+            </>
+          }
+          ListHeaderComponentStyle={styles.head}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <>
+          {explanation}
+          {open.map((closing) => (
+            <Closing key={closing.id} {...closing} />
+          ))}
+          {codeStep}
+        </>
+      )}
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: gutter.form },
+  head: { gap: GAP },
+  row: { paddingTop: GAP },
+});

@@ -7,11 +7,12 @@ import { openScreen, ROUTES } from "../../../../routes";
 import {
   Button,
   EmptyState,
-  QueryView,
+  QueryList,
   Sheet,
   SkeletonRows,
   TextTabs,
 } from "../../../../shared/components";
+import { gutter } from "../../../../theme";
 import { useAddressBook, useRecentAddresses } from "../../queries";
 import { AddressCard } from "../addresses/AddressCard";
 
@@ -29,9 +30,8 @@ const KnownAddresses = ({ network, onPick }) => {
     lists.saved.data?.length === 0 && lists.recent.data?.length > 0;
   const tab = chosenTab ?? (hasOnlyRecent ? "recent" : "saved");
 
-  const renderCard = (place) => (
+  const renderCard = ({ item: place }) => (
     <AddressCard
-      key={`${place.address}:${place.memo}`}
       place={place}
       title={
         place.name ?? t("lastUsed", { date: formatDate(place.lastUsedAt) })
@@ -42,21 +42,23 @@ const KnownAddresses = ({ network, onPick }) => {
 
   return (
     <>
-      <TextTabs
-        divider
-        options={TABS.map((value) => ({ value, label: t(`${value}.tab`) }))}
-        value={tab}
-        onChange={setTab}
-      />
-      <QueryView
-        compact
+      <View style={styles.tabs}>
+        <TextTabs
+          divider
+          options={TABS.map((value) => ({ value, label: t(`${value}.tab`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      <QueryList
+        key={tab}
         query={lists[tab]}
         skeleton={<SkeletonRows count={2} />}
-        isEmpty={(places) => places.length === 0}
+        keyExtractor={({ address, memo }) => `${address}:${memo}`}
+        renderItem={renderCard}
+        inset={gutter.form}
         empty={<EmptyState compact title={t(`${tab}.none`)} />}
-      >
-        {(places) => <View>{places.map(renderCard)}</View>}
-      </QueryView>
+      />
     </>
   );
 };
@@ -88,6 +90,7 @@ export const AddressPicker = ({ network, onPick }) => {
         style={styles.button}
       />
       <Sheet
+        tall
         visible={isOpen}
         title={t("choose")}
         gap={14}
@@ -101,5 +104,6 @@ export const AddressPicker = ({ network, onPick }) => {
 };
 
 const styles = StyleSheet.create({
+  tabs: { marginHorizontal: gutter.form },
   button: { alignSelf: "flex-start", marginTop: -10, marginBottom: -4 },
 });
