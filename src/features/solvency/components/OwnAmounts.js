@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatAmount, formatBrief } from "../../../helpers/formatNumber";
@@ -11,7 +12,7 @@ import {
 } from "../../../shared/components";
 import { ExportProof } from "./ExportProof";
 
-export const OwnAmounts = ({ check }) => {
+export const OwnAmounts = memo(({ check }) => {
   const { t } = useTranslation("solvency", { keyPrefix: "own" });
   const mask = useMask();
   const { snapshot, proof, flaws, gap } = check;
@@ -52,4 +53,4 @@ export const OwnAmounts = ({ check }) => {
       {flaws.length === 0 && <ExportProof check={check} variant="secondary" />}
     </Section>
   );
-};
+});

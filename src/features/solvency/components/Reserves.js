@@ -1,5 +1,6 @@
 import { TOKEN } from "@tare/rules";
 import partition from "lodash/partition";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { formatCompact } from "../../../helpers/formatNumber";
@@ -11,9 +12,12 @@ import {
 } from "../../../shared/components";
 import { formatCover, isShort } from "../helpers/cover";
 
-export const Reserves = ({ totals, onOpen }) => {
+export const Reserves = memo(({ totals, onOpen }) => {
   const { t } = useTranslation("solvency", { keyPrefix: "reserves" });
   const [own, others] = partition(totals, { asset: TOKEN });
+
+  // A shortfall must not be among the rows that are folded away.
+  const shortFirst = partition(others, isShort).flat();
 
   const rowOf = (total) => (
     <AmountRow
@@ -38,7 +42,7 @@ export const Reserves = ({ totals, onOpen }) => {
   return (
     <>
       <Section title={t("title")} explanation={t("explanation")}>
-        <GradualList>{others.map(rowOf)}</GradualList>
+        <GradualList>{shortFirst.map(rowOf)}</GradualList>
       </Section>
       {own.length > 0 && (
         <Section title={t("token")} explanation={t("tokenExplanation")}>
@@ -47,4 +51,4 @@ export const Reserves = ({ totals, onOpen }) => {
       )}
     </>
   );
-};
+});

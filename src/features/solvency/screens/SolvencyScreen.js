@@ -1,5 +1,5 @@
 import { COLLATERAL } from "@tare/rules";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -65,14 +65,15 @@ const Limits = () => {
 const Snapshot = ({ check }) => {
   const { items, insurance } = check.snapshot;
   const [{ asset, visible }, setSheet] = useState({ visible: false });
+  const open = useCallback(
+    (chosen) => setSheet({ asset: chosen, visible: true }),
+    [],
+  );
 
   return (
     <>
       <OwnAmounts check={check} />
-      <Reserves
-        totals={items}
-        onOpen={(chosen) => setSheet({ asset: chosen, visible: true })}
-      />
+      <Reserves totals={items} onOpen={open} />
       <Insurance insurance={insurance} />
       <AssetSheet
         total={items.find((total) => total.asset === asset)}

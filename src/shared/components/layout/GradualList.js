@@ -1,6 +1,10 @@
 import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { TextLink } from "../controls/TextLink";
 
 const ROWS_AT_ONCE = 12;
+const ROWS_UNASKED = 2 * ROWS_AT_ONCE;
 
 const NextFrame = ({ children }) => {
   const [isDue, setIsDue] = useState(false);
@@ -13,14 +17,36 @@ const NextFrame = ({ children }) => {
   return isDue && children;
 };
 
-/** An array of rows in a page that scrolls as a whole. They are drawn a screenful at a time, so touches get through. */
-export const GradualList = ({ children: rows = [] }) => (
+const Screenfuls = ({ rows }) => (
   <>
     {rows.slice(0, ROWS_AT_ONCE)}
     {rows.length > ROWS_AT_ONCE && (
       <NextFrame>
-        <GradualList>{rows.slice(ROWS_AT_ONCE)}</GradualList>
+        <Screenfuls rows={rows.slice(ROWS_AT_ONCE)} />
       </NextFrame>
     )}
   </>
 );
+
+/**
+ * An array of rows in a page that scrolls as a whole. They are drawn a screenful at a time, so touches get through, and
+ * more than two screenfuls only when asked for.
+ */
+export const GradualList = ({ children: rows = [] }) => {
+  const { t } = useTranslation();
+  const [isWhole, setIsWhole] = useState(false);
+  const shown = isWhole ? rows : rows.slice(0, ROWS_UNASKED);
+
+  return (
+    <>
+      <Screenfuls rows={shown} />
+      {shown.length < rows.length && (
+        <TextLink
+          underline
+          label={t("showAll", { total: rows.length })}
+          onPress={() => setIsWhole(true)}
+        />
+      )}
+    </>
+  );
+};
