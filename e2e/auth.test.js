@@ -180,6 +180,9 @@ test("a reset needs the mailed code and 2FA, and a new phone needs 2FA again", a
   );
 });
 
+/** In socket.io's frames: the request, and then the answer with its number. */
+const ACCOUNT_JOINED = /^42(\d+)\["subscribe","account"\].*^43\1\[/ms;
+
 test("a session outlasts its access token, hears of deposits, and ends with a password change", async (t) => {
   const user = await sandbox.createUser();
   const { page, control, see, seeTabs } = await launch(t, { user });
@@ -187,12 +190,13 @@ test("a session outlasts its access token, hears of deposits, and ends with a pa
 
   await sandbox.advanceClock(20 * MINUTE_MS);
   const frames = [];
+  const note = ({ payload }) => frames.push(payload);
   page.on("websocket", (socket) =>
-    socket.on("framesent", ({ payload }) => frames.push(payload)),
+    socket.on("framesent", note).on("framereceived", note),
   );
   await page.reload();
   await waitFor(
-    () => frames.join().includes('"subscribe","account"'),
+    () => ACCOUNT_JOINED.test(frames.join("\n")),
     "the account channel",
   );
 
