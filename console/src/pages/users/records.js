@@ -13,7 +13,7 @@ import {
   Status,
   TwoLines,
 } from "../../parts/values.js";
-import { marketName, nameOf, t } from "../../texts.js";
+import { marketName, nameOf, namesOfMarket, t } from "../../texts.js";
 import { color } from "../../theme/theme.js";
 import { cancelOrder, cancelOrders } from "./actions.js";
 
@@ -99,7 +99,11 @@ export const paymentTables = (more = []) =>
     table(name, name, [...PAYMENT, ...more]),
   );
 
-const OPEN = { params: { state: "open" }, isBySubaccount: true };
+const OPEN = {
+  params: { state: "open" },
+  isBySubaccount: true,
+  namesOf: namesOfMarket,
+};
 const CLOSED = { params: { state: "closed" }, isBySubaccount: true };
 
 export function tablesOf(user) {
