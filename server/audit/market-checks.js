@@ -1,5 +1,5 @@
 import { COLLATERAL } from "@tare/rules";
-import { HOUSE_ACCOUNT_IDS } from "../engine/index.js";
+import { HOUSE_ACCOUNT_IDS } from "../engine/accounts/house.js";
 
 export const MARKET_CHECKS = [
   {
