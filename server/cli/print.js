@@ -2,6 +2,9 @@ import Table from "cli-table3";
 
 const PLAIN = { head: [], border: [], compact: true };
 
+/** A table's layout takes time by the square of its rows, so a longer list is several tables. */
+const ROWS_PER_TABLE = 50;
+
 const isRecord = (value) => typeof value === "object" && value !== null;
 const isRecordList = (value) => Array.isArray(value) && value.some(isRecord);
 
@@ -30,10 +33,12 @@ function formatList(items) {
   if (items.length === 0) return "Nothing to show.";
 
   const columns = Object.keys(items[0]);
-  return drawTable(
-    items.map((item) => columns.map((column) => item[column])),
-    columns,
-  );
+  const rows = items.map((item) => columns.map((column) => item[column]));
+  const tables = [];
+
+  for (let at = 0; at < rows.length; at += ROWS_PER_TABLE)
+    tables.push(drawTable(rows.slice(at, at + ROWS_PER_TABLE), columns));
+  return tables.join("\n");
 }
 
 /** A field that holds a record becomes a row for each of its parts. */

@@ -5,7 +5,9 @@ import { readFile, stat } from "node:fs/promises";
 import http from "node:http";
 import path from "node:path";
 import { after, test } from "node:test";
+import { Command } from "commander";
 import { temporaryFolder } from "../../../dev/support/temporary-folder.js";
+import { print } from "../../cli/print.js";
 import {
   CLI_PATH,
   EMPTY_FOLDER,
@@ -92,6 +94,19 @@ test("an answer that is cut off, or is no JSON, counts as none", async (t) => {
     assert.equal(exitCode, 1);
     assert.ok(stderr.includes(adminUrl), stderr);
   }
+});
+
+test("a long list is printed whole and in order, with its heading repeated", (t) => {
+  const ids = Array.from({ length: 101 }, (_, at) => String(at));
+  const { mock } = t.mock.method(console, "log", () => {});
+
+  print({ items: ids.map((id) => ({ id })) }, new Command());
+
+  assert.deepEqual(mock.calls[0].arguments[0].match(/\w+/g), [
+    ...["id", ...ids.slice(0, 50)],
+    ...["id", ...ids.slice(50, 100)],
+    ...["id", "100"],
+  ]);
 });
 
 test("an operator lists a submission, saves its photos privately and rejects it", async () => {
