@@ -22,10 +22,10 @@ export const ApiKey = z
   })
   .meta({ id: "ApiKey" });
 
-export const listApiKeys = (db, userId) =>
+export const listApiKeys = (db, ...userIds) =>
   db.rows(
-    `SELECT ${KEY_COLUMNS} FROM api_keys WHERE user_id = $1 AND ended_at IS NULL ORDER BY created_at DESC`,
-    [userId],
+    `SELECT user_id, ${KEY_COLUMNS} FROM api_keys WHERE user_id = ANY($1) AND ended_at IS NULL ORDER BY created_at DESC`,
+    [userIds],
   );
 
 export async function deleteApiKey(context, tx, actor, keyId) {

@@ -5,7 +5,7 @@ import { input, output, toList } from "../../http/index.js";
 import {
   ApiKey,
   findUserId,
-  KEY_COLUMNS,
+  listApiKeys,
   UserPath,
 } from "../../users/index.js";
 
@@ -28,10 +28,7 @@ async function selectProviders(db, userId = null) {
     [userId],
   );
 
-  const keys = await db.rows(
-    `SELECT user_id, ${KEY_COLUMNS} FROM api_keys WHERE user_id = ANY($1) AND ended_at IS NULL ORDER BY created_at DESC`,
-    [providers.map((provider) => provider.userId)],
-  );
+  const keys = await listApiKeys(db, ...providers.map((each) => each.userId));
   const keysByUser = groupBy(keys, (key) => key.userId);
 
   return providers.map((provider) => ({
