@@ -3,7 +3,7 @@ import { takeGuard, yieldToOtherProcess } from "../../sequencer/index.js";
 import { REWARD_KINDS } from "./rewards.js";
 
 /** Orders are committed in the same batches, and so wait for one chunk at most. */
-const CHUNK_SIZE = 250;
+const CHUNK_SIZE = 50;
 
 const selectPayable = (db, kind, afterId) =>
   db.rows(

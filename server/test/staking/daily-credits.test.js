@@ -127,7 +127,7 @@ test("a run that dies midway, and then four at once, pay each of 600 stakers onc
     }),
     /Killed/,
   );
-  assert.equal(await houseBalance(exchange, "rewards", "TARE"), "999750");
+  assert.equal(await houseBalance(exchange, "rewards", "TARE"), "999950");
 
   exchange.clock.moveTo("2027-01-08T00:05:00Z");
   await Promise.all(times(4, () => runDailyCredits(exchange.context)));
