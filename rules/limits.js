@@ -22,6 +22,9 @@ export const MAX_PRICE_ALERTS = 100;
 /** For each user, paused ones included. */
 export const MAX_RECURRING_BUYS = 20;
 
+/** In one request. */
+export const MAX_POSITIONS_CLOSED = 200;
+
 export const MAX_BATCH_CONVERSIONS = 20;
 
 /** How many levels of each side of a book are published. */
@@ -37,6 +40,7 @@ export const STATED_LIMITS = {
   maxSubaccountNameLength: MAX_SUBACCOUNT_NAME_LENGTH,
   maxApiKeys: MAX_API_KEYS,
   maxOpenOrders: MAX_OPEN_ORDERS,
+  maxPositionsClosed: MAX_POSITIONS_CLOSED,
   maxSavedAddresses: MAX_SAVED_ADDRESSES,
   maxPriceAlerts: MAX_PRICE_ALERTS,
   maxRecurringBuys: MAX_RECURRING_BUYS,

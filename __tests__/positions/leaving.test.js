@@ -72,27 +72,47 @@ test("Close all sends the positions and limits that it showed, whatever has chan
   });
 });
 
-test("Close all draws only the first of many positions, and sends them all", async () => {
-  const positions = Array.from({ length: 59 }, (_, at) => ({
+async function holdPositions(count, changeAnswer = (answer) => answer) {
+  const positions = Array.from({ length: count - 1 }, (_, at) => ({
     ...POSITION,
     id: String(at + 2),
   }));
   server.rewriteAnswers((answer) =>
     answer === TRADING_ANSWERS["GET /positions"]
       ? { ...answer, items: [POSITION, ...positions] }
-      : answer,
+      : changeAnswer(answer),
   );
   server.emit("account", { positions });
   await waitFor(() =>
     expect(screen.getAllByText("Close").length).toBeGreaterThan(1),
   );
+}
+
+test("Close all draws only the first of many positions, and sends them all", async () => {
+  await holdPositions(60);
 
   await tap("Close all");
   const drawn = await screen.findAllByLabelText(/^Price limit/);
+  expect(screen.queryByText(/use Close all again/)).toBeNull();
   const { body } = await submit(server, "Close 60 positions", CLOSE_ALL);
 
   expect(drawn.length).toBeLessThan(30);
   expect(body.positions).toHaveLength(60);
+});
+
+test("Close all sends no more than one request takes, and says how many stay open", async () => {
+  const rest = "3 others stay open until you use Close all again.";
+  const closed = TRADING_ANSWERS[CLOSE_ALL];
+  await holdPositions(203, (answer) =>
+    answer === closed ? { items: Array(200).fill(closed.items[0]) } : answer,
+  );
+
+  await tap("Close all");
+  await screen.findByText(`You can close 200 at a time. ${rest}`);
+  const { body } = await submit(server, "Close 200 positions", CLOSE_ALL);
+
+  expect(body.positions).toHaveLength(200);
+  expect(phone.toasts).toEqual([`200 positions closed. ${rest}`]);
 });
 
 test("Close all says what is still open, and why", async () => {

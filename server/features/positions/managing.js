@@ -1,4 +1,4 @@
-import { Refusal } from "@tare/rules";
+import { MAX_POSITIONS_CLOSED, Refusal } from "@tare/rules";
 import { z } from "zod";
 import { idParams, input, output, toList } from "../../http/index.js";
 import {
@@ -16,8 +16,6 @@ import {
   withLatestPeaks,
 } from "../../trading/index.js";
 import { Position } from "./schemas.js";
-
-const MAX_POSITIONS_CLOSED = 200;
 
 const ON_POSITION = {
   method: "POST",

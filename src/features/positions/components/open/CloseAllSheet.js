@@ -5,8 +5,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { formatPrice } from "../../../../helpers/formatNumber";
+import { useExchange } from "../../../../hooks";
 import { CODE_FIELD } from "../../../../services";
-import { ListCell, Sheet, Text, ValueRow } from "../../../../shared/components";
+import {
+  ListCell,
+  Notice,
+  Sheet,
+  Text,
+  ValueRow,
+} from "../../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../../shared/status";
 import { gutter } from "../../../../theme";
 import { TradeCodeStep } from "../../../trade";
@@ -51,10 +58,25 @@ const renderClosing = ({ item }) => (
   </View>
 );
 
+const LeftOut = ({ count, reviewedCount }) => {
+  const { t } = useTranslation("positions", { keyPrefix: "closeAll" });
+  const limit = useExchange().limits.maxPositionsClosed;
+  const rest = t("rest", { count });
+
+  return (
+    <Notice
+      tone="warning"
+      message={
+        reviewedCount < limit ? rest : `${t("limit", { limit })} ${rest}`
+      }
+    />
+  );
+};
+
 export const CloseAllSheet = ({ subaccountId, positions = [] }) => {
   const { t } = useTranslation("positions");
-  const { visible, closes, write, code, submit, close } =
-    useCloseAll(subaccountId);
+  const { visible, closes, leftOutCount, write, code, submit, close } =
+    useCloseAll(subaccountId, positions);
 
   const isLong = closes.length > FEW;
   const byId = keyBy(positions, "id");
@@ -75,9 +97,14 @@ export const CloseAllSheet = ({ subaccountId, positions = [] }) => {
   );
 
   const explanation = (
-    <Text variant="label" color="muted">
-      {t("closeAll.explanation")}
-    </Text>
+    <>
+      <Text variant="label" color="muted">
+        {t("closeAll.explanation")}
+      </Text>
+      {leftOutCount > 0 && (
+        <LeftOut count={leftOutCount} reviewedCount={closes.length} />
+      )}
+    </>
   );
   const codeStep = <TradeCodeStep code={code} onLeave={close} />;
 
