@@ -39,6 +39,27 @@ test("Wallet's change of today leaves deposits out, and leads to figures that ad
   expect(screen.getByLabelText("Fees: −$1.00")).toBeOnTheScreen();
 });
 
+test("a folded list of markets keeps the largest gains and losses in view", async () => {
+  const [market] = FIXED_ANSWERS["GET /portfolio/pnl"].markets;
+  changeAnswer("GET /portfolio/pnl", {
+    markets: Array.from({ length: 41 }, (_, at) => ({
+      ...market,
+      symbol: `SPOT_C${at}_USDT`,
+      pnlUsd: String(20 - at),
+    })),
+  });
+  await openToday(ROUTES.PERFORMANCE);
+  await choose("tab", "Markets");
+
+  await screen.findByLabelText("C40/USDT: −$20.00");
+  expect(button("C0/USDT: +$20.00")).toBeOnTheScreen();
+  expect(screen.queryByText("C20/USDT")).toBeNull();
+
+  await tap("Show all (41)");
+  await screen.findByText("C20/USDT");
+  expect(await screen.findAllByText("C40/USDT")).toHaveLength(1);
+});
+
 test("a period, a subaccount and a day of the calendar each ask for their own figures", async () => {
   const asked = () =>
     server.callsTo("GET /portfolio/pnl").map(({ query }) => query);

@@ -90,7 +90,7 @@ export const Split = ({ split, subaccountId }) => {
       />
       <View key={tab}>
         {tab === "sources" && <Sources parts={split} />}
-        <GradualList>
+        <GradualList keepsBothEnds>
           {split[tab]?.map((parts) => (
             <Share
               key={String(parts.symbol ?? parts.subaccountId)}

@@ -1,3 +1,4 @@
+import partition from "lodash/partition";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -24,9 +25,14 @@ export const OwnAmounts = memo(({ check }) => {
     return t("inPositions", { amount: mask(formatBrief(inPositions)) });
   }
 
+  const hasFailed = ({ asset }) =>
+    flaws.some((flaw) => (flaw.asset ?? asset) === asset);
+
+  // A failure must not be among the rows that are folded away.
+  const failedFirst = partition(proof.items, hasFailed).flat();
+
   function tagOf(asset) {
-    if (flaws.some((flaw) => (flaw.asset ?? asset) === asset))
-      return { tone: "error", label: t("failed") };
+    if (hasFailed({ asset })) return { tone: "error", label: t("failed") };
 
     return gap ? undefined : { tone: "success", label: t("counted") };
   }
@@ -39,7 +45,7 @@ export const OwnAmounts = memo(({ check }) => {
       })}
     >
       <GradualList>
-        {proof.items.map(({ asset, amount, inPositions }) => (
+        {failedFirst.map(({ asset, amount, inPositions }) => (
           <AmountRow
             key={asset}
             left={<CoinIcon asset={asset} />}

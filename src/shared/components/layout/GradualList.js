@@ -30,23 +30,26 @@ const Screenfuls = ({ rows }) => (
 
 /**
  * An array of rows in a page that scrolls as a whole. They are drawn a screenful at a time, so touches get through, and
- * more than two screenfuls only when asked for.
+ * more than two screenfuls only when asked for. A ranking `keepsBothEnds`, and folds its middle.
  */
-export const GradualList = ({ children: rows = [] }) => {
+export const GradualList = ({ children: rows = [], keepsBothEnds }) => {
   const { t } = useTranslation();
   const [isWhole, setIsWhole] = useState(false);
-  const shown = isWhole ? rows : rows.slice(0, ROWS_UNASKED);
+  const isFolded = !isWhole && rows.length > ROWS_UNASKED;
+  const tail = isFolded && keepsBothEnds ? rows.slice(-ROWS_AT_ONCE) : [];
+  const head = isFolded ? rows.slice(0, ROWS_UNASKED - tail.length) : rows;
 
   return (
     <>
-      <Screenfuls rows={shown} />
-      {shown.length < rows.length && (
+      <Screenfuls rows={head} />
+      {isFolded && (
         <TextLink
           underline
           label={t("showAll", { total: rows.length })}
           onPress={() => setIsWhole(true)}
         />
       )}
+      {tail.length > 0 && <NextFrame>{tail}</NextFrame>}
     </>
   );
 };
