@@ -150,6 +150,21 @@ test("a recent address brings its tag", async () => {
   expect(field("Destination tag")).toHaveDisplayValue("0");
 });
 
+test("a long list of addresses is not drawn whole", async () => {
+  changeAnswer("GET /withdrawal-addresses", {
+    items: Array.from({ length: 100 }, (_, at) => ({
+      network: "xrp",
+      address: XRP_ADDRESS,
+      memo: String(at),
+      lastUsedAt: "2027-01-05T12:00:00Z",
+    })),
+  });
+  await openForm("XRP");
+  await tap("Address book");
+
+  expect((await screen.findAllByText(XRP_ADDRESS)).length).toBeLessThan(50);
+});
+
 test("is disabled offline", async () => {
   await openForm();
   await fillIn();

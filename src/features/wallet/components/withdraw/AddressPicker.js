@@ -8,6 +8,7 @@ import {
   Button,
   EmptyState,
   QueryList,
+  QueryView,
   Sheet,
   SkeletonRows,
   TextTabs,
@@ -18,19 +19,20 @@ import { AddressCard } from "../addresses/AddressCard";
 
 const TABS = ["saved", "recent"];
 
-const KnownAddresses = ({ network, onPick }) => {
+// More than these fill the sheet, which then draws only those in view.
+const FEW = 4;
+
+const keyOf = ({ address, memo }) => `${address}:${memo}`;
+
+const KnownAddresses = ({ lists, isLong, onPick }) => {
   const { t } = useTranslation("wallet", { keyPrefix: "addressBook" });
-  const lists = {
-    saved: useAddressBook(network),
-    recent: useRecentAddresses(network),
-  };
 
   const [chosenTab, setTab] = useState(undefined);
   const hasOnlyRecent =
     lists.saved.data?.length === 0 && lists.recent.data?.length > 0;
   const tab = chosenTab ?? (hasOnlyRecent ? "recent" : "saved");
 
-  const renderCard = ({ item: place }) => (
+  const renderCard = (place) => (
     <AddressCard
       place={place}
       title={
@@ -40,9 +42,15 @@ const KnownAddresses = ({ network, onPick }) => {
     />
   );
 
+  const states = {
+    query: lists[tab],
+    skeleton: <SkeletonRows count={2} />,
+    empty: <EmptyState compact title={t(`${tab}.none`)} />,
+  };
+
   return (
     <>
-      <View style={styles.tabs}>
+      <View style={isLong && styles.tabs}>
         <TextTabs
           divider
           options={TABS.map((value) => ({ value, label: t(`${value}.tab`) }))}
@@ -50,15 +58,29 @@ const KnownAddresses = ({ network, onPick }) => {
           onChange={setTab}
         />
       </View>
-      <QueryList
-        key={tab}
-        query={lists[tab]}
-        skeleton={<SkeletonRows count={2} />}
-        keyExtractor={({ address, memo }) => `${address}:${memo}`}
-        renderItem={renderCard}
-        inset={gutter.form}
-        empty={<EmptyState compact title={t(`${tab}.none`)} />}
-      />
+      {isLong ? (
+        <QueryList
+          key={tab}
+          {...states}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => renderCard(item)}
+          inset={gutter.form}
+        />
+      ) : (
+        <QueryView
+          compact
+          {...states}
+          isEmpty={(places) => places.length === 0}
+        >
+          {(places) => (
+            <View>
+              {places.map((place) => (
+                <View key={keyOf(place)}>{renderCard(place)}</View>
+              ))}
+            </View>
+          )}
+        </QueryView>
+      )}
     </>
   );
 };
@@ -68,6 +90,12 @@ export const AddressPicker = ({ network, onPick }) => {
   const { t } = useTranslation("wallet", { keyPrefix: "addressBook" });
   const [isOpen, setIsOpen] = useState(false);
   const close = () => setIsOpen(false);
+
+  const lists = {
+    saved: useAddressBook(network),
+    recent: useRecentAddresses(network),
+  };
+  const isLong = TABS.some((tab) => lists[tab].data?.length > FEW);
 
   function pick(place) {
     close();
@@ -90,14 +118,14 @@ export const AddressPicker = ({ network, onPick }) => {
         style={styles.button}
       />
       <Sheet
-        tall
+        tall={isLong}
         visible={isOpen}
         title={t("choose")}
         gap={14}
         footer={<Button variant="soft" label={t("open")} onPress={manage} />}
         onClose={close}
       >
-        <KnownAddresses network={network} onPick={pick} />
+        <KnownAddresses lists={lists} isLong={isLong} onPick={pick} />
       </Sheet>
     </>
   );
