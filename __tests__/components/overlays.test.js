@@ -90,7 +90,7 @@ test("an option is found by search, and picking it closes the sheet", async () =
 
 test("a long list of options gets a search, and is not drawn whole", async () => {
   const options = Array.from({ length: 200 }, (_, at) => ({
-    value: at,
+    value: String(at + 3),
     label: `Bot ${at}`,
   }));
   renderWithTheme(
@@ -102,6 +102,7 @@ test("a long list of options gets a search, and is not drawn whole", async () =>
 
   fireEvent.changeText(screen.getByLabelText("Search"), "199");
   expect(await screen.findByText("Bot 199")).toBeOnTheScreen();
+  expect(screen.getAllByRole("radio")).toHaveLength(1);
 });
 
 test("a busy dialog can be neither confirmed again nor dismissed", async () => {

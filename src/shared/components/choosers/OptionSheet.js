@@ -44,11 +44,14 @@ const OptionRow = ({ option, isChosen, onPress }) => (
   </Touchable>
 );
 
+// A value may be a code that people know, such as a country's. A row's id is not one.
+const codeOf = (value) => (/^\d+$/.test(value) ? "" : value);
+
 const SearchableOptions = ({ options, renderOption }) => {
   const [search, setSearch] = useState("");
   const matches = options.filter(
     ({ value, label, description, keywords = [] }) =>
-      matchesSearch(search, label, description, value, ...keywords),
+      matchesSearch(search, label, description, codeOf(value), ...keywords),
   );
 
   return (
