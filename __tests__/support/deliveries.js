@@ -66,7 +66,7 @@ jest.doMock("../../src/services/keyedStore", () => ({
       .requireActual("../../src/services/keyedStore")
       .createKeyedStore();
 
-    return { ...values, set: inAct(values.set) };
+    return { ...values, set: inAct(values.set), setAll: inAct(values.setAll) };
   },
 }));
 

@@ -3,23 +3,24 @@ export function createKeyedStore() {
   const values = new Map();
   const listeners = new Map();
 
+  /** A listener of several of these keys is woken once, when all are set. */
+  function setAll(entries) {
+    const woken = new Set();
+
+    for (const [key, value] of entries) {
+      if (value === undefined) values.delete(key);
+      else values.set(key, value);
+
+      listeners.get(key)?.forEach((listener) => woken.add(listener));
+    }
+    woken.forEach((listener) => listener());
+  }
+
   return {
     get: (key) => values.get(key),
     all: () => [...values.values()],
-
-    /** Takes a key and its value, or a Map of many. A listener of several of them is woken once, when all are set. */
-    set(...change) {
-      const entries = change[0] instanceof Map ? change[0] : [change];
-      const woken = new Set();
-
-      for (const [key, value] of entries) {
-        if (value === undefined) values.delete(key);
-        else values.set(key, value);
-
-        listeners.get(key)?.forEach((listener) => woken.add(listener));
-      }
-      woken.forEach((listener) => listener());
-    },
+    set: (key, value) => setAll([[key, value]]),
+    setAll,
 
     listen(key, listener) {
       const ofKey = listeners.get(key) ?? new Set();

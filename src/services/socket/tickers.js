@@ -37,7 +37,7 @@ let watched = [];
 function paintNow(symbols) {
   const whole = symbols.filter((symbol) => latest.get(symbol).ts);
 
-  tickers.set(new Map(whole.map((symbol) => [symbol, latest.get(symbol)])));
+  tickers.setAll(whole.map((symbol) => [symbol, latest.get(symbol)]));
 }
 
 const paint = createPainter(paintNow);
