@@ -3,8 +3,7 @@
 import { MODES, SECOND_MS, deleverageScore } from "@tare/rules";
 import { z } from "zod";
 import { input, output, toList } from "../../http/index.js";
-import { requireOwnSubaccount } from "../../trading/index.js";
-import { selectOpenPositions } from "./reading.js";
+import { requireOwnSubaccount, selectOpen } from "../../trading/index.js";
 
 /** A larger side is judged by a sample of this size, which is kept for a while. */
 const SAMPLE_SIZE = 500;
@@ -70,7 +69,7 @@ export function deleveragingRoute(context) {
       await requireOwnSubaccount(context, caller, subaccountId);
 
       const places = [];
-      for (const position of await selectOpenPositions(db, subaccountId)) {
+      for (const position of await selectOpen(db, "positions", subaccountId)) {
         if (!MODES[position.mode].paysFunding) continue;
 
         const { markPrice } = markets.prices(position.symbol);

@@ -1,25 +1,17 @@
 import { idParams, output, toList } from "../../http/index.js";
-import { selectRecords } from "../../records/index.js";
 import {
   loadOwn,
   matching,
   pageOfHistory,
   requireOwnSubaccount,
+  selectOpen,
   stateQuery,
 } from "../../trading/index.js";
 import { loadReceipt } from "./receipt.js";
 import { Liquidation, Position } from "./schemas.js";
 
-export const selectOpenPositions = (db, subaccountId) =>
-  selectRecords(
-    db,
-    "positions",
-    "WHERE subaccount_id = $1 AND closing_sequence IS NULL ORDER BY id DESC",
-    [subaccountId],
-  );
-
 async function listOpen(db, query) {
-  const positions = await selectOpenPositions(db, query.subaccountId);
+  const positions = await selectOpen(db, "positions", query.subaccountId);
 
   return toList(positions.filter(matching(query)));
 }

@@ -12,17 +12,13 @@ import {
   matching,
   pageOfHistory,
   requireOwnSubaccount,
+  selectOpen,
   stateQuery,
   withLatestPeaks,
 } from "../../trading/index.js";
 
 async function listOpenOrders(db, query) {
-  const orders = await selectRecords(
-    db,
-    "orders",
-    "WHERE subaccount_id = $1 AND is_open ORDER BY id DESC",
-    [query.subaccountId],
-  );
+  const orders = await selectOpen(db, "orders", query.subaccountId);
 
   return toList(await withLatestPeaks(db, orders.filter(matching(query))));
 }

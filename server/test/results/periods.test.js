@@ -3,6 +3,7 @@ import { after, test } from "node:test";
 import { DAY_MS, MINUTE_MS } from "@tare/rules";
 import fc from "fast-check";
 import { startExchange } from "../support/index.js";
+import { countRowsRead } from "../support/plans.js";
 
 const COUNT = 4000;
 const STEP_MS = 10 * MINUTE_MS;
@@ -33,15 +34,6 @@ await db.query(
   [user.id, user.subaccountId, timeAt(0)],
 );
 await db.query("ANALYZE transfers, position_charges, conversions, notices");
-
-const countRowsRead = ({ Plans = [], ...node }) =>
-  Plans.map(countRowsRead).reduce(
-    (sum, count) => sum + count,
-    node["Relation Name"]
-      ? node["Actual Loops"] *
-          (node["Actual Rows"] + (node["Rows Removed by Filter"] ?? 0))
-      : 0,
-  );
 
 test("a period has exactly its rows, though clocks disagree", async () => {
   const all = await db.rows(
@@ -103,22 +95,10 @@ test("a filter that matches little reads little of a long history", async (t) =>
   );
 
   for (const path of paths) {
-    const { mock } = t.mock.method(db.pool, "query");
-    await user.get(path);
-    mock.restore();
+    const count = await countRowsRead(t, db, /ORDER BY \w+ DESC LIMIT/, () =>
+      user.get(path),
+    );
 
-    let count = 0;
-    for (const {
-      arguments: [{ text, values }],
-    } of mock.calls) {
-      if (!/ORDER BY \w+ DESC LIMIT/.test(text)) continue;
-
-      const { rows } = await db.query(
-        `EXPLAIN (ANALYZE, FORMAT JSON) ${text}`,
-        values,
-      );
-      count += 1 + countRowsRead(rows[0]["QUERY PLAN"][0].Plan);
-    }
     assert.ok(count > 0 && count < 200, `${path} read ${count} rows`);
   }
 });
