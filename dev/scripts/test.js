@@ -9,6 +9,8 @@ const { installPrograms } = await import("./programs.js");
 const { JOBS_AT_ONCE, STAGES } = await import("./stages.js");
 
 const FAILED_FILE = /(?<=^(✖|FAIL) )\S+\.test\.js/gm;
+const FIRST_FAULT = /^(✖ failing tests:| {2}● (?!Console))[^]*/m;
+const FAULT_LINES = 14;
 
 const allNames = Object.keys(STAGES);
 const names = process.argv.length > 2 ? process.argv.slice(2) : allNames;
@@ -35,7 +37,10 @@ async function runJob({ name, ready, run }, stage) {
 
     console.log(`=== ${name} (${seconds.toFixed(0)} s) ===\n${output}`);
     const culprits = new Set(output.match(FAILED_FILE) ?? [name]);
-    return { stage, culprits, seconds, ...counts };
+    const fault = (output.match(FIRST_FAULT)?.[0] ?? output)
+      .split(/\n+/, FAULT_LINES)
+      .join("\n");
+    return { stage, culprits, fault, seconds, ...counts };
   }
 
   return pool.add(runTimed, { priority: -allNames.indexOf(stage) });
@@ -58,6 +63,10 @@ for (const stage of names) {
   for (const { culprits } of own.filter((result) => result.failed > 0))
     for (const culprit of culprits) console.log(`       ${culprit}`);
 }
+
+// A CI may keep only the end of a log.
+for (const { failed, fault } of results)
+  if (failed > 0) console.log(`\n${fault}\n`);
 
 console.log(
   `${secondsSince(startMs).toFixed(0)} s in all, ${pool.concurrency} jobs at a time`,
