@@ -1,3 +1,4 @@
+import { formatUnits } from "@tare/rules";
 import { HOUSE_ACCOUNT_IDS } from "../../engine/index.js";
 import { takeGuard, yieldToOtherProcess } from "../../sequencer/index.js";
 import { REWARD_KINDS } from "./rewards.js";
@@ -51,7 +52,7 @@ export async function payDueRewards(context) {
     await context.alertOperator({
       kind: "rewards_short",
       subject: `The rewards account is short of ${asset}`,
-      text: `It could not pay all of the ${due} ${asset} that were due. The rest waits for: tare admin house fund rewards ${asset} <network>`,
+      text: `It could not pay all of the ${formatUnits(due)} ${asset} that were due. The rest waits for: tare admin house fund rewards ${asset} <network>`,
     });
   }
 }

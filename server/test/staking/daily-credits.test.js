@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { parseUnits } from "@tare/rules";
 import { runDailyCredits } from "../../features/staking/daily-credits.js";
+import { OPERATOR_EMAIL } from "../support/index.js";
 import { fund } from "../support/trading.js";
 import {
   alertSubjects,
@@ -157,6 +158,8 @@ test("a short rewards account pays staking rewards first, and the rest once it i
   assert.deepEqual(await alertSubjects(exchange), [
     "The rewards account is short of TARE",
   ]);
+  const [alert] = await exchange.mailTo(OPERATOR_EMAIL);
+  assert.match(alert.text, /all of the 1\.08 TARE that were due/);
 
   await fundHouse(exchange, "rewards", { TARE: "0.03" });
   await runCreditsAt(exchange, "2027-01-07T09:00:00Z");
