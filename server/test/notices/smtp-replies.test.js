@@ -33,8 +33,8 @@ const REPLIES = [
 let refusal = {};
 const delivered = [];
 
-const answerTo = (stage) =>
-  refusal.stage === stage
+const answerTo = (stage, address) =>
+  refusal.stage === stage && (!refusal.to || refusal.to === address)
     ? Object.assign(new Error(refusal.reply.slice(4)), {
         responseCode: Number(refusal.reply.slice(0, 3)),
       })
@@ -46,7 +46,7 @@ const smtp = new SMTPServer({
   hideENHANCEDSTATUSCODES: true,
   closeTimeout: 1,
   onMailFrom: (address, session, done) => done(answerTo("MAIL")),
-  onRcptTo: (address, session, done) => done(answerTo("RCPT")),
+  onRcptTo: ({ address }, session, done) => done(answerTo("RCPT", address)),
   async onData(stream, { envelope }, done) {
     await once(stream.resume(), "end");
     if (!answerTo("DATA")) delivered.push(envelope.rcptTo[0].address);
@@ -61,7 +61,7 @@ const exchange = await startExchange({
 });
 after(() => exchange.stop().then(() => smtp.close()));
 
-const { jobs, mail, metrics } = exchange.context;
+const { db, jobs, log, mail, metrics } = exchange.context;
 
 async function countDropped(reason) {
   const { values } = await metrics.registry
@@ -98,6 +98,31 @@ REPLIES.forEach(([stage, reply, fate], at) => {
     await retryAfter(HOUR_MS);
     assert.equal(delivered.includes(to), isKept);
   });
+});
+
+test("a mail is not sent again because another's failure in its round cannot be stored", async (t) => {
+  const [refused, accepted] = ["full@example.com", "roomy@example.com"];
+  const { query } = db;
+  const logged = t.mock.method(log, "error", () => {});
+  const { mock } = t.mock.method(db, "query", async (text, values) => {
+    if (text.startsWith("UPDATE mail_outbox")) throw new Error("Disk full");
+    return query(text, values);
+  });
+
+  refusal = { stage: "RCPT", to: refused, reply: "552 5.2.2 Mailbox full" };
+  await mail.queue(
+    [refused, accepted].map((to) => ({ to, subject: "Hello", text: "Hello" })),
+  );
+  await jobs.runNow("mail");
+  assert.equal(logged.mock.calls[0].arguments[0].err.message, "Disk full");
+
+  mock.restore();
+  refusal = {};
+  await retryAfter(HOUR_MS);
+  assert.deepEqual(
+    delivered.filter((to) => [refused, accepted].includes(to)),
+    [accepted, refused],
+  );
 });
 
 test("retries end after three days, and that is counted", async () => {
