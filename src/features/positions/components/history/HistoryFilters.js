@@ -1,3 +1,4 @@
+import sortBy from "lodash/sortBy";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -25,7 +26,7 @@ const MarketFilter = ({ value, onChange }) => {
   const nameOf = (symbol) =>
     symbol ? marketName(symbol) : t("filters.allMarkets");
   const offered = isOpen ? instruments.map(({ symbol }) => symbol) : [];
-  const options = ["", ...offered].map((symbol) => ({
+  const options = ["", ...sortBy(offered, marketName)].map((symbol) => ({
     value: symbol,
     label: nameOf(symbol),
   }));
