@@ -76,13 +76,13 @@ const ConvertPage = ({ subaccountId, ...page }) => {
 };
 
 /** Round sums of USDT, or shares of a coin's balance. */
-const QuickAmounts = ({ form: { from, available = 0n, setText } }) => {
+const QuickAmounts = ({ form: { from, available, setText } }) => {
   const choices =
     from === COLLATERAL
       ? USUAL_SUMS.map((sum) => [formatAmount(sum), sum])
       : USUAL_PERCENTS.map((percent) => [
           formatPercent(percent),
-          (available * BigInt(percent)) / 100n,
+          available && (available * BigInt(percent)) / 100n,
         ]);
 
   return (
@@ -93,6 +93,7 @@ const QuickAmounts = ({ form: { from, available = 0n, setText } }) => {
           variant="soft"
           size="small"
           label={label}
+          disabled={amount === undefined}
           onPress={() => setText(toTyped(amount))}
           style={styles.fill}
         />
@@ -151,7 +152,8 @@ const ConvertForm = ({ instruments }) => {
             amount: mask(formatBrief(available, { asset: from })),
           })}
           onChangeText={form.setText}
-          onMax={() => form.setText(toTyped(available ?? 0n))}
+          isMaxKnown={available !== undefined}
+          onMax={() => form.setText(toTyped(available))}
         />
         <QuickAmounts form={form} />
         {form.canRepeat && <Repeat form={form} />}

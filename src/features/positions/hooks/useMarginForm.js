@@ -110,7 +110,7 @@ export function useMarginForm(sheet) {
     error: form.isLocked
       ? undefined
       : (form.write.errorOf("amount") ?? problem),
-    fillMost: () => form.edit({ text: toTyped(most ?? 0n) }),
+    fillMost: () => form.edit({ text: toTyped(most) }),
     submit: () =>
       form.write.submit({ id: position.id, amount: formatUnits(change) }),
   };

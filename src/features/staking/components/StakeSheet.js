@@ -8,6 +8,7 @@ import { Button, Notice, Row } from "../../../shared/components";
 import {
   StopWarning,
   SubaccountField,
+  UnreadBalance,
   useAvailable,
   useLiveSubaccount,
 } from "../../../shared/subaccounts";
@@ -73,6 +74,7 @@ export const StakeSheet = ({ stake, onBuy }) => {
         />
       }
     >
+      <UnreadBalance subaccountId={subaccountId} />
       {form.field.error && (
         <Notice
           tone="gold"

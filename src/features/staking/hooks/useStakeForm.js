@@ -50,7 +50,8 @@ export function useStakeForm(sheet, { action, send, limit }) {
           ? t("tooMuch", { amount: limitText })
           : undefined,
       onChangeText: setText,
-      onMax: () => fill(limit ?? 0n),
+      isMaxKnown: limit !== undefined,
+      onMax: () => fill(limit),
     },
     fill,
     write,

@@ -91,7 +91,7 @@ export function useTransfer(subaccounts) {
     write,
     isValid: isKnown && !problem && Boolean(to),
     setAmount,
-    fillMax: () => setAmount(toTyped(available ?? 0n)),
+    fillMax: () => setAmount(toTyped(available)),
     setAsset: (next) => setChoices({ asset: next }),
     setFrom: (id) => setEnds(id, id === toId ? fromId : toId),
     setTo: (id) => setEnds(id === fromId ? toId : fromId, id),

@@ -20,7 +20,7 @@ import {
   WriteButton,
   WriteStatus,
 } from "../../../shared/status";
-import { StopWarning } from "../../../shared/subaccounts";
+import { StopWarning, UnreadBalance } from "../../../shared/subaccounts";
 import { AssetField } from "../components/AssetField";
 import { FormPage } from "../components/FormPage";
 import { RecentMovements } from "../components/history/RecentMovements";
@@ -67,8 +67,10 @@ const TransferForm = ({ subaccounts }) => {
           amount: mask(formatBrief(available, { asset })),
         })}
         onChangeText={transfer.setAmount}
+        isMaxKnown={available !== undefined}
         onMax={transfer.fillMax}
       />
+      <UnreadBalance subaccountId={from?.id} />
       {!write.isUnsettled && (
         <StopWarning
           subaccountId={from?.id}

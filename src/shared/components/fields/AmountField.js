@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { readTyped, toTyped } from "../../../helpers/amounts";
-import { HAIRLINE, useTheme } from "../../../theme";
+import { DISABLED_OPACITY, HAIRLINE, useTheme } from "../../../theme";
 import { Row } from "../basics/Row";
 import { Text } from "../basics/Text";
 import { TextLink } from "../controls/TextLink";
@@ -21,8 +21,16 @@ export function useAmountProblem(text) {
   });
 }
 
-/** `value` is the text as typed, such as `0,`. The form reads it with `readTyped`. */
-export const AmountField = ({ value, unit, onMax, error, hint, ...props }) => {
+/** `value` is the text as typed, such as `0,`. The form reads it with `readTyped`. `onMax` waits until `isMaxKnown`. */
+export const AmountField = ({
+  value,
+  unit,
+  onMax,
+  isMaxKnown,
+  error,
+  hint,
+  ...props
+}) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const problem = useAmountProblem(value);
@@ -39,8 +47,9 @@ export const AmountField = ({ value, unit, onMax, error, hint, ...props }) => {
           <TextLink
             label={t("amount.max")}
             color="goldText"
+            disabled={!isMaxKnown}
             onPress={onMax}
-            style={styles.max}
+            style={[styles.max, !isMaxKnown && styles.waiting]}
           />
         </>
       )}
@@ -66,4 +75,5 @@ const styles = StyleSheet.create({
   unit: { marginRight: 10 },
   rule: { width: HAIRLINE, height: 14 },
   max: { paddingHorizontal: 10 },
+  waiting: { opacity: DISABLED_OPACITY },
 });

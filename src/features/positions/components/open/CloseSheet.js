@@ -52,6 +52,7 @@ const Closing = ({ form, position, instrument }) => {
           error={form.errorOf("quantity")}
           readOnly={form.isLocked}
           onChangeText={form.changeText}
+          isMaxKnown
           onMax={() => form.changePercent(100)}
         />
         <Slider

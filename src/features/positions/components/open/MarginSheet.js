@@ -10,6 +10,7 @@ import {
   ValueCard,
   ValueRow,
 } from "../../../../shared/components";
+import { UnreadBalance } from "../../../../shared/subaccounts";
 import { formatLiquidation } from "../../helpers/format";
 import { useMarginForm } from "../../hooks/useMarginForm";
 import { PositionSheet } from "./PositionSheet";
@@ -72,8 +73,12 @@ export const MarginSheet = (sheet) => {
         })}
         readOnly={form.isLocked}
         onChangeText={(typed) => form.edit({ text: typed })}
+        isMaxKnown={form.most !== undefined}
         onMax={form.fillMost}
       />
+      {direction === "add" && (
+        <UnreadBalance subaccountId={position.subaccountId} />
+      )}
 
       <Changes
         position={position}

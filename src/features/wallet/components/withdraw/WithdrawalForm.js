@@ -5,7 +5,7 @@ import { formatAmount, formatBrief } from "../../../../helpers/formatNumber";
 import { useMask } from "../../../../hooks";
 import { AmountField, Notice, Text } from "../../../../shared/components";
 import { WriteButton, WriteStatus } from "../../../../shared/status";
-import { StopWarning } from "../../../../shared/subaccounts";
+import { StopWarning, UnreadBalance } from "../../../../shared/subaccounts";
 import { useWithdrawal } from "../../hooks/useWithdrawal";
 import { useAllowlist } from "../../queries";
 import { ConfirmWithdrawalSheet } from "./ConfirmWithdrawalSheet";
@@ -84,8 +84,10 @@ export const WithdrawalForm = ({ choices, children }) => {
           amount: mask(formatBrief(available, { asset })),
         })}
         onChangeText={fields.typeAmount}
+        isMaxKnown={available !== undefined}
         onMax={fields.fillMax}
       />
+      <UnreadBalance subaccountId={subaccountId} />
       {!write.isUnsettled && fields.amount > 0n && (
         <StopWarning
           subaccountId={subaccountId}
