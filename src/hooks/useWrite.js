@@ -3,7 +3,7 @@ import { useCallback, useEffect, useId, useSyncExternalStore } from "react";
 import { useSelector } from "react-redux";
 import useLatestCallback from "use-latest-callback";
 
-import { queryClient } from "../services";
+import { markChanged } from "../services";
 import {
   dismissWrite,
   formsInView,
@@ -85,9 +85,7 @@ export function useWrite(send, options = {}) {
   );
 
   function finish(result, variables) {
-    for (const queryKey of invalidates) {
-      queryClient.invalidateQueries({ queryKey });
-    }
+    for (const queryKey of invalidates) markChanged(queryKey);
     onSuccess?.(result, variables);
   }
   useFormInView(id, finish);

@@ -5,6 +5,7 @@ export { shareCsv, shareJson } from "./device/sharedFiles";
 export { showToast, speak } from "./device/toast";
 export { markRead, openNotice } from "./notices/reading";
 export { wordNotice } from "./notices/wording";
+export { markChanged } from "./query/markChanged";
 export { queryClient } from "./query/queryClient";
 export { CHANGED_BY_TRADING, queryKeys } from "./query/queryKeys";
 export { api } from "./session/api";

@@ -1,6 +1,7 @@
 import { openScreen, ROUTES } from "../../routes";
 import { selectionChanged, store } from "../../store";
 import { api } from "../session/api";
+import { markChanged } from "../query/markChanged";
 import { queryClient } from "../query/queryClient";
 import { queryKeys } from "../query/queryKeys";
 
@@ -15,7 +16,7 @@ export async function markRead(which) {
   } catch {
     return false;
   } finally {
-    queryClient.invalidateQueries({ queryKey: queryKeys.notices() });
+    markChanged(queryKeys.notices());
   }
 }
 

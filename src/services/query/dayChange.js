@@ -1,7 +1,7 @@
 import { SECOND_MS, utcDay } from "@tare/rules";
 
 import { serverNow } from "../api/serverTime";
-import { queryClient } from "./queryClient";
+import { markChanged } from "./markChanged";
 
 // Phones look at different moments, which spreads their requests.
 const LOOK_INTERVAL_MS = 5 * SECOND_MS;
@@ -12,7 +12,7 @@ export function renewEachDay() {
 
   const timer = setInterval(() => {
     const today = utcDay(serverNow());
-    if (today !== day) queryClient.invalidateQueries();
+    if (today !== day) markChanged();
     day = today;
   }, LOOK_INTERVAL_MS);
 

@@ -1,6 +1,7 @@
 import { isOpenOrder, SECOND_MS } from "@tare/rules";
 import throttle from "lodash/throttle";
 
+import { markChanged } from "./markChanged";
 import { queryClient } from "./queryClient";
 import { queryKeys } from "./queryKeys";
 
@@ -34,9 +35,7 @@ const DERIVED_FROM = {
 const outdatedFamilies = new Set();
 
 export const refetchOutdated = throttle(() => {
-  for (const family of outdatedFamilies) {
-    queryClient.invalidateQueries({ queryKey: queryKeys[family]() });
-  }
+  for (const family of outdatedFamilies) markChanged(queryKeys[family]());
   outdatedFamilies.clear();
 }, REFETCH_INTERVAL_MS);
 

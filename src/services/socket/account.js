@@ -1,5 +1,5 @@
 import { applyToCache, refetchOutdated } from "../query/liveUpdates";
-import { queryClient } from "../query/queryClient";
+import { markChanged } from "../query/markChanged";
 import { stopAll } from "../stopAll";
 import { settleWritesBy } from "../writes/writes";
 import { subscribe } from "./connection";
@@ -17,7 +17,7 @@ export function followAccount({ announce, catchUp }) {
     onMessage,
     // Anything may have changed while nobody was listening.
     onJoin() {
-      queryClient.invalidateQueries();
+      markChanged();
       catchUp();
     },
   });

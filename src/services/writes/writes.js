@@ -7,7 +7,7 @@ import { ApiError } from "../api/ApiError";
 import { reportError } from "../crashReports/reporter";
 import { showToast } from "../device/toast";
 import { createKeyedStore } from "../keyedStore";
-import { queryClient } from "../query/queryClient";
+import { markChanged } from "../query/markChanged";
 import { api } from "../session/api";
 import { stopAll } from "../stopAll";
 import { readStoredWrites, storeWrites } from "./storedWrites";
@@ -77,7 +77,7 @@ function succeed(write, result) {
 
 function conclude(write, status) {
   if (!stillOpen(write)) return;
-  if (status !== "missed") queryClient.invalidateQueries();
+  if (status !== "missed") markChanged();
 
   // A private request may hold a password, so it is kept only for a form that can offer Retry.
   const id = writeId(write);

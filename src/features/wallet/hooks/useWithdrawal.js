@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { formatAmount } from "../../../helpers/formatNumber";
 import { useConfirmation } from "../../../hooks";
 import { ROUTES } from "../../../routes";
-import { queryClient, queryKeys } from "../../../services";
+import { markChanged, queryKeys } from "../../../services";
 import { useSubaccountName } from "../../../shared/subaccounts";
 import { previewWithdrawal, sendWithdrawal } from "../api";
 import { CHANGED_BY_WITHDRAWING } from "../queries";
@@ -53,7 +53,7 @@ export function useWithdrawal(route, subaccountId) {
   useEffect(() => {
     if (!refusal) return;
 
-    for (const queryKey of TERMS) queryClient.invalidateQueries({ queryKey });
+    for (const queryKey of TERMS) markChanged(queryKey);
   }, [refusal]);
 
   const review = () =>
