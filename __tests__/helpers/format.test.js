@@ -71,6 +71,16 @@ test.each([
   expect(formatCompact(volume)).toBe(text);
 });
 
+test.each([
+  ["0", "0"],
+  ["500", "500"],
+  ["900000", "900K"],
+  ["1500", "1.5K"],
+  ["1350000", "1.35M"],
+])("a chart's line at %s reads %s", (height, text) => {
+  expect(formatCompact(height, { trimmed: true })).toBe(text);
+});
+
 test("a value that is not known shows a dash, not zero", () => {
   expect(formatUsd(null)).toBe("–");
   expect(formatPrice(undefined, { tickSize: "0.01" })).toBe("–");

@@ -107,14 +107,19 @@ export const percentSign = () =>
 /** A fraction as a percent with every digit: 0.0005 is `0.05%`. */
 export const formatRate = formatter((units) => formatPercent(units * 100n));
 
-/** `1.25M`. Takes `{ decimals, signed }`. */
+/** `1.25M`. Takes `{ decimals, signed, trimmed }`; `trimmed` writes `900K` for `900.00K`. */
 export const formatCompact = formatter(
-  (units, { decimals = 2, signed } = {}) => {
+  (units, { decimals = 2, signed, trimmed } = {}) => {
     const fits = ({ size }) =>
       abs(roundToDecimals(units / size, decimals)) < 1000n * ONE;
     const { size, unit } = COMPACT_STEPS.find(fits) ?? COMPACT_STEPS.at(-1);
+    const rounded = roundToDecimals(units / size, decimals);
 
-    return fixed(units / size, decimals, { unit, signed });
+    return writeNumber(rounded, {
+      unit,
+      signed,
+      ...(!trimmed && { decimals }),
+    });
   },
 );
 

@@ -29,7 +29,7 @@ const OUTLINE = {
   strokeWidth: 0,
 };
 
-const MOST_LABELS = 8;
+const MOST_LABELS = 7;
 
 /** Evenly spaced, back from the last day. Left to itself, the chart would lay out every day's label to see which fit. */
 function labelledDates(days) {
@@ -41,7 +41,7 @@ function labelledDates(days) {
 }
 
 const formatTick = (height) =>
-  formatCompact(height.toFixed(2), { decimals: height >= 1000 ? 1 : 0 });
+  formatCompact(height.toFixed(2), { trimmed: true });
 
 /** A bar for each of the `days`. Only its height is a float: what is read comes from the exact figure. */
 export function Plot({ days, field, format, headline, ...panel }) {
@@ -82,7 +82,8 @@ export function Plot({ days, field, format, headline, ...panel }) {
         xAxisProps={{
           ticks: labelledDates(days),
           tickFormatter: formatDay,
-          minTickGap: 16,
+          interval: "equidistantPreserveEnd",
+          minTickGap: 8,
         }}
         yAxisProps={{
           tickFormatter: formatTick,
