@@ -20,7 +20,7 @@
 }
 
 .finder {
-  max-width: 280px;
+  max-width: 360px;
   margin: 12px 16px 4px;
 }
 .panelHead + .finder {

@@ -1,5 +1,7 @@
 import { COLLATERAL, symbolOf } from "@tare/rules";
+import filter from "lodash/filter.js";
 import mapValues from "lodash/mapValues.js";
+import sortBy from "lodash/sortBy.js";
 
 import { ActionButton, ActionMenu } from "../../actions/Actions.js";
 import {
@@ -152,7 +154,7 @@ const tableOf = (type) => [
   <PagedTable
     key={type}
     path="/admin/instruments"
-    toRows={(markets) => markets.filter((market) => market.type === type)}
+    toRows={(markets) => sortBy(filter(markets, { type }), "symbol")}
     namesOf={namesOfMarket}
     empty={t("markets:none")}
     columns={COLUMNS}

@@ -1,6 +1,7 @@
 import { Group, NativeSelect } from "@mantine/core";
 import { keepPreviousData } from "@tanstack/react-query";
 import { DAY_MS, parseUnits, utcDay } from "@tare/rules";
+import sortBy from "lodash/sortBy.js";
 import { useState } from "react";
 
 import { toChoices } from "../../actions/fields.js";
@@ -101,7 +102,7 @@ export function Figures() {
           aria-label={labelOf("market")}
           data={[
             { value: "", label: t("overview:allMarkets") },
-            ...toChoices(symbols, marketName),
+            ...toChoices(sortBy(symbols, marketName), marketName),
           ]}
           value={symbol}
           onChange={({ target }) => setSymbol(target.value)}
