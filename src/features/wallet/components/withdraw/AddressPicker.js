@@ -19,6 +19,8 @@ import { AddressCard } from "../addresses/AddressCard";
 
 const TABS = ["saved", "recent"];
 
+const GAP = 14;
+
 // More than these fill the sheet, which then draws only those in view.
 const FEW = 4;
 
@@ -64,7 +66,7 @@ const KnownAddresses = ({ lists, isLong, onPick }) => {
           {...states}
           keyExtractor={keyOf}
           renderItem={({ item }) => renderCard(item)}
-          inset={gutter.form}
+          contentContainerStyle={styles.list}
         />
       ) : (
         <QueryView
@@ -121,7 +123,7 @@ export const AddressPicker = ({ network, onPick }) => {
         tall={isLong}
         visible={isOpen}
         title={t("choose")}
-        gap={14}
+        gap={isLong ? 0 : GAP}
         footer={<Button variant="soft" label={t("open")} onPress={manage} />}
         onClose={close}
       >
@@ -133,5 +135,7 @@ export const AddressPicker = ({ network, onPick }) => {
 
 const styles = StyleSheet.create({
   tabs: { marginHorizontal: gutter.form },
+  // The gap scrolls with the cards, so that they pass under the tabs' line.
+  list: { paddingHorizontal: gutter.form, paddingTop: GAP },
   button: { alignSelf: "flex-start", marginTop: -10, marginBottom: -4 },
 });
