@@ -1,8 +1,11 @@
 import path from "node:path";
 import { openConsole } from "../console/desk.js";
 import { launchChromium } from "../support/browser.js";
+import { createHand } from "./hand.js";
+import { collector } from "./scenes/crowded.js";
 
 const NARROW_WIDTHS = [1024, 390];
+const FIGURES = "**/admin/figures?*";
 
 /** By page: the tabs to show besides its first, and the button of a dialog. */
 const TOUR = {
@@ -57,12 +60,13 @@ export async function atConsole(sandbox, play) {
   }
 }
 
-async function tour(sandbox, desk, folder) {
+/** Gives `shot`, which saves the page in both themes, and in light at any other `widths`. */
+function cameraAt(desk, folder) {
   const { page } = desk;
   const wide = page.viewportSize();
   let count = 0;
 
-  async function shot(title, widths = []) {
+  return async function shot(title, widths = []) {
     count += 1;
     const stem = `${String(count).padStart(2, "0")}-${title}`
       .toLowerCase()
@@ -85,7 +89,12 @@ async function tour(sandbox, desk, folder) {
         fullPage: !(await desk.dialog.isVisible()),
       });
     }
-  }
+  };
+}
+
+async function tour(sandbox, desk, folder) {
+  const { page } = desk;
+  const shot = cameraAt(desk, folder);
 
   await shot("sign in");
   await desk.signIn("owner");
@@ -129,5 +138,62 @@ async function tour(sandbox, desk, folder) {
   }
 }
 
-export const captureConsole = (sandbox, folder) =>
-  atConsole(sandbox, (desk) => tour(sandbox, desk, folder));
+/** The sandbox is four days old, so its earlier days get a made-up rise in business. */
+function makeUpThePast({ items }) {
+  items.forEach((day, at) => {
+    const size = (at + 30) * (7 + ((at * 5) % 7));
+
+    if (day.volume !== "0") return;
+    day.volume = String(size * 900);
+    day.revenue = String(size);
+    day.traders = Math.round(size / 40);
+    day.signUps = Math.round(size / 300);
+  });
+}
+
+async function tourLongLists(sandbox, desk, folder) {
+  const { page } = desk;
+  const shot = cameraAt(desk, folder);
+  const finder = page.getByRole("searchbox", { name: "Find among" });
+  const { email } = await collector(sandbox);
+
+  await createHand(page).rewrite(FIGURES, makeUpThePast);
+  await desk.signIn("owner");
+  await desk.see("USDT traded");
+  for (const days of ["7", "90", "365"]) {
+    await Promise.all([
+      page.waitForResponse(FIGURES),
+      desk.fill({ Period: days }),
+    ]);
+    await shot(`${days} days`, NARROW_WIDTHS);
+  }
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+  await desk.tab("Solvency");
+  await shot("solvency");
+
+  await desk.go("House accounts");
+  await desk.tab("Custody");
+  await shot("house custody");
+
+  for (const name of ["Assets", "Markets"]) {
+    await desk.go(name);
+    await shot(name, NARROW_WIDTHS);
+  }
+  await finder.fill("ar");
+  await shot("found");
+  await finder.fill("no such coin");
+  await shot("none found");
+
+  await desk.go("Customers");
+  await desk.find("link", email).click();
+  await shot("customer", NARROW_WIDTHS);
+  await desk.tab("Orders");
+  await shot("customer orders", NARROW_WIDTHS);
+}
+
+const TOURS = { console: tour, "crowded-console": tourLongLists };
+
+export const isConsole = (name) => name in TOURS;
+
+export const captureConsole = (sandbox, name, folder) =>
+  atConsole(sandbox, (desk) => TOURS[name](sandbox, desk, folder));

@@ -7,7 +7,7 @@ import { texts } from "@tare/rules";
 import { ROOT } from "../../dev/scripts/run.js";
 import { openPhone, startSandbox } from "../support/index.js";
 import { captureEveryLook, captureInLanguage } from "./camera.js";
-import { captureConsole } from "./console.js";
+import { captureConsole, isConsole } from "./console.js";
 import { createHand } from "./hand.js";
 import { SCENES } from "./scenes/index.js";
 
@@ -25,7 +25,7 @@ function refuse(message, choices) {
 }
 
 function chooseScenes(prefixes) {
-  const names = ["console", ...Object.keys(SCENES)];
+  const names = ["console", ...Object.keys(SCENES), "crowded-console"];
   if (prefixes.length === 0) return names;
 
   return prefixes.flatMap((prefix) => {
@@ -46,8 +46,8 @@ async function playScene(sandbox, name) {
   await rm(folder, { recursive: true, force: true });
   await mkdir(folder, { recursive: true });
 
-  if (name === "console") {
-    const problems = await captureConsole(sandbox, folder);
+  if (isConsole(name)) {
+    const problems = await captureConsole(sandbox, name, folder);
     return problems.forEach((problem) => report(name, problem));
   }
 

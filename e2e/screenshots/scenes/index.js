@@ -4,6 +4,7 @@ import { authScenes } from "./auth.js";
 import { chartScenes } from "./chart.js";
 import { complianceScenes } from "./compliance.js";
 import { convertScenes } from "./convert.js";
+import { crowdedScenes } from "./crowded.js";
 import { extremeScenes } from "./extremes.js";
 import { inboxScenes } from "./inbox.js";
 import { linkScenes } from "./link.js";
@@ -34,4 +35,5 @@ export const SCENES = {
   ...extremeScenes,
   ...thinMarketScenes,
   ...complianceScenes,
+  ...crowdedScenes,
 };

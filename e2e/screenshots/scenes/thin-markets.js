@@ -1,33 +1,11 @@
 import { HOUR_MS } from "@tare/rules";
-import { newcomer } from "./cast.js";
-
-/** Lists a coin, and gives a user who has deposited some. */
-async function holderOfNew(sandbox, asset) {
-  const network = "solana";
-  await sandbox.operator.post("/admin/assets", { asset, name: asset });
-  await sandbox.operator.post(`/admin/assets/${asset}/networks`, {
-    network,
-    withdrawalFee: "1",
-    minWithdrawal: "10",
-    decimals: 6,
-    confirmations: 1,
-  });
-
-  const user = await newcomer(sandbox);
-  const { address } = await user.post("/deposit-addresses", {
-    subaccountId: user.subaccountId,
-    asset,
-    network,
-  });
-  const amount = "100000000";
-  await sandbox.control.post("/deposits", { asset, network, address, amount });
-  return user;
-}
+import { listCoinHeldBy, newcomer } from "./cast.js";
 
 async function listAndTrade(sandbox, asset, { tickSize, quantity, prices }) {
   const symbol = `SPOT_${asset}_USDT`;
-  const seller = await holderOfNew(sandbox, asset);
+  const seller = await newcomer(sandbox);
   const buyer = await sandbox.createUser({ balances: { USDT: "1000" } });
+  await listCoinHeldBy(sandbox, seller, asset);
   await sandbox.operator.post("/admin/instruments", {
     symbol,
     tickSize,

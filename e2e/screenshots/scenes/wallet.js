@@ -98,6 +98,9 @@ export const walletScenes = {
       await shot("top");
       await page.getByRole("tab", { name: "Markets" }).first().click();
       await tap(/^BTC\/USDT Perp/);
+      await page
+        .getByRole("button", { expanded: true })
+        .evaluate((row) => row.scrollIntoView({ block: "center" }));
       await shot("markets");
       await scroll(2000);
       await shot("calendar");
