@@ -91,3 +91,12 @@ test("what happened in the background is told on return, and nothing twice", asy
     "While you were away: Sell order filled",
   ]);
 });
+
+test("news is told although the phone's first look at the inbox saw it before the socket brought it", async () => {
+  const [, news] = server.addNotices(liquidation("1"), fill());
+  await openSignedIn(<Bell />);
+
+  server.emit("account", { notices: [news] });
+
+  await expectTitles(["Buy order filled"]);
+});

@@ -70,6 +70,9 @@ export function createAnnouncer(pushService) {
     if (stored?.userId === userId) knownIds = stored.ids;
   });
 
+  // The first catch-up may see a notice that is still on its way through the socket.
+  let untoldIds = [];
+
   /** Takes them oldest first. */
   function takeNew(notices) {
     const fresh = notices.filter(({ id }) => !knownIds?.includes(id));
@@ -93,7 +96,8 @@ export function createAnnouncer(pushService) {
   return {
     async announce(notices) {
       await restored;
-      show(takeNew(notices), { wasMissed: false });
+      const untold = notices.filter(({ id }) => untoldIds.includes(id));
+      show([...untold, ...takeNew(notices)], { wasMissed: false });
     },
 
     /** Says what happened while the app was closed, in the background or cut off. */
@@ -108,7 +112,8 @@ export function createAnnouncer(pushService) {
       if (!page) return;
 
       const missed = takeNew([...page.items].reverse());
-      if (!isFirstTime) show(missed, { wasMissed: true });
+      if (isFirstTime) untoldIds = missed.map(({ id }) => id);
+      else show(missed, { wasMissed: true });
     },
   };
 }
