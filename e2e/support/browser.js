@@ -57,6 +57,7 @@ export async function openApp({
   let site;
 
   async function close() {
+    await page?.unrouteAll({ behavior: "ignoreErrors" });
     await page?.context().close();
     await site?.close();
 

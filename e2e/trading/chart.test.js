@@ -86,8 +86,11 @@ test("the chart pans to the first trade and back, zooms, and shows a held candle
   });
   await openChart(page);
 
-  await drag(page, chart(page), [120, 0]);
-  await button(page, "Back to now").waitFor();
+  // There is nothing to pan to until the page before the latest has been read.
+  await waitFor(async () => {
+    await drag(page, chart(page), [120, 0]);
+    return button(page, "Back to now").isVisible();
+  });
 
   const { items } = await sandbox.api.get(`/trades/${symbol}`);
   await waitFor(async () => {
