@@ -6,7 +6,14 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND_MS } from "@tare/rules";
 
 const SLICES_A_SECOND = 10;
-const SOUND = { isCut: false, isSilent: false, delayMs: 0, bytesASecond: null };
+const STUTTERING_SHARE = 0.25;
+const SOUND = {
+  isCut: false,
+  isSilent: false,
+  delayMs: 0,
+  stutterMs: 0,
+  bytesASecond: null,
+};
 
 /** A TCP proxy on loopback in front of a test's own server, with switches that make it a bad mobile link. */
 export async function startBadLink(serverUrl) {
@@ -17,6 +24,8 @@ export async function startBadLink(serverUrl) {
 
   async function* carry(bytes) {
     if (state.delayMs > 0) await sleep(state.delayMs);
+    if (state.stutterMs > 0 && Math.random() < STUTTERING_SHARE)
+      await sleep(Math.random() * state.stutterMs);
 
     let rest = bytes;
     while (state.bytesASecond && rest.length > 0) {
@@ -103,6 +112,9 @@ export async function startBadLink(serverUrl) {
     silence: () => (state = { ...state, isSilent: true }),
     delay: (delayMs) => (state = { ...state, delayMs }),
     throttle: (bytesASecond) => (state = { ...state, bytesASecond }),
+
+    /** Some packets come up to so much later, and one connection overtakes another. */
+    stutter: (stutterMs) => (state = { ...state, stutterMs }),
 
     /** The server does not hear the request until `deliver`, which gives its answer. */
     async loseRequest(pattern) {

@@ -1,6 +1,9 @@
 import { chromium } from "playwright-core";
 import which from "which";
 import { serveBrowserApp } from "../../dev/browser/serve.js";
+import { startBadLink } from "../../dev/support/bad-link.js";
+
+const STUTTER_MS = Number(process.env.TEST_STUTTER_MS ?? 0);
 
 // The headless shell is Chromium without its windows, and starts and paints much sooner.
 const BROWSER_PROGRAMS = [
@@ -55,11 +58,13 @@ export async function openApp({
   const pageErrors = [];
   let page;
   let site;
+  let link;
 
   async function close() {
     await page?.unrouteAll({ behavior: "ignoreErrors" });
     await page?.context().close();
     await site?.close();
+    await link?.stop();
 
     if (pageErrors.length > 0) {
       throw new AggregateError(pageErrors, `The page threw ${pageErrors[0]}`);
@@ -67,7 +72,11 @@ export async function openApp({
   }
 
   try {
-    site = await serveBrowserApp({ appDir, apiUrl });
+    if (STUTTER_MS > 0) {
+      link = await startBadLink(apiUrl);
+      link.stutter(STUTTER_MS);
+    }
+    site = await serveBrowserApp({ appDir, apiUrl: link?.url ?? apiUrl });
 
     page = await browser.newPage({
       colorScheme,
