@@ -40,6 +40,16 @@ function signedInStorage(origin, { userId, email, accessToken, refreshToken }) {
   return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
+/** As a sheet goes, a browser scrolls back to the button that opened it, and a tap just then misses. A phone does not. */
+function scrollOnlyToFields() {
+  const { focus } = HTMLElement.prototype;
+
+  HTMLElement.prototype.focus = function (options) {
+    const preventScroll = !this.matches("input, textarea");
+    focus.call(this, { preventScroll, ...options });
+  };
+}
+
 /**
  * Opens the app built in `appDir` on a fresh phone-sized page of `browser` that talks to `apiUrl`. `phone`
  * presets the fields of dev/app/phone.js, and a `session` starts the app signed in. `close` fails if the page
@@ -94,6 +104,7 @@ export async function openApp({
     });
 
     await page.addInitScript((preset) => (window.phone = preset), phone);
+    await page.addInitScript(scrollOnlyToFields);
     await page.goto(site.url);
 
     return { page, close };
