@@ -61,6 +61,41 @@ export const stateScenes = {
     },
   },
 
+  "unread-balance": {
+    async cast(sandbox) {
+      const user = await verifiedUser({ USDT: "500", TARE: "50" })(sandbox);
+      await user.post("/subaccounts", { name: "Savings" });
+      await user.order({
+        symbol: "PERP_SOL_USDT",
+        side: "buy",
+        quantity: "1",
+        leverage: 3,
+      });
+      return user;
+    },
+    async play({ shot, tap, tab, back, dismiss, find, page }) {
+      async function shotAfter(name, ...buttons) {
+        for (const button of buttons) await tap(button);
+        await find("button", "Retry").scrollIntoViewIfNeeded();
+        await shot(name);
+      }
+
+      await page.route(/\/balances\b/, (route) => route.abort());
+      await page.addInitScript(forgetCachedData);
+      await page.reload();
+
+      await tab("Positions");
+      await shotAfter("margin", "Margin");
+      await dismiss();
+      await tab("Wallet");
+      await shotAfter("transfer", "Transfer");
+      await back();
+      await shotAfter("withdraw", "Withdraw", /^Tron/);
+      await back();
+      await shotAfter("stake", "Staking", "Stake");
+    },
+  },
+
   errors: {
     crashes: true,
     cast: verifiedUser({ USDT: "500" }),
