@@ -290,6 +290,24 @@ describe("the console", () => {
     );
   });
 
+  test("a list that is still loading shows what was done meanwhile", async (t) => {
+    const desk = await office.open(t, "owner");
+    let firstRead;
+    const hold = (route) => (firstRead = route);
+    await desk.page.route("**/admin/announcements*", hold, { times: 1 });
+    await desk.go("Announcements");
+    await waitFor(() => firstRead);
+
+    await desk.click("Write announcement");
+    await desk.fill({ Title: "Maintenance", Text: "On Sunday." });
+    await desk.confirm("Review");
+    await desk.confirm("Send to everyone");
+    await desk.see("The announcement is on its way.");
+    await firstRead.fulfill({ json: { items: [], next: null } });
+
+    await desk.page.locator("tbody").getByText("Maintenance").waitFor();
+  });
+
   test("a long list shows a page at a time, and any of its rows can be found and acted on", async (t) => {
     for (let n = 10; n < 70; n += 1) {
       const coin = { asset: `ZZ${n}`, name: `Coin ${n}` };

@@ -31,7 +31,11 @@ export const queryClient = new QueryClient({
 });
 
 /** Reads again all that is on screen. */
-export const refreshAll = () => queryClient.invalidateQueries();
+export function refreshAll() {
+  // Invalidation alone lets a first read go on, whose answer may be from before the change.
+  queryClient.cancelQueries();
+  queryClient.invalidateQueries();
+}
 
 export const useRead = (path, params, options) =>
   useQuery({
