@@ -36,6 +36,8 @@ const buyElsewhere = () =>
   buyingJob(exchange.context).run(new AbortController().signal);
 
 async function wait(ms, index = "100") {
+  // The job's own timer may try just after the leap, on the index from before it.
+  await setIndex(exchange, { SOL: index });
   exchange.clock.advance(ms);
   await setIndex(exchange, { SOL: index });
 
