@@ -310,6 +310,10 @@ test("the day's mail has a command that proves the log unchanged", async () => {
 
 test("the log is filtered by customer and time, refuses changes, and shows its owner's tampering", async () => {
   const { db } = exchange;
+
+  // A request that has fallen due would be logged whenever the job's timer fires.
+  await exchange.context.jobs.runNow("approvals");
+  clock.advance(1);
   await operator.get(`/admin/users/${ana.id}`);
   const { items } = await operator.get(
     `/admin/actions?user=${ana.email}&from=${new Date(clock.now()).toISOString()}`,

@@ -89,7 +89,8 @@ test("a user's second upload is refused before its body is sent, and one that st
   t.mock.timers.tick(PACE_CHECK_MS);
   await once(stalled, "error");
 
-  assert.equal(await outcomeOf(send(large)), "200");
+  // The caller may learn of the cut before the server has wound its request up.
+  await waitFor(async () => (await outcomeOf(send(large))) === "200");
   const [answer] = await once(slow.end("}".padEnd(MB / 2)), "response");
   assert.equal(answer.statusCode, 200);
 });
