@@ -2,6 +2,12 @@ import { text } from "../support/steps/controls.js";
 
 const PATIENCE_MS = 15_000;
 
+function forgetCachedData() {
+  for (const key of Object.keys(localStorage)) {
+    if (!/session|preferences/.test(key)) localStorage.removeItem(key);
+  }
+}
+
 /** What a scene can do to the phone. */
 export function createHand(page) {
   page.setDefaultTimeout(PATIENCE_MS);
@@ -36,6 +42,11 @@ export function createHand(page) {
     async scroll(distance) {
       await page.mouse.move(8, 400);
       await page.mouse.wheel(0, distance);
+    },
+
+    async reloadUncached() {
+      await page.addInitScript(forgetCachedData);
+      await page.reload();
     },
 
     async goOffline() {

@@ -67,7 +67,16 @@ async function traderOfEverything(sandbox) {
 export const crowdedScenes = {
   "crowded-positions": {
     cast: traderOfEverything,
-    async play({ shot, tap, tab, see, scroll, dismiss, rewrite, page }) {
+    async play({
+      shot,
+      tap,
+      tab,
+      see,
+      scroll,
+      dismiss,
+      rewrite,
+      reloadUncached,
+    }) {
       await tab("Positions");
       await shot("open");
       await tap("Rehearse a move");
@@ -86,8 +95,7 @@ export const crowdedScenes = {
           id: String(1_000_000 + at),
         }));
       });
-      await page.addInitScript(() => localStorage.removeItem("tare.cache"));
-      await page.reload();
+      await reloadUncached();
       await tab("Positions");
       await shot("hundreds");
       await tap("Close all");

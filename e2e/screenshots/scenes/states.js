@@ -2,12 +2,6 @@ import { newcomer, trader, verifiedUser } from "./cast.js";
 
 const ACCOUNT_READS = /\/(portfolio|positions|stake|candles)\b/;
 
-function forgetCachedData() {
-  for (const key of Object.keys(localStorage)) {
-    if (!/session|preferences/.test(key)) localStorage.removeItem(key);
-  }
-}
-
 export const stateScenes = {
   empty: {
     cast: newcomer,
@@ -47,10 +41,9 @@ export const stateScenes = {
 
   "no-listings": {
     cast: trader,
-    async play({ shot, tab, see, page }) {
-      await page.addInitScript(forgetCachedData);
+    async play({ shot, tab, see, reloadUncached, page }) {
       await page.route(/\/instruments/, () => {});
-      await page.reload();
+      await reloadUncached();
       await tab("Spot");
       await shot("markets-loading", { isLoading: true });
       await tab("Trade");
@@ -73,7 +66,7 @@ export const stateScenes = {
       });
       return user;
     },
-    async play({ shot, tap, tab, back, dismiss, find, page }) {
+    async play({ shot, tap, tab, back, dismiss, find, reloadUncached, page }) {
       async function shotAfter(name, ...buttons) {
         for (const button of buttons) await tap(button);
         await find("button", "Retry").scrollIntoViewIfNeeded();
@@ -81,8 +74,7 @@ export const stateScenes = {
       }
 
       await page.route(/\/balances\b/, (route) => route.abort());
-      await page.addInitScript(forgetCachedData);
-      await page.reload();
+      await reloadUncached();
 
       await tab("Positions");
       await shotAfter("margin", "Margin");
@@ -91,6 +83,8 @@ export const stateScenes = {
       await shotAfter("transfer", "Transfer");
       await back();
       await shotAfter("withdraw", "Withdraw", /^Tron/);
+      await back();
+      await shotAfter("convert", "Convert");
       await back();
       await shotAfter("stake", "Staking", "Stake");
     },
@@ -118,7 +112,7 @@ export const stateScenes = {
   "blocked-withdrawals": {
     cast: verifiedUser({ USDT: "500" }),
     phone: { camera: "deny" },
-    async play({ shot, tap, tab, see, rewrite, page }) {
+    async play({ shot, tap, tab, see, rewrite, reloadUncached }) {
       await tab("Wallet");
       await tap("Withdraw");
       await tap(/^Tron/);
@@ -128,8 +122,7 @@ export const stateScenes = {
       await rewrite(/\/assets(\?|$)/, ({ items }) => {
         for (const asset of items) asset.withdrawalsPaused = true;
       });
-      await page.addInitScript(forgetCachedData);
-      await page.reload();
+      await reloadUncached();
 
       await tab("Wallet");
       await tap("Withdraw");
